@@ -1,0 +1,3 @@
+export * from "./post.js";
+export * from "./schedule.js";
+export * from "./search.js";

@@ -1,0 +1,41 @@
+import {
+	addDays,
+	DAY_MS,
+	daysBetween,
+	koreanInstant,
+	MINUTE_MS,
+	minutesOf,
+	WEEKDAYS,
+	weekdayOf,
+} from "../time.js";
+
+export const PERIODS = ["long", "short", "same_day"];
+
+const OPEN_ENDED_DAYS = 30;
+const DAY_MINUTES = 24 * 60;
+
+/** An `endTime` before `startTime` ends the next day. */
+export const shiftMinutes = ({ startTime, endTime }) =>
+	(minutesOf(endTime) - minutesOf(startTime) + DAY_MINUTES) % DAY_MINUTES;
+
+const shiftEnd = (post, date) =>
+	koreanInstant(date, post.startTime).getTime() + shiftMinutes(post) * MINUTE_MS;
+
+/** The Date at which a post closes by itself. */
+export function closingTime(post, publishedAt) {
+	if (post.period === "same_day") return new Date(shiftEnd(post, post.startDate));
+	if (!post.endDate) return new Date(new Date(publishedAt).getTime() + OPEN_ENDED_DAYS * DAY_MS);
+	const dayEnd = koreanInstant(addDays(post.endDate, 1)).getTime();
+	return new Date(Math.max(dayEnd, shiftEnd(post, post.endDate)));
+}
+
+/** The weekdays that a post's dates cover. */
+export function coveredWeekdays({ period, startDate, endDate }) {
+	if (period === "same_day") return [weekdayOf(startDate)];
+	const span = endDate ? daysBetween(startDate, endDate) : Infinity;
+	return WEEKDAYS.filter((day) => (day - weekdayOf(startDate) + 7) % 7 <= span);
+}
+
+/** A post past its time reads as closed at once, before any timer has written that. */
+export const postStatusAt = (post, now) =>
+	post.status === "open" && new Date(post.closesAt) <= now ? "closed" : post.status;

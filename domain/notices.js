@@ -1,0 +1,21 @@
+/** What each notification switch covers. Chat alerts come from messages, not stored notices. */
+export const NOTICE_TOPICS = ["chat", "applications", "offers", "jobs", "premises", "reminders"];
+
+/**
+ * Every kind of stored notice, with its topic and the fields of its `data`. A notice never names
+ * a person, so it holds nothing that must go when that person's account does.
+ */
+export const NOTICE_KINDS = {
+	application_received: { topic: "applications", data: ["postId", "postTitle"] },
+	application_decided: { topic: "applications", data: ["postId", "postTitle", "status"] },
+	offer_received: { topic: "offers", data: ["postId", "postTitle"] },
+	offer_answered: { topic: "offers", data: ["postId", "postTitle", "status"] },
+	offer_hired: { topic: "offers", data: ["postId", "postTitle"] },
+	same_day_post: { topic: "jobs", data: ["postId", "postTitle"] },
+	post_closed_by_wage: { topic: "reminders", data: ["postId", "postTitle", "minimumHourlyWage"] },
+	health_certificate_expiring: { topic: "reminders", data: ["expiresOn"] },
+	listing_price_cut: { topic: "premises", data: ["listingId", "listingTitle", "price"] },
+	listing_status_changed: { topic: "premises", data: ["listingId", "listingTitle", "status"] },
+	listing_revealed: { topic: "premises", data: ["listingId", "listingTitle"] },
+	listing_confirm_due: { topic: "reminders", data: ["listingId", "listingTitle"] },
+};

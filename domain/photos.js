@@ -1,0 +1,10 @@
+import { z } from "zod";
+
+export const PHOTO_PURPOSES = ["shop", "premises", "resume"];
+export const PHOTO_MAX_SIDE = 1280;
+export const PHOTO_MAX_BYTES = 5 * 1024 * 1024;
+
+/** A path that `POST /photos` gave. */
+export const photoUrl = z
+	.string()
+	.regex(/^\/api\/photos\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
