@@ -1,0 +1,54 @@
+import { fileURLToPath } from "node:url";
+import autoload from "@fastify/autoload";
+import { HOUR_MS, MINUTE_MS } from "@local-part-time-job/domain";
+import { createContext } from "./platform/context.js";
+import { serveApiDocs } from "./platform/http/apiDocs.js";
+import { serveBrowserApp } from "./platform/http/browserApp.js";
+import { guardRoutes } from "./platform/http/guard.js";
+import { protect } from "./platform/http/protections.js";
+import { createHttpServer } from "./platform/http/server.js";
+import { sweepQuotas } from "./platform/quotas.js";
+import { createRealtime } from "./platform/realtime.js";
+import { endIdleSessions } from "./platform/sessions.js";
+import { createTimers } from "./platform/timers.js";
+
+const FEATURES = fileURLToPath(new URL("features", import.meta.url));
+
+/**
+ * The HTTP and Socket.IO server, not yet listening, with its context and timers. Every
+ * `routes.js` or `…Routes.js` under features/ is mounted at /api and given `{ ctx, timers }`.
+ */
+export async function buildApp({ settings, database, clock, log, browserAppDir }) {
+	const ctx = createContext({ db: database.db, clock, settings, log });
+	const app = createHttpServer(ctx);
+	ctx.realtime = createRealtime(app.server, ctx, database);
+
+	const timers = createTimers(ctx);
+	timers.every("end idle sessions", HOUR_MS, endIdleSessions);
+	timers.every("sweep quotas", HOUR_MS, sweepQuotas);
+	if (database.maintain)
+		timers.everyOutsideTransaction("vacuum", 10 * MINUTE_MS, () => database.maintain(ctx.db));
+
+	await protect(app, settings);
+	await serveApiDocs(app);
+	await serveBrowserApp(app, browserAppDir);
+	app.register(
+		async (api) => {
+			guardRoutes(api, ctx);
+			await api.register(autoload, {
+				dir: FEATURES,
+				matchFilter: /routes\.js$/i,
+				dirNameRoutePrefix: false,
+				forceESM: true,
+				options: { ctx, timers },
+			});
+		},
+		{ prefix: "/api" },
+	);
+
+	app.addHook("preClose", async () => {
+		await timers.stop();
+		await ctx.realtime.close();
+	});
+	return { app, ctx, timers };
+}

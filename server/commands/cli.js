@@ -1,0 +1,27 @@
+#!/usr/bin/env node
+import { program } from "commander";
+import { OperatorError } from "../platform/operatorError.js";
+import { readSettings } from "../platform/settings.js";
+import { VERSION } from "../platform/version.js";
+import { serve } from "./serve.js";
+
+const settings = () => readSettings(process.env);
+
+program
+	.name("local-part-time-job")
+	.version(VERSION)
+	.description("Nearby food-service part-time work. Settings come from the environment.");
+
+program
+	.command("serve", { isDefault: true })
+	.description("serve the app and the API (the default)")
+	.option("--api-only", "leave out the browser app")
+	.action((options) => serve(settings(), options));
+
+try {
+	await program.parseAsync();
+} catch (error) {
+	if (!(error instanceof OperatorError)) throw error;
+	console.error(error.message);
+	process.exitCode = 1;
+}

@@ -1,0 +1,48 @@
+import fs from "node:fs";
+import { fileURLToPath } from "node:url";
+import { buildApp } from "../app.js";
+import { systemClock } from "../platform/clock.js";
+import { openDatabase } from "../platform/database/connect.js";
+import { createLog } from "../platform/log.js";
+import { OperatorError } from "../platform/operatorError.js";
+
+const BROWSER_APP = fileURLToPath(new URL("../../mobile/dist", import.meta.url));
+
+const LISTEN_FAILURES = {
+	EADDRINUSE: ({ port }) => `Port ${port} is busy. Stop what is using it, or set another PORT.`,
+	EACCES: ({ port }) => `This user may not listen on port ${port}. Set another PORT.`,
+	EADDRNOTAVAIL: ({ host }) => `Bad setting HOST: this machine has no address ${host}.`,
+	ENOTFOUND: ({ host }) => `Bad setting HOST: ${host} is not a known name.`,
+};
+
+export async function serve(settings, { apiOnly }) {
+	if (!apiOnly && !fs.existsSync(BROWSER_APP)) {
+		throw new OperatorError("The browser app is not built. Run npm start, or serve --api-only.");
+	}
+	const log = createLog(settings.logLevel);
+	const database = await openDatabase(settings, log, { create: true });
+	const { app, timers } = await buildApp({
+		settings,
+		database,
+		log,
+		clock: systemClock,
+		browserAppDir: apiOnly ? undefined : BROWSER_APP,
+	});
+
+	async function drain() {
+		await app.close();
+		await database.close();
+	}
+
+	const address = await app
+		.listen({ port: settings.port, host: settings.host })
+		.catch(async (error) => {
+			await drain();
+			const explain = LISTEN_FAILURES[error.code];
+			throw explain ? new OperatorError(explain(settings)) : error;
+		});
+	timers.start();
+	let draining;
+	for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (draining ??= drain()));
+	console.log(`Local Part Time Job is at ${address}${apiOnly ? "/api" : ""}`);
+}

@@ -1,0 +1,35 @@
+import { sql } from "kysely";
+
+/** What an account's own holder sees of it. */
+export const ACCOUNT_COLUMNS = [
+	"id",
+	"authSubject",
+	"displayName",
+	"phone",
+	"roles",
+	"activeRole",
+	"mutedTopics",
+	"createdAt",
+];
+
+export const readAccount = (ctx, userId) =>
+	ctx.db
+		.selectFrom("users")
+		.select(ACCOUNT_COLUMNS)
+		.where("id", "=", userId)
+		.executeTakeFirstOrThrow();
+
+/** Choosing a role also adds it to `roles`, which is what access follows. */
+export async function changeAccount(ctx, userId, changes) {
+	if (Object.keys(changes).length === 0) return readAccount(ctx, userId);
+	const { activeRole } = changes;
+	const roles =
+		activeRole &&
+		sql`case when ${activeRole} = any(roles) then roles else array_append(roles, ${activeRole}) end`;
+	return ctx.db
+		.updateTable("users")
+		.set({ ...changes, roles })
+		.where("id", "=", userId)
+		.returning(ACCOUNT_COLUMNS)
+		.executeTakeFirstOrThrow();
+}

@@ -1,0 +1,47 @@
+/**
+ * The one thread between a post's or listing's owner (the host) and a seeker or enquirer (the
+ * guest), made if need be. Gives `{ id, created }`.
+ */
+export async function ensureThread(
+	ctx,
+	{ subjectId, title, hostId, guestId, contextType, contextId, hostConcealed = false },
+) {
+	const now = ctx.clock.now();
+	const made = await ctx.db
+		.insertInto("threads")
+		.values({
+			subjectId,
+			title,
+			hostId,
+			guestId,
+			contextType,
+			contextId,
+			hostConcealed,
+			createdAt: now,
+			lastMessageAt: now,
+		})
+		.onConflict((conflict) => conflict.columns(["subjectId", "guestId"]).doNothing())
+		.returning("id")
+		.executeTakeFirst();
+	if (made) return { id: made.id, created: true };
+
+	await moveThreadContext(ctx, { subjectId, guestId, contextType, contextId });
+	const { id } = await ctx.db
+		.selectFrom("threads")
+		.select("id")
+		.where("subjectId", "=", subjectId)
+		.where("guestId", "=", guestId)
+		.executeTakeFirstOrThrow();
+	return { id, created: false };
+}
+
+/** A thread's card follows the job on to its application or offer, and never back. */
+export async function moveThreadContext(ctx, { subjectId, guestId, contextType, contextId }) {
+	if (contextType !== "application" && contextType !== "offer") return;
+	await ctx.db
+		.updateTable("threads")
+		.set({ contextType, contextId })
+		.where("subjectId", "=", subjectId)
+		.where("guestId", "=", guestId)
+		.execute();
+}

@@ -1,0 +1,26 @@
+// A block works both ways, whoever made it.
+import { sql } from "kysely";
+import { defineRefusals } from "../../platform/refusals.js";
+
+const refusals = defineRefusals({
+	blocked: {
+		status: 403,
+		ko: "차단 관계라서 할 수 없어요.",
+		en: "One of you has blocked the other.",
+	},
+});
+
+/** An SQL array of everyone whom a user has blocked or is blocked by. */
+export const blockedWith = (userId) => sql`array(
+	select blocked_id from blocks where blocker_id = ${userId}
+	union all select blocker_id from blocks where blocked_id = ${userId})`;
+
+/** A condition for lists: the user in `column` has no block with the viewer. */
+export const notBlocked = (viewerId, column) =>
+	sql`${sql.ref(column)} <> all(${blockedWith(viewerId)})`;
+
+export async function assertNotBlocked(ctx, userId, otherId) {
+	const { rows } =
+		await sql`select ${otherId}::uuid = any(${blockedWith(userId)}) as blocked`.execute(ctx.db);
+	if (rows[0].blocked) throw refusals.blocked();
+}

@@ -1,0 +1,56 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import pg from "pg";
+import { OperatorError } from "../operatorError.js";
+import { openEmbeddedStore } from "./embedded.js";
+import { migrate } from "./migrate.js";
+import { PreparingClient } from "./prepared.js";
+
+const { DATE, INT8 } = pg.types.builtins;
+// A calendar date stays text, so no zone can shift it. Every bigint here is far below 2^53.
+pg.types.setTypeParser(DATE, (text) => text);
+pg.types.setTypeParser(INT8, Number);
+
+export const postgresStore = (connectionString) => ({
+	poolOptions: { connectionString, max: 10, connectionTimeoutMillis: 5000, options: "-c jit=off" },
+	shared: true,
+});
+
+/**
+ * Connects to a store and migrates it. Gives `{ db, pool, shared, maintain?, close }`, where
+ * `shared` says that other nodes may be using it too.
+ */
+export async function connectDatabase(store, log) {
+	const pool = new pg.Pool({ ...store.poolOptions, Client: PreparingClient });
+	// Without listeners, a dropped connection would end the process.
+	const logLoss = (err) => log.warn({ err }, "database connection lost");
+	pool.on("error", () => {}).on("connect", (client) => client.on("error", logLoss));
+
+	const db = new Kysely({
+		dialect: new PostgresDialect({ pool }),
+		plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+	});
+	async function close() {
+		await pool.end();
+		await store.close?.();
+	}
+
+	try {
+		const probe = await pool.connect().catch(({ message, code }) => {
+			throw new OperatorError(`Cannot reach the database: ${message || code}`);
+		});
+		probe.release();
+		await migrate(db);
+	} catch (error) {
+		await close();
+		throw error;
+	}
+	return { db, pool, shared: store.shared, maintain: store.maintain, close };
+}
+
+/** The database that the settings name. Only with `create` is a missing embedded one made. */
+export async function openDatabase(settings, log, { create }) {
+	const store = settings.databaseUrl
+		? postgresStore(settings.databaseUrl)
+		: await openEmbeddedStore(settings.dataDir, { create });
+	return connectDatabase(store, log);
+}

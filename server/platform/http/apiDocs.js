@@ -1,0 +1,27 @@
+import swagger from "@fastify/swagger";
+import swaggerUi from "@fastify/swagger-ui";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import { VERSION } from "../version.js";
+
+function describeRoute(route) {
+	const { schema, url } = jsonSchemaTransform(route);
+	const isPublic = route.route.config?.public;
+	return {
+		url,
+		schema: { tags: [url.split("/")[2]], ...schema, ...(isPublic && { security: [] }) },
+	};
+}
+
+/** The OpenAPI document, made from the schemas that check each route's input. */
+export async function serveApiDocs(app) {
+	await app.register(swagger, {
+		openapi: {
+			openapi: "3.1.0",
+			info: { title: "Local Part Time Job", version: VERSION },
+			components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
+			security: [{ session: [] }],
+		},
+		transform: describeRoute,
+	});
+	await app.register(swaggerUi, { routePrefix: "/api/docs" });
+}

@@ -1,0 +1,33 @@
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import rateLimit from "@fastify/rate-limit";
+import { commonRefusals } from "../refusals.js";
+
+const REQUESTS_A_MINUTE = { byAccount: 1200, byAddress: 6000 };
+
+/** The browser app keeps its token in local storage, so no script but its own may run. */
+const CONTENT_POLICY = {
+	defaultSrc: ["'self'"],
+	scriptSrc: ["'self'"],
+	// React Native for Web writes its style sheets at run time.
+	styleSrc: ["'self'", "'unsafe-inline'"],
+	imgSrc: ["'self'", "data:", "blob:", "https://api.mapbox.com"],
+	connectSrc: ["'self'", "data:", "blob:", "https://*.sentry.io"],
+	objectSrc: ["'none'"],
+	baseUri: ["'none'"],
+	frameAncestors: ["'none'"],
+};
+
+export async function protect(app, settings) {
+	await app.register(helmet, {
+		contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+	});
+	// Sessions travel as bearer tokens, never cookies, so another origin gains nothing by calling.
+	await app.register(cors, { methods: ["GET", "HEAD", "POST", "PUT", "DELETE"] });
+	if (!settings.rateLimits) return;
+	await app.register(rateLimit, {
+		keyGenerator: (request) => request.user?.id ?? request.ip,
+		max: (request) => (request.user ? REQUESTS_A_MINUTE.byAccount : REQUESTS_A_MINUTE.byAddress),
+		errorResponseBuilder: () => commonRefusals.rate_limited(),
+	});
+}

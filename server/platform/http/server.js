@@ -1,0 +1,47 @@
+import { tryCheck } from "@local-part-time-job/domain";
+import Fastify from "fastify";
+import { describeFailure, languageOf } from "../refusals.js";
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+/** A Fastify that checks input with the domain's schemas and refuses in the API's one shape. */
+export function createHttpServer({ settings, log }) {
+	function refuse(failure, request, reply) {
+		const { status, error } = describeFailure(
+			failure,
+			languageOf(request.headers["accept-language"]),
+			log,
+		);
+		reply.code(status).send({ error });
+	}
+
+	const app = Fastify({
+		bodyLimit: MAX_BODY_BYTES,
+		trustProxy: settings.trustedProxy,
+		frameworkErrors: refuse,
+	});
+	app.setValidatorCompiler(
+		({ schema }) =>
+			(input) =>
+				tryCheck(schema, input),
+	);
+	app.setErrorHandler(refuse);
+
+	// Many clients label every request as JSON, even a DELETE that has no body.
+	const parseJson = app.getDefaultJsonParser("error", "error");
+	app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
+		body === "" ? done(null, undefined) : parseJson(request, body, done),
+	);
+
+	// The route's pattern is logged, never its address: a query string can hold coordinates.
+	app.addHook("onResponse", (request, reply, done) => {
+		log.info({
+			method: request.method,
+			route: request.routeOptions.url,
+			status: reply.statusCode,
+			ms: Math.round(reply.elapsedTime),
+		});
+		done();
+	});
+	return app;
+}

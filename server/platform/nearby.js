@@ -1,0 +1,106 @@
+// Lists by distance, exact and without a spatial extension. Each table keeps a latitude `band`
+// beside `lng` in a B-tree, and a search reads growing rings until its page is full.
+import { EARTH_RADIUS_M, id, reachInDegrees } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { z } from "zod";
+import { prepared } from "./database/prepared.js";
+import { cursorTime, readCursor, toPage } from "./paging.js";
+
+const FIRST_RING_M = 60;
+const RING_GROWTH = 3;
+const BANDS_PER_DEGREE = 1000;
+
+const position = z.tuple([z.number().min(0).max(1e8), cursorTime, id]);
+const BEFORE_ALL = [-1, new Date(0), "00000000-0000-0000-0000-000000000000"];
+
+/** The domain's `distanceBetween`, from `origin` to a row of `table`. */
+export function distanceSql(table, origin) {
+	const [lat, lng] = [sql.ref(`${table}.lat`), sql.ref(`${table}.lng`)];
+	return sql`${sql.lit(2 * EARTH_RADIUS_M)} * asin(sqrt(least(1,
+		sin(radians(${lat} - ${origin.lat}::float8) / 2) ^ 2
+		+ cos(radians(${origin.lat}::float8)) * cos(radians(${lat})) * sin(radians(${lng} - ${origin.lng}::float8) / 2) ^ 2)))`;
+}
+
+function boxAround(origin, metres, bandsPerDegree) {
+	const reach = reachInDegrees(origin, metres);
+	return {
+		south: Math.floor((origin.lat - reach.lat) * bandsPerDegree),
+		north: Math.floor((origin.lat + reach.lat) * bandsPerDegree),
+		west: origin.lng - reach.lng,
+		east: origin.lng + reach.lng,
+	};
+}
+
+const inBox = (table, { south, north, west, east }) => sql`
+	${sql.ref(`${table}.band`)} = any(array(select generate_series(${south}::int, ${north}::int)))
+	and ${sql.ref(`${table}.lng`)} between ${west} and ${east}`;
+
+/** A condition, served by the band index: the row lies in the circle, edge included. */
+export function withinRadius(table, area, bandsPerDegree = BANDS_PER_DEGREE) {
+	const metres = area.radiusKm * 1000;
+	return sql`(${inBox(table, boxAround(area, metres, bandsPerDegree))} and ${distanceSql(table, area)} <= ${metres})`;
+}
+
+function ringsFrom(area, startM, bandsPerDegree) {
+	const radiusM = area.radiusKm * 1000;
+	const rings = [];
+	for (let inside = -1, width = FIRST_RING_M; inside < radiusM; width *= RING_GROWTH) {
+		const outside = Math.min(radiusM, Math.max(0, startM) + width);
+		rings.push({ inside, outside, ...boxAround(area, outside, bandsPerDegree) });
+		inside = outside;
+	}
+	return rings;
+}
+
+const RING = Object.fromEntries(
+	["south", "north", "west", "east"].map((side) => [side, sql.ref(`ring.${side}`)]),
+);
+
+/**
+ * One page of a table's rows by distance, then newest, then id. Items gain `distanceM`.
+ *
+ * - `query`: `{ lat, lng, radiusKm, cursor, limit }`
+ * - `where`: an SQL condition on `table` alone. It runs on every candidate, and is prepared.
+ * - `rows`: a select from `table`, with any joins, which runs only for the page.
+ */
+export async function findNearby(
+	ctx,
+	query,
+	{ table, key = "id", where, rows, present = (row) => row, bandsPerDegree = BANDS_PER_DEGREE },
+) {
+	const [afterM, afterTime, afterKey] = query.cursor
+		? readCursor(query.cursor, position)
+		: BEFORE_ALL;
+	const rings = JSON.stringify(ringsFrom(query, afterM, bandsPerDegree));
+	// As a subquery the limit is hidden from the planner, which then keeps one plan for all calls.
+	const wanted = sql`(select ${query.limit + 1}::int)`;
+
+	// The lateral join visits rings in order, and the outer limit stops it once the page is full.
+	const near = sql`(
+		select hit.* from json_to_recordset(${rings}::json)
+			as ring(inside float8, outside float8, south int, north int, west float8, east float8)
+		cross join lateral (
+			select * from (
+				select ${sql.ref(`${table}.${key}`)} as key, ${sql.ref(`${table}.createdAt`)} as time,
+					${distanceSql(table, query)} as distance
+				from ${sql.table(table)} where ${inBox(table, RING)} and (${where}) offset 0
+			) candidate
+			where distance > ring.inside and distance <= ring.outside
+				and (distance, ${afterTime}::timestamptz, key) > (${afterM}::float8, time, ${afterKey}::uuid)
+			order by distance, time desc, key limit ${wanted}
+		) hit limit ${wanted})`;
+
+	const page = rows
+		.innerJoin(near.as("near"), "near.key", `${table}.${key}`)
+		.select(["near.distance as distanceM", "near.time as nearTime", "near.key as nearKey"])
+		.orderBy("near.distance")
+		.orderBy("near.time", "desc")
+		.orderBy("near.key");
+	const found = await prepared(page).execute(ctx.db);
+	return toPage(
+		found.rows,
+		query.limit,
+		(row) => [row.distanceM, row.nearTime.getTime(), row.nearKey],
+		({ nearTime, nearKey, ...row }) => present(row),
+	);
+}

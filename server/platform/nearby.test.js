@@ -1,0 +1,109 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { distanceBetween, pointFrom, RADII_KM } from "@local-part-time-job/domain";
+import fc from "fast-check";
+import { sql } from "kysely";
+import { GANGNAM } from "../../testing/fixtures.js";
+import { startTestServer } from "../../testing/testServer.js";
+import { findNearby, withinRadius } from "./nearby.js";
+
+const server = await startTestServer();
+after(server.close);
+const { ctx } = server;
+const owner = await server.signUp("owner");
+
+const pointNear = fc
+	.tuple(fc.integer({ min: 0, max: 110 }), fc.integer({ min: 0, max: 359 }))
+	.map(([step, bearing]) => pointFrom(GANGNAM, step ** 2, bearing));
+
+// Stacks at one point and ties in time are what break paging.
+const stacks = fc.sample(fc.tuple(pointNear, fc.integer({ min: 1, max: 6 })), {
+	seed: 1,
+	numRuns: 150,
+});
+const shops = await ctx.db
+	.insertInto("shops")
+	.values(
+		stacks.flatMap(([point, height]) =>
+			Array.from({ length: height }, (_, index) => ({
+				...point,
+				ownerId: owner.id,
+				name: "shop",
+				category: "cafe",
+				addressText: "here",
+				promoted: index !== 1,
+				createdAt: new Date(index % 3),
+			})),
+		),
+	)
+	.returningAll()
+	.execute();
+
+async function listAll(query) {
+	const items = [];
+	let cursor;
+	do {
+		const page = await findNearby(
+			ctx,
+			{ ...query, cursor },
+			{
+				table: "shops",
+				where: sql`shops.promoted`,
+				rows: ctx.db.selectFrom("shops").select("shops.id"),
+			},
+		);
+		items.push(...page.items);
+		cursor = page.nextCursor;
+	} while (cursor);
+	return items;
+}
+
+test("paging by distance equals brute force", () =>
+	fc.assert(
+		fc.asyncProperty(
+			pointNear,
+			fc.constantFrom(...RADII_KM),
+			fc.integer({ min: 5, max: 60 }),
+			async (origin, radiusKm, limit) => {
+				const expected = shops
+					.map((shop) => ({ ...shop, distanceM: distanceBetween(origin, shop) }))
+					.filter((shop) => shop.promoted && shop.distanceM <= radiusKm * 1000)
+					.sort(
+						(a, b) =>
+							a.distanceM - b.distanceM || b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1),
+					);
+				const listed = await listAll({ ...origin, radiusKm, limit });
+				assert.deepEqual(
+					listed.map((shop) => shop.id),
+					expected.map((shop) => shop.id),
+				);
+				listed.forEach((shop, index) =>
+					assert.ok(Math.abs(shop.distanceM - expected[index].distanceM) < 1e-6),
+				);
+
+				const inCircle = await ctx.db
+					.selectFrom("shops")
+					.select("id")
+					.where("promoted", "=", true)
+					.where(withinRadius("shops", { ...origin, radiusKm }))
+					.execute();
+				assert.equal(inCircle.length, expected.length);
+			},
+		),
+		{ seed: 2, numRuns: 30 },
+	));
+
+test("a search at a pole or the date line is answered", async () => {
+	for (const origin of [
+		{ lat: 90, lng: 0 },
+		{ lat: -89.999, lng: 10 },
+		{ lat: 0, lng: 180 },
+	]) {
+		assert.deepEqual(await listAll({ ...origin, radiusKm: 10, limit: 20 }), []);
+	}
+});
+
+test("a cursor from elsewhere is refused", async () => {
+	const search = findNearby(ctx, { ...GANGNAM, radiusKm: 1, limit: 20, cursor: "nonsense" }, {});
+	await assert.rejects(search, { code: "invalid_cursor" });
+});

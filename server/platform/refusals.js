@@ -1,0 +1,115 @@
+import { InvalidInput } from "@local-part-time-job/domain";
+
+/** A request that is understood and declined. `text` is `{ ko, en }`. */
+class Refusal extends Error {
+	constructor(code, { status, ko, en, field }) {
+		super(code);
+		Object.assign(this, { code, status, text: { ko, en }, field });
+	}
+}
+
+/**
+ * Turns `{ code: { status, ko, en, field? } }` into functions that make each refusal. An entry may
+ * be a function of whatever its text needs. With `field`, forms show the text beside that field.
+ */
+export const defineRefusals = (table) =>
+	Object.fromEntries(
+		Object.entries(table).map(([code, entry]) => [
+			code,
+			(...details) => new Refusal(code, typeof entry === "function" ? entry(...details) : entry),
+		]),
+	);
+
+export const commonRefusals = defineRefusals({
+	unauthorized: { status: 401, ko: "다시 로그인해 주세요.", en: "Please sign in again." },
+	role_required: (role) =>
+		role === "owner"
+			? {
+					status: 403,
+					ko: "사장님으로 전환하면 쓸 수 있어요.",
+					en: "Switch to the owner role to do this.",
+				}
+			: {
+					status: 403,
+					ko: "구직자로 전환하면 쓸 수 있어요.",
+					en: "Switch to the job seeker role to do this.",
+				},
+	not_found: {
+		status: 404,
+		ko: "삭제되었거나 볼 수 없는 항목이에요.",
+		en: "This is gone, or is not yours to see.",
+	},
+	invalid_transition: {
+		status: 409,
+		ko: "지금 상태에서는 그렇게 바꿀 수 없어요.",
+		en: "That change is not possible from the present status.",
+	},
+	self_dealing: {
+		status: 409,
+		ko: "내 글이나 나에게는 할 수 없어요.",
+		en: "You cannot do this with yourself.",
+	},
+	too_large: { status: 413, ko: "보낸 내용이 너무 커요.", en: "That is too large." },
+	malformed: {
+		status: 422,
+		ko: "보낸 내용을 읽을 수 없어요.",
+		en: "The request could not be read.",
+	},
+	invalid_cursor: {
+		status: 422,
+		field: "cursor",
+		ko: "목록을 처음부터 다시 불러와 주세요.",
+		en: "That cursor is not from this list.",
+	},
+	rate_limited: {
+		status: 429,
+		ko: "요청이 너무 많아요. 잠시 후 다시 해 주세요.",
+		en: "Too many tries. Please wait a while.",
+	},
+	internal: {
+		status: 500,
+		ko: "서버에 문제가 생겼어요. 다시 해 주세요.",
+		en: "Something went wrong on the server. Please try again.",
+	},
+	unavailable: {
+		status: 503,
+		ko: "지금은 서버를 쓸 수 없어요. 잠시 후 다시 해 주세요.",
+		en: "The server is unavailable. Please try again shortly.",
+	},
+});
+
+/** For Kysely's `executeTakeFirstOrThrow`. */
+export const notFound = () => commonRefusals.not_found();
+
+const INVALID = { ko: "입력한 내용을 확인해 주세요.", en: "Please check what you entered." };
+
+/** Classes 08 and 57P0 are PostgreSQL's lost connection and shutdown; `pg` gives some no code. */
+const isDatabaseDown = ({ code, message }) =>
+	/^(08|57P0|53300|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/.test(code) ||
+	/Connection terminated|not queryable|timeout exceeded when trying to connect/.test(message);
+
+function asRefusal(error) {
+	if (error instanceof Refusal) return error;
+	if (error.statusCode === 413) return commonRefusals.too_large();
+	if (error.statusCode === 404 || error.statusCode === 403) return commonRefusals.not_found();
+	if (error.statusCode >= 400 && error.statusCode < 500) return commonRefusals.malformed();
+	return isDatabaseDown(error) ? commonRefusals.unavailable() : commonRefusals.internal();
+}
+
+/** The status and `error` body for anything thrown. What is not the caller's fault is logged. */
+export function describeFailure(error, language, log) {
+	if (error instanceof InvalidInput) {
+		return {
+			status: 422,
+			error: { code: "invalid", message: INVALID[language], fields: error.fields(language) },
+		};
+	}
+	const { status, code, text, field } = asRefusal(error);
+	if (status >= 500) log.error({ err: error }, code);
+	const message = text[language];
+	return { status, error: { code, message, ...(field && { fields: { [field]: message } }) } };
+}
+
+/** English if an Accept-Language header names it before Korean; otherwise Korean. */
+export const languageOf = (header) =>
+	/\b(ko|en)\b/i.exec(header)?.[1].toLowerCase() === "en" ? "en" : "ko";

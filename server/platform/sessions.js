@@ -1,0 +1,57 @@
+import { createHash, randomBytes } from "node:crypto";
+import { DAY_MS, HOUR_MS } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { prepared } from "./database/prepared.js";
+import { commonRefusals } from "./refusals.js";
+
+const LIFETIME_MS = 90 * DAY_MS;
+/** Use is recorded this coarsely so that reading does not write. */
+const USE_PRECISION_MS = HOUR_MS;
+
+const hashOf = (token) => createHash("sha256").update(token).digest("hex");
+const oldestLiveUse = (ctx) => new Date(ctx.clock.now() - LIFETIME_MS);
+
+export const bearerToken = (header) => /^Bearer +(\S+)$/i.exec(header)?.[1];
+
+export async function startSession(ctx, userId) {
+	const token = randomBytes(32).toString("base64url");
+	await ctx.db
+		.insertInto("sessions")
+		.values({ tokenHash: hashOf(token), userId, usedAt: ctx.clock.now() })
+		.execute();
+	return token;
+}
+
+/** The `{ id, roles, session }` that a token signs in, or a 401. */
+export async function authenticate(ctx, token) {
+	if (typeof token !== "string") throw commonRefusals.unauthorized();
+	const session = hashOf(token);
+	const { rows } = await prepared(sql`
+		select users.id, users.roles, sessions.used_at from sessions join users on users.id = sessions.user_id
+		where sessions.token_hash = ${session}`).execute(ctx.db);
+	const [user] = rows;
+	if (!user || user.usedAt <= oldestLiveUse(ctx)) throw commonRefusals.unauthorized();
+
+	const now = ctx.clock.now();
+	if (now - user.usedAt > USE_PRECISION_MS) {
+		await ctx.db
+			.updateTable("sessions")
+			.set({ usedAt: now })
+			.where("tokenHash", "=", session)
+			.execute();
+	}
+	return { id: user.id, roles: user.roles, session };
+}
+
+/** Ends the sessions that a Kysely condition picks, with their sockets on every node. */
+export async function endSessions(ctx, condition) {
+	const ended = await ctx.db
+		.deleteFrom("sessions")
+		.where(condition)
+		.returning("tokenHash")
+		.execute();
+	ctx.afterCommit(() => ctx.realtime?.disconnectSessions(ended.map((row) => row.tokenHash)));
+}
+
+export const endIdleSessions = (ctx) =>
+	endSessions(ctx, (eb) => eb("usedAt", "<=", oldestLiveUse(ctx)));

@@ -1,0 +1,51 @@
+import path from "node:path";
+import { RATES, tryCheck, wholeNumber, won } from "@local-part-time-job/domain";
+import { z } from "zod";
+import { OperatorError } from "./operatorError.js";
+
+const environment = z.object({
+	PORT: wholeNumber(0, 65_535).default(3000),
+	HOST: z.string().default("127.0.0.1"),
+	DATA_DIR: z.string().default("./data"),
+	DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+	MINIMUM_HOURLY_WAGE: won(1, 1_000_000).optional(),
+	RATE_LIMITS: z.enum(["on", "off"]).default("on"),
+	TRUSTED_PROXY: z.string().optional(),
+	LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+	OPERATOR_NAME: z.string().optional(),
+	OPERATOR_CONTACT: z.string().optional(),
+	OPERATOR_FILING_NUMBER: z.string().optional(),
+});
+
+function ratesFrom({ MINIMUM_HOURLY_WAGE: value }) {
+	if (!value) return RATES;
+	const override = { from: "2000-01-01", value, confirmed: true, source: "MINIMUM_HOURLY_WAGE" };
+	return { ...RATES, minimumHourlyWage: [override] };
+}
+
+/** The server's settings from environment variables. An empty variable counts as unset. */
+export function readSettings(variables) {
+	const given = Object.entries(variables).filter(([, text]) => text.trim() !== "");
+	const { value: env, error } = tryCheck(environment, Object.fromEntries(given));
+	if (error) {
+		const lines = Object.entries(error.fields("en")).map(
+			([name, why]) => `Bad setting ${name}: ${why}`,
+		);
+		throw new OperatorError(lines.join("\n"));
+	}
+	return {
+		port: env.PORT,
+		host: env.HOST,
+		dataDir: path.resolve(env.DATA_DIR),
+		databaseUrl: env.DATABASE_URL,
+		rates: ratesFrom(env),
+		rateLimits: env.RATE_LIMITS === "on",
+		trustedProxy: env.TRUSTED_PROXY ?? false,
+		logLevel: env.LOG_LEVEL,
+		operator: {
+			name: env.OPERATOR_NAME ?? null,
+			contact: env.OPERATOR_CONTACT ?? null,
+			filingNumber: env.OPERATOR_FILING_NUMBER ?? null,
+		},
+	};
+}

@@ -1,0 +1,50 @@
+// Valid records, made through the API. Each takes the fields that its test cares about.
+import { randomInt } from "node:crypto";
+import { koreanDate } from "@local-part-time-job/domain";
+
+export const GANGNAM = { lat: 37.497175, lng: 127.027926 };
+
+/** A point on the home grid far from every other test's, so that tests can share a server. */
+export const freshPlace = () => ({ lat: randomInt(-200, 200) / 4, lng: randomInt(-680, 680) / 4 });
+
+export const makeShop = (owner, fields) =>
+	owner.post("/shops", {
+		name: "테스트 카페",
+		category: "cafe",
+		addressText: "서울 강남구 테스트로 1",
+		...GANGNAM,
+		...fields,
+	});
+
+/** An open post. Its shift runs overnight, so a same-day one is open at any hour of `today`. */
+export const makePost = (owner, shop, { today = koreanDate(Date.now()), ...fields } = {}) =>
+	owner.post("/posts", {
+		shopId: shop.id,
+		title: "바리스타 구해요",
+		category: "cafe",
+		period: "long",
+		startDate: today,
+		startTime: "18:00",
+		endTime: "02:00",
+		hourlyWage: 15_000,
+		status: "open",
+		...fields,
+	});
+
+export const makeProfile = (seeker, fields) =>
+	seeker.put("/me/profile", {
+		categories: ["cafe"],
+		periods: ["long"],
+		availableDays: [0, 1, 2, 3, 4, 5, 6],
+		...GANGNAM,
+		radiusKm: 3,
+		visible: true,
+		...fields,
+	});
+
+export const makeResume = (seeker, fields) =>
+	seeker.post("/resumes", {
+		title: "카페 경력 이력서",
+		experiences: [{ shop: "예전 카페", role: "바리스타", months: 14 }],
+		...fields,
+	});

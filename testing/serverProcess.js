@@ -1,0 +1,36 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { createInterface } from "node:readline";
+import { fileURLToPath } from "node:url";
+
+export const CLI = fileURLToPath(new URL("../server/commands/cli.js", import.meta.url));
+
+/**
+ * The shipped command in a process of its own, on a free port unless `env` names one. Fails with
+ * what it printed if it does not start. `stop(signal)` ends it and gives its exit code.
+ */
+export async function startServerProcess(env, command = [CLI, "serve", "--api-only"]) {
+	const child = spawn(process.execPath, command, {
+		env: { PATH: process.env.PATH, PORT: "0", RATE_LIMITS: "off", LOG_LEVEL: "error", ...env },
+		stdio: ["ignore", "pipe", "pipe"],
+	});
+	const closed = once(child, "close").then(([code]) => code);
+	const output = [];
+	createInterface(child.stderr).on("line", (line) => output.push(line));
+
+	const url = await new Promise((resolve, reject) => {
+		createInterface(child.stdout).on("line", (line) => {
+			output.push(line);
+			const address = / is at (http:\/\/[^/\s]+)/.exec(line);
+			if (address) resolve(address[1]);
+		});
+		closed.then((code) =>
+			reject(new Error(`The server exited with ${code}: ${output.join("\n")}`)),
+		);
+	});
+	function stop(signal = "SIGTERM") {
+		child.kill(signal);
+		return closed;
+	}
+	return { url, pid: child.pid, output, stop };
+}

@@ -1,0 +1,38 @@
+import { randomUUID } from "node:crypto";
+import fs from "node:fs";
+import { PGlite } from "@electric-sql/pglite";
+import pg from "pg";
+import { postgresStore } from "../server/platform/database/connect.js";
+import { pgliteStore } from "../server/platform/database/embedded.js";
+
+const EMPTY_CLUSTER = new URL("../node_modules/.cache/empty-cluster.tar", import.meta.url);
+
+/** Loading a saved empty cluster is several times faster than making one. */
+async function inMemory() {
+	if (fs.existsSync(EMPTY_CLUSTER))
+		return PGlite.create({ loadDataDir: new Blob([fs.readFileSync(EMPTY_CLUSTER)]) });
+	const pglite = await PGlite.create();
+	const unfinished = new URL(randomUUID(), EMPTY_CLUSTER);
+	fs.mkdirSync(new URL(".", EMPTY_CLUSTER), { recursive: true });
+	fs.writeFileSync(unfinished, Buffer.from(await (await pglite.dumpDataDir("none")).arrayBuffer()));
+	fs.renameSync(unfinished, EMPTY_CLUSTER);
+	return pglite;
+}
+
+/** Makes an empty database on a PostgreSQL server, and gives its URL. */
+export async function createDatabaseOn(serverUrl) {
+	const name = `test_${randomUUID().replaceAll("-", "")}`;
+	const client = new pg.Client(serverUrl);
+	await client.connect();
+	await client.query(`create database ${name}`);
+	await client.end();
+	return Object.assign(new URL(serverUrl), { pathname: name }).href;
+}
+
+/** An empty store: in memory, or on the PostgreSQL that `npm run test:postgres` started. */
+export async function openTestStore() {
+	const serverUrl = process.env.TEST_POSTGRES_URL;
+	return serverUrl
+		? postgresStore(await createDatabaseOn(serverUrl))
+		: pgliteStore(await inMemory());
+}
