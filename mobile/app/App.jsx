@@ -1,0 +1,33 @@
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ErrorBoundary } from "../components/shared";
+import { ConfirmHost, ToastHost } from "../components/ui";
+import { persistOptions, queryClient } from "../services/queryCache";
+import RootNavigator from "./RootNavigator";
+import ThemeProvider from "./ThemeProvider";
+import { useLaunch } from "./useLaunch";
+
+export default function App() {
+	const isReady = useLaunch();
+	if (!isReady) return null;
+
+	return (
+		<GestureHandlerRootView>
+			<SafeAreaProvider>
+				<KeyboardProvider>
+					<ThemeProvider>
+						<ErrorBoundary>
+							<PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+								<RootNavigator />
+							</PersistQueryClientProvider>
+						</ErrorBoundary>
+						<ConfirmHost />
+						<ToastHost />
+					</ThemeProvider>
+				</KeyboardProvider>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>
+	);
+}

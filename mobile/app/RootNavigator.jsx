@@ -1,0 +1,66 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Suspense } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen, Skeleton } from "../components/ui";
+import { useSessionStore } from "../src/stores/useSessionStore";
+import { useTheme } from "../src/styles/theming";
+import { linking } from "./linking";
+import { SCREENS_BY_STAGE } from "./routes";
+
+const Stack = createNativeStackNavigator();
+
+function stageOf({ token, user }) {
+	if (!token) return "signedOut";
+	return user.activeRole ? "signedIn" : "settingUp";
+}
+
+const whileLoading = ({ children }) => (
+	<Suspense
+		fallback={
+			<Screen scroll>
+				<Skeleton />
+			</Screen>
+		}
+	>
+		{children}
+	</Suspense>
+);
+
+export default function RootNavigator() {
+	const { t } = useTranslation();
+	const { dark, colors } = useTheme();
+	const stage = useSessionStore(stageOf);
+	const theme = {
+		...DefaultTheme,
+		dark,
+		colors: {
+			...DefaultTheme.colors,
+			primary: colors.accent,
+			background: colors.page,
+			card: colors.card,
+			text: colors.text,
+			border: colors.border,
+		},
+	};
+
+	return (
+		<NavigationContainer
+			theme={theme}
+			linking={linking}
+			documentTitle={{ formatter: () => t("common.appName") }}
+		>
+			<Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={whileLoading}>
+				{Object.entries(SCREENS_BY_STAGE[stage]).map(([name, { component }]) => (
+					<Stack.Screen
+						key={name}
+						name={name}
+						navigationKey={stage}
+						component={component}
+						getId={({ params }) => params?.id}
+					/>
+				))}
+			</Stack.Navigator>
+		</NavigationContainer>
+	);
+}

@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "../components/ui";
+import { useUser } from "../src/stores/useSessionStore";
+import { TAB_LABEL } from "../src/styles/themes";
+import { useTheme } from "../src/styles/theming";
+import { TAB_SCREENS } from "./routes/tabs";
+
+const Tabs = createBottomTabNavigator();
+
+export default function TabNavigator() {
+	const { t } = useTranslation();
+	const { colors, size } = useTheme();
+	const { bottom } = useSafeAreaInsets();
+	const role = useUser()?.activeRole;
+	const tabs = Object.entries(TAB_SCREENS).filter(([, tab]) => (tab.role ?? role) === role);
+
+	return (
+		<Tabs.Navigator
+			screenOptions={{
+				headerShown: false,
+				tabBarInactiveTintColor: colors.secondary,
+				tabBarLabelStyle: TAB_LABEL,
+				tabBarAllowFontScaling: false,
+				tabBarStyle: { height: size.touch + TAB_LABEL.lineHeight + bottom },
+			}}
+		>
+			{tabs.map(([name, { component, icon }]) => (
+				<Tabs.Screen
+					key={name}
+					name={name}
+					component={component}
+					options={{
+						title: t(`common.tabs.${name}`),
+						tabBarButtonTestID: `${name} tab`,
+						tabBarIcon: ({ focused }) => (
+							<Icon
+								name={focused ? icon : `${icon}-outline`}
+								size="lg"
+								tone={focused ? "accent" : "secondary"}
+							/>
+						),
+					}}
+				/>
+			))}
+		</Tabs.Navigator>
+	);
+}

@@ -1,0 +1,1 @@
+export const PREMISES_SCREENS = {};

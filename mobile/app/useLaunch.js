@@ -1,0 +1,26 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { loadAsync } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, useState } from "react";
+import { config as configureZod } from "zod";
+import { restoreSession } from "../services/sessionService";
+import "../src/locales/i18n";
+import { restoreStores } from "../src/stores";
+
+// zod would otherwise try to compile code, which the browser's content security policy forbids.
+configureZod({ jitless: true });
+SplashScreen.preventAutoHideAsync();
+
+/** False, behind the splash screen, until what the device stored has been read. */
+export function useLaunch() {
+	const [isReady, setReady] = useState(false);
+	useEffect(() => {
+		Promise.allSettled([restoreStores().then(restoreSession), loadAsync(Ionicons.font)]).then(
+			() => {
+				setReady(true);
+				SplashScreen.hide();
+			},
+		);
+	}, []);
+	return isReady;
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import { Icon, Stack, Text } from "../ui";
+
+/** What surrounds every field: its label, then its error or hint, and a `counter`. */
+export default function FieldFrame({
+	label,
+	icon,
+	optional,
+	hint,
+	error,
+	counter,
+	grow,
+	children,
+}) {
+	const { t } = useTranslation();
+	const message = firstMessage(error);
+	return (
+		<Stack gap="xs" grow={grow}>
+			{label ? (
+				<Stack row gap="xs">
+					{icon && <Icon name={icon} size="sm" tone="accent" />}
+					<Text variant="label">{label}</Text>
+					{optional && (
+						<Text variant="caption" tone="muted">
+							({t("common.optional")})
+						</Text>
+					)}
+				</Stack>
+			) : null}
+			{children}
+			{message || hint || counter ? (
+				<Stack row align="flex-start">
+					<Text
+						role={message ? "alert" : undefined}
+						variant="caption"
+						tone={message ? "error" : "secondary"}
+						grow
+					>
+						{message ?? hint}
+					</Text>
+					{counter}
+				</Stack>
+			) : null}
+		</Stack>
+	);
+}
+
+/** A list field's problem may belong to one of its items. */
+const firstMessage = (error) => (Array.isArray(error) ? error.find(Boolean) : error)?.message;

@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { Button, Screen } from "../ui";
+
+/** A screen that is one form. It asks before losing changes; its default `footer` is Save. */
+export default function FormScreen({ form, submitLabel, footer, ...screen }) {
+	const { t } = useTranslation();
+	useLeaveGuard(form);
+	const save = (
+		<Button
+			grow
+			label={submitLabel ?? t("common.save")}
+			busy={form.pending}
+			onPress={form.submit}
+		/>
+	);
+	return <Screen scroll footer={footer ?? save} {...screen} />;
+}

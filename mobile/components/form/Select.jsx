@@ -1,0 +1,72 @@
+import { Picker } from "@react-native-picker/picker";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, View } from "react-native";
+import { useTheme } from "../../src/styles/theming";
+import { Button, Dialog, useFieldBox } from "../ui";
+import FieldButton from "./FieldButton";
+
+/** Pickers carry only text reliably, so this stands for null. */
+const NONE = "";
+
+/** The platform's Picker: a drop-down, or on iOS a wheel in a sheet. `optional` allows none. */
+export default function Select({ label, options, value, onChange, optional, invalid }) {
+	const { t } = useTranslation();
+	const { colors, size } = useTheme();
+	const field = useFieldBox();
+	const [isOpen, setOpen] = useState(false);
+	const chosen = options.find((option) => option.value === value);
+	const blank = { value: NONE, label: t(optional ? "common.notSet" : "common.choose") };
+
+	const picker = (props) => (
+		<Picker
+			testID={`${label} picker`}
+			aria-label={label}
+			selectedValue={String(chosen?.value ?? NONE)}
+			onValueChange={(picked) =>
+				onChange(options.find((option) => String(option.value) === picked)?.value ?? null)
+			}
+			{...props}
+		>
+			{(optional || !chosen ? [blank, ...options] : options).map((option) => (
+				<Picker.Item key={option.value} label={option.label} value={String(option.value)} />
+			))}
+		</Picker>
+	);
+
+	if (Platform.OS === "web")
+		return picker({ style: [field.box, field.text, invalid && field.invalid] });
+	if (Platform.OS === "android") {
+		return (
+			<View style={[field.box, { paddingHorizontal: 0 }, invalid && field.invalid]}>
+				{picker({
+					prompt: label,
+					dropdownIconColor: colors.secondary,
+					style: { color: colors.text, minHeight: size.control },
+				})}
+			</View>
+		);
+	}
+	const close = () => setOpen(false);
+	return (
+		<>
+			<FieldButton
+				label={label}
+				text={chosen?.label}
+				icon="chevron-down"
+				invalid={invalid}
+				onPress={() => setOpen(true)}
+			/>
+			{isOpen && (
+				<Dialog
+					sheet
+					title={label}
+					onClose={close}
+					footer={<Button grow label={t("common.done")} onPress={close} />}
+				>
+					{picker({ itemStyle: { color: colors.text } })}
+				</Dialog>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,10 @@
+export { default as ChipsField } from "./ChipsField";
+export { default as DateTimeField } from "./DateTimeField";
+export { default as FieldButton } from "./FieldButton";
+export { default as FieldFrame } from "./FieldFrame";
+export { default as FormScreen } from "./FormScreen";
+export { default as PickerField } from "./PickerField";
+export { default as PillsField } from "./PillsField";
+export { default as Select } from "./Select";
+export { default as SwitchField } from "./SwitchField";
+export { default as TextField } from "./TextField";

@@ -1,0 +1,41 @@
+import { formatKorean, koreanDate } from "@local-part-time-job/domain";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { formatDate, today } from "../../utils/format";
+import { Banner, Button } from "../ui";
+
+const SLOW_MS = 1500;
+
+function useHasLasted(isOn, ms) {
+	const [hasLasted, setHasLasted] = useState(false);
+	useEffect(() => {
+		if (!isOn) return;
+		const timer = setTimeout(setHasLasted, ms, true);
+		return () => {
+			clearTimeout(timer);
+			setHasLasted(false);
+		};
+	}, [isOn, ms]);
+	return hasLasted;
+}
+
+/** Says how old a query's data is, whenever the server is slow, failing or out of reach. */
+export default function LastUpdated({ query }) {
+	const { t } = useTranslation();
+	const isSlow = useHasLasted(query.isFetching, SLOW_MS);
+	if (!query.dataUpdatedAt || !(isSlow || query.isPaused || query.isError)) return null;
+
+	const date = koreanDate(query.dataUpdatedAt);
+	const when = `${date === today() ? t("common.date.today") : formatDate(date)} ${formatKorean(query.dataUpdatedAt, "HH:mm")}`;
+	return (
+		<Banner
+			hue="slate"
+			icon={isSlow ? "time-outline" : "cloud-offline-outline"}
+			message={t("common.lastUpdated", { when })}
+		>
+			{query.isError && !query.isFetching && !query.isPaused && (
+				<Button kind="link" label={t("common.retry")} onPress={query.refetch} />
+			)}
+		</Banner>
+	);
+}

@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import { Button, EmptyState, Skeleton } from "../ui";
+
+/** Whether a query has data to show. What the server now refuses is not shown from the cache. */
+export const hasData = ({ data, error }) =>
+	data !== undefined && error?.status !== 404 && error?.status !== 403;
+
+/** Stands in for a query that has no data: a skeleton, or what went wrong and a way to retry. */
+export default function QueryFallback({ query }) {
+	const { t } = useTranslation();
+	if (!query.isError && !query.isPaused) return <Skeleton />;
+	const isGone = query.error?.status === 404;
+	return (
+		<EmptyState
+			icon={isGone ? "eye-off-outline" : "cloud-offline-outline"}
+			title={t("common.loadFailed")}
+			hint={query.isPaused ? t("common.offline") : query.error.message}
+		>
+			{!isGone && <Button kind="quiet" label={t("common.retry")} onPress={query.refetch} />}
+		</EmptyState>
+	);
+}

@@ -1,0 +1,101 @@
+import { onlineManager } from "@tanstack/react-query";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+	ActivityIndicator,
+	FlatList,
+	RefreshControl,
+	useWindowDimensions,
+	View,
+} from "react-native";
+import { makeStyles, useTheme } from "../../src/styles/theming";
+import LastUpdated from "./LastUpdated";
+import QueryFallback, { hasData } from "./QueryFallback";
+
+const idOf = (item) => item.id;
+
+/**
+ * A query whose `data` is a list, with its loading, failed and `empty` states, pull-to-refresh and
+ * endless scroll. `row` is a memoised component that takes `item` and whatever is in `rowProps`.
+ */
+export default function QueryList({
+	query,
+	row: Row,
+	rowProps,
+	keyOf = idOf,
+	header,
+	empty,
+	onRefresh,
+	...list
+}) {
+	const { t } = useTranslation();
+	const { colors, size } = useTheme();
+	const styles = useStyles();
+	const columns = useWindowDimensions().width >= size.twoColumnsFrom ? 2 : 1;
+	const [isPulling, setPulling] = useState(false);
+
+	async function refresh() {
+		setPulling(true);
+		// Offline a refetch waits for the network, which the spinner should not.
+		await Promise.all([onRefresh?.(), onlineManager.isOnline() && query.refetch()]);
+		setPulling(false);
+	}
+
+	function loadMore() {
+		if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+	}
+
+	const cell = columns > 1 ? styles.half : undefined;
+	const renderItem = useCallback(
+		({ item }) => (
+			<View style={cell}>
+				<Row item={item} {...rowProps} />
+			</View>
+		),
+		[Row, rowProps, cell],
+	);
+
+	return (
+		<FlatList
+			key={columns}
+			testID="list"
+			tabIndex={0}
+			data={hasData(query) ? query.data : []}
+			numColumns={columns}
+			keyExtractor={keyOf}
+			renderItem={renderItem}
+			initialNumToRender={6}
+			maxToRenderPerBatch={4}
+			windowSize={7}
+			onEndReached={loadMore}
+			onEndReachedThreshold={2}
+			keyboardShouldPersistTaps="handled"
+			refreshControl={
+				<RefreshControl refreshing={isPulling} onRefresh={refresh} tintColor={colors.accent} />
+			}
+			ListHeaderComponent={
+				<View style={styles.header}>
+					{header}
+					<LastUpdated query={query} />
+				</View>
+			}
+			ListEmptyComponent={hasData(query) ? empty : <QueryFallback query={query} />}
+			ListFooterComponent={
+				query.isFetchingNextPage ? (
+					<ActivityIndicator aria-label={t("common.loading")} color={colors.accent} />
+				) : null
+			}
+			columnWrapperStyle={columns > 1 ? styles.pair : undefined}
+			contentContainerStyle={styles.content}
+			{...list}
+		/>
+	);
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+	// The foot stays clear of a floating button.
+	content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: size.fab + space.xxxl },
+	header: { gap: space.md },
+	pair: { justifyContent: "space-between" },
+	half: { width: "49%" },
+}));

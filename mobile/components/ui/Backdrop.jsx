@@ -1,0 +1,32 @@
+import { memo, useId } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
+import { useTheme } from "../../src/styles/theming";
+
+const GLOWS = [
+	{ hue: "amber", opacity: 0.12, cx: "10%", cy: "0%", r: 320 },
+	{ hue: "sky", opacity: 0.08, cx: "100%", cy: "100%", r: 260 },
+];
+
+/** Two soft glows on the page colour. */
+export default memo(function Backdrop() {
+	const { hues } = useTheme();
+	const id = useId();
+	return (
+		<View aria-hidden style={StyleSheet.absoluteFill}>
+			<Svg width="100%" height="100%">
+				<Defs>
+					{GLOWS.map(({ hue, opacity }) => (
+						<RadialGradient key={hue} id={id + hue}>
+							<Stop offset="0" stopColor={hues[hue].solid} stopOpacity={opacity} />
+							<Stop offset="1" stopColor={hues[hue].solid} stopOpacity={0} />
+						</RadialGradient>
+					))}
+				</Defs>
+				{GLOWS.map(({ hue, cx, cy, r }) => (
+					<Circle key={hue} cx={cx} cy={cy} r={r} fill={`url(#${id}${hue})`} />
+				))}
+			</Svg>
+		</View>
+	);
+});

@@ -1,0 +1,68 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { makeStyles, useTheme } from "../../src/styles/theming";
+import Icon from "./Icon";
+import Tappable from "./Tappable";
+import Text from "./Text";
+
+const KINDS = {
+	primary: { gradient: "accent", tone: "onAccent" },
+	danger: { gradient: "danger", tone: "onDanger" },
+	quiet: { tone: "text" },
+	link: { tone: "accent" },
+	dashed: { tone: "accent" },
+};
+
+/** `grow` shares a row with its neighbours; `busy` shows a spinner and ignores taps. */
+export default function Button({ label, icon, kind = "primary", grow, busy, disabled, ...props }) {
+	const { gradients, colors } = useTheme();
+	const styles = useStyles();
+	const { gradient, tone } = KINDS[kind];
+
+	return (
+		<Tappable
+			label={label}
+			disabled={disabled || busy}
+			aria-busy={busy}
+			style={[styles.button, styles[kind], grow && styles.grow]}
+			{...props}
+		>
+			{gradient && (
+				<LinearGradient
+					colors={gradients[gradient]}
+					start={{ x: 0, y: 0 }}
+					end={{ x: 1, y: 0 }}
+					style={StyleSheet.absoluteFill}
+				/>
+			)}
+			{busy ? (
+				<ActivityIndicator aria-hidden color={colors[tone]} />
+			) : (
+				icon && <Icon name={icon} tone={tone} />
+			)}
+			<Text variant="label" tone={tone} center>
+				{label}
+			</Text>
+		</Tappable>
+	);
+}
+
+const useStyles = makeStyles(({ colors, gradients, radius, size, space }) => ({
+	button: {
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: space.sm,
+		minHeight: size.control,
+		paddingHorizontal: space.md,
+		paddingVertical: space.sm,
+		borderRadius: radius.lg,
+		overflow: "hidden",
+	},
+	grow: { flex: 1 },
+	primary: { backgroundColor: gradients.accent[0] },
+	danger: { backgroundColor: gradients.danger[0] },
+	quiet: { backgroundColor: colors.raised, borderWidth: size.hairline, borderColor: colors.border },
+	link: { minHeight: size.touch, paddingHorizontal: space.sm },
+	dashed: { borderWidth: size.hairline, borderStyle: "dashed", borderColor: colors.outline },
+}));

@@ -1,0 +1,50 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { View } from "react-native";
+import { makeStyles, useTheme } from "../../src/styles/theming";
+import Tappable from "./Tappable";
+
+/**
+ * A list item, with its status as a strip of `hue` along the top. `actions` sit beneath the
+ * tappable part, since one button may not hold another.
+ */
+export default function Card({ hue = "amber", onPress, actions, children, ...props }) {
+	const { hues } = useTheme();
+	const styles = useStyles();
+	const Body = onPress ? Tappable : View;
+	return (
+		<View style={styles.card} {...props}>
+			<LinearGradient
+				colors={[hues[hue].solid, hues[hue].rim]}
+				start={{ x: 0, y: 0 }}
+				end={{ x: 1, y: 0 }}
+				style={styles.strip}
+			/>
+			<Body onPress={onPress} style={styles.body}>
+				{children}
+			</Body>
+			{actions ? <View style={styles.actions}>{actions}</View> : null}
+		</View>
+	);
+}
+
+const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
+	card: {
+		overflow: "hidden",
+		borderRadius: radius.card,
+		borderWidth: size.hairline,
+		borderColor: colors.border,
+		backgroundColor: colors.card,
+		boxShadow: shadows.card,
+	},
+	strip: { height: size.strip },
+	body: { gap: space.sm, padding: space.lg },
+	actions: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		gap: space.sm,
+		padding: space.md,
+		borderTopWidth: size.hairline,
+		borderTopColor: colors.border,
+	},
+}));

@@ -1,0 +1,93 @@
+import { useTranslation } from "react-i18next";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { makeStyles, useTheme } from "../../src/styles/theming";
+import IconButton from "./IconButton";
+import Text from "./Text";
+import ToastHost from "./ToastHost";
+
+/** The modal that Dialog and ConfirmHost both draw. */
+export default function DialogFrame({ title, onClose, footer, sheet, overlay, children }) {
+	const { t } = useTranslation();
+	const { space } = useTheme();
+	const styles = useStyles();
+	const { top, bottom } = useSafeAreaInsets();
+
+	return (
+		<Modal
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			animationType="fade"
+			aria-label={title}
+			onRequestClose={onClose}
+		>
+			<Pressable
+				aria-hidden
+				tabIndex={-1}
+				onPress={onClose}
+				style={[StyleSheet.absoluteFill, styles.scrim]}
+			/>
+			<KeyboardAvoidingView
+				behavior="padding"
+				style={[styles.stage, sheet && styles.sheetStage, { marginTop: top + space.xxl }]}
+			>
+				<View
+					style={[
+						styles.dialog,
+						sheet
+							? [styles.sheet, { paddingBottom: bottom }]
+							: [styles.centred, { marginBottom: bottom + space.xxl }],
+					]}
+				>
+					<View style={styles.header}>
+						<Text role="heading" variant="title" grow>
+							{title}
+						</Text>
+						<IconButton icon="close" tone="secondary" label={t("common.close")} onPress={onClose} />
+					</View>
+					<ScrollView
+						keyboardShouldPersistTaps="handled"
+						style={styles.scroll}
+						contentContainerStyle={styles.body}
+					>
+						{children}
+					</ScrollView>
+					{footer ? <View style={styles.footer}>{footer}</View> : null}
+				</View>
+			</KeyboardAvoidingView>
+			<ToastHost />
+			{overlay}
+		</Modal>
+	);
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+	scrim: { backgroundColor: colors.scrim },
+	stage: { flex: 1, alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
+	sheetStage: { justifyContent: "flex-end" },
+	dialog: {
+		flexShrink: 1,
+		borderWidth: size.hairline,
+		borderColor: colors.border,
+		backgroundColor: colors.card,
+	},
+	centred: { width: "90%", maxWidth: size.dialog, borderRadius: radius.sheet },
+	sheet: {
+		width: "100%",
+		maxWidth: size.twoColumnsFrom,
+		borderTopLeftRadius: radius.sheet,
+		borderTopRightRadius: radius.sheet,
+	},
+	header: { flexDirection: "row", alignItems: "center", paddingLeft: space.lg, padding: space.sm },
+	scroll: { flexGrow: 0 },
+	body: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.lg },
+	footer: {
+		flexDirection: "row",
+		gap: space.md,
+		padding: space.lg,
+		borderTopWidth: size.hairline,
+		borderTopColor: colors.border,
+	},
+}));

@@ -1,0 +1,42 @@
+import { View } from "react-native";
+import { makeStyles } from "../../src/styles/theming";
+import Icon from "./Icon";
+import Text from "./Text";
+
+/** Says why there is nothing here. `children` are what to do next. */
+export default function EmptyState({ icon, title, hint, children }) {
+	const styles = useStyles();
+	return (
+		<View style={styles.empty}>
+			<View style={styles.emblem}>
+				<Icon name={icon} size="xl" />
+			</View>
+			<Text variant="heading" center>
+				{title}
+			</Text>
+			{hint ? (
+				<Text tone="secondary" center>
+					{hint}
+				</Text>
+			) : null}
+			{children}
+		</View>
+	);
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+	empty: {
+		alignItems: "center",
+		gap: space.md,
+		paddingVertical: space.xxxl,
+		paddingHorizontal: space.lg,
+	},
+	emblem: {
+		width: size.emblem,
+		height: size.emblem,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: radius.full,
+		backgroundColor: colors.raised,
+	},
+}));

@@ -1,0 +1,15 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useTheme } from "../../src/styles/theming";
+
+/** An Ionicon. It is decoration: whatever it stands for needs a label of its own. */
+export default function Icon({ name, size = "md", tone = "secondary", hue }) {
+	const { icon, colors, hues } = useTheme();
+	return (
+		<Ionicons
+			aria-hidden
+			name={name}
+			size={icon[size]}
+			color={hue ? hues[hue].text : colors[tone]}
+		/>
+	);
+}

@@ -1,0 +1,25 @@
+import { View } from "react-native";
+import { makeStyles } from "../../src/styles/theming";
+import CountBadge from "./CountBadge";
+import Icon from "./Icon";
+import Tappable from "./Tappable";
+
+export default function IconButton({ icon, label, tone = "text", count, filled, ...props }) {
+	const styles = useStyles();
+	return (
+		<Tappable label={label} style={[styles.button, filled && styles.filled]} {...props}>
+			<Icon name={icon} size="lg" tone={tone} />
+			{count > 0 && (
+				<View style={styles.count}>
+					<CountBadge count={count} />
+				</View>
+			)}
+		</Tappable>
+	);
+}
+
+const useStyles = makeStyles(({ colors, radius, size }) => ({
+	button: { alignItems: "center", justifyContent: "center", borderRadius: radius.full },
+	filled: { backgroundColor: colors.card, borderWidth: size.hairline, borderColor: colors.border },
+	count: { position: "absolute", top: 0, right: 0 },
+}));

@@ -1,0 +1,104 @@
+import { useState } from "react";
+import { ScrollView, View } from "react-native";
+import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
+import { makeStyles, useTheme } from "../../src/styles/theming";
+import Icon from "./Icon";
+import Tappable from "./Tappable";
+import Text from "./Text";
+
+const SPRING = { duration: 250, dampingRatio: 0.8 };
+
+function Highlight({ frame, hue }) {
+	const { hues } = useTheme();
+	const styles = useStyles();
+	const slide = useAnimatedStyle(
+		() => ({ left: withSpring(frame.x, SPRING), width: withSpring(frame.width, SPRING) }),
+		[frame],
+	);
+	return (
+		<Animated.View
+			style={[
+				styles.highlight,
+				{ backgroundColor: hues[hue].tint, borderColor: hues[hue].rim },
+				slide,
+			]}
+		/>
+	);
+}
+
+/** A choice of exactly one of `options`, marked by a highlight that slides to it. */
+export default function Pills({ label, options, value, onChange }) {
+	const styles = useStyles();
+	const [frames, setFrames] = useState({});
+	const chosenIndex = options.findIndex((option) => option.value === value);
+
+	return (
+		<View style={styles.track}>
+			<ScrollView
+				horizontal
+				showsHorizontalScrollIndicator={false}
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={styles.fill}
+			>
+				<View role="radiogroup" aria-label={label} style={styles.pills}>
+					{frames[chosenIndex] && (
+						<Highlight frame={frames[chosenIndex]} hue={options[chosenIndex].hue ?? "amber"} />
+					)}
+					{options.map((option, index) => {
+						const hue = index === chosenIndex ? (option.hue ?? "amber") : undefined;
+						return (
+							<Tappable
+								key={String(option.value)}
+								role="radio"
+								label={option.label}
+								aria-checked={index === chosenIndex}
+								onPress={() => onChange(option.value)}
+								onLayout={({ nativeEvent: { layout } }) =>
+									setFrames((known) => ({
+										...known,
+										[index]: { x: layout.x, width: layout.width },
+									}))
+								}
+								style={styles.pill}
+							>
+								{option.icon && <Icon name={option.icon} size="sm" hue={hue} />}
+								<Text variant="caption" tone="secondary" hue={hue} style={styles.label}>
+									{option.label}
+								</Text>
+							</Tappable>
+						);
+					})}
+				</View>
+			</ScrollView>
+		</View>
+	);
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+	track: {
+		overflow: "hidden",
+		padding: space.xxs,
+		borderRadius: radius.card,
+		borderWidth: size.hairline,
+		borderColor: colors.border,
+		backgroundColor: colors.card,
+	},
+	fill: { flexGrow: 1 },
+	pills: { flexGrow: 1, flexDirection: "row" },
+	pill: {
+		flexGrow: 1,
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: space.xs,
+		paddingHorizontal: space.sm,
+	},
+	label: { fontWeight: "700" },
+	highlight: {
+		position: "absolute",
+		top: 0,
+		bottom: 0,
+		borderRadius: radius.xl,
+		borderWidth: 2 * size.hairline,
+	},
+}));

@@ -1,0 +1,97 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
+import { use } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import {
+	KeyboardAvoidingView,
+	KeyboardAwareScrollView,
+	KeyboardStickyView,
+} from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { makeStyles, useTheme } from "../../src/styles/theming";
+import Backdrop from "./Backdrop";
+import IconButton from "./IconButton";
+import Text from "./Text";
+
+/**
+ * The frame of every screen, clear of the system bars and the keyboard.
+ *
+ * - `actions` sit at the end of the title; `top` stays beneath it; `footer` is a row of buttons.
+ * - With `scroll` the children scroll, padded and spaced, and go back to the top when
+ *   `scrollKey` changes. Without it they fill the space, as a list does.
+ */
+export default function Screen({ title, actions, top, footer, scroll, scrollKey, children }) {
+	const { t } = useTranslation();
+	const { size, space } = useTheme();
+	const styles = useStyles();
+	const navigation = useNavigation();
+	const insets = useSafeAreaInsets();
+	const isTab = use(BottomTabBarHeightContext) !== undefined;
+	const hasBack = !isTab && navigation.canGoBack();
+	const bottom = isTab ? 0 : insets.bottom;
+	const footerRow = footer ? <View style={styles.footer}>{footer}</View> : null;
+
+	return (
+		<View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottom }]}>
+			<Backdrop />
+			<KeyboardAvoidingView enabled={!scroll} behavior="padding" style={styles.page}>
+				<View style={[styles.header, hasBack && styles.headerWithBack]}>
+					{hasBack && (
+						<IconButton icon="chevron-back" label={t("common.back")} onPress={navigation.goBack} />
+					)}
+					<Text role="heading" variant={isTab ? "display" : "title"} numberOfLines={2} grow>
+						{title}
+					</Text>
+					{actions}
+				</View>
+				{top ? <View style={styles.top}>{top}</View> : null}
+				{scroll ? (
+					<>
+						<KeyboardAwareScrollView
+							key={scrollKey}
+							tabIndex={0}
+							bottomOffset={size.control + 3 * space.lg}
+							keyboardShouldPersistTaps="handled"
+							contentContainerStyle={styles.content}
+						>
+							{children}
+						</KeyboardAwareScrollView>
+						<KeyboardStickyView offset={{ opened: bottom }}>{footerRow}</KeyboardStickyView>
+					</>
+				) : (
+					<>
+						<View style={styles.fill}>{children}</View>
+						{footerRow}
+					</>
+				)}
+			</KeyboardAvoidingView>
+		</View>
+	);
+}
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+	screen: { flex: 1, backgroundColor: colors.page },
+	page: { flex: 1, width: "100%", maxWidth: size.page, alignSelf: "center" },
+	header: {
+		flexDirection: "row",
+		alignItems: "center",
+		minHeight: size.fab,
+		paddingLeft: space.lg,
+		paddingRight: space.sm,
+	},
+	headerWithBack: { paddingLeft: space.xs },
+	top: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+	fill: { flex: 1 },
+	content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.xs },
+	footer: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: space.sm,
+		paddingHorizontal: space.lg,
+		paddingVertical: space.md,
+		borderTopWidth: size.hairline,
+		borderTopColor: colors.border,
+		backgroundColor: colors.card,
+	},
+}));

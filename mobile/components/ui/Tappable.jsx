@@ -1,0 +1,26 @@
+import { Pressable } from "react-native";
+import { useTheme } from "../../src/styles/theming";
+
+/**
+ * Anything that can be tapped: it has a role, is large enough for a thumb and dims when pressed.
+ * `onPress` gets no event, so a handler that takes an argument can be passed as it is.
+ */
+export default function Tappable({ role = "button", label, onPress, disabled, style, ...props }) {
+	const { opacity, size } = useTheme();
+	const look = ({ pressed }) => [
+		{ minHeight: size.touch, minWidth: size.touch },
+		style,
+		pressed && { opacity: opacity.pressed },
+		disabled && { opacity: opacity.disabled },
+	];
+	return (
+		<Pressable
+			role={role}
+			aria-label={label}
+			disabled={disabled}
+			onPress={() => onPress()}
+			style={look}
+			{...props}
+		/>
+	);
+}

@@ -1,0 +1,79 @@
+import { BlurView } from "expo-blur";
+import { useEffect } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { hideToast } from "../../src/stores/useToastStore";
+import { fade } from "../../src/styles/themes";
+import { makeStyles, useTheme } from "../../src/styles/theming";
+import { buzz } from "../../utils/haptics";
+import Icon from "./Icon";
+import Stack from "./Stack";
+import Tappable from "./Tappable";
+import Text from "./Text";
+
+const TONES = {
+	success: { hue: "green", icon: "checkmark-circle", stayMs: 2500 },
+	error: { hue: "rose", icon: "alert-circle", stayMs: 5000 },
+	info: { hue: "amber", icon: "notifications", stayMs: 5000 },
+};
+
+/** A toast with nothing to open lets taps through, so it never blocks the header beneath it. */
+export default function Toast({ toast }) {
+	const { dark, hues, size, space } = useTheme();
+	const styles = useStyles();
+	const width = Math.min(useWindowDimensions().width - 2 * space.lg, size.dialog);
+	const { hue, icon, stayMs } = TONES[toast.tone];
+
+	useEffect(() => {
+		buzz(toast.tone);
+		const timer = setTimeout(hideToast, stayMs);
+		return () => clearTimeout(timer);
+	}, [toast, stayMs]);
+
+	function open() {
+		hideToast();
+		toast.onPress();
+	}
+	const Body = toast.onPress ? Tappable : View;
+
+	return (
+		<View
+			role="alert"
+			style={[
+				styles.toast,
+				{ width, borderColor: hues[hue].solid, pointerEvents: toast.onPress ? "auto" : "none" },
+			]}
+		>
+			<BlurView tint={dark ? "dark" : "light"} style={StyleSheet.absoluteFill} />
+			<Body onPress={toast.onPress && open} style={styles.body}>
+				<Icon name={icon} size="lg" hue={hue} />
+				<Stack grow gap="xxs">
+					{toast.title ? (
+						<Text variant="label" numberOfLines={1}>
+							{toast.title}
+						</Text>
+					) : null}
+					<Text variant="caption" numberOfLines={4}>
+						{toast.message}
+					</Text>
+				</Stack>
+			</Body>
+		</View>
+	);
+}
+
+const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
+	toast: {
+		marginTop: space.sm,
+		overflow: "hidden",
+		borderRadius: radius.lg,
+		borderWidth: size.hairline,
+		boxShadow: shadows.card,
+	},
+	body: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: space.md,
+		padding: space.md,
+		backgroundColor: fade(colors.raised, 0.94),
+	},
+}));

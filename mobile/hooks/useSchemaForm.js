@@ -1,0 +1,62 @@
+import { tryCheck } from "@local-part-time-job/domain";
+import { useRef } from "react";
+import { set, useForm } from "react-hook-form";
+import i18n from "../src/locales/i18n";
+import { showToast } from "../src/stores/useToastStore";
+import { useAction } from "./useAction";
+
+const resolverFor = (schema) => (values) => {
+	const { value, error } = tryCheck(schema, values);
+	if (!error) return { values: value, errors: {} };
+	const errors = {};
+	for (const [field, message] of Object.entries(error.fields(i18n.language)))
+		set(errors, field, { type: "schema", message });
+	return { values: {}, errors };
+};
+
+/**
+ * A react-hook-form checked by the same domain schema as the route that it calls. Problems found
+ * by either appear beside their fields, and the form keeps its contents.
+ *
+ * `save(values, extra)` gets the clean values and whatever was passed to `form.submit(extra)`.
+ * `onInvalid(fields)` hears which fields are at fault. The other options are `useAction`'s.
+ */
+export function useSchemaForm({
+	schema,
+	defaultValues,
+	save,
+	onDone,
+	onRefused,
+	onInvalid,
+	...options
+}) {
+	const form = useForm({ defaultValues, resolver: resolverFor(schema) });
+	const saved = useRef(false);
+
+	function showFieldProblems({ fields = {} }) {
+		for (const [field, message] of Object.entries(fields))
+			form.setError(field, { type: "server", message }, { shouldFocus: true });
+		if (Object.keys(fields).length > 0) onInvalid?.(Object.keys(fields));
+	}
+
+	const action = useAction(({ values, extra }) => save(values, extra), {
+		...options,
+		onDone(result) {
+			saved.current = true;
+			onDone?.(result);
+		},
+		onRefused: (error) => onRefused?.(error) || showFieldProblems(error),
+	});
+
+	function pointOut(errors) {
+		showToast("error", i18n.t("common.checkFields"));
+		onInvalid?.(Object.keys(errors));
+	}
+
+	return {
+		...form,
+		submit: (extra) => form.handleSubmit((values) => action.run({ values, extra }), pointOut)(),
+		pending: action.pending,
+		wasSaved: () => saved.current,
+	};
+}

@@ -1,0 +1,32 @@
+// Expo's own fetch is a stub under Jest; this keeps Node's, which reaches the real server.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+
+const UNCOMPILED =
+	"react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry|@rnmapbox|@notifee|@gluestack-ui|supercluster|kdbush";
+
+const project = (platform) => ({
+	displayName: platform,
+	preset: `jest-expo/${platform}`,
+	rootDir: __dirname,
+	roots: ["<rootDir>/tests"],
+	testMatch: ["**/*.test.js?(x)"],
+	setupFiles: [
+		"react-native-gesture-handler/jestSetup",
+		"<rootDir>/tests/support/nativeModules.js",
+	],
+	setupFilesAfterEnv: ["<rootDir>/tests/support/eachTest.js"],
+	transformIgnorePatterns: [
+		`/node_modules/(?!(${UNCOMPILED}))`,
+		"/node_modules/react-native-reanimated/plugin/",
+		"/node_modules/@react-native/babel-preset/",
+	],
+});
+
+module.exports = {
+	projects: [project("ios"), project("android")],
+	globalSetup: "<rootDir>/tests/support/startServer.js",
+	globalTeardown: "<rootDir>/tests/support/stopServer.js",
+	maxWorkers: Math.min(3, require("node:os").availableParallelism()),
+	workerIdleMemoryLimit: "1500MB",
+	testTimeout: 180_000,
+};

@@ -1,0 +1,3 @@
+import { api } from "./httpClient";
+
+export const fetchConfig = () => api.get("/config");

@@ -1,0 +1,66 @@
+import { SERVER_URL } from "../src/config/server";
+import i18n from "../src/locales/i18n";
+import { useSessionStore } from "../src/stores/useSessionStore";
+import { expireSession } from "./sessionService";
+
+const TIMEOUT_MS = 15_000;
+
+/** A call that failed, with a `message` fit to show. `status` is 0 if no answer came. */
+export class ApiError extends Error {
+	constructor(status, { code, message, fields }) {
+		super(message);
+		Object.assign(this, { status, code, fields });
+	}
+}
+
+export const unreachable = () =>
+	new ApiError(0, { code: "unreachable", message: i18n.t("common.unreachable") });
+
+/** Empty values are left out, and lists are joined with commas. */
+function queryString(query = {}) {
+	const pairs = Object.entries(query).filter(([, value]) => value != null && String(value) !== "");
+	return pairs.length > 0
+		? `?${new URLSearchParams(pairs.map(([name, value]) => [name, String(value)]))}`
+		: "";
+}
+
+export function requestHeaders() {
+	const { token } = useSessionStore.getState();
+	return { "accept-language": i18n.language, ...(token && { authorization: `Bearer ${token}` }) };
+}
+
+async function exchange(method, path, body) {
+	const timeout = new AbortController();
+	const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+	try {
+		const response = await fetch(`${SERVER_URL}/api${path}`, {
+			method,
+			signal: timeout.signal,
+			headers: { ...requestHeaders(), ...(body && { "content-type": "application/json" }) },
+			body: body && JSON.stringify(body),
+		});
+		const text = await response.text();
+		return { status: response.status, answer: text ? JSON.parse(text) : null };
+	} catch {
+		// An answer that is not JSON came from a proxy or a captive portal, not from our server.
+		throw unreachable();
+	} finally {
+		clearTimeout(timer);
+	}
+}
+
+async function request(method, path, body) {
+	const { token } = useSessionStore.getState();
+	const { status, answer } = await exchange(method, path, body);
+	if (status < 400) return answer;
+	if (!answer?.error?.code) throw unreachable();
+	if (answer.error.code === "unauthorized") await expireSession(token);
+	throw new ApiError(status, answer.error);
+}
+
+export const api = {
+	get: (path, query) => request("GET", path + queryString(query)),
+	post: (path, body) => request("POST", path, body),
+	put: (path, body) => request("PUT", path, body),
+	delete: (path) => request("DELETE", path),
+};

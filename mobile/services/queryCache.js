@@ -1,0 +1,77 @@
+// What the server last said, kept on the device so that every list opens with no signal.
+import { DAY_MS } from "@local-part-time-job/domain";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import NetInfo from "@react-native-community/netinfo";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
+import { AppState } from "react-native";
+import { onUserLeft } from "../src/stores/useSessionStore";
+
+/** Raise it when an answer's shape changes: the cache is then dropped and fetched again. */
+const CACHE_VERSION = "1";
+const KEPT_MS = 14 * DAY_MS;
+/** Android cannot read back a stored value of more than about 2 MB. */
+const KEPT_QUERIES = 60;
+
+export const queryClient = new QueryClient({
+	defaultOptions: {
+		queries: {
+			gcTime: KEPT_MS,
+			// A refusal would only be repeated.
+			retry: (failures, error) => failures < 2 && (error.status === 0 || error.status >= 500),
+		},
+	},
+});
+
+/** Of a paged list, only the first page is worth keeping. */
+function firstPageOnly(query) {
+	const { data } = query.state;
+	if (!data?.pages) return query;
+	return {
+		...query,
+		state: {
+			...query.state,
+			data: { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+		},
+	};
+}
+
+function serialize(stored) {
+	const newest = [...stored.clientState.queries].sort(
+		(a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+	);
+	return JSON.stringify({
+		...stored,
+		clientState: { mutations: [], queries: newest.slice(0, KEPT_QUERIES).map(firstPageOnly) },
+	});
+}
+
+export const persistOptions = {
+	persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "cache", serialize }),
+	buster: CACHE_VERSION,
+	maxAge: KEPT_MS,
+	dehydrateOptions: {
+		// A list whose last refresh failed is kept too: that is just when it is needed.
+		shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.stored !== false,
+	},
+};
+
+/** Marks everything stale, so that the open screens fetch again. */
+export const refreshScreens = () => queryClient.invalidateQueries();
+
+onUserLeft(() => {
+	queryClient.clear();
+	persistOptions.persister.removeClient();
+});
+
+// NetInfo's own reachability test would call an outside host.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+onlineManager.setEventListener((setOnline) =>
+	NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
+);
+focusManager.setEventListener((setFocused) => {
+	const subscription = AppState.addEventListener("change", (state) =>
+		setFocused(state === "active"),
+	);
+	return () => subscription?.remove();
+});

@@ -1,0 +1,27 @@
+// The session as this device holds it. The calls that start and end one are in accountService.
+import { useSessionStore } from "../src/stores/useSessionStore";
+import { loadToken, saveToken } from "../utils/tokenStorage";
+
+export async function restoreSession() {
+	const token = await loadToken();
+	// The iOS keychain outlives an uninstall, so a token with no user is a leftover.
+	if (useSessionStore.getState().user) useSessionStore.setState({ token });
+}
+
+export async function beginSession({ token, user }) {
+	await saveToken(token);
+	useSessionStore.setState({ token, user });
+}
+
+/** The server no longer knows `token`. The user stays, so that what she left unsent waits. */
+export async function expireSession(token) {
+	if (token !== useSessionStore.getState().token) return;
+	useSessionStore.setState({ token: null });
+	await saveToken(null);
+}
+
+/** Forgets the user, and with her everything that registered through `onUserLeft`. */
+export async function forgetSession() {
+	useSessionStore.setState({ token: null, user: null });
+	await saveToken(null);
+}

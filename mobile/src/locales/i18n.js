@@ -1,0 +1,22 @@
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+import { usePreferencesStore } from "../stores/usePreferencesStore";
+import en from "./en";
+import ko from "./ko";
+
+const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+	resources: { ko: { translation: ko }, en: { translation: en } },
+	lng: usePreferencesStore.getState().language,
+	fallbackLng: "ko",
+	initAsync: false,
+	// React already keeps text as text.
+	interpolation: { escapeValue: false },
+});
+
+usePreferencesStore.subscribe(({ language }) => {
+	if (language !== i18n.language) i18n.changeLanguage(language);
+});
+
+export default i18n;

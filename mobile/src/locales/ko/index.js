@@ -1,0 +1,33 @@
+import account from "./account.json";
+import chat from "./chat.json";
+import common from "./common.json";
+import hiring from "./hiring.json";
+import jobs from "./jobs.json";
+import map from "./map.json";
+import notices from "./notices.json";
+import people from "./people.json";
+import photos from "./photos.json";
+import posts from "./posts.json";
+import premises from "./premises.json";
+import safety from "./safety.json";
+import settings from "./settings.json";
+import shops from "./shops.json";
+import trade from "./trade.json";
+
+export default {
+	account,
+	chat,
+	common,
+	hiring,
+	jobs,
+	map,
+	notices,
+	people,
+	photos,
+	posts,
+	premises,
+	safety,
+	settings,
+	shops,
+	trade,
+};

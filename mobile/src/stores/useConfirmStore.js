@@ -1,0 +1,16 @@
+import { create } from "zustand";
+
+export const useConfirmStore = create(() => ({ question: null, hosts: [] }));
+
+/**
+ * Asks `{ title, message?, confirmLabel, cancelLabel?, destructive? }` in a dialog, and resolves
+ * to whether the user agreed.
+ */
+export const confirm = (question) =>
+	new Promise((resolve) => {
+		function answer(agreed) {
+			useConfirmStore.setState({ question: null });
+			resolve(agreed);
+		}
+		useConfirmStore.setState({ question: { ...question, answer } });
+	});

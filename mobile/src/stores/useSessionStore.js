@@ -1,0 +1,22 @@
+import { createPersistedStore } from "./persisted";
+
+/**
+ * Who is signed in. When a session expires the `token` goes but the `user` stays, so that her
+ * unsent messages can wait for her. The token is kept by secure storage, not with the rest.
+ */
+export const useSessionStore = createPersistedStore(
+	"session",
+	() => ({ token: null, user: null }),
+	{
+		partialize: ({ user }) => ({ user }),
+	},
+);
+
+export const useUser = () => useSessionStore((session) => session.user);
+
+/** Calls `forget` when the user signs out or another signs in. Anything personal must register. */
+export function onUserLeft(forget) {
+	useSessionStore.subscribe(({ user }, before) => {
+		if (before.user && before.user.id !== user?.id) forget();
+	});
+}

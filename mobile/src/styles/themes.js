@@ -1,0 +1,161 @@
+// Every colour and size in the app. LOOK.md says how they are used.
+
+/** A six-digit colour at some opacity. */
+export const fade = (colour, opacity) =>
+	colour +
+	Math.round(opacity * 255)
+		.toString(16)
+		.padStart(2, "0");
+
+const SOLID_HUES = {
+	amber: "#F59E0B",
+	green: "#10B981",
+	sky: "#0EA5E9",
+	slate: "#64748B",
+	rose: "#F43F5E",
+	violet: "#8B5CF6",
+	orange: "#F97316",
+};
+
+/** Each hue is `solid` for strips and dots, `tint` and `rim` for fills, and `text` on either. */
+const huesWith = (text) =>
+	Object.fromEntries(
+		Object.entries(SOLID_HUES).map(([name, solid]) => [
+			name,
+			{ solid, tint: fade(solid, 0.15), rim: fade(solid, 0.38), text: text[name] },
+		]),
+	);
+
+const PALETTES = {
+	dark: {
+		dark: true,
+		colors: {
+			page: "#0C0F17",
+			card: "#151923",
+			raised: "#1E2433",
+			text: "#F8FAFC",
+			secondary: "#94A3B8",
+			muted: "#8594A9",
+			accent: "#F59E0B",
+			success: "#10B981",
+			error: "#F87171",
+			info: "#60A5FA",
+			onAccent: "#0F172A",
+			onDanger: "#FFFFFF",
+			border: fade("#94A3B8", 0.12),
+			outline: "#64748B",
+			scrim: fade("#000000", 0.7),
+		},
+		hues: huesWith({
+			amber: "#FBBF24",
+			green: "#34D399",
+			sky: "#38BDF8",
+			slate: "#A8B5C7",
+			rose: "#FB7185",
+			violet: "#C4B5FD",
+			orange: "#FB923C",
+		}),
+		gradients: { accent: ["#F59E0B", "#D97706"], danger: ["#DC2626", "#B91C1C"] },
+		shadows: {
+			card: `0 8px 16px ${fade("#000000", 0.25)}`,
+			glow: `0 4px 12px ${fade("#F59E0B", 0.4)}`,
+		},
+	},
+	light: {
+		dark: false,
+		colors: {
+			page: "#F8FAFC",
+			card: "#FFFFFF",
+			raised: "#F1F5F9",
+			text: "#0F172A",
+			secondary: "#475569",
+			muted: "#586A85",
+			accent: "#A84C08",
+			success: "#047857",
+			error: "#B91C1C",
+			info: "#1D4ED8",
+			onAccent: "#FFFFFF",
+			onDanger: "#FFFFFF",
+			border: fade("#0F172A", 0.1),
+			outline: "#64748B",
+			scrim: fade("#0F172A", 0.5),
+		},
+		hues: huesWith({
+			amber: "#92400E",
+			green: "#065F46",
+			sky: "#075985",
+			slate: "#475569",
+			rose: "#9F1239",
+			violet: "#5B21B6",
+			orange: "#9A3412",
+		}),
+		gradients: { accent: ["#B45309", "#92400E"], danger: ["#DC2626", "#B91C1C"] },
+		shadows: {
+			card: `0 4px 12px ${fade("#0F172A", 0.08)}`,
+			glow: `0 4px 12px ${fade("#D97706", 0.4)}`,
+		},
+	},
+};
+
+const MEASURES = {
+	space: { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 },
+	radius: { sm: 6, md: 10, lg: 14, xl: 18, card: 20, sheet: 24, full: 999 },
+	icon: { xs: 14, sm: 16, md: 20, lg: 24, xl: 36 },
+	size: {
+		hairline: 1,
+		strip: 3,
+		dot: 6,
+		count: 20,
+		step: 28,
+		chip: 36,
+		touch: 44,
+		control: 48,
+		avatar: 48,
+		fab: 60,
+		emblem: 80,
+		textArea: 120,
+		photo: 150,
+		map: 200,
+		dialog: 440,
+		twoColumnsFrom: 600,
+		page: 840,
+	},
+	opacity: { pressed: 0.7, disabled: 0.5 },
+};
+
+/** Size, weight and line height. */
+const TYPE = {
+	tiny: [11, "600", 1.35],
+	caption: [13, "500", 1.4],
+	body: [15, "400", 1.5],
+	label: [15, "600", 1.35],
+	input: [16, "400", 1.35],
+	heading: [17, "700", 1.35],
+	title: [20, "700", 1.3],
+	display: [24, "800", 1.25],
+	hero: [32, "800", 1.2],
+};
+
+export const TEXT_SCALES = { normal: 1, large: 1.15, largest: 1.35 };
+
+const typeAt = (scale) =>
+	Object.fromEntries(
+		Object.entries(TYPE).map(([name, [size, fontWeight, leading]]) => {
+			const fontSize = Math.round(size * scale);
+			return [name, { fontSize, fontWeight, lineHeight: Math.round(fontSize * leading) }];
+		}),
+	);
+
+/** Five labels share the bar's width, so they keep one size, as the platforms' own tab bars do. */
+export const TAB_LABEL = typeAt(1).tiny;
+
+const atEveryScale = (palette) =>
+	Object.fromEntries(
+		Object.entries(TEXT_SCALES).map(([name, scale]) => [
+			name,
+			{ ...palette, ...MEASURES, type: typeAt(scale) },
+		]),
+	);
+
+/** By colour scheme, then text size. */
+export const THEMES = { dark: atEveryScale(PALETTES.dark), light: atEveryScale(PALETTES.light) };

@@ -1,0 +1,61 @@
+// Drives the whole app, in English, as a person would: by what the screen says.
+import { koreanInstant } from "@local-part-time-job/domain";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { signUp as signUpAt } from "../../../testing/apiClient";
+import App from "../../app/App";
+import { beginSession } from "../../services/sessionService";
+import { device } from "./device";
+
+export * from "../../../testing/fixtures";
+export { screen, waitFor, within } from "@testing-library/react-native";
+
+/** A new account on the run's server, as an API client. */
+export const signUp = (role, account) => signUpAt(process.env.TEST_SERVER_URL, role, account);
+
+/** Launches the app, closing any that is open: signed in `as` an account, `at` a GPS fix, on a deep link's `path`. */
+export async function openApp({ as, at = null, path } = {}) {
+	if (!screen.isDetached) screen.unmount();
+	Object.assign(device, { position: at, launchUrl: path ? `localparttimejob://${path}` : null });
+	if (as) await beginSession(as);
+	render(<App />);
+	await screen.findAllByRole("heading");
+}
+
+/** Waits for text to show, and gives its first element. */
+export const see = async (text) => (await screen.findAllByText(text))[0];
+
+export const seeGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+
+/** Taps the control of that name once it is enabled. Of several, the last: a dialog's, if one is open. */
+export async function tap(name, scope = screen) {
+	const controls = await scope.findAllByRole(/^(button|radio|checkbox|switch|tab|link)$/, {
+		name,
+		disabled: false,
+	});
+	fireEvent.press(controls.at(-1));
+}
+
+export const tapTab = async (routeName) =>
+	fireEvent.press(await screen.findByTestId(`${routeName} tab`));
+
+/** Says yes to the question that `confirm` is asking. */
+export const agree = async () => fireEvent.press(await screen.findByTestId("confirm"));
+
+export const type = async (label, text) =>
+	fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+
+/** Chooses `value` in a PickerField. */
+export async function pick(label, value) {
+	if (Platform.OS === "ios") await tap(label);
+	fireEvent(await screen.findByTestId(`${label} picker`), "valueChange", String(value));
+	if (Platform.OS === "ios") await tap("Done");
+}
+
+/** Chooses a date (YYYY-MM-DD) or a time (HH:MM) in a DateTimeField. */
+export async function pickDateTime(label, value) {
+	const moment = value.includes(":") ? koreanInstant("2027-01-06", value) : koreanInstant(value);
+	await tap(label);
+	fireEvent(await screen.findByTestId(`${label} picker`), "valueChange", {}, moment);
+	if (Platform.OS === "ios") await tap("Done");
+}

@@ -1,0 +1,38 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { timeoutManager } from "@tanstack/react-query";
+import { cleanup, configure } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { forgetSession } from "../../services/sessionService";
+import { useConfirmStore } from "../../src/stores/useConfirmStore";
+import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
+import { hideToast } from "../../src/stores/useToastStore";
+import { device, resetDevice } from "./device";
+
+configure({ asyncUtilTimeout: 20_000 });
+Linking.getInitialURL = async () => device.launchUrl;
+
+// The cache's timers run for days, and must not keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+	setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
+	setInterval: (callback, ms) => setInterval(callback, ms).unref(),
+	clearTimeout,
+	clearInterval,
+});
+
+// A real server answers when it likes, so its updates cannot be wrapped in act().
+const { error, warn } = console;
+console.error = (...message) =>
+	/not wrapped in act|inside an `act` scope/.test(message[0]) || error(...message);
+// @gluestack-ui/toast still uses React Native's own SafeAreaView.
+console.warn = (...message) =>
+	/SafeAreaView has been deprecated/.test(message[0]) || warn(...message);
+
+afterEach(async () => {
+	cleanup();
+	await forgetSession();
+	hideToast();
+	useConfirmStore.setState({ question: null });
+	usePreferencesStore.setState(usePreferencesStore.getInitialState());
+	await AsyncStorage.clear();
+	resetDevice();
+});

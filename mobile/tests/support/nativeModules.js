@@ -1,0 +1,35 @@
+// Stand-ins for native code only. Everything above it, and the server, is real.
+jest.mock("@react-native-async-storage/async-storage", () =>
+	require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock(
+	"react-native-safe-area-context",
+	() => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-keyboard-controller", () =>
+	require("react-native-keyboard-controller/jest"),
+);
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock("@notifee/react-native", () => require("@notifee/react-native/jest-mock"));
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-localization", () => ({ getLocales: () => [{ languageCode: "en" }] }));
+jest.mock("expo-constants", () => ({
+	__esModule: true,
+	default: { expoConfig: { extra: { apiUrl: process.env.TEST_SERVER_URL } } },
+}));
+
+jest.mock("@react-native-community/netinfo", () => ({
+	configure() {},
+	addEventListener: require("./device").watchNetwork,
+}));
+
+jest.mock("expo-secure-store", () => {
+	const { device } = require("./device");
+	return {
+		getItemAsync: async (key) => device.keychain.get(key) ?? null,
+		setItemAsync: async (key, value) => void device.keychain.set(key, value),
+		deleteItemAsync: async (key) => void device.keychain.delete(key),
+	};
+});

@@ -1,0 +1,29 @@
+// Choices for Pills, Chips and PickerField: `{ value, label, icon?, hue? }`.
+import { CATALOGUE, CATEGORIES, PERIODS, RADII_KM } from "@local-part-time-job/domain";
+import i18n from "../src/locales/i18n";
+import { formatWeekday, WEEK_ORDER } from "./format";
+
+export const PERIOD_HUES = { long: "sky", short: "green", same_day: "rose" };
+
+/** Ids labelled by the translations under `prefix`, such as "trade.specialty". */
+export const optionsOf = (prefix, ids) =>
+	ids.map((value) => ({ value, label: i18n.t(`${prefix}.${value}`) }));
+
+export const categoryOptions = () =>
+	optionsOf("trade.category", CATEGORIES).map((option) => ({
+		...option,
+		icon: CATALOGUE[option.value].icon,
+		hue: CATALOGUE[option.value].hue,
+	}));
+
+export const periodOptions = () =>
+	optionsOf("trade.period", PERIODS).map((option) => ({
+		...option,
+		hue: PERIOD_HUES[option.value],
+	}));
+
+export const radiusOptions = (radii = RADII_KM) =>
+	radii.map((km) => ({ value: km, label: i18n.t("common.km", { km }) }));
+
+export const weekdayOptions = () =>
+	WEEK_ORDER.map((day) => ({ value: day, label: formatWeekday(day) }));
