@@ -13,6 +13,9 @@ create table shops (
 	intro text not null default '',
 	promoted boolean not null default false,
 	five_or_more_staff boolean not null default false,
+	business_number text,
+	-- When an operator checked the number. Changing it, or the shop's name, clears this.
+	business_checked_at timestamptz(3),
 	created_at timestamptz(3) not null
 );
 create index on shops (owner_id, created_at);

@@ -41,9 +41,7 @@ async function createCluster(folder) {
 }
 
 function syncPath(file) {
-	// Windows cannot open a directory, and NTFS journals them anyway.
-	if (process.platform === "win32" && fs.statSync(file).isDirectory()) return;
-	const descriptor = fs.openSync(file, process.platform === "win32" ? "r+" : "r");
+	const descriptor = fs.openSync(file, "r");
 	try {
 		fs.fsyncSync(descriptor);
 	} finally {

@@ -1,0 +1,12 @@
+import { MAX_SHOPS } from "@local-part-time-job/domain";
+import { api } from "./httpClient";
+
+/** One page holds as many shops as an account may have. */
+export const fetchMyShops = async () => (await api.get("/shops", { limit: MAX_SHOPS })).items;
+
+export const fetchShop = (id) => api.get(`/shops/${id}`);
+
+export const saveShop = (id, fields) =>
+	id ? api.put(`/shops/${id}`, fields) : api.post("/shops", fields);
+
+export const deleteShop = (id) => api.delete(`/shops/${id}`);
