@@ -3,6 +3,7 @@ import { program } from "commander";
 import { OperatorError } from "../platform/operatorError.js";
 import { readSettings } from "../platform/settings.js";
 import { VERSION } from "../platform/version.js";
+import { backup, restore } from "./backups.js";
 import { serve } from "./serve.js";
 
 const settings = () => readSettings(process.env);
@@ -17,6 +18,19 @@ program
 	.description("serve the app and the API (the default)")
 	.option("--api-only", "leave out the browser app")
 	.action((options) => serve(settings(), options));
+
+program
+	.command("backup")
+	.description("write every record and photo to a new file; the server may be running")
+	.argument("<file>")
+	.action((file) => backup(settings(), file));
+
+program
+	.command("restore")
+	.description("load a backup into the database; stop the server first")
+	.argument("<file>")
+	.option("--overwrite", "replace the data that is there")
+	.action((file, options) => restore(settings(), file, options));
 
 try {
 	await program.parseAsync();

@@ -5,6 +5,7 @@ import { systemClock } from "../platform/clock.js";
 import { openDatabase } from "../platform/database/connect.js";
 import { createLog } from "../platform/log.js";
 import { OperatorError } from "../platform/operatorError.js";
+import { listenForTasks } from "./control.js";
 
 const BROWSER_APP = fileURLToPath(new URL("../../mobile/dist", import.meta.url));
 
@@ -21,7 +22,7 @@ export async function serve(settings, { apiOnly }) {
 	}
 	const log = createLog(settings.logLevel);
 	const database = await openDatabase(settings, log, { create: true });
-	const { app, timers } = await buildApp({
+	const { app, ctx, timers } = await buildApp({
 		settings,
 		database,
 		log,
@@ -29,7 +30,10 @@ export async function serve(settings, { apiOnly }) {
 		browserAppDir: apiOnly ? undefined : BROWSER_APP,
 	});
 
+	const stopTakingTasks = database.shared ? undefined : await listenForTasks(ctx);
+
 	async function drain() {
+		await stopTakingTasks?.();
 		await app.close();
 		await database.close();
 	}

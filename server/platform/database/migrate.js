@@ -14,14 +14,19 @@ const load = (name) => ({
 	up: (db) => sql.raw(fs.readFileSync(new URL(`${name}.sql`, FOLDER), "utf8")).execute(db),
 });
 
-/** Kysely holds an advisory lock throughout, so nodes that start together do not race. */
-export async function migrate(db) {
+/**
+ * Brings a database up to the migration `upTo`. Kysely holds an advisory lock throughout, so nodes
+ * that start together do not race. `inTransaction` says that the caller has already begun one.
+ */
+export async function migrate(db, { upTo, inTransaction } = {}) {
 	const getMigrations = async () =>
 		Object.fromEntries(MIGRATIONS.map((name) => [name, load(name)]));
-	const { error } = await new Migrator({
+	const migrator = new Migrator({
 		db: db.withoutPlugins(),
 		provider: { getMigrations },
-	}).migrateToLatest();
+		disableTransactions: inTransaction,
+	});
+	const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
 	if (/previously executed migration .* is missing/.test(error?.message)) {
 		throw new OperatorError(
 			"This database was written by a newer release. It was left as it is; upgrade to open it.",

@@ -1,0 +1,76 @@
+// How a command reaches the database. The embedded one has a single process, so while the server
+// holds it, the command hands its task to the server through a socket in DATA_DIR.
+import { once } from "node:events";
+import fs from "node:fs";
+import net from "node:net";
+import { json } from "node:stream/consumers";
+import { buildApp } from "../app.js";
+import { systemClock } from "../platform/clock.js";
+import { openDatabase } from "../platform/database/connect.js";
+import { FolderInUse } from "../platform/database/embedded.js";
+import { createLog } from "../platform/log.js";
+import { OperatorError } from "../platform/operatorError.js";
+import { TASKS } from "./tasks.js";
+
+// Relative to DATA_DIR, because a socket's path may not pass about 100 bytes.
+const FOLDER = "control";
+const SOCKET = `${FOLDER}/socket`;
+
+async function answer(ctx, connection) {
+	// Reading to the end would otherwise close the connection before the reply.
+	const { task, input } = await json(connection.iterator({ destroyOnReturn: false }));
+	try {
+		return { result: await TASKS[task](ctx, input) };
+	} catch (error) {
+		return { failure: error instanceof OperatorError ? error.message : error.stack };
+	}
+}
+
+/** Takes tasks from this user's commands. Call it while holding the folder's lock. */
+export async function listenForTasks(ctx) {
+	process.chdir(ctx.settings.dataDir);
+	fs.rmSync(FOLDER, { recursive: true, force: true });
+	fs.mkdirSync(FOLDER, { mode: 0o700 });
+	const server = net.createServer({ allowHalfOpen: true }, (connection) => {
+		connection.on("error", (err) => ctx.log.warn({ err }, "control socket"));
+		answer(ctx, connection).then(
+			(reply) => connection.end(JSON.stringify(reply)),
+			(error) => connection.destroy(error),
+		);
+	});
+	await once(server.listen(SOCKET), "listening");
+	return () => once(server.close(), "close");
+}
+
+async function askServer(settings, task, input) {
+	process.chdir(settings.dataDir);
+	const { result, failure } = await json(
+		net.connect(SOCKET).end(JSON.stringify({ task, input })),
+	).catch(() => ({
+		failure: `Another process is using ${settings.dataDir} and did not answer. Try again shortly.`,
+	}));
+	if (failure) throw new OperatorError(failure);
+	return result;
+}
+
+/** The whole app is built, though it never listens, so that a task's events reach other nodes. */
+async function runHere(settings, task, input) {
+	const log = createLog("error");
+	const database = await openDatabase(settings, log, { create: false });
+	const { app, ctx } = await buildApp({ settings, database, log, clock: systemClock });
+	try {
+		await app.ready();
+		return await TASKS[task](ctx, input);
+	} finally {
+		await app.close();
+		await database.close();
+	}
+}
+
+/** Runs one of tasks.js's `TASKS`, whether or not the server is running, and gives its result. */
+export function runOnDatabase(settings, task, input) {
+	return runHere(settings, task, input).catch((error) => {
+		if (error instanceof FolderInUse) return askServer(settings, task, input);
+		throw error;
+	});
+}

@@ -1,0 +1,10 @@
+import { writeBackup } from "../platform/database/backup.js";
+
+/**
+ * What commands can do to a database that may be in use. Each is `(ctx, input)`. Input and result
+ * may travel as JSON, so paths must be absolute and a result should be text or plain data. An
+ * OperatorError is shown as it is.
+ */
+export const TASKS = {
+	backup: (ctx, { file }) => writeBackup(ctx.db, file),
+};

@@ -1,0 +1,115 @@
+import { MAX_SHOPS, VENUES } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { transact } from "../../platform/context.js";
+import { newestFirst } from "../../platform/paging.js";
+import { defineRefusals, notFound } from "../../platform/refusals.js";
+import { notBlocked } from "../moderation/blocks.js";
+import { assertOwnPhotos } from "../photos/ownership.js";
+
+const refusals = defineRefusals({
+	too_many_shops: {
+		status: 409,
+		ko: `가게는 ${MAX_SHOPS}곳까지 등록할 수 있어요.`,
+		en: `An account may have at most ${MAX_SHOPS} shops.`,
+	},
+});
+
+export const businessChecked = sql`shops.business_checked_at is not null`.as("businessChecked");
+
+const COLUMNS = [
+	"id",
+	"ownerId",
+	"name",
+	"category",
+	"cuisine",
+	"addressText",
+	"lat",
+	"lng",
+	"photoUrls",
+	"hours",
+	"intro",
+	"promoted",
+	"fiveOrMoreStaff",
+	"createdAt",
+	"businessNumber",
+	businessChecked,
+];
+
+const shopsOf = (ctx, ownerId) =>
+	ctx.db.selectFrom("shops").select(COLUMNS).where("ownerId", "=", ownerId);
+
+export const listOwnShops = (ctx, ownerId, page) =>
+	newestFirst(shopsOf(ctx, ownerId), page, { time: "createdAt", key: "id" });
+
+/** One's own shop, or a 404. In a transaction it is locked, so a post cannot copy a stale place. */
+export const ownShop = (ctx, ownerId, id) =>
+	shopsOf(ctx, ownerId)
+		.where("id", "=", id)
+		.$if(ctx.db.isTransaction, (shop) => shop.forNoKeyUpdate())
+		.executeTakeFirstOrThrow(notFound);
+
+/** Only its owner is given a shop's business number. */
+export async function readShop(ctx, viewerId, id) {
+	const { businessNumber, ...shop } = await ctx.db
+		.selectFrom("shops")
+		.select(COLUMNS)
+		.where("id", "=", id)
+		.where(notBlocked(viewerId, "shops.ownerId"))
+		.executeTakeFirstOrThrow(notFound);
+	return shop.ownerId === viewerId ? { ...shop, businessNumber } : shop;
+}
+
+const assertShopPhotos = (ctx, ownerId, urls = []) =>
+	assertOwnPhotos(ctx, { ownerId, urls, purpose: "shop", field: "photoUrls" });
+
+export const createShop = (ctx, ownerId, fields) =>
+	transact(ctx, async (ctx) => {
+		// Racing requests take turns at the owner's row, so the limit holds.
+		await ctx.db
+			.selectFrom("users")
+			.select("id")
+			.where("id", "=", ownerId)
+			.forNoKeyUpdate()
+			.execute();
+		const { count } = await ctx.db
+			.selectFrom("shops")
+			.select(sql`count(*)`.as("count"))
+			.where("ownerId", "=", ownerId)
+			.executeTakeFirst();
+		if (count >= MAX_SHOPS) throw refusals.too_many_shops();
+		await assertShopPhotos(ctx, ownerId, fields.photoUrls);
+		return ctx.db
+			.insertInto("shops")
+			.values({ ...fields, ownerId, createdAt: ctx.clock.now() })
+			.returning(COLUMNS)
+			.executeTakeFirst();
+	});
+
+/** A shop's posts carry its name and place, and a drink-led one's are always for adults. */
+const updatePostsOf = (ctx, { id, name, lat, lng, category }) =>
+	ctx.db
+		.updateTable("posts")
+		.set({ shopName: name, lat, lng, adultsOnly: VENUES[category].drinkLed })
+		.where("shopId", "=", id)
+		.execute();
+
+export const changeShop = (ctx, ownerId, id, changes) =>
+	transact(ctx, async (ctx) => {
+		const before = await ownShop(ctx, ownerId, id);
+		const alters = (...fields) =>
+			fields.some((field) => field in changes && changes[field] !== before[field]);
+		if (Object.keys(changes).length === 0) return before;
+
+		await assertShopPhotos(ctx, ownerId, changes.photoUrls);
+		const shop = await ctx.db
+			.updateTable("shops")
+			.set({ ...changes, ...(alters("businessNumber", "name") && { businessCheckedAt: null }) })
+			.where("id", "=", id)
+			.returning(COLUMNS)
+			.executeTakeFirst();
+		if (alters("name", "lat", "lng", "category")) await updatePostsOf(ctx, shop);
+		return shop;
+	});
+
+/** Its posts go with it. Their applications stay, and read as closed. */
+export const removeShop = (ctx, id) => ctx.db.deleteFrom("shops").where("id", "=", id).execute();

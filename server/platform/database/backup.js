@@ -1,0 +1,59 @@
+// A backup is gzipped lines of JSON, so it depends on no database's version. See docs/backups.md.
+import fs from "node:fs";
+import { pipeline } from "node:stream/promises";
+import { createGzip } from "node:zlib";
+import { sql } from "kysely";
+import { OperatorError } from "../operatorError.js";
+import { MIGRATIONS } from "./migrate.js";
+import { columnList, dataTables } from "./tables.js";
+
+export const BACKUP_FORMAT = "local-part-time-job backup 1";
+
+/** Few enough that a fetch of photos stays small. */
+const ROWS_A_FETCH = 200;
+
+/** Objects are headings, and each row is an object in a list of its own. */
+async function* backupLines(db, counts) {
+	yield `${JSON.stringify({ format: BACKUP_FORMAT, migration: MIGRATIONS.at(-1) })}\n`;
+	for (const table of await dataTables(db)) {
+		yield `${JSON.stringify({ table: table.name })}\n`;
+		counts[table.name] = 0;
+		await sql`declare backup cursor for
+			select to_jsonb(stored)::text as row from (select ${columnList(table)} from ${sql.id(table.name)}) stored`.execute(
+			db,
+		);
+		for (;;) {
+			const { rows } = await sql`fetch ${sql.lit(ROWS_A_FETCH)} from backup`.execute(db);
+			if (rows.length === 0) break;
+			counts[table.name] += rows.length;
+			yield rows.map(({ row }) => `[${row}]\n`).join("");
+		}
+		await sql`close backup`.execute(db);
+	}
+	yield `${JSON.stringify({ counts })}\n`;
+}
+
+/** Writes one consistent snapshot to a new file, and gives the number of rows in each table. */
+export async function writeBackup(db, file) {
+	if (fs.existsSync(file)) throw new OperatorError(`${file} already exists. Name a new file.`);
+	const unfinished = `${file}.unfinished`;
+	const output = await fs.promises.open(unfinished, "w", 0o600).catch(({ message }) => {
+		throw new OperatorError(`Cannot write the backup: ${message}`);
+	});
+	const counts = {};
+	try {
+		await db
+			.withoutPlugins()
+			.transaction()
+			.setIsolationLevel("repeatable read")
+			.execute((snapshot) =>
+				pipeline(backupLines(snapshot, counts), createGzip(), (zipped) => output.writeFile(zipped)),
+			);
+		await output.sync();
+		fs.renameSync(unfinished, file);
+	} finally {
+		await output.close();
+		fs.rmSync(unfinished, { force: true });
+	}
+	return counts;
+}

@@ -1,0 +1,31 @@
+import { sql } from "kysely";
+
+/** Bookkeeping that a restored database makes afresh. */
+const NOT_DATA = [
+	"kysely_migration",
+	"kysely_migration_lock",
+	"quota_uses",
+	"socket_io_attachments",
+];
+
+/** Each table of stored data as `{ name, columns }`, after the tables that it refers to. */
+export async function dataTables(db) {
+	const { rows } = await sql`
+		select relname::text as name,
+			array(select attname::text from pg_attribute
+				where attrelid = t.oid and attnum > 0 and not attisdropped and attgenerated = '' order by attnum) as columns,
+			array(select confrelid::regclass::text from pg_constraint
+				where conrelid = t.oid and contype = 'f' and confrelid <> t.oid) as parents
+		from pg_class t
+		where relkind = 'r' and relnamespace = current_schema()::regnamespace and relname <> all(${NOT_DATA})
+			and not exists (select from pg_depend where objid = t.oid and deptype = 'e')
+		order by relname`.execute(db);
+
+	const withParents = (table) => [
+		...table.parents.flatMap((parent) => withParents(rows.find(({ name }) => name === parent))),
+		table,
+	];
+	return [...new Set(rows.flatMap(withParents))].map(({ name, columns }) => ({ name, columns }));
+}
+
+export const columnList = (table) => sql.join(table.columns.map((column) => sql.id(column)));
