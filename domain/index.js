@@ -10,6 +10,7 @@ export * from "./notices.js";
 export * from "./pay/index.js";
 export * from "./people/index.js";
 export * from "./photos.js";
+export * from "./safety.js";
 export * from "./shops.js";
 export * from "./time.js";
 export * from "./trade/index.js";

@@ -15,6 +15,8 @@ create table users (
 	suspended_at timestamptz(3),
 	deleted_at timestamptz(3)
 );
+create index on users (id) where suspended_at is not null;
+create index on users (deleted_at) where deleted_at is not null;
 
 create table sessions (
 	token_hash text primary key,

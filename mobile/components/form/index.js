@@ -8,3 +8,4 @@ export { default as PillsField } from "./PillsField";
 export { default as Select } from "./Select";
 export { default as SwitchField } from "./SwitchField";
 export { default as TextField } from "./TextField";
+export { default as TilesField } from "./TilesField";

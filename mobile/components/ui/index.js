@@ -30,4 +30,5 @@ export { default as Stepper } from "./Stepper";
 export { default as SwitchRow } from "./SwitchRow";
 export { default as Tappable } from "./Tappable";
 export { default as Text } from "./Text";
+export { default as Tiles } from "./Tiles";
 export { default as ToastHost } from "./ToastHost";

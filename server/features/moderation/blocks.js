@@ -1,19 +1,21 @@
-// A block works both ways, whoever made it.
+// A block works both ways, whoever made it. A suspended account counts as blocked by everyone,
+// which hides its content without changing it, so that restoring the account brings it all back.
 import { sql } from "kysely";
 import { defineRefusals } from "../../platform/refusals.js";
 
 const refusals = defineRefusals({
 	blocked: {
 		status: 403,
-		ko: "차단 관계라서 할 수 없어요.",
-		en: "One of you has blocked the other.",
+		ko: "차단 관계이거나 이용이 정지된 상대예요.",
+		en: "One of you has blocked the other, or that account is suspended.",
 	},
 });
 
-/** An SQL array of everyone whom a user has blocked or is blocked by. */
+/** An SQL array of everyone whom a user has blocked or is blocked by, and the suspended. */
 export const blockedWith = (userId) => sql`array(
 	select blocked_id from blocks where blocker_id = ${userId}
-	union all select blocker_id from blocks where blocked_id = ${userId})`;
+	union all select blocker_id from blocks where blocked_id = ${userId}
+	union all select id from users where suspended_at is not null)`;
 
 /** A condition for lists: the user in `column` has no block with the viewer. */
 export const notBlocked = (viewerId, column) =>

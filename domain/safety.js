@@ -1,0 +1,25 @@
+import { z } from "zod";
+import { freeText, id, requiredText } from "./input/fields.js";
+
+export const REPORT_TARGETS = ["user", "shop", "post", "premises", "message"];
+
+/** The reasons that the app offers. Other clients may give a reason in their own words. */
+export const REPORT_REASONS = [
+	"false_info",
+	"scam",
+	"unlawful_work",
+	"discrimination",
+	"abuse",
+	"other",
+];
+
+export const REPORT_TEXT_MAX = 1000;
+
+export const reportSchema = z.object({
+	targetType: z.enum(REPORT_TARGETS),
+	targetId: id,
+	reason: requiredText(REPORT_TEXT_MAX),
+	details: freeText(REPORT_TEXT_MAX).default(""),
+});
+
+export const blockParams = z.object({ userId: id });

@@ -1,0 +1,2 @@
+export { default as ReportDialog } from "./ReportDialog";
+export { default as SafetyMenu } from "./SafetyMenu";

@@ -1,0 +1,46 @@
+import { transact } from "../../platform/context.js";
+import { newestFirst } from "../../platform/paging.js";
+import { commonRefusals, notFound } from "../../platform/refusals.js";
+
+export async function blockUser(ctx, blockerId, userId) {
+	if (userId === blockerId) throw commonRefusals.self_dealing();
+	return transact(ctx, async (ctx) => {
+		// The lock keeps a block from outliving an account that is being deleted.
+		await ctx.db
+			.selectFrom("users")
+			.select("id")
+			.where("id", "=", userId)
+			.where("deletedAt", "is", null)
+			.forKeyShare()
+			.executeTakeFirstOrThrow(notFound);
+		await ctx.db
+			.insertInto("blocks")
+			.values({ blockerId, blockedId: userId, createdAt: ctx.clock.now() })
+			.onConflict((conflict) => conflict.doNothing())
+			.execute();
+		return { userId };
+	});
+}
+
+export const unblockUser = (ctx, blockerId, userId) =>
+	ctx.db
+		.deleteFrom("blocks")
+		.where("blockerId", "=", blockerId)
+		.where("blockedId", "=", userId)
+		.execute();
+
+/** Only the blocks that this user made: nobody is told who has blocked her. */
+export const listBlocks = (ctx, blockerId, page) =>
+	newestFirst(
+		ctx.db
+			.selectFrom("blocks")
+			.innerJoin("users", "users.id", "blocks.blockedId")
+			.select(["users.id", "users.displayName", "blocks.createdAt"])
+			.where("blocks.blockerId", "=", blockerId),
+		page,
+		{
+			time: "blocks.createdAt",
+			key: "users.id",
+			present: ({ id, ...block }) => ({ userId: id, ...block }),
+		},
+	);
