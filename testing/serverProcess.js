@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
@@ -34,3 +34,14 @@ export async function startServerProcess(env, command = [CLI, "serve", "--api-on
 	}
 	return { url, pid: child.pid, output, stop };
 }
+
+/** Runs the shipped command to its end, and gives `{ code, stdout, stderr }`. */
+export const runCommand = (env, ...args) =>
+	new Promise((resolve) =>
+		execFile(
+			process.execPath,
+			[CLI, ...args],
+			{ env: { PATH: process.env.PATH, ...env } },
+			(error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
+		),
+	);

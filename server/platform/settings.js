@@ -1,7 +1,9 @@
 import path from "node:path";
-import { RATES, tryCheck, wholeNumber, won } from "@local-part-time-job/domain";
+import { problem, RATES, setOf, tryCheck, wholeNumber, won } from "@local-part-time-job/domain";
 import { z } from "zod";
 import { OperatorError } from "./operatorError.js";
+
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 const environment = z.object({
 	PORT: wholeNumber(0, 65_535).default(3000),
@@ -10,7 +12,17 @@ const environment = z.object({
 	DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
 	MINIMUM_HOURLY_WAGE: won(1, 1_000_000).optional(),
 	RATE_LIMITS: z.enum(["on", "off"]).default("on"),
-	TRUSTED_PROXY: z.string().optional(),
+	TRUSTED_PROXY: setOf(
+		z
+			.string()
+			.refine(
+				(text) => addressOrRange.safeParse(text).success,
+				problem(
+					"IP 주소나 CIDR 범위를 적어 주세요.",
+					"List IP addresses or CIDR ranges, with commas.",
+				),
+			),
+	).optional(),
 	LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 	OPERATOR_NAME: z.string().optional(),
 	OPERATOR_CONTACT: z.string().optional(),

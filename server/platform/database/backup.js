@@ -12,6 +12,10 @@ export const BACKUP_FORMAT = "local-part-time-job backup 1";
 /** Few enough that a fetch of photos stays small. */
 const ROWS_A_FETCH = 200;
 
+/** JSON lets U+2028 and U+2029 stand bare in text, but line readers may break at them. */
+const rowLine = (row) =>
+	`[${row.replaceAll("\u2028", "\\u2028").replaceAll("\u2029", "\\u2029")}]\n`;
+
 /** Objects are headings, and each row is an object in a list of its own. */
 async function* backupLines(db, counts) {
 	yield `${JSON.stringify({ format: BACKUP_FORMAT, migration: MIGRATIONS.at(-1) })}\n`;
@@ -26,7 +30,7 @@ async function* backupLines(db, counts) {
 			const { rows } = await sql`fetch ${sql.lit(ROWS_A_FETCH)} from backup`.execute(db);
 			if (rows.length === 0) break;
 			counts[table.name] += rows.length;
-			yield rows.map(({ row }) => `[${row}]\n`).join("");
+			yield rows.map(({ row }) => rowLine(row)).join("");
 		}
 		await sql`close backup`.execute(db);
 	}
