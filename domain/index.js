@@ -1,4 +1,5 @@
 export * from "./accounts.js";
+export * from "./chat.js";
 export * from "./distance.js";
 export * from "./input/check.js";
 export * from "./input/fields.js";

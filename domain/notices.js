@@ -1,3 +1,6 @@
+import { z } from "zod";
+import { id, requiredText, setOf } from "./input/fields.js";
+
 /** What each notification switch covers. Chat alerts come from messages, not stored notices. */
 export const NOTICE_TOPICS = ["chat", "applications", "offers", "jobs", "premises", "reminders"];
 
@@ -19,3 +22,11 @@ export const NOTICE_KINDS = {
 	listing_revealed: { topic: "premises", data: ["listingId", "listingTitle"] },
 	listing_confirm_due: { topic: "reminders", data: ["listingId", "listingTitle"] },
 };
+
+/** Which of one's notices to mark as read. With neither field, all of them. */
+export const noticeSelection = z.object({
+	id: id.optional(),
+	kinds: setOf(z.enum(Object.keys(NOTICE_KINDS)), { min: 1 }).optional(),
+});
+
+export const deviceTokenSchema = z.object({ token: requiredText(500) });

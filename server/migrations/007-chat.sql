@@ -19,6 +19,7 @@ create table threads (
 create index on threads (host_id, last_message_at);
 create index on threads (guest_id, last_message_at);
 
+-- A thread's messages run 1, 2, 3 with no gap, so a row is never deleted.
 create table messages (
 	id uuid primary key default gen_random_uuid(),
 	thread_id uuid not null references threads,
@@ -31,6 +32,8 @@ create table messages (
 	unique (thread_id, seq),
 	unique (sender_id, client_id)
 );
+-- Unread counts and read marks cost what is unread, however long the thread.
+create index on messages (thread_id, sender_id, seq) where read_at is null;
 
 create table notices (
 	id uuid primary key default gen_random_uuid(),
@@ -41,10 +44,13 @@ create table notices (
 	read_at timestamptz(3)
 );
 create index on notices (user_id, created_at, id);
+create index on notices (user_id, kind) where read_at is null;
 
 create table device_tokens (
 	token text primary key,
 	user_id uuid not null references users,
+	-- A device that has signed out must get no more of its user's alerts.
+	session text not null unique references sessions on delete cascade,
 	updated_at timestamptz(3) not null
 );
 create index on device_tokens (user_id);

@@ -1,0 +1,87 @@
+// This folder is free of React Native, so that Node can run it against a server that it kills.
+import { createHistory } from "./history.js";
+import { createOutbox } from "./outbox.js";
+
+/**
+ * One user's chat over a connection: what she sends waits in `outboxStore`, and what the server
+ * has numbered gathers in `historyStore`. `onChange(threadId)` hears of whatever may have changed
+ * a thread's unread count, read mark or state.
+ */
+export function createChatClient({
+	connection,
+	outboxStore,
+	historyStore,
+	fetchMessages,
+	onChange,
+	pauseMs = 1000,
+}) {
+	const openRooms = new Set();
+	const behind = new Set();
+	const catchingUp = new Set();
+
+	const history = createHistory({ store: historyStore, fetchMessages });
+	const outbox = createOutbox({
+		store: outboxStore,
+		connection,
+		onSent: receive,
+		onRefused: onChange,
+		pauseMs,
+	});
+
+	/** One fetch at a time for a room, and another if there was news meanwhile or it failed. */
+	async function catchUp(threadId) {
+		behind.add(threadId);
+		if (catchingUp.has(threadId)) return;
+		catchingUp.add(threadId);
+		while (behind.delete(threadId) && openRooms.has(threadId) && connection.isConnected()) {
+			await history.catchUp(threadId).catch(({ status }) => {
+				if (status !== 404) behind.add(threadId);
+				return new Promise((resolve) => setTimeout(resolve, pauseMs));
+			});
+		}
+		catchingUp.delete(threadId);
+	}
+
+	function receive(message) {
+		history.add(message.threadId, [message]);
+		if (history.hasGap(message.threadId)) catchUp(message.threadId);
+		onChange(message.threadId);
+	}
+
+	function enter(threadId) {
+		connection.ask("thread:join", { threadId });
+		catchUp(threadId);
+	}
+
+	connection.on("connect", () => openRooms.forEach(enter));
+	connection.on("sync:needed", () => openRooms.forEach((threadId) => catchUp(threadId)));
+	connection.on("message:new", receive);
+	connection.on("message:read", ({ threadId }) => onChange(threadId));
+	connection.on("thread:changed", ({ threadId }) => {
+		catchUp(threadId);
+		onChange(threadId);
+	});
+
+	return {
+		send: outbox.send,
+		retry: outbox.retry,
+		discard: outbox.remove,
+		loadOlder: history.loadOlder,
+		markRead: (threadId, seq) => connection.ask("message:read", { threadId, seq }),
+		isOpen: (threadId) => openRooms.has(threadId),
+
+		/** Keeps a thread's history complete until the function that it returns is called. */
+		openRoom(threadId) {
+			openRooms.add(threadId);
+			enter(threadId);
+			return () => openRooms.delete(threadId);
+		},
+
+		/** After this nothing is written to the stores, which may by then be another user's. */
+		stop() {
+			outbox.stop();
+			history.stop();
+			connection.close();
+		},
+	};
+}

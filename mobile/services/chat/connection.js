@@ -1,0 +1,61 @@
+import { io } from "socket.io-client";
+
+const PATIENCE = { ackMs: 10_000, retryMs: 1000, longestRetryMs: 10_000 };
+
+/**
+ * A socket that never gives up, until the server says that its session has ended. It starts
+ * closed: `open()` connects now, without waiting out a back-off.
+ */
+export function createConnection({ url, token, onSessionEnded, patience = PATIENCE }) {
+	const socket = io(url, {
+		transports: ["websocket"],
+		forceNew: true,
+		autoConnect: false,
+		// A browser cannot set a header on a WebSocket, so the token goes both ways.
+		extraHeaders: { authorization: `Bearer ${token}` },
+		auth: { token },
+		reconnectionDelay: patience.retryMs,
+		reconnectionDelayMax: patience.longestRetryMs,
+	});
+	let retry;
+
+	function close() {
+		clearTimeout(retry);
+		socket.disconnect();
+	}
+
+	// Socket.IO reconnects after a lost link, but not once the server has turned it away.
+	function retryIfTurnedAway() {
+		if (!socket.active) retry = setTimeout(() => socket.connect(), patience.retryMs);
+	}
+	socket.on("disconnect", (reason) => reason === "io server disconnect" && retryIfTurnedAway());
+	socket.on("connect_error", ({ data }) =>
+		data?.code === "unauthorized" ? onSessionEnded() : retryIfTurnedAway(),
+	);
+
+	function open() {
+		close();
+		socket.connect();
+	}
+
+	return {
+		open,
+		close,
+		isConnected: () => socket.connected,
+		on: (event, handler) => socket.on(event, handler),
+
+		/** Resolves to the server's acknowledgement, or to `{ ok: false, cut }` if none came. */
+		async ask(event, payload) {
+			if (!socket.connected) return { ok: false, cut: true };
+			const { id } = socket;
+			try {
+				return await socket.timeout(patience.ackMs).emitWithAck(event, payload);
+			} catch {
+				const cut = socket.id !== id;
+				// In a tunnel a link dies without a word. Only a new one proves that we are connected.
+				if (!cut) open();
+				return { ok: false, cut };
+			}
+		},
+	};
+}

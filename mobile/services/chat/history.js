@@ -1,0 +1,58 @@
+const PAGE = 30;
+const CATCH_UP_PAGE = 100;
+const KEPT_THREADS = 20;
+
+/** What the history's store holds: each thread's messages by `seq`, the last one used last. */
+export const emptyHistory = () => ({ threads: {} });
+
+/** The part that is kept on the device. Android cannot read back much more. */
+export const recentHistory = ({ threads }) => ({
+	threads: Object.fromEntries(
+		Object.entries(threads)
+			.slice(-KEPT_THREADS)
+			.map(([threadId, messages]) => [threadId, messages.slice(-PAGE)]),
+	),
+});
+
+/** A thread counts 1, 2, 3, so a jump is a message that has not arrived. */
+const lastBeforeGap = (messages) =>
+	messages.find((message, index) => messages[index + 1]?.seq !== message.seq + 1);
+
+/** Holds each message once and in order, however it arrives, and fetches what is missing. */
+export function createHistory({ store, fetchMessages }) {
+	let isStopped = false;
+	const held = (threadId) => store.getState().threads[threadId];
+
+	function add(threadId, arrivals) {
+		if (isStopped) return;
+		store.setState(({ threads: { [threadId]: before = [], ...others } }) => {
+			const bySeq = new Map([...before, ...arrivals].map((message) => [message.seq, message]));
+			const messages = [...bySeq.values()].sort((a, b) => a.seq - b.seq);
+			return { threads: { ...others, [threadId]: messages } };
+		});
+	}
+
+	async function load(threadId, query) {
+		const { items, nextCursor } = await fetchMessages(threadId, query);
+		add(threadId, items);
+		return nextCursor;
+	}
+
+	return {
+		add,
+		hasGap: (threadId) => lastBeforeGap(held(threadId)) !== held(threadId).at(-1),
+
+		async catchUp(threadId) {
+			const last = lastBeforeGap(held(threadId) ?? []);
+			if (!last) return void (await load(threadId, { limit: PAGE }));
+			// The last page comes again, since a moderator may have removed some of its text.
+			const afterSeq = Math.max(0, last.seq - PAGE);
+			let cursor = await load(threadId, { afterSeq, limit: CATCH_UP_PAGE });
+			while (cursor && !isStopped) cursor = await load(threadId, { cursor, limit: CATCH_UP_PAGE });
+		},
+
+		loadOlder: (threadId) => load(threadId, { beforeSeq: held(threadId)[0].seq, limit: PAGE }),
+
+		stop: () => (isStopped = true),
+	};
+}

@@ -1,0 +1,60 @@
+const MOST_TRIES = 3;
+
+export const hasFailed = (draft) => draft.failures >= MOST_TRIES;
+
+/**
+ * Sends the store's messages one at a time, in order, and keeps each until it is acknowledged.
+ * Nothing overtakes: a failure takes the rest of its thread with it, and they are retried together.
+ */
+export function createOutbox({ store, connection, onSent, onRefused, pauseMs = 1000 }) {
+	let isSending = false;
+	let isStopped = false;
+
+	const change = (next) => store.setState(({ unsent }) => ({ unsent: next(unsent) }));
+	const remove = (clientId) =>
+		change((unsent) => unsent.filter((draft) => draft.clientId !== clientId));
+	const setFailures = (picks, failures) =>
+		change((unsent) => unsent.map((draft) => (picks(draft) ? { ...draft, failures } : draft)));
+
+	async function attempt({ failures, ...draft }) {
+		const answer = await connection.ask("message:send", draft);
+		if (isStopped || answer.cut) return;
+		if (answer.ok) {
+			onSent(answer.message);
+			return remove(draft.clientId);
+		}
+		if (answer.error) onRefused(draft.threadId);
+		if (failures + 1 === MOST_TRIES)
+			return setFailures(({ threadId }) => threadId === draft.threadId, MOST_TRIES);
+		setFailures(({ clientId }) => clientId === draft.clientId, failures + 1);
+		await new Promise((resolve) => setTimeout(resolve, pauseMs));
+	}
+
+	const nextDraft = () =>
+		!isStopped &&
+		connection.isConnected() &&
+		store.getState().unsent.find((draft) => !hasFailed(draft));
+
+	async function flush() {
+		if (isSending) return;
+		isSending = true;
+		for (let draft = nextDraft(); draft; draft = nextDraft()) await attempt(draft);
+		isSending = false;
+	}
+	connection.on("connect", flush);
+
+	function retry(threadId) {
+		setFailures((draft) => draft.threadId === threadId && hasFailed(draft), 0);
+		flush();
+	}
+
+	return {
+		retry,
+		remove,
+		send(draft) {
+			change((unsent) => [...unsent, { ...draft, failures: 0 }]);
+			retry(draft.threadId);
+		},
+		stop: () => (isStopped = true),
+	};
+}

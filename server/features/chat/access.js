@@ -1,0 +1,44 @@
+// What a participant may do in a thread, and what she may know of the other.
+import { sql } from "kysely";
+import { prepared } from "../../platform/database/prepared.js";
+import { notFound } from "../../platform/refusals.js";
+
+/** An SQL condition on `threads`. */
+export const takesPart = (userId) => sql`${userId}::uuid in (threads.host_id, threads.guest_id)`;
+
+export const peerOf = (userId) =>
+	sql`case threads.host_id when ${userId} then threads.guest_id else threads.host_id end`;
+
+/**
+ * Why nobody can write in a row of `threads`, or null. A concealed thread ignores blocks: if
+ * blocking someone silenced it, the guest would learn who its host is.
+ */
+export const READ_ONLY_REASON = sql`case
+	when exists (
+		select from users where id in (threads.host_id, threads.guest_id) and deleted_at is not null
+	) then 'deleted'
+	when threads.ended_at is not null then 'ended'
+	when not threads.host_concealed and exists (
+		select from blocks
+		where (blocker_id = threads.host_id and blocked_id = threads.guest_id)
+			or (blocker_id = threads.guest_id and blocked_id = threads.host_id)
+	) then 'blocked'
+end`;
+
+export const peerIdIn = ({ hostId, guestId }, userId) => (userId === hostId ? guestId : hostId);
+
+export const isConcealedFrom = (thread, viewerId) =>
+	thread.hostConcealed && viewerId !== thread.hostId;
+
+/** The id by which a viewer knows a participant. A concealed host goes by the thread's. */
+export const idSeenBy = (thread, viewerId, userId) =>
+	userId === thread.hostId && isConcealedFrom(thread, viewerId) ? thread.id : userId;
+
+/** A thread that the user takes part in, or a 404. It names a concealed host, so never send it. */
+export async function joinedThread(ctx, userId, id) {
+	const { rows } = await prepared(sql`
+		select id, host_id, guest_id, host_concealed, last_seq, ${READ_ONLY_REASON} as read_only_reason
+		from threads where id = ${id} and ${takesPart(userId)}`).execute(ctx.db);
+	if (rows.length === 0) throw notFound();
+	return rows[0];
+}

@@ -1,0 +1,120 @@
+import { sql } from "kysely";
+import { z } from "zod";
+import { prepared } from "../../platform/database/prepared.js";
+import { readCursor, toPage } from "../../platform/paging.js";
+import { spendQuota } from "../../platform/quotas.js";
+import { emitTo } from "../../platform/realtime.js";
+import { assertNotBlocked } from "../moderation/blocks.js";
+import { idSeenBy, joinedThread, peerIdIn, READ_ONLY_REASON, takesPart } from "./access.js";
+import { chatRefusals } from "./refusals.js";
+
+const UNIQUE_VIOLATION = "23505";
+
+const presentMessage = (thread, viewerId, message) => ({
+	...message,
+	senderId: idSeenBy(thread, viewerId, message.senderId),
+});
+
+/**
+ * One statement numbers and stores the message, so the thread's row is locked only briefly and a
+ * failure leaves no gap. It gives nothing for a resend, or where the sender may not write.
+ */
+async function append(ctx, senderId, { threadId, body, clientId }) {
+	const now = ctx.clock.now();
+	const statement = prepared(sql`
+		with thread as (
+			update threads set last_seq = last_seq + 1, last_message_at = greatest(last_message_at, ${now})
+			where id = ${threadId} and ${takesPart(senderId)} and ${READ_ONLY_REASON} is null
+				and not exists (select from messages where sender_id = ${senderId} and client_id = ${clientId})
+			returning *
+		), message as (
+			insert into messages (thread_id, sender_id, seq, client_id, body, created_at)
+			select id, ${senderId}, last_seq, ${clientId}, ${body}, last_message_at from thread
+			returning *
+		)
+		select message.*, host_id, guest_id, host_concealed from message, thread`);
+	try {
+		return (await statement.execute(ctx.db)).rows[0];
+	} catch (error) {
+		// A resend that raced its first copy.
+		if (error.code !== UNIQUE_VIOLATION) throw error;
+	}
+}
+
+async function firstCopyOrRefusal(ctx, senderId, { threadId, clientId }) {
+	const copy = await ctx.db
+		.selectFrom("messages")
+		.selectAll()
+		.where("senderId", "=", senderId)
+		.where("clientId", "=", clientId)
+		.executeTakeFirst();
+	const { id, hostId, guestId, readOnlyReason } = await joinedThread(
+		ctx,
+		senderId,
+		copy?.threadId ?? threadId,
+	);
+	if (!copy) {
+		if (readOnlyReason === "blocked") await assertNotBlocked(ctx, hostId, guestId);
+		throw chatRefusals.thread_closed();
+	}
+	// The node that stored the first copy may have died before it told anyone.
+	emitTo(ctx, [hostId, guestId], "thread:changed", { threadId: id });
+	return copy;
+}
+
+/** Gives the message once it is committed. A resend gives the first copy. */
+export async function sendMessage(ctx, senderId, draft) {
+	await spendQuota(ctx, "messages", senderId);
+	const stored = await append(ctx, senderId, draft);
+	if (!stored) return firstCopyOrRefusal(ctx, senderId, draft);
+
+	const { hostId, guestId, hostConcealed, ...message } = stored;
+	const thread = { id: message.threadId, hostId, hostConcealed };
+	const audiences = hostConcealed ? [[hostId], [guestId]] : [[hostId, guestId]];
+	for (const userIds of audiences)
+		emitTo(ctx, userIds, "message:new", presentMessage(thread, userIds[0], message));
+	return message;
+}
+
+const seqPosition = z.object({ afterSeq: z.int32().optional(), beforeSeq: z.int32().optional() });
+
+/** A page in ascending order. With `afterSeq` its cursor leads to newer ones, else to older. */
+export async function listMessages(ctx, userId, threadId, { cursor, limit, ...range }) {
+	const thread = await joinedThread(ctx, userId, threadId);
+	const { afterSeq, beforeSeq } = cursor ? readCursor(cursor, seqPosition) : range;
+	const isForward = afterSeq !== undefined;
+	const rows = await ctx.db
+		.selectFrom("messages")
+		.selectAll()
+		.where("threadId", "=", threadId)
+		.$if(isForward, (select) => select.where("seq", ">", afterSeq))
+		.$if(beforeSeq !== undefined, (select) => select.where("seq", "<", beforeSeq))
+		.orderBy("seq", isForward ? "asc" : "desc")
+		.limit(limit + 1)
+		.execute();
+	const page = toPage(
+		rows,
+		limit,
+		({ seq }) => (isForward ? { afterSeq: seq, beforeSeq } : { beforeSeq: seq }),
+		(message) => presentMessage(thread, userId, message),
+	);
+	if (!isForward) page.items.reverse();
+	return page;
+}
+
+/** Marks the other's messages up to `seq` as read, and tells her. */
+export async function markRead(ctx, readerId, { threadId, seq }) {
+	const thread = await joinedThread(ctx, readerId, threadId);
+	const peerId = peerIdIn(thread, readerId);
+	const upTo = Math.min(seq, thread.lastSeq);
+	const { numUpdatedRows } = await ctx.db
+		.updateTable("messages")
+		.set({ readAt: ctx.clock.now() })
+		.where("threadId", "=", threadId)
+		.where("senderId", "=", peerId)
+		.where("seq", "<=", upTo)
+		.where("readAt", "is", null)
+		.executeTakeFirst();
+	if (!thread.readOnlyReason) emitTo(ctx, [peerId], "message:read", { threadId, seq: upTo });
+	if (numUpdatedRows > 0) emitTo(ctx, [readerId], "thread:changed", { threadId });
+}

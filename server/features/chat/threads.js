@@ -1,0 +1,84 @@
+import { sql } from "kysely";
+import { newestFirst } from "../../platform/paging.js";
+import { emitTo } from "../../platform/realtime.js";
+import { commonRefusals, notFound } from "../../platform/refusals.js";
+import {
+	idSeenBy,
+	isConcealedFrom,
+	joinedThread,
+	peerIdIn,
+	peerOf,
+	READ_ONLY_REASON,
+	takesPart,
+} from "./access.js";
+
+const unreadFrom = (senderId) =>
+	sql`messages where thread_id = threads.id and sender_id = ${senderId} and read_at is null`;
+
+const unreadCount = (userId) => sql`(select count(*) from ${unreadFrom(peerOf(userId))})`;
+
+// All are subqueries, not joins, so that they run only for the rows of the page.
+const threadsOf = (ctx, userId) =>
+	ctx.db
+		.selectFrom("threads")
+		.selectAll()
+		.select([
+			sql`(select json_build_object('displayName', display_name, 'deleted', deleted_at is not null)
+				from users where id = ${peerOf(userId)})`.as("peer"),
+			sql`(select body from messages where thread_id = threads.id and seq = threads.last_seq)`.as(
+				"lastMessageBody",
+			),
+			unreadCount(userId).as("unreadCount"),
+			sql`coalesce((select min(seq) - 1 from ${unreadFrom(userId)}), last_seq)`.as("peerReadSeq"),
+			READ_ONLY_REASON.as("readOnlyReason"),
+		])
+		.where(takesPart(userId));
+
+function presentThread(row, viewerId) {
+	const { hostId, guestId, endedAt, peer, ...thread } = row;
+	const concealed = isConcealedFrom(row, viewerId);
+	return {
+		...thread,
+		participantIds: [idSeenBy(row, viewerId, hostId), guestId],
+		isHost: viewerId === hostId,
+		peer: {
+			id: idSeenBy(row, viewerId, peerIdIn(row, viewerId)),
+			displayName: concealed || peer.deleted ? "" : peer.displayName,
+			deleted: peer.deleted,
+			concealed,
+		},
+	};
+}
+
+export const listThreads = (ctx, userId, page) =>
+	newestFirst(threadsOf(ctx, userId), page, {
+		time: "threads.lastMessageAt",
+		key: "threads.id",
+		present: (row) => presentThread(row, userId),
+	});
+
+export async function readThread(ctx, userId, id) {
+	const row = await threadsOf(ctx, userId).where("id", "=", id).executeTakeFirstOrThrow(notFound);
+	return presentThread(row, userId);
+}
+
+export const countUnreadMessages = (ctx, userId) =>
+	ctx.db
+		.selectFrom("threads")
+		.select(sql`coalesce(sum(${unreadCount(userId)}), 0)::int`.as("count"))
+		.where(takesPart(userId))
+		.executeTakeFirstOrThrow();
+
+/** What blocking means inside a concealed chat: it ends, and nothing else changes for either. */
+export async function endThread(ctx, userId, id) {
+	const thread = await joinedThread(ctx, userId, id);
+	if (!thread.hostConcealed) throw commonRefusals.invalid_transition();
+	await ctx.db
+		.updateTable("threads")
+		.set({ endedAt: ctx.clock.now() })
+		.where("id", "=", id)
+		.where("endedAt", "is", null)
+		.execute();
+	emitTo(ctx, [thread.hostId, thread.guestId], "thread:changed", { threadId: id });
+	return readThread(ctx, userId, id);
+}

@@ -1,0 +1,50 @@
+import { DAY_MS, deviceTokenSchema, noticeSelection, pageQuery } from "@local-part-time-job/domain";
+import { saveDeviceToken } from "./deviceTokens.js";
+import { countUnreadNotices, listNotices, markNoticesRead, sweepNotices } from "./inbox.js";
+
+export default async function noticeRoutes(app, { ctx, timers }) {
+	timers.every("sweep notices", DAY_MS, sweepNotices);
+
+	app.get(
+		"/notices",
+		{
+			schema: {
+				summary: "One's notices of the last 90 days, newest first",
+				description: "Each has a `kind`, that kind's `data`, `createdAt` and `readAt`.",
+				querystring: pageQuery,
+			},
+		},
+		({ user, query }) => listNotices(ctx, user.id, query),
+	);
+
+	app.get(
+		"/notices/unread",
+		{ schema: { summary: "How many notices are unread, as `{ count, byKind }`" } },
+		({ user }) => countUnreadNotices(ctx, user.id),
+	);
+
+	app.put(
+		"/notices/read",
+		{
+			schema: {
+				summary: "Marks one notice, some kinds or all as read. Gives what is still unread",
+				body: noticeSelection,
+			},
+		},
+		async ({ user, body }) => {
+			await markNoticesRead(ctx, user.id, body);
+			return countUnreadNotices(ctx, user.id);
+		},
+	);
+
+	app.put(
+		"/device-token",
+		{
+			schema: {
+				summary: "Stores this device's push token until its session ends",
+				body: deviceTokenSchema,
+			},
+		},
+		({ user, body }) => saveDeviceToken(ctx, user, body.token),
+	);
+}
