@@ -12,6 +12,7 @@ export * from "./pay/index.js";
 export * from "./people/index.js";
 export * from "./photos.js";
 export * from "./safety.js";
+export * from "./premises/index.js";
 export * from "./shops.js";
 export * from "./time.js";
 export * from "./trade/index.js";

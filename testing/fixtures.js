@@ -48,3 +48,17 @@ export const makeResume = (seeker, fields) =>
 		experiences: [{ shop: "예전 카페", role: "바리스타", months: 14 }],
 		...fields,
 	});
+
+/** A lease transfer: 30 million won of deposit and 50 million of key money. */
+export const makeListing = (owner, fields) =>
+	owner.post("/premises", {
+		title: "역세권 1층 카페",
+		dealType: "lease_transfer",
+		price: 80_000_000,
+		deposit: 30_000_000,
+		monthlyRent: 2_000_000,
+		areaM2: 49.5,
+		addressText: "서울 강남구 테스트로 1",
+		...GANGNAM,
+		...fields,
+	});

@@ -14,6 +14,7 @@ export const QUOTAS = {
 	offers: { most: 200, windowMs: DAY_MS },
 	uploads: { most: 120, windowMs: HOUR_MS },
 	reports: { most: 30, windowMs: DAY_MS },
+	listingChanges: { most: 120, windowMs: HOUR_MS },
 };
 
 // Hashed, so the table holds no login or address.

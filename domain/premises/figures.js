@@ -1,0 +1,94 @@
+// A listing's sums. docs/premises.md names the law behind each.
+export const M2_PER_PYEONG = 400 / 121;
+
+/** The converted deposit at or below which the whole Commercial Lease Act applies. */
+export const DEPOSIT_THRESHOLDS = {
+	seoul: 900_000_000,
+	overcrowded: 690_000_000,
+	metropolitan: 540_000_000,
+	elsewhere: 370_000_000,
+};
+
+export const FEWEST_COMPARABLES = 5;
+
+const SMALL_LEASE_BELOW = 50_000_000;
+
+// Whole-number arithmetic: multiplying by 0.009 or 0.088 can come out a won short.
+const perThousand = (amount, parts) => Math.floor((amount * parts) / 1000);
+
+export const toPyeong = (areaM2) => Math.round((areaM2 * 121) / 40) / 10;
+
+const perPyeong = (amount, areaM2) => Math.round((amount * M2_PER_PYEONG) / areaM2);
+
+function leaseFigures(price, deposit, monthlyRent) {
+	const keyMoney = price - deposit;
+	const convertedDeposit = deposit + monthlyRent * 100;
+	return {
+		keyMoney,
+		convertedDeposit,
+		brokerFeeBase:
+			convertedDeposit < SMALL_LEASE_BELOW ? deposit + monthlyRent * 70 : convertedDeposit,
+		keyMoneyWithholding: perThousand(keyMoney, 88),
+	};
+}
+
+/** The figures that the law defines. What a sale lacks is null. */
+export function premisesFigures({ dealType, price, deposit, monthlyRent, areaM2 }) {
+	const figures =
+		dealType === "sale"
+			? { keyMoney: null, convertedDeposit: null, brokerFeeBase: price, keyMoneyWithholding: null }
+			: leaseFigures(price, deposit ?? 0, monthlyRent ?? 0);
+	return {
+		...figures,
+		brokerFeeCap: perThousand(figures.brokerFeeBase, 9),
+		pyeong: toPyeong(areaM2),
+	};
+}
+
+export const isWithinThreshold = (convertedDeposit, region) =>
+	convertedDeposit <= DEPOSIT_THRESHOLDS[region];
+
+/** `premisesFigures`, with what taking the place over would cost and earn its buyer. */
+export function buyerFigures(listing) {
+	const { dealType, price, areaM2, maintenanceFee, monthlyProfit } = listing;
+	const figures = premisesFigures(listing);
+	// A sale's rent, if it has one, is a sitting tenant's and no cost to the buyer.
+	const rent = dealType === "sale" ? null : listing.monthlyRent;
+	const monthlyFixedCost = (rent ?? 0) + (maintenanceFee ?? 0);
+	// The deposit comes back, so only key money has to be earned again.
+	const spent = figures.keyMoney ?? price;
+	return {
+		...figures,
+		monthlyFixedCost,
+		cashOnDayOne: price + monthlyFixedCost,
+		pricePerPyeong: perPyeong(price, areaM2),
+		rentPerPyeong: rent == null ? null : perPyeong(rent, areaM2),
+		keyMoneyPerPyeong: figures.keyMoney === null ? null : perPyeong(figures.keyMoney, areaM2),
+		paybackMonths: monthlyProfit > 0 ? Math.ceil(spent / monthlyProfit) : null,
+	};
+}
+
+const MEASURES = {
+	sale: ["pricePerPyeong"],
+	lease_transfer: ["pricePerPyeong", "rentPerPyeong", "keyMoneyPerPyeong"],
+};
+
+function median(values) {
+	const sorted = [...values].sort((a, b) => a - b);
+	const middle = (sorted.length - 1) / 2;
+	return Math.round((sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2);
+}
+
+/**
+ * A listing beside `others` of its deal type, as `{ measure, value, median, count }` for each
+ * per-pyeong figure that it and enough of them state.
+ */
+export function compareWithOthers(listing, others) {
+	const own = buyerFigures(listing);
+	const theirs = others.map(buyerFigures);
+	return MEASURES[listing.dealType].flatMap((measure) => {
+		const values = theirs.flatMap((figures) => figures[measure] ?? []);
+		if (own[measure] === null || values.length < FEWEST_COMPARABLES) return [];
+		return { measure, value: own[measure], median: median(values), count: values.length };
+	});
+}

@@ -1,0 +1,3 @@
+export * from "./figures.js";
+export * from "./listing.js";
+export * from "./search.js";

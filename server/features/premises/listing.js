@@ -1,0 +1,152 @@
+import { check, coarsePoint, LISTING_MOVES, listingRecord } from "@local-part-time-job/domain";
+import { transact } from "../../platform/context.js";
+import { spendQuota } from "../../platform/quotas.js";
+import { commonRefusals, notFound } from "../../platform/refusals.js";
+import { assertOwnPhotos } from "../photos/ownership.js";
+import { tellFollowers } from "./audience.js";
+import { readListing } from "./detail.js";
+import { refusals } from "./refusals.js";
+import { visibleListing } from "./visibility.js";
+
+const MOST_LISTINGS = 100;
+const PRICES_KEPT = 20;
+
+const ownedBy = (ctx, ownerId, id) =>
+	ctx.db.selectFrom("listings").where("id", "=", id).where("ownerId", "=", ownerId);
+
+/** A seller's own listing as she entered it, locked for the present transaction. */
+export async function ownListing(ctx, ownerId, id) {
+	const { exactLat, exactLng, ...row } = await ownedBy(ctx, ownerId, id)
+		.selectAll()
+		.forNoKeyUpdate()
+		.executeTakeFirstOrThrow(notFound);
+	return { ...row, lat: exactLat, lng: exactLng };
+}
+
+/** What a chat about a listing is opened from. The lock holds `confidential` still meanwhile. */
+export const listingForEnquiry = (ctx, viewerId, id) =>
+	visibleListing(ctx, viewerId, id)
+		.select(["id", "ownerId", "title", "confidential"])
+		.forShare()
+		.executeTakeFirstOrThrow(notFound);
+
+/** The history starts again with the deal type, since a sale's price is not a transfer's. */
+function pricesAfter(stored, { dealType, price }, at) {
+	const earlier = stored?.dealType === dealType ? stored.priceHistory : [];
+	return earlier.at(-1)?.price === price
+		? earlier
+		: [...earlier, { price, at }].slice(-PRICES_KEPT);
+}
+
+/** Any change by the seller also confirms that the listing still stands. */
+function columnsFor(ctx, listing, stored) {
+	const now = ctx.clock.now();
+	return {
+		...listing,
+		...(listing.confidential && coarsePoint(listing)),
+		exactLat: listing.lat,
+		exactLng: listing.lng,
+		priceHistory: JSON.stringify(pricesAfter(stored, listing, now)),
+		confirmedAt: now,
+		reminded: false,
+	};
+}
+
+const assertListingPhotos = (ctx, ownerId, urls) =>
+	assertOwnPhotos(ctx, { ownerId, purpose: "premises", urls, field: "photoUrls" });
+
+async function assertRoomForListing(ctx, ownerId) {
+	if (!ctx.settings.rateLimits) return;
+	// Locking the account makes her racing creates count one after another.
+	await ctx.db
+		.selectFrom("users")
+		.select("id")
+		.where("id", "=", ownerId)
+		.forNoKeyUpdate()
+		.execute();
+	const { count } = await ctx.db
+		.selectFrom("listings")
+		.select((eb) => eb.fn.countAll().as("count"))
+		.where("ownerId", "=", ownerId)
+		.executeTakeFirst();
+	if (count >= MOST_LISTINGS) throw refusals.too_many_listings(MOST_LISTINGS);
+}
+
+export function createListing(ctx, ownerId, fields) {
+	const listing = check(listingRecord.create, fields);
+	return transact(ctx, async (ctx) => {
+		await assertRoomForListing(ctx, ownerId);
+		await assertListingPhotos(ctx, ownerId, listing.photoUrls);
+		const { id } = await ctx.db
+			.insertInto("listings")
+			.values({ ...columnsFor(ctx, listing), ownerId, createdAt: ctx.clock.now() })
+			.returning("id")
+			.executeTakeFirst();
+		return readListing(ctx, ownerId, id);
+	});
+}
+
+/** The chat of the enquirer that the listing is held for once changed, if any. */
+async function reservationAfter(ctx, stored, status, threadId = stored.reservedThreadId) {
+	if (threadId === stored.reservedThreadId) return status === "open" ? null : threadId;
+	if (status !== "reserved" && threadId !== null) throw commonRefusals.invalid_transition();
+	if (threadId === null) return null;
+	await ctx.db
+		.selectFrom("threads")
+		.select("id")
+		.where("id", "=", threadId)
+		.where("subjectId", "=", stored.id)
+		.where("endedAt", "is", null)
+		.executeTakeFirstOrThrow(() => refusals.unknown_enquirer());
+	return threadId;
+}
+
+/**
+ * Chats follow the title, so that a name taken out of it leaves them too. Turning public reveals
+ * the seller in every chat still going. Turning confidential conceals her only in later ones:
+ * those who already chat with her know who she is.
+ */
+async function updateThreads(ctx, stored, { title, confidential }) {
+	const threads = ctx.db.updateTable("threads").where("subjectId", "=", stored.id);
+	if (title !== stored.title) await threads.set({ title }).execute();
+	if (stored.confidential && !confidential)
+		await threads.set({ hostConcealed: false }).where("endedAt", "is", null).execute();
+}
+
+function newsOf(before, after) {
+	const isCut = after.dealType === before.dealType && after.price < before.price;
+	return [
+		isCut && after.status !== "done" && "listing_price_cut",
+		after.status !== before.status && "listing_status_changed",
+	].filter(Boolean);
+}
+
+export async function changeListing(ctx, ownerId, id, { reservedThreadId, ...changes }) {
+	await spendQuota(ctx, "listingChanges", ownerId);
+	return transact(ctx, async (ctx) => {
+		const stored = await ownListing(ctx, ownerId, id);
+		const listing = listingRecord.merge(stored, changes);
+		const { status } = listing;
+		if (status !== stored.status && !LISTING_MOVES[stored.status].includes(status))
+			throw commonRefusals.invalid_transition();
+		await assertListingPhotos(ctx, ownerId, changes.photoUrls ?? []);
+		await ctx.db
+			.updateTable("listings")
+			.set({
+				...columnsFor(ctx, listing, stored),
+				reservedThreadId: await reservationAfter(ctx, stored, status, reservedThreadId),
+			})
+			.where("id", "=", id)
+			.execute();
+		await updateThreads(ctx, stored, listing);
+		await tellFollowers(ctx, { id, ...listing }, newsOf(stored, listing));
+		return readListing(ctx, ownerId, id);
+	});
+}
+
+/** Deletes a listing, whoever owns it. Its chats stay. */
+export const removeListing = (ctx, id) =>
+	transact(ctx, async (ctx) => {
+		await tellFollowers(ctx, { id });
+		await ctx.db.deleteFrom("listings").where("id", "=", id).execute();
+	});

@@ -1,0 +1,18 @@
+import { CONFIRM_LISTING_AFTER_MS } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { notify } from "../notices/notify.js";
+
+/** The embedded database has one connection, so a backlog is worked off over several runs. */
+const BATCH = 200;
+
+/** Asks each seller, once, whether a listing that she last confirmed 30 days ago still stands. */
+export async function askForConfirmations(ctx) {
+	const due = new Date(ctx.clock.now() - CONFIRM_LISTING_AFTER_MS);
+	const { rows } = await sql`
+		update listings set reminded = true where id = any(array(
+			select id from listings where status <> 'done' and not reminded and confirmed_at <= ${due}
+			order by confirmed_at limit ${BATCH} for no key update skip locked))
+		returning id as listing_id, title as listing_title, owner_id`.execute(ctx.db);
+	for (const { ownerId, ...listing } of rows)
+		await notify(ctx, [ownerId], "listing_confirm_due", listing);
+}

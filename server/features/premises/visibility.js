@@ -1,0 +1,63 @@
+// Who may see a listing, and how much of it. Every answer about a listing is built here.
+import { sql } from "kysely";
+import { notBlocked } from "../moderation/blocks.js";
+
+/** The viewer is an id, or a column that holds one. */
+const isConcealedFrom = (viewer) => sql`(
+	listings.confidential and listings.owner_id <> ${viewer} and not exists (
+		select from threads where threads.subject_id = listings.id
+			and threads.guest_id = ${viewer} and not threads.host_concealed))`;
+
+/** A block hides a listing only from those who know its seller: vanishing would name her. */
+export const isVisibleTo = (viewer) =>
+	sql`(${notBlocked(viewer, "listings.ownerId")} or ${isConcealedFrom(viewer)})`;
+
+const ROW_FIELDS = [
+	"id",
+	"title",
+	"dealType",
+	"price",
+	"deposit",
+	"monthlyRent",
+	"maintenanceFee",
+	"areaM2",
+	"floor",
+	"trade",
+	"status",
+	"confidential",
+	"lat",
+	"lng",
+	"createdAt",
+	"confirmedAt",
+	"ownerId",
+	"addressText",
+	"photoUrls",
+];
+
+/** Listings as rows of a list, joined to the viewer's own `marks`. Pass each through `conceal`. */
+export const listingRows = (ctx, viewerId) =>
+	ctx.db
+		.selectFrom("listings")
+		.leftJoin("listingMarks as marks", (join) =>
+			join.onRef("marks.listingId", "=", "listings.id").on("marks.userId", "=", viewerId),
+		)
+		.select(ROW_FIELDS.map((field) => `listings.${field}`))
+		.select([
+			sql`(listings.price_history -> -2 ->> 'price')::bigint`.as("previousPrice"),
+			sql`marks.saved_at is not null`.as("saved"),
+			isConcealedFrom(viewerId).as("concealed"),
+		]);
+
+export const conceal = (row) =>
+	row.concealed ? { ...row, ownerId: null, addressText: null, photoUrls: [] } : row;
+
+/** The exact point replaces the shown one only for those who may know it. */
+export function concealDetail({ exactLat, exactLng, ...detail }) {
+	return detail.concealed
+		? { ...conceal(detail), sellerName: null }
+		: { ...detail, lat: exactLat, lng: exactLng };
+}
+
+/** A select of one listing, with no columns yet, that is empty if the viewer may not see it. */
+export const visibleListing = (ctx, viewerId, id) =>
+	ctx.db.selectFrom("listings").where("listings.id", "=", id).where(isVisibleTo(viewerId));
