@@ -13,11 +13,36 @@ import {
 	won,
 } from "../input/fields.js";
 import { CATEGORIES, CERTIFICATES, LICENCES, SPECIALTIES, VEHICLES } from "../trade/catalogue.js";
-import { PERIODS } from "./schedule.js";
+import { tradeCorrections } from "../trade/tradeFields.js";
+import { PERIODS, shiftMinutes } from "./schedule.js";
 
 export const POST_STATUSES = ["draft", "open", "closed"];
 
 const certificates = setOf(z.enum(CERTIFICATES)).default([]);
+
+function checkPost(post, context) {
+	const refuse = (field, ko, en) => context.addIssue(problem(ko, en, field));
+	if (post.startTime === post.endTime)
+		refuse(
+			"endTime",
+			"시작 시간과 끝나는 시간이 같아요.",
+			"The shift starts and ends at the same time.",
+		);
+	else if (post.breakMinutes >= shiftMinutes(post))
+		refuse(
+			"breakMinutes",
+			"휴게 시간은 근무 시간보다 짧아야 해요.",
+			"The break must be shorter than the shift.",
+		);
+	if (post.endDate && post.endDate < post.startDate)
+		refuse("endDate", "종료일이 시작일보다 빨라요.", "The end date is before the start date.");
+	for (const field of Object.keys(tradeCorrections(post)))
+		refuse(
+			field,
+			"고른 직종에는 해당하지 않는 항목이에요.",
+			"This does not belong to the chosen category or specialty.",
+		);
+}
 
 export const postRecord = defineRecord(
 	{
@@ -58,20 +83,5 @@ export const postRecord = defineRecord(
 		insuranceRequired: optional(z.boolean()),
 		perDeliveryFee: optional(won(0, 100_000)),
 	},
-	(post, context) => {
-		if (post.startTime === post.endTime) {
-			context.addIssue(
-				problem(
-					"시작 시간과 끝나는 시간이 같아요.",
-					"The shift starts and ends at the same time.",
-					"endTime",
-				),
-			);
-		}
-		if (post.endDate && post.endDate < post.startDate) {
-			context.addIssue(
-				problem("종료일이 시작일보다 빨라요.", "The end date is before the start date.", "endDate"),
-			);
-		}
-	},
+	checkPost,
 );

@@ -39,3 +39,9 @@ export function coveredWeekdays({ period, startDate, endDate }) {
 /** A post past its time reads as closed at once, before any timer has written that. */
 export const postStatusAt = (post, now) =>
 	post.status === "open" && new Date(post.closesAt) <= now ? "closed" : post.status;
+
+/** Whether any of the shift falls between 22:00 and 06:00, when minors may not work. */
+export function touchesNight(shift) {
+	const start = minutesOf(shift.startTime);
+	return start < minutesOf("06:00") || start + shiftMinutes(shift) > minutesOf("22:00");
+}

@@ -1,2 +1,3 @@
 export * from "./catalogue.js";
 export * from "./venues.js";
+export * from "./tradeFields.js";

@@ -1,10 +1,11 @@
-import { MAX_SHOPS, VENUES } from "@local-part-time-job/domain";
+import { MAX_SHOPS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { newestFirst } from "../../platform/paging.js";
 import { defineRefusals, notFound } from "../../platform/refusals.js";
 import { notBlocked } from "../moderation/blocks.js";
 import { assertOwnPhotos } from "../photos/ownership.js";
+import { followShop } from "../posts/post.js";
 
 const refusals = defineRefusals({
 	too_many_shops: {
@@ -85,14 +86,6 @@ export const createShop = (ctx, ownerId, fields) =>
 			.executeTakeFirst();
 	});
 
-/** A shop's posts carry its name and place, and a drink-led one's are always for adults. */
-const updatePostsOf = (ctx, { id, name, lat, lng, category }) =>
-	ctx.db
-		.updateTable("posts")
-		.set({ shopName: name, lat, lng, adultsOnly: VENUES[category].drinkLed })
-		.where("shopId", "=", id)
-		.execute();
-
 export const changeShop = (ctx, ownerId, id, changes) =>
 	transact(ctx, async (ctx) => {
 		const before = await ownShop(ctx, ownerId, id);
@@ -107,7 +100,7 @@ export const changeShop = (ctx, ownerId, id, changes) =>
 			.where("id", "=", id)
 			.returning(COLUMNS)
 			.executeTakeFirst();
-		if (alters("name", "lat", "lng", "category")) await updatePostsOf(ctx, shop);
+		if (alters("name", "lat", "lng", "category")) await followShop(ctx, shop);
 		return shop;
 	});
 

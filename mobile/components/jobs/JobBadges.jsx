@@ -1,0 +1,30 @@
+import { CATALOGUE } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { formatMonths, formatWon } from "../../utils/format";
+import { formatTrade } from "../../utils/postText";
+import { Badge, Stack } from "../ui";
+import PeriodBadge from "./PeriodBadge";
+
+/** What kind of job this is, at a glance. `children` are badges that go first. */
+export default function JobBadges({ post, children }) {
+	const { t } = useTranslation();
+	const { icon, hue } = CATALOGUE[post.category];
+	const notes = [
+		post.perDeliveryFee > 0 && t("jobs.badge.fee", { fee: formatWon(post.perDeliveryFee) }),
+		post.minExperienceMonths > 0 &&
+			t("jobs.badge.experience", { time: formatMonths(post.minExperienceMonths) }),
+		post.beginnersWelcome && t("jobs.field.beginnersWelcome"),
+		post.mealsProvided && t("jobs.field.mealsProvided"),
+		post.adultsOnly && t("jobs.field.adultsOnly"),
+	];
+	return (
+		<Stack row wrap gap="xs">
+			{children}
+			<PeriodBadge period={post.period} />
+			<Badge icon={icon} hue={hue} label={formatTrade(post)} />
+			{notes.filter(Boolean).map((note) => (
+				<Badge key={note} label={note} />
+			))}
+		</Stack>
+	);
+}

@@ -1,0 +1,61 @@
+import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import {
+	changePost,
+	deletePost,
+	fetchMyPosts,
+	fetchPost,
+	fetchPostSummary,
+	fetchShopPosts,
+} from "../services/postService";
+import { useAction } from "./useAction";
+import { usePagedQuery } from "./usePagedQuery";
+
+export const usePost = (id, options) =>
+	useQuery({ queryKey: ["posts", id], queryFn: () => fetchPost(id), ...options });
+
+/** `filters` is `{ status?, shopId?, limit? }`. */
+export const useMyPosts = (filters = {}) =>
+	usePagedQuery(["posts", "mine", filters], (cursor) => fetchMyPosts({ ...filters, cursor }));
+
+export const usePostSummary = () =>
+	useQuery({ queryKey: ["posts", "summary"], queryFn: fetchPostSummary });
+
+export const useShopPosts = (shopId) =>
+	usePagedQuery(["posts", "ofShop", shopId], (cursor) => fetchShopPosts(shopId, { cursor }));
+
+/** `run(id)` asks, then closes. `options` are `useAction`'s, and may put another question. */
+export function useClosePost(options) {
+	const { t } = useTranslation();
+	return useAction((id) => changePost(id, { status: "closed" }), {
+		ask: {
+			title: t("posts.close.title"),
+			message: t("posts.close.message"),
+			confirmLabel: t("posts.close.action"),
+		},
+		success: t("posts.close.done"),
+		...options,
+	});
+}
+
+export function useReopenPost(options) {
+	const { t } = useTranslation();
+	return useAction((id) => changePost(id, { status: "open" }), {
+		success: t("posts.reopen.done"),
+		...options,
+	});
+}
+
+export function useDeletePost(options) {
+	const { t } = useTranslation();
+	return useAction(deletePost, {
+		ask: {
+			title: t("posts.delete.title"),
+			message: t("posts.delete.message"),
+			confirmLabel: t("common.delete"),
+			destructive: true,
+		},
+		success: t("posts.delete.done"),
+		...options,
+	});
+}

@@ -1,0 +1,21 @@
+import { api } from "./httpClient";
+
+export const fetchPost = (id) => api.get(`/posts/${id}`);
+
+export const fetchMyPosts = (query) => api.get("/me/posts", query);
+
+export const fetchPostSummary = () => api.get("/me/posts/summary");
+
+export const fetchShopPosts = (shopId, query) => api.get(`/shops/${shopId}/posts`, query);
+
+export const createPost = (fields) => api.post("/posts", fields);
+
+export const changePost = (id, changes) => api.put(`/posts/${id}`, changes);
+
+export const deletePost = (id) => api.delete(`/posts/${id}`);
+
+export const fetchNearbyPosts = (query) => api.get("/posts", query);
+
+export const fetchPostCounts = (query) => api.get("/posts/counts", query);
+
+export const fetchPostPins = (query) => api.get("/posts/pins", query);

@@ -1,0 +1,21 @@
+// A post's facts in words, for rows and the detail screen.
+import i18n from "../src/locales/i18n";
+import { formatDate, formatDay, formatWeekdays, today } from "./format";
+
+/** The specialty, or failing that the category. */
+export const formatTrade = ({ category, specialty }) =>
+	i18n.t(specialty ? `trade.specialty.${specialty}` : `trade.category.${category}`);
+
+/** The days that one would work: the date of a one-day job, otherwise the weekdays. */
+export function formatWorkDays({ period, startDate, endDate, weekdays }) {
+	if (period !== "same_day" && startDate !== endDate) return formatWeekdays(weekdays);
+	return startDate === today() ? i18n.t("common.date.today") : formatDay(startDate);
+}
+
+export function formatWorkDates({ period, startDate, endDate }) {
+	if (period === "same_day" || startDate === endDate) return formatDay(startDate);
+	const start = formatDate(startDate);
+	return endDate
+		? i18n.t("common.range", { start, end: formatDate(endDate) })
+		: i18n.t("jobs.from", { start });
+}

@@ -1,0 +1,70 @@
+// What other features need of a post.
+import { postStatusAt, VENUES } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { notFound } from "../../platform/refusals.js";
+
+/** An SQL condition on `posts`. A post past its time is closed before any timer says so. */
+export const isOpen = (ctx) =>
+	sql`(posts.status = 'open' and posts.closes_at > ${ctx.clock.now()})`;
+
+/** A row of `posts` as the API gives it, with the status that it has now. */
+export const presentPost = (ctx, { band, deletedAt, ...post }) => ({
+	...post,
+	status: postStatusAt(post, ctx.clock.now()),
+});
+
+/** An owner's post, or a 404. With `lock`, nothing else changes it until the transaction ends. */
+export async function ownPost(ctx, ownerId, id, { lock = false } = {}) {
+	const post = await ctx.db
+		.selectFrom("posts")
+		.selectAll()
+		.where("id", "=", id)
+		.where("ownerId", "=", ownerId)
+		.where("deletedAt", "is", null)
+		.$if(lock, (select) => select.forUpdate())
+		.executeTakeFirstOrThrow(notFound);
+	return presentPost(ctx, post);
+}
+
+/** Written down, so that reopening a post does not revive the offers that its closing ended. */
+export const expireOffersOf = (ctx, postIds) =>
+	ctx.db
+		.updateTable("offers")
+		.set({ status: "expired" })
+		.where(sql`job_post_id = any(${postIds})`)
+		.where("status", "=", "sent")
+		.execute();
+
+/** Closes the posts that meet an SQL condition, and gives them. */
+export async function closePosts(ctx, condition, changes) {
+	const closed = await ctx.db
+		.updateTable("posts")
+		.set({ status: "closed", ...changes })
+		.where(condition)
+		.returning(["id", "ownerId", "title", "startDate"])
+		.execute();
+	if (closed.length > 0)
+		await expireOffersOf(
+			ctx,
+			closed.map((post) => post.id),
+		);
+	return closed;
+}
+
+/** Deletes a post for everyone. Its row stays for its owner's hiring report. */
+export const removePost = (ctx, id) =>
+	closePosts(ctx, sql`id = ${id} and deleted_at is null`, { deletedAt: ctx.clock.now() });
+
+/** The columns of a post that its shop decides. */
+export const columnsFromShop = (shop) => ({
+	shopId: shop.id,
+	ownerId: shop.ownerId,
+	shopName: shop.name,
+	lat: shop.lat,
+	lng: shop.lng,
+	...(VENUES[shop.category].drinkLed && { adultsOnly: true }),
+});
+
+/** Brings a shop's posts in line with it after it has changed. */
+export const followShop = (ctx, shop) =>
+	ctx.db.updateTable("posts").set(columnsFromShop(shop)).where("shopId", "=", shop.id).execute();

@@ -1,0 +1,92 @@
+import { sql } from "kysely";
+import { newestFirst } from "../../platform/paging.js";
+import { notFound } from "../../platform/refusals.js";
+import { notBlocked } from "../moderation/blocks.js";
+import { isOpen, presentPost } from "./post.js";
+
+const BY_CREATION = { time: "posts.createdAt", key: "posts.id" };
+
+const jsonRow = (select) => sql`(select to_json(found) from (${select}) found)`;
+
+const shopOfPost = jsonRow(sql`
+	select id, name, category, cuisine, address_text as "addressText", lat, lng,
+		photo_urls as "photoUrls", five_or_more_staff as "fiveOrMoreStaff"
+	from shops where shops.id = posts.shop_id`);
+
+const applicationBy = (seekerId) =>
+	jsonRow(sql`
+		select id, status from applications where job_post_id = posts.id and seeker_id = ${seekerId}`);
+
+const sharedPhone = sql`(select phone from users where id = posts.owner_id and posts.share_phone)`;
+
+/** Everyone in the running for a post, once each, whether she applied or accepted an offer. */
+const candidateCounts = sql`lateral (
+	select count(distinct seeker_id) as applicant_count,
+		count(*) filter (where status = 'submitted') as new_applicant_count,
+		count(distinct seeker_id) filter (where hired) as hire_count
+	from (
+		select seeker_id, status, status = 'hired' as hired from applications
+		where job_post_id = posts.id and status <> 'withdrawn'
+		union all
+		select seeker_id, status, hired_at is not null from offers
+		where job_post_id = posts.id and status = 'accepted'
+	) candidates)`.as("counts");
+
+const livePosts = (ctx) => ctx.db.selectFrom("posts").where("posts.deletedAt", "is", null);
+
+const withCounts = (select) => select.innerJoin(candidateCounts, (join) => join.onTrue());
+
+const recordView = (ctx, postId, viewerId) =>
+	sql`insert into post_views (post_id, viewer_id, created_at)
+		select id, ${viewerId}, ${ctx.clock.now()} from posts where id = ${postId} for key share
+		on conflict do nothing`.execute(ctx.db);
+
+/** A post as one user sees it. Until it has been published, only its owner does. */
+export async function viewPost(ctx, viewerId, id) {
+	const row = await livePosts(ctx)
+		.selectAll()
+		.select([
+			shopOfPost.as("shop"),
+			applicationBy(viewerId).as("application"),
+			sharedPhone.as("phone"),
+		])
+		.where("id", "=", id)
+		.where(sql`(owner_id = ${viewerId} or published_at is not null)`)
+		.where(notBlocked(viewerId, "ownerId"))
+		.executeTakeFirstOrThrow(notFound);
+	const { phone, ...post } = presentPost(ctx, row);
+	if (post.status !== "open") return post;
+	if (post.ownerId !== viewerId) await recordView(ctx, id, viewerId);
+	return { ...post, ...(phone && { phone }) };
+}
+
+const statusNow = (ctx) =>
+	sql`case when ${isOpen(ctx)} then 'open' when posts.status = 'draft' then 'draft' else 'closed' end`;
+
+export function listOwnPosts(ctx, ownerId, { status, shopId, ...page }) {
+	const select = withCounts(livePosts(ctx))
+		.selectAll()
+		.where("ownerId", "=", ownerId)
+		.$if(status?.length > 0, (posts) => posts.where(sql`${statusNow(ctx)} = any(${status})`))
+		.$if(shopId !== undefined, (posts) => posts.where("shopId", "=", shopId));
+	return newestFirst(select, page, { ...BY_CREATION, present: (row) => presentPost(ctx, row) });
+}
+
+/** The dashboard's figures, over an owner's open posts. */
+export function summariseOwnPosts(ctx, ownerId) {
+	const total = (column) => sql`coalesce(sum(${sql.ref(column)}), 0)::int`.as(column);
+	return withCounts(livePosts(ctx))
+		.select([sql`count(*)`.as("openCount"), total("newApplicantCount"), total("hireCount")])
+		.where("ownerId", "=", ownerId)
+		.where(isOpen(ctx))
+		.executeTakeFirst();
+}
+
+export function listShopPosts(ctx, viewerId, shopId, page) {
+	const select = livePosts(ctx)
+		.selectAll()
+		.where("shopId", "=", shopId)
+		.where(isOpen(ctx))
+		.where(notBlocked(viewerId, "ownerId"));
+	return newestFirst(select, page, { ...BY_CREATION, present: (row) => presentPost(ctx, row) });
+}

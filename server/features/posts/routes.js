@@ -1,0 +1,119 @@
+import {
+	id,
+	idParams,
+	MINUTE_MS,
+	pageQuery,
+	POST_STATUSES,
+	postRecord,
+	setOf,
+} from "@local-part-time-job/domain";
+import { z } from "zod";
+import { transact } from "../../platform/context.js";
+import { closeEndedPosts, closeUnderpaidPosts } from "./closing.js";
+import { ownPost, removePost } from "./post.js";
+import { listOwnPosts, listShopPosts, summariseOwnPosts, viewPost } from "./readPosts.js";
+import { changePost, createPost } from "./savePost.js";
+
+const ownPostsQuery = pageQuery.extend({
+	status: setOf(z.enum(POST_STATUSES)).optional(),
+	shopId: id.optional(),
+});
+
+export default async function postRoutes(app, { ctx, timers }) {
+	timers.every("close ended posts", MINUTE_MS, closeEndedPosts);
+	timers.every("close underpaid posts", MINUTE_MS, closeUnderpaidPosts);
+
+	app.post(
+		"/posts",
+		{
+			config: { role: "owner" },
+			schema: {
+				summary: 'Saves a draft, or with `status: "open"` publishes a post',
+				description:
+					"Publishing checks the minimum wage, that a same-day post starts today, and that the work has not ended. Without `weekdays`, they follow the dates. A drink-led shop's post is always `adultsOnly`.",
+				body: postRecord.create,
+			},
+		},
+		async (request, reply) =>
+			reply.code(201).send(await createPost(ctx, request.user.id, request.body)),
+	);
+
+	app.get(
+		"/posts/:id",
+		{
+			schema: {
+				summary: "A post; a draft only for its owner",
+				description:
+					"Also carries its `shop`, the caller's `application` (`{id, status}` or null) and, while it is open and if shared, `phone`.",
+				params: idParams,
+			},
+		},
+		(request) => viewPost(ctx, request.user.id, request.params.id),
+	);
+
+	app.put(
+		"/posts/:id",
+		{
+			schema: {
+				summary: "Changes one's own post; `status` publishes, closes or reopens it",
+				description:
+					"An open post must still pass the checks of publishing. A published post cannot return to draft. `weekdays: null` makes them follow the dates again.",
+				params: idParams,
+				body: postRecord.change,
+			},
+		},
+		(request) => changePost(ctx, request.user.id, request.params.id, request.body),
+	);
+
+	app.delete(
+		"/posts/:id",
+		{
+			schema: {
+				summary: "Deletes one's own post; its applications stay readable as closed",
+				params: idParams,
+			},
+		},
+		async (request, reply) => {
+			await transact(ctx, async (ctx) => {
+				const post = await ownPost(ctx, request.user.id, request.params.id, { lock: true });
+				await removePost(ctx, post.id);
+			});
+			return reply.code(204).send();
+		},
+	);
+
+	app.get(
+		"/me/posts",
+		{
+			schema: {
+				summary: "One's own posts, newest first",
+				description:
+					"Each has `applicantCount` (applications not withdrawn, and accepted offers), `newApplicantCount` (not yet reviewed) and `hireCount`.",
+				querystring: ownPostsQuery,
+			},
+		},
+		(request) => listOwnPosts(ctx, request.user.id, request.query),
+	);
+
+	app.get(
+		"/me/posts/summary",
+		{
+			schema: {
+				summary: "`{ openCount, newApplicantCount, hireCount }` over one's own open posts",
+			},
+		},
+		(request) => summariseOwnPosts(ctx, request.user.id),
+	);
+
+	app.get(
+		"/shops/:id/posts",
+		{
+			schema: {
+				summary: "A shop's open posts, newest first",
+				params: idParams,
+				querystring: pageQuery,
+			},
+		},
+		(request) => listShopPosts(ctx, request.user.id, request.params.id, request.query),
+	);
+}
