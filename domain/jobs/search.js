@@ -19,3 +19,6 @@ export const jobFilters = z.object({
 	minWage: won(0, 1_000_000).optional(),
 	beginnersWelcome: flag.optional(),
 });
+
+/** Counting jobs stops here, so a count this high means "this many or more". */
+export const JOB_COUNT_CAP = 1000;

@@ -9,6 +9,7 @@ import { cursorTime, readCursor, toPage } from "./paging.js";
 const FIRST_RING_M = 60;
 const RING_GROWTH = 3;
 const BANDS_PER_DEGREE = 1000;
+const MOST_PINNED = 2000;
 
 const position = z.tuple([z.number().min(0).max(1e8), cursorTime, id]);
 const BEFORE_ALL = [-1, new Date(0), "00000000-0000-0000-0000-000000000000"];
@@ -56,6 +57,28 @@ const RING = Object.fromEntries(
 	["south", "north", "west", "east"].map((side) => [side, sql.ref(`ring.${side}`)]),
 );
 
+/** A subquery: the `count` nearest rows after a cursor's position, in order. */
+function nearest(area, [afterM, afterTime, afterKey], count, { table, key = "id", where }) {
+	const rings = JSON.stringify(ringsFrom(area, afterM, BANDS_PER_DEGREE));
+	// As a subquery the limit is hidden from the planner, which then keeps one plan for all calls.
+	const wanted = sql`(select ${count}::int)`;
+
+	// The lateral join visits rings in order, and the outer limit stops it once the page is full.
+	return sql`(
+		select hit.* from json_to_recordset(${rings}::json)
+			as ring(inside float8, outside float8, south int, north int, west float8, east float8)
+		cross join lateral (
+			select * from (
+				select ${sql.ref(`${table}.${key}`)} as key, ${sql.ref(`${table}.createdAt`)} as time,
+					lat, lng, ${distanceSql(table, area)} as distance
+				from ${sql.table(table)} where ${inBox(table, RING)} and (${where}) offset 0
+			) candidate
+			where distance > ring.inside and distance <= ring.outside
+				and (distance, ${afterTime}::timestamptz, key) > (${afterM}::float8, time, ${afterKey}::uuid)
+			order by distance, time desc, key limit ${wanted}
+		) hit limit ${wanted})`;
+}
+
 /**
  * One page of a table's rows by distance, then newest, then id. Items gain `distanceM`.
  *
@@ -66,32 +89,16 @@ const RING = Object.fromEntries(
 export async function findNearby(
 	ctx,
 	query,
-	{ table, key = "id", where, rows, present = (row) => row, bandsPerDegree = BANDS_PER_DEGREE },
+	{ table, key = "id", where, rows, present = (row) => row },
 ) {
-	const [afterM, afterTime, afterKey] = query.cursor
-		? readCursor(query.cursor, position)
-		: BEFORE_ALL;
-	const rings = JSON.stringify(ringsFrom(query, afterM, bandsPerDegree));
-	// As a subquery the limit is hidden from the planner, which then keeps one plan for all calls.
-	const wanted = sql`(select ${query.limit + 1}::int)`;
-
-	// The lateral join visits rings in order, and the outer limit stops it once the page is full.
-	const near = sql`(
-		select hit.* from json_to_recordset(${rings}::json)
-			as ring(inside float8, outside float8, south int, north int, west float8, east float8)
-		cross join lateral (
-			select * from (
-				select ${sql.ref(`${table}.${key}`)} as key, ${sql.ref(`${table}.createdAt`)} as time,
-					${distanceSql(table, query)} as distance
-				from ${sql.table(table)} where ${inBox(table, RING)} and (${where}) offset 0
-			) candidate
-			where distance > ring.inside and distance <= ring.outside
-				and (distance, ${afterTime}::timestamptz, key) > (${afterM}::float8, time, ${afterKey}::uuid)
-			order by distance, time desc, key limit ${wanted}
-		) hit limit ${wanted})`;
-
+	const after = query.cursor ? readCursor(query.cursor, position) : BEFORE_ALL;
+	const near = nearest(query, after, query.limit + 1, { table, key, where });
 	const page = rows
-		.innerJoin(near.as("near"), "near.key", `${table}.${key}`)
+		.innerJoin(
+			sql`(select key, time, distance from ${near} hit)`.as("near"),
+			"near.key",
+			`${table}.${key}`,
+		)
 		.select(["near.distance as distanceM", "near.time as nearTime", "near.key as nearKey"])
 		.orderBy("near.distance")
 		.orderBy("near.time", "desc")
@@ -103,4 +110,19 @@ export async function findNearby(
 		(row) => [row.distanceM, row.nearTime.getTime(), row.nearKey],
 		({ nearTime, nearKey, ...row }) => present(row),
 	);
+}
+
+/**
+ * A list's map: `{ pins: [[lat, lng, count], …], truncated }`, one pin per distinct point, nearest
+ * first. Only the nearest rows are pinned, and `truncated` says that more lie beyond them.
+ * `source` is the `{ table, key, where }` of `findNearby`.
+ */
+export async function findPins(ctx, area, source) {
+	const { rows } = await prepared(sql`
+		select lat, lng, count(*) from ${nearest(area, BEFORE_ALL, MOST_PINNED + 1, source)} near
+		group by lat, lng order by min(distance)`).execute(ctx.db);
+	const truncated = rows.reduce((sum, row) => sum + row.count, 0) > MOST_PINNED;
+	// The cut may fall within the last point, which would then show too low a count.
+	const whole = truncated && rows.length > 1 ? rows.slice(0, -1) : rows;
+	return { pins: whole.map(({ lat, lng, count }) => [lat, lng, count]), truncated };
 }
