@@ -19,12 +19,15 @@ async function inMemory() {
 	return pglite;
 }
 
-/** Makes an empty database on a PostgreSQL server, and gives its URL. */
-export async function createDatabaseOn(serverUrl) {
+/** Makes a database on a PostgreSQL server, empty or a copy of another, and gives its URL. */
+export async function createDatabaseOn(serverUrl, originalUrl) {
+	const original = originalUrl ? new URL(originalUrl).pathname.slice(1) : "template1";
 	const name = `test_${randomUUID().replaceAll("-", "")}`;
 	const client = new pg.Client(serverUrl);
 	await client.connect();
-	await client.query(`create database ${name}`);
+	await client.query(
+		`create database ${name} template ${original}${originalUrl ? " strategy file_copy" : ""}`,
+	);
 	await client.end();
 	return Object.assign(new URL(serverUrl), { pathname: name }).href;
 }
