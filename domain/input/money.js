@@ -1,43 +1,71 @@
-const MAN = 10_000;
+export const MAN = 10_000;
 const EOK = 100_000_000;
+const NUMERALS = "일이삼사오육칠팔구";
 const DIGITS = String.raw`(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d+)?`;
-const GROUP = new RegExp(
-	`^(?:(${DIGITS})?(천))?(?:(${DIGITS})?(백))?(?:(${DIGITS})?(십))?(${DIGITS})?$`,
-);
-const AMOUNT = /^₩?(?:([^억만원]*)억)?(?:([^억만원]*)만)?([^억만원]*)(원)?$/;
+const GROUP = new RegExp(`^((?:${DIGITS})?천)?((?:${DIGITS})?백)?((?:${DIGITS})?십)?(${DIGITS})?$`);
+const AMOUNT = /^(₩)?([^억만원]*억)?([^억만원]*만)?([^억만원]+)?(원)?$/;
 
 const digitsValue = (digits) => Number(digits.replaceAll(",", ""));
+
+/**
+ * Adds up `[text, scale]` terms, largest first, skipping absent ones. NaN if a term reaches the
+ * scale before it, as in "1억 20000만", or follows a fraction, as in "1.5억 2천".
+ */
+function sumOfTerms(terms, valueOf) {
+	let [sum, room] = [0, Infinity];
+	for (const [text, scale] of terms) {
+		if (text === undefined) continue;
+		// A unit alone, as in "천만원", counts once.
+		const count = text === "" ? 1 : valueOf(text);
+		if (count * scale >= room) return NaN;
+		sum += count * scale;
+		room = Number.isInteger(count) ? scale : 0;
+	}
+	return sum;
+}
+
+const withoutUnit = (term) => term?.slice(0, -1);
 
 /** "2천5백" is 2500. NaN if it is not such a group. */
 function groupValue(group) {
 	const match = GROUP.exec(group);
 	if (!match) return NaN;
-	const [, thousands = "1", cheon, hundreds = "1", baek, tens = "1", sip, ones = "0"] = match;
-	return (
-		(cheon ? digitsValue(thousands) * 1000 : 0) +
-		(baek ? digitsValue(hundreds) * 100 : 0) +
-		(sip ? digitsValue(tens) * 10 : 0) +
-		digitsValue(ones)
+	const [, thousands, hundreds, tens, ones] = match;
+	return sumOfTerms(
+		[
+			[withoutUnit(thousands), 1000],
+			[withoutUnit(hundreds), 100],
+			[withoutUnit(tens), 10],
+			[ones, 1],
+		],
+		digitsValue,
 	);
 }
 
 /**
- * Reads an amount as people write it ("10,700원", "1억 2천") as whole won, or null.
+ * Reads an amount as people write it ("10,700원", "1억 2천", "삼천만원") as whole won, or null.
  * A bare number counts in `unit`s.
  */
 export function parseWon(typed, unit = 1) {
-	const spaced = String(typed).normalize("NFKC");
+	const spaced = String(typed)
+		.normalize("NFKC")
+		.replace(new RegExp(`[${NUMERALS}]`, "g"), (numeral) => ` ${NUMERALS.indexOf(numeral) + 1} `);
 	// "10 700" could be one number or two.
-	if (spaced.length > 40 || /\d\s+\d/.test(spaced)) return null;
-	const match = AMOUNT.exec(spaced.replace(/\s/g, ""));
-	if (!match) return null;
-	const [, eok, man, last, won] = match;
-	if (eok === undefined && man === undefined && last === "") return null;
+	if (spaced.length > 80 || /\d\s+\d/.test(spaced)) return null;
+	const [, sign, eok, man, last, won] = AMOUNT.exec(spaced.replace(/\s/g, "")) ?? [];
+	// "1억만" is no amount: it is "1억 2천만" with its figure left out.
+	if (!(eok || man || last) || (eok && man === "만")) return null;
 
-	const scaled = (group, scale) => (group === undefined ? 0 : groupValue(group || "1") * scale);
-	const bareScale = eok === undefined ? unit : MAN;
-	const lastScale = won || man !== undefined ? 1 : bareScale;
-	const amount = scaled(eok, EOK) + scaled(man, MAN) + groupValue(last) * lastScale;
+	// After 만, only won are left to count.
+	const lastScale = sign || won || man ? 1 : eok ? MAN : unit;
+	const amount = sumOfTerms(
+		[
+			[withoutUnit(eok), EOK],
+			[withoutUnit(man), MAN],
+			[last, lastScale],
+		],
+		groupValue,
+	);
 	const whole = Math.round(amount);
 	return Number.isSafeInteger(whole) && Math.abs(whole - amount) < 1e-3 ? whole : null;
 }
@@ -45,3 +73,14 @@ export function parseWon(typed, unit = 1) {
 /** 10700 is "10,700". */
 export const groupDigits = (number) =>
 	String(number).replace(/\B(?<!\.\d*)(?=(\d{3})+(?!\d))/g, ",");
+
+/** 120,000,000 is "1억 2,000만원". */
+export function spellWon(amount) {
+	const groups = [
+		[Math.floor(amount / EOK), "억"],
+		[Math.floor((amount % EOK) / MAN), "만"],
+		[amount % MAN, ""],
+	];
+	const parts = groups.flatMap(([count, unit]) => (count > 0 ? groupDigits(count) + unit : []));
+	return `${parts.join(" ") || "0"}원`;
+}

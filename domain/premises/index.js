@@ -1,3 +1,4 @@
 export * from "./figures.js";
+export * from "./form.js";
 export * from "./listing.js";
 export * from "./search.js";

@@ -8,9 +8,13 @@ const isConcealedFrom = (viewer) => sql`(
 		select from threads where threads.subject_id = listings.id
 			and threads.guest_id = ${viewer} and not threads.host_concealed))`;
 
-/** A block hides a listing only from those who know its seller: vanishing would name her. */
-export const isVisibleTo = (viewer) =>
-	sql`(${notBlocked(viewer, "listings.ownerId")} or ${isConcealedFrom(viewer)})`;
+/**
+ * A block hides a listing only from those who know its seller, since vanishing would name her. A
+ * suspension hides it from everyone.
+ */
+export const isVisibleTo = (viewer) => sql`(
+	${notBlocked(viewer, "listings.ownerId")} or ${isConcealedFrom(viewer)} and not exists (
+		select from users where users.id = listings.owner_id and users.suspended_at is not null))`;
 
 const ROW_FIELDS = [
 	"id",
