@@ -7,6 +7,7 @@ export * from "./input/money.js";
 export * from "./input/paging.js";
 export * from "./input/text.js";
 export * from "./jobs/index.js";
+export * from "./landmarks.js";
 export * from "./notices.js";
 export * from "./pay/index.js";
 export * from "./people/index.js";

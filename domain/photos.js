@@ -4,6 +4,8 @@ export const PHOTO_PURPOSES = ["shop", "premises", "resume"];
 export const PHOTO_MAX_SIDE = 1280;
 export const PHOTO_MAX_BYTES = 5 * 1024 * 1024;
 
+export const photoUploadSchema = z.object({ purpose: z.enum(PHOTO_PURPOSES) });
+
 /** A path that `POST /photos` gave. */
 export const photoUrl = z
 	.string()

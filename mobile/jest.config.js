@@ -13,6 +13,7 @@ const project = (platform) => ({
 	setupFiles: [
 		"react-native-gesture-handler/jestSetup",
 		"<rootDir>/tests/support/nativeModules.js",
+		"<rootDir>/tests/support/photoModules.js",
 	],
 	setupFilesAfterEnv: ["<rootDir>/tests/support/eachTest.js"],
 	transformIgnorePatterns: [

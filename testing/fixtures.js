@@ -62,3 +62,19 @@ export const makeListing = (owner, fields) =>
 		...GANGNAM,
 		...fields,
 	});
+/** A PNG of one pixel. */
+export const TINY_IMAGE = Buffer.from(
+	"iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==",
+	"base64",
+);
+
+export function photoForm(purpose, bytes = TINY_IMAGE) {
+	const form = new FormData();
+	form.append("purpose", purpose);
+	form.append("photo", new Blob([bytes], { type: "image/jpeg" }), "a.jpg");
+	return form;
+}
+
+/** The URL of a new photo. */
+export const makePhoto = async (user, purpose, bytes) =>
+	(await user.post("/photos", photoForm(purpose, bytes))).url;

@@ -1,5 +1,5 @@
 import { tryCheck } from "@local-part-time-job/domain";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { set, useForm } from "react-hook-form";
 import i18n from "../src/locales/i18n";
 import { showToast } from "../src/stores/useToastStore";
@@ -32,6 +32,8 @@ export function useSchemaForm({
 }) {
 	const form = useForm({ defaultValues, resolver: resolverFor(schema) });
 	const saved = useRef(false);
+	const unfinished = useRef(null);
+	const [isWaiting, setWaiting] = useState(false);
 
 	function showFieldProblems({ fields = {} }) {
 		for (const [field, message] of Object.entries(fields))
@@ -53,10 +55,21 @@ export function useSchemaForm({
 		onInvalid?.(Object.keys(errors));
 	}
 
+	async function submit(extra) {
+		if (unfinished.current) {
+			setWaiting(true);
+			await unfinished.current;
+			setWaiting(false);
+		}
+		return form.handleSubmit((values) => action.run({ values, extra }), pointOut)();
+	}
+
 	return {
 		...form,
-		submit: (extra) => form.handleSubmit((values) => action.run({ values, extra }), pointOut)(),
-		pending: action.pending,
+		submit,
+		/** Makes a submit wait for `work` that will still change a field, such as an upload. */
+		waitFor: (work) => (unfinished.current = Promise.allSettled([unfinished.current, work])),
+		pending: action.pending || isWaiting,
 		wasSaved: () => saved.current,
 	};
 }

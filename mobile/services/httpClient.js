@@ -4,6 +4,7 @@ import { useSessionStore } from "../src/stores/useSessionStore";
 import { expireSession } from "./sessionService";
 
 const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 /** A call that failed, with a `message` fit to show. `status` is 0 if no answer came. */
 export class ApiError extends Error {
@@ -49,18 +50,40 @@ async function exchange(method, path, body) {
 	}
 }
 
-async function request(method, path, body) {
+/**
+ * Only XMLHttpRequest reports an upload's progress, and on phones only it can send a file by its
+ * `uri`: Expo's fetch refuses such a part.
+ */
+async function exchangeForm(path, form, onProgress) {
+	const xhr = new XMLHttpRequest();
+	await new Promise((resolve) => {
+		xhr.open("POST", `${SERVER_URL}/api${path}`);
+		for (const header of Object.entries(requestHeaders())) xhr.setRequestHeader(...header);
+		xhr.timeout = UPLOAD_TIMEOUT_MS;
+		xhr.responseType = "json";
+		xhr.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
+		xhr.onloadend = resolve;
+		xhr.send(form);
+	});
+	if (!xhr.response) throw unreachable();
+	return { status: xhr.status, answer: xhr.response };
+}
+
+async function answerOf(exchanging) {
 	const { token } = useSessionStore.getState();
-	const { status, answer } = await exchange(method, path, body);
+	const { status, answer } = await exchanging;
 	if (status < 400) return answer;
 	if (!answer?.error?.code) throw unreachable();
 	if (answer.error.code === "unauthorized") await expireSession(token);
 	throw new ApiError(status, answer.error);
 }
 
+const request = (method, path, body) => answerOf(exchange(method, path, body));
+
 export const api = {
 	get: (path, query) => request("GET", path + queryString(query)),
 	post: (path, body) => request("POST", path, body),
 	put: (path, body) => request("PUT", path, body),
 	delete: (path) => request("DELETE", path),
+	upload: (path, form, onProgress) => answerOf(exchangeForm(path, form, onProgress)),
 };

@@ -4,9 +4,16 @@ const listeners = new Set();
 const freshDevice = () => ({
 	keychain: new Map(),
 	online: true,
-	/** The GPS fix; null for one that never arrives. */
+	/** The GPS fix; null if there is none to be had. */
 	position: null,
+	/** What the system remembers from an earlier fix. */
+	lastKnownPosition: null,
 	locationAllowed: true,
+	photosAllowed: true,
+	/** What the user picks next in the photo library or takes with the camera: `{ width, height }`. */
+	photos: [],
+	/** The images that were sent to the server, after resizing. */
+	uploaded: [],
 	/** The deep link that the app is launched with. */
 	launchUrl: null,
 });

@@ -33,3 +33,19 @@ jest.mock("expo-secure-store", () => {
 		deleteItemAsync: async (key) => void device.keychain.delete(key),
 	};
 });
+
+jest.mock("expo-location", () => {
+	const { device } = require("./device");
+	const permission = async () => ({ status: device.locationAllowed ? "granted" : "denied" });
+	const positionAt = (point) => point && { coords: { latitude: point.lat, longitude: point.lng } };
+	return {
+		Accuracy: {},
+		getForegroundPermissionsAsync: permission,
+		requestForegroundPermissionsAsync: permission,
+		getLastKnownPositionAsync: async () => positionAt(device.lastKnownPosition),
+		getCurrentPositionAsync: jest.fn(async () => {
+			if (!device.position) throw new Error("Current location is unavailable");
+			return positionAt(device.position);
+		}),
+	};
+});

@@ -1,14 +1,5 @@
 import { sql } from "kysely";
-import { defineRefusals } from "../../platform/refusals.js";
-
-const refusals = defineRefusals({
-	unknown_photo: (field) => ({
-		status: 422,
-		field,
-		ko: "사진을 다시 올려 주세요.",
-		en: "Please add the photo again.",
-	}),
-});
+import { refusals } from "./refusals.js";
 
 /** Refuses `field` unless each of `urls` is a photo that this user uploaded for this purpose. */
 export async function assertOwnPhotos(ctx, { ownerId, purpose, urls, field }) {

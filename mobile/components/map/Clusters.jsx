@@ -1,0 +1,102 @@
+import { distanceBetween, formatDistance, groupDigits } from "@local-part-time-job/domain";
+import { memo, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Supercluster from "supercluster";
+import { makeStyles, useTheme } from "../../src/styles/theming";
+import { panned, ZOOMS } from "../../utils/mercator";
+import { Tappable, Text } from "../ui";
+import { CLUSTERING, pinFeatures } from "./pinFeatures";
+
+const indexOf = (pins) =>
+	new Supercluster({
+		radius: CLUSTERING.radius,
+		minZoom: ZOOMS.min,
+		maxZoom: CLUSTERING.maxZoom,
+		map: ({ count }) => ({ count }),
+		reduce: (sum, { count }) => (sum.count += count),
+	}).load(pinFeatures(pins));
+
+const Bubble = memo(function Bubble({ count, isCluster, isChosen }) {
+	const styles = useStyles();
+	return (
+		<View style={[styles.bubble, isCluster && styles.cluster, isChosen && styles.chosen]}>
+			<Text
+				variant="tiny"
+				allowFontScaling={false}
+				tone={isChosen ? "page" : "onAccent"}
+				hue={isCluster ? "amber" : undefined}
+			>
+				{groupDigits(count)}
+			</Text>
+		</View>
+	);
+});
+
+/** The pins in view, merged where they crowd. Only those few dozen are ever drawn. */
+export default function Clusters({ view, pins, origin, chosen, onPin, onMove }) {
+	const { t } = useTranslation();
+	const { size } = useTheme();
+	const styles = useStyles();
+	const index = useMemo(() => indexOf(pins), [pins]);
+	const { camera, width, height } = view;
+	const [southWest, northEast] = [-1, 1].map((sign) =>
+		panned(camera, (sign * (width + size.touch)) / 2, (-sign * (height + size.touch)) / 2),
+	);
+	const bounds = [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
+
+	return index.getClusters(bounds, camera.zoom).map(({ id, geometry, properties }) => {
+		const { cluster: isCluster, count } = properties;
+		const [lng, lat] = geometry.coordinates;
+		const point = { lat, lng };
+		const { x, y } = view.place(point);
+		const label = t(isCluster ? "map.cluster" : "map.pin", {
+			total: groupDigits(count),
+			distance: formatDistance(distanceBetween(origin, point)),
+		});
+		const open = () =>
+			isCluster ? onMove({ lat, lng, zoom: index.getClusterExpansionZoom(id) }) : onPin(point);
+		return (
+			<Tappable
+				key={id ?? `${lat},${lng}`}
+				label={label}
+				onPress={open}
+				style={[styles.target, { transform: [{ translateX: x }, { translateY: y }] }]}
+			>
+				<Bubble
+					count={count}
+					isCluster={isCluster}
+					isChosen={lat === chosen?.lat && lng === chosen?.lng}
+				/>
+			</Tappable>
+		);
+	});
+}
+
+const useStyles = makeStyles(({ colors, hues, radius, size, space }) => ({
+	target: {
+		position: "absolute",
+		left: -size.touch / 2,
+		top: -size.touch / 2,
+		alignItems: "center",
+		justifyContent: "center",
+	},
+	bubble: {
+		minWidth: size.step,
+		minHeight: size.step,
+		alignItems: "center",
+		justifyContent: "center",
+		paddingHorizontal: space.xs,
+		borderRadius: radius.full,
+		borderWidth: 2 * size.hairline,
+		borderColor: colors.card,
+		backgroundColor: colors.accent,
+	},
+	cluster: {
+		minWidth: size.chip,
+		minHeight: size.chip,
+		borderColor: hues.amber.solid,
+		backgroundColor: colors.raised,
+	},
+	chosen: { minWidth: size.chip, minHeight: size.chip, backgroundColor: colors.text },
+}));

@@ -1,0 +1,101 @@
+import { lazy, Suspense, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { makeStyles, useTheme } from "../../src/styles/theming";
+import { cameraAround, zoomed } from "../../utils/mercator";
+import { IconButton, Text } from "../ui";
+import Marker from "./Marker";
+
+const PlainMap = lazy(() => import("./PlainMap"));
+
+/** Leaves a margin between the radius and the frame. */
+const FILL = 0.88;
+
+/** The camera fits the radius until the user moves it, and again when what it should fit changes. */
+function useCamera(fitted, subject) {
+	const [moved, setMoved] = useState(null);
+	const isMoved = moved?.subject === subject;
+	return {
+		camera: isMoved ? moved.camera : fitted,
+		isMoved,
+		move: (camera) => setMoved({ subject, camera }),
+		reset: () => setMoved(null),
+	};
+}
+
+/**
+ * Every map in the app. It opens on `radiusM` around `centre`, and again when `resetKey` changes.
+ *
+ * - `origin` is drawn as a dot, with distance rings.
+ * - `pins` are `[lat, lng, count]`; `onPin` hears of a tap, and the `chosen` one stands out.
+ * - `spot` is a single place, drawn as an area if it has a `radiusM`.
+ * - With `onAim` a pin is fixed at the centre, and each move reports where it points.
+ * - A `still` map takes no gestures, so the page scrolls over it.
+ */
+export default function MapFrame({ centre, radiusM, resetKey, onAim, caption, style, ...scene }) {
+	const { t } = useTranslation();
+	const { size } = useTheme();
+	const styles = useStyles();
+	const [frame, setFrame] = useState({ width: size.tallMap, height: size.tallMap });
+	const { camera, isMoved, move, reset } = useCamera(
+		cameraAround(centre, radiusM, Math.min(frame.width, frame.height) * FILL),
+		[centre.lat, centre.lng, radiusM, resetKey].join(),
+	);
+
+	function onMove(next) {
+		move(next);
+		onAim?.(next);
+	}
+	const zoomBy = (steps) => move(zoomed(camera, steps));
+
+	return (
+		<View
+			testID="map"
+			role="group"
+			aria-label={t("map.map")}
+			onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}
+			style={[styles.frame, style]}
+		>
+			<Suspense>
+				<PlainMap {...scene} {...{ camera, frame, radiusM, onMove }} />
+			</Suspense>
+			<View style={[StyleSheet.absoluteFill, styles.overlay]}>
+				{onAim && <Marker x={frame.width / 2} y={frame.height / 2} />}
+				{caption ? (
+					<Text variant="caption" numberOfLines={2} style={styles.caption}>
+						{caption}
+					</Text>
+				) : null}
+				{!scene.still && (
+					<View style={styles.buttons}>
+						{isMoved && !onAim && (
+							<IconButton filled icon="locate" label={t("map.recentre")} onPress={reset} />
+						)}
+						<IconButton filled icon="add" label={t("map.zoomIn")} onPress={() => zoomBy(1)} />
+						<IconButton filled icon="remove" label={t("map.zoomOut")} onPress={() => zoomBy(-1)} />
+					</View>
+				)}
+			</View>
+		</View>
+	);
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+	frame: {
+		overflow: "hidden",
+		borderRadius: radius.card,
+		borderWidth: size.hairline,
+		borderColor: colors.border,
+		backgroundColor: colors.card,
+	},
+	overlay: { alignItems: "flex-start", padding: space.sm, pointerEvents: "box-none" },
+	caption: {
+		overflow: "hidden",
+		paddingHorizontal: space.md,
+		paddingVertical: space.xs,
+		borderRadius: radius.lg,
+		backgroundColor: colors.raised,
+		pointerEvents: "none",
+	},
+	buttons: { position: "absolute", right: space.sm, bottom: space.xxxl, gap: space.xs },
+}));

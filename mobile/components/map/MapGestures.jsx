@@ -1,0 +1,36 @@
+import { StyleSheet } from "react-native";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import { panned, zoomed } from "../../utils/mercator";
+
+/** Drag and pinch. It has its own root view, since on Android a dialog is outside the app's. */
+export default function MapGestures({ view, onMove, children }) {
+	// Several events can arrive between two renders, and each builds on the last.
+	const latest = { camera: view.camera };
+	const moveTo = (camera) => onMove(Object.assign(latest, { camera }).camera);
+
+	const drag = Gesture.Pan()
+		.withTestId("map drag")
+		.runOnJS(true)
+		.minDistance(4)
+		.averageTouches(true)
+		.onChange(({ changeX, changeY }) => moveTo(panned(latest.camera, -changeX, -changeY)));
+	const pinch = Gesture.Pinch()
+		.withTestId("map pinch")
+		.runOnJS(true)
+		.onChange(({ scaleChange, focalX, focalY }) =>
+			moveTo(
+				zoomed(
+					latest.camera,
+					Math.log2(scaleChange),
+					focalX - view.width / 2,
+					focalY - view.height / 2,
+				),
+			),
+		);
+
+	return (
+		<GestureHandlerRootView style={StyleSheet.absoluteFill}>
+			<GestureDetector gesture={Gesture.Simultaneous(drag, pinch)}>{children}</GestureDetector>
+		</GestureHandlerRootView>
+	);
+}

@@ -1,0 +1,25 @@
+import { useOrigin } from "../../hooks/useOrigin";
+import { QueryList } from "../shared";
+import NearbyMap from "./NearbyMap";
+import NoOrigin from "./NoOrigin";
+
+/**
+ * Things near the origin, as a QueryList or, when `view` is "map", as pins within `radiusKm`.
+ * `pins` is `{ key, fetchPins(), fetchPage(point, cursor) }`, where `fetchPage` asks the list's
+ * own route at another point, with the same filters and the smallest radius.
+ */
+export default function NearbyList({ view, pins, radiusKm, ...list }) {
+	const { point, status, refresh } = useOrigin();
+	if (!point) return <NoOrigin status={status} header={list.header} />;
+	if (view !== "map") return <QueryList onRefresh={refresh} {...list} />;
+	return (
+		<NearbyMap
+			origin={point}
+			radiusKm={radiusKm}
+			source={pins}
+			query={list.query}
+			row={list.row}
+			rowProps={list.rowProps}
+		/>
+	);
+}

@@ -1,0 +1,49 @@
+import { groupDigits } from "@local-part-time-job/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { usePins } from "../../hooks/usePins";
+import { makeStyles } from "../../src/styles/theming";
+import { LastUpdated } from "../shared";
+import MapFrame from "./MapFrame";
+import PinSheet from "./PinSheet";
+
+/** Everything within `radiusKm` of `origin` as pins. Tapping one lists what is there. */
+export default function NearbyMap({ origin, radiusKm, source, query, row, rowProps }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const { pins, truncated, isPending } = usePins(source, origin, query.data);
+	const [tapped, setTapped] = useState(null);
+	const chosen = pins.find(([lat, lng]) => lat === tapped?.lat && lng === tapped?.lng);
+	const total = groupDigits(pins.reduce((sum, [, , count]) => sum + count, 0));
+
+	return (
+		<View style={styles.page}>
+			<LastUpdated query={query} />
+			<MapFrame
+				centre={origin}
+				radiusM={radiusKm * 1000}
+				origin={origin}
+				pins={pins}
+				chosen={chosen && tapped}
+				onPin={setTapped}
+				caption={isPending ? null : t(truncated ? "map.truncated" : "map.total", { total })}
+				style={styles.map}
+			/>
+			{chosen && (
+				<PinSheet
+					{...{ source, origin, row, rowProps }}
+					pin={tapped}
+					count={chosen[2]}
+					knownRows={query.data}
+					onClose={() => setTapped(null)}
+				/>
+			)}
+		</View>
+	);
+}
+
+const useStyles = makeStyles(({ space }) => ({
+	page: { flex: 1, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+	map: { flex: 1 },
+}));

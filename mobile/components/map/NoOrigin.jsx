@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import { locate } from "../../services/locationService";
+import { makeStyles } from "../../src/styles/theming";
+import { Button, EmptyState, Skeleton, Stack } from "../ui";
+import OriginPicker from "./OriginPicker";
+
+/** Stands in for a list by distance until there is a point to measure from. */
+export default function NoOrigin({ status, header }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const [isPicking, setPicking] = useState(false);
+	const [isAsking, setAsking] = useState(false);
+
+	async function ask() {
+		setAsking(true);
+		await locate({ ask: true });
+		setAsking(false);
+	}
+
+	return (
+		<ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+			{header}
+			{status === "locating" ? (
+				<Skeleton />
+			) : (
+				<EmptyState
+					icon="location-outline"
+					title={t("map.origin.title")}
+					hint={t(status === "noFix" ? "map.origin.noFix" : "map.origin.why")}
+				>
+					<Stack gap="sm">
+						<Button
+							kind={status === "unasked" ? "quiet" : "primary"}
+							icon="map-outline"
+							label={t("map.pickOnMap")}
+							onPress={() => setPicking(true)}
+						/>
+						<Button
+							kind={status === "unasked" ? "primary" : "quiet"}
+							icon="navigate"
+							label={t("map.useMyLocation")}
+							busy={isAsking}
+							onPress={ask}
+						/>
+					</Stack>
+				</EmptyState>
+			)}
+			{isPicking && <OriginPicker onClose={() => setPicking(false)} />}
+		</ScrollView>
+	);
+}
+
+const useStyles = makeStyles(({ space }) => ({
+	content: { gap: space.md, paddingHorizontal: space.lg },
+}));

@@ -1,0 +1,42 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useOrigin } from "../../hooks/useOrigin";
+import { locate } from "../../services/locationService";
+import { useOriginStore } from "../../src/stores/useOriginStore";
+import { describePoint } from "../../utils/places";
+import { Dialog, Icon, Row } from "../ui";
+import OriginPicker from "./OriginPicker";
+
+export const ORIGIN_ICONS = { here: "navigate", home: "home", picked: "location" };
+
+export default function OriginDialog({ onClose }) {
+	const { t } = useTranslation();
+	const { source } = useOrigin();
+	const { fix, picked } = useOriginStore();
+	const [isPicking, setPicking] = useState(false);
+
+	function choose(choice) {
+		useOriginStore.setState({ choice });
+		if (choice === "here") locate({ ask: true });
+		onClose();
+	}
+
+	const choiceRow = (choice, point) => (
+		<Row
+			icon={ORIGIN_ICONS[choice]}
+			label={t(`map.origin.${choice}`)}
+			hint={point && describePoint(point)}
+			end={source === choice ? <Icon name="checkmark-circle" size="lg" tone="accent" /> : null}
+			onPress={() => choose(choice)}
+		/>
+	);
+
+	if (isPicking) return <OriginPicker onClose={onClose} />;
+	return (
+		<Dialog sheet title={t("map.origin.title")} onClose={onClose}>
+			{choiceRow("here", fix)}
+			{picked && choiceRow("picked", picked)}
+			<Row icon="map" label={t("map.pickOnMap")} onPress={() => setPicking(true)} />
+		</Dialog>
+	);
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+import { useOriginStore } from "../../src/stores/useOriginStore";
+import PointPicker from "./PointPicker";
+
+/** Picks the point on the map that the lists then start from. */
+export default function OriginPicker({ onClose }) {
+	const { t } = useTranslation();
+	const picked = useOriginStore((origin) => origin.picked);
+	return (
+		<PointPicker
+			title={t("map.pickOnMap")}
+			initial={picked}
+			onPick={(point) => useOriginStore.setState({ choice: "picked", picked: point })}
+			onClose={onClose}
+		/>
+	);
+}

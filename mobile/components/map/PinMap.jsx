@@ -1,0 +1,31 @@
+import { distanceBetween } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { useOrigin } from "../../hooks/useOrigin";
+import { useTheme } from "../../src/styles/theming";
+import { describePoint } from "../../utils/places";
+import MapFrame from "./MapFrame";
+
+const REACH_M = { least: 900, most: 12_000 };
+/** Holds every place that rounds to one coarse point. */
+const APPROXIMATE_M = 400;
+
+/** A still map of one place, wide enough to show the origin too when that is near. */
+export default function PinMap({ point, approximate }) {
+	useTranslation();
+	const { size } = useTheme();
+	const origin = useOrigin().point;
+	const distanceM = origin ? distanceBetween(origin, point) : Infinity;
+	const showsOrigin = distanceM < REACH_M.most;
+
+	return (
+		<MapFrame
+			still
+			centre={point}
+			radiusM={Math.max(REACH_M.least, showsOrigin ? distanceM * 1.15 : 0)}
+			origin={showsOrigin ? origin : null}
+			spot={{ lat: point.lat, lng: point.lng, radiusM: approximate && APPROXIMATE_M }}
+			caption={describePoint(point)}
+			style={{ height: size.map }}
+		/>
+	);
+}

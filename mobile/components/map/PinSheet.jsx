@@ -1,0 +1,54 @@
+import { groupDigits } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useRowsAtPin } from "../../hooks/usePins";
+import { makeStyles } from "../../src/styles/theming";
+import { QueryList } from "../shared";
+import { EmptyState, IconButton, Text } from "../ui";
+
+/** What stands at one pin, over the foot of the map. It is no dialog, so a row can lead onward. */
+export default function PinSheet({ source, pin, count, origin, knownRows, onClose, ...list }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const query = useRowsAtPin(source, pin, origin, knownRows);
+	return (
+		<View style={styles.sheet}>
+			<View style={styles.header}>
+				<Text role="heading" variant="heading" grow>
+					{t("map.stack", { total: groupDigits(count) })}
+				</Text>
+				<IconButton icon="close" tone="secondary" label={t("common.close")} onPress={onClose} />
+			</View>
+			<QueryList
+				query={query}
+				empty={<EmptyState icon="location-outline" title={t("map.stackGone")} />}
+				contentContainerStyle={styles.rows}
+				{...list}
+			/>
+		</View>
+	);
+}
+
+const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
+	sheet: {
+		position: "absolute",
+		left: 0,
+		right: 0,
+		bottom: 0,
+		maxHeight: "75%",
+		borderTopLeftRadius: radius.sheet,
+		borderTopRightRadius: radius.sheet,
+		borderWidth: size.hairline,
+		borderColor: colors.border,
+		backgroundColor: colors.raised,
+		boxShadow: shadows.card,
+	},
+	header: {
+		flexDirection: "row",
+		alignItems: "center",
+		marginBottom: -space.sm,
+		paddingLeft: space.lg,
+		padding: space.xs,
+	},
+	rows: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+}));

@@ -1,0 +1,37 @@
+import { Image } from "expo-image";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { photoSource } from "../../services/photoService";
+import { makeStyles } from "../../src/styles/theming";
+import { Icon } from "../ui";
+
+/** A photo in a box that `style` sizes. Its `icon` shows if there is none, or until it loads. */
+export default function Photo({ url, label = "", icon = "image-outline", style }) {
+	const styles = useStyles();
+	const source = useMemo(() => url && photoSource(url), [url]);
+	return (
+		<View style={[styles.box, style]}>
+			<Icon name={icon} size="xl" tone="muted" />
+			{source ? (
+				<Image
+					testID="photo"
+					source={source}
+					alt={label}
+					accessibilityLabel={label}
+					recyclingKey={url}
+					contentFit="cover"
+					style={StyleSheet.absoluteFill}
+				/>
+			) : null}
+		</View>
+	);
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+	box: {
+		overflow: "hidden",
+		alignItems: "center",
+		justifyContent: "center",
+		backgroundColor: colors.raised,
+	},
+}));

@@ -1,0 +1,3 @@
+export { default as Gallery } from "./Gallery";
+export { default as Photo } from "./Photo";
+export { default as PhotosField } from "./PhotosField";

@@ -1,0 +1,66 @@
+import { distanceBetween } from "@local-part-time-job/domain";
+import * as Location from "expo-location";
+import { useOriginStore } from "../src/stores/useOriginStore";
+import { useSessionStore } from "../src/stores/useSessionStore";
+
+const FIX_TIMEOUT_MS = 8000;
+/** A phone lying on a table drifts this much, which should not reshuffle a list. */
+const JITTER_M = 30;
+
+let awaitedFix = null;
+
+const pointOf = (position) =>
+	position && { lat: position.coords.latitude, lng: position.coords.longitude };
+
+/** Shows the system's prompt if it still may, and resolves to whether location is allowed. */
+export const requestLocationPermission = async () => (await permission(true)) === "granted";
+
+/** "granted", "denied" or "undetermined". A browser on plain HTTP throws. */
+const permission = (ask) =>
+	(ask
+		? Location.requestForegroundPermissionsAsync
+		: Location.getForegroundPermissionsAsync)().then(
+		({ status }) => status,
+		() => "denied",
+	);
+
+/** A fresh point, or null in time. Everyone who asks meanwhile shares the one request. */
+function freshPoint() {
+	awaitedFix ??= new Promise((resolve) => {
+		const timer = setTimeout(resolve, FIX_TIMEOUT_MS, null);
+		// Without maximumAge a browser repeats its first fix for ever.
+		Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, maximumAge: 0 })
+			.then(pointOf, () => null)
+			.then(resolve)
+			.finally(() => clearTimeout(timer));
+	}).finally(() => (awaitedFix = null));
+	return awaitedFix;
+}
+
+/**
+ * Where the phone is, as `{ status, point }`: "found", "noFix" with the last known point if there
+ * is one, "unasked" or "denied". With `ask` it may show the permission prompt.
+ */
+export async function findPosition({ ask }) {
+	const answer = await permission(ask);
+	if (answer !== "granted")
+		return { status: answer === "denied" ? "denied" : "unasked", point: null };
+	const point = await freshPoint();
+	if (point) return { status: "found", point };
+	const lastKnown = await Location.getLastKnownPositionAsync().then(pointOf, () => null);
+	return { status: "noFix", point: lastKnown ?? useOriginStore.getState().fix };
+}
+
+/** Brings the origin's fix up to date, and resolves to `findPosition`'s answer. */
+export async function locate({ ask = false } = {}) {
+	const userId = useSessionStore.getState().user?.id;
+	const found = await findPosition({ ask });
+	if (userId !== useSessionStore.getState().user?.id) return found;
+
+	const { status, point } = found;
+	const { fix } = useOriginStore.getState();
+	const hasStayed = fix && point && distanceBetween(fix, point) < JITTER_M;
+	// "Allow once" leaves the permission unasked at the next launch; the last point still serves.
+	useOriginStore.setState({ status, fix: hasStayed || status === "unasked" ? fix : point });
+	return found;
+}

@@ -1,0 +1,22 @@
+import { PHOTO_MAX_BYTES } from "@local-part-time-job/domain";
+import { SERVER_URL } from "../src/config/server";
+import i18n from "../src/locales/i18n";
+import { api, ApiError, requestHeaders } from "./httpClient";
+
+const imageTools = () => import("../utils/imageTools");
+
+/** An image source for a photo's URL. It carries the session, which a resume's photo needs. */
+export const photoSource = (url) => ({ uri: SERVER_URL + url, headers: requestHeaders() });
+
+export const pickPhotos = async (source, most) => (await imageTools()).pick(source, most);
+
+/** Shrinks and uploads a picked image, and gives its URL. */
+export async function uploadPhoto(asset, purpose, onProgress) {
+	const file = await (await imageTools()).shrink(asset);
+	if (file.size > PHOTO_MAX_BYTES)
+		throw new ApiError(413, { code: "photo_too_large", message: i18n.t("photos.tooLarge") });
+	const form = new FormData();
+	form.append("purpose", purpose);
+	form.append("photo", file.part);
+	return (await api.upload("/photos", form, onProgress)).url;
+}

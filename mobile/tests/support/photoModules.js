@@ -1,0 +1,53 @@
+// Stand-ins for the native code that a photo passes through on its way to the real server. An
+// image's `uri` is its description as JSON.
+jest.mock("expo-image-picker", () => {
+	const { device } = require("./device");
+	async function launch() {
+		if (!device.photosAllowed) throw new Error("Missing permission");
+		const assets = device.photos.map((photo) => ({ uri: JSON.stringify(photo) }));
+		return assets.length > 0 ? { assets } : { canceled: true, assets: null };
+	}
+	return {
+		requestCameraPermissionsAsync: async () => ({ granted: device.photosAllowed }),
+		launchImageLibraryAsync: launch,
+		launchCameraAsync: launch,
+	};
+});
+
+jest.mock("expo-image-manipulator", () => {
+	const contextFor = (image) => ({
+		resize({ width, height }) {
+			const scale = width ? width / image.width : height / image.height;
+			return contextFor({ ...image, width: image.width * scale, height: image.height * scale });
+		},
+		async renderAsync() {
+			if (!image.width) throw new Error("Could not load the image");
+			return { ...image, saveAsync: async () => ({ uri: JSON.stringify(image) }) };
+		},
+	});
+	return { SaveFormat: {}, ImageManipulator: { manipulate: (uri) => contextFor(JSON.parse(uri)) } };
+});
+
+// React Native's FormData takes a file by its `uri`, and its XMLHttpRequest sends it.
+globalThis.FormData = class extends FormData {
+	append(name, value, ...rest) {
+		if (!value.uri) return super.append(name, value, ...rest);
+		require("./device").device.uploaded.push(JSON.parse(value.uri));
+		super.append(name, new Blob([require("../../../testing/fixtures").TINY_IMAGE]), value.name);
+	}
+};
+
+globalThis.XMLHttpRequest = class {
+	headers = {};
+	upload = {};
+	open = (method, url) => Object.assign(this, { method, url });
+	setRequestHeader = (name, value) => (this.headers[name] = value);
+
+	async send(body) {
+		this.upload.onprogress({ loaded: 1, total: 2 });
+		const { method, url, headers } = this;
+		const answer = await fetch(url, { method, headers, body }).catch(() => null);
+		Object.assign(this, { status: answer?.status, response: await answer?.json() });
+		this.onloadend();
+	}
+};

@@ -1,0 +1,4 @@
+export async function fileAt(uri) {
+	const part = await (await fetch(uri)).blob();
+	return { size: part.size, part };
+}

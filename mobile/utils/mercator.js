@@ -1,0 +1,72 @@
+// Web Mercator as Mapbox has it: at zoom 0 the world is one tile. A camera is `{ lat, lng, zoom }`.
+import { EARTH_RADIUS_M } from "@local-part-time-job/domain";
+
+export const TILE = 512;
+export const ZOOMS = { min: 4, street: 15, max: 18 };
+
+const RADIANS = Math.PI / 180;
+const MAX_LAT = 85;
+
+const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+const drawableLat = (lat) => clamp(lat, -MAX_LAT, MAX_LAT) * RADIANS;
+
+/** A point's place in the world at `zoom`, in pixels from the north-west corner. */
+export function project({ lat, lng }, zoom) {
+	const world = TILE * 2 ** zoom;
+	return {
+		x: (lng / 360 + 0.5) * world,
+		y: (0.5 - Math.asinh(Math.tan(drawableLat(lat))) / (2 * Math.PI)) * world,
+	};
+}
+
+/** The camera moved by a number of pixels east and south. */
+export function panned(camera, east, south) {
+	const world = TILE * 2 ** camera.zoom;
+	const { x, y } = project(camera, camera.zoom);
+	const lat = Math.atan(Math.sinh((0.5 - (y + south) / world) * 2 * Math.PI)) / RADIANS;
+	return {
+		lat: clamp(lat, -MAX_LAT, MAX_LAT),
+		lng: clamp(((x + east) / world - 0.5) * 360, -180, 180),
+		zoom: camera.zoom,
+	};
+}
+
+/** The camera zoomed by `steps`, holding still whatever lies `east` and `south` of its centre. */
+export function zoomed(camera, steps, east = 0, south = 0) {
+	const zoom = clamp(camera.zoom + steps, ZOOMS.min, ZOOMS.max);
+	return panned({ ...panned(camera, east, south), zoom }, -east, -south);
+}
+
+export const metresPerPixel = ({ lat, zoom }) =>
+	(2 * Math.PI * EARTH_RADIUS_M * Math.cos(drawableLat(lat))) / (TILE * 2 ** zoom);
+
+/** The camera that shows `radiusM` around `point` across `pixels`. */
+export function cameraAround({ lat, lng }, radiusM, pixels) {
+	const zoom = Math.log2((metresPerPixel({ lat, zoom: 0 }) * pixels) / (2 * radiusM));
+	return { lat, lng, zoom: clamp(zoom, ZOOMS.min, ZOOMS.max) };
+}
+
+/** What a camera sees in a frame: `place` gives a point's pixels, and `holds` says if they show. */
+export function viewOf(camera, { width, height }) {
+	const centre = project(camera, camera.zoom);
+	const corner = { x: centre.x - width / 2, y: centre.y - height / 2 };
+	return {
+		camera,
+		width,
+		height,
+		corner,
+		pixelsFor: (metres) => metres / metresPerPixel(camera),
+		place(point) {
+			const { x, y } = project(point, camera.zoom);
+			return { x: x - corner.x, y: y - corner.y };
+		},
+		holds: ({ x, y }, margin = 0) =>
+			x >= -margin && x <= width + margin && y >= -margin && y <= height + margin,
+	};
+}
+
+/** The longest of 1, 2, 5, 10, 20… that is at most `limit`. */
+export function roundLength(limit) {
+	const magnitude = 10 ** Math.floor(Math.log10(limit));
+	return magnitude * ([5, 2].find((step) => step * magnitude <= limit) ?? 1);
+}

@@ -1,0 +1,22 @@
+import { formatDistance, nearestLandmark } from "@local-part-time-job/domain";
+import i18n from "../src/locales/i18n";
+
+const NEAR_M = 500;
+const TOO_FAR_TO_HELP_M = 60_000;
+
+export const landmarkName = ({ name }) => name[i18n.language];
+
+/** A point in words, with no geocoder: "강남역 북동쪽 1.2 km". */
+export function describePoint(point) {
+	const { landmark, distanceM, direction } = nearestLandmark(point);
+	if (distanceM > TOO_FAR_TO_HELP_M)
+		return i18n.t("map.coordinates", { lat: point.lat.toFixed(3), lng: point.lng.toFixed(3) });
+	return i18n.t(distanceM < NEAR_M ? "map.near" : "map.from", {
+		landmark: landmarkName(landmark),
+		direction: i18n.t(`map.compass.${direction}`),
+		distance: formatDistance(distanceM),
+	});
+}
+
+/** A ring's or scale bar's length: "500 m", "3 km". */
+export const formatLength = (metres) => formatDistance(metres).replace(".0 ", " ");
