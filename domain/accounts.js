@@ -25,8 +25,68 @@ export const password = z
 
 export const signInSchema = z.object({ loginId, password, create: z.boolean().default(false) });
 
+/** Crockford's base 32, which leaves out the letters that are mistaken for digits. */
+export const RECOVERY_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
+export const RECOVERY_CODE_LENGTH = 20;
+
+/** As copied from paper: in any case and grouping, and with O for 0 or I and L for 1. */
+const recoveryCode = z
+	.string()
+	.transform((typed) =>
+		typed
+			.normalize("NFKC")
+			.toUpperCase()
+			.replace(/[\s\p{Pd}]/gu, "")
+			.replaceAll("O", "0")
+			.replace(/[IL]/g, "1"),
+	)
+	.refine(
+		(code) =>
+			code.length === RECOVERY_CODE_LENGTH &&
+			[...code].every((sign) => RECOVERY_ALPHABET.includes(sign)),
+		problem(
+			`복구 코드는 영문과 숫자 ${RECOVERY_CODE_LENGTH}자예요.`,
+			`A recovery code has ${RECOVERY_CODE_LENGTH} letters and digits.`,
+		),
+	);
+
+export const recoverySchema = z.object({ loginId, recoveryCode, newPassword: password });
+
+export const passwordChangeSchema = z.object({ password, newPassword: password });
+
+export const passwordProofSchema = z.object({ password });
+
+/** A form's version of `schema`, in which the password in `field` is typed twice. */
+const repeating = (schema, field) =>
+	schema
+		.extend({ repeat: z.string() })
+		.refine(
+			(values) => values.repeat.normalize("NFC") === values[field],
+			problem("비밀번호가 서로 달라요.", "The two passwords differ.", "repeat"),
+		);
+
+export const CONSENTS = ["age", "terms", "privacy"];
+
+export const signUpForm = repeating(
+	signInSchema.extend({
+		consents: z
+			.array(z.enum(CONSENTS))
+			.refine(
+				(given) => CONSENTS.every((consent) => given.includes(consent)),
+				problem("모두 동의해야 가입할 수 있어요.", "All three are needed to create an account."),
+			),
+	}),
+	"password",
+);
+
+export const recoveryForm = repeating(recoverySchema, "newPassword");
+
+export const passwordChangeForm = repeating(passwordChangeSchema, "newPassword");
+
+export const DISPLAY_NAME_MAX = 30;
+
 export const accountRecord = defineRecord({
-	displayName: requiredText(30),
+	displayName: requiredText(DISPLAY_NAME_MAX),
 	phone: optional(phoneNumber),
 	activeRole: z.enum(ROLES),
 	mutedTopics: setOf(z.enum(NOTICE_TOPICS)).default([]),

@@ -2,6 +2,7 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import RecoveryCodeDialog from "../components/account/RecoveryCodeDialog";
 import { ErrorBoundary } from "../components/shared";
 import { ConfirmHost, ToastHost } from "../components/ui";
 import { persistOptions, queryClient } from "../services/queryCache";
@@ -23,6 +24,7 @@ export default function App() {
 								<RootNavigator />
 							</PersistQueryClientProvider>
 						</ErrorBoundary>
+						<RecoveryCodeDialog />
 						<ConfirmHost />
 						<ToastHost />
 					</ThemeProvider>

@@ -3,6 +3,7 @@ import { loadAsync } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { config as configureZod } from "zod";
+import { refreshAccount } from "../services/accountService";
 import { restoreSession } from "../services/sessionService";
 import "../src/locales/i18n";
 import { restoreStores } from "../src/stores";
@@ -19,6 +20,7 @@ export function useLaunch() {
 			() => {
 				setReady(true);
 				SplashScreen.hide();
+				refreshAccount();
 			},
 		);
 	}, []);

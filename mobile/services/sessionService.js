@@ -22,6 +22,6 @@ export async function expireSession(token) {
 
 /** Forgets the user, and with her everything that registered through `onUserLeft`. */
 export async function forgetSession() {
-	useSessionStore.setState({ token: null, user: null });
+	useSessionStore.setState({ token: null, user: null, recoveryCode: null });
 	await saveToken(null);
 }

@@ -4,6 +4,7 @@ import { OperatorError } from "../platform/operatorError.js";
 import { readSettings } from "../platform/settings.js";
 import { VERSION } from "../platform/version.js";
 import { backup, restore } from "./backups.js";
+import { addModerationCommands } from "./moderation.js";
 import { serve } from "./serve.js";
 
 const settings = () => readSettings(process.env);
@@ -31,6 +32,8 @@ program
 	.argument("<file>")
 	.option("--overwrite", "replace the data that is there")
 	.action((file, options) => restore(settings(), file, options));
+
+addModerationCommands(program, settings);
 
 try {
 	await program.parseAsync();

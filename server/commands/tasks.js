@@ -1,3 +1,4 @@
+import * as moderation from "../features/moderation/operator.js";
 import { writeBackup } from "../platform/database/backup.js";
 
 /**
@@ -6,5 +7,6 @@ import { writeBackup } from "../platform/database/backup.js";
  * OperatorError is shown as it is.
  */
 export const TASKS = {
+	...moderation,
 	backup: (ctx, { file }) => writeBackup(ctx.db, file),
 };

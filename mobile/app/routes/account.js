@@ -1,12 +1,49 @@
+import { lazy } from "react";
 import RoleSetup from "../../components/screens/RoleSetup";
 import SignIn from "../../components/screens/SignIn";
 import Welcome from "../../components/screens/Welcome";
 
+const Legal = lazy(() => import("../../components/screens/settings/Legal"));
+
+/** Readable before there is an account, to consent to and for the app stores to link to. */
+const LEGAL_SCREENS = {
+	Terms: { component: Legal, path: "terms" },
+	Privacy: { component: Legal, path: "privacy" },
+};
+
 export const WELCOME_SCREENS = {
 	Welcome: { component: Welcome, path: "welcome" },
 	SignIn: { component: SignIn, path: "sign-in" },
+	Recover: { component: lazy(() => import("../../components/screens/Recover")), path: "recover" },
+	...LEGAL_SCREENS,
 };
 
 export const SETUP_SCREENS = { RoleSetup: { component: RoleSetup, path: "setup" } };
 
-export const ACCOUNT_SCREENS = {};
+export const ACCOUNT_SCREENS = {
+	Settings: {
+		component: lazy(() => import("../../components/screens/settings/Settings")),
+		path: "settings",
+	},
+	Identity: {
+		component: lazy(() => import("../../components/screens/settings/Identity")),
+		path: "settings/name",
+	},
+	Password: {
+		component: lazy(() => import("../../components/screens/settings/Password")),
+		path: "settings/password",
+	},
+	RecoveryCode: {
+		component: lazy(() => import("../../components/screens/settings/RecoveryCode")),
+		path: "settings/recovery-code",
+	},
+	BlockedUsers: {
+		component: lazy(() => import("../../components/screens/settings/BlockedUsers")),
+		path: "settings/blocked",
+	},
+	DeleteAccount: {
+		component: lazy(() => import("../../components/screens/settings/DeleteAccount")),
+		path: "delete-account",
+	},
+	...LEGAL_SCREENS,
+};

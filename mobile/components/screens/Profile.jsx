@@ -1,7 +1,58 @@
 import { useTranslation } from "react-i18next";
-import { Screen } from "../ui";
+import { useUser } from "../../src/stores/useSessionStore";
+import LinkRows from "../account/LinkRows";
+import RoleToggle from "../account/RoleToggle";
+import { Avatar, Card, Fact, IconButton, Panel, Screen, Stack, Text } from "../ui";
 
-export default function Profile() {
+const LINKS_BY_ROLE = {
+	seeker: [
+		{ to: "TalentProfile", icon: "id-card-outline" },
+		{ to: "Resumes", icon: "document-text-outline" },
+	],
+	owner: [
+		{ to: "Dashboard", icon: "storefront-outline" },
+		{ to: "ShopEditor", icon: "add-circle-outline" },
+		{ to: "HiringTools", icon: "calculator-outline" },
+		{ to: "MyListings", icon: "key-outline" },
+	],
+};
+
+const SHARED_LINKS = [
+	{ to: "Notices", icon: "notifications-outline" },
+	{ to: "Settings", icon: "settings-outline" },
+];
+
+export default function Profile({ navigation }) {
 	const { t } = useTranslation();
-	return <Screen title={t("common.tabs.Profile")} />;
+	const user = useUser();
+	// On signing out, the user goes a moment before the screen does.
+	if (!user) return null;
+
+	return (
+		<Screen scroll title={t("common.tabs.Profile")}>
+			<Card>
+				<Stack row>
+					<Avatar name={user.displayName} />
+					<Stack grow gap="xxs">
+						<Text variant="title">{user.displayName}</Text>
+						<Fact icon="at">{user.authSubject}</Fact>
+						{user.phone && <Fact icon="call">{user.phone}</Fact>}
+					</Stack>
+					<IconButton
+						icon="create-outline"
+						tone="secondary"
+						label={t("account.links.Identity.label")}
+						onPress={() => navigation.navigate("Identity")}
+					/>
+				</Stack>
+			</Card>
+			<RoleToggle />
+			<Panel gap="lg">
+				<LinkRows links={LINKS_BY_ROLE[user.activeRole]} />
+			</Panel>
+			<Panel gap="lg">
+				<LinkRows links={SHARED_LINKS} />
+			</Panel>
+		</Screen>
+	);
 }

@@ -1,31 +1,43 @@
-import { accountRecord, ROLES } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { changeAccount } from "../../services/accountService";
-import { optionsOf } from "../../utils/options";
-import { PillsField, TextField } from "../form";
-import { Button, Screen } from "../ui";
+import { useSignOut } from "../../hooks/useSignOut";
+import { useSetupForm } from "../../hooks/useSignIn";
+import IdentityFields from "../account/IdentityFields";
+import LocationAsk from "../account/LocationAsk";
+import { roleOptions } from "../account/roleOptions";
+import { TilesField } from "../form";
+import { Button, IconButton, Screen } from "../ui";
 
 export default function RoleSetup() {
 	const { t } = useTranslation();
-	const form = useSchemaForm({
-		schema: accountRecord.create,
-		defaultValues: { activeRole: "seeker", displayName: "" },
-		save: changeAccount,
-	});
+	const form = useSetupForm();
+	const signOut = useSignOut();
+	const roles = roleOptions().map((role) => ({ ...role, hint: t(`account.setup.${role.value}`) }));
+
 	return (
 		<Screen
 			scroll
-			title={t("account.setup")}
-			footer={<Button grow label={t("common.done")} busy={form.pending} onPress={form.submit} />}
+			title={t("account.setup.title")}
+			actions={
+				<IconButton
+					icon="log-out-outline"
+					tone="secondary"
+					label={t("settings.signOut")}
+					onPress={signOut}
+				/>
+			}
+			footer={
+				<Button grow label={t("account.setup.submit")} busy={form.pending} onPress={form.submit} />
+			}
 		>
-			<PillsField
+			<TilesField
 				form={form}
 				name="activeRole"
-				label={t("account.role")}
-				options={optionsOf("account.roles", ROLES)}
+				label={t("account.setup.which")}
+				hint={t("account.setup.later")}
+				options={roles}
 			/>
-			<TextField form={form} name="displayName" label={t("account.name")} max={30} />
+			<IdentityFields form={form} />
+			<LocationAsk />
 		</Screen>
 	);
 }

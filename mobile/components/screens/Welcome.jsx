@@ -1,14 +1,68 @@
 import { useTranslation } from "react-i18next";
-import { Button, Screen } from "../ui";
+import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
+import { makeStyles } from "../../src/styles/theming";
+import NearbyRings from "../account/NearbyRings";
+import OperatorDetails from "../account/OperatorDetails";
+import { Avatar, Button, Screen, Stack, Text } from "../ui";
+
+const PROMISES = {
+	seekers: { icon: "navigate", hue: "amber" },
+	owners: { icon: "storefront", hue: "green" },
+	chat: { icon: "chatbubbles", hue: "sky" },
+};
 
 export default function Welcome({ navigation }) {
-	const { t } = useTranslation();
+	const { t, i18n } = useTranslation();
+	const styles = useStyles();
+	const otherLanguage = i18n.language === "ko" ? "en" : "ko";
+
 	return (
 		<Screen
+			scroll
 			title={t("common.appName")}
+			actions={
+				<Button
+					kind="link"
+					label={t(`settings.languages.${otherLanguage}`)}
+					onPress={() => usePreferencesStore.setState({ language: otherLanguage })}
+				/>
+			}
 			footer={
 				<Button grow label={t("account.signIn")} onPress={() => navigation.navigate("SignIn")} />
 			}
-		/>
+		>
+			<Stack gap="xl" justify="center" style={styles.column}>
+				<NearbyRings />
+				<Stack gap="xxs">
+					<Text variant="display" center>
+						{t("account.welcome.lead")}
+					</Text>
+					<Text variant="display" tone="accent" center>
+						{t("account.welcome.point")}
+					</Text>
+				</Stack>
+				{Object.entries(PROMISES).map(([name, look]) => (
+					<Stack key={name} row>
+						<Avatar {...look} />
+						<Stack grow gap="xxs">
+							<Text variant="label">{t(`account.welcome.${name}.title`)}</Text>
+							<Text variant="caption" tone="secondary">
+								{t(`account.welcome.${name}.hint`)}
+							</Text>
+						</Stack>
+					</Stack>
+				))}
+			</Stack>
+			<Button
+				kind="link"
+				label={t("account.recover.invite")}
+				onPress={() => navigation.navigate("Recover")}
+			/>
+			<OperatorDetails />
+		</Screen>
 	);
 }
+
+const useStyles = makeStyles(({ size }) => ({
+	column: { flexGrow: 1, alignSelf: "center", width: "100%", maxWidth: size.dialog },
+}));

@@ -1,10 +1,15 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
+import { Platform } from "react-native";
 import { usePreferencesStore } from "../stores/usePreferencesStore";
 import en from "./en";
 import ko from "./ko";
 
 const i18n = createInstance();
+
+// Screen readers choose their voice by the page's language.
+if (Platform.OS === "web")
+	i18n.on("languageChanged", (language) => (document.documentElement.lang = language));
 
 i18n.use(initReactI18next).init({
 	resources: { ko: { translation: ko }, en: { translation: en } },

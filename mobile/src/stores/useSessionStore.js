@@ -2,11 +2,12 @@ import { createPersistedStore } from "./persisted";
 
 /**
  * Who is signed in. When a session expires the `token` goes but the `user` stays, so that her
- * unsent messages can wait for her. The token is kept by secure storage, not with the rest.
+ * unsent messages can wait for her. The token is kept by secure storage, not with the rest. A
+ * `recoveryCode` is here only while it is on show.
  */
 export const useSessionStore = createPersistedStore(
 	"session",
-	() => ({ token: null, user: null }),
+	() => ({ token: null, user: null, recoveryCode: null }),
 	{
 		partialize: ({ user }) => ({ user }),
 	},

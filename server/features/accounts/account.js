@@ -1,7 +1,8 @@
 import { sql } from "kysely";
+import { commonRefusals } from "../../platform/refusals.js";
 
 /** What an account's own holder sees of it. */
-export const ACCOUNT_COLUMNS = [
+const ACCOUNT_COLUMNS = [
 	"id",
 	"authSubject",
 	"displayName",
@@ -30,6 +31,7 @@ export async function changeAccount(ctx, userId, changes) {
 		.updateTable("users")
 		.set({ ...changes, roles })
 		.where("id", "=", userId)
+		.where("deletedAt", "is", null)
 		.returning(ACCOUNT_COLUMNS)
-		.executeTakeFirstOrThrow();
+		.executeTakeFirstOrThrow(() => commonRefusals.unauthorized());
 }

@@ -1,15 +1,28 @@
-import { accountRecord, signInSchema } from "@local-part-time-job/domain";
+import {
+	accountRecord,
+	MINUTE_MS,
+	passwordChangeSchema,
+	passwordProofSchema,
+	recoverySchema,
+	signInSchema,
+} from "@local-part-time-job/domain";
 import { endSessions } from "../../platform/sessions.js";
 import { changeAccount, readAccount } from "./account.js";
+import { deleteAccount, finishDeletions } from "./deletion.js";
+import { changePassword, recoverAccount, renewRecoveryCode } from "./passwords.js";
 import { signIn } from "./signIn.js";
 
-export default async function accountRoutes(app, { ctx }) {
+export default async function accountRoutes(app, { ctx, timers }) {
+	timers.every("finish deletions", 10 * MINUTE_MS, finishDeletions);
+
 	app.post(
 		"/sign-in",
 		{
 			config: { public: true },
 			schema: {
 				summary: "Signs in, or with `create` makes the account. Gives `{ token, user }`",
+				description:
+					"A new account's answer also carries its `recoveryCode`, which is never shown again.",
 				body: signInSchema,
 			},
 		},
@@ -17,6 +30,20 @@ export default async function accountRoutes(app, { ctx }) {
 			const { created, ...session } = await signIn(ctx, { ...request.body, address: request.ip });
 			return reply.code(created ? 201 : 200).send(session);
 		},
+	);
+
+	app.post(
+		"/recover",
+		{
+			config: { public: true },
+			schema: {
+				summary: "Replaces a forgotten password, given the recovery code, and signs in",
+				description:
+					"Gives `{ token, user, recoveryCode }`. The old code and every other session end.",
+				body: recoverySchema,
+			},
+		},
+		(request) => recoverAccount(ctx, { ...request.body, address: request.ip }),
 	);
 
 	app.post(
@@ -41,5 +68,44 @@ export default async function accountRoutes(app, { ctx }) {
 			},
 		},
 		(request) => changeAccount(ctx, request.user.id, request.body),
+	);
+
+	app.put(
+		"/me/password",
+		{
+			schema: {
+				summary: "Changes the password, and ends every other session",
+				description:
+					"Gives a new `{ recoveryCode }`, since whoever knew the old password could have made the old code.",
+				body: passwordChangeSchema,
+			},
+		},
+		(request) => changePassword(ctx, request.user, request.body),
+	);
+
+	app.put(
+		"/me/recovery-code",
+		{
+			schema: {
+				summary: "Replaces the recovery code. Gives `{ recoveryCode }`",
+				body: passwordProofSchema,
+			},
+		},
+		(request) => renewRecoveryCode(ctx, request.user.id, request.body.password),
+	);
+
+	app.delete(
+		"/me",
+		{
+			schema: {
+				summary: "Deletes the account and everything personal",
+				description:
+					"Its messages remain, from a deleted user, and so do other people's applications to its posts.",
+			},
+		},
+		async (request, reply) => {
+			await deleteAccount(ctx, request.user.id);
+			return reply.code(204).send();
+		},
 	);
 }

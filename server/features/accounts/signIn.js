@@ -1,15 +1,8 @@
-import { hash, verify } from "@node-rs/argon2";
-import { resetQuota, spendQuota } from "../../platform/quotas.js";
+import { hash } from "@node-rs/argon2";
+import { spendQuota } from "../../platform/quotas.js";
 import { startSession } from "../../platform/sessions.js";
 import { readAccount } from "./account.js";
-import { refusals } from "./refusals.js";
-
-const findLogin = (ctx, loginId) =>
-	ctx.db
-		.selectFrom("users")
-		.select(["id", "passwordHash", "suspendedAt"])
-		.where("authSubject", "=", loginId)
-		.executeTakeFirst();
+import { checkPassword, findLogin, issueRecoveryCode, whileLoginHolds } from "./credentials.js";
 
 /** Undefined if a racing request took the ID first. The library's default is argon2id. */
 async function createLogin(ctx, { loginId, password, address }) {
@@ -22,32 +15,24 @@ async function createLogin(ctx, { loginId, password, address }) {
 			createdAt: ctx.clock.now(),
 		})
 		.onConflict((conflict) => conflict.column("authSubject").doNothing())
-		.returning("id")
+		.returning(["id", "passwordHash"])
 		.executeTakeFirst();
 }
 
-/** The try is counted before it is judged, so guesses sent all at once are limited too. */
-async function checkPassword(ctx, login, password) {
-	await spendQuota(ctx, "passwordTries", login.id);
-	if (!(await verify(login.passwordHash, password))) throw refusals.wrong_password();
-	await resetQuota(ctx, "passwordTries", login.id);
-}
+export const openSession = async (ctx, userId) => ({
+	token: await startSession(ctx, userId),
+	user: await readAccount(ctx, userId),
+});
 
 export async function signIn(ctx, attempt) {
 	await spendQuota(ctx, "signInsByAddress", attempt.address);
-	let login = await findLogin(ctx, attempt.loginId);
-	if (!login && !attempt.create) throw refusals.unknown_account();
+	const find = () => findLogin(ctx, "authSubject", attempt.loginId);
+	const created = attempt.create && !(await find()) && (await createLogin(ctx, attempt));
+	const login = created || (await find());
+	if (!created) await checkPassword(ctx, login, attempt.password);
 
-	const created = login ? undefined : await createLogin(ctx, attempt);
-	if (!created) {
-		login ??= await findLogin(ctx, attempt.loginId);
-		await checkPassword(ctx, login, attempt.password);
-		if (login.suspendedAt) throw refusals.suspended();
-	}
-	const { id } = created ?? login;
-	return {
-		created: Boolean(created),
-		token: await startSession(ctx, id),
-		user: await readAccount(ctx, id),
-	};
+	return whileLoginHolds(ctx, login, async (ctx) => ({
+		...(await openSession(ctx, login.id)),
+		...(created && { created: true, recoveryCode: await issueRecoveryCode(ctx, login.id) }),
+	}));
 }

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { after, test } from "node:test";
 import { DAY_MS, MINUTE_MS } from "@local-part-time-job/domain";
-import { PASSWORD } from "../../../testing/apiClient.js";
+import { apiClient, PASSWORD } from "../../../testing/apiClient.js";
 import { startTestServer } from "../../../testing/testServer.js";
 
 const server = await startTestServer({ env: { RATE_LIMITS: "on" } });
@@ -76,4 +76,60 @@ test("choosing a role adds it, and a change keeps the fields it does not carry",
 		{ roles, activeRole, phone },
 		{ roles: ["seeker", "owner"], activeRole: "owner", phone: "010-1234-5678" },
 	);
+});
+
+const NEW_PASSWORD = "a-new-password";
+const statusOfMe = async ({ token }) =>
+	(await apiClient(server.url, token).send("GET", "/me")).status;
+const recover = (loginId, recoveryCode) =>
+	server.nobody.send("POST", "/recover", { loginId, recoveryCode, newPassword: NEW_PASSWORD });
+
+test("a new password needs the old one, and ends the other sessions and the old code", async () => {
+	const { body: first } = await signIn({ loginId: "changer", create: true });
+	const { body: second } = await signIn({ loginId: "changer" });
+	assert.equal(second.recoveryCode, undefined);
+	const change = (password) =>
+		apiClient(server.url, second.token).send("PUT", "/me/password", {
+			password,
+			newPassword: NEW_PASSWORD,
+		});
+
+	assert.equal((await change("not-the-password")).status, 401);
+	assert.equal(await statusOfMe(first), 200);
+
+	const changed = await change(PASSWORD);
+	assert.deepEqual([await statusOfMe(first), await statusOfMe(second)], [401, 200]);
+	assert.equal((await signIn({ loginId: "changer" })).status, 401);
+	assert.equal((await signIn({ loginId: "changer", password: NEW_PASSWORD })).status, 200);
+	assert.equal((await recover("changer", first.recoveryCode)).status, 401);
+	assert.equal((await recover("changer", changed.body.recoveryCode)).status, 200);
+});
+
+test("a recovery code works once, however it is copied, even on a locked account", async () => {
+	const { body: first } = await signIn({ loginId: "forgetful", create: true });
+	for (let tries = 0; tries < 11; tries++)
+		await signIn({ loginId: "forgetful", password: "not-the-password" });
+	const copied = first.recoveryCode
+		.toLowerCase()
+		.replaceAll("-", " ")
+		.replaceAll("0", "O")
+		.replaceAll("1", "l");
+
+	const answers = await Promise.all([1, 2, 3].map(() => recover("Forgetful", copied)));
+	assert.deepEqual(answers.map((answer) => answer.status).sort(), [200, 401, 401]);
+	const { body: second } = answers.find((answer) => answer.status === 200);
+	assert.deepEqual([await statusOfMe(first), await statusOfMe(second)], [401, 200]);
+	assert.equal((await signIn({ loginId: "forgetful", password: NEW_PASSWORD })).status, 200);
+	assert.equal((await recover("forgetful", second.recoveryCode)).status, 200);
+});
+
+test("a session alone cannot make a recovery code", async () => {
+	const user = await server.signUp();
+	const refused = await user.send("PUT", "/me/recovery-code", { password: "not-the-password" });
+	assert.deepEqual([refused.status, refused.body.error.code], [401, "wrong_password"]);
+
+	const replaced = await user.put("/me/recovery-code", { password: PASSWORD });
+	const latest = await user.put("/me/recovery-code", { password: PASSWORD });
+	assert.equal((await recover(user.loginId, replaced.recoveryCode)).status, 401);
+	assert.equal((await recover(user.loginId, latest.recoveryCode)).status, 200);
 });

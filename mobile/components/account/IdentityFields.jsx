@@ -1,0 +1,31 @@
+import { DISPLAY_NAME_MAX } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { TextField } from "../form";
+import { Panel } from "../ui";
+
+export default function IdentityFields({ form }) {
+	const { t } = useTranslation();
+	return (
+		<Panel gap="lg">
+			<TextField
+				form={form}
+				name="displayName"
+				icon="person-outline"
+				label={t("account.name")}
+				hint={t("account.nameHint")}
+				max={DISPLAY_NAME_MAX}
+				autoComplete="name"
+			/>
+			<TextField
+				form={form}
+				name="phone"
+				icon="call-outline"
+				label={t("account.phone")}
+				hint={t("account.phoneHint")}
+				optional
+				inputMode="tel"
+				autoComplete="tel"
+			/>
+		</Panel>
+	);
+}

@@ -1,0 +1,18 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Row } from "../ui";
+
+/** A row for each `{ to, params?, icon }`, named by `account.links.<to>`. */
+export default function LinkRows({ links }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	return links.map(({ to, params, icon }) => (
+		<Row
+			key={to}
+			icon={icon}
+			label={t(`account.links.${to}.label`)}
+			hint={t(`account.links.${to}.hint`)}
+			onPress={() => navigation.navigate(to, params)}
+		/>
+	));
+}

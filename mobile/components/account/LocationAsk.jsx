@@ -1,0 +1,29 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { requestLocationPermission } from "../../services/locationService";
+import { Banner, Button, Panel, Text } from "../ui";
+
+/** Says why the app wants the position before the system asks for it. */
+export default function LocationAsk() {
+	const { t } = useTranslation();
+	const [isGranted, setGranted] = useState(null);
+	return (
+		<Panel title={t("account.location.title")} icon="navigate-outline">
+			<Text variant="caption" tone="secondary">
+				{t("account.location.why")}
+			</Text>
+			{isGranted === null && (
+				<Button
+					kind="quiet"
+					icon="locate"
+					label={t("account.location.allow")}
+					onPress={async () => setGranted(await requestLocationPermission())}
+				/>
+			)}
+			{isGranted === true && (
+				<Banner hue="green" icon="checkmark-circle" message={t("account.location.granted")} />
+			)}
+			{isGranted === false && <Banner message={t("account.location.denied")} />}
+		</Panel>
+	);
+}

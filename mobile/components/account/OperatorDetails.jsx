@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+import { useConfig } from "../../hooks/useConfig";
+import { Stack, Text } from "../ui";
+
+/** Who runs this server, which Korean law requires a job-information service to show. */
+export default function OperatorDetails() {
+	const { t } = useTranslation();
+	const given = Object.entries(useConfig().operator).filter(([, value]) => value);
+	if (given.length === 0) return null;
+	return (
+		<Stack gap="xxs">
+			{given.map(([name, value]) => (
+				<Text key={name} selectable center variant="caption" tone="muted">
+					{t(`settings.operator.${name}`, { value })}
+				</Text>
+			))}
+		</Stack>
+	);
+}

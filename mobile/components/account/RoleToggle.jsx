@@ -1,0 +1,12 @@
+import { useTranslation } from "react-i18next";
+import { useAccountField } from "../../hooks/useAccount";
+import { Pills } from "../ui";
+import { roleOptions } from "./roleOptions";
+
+export default function RoleToggle() {
+	const { t } = useTranslation();
+	const [role, changeRole] = useAccountField("activeRole");
+	return (
+		<Pills label={t("account.role")} options={roleOptions()} value={role} onChange={changeRole} />
+	);
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useSignInForm } from "../../hooks/useSignIn";
+import { Button, Panel, Screen, Stack, Text } from "../ui";
+import { LoginIdField, PasswordField } from "./CredentialFields";
+
+export default function SignInForm({ onCreate }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const form = useSignInForm(onCreate);
+	return (
+		<Screen
+			scroll
+			title={t("account.signIn")}
+			footer={<Button grow label={t("account.signIn")} busy={form.pending} onPress={form.submit} />}
+		>
+			<Stack gap="xs">
+				<Text variant="display">{t("account.greeting")}</Text>
+				<Text tone="secondary">{t("account.oneAccount")}</Text>
+			</Stack>
+			<Panel gap="lg">
+				<LoginIdField form={form} onSubmitEditing={() => form.setFocus("password")} />
+				<PasswordField form={form} returnKeyType="go" />
+			</Panel>
+			<Button
+				kind="quiet"
+				icon="person-add-outline"
+				label={t("account.signUp.invite")}
+				onPress={() => onCreate(form.getValues())}
+			/>
+			<Button
+				kind="link"
+				label={t("account.recover.invite")}
+				onPress={() => navigation.navigate("Recover")}
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,7 @@
+import { ROLES } from "@local-part-time-job/domain";
+import { optionsOf } from "../../utils/options";
+
+const ICONS = { seeker: "walk", owner: "storefront" };
+
+export const roleOptions = () =>
+	optionsOf("account.roles", ROLES).map((role) => ({ ...role, icon: ICONS[role.value] }));

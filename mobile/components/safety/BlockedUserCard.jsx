@@ -1,0 +1,30 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { useUnblock } from "../../hooks/useSafety";
+import { formatWhen } from "../../utils/format";
+import { Avatar, Button, Card, Stack, Text } from "../ui";
+
+export default memo(function BlockedUserCard({ item: { userId, displayName, createdAt } }) {
+	const { t } = useTranslation();
+	const unblock = useUnblock(userId);
+	return (
+		<Card hue="slate">
+			<Stack row>
+				<Avatar name={displayName} hue="slate" />
+				<Stack grow gap="xxs">
+					<Text variant="label">{displayName}</Text>
+					<Text variant="caption" tone="secondary">
+						{t("safety.blocked.since", { when: formatWhen(createdAt) })}
+					</Text>
+				</Stack>
+				<Button
+					kind="quiet"
+					label={t("safety.blocked.lift")}
+					aria-label={t("safety.blocked.liftNamed", { name: displayName })}
+					busy={unblock.pending}
+					onPress={unblock.run}
+				/>
+			</Stack>
+		</Card>
+	);
+});

@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { useDeleteAccount } from "../../../hooks/useAccount";
+import { Banner, Button, Panel, Screen, Text } from "../../ui";
+
+export default function DeleteAccount() {
+	const { t } = useTranslation();
+	const deletion = useDeleteAccount();
+	return (
+		<Screen
+			scroll
+			title={t("settings.deletion.title")}
+			footer={
+				<Button
+					grow
+					kind="danger"
+					label={t("settings.deletion.submit")}
+					busy={deletion.pending}
+					onPress={deletion.run}
+				/>
+			}
+		>
+			<Banner hue="rose" icon="warning" message={t("settings.deletion.final")} />
+			<Panel title={t("settings.deletion.goes")} icon="trash-outline">
+				<Text tone="secondary">{t("settings.deletion.goesList")}</Text>
+			</Panel>
+			<Panel title={t("settings.deletion.stays")} icon="archive-outline">
+				<Text tone="secondary">{t("settings.deletion.staysList")}</Text>
+			</Panel>
+		</Screen>
+	);
+}

@@ -1,0 +1,14 @@
+import { useTranslation } from "react-i18next";
+import { useIdentityForm } from "../../../hooks/useAccount";
+import IdentityFields from "../../account/IdentityFields";
+import { FormScreen } from "../../form";
+
+export default function Identity() {
+	const { t } = useTranslation();
+	const form = useIdentityForm();
+	return (
+		<FormScreen form={form} title={t("account.links.Identity.label")}>
+			<IdentityFields form={form} />
+		</FormScreen>
+	);
+}

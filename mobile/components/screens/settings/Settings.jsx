@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next";
+import { useSignOut } from "../../../hooks/useSignOut";
+import AppearanceChoices from "../../account/AppearanceChoices";
+import LinkRows from "../../account/LinkRows";
+import NotificationSwitches from "../../account/NotificationSwitches";
+import OperatorDetails from "../../account/OperatorDetails";
+import RoleToggle from "../../account/RoleToggle";
+import { Panel, Row, Screen } from "../../ui";
+
+const ACCOUNT_LINKS = [
+	{ to: "Identity", icon: "person-outline" },
+	{ to: "Password", icon: "lock-closed-outline" },
+	{ to: "RecoveryCode", icon: "key-outline" },
+	{ to: "BlockedUsers", icon: "ban-outline" },
+];
+
+export default function Settings({ navigation }) {
+	const { t } = useTranslation();
+	const signOut = useSignOut();
+	return (
+		<Screen scroll title={t("account.links.Settings.label")}>
+			<RoleToggle />
+			<Panel>
+				<LinkRows links={ACCOUNT_LINKS} />
+			</Panel>
+			<NotificationSwitches />
+			<AppearanceChoices />
+			<Panel gap="xs">
+				<Row
+					icon="document-text-outline"
+					label={t("settings.terms.title")}
+					onPress={() => navigation.navigate("Terms")}
+				/>
+				<Row
+					icon="shield-checkmark-outline"
+					label={t("settings.privacy.title")}
+					onPress={() => navigation.navigate("Privacy")}
+				/>
+			</Panel>
+			<Panel gap="xs">
+				<Row icon="log-out-outline" label={t("settings.signOut")} end={null} onPress={signOut} />
+				<Row
+					icon="trash-outline"
+					tone="error"
+					label={t("settings.deletion.title")}
+					onPress={() => navigation.navigate("DeleteAccount")}
+				/>
+			</Panel>
+			<OperatorDetails />
+		</Screen>
+	);
+}

@@ -1,0 +1,112 @@
+import {
+	formatKorean,
+	id as idField,
+	REPORT_TARGETS,
+	shopRecord,
+	tryCheck,
+	wholeNumber,
+} from "@local-part-time-job/domain";
+import { Argument, InvalidArgumentError, Option } from "commander";
+import { runOnDatabase } from "./control.js";
+
+const readAs = (schema) => (text) => {
+	const { value, error } = tryCheck(schema, text);
+	if (error) throw new InvalidArgumentError(error.fields("en").body);
+	return value;
+};
+
+const limitOption = () =>
+	new Option("--limit <count>", "how many to list")
+		.argParser(readAs(wholeNumber(1, 10_000)))
+		.default(50);
+
+/** What users wrote must not be able to move the cursor, reorder the text or fake a line. */
+const printable = (text) => text.replace(/[\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]+/gu, " ");
+
+const describeReport = (report) =>
+	[
+		`Report ${report.id}, ${formatKorean(report.createdAt, "YYYY-MM-DD HH:mm")} KST`,
+		`  target    ${report.targetType} ${report.targetId}`,
+		`  said      ${report.excerpt}`,
+		`  author    ${report.authorId} (open reports: ${report.againstAuthor})`,
+		`  reporter  ${report.reporterId}`,
+		`  reason    ${report.reason}${report.details && `: ${report.details}`}`,
+		"",
+	]
+		.map(printable)
+		.join("\n");
+
+const describeShop = (shop) =>
+	[shop.id, shop.businessNumber, shop.name, shop.addressText].map(printable).join("\t");
+
+/** Adds the commands that act on reports. `settings()` gives the server's settings. */
+export function addModerationCommands(program, settings) {
+	const run = (task, input) => runOnDatabase(settings(), task, input);
+
+	program
+		.command("reports")
+		.description("list the open reports, oldest first")
+		.addOption(limitOption())
+		.action(async (options) => {
+			const reports = await run("listOpenReports", options);
+			for (const report of reports) console.log(describeReport(report));
+			console.log(`Open reports: ${reports[0]?.total ?? 0}. Shown: ${reports.length}.`);
+		});
+
+	program
+		.command("dismiss")
+		.description("close a report and change nothing else")
+		.argument("<report-id>", "", readAs(idField))
+		.action(async (id) => {
+			await run("dismissReport", { id });
+			console.log("Dismissed.");
+		});
+
+	program
+		.command("take-down")
+		.description(
+			"remove a post, shop, listing or message for good, or hide a user's talent profile",
+		)
+		.addArgument(new Argument("<type>").choices(REPORT_TARGETS))
+		.argument("<id>", "", readAs(idField))
+		.action(async (type, id) => {
+			console.log(`Taken down. Reports closed: ${await run("takeDown", { type, id })}.`);
+		});
+
+	program
+		.command("suspend")
+		.description("sign an account out everywhere, keep it out and hide its content")
+		.argument("<account>", "its id or login ID")
+		.action(async (account) => {
+			console.log(`Suspended. Reports closed: ${await run("suspendAccount", { account })}.`);
+		});
+
+	program
+		.command("reinstate")
+		.description("lift a suspension")
+		.argument("<account>", "its id or login ID")
+		.action(async (account) => {
+			await run("reinstateAccount", { account });
+			console.log("Reinstated.");
+		});
+
+	program
+		.command("business-numbers")
+		.description("list the shops whose business number awaits a check, oldest first")
+		.addOption(limitOption())
+		.action(async (options) => {
+			const shops = await run("listUncheckedShops", options);
+			console.log(shops.map(describeShop).join("\n") || "No number awaits a check.");
+		});
+
+	program
+		.command("check-business")
+		.description("give a shop the badge that says its business number was checked")
+		.argument("<shop-id>", "", readAs(idField))
+		.argument("<number>", "the number that you looked up", readAs(shopRecord.fields.businessNumber))
+		.option("--undo", "take the badge away")
+		.action(async (id, businessNumber, { undo }) => {
+			const { name } = await run("markBusinessChecked", { id, businessNumber, undo });
+			console.log(`${printable(name)} ${undo ? "no longer has" : "now has"} the badge.`);
+		});
+}

@@ -1,0 +1,55 @@
+import { hash } from "@node-rs/argon2";
+import { resetQuota, spendQuota } from "../../platform/quotas.js";
+import { endSessions } from "../../platform/sessions.js";
+import {
+	checkPassword,
+	findLogin,
+	hashRecoveryCode,
+	issueRecoveryCode,
+	whileLoginHolds,
+} from "./credentials.js";
+import { refusals } from "./refusals.js";
+import { openSession } from "./signIn.js";
+
+/** Shuts out whoever knew the old password: her sessions end, and so does any code she made. */
+async function replacePassword(ctx, userId, passwordHash, keptSession = null) {
+	await ctx.db.updateTable("users").set({ passwordHash }).where("id", "=", userId).execute();
+	await endSessions(ctx, (eb) =>
+		eb("userId", "=", userId).and("tokenHash", "is distinct from", keptSession),
+	);
+	return { recoveryCode: await issueRecoveryCode(ctx, userId) };
+}
+
+export async function changePassword(ctx, user, { password, newPassword }) {
+	const login = await findLogin(ctx, "id", user.id);
+	await checkPassword(ctx, login, password);
+	const passwordHash = await hash(newPassword);
+	return whileLoginHolds(ctx, login, (ctx) =>
+		replacePassword(ctx, user.id, passwordHash, user.session),
+	);
+}
+
+/** It takes the password, so that a borrowed phone cannot be turned into a stolen account. */
+export async function renewRecoveryCode(ctx, userId, password) {
+	const login = await findLogin(ctx, "id", userId);
+	await checkPassword(ctx, login, password);
+	return whileLoginHolds(ctx, login, async (ctx) => ({
+		recoveryCode: await issueRecoveryCode(ctx, userId),
+	}));
+}
+
+/** A code cannot be guessed, so it works even while wrong passwords have locked the account. */
+export async function recoverAccount(ctx, { loginId, recoveryCode, newPassword, address }) {
+	await spendQuota(ctx, "signInsByAddress", address);
+	const login = await findLogin(ctx, "authSubject", loginId);
+	if (!login) throw refusals.unknown_account();
+	if (login.recoveryCodeHash !== hashRecoveryCode(recoveryCode))
+		throw refusals.wrong_recovery_code();
+
+	const passwordHash = await hash(newPassword);
+	return whileLoginHolds(ctx, login, async (ctx) => {
+		await resetQuota(ctx, "passwordTries", login.id);
+		const nextCode = await replacePassword(ctx, login.id, passwordHash);
+		return { ...(await openSession(ctx, login.id)), ...nextCode };
+	});
+}
