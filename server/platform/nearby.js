@@ -58,8 +58,13 @@ const RING = Object.fromEntries(
 );
 
 /** A subquery: the `count` nearest rows after a cursor's position, in order. */
-function nearest(area, [afterM, afterTime, afterKey], count, { table, key = "id", where }) {
-	const rings = JSON.stringify(ringsFrom(area, afterM, BANDS_PER_DEGREE));
+function nearest(
+	area,
+	[afterM, afterTime, afterKey],
+	count,
+	{ table, key = "id", where, bandsPerDegree = BANDS_PER_DEGREE },
+) {
+	const rings = JSON.stringify(ringsFrom(area, afterM, bandsPerDegree));
 	// As a subquery the limit is hidden from the planner, which then keeps one plan for all calls.
 	const wanted = sql`(select ${count}::int)`;
 
@@ -86,13 +91,10 @@ function nearest(area, [afterM, afterTime, afterKey], count, { table, key = "id"
  * - `where`: an SQL condition on `table` alone. It runs on every candidate, and is prepared.
  * - `rows`: a select from `table`, with any joins, which runs only for the page.
  */
-export async function findNearby(
-	ctx,
-	query,
-	{ table, key = "id", where, rows, present = (row) => row },
-) {
+export async function findNearby(ctx, query, { rows, present = (row) => row, ...source }) {
 	const after = query.cursor ? readCursor(query.cursor, position) : BEFORE_ALL;
-	const near = nearest(query, after, query.limit + 1, { table, key, where });
+	const { table, key = "id" } = source;
+	const near = nearest(query, after, query.limit + 1, source);
 	const page = rows
 		.innerJoin(
 			sql`(select key, time, distance from ${near} hit)`.as("near"),
