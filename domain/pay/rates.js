@@ -1,21 +1,7 @@
-/** Each rate is a list of values in date order; one holds from its date until the next. */
-export const RATES = {
-	minimumHourlyWage: [
-		{
-			from: "2025-01-01",
-			value: 10_030,
-			confirmed: true,
-			source: "고용노동부 2025년 최저임금 고시",
-		},
-		{
-			from: "2026-01-01",
-			value: 10_320,
-			confirmed: true,
-			source: "고용노동부 2026년 최저임금 고시",
-		},
-		{ from: "2027-01-01", value: 10_700, confirmed: true, source: "고용노동부고시 제2026-60호" },
-	],
-};
+import { z } from "zod";
+import { problem } from "../input/check.js";
+import { calendarDate, requiredText } from "../input/fields.js";
+import { RATES } from "./rateTable.js";
 
 /** The entry of a rate that holds on a date. Dates before the table take its first entry. */
 export const rateOn = (name, date, rates = RATES) =>
@@ -24,3 +10,53 @@ export const rateOn = (name, date, rates = RATES) =>
 /** The least that a post may pay: the minimum wage at the later of today and its start. */
 export const wageFloor = ({ startDate }, today, rates = RATES) =>
 	rateOn("minimumHourlyWage", startDate > today ? startDate : today, rates).value;
+
+// Costs are worked out by calendar month, which is also how the law changes its rates.
+const firstOfMonth = calendarDate.refine(
+	(date) => date.endsWith("-01"),
+	problem("그 달의 1일이어야 해요.", "Must be the first day of a month."),
+);
+
+function valueOf(name) {
+	if (name.endsWith("Percent")) return z.number().min(0).max(100).multipleOf(0.0001);
+	return name === "minimumHourlyWage" ? z.int().min(1).max(1e6) : z.int().min(0).max(1e9);
+}
+
+const entriesOf = (name) =>
+	z
+		.array(
+			z.object({
+				from: firstOfMonth,
+				value: valueOf(name),
+				confirmed: z.boolean(),
+				source: requiredText(200),
+			}),
+		)
+		.refine(
+			(entries) => new Set(entries.map((entry) => entry.from)).size === entries.length,
+			problem("같은 날짜가 두 번 있어요.", "Two entries have the same date."),
+		);
+
+/** An operator's changes to the table: entries for any of its rates. */
+export const rateChanges = z
+	.looseObject(
+		Object.fromEntries(Object.keys(RATES).map((name) => [name, entriesOf(name).optional()])),
+	)
+	.superRefine((changes, context) => {
+		for (const name of Object.keys(changes).filter((key) => !Object.hasOwn(RATES, key)))
+			context.addIssue(problem("없는 요율이에요.", "There is no such rate.", name));
+	});
+
+/**
+ * The built-in table with `changes`. A changed entry replaces the one of its date, and also any
+ * later unconfirmed one, which was only a guess from the old figure.
+ */
+export function changeRates(changes) {
+	const changed = Object.entries(changes).map(([name, entries]) => {
+		const isReplaced = (old) =>
+			entries.some(({ from }) => from === old.from || (from < old.from && !old.confirmed));
+		const kept = RATES[name].filter((old) => !isReplaced(old));
+		return [name, [...kept, ...entries].sort((a, b) => (a.from < b.from ? -1 : 1))];
+	});
+	return { ...RATES, ...Object.fromEntries(changed) };
+}

@@ -1,5 +1,15 @@
+import fs from "node:fs";
 import path from "node:path";
-import { problem, RATES, setOf, tryCheck, wholeNumber, won } from "@local-part-time-job/domain";
+import {
+	changeRates,
+	problem,
+	rateChanges,
+	RATES,
+	setOf,
+	tryCheck,
+	wholeNumber,
+	won,
+} from "@local-part-time-job/domain";
 import { z } from "zod";
 import { OperatorError } from "./operatorError.js";
 
@@ -11,6 +21,7 @@ const environment = z.object({
 	DATA_DIR: z.string().default("./data"),
 	DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
 	MINIMUM_HOURLY_WAGE: won(1, 1_000_000).optional(),
+	RATES_FILE: z.string().optional(),
 	RATE_LIMITS: z.enum(["on", "off"]).default("on"),
 	TRUSTED_PROXY: setOf(
 		z
@@ -29,22 +40,38 @@ const environment = z.object({
 	OPERATOR_FILING_NUMBER: z.string().optional(),
 });
 
-function ratesFrom({ MINIMUM_HOURLY_WAGE: value }) {
-	if (!value) return RATES;
+/** The checked value, or stops the start with a line for each field at fault. */
+function checkSettings(schema, input, prefix = "") {
+	const { value, error } = tryCheck(schema, input);
+	if (!error) return value;
+	const lines = Object.entries(error.fields("en")).map(
+		([name, why]) => `Bad setting ${prefix}${name}: ${why}`,
+	);
+	throw new OperatorError(lines.join("\n"));
+}
+
+function readRatesFile(file) {
+	let changes;
+	try {
+		// Windows editors begin a UTF-8 file with a byte order mark, which trim drops.
+		changes = JSON.parse(fs.readFileSync(file, "utf8").trim());
+	} catch (error) {
+		throw new OperatorError(`Bad setting RATES_FILE: ${error.message}`);
+	}
+	return changeRates(checkSettings(rateChanges, changes, "RATES_FILE, at "));
+}
+
+function ratesFrom({ RATES_FILE: file, MINIMUM_HOURLY_WAGE: value }) {
+	const rates = file ? readRatesFile(file) : RATES;
+	if (!value) return rates;
 	const override = { from: "2000-01-01", value, confirmed: true, source: "MINIMUM_HOURLY_WAGE" };
-	return { ...RATES, minimumHourlyWage: [override] };
+	return { ...rates, minimumHourlyWage: [override] };
 }
 
 /** The server's settings from environment variables. An empty variable counts as unset. */
 export function readSettings(variables) {
 	const given = Object.entries(variables).filter(([, text]) => text.trim() !== "");
-	const { value: env, error } = tryCheck(environment, Object.fromEntries(given));
-	if (error) {
-		const lines = Object.entries(error.fields("en")).map(
-			([name, why]) => `Bad setting ${name}: ${why}`,
-		);
-		throw new OperatorError(lines.join("\n"));
-	}
+	const env = checkSettings(environment, Object.fromEntries(given));
 	return {
 		port: env.PORT,
 		host: env.HOST,

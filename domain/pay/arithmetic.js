@@ -1,0 +1,19 @@
+/** Pay for `minutes` at an hourly wage, to the nearest won. */
+export const wageFor = (minutes, hourlyWage) => Math.round((minutes * hourlyWage) / 60);
+
+export const cutTo = (unit, amount) => Math.floor(amount / unit) * unit;
+
+/**
+ * A premium or tax: `percent` of `amount`, cut down to 10 won. The percent becomes whole
+ * millionths first, since 3,000,000 × 0.009 is 26,999.999… in floating point.
+ */
+export const levy = (amount, percent) =>
+	Math.floor((amount * Math.round(percent * 10_000)) / 10_000_000) * 10;
+
+export const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
+
+export const mapValues = (object, change) =>
+	Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value, key)]));
+
+/** An average month has 365 ÷ 7 ÷ 12 weeks. */
+export const weeksToMonth = (weekly) => (weekly * 365) / 84;

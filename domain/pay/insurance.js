@@ -1,0 +1,25 @@
+import { cutTo, levy } from "./arithmetic.js";
+import { rateOn } from "./rates.js";
+
+/** Each side's monthly premiums (4대보험) for someone enrolled in all of them. */
+export function insurancePremiums({ monthlyPay, date }, rates) {
+	const rate = (name) => rateOn(name, date, rates).value;
+	const pensionBase = Math.min(
+		Math.max(cutTo(1000, monthlyPay), rate("pensionFloor")),
+		rate("pensionCeiling"),
+	);
+	const health = Math.max(levy(monthlyPay, rate("healthPercent")), rate("healthLeastPremium"));
+	const equalShares = {
+		pension: levy(pensionBase, rate("pensionPercent")),
+		health,
+		longTermCare: levy(health, rate("longTermCarePercent")),
+	};
+	return {
+		worker: { ...equalShares, employment: levy(monthlyPay, rate("workerEmploymentPercent")) },
+		owner: {
+			...equalShares,
+			employment: levy(monthlyPay, rate("ownerEmploymentPercent")),
+			accident: levy(monthlyPay, rate("accidentPercent")),
+		},
+	};
+}

@@ -1,0 +1,28 @@
+import { z } from "zod";
+import { id, weekdaySet } from "../input/fields.js";
+import { areaQuery, radiusField } from "../input/paging.js";
+import { PERIODS } from "../jobs/schedule.js";
+import { CATEGORIES } from "../trade/catalogue.js";
+
+/** Below either of these, quartiles would only repeat a neighbour's wage. */
+export const GOING_RATE_NEEDS = { posts: 5, shops: 3 };
+
+/** A count of people below this is never given. */
+export const LEAST_SHOWN_REACH = 5;
+
+export const goingRateQuery = areaQuery.extend({ category: z.enum(CATEGORIES).optional() });
+
+export const reachQuery = z.object({
+	shopId: id,
+	category: z.enum(CATEGORIES),
+	period: z.enum(PERIODS),
+	weekdays: weekdaySet({ min: 1 }),
+	radiusKm: radiusField(),
+});
+
+/** Where a wage stands among the going rate's quartiles. */
+export function wageStanding(wage, { p25, median, p75 }) {
+	if (wage === median) return "median";
+	if (wage < median) return wage < p25 ? "low" : "belowMedian";
+	return wage > p75 ? "high" : "aboveMedian";
+}

@@ -1,0 +1,70 @@
+const confirmed = (from, value, source) => ({ from, value, confirmed: true, source });
+const unconfirmed = (from, value, source) => ({ from, value, confirmed: false, source });
+
+/** Repeats the last value from the date on which a new one is due but not yet known. */
+const carriedFrom = (from, entries) => [
+	...entries,
+	unconfirmed(from, entries.at(-1).value, "직전 값 적용"),
+];
+
+/** Each rate is a list of values in date order; one holds from its date until the next. */
+export const RATES = {
+	minimumHourlyWage: [
+		confirmed("2025-01-01", 10_030, "고용노동부 2025년 최저임금 고시"),
+		confirmed("2026-01-01", 10_320, "고용노동부 2026년 최저임금 고시"),
+		confirmed("2027-01-01", 10_700, "고용노동부고시 제2026-60호"),
+	],
+
+	pensionPercent: [4.75, 5, 5.25, 5.5, 5.75, 6, 6.25, 6.5].map((percent, years) =>
+		confirmed(`${2026 + years}-01-01`, percent, "국민연금법 제88조, 부칙 제4조"),
+	),
+	pensionFloor: carriedFrom("2027-07-01", [
+		confirmed("2025-07-01", 400_000, "국민연금 기준소득월액 고시"),
+		confirmed("2026-07-01", 410_000, "국민연금 기준소득월액 고시"),
+	]),
+	pensionCeiling: carriedFrom("2027-07-01", [
+		confirmed("2025-07-01", 6_370_000, "국민연금 기준소득월액 고시"),
+		confirmed("2026-07-01", 6_590_000, "국민연금 기준소득월액 고시"),
+	]),
+	pensionPayThreshold: [confirmed("2026-01-01", 2_200_000, "국민연금법 시행령 제2조")],
+
+	healthPercent: carriedFrom("2028-01-01", [
+		confirmed("2026-01-01", 3.595, "국민건강보험법 시행령 제44조"),
+		confirmed("2027-01-01", 3.595, "2027년 건강보험료율 동결"),
+	]),
+	healthLeastPremium: carriedFrom("2027-01-01", [
+		confirmed("2026-01-01", 10_080, "월별 건강보험료액 하한 고시"),
+	]),
+	/** Of the health premium, not of pay. */
+	longTermCarePercent: carriedFrom("2028-01-01", [
+		confirmed("2026-01-01", 13.14, "노인장기요양보험법 시행령 제4조"),
+		confirmed("2027-01-01", 13.9, "2027년 장기요양보험료율 결정 (2026-10-30)"),
+	]),
+
+	workerEmploymentPercent: [
+		confirmed("2026-01-01", 0.9, "고용산재보험료징수법 시행령 제12조"),
+		unconfirmed("2027-01-01", 1, "고용산재보험료징수법 시행령 개정안 (2026-09-22)"),
+	],
+	ownerEmploymentPercent: [
+		confirmed("2026-01-01", 1.15, "고용산재보험료징수법 시행령 제12조"),
+		unconfirmed("2027-01-01", 1.25, "고용산재보험료징수법 시행령 개정안 (2026-09-22)"),
+	],
+	/** 0 stands for the older test, by hours. */
+	employmentPayThreshold: [
+		confirmed("2026-01-01", 0, "고용보험법 시행령 제3조"),
+		unconfirmed("2027-01-01", 800_000, "고용보험법 시행령 개정안"),
+	],
+	accidentPercent: carriedFrom("2027-01-01", [
+		confirmed("2026-01-01", 0.86, "고용노동부고시 제2025-91호"),
+	]),
+
+	dayLabourDeduction: [confirmed("2026-01-01", 150_000, "소득세법 제47조")],
+	/** 6% less the 55% credit. */
+	dayLabourTaxPercent: [confirmed("2026-01-01", 2.7, "소득세법 제59조, 제129조")],
+
+	riderEmploymentPercent: carriedFrom("2027-01-01", [
+		confirmed("2026-01-01", 0.8, "고용산재보험료징수법 시행령 (노무제공자)"),
+	]),
+	riderPayThreshold: [confirmed("2026-01-01", 800_000, "고용보험법 시행령 제104조의11")],
+	riderTaxPercent: carriedFrom("2027-01-01", [confirmed("2026-01-01", 3.3, "소득세법 제129조")]),
+};

@@ -1,0 +1,105 @@
+import { MAX_SAVED_CANDIDATES } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { transact } from "../../platform/context.js";
+import { newestFirst } from "../../platform/paging.js";
+import { commonRefusals, defineRefusals, notFound } from "../../platform/refusals.js";
+import { assertNotBlocked, notBlocked } from "../moderation/blocks.js";
+import { hiresOf } from "./hires.js";
+
+const refusals = defineRefusals({
+	too_many_saved: {
+		status: 409,
+		ko: `인재는 ${MAX_SAVED_CANDIDATES}명까지 저장할 수 있어요.`,
+		en: `At most ${MAX_SAVED_CANDIDATES} candidates can be saved.`,
+	},
+});
+
+/** Someone who hides her profile or blocks drops out, and returns with her note if she undoes it. */
+const shownSaved = (ctx, ownerId) =>
+	ctx.db
+		.selectFrom("savedCandidates as saved")
+		.innerJoin("talentProfiles as profile", "profile.userId", "saved.seekerId")
+		.where("saved.ownerId", "=", ownerId)
+		.where("profile.visible", "=", true)
+		.where(notBlocked(ownerId, "saved.seekerId"));
+
+export const listSavedCandidates = (ctx, ownerId, page) =>
+	newestFirst(
+		shownSaved(ctx, ownerId)
+			.innerJoin("users", "users.id", "saved.seekerId")
+			.select(["saved.seekerId", "saved.note", "saved.createdAt", "users.displayName"])
+			.select(["profile.categories", "profile.periods", "profile.availableDays"]),
+		page,
+		{ time: "saved.createdAt", key: "saved.seekerId" },
+	);
+
+export const listSavedMarks = async (ctx, ownerId) => ({
+	marks: await shownSaved(ctx, ownerId)
+		.select(["saved.seekerId", sql`saved.note <> ''`.as("hasNote")])
+		.execute(),
+});
+
+/** One row a person, with her latest hire. Only while her profile is visible can she get an offer. */
+export function listPastHires(ctx, ownerId, page) {
+	const latest = sql`(
+		select distinct on (seeker_id) *, count(*) over (partition by seeker_id) as times_hired
+		from ${hiresOf(ownerId)} hires order by seeker_id, hired_at desc)`;
+	const people = ctx.db
+		.selectFrom(latest.as("hire"))
+		.innerJoin("users", "users.id", "hire.seekerId")
+		.leftJoin("talentProfiles as profile", "profile.userId", "hire.seekerId")
+		.leftJoin("posts", (join) =>
+			join.onRef("posts.id", "=", "hire.jobPostId").on("posts.deletedAt", "is", null),
+		)
+		.leftJoin("savedCandidates as saved", (join) =>
+			join.onRef("saved.seekerId", "=", "hire.seekerId").on("saved.ownerId", "=", ownerId),
+		)
+		.select(["hire.seekerId", "users.displayName", "hire.hiredAt", "hire.timesHired"])
+		.select(["hire.title as postTitle", "posts.id as postId"])
+		.select([
+			sql`coalesce(saved.note, '')`.as("note"),
+			sql`profile.visible is true`.as("canBeOffered"),
+		])
+		.where("users.deletedAt", "is", null)
+		.where(notBlocked(ownerId, "hire.seekerId"));
+	return newestFirst(people, page, { time: "hire.hiredAt", key: "hire.seekerId" });
+}
+
+/** An owner may keep a note only on someone she can see: a visible profile, or her own hire. */
+async function assertKnownTo(ctx, ownerId, seekerId) {
+	const { rows } = await sql`
+		select from users where id = ${seekerId} and deleted_at is null and (
+			exists (select from talent_profiles where user_id = ${seekerId} and visible)
+			or exists (select from ${hiresOf(ownerId)} hires where seeker_id = ${seekerId}))
+		for key share`.execute(ctx.db);
+	if (rows.length === 0) throw notFound();
+	await assertNotBlocked(ctx, ownerId, seekerId);
+}
+
+export const saveCandidate = (ctx, ownerId, seekerId, { note }) =>
+	transact(ctx, async (ctx) => {
+		if (seekerId === ownerId) throw commonRefusals.self_dealing();
+		await assertKnownTo(ctx, ownerId, seekerId);
+		const { others } = await shownSaved(ctx, ownerId)
+			.select(sql`count(*)`.as("others"))
+			.where("saved.seekerId", "<>", seekerId)
+			.executeTakeFirst();
+		if (others >= MAX_SAVED_CANDIDATES) throw refusals.too_many_saved();
+		return ctx.db
+			.insertInto("savedCandidates")
+			.values({ ownerId, seekerId, note, createdAt: ctx.clock.now() })
+			.onConflict((conflict) =>
+				conflict
+					.columns(["ownerId", "seekerId"])
+					.doUpdateSet({ note: note ?? sql`saved_candidates.note` }),
+			)
+			.returning(["seekerId", "note", "createdAt"])
+			.executeTakeFirst();
+	});
+
+export const forgetCandidate = (ctx, ownerId, seekerId) =>
+	ctx.db
+		.deleteFrom("savedCandidates")
+		.where("ownerId", "=", ownerId)
+		.where("seekerId", "=", seekerId)
+		.execute();

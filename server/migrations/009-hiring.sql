@@ -1,0 +1,15 @@
+create table saved_candidates (
+	owner_id uuid not null references users,
+	seeker_id uuid not null references users,
+	note text not null default '',
+	created_at timestamptz(3) not null,
+	primary key (owner_id, seeker_id)
+);
+create index on saved_candidates (seeker_id);
+
+create table hiring_budgets (
+	shop_id uuid primary key references shops on delete cascade,
+	monthly_budget bigint,
+	-- What the owner used to pay for one advert elsewhere.
+	advert_price int
+);
