@@ -1,4 +1,6 @@
 import { registerRootComponent } from "expo";
 import App from "./app/App";
+import { startCrashReports } from "./services/crashService";
 
+startCrashReports();
 registerRootComponent(App);

@@ -7,4 +7,8 @@ config.transformer.getTransformOptions = async () => ({
 	transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The web build inlines app.config.js, which Metro's cache does not otherwise notice changing.
+const { version, extra } = require("./app.config");
+config.cacheVersion = JSON.stringify({ version, extra });
+
 module.exports = config;

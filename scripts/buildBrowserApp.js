@@ -8,6 +8,7 @@ import { expo, MOBILE } from "./expo.js";
 
 const DIST = path.join(MOBILE, "dist");
 const STAMP = path.join(DIST, ".sources");
+const SCRIPTS = "/_expo/static/js/web";
 const NOT_SOURCE = /^(node_modules|dist|android|ios|tests|\.expo)$|\.test\./;
 const BUILD_SETTINGS = ["API_URL", "MAPBOX_TOKEN", "SENTRY_DSN"];
 
@@ -40,6 +41,16 @@ function compress(file) {
 	);
 }
 
+/** What the app fetches once it is idle: all but the page's own scripts and Sentry's. */
+function listLazyScripts() {
+	const page = fs.readFileSync(path.join(DIST, "index.html"), "utf8");
+	const scripts = fs
+		.readdirSync(path.join(DIST, SCRIPTS))
+		.filter((file) => file.endsWith(".js") && !file.startsWith("sentry-") && !page.includes(file))
+		.map((file) => `${SCRIPTS}/${file}`);
+	fs.writeFileSync(path.join(DIST, "lazy-scripts.json"), JSON.stringify(scripts));
+}
+
 const sources = sourcesHash();
 if (!fs.existsSync(STAMP) || fs.readFileSync(STAMP, "utf8") !== sources) {
 	console.error("Building the browser app (about a minute the first time)…");
@@ -47,5 +58,6 @@ if (!fs.existsSync(STAMP) || fs.readFileSync(STAMP, "utf8") !== sources) {
 	filesUnder(DIST)
 		.filter((file) => /\.(js|ttf)$/.test(file))
 		.forEach(compress);
+	listLazyScripts();
 	fs.writeFileSync(STAMP, sources);
 }

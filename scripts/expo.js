@@ -5,10 +5,13 @@ import { fileURLToPath } from "node:url";
 export const MOBILE = fileURLToPath(new URL("../mobile", import.meta.url));
 
 /** Runs an Expo command in the app's folder without touching the network. Throws if it fails. */
-export function expo(args, { env, stdio = ["ignore", process.stderr, "inherit"] } = {}) {
+export function expo(
+	args,
+	{ env, cwd = MOBILE, stdio = ["ignore", process.stderr, "inherit"] } = {},
+) {
 	const cli = createRequire(`${MOBILE}/`).resolve("expo/bin/cli");
 	const { status } = spawnSync(process.execPath, [cli, ...args], {
-		cwd: MOBILE,
+		cwd,
 		stdio,
 		env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
 	});

@@ -7,6 +7,7 @@ import { refreshAccount } from "../services/accountService";
 import { restoreSession } from "../services/sessionService";
 import "../src/locales/i18n";
 import { restoreStores } from "../src/stores";
+import { prefetchScreens } from "./prefetchScreens";
 
 // zod would otherwise try to compile code, which the browser's content security policy forbids.
 configureZod({ jitless: true });
@@ -20,6 +21,7 @@ export function useLaunch() {
 			() => {
 				setReady(true);
 				SplashScreen.hide();
+				prefetchScreens();
 				refreshAccount();
 			},
 		);

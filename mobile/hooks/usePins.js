@@ -40,7 +40,7 @@ export function useRowsAtPin(source, pin, origin, knownRows) {
 	const query = usePagedQuery(
 		["rows at pin", source.key, pin, origin],
 		async (cursor) => {
-			const page = await source.fetchPage({ lat: pin.lat, lng: pin.lng }, cursor);
+			const page = await source.fetchPage(pin, cursor);
 			const items = rowsHere(page.items);
 			return { items, nextCursor: items.length === page.items.length ? page.nextCursor : null };
 		},

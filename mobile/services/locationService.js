@@ -15,14 +15,19 @@ const pointOf = (position) =>
 /** Shows the system's prompt if it still may, and resolves to whether location is allowed. */
 export const requestLocationPermission = async () => (await permission(true)) === "granted";
 
-/** "granted", "denied" or "undetermined". A browser on plain HTTP throws. */
-const permission = (ask) =>
-	(ask
-		? Location.requestForegroundPermissionsAsync
-		: Location.getForegroundPermissionsAsync)().then(
-		({ status }) => status,
-		() => "denied",
-	);
+/** "granted", "denied" or "undetermined". */
+async function permission(ask) {
+	try {
+		const { status } = await Location.getForegroundPermissionsAsync();
+		// "Allow once", and Safari, forget the answer: someone who allowed it before is asked again.
+		const hasLapsed = status === "undetermined" && useOriginStore.getState().fix !== null;
+		if (status === "granted" || !(ask || hasLapsed)) return status;
+		return (await Location.requestForegroundPermissionsAsync()).status;
+	} catch {
+		// A page served over plain HTTP has no location at all.
+		return "denied";
+	}
+}
 
 /** A fresh point, or null in time. Everyone who asks meanwhile shares the one request. */
 function freshPoint() {
@@ -60,7 +65,6 @@ export async function locate({ ask = false } = {}) {
 	const { status, point } = found;
 	const { fix } = useOriginStore.getState();
 	const hasStayed = fix && point && distanceBetween(fix, point) < JITTER_M;
-	// "Allow once" leaves the permission unasked at the next launch; the last point still serves.
-	useOriginStore.setState({ status, fix: hasStayed || status === "unasked" ? fix : point });
+	useOriginStore.setState({ status, fix: hasStayed ? fix : point });
 	return found;
 }

@@ -4,14 +4,15 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
+import { Image } from "expo-image";
 import { AppState } from "react-native";
 import { onUserLeft } from "../src/stores/useSessionStore";
 
 /** Raise it when an answer's shape changes: the cache is then dropped and fetched again. */
 const CACHE_VERSION = "1";
 const KEPT_MS = 14 * DAY_MS;
-/** Android cannot read back a stored value of more than about 2 MB. */
-const KEPT_QUERIES = 60;
+/** Android cannot read back a stored value of more than 2 MB, and Hangul takes three bytes. */
+const KEPT_CHARACTERS = 650_000;
 
 export const queryClient = new QueryClient({
 	defaultOptions: {
@@ -36,14 +37,19 @@ function firstPageOnly(query) {
 	};
 }
 
+/** The most recently fetched answers that fit. */
 function serialize(stored) {
-	const newest = [...stored.clientState.queries].sort(
-		(a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
-	);
-	return JSON.stringify({
-		...stored,
-		clientState: { mutations: [], queries: newest.slice(0, KEPT_QUERIES).map(firstPageOnly) },
-	});
+	let room = KEPT_CHARACTERS;
+	const queries = stored.clientState.queries
+		.map(firstPageOnly)
+		.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+		.filter((query) => {
+			const { length } = JSON.stringify(query);
+			if (length > room) return false;
+			room -= length;
+			return true;
+		});
+	return JSON.stringify({ ...stored, clientState: { mutations: [], queries } });
 }
 
 export const persistOptions = {
@@ -62,6 +68,8 @@ export const refreshScreens = () => queryClient.invalidateQueries();
 onUserLeft(() => {
 	queryClient.clear();
 	persistOptions.persister.removeClient();
+	// It may hold applicants' photos.
+	Image.clearDiskCache();
 });
 
 // NetInfo's own reachability test would call an outside host.

@@ -1,8 +1,8 @@
 // Web Mercator as Mapbox has it: at zoom 0 the world is one tile. A camera is `{ lat, lng, zoom }`.
 import { EARTH_RADIUS_M } from "@local-part-time-job/domain";
 
-export const TILE = 512;
-export const ZOOMS = { min: 4, street: 15, max: 18 };
+const TILE = 512;
+export const ZOOMS = { min: 4, max: 18 };
 
 const RADIANS = Math.PI / 180;
 const MAX_LAT = 85;
@@ -11,7 +11,7 @@ const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 const drawableLat = (lat) => clamp(lat, -MAX_LAT, MAX_LAT) * RADIANS;
 
 /** A point's place in the world at `zoom`, in pixels from the north-west corner. */
-export function project({ lat, lng }, zoom) {
+function project({ lat, lng }, zoom) {
 	const world = TILE * 2 ** zoom;
 	return {
 		x: (lng / 360 + 0.5) * world,
@@ -37,7 +37,7 @@ export function zoomed(camera, steps, east = 0, south = 0) {
 	return panned({ ...panned(camera, east, south), zoom }, -east, -south);
 }
 
-export const metresPerPixel = ({ lat, zoom }) =>
+const metresPerPixel = ({ lat, zoom }) =>
 	(2 * Math.PI * EARTH_RADIUS_M * Math.cos(drawableLat(lat))) / (TILE * 2 ** zoom);
 
 /** The camera that shows `radiusM` around `point` across `pixels`. */
@@ -55,7 +55,7 @@ export function viewOf(camera, { width, height }) {
 		width,
 		height,
 		corner,
-		pixelsFor: (metres) => metres / metresPerPixel(camera),
+		metresPerPixel: metresPerPixel(camera),
 		place(point) {
 			const { x, y } = project(point, camera.zoom);
 			return { x: x - corner.x, y: y - corner.y };
@@ -69,4 +69,26 @@ export function viewOf(camera, { width, height }) {
 export function roundLength(limit) {
 	const magnitude = 10 ** Math.floor(Math.log10(limit));
 	return magnitude * ([5, 2].find((step) => step * magnitude <= limit) ?? 1);
+}
+
+/** The tiles that cover a view: each one's "z/x/y" `path`, and its box in the frame. */
+export function tilesIn({ camera, corner, width, height }) {
+	const level = Math.round(camera.zoom);
+	const side = TILE * 2 ** (camera.zoom - level);
+	const span = (start, length) => {
+		const [first, last] = [start, start + length].map((pixel) =>
+			clamp(Math.floor(pixel / side), 0, 2 ** level - 1),
+		);
+		return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+	};
+	return span(corner.x, width).flatMap((x) =>
+		span(corner.y, height).map((y) => ({
+			path: `${level}/${x}/${y}`,
+			left: x * side - corner.x,
+			top: y * side - corner.y,
+			// Overlapping by a pixel hides the seams that rounding leaves.
+			width: side + 1,
+			height: side + 1,
+		})),
+	);
 }

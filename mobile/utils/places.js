@@ -6,10 +6,16 @@ const TOO_FAR_TO_HELP_M = 60_000;
 
 export const landmarkName = ({ name }) => name[i18n.language];
 
+/** `nearestLandmark`, or null if that is too far away to give any bearings. */
+export function helpfulLandmark(point) {
+	const nearest = nearestLandmark(point);
+	return nearest.distanceM < TOO_FAR_TO_HELP_M ? nearest : null;
+}
+
 /** A point in words, with no geocoder: "강남역 북동쪽 1.2 km". */
 export function describePoint(point) {
-	const { landmark, distanceM, direction } = nearestLandmark(point);
-	if (distanceM > TOO_FAR_TO_HELP_M)
+	const { landmark, distanceM, direction } = helpfulLandmark(point) ?? {};
+	if (!landmark)
 		return i18n.t("map.coordinates", { lat: point.lat.toFixed(3), lng: point.lng.toFixed(3) });
 	return i18n.t(distanceM < NEAR_M ? "map.near" : "map.from", {
 		landmark: landmarkName(landmark),

@@ -3,10 +3,11 @@ import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Supercluster from "supercluster";
+import { MAP_LABEL } from "../../src/styles/themes";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { panned, ZOOMS } from "../../utils/mercator";
 import { Tappable, Text } from "../ui";
-import { CLUSTERING, pinFeatures } from "./pinFeatures";
+import { CLUSTERING, pinFeatures, pointOf } from "./pinFeatures";
 
 const indexOf = (pins) =>
 	new Supercluster({
@@ -22,9 +23,9 @@ const Bubble = memo(function Bubble({ count, isCluster, isChosen }) {
 	return (
 		<View style={[styles.bubble, isCluster && styles.cluster, isChosen && styles.chosen]}>
 			<Text
-				variant="tiny"
+				style={MAP_LABEL}
 				allowFontScaling={false}
-				tone={isChosen ? "page" : "onAccent"}
+				tone="onAccent"
 				hue={isCluster ? "amber" : undefined}
 			>
 				{groupDigits(count)}
@@ -45,29 +46,23 @@ export default function Clusters({ view, pins, origin, chosen, onPin, onMove }) 
 	);
 	const bounds = [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
 
-	return index.getClusters(bounds, camera.zoom).map(({ id, geometry, properties }) => {
-		const { cluster: isCluster, count } = properties;
-		const [lng, lat] = geometry.coordinates;
-		const point = { lat, lng };
+	return index.getClusters(bounds, camera.zoom).map((feature) => {
+		const { cluster: isCluster, count, pin } = feature.properties;
+		const point = pointOf(feature);
 		const { x, y } = view.place(point);
 		const label = t(isCluster ? "map.cluster" : "map.pin", {
 			total: groupDigits(count),
 			distance: formatDistance(distanceBetween(origin, point)),
 		});
-		const open = () =>
-			isCluster ? onMove({ lat, lng, zoom: index.getClusterExpansionZoom(id) }) : onPin(point);
+		const expand = () => onMove({ ...point, zoom: index.getClusterExpansionZoom(feature.id) });
 		return (
 			<Tappable
-				key={id ?? `${lat},${lng}`}
+				key={feature.id ?? `pin ${pin}`}
 				label={label}
-				onPress={open}
+				onPress={isCluster ? expand : () => onPin(pins[pin])}
 				style={[styles.target, { transform: [{ translateX: x }, { translateY: y }] }]}
 			>
-				<Bubble
-					count={count}
-					isCluster={isCluster}
-					isChosen={lat === chosen?.lat && lng === chosen?.lng}
-				/>
+				<Bubble count={count} isCluster={isCluster} isChosen={!isCluster && pins[pin] === chosen} />
 			</Tappable>
 		);
 	});

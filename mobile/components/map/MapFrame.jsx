@@ -6,7 +6,7 @@ import { cameraAround, zoomed } from "../../utils/mercator";
 import { IconButton, Text } from "../ui";
 import Marker from "./Marker";
 
-const PlainMap = lazy(() => import("./PlainMap"));
+const MapCanvas = lazy(() => import("./MapCanvas"));
 
 /** Leaves a margin between the radius and the frame. */
 const FILL = 0.88;
@@ -57,7 +57,7 @@ export default function MapFrame({ centre, radiusM, resetKey, onAim, caption, st
 			style={[styles.frame, style]}
 		>
 			<Suspense>
-				<PlainMap {...scene} {...{ camera, frame, radiusM, onMove }} />
+				<MapCanvas {...scene} {...{ camera, frame, radiusM, onMove }} />
 			</Suspense>
 			<View style={[StyleSheet.absoluteFill, styles.overlay]}>
 				{onAim && <Marker x={frame.width / 2} y={frame.height / 2} />}

@@ -14,7 +14,7 @@ export default function NearbyMap({ origin, radiusKm, source, query, row, rowPro
 	const styles = useStyles();
 	const { pins, truncated, isPending } = usePins(source, origin, query.data);
 	const [tapped, setTapped] = useState(null);
-	const chosen = pins.find(([lat, lng]) => lat === tapped?.lat && lng === tapped?.lng);
+	const chosen = pins.find(([lat, lng]) => lat === tapped?.[0] && lng === tapped?.[1]);
 	const total = groupDigits(pins.reduce((sum, [, , count]) => sum + count, 0));
 
 	return (
@@ -25,7 +25,7 @@ export default function NearbyMap({ origin, radiusKm, source, query, row, rowPro
 				radiusM={radiusKm * 1000}
 				origin={origin}
 				pins={pins}
-				chosen={chosen && tapped}
+				chosen={chosen}
 				onPin={setTapped}
 				caption={isPending ? null : t(truncated ? "map.truncated" : "map.total", { total })}
 				style={styles.map}
@@ -33,8 +33,7 @@ export default function NearbyMap({ origin, radiusKm, source, query, row, rowPro
 			{chosen && (
 				<PinSheet
 					{...{ source, origin, row, rowProps }}
-					pin={tapped}
-					count={chosen[2]}
+					pin={chosen}
 					knownRows={query.data}
 					onClose={() => setTapped(null)}
 				/>

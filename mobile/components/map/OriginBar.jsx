@@ -10,7 +10,7 @@ import OriginDialog, { ORIGIN_ICONS } from "./OriginDialog";
 
 function nameOf({ source, status }) {
 	if (!source) return status === "locating" ? "locating" : "none";
-	return source === "here" && (status === "noFix" || status === "unasked") ? "lastKnown" : source;
+	return source === "here" && status === "noFix" ? "lastKnown" : source;
 }
 
 /** Says where distances are measured from, and changes it. `end` shares its line. */

@@ -7,10 +7,11 @@ import { QueryList } from "../shared";
 import { EmptyState, IconButton, Text } from "../ui";
 
 /** What stands at one pin, over the foot of the map. It is no dialog, so a row can lead onward. */
-export default function PinSheet({ source, pin, count, origin, knownRows, onClose, ...list }) {
+export default function PinSheet({ source, pin, origin, knownRows, onClose, ...list }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	const query = useRowsAtPin(source, pin, origin, knownRows);
+	const [lat, lng, count] = pin;
+	const query = useRowsAtPin(source, { lat, lng }, origin, knownRows);
 	return (
 		<View style={styles.sheet}>
 			<View style={styles.header}>

@@ -2,20 +2,30 @@ import { StyleSheet, View } from "react-native";
 import { viewOf } from "../../utils/mercator";
 import Clusters from "./Clusters";
 import Ground from "./Ground";
+import Landmarks from "./Landmarks";
 import MapGestures from "./MapGestures";
 import Marker from "./Marker";
+import Rings from "./Rings";
+import ScaleBar from "./ScaleBar";
 
 /** The map that needs no tiles: rings, landmarks and a scale bar give the bearings. */
-export default function PlainMap({ camera, frame, onMove, still, pins, chosen, onPin, ...scene }) {
+export default function PlainMap({ camera, frame, still, onMove, tiles: Tiles, ...scene }) {
+	const { origin, radiusM, spot, pins, chosen, onPin } = scene;
 	const view = viewOf(camera, frame);
-	const { spot } = scene;
 	const picture = (
 		<View collapsable={false} style={StyleSheet.absoluteFill}>
-			<Ground view={view} {...scene} />
-			{spot && !spot.radiusM && <Marker {...view.place(spot)} />}
-			{pins && <Clusters {...{ view, pins, chosen, onPin, onMove }} origin={scene.origin} />}
+			<View aria-hidden style={[StyleSheet.absoluteFill, styles.scenery]}>
+				<Ground view={view} />
+				<Landmarks view={view} pointsOut={!still} />
+				{Tiles && <Tiles view={view} />}
+				<Rings view={view} origin={origin} edgeM={pins && radiusM} spot={spot} />
+				{spot && !spot.radiusM && <Marker {...view.place(spot)} />}
+				<ScaleBar view={view} />
+			</View>
+			{pins && <Clusters {...{ view, pins, origin, chosen, onPin, onMove }} />}
 		</View>
 	);
-	if (still) return picture;
-	return <MapGestures {...{ view, onMove }}>{picture}</MapGestures>;
+	return still ? picture : <MapGestures {...{ view, onMove }}>{picture}</MapGestures>;
 }
+
+const styles = StyleSheet.create({ scenery: { pointerEvents: "none" } });

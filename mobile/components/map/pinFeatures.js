@@ -1,11 +1,19 @@
 import { ZOOMS } from "../../utils/mercator";
 
 /** Both maps merge pins alike. At the closest zoom nothing is merged, so every pin can be reached. */
-export const CLUSTERING = { radius: 44, maxZoom: ZOOMS.max - 1 };
+export const CLUSTERING = { radius: 48, maxZoom: ZOOMS.max - 1 };
 
+export const positionOf = ({ lat, lng }) => [lng, lat];
+
+export const pointOf = ({ geometry: { coordinates } }) => ({
+	lat: coordinates[1],
+	lng: coordinates[0],
+});
+
+/** GeoJSON whose `pin` property is each one's place in `pins`. */
 export const pinFeatures = (pins) =>
-	pins.map(([lat, lng, count]) => ({
+	pins.map(([lat, lng, count], pin) => ({
 		type: "Feature",
 		geometry: { type: "Point", coordinates: [lng, lat] },
-		properties: { lat, lng, count },
+		properties: { pin, count },
 	}));

@@ -1,6 +1,7 @@
 import { Component } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { reportCrash } from "../../services/crashService";
 import { makeStyles } from "../../src/styles/theming";
 import { Button, EmptyState } from "../ui";
 
@@ -25,6 +26,10 @@ export default class ErrorBoundary extends Component {
 
 	static getDerivedStateFromError() {
 		return { crashed: true };
+	}
+
+	componentDidCatch(error) {
+		reportCrash(error);
 	}
 
 	render() {

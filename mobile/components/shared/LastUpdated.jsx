@@ -22,7 +22,7 @@ function useHasLasted(isOn, ms) {
 /** Says how old a query's data is, whenever the server is slow, failing or out of reach. */
 export default function LastUpdated({ query }) {
 	const { t } = useTranslation();
-	const isSlow = useHasLasted(query.isFetching, SLOW_MS);
+	const isSlow = useHasLasted(query.isRefetching, SLOW_MS);
 	if (!query.dataUpdatedAt || !(isSlow || query.isPaused || query.isError)) return null;
 
 	const date = koreanDate(query.dataUpdatedAt);

@@ -152,6 +152,9 @@ const typeAt = (scale) =>
 /** Five labels share the bar's width, so they keep one size, as the platforms' own tab bars do. */
 export const TAB_LABEL = typeAt(1).tiny;
 
+/** Words on a map keep one size too: larger ones would cover what they name. */
+export const MAP_LABEL = TAB_LABEL;
+
 const atEveryScale = (palette) =>
 	Object.fromEntries(
 		Object.entries(TEXT_SCALES).map(([name, scale]) => [

@@ -21,6 +21,8 @@ const CONTENT_POLICY = {
 export async function protect(app, settings) {
 	await app.register(helmet, {
 		contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+		// Mapbox honours a token that is restricted to this site only if it is told the origin.
+		referrerPolicy: { policy: "strict-origin" },
 	});
 	// Sessions travel as bearer tokens, never cookies, so another origin gains nothing by calling.
 	await app.register(cors, { methods: ["GET", "HEAD", "POST", "PUT", "DELETE"] });

@@ -1,0 +1,68 @@
+import { formatDistance, LANDMARKS } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { makeStyles } from "../../src/styles/theming";
+import { helpfulLandmark, landmarkName } from "../../utils/places";
+import { Icon } from "../ui";
+import MapLabel, { LABEL_BOX } from "./MapLabel";
+
+const overlap = (a, b) =>
+	Math.abs(a.x - b.x) < LABEL_BOX.width * 0.8 && Math.abs(a.y - b.y) < LABEL_BOX.height;
+
+/** The landmarks in view whose names have room, the better known first. */
+function labelled(view) {
+	const shown = [];
+	for (const landmark of LANDMARKS) {
+		const at = view.place(landmark);
+		if (view.holds(at) && !shown.some((other) => overlap(other, at)))
+			shown.push({ landmark, ...at });
+	}
+	return shown;
+}
+
+/** Points from near the frame's edge to the nearest landmark beyond it. */
+function Signpost({ view }) {
+	const nearest = helpfulLandmark(view.camera);
+	if (!nearest) return null;
+	const [midX, midY] = [view.width / 2, view.height / 2];
+	const at = view.place(nearest.landmark);
+	const [east, south] = [at.x - midX, at.y - midY];
+	const reach = Math.min(
+		(midX - LABEL_BOX.width * 0.8) / Math.abs(east),
+		(midY - LABEL_BOX.height * 1.5) / Math.abs(south),
+	);
+	return (
+		<MapLabel
+			x={midX + east * reach}
+			y={midY + south * reach}
+			text={`${landmarkName(nearest.landmark)}\n${formatDistance(nearest.distanceM)}`}
+		>
+			<View style={{ transform: [{ rotate: `${Math.atan2(south, east)}rad` }] }}>
+				<Icon name="arrow-forward" size="sm" />
+			</View>
+		</MapLabel>
+	);
+}
+
+/** Named places. With `pointsOut`, a view that holds none points to the nearest. */
+export default function Landmarks({ view, pointsOut }) {
+	useTranslation();
+	const styles = useStyles();
+	const shown = labelled(view);
+	if (shown.length === 0) return pointsOut && <Signpost view={view} />;
+	return shown.map(({ landmark, x, y }) => (
+		<MapLabel key={landmark.name.en} x={x} y={y} text={landmarkName(landmark)}>
+			<View style={styles.dot} />
+		</MapLabel>
+	));
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+	dot: {
+		width: size.dot,
+		height: size.dot,
+		marginBottom: space.xxs,
+		borderRadius: radius.full,
+		backgroundColor: colors.secondary,
+	},
+}));

@@ -1,0 +1,73 @@
+import Mapbox, { Camera, MapView } from "@rnmapbox/maps";
+import { useCallback, useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { mapboxToken } from "../../src/config/keys";
+import { useTheme } from "../../src/styles/theming";
+import { ZOOMS } from "../../utils/mercator";
+import { OriginLayers, PinLayers, SpotLayers } from "./MapboxLayers";
+import { mapboxStyle } from "./mapboxStyle";
+import { positionOf } from "./pinFeatures";
+
+// Telemetry would send Mapbox the user's position. Android can turn it off only once it has a token.
+Mapbox.setAccessToken(mapboxToken()).then(() => Mapbox.setTelemetryEnabled(false));
+
+const GLIDE_MS = 250;
+
+const stopAt = (camera) => ({ centerCoordinate: positionOf(camera), zoomLevel: camera.zoom });
+
+/** The same scene as PlainMap's, drawn by Mapbox, which also does the gestures and clustering. */
+export default function MapboxMap({ camera, still, onMove, onError, ...scene }) {
+	const { origin, radiusM, spot, pins, chosen, onPin } = scene;
+	const { i18n } = useTranslation();
+	const theme = useTheme();
+	const lens = useRef(null);
+	/** From a touch until the app next aims the camera, its moves are the user's, glide included. */
+	const isUserMoving = useRef(false);
+
+	const { lat, lng, zoom, byUser } = camera;
+	useEffect(() => {
+		if (byUser) return;
+		isUserMoving.current = false;
+		lens.current?.setCamera({ ...stopAt({ lat, lng, zoom }), animationDuration: 0 });
+	}, [lat, lng, zoom, byUser]);
+
+	function follow({ properties: { center, zoom }, gestures }) {
+		if (gestures.isGestureActive) isUserMoving.current = true;
+		if (isUserMoving.current) onMove({ lat: center[1], lng: center[0], zoom, byUser: true });
+	}
+
+	const glideTo = useCallback((target) => {
+		isUserMoving.current = true;
+		lens.current.setCamera({ ...stopAt(target), animationDuration: GLIDE_MS });
+	}, []);
+
+	return (
+		<MapView
+			testID="mapbox"
+			style={StyleSheet.absoluteFill}
+			styleURL={`mapbox://styles/${mapboxStyle(theme)}`}
+			localizeLabels={{ locale: i18n.language }}
+			scrollEnabled={!still}
+			zoomEnabled={!still}
+			rotateEnabled={false}
+			pitchEnabled={false}
+			scaleBarPosition={{ left: theme.space.sm, bottom: theme.space.xxxl }}
+			// On Android a surface view ignores the frame's round corners, and a scroller steals drags.
+			surfaceView={false}
+			requestDisallowInterceptTouchEvent={!still}
+			onCameraChanged={follow}
+			onMapLoadingError={onError}
+		>
+			<Camera
+				ref={lens}
+				defaultSettings={stopAt(camera)}
+				minZoomLevel={ZOOMS.min}
+				maxZoomLevel={ZOOMS.max}
+			/>
+			{origin && <OriginLayers origin={origin} edgeM={pins && radiusM} />}
+			{spot && <SpotLayers spot={spot} />}
+			{pins && <PinLayers pins={pins} chosen={chosen} onPin={onPin} onCluster={glideTo} />}
+		</MapView>
+	);
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+import { Image, View } from "react-native";
+import { mapboxToken } from "../../src/config/keys";
+import { makeStyles, useTheme } from "../../src/styles/theming";
+import { tilesIn } from "../../utils/mercator";
+import { Text } from "../ui";
+import { mapboxStyle } from "./mapboxStyle";
+
+const CREDITS = {
+	mapbox: "https://www.mapbox.com/about/maps/",
+	osm: "https://www.openstreetmap.org/copyright",
+	improve: "https://apps.mapbox.com/feedback/",
+};
+
+/** Mapbox's Static Tiles. One that fails stays clear, and the plain ground shows through. */
+export default function RasterTiles({ view }) {
+	const style = mapboxStyle(useTheme());
+	return tilesIn(view).map(({ path, ...box }) => (
+		<Image
+			key={path}
+			aria-hidden
+			source={{
+				uri: `https://api.mapbox.com/styles/v1/${style}/tiles/512/${path}@2x?access_token=${mapboxToken()}`,
+			}}
+			style={{ position: "absolute", pointerEvents: "none", ...box }}
+		/>
+	));
+}
+
+/** The attribution that Mapbox's terms require. */
+export function TileCredits() {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	return (
+		<View style={styles.credits}>
+			<Text variant="tiny">
+				{Object.entries(CREDITS).map(([name, href]) => (
+					<Text key={name} variant="tiny" tone="secondary" href={href} hrefAttrs={NEW_TAB}>
+						{` ${t(`map.credits.${name}`)} `}
+					</Text>
+				))}
+			</Text>
+		</View>
+	);
+}
+
+const NEW_TAB = { target: "_blank", rel: "noopener" };
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+	credits: {
+		position: "absolute",
+		right: 0,
+		bottom: 0,
+		maxWidth: "100%",
+		paddingHorizontal: space.sm,
+		borderTopLeftRadius: radius.sm,
+		backgroundColor: colors.card,
+	},
+}));

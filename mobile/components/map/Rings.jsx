@@ -1,0 +1,86 @@
+import { StyleSheet } from "react-native";
+import Svg, { Circle, G, Path } from "react-native-svg";
+import { useTheme } from "../../src/styles/theming";
+import { roundLength } from "../../utils/mercator";
+import { formatLength } from "../../utils/places";
+import MapLabel from "./MapLabel";
+
+const WIDEST_GAP_PIXELS = 110;
+const DASHES = "3 5";
+const DIMMED = 0.6;
+
+/** How near to and far from `at` the frame reaches, in metres. */
+function reachOf({ width, height, metresPerPixel }, { x, y }) {
+	const near = Math.hypot(Math.max(0, -x, x - width), Math.max(0, -y, y - height));
+	const far = Math.hypot(Math.max(x, width - x), Math.max(y, height - y));
+	return { nearM: near * metresPerPixel, farM: far * metresPerPixel };
+}
+
+/** Round distances, up to `limitM`, whose rings cross the frame. */
+function ringsBetween(nearM, limitM, stepM) {
+	const first = Math.floor(nearM / stepM) + 1;
+	const count = Math.ceil(limitM / stepM) - first;
+	return Array.from({ length: Math.max(0, count) }, (_, index) => (first + index) * stepM);
+}
+
+/** The frame with a round hole in it. */
+const outside = ({ width, height }, { x, y }, r) =>
+	`M0 0H${width}V${height}H0Z M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0Z`;
+
+/** The `origin` with its distance rings, all beyond `edgeM` dimmed, and an approximate `spot`. */
+export default function Rings({ view, origin, edgeM = Infinity, spot }) {
+	const { colors, hues, size } = useTheme();
+	const pixels = (metres) => metres / view.metresPerPixel;
+	const circleAt = ({ x, y }, r, look) => <Circle key={r} cx={x} cy={y} r={r} {...look} />;
+
+	const at = origin && view.place(origin);
+	const { nearM, farM } = at ? reachOf(view, at) : { nearM: 0, farM: 0 };
+	const stepM = roundLength(WIDEST_GAP_PIXELS * view.metresPerPixel);
+	const rings = ringsBetween(nearM, Math.min(farM, edgeM), stepM);
+	const showsEdge = edgeM < farM;
+
+	return (
+		<>
+			<Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>
+				{showsEdge && (
+					<G>
+						<Path
+							d={outside(view, at, pixels(edgeM))}
+							fillRule="evenodd"
+							fill={colors.page}
+							opacity={DIMMED}
+						/>
+						{circleAt(at, pixels(edgeM), { fill: "none", stroke: hues.sky.solid })}
+					</G>
+				)}
+				<G fill="none" stroke={hues.sky.rim} strokeDasharray={DASHES}>
+					{rings.map((metres) => circleAt(at, pixels(metres)))}
+				</G>
+				{spot?.radiusM > 0 &&
+					circleAt(view.place(spot), pixels(spot.radiusM), {
+						fill: hues.amber.tint,
+						stroke: hues.amber.solid,
+					})}
+				{at && (
+					<G>
+						{circleAt(at, size.step / 2, { fill: hues.sky.rim })}
+						{circleAt(at, size.dot, {
+							fill: hues.sky.solid,
+							stroke: colors.onDanger,
+							strokeWidth: 2 * size.hairline,
+						})}
+					</G>
+				)}
+			</Svg>
+			{(showsEdge ? [...rings, edgeM] : rings).map((metres) => (
+				<MapLabel
+					key={metres}
+					x={at.x}
+					y={at.y + (at.y < view.height / 2 ? 1 : -1) * pixels(metres) + size.dot}
+					hue="sky"
+					text={formatLength(metres)}
+				/>
+			))}
+		</>
+	);
+}

@@ -1,0 +1,16 @@
+// The API on the local network, beside Expo's development server, for a phone's development build.
+import { spawn } from "node:child_process";
+import { expo } from "./expo.js";
+
+const server = spawn(process.execPath, ["server/commands/cli.js", "serve", "--api-only"], {
+	stdio: ["ignore", "inherit", "inherit"],
+	env: { HOST: "0.0.0.0", LOG_LEVEL: "warn", ...process.env },
+});
+try {
+	expo(["start", "--dev-client", ...process.argv.slice(2)], {
+		stdio: "inherit",
+		env: { DEV_API_PORT: process.env.PORT },
+	});
+} finally {
+	server.kill();
+}

@@ -1,0 +1,94 @@
+// What can be known of the phone builds without Xcode or the Android SDK: that both bundles
+// compile, and what the generated native projects would ask of the user.
+import assert from "node:assert/strict";
+import fs from "node:fs";
+import { createRequire } from "node:module";
+import os from "node:os";
+import path from "node:path";
+import { after, before, describe, test } from "node:test";
+import { expo, MOBILE } from "./expo.js";
+
+const scratch = fs.mkdtempSync(path.join(os.tmpdir(), "native-build-"));
+after(() => fs.rmSync(scratch, { recursive: true }));
+
+const read = (...parts) => fs.readFileSync(path.join(...parts), "utf8");
+const allMatches = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
+
+test("the iOS and Android bundles compile", () => {
+	const output = path.join(scratch, "bundles");
+	// Hermes ships no compiler for Linux on Arm.
+	const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
+	expo(["export", "-p", "ios", "-p", "android", "--output-dir", output, ...bytecode]);
+	const { fileMetadata } = JSON.parse(read(output, "metadata.json"));
+	for (const platform of ["ios", "android"])
+		assert.ok(fs.statSync(path.join(output, fileMetadata[platform].bundle)).size > 1_000_000);
+});
+
+describe("the native projects", () => {
+	// Generated from a copy, so that a developer's own android/ and ios/ are left alone.
+	const app = path.join(scratch, "mobile");
+	const ios = (...parts) => read(app, "ios", "LocalPartTimeJob", ...parts);
+	const android = (...parts) => read(app, "android/app/src/main", ...parts);
+
+	before(() => {
+		for (const file of ["../package.json", "package.json", "app.config.js", "assets"])
+			fs.cpSync(path.join(MOBILE, file), path.join(app, file), { recursive: true });
+		const modules = "../node_modules";
+		fs.symlinkSync(path.join(MOBILE, modules), path.join(app, modules), "junction");
+		expo(["prebuild", "--no-install"], { cwd: app, env: { CI: "1" } });
+	});
+
+	test("Android asks only for what the app uses, with its libraries' requests merged in", () => {
+		const { dependencies } = createRequire(`${MOBILE}/`)("./package.json");
+		const manifests = Object.keys(dependencies)
+			.map((name) =>
+				path.join(scratch, "node_modules", name, "android/src/main/AndroidManifest.xml"),
+			)
+			.filter((file) => fs.existsSync(file))
+			.map((file) => read(file));
+		const requests = [android("AndroidManifest.xml"), ...manifests].flatMap((manifest) =>
+			allMatches(manifest, /(<uses-permission[^>]*>)/g),
+		);
+		const nameOf = (request) => /permission\.(\w+)/.exec(request)[1];
+		const blocked = requests.filter((request) => request.includes('"remove"')).map(nameOf);
+		const asked = new Set(requests.map(nameOf).filter((name) => !blocked.includes(name)));
+
+		assert.deepEqual([...asked].sort(), [
+			"ACCESS_COARSE_LOCATION",
+			"ACCESS_FINE_LOCATION",
+			"ACCESS_NETWORK_STATE",
+			"CAMERA",
+			"INTERNET",
+			"READ_EXTERNAL_STORAGE",
+			"VIBRATE",
+			"WRITE_EXTERNAL_STORAGE",
+		]);
+		// Notifee's requests come from a prebuilt archive, so they are not among those above.
+		for (const name of ["SCHEDULE_EXACT_ALARM", "FOREGROUND_SERVICE", "USE_FULL_SCREEN_INTENT"])
+			assert.ok(blocked.includes(name), name);
+	});
+
+	test("iOS asks only for what the app uses, and explains each in both languages", () => {
+		const asked = allMatches(ios("Info.plist"), /<key>(NS\w+UsageDescription)</g).sort();
+		assert.deepEqual(asked, [
+			"NSCameraUsageDescription",
+			"NSLocalNetworkUsageDescription",
+			"NSLocationWhenInUseUsageDescription",
+			"NSPhotoLibraryUsageDescription",
+		]);
+		assert.doesNotMatch(ios("Info.plist"), /UIBackgroundModes/);
+		for (const [language, letters] of Object.entries({ ko: "가-힣", en: "A-Z" })) {
+			const texts = ios("Supporting", `${language}.lproj`, "InfoPlist.strings");
+			for (const key of asked) assert.match(texts, new RegExp(`${key}"? = "[${letters}]`));
+		}
+	});
+
+	test("both carry the app's name in each language, and open its deep links", () => {
+		assert.match(ios("Supporting/ko.lproj/InfoPlist.strings"), /DisplayName"? = "가까운알바"/);
+		assert.match(ios("Supporting/en.lproj/InfoPlist.strings"), /= "Local Part Time Job"/);
+		assert.match(android("res/values-b+ko/strings.xml"), /"app_name">"?가까운알바/);
+		assert.match(android("res/values-b+en/strings.xml"), /"app_name">"?Local Part Time Job/);
+		assert.match(ios("Info.plist"), /<string>localparttimejob<\/string>/);
+		assert.match(android("AndroidManifest.xml"), /android:scheme="localparttimejob"/);
+	});
+});
