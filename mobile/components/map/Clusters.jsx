@@ -18,18 +18,18 @@ const indexOf = (pins) =>
 		reduce: (sum, { count }) => (sum.count += count),
 	}).load(pinFeatures(pins));
 
+/** A cluster wears a halo; a lone item is a plain dot. */
 const Bubble = memo(function Bubble({ count, isCluster, isChosen }) {
 	const styles = useStyles();
 	return (
-		<View style={[styles.bubble, isCluster && styles.cluster, isChosen && styles.chosen]}>
-			<Text
-				style={MAP_LABEL}
-				allowFontScaling={false}
-				tone="onAccent"
-				hue={isCluster ? "amber" : undefined}
-			>
-				{groupDigits(count)}
-			</Text>
+		<View style={isCluster && styles.halo}>
+			<View style={[styles.bubble, count === 1 && styles.lone, isChosen && styles.chosen]}>
+				{count > 1 && (
+					<Text tone="onAccent" allowFontScaling={false} style={MAP_LABEL}>
+						{groupDigits(count)}
+					</Text>
+				)}
+			</View>
 		</View>
 	);
 });
@@ -46,7 +46,7 @@ export default function Clusters({ view, pins, origin, chosen, onPin, onMove }) 
 	);
 	const bounds = [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
 
-	return index.getClusters(bounds, camera.zoom).map((feature) => {
+	return index.getClusters(bounds, Math.round(camera.zoom)).map((feature) => {
 		const { cluster: isCluster, count, pin } = feature.properties;
 		const point = pointOf(feature);
 		const { x, y } = view.place(point);
@@ -87,11 +87,7 @@ const useStyles = makeStyles(({ colors, hues, radius, size, space }) => ({
 		borderColor: colors.card,
 		backgroundColor: colors.accent,
 	},
-	cluster: {
-		minWidth: size.chip,
-		minHeight: size.chip,
-		borderColor: hues.amber.solid,
-		backgroundColor: colors.raised,
-	},
-	chosen: { minWidth: size.chip, minHeight: size.chip, backgroundColor: colors.text },
+	lone: { minWidth: size.count, minHeight: size.count },
+	chosen: { backgroundColor: colors.text },
+	halo: { padding: space.xs, borderRadius: radius.full, backgroundColor: hues.amber.rim },
 }));

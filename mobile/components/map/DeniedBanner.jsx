@@ -1,15 +1,17 @@
+import { openSettings } from "expo-linking";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import { SettingsButton } from "../shared";
-import { Banner } from "../ui";
+import { Banner, Tappable } from "../ui";
 
+/** One line, since it stays above the lists for as long as location is refused. */
 export default function DeniedBanner() {
 	const { t } = useTranslation();
+	// A page cannot open its browser's settings.
 	if (Platform.OS === "web")
 		return <Banner icon="location-outline" message={t("map.origin.deniedInBrowser")} />;
 	return (
-		<Banner icon="location-outline" message={t("map.origin.denied")}>
-			<SettingsButton />
-		</Banner>
+		<Tappable role="link" onPress={openSettings}>
+			<Banner icon="settings-outline" message={t("map.origin.denied")} />
+		</Tappable>
 	);
 }

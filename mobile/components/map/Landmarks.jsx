@@ -1,7 +1,7 @@
 import { formatDistance, LANDMARKS } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { makeStyles } from "../../src/styles/theming";
+import { makeStyles, useTheme } from "../../src/styles/theming";
 import { helpfulLandmark, landmarkName } from "../../utils/places";
 import { Icon } from "../ui";
 import MapLabel, { LABEL_BOX } from "./MapLabel";
@@ -14,7 +14,7 @@ function labelled(view) {
 	const shown = [];
 	for (const landmark of LANDMARKS) {
 		const at = view.place(landmark);
-		if (view.holds(at) && !shown.some((other) => overlap(other, at)))
+		if (view.holds(at, -LABEL_BOX.height / 2) && !shown.some((other) => overlap(other, at)))
 			shown.push({ landmark, ...at });
 	}
 	return shown;
@@ -45,16 +45,28 @@ function Signpost({ view }) {
 }
 
 /** Named places. With `pointsOut`, a view that holds none points to the nearest. */
-export default function Landmarks({ view, pointsOut }) {
+export default function Landmarks({ view, origin, pointsOut }) {
 	useTranslation();
+	const { size } = useTheme();
 	const styles = useStyles();
 	const shown = labelled(view);
 	if (shown.length === 0) return pointsOut && <Signpost view={view} />;
-	return shown.map(({ landmark, x, y }) => (
-		<MapLabel key={landmark.name.en} x={x} y={y} text={landmarkName(landmark)}>
-			<View style={styles.dot} />
-		</MapLabel>
-	));
+
+	const dot = origin && view.place(origin);
+	return shown.map(({ landmark, x, y }) => {
+		// The name steps out from under the origin's dot.
+		const isCovered = dot && Math.hypot(x - dot.x, y + size.dot - dot.y) < size.count;
+		return (
+			<MapLabel
+				key={landmark.name.en}
+				x={x}
+				y={isCovered ? dot.y + size.step / 2 : y}
+				text={landmarkName(landmark)}
+			>
+				{!isCovered && <View style={styles.dot} />}
+			</MapLabel>
+		);
+	});
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({

@@ -12,6 +12,7 @@ const SUM_OF_COUNTS = {
 		["get", "count"],
 	],
 };
+const IS_LONE = ["==", ["get", "count"], 1];
 const IS_CLUSTER = ["has", "point_count"];
 
 function circleAround(centre, radiusM) {
@@ -38,11 +39,12 @@ function Dot({ id, point, radius, hue }) {
 	);
 }
 
-function Area({ id, centre, radiusM, hue, fillOpacity }) {
-	const { solid } = useTheme().hues[hue];
+function Area({ id, centre, radiusM, hue }) {
+	const { hues, opacity } = useTheme();
+	const { solid } = hues[hue];
 	return (
 		<ShapeSource id={id} shape={circleAround(centre, radiusM)}>
-			<FillLayer id={`${id} fill`} style={{ fillColor: solid, fillOpacity }} />
+			<FillLayer id={`${id} fill`} style={{ fillColor: solid, fillOpacity: opacity.wash }} />
 			<LineLayer id={`${id} edge`} style={{ lineColor: solid }} />
 		</ShapeSource>
 	);
@@ -52,9 +54,7 @@ export function OriginLayers({ origin, edgeM }) {
 	const { size } = useTheme();
 	return (
 		<>
-			{edgeM > 0 && (
-				<Area id="range" centre={origin} radiusM={edgeM} hue="sky" fillOpacity={0.05} />
-			)}
+			{edgeM > 0 && <Area id="range" centre={origin} radiusM={edgeM} hue="sky" />}
 			<Dot id="origin" point={origin} radius={size.dot} hue="sky" />
 		</>
 	);
@@ -63,12 +63,12 @@ export function OriginLayers({ origin, edgeM }) {
 export function SpotLayers({ spot }) {
 	const { size } = useTheme();
 	if (!spot.radiusM) return <Dot id="spot" point={spot} radius={size.count / 2} hue="amber" />;
-	return <Area id="area" centre={spot} radiusM={spot.radiusM} hue="amber" fillOpacity={0.2} />;
+	return <Area id="area" centre={spot} radiusM={spot.radiusM} hue="amber" />;
 }
 
 /** Memoised, since each render turns every pin into JSON for the native side. */
 export const PinLayers = memo(function PinLayers({ pins, chosen, onPin, onCluster }) {
-	const { colors, hues, size } = useTheme();
+	const { colors, hues, opacity, size } = useTheme();
 	const source = useRef(null);
 	const shape = useMemo(() => ({ type: "FeatureCollection", features: pinFeatures(pins) }), [pins]);
 	const isChosen = ["==", ["get", "pin"], pins.indexOf(chosen)];
@@ -94,18 +94,20 @@ export const PinLayers = memo(function PinLayers({ pins, chosen, onPin, onCluste
 			<CircleLayer
 				id="pin bubbles"
 				style={{
-					circleRadius: ["case", IS_CLUSTER, size.chip / 2, size.step / 2],
-					circleColor: ["case", IS_CLUSTER, colors.raised, isChosen, colors.text, colors.accent],
+					circleRadius: ["case", IS_LONE, size.count / 2, size.step / 2],
+					circleColor: ["case", isChosen, colors.text, colors.accent],
 					circleStrokeColor: ["case", IS_CLUSTER, hues.amber.solid, colors.card],
-					circleStrokeWidth: 2 * size.hairline,
+					circleStrokeOpacity: ["case", IS_CLUSTER, opacity.disabled, 1],
+					circleStrokeWidth: ["case", IS_CLUSTER, size.dot, 2 * size.hairline],
 				}}
 			/>
 			<SymbolLayer
 				id="pin counts"
+				filter={["!", IS_LONE]}
 				style={{
 					textField: ["to-string", ["get", "count"]],
 					textSize: MAP_LABEL.fontSize,
-					textColor: ["case", IS_CLUSTER, hues.amber.text, colors.onAccent],
+					textColor: colors.onAccent,
 					textAllowOverlap: true,
 				}}
 			/>

@@ -16,7 +16,7 @@ export default function PlainMap({ camera, frame, still, onMove, tiles: Tiles, .
 		<View collapsable={false} style={StyleSheet.absoluteFill}>
 			<View aria-hidden style={[StyleSheet.absoluteFill, styles.scenery]}>
 				<Ground view={view} />
-				<Landmarks view={view} pointsOut={!still} />
+				<Landmarks view={view} origin={origin} pointsOut={!still} />
 				{Tiles && <Tiles view={view} />}
 				<Rings view={view} origin={origin} edgeM={pins && radiusM} spot={spot} />
 				{spot && !spot.radiusM && <Marker {...view.place(spot)} />}

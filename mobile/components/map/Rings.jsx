@@ -1,13 +1,12 @@
 import { StyleSheet } from "react-native";
-import Svg, { Circle, G, Path } from "react-native-svg";
+import Svg, { Circle, G } from "react-native-svg";
 import { useTheme } from "../../src/styles/theming";
 import { roundLength } from "../../utils/mercator";
 import { formatLength } from "../../utils/places";
 import MapLabel from "./MapLabel";
 
-const WIDEST_GAP_PIXELS = 110;
+const WIDEST_GAP_PIXELS = 90;
 const DASHES = "3 5";
-const DIMMED = 0.6;
 
 /** How near to and far from `at` the frame reaches, in metres. */
 function reachOf({ width, height, metresPerPixel }, { x, y }) {
@@ -23,13 +22,9 @@ function ringsBetween(nearM, limitM, stepM) {
 	return Array.from({ length: Math.max(0, count) }, (_, index) => (first + index) * stepM);
 }
 
-/** The frame with a round hole in it. */
-const outside = ({ width, height }, { x, y }, r) =>
-	`M0 0H${width}V${height}H0Z M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0Z`;
-
-/** The `origin` with its distance rings, all beyond `edgeM` dimmed, and an approximate `spot`. */
+/** The `origin` with its distance rings, all within `edgeM` tinted, and an approximate `spot`. */
 export default function Rings({ view, origin, edgeM = Infinity, spot }) {
-	const { colors, hues, size } = useTheme();
+	const { colors, hues, opacity, size } = useTheme();
 	const pixels = (metres) => metres / view.metresPerPixel;
 	const circleAt = ({ x, y }, r, look) => <Circle key={r} cx={x} cy={y} r={r} {...look} />;
 
@@ -37,22 +32,23 @@ export default function Rings({ view, origin, edgeM = Infinity, spot }) {
 	const { nearM, farM } = at ? reachOf(view, at) : { nearM: 0, farM: 0 };
 	const stepM = roundLength(WIDEST_GAP_PIXELS * view.metresPerPixel);
 	const rings = ringsBetween(nearM, Math.min(farM, edgeM), stepM);
-	const showsEdge = edgeM < farM;
+	const labels = (edgeM < farM ? [...rings, edgeM] : rings)
+		.map((metres) => ({
+			metres,
+			x: at.x,
+			y: at.y + (at.y < view.height / 3 ? 1 : -1) * pixels(metres) + size.dot,
+		}))
+		.filter((label) => view.holds(label, -size.count));
 
 	return (
 		<>
 			<Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>
-				{showsEdge && (
-					<G>
-						<Path
-							d={outside(view, at, pixels(edgeM))}
-							fillRule="evenodd"
-							fill={colors.page}
-							opacity={DIMMED}
-						/>
-						{circleAt(at, pixels(edgeM), { fill: "none", stroke: hues.sky.solid })}
-					</G>
-				)}
+				{edgeM < Infinity &&
+					circleAt(at, pixels(Math.min(edgeM, 2 * farM)), {
+						fill: hues.sky.solid,
+						fillOpacity: opacity.wash,
+						stroke: hues.sky.solid,
+					})}
 				<G fill="none" stroke={hues.sky.rim} strokeDasharray={DASHES}>
 					{rings.map((metres) => circleAt(at, pixels(metres)))}
 				</G>
@@ -63,7 +59,7 @@ export default function Rings({ view, origin, edgeM = Infinity, spot }) {
 					})}
 				{at && (
 					<G>
-						{circleAt(at, size.step / 2, { fill: hues.sky.rim })}
+						{circleAt(at, 2 * size.dot, { fill: hues.sky.rim })}
 						{circleAt(at, size.dot, {
 							fill: hues.sky.solid,
 							stroke: colors.onDanger,
@@ -72,14 +68,8 @@ export default function Rings({ view, origin, edgeM = Infinity, spot }) {
 					</G>
 				)}
 			</Svg>
-			{(showsEdge ? [...rings, edgeM] : rings).map((metres) => (
-				<MapLabel
-					key={metres}
-					x={at.x}
-					y={at.y + (at.y < view.height / 2 ? 1 : -1) * pixels(metres) + size.dot}
-					hue="sky"
-					text={formatLength(metres)}
-				/>
+			{labels.map(({ metres, x, y }) => (
+				<MapLabel key={metres} x={x} y={y} hue="sky" text={formatLength(metres)} />
 			))}
 		</>
 	);

@@ -1,7 +1,7 @@
 import { ZOOMS } from "../../utils/mercator";
 
 /** Both maps merge pins alike. At the closest zoom nothing is merged, so every pin can be reached. */
-export const CLUSTERING = { radius: 48, maxZoom: ZOOMS.max - 1 };
+export const CLUSTERING = { radius: 56, maxZoom: ZOOMS.max - 1 };
 
 export const positionOf = ({ lat, lng }) => [lng, lat];
 

@@ -46,5 +46,12 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 		backgroundColor: colors.accent,
 	},
 	remove: { position: "absolute", top: 0, right: 0, alignItems: "flex-end", padding: space.xs },
-	cross: { padding: space.xxs, borderRadius: radius.full, backgroundColor: colors.card },
+	cross: {
+		width: size.step,
+		height: size.step,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: radius.full,
+		backgroundColor: colors.card,
+	},
 }));

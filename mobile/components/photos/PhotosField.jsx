@@ -1,10 +1,10 @@
+import { openSettings } from "expo-linking";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Platform, View } from "react-native";
 import { usePhotoUploads } from "../../hooks/usePhotoUploads";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { FieldFrame } from "../form";
-import { SettingsButton } from "../shared";
 import { Banner, Button, Icon, Stack, Tappable, Text } from "../ui";
 import PhotoTile from "./PhotoTile";
 
@@ -46,6 +46,7 @@ function UploadTile({ progress }) {
  */
 export default function PhotosField({ form, name, purpose, max, single, hint, ...frame }) {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const { field, fieldState } = useController({ control: form.control, name });
 	const listOf = (value) => [value ?? []].flat();
 	const urls = listOf(field.value);
@@ -73,7 +74,7 @@ export default function PhotosField({ form, name, purpose, max, single, hint, ..
 			counter={counter}
 			error={fieldState.error}
 		>
-			<Stack row wrap gap="sm">
+			<Stack row wrap gap="sm" style={styles.tiles}>
 				{urls.map((url, index) => (
 					<PhotoTile
 						key={url}
@@ -98,7 +99,7 @@ export default function PhotosField({ form, name, purpose, max, single, hint, ..
 			{uploads.problem && (
 				<Banner icon="alert-circle" message={uploads.problem.message}>
 					{uploads.problem.isDenied ? (
-						<SettingsButton />
+						<Button kind="link" label={t("photos.openSettings")} onPress={openSettings} />
 					) : (
 						uploads.retry && (
 							<Button kind="link" label={t("common.retry")} onPress={uploads.retry} />
@@ -111,6 +112,7 @@ export default function PhotosField({ form, name, purpose, max, single, hint, ..
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+	tiles: { marginVertical: space.xs },
 	tile: {
 		width: size.thumbnail,
 		height: size.thumbnail,

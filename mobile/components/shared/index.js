@@ -3,4 +3,3 @@ export { default as LastUpdated } from "./LastUpdated";
 export { default as QueryList } from "./QueryList";
 export { default as QueryScreen } from "./QueryScreen";
 export { default as QueryView } from "./QueryView";
-export { default as SettingsButton } from "./SettingsButton";

@@ -117,13 +117,13 @@ const MEASURES = {
 		photo: 150,
 		map: 200,
 		tallMap: 340,
-		thumbnail: 96,
+		thumbnail: 88,
 		gallery: 220,
 		dialog: 440,
 		twoColumnsFrom: 600,
 		page: 840,
 	},
-	opacity: { pressed: 0.7, disabled: 0.5 },
+	opacity: { wash: 0.07, pressed: 0.7, disabled: 0.5 },
 };
 
 /** Size, weight and line height. */
