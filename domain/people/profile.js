@@ -1,37 +1,98 @@
 import { z } from "zod";
 import { RADII_KM } from "../distance.js";
-import { defineRecord } from "../input/check.js";
+import { defineRecord, problem } from "../input/check.js";
 import {
-	calendarDate,
+	flag,
 	freeText,
+	id,
 	latitude,
 	longitude,
 	numeric,
-	optional,
-	requiredText,
 	setOf,
 	weekdaySet,
 	wholeNumber,
 } from "../input/fields.js";
+import { pageQuery, radiusField } from "../input/paging.js";
 import { PERIODS } from "../jobs/schedule.js";
-import { CATEGORIES, LICENCES, SKILLS, SPECIALTIES, VEHICLES } from "../trade/catalogue.js";
+import {
+	CATEGORIES,
+	CERTIFICATES,
+	LICENCES,
+	SPECIALTIES,
+	tradeFieldsOf,
+	tradeItems,
+	VEHICLES,
+} from "../trade/catalogue.js";
+import { certificateList, MAX_EXPERIENCE_MONTHS, qualificationFields } from "./qualifications.js";
 
-export const profileRecord = defineRecord({
-	categories: setOf(z.enum(CATEGORIES), { min: 1 }),
-	periods: setOf(z.enum(PERIODS), { min: 1 }),
-	availableDays: weekdaySet(),
-	lat: latitude,
-	lng: longitude,
-	radiusKm: numeric(z.literal(RADII_KM)),
-	intro: freeText(300).default(""),
-	visible: z.boolean().default(false),
+/** The choices that some categories open up, for each list on a profile. */
+export function tradeChoicesOf(categories) {
+	const rides = categories.some((category) => tradeFieldsOf({ category }).includes("vehicle"));
+	return {
+		specialties: tradeItems("specialties", categories),
+		skills: tradeItems("skills", categories),
+		licences: rides ? LICENCES : [],
+		vehicles: rides ? VEHICLES : [],
+	};
+}
 
-	specialties: setOf(z.enum(SPECIALTIES)).default([]),
-	skills: setOf(z.enum(SKILLS)).default([]),
-	experienceMonths: z.partialRecord(z.enum(CATEGORIES), wholeNumber(0, 720)).default({}),
-	/** Catalogue ids, or the seeker's own words. */
-	certificates: setOf(requiredText(50), { max: 20 }).default([]),
-	healthCertificateExpiresOn: optional(calendarDate),
-	licences: setOf(z.enum(LICENCES)).default([]),
-	vehicles: setOf(z.enum(VEHICLES)).default([]),
+/** The trade details of `profile` that still apply under `categories`. */
+export function detailsWithin(categories, profile) {
+	const lists = Object.entries(tradeChoicesOf(categories)).map(([list, choices]) => [
+		list,
+		profile[list].filter((item) => choices.includes(item)),
+	]);
+	const experience = Object.entries(profile.experienceMonths).filter(([category]) =>
+		categories.includes(category),
+	);
+	return { ...Object.fromEntries(lists), experienceMonths: Object.fromEntries(experience) };
+}
+
+const sizeOf = (listOrRecord) => Object.keys(listOrRecord).length;
+
+export const profileRecord = defineRecord(
+	{
+		categories: setOf(z.enum(CATEGORIES), { min: 1 }),
+		periods: setOf(z.enum(PERIODS), { min: 1 }),
+		availableDays: weekdaySet(),
+		lat: latitude,
+		lng: longitude,
+		radiusKm: numeric(z.literal(RADII_KM)),
+		intro: freeText(300).default(""),
+		visible: z.boolean().default(false),
+
+		specialties: setOf(z.enum(SPECIALTIES)).default([]),
+		experienceMonths: z
+			.partialRecord(z.enum(CATEGORIES), wholeNumber(0, MAX_EXPERIENCE_MONTHS))
+			.default({}),
+		certificates: certificateList,
+		...qualificationFields,
+	},
+	(profile, context) => {
+		if (context.issues.length > 0) return;
+		for (const [field, kept] of Object.entries(detailsWithin(profile.categories, profile))) {
+			if (sizeOf(kept) === sizeOf(profile[field])) continue;
+			context.addIssue(
+				problem(
+					"고른 직종에 없는 항목이 들어 있어요.",
+					"This holds something outside the chosen categories.",
+					field,
+				),
+			);
+		}
+	},
+);
+
+/** Talent search. A list matches a profile with any of its values; an empty one filters nothing. */
+export const talentQuery = pageQuery.extend({
+	shopId: id,
+	radiusKm: radiusField(),
+	category: setOf(z.enum(CATEGORIES)).optional(),
+	period: setOf(z.enum(PERIODS)).optional(),
+	specialty: setOf(z.enum(SPECIALTIES)).optional(),
+	certificate: setOf(z.enum(CERTIFICATES)).optional(),
+	minExperienceMonths: wholeNumber(0, MAX_EXPERIENCE_MONTHS)
+		.optional()
+		.describe("In one of the categories asked for, or in any one if none is"),
+	healthCertificate: flag.optional().describe("Only those whose health certificate is valid"),
 });

@@ -1,22 +1,24 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useFormState } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import i18n from "../src/locales/i18n";
 import { confirm } from "../src/stores/useConfirmStore";
+
+/** Resolves to whether what was typed may be thrown away. */
+export const confirmDiscard = () =>
+	confirm({
+		title: i18n.t("common.discard.title"),
+		message: i18n.t("common.discard.message"),
+		confirmLabel: i18n.t("common.discard.confirm"),
+		cancelLabel: i18n.t("common.discard.cancel"),
+		destructive: true,
+	});
 
 /** Asks before the screen is left with changes in `form` that were not saved. */
 export function useLeaveGuard(form) {
-	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const { isDirty } = useFormState({ control: form.control });
 
 	usePreventRemove(isDirty, async ({ data }) => {
-		const question = {
-			title: t("common.discard.title"),
-			message: t("common.discard.message"),
-			confirmLabel: t("common.discard.confirm"),
-			cancelLabel: t("common.discard.cancel"),
-			destructive: true,
-		};
-		if (form.wasSaved() || (await confirm(question))) navigation.dispatch(data.action);
+		if (form.wasSaved() || (await confirmDiscard())) navigation.dispatch(data.action);
 	});
 }

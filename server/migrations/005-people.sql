@@ -20,6 +20,7 @@ create table talent_profiles (
 	created_at timestamptz(3) not null,
 	updated_at timestamptz(3) not null
 );
+create index on talent_profiles (health_certificate_expires_on) where health_certificate_expires_on is not null;
 
 create table resumes (
 	id uuid primary key default gen_random_uuid(),
@@ -28,9 +29,21 @@ create table resumes (
 	experiences jsonb not null default '[]',
 	certifications text[] not null default '{}',
 	photo_url text,
+	skills text[] not null default '{}',
+	health_certificate_expires_on date,
+	licences text[] not null default '{}',
+	vehicles text[] not null default '{}',
 	updated_at timestamptz(3) not null
 );
-create index on resumes (user_id);
+create index on resumes (user_id, updated_at, id);
+create index on resumes (health_certificate_expires_on) where health_certificate_expires_on is not null;
+
+-- The health-certificate expiry dates that each seeker has been reminded of.
+create table health_reminders (
+	user_id uuid not null references users,
+	expires_on date not null,
+	primary key (user_id, expires_on)
+);
 
 -- Applications and offers outlive their post and resume, so they hold copies and no foreign keys
 -- to either.
@@ -43,6 +56,7 @@ create table applications (
 	resume jsonb not null,
 	post_copy jsonb not null,
 	note text,
+	confirms_adult boolean not null default false,
 	status text not null,
 	created_at timestamptz(3) not null,
 	hired_at timestamptz(3),
@@ -66,3 +80,5 @@ create table offers (
 );
 create index on offers (seeker_id, created_at, id);
 create index on offers (owner_id, created_at);
+create index on offers (job_post_id, created_at, id);
+create index on offers (created_at) where status = 'sent';

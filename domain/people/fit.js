@@ -1,0 +1,89 @@
+// The fit checklist informs both sides and bars nobody. A requirement is "missing" only if what
+// she has said falls short of it; where she has said nothing on the subject it is "unknown".
+import { healthCertificateValid } from "./qualifications.js";
+import { totalMonths } from "./resume.js";
+
+/** Any Korean driving licence also allows a moped. */
+const LICENCES_COVERING = {
+	moped: ["moped", "motorcycle", "car"],
+	motorcycle: ["motorcycle"],
+	car: ["car"],
+};
+
+const stateOf = (isMet) => (isMet === null ? "unknown" : isMet ? "met" : "missing");
+
+const holdsAny = (held, wanted) =>
+	held.length === 0 ? null : wanted.some((item) => held.includes(item));
+
+const both = (fromProfile = [], fromResume = []) => [...fromProfile, ...fromResume];
+
+function isInCategory(category, profile, experiences) {
+	const known = both(
+		profile?.categories,
+		experiences.flatMap((entry) => entry.category ?? []),
+	);
+	return holdsAny(known, [category]);
+}
+
+/** Profile and resume describe the same working life, so the larger counts and not the sum. */
+function hasExperience({ category, minExperienceMonths: wanted }, profile, experiences) {
+	const declared = profile?.experienceMonths[category];
+	const inTrade = totalMonths(experiences.filter((entry) => entry.category === category));
+	if (Math.max(declared ?? 0, inTrade) >= wanted) return true;
+	const unsorted = totalMonths(experiences.filter((entry) => !entry.category));
+	const saidNothing = declared === undefined && experiences.length === 0;
+	return saidNothing || inTrade + unsorted >= wanted ? null : false;
+}
+
+const hasDays = (weekdays, available = []) =>
+	available.length === 0 ? null : weekdays.every((day) => available.includes(day));
+
+/**
+ * Each of a post's requirements as `{ kind, value?, preferred?, state }`, judged from whichever
+ * of `profile` and `resume` the reader may see.
+ */
+export function fitChecklist(post, { profile, resume, confirmsAdult }, today) {
+	const experiences = resume?.experiences ?? [];
+	const certificates = both(profile?.certificates, resume?.certifications);
+	const items = [];
+	const add = (kind, value, isMet, more) =>
+		items.push({ kind, value, state: stateOf(isMet), ...more });
+
+	add("category", post.category, isInCategory(post.category, profile, experiences));
+	if (post.specialty)
+		add("specialty", post.specialty, holdsAny(both(profile?.specialties), [post.specialty]));
+	add("days", post.weekdays, hasDays(post.weekdays, profile?.availableDays));
+	if (post.minExperienceMonths > 0)
+		add("experience", post.minExperienceMonths, hasExperience(post, profile, experiences));
+	for (const wanted of post.requiredCertificates)
+		add("certificate", wanted, holdsAny(certificates, [wanted]));
+	if (post.healthCertificateRequired) {
+		const dates = [profile?.healthCertificateExpiresOn, resume?.healthCertificateExpiresOn];
+		add("health", undefined, healthCertificateValid(dates.filter(Boolean).sort().at(-1), today));
+	}
+	if (post.licence) {
+		const held = both(profile?.licences, resume?.licences);
+		add("licence", post.licence, holdsAny(held, LICENCES_COVERING[post.licence]));
+	}
+	if (post.vehicle && post.vehicle !== "on_foot" && !post.vehicleProvided) {
+		const held = both(profile?.vehicles, resume?.vehicles);
+		add("vehicle", post.vehicle, holdsAny(held, [post.vehicle]));
+	}
+	// No profile or resume records insurance, so it stays on the list as something to ask.
+	if (post.insuranceRequired) add("insurance", undefined, null);
+	if (post.adultsOnly) add("adult", undefined, confirmsAdult || null);
+	for (const wanted of post.preferredCertificates) {
+		if (post.requiredCertificates.includes(wanted)) continue;
+		add("certificate", wanted, holdsAny(certificates, [wanted]), { preferred: true });
+	}
+	return items;
+}
+
+const POINTS = { met: 100, unknown: 0, missing: -100 };
+
+/** Higher fits better: requirements met less those missing, then preferences met. */
+export const fitRank = (checklist) =>
+	checklist.reduce(
+		(rank, { state, preferred }) => rank + (preferred ? Number(state === "met") : POINTS[state]),
+		0,
+	);

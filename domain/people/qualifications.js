@@ -1,0 +1,29 @@
+import { z } from "zod";
+import { calendarDate, optional, requiredText, setOf } from "../input/fields.js";
+import { LICENCES, SKILLS, VEHICLES } from "../trade/catalogue.js";
+
+export const HEALTH_REMINDER_DAYS = 30;
+export const MAX_EXPERIENCE_MONTHS = 720;
+
+/** Catalogue ids, or the seeker's own words. */
+export const certificateList = setOf(requiredText(50), { max: 20 }).default([]);
+
+/** What a seeker may say of herself on a profile and on a resume alike. */
+export const qualificationFields = {
+	skills: setOf(z.enum(SKILLS)).default([]),
+	healthCertificateExpiresOn: optional(calendarDate),
+	licences: setOf(z.enum(LICENCES)).default([]),
+	vehicles: setOf(z.enum(VEHICLES)).default([]),
+};
+
+/**
+ * Null if she gave no date. It is judged today and never at a post's start, since an owner could
+ * move that start until she had found the expiry date.
+ */
+export const healthCertificateValid = (expiresOn, today) => (expiresOn ? expiresOn >= today : null);
+
+/** A profile or resume as an owner may see it: the health certificate only as valid or not. */
+export const withoutHealthDate = ({ healthCertificateExpiresOn, ...record }, today) => ({
+	...record,
+	healthCertificateValid: healthCertificateValid(healthCertificateExpiresOn, today),
+});

@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import { formatMonths } from "../../utils/format";
+import { Fact, Stack } from "../ui";
+
+/** A resume's past jobs, or with `most` the first few and a count of the rest. */
+export default function Experiences({ experiences, most = experiences.length }) {
+	const { t } = useTranslation();
+	if (experiences.length === 0) return null;
+	return (
+		<Stack gap="xs">
+			{experiences.slice(0, most).map(({ shop, role, months }, index) => (
+				<Fact key={index} icon="briefcase-outline">
+					{[shop, role, formatMonths(months)].join(" · ")}
+				</Fact>
+			))}
+			{experiences.length > most && (
+				<Fact icon="ellipsis-horizontal">
+					{t("people.resume.more", { more: experiences.length - most })}
+				</Fact>
+			)}
+		</Stack>
+	);
+}

@@ -1,0 +1,53 @@
+import { SCORE_WEIGHTS } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { makeStyles, useTheme } from "../../src/styles/theming";
+import { Bar, Ring, Stack, Text } from "../ui";
+
+// No red: every score that is shown is a match of some kind.
+const PART_HUES = { category: "amber", period: "sky", distance: "green", days: "violet" };
+const PARTS = Object.keys(PART_HUES);
+
+/** A score out of 100 as a ring of its four parts, with what each part earned beside it. */
+export default function MatchScore({ score, parts }) {
+	const { t } = useTranslation();
+	const { size } = useTheme();
+	const styles = useStyles();
+	const slices = PARTS.map((part) => ({ share: parts[part] / 100, hue: PART_HUES[part] }));
+
+	return (
+		<Stack row gap="lg">
+			<Ring slices={slices} size={size.emblem}>
+				<Text testID="score" aria-hidden variant="title">
+					{score}
+				</Text>
+			</Ring>
+			<Stack
+				row
+				wrap
+				grow
+				gap="sm"
+				accessible
+				role="group"
+				aria-label={t("people.score.label", { ...rounded(parts), score })}
+			>
+				{PARTS.map((part) => (
+					<Stack key={part} gap="xs" style={styles.part}>
+						<Stack row wrap gap="xxs" justify="space-between">
+							<Text variant="tiny" tone="secondary">
+								{t(`people.score.${part}`)}
+							</Text>
+							<Text variant="tiny">
+								{Math.round(parts[part])}/{SCORE_WEIGHTS[part]}
+							</Text>
+						</Stack>
+						<Bar share={parts[part] / SCORE_WEIGHTS[part]} hue={PART_HUES[part]} />
+					</Stack>
+				))}
+			</Stack>
+		</Stack>
+	);
+}
+
+const rounded = (parts) => Object.fromEntries(PARTS.map((part) => [part, Math.round(parts[part])]));
+
+const useStyles = makeStyles(() => ({ part: { flexGrow: 1, flexBasis: "40%" } }));

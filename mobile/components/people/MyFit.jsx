@@ -1,0 +1,39 @@
+import { distanceBetween, fitChecklist, scoreMatch } from "@local-part-time-job/domain";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useResumes } from "../../hooks/useResumes";
+import { useTalentProfile } from "../../hooks/useTalent";
+import { today } from "../../utils/format";
+import { Button, Panel, Text } from "../ui";
+import FitChecklist from "./FitChecklist";
+import MatchScore from "./MatchScore";
+
+function hintFor(profile) {
+	if (!profile) return "people.myFit.noProfile";
+	return profile.visible ? "people.myFit.hint" : "people.myFit.hidden";
+}
+
+/** How the seeker suits a post, by her profile and her latest resume. */
+export default function MyFit({ post }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const { data: profile } = useTalentProfile();
+	const resume = useResumes().data?.[0];
+	if (profile === undefined) return null;
+	const match = profile && scoreMatch(post, profile, distanceBetween(post, profile));
+
+	return (
+		<Panel title={t("people.myFit.title")} icon="checkmark-done">
+			{match && <MatchScore score={Math.round(match.score)} parts={match.parts} />}
+			<FitChecklist fit={fitChecklist(post, { profile, resume }, today())} />
+			<Text variant="caption" tone="secondary">
+				{t(hintFor(profile))}
+			</Text>
+			<Button
+				kind="quiet"
+				label={profile ? t("people.profile.edit") : t("people.profile.create")}
+				onPress={() => navigation.navigate("TalentProfile")}
+			/>
+		</Panel>
+	);
+}

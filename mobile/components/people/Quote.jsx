@@ -1,0 +1,24 @@
+import { View } from "react-native";
+import { makeStyles } from "../../src/styles/theming";
+import { Text } from "../ui";
+
+/** Someone's own words: an applicant's note or an owner's offer. */
+export default function Quote({ text }) {
+	const styles = useStyles();
+	if (!text) return null;
+	return (
+		<View style={styles.quote}>
+			<Text>{text}</Text>
+		</View>
+	);
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+	quote: {
+		padding: space.md,
+		borderRadius: radius.md,
+		borderLeftWidth: size.strip,
+		borderLeftColor: colors.accent,
+		backgroundColor: colors.raised,
+	},
+}));

@@ -1,0 +1,40 @@
+import { totalMonths } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { makeStyles } from "../../src/styles/theming";
+import { formatMonths } from "../../utils/format";
+import { Photo } from "../photos";
+import { Avatar, Stack, Text } from "../ui";
+
+/** A resume in one line: its photo, title and total experience, then `end`. */
+export default function ResumeHeading({ resume, end }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const { experiences, certifications } = resume;
+	const summary = [
+		experiences.length > 0
+			? t("people.resume.total", { span: formatMonths(totalMonths(experiences)) })
+			: t("people.resume.noExperience"),
+		certifications.length > 0 && t("people.resume.certificates", { count: certifications.length }),
+	];
+
+	return (
+		<Stack row>
+			{resume.photoUrl ? (
+				<Photo url={resume.photoUrl} icon="person" style={styles.photo} />
+			) : (
+				<Avatar icon="document-text" hue="sky" />
+			)}
+			<Stack grow gap="xxs">
+				<Text variant="label">{resume.title}</Text>
+				<Text variant="caption" tone="secondary">
+					{summary.filter(Boolean).join(" · ")}
+				</Text>
+			</Stack>
+			{end}
+		</Stack>
+	);
+}
+
+const useStyles = makeStyles(({ radius, size }) => ({
+	photo: { width: size.avatar, height: size.avatar, borderRadius: radius.full },
+}));

@@ -1,0 +1,36 @@
+import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import {
+	fetchApplication,
+	fetchMyApplications,
+	setApplicationStatus,
+} from "../services/applicationService";
+import { useAction } from "./useAction";
+import { usePagedQuery } from "./usePagedQuery";
+
+export const useMyApplications = () =>
+	usePagedQuery(["applications", "mine"], (cursor) => fetchMyApplications({ cursor }));
+
+/** `data` is the user's application to a post, or null. */
+export const useMyApplicationTo = (postId) =>
+	useQuery({
+		queryKey: ["applications", "to", postId],
+		queryFn: async () => (await fetchMyApplications({ postId })).items[0] ?? null,
+	});
+
+export const useApplication = (id) =>
+	useQuery({ queryKey: ["applications", id], queryFn: () => fetchApplication(id) });
+
+export function useWithdrawal(id) {
+	const { t } = useTranslation();
+	return useAction(() => setApplicationStatus(id, "withdrawn"), {
+		ask: {
+			title: t("people.mine.withdrawTitle"),
+			message: t("people.mine.withdrawMessage"),
+			confirmLabel: t("people.mine.withdraw"),
+			cancelLabel: t("people.mine.keep"),
+			destructive: true,
+		},
+		success: t("people.mine.withdrawn"),
+	});
+}

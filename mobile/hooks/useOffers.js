@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { changeOffer, fetchMyOffers, fetchSentOffers } from "../services/offerService";
+import { useAction } from "./useAction";
+import { usePagedQuery } from "./usePagedQuery";
+
+export const useMyOffers = (status) =>
+	usePagedQuery(["offers", "mine", status], (cursor) => fetchMyOffers({ status, cursor }));
+
+export const useSentOffers = (postId, status) =>
+	usePagedQuery(["offers", postId, status], (cursor) =>
+		fetchSentOffers(postId, { status, cursor }),
+	);
+
+export function useOfferAnswers(id) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	return {
+		accept: useAction(() => changeOffer(id, { status: "accepted" }), {
+			success: t("people.mine.accepted"),
+			onDone: ({ threadId }) => navigation.navigate("ChatRoom", { id: threadId }),
+		}),
+		decline: useAction(() => changeOffer(id, { status: "declined" }), {
+			ask: {
+				title: t("people.mine.declineTitle"),
+				message: t("people.mine.declineMessage"),
+				confirmLabel: t("people.mine.decline"),
+				destructive: true,
+			},
+		}),
+	};
+}

@@ -1,0 +1,23 @@
+import { api, ApiError } from "./httpClient";
+
+/**
+ * Offers a post to each seeker, and gives how many offers went. One who cannot be offered it does
+ * not hold up the rest; if none can, the first refusal is thrown.
+ */
+export async function sendOffers(postId, seekerIds, message) {
+	const refusals = [];
+	for (const seekerId of seekerIds) {
+		await api.post(`/posts/${postId}/offers`, { seekerId, message }).catch((error) => {
+			if (!(error instanceof ApiError) || error.status === 0) throw error;
+			refusals.push(error);
+		});
+	}
+	if (refusals.length === seekerIds.length) throw refusals[0];
+	return seekerIds.length - refusals.length;
+}
+
+export const fetchMyOffers = (query) => api.get("/me/offers", query);
+
+export const fetchSentOffers = (postId, query) => api.get(`/posts/${postId}/offers`, query);
+
+export const changeOffer = (id, change) => api.put(`/offers/${id}`, change);

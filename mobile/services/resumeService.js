@@ -1,0 +1,10 @@
+import { MAX_RESUMES } from "@local-part-time-job/domain";
+import { api } from "./httpClient";
+
+export const fetchResumes = async () => (await api.get("/resumes", { limit: MAX_RESUMES })).items;
+
+export const createResume = (fields) => api.post("/resumes", fields);
+
+export const changeResume = (id, changes) => api.put(`/resumes/${id}`, changes);
+
+export const deleteResume = (id) => api.delete(`/resumes/${id}`);

@@ -1,0 +1,15 @@
+import { api } from "./httpClient";
+
+/** Null for a seeker who has not made one yet. */
+export const fetchTalentProfile = () =>
+	api.get("/me/profile").catch((error) => {
+		if (error.status === 404) return null;
+		throw error;
+	});
+
+export const saveTalentProfile = (changes) => api.put("/me/profile", changes);
+
+export const fetchTalent = (query) => api.get("/talent", query);
+
+export const fetchRecommendations = (postId, query) =>
+	api.get(`/posts/${postId}/recommendations`, query);

@@ -1,0 +1,19 @@
+import { sql } from "kysely";
+import { isOpen } from "../posts/post.js";
+
+/** How many people a row of `posts` has hired. Someone hired by application and offer counts once. */
+export const hiredCount = sql`(select count(*) from (
+	select seeker_id from applications where job_post_id = posts.id and hired_at is not null
+	union select seeker_id from offers where job_post_id = posts.id and hired_at is not null) hired)`;
+
+/** Whether a post is still open though it has everyone that it asked for. */
+export async function fillsHeadcount(ctx, postId) {
+	const filled = await ctx.db
+		.selectFrom("posts")
+		.select("id")
+		.where("id", "=", postId)
+		.where(isOpen(ctx))
+		.where("headcount", "<=", hiredCount)
+		.executeTakeFirst();
+	return Boolean(filled);
+}

@@ -1,0 +1,92 @@
+import {
+	applicantsQuery,
+	applicationChange,
+	applySchema,
+	id,
+	idParams,
+	pageQuery,
+} from "@local-part-time-job/domain";
+import { countApplicants, listApplicants } from "./applicants.js";
+import {
+	applyToPost,
+	changeApplication,
+	listOwnApplications,
+	readApplication,
+} from "./application.js";
+
+export default async function applicationRoutes(app, { ctx }) {
+	app.post(
+		"/posts/:id/applications",
+		{
+			config: { role: "seeker" },
+			schema: {
+				summary: "Applies to an open post, once, with a copy of one's resume",
+				description: "An adults-only post needs `confirmsAdult: true`.",
+				params: idParams,
+				body: applySchema,
+			},
+		},
+		async (request, reply) =>
+			reply
+				.code(201)
+				.send(await applyToPost(ctx, request.user.id, request.params.id, request.body)),
+	);
+
+	app.get(
+		"/posts/:id/applications",
+		{
+			schema: {
+				summary: "The applicants to one's own post",
+				description:
+					"Each carries `displayName`, `resume` and the `fit` checklist. `profile`, `score`, `scoreParts` and `distanceM` are null unless her profile is visible.",
+				params: idParams,
+				querystring: applicantsQuery,
+			},
+		},
+		(request) => listApplicants(ctx, request.user.id, request.params.id, request.query),
+	);
+
+	app.get(
+		"/posts/:id/applications/counts",
+		{
+			schema: {
+				summary: "How far hiring for one's own post has come",
+				description: "`{ byStatus, hired, headcount }`. `hired` counts hires by offer too.",
+				params: idParams,
+			},
+		},
+		(request) => countApplicants(ctx, request.user.id, request.params.id),
+	);
+
+	app.get(
+		"/me/applications",
+		{
+			schema: {
+				summary: "One's own applications, newest first",
+				description:
+					"`post` holds the terms as they were on applying, and the present `status`. `postChanges` holds the present value of each term that has changed.",
+				querystring: pageQuery.extend({ postId: id.optional() }),
+			},
+		},
+		(request) => listOwnApplications(ctx, request.user.id, request.query),
+	);
+
+	app.get(
+		"/applications/:id",
+		{ schema: { summary: "An application, for its seeker or its owner", params: idParams } },
+		(request) => readApplication(ctx, request.user.id, request.params.id),
+	);
+
+	app.put(
+		"/applications/:id",
+		{
+			schema: {
+				summary: "The owner reviews, hires, rejects or undoes; the seeker withdraws",
+				description: "`fillsHeadcount` says that this hire leaves an open post with no places.",
+				params: idParams,
+				body: applicationChange,
+			},
+		},
+		(request) => changeApplication(ctx, request.user.id, request.params.id, request.body),
+	);
+}

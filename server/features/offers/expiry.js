@@ -1,0 +1,24 @@
+import { OFFER_LIFETIME_MS } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { emitTo } from "../../platform/realtime.js";
+import { isOpen } from "../posts/post.js";
+
+/** A condition on `offers`: still unanswered, and a week old or for a post that is not open. */
+const hasLapsed = (ctx) => sql`(offers.status = 'sent' and (
+	offers.created_at <= ${new Date(ctx.clock.now() - OFFER_LIFETIME_MS)}
+	or not exists (select from posts where posts.id = offers.job_post_id and ${isOpen(ctx)})))`;
+
+/** The status that a row of `offers` has now, whether or not the timer has written it. */
+export const offerStatus = (ctx) =>
+	sql`case when ${hasLapsed(ctx)} then 'expired' else offers.status end`;
+
+export async function expireOffers(ctx) {
+	const expired = await ctx.db
+		.updateTable("offers")
+		.set({ status: "expired" })
+		.where(hasLapsed(ctx))
+		.returning(["seekerId", "ownerId"])
+		.execute();
+	const parties = new Set(expired.flatMap(({ seekerId, ownerId }) => [seekerId, ownerId]));
+	emitTo(ctx, [...parties], "data:changed", {});
+}

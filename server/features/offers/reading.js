@@ -1,0 +1,57 @@
+import { koreanDate, OFFER_LIFETIME_MS } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { newestFirst } from "../../platform/paging.js";
+import { notFound } from "../../platform/refusals.js";
+import { isParty, presentWithPost, selectWithPost } from "../applications/postCopy.js";
+import { notBlocked } from "../moderation/blocks.js";
+import { ownPost } from "../posts/post.js";
+import { presentCandidate, visibleProfile } from "../talent/candidate.js";
+import { offerStatus } from "./expiry.js";
+
+const threadId = sql`(select id from threads
+	where subject_id = offers.job_post_id and guest_id = offers.seeker_id and offers.status = 'accepted')`;
+
+const selectOffers = (ctx, { status } = {}) =>
+	selectWithPost(ctx, "offers")
+		.select([offerStatus(ctx).as("statusNow"), threadId.as("threadId")])
+		.$if(status?.length > 0, (select) => select.where(offerStatus(ctx), "in", status));
+
+const presentOffer = ({ statusNow, ...row }) => ({
+	...presentWithPost(row),
+	status: statusNow,
+	expiresAt: new Date(row.createdAt.getTime() + OFFER_LIFETIME_MS),
+});
+
+export async function readOffer(ctx, userId, id) {
+	const row = await selectOffers(ctx)
+		.where("id", "=", id)
+		.where(isParty(userId))
+		.executeTakeFirstOrThrow(notFound);
+	return presentOffer(row);
+}
+
+export const listReceivedOffers = (ctx, seekerId, query) =>
+	newestFirst(
+		selectOffers(ctx, query)
+			.where("seekerId", "=", seekerId)
+			.where(notBlocked(seekerId, "ownerId")),
+		query,
+		{ time: "createdAt", key: "id", present: presentOffer },
+	);
+
+export async function listSentOffers(ctx, ownerId, postId, query) {
+	const post = await ownPost(ctx, ownerId, postId);
+	const today = koreanDate(ctx.clock.now());
+	return newestFirst(
+		selectOffers(ctx, query)
+			.select(visibleProfile("seekerId"))
+			.where("jobPostId", "=", postId)
+			.where(notBlocked(ownerId, "seekerId")),
+		query,
+		{
+			time: "createdAt",
+			key: "id",
+			present: (row) => ({ ...presentOffer(row), ...presentCandidate(post, row, today) }),
+		},
+	);
+}

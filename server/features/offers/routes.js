@@ -1,0 +1,77 @@
+import {
+	idParams,
+	MINUTE_MS,
+	offerChange,
+	offerSchema,
+	offersQuery,
+} from "@local-part-time-job/domain";
+import { expireOffers } from "./expiry.js";
+import { answerOffer, markOfferHired, sendOffer } from "./offer.js";
+import { listReceivedOffers, listSentOffers, readOffer } from "./reading.js";
+
+export default async function offerRoutes(app, { ctx, timers }) {
+	timers.every("expire offers", MINUTE_MS, expireOffers);
+
+	app.post(
+		"/posts/:id/offers",
+		{
+			config: { role: "owner" },
+			schema: {
+				summary: "Offers one's own open post to a visible profile, once",
+				description: "It expires after 7 days, or when the post closes.",
+				params: idParams,
+				body: offerSchema,
+			},
+		},
+		async (request, reply) =>
+			reply.code(201).send(await sendOffer(ctx, request.user.id, request.params.id, request.body)),
+	);
+
+	app.get(
+		"/posts/:id/offers",
+		{
+			schema: {
+				summary: "The offers sent for one's own post, newest first",
+				description: "Each carries the seeker's score and fit, as an applicant does.",
+				params: idParams,
+				querystring: offersQuery,
+			},
+		},
+		(request) => listSentOffers(ctx, request.user.id, request.params.id, request.query),
+	);
+
+	app.get(
+		"/me/offers",
+		{
+			schema: {
+				summary: "The offers that one has received, newest first",
+				description: "`post` and `postChanges` are as in `/me/applications`.",
+				querystring: offersQuery,
+			},
+		},
+		(request) => listReceivedOffers(ctx, request.user.id, request.query),
+	);
+
+	app.get(
+		"/offers/:id",
+		{ schema: { summary: "An offer, for its seeker or its owner", params: idParams } },
+		(request) => readOffer(ctx, request.user.id, request.params.id),
+	);
+
+	app.put(
+		"/offers/:id",
+		{
+			schema: {
+				summary: "The seeker accepts or declines; the owner then sets `hired`",
+				description:
+					"An accepted offer carries `threadId`. After a hire, `fillsHeadcount` says that an open post has no places left.",
+				params: idParams,
+				body: offerChange,
+			},
+		},
+		({ user, params, body }) =>
+			body.status
+				? answerOffer(ctx, user.id, params.id, body.status)
+				: markOfferHired(ctx, user.id, params.id, body.hired),
+	);
+}

@@ -1,0 +1,52 @@
+// Everything that an owner learns of a seeker passes through here.
+import {
+	distanceBetween,
+	fitChecklist,
+	scoreMatch,
+	withoutHealthDate,
+} from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { jsonBuildObject } from "kysely/helpers/postgres";
+
+const SHOWN_FIELDS = [
+	"intro",
+	"categories",
+	"periods",
+	"availableDays",
+	"specialties",
+	"skills",
+	"experienceMonths",
+	"certificates",
+	"healthCertificateExpiresOn",
+	"licences",
+	"vehicles",
+];
+
+/** Selects, as `profile`, the profile of the seeker in `column`: null if hidden or missing. */
+export function visibleProfile(column, fields = [...SHOWN_FIELDS, "lat", "lng", "radiusKm"]) {
+	const values = Object.fromEntries(fields.map((field) => [field, sql.ref(`shown.${field}`)]));
+	return sql`(select ${jsonBuildObject(values)} from talent_profiles shown
+		where shown.user_id = ${sql.ref(column)} and shown.visible)`.as("profile");
+}
+
+/** A visible profile without its home point, radius or health-certificate date. */
+export const presentProfile = (profile, today) =>
+	withoutHealthDate(
+		Object.fromEntries(SHOWN_FIELDS.map((field) => [field, profile[field]])),
+		today,
+	);
+
+/** How a seeker suits a post. With no visible `profile` she has no score and no distance. */
+export function presentMatch(post, candidate, today) {
+	const fit = fitChecklist(post, candidate, today);
+	if (!candidate.profile) return { fit, score: null, scoreParts: null, distanceM: null };
+	const distanceM = distanceBetween(post, candidate.profile);
+	const { score, parts } = scoreMatch(post, candidate.profile, distanceM);
+	return { fit, score: Math.round(score), scoreParts: parts, distanceM };
+}
+
+/** Someone who applied or was sent an offer: her match, and her `profile` if she shows it. */
+export const presentCandidate = (post, candidate, today) => ({
+	...presentMatch(post, candidate, today),
+	profile: candidate.profile && presentProfile(candidate.profile, today),
+});

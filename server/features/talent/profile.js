@@ -1,0 +1,29 @@
+import { coarsePoint, detailsWithin, profileRecord } from "@local-part-time-job/domain";
+import { transact } from "../../platform/context.js";
+import { lockSeeker } from "./seekerLock.js";
+
+const OWN_COLUMNS = ["userId", ...Object.keys(profileRecord.fields), "updatedAt"];
+
+/** The whole profile, home point included, so only for its own seeker. */
+export const findOwnProfile = (ctx, userId) =>
+	ctx.db
+		.selectFrom("talentProfiles")
+		.select(OWN_COLUMNS)
+		.where("userId", "=", userId)
+		.executeTakeFirst();
+
+/** Creates or changes a profile. New categories keep only the stored details that still apply. */
+export const saveProfile = (ctx, userId, changes) =>
+	transact(ctx, async (ctx) => {
+		await lockSeeker(ctx, userId);
+		const stored = await findOwnProfile(ctx, userId);
+		const kept = stored && changes.categories && detailsWithin(changes.categories, stored);
+		const profile = profileRecord.merge({ ...stored, ...kept }, changes);
+		const row = { ...profile, ...coarsePoint(profile), updatedAt: ctx.clock.now() };
+		return ctx.db
+			.insertInto("talentProfiles")
+			.values({ ...row, userId, createdAt: row.updatedAt })
+			.onConflict((conflict) => conflict.column("userId").doUpdateSet(row))
+			.returning(OWN_COLUMNS)
+			.executeTakeFirstOrThrow();
+	});

@@ -1,0 +1,47 @@
+import { idParams, pageQuery, resumeRecord } from "@local-part-time-job/domain";
+import { changeResume, createResume, deleteResume, listResumes, ownResume } from "./resume.js";
+
+export default async function resumeRoutes(app, { ctx }) {
+	app.post(
+		"/resumes",
+		{
+			config: { role: "seeker" },
+			schema: { summary: "Creates a resume", body: resumeRecord.create },
+		},
+		async (request, reply) =>
+			reply.code(201).send(await createResume(ctx, request.user.id, request.body)),
+	);
+
+	app.get(
+		"/resumes",
+		{ schema: { summary: "One's own resumes, the latest edited first", querystring: pageQuery } },
+		(request) => listResumes(ctx, request.user.id, request.query),
+	);
+
+	app.get(
+		"/resumes/:id",
+		{ schema: { summary: "One of one's own resumes", params: idParams } },
+		(request) => ownResume(ctx, request.user.id, request.params.id),
+	);
+
+	app.put(
+		"/resumes/:id",
+		{
+			schema: {
+				summary: "Changes a resume; copies already sent stay as they were",
+				params: idParams,
+				body: resumeRecord.change,
+			},
+		},
+		(request) => changeResume(ctx, request.user.id, request.params.id, request.body),
+	);
+
+	app.delete(
+		"/resumes/:id",
+		{ schema: { summary: "Deletes a resume; copies already sent remain", params: idParams } },
+		async (request, reply) => {
+			await deleteResume(ctx, request.user.id, request.params.id);
+			return reply.code(204).send();
+		},
+	);
+}
