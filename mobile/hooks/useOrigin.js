@@ -2,6 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { locate } from "../services/locationService";
 import { useOriginStore } from "../src/stores/useOriginStore";
+import { useTalentProfile } from "./useTalent";
 
 let followers = 0;
 let stopFollowing;
@@ -21,15 +22,21 @@ async function refresh() {
 	if (useOriginStore.getState().choice === "here") await locate();
 }
 
+const pointOf = (profile) => profile && { lat: profile.lat, lng: profile.lng };
+
+/** The home area of the user's talent profile, if she has one. */
+export const useHomeArea = (options) => useTalentProfile({ select: pointOf, ...options }).data;
+
 /**
  * The `point` that distances are measured from, or null; its `source` ("here", "home" or
  * "picked"); the `status` of the last try for a fix; and `refresh`, for pull-to-refresh.
  */
 export function useOrigin() {
 	const { choice, fix, picked, status } = useOriginStore();
+	const home = useHomeArea({ enabled: choice === "home" });
 	useEffect(() => followPosition(), []);
 
-	const points = { here: fix, picked };
+	const points = { here: fix, home, picked };
 	const source = [choice, "here", "picked"].find((name) => points[name]) ?? null;
 	return { point: points[source] ?? null, source, status, refresh };
 }

@@ -1,18 +1,39 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useOrigin } from "../../hooks/useOrigin";
+import { useHomeArea, useOrigin } from "../../hooks/useOrigin";
+import { useMyShops } from "../../hooks/useShops";
 import { locate } from "../../services/locationService";
-import { useOriginStore } from "../../src/stores/useOriginStore";
+import { pickOrigin, useOriginStore } from "../../src/stores/useOriginStore";
+import { useUser } from "../../src/stores/useSessionStore";
 import { describePoint } from "../../utils/places";
 import { Dialog, Icon, Row } from "../ui";
 import OriginPicker from "./OriginPicker";
 
 export const ORIGIN_ICONS = { here: "navigate", home: "home", picked: "location" };
 
+function ShopRows({ onClose }) {
+	function choose(shop) {
+		pickOrigin(shop);
+		onClose();
+	}
+	return useMyShops().data?.map((shop) => (
+		<Row
+			key={shop.id}
+			icon="storefront"
+			label={shop.name}
+			hint={shop.addressText}
+			end={null}
+			onPress={() => choose(shop)}
+		/>
+	));
+}
+
 export default function OriginDialog({ onClose }) {
 	const { t } = useTranslation();
 	const { source } = useOrigin();
 	const { fix, picked } = useOriginStore();
+	const home = useHomeArea();
+	const isOwner = useUser()?.activeRole === "owner";
 	const [isPicking, setPicking] = useState(false);
 
 	function choose(choice) {
@@ -35,6 +56,8 @@ export default function OriginDialog({ onClose }) {
 	return (
 		<Dialog sheet title={t("map.origin.title")} onClose={onClose}>
 			{choiceRow("here", fix)}
+			{home && choiceRow("home", home)}
+			{isOwner && <ShopRows onClose={onClose} />}
 			{picked && choiceRow("picked", picked)}
 			<Row icon="map" label={t("map.pickOnMap")} onPress={() => setPicking(true)} />
 		</Dialog>

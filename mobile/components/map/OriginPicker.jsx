@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useOriginStore } from "../../src/stores/useOriginStore";
+import { pickOrigin, useOriginStore } from "../../src/stores/useOriginStore";
 import PointPicker from "./PointPicker";
 
 /** Picks the point on the map that the lists then start from. */
@@ -10,7 +10,7 @@ export default function OriginPicker({ onClose }) {
 		<PointPicker
 			title={t("map.pickOnMap")}
 			initial={picked}
-			onPick={(point) => useOriginStore.setState({ choice: "picked", picked: point })}
+			onPick={pickOrigin}
 			onClose={onClose}
 		/>
 	);

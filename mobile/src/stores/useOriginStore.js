@@ -14,3 +14,6 @@ export const useOriginStore = createPersonalStore(
 	}),
 	{ partialize: ({ status, ...kept }) => kept },
 );
+
+export const pickOrigin = ({ lat, lng }) =>
+	useOriginStore.setState({ choice: "picked", picked: { lat, lng } });
