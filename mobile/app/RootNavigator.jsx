@@ -6,6 +6,7 @@ import { Screen, Skeleton } from "../components/ui";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { useTheme } from "../src/styles/theming";
 import { linking } from "./linking";
+import LiveUpdates from "./LiveUpdates";
 import { SCREENS_BY_STAGE } from "./routes";
 
 const Stack = createNativeStackNavigator();
@@ -61,6 +62,7 @@ export default function RootNavigator() {
 					/>
 				))}
 			</Stack.Navigator>
+			{stage === "signedIn" && <LiveUpdates />}
 		</NavigationContainer>
 	);
 }

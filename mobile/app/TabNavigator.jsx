@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Icon } from "../components/ui";
+import { cappedCount, Icon } from "../components/ui";
+import { useTabBadges } from "../hooks/useTabBadges";
 import { useUser } from "../src/stores/useSessionStore";
 import { TAB_LABEL } from "../src/styles/themes";
 import { useTheme } from "../src/styles/theming";
@@ -11,7 +12,8 @@ const Tabs = createBottomTabNavigator();
 
 export default function TabNavigator() {
 	const { t } = useTranslation();
-	const { colors, size } = useTheme();
+	const { colors, gradients, size } = useTheme();
+	const badges = useTabBadges();
 	const { bottom } = useSafeAreaInsets();
 	const role = useUser()?.activeRole;
 	const tabs = Object.entries(TAB_SCREENS).filter(([, tab]) => (tab.role ?? role) === role);
@@ -23,6 +25,7 @@ export default function TabNavigator() {
 				tabBarInactiveTintColor: colors.secondary,
 				tabBarLabelStyle: TAB_LABEL,
 				tabBarAllowFontScaling: false,
+				tabBarBadgeStyle: { backgroundColor: gradients.danger[0], color: colors.onDanger },
 				tabBarStyle: { height: size.touch + TAB_LABEL.lineHeight + bottom },
 			}}
 		>
@@ -31,9 +34,11 @@ export default function TabNavigator() {
 					key={name}
 					name={name}
 					component={component}
+					listeners={{ tabPress: () => badges.clear(name) }}
 					options={{
 						title: t(`common.tabs.${name}`),
 						tabBarButtonTestID: `${name} tab`,
+						tabBarBadge: cappedCount(badges.countOn(name)) || undefined,
 						tabBarIcon: ({ focused }) => (
 							<Icon
 								name={focused ? icon : `${icon}-outline`}

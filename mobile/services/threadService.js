@@ -4,7 +4,10 @@ export const openThread = (context) => api.post("/threads", context);
 
 export const fetchThreads = (cursor) => api.get("/threads", { cursor });
 
-export const fetchThread = (id) => api.get(`/threads/${id}`);
+export const threadQuery = (id) => ({
+	queryKey: ["threads", "one", id],
+	queryFn: () => api.get(`/threads/${id}`),
+});
 
 export const fetchUnreadMessages = () => api.get("/threads/unread");
 

@@ -1,23 +1,10 @@
 import { formatKorean, koreanDate } from "@local-part-time-job/domain";
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useHasLasted } from "../../hooks/useHasLasted";
 import { formatDate, today } from "../../utils/format";
 import { Banner, Button } from "../ui";
 
 const SLOW_MS = 1500;
-
-function useHasLasted(isOn, ms) {
-	const [hasLasted, setHasLasted] = useState(false);
-	useEffect(() => {
-		if (!isOn) return;
-		const timer = setTimeout(setHasLasted, ms, true);
-		return () => {
-			clearTimeout(timer);
-			setHasLasted(false);
-		};
-	}, [isOn, ms]);
-	return hasLasted;
-}
 
 /** Says how old a query's data is, whenever the server is slow, failing or out of reach. */
 export default function LastUpdated({ query }) {

@@ -1,4 +1,5 @@
 export { default as ErrorBoundary } from "./ErrorBoundary";
+export { default as InboxRow } from "./InboxRow";
 export { default as LastUpdated } from "./LastUpdated";
 export { default as QueryList } from "./QueryList";
 export { default as QueryScreen } from "./QueryScreen";

@@ -1,18 +1,5 @@
 const PAGE = 30;
 const CATCH_UP_PAGE = 100;
-const KEPT_THREADS = 20;
-
-/** What the history's store holds: each thread's messages by `seq`, the last one used last. */
-export const emptyHistory = () => ({ threads: {} });
-
-/** The part that is kept on the device. Android cannot read back much more. */
-export const recentHistory = ({ threads }) => ({
-	threads: Object.fromEntries(
-		Object.entries(threads)
-			.slice(-KEPT_THREADS)
-			.map(([threadId, messages]) => [threadId, messages.slice(-PAGE)]),
-	),
-});
 
 /** A thread counts 1, 2, 3, so a jump is a message that has not arrived. */
 const lastBeforeGap = (messages) =>

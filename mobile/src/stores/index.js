@@ -1,5 +1,8 @@
 // Modules load on first use, but a persisted store must be restored before the first screen and
 // emptied at sign-out even if no screen has used it. So each is listed here.
+import "./useDeviceTokenStore";
+import "./useDraftStore";
+import "./useHistoryStore";
 import "./useOutboxStore";
 import "./useOriginStore";
 import "./usePreferencesStore";

@@ -1,0 +1,31 @@
+import { useEffect } from "react";
+import { useOpenTarget } from "../hooks/useNotices";
+import { goLive } from "../services/liveService";
+import { PushService } from "../services/pushService";
+import { useSessionStore } from "../src/stores/useSessionStore";
+import { showToast } from "../src/stores/useToastStore";
+import { onAlertTapped, showAlert } from "../utils/systemAlerts";
+
+/** Holds the socket and raises alerts, for as long as someone is signed in. */
+export default function LiveUpdates() {
+	const token = useSessionStore((session) => session.token);
+	const open = useOpenTarget();
+
+	useEffect(() => {
+		PushService.register();
+		return goLive(token);
+	}, [token]);
+
+	useEffect(
+		() =>
+			PushService.onMessage(async (alert) => {
+				if (await showAlert(alert)) return;
+				showToast("info", alert.body, { title: alert.title, onPress: () => open(alert.target) });
+			}),
+		[open],
+	);
+
+	useEffect(() => onAlertTapped(open), [open]);
+
+	return null;
+}

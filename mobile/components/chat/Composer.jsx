@@ -1,0 +1,77 @@
+import { MAX_MESSAGE_LENGTH, messageBody, textLength, tryCheck } from "@local-part-time-job/domain";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { saveDraft, useDraftStore } from "../../src/stores/useDraftStore";
+import { makeStyles } from "../../src/styles/theming";
+import { IconButton, Stack, Text } from "../ui";
+import MessageInput from "./MessageInput";
+
+const COUNTED_FROM = 0.9 * MAX_MESSAGE_LENGTH;
+
+export default function Composer({ threadId, onSend }) {
+	const { t, i18n } = useTranslation();
+	const styles = useStyles();
+	const input = useRef();
+	const draftOf = ({ drafts }) => drafts[threadId] ?? "";
+	const text = useDraftStore(draftOf);
+	const length = textLength(text);
+	const { error } = tryCheck(messageBody, text);
+	const problem = length > 0 && error?.fields(i18n.language).body;
+
+	// It reads the store, not this render's text, so a double tap finds the box already empty.
+	function send() {
+		const { value: body } = tryCheck(messageBody, draftOf(useDraftStore.getState()));
+		if (!body) return;
+		onSend(body);
+		saveDraft(threadId, "");
+		input.current.startAfresh();
+	}
+
+	return (
+		<Stack grow gap="xs">
+			{(problem || length >= COUNTED_FROM) && (
+				<Text variant="tiny" tone={problem ? "error" : "secondary"}>
+					{t("chat.length", { length, most: MAX_MESSAGE_LENGTH })} {problem}
+				</Text>
+			)}
+			<Stack row gap="sm" align="flex-end">
+				<MessageInput
+					ref={input}
+					label={t("chat.message")}
+					placeholder={t("chat.placeholder")}
+					value={text}
+					invalid={Boolean(problem)}
+					onChangeText={(typed) => saveDraft(threadId, typed)}
+					onEnter={send}
+					style={styles.input}
+				/>
+				<IconButton
+					icon="arrow-up"
+					tone="onAccent"
+					label={t("chat.send")}
+					disabled={Boolean(error)}
+					onPress={send}
+					style={styles.send}
+				/>
+			</Stack>
+		</Stack>
+	);
+}
+
+const useStyles = makeStyles(({ gradients, radius, size, space }) => ({
+	input: {
+		flex: 1,
+		minWidth: 0,
+		maxHeight: size.textArea,
+		paddingHorizontal: space.lg,
+		borderRadius: radius.sheet,
+	},
+	send: {
+		width: size.control,
+		height: size.control,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: radius.full,
+		backgroundColor: gradients.accent[0],
+	},
+}));

@@ -1,0 +1,149 @@
+import { memo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { confirm } from "../../src/stores/useConfirmStore";
+import { makeStyles } from "../../src/styles/theming";
+import { formatDay } from "../../utils/format";
+import { ReportDialog } from "../safety";
+import { Button, IconButton, Stack, Tappable, Text } from "../ui";
+
+function Sent({ body, state }) {
+	const styles = useStyles();
+	const isWaiting = state === "sending";
+	return (
+		<View style={[styles.bubble, styles.mine, isWaiting && styles.waiting]}>
+			<Text selectable tone={isWaiting ? "text" : "onAccent"}>
+				{body}
+			</Text>
+		</View>
+	);
+}
+
+function Failed({ body, clientId, onRetry, onDiscard }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	async function discard() {
+		const question = {
+			title: t("chat.discard.title"),
+			confirmLabel: t("common.delete"),
+			destructive: true,
+		};
+		if (await confirm(question)) onDiscard(clientId);
+	}
+	return (
+		<Stack row gap="xs" justify="flex-end">
+			<IconButton
+				icon="trash-outline"
+				tone="secondary"
+				label={t("chat.discard.label")}
+				onPress={discard}
+			/>
+			<Tappable onPress={onRetry} style={[styles.bubble, styles.mine, styles.failed]}>
+				<Text>{body}</Text>
+				<Text variant="tiny" hue="rose">
+					{t("chat.tapToRetry")}
+				</Text>
+			</Tappable>
+		</Stack>
+	);
+}
+
+/** A tap on the other's message offers to report it. */
+function Received({ id, body }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const [step, setStep] = useState(null);
+	return (
+		<>
+			<Tappable
+				aria-expanded={step !== null}
+				onPress={() => setStep(step ? null : "offered")}
+				style={[styles.bubble, styles.theirs]}
+			>
+				<Text selectable>{body}</Text>
+			</Tappable>
+			{step && (
+				<Stack row>
+					<Button
+						kind="link"
+						icon="flag-outline"
+						label={t("chat.reportMessage")}
+						onPress={() => setStep("reporting")}
+					/>
+				</Stack>
+			)}
+			{step === "reporting" && (
+				<ReportDialog target={{ type: "message", id }} onClose={() => setStep(null)} />
+			)}
+		</>
+	);
+}
+
+function MessageLine({ newDate, stamped, time, isMine, ...line }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const { state } = line;
+	const Bubble = state === "failed" ? Failed : isMine ? Sent : Received;
+	return (
+		<View testID="message" style={styles.line}>
+			{newDate && (
+				<Text variant="tiny" tone="secondary" style={styles.date}>
+					{formatDay(newDate)}
+				</Text>
+			)}
+			<Bubble {...line} />
+			{stamped && state !== "failed" && (
+				<Stack row gap="xs" justify={isMine ? "flex-end" : "flex-start"} style={styles.stamp}>
+					{isMine && (
+						<Text variant="tiny" tone={state === "read" ? "accent" : "muted"}>
+							{t(`chat.state.${state}`)}
+						</Text>
+					)}
+					{time && (
+						<Text variant="tiny" tone="muted">
+							{time}
+						</Text>
+					)}
+				</Stack>
+			)}
+		</View>
+	);
+}
+
+export default memo(MessageLine);
+
+const useStyles = makeStyles(({ colors, gradients, hues, radius, size, space }) => ({
+	line: { gap: space.xxs, paddingTop: space.xs },
+	date: {
+		alignSelf: "center",
+		marginVertical: space.sm,
+		paddingHorizontal: space.md,
+		paddingVertical: space.xs,
+		borderRadius: radius.full,
+		backgroundColor: colors.raised,
+	},
+	bubble: {
+		maxWidth: "80%",
+		minHeight: size.touch,
+		justifyContent: "center",
+		paddingHorizontal: space.md,
+		paddingVertical: space.sm,
+		borderRadius: radius.xl,
+		borderWidth: size.hairline,
+	},
+	theirs: {
+		alignSelf: "flex-start",
+		borderBottomLeftRadius: radius.sm,
+		borderColor: colors.border,
+		backgroundColor: colors.raised,
+	},
+	mine: {
+		alignSelf: "flex-end",
+		borderBottomRightRadius: radius.sm,
+		borderColor: gradients.accent[0],
+		backgroundColor: gradients.accent[0],
+	},
+	waiting: { borderColor: hues.amber.rim, backgroundColor: hues.amber.tint },
+	failed: { borderColor: hues.rose.rim, backgroundColor: hues.rose.tint },
+	stamp: { paddingHorizontal: space.xs, paddingBottom: space.xs },
+}));

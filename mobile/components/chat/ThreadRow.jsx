@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { hasFailed } from "../../services/chat/outbox";
+import { useOutboxStore } from "../../src/stores/useOutboxStore";
+import { peerName } from "../../utils/chat";
+import { formatWhen } from "../../utils/format";
+import { InboxRow } from "../shared";
+import { Avatar, Badge, CountBadge, Icon, Stack, Text } from "../ui";
+
+function ThreadRow({ item: thread }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const { id, peer, title, unreadCount, lastMessageBody } = thread;
+	const unsent = useOutboxStore((outbox) =>
+		outbox.unsent.filter((draft) => draft.threadId === id).at(-1),
+	);
+	const isPremises = thread.contextType === "premises";
+	const hue = thread.readOnlyReason ? "slate" : isPremises ? "violet" : "amber";
+
+	return (
+		<InboxRow
+			avatar={
+				<Avatar name={peer.displayName} icon={peer.deleted ? "person" : "lock-closed"} hue={hue} />
+			}
+			isUnread={unreadCount > 0}
+			onPress={() => navigation.navigate("ChatRoom", { id })}
+		>
+			<Stack row gap="sm">
+				<Text variant="label" numberOfLines={1} grow>
+					{peerName(peer)}
+				</Text>
+				<Text variant="tiny" tone="muted">
+					{formatWhen(thread.lastMessageAt)}
+				</Text>
+			</Stack>
+			{title ? (
+				<Stack row gap="xs">
+					<Icon name={isPremises ? "business" : "briefcase"} size="xs" hue={hue} />
+					<Text variant="caption" tone="secondary" numberOfLines={1}>
+						{title}
+					</Text>
+				</Stack>
+			) : null}
+			<Stack row gap="sm">
+				<Text tone={unreadCount > 0 ? "text" : "secondary"} numberOfLines={1} grow>
+					{unsent?.body ?? lastMessageBody ?? t("chat.noMessages")}
+				</Text>
+				{unsent && (
+					<Badge
+						hue={hasFailed(unsent) ? "rose" : "amber"}
+						label={hasFailed(unsent) ? t("chat.state.failed") : t("chat.state.sending")}
+					/>
+				)}
+				{unreadCount > 0 && (
+					<View accessible role="img" aria-label={t("chat.unread", { unread: unreadCount })}>
+						<CountBadge count={unreadCount} />
+					</View>
+				)}
+			</Stack>
+		</InboxRow>
+	);
+}
+
+export default memo(ThreadRow);

@@ -1,0 +1,33 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { useOpenTarget } from "../../hooks/useNotices";
+import { formatWhen } from "../../utils/format";
+import { describeNotice } from "../../utils/notices";
+import { InboxRow } from "../shared";
+import { Avatar, Badge, Stack, Text } from "../ui";
+
+function NoticeRow({ item: notice }) {
+	const { t } = useTranslation();
+	const open = useOpenTarget();
+	const { title, body, icon, hue, target } = describeNotice(notice);
+	return (
+		<InboxRow
+			avatar={<Avatar icon={icon} hue={hue} />}
+			isUnread={!notice.readAt}
+			onPress={() => open(target)}
+		>
+			<Text variant="label">{title}</Text>
+			<Text variant="caption" tone="secondary" numberOfLines={2}>
+				{body}
+			</Text>
+			<Stack row gap="sm" justify="space-between">
+				<Text variant="tiny" tone="muted">
+					{formatWhen(notice.createdAt)}
+				</Text>
+				{!notice.readAt && <Badge hue="amber" label={t("notices.unread")} />}
+			</Stack>
+		</InboxRow>
+	);
+}
+
+export default memo(NoticeRow);

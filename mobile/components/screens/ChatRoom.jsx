@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { useRoom } from "../../hooks/useRoom";
+import { useEndThread, useThread } from "../../hooks/useThreads";
+import { peerName } from "../../utils/chat";
+import Composer from "../chat/Composer";
+import MessageList from "../chat/MessageList";
+import SubjectCard from "../chat/SubjectCard";
+import { SafetyMenu } from "../safety";
+import { QueryScreen } from "../shared";
+import { Screen, Text } from "../ui";
+
+/** In a concealed chat the guest can name only the listing, and neither side can block by id. */
+function RoomMenu({ thread }) {
+	const { id, peer, subjectId, hostConcealed, readOnlyReason } = thread;
+	const end = useEndThread(id);
+	if (peer.deleted) return null;
+	const target = peer.concealed
+		? { type: "premises", id: subjectId }
+		: { type: "user", id: peer.id };
+	if (readOnlyReason === "ended" && hostConcealed) return <SafetyMenu target={target} />;
+	if (hostConcealed) return <SafetyMenu target={target} onBlock={end.run} />;
+	return <SafetyMenu target={target} userId={peer.id} />;
+}
+
+function Room({ thread }) {
+	const { t } = useTranslation();
+	const room = useRoom(thread);
+	const footer = thread.readOnlyReason ? (
+		<Text variant="caption" tone="secondary" center grow>
+			{t(`chat.readOnly.${thread.readOnlyReason}`)}
+		</Text>
+	) : (
+		<Composer threadId={thread.id} onSend={room.send} />
+	);
+	return (
+		<Screen
+			title={peerName(thread.peer)}
+			actions={<RoomMenu thread={thread} />}
+			top={<SubjectCard thread={thread} />}
+			footer={footer}
+		>
+			<MessageList room={room} />
+		</Screen>
+	);
+}
+
+export default function ChatRoom({ route }) {
+	const { t } = useTranslation();
+	return (
+		<QueryScreen query={useThread(route.params.id)} title={t("chat.title")}>
+			{(thread) => <Room thread={thread} />}
+		</QueryScreen>
+	);
+}

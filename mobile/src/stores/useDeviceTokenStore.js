@@ -1,0 +1,3 @@
+import { createPersonalStore } from "./personalStore";
+
+export const useDeviceTokenStore = createPersonalStore("deviceToken", () => ({ token: null }));

@@ -1,0 +1,89 @@
+// From what a person is looking at to the thread about it.
+import { sql } from "kysely";
+import { transact } from "../../platform/context.js";
+import { emitTo } from "../../platform/realtime.js";
+import { commonRefusals, notFound } from "../../platform/refusals.js";
+import { assertNotBlocked } from "../moderation/blocks.js";
+import { isOpen } from "../posts/post.js";
+import { listingForEnquiry } from "../premises/listing.js";
+import { chatRefusals } from "./refusals.js";
+import { ensureThread } from "./threadRecord.js";
+
+async function aboutPost(ctx, userId, id) {
+	const { isOpenNow, applicationId, ...subject } = await ctx.db
+		.selectFrom("posts")
+		.leftJoin("applications", (join) =>
+			join.onRef("jobPostId", "=", "posts.id").on("seekerId", "=", userId),
+		)
+		.select([
+			"posts.id as subjectId",
+			"title",
+			"posts.ownerId as hostId",
+			"applications.id as applicationId",
+			isOpen(ctx).as("isOpenNow"),
+		])
+		.where("posts.id", "=", id)
+		.where("posts.status", "<>", "draft")
+		.executeTakeFirstOrThrow(notFound);
+	if (applicationId)
+		return { ...subject, guestId: userId, contextType: "application", contextId: applicationId };
+	return { ...subject, guestId: userId, whyNotNew: !isOpenNow && chatRefusals.post_closed };
+}
+
+const exchangeIn = (table, ctx, userId, id) =>
+	ctx.db
+		.selectFrom(table)
+		.select([
+			"jobPostId as subjectId",
+			sql`post_copy ->> 'title'`.as("title"),
+			"ownerId as hostId",
+			"seekerId as guestId",
+			"status",
+		])
+		.where("id", "=", id)
+		.where(sql`${userId}::uuid in (owner_id, seeker_id)`)
+		.executeTakeFirstOrThrow(notFound);
+
+const aboutApplication = (ctx, userId, id) => exchangeIn("applications", ctx, userId, id);
+
+async function aboutOffer(ctx, userId, id) {
+	const offer = await exchangeIn("offers", ctx, userId, id);
+	const isUnwelcome = offer.status === "declined" && userId === offer.hostId;
+	return { ...offer, whyNotNew: isUnwelcome && chatRefusals.offer_declined };
+}
+
+async function aboutListing(ctx, userId, id) {
+	const { title, ownerId, confidential } = await listingForEnquiry(ctx, userId, id);
+	return { subjectId: id, title, hostId: ownerId, guestId: userId, hostConcealed: confidential };
+}
+
+/** Each gives a thread's columns. With `whyNotNew`, a refusal, only an existing thread opens. */
+const ABOUT = {
+	job: aboutPost,
+	application: aboutApplication,
+	offer: aboutOffer,
+	premises: aboutListing,
+};
+
+async function findOrStart(ctx, userId, context) {
+	const about = await ABOUT[context.contextType](ctx, userId, context.contextId);
+	const { subjectId, hostId, guestId, whyNotNew } = about;
+	if (hostId === guestId) throw commonRefusals.self_dealing();
+
+	const existing = await ctx.db
+		.selectFrom("threads")
+		.select("hostConcealed")
+		.where("subjectId", "=", subjectId)
+		.where("guestId", "=", guestId)
+		.executeTakeFirst();
+	if (!(existing ?? about).hostConcealed) await assertNotBlocked(ctx, hostId, guestId);
+	if (!existing && whyNotNew) throw whyNotNew();
+
+	const thread = await ensureThread(ctx, { ...context, ...about });
+	if (thread.created) emitTo(ctx, [hostId, guestId], "thread:changed", { threadId: thread.id });
+	return thread;
+}
+
+/** Gives `{ id, created }`. The transaction keeps a listing from turning confidential meanwhile. */
+export const openThread = (ctx, userId, context) =>
+	transact(ctx, (ctx) => findOrStart(ctx, userId, context));
