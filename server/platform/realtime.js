@@ -1,8 +1,8 @@
 import { check } from "@local-part-time-job/domain";
-import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
 import { commonRefusals, describeFailure, languageOf } from "./refusals.js";
-import { authenticate, bearerToken } from "./sessions.js";
+import { joinNodes } from "./relay.js";
+import { authenticate, bearerToken, endedAmong } from "./sessions.js";
 
 const MAX_FRAME_BYTES = 16 * 1024;
 const MAX_WAITING_EVENTS = 500;
@@ -17,19 +17,34 @@ export function emitTo(ctx, userIds, event, payload) {
 
 /** Socket.IO on the HTTP server's port, with the same sessions and refusals as the routes. */
 export function createRealtime(httpServer, ctx, database) {
+	let isClosing = false;
 	const io = new Server(httpServer, {
 		transports: ["websocket"],
 		serveClient: false,
 		maxHttpBufferSize: MAX_FRAME_BYTES,
+		allowRequest: (request, answer) => answer(null, !isClosing),
 	});
-	if (database.shared) {
-		io.adapter(
-			createAdapter(database.pool, {
-				errorHandler: (err) => ctx.log.warn({ err }, "socket adapter"),
-			}),
-		);
-	}
 	const events = new Map();
+	const underWay = new Set();
+
+	/** What was missed may have been a message or a sign-out. */
+	async function recoverFromGap() {
+		const sockets = [...io.of("/").sockets.values()];
+		if (sockets.length === 0) return;
+		try {
+			const ended = await endedAmong(
+				ctx,
+				sockets.map(({ data }) => data.user.session),
+			);
+			if (ended.length > 0) io.local.in(ended.map(sessionRoom)).disconnectSockets(true);
+			io.local.emit("sync:needed", {});
+		} catch {
+			// The sessions cannot be checked now, so each must prove itself by reconnecting.
+			for (const socket of sockets) socket.conn.close();
+		}
+	}
+	const leaveNodes =
+		database.shared && joinNodes(io, { pool: database.pool, log: ctx.log, onGap: recoverFromGap });
 
 	const failureFor = ({ handshake }, error) =>
 		describeFailure(
@@ -58,15 +73,22 @@ export function createRealtime(httpServer, ctx, database) {
 		let waiting = 0;
 		for (const [event, { schema, handle }] of events) {
 			socket.on(event, (...sent) => {
+				// Left unacknowledged, it is sent again to another node.
+				if (isClosing) return;
 				const acknowledge = typeof sent.at(-1) === "function" ? sent.pop() : () => {};
 				const refuse = (error) => acknowledge({ ok: false, error: failureFor(socket, error) });
 				if (ctx.settings.rateLimits && waiting >= MAX_WAITING_EVENTS)
 					return refuse(commonRefusals.rate_limited());
 				waiting += 1;
-				turn = turn
+				const handled = turn
 					.then(() => handle(user, check(schema, sent[0])))
 					.then((result) => acknowledge({ ok: true, ...result }), refuse)
-					.finally(() => (waiting -= 1));
+					.finally(() => {
+						waiting -= 1;
+						underWay.delete(handled);
+					});
+				underWay.add(handled);
+				turn = handled;
 			});
 		}
 	});
@@ -86,10 +108,15 @@ export function createRealtime(httpServer, ctx, database) {
 			if (sessions.length > 0) io.in(sessions.map(sessionRoom)).disconnectSockets(true);
 		},
 
-		/** Drops the transports without a goodbye, which tells clients to reconnect elsewhere. */
+		/**
+		 * Finishes the events under way, then drops the transports without a goodbye, which tells
+		 * clients to reconnect elsewhere.
+		 */
 		async close() {
+			isClosing = true;
+			await Promise.all(underWay);
 			io.engine.close();
-			await io.of("/").adapter.close();
+			if (leaveNodes) await leaveNodes();
 		},
 	};
 }

@@ -43,6 +43,14 @@ export async function authenticate(ctx, token) {
 	return { id: user.id, roles: user.roles, session };
 }
 
+/** Those of some sessions that no longer exist. */
+export async function endedAmong(ctx, sessions) {
+	const { rows } = await sql`
+		select unnest(${sessions}::text[]) as session except select token_hash from sessions
+		where token_hash = any(${sessions})`.execute(ctx.db);
+	return rows.map(({ session }) => session);
+}
+
 /** Ends the sessions that a Kysely condition picks, with their sockets on every node. */
 export async function endSessions(ctx, condition) {
 	const ended = await ctx.db
