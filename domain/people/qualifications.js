@@ -6,7 +6,9 @@ export const HEALTH_REMINDER_DAYS = 30;
 export const MAX_EXPERIENCE_MONTHS = 720;
 
 /** Catalogue ids, or the seeker's own words. */
-export const certificateList = setOf(requiredText(50), { max: 20 }).default([]);
+export const certificateEntry = requiredText(50);
+
+export const certificateList = setOf(certificateEntry, { max: 20 }).default([]);
 
 /** What a seeker may say of herself on a profile and on a resume alike. */
 export const qualificationFields = {

@@ -15,6 +15,7 @@ const PERSONAL_ROWS = {
 	savedCandidates: ["seekerId", "ownerId"],
 	talentProfiles: ["userId"],
 	resumes: ["userId"],
+	healthReminders: ["userId"],
 	postViews: ["viewerId"],
 	listingMarks: ["userId"],
 	shops: ["ownerId"],

@@ -1,7 +1,123 @@
+import { DEFAULT_RADIUS_KM } from "@local-part-time-job/domain";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "../../ui";
+import { useMyShops } from "../../../hooks/useShops";
+import { useTalent } from "../../../hooks/useTalent";
+import { useTalentFilters } from "../../../hooks/useTalentFilters";
+import { categoryOptions, radiusOptions } from "../../../utils/options";
+import { Select } from "../../form";
+import { OfferDialog } from "../../people";
+import TalentCard, { seekerIdOf } from "../../people/TalentCard";
+import TalentFilters from "../../people/TalentFilters";
+import WiderRadiusButton from "../../people/WiderRadiusButton";
+import { QueryList, QueryScreen } from "../../shared";
+import { Button, Chips, EmptyState, IconButton, Pills, Screen } from "../../ui";
 
-export default function TalentSearch() {
+function AroundShop({ shops, shop }) {
 	const { t } = useTranslation();
-	return <Screen title={t("common.tabs.Talent")} />;
+	const navigation = useNavigation();
+	const filters = useTalentFilters();
+	const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
+	const [isFiltering, setFiltering] = useState(false);
+	const [offeredTo, setOfferedTo] = useState(null);
+	const talent = useTalent({ shopId: shop.id, radiusKm, ...filters.values });
+	const rowProps = useMemo(() => ({ onOffer: setOfferedTo }), []);
+
+	const top = (
+		<>
+			<Chips
+				scroll
+				label={t("people.fields.categories")}
+				options={categoryOptions()}
+				value={filters.values.category}
+				onChange={(category) => filters.change({ category })}
+			/>
+			<Pills
+				label={t("common.radius")}
+				options={radiusOptions()}
+				value={radiusKm}
+				onChange={setRadiusKm}
+			/>
+		</>
+	);
+	const shopChoice = shops.length > 1 && (
+		<Select
+			label={t("people.search.shop")}
+			options={shops.map(({ id, name }) => ({ value: id, label: name }))}
+			value={shop.id}
+			onChange={(shopId) => navigation.setParams({ shopId })}
+		/>
+	);
+	const empty = (
+		<EmptyState
+			icon="people-outline"
+			title={t("people.search.empty", { km: radiusKm })}
+			hint={t("people.search.emptyHint")}
+		>
+			<WiderRadiusButton radiusKm={radiusKm} onChange={setRadiusKm} />
+			{filters.count > 0 && (
+				<Button kind="link" label={t("people.search.clear")} onPress={filters.clear} />
+			)}
+		</EmptyState>
+	);
+
+	return (
+		<Screen
+			title={t("people.search.title")}
+			top={top}
+			actions={
+				<IconButton
+					icon="options-outline"
+					label={t("people.search.filters")}
+					count={filters.count}
+					onPress={() => setFiltering(true)}
+				/>
+			}
+		>
+			<QueryList
+				query={talent}
+				row={TalentCard}
+				rowProps={rowProps}
+				keyOf={seekerIdOf}
+				header={shopChoice}
+				empty={empty}
+			/>
+			{isFiltering && <TalentFilters filters={filters} onClose={() => setFiltering(false)} />}
+			{offeredTo && (
+				<OfferDialog seekers={[offeredTo]} shopId={shop.id} onClose={() => setOfferedTo(null)} />
+			)}
+		</Screen>
+	);
+}
+
+function NoShop() {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	return (
+		<Screen scroll title={t("people.search.title")}>
+			<EmptyState
+				icon="storefront-outline"
+				title={t("people.search.noShop")}
+				hint={t("people.search.noShopHint")}
+			>
+				<Button
+					label={t("people.search.addShop")}
+					onPress={() => navigation.navigate("ShopEditor")}
+				/>
+			</EmptyState>
+		</Screen>
+	);
+}
+
+export default function TalentSearch({ route }) {
+	const { t } = useTranslation();
+	return (
+		<QueryScreen query={useMyShops()} title={t("people.search.title")}>
+			{(shops) => {
+				const shop = shops.find(({ id }) => id === route.params?.shopId) ?? shops[0];
+				return shop ? <AroundShop shops={shops} shop={shop} /> : <NoShop />;
+			}}
+		</QueryScreen>
+	);
 }

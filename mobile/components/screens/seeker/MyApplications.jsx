@@ -1,7 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Screen } from "../../ui";
+import { useMyApplications } from "../../../hooks/useApplications";
+import { useMyOffers } from "../../../hooks/useOffers";
+import { useTalentProfile } from "../../../hooks/useTalent";
+import MyApplicationCard from "../../people/MyApplicationCard";
+import MyOfferCard from "../../people/MyOfferCard";
+import { QueryList } from "../../shared";
+import { Button, EmptyState, Pills, Screen } from "../../ui";
 
-export default function MyApplications() {
+function Applications() {
 	const { t } = useTranslation();
-	return <Screen title={t("common.tabs.Applications")} />;
+	const navigation = useNavigation();
+	const empty = (
+		<EmptyState
+			icon="document-text-outline"
+			title={t("people.mine.noApplications")}
+			hint={t("people.mine.noApplicationsHint")}
+		>
+			<Button label={t("people.mine.findJobs")} onPress={() => navigation.navigate("Home")} />
+		</EmptyState>
+	);
+	return <QueryList query={useMyApplications()} row={MyApplicationCard} empty={empty} />;
+}
+
+function Offers() {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const { data: profile } = useTalentProfile();
+	const empty = (
+		<EmptyState
+			icon="mail-open-outline"
+			title={t("people.mine.noOffers")}
+			hint={profile?.visible ? t("people.mine.noOffersVisible") : t("people.mine.noOffersHidden")}
+		>
+			<Button
+				label={profile ? t("people.profile.edit") : t("people.profile.create")}
+				onPress={() => navigation.navigate("TalentProfile")}
+			/>
+		</EmptyState>
+	);
+	return <QueryList query={useMyOffers()} row={MyOfferCard} empty={empty} />;
+}
+
+/** The `view` param chooses the list, so that a notice can lead to the offers. */
+export default function MyApplications({ navigation, route }) {
+	const { t } = useTranslation();
+	const view = route.params?.view === "offers" ? "offers" : "applications";
+	const waiting = useMyOffers("sent").data?.length;
+	const offersLabel = waiting
+		? t("people.mine.offersWaiting", { waiting })
+		: t("people.mine.offers");
+	const lists = (
+		<Pills
+			label={t("people.mine.title")}
+			options={[
+				{ value: "applications", label: t("people.mine.applications"), icon: "document-text" },
+				{ value: "offers", label: offersLabel, icon: "mail" },
+			]}
+			value={view}
+			onChange={(chosen) => navigation.setParams({ view: chosen })}
+		/>
+	);
+	return (
+		<Screen title={t("people.mine.title")} top={lists}>
+			{view === "offers" ? <Offers /> : <Applications />}
+		</Screen>
+	);
 }

@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+import { useOpenChat } from "../../hooks/useOpenChat";
+import { Button, IconButton } from "../ui";
+
+/** Opens the chat about an application or offer. `compact` leaves room for other actions. */
+export default function ChatButton({ contextType, contextId, compact }) {
+	const { t } = useTranslation();
+	const chat = useOpenChat();
+	const props = {
+		icon: "chatbubble-outline",
+		label: t("people.chat"),
+		onPress: () => chat.run({ contextType, contextId }),
+	};
+	return compact ? (
+		<IconButton filled disabled={chat.pending} {...props} />
+	) : (
+		<Button grow kind="quiet" busy={chat.pending} {...props} />
+	);
+}

@@ -1,0 +1,48 @@
+import { MAX_EXPERIENCES } from "@local-part-time-job/domain";
+import { useFieldArray } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { categoryOptions } from "../../utils/options";
+import { PickerField, TextField } from "../form";
+import { Button, IconButton, Panel } from "../ui";
+
+/** A resume's past jobs. A new one starts in `category`. */
+export default function ExperienceFields({ form, category = null }) {
+	const { t } = useTranslation();
+	const { fields, append, remove } = useFieldArray({ control: form.control, name: "experiences" });
+	return (
+		<>
+			{fields.map(({ id }, index) => {
+				const title = t("people.resumes.job", { number: index + 1 });
+				const field = (name) => ({
+					form,
+					name: `experiences.${index}.${name}`,
+					label: t(`people.resumes.${name}`),
+				});
+				const removal = (
+					<IconButton
+						icon="trash-outline"
+						tone="secondary"
+						label={t("common.remove", { label: title })}
+						onPress={() => remove(index)}
+					/>
+				);
+				return (
+					<Panel key={id} title={title} icon="briefcase" action={removal}>
+						<TextField {...field("shop")} />
+						<TextField {...field("role")} />
+						<TextField {...field("months")} inputMode="numeric" />
+						<PickerField {...field("category")} optional options={categoryOptions()} />
+					</Panel>
+				);
+			})}
+			{fields.length < MAX_EXPERIENCES && (
+				<Button
+					kind="dashed"
+					icon="add"
+					label={t("people.resumes.addJob")}
+					onPress={() => append({ shop: "", role: "", months: "", category })}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,41 @@
+import { canMoveApplication } from "@local-part-time-job/domain";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { useWithdrawal } from "../../hooks/useApplications";
+import { formatWhen } from "../../utils/format";
+import { Button, Fact } from "../ui";
+import ChatButton from "./ChatButton";
+import MyJobCard from "./MyJobCard";
+
+function MyApplicationCard({ item: application }) {
+	const { t } = useTranslation();
+	const { id, status, post, resume, createdAt } = application;
+	const withdrawal = useWithdrawal(id);
+	const actions = [
+		canMoveApplication(status, "withdrawn") && (
+			<Button
+				key="withdraw"
+				grow
+				kind="quiet"
+				label={t("people.mine.withdraw")}
+				busy={withdrawal.pending}
+				onPress={withdrawal.run}
+			/>
+		),
+		status !== "withdrawn" && !post.deleted && (
+			<ChatButton key="chat" contextType="application" contextId={id} />
+		),
+	];
+	return (
+		<MyJobCard
+			record={application}
+			note={t("people.mine.appliedOn", { when: formatWhen(createdAt) })}
+			changesTitle={t("people.mine.changedSinceApplying")}
+			actions={actions.some(Boolean) && actions}
+		>
+			<Fact icon="document-text-outline">{resume.title}</Fact>
+		</MyJobCard>
+	);
+}
+
+export default memo(MyApplicationCard);

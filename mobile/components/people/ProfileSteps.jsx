@@ -1,0 +1,148 @@
+import { detailsWithin, tradeItems } from "@local-part-time-job/domain";
+import { useController, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { formatMonths } from "../../utils/format";
+import {
+	categoryOptions,
+	optionsOf,
+	periodOptions,
+	radiusOptions,
+	weekdayOptions,
+} from "../../utils/options";
+import { ChipsField, FieldFrame, PillsField, Select, SwitchField, TextField } from "../form";
+import { PointField } from "../map";
+import { Banner, Chips, Panel } from "../ui";
+import QualificationFields from "./QualificationFields";
+
+const EXPERIENCE_MONTHS = [0, 1, 3, 6, 12, 18, 24, 36, 60, 84, 120, 180, 240];
+
+function WorkStep({ form }) {
+	const { t } = useTranslation();
+	const { field, fieldState } = useController({ control: form.control, name: "categories" });
+	const label = t("people.fields.categories");
+
+	function chooseCategories(categories) {
+		field.onChange(categories);
+		for (const [name, kept] of Object.entries(detailsWithin(categories, form.getValues())))
+			form.setValue(name, kept);
+	}
+
+	return (
+		<>
+			<FieldFrame label={label} hint={t("people.profile.categoriesHint")} error={fieldState.error}>
+				<Chips
+					label={label}
+					options={categoryOptions()}
+					value={field.value}
+					onChange={chooseCategories}
+				/>
+			</FieldFrame>
+			<ChipsField
+				form={form}
+				name="periods"
+				label={t("people.fields.periods")}
+				options={periodOptions()}
+			/>
+			<ChipsField
+				form={form}
+				name="availableDays"
+				label={t("people.profile.days")}
+				options={weekdayOptions()}
+			/>
+			<TextField
+				form={form}
+				name="intro"
+				label={t("people.profile.intro")}
+				placeholder={t("people.profile.introPlaceholder")}
+				optional
+				multiline
+				max={300}
+			/>
+		</>
+	);
+}
+
+function ExperienceIn({ form, category }) {
+	const { t } = useTranslation();
+	const { field } = useController({ control: form.control, name: "experienceMonths" });
+	const { [category]: months, ...others } = field.value;
+	const label = t("people.profile.experience", { category: t(`trade.category.${category}`) });
+	const options = [...new Set([...EXPERIENCE_MONTHS, months ?? 0])]
+		.sort((a, b) => a - b)
+		.map((value) => ({
+			value,
+			label: value === 0 ? t("people.profile.noExperience") : formatMonths(value),
+		}));
+	const choose = (value) =>
+		field.onChange(value === null ? others : { ...others, [category]: value });
+	return (
+		<FieldFrame label={label} optional>
+			<Select optional label={label} options={options} value={months} onChange={choose} />
+		</FieldFrame>
+	);
+}
+
+function SkillsStep({ form }) {
+	const { t } = useTranslation();
+	const categories = useWatch({ control: form.control, name: "categories" });
+	if (categories.length === 0) return <Banner message={t("people.profile.chooseCategory")} />;
+	return (
+		<>
+			{categories.map((category) => (
+				<ExperienceIn key={category} form={form} category={category} />
+			))}
+			<ChipsField
+				form={form}
+				name="specialties"
+				label={t("people.fields.specialties")}
+				options={optionsOf("trade.specialty", tradeItems("specialties", categories))}
+			/>
+			<QualificationFields form={form} categories={categories} certificatesName="certificates" />
+		</>
+	);
+}
+
+function PlaceStep({ form }) {
+	const { t } = useTranslation();
+	return (
+		<>
+			<Panel>
+				<SwitchField
+					form={form}
+					name="visible"
+					label={t("people.profile.visible")}
+					hint={t("people.profile.visibleHint")}
+				/>
+			</Panel>
+			<PointField
+				form={form}
+				label={t("people.profile.home")}
+				hint={t("people.profile.homeHint")}
+			/>
+			<PillsField
+				form={form}
+				name="radiusKm"
+				label={t("people.profile.radius")}
+				options={radiusOptions()}
+			/>
+		</>
+	);
+}
+
+export const PROFILE_STEPS = [
+	{ name: "work", Fields: WorkStep, fields: ["categories", "periods", "availableDays", "intro"] },
+	{
+		name: "skills",
+		Fields: SkillsStep,
+		fields: [
+			"experienceMonths",
+			"specialties",
+			"skills",
+			"licences",
+			"vehicles",
+			"certificates",
+			"healthCertificateExpiresOn",
+		],
+	},
+	{ name: "place", Fields: PlaceStep, fields: ["visible", "lat", "lng", "radiusKm"] },
+];

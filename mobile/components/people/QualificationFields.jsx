@@ -1,0 +1,41 @@
+import { HEALTH_REMINDER_DAYS, tradeChoicesOf } from "@local-part-time-job/domain";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { optionsOf } from "../../utils/options";
+import { ChipsField, DateTimeField } from "../form";
+import CertificatesField from "./CertificatesField";
+
+const LABELS = { skills: "trade.skill", licences: "trade.licence", vehicles: "trade.vehicle" };
+
+/** Whatever is already chosen stays on show, so that it can be taken off. */
+function TradeList({ form, name, choices }) {
+	const { t } = useTranslation();
+	const chosen = useWatch({ control: form.control, name });
+	const options = optionsOf(LABELS[name], [...new Set([...choices, ...chosen])]);
+	if (options.length === 0) return null;
+	return (
+		<ChipsField form={form} name={name} label={t(`people.fields.${name}`)} options={options} />
+	);
+}
+
+/** The fields that a profile and a resume share, offering what suits `categories`. */
+export default function QualificationFields({ form, categories, certificatesName }) {
+	const { t } = useTranslation();
+	const choices = tradeChoicesOf(categories);
+	return (
+		<>
+			{Object.keys(LABELS).map((name) => (
+				<TradeList key={name} form={form} name={name} choices={choices[name]} />
+			))}
+			<CertificatesField form={form} name={certificatesName} categories={categories} />
+			<DateTimeField
+				form={form}
+				name="healthCertificateExpiresOn"
+				mode="date"
+				optional
+				label={t("people.health.label")}
+				hint={t("people.health.hint", { days: HEALTH_REMINDER_DAYS })}
+			/>
+		</>
+	);
+}

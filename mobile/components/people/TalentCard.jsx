@@ -1,0 +1,48 @@
+import { CATALOGUE } from "@local-part-time-job/domain";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { STATUS_HUES } from "../../utils/peopleText";
+import { Badge, Button, Stack } from "../ui";
+import CandidateCard from "./CandidateCard";
+import ProfileDetails from "./ProfileDetails";
+
+export const seekerIdOf = (talent) => talent.seekerId;
+
+/** A visible profile, from a search or a post's matches. Without `onOffer` it is only to read. */
+function TalentCard({ item: talent, onOffer }) {
+	const { t } = useTranslation();
+	const { applicationStatus, offerStatus } = talent;
+	const badges = (applicationStatus || offerStatus) && (
+		<Stack row wrap gap="xs">
+			{applicationStatus && (
+				<Badge label={t("people.recommended.applied")} hue={STATUS_HUES[applicationStatus]} />
+			)}
+			{offerStatus && (
+				<Badge
+					label={t("people.recommended.offered", { status: t(`people.status.${offerStatus}`) })}
+					hue={STATUS_HUES[offerStatus]}
+				/>
+			)}
+		</Stack>
+	);
+	const offer = onOffer && !offerStatus && (
+		<Button
+			grow
+			icon="paper-plane"
+			label={t("people.offer.action")}
+			onPress={() => onOffer(talent)}
+		/>
+	);
+	return (
+		<CandidateCard
+			candidate={talent}
+			hue={CATALOGUE[talent.categories[0]].hue}
+			badges={badges}
+			actions={offer}
+		>
+			<ProfileDetails profile={talent} />
+		</CandidateCard>
+	);
+}
+
+export default memo(TalentCard);

@@ -1,0 +1,64 @@
+import { tradeItems } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { formatMonths } from "../../utils/format";
+import { optionsOf, periodOptions } from "../../utils/options";
+import { FieldFrame } from "../form";
+import { Button, Chips, Dialog, SwitchRow } from "../ui";
+
+const LEAST_MONTHS = [3, 6, 12, 24, 36, 60];
+
+/** The finer filters of Talent search. The list behind it follows each change. */
+export default function TalentFilters({ filters, onClose }) {
+	const { t } = useTranslation();
+	const { values, change, clear } = filters;
+	const categories = values.category.length > 0 ? values.category : undefined;
+
+	const chips = (name, label, options, { single, hint } = {}) => (
+		<FieldFrame label={label} hint={hint}>
+			<Chips
+				{...{ label, options, single }}
+				value={values[name]}
+				onChange={(value) => change({ [name]: value })}
+			/>
+		</FieldFrame>
+	);
+	const certificates = tradeItems("certificates", categories);
+	const footer = (
+		<>
+			<Button kind="quiet" label={t("people.search.clear")} onPress={clear} />
+			<Button grow label={t("common.done")} onPress={onClose} />
+		</>
+	);
+
+	return (
+		<Dialog sheet title={t("people.search.filters")} onClose={onClose} footer={footer}>
+			{chips("period", t("people.fields.periods"), periodOptions())}
+			{chips(
+				"specialty",
+				t("people.fields.specialties"),
+				optionsOf("trade.specialty", tradeItems("specialties", values.category)),
+				{ hint: categories ? undefined : t("people.search.specialtyHint") },
+			)}
+			{chips(
+				"minExperienceMonths",
+				t("people.search.experience"),
+				LEAST_MONTHS.map((value) => ({
+					value,
+					label: t("people.search.atLeast", { span: formatMonths(value) }),
+				})),
+				{ single: true },
+			)}
+			<SwitchRow
+				label={t("people.search.health")}
+				value={values.healthCertificate}
+				onChange={(isOn) => change({ healthCertificate: isOn || null })}
+			/>
+			{certificates.length > 0 &&
+				chips(
+					"certificate",
+					t("people.fields.certificates"),
+					optionsOf("trade.certificate", certificates),
+				)}
+		</Dialog>
+	);
+}

@@ -1,0 +1,97 @@
+import { applySchemaFor, MAX_RESUMES } from "@local-part-time-job/domain";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { usePost } from "../../../hooks/usePosts";
+import { useResumes } from "../../../hooks/useResumes";
+import { useSchemaForm } from "../../../hooks/useSchemaForm";
+import { applyToPost } from "../../../services/applicationService";
+import { FormScreen, SwitchField, TextField } from "../../form";
+import PostTerms from "../../people/PostTerms";
+import ResumeChoices from "../../people/ResumeChoices";
+import { QueryScreen } from "../../shared";
+import { Button, EmptyState, Panel, Screen, Text } from "../../ui";
+
+function ApplyForm({ post, resumes, onCreateResume }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const latestId = resumes[0].id;
+	const form = useSchemaForm({
+		schema: applySchemaFor(post),
+		defaultValues: { resumeId: latestId, note: "", confirmsAdult: false },
+		save: (answers) => applyToPost(post.id, answers),
+		success: t("people.apply.sent"),
+		onDone: navigation.goBack,
+	});
+	// A resume written from this screen is the one that she means to send.
+	const { setValue } = form;
+	useEffect(() => setValue("resumeId", latestId), [setValue, latestId]);
+
+	return (
+		<FormScreen form={form} title={t("people.apply.title")} submitLabel={t("people.apply.submit")}>
+			<Panel>
+				<PostTerms post={post} />
+				{post.adultsOnly && (
+					<SwitchField
+						checkbox
+						form={form}
+						name="confirmsAdult"
+						label={t("people.apply.adult")}
+						hint={t("people.apply.adultHint")}
+					/>
+				)}
+			</Panel>
+			<ResumeChoices form={form} resumes={resumes} />
+			{resumes.length < MAX_RESUMES && (
+				<Button kind="dashed" icon="add" label={t("people.resumes.new")} onPress={onCreateResume} />
+			)}
+			<TextField
+				form={form}
+				name="note"
+				label={t("people.apply.note")}
+				placeholder={t("people.apply.notePlaceholder")}
+				optional
+				multiline
+				max={500}
+			/>
+			<Text variant="caption" tone="secondary">
+				{t("people.apply.consent", { shop: post.shopName })}
+			</Text>
+		</FormScreen>
+	);
+}
+
+export default function Apply({ navigation, route }) {
+	const { t } = useTranslation();
+	const postQuery = usePost(route.params.id);
+	const resumesQuery = useResumes();
+	const title = t("people.apply.title");
+	const createResume = () => navigation.navigate("ResumeEditor");
+
+	const noResume = (
+		<Screen scroll title={title}>
+			<EmptyState
+				icon="document-text-outline"
+				title={t("people.apply.needResume")}
+				hint={t("people.apply.needResumeHint")}
+			>
+				<Button label={t("people.resumes.create")} onPress={createResume} />
+			</EmptyState>
+		</Screen>
+	);
+	return (
+		<QueryScreen query={postQuery} title={title}>
+			{(post) => (
+				<QueryScreen query={resumesQuery} title={title}>
+					{(resumes) =>
+						resumes.length > 0 ? (
+							<ApplyForm post={post} resumes={resumes} onCreateResume={createResume} />
+						) : (
+							noResume
+						)
+					}
+				</QueryScreen>
+			)}
+		</QueryScreen>
+	);
+}

@@ -1,0 +1,34 @@
+import { MAX_RESUMES } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { useResumes } from "../../../hooks/useResumes";
+import ResumeCard from "../../people/ResumeCard";
+import { QueryList } from "../../shared";
+import { Banner, Button, EmptyState, Fab, Screen } from "../../ui";
+
+export default function Resumes({ navigation }) {
+	const { t } = useTranslation();
+	const resumes = useResumes();
+	const held = resumes.data?.length ?? 0;
+	const isFull = held >= MAX_RESUMES;
+	const create = () => navigation.navigate("ResumeEditor");
+	const empty = (
+		<EmptyState
+			icon="document-text-outline"
+			title={t("people.resumes.empty")}
+			hint={t("people.resumes.emptyHint")}
+		>
+			<Button label={t("people.resumes.create")} onPress={create} />
+		</EmptyState>
+	);
+	return (
+		<Screen title={t("people.resumes.title")}>
+			<QueryList
+				query={resumes}
+				row={ResumeCard}
+				header={isFull && <Banner message={t("people.resumes.full", { most: MAX_RESUMES })} />}
+				empty={empty}
+			/>
+			{held > 0 && !isFull && <Fab label={t("people.resumes.new")} onPress={create} />}
+		</Screen>
+	);
+}

@@ -1,0 +1,36 @@
+import { tradeItems } from "@local-part-time-job/domain";
+import { useState } from "react";
+
+const NONE = {
+	category: [],
+	period: [],
+	specialty: [],
+	certificate: [],
+	minExperienceMonths: null,
+	healthCertificate: null,
+};
+
+/** A filter that the chosen categories no longer offer would go on filtering unseen. */
+function stillOffered(values) {
+	const specialties = tradeItems("specialties", values.category);
+	const certificates = tradeItems(
+		"certificates",
+		values.category.length > 0 ? values.category : undefined,
+	);
+	return {
+		...values,
+		specialty: values.specialty.filter((item) => specialties.includes(item)),
+		certificate: values.certificate.filter((item) => certificates.includes(item)),
+	};
+}
+
+/** Talent search's filters. `count` is how many values are chosen. */
+export function useTalentFilters() {
+	const [values, setValues] = useState(NONE);
+	return {
+		values,
+		count: Object.values(values).flat().filter(Boolean).length,
+		change: (changes) => setValues((before) => stillOffered({ ...before, ...changes })),
+		clear: () => setValues(NONE),
+	};
+}
