@@ -1,9 +1,18 @@
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { ApplicationSummary } from "../people";
 import PinnedJob from "./PinnedJob";
 
 /** What the chat is about. It gives its room to the messages while the keyboard is up. */
 export default function SubjectCard({ thread }) {
 	const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
-	if (isTyping || thread.contextType === "premises") return null;
-	return <PinnedJob thread={thread} />;
+	const { contextType, contextId } = thread;
+	if (isTyping || contextType === "premises") return null;
+
+	const hasResume = contextType === "application";
+	return (
+		<>
+			<PinnedJob thread={thread} brief={hasResume} />
+			{hasResume && <ApplicationSummary id={contextId} />}
+		</>
+	);
 }
