@@ -42,10 +42,10 @@ function Offers() {
 	return <QueryList query={useMyOffers()} row={MyOfferCard} empty={empty} />;
 }
 
-/** The `view` param chooses the list, so that a notice can lead to the offers. */
+/** The `list` param chooses the list, so that a notice can lead to the offers. */
 export default function MyApplications({ navigation, route }) {
 	const { t } = useTranslation();
-	const view = route.params?.view === "offers" ? "offers" : "applications";
+	const list = route.params?.list === "offers" ? "offers" : "applications";
 	const waiting = useMyOffers("sent").data?.length;
 	const offersLabel = waiting
 		? t("people.mine.offersWaiting", { waiting })
@@ -57,13 +57,13 @@ export default function MyApplications({ navigation, route }) {
 				{ value: "applications", label: t("people.mine.applications"), icon: "document-text" },
 				{ value: "offers", label: offersLabel, icon: "mail" },
 			]}
-			value={view}
-			onChange={(chosen) => navigation.setParams({ view: chosen })}
+			value={list}
+			onChange={(chosen) => navigation.setParams({ list: chosen })}
 		/>
 	);
 	return (
 		<Screen title={t("people.mine.title")} top={lists}>
-			{view === "offers" ? <Offers /> : <Applications />}
+			{list === "offers" ? <Offers /> : <Applications />}
 		</Screen>
 	);
 }

@@ -1,0 +1,266 @@
+import { addDays, koreanDate } from "@local-part-time-job/domain";
+import { hiringScene } from "../../testing/hiringScene";
+import {
+	agree,
+	makeResume,
+	openApp,
+	pick,
+	pickDateTime,
+	screen,
+	see,
+	seeGone,
+	signUp,
+	tap,
+	tapTab,
+	type,
+	waitFor,
+	within,
+} from "./support/app";
+
+const hiringShop = (fields) => hiringScene({ signUp }, fields);
+
+const cardOf = (testID, text) =>
+	waitFor(() => {
+		const card = screen.getAllByTestId(testID).find((one) => within(one).queryByText(text));
+		expect(card).toBeDefined();
+		return within(card);
+	});
+
+const seeNames = (...names) =>
+	waitFor(() =>
+		expect(screen.queryAllByText(/^(Mina|Junho|Sora)$/).map((name) => name.props.children)).toEqual(
+			names,
+		),
+	);
+
+test("acceptance 4 and 5: applying takes three taps, reaches the owner, and happens once", async () => {
+	const { owner, post, ...scene } = await hiringShop();
+	const seeker = await scene.seeker("Mina");
+	await makeResume(seeker);
+
+	await openApp({ as: seeker, at: scene.place });
+	await tap(new RegExp(post.title));
+	await tap("Apply");
+	await tap("Send application");
+	await tap("Applied");
+	await see("You have already applied to this job.");
+
+	await openApp({ as: seeker, path: `apply/${post.id}` });
+	await tap("Send application");
+	await see("You have already applied to this job.");
+	await tap("Back");
+	await tapTab("Applications");
+	await see("Submitted");
+	expect(await seeker.getAll("/me/applications")).toHaveLength(1);
+
+	await openApp({ as: owner, path: `applicants/${post.id}` });
+	await see("No visible profile, so no score or distance.");
+	await tap("Open resume: 카페 경력 이력서");
+	await see("Mina's resume");
+	await see("예전 카페 · 바리스타 · 1 yr 2 mo");
+});
+
+test("with no resume she writes one, comes back, confirms her age and applies; then edits and deletes it", async () => {
+	const { post, ...scene } = await hiringShop({ adultsOnly: true });
+	const seeker = await scene.seeker("Mina");
+	await openApp({ as: seeker, path: `apply/${post.id}` });
+	await tap("Create a resume");
+	await type("Resume title", "Weekend barista");
+	await tap("Add experience");
+	await type("Shop", "Hill Roasters");
+	await type("Role", "Barista");
+	await type("Months worked", "a year");
+	await tap("Save");
+	await see("Enter a number.");
+	await type("Months worked", "１２");
+	await tap("Add another certificate");
+	await type("Certificate name", "한식 조리 기능사");
+	await tap("Add");
+	await tap("Save");
+
+	await type("Note to the owner", "I can start now");
+	await tap("Send application");
+	await see(/Please confirm that you are one/);
+	await tap("I am an adult");
+	await tap("Send application");
+	await see("Application sent.");
+	expect(await seeker.getAll("/me/applications")).toMatchObject([
+		{
+			note: "I can start now",
+			resume: { experiences: [{ months: 12 }], certifications: ["korean_cook"] },
+		},
+	]);
+
+	await openApp({ as: seeker, path: "resumes" });
+	await tap("Edit");
+	await type("Resume title", "Any shift");
+	await tap("Remove Job 1");
+	await tap("Save");
+	await see("No experience yet · 1 certificate");
+	await see("Any shift");
+	await tap("Delete");
+	await agree();
+	await see("No resumes yet");
+});
+
+test("a profile keeps what still applies when its categories change, and only a rounded home", async () => {
+	const seeker = await signUp("seeker");
+	const expiresOn = addDays(koreanDate(Date.now()), 100);
+	await openApp({ as: seeker, at: { lat: 37.4991, lng: 127.0312 }, path: "talent-profile" });
+	for (const choice of ["Café", "Delivery", "Sat", "Next", "Barista", "Moped licence"])
+		await tap(choice);
+	await pick("Café experience", 12);
+	await pickDateTime("Health certificate expiry", expiresOn);
+	for (const choice of ["Next", "Visible to owners", "5 km", "Use my location"]) await tap(choice);
+	await screen.findByTestId("map");
+	await tap("Save");
+	await see("Choose at least 1.");
+	for (const choice of ["Long-term", "Delivery", /Step 3/, "Save"]) await tap(choice);
+	await see("Saved. Owners nearby can now find you.");
+
+	expect(await seeker.get("/me/profile")).toMatchObject({
+		categories: ["cafe"],
+		specialties: ["barista"],
+		licences: [],
+		experienceMonths: { cafe: 12 },
+		healthCertificateExpiresOn: expiresOn,
+		availableDays: [6],
+		radiusKm: 5,
+		lat: 37.5,
+		lng: 127.03,
+	});
+});
+
+test("her list shows changed and closed jobs, and she can withdraw and decline", async () => {
+	const { owner, post, ...scene } = await hiringShop();
+	const gone = await scene.anotherPost({ title: "Gone" });
+	const seeker = await scene.seeker("Mina", {});
+	await scene.apply(seeker);
+	await scene.apply(seeker, { to: gone });
+	await scene.offer(seeker);
+	await owner.put(`/posts/${post.id}`, { hourlyWage: 14_000 });
+	await owner.delete(`/posts/${gone.id}`);
+
+	await openApp({ as: seeker, path: "applications" });
+	await see(/Changed since you applied\s₩15,000 → ₩14,000/);
+	expect((await cardOf("my job", "Gone")).getByText("Closed")).toBeOnTheScreen();
+	await tap("Withdraw", await cardOf("my job", post.title));
+	await agree();
+	await see("Withdrawn");
+	await tap("Offers (1)");
+	await tap("Decline");
+	await agree();
+	await see("Declined");
+});
+
+test("acceptance 7 and 8: the visible match is offered the job, accepts, and is hired", async () => {
+	const { owner, post, ...scene } = await hiringShop();
+	const mina = await scene.seeker("Mina", {});
+	await scene.seeker("Junho", { visible: false });
+
+	await openApp({ as: owner, path: `recommended/${post.id}` });
+	await seeNames("Mina");
+	await screen.findByLabelText("Score 93 of 100. Category 40, period 25, distance 13, days 15");
+	await see("about 1.1 km");
+	await tap("Offer");
+	await type("Message", "Join us?");
+	await tap("Send offer");
+	await see("Offer: Awaiting reply");
+
+	await openApp({ as: mina, path: "applications?list=offers" });
+	await see("Join us?");
+	await tap("Accept");
+	await see("Offer accepted. Say hello to the owner.");
+	const [{ status, threadId }] = await mina.getAll("/me/offers");
+	expect(status).toBe("accepted");
+	for (const party of [mina, owner])
+		expect(await party.getAll("/threads")).toMatchObject([{ id: threadId }]);
+
+	await openApp({ as: owner, path: `applicants/${post.id}` });
+	await see("Accepted");
+	await tap("Hire");
+	await see("Every place is filled");
+	await agree();
+	await see("Closed");
+	await tap("Offers sent");
+	await tap("Undo");
+	await see("0 of 1 hired");
+});
+
+test("an owner sorts, reviews, rejects, undoes, hires and chats", async () => {
+	const { owner, post, ...scene } = await hiringShop({
+		headcount: 2,
+		requiredCertificates: ["baker"],
+	});
+	const mina = await scene.seeker("Mina", { certificates: ["baker"] }, 2000);
+	await scene.apply(mina);
+	await scene.apply(await scene.seeker("Junho", {}, 0));
+	await scene.apply(await scene.seeker("Sora", { categories: ["hall"] }));
+
+	await openApp({ as: owner, path: `applicants/${post.id}` });
+	await seeNames("Sora", "Junho", "Mina");
+	await screen.findByLabelText("Another category: Missing");
+	await tap("Top score");
+	await seeNames("Junho", "Mina", "Sora");
+	await tap("Best fit");
+	await seeNames("Mina", "Junho", "Sora");
+
+	const card = await cardOf("candidate", "Mina");
+	expect(card.getByLabelText("Craftsman Baker: Met")).toBeOnTheScreen();
+	for (const [action, status] of [
+		["Mark reviewed", "Reviewed"],
+		["Reject", "Rejected"],
+		["Undo", "Reviewed"],
+		["Hire", "Hired"],
+	]) {
+		await tap(action, card);
+		await card.findByText(status);
+	}
+	await see("1 of 2 hired");
+	expect(screen.queryByText("Every place is filled")).toBeNull();
+	await tap("Hired 1");
+	await seeNames("Mina");
+	await tap("Chat");
+	await waitFor(async () =>
+		expect(await mina.getAll("/threads")).toMatchObject([{ contextType: "application" }]),
+	);
+});
+
+test("with no matches the owner goes on to Talent search, filters it, offers and blocks", async () => {
+	const { owner, post, ...scene } = await hiringShop();
+	const other = { categories: ["cook"], periods: ["short"] };
+	const mina = await scene.seeker(
+		"Mina",
+		{
+			...other,
+			specialties: ["grill"],
+			certificates: ["korean_cook"],
+			experienceMonths: { cook: 24 },
+		},
+		4000,
+	);
+	await scene.seeker("Junho", other);
+
+	await openApp({ as: owner, path: `recommended/${post.id}` });
+	await tap("Widen to 5 km");
+	await see("No matches within 5 km");
+	await tap("Talent search");
+	await seeNames("Junho");
+	await tap("5 km");
+	await seeNames("Junho", "Mina");
+	for (const choice of ["Cook", "Filters", "Grill", "1 yr+", "Craftsman Cook, Korean food", "Done"])
+		await tap(choice);
+	await seeNames("Mina");
+
+	await tap("Offer");
+	await tap("Send offer");
+	await see("Offer sent.");
+	expect(await mina.getAll("/me/offers")).toMatchObject([{ jobPostId: post.id }]);
+
+	await tap(/Report or block/);
+	await tap("Block");
+	await agree();
+	await seeGone("Mina");
+	await tap("Clear filters");
+	await seeNames("Junho");
+});
