@@ -1,2 +1,63 @@
-create index on posts (band, lng, category, period) include (lat, created_at, id, owner_id, closes_at) where status = 'open';
-create index on talent_profiles (band, lng) where visible;
+-- What job search and matching read. docs/performance.md explains the design.
+
+-- One bit for each category, period and weekday. posts/searchTraits.js numbers them alike.
+create function trait_bits(categories text[], periods text[], days smallint[]) returns int
+language sql immutable parallel safe
+return ('restaurant' = any(categories))::int
+	+ (('kitchen_chef' = any(categories))::int << 1)
+	+ (('cook' = any(categories))::int << 2)
+	+ (('hall' = any(categories))::int << 3)
+	+ (('cafe' = any(categories))::int << 4)
+	+ (('delivery' = any(categories))::int << 5)
+	+ (('other' = any(categories))::int << 6)
+	+ (('long' = any(periods))::int << 7)
+	+ (('short' = any(periods))::int << 8)
+	+ (('same_day' = any(periods))::int << 9)
+	+ ((0 = any(days))::int << 10)
+	+ ((1 = any(days))::int << 11)
+	+ ((2 = any(days))::int << 12)
+	+ ((3 = any(days))::int << 13)
+	+ ((4 = any(days))::int << 14)
+	+ ((5 = any(days))::int << 15)
+	+ ((6 = any(days))::int << 16);
+
+-- A post also has a bit for the part of the day in which it starts, and one if it shuns beginners.
+alter table posts add traits int generated always as (
+	trait_bits(array[category], array[period], weekdays)
+	+ case
+		when start_time >= '05:00' and start_time < '11:00' then 1 << 17
+		when start_time >= '11:00' and start_time < '17:00' then 1 << 18
+		when start_time >= '17:00' and start_time < '22:00' then 1 << 19
+		else 1 << 20
+	end
+	+ ((not beginners_welcome)::int << 21)
+) stored;
+
+-- Each index holds every column that a search tests or sorts by, so candidates cost no table reads.
+create index posts_near on posts (band, lng, lat)
+	include (traits, hourly_wage, closes_at, created_at, id, owner_id, specialty, category, shop_id)
+	where status = 'open';
+
+-- These lead with a lane, so that a narrow filter reads only the posts that may pass it.
+-- 1023 keeps the category and period bits, and 130944 the period and weekday bits.
+create index posts_near_by_kind on posts ((traits & 1023), (floor(lat * 100)::int), lng, lat)
+	include (traits, hourly_wage, closes_at, created_at, id, owner_id, specialty)
+	where status = 'open';
+create index posts_near_by_week on posts ((traits & 130944), (floor(lat * 100)::int), lng, lat)
+	include (traits, hourly_wage, closes_at, created_at, id, owner_id, specialty)
+	where status = 'open';
+create index posts_near_by_wage on posts (least(hourly_wage / 1000, 30), (floor(lat * 100)::int), lng, lat)
+	include (traits, hourly_wage, closes_at, created_at, id, owner_id, specialty)
+	where status = 'open';
+create index posts_near_by_specialty on posts (specialty, (floor(lat * 100)::int), lng, lat)
+	include (traits, hourly_wage, closes_at, created_at, id, owner_id)
+	where status = 'open' and specialty is not null;
+
+alter table talent_profiles add traits int generated always as (
+	trait_bits(categories, periods, available_days)
+) stored;
+
+create index profiles_near on talent_profiles (band, lng) where visible;
+create index profiles_near_by_radius on talent_profiles (radius_km, (floor(lat * 100)::int), lng, lat)
+	include (traits, user_id)
+	where visible;

@@ -1,15 +1,19 @@
 // Lists by distance, exact and without a spatial extension. Each table keeps a latitude `band`
 // beside `lng` in a B-tree, and a search reads growing rings until its page is full.
+//
+// A `source` says what to search: `{ table, key = "id", where, bandsPerDegree, box }`. `where` is
+// a condition on that table alone, run on every candidate. `box`, from `inLanes`, picks another index.
 import { EARTH_RADIUS_M, id, reachInDegrees } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { z } from "zod";
 import { prepared } from "./database/prepared.js";
 import { cursorTime, readCursor, toPage } from "./paging.js";
 
-const FIRST_RING_M = 60;
-const RING_GROWTH = 3;
+const FIRST_RING_M = 50;
+const RING_GROWTH = 2.5;
 const BANDS_PER_DEGREE = 1000;
-const MOST_PINNED = 2000;
+const LANE_BANDS_PER_DEGREE = 100;
+const MOST_PINNED = 20_000;
 
 const position = z.tuple([z.number().min(0).max(1e8), cursorTime, id]);
 const BEFORE_ALL = [-1, new Date(0), "00000000-0000-0000-0000-000000000000"];
@@ -22,61 +26,109 @@ export function distanceSql(table, origin) {
 		+ cos(radians(${origin.lat}::float8)) * cos(radians(${lat})) * sin(radians(${lng} - ${origin.lng}::float8) / 2) ^ 2)))`;
 }
 
-function boxAround(origin, metres, bandsPerDegree) {
-	const reach = reachInDegrees(origin, metres);
-	return {
-		south: Math.floor((origin.lat - reach.lat) * bandsPerDegree),
-		north: Math.floor((origin.lat + reach.lat) * bandsPerDegree),
-		west: origin.lng - reach.lng,
-		east: origin.lng + reach.lng,
-	};
+/** The SQL types of what `circleAround` gives. */
+export const AREA_PARAMETERS = {
+	lat: "float8",
+	lng: "float8",
+	radiusM: "float8",
+	latPerM: "float8",
+	lngPerM: "float8",
+};
+
+/** An area, with degrees a metre that make a box hold any circle up to its radius. */
+export function circleAround({ lat, lng, radiusKm }) {
+	const radiusM = radiusKm * 1000;
+	const reach = reachInDegrees({ lat, lng }, radiusM);
+	// The margin keeps rounding from cutting off the edge of a small ring.
+	const perMetre = (degrees) => (degrees / radiusM) * 1.000001;
+	return { lat, lng, radiusM, latPerM: perMetre(reach.lat), lngPerM: perMetre(reach.lng) };
 }
 
-const inBox = (table, { south, north, west, east }) => sql`
-	${sql.ref(`${table}.band`)} = any(array(select generate_series(${south}::int, ${north}::int)))
-	and ${sql.ref(`${table}.lng`)} between ${west} and ${east}`;
+/** The sides of the box that holds the first `metres` of a circle. */
+export const boxOf = ({ lat, lng, latPerM, lngPerM }, metres) => ({
+	south: sql`(${lat} - ${latPerM}::float8 * ${metres})`,
+	north: sql`(${lat} + ${latPerM}::float8 * ${metres})`,
+	west: sql`(${lng} - ${lngPerM}::float8 * ${metres})`,
+	east: sql`(${lng} + ${lngPerM}::float8 * ${metres})`,
+});
 
-/** A condition, served by the band index: the row lies in the circle, edge included. */
-export function withinRadius(table, area, bandsPerDegree = BANDS_PER_DEGREE) {
-	const metres = area.radiusKm * 1000;
-	return sql`(${inBox(table, boxAround(area, metres, bandsPerDegree))} and ${distanceSql(table, area)} <= ${metres})`;
+function inBands(table, band, perDegree, { south, north, west, east }) {
+	const bandOf = (lat) => sql`floor(${lat} * ${sql.lit(perDegree)})::int`;
+	const column = (name) => sql.ref(`${table}.${name}`);
+	return sql`${band ?? bandOf(column("lat"))} = any(array(select generate_series(${bandOf(south)}, ${bandOf(north)})))
+		and ${column("lng")} between ${west} and ${east} and ${column("lat")} between ${south} and ${north}`;
 }
 
-function ringsFrom(area, startM, bandsPerDegree) {
-	const radiusM = area.radiusKm * 1000;
-	const rings = [];
-	for (let inside = -1, width = FIRST_RING_M; inside < radiusM; width *= RING_GROWTH) {
-		const outside = Math.min(radiusM, Math.max(0, startM) + width);
-		rings.push({ inside, outside, ...boxAround(area, outside, bandsPerDegree) });
-		inside = outside;
-	}
-	return rings;
+/** The `box` of an index on `(key, floor(lat * 100)::int, lng)`, read in the lanes listed. */
+export const inLanes = (key, lanes) => (table, sides) =>
+	sql`${key} = any(${lanes}) and ${inBands(table, null, LANE_BANDS_PER_DEGREE, sides)}`;
+
+const inBox = ({ table, box, bandsPerDegree = BANDS_PER_DEGREE }, sides) =>
+	box?.(table, sides) ?? inBands(table, sql.ref(`${table}.band`), bandsPerDegree, sides);
+
+/** A condition, served by the source's index: the row lies in the circle, edge included. */
+export const inCircle = (circle, source) => sql`(
+	${inBox(source, boxOf(circle, circle.radiusM))}
+	and ${distanceSql(source.table, circle)} <= ${circle.radiusM})`;
+
+export const withinRadius = (table, area, bandsPerDegree) =>
+	inCircle(circleAround(area), { table, bandsPerDegree });
+
+/** The SQL types of what `pageValues` and `pinValues` give. */
+export const PAGE_PARAMETERS = {
+	...AREA_PARAMETERS,
+	rings: "float8[]",
+	afterM: "float8",
+	afterTime: "timestamptz",
+	afterKey: "uuid",
+	count: "int",
+};
+
+function valuesAfter(area, [afterM, afterTime, afterKey], count) {
+	const circle = circleAround(area);
+	// Every ring reads the disc inside it again, so those of a late page start wider.
+	const first = Math.max(FIRST_RING_M, afterM / 8);
+	const rings = [-1];
+	for (let width = first; rings.at(-1) < circle.radiusM; width *= RING_GROWTH)
+		rings.push(Math.min(circle.radiusM, Math.max(0, afterM) + width));
+	return Object.assign(circle, {
+		rings: `{${rings}}`,
+		afterM,
+		afterTime: afterTime.toISOString(),
+		afterKey,
+		count,
+	});
 }
 
-const RING = Object.fromEntries(
-	["south", "north", "west", "east"].map((side) => [side, sql.ref(`ring.${side}`)]),
-);
+/** What `nearest` needs for the page that `{ lat, lng, radiusKm, cursor, limit }` asks for. */
+export const pageValues = (query) =>
+	valuesAfter(
+		query,
+		query.cursor ? readCursor(query.cursor, position) : BEFORE_ALL,
+		query.limit + 1,
+	);
 
-/** A subquery: the `count` nearest rows after a cursor's position, in order. */
-function nearest(
-	area,
-	[afterM, afterTime, afterKey],
-	count,
-	{ table, key = "id", where, bandsPerDegree = BANDS_PER_DEGREE },
-) {
-	const rings = JSON.stringify(ringsFrom(area, afterM, bandsPerDegree));
-	// As a subquery the limit is hidden from the planner, which then keeps one plan for all calls.
+export const pinValues = (area) => valuesAfter(area, BEFORE_ALL, MOST_PINNED + 1);
+
+/** A subquery of the nearest rows by distance, then newest, then id: `key, time, distance`. */
+export function nearest(values, source, columns = sql``) {
+	const { table, key = "id", where } = source;
+	const { rings, afterM, afterTime, afterKey, count } = values;
+	// In subqueries, values are hidden from the planner, which then keeps one plan for all calls.
 	const wanted = sql`(select ${count}::int)`;
 
 	// The lateral join visits rings in order, and the outer limit stops it once the page is full.
 	return sql`(
-		select hit.* from json_to_recordset(${rings}::json)
-			as ring(inside float8, outside float8, south int, north int, west float8, east float8)
+		select hit.* from (
+			select edges[step - 1] as inside, edges[step] as outside
+			from (select ${rings}::float8[] as edges offset 0) given, generate_series(2, cardinality(edges)) step offset 0
+		) ring
 		cross join lateral (
 			select * from (
 				select ${sql.ref(`${table}.${key}`)} as key, ${sql.ref(`${table}.createdAt`)} as time,
-					lat, lng, ${distanceSql(table, area)} as distance
-				from ${sql.table(table)} where ${inBox(table, RING)} and (${where}) offset 0
+					${distanceSql(table, values)} as distance ${columns}
+				from ${sql.table(table)}
+				where ${inBox(source, boxOf(values, sql`ring.outside`))} and (${where}) offset 0
 			) candidate
 			where distance > ring.inside and distance <= ring.outside
 				and (distance, ${afterTime}::timestamptz, key) > (${afterM}::float8, time, ${afterKey}::uuid)
@@ -85,22 +137,14 @@ function nearest(
 }
 
 /**
- * One page of a table's rows by distance, then newest, then id. Items gain `distanceM`.
- *
- * - `query`: `{ lat, lng, radiusKm, cursor, limit }`
- * - `where`: an SQL condition on `table` alone. It runs on every candidate, and is prepared.
- * - `rows`: a select from `table`, with any joins, which runs only for the page.
+ * One page of a source's rows, each with `distanceM`. `rows` is a select from its table, with any
+ * joins, which runs only for the page.
  */
 export async function findNearby(ctx, query, { rows, present = (row) => row, ...source }) {
-	const after = query.cursor ? readCursor(query.cursor, position) : BEFORE_ALL;
 	const { table, key = "id" } = source;
-	const near = nearest(query, after, query.limit + 1, source);
+	const near = nearest(pageValues(query), source);
 	const page = rows
-		.innerJoin(
-			sql`(select key, time, distance from ${near} hit)`.as("near"),
-			"near.key",
-			`${table}.${key}`,
-		)
+		.innerJoin(near.as("near"), "near.key", `${table}.${key}`)
 		.select(["near.distance as distanceM", "near.time as nearTime", "near.key as nearKey"])
 		.orderBy("near.distance")
 		.orderBy("near.time", "desc")
@@ -114,17 +158,33 @@ export async function findNearby(ctx, query, { rows, present = (row) => row, ...
 	);
 }
 
-/**
- * A list's map: `{ pins: [[lat, lng, count], …], truncated }`, one pin per distinct point, nearest
- * first. Only the nearest rows are pinned, and `truncated` says that more lie beyond them.
- * `source` is the `{ table, key, where }` of `findNearby`.
- */
-export async function findPins(ctx, area, source) {
-	const { rows } = await prepared(sql`
-		select lat, lng, count(*) from ${nearest(area, BEFORE_ALL, MOST_PINNED + 1, source)} near
-		group by lat, lng order by min(distance)`).execute(ctx.db);
+/** The page's JSON text, from rows whose `item` is JSON with `distanceM`, `createdAt` and `id`. */
+export function toJsonPage(rows, limit) {
+	function positionOf({ item }) {
+		const { distanceM, createdAt, id } = JSON.parse(item);
+		return [distanceM, Date.parse(createdAt), id];
+	}
+	const { items, nextCursor } = toPage(rows, limit, positionOf, (row) => row.item);
+	return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}
+
+/** The select whose rows `toPins` takes. */
+export const pinsOf = (values, source) => sql`
+	select lat, lng, count(*) from ${nearest(values, source, sql`, lat, lng`)} near
+	group by lat, lng order by min(distance)`;
+
+export function toPins(rows) {
 	const truncated = rows.reduce((sum, row) => sum + row.count, 0) > MOST_PINNED;
 	// The cut may fall within the last point, which would then show too low a count.
 	const whole = truncated && rows.length > 1 ? rows.slice(0, -1) : rows;
 	return { pins: whole.map(({ lat, lng, count }) => [lat, lng, count]), truncated };
+}
+
+/**
+ * A list's map: `{ pins: [[lat, lng, count], …], truncated }`, one pin per distinct point, nearest
+ * first. Only the nearest rows are pinned, and `truncated` says that more lie beyond them.
+ */
+export async function findPins(ctx, area, source) {
+	const { rows } = await prepared(pinsOf(pinValues(area), source)).execute(ctx.db);
+	return toPins(rows);
 }

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
 import { DAY_MS, HOUR_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { prepared } from "./database/prepared.js";
+import { defineStatement } from "./database/prepared.js";
 import { commonRefusals } from "./refusals.js";
 
 const LIFETIME_MS = 90 * DAY_MS;
@@ -22,14 +22,18 @@ export async function startSession(ctx, userId) {
 	return token;
 }
 
+const findSession = defineStatement(
+	{ session: "text" },
+	({ session }) => sql`
+		select users.id, users.roles, sessions.used_at from sessions join users on users.id = sessions.user_id
+		where sessions.token_hash = ${session}`,
+);
+
 /** The `{ id, roles, session }` that a token signs in, or a 401. */
 export async function authenticate(ctx, token) {
 	if (typeof token !== "string") throw commonRefusals.unauthorized();
 	const session = hashOf(token);
-	const { rows } = await prepared(sql`
-		select users.id, users.roles, sessions.used_at from sessions join users on users.id = sessions.user_id
-		where sessions.token_hash = ${session}`).execute(ctx.db);
-	const [user] = rows;
+	const [user] = await findSession(ctx, { session });
 	if (!user || user.usedAt <= oldestLiveUse(ctx)) throw commonRefusals.unauthorized();
 
 	const now = ctx.clock.now();

@@ -4,11 +4,12 @@ import { sql } from "kysely";
 import { notFound } from "../../platform/refusals.js";
 
 /** An SQL condition on `posts`. A post past its time is closed before any timer says so. */
-export const isOpen = (ctx) =>
-	sql`(posts.status = 'open' and posts.closes_at > ${ctx.clock.now()})`;
+export const isOpenAt = (now) => sql`(posts.status = 'open' and posts.closes_at > ${now})`;
+
+export const isOpen = (ctx) => isOpenAt(ctx.clock.now());
 
 /** A row of `posts` as the API gives it, with the status that it has now. */
-export const presentPost = (ctx, { band, deletedAt, ...post }) => ({
+export const presentPost = (ctx, { band, traits, deletedAt, ...post }) => ({
 	...post,
 	status: postStatusAt(post, ctx.clock.now()),
 });

@@ -1,60 +1,97 @@
-import { CATEGORIES, DAY_PARTS, JOB_COUNT_CAP } from "@local-part-time-job/domain";
+// Home's searches. Each is compiled once for each index, since they are the server's busiest.
+import { CATEGORIES, JOB_COUNT_CAP } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { findNearby, findPins, withinRadius } from "../../platform/nearby.js";
+import { defineStatement } from "../../platform/database/prepared.js";
+import {
+	AREA_PARAMETERS,
+	circleAround,
+	inCircle,
+	nearest,
+	PAGE_PARAMETERS,
+	pageValues,
+	pinsOf,
+	pinValues,
+	toJsonPage,
+	toPins,
+} from "../../platform/nearby.js";
 import { notBlocked } from "../moderation/blocks.js";
+import { isOpenAt } from "./post.js";
+import { chooseIndex, INDEXES } from "./searchIndexes.js";
+import { bitsRuledOut } from "./searchTraits.js";
 
-const ROW =
-	"id shopId shopName title category specialty period startDate endDate weekdays startTime endTime hourlyWage perDeliveryFee beginnersWelcome mealsProvided adultsOnly minExperienceMonths status lat lng createdAt".split(
-		" ",
-	);
+const FILTER_PARAMETERS = {
+	viewerId: "uuid",
+	now: "timestamptz",
+	ruledOut: "int",
+	minWage: "int",
+	specialties: "text[]",
+};
 
-const dayPart = sql`case ${sql.join(
-	Object.entries(DAY_PARTS)
-		.reverse()
-		.map(([part, from]) => sql`when start_time >= ${sql.lit(from)} then ${sql.lit(part)}`),
-	sql` `,
-)} else 'night' end`;
+const passing = ({ viewerId, now, ruledOut, minWage, specialties }) => sql`
+	traits & ${ruledOut} = 0 and hourly_wage >= ${minWage}
+	and (${specialties} is null or specialty = any(${specialties}))
+	and ${isOpenAt(now)} and ${notBlocked(viewerId, "posts.ownerId")}`;
 
-function matching(ctx, viewerId, filters) {
-	const { category, period, specialty, weekdays, timeOfDay, minWage, beginnersWelcome } = filters;
-	const conditions = [
-		sql`status = 'open' and closes_at > ${ctx.clock.now()}`,
-		notBlocked(viewerId, "posts.ownerId"),
-		category?.length && sql`category = any(${category})`,
-		period?.length && sql`period = any(${period})`,
-		specialty?.length && sql`specialty = any(${specialty})`,
-		weekdays?.length && sql`weekdays <@ ${weekdays}`,
-		timeOfDay?.length && sql`${dayPart} = any(${timeOfDay})`,
-		minWage && sql`hourly_wage >= ${minWage}`,
-		beginnersWelcome && sql`beginners_welcome`,
-	];
-	return sql.join(conditions.filter(Boolean), sql` and `);
+/** Gives `(ctx, viewerId, filters, values) => rows`, run on the index that suits the filters. */
+function defineSearch(parameters, build) {
+	const statementOn = (index) =>
+		defineStatement({ ...parameters, ...FILTER_PARAMETERS, lanes: index.type }, (given) =>
+			build(given, { table: "posts", where: passing(given), box: index.box(given.lanes) }),
+		);
+	const statements = new Map(INDEXES.map((index) => [index, statementOn(index)]));
+
+	return (ctx, viewerId, filters, values) => {
+		const search = {
+			ruledOut: bitsRuledOut(filters),
+			minWage: filters.minWage ?? 0,
+			specialties: filters.specialty?.length > 0 ? filters.specialty : null,
+		};
+		const { index, lanes } = chooseIndex(search);
+		const now = ctx.clock.now().toISOString();
+		return statements.get(index)(ctx, Object.assign(values, search, { viewerId, now, lanes }));
+	};
 }
 
-export const searchPosts = (ctx, viewerId, query) =>
-	findNearby(ctx, query, {
-		table: "posts",
-		where: matching(ctx, viewerId, query),
-		rows: ctx.db.selectFrom("posts").select(ROW),
-	});
+// PostgreSQL writes the JSON, which spares the one Node process parsing and rewriting every field.
+const listRows = defineSearch(
+	PAGE_PARAMETERS,
+	(given, source) => sql`
+		select to_json(item)::text as item from ${nearest(given, source)} near
+		cross join lateral (
+			select id, shop_id as "shopId", shop_name as "shopName", title, category, specialty, period,
+				start_date as "startDate", end_date as "endDate", weekdays, start_time as "startTime",
+				end_time as "endTime", hourly_wage as "hourlyWage", per_delivery_fee as "perDeliveryFee",
+				beginners_welcome as "beginnersWelcome", meals_provided as "mealsProvided",
+				adults_only as "adultsOnly", min_experience_months as "minExperienceMonths", status, lat, lng,
+				to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt",
+				near.distance as "distanceM"
+			from posts where id = near.key offset 0
+		) item`,
+);
 
-export const pinPosts = (ctx, viewerId, query) =>
-	findPins(ctx, query, { table: "posts", where: matching(ctx, viewerId, query) });
+/** One page of open posts by distance, as JSON text. */
+export async function searchPosts(ctx, viewerId, query) {
+	return toJsonPage(await listRows(ctx, viewerId, query, pageValues(query)), query.limit);
+}
+
+const pinRows = defineSearch(PAGE_PARAMETERS, pinsOf);
+
+export async function pinPosts(ctx, viewerId, query) {
+	return toPins(await pinRows(ctx, viewerId, query, pinValues(query)));
+}
+
+const countRows = defineSearch(
+	AREA_PARAMETERS,
+	(given, source) => sql`select count(*) from (
+		select from posts where ${inCircle(given, source)} and ${source.where}
+		limit (select ${sql.lit(JOB_COUNT_CAP)})) counted`,
+);
 
 export async function countPosts(ctx, viewerId, query) {
-	const count = (filters) => sql`(select count(*) from (
-		select from posts where ${withinRadius("posts", query)} and ${matching(ctx, viewerId, filters)}
-		limit ${JOB_COUNT_CAP}) counted)`;
-	const ofCategories = CATEGORIES.map((category) =>
-		count({ ...query, category: [category], specialty: [] }),
-	);
-	const { rows } =
-		await sql`select array[${sql.join([count(query), ...ofCategories])}]::int[] as counts`.execute(
-			ctx.db,
-		);
-	const [total, ...counts] = rows[0].counts;
-	return {
-		total,
-		byCategory: Object.fromEntries(CATEGORIES.map((category, index) => [category, counts[index]])),
-	};
+	const count = async (filters) =>
+		(await countRows(ctx, viewerId, filters, circleAround(query)))[0].count;
+	const byCategory = {};
+	for (const category of CATEGORIES)
+		byCategory[category] = await count({ ...query, category: [category], specialty: [] });
+	return { total: await count(query), byCategory };
 }

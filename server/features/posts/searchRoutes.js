@@ -12,7 +12,11 @@ export default async function searchRoutes(app, { ctx }) {
 				querystring: nearbyQuery.extend(jobFilters.shape),
 			},
 		},
-		(request) => searchPosts(ctx, request.user.id, request.query),
+		async (request, reply) => {
+			const page = await searchPosts(ctx, request.user.id, request.query);
+			reply.type("application/json; charset=utf-8");
+			return Buffer.from(page);
+		},
 	);
 
 	app.get(

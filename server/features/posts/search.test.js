@@ -1,0 +1,225 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import {
+	CATEGORIES,
+	DAY_PARTS,
+	JOB_COUNT_CAP,
+	PERIODS,
+	pointFrom,
+	RADII_KM,
+	RECOMMENDATION_COUNT,
+	SPECIALTIES,
+	WEEKDAYS,
+} from "@local-part-time-job/domain";
+import fc from "fast-check";
+import { insertRows } from "../../../bench/support/load.js";
+import { createRandom } from "../../../bench/support/random.js";
+import { postRow, profileRow, shopRow, userRow } from "../../../bench/support/records.js";
+import { bestSeekerIds, passesFilters, rowsNear } from "../../../testing/bruteForce.js";
+import { GANGNAM, makePost, makeShop } from "../../../testing/fixtures.js";
+import { startTestServer } from "../../../testing/testServer.js";
+import { topMatches } from "../talent/topMatches.js";
+
+const server = await startTestServer();
+after(server.close);
+const { ctx } = server;
+const seeker = await server.signUp("seeker");
+const owner = await server.signUp("owner");
+const now = server.clock.now();
+server.clock.set(now);
+
+const random = createRandom(1, "search test");
+const many = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+/** Crowded at the centre and thin at the edge, so that searches end in every ring. */
+const somewhere = () => pointFrom(GANGNAM, 12_000 * random.next() ** 3, random.int(0, 359));
+
+const [blockedOwner, blockingOwner, ...otherOwners] = many(8, () => userRow(random, "owner"));
+const owners = [blockedOwner, blockingOwner, ...otherOwners];
+const shops = many(250, () => shopRow(random, random.pick(owners).id, somewhere()));
+const posts = many(900, () => ({
+	...postRow(random, random.pick(shops)),
+	startTime: random.pick([
+		"00:00",
+		"04:59",
+		"10:59",
+		"16:59",
+		"21:59",
+		...Object.values(DAY_PARTS),
+	]),
+	hourlyWage: random.pick([10_700, 11_999, 12_000, 12_500, 14_000, 29_999, 30_000, 45_000]),
+	status: random.weighted({ open: 0.9, draft: 0.05, closed: 0.05 }),
+	createdAt: new Date(random.int(0, 2)),
+	closesAt: new Date(now.getTime() + (random.chance(0.05) ? 0 : 1)),
+}));
+const seekers = many(2500, () => userRow(random, "seeker"));
+const profiles = [...seekers, owner].map(({ id }) => ({
+	...profileRow(random, id, somewhere()),
+	visible: random.chance(0.9),
+}));
+const blockedSeekers = seekers.slice(0, 300);
+const block = (blocker, blocked) => ({
+	blockerId: blocker.id,
+	blockedId: blocked.id,
+	createdAt: now,
+});
+
+await insertRows(ctx, "users", [...owners, ...seekers]);
+await insertRows(ctx, "shops", shops);
+await insertRows(ctx, "posts", posts);
+await insertRows(ctx, "talentProfiles", profiles);
+await insertRows(ctx, "blocks", [
+	block(seeker, blockedOwner),
+	block(blockingOwner, seeker),
+	...blockedSeekers.map((other, index) => (index % 2 ? block(owner, other) : block(other, owner))),
+]);
+
+const listable = posts.filter(
+	(post) =>
+		post.status === "open" &&
+		post.closesAt > now &&
+		otherOwners.some(({ id }) => id === post.ownerId),
+);
+const expectedPosts = (query) =>
+	rowsNear(
+		listable.filter((post) => passesFilters(post, query)),
+		query,
+	);
+const ids = (rows) => rows.map((row) => row.id);
+
+const anyArea = fc
+	.tuple(
+		fc.integer({ min: 0, max: 22 }),
+		fc.integer({ min: 0, max: 359 }),
+		fc.constantFrom(...RADII_KM),
+	)
+	.map(([step, bearing, radiusKm]) => ({ ...pointFrom(GANGNAM, step ** 3, bearing), radiusKm }));
+
+const FILTER_VALUES = {
+	category: fc.subarray(CATEGORIES),
+	period: fc.subarray(PERIODS),
+	specialty: fc.subarray(SPECIALTIES),
+	weekdays: fc.subarray(WEEKDAYS),
+	timeOfDay: fc.subarray(Object.keys(DAY_PARTS)),
+	minWage: fc.constantFrom(0, 11_000, 12_000, 12_001, 14_000, 30_000, 40_000, 1_000_000),
+	beginnersWelcome: fc.boolean(),
+};
+
+const everyCombination = Object.entries(FILTER_VALUES).reduce(
+	(combinations, [name, values]) =>
+		combinations.flatMap((rest) => [rest, { ...rest, [name]: values }]),
+	[{}],
+);
+
+test("every combination of filters lists what brute force lists", async () => {
+	let listed = 0;
+	for (const [seed, combination] of everyCombination.entries()) {
+		const property = fc.asyncProperty(anyArea, fc.record(combination), async (area, filters) => {
+			const query = { ...area, ...filters };
+			const items = await seeker.getAll("/posts", { ...query, limit: 40 });
+			assert.deepEqual(ids(items), ids(expectedPosts(query)));
+			listed += items.length;
+		});
+		await fc.assert(property, { seed, numRuns: 3 });
+	}
+	assert.ok(listed > 5000, `only ${listed} posts were compared`);
+});
+
+test("counts and pins equal brute force", () =>
+	fc.assert(
+		fc.asyncProperty(
+			anyArea,
+			fc.record(FILTER_VALUES, { requiredKeys: [] }),
+			async (area, filters) => {
+				const query = { ...area, ...filters };
+				const expected = expectedPosts(query);
+				const countOf = (category) =>
+					expectedPosts({ ...query, category: [category], specialty: [] }).length;
+				assert.deepEqual(await seeker.get("/posts/counts", query), {
+					total: expected.length,
+					byCategory: Object.fromEntries(
+						CATEGORIES.map((category) => [category, countOf(category)]),
+					),
+				});
+
+				const { pins, truncated } = await seeker.get("/posts/pins", query);
+				const pinned = pins.flatMap(([lat, lng, count]) => many(count, () => [lat, lng]));
+				assert.deepEqual(
+					pinned,
+					expected.map(({ lat, lng }) => [lat, lng]),
+				);
+				assert.equal(new Set(pins.map(([lat, lng]) => `${lat} ${lng}`)).size, pins.length);
+				assert.equal(truncated, false);
+			},
+		),
+		{ seed: 1, numRuns: 40 },
+	));
+
+test("the top matches equal brute force, without the owner or anyone blocked", async () => {
+	const barred = new Set([owner.id, ...ids(blockedSeekers)]);
+	const eligible = profiles.filter((profile) => !barred.has(profile.userId));
+	const anyWork = fc.record({
+		category: fc.constantFrom(...CATEGORIES),
+		period: fc.constantFrom(...PERIODS),
+		weekdays: fc.subarray(WEEKDAYS, { minLength: 1 }),
+	});
+	const lengths = new Set();
+	const property = fc.asyncProperty(anyArea, anyWork, async ({ radiusKm, ...point }, work) => {
+		const post = { ...point, ...work };
+		const found = await topMatches(ctx, post, { viewerId: owner.id, radiusKm });
+		assert.deepEqual(
+			found.map((match) => match.seekerId),
+			bestSeekerIds(eligible, post, radiusKm),
+		);
+		lengths.add(found.length);
+	});
+	await fc.assert(property, { seed: 1, numRuns: 200 });
+	assert.ok(lengths.has(RECOMMENDATION_COUNT) && lengths.size > 5);
+
+	const herOwn = { ...profiles.at(-1), lat: 10, lng: 10 };
+	await ctx.db
+		.updateTable("talentProfiles")
+		.set({ visible: true, lat: 10, lng: 10 })
+		.where("userId", "=", owner.id)
+		.execute();
+	const post = { ...herOwn, category: herOwn.categories[0], period: "long", weekdays: [1] };
+	assert.equal((await topMatches(ctx, post, { viewerId: seeker.id, radiusKm: 1 })).length, 1);
+	assert.deepEqual(await topMatches(ctx, post, { viewerId: owner.id, radiusKm: 1 }), []);
+});
+
+test("a row carries its post's public fields, as reading the post gives them", async () => {
+	const place = { lat: 35.1, lng: 129 };
+	const shop = await makeShop(owner, { ...place, name: '따옴표 " 와 \\ 빗금 🍜' });
+	const post = await makePost(owner, shop, { specialty: "barista", sharePhone: true });
+	const { items } = await seeker.get("/posts", pointFrom(place, 500));
+	const { distanceM, ...row } = items[0];
+	assert.ok(Math.abs(distanceM - 500) < 1e-6);
+	assert.deepEqual(row, Object.fromEntries(Object.keys(row).map((field) => [field, post[field]])));
+	assert.equal(row.shopName, shop.name);
+	assert.ok(!("ownerId" in row));
+});
+
+test("counting stops at the cap", async () => {
+	const shop = shopRow(random, owner.id, { lat: 33.5, lng: 126.5 });
+	await insertRows(ctx, "shops", [shop]);
+	await insertRows(
+		ctx,
+		"posts",
+		many(JOB_COUNT_CAP + 1, () => postRow(random, shop)),
+	);
+	const { total } = await seeker.get("/posts/counts", { lat: shop.lat, lng: shop.lng });
+	assert.equal(total, JOB_COUNT_CAP);
+});
+
+test("a bad filter is refused by name", async () => {
+	const { status, body } = await seeker.send(
+		"GET",
+		"/posts?lat=91&lng=127&radiusKm=2&weekdays=7&category=bar",
+	);
+	assert.equal(status, 422);
+	assert.deepEqual(Object.keys(body.error.fields).sort(), [
+		"category.0",
+		"lat",
+		"radiusKm",
+		"weekdays.0",
+	]);
+});

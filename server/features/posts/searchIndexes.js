@@ -1,0 +1,73 @@
+// Which of migration 006's indexes serves a job search. The choice never changes the answer.
+import { CATEGORIES, PERIODS, SPECIALTIES, WEEKDAYS } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { inLanes } from "../../platform/nearby.js";
+import { bitsOf } from "./searchTraits.js";
+
+/** Each lane costs a descent of the index, so past this many it is quicker to read every post. */
+const MOST_LANES = 32;
+const WAGE_LANE = { width: 1000, lowest: 10, highest: 30 };
+
+const withEachPeriod = (lanes) =>
+	lanes.flatMap((lane) => PERIODS.map((period) => lane | bitsOf([period])));
+
+/** An index whose lanes are the values that some of the trait bits can take. */
+function byTraits(everyLane) {
+	const mask = everyLane.reduce((bits, lane) => bits | lane);
+	return {
+		key: sql`(traits & ${sql.lit(mask)})`,
+		type: "int[]",
+		narrow({ ruledOut }) {
+			const lanes = everyLane.filter((lane) => (lane & ruledOut) === 0);
+			return { lanes, share: lanes.length / everyLane.length };
+		},
+	};
+}
+
+const everyWeek = WEEKDAYS.reduce(
+	(weeks, day) => weeks.flatMap((week) => [week, week | bitsOf([day])]),
+	[0],
+);
+
+/** `narrow(search)` gives the lanes that hold every match, and a guess at their share of posts. */
+const LANE_INDEXES = [
+	byTraits(withEachPeriod(CATEGORIES.map((category) => bitsOf([category])))),
+	byTraits(withEachPeriod(everyWeek)),
+	{
+		key: sql`specialty`,
+		type: "text[]",
+		narrow: ({ specialties }) =>
+			specialties && { lanes: specialties, share: specialties.length / SPECIALTIES.length },
+	},
+	{
+		key: sql`least(hourly_wage / ${sql.lit(WAGE_LANE.width)}, ${sql.lit(WAGE_LANE.highest)})`,
+		type: "int[]",
+		narrow({ minWage }) {
+			const { width, lowest, highest } = WAGE_LANE;
+			const first = Math.min(Math.floor(minWage / width), highest);
+			// Wages crowd near the legal minimum: each lane above it holds about half of the last.
+			const share = 2 ** (lowest + 1 - first);
+			if (share >= 1) return null;
+			return {
+				lanes: Array.from({ length: highest - first + 1 }, (_, step) => first + step),
+				share,
+			};
+		},
+	},
+].map(({ key, ...index }) => ({ ...index, box: (lanes) => inLanes(key, lanes) }));
+
+/** The index by position alone, which takes no lanes. */
+const PLAIN_INDEX = { type: "int[]", box: () => undefined };
+
+export const INDEXES = [PLAIN_INDEX, ...LANE_INDEXES];
+
+/** The `index` likely to read the fewest posts, with the `lanes` to read in it. */
+export function chooseIndex(search) {
+	let best = { index: PLAIN_INDEX, lanes: null, share: 1 };
+	for (const index of LANE_INDEXES) {
+		const narrowed = index.narrow(search);
+		if (narrowed?.share < best.share && narrowed.lanes.length <= MOST_LANES)
+			best = { index, ...narrowed };
+	}
+	return best;
+}

@@ -1,0 +1,47 @@
+// What the searches must answer, worked out the slow way from the domain's rules alone.
+import {
+	dayPartOf,
+	distanceBetween,
+	LOWEST_SHOWN_SCORE,
+	RECOMMENDATION_COUNT,
+	scoreMatch,
+} from "@local-part-time-job/domain";
+
+const among = (chosen, value) => !chosen?.length || chosen.includes(value);
+
+export const passesFilters = (post, filters) =>
+	among(filters.category, post.category) &&
+	among(filters.period, post.period) &&
+	among(filters.specialty, post.specialty) &&
+	post.weekdays.every((day) => among(filters.weekdays, day)) &&
+	among(filters.timeOfDay, dayPartOf(post.startTime)) &&
+	post.hourlyWage >= (filters.minWage ?? 0) &&
+	(!filters.beginnersWelcome || post.beginnersWelcome);
+
+export const byNearest = (a, b) =>
+	a.distanceM - b.distanceM || b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
+
+/** The rows in an area, in list order, each with its `distanceM`. */
+export const rowsNear = (rows, area) =>
+	rows
+		.filter((row) => distanceBetween(area, row) <= area.radiusKm * 1000)
+		.map((row) => ({ ...row, distanceM: distanceBetween(area, row) }))
+		.sort(byNearest);
+
+/** The ids of the seekers to recommend, in order. */
+export const bestSeekerIds = (profiles, post, radiusKm) =>
+	profiles
+		.map((profile) => ({ profile, distanceM: distanceBetween(post, profile) }))
+		.filter(
+			({ profile, distanceM }) =>
+				profile.visible && distanceM <= Math.min(radiusKm, profile.radiusKm) * 1000,
+		)
+		.map(({ profile, distanceM }) => ({
+			id: profile.userId,
+			distanceM,
+			...scoreMatch(post, profile, distanceM),
+		}))
+		.filter(({ score }) => score >= LOWEST_SHOWN_SCORE)
+		.sort((a, b) => b.score - a.score || a.distanceM - b.distanceM || (a.id < b.id ? -1 : 1))
+		.slice(0, RECOMMENDATION_COUNT)
+		.map(({ id }) => id);
