@@ -150,7 +150,7 @@ test(
 for (const [cue, give] of Object.entries({
 	"a jump in seq": ({ a }) => a.write("3"),
 	"sync:needed": ({ b }) => b.events.emit("sync:needed", {}),
-	"thread:changed": ({ b }) => b.events.emit("thread:changed", { threadId: "t" }),
+	"thread:changed": ({ b }) => b.events.emit("thread:changed", { threadId: "t", seq: 2 }),
 })) {
 	test(`a message missed while connected is fetched on ${cue}`, { timeout }, async (t) => {
 		const { a, b, settle } = startPair(t);

@@ -25,7 +25,12 @@ export default function TabNavigator() {
 				tabBarInactiveTintColor: colors.secondary,
 				tabBarLabelStyle: TAB_LABEL,
 				tabBarAllowFontScaling: false,
-				tabBarBadgeStyle: { backgroundColor: gradients.danger[0], color: colors.onDanger },
+				tabBarBadgeStyle: {
+					fontSize: TAB_LABEL.fontSize,
+					fontWeight: TAB_LABEL.fontWeight,
+					backgroundColor: gradients.danger[0],
+					color: colors.onDanger,
+				},
 				tabBarStyle: { height: size.touch + TAB_LABEL.lineHeight + bottom },
 			}}
 		>

@@ -1,5 +1,7 @@
 // The session as this device holds it. The calls that start and end one are in accountService.
+import i18n from "../src/locales/i18n";
 import { useSessionStore } from "../src/stores/useSessionStore";
+import { showToast } from "../src/stores/useToastStore";
 import { loadToken, saveToken } from "../utils/tokenStorage";
 
 export async function restoreSession() {
@@ -15,8 +17,9 @@ export async function beginSession({ token, user }) {
 
 /** The server no longer knows `token`. The user stays, so that what she left unsent waits. */
 export async function expireSession(token) {
-	if (token !== useSessionStore.getState().token) return;
+	if (!token || token !== useSessionStore.getState().token) return;
 	useSessionStore.setState({ token: null });
+	showToast("info", i18n.t("chat.sessionEnded"));
 	await saveToken(null);
 }
 

@@ -190,6 +190,7 @@ test("unsent messages wait through an expired session for the same user, and sig
 	await seeker.post("/sign-out");
 	setOnline(true);
 
+	await see(/Your session has ended/);
 	await tap("Sign in");
 	await type("Login ID", seeker.loginId);
 	await type("Password", PASSWORD);

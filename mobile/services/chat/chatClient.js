@@ -57,8 +57,8 @@ export function createChatClient({
 	connection.on("sync:needed", () => openRooms.forEach((threadId) => catchUp(threadId)));
 	connection.on("message:new", receive);
 	connection.on("message:read", ({ threadId }) => onChange(threadId));
-	connection.on("thread:changed", ({ threadId }) => {
-		catchUp(threadId);
+	connection.on("thread:changed", ({ threadId, seq }) => {
+		if (seq) catchUp(threadId);
 		onChange(threadId);
 	});
 

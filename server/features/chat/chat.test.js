@@ -154,6 +154,17 @@ test("racing sends leave no gap, and racing resends leave one copy", async (t) =
 	);
 });
 
+test("a resend is not announced again, but points the other side to the first copy", async (t) => {
+	const { thread, ownerSocket, seekerSocket } = await startChat(t);
+	const first = nextEvent(ownerSocket, "message:new");
+	await say(seekerSocket, thread, "한 번만");
+	const { clientId } = await first;
+	const pointer = nextEvent(ownerSocket, "thread:changed");
+	await say(seekerSocket, thread, "한 번만", clientId);
+	assert.deepEqual(await pointer, { threadId: thread.id, seq: 1 });
+	assert.equal(ownerSocket.heard.filter(({ event }) => event === "message:new").length, 1);
+});
+
 test("a long thread pages backwards from its end, and forwards from any seq", async (t) => {
 	const { owner, seeker, thread, path } = await startChat(t);
 	await sql`

@@ -58,7 +58,7 @@ async function firstCopyOrRefusal(ctx, senderId, { threadId, clientId }) {
 		throw chatRefusals.thread_closed();
 	}
 	// The node that stored the first copy may have died before it told anyone.
-	emitTo(ctx, [hostId, guestId], "thread:changed", { threadId: id });
+	emitTo(ctx, [hostId, guestId], "thread:changed", { threadId: id, seq: copy.seq });
 	return copy;
 }
 
