@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { makeStyles } from "../../src/styles/theming";
 import { formatRoughDistance } from "../../utils/peopleText";
 import SaveCandidateButton from "../hiring/SaveCandidateButton";
 import { SafetyMenu } from "../safety";
@@ -6,9 +7,10 @@ import { Avatar, Card, Fact, Stack, Text } from "../ui";
 import FitChecklist from "./FitChecklist";
 import MatchScore from "./MatchScore";
 
-/** A seeker as an owner sees her: who and how far, then `children`, then how she suits the post. */
+/** A seeker as an owner sees her: who, how far and how she suits the post, above `children`. */
 export default function CandidateCard({ candidate, hue, badges, actions, children }) {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const { seekerId, displayName, distanceM, score, scoreParts, fit } = candidate;
 	const isVisible = distanceM !== null;
 	return (
@@ -20,9 +22,9 @@ export default function CandidateCard({ candidate, hue, badges, actions, childre
 						{displayName}
 					</Text>
 					{isVisible && (
-						<Fact strong icon="navigate">
+						<Text variant="label" tone="accent">
 							{formatRoughDistance(distanceM)}
-						</Fact>
+						</Text>
 					)}
 				</Stack>
 				<Stack row gap="xxs">
@@ -34,7 +36,20 @@ export default function CandidateCard({ candidate, hue, badges, actions, childre
 			{scoreParts && <MatchScore score={score} parts={scoreParts} />}
 			{fit && <FitChecklist fit={fit} />}
 			{!isVisible && <Fact icon="eye-off-outline">{t("people.score.none")}</Fact>}
-			{children}
+			{children && (
+				<Stack gap="sm" style={fit && styles.ownWords}>
+					{children}
+				</Stack>
+			)}
 		</Card>
 	);
 }
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+	ownWords: {
+		marginTop: space.xs,
+		paddingTop: space.md,
+		borderTopWidth: size.hairline,
+		borderTopColor: colors.border,
+	},
+}));

@@ -17,7 +17,7 @@ export default function MatchScore({ score, parts }) {
 	return (
 		<Stack row gap="lg">
 			<Ring slices={slices} size={size.emblem}>
-				<Text testID="score" aria-hidden variant="title">
+				<Text aria-hidden variant="title">
 					{score}
 				</Text>
 			</Ring>
@@ -25,7 +25,8 @@ export default function MatchScore({ score, parts }) {
 				row
 				wrap
 				grow
-				gap="sm"
+				gap="md"
+				align="flex-end"
 				accessible
 				role="group"
 				aria-label={t("people.score.label", { ...rounded(parts), score })}

@@ -1,7 +1,7 @@
 import { tradeItems } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { formatMonths } from "../../utils/format";
-import { optionsOf, periodOptions } from "../../utils/options";
+import { categoryOptions, optionsOf, periodOptions } from "../../utils/options";
 import { FieldFrame } from "../form";
 import { Button, Chips, Dialog, SwitchRow } from "../ui";
 
@@ -32,6 +32,7 @@ export default function TalentFilters({ filters, onClose }) {
 
 	return (
 		<Dialog sheet title={t("people.search.filters")} onClose={onClose} footer={footer}>
+			{chips("category", t("people.fields.categories"), categoryOptions())}
 			{chips("period", t("people.fields.periods"), periodOptions())}
 			{chips(
 				"specialty",

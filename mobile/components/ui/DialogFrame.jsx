@@ -48,6 +48,7 @@ export default function DialogFrame({ title, onClose, footer, sheet, overlay, ch
 						<IconButton icon="close" tone="secondary" label={t("common.close")} onPress={onClose} />
 					</View>
 					<ScrollView
+						tabIndex={0}
 						keyboardShouldPersistTaps="handled"
 						style={styles.scroll}
 						contentContainerStyle={styles.body}

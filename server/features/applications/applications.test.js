@@ -184,6 +184,7 @@ test("an offer expires after 7 days or with its post, on reading and then by the
 		await scene.offer(seeker, await scene.anotherPost({ period: "same_day" })),
 		await scene.offer(seeker, reopened),
 	];
+	assert.ok(forToday.expiresAt < weekOld.expiresAt);
 	for (const status of ["closed", "open"]) await owner.put(`/posts/${reopened.id}`, { status });
 	assert.equal(await statusOf(forReopened), "expired");
 

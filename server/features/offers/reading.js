@@ -11,15 +11,21 @@ import { offerStatus } from "./expiry.js";
 const threadId = sql`(select id from threads
 	where subject_id = offers.job_post_id and guest_id = offers.seeker_id and offers.status = 'accepted')`;
 
+const postClosesAt = sql`(select closes_at from posts where id = offers.job_post_id)`;
+
 const selectOffers = (ctx, { status } = {}) =>
 	selectWithPost(ctx, "offers")
-		.select([offerStatus(ctx).as("statusNow"), threadId.as("threadId")])
+		.select([
+			offerStatus(ctx).as("statusNow"),
+			threadId.as("threadId"),
+			postClosesAt.as("closesAt"),
+		])
 		.$if(status?.length > 0, (select) => select.where(offerStatus(ctx), "in", status));
 
-const presentOffer = ({ statusNow, ...row }) => ({
+const presentOffer = ({ statusNow, closesAt, ...row }) => ({
 	...presentWithPost(row),
 	status: statusNow,
-	expiresAt: new Date(row.createdAt.getTime() + OFFER_LIFETIME_MS),
+	expiresAt: new Date(Math.min(row.createdAt.getTime() + OFFER_LIFETIME_MS, closesAt ?? Infinity)),
 });
 
 export async function readOffer(ctx, userId, id) {
