@@ -26,8 +26,10 @@ export async function buildApp({ settings, database, clock, log, browserAppDir }
 	const timers = createTimers(ctx);
 	timers.every("end idle sessions", HOUR_MS, endIdleSessions);
 	timers.every("sweep quotas", HOUR_MS, sweepQuotas);
-	if (database.maintain)
+	if (database.maintain) {
 		timers.everyOutsideTransaction("vacuum", 10 * MINUTE_MS, () => database.maintain(ctx.db));
+		timers.everyOutsideTransaction("analyse", 5000, () => database.analyseGrown(ctx.db));
+	}
 
 	await protect(app, settings);
 	await serveApiDocs(app);

@@ -33,6 +33,28 @@ alter table posts add traits int generated always as (
 	+ ((not beginners_welcome)::int << 21)
 ) stored;
 
+-- A post as Home lists it: JSON without its opening brace, to which a search adds the distance.
+-- A post is read far more often than saved, so this is written in the statement that saves it.
+alter table posts add list_row text;
+
+create function write_list_row() returns trigger language plpgsql as $$
+begin
+	select substr(to_json(listed)::text, 2) into new.list_row from (
+		select new.id, new.shop_id as "shopId", new.shop_name as "shopName", new.title, new.category,
+			new.specialty, new.period, new.start_date as "startDate", new.end_date as "endDate",
+			new.weekdays, new.start_time as "startTime", new.end_time as "endTime",
+			new.hourly_wage as "hourlyWage", new.per_delivery_fee as "perDeliveryFee",
+			new.beginners_welcome as "beginnersWelcome", new.meals_provided as "mealsProvided",
+			new.adults_only as "adultsOnly", new.min_experience_months as "minExperienceMonths",
+			new.status, new.lat, new.lng,
+			to_char(new.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt"
+	) listed where listed.status = 'open';
+	return new;
+end $$;
+
+create trigger write_list_row before insert or update on posts
+for each row execute function write_list_row();
+
 -- Each index holds every column that a search tests or sorts by, so candidates cost no table reads.
 create index posts_near on posts (band, lng, lat)
 	include (traits, hourly_wage, closes_at, created_at, id, owner_id, specialty, category, shop_id)

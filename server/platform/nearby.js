@@ -7,16 +7,17 @@ import { EARTH_RADIUS_M, id, reachInDegrees } from "@local-part-time-job/domain"
 import { sql } from "kysely";
 import { z } from "zod";
 import { prepared } from "./database/prepared.js";
-import { cursorTime, readCursor, toPage } from "./paging.js";
+import { cursorTime, readCursor, toPage, writeCursor } from "./paging.js";
 
 const FIRST_RING_M = 50;
-const RING_GROWTH = 2.5;
+/** Wide steps suit a page, where each ring's start-up dominates; narrow ones suit a map's many rows. */
+const RING_GROWTH = { page: 2.5, pins: 1.5 };
 const BANDS_PER_DEGREE = 1000;
 const LANE_BANDS_PER_DEGREE = 100;
 const MOST_PINNED = 20_000;
 
 const position = z.tuple([z.number().min(0).max(1e8), cursorTime, id]);
-const BEFORE_ALL = [-1, new Date(0), "00000000-0000-0000-0000-000000000000"];
+const BEFORE_ALL = [-1, "epoch", "00000000-0000-0000-0000-000000000000"];
 
 /** The domain's `distanceBetween`, from `origin` to a row of `table`. */
 export function distanceSql(table, origin) {
@@ -84,17 +85,17 @@ export const PAGE_PARAMETERS = {
 	count: "int",
 };
 
-function valuesAfter(area, [afterM, afterTime, afterKey], count) {
+function valuesAfter(area, [afterM, afterTime, afterKey], count, growth) {
 	const circle = circleAround(area);
 	// Every ring reads the disc inside it again, so those of a late page start wider.
 	const first = Math.max(FIRST_RING_M, afterM / 8);
 	const rings = [-1];
-	for (let width = first; rings.at(-1) < circle.radiusM; width *= RING_GROWTH)
-		rings.push(Math.min(circle.radiusM, Math.max(0, afterM) + width));
+	for (let width = first; rings.at(-1) < circle.radiusM; width *= growth)
+		rings.push(Math.min(circle.radiusM, Math.ceil(Math.max(0, afterM) + width)));
 	return Object.assign(circle, {
 		rings: `{${rings}}`,
 		afterM,
-		afterTime: afterTime.toISOString(),
+		afterTime,
 		afterKey,
 		count,
 	});
@@ -106,12 +107,13 @@ export const pageValues = (query) =>
 		query,
 		query.cursor ? readCursor(query.cursor, position) : BEFORE_ALL,
 		query.limit + 1,
+RING_GROWTH.page,
 	);
 
-export const pinValues = (area) => valuesAfter(area, BEFORE_ALL, MOST_PINNED + 1);
+export const pinValues = (area) => valuesAfter(area, BEFORE_ALL, MOST_PINNED + 1, RING_GROWTH.pins);
 
 /** A subquery of the nearest rows by distance, then newest, then id: `key, time, distance`. */
-export function nearest(values, source, columns = sql``) {
+function nearest(values, source, columns = sql``) {
 	const { table, key = "id", where } = source;
 	const { rings, afterM, afterTime, afterKey, count } = values;
 	// In subqueries, values are hidden from the planner, which then keeps one plan for all calls.
@@ -158,14 +160,20 @@ export async function findNearby(ctx, query, { rows, present = (row) => row, ...
 	);
 }
 
-/** The page's JSON text, from rows whose `item` is JSON with `distanceM`, `createdAt` and `id`. */
-export function toJsonPage(rows, limit) {
-	function positionOf({ item }) {
-		const { distanceM, createdAt, id } = JSON.parse(item);
-		return [distanceM, Date.parse(createdAt), id];
-	}
-	const { items, nextCursor } = toPage(rows, limit, positionOf, (row) => row.item);
-	return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+// JSON holds no bare line break, so this marks where each item ends.
+const BETWEEN_ITEMS = ",\n";
+
+/** The select whose one row `toJsonPage` takes. `item` is the JSON text of the row at `near`. */
+export const jsonItemsOf = (values, source, item) => sql`
+	select count(*), coalesce(string_agg(${item}, ${sql.lit(BETWEEN_ITEMS)}), '') as items
+	from ${nearest(values, source)} near`;
+
+/** A page as JSON text. Its items need `distanceM`, `createdAt` and `id` for the cursor. */
+export function toJsonPage([{ count, items }], limit) {
+	if (count <= limit) return `{"items":[${items}],"nextCursor":null}`;
+	const shown = items.slice(0, items.lastIndexOf(BETWEEN_ITEMS));
+	const { distanceM, createdAt, id } = JSON.parse(shown.slice(shown.lastIndexOf("\n") + 1));
+	return `{"items":[${shown}],"nextCursor":"${writeCursor([distanceM, Date.parse(createdAt), id])}"}`;
 }
 
 /** The select whose rows `toPins` takes. */

@@ -1,4 +1,5 @@
-import { createHash, randomBytes } from "node:crypto";
+import { hash, randomBytes } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 import { DAY_MS, HOUR_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { defineStatement } from "./database/prepared.js";
@@ -8,7 +9,7 @@ const LIFETIME_MS = 90 * DAY_MS;
 /** Use is recorded this coarsely so that reading does not write. */
 const USE_PRECISION_MS = HOUR_MS;
 
-const hashOf = (token) => createHash("sha256").update(token).digest("hex");
+const hashOf = (token) => hash("sha256", token);
 const oldestLiveUse = (ctx) => new Date(ctx.clock.now() - LIFETIME_MS);
 
 export const bearerToken = (header) => /^Bearer +(\S+)$/i.exec(header)?.[1];
@@ -22,18 +23,40 @@ export async function startSession(ctx, userId) {
 	return token;
 }
 
-const findSession = defineStatement(
-	{ session: "text" },
-	({ session }) => sql`
-		select users.id, users.roles, sessions.used_at from sessions join users on users.id = sessions.user_id
-		where sessions.token_hash = ${session}`,
+const findSessions = defineStatement(
+	{ sessions: "text[]" },
+	({ sessions }) => sql`
+		select * from unnest(${sessions}) session, lateral (
+			select users.id, users.roles, sessions.used_at from sessions join users on users.id = sessions.user_id
+			where sessions.token_hash = session offset 0
+		) found`,
 );
+
+const waiting = new WeakMap();
+
+/**
+ * Requests that arrive in one turn of the event loop share one query. It starts after all of them
+ * have arrived and nothing is kept, so a session that has ended is never let in.
+ */
+async function findSession(ctx, session) {
+	if (!waiting.has(ctx)) {
+		const sessions = [];
+		const rows = setImmediate().then(() => {
+			waiting.delete(ctx);
+			return findSessions(ctx, { sessions });
+		});
+		waiting.set(ctx, { sessions, rows });
+	}
+	const { sessions, rows } = waiting.get(ctx);
+	sessions.push(session);
+	return (await rows).find((row) => row.session === session);
+}
 
 /** The `{ id, roles, session }` that a token signs in, or a 401. */
 export async function authenticate(ctx, token) {
 	if (typeof token !== "string") throw commonRefusals.unauthorized();
 	const session = hashOf(token);
-	const [user] = await findSession(ctx, { session });
+	const user = await findSession(ctx, session);
 	if (!user || user.usedAt <= oldestLiveUse(ctx)) throw commonRefusals.unauthorized();
 
 	const now = ctx.clock.now();

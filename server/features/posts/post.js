@@ -9,7 +9,7 @@ export const isOpenAt = (now) => sql`(posts.status = 'open' and posts.closes_at 
 export const isOpen = (ctx) => isOpenAt(ctx.clock.now());
 
 /** A row of `posts` as the API gives it, with the status that it has now. */
-export const presentPost = (ctx, { band, traits, deletedAt, ...post }) => ({
+export const presentPost = (ctx, { band, traits, listRow, deletedAt, ...post }) => ({
 	...post,
 	status: postStatusAt(post, ctx.clock.now()),
 });

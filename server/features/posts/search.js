@@ -6,7 +6,7 @@ import {
 	AREA_PARAMETERS,
 	circleAround,
 	inCircle,
-	nearest,
+	jsonItemsOf,
 	PAGE_PARAMETERS,
 	pageValues,
 	pinsOf,
@@ -52,22 +52,10 @@ function defineSearch(parameters, build) {
 	};
 }
 
-// PostgreSQL writes the JSON, which spares the one Node process parsing and rewriting every field.
-const listRows = defineSearch(
-	PAGE_PARAMETERS,
-	(given, source) => sql`
-		select to_json(item)::text as item from ${nearest(given, source)} near
-		cross join lateral (
-			select id, shop_id as "shopId", shop_name as "shopName", title, category, specialty, period,
-				start_date as "startDate", end_date as "endDate", weekdays, start_time as "startTime",
-				end_time as "endTime", hourly_wage as "hourlyWage", per_delivery_fee as "perDeliveryFee",
-				beginners_welcome as "beginnersWelcome", meals_provided as "mealsProvided",
-				adults_only as "adultsOnly", min_experience_months as "minExperienceMonths", status, lat, lng,
-				to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt",
-				near.distance as "distanceM"
-			from posts where id = near.key offset 0
-		) item`,
-);
+// A post's row was written as JSON when it was saved, so only its distance is added here.
+const rowWithDistance = sql`(select '{"distanceM":' || near.distance || ',' || list_row from posts where id = near.key)`;
+
+const listRows = defineSearch(PAGE_PARAMETERS, (given, source) => jsonItemsOf(given, source, rowWithDistance));
 
 /** One page of open posts by distance, as JSON text. */
 export async function searchPosts(ctx, viewerId, query) {

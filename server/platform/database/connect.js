@@ -16,8 +16,8 @@ export const postgresStore = (connectionString) => ({
 });
 
 /**
- * Connects to a store and migrates it. Gives `{ db, pool, shared, maintain?, close }`, where
- * `shared` says that other nodes may be using it too.
+ * Connects to a store and migrates it. Gives `{ db, pool, shared, maintain?, analyseGrown?,
+ * close }`, where `shared` says that other nodes may be using it too.
  */
 export async function connectDatabase(store, log) {
 	const pool = new pg.Pool({ ...store.poolOptions, Client: PreparingClient });
@@ -44,7 +44,7 @@ export async function connectDatabase(store, log) {
 		await close();
 		throw error;
 	}
-	return { db, pool, shared: store.shared, maintain: store.maintain, close };
+	return { db, pool, shared: store.shared, maintain: store.maintain, analyseGrown: store.analyseGrown, close };
 }
 
 /** The database that the settings name. Only with `create` is a missing embedded one made. */

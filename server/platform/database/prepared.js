@@ -41,6 +41,11 @@ export class PreparingClient extends pg.Client {
 	query(text, ...rest) {
 		if (typeof text !== "string" || !text.startsWith(MARK)) return super.query(text, ...rest);
 		if (!names.has(text)) names.set(text, createHash("sha1").update(text).digest("hex"));
-		return super.query({ name: names.get(text), text }, ...rest);
+		// Given the name in an object, `pg` would copy that object property by property on every call.
+		const query = Object.assign(new pg.Query(text, ...rest), { name: names.get(text) });
+		return new Promise((resolve, reject) => {
+			query.callback = (error, result) => (error ? reject(error) : resolve(result));
+			super.query(query);
+		});
 	}
 }

@@ -1,6 +1,7 @@
+import { OutgoingMessage } from "node:http";
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
+import helmet from "helmet";
 import { commonRefusals } from "../refusals.js";
 
 const REQUESTS_A_MINUTE = { byAccount: 1200, byAddress: 6000 };
@@ -18,11 +19,23 @@ const CONTENT_POLICY = {
 	frameAncestors: ["'none'"],
 };
 
-export async function protect(app, settings) {
-	await app.register(helmet, {
+/** The headers never vary, so Helmet is run once here and not on every request. */
+function securityHeaders() {
+	const sample = new OutgoingMessage();
+	const addHeaders = helmet({
 		contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
 		// Mapbox honours a token that is restricted to this site only if it is told the origin.
 		referrerPolicy: { policy: "strict-origin" },
+	});
+	addHeaders({}, sample, () => {});
+	return sample.getHeaders();
+}
+
+export async function protect(app, settings) {
+	const headers = securityHeaders();
+	app.addHook("onRequest", (request, reply, done) => {
+		reply.headers(headers);
+		done();
 	});
 	// Sessions travel as bearer tokens, never cookies, so another origin gains nothing by calling.
 	await app.register(cors, { methods: ["GET", "HEAD", "POST", "PUT", "DELETE"] });
