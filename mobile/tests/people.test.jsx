@@ -33,8 +33,8 @@ const seeNames = (...names) =>
 		),
 	);
 
-test("acceptance 4 and 5: applying takes three taps, reaches the owner, and happens once", async () => {
-	const { owner, post, ...scene } = await hiringShop();
+test("applying takes three taps from Home, and the job then says so", async () => {
+	const { post, ...scene } = await hiringShop();
 	const seeker = await scene.seeker("Mina");
 	await makeResume(seeker);
 
@@ -44,6 +44,16 @@ test("acceptance 4 and 5: applying takes three taps, reaches the owner, and happ
 	await tap("Send application");
 	await tap("Applied");
 	await see("You have already applied to this job.");
+});
+
+test("acceptance 4 and 5: an application reaches the owner with its resume, and happens once", async () => {
+	const { owner, post, ...scene } = await hiringShop();
+	const seeker = await scene.seeker("Mina");
+	await makeResume(seeker);
+
+	await openApp({ as: seeker, path: `apply/${post.id}` });
+	await tap("Send application");
+	await see("Application sent.");
 
 	await openApp({ as: seeker, path: `apply/${post.id}` });
 	await tap("Send application");
