@@ -6,12 +6,14 @@ import { Platform } from "react-native";
 import { PASSWORD } from "../../testing/apiClient";
 import { makeChat, say } from "../../testing/chat";
 import { SCREENS_BY_STAGE } from "../app/routes";
+import i18n from "../src/locales/i18n";
 import { useDeviceTokenStore } from "../src/stores/useDeviceTokenStore";
 import { useLiveStore } from "../src/stores/useLiveStore";
 import { describeNotice } from "../utils/notices";
 import {
 	agree,
 	freshPlace,
+	makeListing,
 	makeProfile,
 	makeResume,
 	openApp,
@@ -166,6 +168,19 @@ test("a refused message fails, and a tap sends it once it can go", async () => {
 	await openApp({ path });
 	await screen.findByRole("heading", { name: "Deleted user" });
 	await see(/deleted their account/);
+});
+
+test("blocking a concealed seller ends that chat and blocks nobody", async () => {
+	const [seller, buyer] = [await signUp("owner"), await signUp("seeker")];
+	const listing = await makeListing(seller, { ...freshPlace(), confidential: true });
+	const thread = await buyer.post("/threads", { contextType: "premises", contextId: listing.id });
+	await openApp({ as: buyer, path: `chats/${thread.id}` });
+	await screen.findByRole("heading", { name: "Confidential seller" });
+	await tap(i18n.t("safety.menu"));
+	await tap(i18n.t("safety.block.action"));
+	await agree();
+	await see(/This chat has ended/);
+	expect((await buyer.get("/blocks")).items).toEqual([]);
 });
 
 test("older history loads on scroll", async () => {
