@@ -3,5 +3,8 @@ import pino from "pino";
 /** A database error's other properties can quote the row, so only these are kept. */
 const describeError = ({ name, code, stack }) => ({ name, code, stack });
 
+/** One write for many requests' lines. What is left is written out on exit. */
+const IN_BATCHES = { sync: false, minLength: 4096, periodicFlush: 200 };
+
 export const createLog = (level) =>
-	pino({ level, base: null, serializers: { err: describeError } });
+	pino({ level, base: null, serializers: { err: describeError } }, pino.destination(IN_BATCHES));

@@ -11,7 +11,14 @@ pg.types.setTypeParser(DATE, (text) => text);
 pg.types.setTypeParser(INT8, Number);
 
 export const postgresStore = (connectionString) => ({
-	poolOptions: { connectionString, max: 10, connectionTimeoutMillis: 5000, options: "-c jit=off" },
+	poolOptions: {
+		connectionString,
+		max: 10,
+		// A new connection must plan every prepared statement again.
+		idleTimeoutMillis: 0,
+		connectionTimeoutMillis: 5000,
+		options: "-c jit=off",
+	},
 	shared: true,
 });
 
@@ -44,7 +51,14 @@ export async function connectDatabase(store, log) {
 		await close();
 		throw error;
 	}
-	return { db, pool, shared: store.shared, maintain: store.maintain, analyseGrown: store.analyseGrown, close };
+	return {
+		db,
+		pool,
+		shared: store.shared,
+		maintain: store.maintain,
+		analyseGrown: store.analyseGrown,
+		close,
+	};
 }
 
 /** The database that the settings name. Only with `create` is a missing embedded one made. */
