@@ -1,11 +1,12 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { distanceBetween, pointFrom, RADII_KM } from "@local-part-time-job/domain";
+import { pointFrom, RADII_KM } from "@local-part-time-job/domain";
 import fc from "fast-check";
 import { sql } from "kysely";
+import { rowsNear } from "../../testing/bruteForce.js";
 import { GANGNAM } from "../../testing/fixtures.js";
 import { startTestServer } from "../../testing/testServer.js";
-import { findNearby, withinRadius } from "./nearby.js";
+import { findNearby, findPins, toPins, withinRadius } from "./nearby.js";
 
 const server = await startTestServer();
 after(server.close);
@@ -65,13 +66,10 @@ test("paging by distance equals brute force", () =>
 			fc.constantFrom(...RADII_KM),
 			fc.integer({ min: 5, max: 60 }),
 			async (origin, radiusKm, limit) => {
-				const expected = shops
-					.map((shop) => ({ ...shop, distanceM: distanceBetween(origin, shop) }))
-					.filter((shop) => shop.promoted && shop.distanceM <= radiusKm * 1000)
-					.sort(
-						(a, b) =>
-							a.distanceM - b.distanceM || b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1),
-					);
+				const expected = rowsNear(
+					shops.filter((shop) => shop.promoted),
+					{ ...origin, radiusKm },
+				);
 				const listed = await listAll({ ...origin, radiusKm, limit });
 				assert.deepEqual(
 					listed.map((shop) => shop.id),
@@ -88,6 +86,16 @@ test("paging by distance equals brute force", () =>
 					.where(withinRadius("shops", { ...origin, radiusKm }))
 					.execute();
 				assert.equal(inCircle.length, expected.length);
+
+				const { pins } = await findPins(
+					ctx,
+					{ ...origin, radiusKm },
+					{ table: "shops", where: sql`shops.promoted` },
+				);
+				assert.equal(
+					pins.reduce((sum, [, , count]) => sum + count, 0),
+					expected.length,
+				);
 			},
 		),
 		{ seed: 2, numRuns: 30 },
@@ -106,4 +114,17 @@ test("a search at a pole or the date line is answered", async () => {
 test("a cursor from elsewhere is refused", async () => {
 	const search = findNearby(ctx, { ...GANGNAM, radiusKm: 1, limit: 20, cursor: "nonsense" }, {});
 	await assert.rejects(search, { code: "invalid_cursor" });
+});
+
+test("pins that reach the cap leave out the point where the cut fell", () => {
+	const near = { lat: 1, lng: 1, count: 19_999 };
+	const far = (count) => ({ lat: 2, lng: 2, count });
+	assert.deepEqual(toPins([near, far(1)]), {
+		pins: [
+			[1, 1, 19_999],
+			[2, 2, 1],
+		],
+		truncated: false,
+	});
+	assert.deepEqual(toPins([near, far(2)]), { pins: [[1, 1, 19_999]], truncated: true });
 });

@@ -133,3 +133,22 @@ test("a session alone cannot make a recovery code", async () => {
 	assert.equal((await recover(user.loginId, replaced.recoveryCode)).status, 401);
 	assert.equal((await recover(user.loginId, latest.recoveryCode)).status, 200);
 });
+
+test("requests that share a session look-up each get their own account", async () => {
+	const [first, second] = [await server.signUp("seeker"), await server.signUp("owner")];
+	const askAs = (token) =>
+		server.app.inject({ url: "/api/me", headers: { authorization: `Bearer ${token}` } });
+	const answers = await Promise.all([first.token, "unknown", second.token, first.token].map(askAs));
+	assert.deepEqual(
+		answers.map((answer) => answer.json().id ?? answer.statusCode),
+		[first.id, 401, second.id, first.id],
+	);
+});
+
+test("answers and refusals alike carry the security headers", async () => {
+	for (const path of ["/health", "/me", "/nowhere"]) {
+		const { headers } = await server.nobody.send("GET", path);
+		assert.match(headers.get("content-security-policy"), /script-src 'self'/);
+		assert.equal(headers.get("x-content-type-options"), "nosniff");
+	}
+});

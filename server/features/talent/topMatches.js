@@ -20,7 +20,7 @@ import { bitsOf } from "../posts/searchTraits.js";
 
 const BEST_SCORE = Object.values(SCORE_WEIGHTS).reduce((sum, weight) => sum + weight);
 /** Each pass finds the scores from its floor up to the floor of the pass before. */
-const FLOORS = [99.3, 98.5, 97, 92, 61, LOWEST_SHOWN_SCORE];
+const FLOORS = [99.3, 98.5, 97, 92, 57, LOWEST_SHOWN_SCORE];
 
 const passes = sql.join(
 	FLOORS.map((floor, index) => {
@@ -39,6 +39,8 @@ const bestMatches = defineStatement(
 		const tier = sql`${points("category")} + ${points("period")} + ${points("days")}`;
 		const nearness = sql.lit(SCORE_WEIGHTS.distance);
 		const count = sql.lit(RECOMMENDATION_COUNT);
+		// No more than the distance, and far cheaper to work out.
+		const leastM = sql`greatest(abs(lat - ${given.lat}) / ${given.latPerM}, abs(lng - ${given.lng}) / ${given.lngPerM})`;
 		const inReach = inLanes(sql`radius_km`, sql`array[lane.km]`);
 
 		// The lateral join makes the passes in order, and the outer limit stops it once 20 are found.
@@ -54,6 +56,7 @@ const bestMatches = defineStatement(
 					from talent_profiles
 					where visible and ${inReach("talentProfiles", boxOf(given, sql`lane.reach`))}
 						and ${tier} + ${nearness} >= pass.floor
+						and ${tier} + ${nearness} * (1 - ${leastM} / (lane.km * 1000)) >= pass.floor
 						and user_id <> ${given.viewerId} and ${notBlocked(given.viewerId, "userId")} offset 0
 				) candidate
 				cross join lateral (select tier + ${nearness} * (1 - distance_m / (lane.km * 1000)) as score) scored
