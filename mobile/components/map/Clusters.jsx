@@ -35,7 +35,7 @@ const Bubble = memo(function Bubble({ count, isCluster, isChosen }) {
 });
 
 /** The pins in view, merged where they crowd. Only those few dozen are ever drawn. */
-export default function Clusters({ view, pins, origin, chosen, onPin, onMove }) {
+export default function Clusters({ view, pins, origin, chosen, onPin, onMove, isDragging }) {
 	const { t } = useTranslation();
 	const { size } = useTheme();
 	const styles = useStyles();
@@ -54,12 +54,15 @@ export default function Clusters({ view, pins, origin, chosen, onPin, onMove }) 
 			total: groupDigits(count),
 			distance: formatDistance(distanceBetween(origin, point)),
 		});
-		const expand = () => onMove({ ...point, zoom: index.getClusterExpansionZoom(feature.id) });
+		const open = () =>
+			isCluster
+				? onMove({ ...point, zoom: index.getClusterExpansionZoom(feature.id) })
+				: onPin(pins[pin]);
 		return (
 			<Tappable
 				key={feature.id ?? `pin ${pin}`}
 				label={label}
-				onPress={isCluster ? expand : () => onPin(pins[pin])}
+				onPress={() => isDragging || open()}
 				style={[styles.target, { transform: [{ translateX: x }, { translateY: y }] }]}
 			>
 				<Bubble count={count} isCluster={isCluster} isChosen={!isCluster && pins[pin] === chosen} />

@@ -3,7 +3,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-g
 import { panned, zoomed } from "../../utils/mercator";
 
 /** Drag and pinch. It has its own root view, since on Android a dialog is outside the app's. */
-export default function MapGestures({ view, onMove, children }) {
+export default function MapGestures({ view, onMove, onDragging, children }) {
 	// Several events can arrive between two renders, and each builds on the last.
 	const latest = { camera: view.camera };
 	const moveTo = (camera) => onMove(Object.assign(latest, { camera }).camera);
@@ -13,6 +13,9 @@ export default function MapGestures({ view, onMove, children }) {
 		.runOnJS(true)
 		.minDistance(4)
 		.averageTouches(true)
+		.onStart(() => onDragging(true))
+		// A mouse that drags the map by a pin still clicks that pin, just after it lets go.
+		.onEnd(() => setTimeout(onDragging, 0, false))
 		.onChange(({ changeX, changeY }) => moveTo(panned(latest.camera, -changeX, -changeY)));
 	const pinch = Gesture.Pinch()
 		.withTestId("map pinch")

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { viewOf } from "../../utils/mercator";
 import Clusters from "./Clusters";
@@ -11,6 +12,7 @@ import ScaleBar from "./ScaleBar";
 /** The map that needs no tiles: rings, landmarks and a scale bar give the bearings. */
 export default function PlainMap({ camera, frame, still, onMove, tiles: Tiles, ...scene }) {
 	const { origin, radiusM, spot, pins, chosen, onPin } = scene;
+	const [isDragging, onDragging] = useState(false);
 	const view = viewOf(camera, frame);
 	const picture = (
 		<View collapsable={false} style={StyleSheet.absoluteFill}>
@@ -22,10 +24,10 @@ export default function PlainMap({ camera, frame, still, onMove, tiles: Tiles, .
 				{spot && !spot.radiusM && <Marker {...view.place(spot)} />}
 				<ScaleBar view={view} />
 			</View>
-			{pins && <Clusters {...{ view, pins, origin, chosen, onPin, onMove }} />}
+			{pins && <Clusters {...{ view, pins, origin, chosen, onPin, onMove, isDragging }} />}
 		</View>
 	);
-	return still ? picture : <MapGestures {...{ view, onMove }}>{picture}</MapGestures>;
+	return still ? picture : <MapGestures {...{ view, onMove, onDragging }}>{picture}</MapGestures>;
 }
 
 const styles = StyleSheet.create({ scenery: { pointerEvents: "none" } });

@@ -1,0 +1,376 @@
+// The core job with no signal, no fix or no tiles, and what leaves the phone.
+import "@rnmapbox/maps/setup-jest";
+import { LANDMARKS, pointFrom, shopRecord } from "@local-part-time-job/domain";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Camera, MapView, ShapeSource } from "@rnmapbox/maps";
+import * as Sentry from "@sentry/react-native";
+import { focusManager } from "@tanstack/react-query";
+import { act, fireEvent, render } from "@testing-library/react-native";
+import Constants from "expo-constants";
+import { openSettings } from "expo-linking";
+import { getCurrentPositionAsync } from "expo-location";
+import { NativeModules } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { Photo, PhotosField } from "../components/photos";
+import { ErrorBoundary } from "../components/shared";
+import { Button } from "../components/ui";
+import { useSchemaForm } from "../hooks/useSchemaForm";
+import { startCrashReports } from "../services/crashService";
+import { locate } from "../services/locationService";
+import { queryClient } from "../services/queryCache";
+import { beginSession } from "../services/sessionService";
+import { useOriginStore } from "../src/stores/useOriginStore";
+import {
+	freshPlace,
+	makePost,
+	makeProfile,
+	makeResume,
+	makeShop,
+	openApp,
+	pick,
+	screen,
+	see,
+	seeGone,
+	signUp,
+	tap,
+	type,
+	waitFor,
+} from "./support/app";
+import { device, setOnline } from "./support/device";
+
+jest.mock("@sentry/react-native", () => ({
+	init: jest.fn(),
+	setTag: jest.fn(),
+	captureException: jest.fn(),
+}));
+jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
+
+// Both native modules have these events, which the library's own stand-in leaves out.
+Object.assign(NativeModules.RNMBXModule.EventTypes, {
+	CameraChanged: "CameraChanged",
+	MapLoadingError: "MapLoadingError",
+});
+
+const { extra } = Constants.expoConfig;
+afterEach(() => {
+	Object.assign(extra, { mapboxToken: "", sentryDsn: "" });
+	jest.restoreAllMocks();
+});
+
+/** A new seeker, and a post for each title at one shop 500 m north of `here`. */
+async function neighbourhood(titles, here = freshPlace()) {
+	const [seeker, owner] = await Promise.all([signUp("seeker"), signUp("owner")]);
+	const shop = await makeShop(owner, pointFrom(here, 500));
+	for (const title of titles) await makePost(owner, shop, { title });
+	return { seeker, owner, shop, here };
+}
+
+/** Makes the server slow: nothing reaches it until the function given back is called. */
+function holdRequests() {
+	const { fetch: realFetch } = globalThis;
+	let release;
+	const released = new Promise((resolve) => (release = resolve));
+	jest.spyOn(globalThis, "fetch").mockImplementation(async (...call) => {
+		await released;
+		return realFetch(...call);
+	});
+	return release;
+}
+
+const returnToApp = () => act(() => [false, true].forEach((on) => focusManager.setFocused(on)));
+
+const changeOrigin = async (choice) => {
+	await tap(/^Change where to search from/);
+	await tap(choice);
+};
+
+describe("the origin", () => {
+	test("with location refused, the seeker is led to settings or picks a point", async () => {
+		const sokcho = LANDMARKS.findIndex(({ name }) => name.en === "Sokcho");
+		const { seeker } = await neighbourhood(["Seaside cook"], LANDMARKS[sokcho]);
+		device.locationAllowed = false;
+		await openApp({ as: seeker });
+		await tap(/Tap to open settings/);
+		expect(openSettings).toHaveBeenCalled();
+
+		await tap("Pick on the map");
+		expect(await screen.findByRole("button", { name: "Use this point" })).toBeDisabled();
+		await pick("Jump to a landmark", sokcho);
+		await tap("Use this point");
+		await see("Seaside cook");
+		await see("500 m");
+		await see("Near Sokcho");
+	});
+
+	test("it ignores drift, follows a real move on return, and can be the home area", async () => {
+		const { seeker, here } = await neighbourhood(["Barista"]);
+		await makeProfile(seeker, here);
+		await openApp({ as: seeker, at: here });
+		await see("500 m");
+
+		device.position = pointFrom(here, 20);
+		await act(locate);
+		expect(useOriginStore.getState().fix).toEqual(here);
+
+		device.position = pointFrom(here, 300);
+		await returnToApp();
+		await see("200 m");
+		await changeOrigin("My home area");
+		await see("500 m");
+		await changeOrigin("My location");
+		await see("200 m");
+	});
+
+	test("a position that never arrives is asked for once, and 8 s later the last known serves", async () => {
+		device.lastKnownPosition = freshPlace();
+		getCurrentPositionAsync.mockClear().mockReturnValueOnce(new Promise(() => {}));
+		jest.useFakeTimers();
+		try {
+			locate();
+			locate();
+			await jest.advanceTimersByTimeAsync(7999);
+			expect(useOriginStore.getState()).toMatchObject({ status: "locating", fix: null });
+			await jest.advanceTimersByTimeAsync(1);
+		} finally {
+			jest.useRealTimers();
+		}
+		expect(getCurrentPositionAsync).toHaveBeenCalledTimes(1);
+		expect(useOriginStore.getState().fix).toEqual(device.lastKnownPosition);
+
+		await openApp({ as: await signUp("seeker") });
+		await see("Last known location");
+	});
+});
+
+describe("the cache", () => {
+	/** Closes the app once it has stored `text`, and forgets what it held in memory. */
+	async function quitAfterStoring(text) {
+		await waitFor(async () => expect(await AsyncStorage.getItem("cache")).toContain(text));
+		screen.unmount();
+		queryClient.clear();
+	}
+
+	test("after a restart somewhere else the list opens from it, offline or with a slow server", async () => {
+		const { seeker, owner, shop, here } = await neighbourhood(["Cached job"]);
+		await openApp({ as: seeker, at: here });
+		await see("Cached job");
+		await quitAfterStoring("Cached job");
+
+		setOnline(false);
+		await openApp({ at: pointFrom(here, 100) });
+		await see("Cached job");
+		await see(/^Last updated/);
+		await tap("Show map");
+		await tap("1 here, 400 m away");
+		await see("Cached job");
+		await quitAfterStoring("Cached job");
+
+		await makePost(owner, shop, { title: "Newer job" });
+		const answer = holdRequests();
+		setOnline(true);
+		await openApp({ at: pointFrom(here, 300) });
+		await see("Cached job");
+		await see(/^Last updated/);
+		answer();
+		await see("Newer job");
+		await see("200 m");
+		await seeGone(/^Last updated/);
+	});
+});
+
+describe("the map", () => {
+	test("without a token it is plain: pinch and clusters zoom, and a stack opens as a list", async () => {
+		const { seeker, owner, here } = await neighbourhood(["Morning", "Evening"]);
+		await makePost(owner, await makeShop(owner, pointFrom(here, 530)), { title: "Next door" });
+		await openApp({ as: seeker, at: here });
+		await tap("Show map");
+		await see("3 in range");
+		const cluster = await screen.findByLabelText("3 around here, zoom in");
+		expect(screen.queryByTestId("mapbox")).toBeNull();
+
+		expect(screen.getByTestId("map scale", { includeHiddenElements: true })).toHaveTextContent(
+			"1 km",
+		);
+		const pinch = [1, 1, 2].map((scale) => ({ scale, focalX: 170, focalY: 170 }));
+		act(() => fireGestureHandler(getByGestureTestId("map pinch"), pinch));
+		expect(screen.getByTestId("map scale", { includeHiddenElements: true })).toHaveTextContent(
+			"500 m",
+		);
+
+		fireEvent.press(cluster);
+		await tap("2 here, 500 m away");
+		await see("2 at this point");
+		await Promise.all(["Morning", "Evening"].map(see));
+		expect(screen.queryByText("Next door")).toBeNull();
+	});
+
+	test("with a token it is Mapbox's, until a load error hands the same pins to the plain map", async () => {
+		extra.mapboxToken = "pk.test";
+		const { RNMBXModule } = NativeModules;
+		RNMBXModule.setAccessToken.mockResolvedValue(extra.mapboxToken);
+		const { seeker, shop, here } = await neighbourhood(["Morning", "Evening"]);
+		async function mapbox() {
+			const layout = { width: 300, height: 300 };
+			fireEvent((await screen.findAllByTestId("mapbox")).at(-1), "layout", {
+				nativeEvent: { layout },
+			});
+			return screen.UNSAFE_getAllByType(MapView).at(-1).props;
+		}
+
+		await openApp({ as: seeker, at: here });
+		await tap("Show map");
+		await see("2 in range");
+		const { onMapLoadingError } = await mapbox();
+		expect(RNMBXModule.setAccessToken).toHaveBeenCalledWith("pk.test");
+		expect(RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+		expect(screen.UNSAFE_getByType(Camera.type).props.defaultSettings.centerCoordinate).toEqual([
+			here.lng,
+			here.lat,
+		]);
+		const pins = screen.UNSAFE_getAllByType(ShapeSource).find(({ props }) => props.cluster).props;
+		expect(pins.shape.features).toMatchObject([
+			{ geometry: { coordinates: [shop.lng, shop.lat] }, properties: { count: 2 } },
+		]);
+		await act(() => pins.onPress({ features: pins.shape.features }));
+		await see("Evening");
+
+		act(onMapLoadingError);
+		await screen.findByLabelText("2 here, 500 m away");
+		expect(screen.queryByTestId("mapbox")).toBeNull();
+
+		await tap("Show list");
+		await changeOrigin("Pick on the map");
+		const { onCameraChanged } = await mapbox();
+		const moveTo = ({ lat, lng }, isGestureActive) =>
+			act(() =>
+				onCameraChanged({
+					properties: { center: [lng, lat], zoom: 15 },
+					gestures: { isGestureActive },
+				}),
+			);
+		moveTo(pointFrom(here, 100), true);
+		moveTo(pointFrom(here, 150), false);
+		await tap("Use this point");
+		await see("350 m");
+	});
+});
+
+describe("photos", () => {
+	function ShopPhotos({ save }) {
+		const schema = shopRecord.change;
+		const form = useSchemaForm({ schema, defaultValues: { photoUrls: [] }, save });
+		return (
+			<>
+				<PhotosField form={form} name="photoUrls" purpose="shop" max={5} label="Photos" />
+				<Button label="Save" onPress={form.submit} />
+			</>
+		);
+	}
+
+	test("they are shrunk, the cover can be chosen, and Save waits for the last upload", async () => {
+		await beginSession(await signUp("owner"));
+		const save = jest.fn();
+		render(<ShopPhotos save={save} />);
+		device.photos = [
+			{ width: 3024, height: 4032 },
+			{ name: "text.jpg" },
+			{ width: 640, height: 480 },
+		];
+		await tap("Add photo");
+		await see(/cannot be read as a photo.*still save/);
+		await screen.findByLabelText("Remove Photo 2");
+		const [first, second] = screen.UNSAFE_getAllByType(Photo).map(({ props }) => props.url);
+		await tap("Make photo 2 the cover");
+
+		device.photos = [{ width: 4000, height: 2000 }];
+		const answer = holdRequests();
+		await tap("Take photo");
+		await screen.findByLabelText("Uploading photo");
+		await tap("Save");
+		answer();
+		await waitFor(() => expect(save).toHaveBeenCalled());
+		expect(save.mock.calls[0][0].photoUrls).toEqual([second, first, expect.any(String)]);
+		expect(device.uploaded.map(({ width, height }) => [width, height].map(Math.round))).toEqual([
+			[960, 1280],
+			[640, 480],
+			[1280, 640],
+		]);
+	});
+
+	test("refused permission and a failed upload are explained; offline, the form keeps its text", async () => {
+		const seeker = await signUp("seeker");
+		const { id } = await makeResume(seeker);
+		await openApp({ as: seeker, path: `resume/${id}` });
+		device.photosAllowed = false;
+		await tap("Add photo");
+		await see(/Photo access is off/);
+
+		Object.assign(device, { photosAllowed: true, photos: [{ width: 640, height: 480 }] });
+		const { fetch: realFetch } = globalThis;
+		const network = jest
+			.spyOn(globalThis, "fetch")
+			.mockImplementation((url, call) =>
+				url.endsWith("/photos") ? Promise.reject(new Error("lost")) : realFetch(url, call),
+			);
+		await tap("Add photo");
+		await see(/cannot be reached.*still save/);
+		network.mockRestore();
+
+		await type("Resume title", "New name");
+		act(() => setOnline(false));
+		await tap("Save");
+		await see(/You are offline/);
+		act(() => setOnline(true));
+		await tap("Save");
+		await waitFor(async () =>
+			expect(await seeker.get(`/resumes/${id}`)).toMatchObject({
+				title: "New name",
+				photoUrl: null,
+			}),
+		);
+	});
+});
+
+test("Sentry starts only with a DSN, hears of a crash and the role, and of nothing personal", async () => {
+	startCrashReports();
+	await beginSession(await signUp("owner"));
+	expect(Sentry.init).not.toHaveBeenCalled();
+
+	extra.sentryDsn = "https://key@sentry.invalid/1";
+	startCrashReports();
+	const crash = new Error("broken");
+	const Broken = () => {
+		throw crash;
+	};
+	jest.spyOn(console, "error").mockImplementation(() => {});
+	render(
+		<ErrorBoundary>
+			<Broken />
+		</ErrorBoundary>,
+	);
+	await see("Something went wrong");
+	await waitFor(() => expect(Sentry.captureException).toHaveBeenCalledWith(crash));
+	expect(Sentry.setTag).toHaveBeenLastCalledWith("role", "owner");
+
+	const [[{ beforeSend }]] = Sentry.init.mock.calls;
+	const sent = beforeSend({
+		tags: { role: "owner" },
+		user: { ip_address: "192.0.2.1" },
+		request: { url: "/api/posts?lat=37.497&lng=127.027" },
+		exception: {
+			values: [
+				{ type: "Error", value: "see you at six" },
+				{ type: "TypeError", value: "Cannot read 'x' of 010-1234-5678 민아 on string 'hello'" },
+			],
+		},
+	});
+	expect(sent).toEqual({
+		tags: { role: "owner" },
+		exception: {
+			values: [
+				{ type: "Error", value: "(withheld)" },
+				{ type: "TypeError", value: "Cannot read 'x' of … … on …" },
+			],
+		},
+	});
+});
