@@ -4,3 +4,4 @@ export { default as LastUpdated } from "./LastUpdated";
 export { default as QueryList } from "./QueryList";
 export { default as QueryScreen } from "./QueryScreen";
 export { default as QueryView } from "./QueryView";
+export { default as QueryFallback, hasData } from "./QueryFallback";

@@ -6,6 +6,7 @@ import "./useHistoryStore";
 import "./useOutboxStore";
 import "./useOriginStore";
 import "./usePreferencesStore";
+import "./usePremisesStore";
 import "./useSessionStore";
 
 export { restoreStores } from "./persisted";

@@ -1,6 +1,7 @@
 import {
 	idParams,
 	listingChange,
+	listingPinsQuery,
 	listingRecord,
 	listingSearchQuery,
 	MINUTE_MS,
@@ -9,7 +10,8 @@ import {
 import { listOwnListings, viewListing } from "./detail.js";
 import { changeListing, createListing, ownListing, removeListing } from "./listing.js";
 import { askForConfirmations } from "./reminders.js";
-import { searchListings } from "./search.js";
+import { pinListings, searchListings } from "./search.js";
+import { readSurroundings } from "./surroundings.js";
 
 export default async function premisesRoutes(app, { ctx, timers }) {
 	timers.every("ask sellers to confirm listings", MINUTE_MS, askForConfirmations);
@@ -51,6 +53,29 @@ export default async function premisesRoutes(app, { ctx, timers }) {
 			},
 		},
 		({ user, params }) => viewListing(ctx, user.id, params.id),
+	);
+
+	app.get(
+		"/premises/pins",
+		{
+			schema: {
+				summary: "The map of a search, as `{ pins: [[lat, lng, count]], truncated }`",
+				querystring: listingPinsQuery,
+			},
+		},
+		({ user, query }) => pinListings(ctx, user.id, query),
+	);
+
+	app.get(
+		"/premises/:id/surroundings",
+		{
+			schema: {
+				summary: "A listing beside its neighbours, with the going wage and job seekers nearby",
+				description: "`comparison` is empty, and `seekers.count` null, below 5.",
+				params: idParams,
+			},
+		},
+		({ user, params }) => readSurroundings(ctx, user.id, params.id),
 	);
 
 	app.put(

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { findNearby } from "../../platform/nearby.js";
+import { findNearby, findPins } from "../../platform/nearby.js";
 import { conceal, isVisibleTo, listingRows } from "./visibility.js";
 
 /** Matches the `band` column of the listings table. */
@@ -34,3 +34,6 @@ export const searchListings = (ctx, viewerId, query) =>
 		rows: listingRows(ctx, viewerId),
 		present: conceal,
 	});
+
+export const pinListings = (ctx, viewerId, query) =>
+	findPins(ctx, query, { ...LISTINGS_TABLE, where: matching(viewerId, query) });

@@ -1,0 +1,32 @@
+import { BUYER_CHECKS } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { useAction } from "../../hooks/useAction";
+import { setListingCheck } from "../../services/premisesService";
+import { CheckRow, Panel } from "../ui";
+
+function Item({ listing, item }) {
+	const { t } = useTranslation();
+	const tick = useAction((isDone) => setListingCheck(listing.id, item, isDone));
+	return (
+		<CheckRow
+			label={t(`premises.check.${item}`)}
+			hint={t(`premises.checkHint.${item}`)}
+			value={listing.checks.includes(item)}
+			onChange={tick.run}
+		/>
+	);
+}
+
+export default function BuyerChecklist({ listing }) {
+	const { t } = useTranslation();
+	const items = BUYER_CHECKS.filter(
+		(item) => listing.dealType !== "sale" || item !== "landlord_consent",
+	);
+	return (
+		<Panel icon="checkmark-done" title={t("premises.checks.title")}>
+			{items.map((item) => (
+				<Item key={item} listing={listing} item={item} />
+			))}
+		</Panel>
+	);
+}

@@ -1,0 +1,75 @@
+import { memo, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSavedListings } from "../../hooks/useListings";
+import ListingCard from "../premises/ListingCard";
+import { QueryList } from "../shared";
+import { Button, CheckRow, EmptyState, Screen, Stack, Text } from "../ui";
+
+const MOST_COMPARED = 3;
+
+const SavedCard = memo(function SavedCard({ item, chosen, setChosen }) {
+	const { t } = useTranslation();
+	const isChosen = chosen.includes(item.id);
+	const choose = (isOn) =>
+		setChosen(isOn ? [...chosen, item.id] : chosen.filter((id) => id !== item.id));
+	return (
+		<ListingCard
+			item={item}
+			actions={
+				<Stack grow>
+					<CheckRow
+						label={t("premises.compare.pick")}
+						value={isChosen}
+						disabled={!isChosen && chosen.length >= MOST_COMPARED}
+						onChange={choose}
+					/>
+				</Stack>
+			}
+		/>
+	);
+});
+
+export default function SavedListings({ navigation }) {
+	const { t } = useTranslation();
+	const query = useSavedListings();
+	const [ticked, setChosen] = useState([]);
+	const { data } = query;
+	const rowProps = useMemo(
+		() => ({
+			chosen: ticked.filter((id) => data?.some((listing) => listing.id === id)),
+			setChosen,
+		}),
+		[ticked, data],
+	);
+	const { chosen } = rowProps;
+	const canCompare = data?.length > 1;
+	return (
+		<Screen
+			title={t("premises.saved.title")}
+			footer={
+				canCompare && (
+					<Button
+						grow
+						label={t("premises.compare.title")}
+						disabled={chosen.length < 2}
+						onPress={() => navigation.navigate("CompareListings", { ids: chosen.join() })}
+					/>
+				)
+			}
+		>
+			<QueryList
+				query={query}
+				row={SavedCard}
+				rowProps={rowProps}
+				header={canCompare && <Text tone="secondary">{t("premises.compare.hint")}</Text>}
+				empty={
+					<EmptyState
+						icon="heart-outline"
+						title={t("premises.empty.saved")}
+						hint={t("premises.empty.savedHint")}
+					/>
+				}
+			/>
+		</Screen>
+	);
+}

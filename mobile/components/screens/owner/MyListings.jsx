@@ -1,0 +1,58 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { useMyListings } from "../../../hooks/useListings";
+import DealButtons from "../../premises/DealButtons";
+import ListingCard from "../../premises/ListingCard";
+import { Interest, ConfirmPrompt } from "../../premises/sellerParts";
+import { QueryList } from "../../shared";
+import { Button, EmptyState, Screen, Stack } from "../../ui";
+
+const OwnCard = memo(function OwnCard({ item }) {
+	return (
+		<ListingCard
+			item={item}
+			actions={
+				item.status !== "done" && (
+					<Stack grow gap="sm">
+						<ConfirmPrompt listing={item} />
+						<Stack row gap="sm">
+							<DealButtons listing={item} kind="quiet" />
+						</Stack>
+					</Stack>
+				)
+			}
+		>
+			<Interest listing={item} />
+		</ListingCard>
+	);
+});
+
+export default function MyListings({ navigation }) {
+	const { t } = useTranslation();
+	const query = useMyListings();
+	return (
+		<Screen
+			title={t("premises.mine")}
+			footer={
+				<Button
+					grow
+					icon="add"
+					label={t("premises.add")}
+					onPress={() => navigation.navigate("ListingEditor")}
+				/>
+			}
+		>
+			<QueryList
+				query={query}
+				row={OwnCard}
+				empty={
+					<EmptyState
+						icon="key-outline"
+						title={t("premises.empty.mine")}
+						hint={t("premises.empty.mineHint")}
+					/>
+				}
+			/>
+		</Screen>
+	);
+}
