@@ -1,8 +1,13 @@
+export * from "./budget.js";
 export * from "./candidates.js";
+export * from "./estimate.js";
+export * from "./expectedPay.js";
 export * from "./insurance.js";
 export * from "./market.js";
+export { addMonths, monthOf } from "./months.js";
+export { planSchema, postFieldsOf, workingWeekdays } from "./plan.js";
 export * from "./rates.js";
 export * from "./rateTable.js";
-export { leastBreakMinutes, shiftPay, shiftProblem } from "./shift.js";
+export { leastBreakMinutes, shiftPay } from "./shift.js";
 export * from "./tax.js";
 export { weeklyHolidayPay } from "./weeklyHoliday.js";

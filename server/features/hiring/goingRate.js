@@ -1,17 +1,37 @@
 import { GOING_RATE_NEEDS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { withinRadius } from "../../platform/nearby.js";
+import { isOpen } from "../posts/post.js";
+
+/** The wage of the post at a rank, from 1, among `{ wage, count }` in ascending order. */
+function wageAt(rank, tallies) {
+	let seen = 0;
+	return tallies.find(({ count }) => (seen += count) >= rank).wage;
+}
+
+/** Finds one new shop at a time and stops at `wanted`, where counting them would read every post. */
+async function hasShops(ctx, condition, wanted) {
+	const { rows } = await sql`
+		with recursive found(ids) as (
+			select '{}'::uuid[]
+			union all
+			select ids || shop_id from found, lateral (
+				select shop_id from posts where ${condition} and shop_id <> all(ids) limit 1) another
+			where cardinality(ids) < ${wanted})
+		select from found where cardinality(ids) = ${wanted}`.execute(ctx.db);
+	return rows.length > 0;
+}
 
 /** `{ count, p25, median, p75 }` of the open posts in an area, by nearest rank. */
 export async function wageBenchmark(ctx, { category, ...area }) {
-	const { rows } = await sql`
-		select count(*), count(distinct shop_id) as shops,
-			percentile_disc(array[0.25, 0.5, 0.75]) within group (order by hourly_wage) as quartiles
-		from posts
-		where status = 'open' and closes_at > ${ctx.clock.now()} and ${withinRadius("posts", area)}
-			and ${category ? sql`category = ${category}` : true}`.execute(ctx.db);
-	const [{ count, shops, quartiles }] = rows;
-	const isEnough = count >= GOING_RATE_NEEDS.posts && shops >= GOING_RATE_NEEDS.shops;
-	const [p25, median, p75] = isEnough ? quartiles : [null, null, null];
-	return { count, p25, median, p75 };
+	const condition = sql`${isOpen(ctx)} and ${withinRadius("posts", area)}
+		and ${category ? sql`category = ${category}` : sql`true`}`;
+	const { rows: tallies } = await sql`
+		select hourly_wage as wage, count(*) from posts where ${condition}
+		group by hourly_wage order by hourly_wage`.execute(ctx.db);
+	const count = tallies.reduce((total, tally) => total + tally.count, 0);
+	const isEnough =
+		count >= GOING_RATE_NEEDS.posts && (await hasShops(ctx, condition, GOING_RATE_NEEDS.shops));
+	const quartile = (share) => (isEnough ? wageAt(Math.ceil(count * share), tallies) : null);
+	return { count, p25: quartile(0.25), median: quartile(0.5), p75: quartile(0.75) };
 }

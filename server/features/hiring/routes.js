@@ -1,5 +1,6 @@
-import { goingRateQuery } from "@local-part-time-job/domain";
+import { goingRateQuery, reachQuery } from "@local-part-time-job/domain";
 import { wageBenchmark } from "./goingRate.js";
+import { reachOf } from "./reach.js";
 
 export default async function hiringRoutes(app, { ctx }) {
 	app.get(
@@ -13,5 +14,19 @@ export default async function hiringRoutes(app, { ctx }) {
 			},
 		},
 		(request) => wageBenchmark(ctx, request.query),
+	);
+
+	app.get(
+		"/reach",
+		{
+			config: { role: "owner" },
+			schema: {
+				summary: "How many visible profiles would score 40 or more for a post at one's own shop",
+				description:
+					"`{ count, wider: { radiusKm, count }, withDay: [{ day, count }] }`: as asked, at the next radius (null at the widest), and with each other weekday added. A count under 5 is null.",
+				querystring: reachQuery,
+			},
+		},
+		(request) => reachOf(ctx, request.user.id, request.query),
 	);
 }

@@ -1,0 +1,136 @@
+import { mapValues, sum, weeksToMonth } from "./arithmetic.js";
+import { describeJob, PAY_ITEMS, payFor, standingOn, totalOf, wageOn } from "./job.js";
+import { INSURANCE_ITEMS, percentNameOf, premiumsOf, unconfirmedPremiums } from "./jobInsurance.js";
+import { monthOf } from "./months.js";
+import { rateOn } from "./rates.js";
+import { breakDueFor } from "./shift.js";
+import { weekOfWork, workByMonth } from "./workload.js";
+
+/** The items of a hire's cost, in the groups that a chart shows. */
+export const COST_GROUPS = {
+	base: ["base"],
+	allowances: PAY_ITEMS.slice(1),
+	insurance: INSURANCE_ITEMS,
+	severance: ["severance"],
+};
+
+const WEEKLY_LIMIT_MINUTES = 52 * 60;
+
+/** What some work costs the owner for one person. */
+function costOf(job, work, standing, monthsBilled, rates) {
+	const payItems = payFor(job, work, standing.wage);
+	const pay = totalOf(payItems);
+	const premiums = premiumsOf("owner", job, standing, { pay, monthsBilled }, rates);
+	return {
+		work,
+		exempt: standing.exempt,
+		items: {
+			...payItems,
+			...premiums,
+			severance: standing.exempt.severance ? 0 : Math.round(pay / 12),
+		},
+		estimated: unconfirmedPremiums("owner", job, standing, premiums, rates),
+	};
+}
+
+/** Pension and health are billed for a month only if the job already runs on its first day. */
+const costByMonth = (job, months, rates) =>
+	months.map(({ date, work }) =>
+		costOf(job, work, standingOn(job, date, rates), date.endsWith("-01") ? 1 : 0, rates),
+	);
+
+/** Adds up `costs` of one person, for everyone hired. */
+function summarise(costs, headcount) {
+	const add = (part) =>
+		mapValues(costs[0][part], (_, key) => sum(costs.map((cost) => cost[part][key])) * headcount);
+	const [items, work] = [add("items"), add("work")];
+	const total = totalOf(items);
+	return {
+		items,
+		work,
+		total,
+		pay: sum(PAY_ITEMS.map((item) => items[item])),
+		perHour: work.paid > 0 ? Math.round((total * 60) / work.paid) : 0,
+		estimated: [...new Set(costs.flatMap((cost) => cost.estimated))],
+		exempt: mapValues(costs[0].exempt, (why, item) => items[item] === 0 && why),
+	};
+}
+
+/** An ordinary shift, week and month, as far as the job lasts that long. */
+function usualCosts(job, standing, rates) {
+	const days = job.weekdays.length;
+	const week = weekOfWork(job.shift, days);
+	const weekInMonths = 1 / weeksToMonth(1);
+	// A shift bears its share of whatever its week earns.
+	const shift = job.lastsAWeek
+		? mapValues(week, (minutes) => minutes / days)
+		: weekOfWork(job.shift, 1);
+	return {
+		shift: costOf(job, shift, standing, weekInMonths / days, rates),
+		...(job.lastsAWeek && { week: costOf(job, week, standing, weekInMonths, rates) }),
+		...(job.lastsAMonth && { month: costOf(job, job.month, standing, 1, rates) }),
+	};
+}
+
+/** What the owner should know beside the sums, each as `{ kind, …its figures }`. */
+function cautionsOf(job, months, rates) {
+	if (job.isRider) return [{ kind: "rider" }];
+	const raised = months.find(({ date }) => wageOn(job, date, rates) > job.hourlyWage);
+	const breakDue = breakDueFor(job.shift.paid);
+	const isOverLimit = job.shift.paid * job.weekdays.length > WEEKLY_LIMIT_MINUTES;
+	return [
+		raised && {
+			kind: raised.date === job.startDate ? "belowMinimum" : "minimumRises",
+			date: raised.date,
+			wage: wageOn(job, raised.date, rates),
+		},
+		job.shift.unpaid < breakDue && { kind: "breakTooShort", minutes: breakDue },
+		job.fiveOrMoreStaff && isOverLimit && { kind: "over52Hours" },
+	].filter(Boolean);
+}
+
+/**
+ * The true cost of a plan (see `planSchema`), for its whole headcount.
+ *
+ * - `spans`: `shift`, `week` and `month` where the job has more than one, and `whole`. Each is
+ *   `{ items, total, pay, perHour, work, estimated, exempt }`.
+ * - `usualSpan`: the one to lead with
+ * - `byMonth`: each calendar month's total
+ * - `percents`: the owner's rate for each insurance on the first day
+ */
+export function estimateCost(plan, rates) {
+	const job = describeJob(plan);
+	const months = workByMonth(job);
+	const costs = costByMonth(job, months, rates);
+	const whole = summarise(costs, job.headcount);
+	const hasOneShift = whole.work.shifts <= job.headcount;
+	const usual = hasOneShift ? {} : usualCosts(job, standingOn(job, job.startDate, rates), rates);
+	const percentOf = (item) => rateOn(percentNameOf(item, "owner", job), job.startDate, rates).value;
+	return {
+		spans: { ...mapValues(usual, (cost) => summarise([cost], job.headcount)), whole },
+		usualSpan: usual.month ? "month" : "whole",
+		byMonth: Object.fromEntries(
+			months.map(({ date }, index) => [monthOf(date), totalOf(costs[index].items) * job.headcount]),
+		),
+		percents: Object.fromEntries(INSURANCE_ITEMS.map((item) => [item, percentOf(item)])),
+		lastDay: job.lastDay,
+		weekdays: job.weekdays,
+		cautions: cautionsOf(job, months, rates),
+	};
+}
+
+/**
+ * What one person hired on `hiredOn` costs in each of `months` ("YYYY-MM"). She starts on that
+ * day if the job was under way, and otherwise with it.
+ */
+export function costOfHire(plan, hiredOn, months, rates) {
+	const isUnderWay =
+		plan.period !== "same_day" && hiredOn > plan.startDate && hiredOn <= (plan.endDate ?? hiredOn);
+	const job = describeJob(isUnderWay ? { ...plan, startDate: hiredOn } : plan);
+	const wanted = workByMonth(job).filter(({ date }) => months.includes(monthOf(date)));
+	return costByMonth(job, wanted, rates).map((cost, index) => ({
+		month: monthOf(wanted[index].date),
+		total: totalOf(cost.items),
+		isEstimate: cost.estimated.length > 0,
+	}));
+}

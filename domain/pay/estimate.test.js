@@ -1,0 +1,241 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import {
+	addDays,
+	changeRates,
+	check,
+	costOfHire,
+	estimateCost,
+	expectedPay,
+	firstMonthOverBudget,
+	leastBreakMinutes,
+	minutesOf,
+	PERIODS,
+	planSchema,
+	rateOn,
+	shiftPay,
+	tryCheck,
+	WEEKDAYS,
+} from "../index.js";
+import { sum } from "./arithmetic.js";
+
+/** Weekdays, 5 paid hours a day, from Monday 1 February 2027. */
+const USUAL = {
+	period: "long",
+	startDate: "2027-02-01",
+	weekdays: [1, 2, 3, 4, 5],
+	startTime: "10:00",
+	endTime: "15:30",
+	hourlyWage: 12_000,
+};
+const planOf = (changes) => check(planSchema, { ...USUAL, ...changes });
+const estimate = (changes) => estimateCost(planOf(changes));
+const problemsOf = (changes) => tryCheck(planSchema, { ...USUAL, ...changes }).error?.fields("en");
+
+test("a month is itemised, and multiplied by the headcount", () => {
+	const { month, week, shift } = estimate({ headcount: 2 }).spans;
+	// 25 and 5 hours × 365/84 × 12,000 make 1,564,285 a month each.
+	assert.deepEqual(month.items, {
+		base: 2 * 1_303_571,
+		weeklyHoliday: 2 * 260_714,
+		night: 0,
+		overtime: 0,
+		holiday: 0,
+		pension: 2 * 78_200,
+		health: 2 * 56_230,
+		longTermCare: 2 * 7810,
+		employment: 2 * 19_550,
+		accident: 2 * 13_450,
+		severance: 2 * 130_357,
+	});
+	assert.equal(month.perHour, 17_213);
+	assert.deepEqual(month.estimated, ["employment", "accident"]);
+	assert.deepEqual([week.pay, shift.pay], [2 * 360_000, 2 * 72_000]);
+});
+
+test("each threshold switches its cost on exactly at its edge", () => {
+	const why = (item, changes) => estimate(changes).spans.whole.exempt[item];
+	const threeHours = { startTime: "10:00", endTime: "13:00" };
+	const cases = [
+		["weeklyHoliday", "under15Hours", { ...threeHours, endTime: "12:59" }, threeHours],
+		["weeklyHoliday", "underAWeek", { endDate: "2027-02-06" }, { endDate: "2027-02-07" }],
+		["health", "underAMonth", { endDate: "2027-02-27" }, { endDate: "2027-02-28" }],
+		["pension", "under60Hours", { endTime: "12:45" }, { endTime: "12:46" }],
+		["pension", "under60Hours", { endTime: "12:00" }, { endTime: "12:00", hourlyWage: 51_000 }],
+		["severance", "underAYear", { endDate: "2028-01-30" }, { endDate: "2028-01-31" }],
+		[
+			"employment",
+			"underPay",
+			{ weekdays: [6], endDate: "2027-04-29" },
+			{ weekdays: [6], endDate: "2027-04-30" },
+		],
+	];
+	for (const [item, reason, below, at] of cases) {
+		assert.equal(why(item, below), reason);
+		assert.equal(why(item, at), false, `${item} past ${reason}`);
+	}
+});
+
+test("a post across New Year takes each month's minimum wage and rates", () => {
+	const { spans, byMonth, cautions } = estimate({
+		period: "short",
+		startDate: "2026-12-30",
+		endDate: "2027-01-01",
+		hourlyWage: 10_320,
+	});
+	// Two shifts with 1.15% and 0.86%, then one with 1.25% and 0.86%.
+	assert.deepEqual(byMonth, { "2026-12": 103_200 + 1180 + 880, "2027-01": 53_500 + 660 + 460 });
+	assert.deepEqual(cautions, [{ kind: "minimumRises", date: "2027-01-01", wage: 10_700 }]);
+	assert.deepEqual(Object.keys(spans), ["shift", "whole"]);
+});
+
+test("pension and health start with the first month that the job runs from its first day", () => {
+	const { whole, month } = estimate({ startDate: "2027-02-02", endDate: "2027-04-15" }).spans;
+	assert.equal(whole.items.health, 2 * month.items.health);
+});
+
+test("hours past 40 a week are overtime, unless they fall on a holiday", () => {
+	const sixDays = {
+		period: "short",
+		endDate: "2027-02-07",
+		weekdays: [1, 2, 3, 4, 5, 6],
+		endTime: "19:00",
+		fiveOrMoreStaff: true,
+	};
+	const premiums = ({ spans }) => [spans.whole.items.overtime, spans.whole.items.holiday];
+	assert.deepEqual(premiums(estimate(sixDays)), [48_000, 0]);
+	assert.deepEqual(premiums(estimate({ ...sixDays, holidayShifts: 1 })), [0, 48_000]);
+});
+
+test("an agency rider costs only the fee and employment insurance", () => {
+	const { items, exempt } = estimate({ specialty: "agency_rider" }).spans.month;
+	assert.deepEqual(
+		Object.entries(items).filter(([, amount]) => amount > 0),
+		[
+			["base", 1_303_571],
+			["employment", 10_420],
+		],
+	);
+	assert.equal(exempt.weeklyHoliday, "rider");
+});
+
+test("the least break follows the hours worked, not the length of the shift", () => {
+	const until = (endTime) => leastBreakMinutes({ startTime: "09:00", endTime });
+	assert.deepEqual(["12:59", "13:00", "17:29", "17:30"].map(until), [0, 30, 30, 60]);
+	assert.deepEqual(estimate({ breakMinutes: 0 }).cautions, [
+		{ kind: "breakTooShort", minutes: 30 },
+	]);
+});
+
+test("impossible input names its field and cause", () => {
+	assert.match(problemsOf({ breakMinutes: 330 }).breakMinutes, /shorter than the shift \(330/);
+	assert.match(problemsOf({ breakStart: "15:15" }).breakStart, /does not fit/);
+	assert.match(problemsOf({ endTime: "10:00" }).endTime, /same time/);
+	assert.match(problemsOf({ weekdays: [] }).weekdays, /at least one/);
+	assert.match(problemsOf({ weekdays: [0], endDate: "2027-02-03" }).weekdays, /between the dates/);
+	assert.match(problemsOf({ period: "same_day", holidayShifts: 2 }).holidayShifts, /shifts \(1\)/);
+	assert.deepEqual(Object.keys(problemsOf({ startDate: "2027-02-30" })), ["startDate"]);
+	assert.throws(() => shiftPay({ ...USUAL, breakMinutes: 400 }), /breakMinutes/);
+});
+
+test("a seeker's pay is the owner's, less her own premiums and any day labourer's tax", () => {
+	const monthly = expectedPay(planOf(), "2027-02-01");
+	assert.equal(monthly.gross, estimate().spans.month.pay);
+	assert.deepEqual(monthly.deductions, {
+		pension: 78_200,
+		health: 56_230,
+		longTermCare: 7810,
+		employment: 15_640,
+		tax: null,
+	});
+	const oneDay = expectedPay(planOf({ period: "same_day", hourlyWage: 40_000 }), "2027-02-01");
+	assert.deepEqual([oneDay.span, oneDay.net], ["shift", 200_000 - 2000 - 1350 - 130]);
+});
+
+test("a hire costs nothing before she starts, and a budget is passed only above its figure", () => {
+	const costs = costOfHire(planOf(), "2027-03-29", ["2027-02", "2027-03"]);
+	assert.deepEqual(
+		costs.map(({ month, total }) => [month, total]),
+		[["2027-03", 180_000 + 2250 + 1540 + 15_000]],
+	);
+	const budget = { monthlyBudget: 100, planned: { "2027-02": 60, "2027-03": 61 } };
+	assert.deepEqual(firstMonthOverBudget({ "2027-02": 40, "2027-03": 40 }, budget), {
+		month: "2027-03",
+		total: 101,
+		excess: 1,
+	});
+});
+
+test("a changed rate displaces the guesses after it, and keeps history", () => {
+	const entry = { from: "2027-01-01", value: 3.7, confirmed: true, source: "test" };
+	const rates = changeRates({ healthPercent: [entry] });
+	assert.deepEqual(rateOn("healthPercent", "2028-05-01", rates), entry);
+	assert.equal(rateOn("healthPercent", "2026-05-01", rates).value, 3.595);
+});
+
+const time = fc
+	.integer({ min: 0, max: 24 * 12 - 1 })
+	.map((step) => new Date(step * 300_000).toISOString().slice(11, 16));
+
+const plans = fc
+	.record({
+		period: fc.constantFrom(...PERIODS),
+		specialty: fc.constantFrom(null, null, null, "agency_rider"),
+		startsIn: fc.nat(500),
+		lasts: fc.option(fc.oneof(fc.nat(40), fc.nat(500))),
+		weekdays: fc.subarray(WEEKDAYS, { minLength: 1 }),
+		startTime: time,
+		endTime: time,
+		breakMinutes: fc.option(fc.nat(120)),
+		hourlyWage: fc.integer({ min: 9000, max: 60_000 }),
+		headcount: fc.integer({ min: 1, max: 5 }),
+		holidayShifts: fc.nat(2),
+		fiveOrMoreStaff: fc.boolean(),
+	})
+	.map(({ startsIn, lasts, ...plan }) => {
+		const startDate = addDays("2026-06-01", startsIn);
+		const endDate = lasts === null ? null : addDays(startDate, lasts);
+		return tryCheck(planSchema, { ...plan, startDate, endDate }).value;
+	})
+	.filter(Boolean);
+
+const forAll = (...property) => fc.assert(fc.property(...property), { seed: 5, numRuns: 300 });
+
+test("items are whole won and add up to the total, as do the months", () =>
+	forAll(plans, (plan) => {
+		const { spans, byMonth } = estimateCost(plan);
+		for (const { items, total } of Object.values(spans)) {
+			assert.ok(Object.values(items).every((amount) => Number.isInteger(amount) && amount >= 0));
+			assert.equal(sum(Object.values(items)), total);
+		}
+		assert.equal(sum(Object.values(byMonth)), spans.whole.total);
+	}));
+
+test("a higher wage never lowers pay or cost", () =>
+	forAll(plans, fc.integer({ min: 1, max: 5000 }), (plan, rise) => {
+		const raised = estimateCost({ ...plan, hourlyWage: plan.hourlyWage + rise }).spans;
+		for (const [span, { pay, total }] of Object.entries(estimateCost(plan).spans))
+			assert.ok(raised[span].pay >= pay && raised[span].total >= total);
+	}));
+
+test("there are no premiums under five staff", () =>
+	forAll(plans, (plan) => {
+		const small = { ...plan, fiveOrMoreStaff: false };
+		const lines = Object.values(estimateCost(small).spans).map((span) => span.items);
+		for (const { night, overtime, holiday } of [...lines, shiftPay({ ...small, holiday: true })])
+			assert.deepEqual([night, overtime, holiday], [0, 0, 0]);
+	}));
+
+test("the night premium equals a count of the shift's minutes, one by one", () =>
+	forAll(plans, ({ startTime, endTime, breakMinutes }) => {
+		const length = (minutesOf(endTime) - minutesOf(startTime) + 1440) % 1440;
+		const pause = breakMinutes ?? leastBreakMinutes({ startTime, endTime });
+		const pauseAt = Math.floor((length - pause) / 2);
+		const atNight = Array.from({ length }, (_, minute) => minute)
+			.filter((minute) => minute < pauseAt || minute >= pauseAt + pause)
+			.map((minute) => (minutesOf(startTime) + minute) % 1440)
+			.filter((clock) => clock >= 22 * 60 || clock < 6 * 60);
+		const shift = { startTime, endTime, breakMinutes, hourlyWage: 12_000, fiveOrMoreStaff: true };
+		assert.equal(shiftPay(shift).night, atNight.length * 100);
+	}));

@@ -1,0 +1,103 @@
+// One person's job under a plan: what it pays, and which of the law's duties it triggers.
+import { daysBetween } from "../time.js";
+import { sum, wageFor, weeksToMonth } from "./arithmetic.js";
+import { endOfMonths } from "./months.js";
+import { lastDayOf, workingWeekdays } from "./plan.js";
+import { rateOn } from "./rates.js";
+import { premiumFor, splitShift } from "./shift.js";
+import { FIFTEEN_HOURS } from "./weeklyHoliday.js";
+import { contractedMinutes, monthOfWork } from "./workload.js";
+
+const SIXTY_HOURS = 60 * 60;
+
+export const PAY_ITEMS = ["base", "weeklyHoliday", "night", "overtime", "holiday"];
+
+/** A plan with the facts that every sum starts from. */
+export function describeJob(plan) {
+	const [shift, weekdays, lastDay] = [splitShift(plan), workingWeekdays(plan), lastDayOf(plan)];
+	const holidayShifts = plan.holidayShifts ?? 0;
+	const lasts = (months) => lastDay >= endOfMonths(plan.startDate, months);
+	return {
+		...plan,
+		shift,
+		weekdays,
+		lastDay,
+		holidayShifts,
+		month: monthOfWork(shift, weekdays.length, holidayShifts),
+		weeklyMinutes: contractedMinutes(shift, weekdays.length),
+		isRider: plan.specialty === "agency_rider",
+		lastsAWeek: daysBetween(plan.startDate, lastDay) >= 6,
+		lastsAMonth: lasts(1),
+		lastsThreeMonths: lasts(3),
+		lastsAYear: lasts(12),
+	};
+}
+
+/** An employee's wage rises with the minimum wage. */
+export const wageOn = (job, date, rates) =>
+	job.isRider
+		? job.hourlyWage
+		: Math.max(job.hourlyWage, rateOn("minimumHourlyWage", date, rates).value);
+
+/** Why each part of pay does not apply to a job, or false if it does. */
+function payExemptions(job) {
+	const rider = job.isRider && "rider";
+	const premium = rider || (!job.fiveOrMoreStaff && "underFiveStaff");
+	return {
+		weeklyHoliday:
+			rider ||
+			(!job.lastsAWeek && "underAWeek") ||
+			(job.weeklyMinutes < FIFTEEN_HOURS && "under15Hours"),
+		night: premium,
+		overtime: premium,
+		holiday: premium,
+	};
+}
+
+/** The PAY_ITEMS of some work, in won. */
+export function payFor(job, work, wage) {
+	const exempt = payExemptions(job);
+	const premium = (item) => (exempt[item] ? 0 : premiumFor(work[item], wage));
+	return {
+		base: wageFor(work.paid, wage),
+		weeklyHoliday: exempt.weeklyHoliday ? 0 : wageFor(work.weeklyHoliday, wage),
+		night: premium("night"),
+		overtime: premium("overtime"),
+		holiday: premium("holiday"),
+	};
+}
+
+export const totalOf = (items) => sum(Object.values(items));
+
+function employmentExemption(job, monthlyPay, rate) {
+	if (job.isRider)
+		return job.lastsAMonth && monthlyPay < rate("riderPayThreshold") && "riderUnderPay";
+	// Day labourers, and anyone who stays three months, are always in.
+	if (!job.lastsAMonth || job.lastsThreeMonths) return false;
+	const threshold = rate("employmentPayThreshold");
+	if (threshold > 0) return monthlyPay < threshold && "underPay";
+	return job.weeklyMinutes < FIFTEEN_HOURS && "under15Hours";
+}
+
+/** A job on one date: its `wage`, its usual `monthlyPay`, and why each cost is `exempt`, if it is. */
+export function standingOn(job, date, rates) {
+	const rate = (name) => rateOn(name, date, rates).value;
+	const wage = wageOn(job, date, rates);
+	const monthlyPay = totalOf(payFor(job, job.month, wage));
+	const rider = job.isRider && "rider";
+	const brief = rider || (!job.lastsAMonth && "underAMonth");
+	const fewHours = weeksToMonth(job.weeklyMinutes) < SIXTY_HOURS && "under60Hours";
+	const exempt = {
+		...payExemptions(job),
+		pension: brief || (monthlyPay < rate("pensionPayThreshold") && fewHours),
+		health: brief || fewHours,
+		longTermCare: brief || fewHours,
+		employment: employmentExemption(job, monthlyPay, rate),
+		accident: job.isRider && "riderAccident",
+		severance:
+			rider ||
+			(!job.lastsAYear && "underAYear") ||
+			(job.weeklyMinutes < FIFTEEN_HOURS && "under15Hours"),
+	};
+	return { date, wage, monthlyPay, exempt };
+}

@@ -1,0 +1,43 @@
+import { levy, mapValues } from "./arithmetic.js";
+import { insurancePremiums } from "./insurance.js";
+import { rateOn } from "./rates.js";
+
+const BILLED_MONTHLY = ["pension", "health", "longTermCare"];
+
+export const INSURANCE_ITEMS = [...BILLED_MONTHLY, "employment", "accident"];
+
+/** The name, in the rate table, of one side's percentage for an insurance. */
+export function percentNameOf(item, side, job) {
+	if (item !== "employment") return `${item}Percent`;
+	return `${job.isRider ? "rider" : side}EmploymentPercent`;
+}
+
+/**
+ * What the "owner" or "worker" `side` pays into the insurances that a job triggers. Pension and
+ * health are billed on the usual monthly pay, for `monthsBilled`; the others follow `pay` itself.
+ */
+export function premiumsOf(side, job, standing, { pay, monthsBilled }, rates) {
+	const { date, monthlyPay, exempt } = standing;
+	return mapValues(insurancePremiums({ monthlyPay, date }, rates)[side], (monthly, item) => {
+		if (exempt[item]) return 0;
+		if (BILLED_MONTHLY.includes(item)) return Math.round(monthly * monthsBilled);
+		return levy(pay, rateOn(percentNameOf(item, side, job), date, rates).value);
+	});
+}
+
+/** The insurances whose figure rests on a rate that is not confirmed. */
+export function unconfirmedPremiums(side, job, standing, premiums, rates) {
+	const rate = (name) => rateOn(name, standing.date, rates);
+	const limits = {
+		pension: [
+			standing.monthlyPay < rate("pensionFloor").value && "pensionFloor",
+			standing.monthlyPay > rate("pensionCeiling").value && "pensionCeiling",
+		],
+		longTermCare: ["healthPercent"],
+	};
+	return Object.keys(premiums).filter((item) => {
+		if (standing.exempt[item] === "underPay") return !rate("employmentPayThreshold").confirmed;
+		const names = [percentNameOf(item, side, job), ...(limits[item] ?? [])];
+		return premiums[item] > 0 && names.some((name) => name && !rate(name).confirmed);
+	});
+}

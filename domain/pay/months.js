@@ -1,0 +1,19 @@
+// Calendar months as "YYYY-MM". Estimates run on every keystroke, so this avoids dayjs.
+import { DAY_MS } from "../time.js";
+
+export const monthOf = (date) => date.slice(0, 7);
+
+export function addMonths(month, count) {
+	const index = Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1 + count;
+	return `${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, "0")}`;
+}
+
+/** The last day of `count` months that begin on a date: from 31 January, one ends with February. */
+export function endOfMonths(date, count) {
+	const [year, month, day] = date.split("-").map(Number);
+	const dayAfter = Math.min(
+		Date.UTC(year, month - 1 + count, day),
+		Date.UTC(year, month + count, 1),
+	);
+	return new Date(dayAfter - DAY_MS).toISOString().slice(0, 10);
+}

@@ -1,0 +1,85 @@
+import { z } from "zod";
+import { problem } from "../input/check.js";
+import { calendarDate, optional, weekdaySet, wholeNumber } from "../input/fields.js";
+import { coveredWeekdays, PERIODS } from "../jobs/schedule.js";
+import { CATEGORIES, SPECIALTIES } from "../trade/catalogue.js";
+import { addDays } from "../time.js";
+import { endOfMonths } from "./months.js";
+import { shiftFields, shiftProblem } from "./shift.js";
+import { countShifts } from "./workload.js";
+
+const MOST_MONTHS_COSTED = 60;
+
+/** The last day that is costed. With no end date, that is a long job's first year or a short one's 30 days. */
+export function lastDayOf({ period, startDate, endDate }) {
+	if (period === "same_day") return startDate;
+	if (!endDate) return period === "long" ? endOfMonths(startDate, 12) : addDays(startDate, 29);
+	const horizon = endOfMonths(startDate, MOST_MONTHS_COSTED);
+	return endDate < horizon ? endDate : horizon;
+}
+
+/** The chosen weekdays that fall within the dates; if none were chosen, all that do. */
+export function workingWeekdays(plan) {
+	const covered = coveredWeekdays(plan);
+	const isChosen = plan.weekdays && plan.period !== "same_day";
+	return isChosen ? covered.filter((day) => plan.weekdays.includes(day)) : covered;
+}
+
+function datesProblem(plan) {
+	if (plan.period !== "same_day" && plan.endDate && plan.endDate < plan.startDate)
+		return problem(
+			"종료일이 시작일보다 빨라요.",
+			"The end date is before the start date.",
+			"endDate",
+		);
+	const weekdays = workingWeekdays(plan);
+	if (weekdays.length === 0) {
+		return plan.weekdays.length === 0
+			? problem(
+					"일하는 요일을 하나 이상 골라 주세요.",
+					"Choose at least one working day.",
+					"weekdays",
+				)
+			: problem(
+					"고른 요일이 근무 기간 안에 하루도 없어요.",
+					"None of these days falls between the dates.",
+					"weekdays",
+				);
+	}
+	const [lastDay, monthEnd] = [lastDayOf(plan), endOfMonths(plan.startDate, 1)];
+	const shifts = countShifts(plan.startDate, lastDay < monthEnd ? lastDay : monthEnd, weekdays);
+	if (plan.holidayShifts > shifts) {
+		return problem(
+			`근무 횟수(${shifts}회)보다 많을 수 없어요.`,
+			`That is more than the number of shifts (${shifts}).`,
+			"holidayShifts",
+		);
+	}
+}
+
+/** What a hire's cost depends on. A post, with its shop's `fiveOrMoreStaff`, is such a plan. */
+export const planSchema = z
+	.object({
+		category: optional(z.enum(CATEGORIES)),
+		specialty: optional(z.enum(SPECIALTIES)),
+		period: z.enum(PERIODS),
+		startDate: calendarDate,
+		endDate: optional(calendarDate),
+		weekdays: optional(weekdaySet()),
+		...shiftFields,
+		headcount: wholeNumber(1, 100).default(1),
+		/** How many shifts a month fall on a holiday. */
+		holidayShifts: optional(wholeNumber(0, 31)),
+	})
+	.superRefine(
+		(plan, context) => {
+			for (const issue of [shiftProblem(plan), datesProblem(plan)])
+				if (issue) context.addIssue(issue);
+		},
+		{ when: ({ issues }) => issues.length === 0 },
+	);
+
+/** The fields of a post that a plan fills in. */
+export function postFieldsOf({ breakStart, fiveOrMoreStaff, holidayShifts, ...fields }) {
+	return fields.period === "same_day" ? { ...fields, endDate: null, weekdays: null } : fields;
+}

@@ -1,0 +1,58 @@
+import { addMonths, BUDGET_MONTHS, costOfHire, koreanDate } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { transact } from "../../platform/context.js";
+import { prepared } from "../../platform/database/prepared.js";
+import { ownShop } from "../shops/shop.js";
+import { hiresOf } from "./hires.js";
+
+const COLUMNS = ["monthlyBudget", "advertPrice"];
+
+export const budgetOf = async (ctx, shopId) =>
+	(await ctx.db
+		.selectFrom("hiringBudgets")
+		.select(COLUMNS)
+		.where("shopId", "=", shopId)
+		.executeTakeFirst()) ?? { monthlyBudget: null, advertPrice: null };
+
+export const changeBudget = (ctx, ownerId, shopId, changes) =>
+	transact(ctx, async (ctx) => {
+		await ownShop(ctx, ownerId, shopId);
+		const row = { shopId, ...changes };
+		return ctx.db
+			.insertInto("hiringBudgets")
+			.values(row)
+			.onConflict((conflict) => conflict.column("shopId").doUpdateSet(row))
+			.returning(COLUMNS)
+			.executeTakeFirst();
+	});
+
+/** What each hire of a shop costs in each of `months`: `{ postId, month, total, isEstimate }`. */
+export async function plannedCosts(ctx, shop, months) {
+	const [first, after] = [`${months[0]}-01`, `${addMonths(months.at(-1), 1)}-01`];
+	const { rows } = await prepared(sql`
+		select posts.id, specialty, period, start_date, end_date, weekdays, start_time, end_time,
+			break_minutes, hourly_wage, hired_at
+		from ${hiresOf(shop.ownerId)} hires join posts on posts.id = hires.job_post_id
+		where posts.shop_id = ${shop.id} and start_date < ${after}
+			and coalesce(end_date, case when period = 'same_day' then start_date end, ${first}) >= ${first}`).execute(
+		ctx.db,
+	);
+	return rows.flatMap(({ id: postId, hiredAt, ...terms }) =>
+		costOfHire(
+			{ ...terms, fiveOrMoreStaff: shop.fiveOrMoreStaff },
+			koreanDate(hiredAt),
+			months,
+			ctx.settings.rates,
+		).map((cost) => ({ postId, ...cost })),
+	);
+}
+
+/** A shop's budget, and what those already hired cost in `month` and the months after it. */
+export async function readCommitments(ctx, ownerId, shopId, { month, exceptPostId }) {
+	const shop = await ownShop(ctx, ownerId, shopId);
+	const months = Array.from({ length: BUDGET_MONTHS }, (_, index) => addMonths(month, index));
+	const planned = Object.fromEntries(months.map((name) => [name, 0]));
+	for (const cost of await plannedCosts(ctx, shop, months))
+		if (cost.postId !== exceptPostId) planned[cost.month] += cost.total;
+	return { ...(await budgetOf(ctx, shopId)), planned };
+}

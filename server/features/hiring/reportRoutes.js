@@ -1,0 +1,75 @@
+import { budgetRecord, commitmentsQuery, idParams, reportQuery } from "@local-part-time-job/domain";
+import { languageOf } from "../../platform/refusals.js";
+import { changeBudget, readCommitments } from "./budget.js";
+import { hiringReport } from "./report.js";
+import { reportAsCsv } from "./reportCsv.js";
+
+const POSTS_SHOWN = 20;
+
+export default async function reportRoutes(app, { ctx }) {
+	const config = { role: "owner" };
+	const reportFor = ({ user, params, query }) => hiringReport(ctx, user.id, params.id, query.month);
+
+	app.get(
+		"/shops/:id/hiring-report",
+		{
+			config,
+			schema: {
+				summary: "A shop's hiring in one month",
+				description: `Counts of posts \`published\`, \`views\`, \`applications\`, \`offers\` and \`hires\`; median \`minutesToFirstApplicant\` and \`minutesToHire\`; \`plannedCost\` beside \`monthlyBudget\`; \`notSpent\`, which is null without an \`advertPrice\`; and the ${POSTS_SHOWN} costliest of \`postCount\` \`posts\`.`,
+				params: idParams,
+				querystring: reportQuery,
+			},
+		},
+		async (request) => {
+			const report = await reportFor(request);
+			return { ...report, posts: report.posts.slice(0, POSTS_SHOWN) };
+		},
+	);
+
+	app.get(
+		"/shops/:id/hiring-report.csv",
+		{
+			config,
+			schema: {
+				summary: "The same report as CSV for Excel, with every post",
+				params: idParams,
+				querystring: reportQuery,
+			},
+		},
+		async (request, reply) => {
+			const report = await reportFor(request);
+			return reply
+				.type("text/csv; charset=utf-8")
+				.header("content-disposition", `attachment; filename="hiring-${report.month}.csv"`)
+				.send(reportAsCsv(report, languageOf(request.headers["accept-language"])));
+		},
+	);
+
+	app.get(
+		"/shops/:id/budget",
+		{
+			config,
+			schema: {
+				summary: "A shop's budget, and what its hires already cost in the 12 months from `month`",
+				description: "`{ monthlyBudget, advertPrice, planned }`; `planned` maps each month to won.",
+				params: idParams,
+				querystring: commitmentsQuery,
+			},
+		},
+		(request) => readCommitments(ctx, request.user.id, request.params.id, request.query),
+	);
+
+	app.put(
+		"/shops/:id/budget",
+		{
+			config,
+			schema: {
+				summary: "Sets the monthly labour budget and the former price of an advert; null clears",
+				params: idParams,
+				body: budgetRecord.change,
+			},
+		},
+		(request) => changeBudget(ctx, request.user.id, request.params.id, request.body),
+	);
+}
