@@ -40,6 +40,9 @@ async function exchange(method, path, body) {
 			headers: { ...requestHeaders(), ...(body && { "content-type": "application/json" }) },
 			body: body && JSON.stringify(body),
 		});
+		// As text, a file would lose its byte order mark.
+		if (response.headers.get("content-type")?.startsWith("text/csv"))
+			return { status: response.status, answer: new Uint8Array(await response.arrayBuffer()) };
 		const text = await response.text();
 		return { status: response.status, answer: text ? JSON.parse(text) : null };
 	} catch {

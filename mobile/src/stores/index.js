@@ -5,6 +5,7 @@ import "./useDraftStore";
 import "./useHistoryStore";
 import "./useOutboxStore";
 import "./useOriginStore";
+import "./usePlansStore";
 import "./usePreferencesStore";
 import "./usePremisesStore";
 import "./useSessionStore";

@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { useTheme } from "../../src/styles/theming";
+import { Icon, Stack, Tappable, Text } from "../ui";
+
+/** One item of a sum, which opens to say `why`. */
+export default function CostLine({ label, value, why, hue, muted }) {
+	const { space } = useTheme();
+	const [isOpen, setOpen] = useState(false);
+	const tone = muted ? "muted" : "text";
+	return (
+		<Tappable
+			label={`${label}, ${value}`}
+			aria-expanded={isOpen}
+			accessibilityHint={why}
+			onPress={() => setOpen(!isOpen)}
+			style={{ justifyContent: "center", gap: space.xs, paddingVertical: space.sm }}
+		>
+			<Stack row gap="sm">
+				<Icon
+					name={muted ? "ellipse-outline" : "ellipse"}
+					size="xs"
+					hue={muted ? undefined : hue}
+				/>
+				<Text tone={tone} grow>
+					{label}
+				</Text>
+				<Text variant="label" tone={tone}>
+					{value}
+				</Text>
+				<Icon name={isOpen ? "chevron-up" : "chevron-down"} size="sm" />
+			</Stack>
+			{isOpen && (
+				<Text variant="caption" tone="secondary">
+					{why}
+				</Text>
+			)}
+		</Tappable>
+	);
+}

@@ -1,0 +1,101 @@
+import { GOING_RATE_NEEDS, RADII_KM, wageStanding } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useGoingRate } from "../../hooks/useHiring";
+import { makeStyles } from "../../src/styles/theming";
+import { formatWon } from "../../utils/format";
+import { QueryView } from "../shared";
+import { Button, Icon, LabelledValue, Panel, Stack, Text } from "../ui";
+
+/** The middle half of nearby wages as a band, with its median, and a pointer at `wage`. */
+function WageScale({ rate: { p25, median, p75 }, wage }) {
+	const styles = useStyles();
+	const [least, most] = [Math.min(p25, wage), Math.max(p75, wage)];
+	const margin = (most - least) / 5 || 1;
+	const percent = (amount) => ((amount - least + margin) / (most - least + 2 * margin)) * 100;
+	const at = (amount) => ({ left: `${percent(amount)}%` });
+	return (
+		<View aria-hidden style={styles.scale}>
+			<View style={[styles.pointer, at(wage)]}>
+				<Icon name="caret-down" size="lg" tone="accent" />
+			</View>
+			<View style={styles.track}>
+				<View style={[styles.band, at(p25), { width: `${percent(p75) - percent(p25)}%` }]} />
+				<View style={[styles.median, at(median)]} />
+			</View>
+		</View>
+	);
+}
+
+export default function GoingRatePanel({ shop, plan, radiusKm, onWiden }) {
+	const { t } = useTranslation();
+	const query = useGoingRate(shop, plan.category, radiusKm);
+	const widerKm = RADII_KM.find((km) => km > radiusKm);
+
+	const tooFew = ({ count: found }) => (
+		<>
+			<Text tone="secondary">
+				{t("hiring.rate.tooFew", { found, km: radiusKm, ...GOING_RATE_NEEDS })}
+			</Text>
+			{widerKm && (
+				<Button
+					kind="quiet"
+					label={t("hiring.rate.widen", { km: widerKm })}
+					onPress={() => onWiden(widerKm)}
+				/>
+			)}
+		</>
+	);
+	const quartiles = (rate) => (
+		<>
+			<Text variant="heading">
+				{t(`hiring.rate.standing.${wageStanding(plan.hourlyWage, rate)}`, {
+					wage: formatWon(plan.hourlyWage),
+				})}
+			</Text>
+			<WageScale rate={rate} wage={plan.hourlyWage} />
+			<Stack gap="xs">
+				{["p25", "median", "p75"].map((name) => (
+					<LabelledValue
+						key={name}
+						label={t(`hiring.rate.${name}`)}
+						value={formatWon(rate[name])}
+						strong={name === "median"}
+					/>
+				))}
+			</Stack>
+			<Text variant="caption" tone="muted">
+				{t("hiring.rate.basis", { found: rate.count, km: radiusKm })}
+			</Text>
+		</>
+	);
+
+	return (
+		<Panel title={t("hiring.rate.title")} icon="stats-chart">
+			<QueryView query={query}>
+				{(rate) => (rate.median === null ? tooFew(rate) : quartiles(rate))}
+			</QueryView>
+		</Panel>
+	);
+}
+
+const useStyles = makeStyles(({ colors, hues, icon, radius, size, space }) => ({
+	scale: { paddingTop: icon.lg },
+	pointer: { position: "absolute", top: 0, marginLeft: -icon.lg / 2 },
+	track: { height: space.lg, borderRadius: radius.full, backgroundColor: colors.border },
+	band: {
+		position: "absolute",
+		top: 0,
+		bottom: 0,
+		borderRadius: radius.sm,
+		backgroundColor: hues.sky.rim,
+	},
+	median: {
+		position: "absolute",
+		top: 0,
+		bottom: 0,
+		width: size.strip,
+		marginLeft: -size.strip / 2,
+		backgroundColor: hues.sky.solid,
+	},
+}));

@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { makeStyles } from "../../src/styles/theming";
+import { Avatar, Panel, Stack, Tappable, Text } from "../ui";
+
+const TOOLS = {
+	CostCalculator: { icon: "calculator", hue: "amber" },
+	ComparePlans: { icon: "git-compare", hue: "violet" },
+	GoingRate: { icon: "stats-chart", hue: "sky" },
+	HireAgain: { icon: "repeat", hue: "green" },
+	HiringReport: { icon: "document-text", hue: "orange" },
+};
+
+/** The dashboard's way into each hiring-cost tool, for the shop that it has chosen, if any. */
+export default function HiringTools({ shopId }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const navigation = useNavigation();
+	return (
+		<Panel title={t("hiring.tools.title")} icon="wallet">
+			<Stack row wrap gap="xs" align="flex-start" justify="center">
+				{Object.entries(TOOLS).map(([screen, look]) => (
+					<Tappable
+						key={screen}
+						label={t(`hiring.tools.${screen}`)}
+						onPress={() => navigation.navigate(screen, shopId && { shopId })}
+						style={styles.tool}
+					>
+						<Avatar {...look} />
+						<Text variant="tiny" center>
+							{t(`hiring.tools.${screen}`)}
+						</Text>
+					</Tappable>
+				))}
+			</Stack>
+		</Panel>
+	);
+}
+
+const useStyles = makeStyles(({ space }) => ({
+	tool: { flexGrow: 1, alignItems: "center", gap: space.xs },
+}));

@@ -1,0 +1,22 @@
+import { CANDIDATE_NOTE_LENGTH } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { useNoteForm } from "../../hooks/useCandidates";
+import { TextField } from "../form";
+import SaveDialog from "./SaveDialog";
+
+export default function NoteDialog({ candidate, onClose }) {
+	const { t } = useTranslation();
+	const form = useNoteForm(candidate, onClose);
+	return (
+		<SaveDialog title={candidate.displayName} form={form} onClose={onClose}>
+			<TextField
+				form={form}
+				name="note"
+				label={t("hiring.candidates.noteLabel")}
+				hint={t("hiring.candidates.noteHint")}
+				max={CANDIDATE_NOTE_LENGTH}
+				multiline
+			/>
+		</SaveDialog>
+	);
+}

@@ -1,0 +1,85 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { usePastHires, useSavedCandidates } from "../../../hooks/useCandidates";
+import { optionsOf } from "../../../utils/options";
+import NoteDialog from "../../hiring/NoteDialog";
+import RehireCard from "../../hiring/RehireCard";
+import { OfferDialog } from "../../people";
+import { QueryList } from "../../shared";
+import { Button, EmptyState, Pills, Screen } from "../../ui";
+
+const seekerIdOf = (item) => item.seekerId;
+
+function toggled(picked, item) {
+	const { [item.seekerId]: wasPicked, ...others } = picked;
+	return wasPicked ? others : { ...others, [item.seekerId]: item };
+}
+
+export default function HireAgain({ navigation, route }) {
+	const { t } = useTranslation();
+	const lists = { hired: usePastHires(), saved: useSavedCandidates() };
+	const [list, showList] = useState("hired");
+	const [picked, setPicked] = useState({});
+	const [noted, setNoted] = useState(null);
+	const [isOffering, setOffering] = useState(false);
+	const seekers = Object.values(picked);
+	const rowProps = useMemo(
+		() => ({ picked, onPick: (item) => setPicked(toggled(picked, item)), onNote: setNoted }),
+		[picked],
+	);
+
+	return (
+		<Screen
+			title={t("hiring.tools.HireAgain")}
+			top={
+				<Pills
+					label={t("hiring.tools.HireAgain")}
+					options={optionsOf("hiring.candidates.list", Object.keys(lists))}
+					value={list}
+					onChange={showList}
+				/>
+			}
+			footer={
+				<Button
+					grow
+					icon="paper-plane"
+					label={
+						seekers.length > 0
+							? t("hiring.candidates.offer", { people: seekers.length })
+							: t("hiring.candidates.pick")
+					}
+					disabled={seekers.length === 0}
+					onPress={() => setOffering(true)}
+				/>
+			}
+		>
+			<QueryList
+				query={lists[list]}
+				row={RehireCard}
+				rowProps={rowProps}
+				keyOf={seekerIdOf}
+				empty={
+					<EmptyState
+						icon="people-outline"
+						title={t(`hiring.candidates.empty.${list}`)}
+						hint={t("hiring.candidates.emptyHint")}
+					>
+						<Button
+							kind="quiet"
+							label={t("hiring.candidates.search")}
+							onPress={() => navigation.navigate("Tabs", { screen: "Talent" }, { pop: true })}
+						/>
+					</EmptyState>
+				}
+			/>
+			{noted && <NoteDialog candidate={noted} onClose={() => setNoted(null)} />}
+			{isOffering && (
+				<OfferDialog
+					seekers={seekers}
+					shopId={route.params?.shopId}
+					onClose={() => setOffering(false)}
+				/>
+			)}
+		</Screen>
+	);
+}

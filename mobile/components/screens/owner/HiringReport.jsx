@@ -1,0 +1,75 @@
+import { addMonths, monthOf } from "@local-part-time-job/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useChosenShop, useReport, useReportExport } from "../../../hooks/useHiring";
+import { today } from "../../../utils/format";
+import { formatMonth } from "../../../utils/hiringText";
+import BudgetDialog from "../../hiring/BudgetDialog";
+import NeedsShop from "../../hiring/NeedsShop";
+import ReportPanels from "../../hiring/ReportPanels";
+import ShopChoice from "../../hiring/ShopChoice";
+import { QueryView } from "../../shared";
+import { Button, IconButton, Screen, Stack, Text } from "../../ui";
+
+function Report({ chosen, shop, title }) {
+	const { t } = useTranslation();
+	const [month, setMonth] = useState(monthOf(today()));
+	const [budget, editBudget] = useState(null);
+	const query = useReport(shop.id, month);
+	const csv = useReportExport(shop.id, month);
+	const step = (months) => () => setMonth(addMonths(month, months));
+
+	return (
+		<Screen
+			scroll
+			title={title}
+			top={
+				<>
+					<ShopChoice chosen={chosen} />
+					<Stack row>
+						<IconButton
+							filled
+							icon="chevron-back"
+							label={t("hiring.report.earlier")}
+							onPress={step(-1)}
+						/>
+						<Text variant="heading" center grow>
+							{formatMonth(month)}
+						</Text>
+						<IconButton
+							filled
+							icon="chevron-forward"
+							label={t("hiring.report.later")}
+							onPress={step(1)}
+						/>
+					</Stack>
+				</>
+			}
+			footer={
+				<Button
+					grow
+					icon="share-outline"
+					label={t("hiring.report.export")}
+					busy={csv.pending}
+					onPress={csv.run}
+				/>
+			}
+		>
+			<QueryView query={query}>
+				{(report) => <ReportPanels report={report} onEditBudget={() => editBudget(report)} />}
+			</QueryView>
+			{budget && <BudgetDialog shopId={shop.id} budget={budget} onClose={() => editBudget(null)} />}
+		</Screen>
+	);
+}
+
+export default function HiringReport({ route }) {
+	const { t } = useTranslation();
+	const chosen = useChosenShop(route.params?.shopId);
+	const title = t("hiring.tools.HiringReport");
+	return (
+		<NeedsShop chosen={chosen} title={title}>
+			{(shop) => <Report chosen={chosen} shop={shop} title={title} />}
+		</NeedsShop>
+	);
+}

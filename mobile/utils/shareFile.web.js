@@ -1,0 +1,6 @@
+/** Downloads a file. */
+export async function shareFile(name, bytes, type) {
+	const href = URL.createObjectURL(new Blob([bytes], { type }));
+	Object.assign(document.createElement("a"), { href, download: name }).click();
+	URL.revokeObjectURL(href);
+}
