@@ -1,0 +1,139 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import {
+	buyerFigures,
+	check,
+	isWithinThreshold,
+	listingAsTyped,
+	listingForm,
+	parseWon,
+	premisesFigures,
+	secretsIn,
+	spellWon,
+	tryCheck,
+} from "../index.js";
+
+const lease = (deposit, monthlyRent, keyMoney = 0) =>
+	premisesFigures({
+		dealType: "lease_transfer",
+		price: deposit + keyMoney,
+		deposit,
+		monthlyRent,
+		areaM2: 33.06,
+	});
+
+test("broker's fee: lognplus.com's 2025 guide to commercial brokerage fees", () => {
+	assert.equal(lease(20e6, 2e6).brokerFeeBase, 220e6);
+	assert.equal(lease(20e6, 2e6, 50e6).brokerFeeCap, 1_980_000);
+});
+
+test("broker's fee: the golden tests of github.com/riemann-stack/toolify", () => {
+	assert.equal(lease(30e6, 2e6).brokerFeeCap, 2_070_000);
+	assert.equal(lease(5e6, 350_000).brokerFeeBase, 29_500_000);
+	assert.equal(lease(10e6, 400_000).brokerFeeBase, 50e6);
+	assert.deepEqual(premisesFigures({ dealType: "sale", price: 500e6, areaM2: 100 }), {
+		keyMoney: null,
+		convertedDeposit: null,
+		keyMoneyWithholding: null,
+		brokerFeeBase: 500e6,
+		brokerFeeCap: 4_500_000,
+		pyeong: 30.3,
+	});
+});
+
+test("converted deposit: lawtextbook.co.kr, then github.com/0gam24/calculatorhost", () => {
+	for (const [deposit, rent, converted, isWithin] of [
+		[50e6, 2e6, 250e6, true],
+		[100e6, 8e6, 900e6, true],
+		[200e6, 8e6, 1e9, false],
+	]) {
+		assert.equal(lease(deposit, rent).convertedDeposit, converted);
+		assert.equal(isWithinThreshold(converted, "seoul"), isWithin);
+	}
+});
+
+test("tax on key money: github.com/0gam24/calculatorhost", () => {
+	assert.equal(lease(10e6, 1e6, 100e6).keyMoneyWithholding, 8_800_000);
+});
+
+test("day one includes the first month, and payback leaves out the deposit", () => {
+	const figures = buyerFigures({
+		dealType: "lease_transfer",
+		price: 80e6,
+		deposit: 30e6,
+		monthlyRent: 2e6,
+		maintenanceFee: 1e5,
+		monthlyProfit: 4e6,
+		areaM2: 4000 / 121,
+	});
+	assert.deepEqual(
+		[figures.cashOnDayOne, figures.paybackMonths, figures.rentPerPyeong],
+		[82_100_000, 13, 200_000],
+	);
+});
+
+test("parseWon reads what people write, and nothing ambiguous", () => {
+	const inManwon = {
+		"3,000": 30e6,
+		"1억 2천": 120e6,
+		"1.15억": 115e6,
+		삼천만원: 30e6,
+		"2천5백": 25e6,
+		"350만 5천": 3_505_000,
+		"₩3000": 3000,
+		"３０００원": 3000,
+	};
+	for (const [typed, won] of Object.entries(inManwon))
+		assert.equal(parseWon(typed, 10_000), won, typed);
+	for (const typed of [
+		"",
+		"원",
+		"-5",
+		"10 700",
+		"1,23",
+		"1억 20000",
+		"1.5억 2천",
+		"1억만",
+		"일이",
+		"0.5",
+	])
+		assert.equal(parseWon(typed), null, typed);
+});
+
+test("parseWon reads back whatever spellWon writes, in any unit", () => {
+	fc.assert(
+		fc.property(
+			fc.integer({ min: 0, max: 1e12 }),
+			fc.constantFrom(1, 10_000),
+			(won, unit) => parseWon(spellWon(won), unit) === won,
+		),
+		{ seed: 6, numRuns: 2000 },
+	);
+});
+
+test("the editor's values become a listing, and come back unchanged", () => {
+	const typed = {
+		...listingAsTyped(),
+		title: "카페",
+		addressText: "서울",
+		lat: 37.5,
+		lng: 127,
+		deposit: "3,000",
+		keyMoney: "1억 2천",
+		monthlyRent: "1,234,500원",
+		areaM2: "15",
+		areaUnit: "pyeong",
+		floor: "지하 1층",
+	};
+	const listing = check(listingForm, typed);
+	assert.deepEqual([listing.price, listing.areaM2, listing.floor], [150e6, 49.59, -1]);
+	assert.deepEqual(check(listingForm, listingAsTyped(listing)), listing);
+	assert.ok(tryCheck(listingForm, { ...typed, keyMoney: "많이" }).error.problems.keyMoney);
+});
+
+test("a shop's name is found without its spacing or branch", () => {
+	assert.deepEqual(secretsIn("달빛 카페 넘겨요", ["달빛카페 역삼점", "해님식당", "!"]), [
+		"달빛카페 역삼점",
+	]);
+});
