@@ -56,21 +56,23 @@ create trigger write_list_row before insert or update on posts
 for each row execute function write_list_row();
 
 -- Each index holds every column that a search tests or sorts by, so candidates cost no table reads.
+-- The "is not null" conditions open an index only to searches that name its leading keys. Without
+-- them, PostgreSQL 18 and later skip-scan the wrong index, which is ten times slower.
 create index posts_near on posts (band, lng, lat)
 	include (traits, hourly_wage, closes_at, created_at, id, owner_id, specialty, category, shop_id)
-	where status = 'open';
+	where status = 'open' and band is not null;
 
 -- These lead with a lane, so that a narrow filter reads only the posts that may pass it.
 -- 1023 keeps the category and period bits, and 130944 the period and weekday bits.
 create index posts_near_by_kind on posts ((traits & 1023), (floor(lat * 100)::int), lng, lat)
 	include (traits, hourly_wage, closes_at, created_at, id, owner_id, specialty)
-	where status = 'open';
+	where status = 'open' and (traits & 1023) is not null;
 create index posts_near_by_week on posts ((traits & 130944), (floor(lat * 100)::int), lng, lat)
 	include (traits, hourly_wage, closes_at, created_at, id, owner_id, specialty)
-	where status = 'open';
+	where status = 'open' and (traits & 130944) is not null;
 create index posts_near_by_wage on posts (least(hourly_wage / 1000, 30), (floor(lat * 100)::int), lng, lat)
 	include (traits, hourly_wage, closes_at, created_at, id, owner_id, specialty)
-	where status = 'open';
+	where status = 'open' and floor(lat * 100)::int is not null;
 create index posts_near_by_specialty on posts (specialty, (floor(lat * 100)::int), lng, lat)
 	include (traits, hourly_wage, closes_at, created_at, id, owner_id)
 	where status = 'open' and specialty is not null;
@@ -79,7 +81,7 @@ alter table talent_profiles add traits int generated always as (
 	trait_bits(categories, periods, available_days)
 ) stored;
 
-create index profiles_near on talent_profiles (band, lng) where visible;
+create index profiles_near on talent_profiles (band, lng) where visible and band is not null;
 create index profiles_near_by_radius on talent_profiles (radius_km, (floor(lat * 100)::int), lng, lat)
 	include (traits, user_id)
-	where visible;
+	where visible and floor(lat * 100)::int is not null;
