@@ -1,0 +1,44 @@
+import assert from "node:assert/strict";
+import fs from "node:fs";
+import { after, test } from "node:test";
+import { GANGNAM } from "../testing/fixtures.js";
+import { makeHiringScene } from "../testing/hiringFixture.js";
+import { see, startBrowserRun, tap } from "./support/browser.js";
+import { survey, textsIn } from "./support/survey.js";
+
+const run = await startBrowserRun();
+after(run.close);
+
+const { owner, shop, seekers } = await makeHiringScene(run.server.signUp, GANGNAM);
+await owner.put(`/shops/${shop.id}/budget`, { monthlyBudget: 4_000_000, advertPrice: 30_000 });
+await owner.put(`/saved-candidates/${seekers[0].id}`, { note: "마감을 혼자서도 잘해요." });
+
+const surveyTool = (name, path, reach) =>
+	test(name, () => survey(run, `hiring-${name}`, { as: owner, path: `hiring/${path}` }, reach));
+
+surveyTool("calculator", "cost", (page, t) => see(page, t("hiring.cost.items")));
+
+surveyTool("compare", "compare", async (page, t) => {
+	for (const name of "ABC") {
+		await tap(page, t("hiring.compare.add"));
+		await tap(page, t("common.save"));
+		await see(page, t("hiring.compare.edit", { name }));
+	}
+	await see(page, t("hiring.people", { people: 6 }));
+});
+
+surveyTool("going-rate", "going-rate", async (page, t) => {
+	await see(page, t("hiring.rate.p75"));
+	await see(page, t("hiring.people", { people: 6 }));
+});
+
+surveyTool("again", "again", (page) => tap(page, "김민아", "checkbox"));
+
+surveyTool("report", "report", (page, t) => see(page, t("hiring.report.notSpent")));
+
+test("the report downloads as a CSV that keeps its byte order mark", async () => {
+	const page = await run.open({ as: owner, path: "hiring/report" });
+	const downloading = page.waitForEvent("download");
+	await tap(page, textsIn("ko")("hiring.report.export"));
+	assert.match(fs.readFileSync(await (await downloading).path(), "utf8"), /^\uFEFF월,가게/);
+});
