@@ -12,8 +12,12 @@ export const levy = (amount, percent) =>
 
 export const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
 
-export const mapValues = (object, change) =>
-	Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value, key)]));
+/** A plain loop, since Object.fromEntries took much of an estimate's time. */
+export function mapValues(object, change) {
+	const changed = {};
+	for (const key in object) changed[key] = change(object[key], key);
+	return changed;
+}
 
 /** An average month has 365 ÷ 7 ÷ 12 weeks. */
 export const weeksToMonth = (weekly) => (weekly * 365) / 84;

@@ -24,11 +24,9 @@ function costOf(job, work, standing, monthsBilled, rates) {
 	return {
 		work,
 		exempt: standing.exempt,
-		items: {
-			...payItems,
-			...premiums,
+		items: Object.assign(payItems, premiums, {
 			severance: standing.exempt.severance ? 0 : Math.round(pay / 12),
-		},
+		}),
 		estimated: unconfirmedPremiums("owner", job, standing, premiums, rates),
 	};
 }

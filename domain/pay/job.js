@@ -12,13 +12,16 @@ const SIXTY_HOURS = 60 * 60;
 
 export const PAY_ITEMS = ["base", "weeklyHoliday", "night", "overtime", "holiday"];
 
-/** A plan with the facts that every sum starts from. */
+/** The facts of a plan that every sum starts from. */
 export function describeJob(plan) {
 	const [shift, weekdays, lastDay] = [splitShift(plan), workingWeekdays(plan), lastDayOf(plan)];
 	const holidayShifts = plan.holidayShifts ?? 0;
 	const lasts = (months) => lastDay >= endOfMonths(plan.startDate, months);
 	return {
-		...plan,
+		startDate: plan.startDate,
+		hourlyWage: plan.hourlyWage,
+		headcount: plan.headcount,
+		fiveOrMoreStaff: plan.fiveOrMoreStaff,
 		shift,
 		weekdays,
 		lastDay,
@@ -87,8 +90,7 @@ export function standingOn(job, date, rates) {
 	const rider = job.isRider && "rider";
 	const brief = rider || (!job.lastsAMonth && "underAMonth");
 	const fewHours = weeksToMonth(job.weeklyMinutes) < SIXTY_HOURS && "under60Hours";
-	const exempt = {
-		...payExemptions(job),
+	const exempt = Object.assign(payExemptions(job), {
 		pension: brief || (monthlyPay < rate("pensionPayThreshold") && fewHours),
 		health: brief || fewHours,
 		longTermCare: brief || fewHours,
@@ -98,6 +100,6 @@ export function standingOn(job, date, rates) {
 			rider ||
 			(!job.lastsAYear && "underAYear") ||
 			(job.weeklyMinutes < FIFTEEN_HOURS && "under15Hours"),
-	};
+	});
 	return { date, wage, monthlyPay, exempt };
 }

@@ -1,3 +1,4 @@
+import { groupDigits } from "@local-part-time-job/domain";
 import i18n from "../src/locales/i18n";
 import { formatWon } from "./format";
 
@@ -22,3 +23,10 @@ export const formatReach = (people) =>
 
 export const formatEstimate = (amount, isEstimate) =>
 	isEstimate ? i18n.t("hiring.about", { amount: formatWon(amount) }) : formatWon(amount);
+
+/** Short enough for a narrow column: Korean counts in 만, English in thousands. */
+export function formatRoughly(amount) {
+	const thousands = Math.round(amount / 1000);
+	const figure = groupDigits(i18n.language === "ko" ? thousands / 10 : thousands);
+	return i18n.t("hiring.roughly", { figure });
+}

@@ -2,8 +2,9 @@ import { DEFAULT_RADIUS_KM, estimateCost, workingWeekdays } from "@local-part-ti
 import { useTranslation } from "react-i18next";
 import { useConfig } from "../../hooks/useConfig";
 import { useReach } from "../../hooks/useHiring";
+import { makeStyles } from "../../src/styles/theming";
 import { formatHours, formatWeekdays, formatWon } from "../../utils/format";
-import { formatEstimate, formatReach, formatWorkHours } from "../../utils/hiringText";
+import { formatReach, formatRoughly, formatWorkHours } from "../../utils/hiringText";
 import { Button, Panel, Stack, Text } from "../ui";
 
 const THRESHOLD_ITEMS = ["weeklyHoliday", "pension", "health", "severance"];
@@ -15,8 +16,9 @@ function ReachCell({ shop, plan }) {
 
 /** A row's label sits above its cells, so that three plans fit across a phone. */
 function TableRow({ label, columns, cell, tone }) {
+	const styles = useStyles();
 	return (
-		<Stack gap="xxs">
+		<Stack gap="xxs" style={styles.row}>
 			<Text variant="tiny" tone="secondary" center>
 				{label}
 			</Text>
@@ -28,6 +30,7 @@ function TableRow({ label, columns, cell, tone }) {
 						tone={tone}
 						center
 						grow
+						style={styles.cell}
 					>
 						{cell(column)}
 					</Text>
@@ -42,7 +45,7 @@ export default function PlanTable({ shop, plans, nameOf, onEdit, onPost }) {
 	const { rates } = useConfig();
 	const columns = plans.map((plan) => ({ plan, ...estimateCost(plan, rates).spans }));
 	const row = (label, cell, tone) => <TableRow key={label} {...{ label, columns, cell, tone }} />;
-	const costOf = (span) => (span ? formatEstimate(span.total, span.estimated.length > 0) : "–");
+	const costOf = (span) => (span ? formatRoughly(span.total) : "–");
 	const buttons = (button) => (
 		<Stack row gap="xs" align="stretch">
 			{plans.map((plan, index) => (
@@ -90,3 +93,12 @@ export default function PlanTable({ shop, plans, nameOf, onEdit, onPost }) {
 		</>
 	);
 }
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+	row: {
+		paddingBottom: space.sm,
+		borderBottomWidth: size.hairline,
+		borderBottomColor: colors.border,
+	},
+	cell: { minWidth: 0 },
+}));
