@@ -1,7 +1,7 @@
 import { REPORT_REASONS, REPORT_TEXT_MAX } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { useReportForm } from "../../hooks/useSafety";
-import { confirm } from "../../src/stores/useConfirmStore";
+import { confirmDiscard } from "../../hooks/useLeaveGuard";
 import { optionsOf } from "../../utils/options";
 import { TextField, TilesField } from "../form";
 import { Button, Dialog } from "../ui";
@@ -25,14 +25,7 @@ export default function ReportDialog({ target, onClose }) {
 	}));
 
 	async function leave() {
-		const question = {
-			title: t("common.discard.title"),
-			message: t("common.discard.message"),
-			confirmLabel: t("common.discard.confirm"),
-			cancelLabel: t("common.discard.cancel"),
-			destructive: true,
-		};
-		if (form.getValues("details") === "" || (await confirm(question))) onClose();
+		if (form.getValues("details") === "" || (await confirmDiscard())) onClose();
 	}
 
 	return (

@@ -6,8 +6,7 @@ import { endSessions } from "../../platform/sessions.js";
 
 /**
  * The rows that go with an account: those of each table that name it in one of these columns.
- * Posts, budgets, a listing's marks and device tokens follow by cascade. deletion.test.js fails on
- * any other column that refers to a user, so a new table cannot be forgotten.
+ * Posts, budgets, a listing's marks and device tokens follow by cascade.
  */
 const PERSONAL_ROWS = {
 	applications: ["seekerId"],

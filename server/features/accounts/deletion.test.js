@@ -1,0 +1,110 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { after, test } from "node:test";
+import { sql } from "kysely";
+import {
+	makeListing,
+	makePhoto,
+	makePost,
+	makeProfile,
+	makeResume,
+	makeShop,
+} from "../../../testing/fixtures.js";
+import { startTestServer } from "../../../testing/testServer.js";
+
+const server = await startTestServer();
+after(server.close);
+
+async function tablesHolding(text) {
+	const { db } = server.ctx;
+	const holding = [];
+	for (const { name } of await db.introspection.getTables()) {
+		const { rows } =
+			await sql`select from ${sql.table(name)} as row where strpos(row::text, ${text}) > 0`.execute(
+				db,
+			);
+		if (rows.length > 0) holding.push(name);
+	}
+	return holding.sort();
+}
+
+/** Someone who both hires and looks for work, with `mark` in all that she writes. */
+async function makeMember(mark, phone) {
+	const user = await server.signUp("owner", { displayName: mark, phone });
+	await user.put("/me", { activeRole: "seeker" });
+	const photos = [await makePhoto(user, "shop"), await makePhoto(user, "resume")];
+	const shop = await makeShop(user, { intro: mark, photoUrls: [photos[0]] });
+	await makeProfile(user, { intro: mark });
+	return {
+		...user,
+		mark,
+		secrets: [mark, phone, user.loginId, ...photos.map((url) => url.split("/").at(-1))],
+		job: await makePost(user, shop, { description: mark, sharePhone: true }),
+		offeredJob: await makePost(user, shop),
+		listing: await makeListing(user, { title: mark }),
+		resume: await makeResume(user, { title: mark, photoUrl: photos[1] }),
+	};
+}
+
+async function dealWith(user, other) {
+	await user.get(`/posts/${other.job.id}`);
+	await user.post(`/posts/${other.job.id}/applications`, {
+		resumeId: user.resume.id,
+		note: user.mark,
+	});
+	await user.post(`/posts/${user.offeredJob.id}/offers`, {
+		seekerId: other.id,
+		message: user.mark,
+	});
+	await user.put(`/saved-candidates/${other.id}`, { note: other.mark });
+	await user.put(`/premises/${other.listing.id}/saved`);
+	await other.put(`/premises/${other.listing.id}`, { price: 70_000_000 });
+	await user.post("/reports", { targetType: "user", targetId: other.id, reason: "scam" });
+	await user.put("/device-token", { token: user.mark });
+	const thread = await user.post("/threads", {
+		contextType: "premises",
+		contextId: other.listing.id,
+	});
+	const socket = await user.connect();
+	await socket.emitWithAck("message:send", {
+		threadId: thread.id,
+		body: "안녕하세요",
+		clientId: randomUUID(),
+	});
+	socket.close();
+	return thread;
+}
+
+test("after a deletion no table holds anything personal, and the messages remain", async () => {
+	const leaver = await makeMember("떠나는사람", "010-1111-2222");
+	const stayer = await makeMember("남는사람", "010-3333-4444");
+	const thread = await dealWith(leaver, stayer);
+	await dealWith(stayer, leaver);
+	await leaver.put(`/blocks/${stayer.id}`);
+	for (const secret of leaver.secrets) assert.notDeepEqual(await tablesHolding(secret), [], secret);
+
+	assert.equal((await leaver.send("DELETE", "/me")).status, 204);
+
+	for (const secret of leaver.secrets) assert.deepEqual(await tablesHolding(secret), [], secret);
+	for (const secret of stayer.secrets) assert.notDeepEqual(await tablesHolding(secret), [], secret);
+	assert.deepEqual(await tablesHolding(leaver.id), [
+		"applications",
+		"messages",
+		"reports",
+		"threads",
+		"users",
+	]);
+	assert.equal((await leaver.send("GET", "/me")).status, 401);
+	assert.equal((await stayer.get(`/threads/${thread.id}`)).peer.deleted, true);
+	assert.equal((await stayer.get(`/threads/${thread.id}/messages`)).items[0].body, "안녕하세요");
+	assert.equal((await stayer.get("/me/applications")).items[0].post.status, "closed");
+});
+
+test("what a request in flight writes after a deletion is cleared too", async () => {
+	const user = await server.signUp("seeker");
+	await user.delete("/me");
+	const late = { userId: user.id, title: "늦은 이력서", updatedAt: server.clock.now() };
+	await server.ctx.db.insertInto("resumes").values(late).execute();
+	await server.runTimers();
+	assert.deepEqual(await tablesHolding(late.title), []);
+});
