@@ -12,7 +12,7 @@ const LINKS_BY_ROLE = {
 	owner: [
 		{ to: "Dashboard", icon: "storefront-outline" },
 		{ to: "ShopEditor", icon: "add-circle-outline" },
-		{ to: "HiringTools", icon: "calculator-outline" },
+		{ to: "CostCalculator", icon: "calculator-outline" },
 		{ to: "MyListings", icon: "key-outline" },
 	],
 };
