@@ -1,3 +1,4 @@
 export * from "./post.js";
 export * from "./schedule.js";
 export * from "./search.js";
+export * from "./prefill.js";

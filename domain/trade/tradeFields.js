@@ -1,7 +1,7 @@
 import { CATALOGUE, tradeFieldsOf } from "./catalogue.js";
 
 /** Every post field that only some trade has. */
-const TRADE_FIELDS = Object.values(CATALOGUE).flatMap(({ fields, specialtyFields = {} }) => [
+export const TRADE_FIELDS = Object.values(CATALOGUE).flatMap(({ fields, specialtyFields = {} }) => [
 	...fields,
 	...Object.values(specialtyFields).flat(),
 ]);

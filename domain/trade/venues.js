@@ -1,16 +1,19 @@
-/** A shop's `category`: its venue type. No youth may work where drink is the main trade. */
+/**
+ * A shop's `category`: its venue type. `hires` is the job category that a new post starts in. No
+ * youth may work where drink is the main trade.
+ */
 export const VENUES = {
-	restaurant: { icon: "restaurant" },
-	cafe: { icon: "cafe" },
-	bakery: { icon: "ice-cream" },
-	fast_food: { icon: "fast-food" },
-	chicken_pizza: { icon: "pizza" },
-	catering: { icon: "people" },
-	takeaway: { icon: "bag-handle" },
-	delivery: { icon: "bicycle" },
-	pub: { icon: "beer", drinkLed: true },
-	bar: { icon: "wine", drinkLed: true },
-	other: { icon: "storefront" },
+	restaurant: { icon: "restaurant", hires: "hall" },
+	cafe: { icon: "cafe", hires: "cafe" },
+	bakery: { icon: "ice-cream", hires: "cafe" },
+	fast_food: { icon: "fast-food", hires: "restaurant" },
+	chicken_pizza: { icon: "pizza", hires: "cook" },
+	catering: { icon: "people", hires: "restaurant" },
+	takeaway: { icon: "bag-handle", hires: "cook" },
+	delivery: { icon: "bicycle", hires: "delivery" },
+	pub: { icon: "beer", hires: "hall", drinkLed: true },
+	bar: { icon: "wine", hires: "hall", drinkLed: true },
+	other: { icon: "storefront", hires: "other" },
 };
 
 export const SHOP_CATEGORIES = Object.keys(VENUES);

@@ -38,6 +38,9 @@ export function useClosePost(options) {
 	});
 }
 
+export const canReopen = (post) =>
+	post.status === "closed" && new Date(post.closesAt).getTime() > Date.now();
+
 export function useReopenPost(options) {
 	const { t } = useTranslation();
 	return useAction((id) => changePost(id, { status: "open" }), {

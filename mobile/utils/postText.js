@@ -1,4 +1,5 @@
 // A post's facts in words, for rows and the detail screen.
+import { groupDigits, JOB_COUNT_CAP } from "@local-part-time-job/domain";
 import i18n from "../src/locales/i18n";
 import { formatDate, formatDay, formatWeekdays, today } from "./format";
 
@@ -19,3 +20,6 @@ export function formatWorkDates({ period, startDate, endDate }) {
 		? i18n.t("common.range", { start, end: formatDate(endDate) })
 		: i18n.t("jobs.from", { start });
 }
+
+/** The server stops counting at a cap. */
+export const formatJobCount = (count) => groupDigits(count) + (count >= JOB_COUNT_CAP ? "+" : "");

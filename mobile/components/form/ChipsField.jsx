@@ -2,8 +2,13 @@ import { useController } from "react-hook-form";
 import { Chips } from "../ui";
 import FieldFrame from "./FieldFrame";
 
-export default function ChipsField({ form, name, options, single, ...frame }) {
+/** `onPick(value)` runs after the field has changed, for whatever depends on it. */
+export default function ChipsField({ form, name, options, single, onPick, ...frame }) {
 	const { field, fieldState } = useController({ control: form.control, name });
+	function pick(value) {
+		field.onChange(value);
+		onPick?.(value);
+	}
 	return (
 		<FieldFrame {...frame} error={fieldState.error}>
 			<Chips
@@ -11,7 +16,7 @@ export default function ChipsField({ form, name, options, single, ...frame }) {
 				options={options}
 				single={single}
 				value={single ? field.value : (field.value ?? [])}
-				onChange={field.onChange}
+				onChange={pick}
 			/>
 		</FieldFrame>
 	);

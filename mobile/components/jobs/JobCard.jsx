@@ -1,16 +1,10 @@
-import { formatDistance } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
-import { formatHours, formatWon } from "../../utils/format";
 import { PERIOD_HUES } from "../../utils/options";
-import { formatWorkDays } from "../../utils/postText";
-import { Card, Fact, Stack, Text } from "../ui";
-import JobBadges from "./JobBadges";
+import { Card } from "../ui";
+import JobSummary from "./JobSummary";
 
-/** A job in a list: how far, how much and when. */
 function JobCard({ item: post }) {
-	const { t } = useTranslation();
 	const navigation = useNavigation();
 	return (
 		<Card
@@ -18,30 +12,7 @@ function JobCard({ item: post }) {
 			hue={PERIOD_HUES[post.period]}
 			onPress={() => navigation.navigate("JobDetail", { id: post.id })}
 		>
-			<Stack gap="xxs">
-				<Stack row gap="sm" justify="space-between">
-					<Text variant="caption" tone="secondary" numberOfLines={1} grow>
-						{post.shopName}
-					</Text>
-					{post.distanceM !== undefined && (
-						<Fact strong icon="navigate">
-							{formatDistance(post.distanceM)}
-						</Fact>
-					)}
-				</Stack>
-				<Text variant="heading" numberOfLines={2}>
-					{post.title}
-				</Text>
-				<Stack row wrap gap="xxs" align="baseline" justify="space-between">
-					<Text variant="label" tone="accent">
-						{t("jobs.perHour", { wage: formatWon(post.hourlyWage) })}
-					</Text>
-					<Text variant="caption" tone="secondary">
-						{formatWorkDays(post)} {formatHours(post)}
-					</Text>
-				</Stack>
-			</Stack>
-			<JobBadges post={post} />
+			<JobSummary post={post} />
 		</Card>
 	);
 }

@@ -6,6 +6,7 @@ import "./useHistoryStore";
 import "./useOutboxStore";
 import "./useOriginStore";
 import "./usePlansStore";
+import "./useJobFilterStore";
 import "./usePreferencesStore";
 import "./usePremisesStore";
 import "./useSessionStore";

@@ -1,5 +1,5 @@
 // What other features need of a post.
-import { postStatusAt, VENUES } from "@local-part-time-job/domain";
+import { postRecord, postStatusAt, VENUES } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { notFound } from "../../platform/refusals.js";
 
@@ -8,8 +8,22 @@ export const isOpenAt = (now) => sql`(posts.status = 'open' and posts.closes_at 
 
 export const isOpen = (ctx) => isOpenAt(ctx.clock.now());
 
-/** A row of `posts` as the API gives it, with the status that it has now. */
-export const presentPost = (ctx, { band, traits, listRow, deletedAt, ...post }) => ({
+/** What the API gives of a post. The table's other columns serve its indexes. */
+export const POST_COLUMNS = [
+	"id",
+	...Object.keys(postRecord.fields),
+	"weekdaysChosen",
+	"ownerId",
+	"shopName",
+	"lat",
+	"lng",
+	"createdAt",
+	"publishedAt",
+	"closesAt",
+];
+
+/** A post with the status that it has now. */
+export const presentPost = (ctx, post) => ({
 	...post,
 	status: postStatusAt(post, ctx.clock.now()),
 });
@@ -18,7 +32,7 @@ export const presentPost = (ctx, { band, traits, listRow, deletedAt, ...post }) 
 export async function ownPost(ctx, ownerId, id, { lock = false } = {}) {
 	const post = await ctx.db
 		.selectFrom("posts")
-		.selectAll()
+		.select(POST_COLUMNS)
 		.where("id", "=", id)
 		.where("ownerId", "=", ownerId)
 		.where("deletedAt", "is", null)

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { newestFirst } from "../../platform/paging.js";
 import { notFound } from "../../platform/refusals.js";
 import { notBlocked } from "../moderation/blocks.js";
-import { isOpen, presentPost } from "./post.js";
+import { isOpen, POST_COLUMNS, presentPost } from "./post.js";
 
 const BY_CREATION = { time: "posts.createdAt", key: "posts.id" };
 
@@ -44,7 +44,7 @@ const recordView = (ctx, postId, viewerId) =>
 /** A post as one user sees it. Until it has been published, only its owner does. */
 export async function viewPost(ctx, viewerId, id) {
 	const row = await livePosts(ctx)
-		.selectAll()
+		.select(POST_COLUMNS)
 		.select([
 			shopOfPost.as("shop"),
 			applicationBy(viewerId).as("application"),
@@ -65,7 +65,8 @@ const statusNow = (ctx) =>
 
 export function listOwnPosts(ctx, ownerId, { status, shopId, ...page }) {
 	const select = withCounts(livePosts(ctx))
-		.selectAll()
+		.select(POST_COLUMNS)
+		.selectAll("counts")
 		.where("ownerId", "=", ownerId)
 		.$if(status?.length > 0, (posts) => posts.where(sql`${statusNow(ctx)} = any(${status})`))
 		.$if(shopId !== undefined, (posts) => posts.where("shopId", "=", shopId));
@@ -84,7 +85,7 @@ export function summariseOwnPosts(ctx, ownerId) {
 
 export function listShopPosts(ctx, viewerId, shopId, page) {
 	const select = livePosts(ctx)
-		.selectAll()
+		.select(POST_COLUMNS)
 		.where("shopId", "=", shopId)
 		.where(isOpen(ctx))
 		.where(notBlocked(viewerId, "ownerId"));

@@ -10,7 +10,14 @@ import { transact } from "../../platform/context.js";
 import { commonRefusals } from "../../platform/refusals.js";
 import { ownShop } from "../shops/shop.js";
 import { announceSameDayPost } from "./announce.js";
-import { columnsFromShop, expireOffersOf, isOpen, ownPost, presentPost } from "./post.js";
+import {
+	columnsFromShop,
+	expireOffersOf,
+	isOpen,
+	ownPost,
+	POST_COLUMNS,
+	presentPost,
+} from "./post.js";
 import { refusals } from "./refusals.js";
 
 const MAX_OPEN_POSTS = 200;
@@ -72,7 +79,7 @@ async function storePost(ctx, { shop, fields, before }, write) {
 	if (opens) assertMayBeOpen(ctx, columns, before);
 	if (opens && before?.status !== "open") await assertRoomToOpen(ctx, shop.ownerId);
 
-	const post = presentPost(ctx, await write(columns).returningAll().executeTakeFirst());
+	const post = presentPost(ctx, await write(columns).returning(POST_COLUMNS).executeTakeFirst());
 	if ([before?.status, post.status].includes("closed")) await expireOffersOf(ctx, [post.id]);
 	if (opens && !before?.publishedAt && post.period === "same_day")
 		await announceSameDayPost(ctx, post);

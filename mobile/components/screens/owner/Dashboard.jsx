@@ -1,7 +1,75 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "../../ui";
+import { useMyPosts } from "../../../hooks/usePosts";
+import { useMyShops } from "../../../hooks/useShops";
+import { refreshScreens } from "../../../services/queryCache";
+import { optionsOf } from "../../../utils/options";
+import HiringTools from "../../hiring/HiringTools";
+import { NoticeBell } from "../../notices";
+import FirstRun from "../../posts/FirstRun";
+import PostCard from "../../posts/PostCard";
+import PostTiles from "../../posts/PostTiles";
+import ShopStrip from "../../posts/ShopStrip";
+import { QueryList, QueryScreen } from "../../shared";
+import { EmptyState, Fab, Pills, Screen } from "../../ui";
 
-export default function Dashboard() {
+const STATUSES = ["open", "draft", "closed"];
+
+function Overview({ shops, onNewPost }) {
 	const { t } = useTranslation();
-	return <Screen title={t("common.tabs.Dashboard")} />;
+	const [status, setStatus] = useState(null);
+	const [chosenId, chooseShop] = useState();
+	// The chosen shop may since have been deleted.
+	const shopId = shops.find(({ id }) => id === chosenId)?.id;
+	const posts = useMyPosts({ status, shopId });
+
+	return (
+		<>
+			<QueryList
+				query={posts}
+				row={PostCard}
+				onRefresh={() => void refreshScreens()}
+				header={
+					<>
+						<ShopStrip shops={shops} chosenId={shopId} onChoose={chooseShop} />
+						<PostTiles />
+						<HiringTools shopId={shopId} />
+						<Pills
+							label={t("posts.statusFilter")}
+							options={[
+								{ value: null, label: t("common.all") },
+								...optionsOf("posts.status", STATUSES),
+							]}
+							value={status}
+							onChange={setStatus}
+						/>
+					</>
+				}
+				empty={
+					<EmptyState
+						icon="megaphone-outline"
+						title={t(`posts.empty.${status ?? "all"}`)}
+						hint={t("posts.empty.hint")}
+					/>
+				}
+			/>
+			<Fab label={t("posts.new")} onPress={() => onNewPost(shopId)} />
+		</>
+	);
+}
+
+export default function Dashboard({ navigation }) {
+	const { t } = useTranslation();
+	const title = t("common.tabs.Dashboard");
+	const newPost = (shopId) => navigation.navigate("PostEditor", shopId && { shopId });
+
+	return (
+		<QueryScreen query={useMyShops()} title={title}>
+			{(shops) => (
+				<Screen title={title} actions={<NoticeBell />} scroll={shops.length === 0}>
+					{shops.length === 0 ? <FirstRun /> : <Overview shops={shops} onNewPost={newPost} />}
+				</Screen>
+			)}
+		</QueryScreen>
+	);
 }

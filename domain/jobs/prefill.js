@@ -1,0 +1,81 @@
+// Posts that the owner need not type: from a template, or from one of her earlier posts.
+import { wageFloor } from "../pay/rates.js";
+import {
+	addDays,
+	daysBetween,
+	formatKorean,
+	koreanDate,
+	koreanInstant,
+	MINUTE_MS,
+	minutesOf,
+	weekdayOf,
+} from "../time.js";
+import { shiftMinutes, touchesNight } from "./schedule.js";
+
+const LAST_START_MINUTES = 23 * 60 + 30;
+const SHORTEST_SHIFT_MINUTES = 120;
+
+/**
+ * Today's date and hours for a shift. One that is already under way starts at the next half hour,
+ * and keeps its end unless too little of it would be left.
+ */
+function shiftToday(shift, now) {
+	const startDate = koreanDate(now);
+	const timeAt = (minutes) =>
+		formatKorean(koreanInstant(startDate).getTime() + minutes * MINUTE_MS, "HH:mm");
+	const soonest = Math.ceil(minutesOf(formatKorean(now, "HH:mm")) / 30) * 30;
+	const [planned, length] = [minutesOf(shift.startTime), shiftMinutes(shift)];
+	const start = Math.max(planned, Math.min(soonest, LAST_START_MINUTES));
+	const end =
+		planned + length - start >= SHORTEST_SHIFT_MINUTES ? planned + length : start + length;
+	return {
+		startDate,
+		endDate: null,
+		weekdays: null,
+		startTime: timeAt(start),
+		endTime: timeAt(end),
+	};
+}
+
+/** From tomorrow, or for a short job from the next run of its weekdays. */
+function upcomingDates({ weekdays, days }, now) {
+	const tomorrow = addDays(koreanDate(now), 1);
+	if (!days) return { startDate: tomorrow, endDate: null };
+	const firstDay = weekdays.find((day) => !weekdays.includes((day + 6) % 7)) ?? weekdayOf(tomorrow);
+	const startDate = addDays(tomorrow, (firstDay - weekdayOf(tomorrow) + 7) % 7);
+	return { startDate, endDate: addDays(startDate, days - 1) };
+}
+
+/** A template's post fields in a `language`, dated from `now` and at the minimum wage. */
+export function postFromTemplate(template, { language, now, rates }) {
+	const { title, description, days, ...fields } = template;
+	const schedule =
+		template.period === "same_day" ? shiftToday(template, now) : upcomingDates(template, now);
+	return {
+		...fields,
+		...schedule,
+		title: title[language],
+		description: description[language],
+		hourlyWage: wageFloor(schedule, koreanDate(now), rates),
+		adultsOnly: touchesNight({ ...template, ...schedule }),
+	};
+}
+
+/** Dates that have begun move on: to today, or with an end by whole weeks, keeping their weekdays. */
+function datesMovedOn({ startDate, endDate }, today) {
+	const late = Math.max(0, daysBetween(startDate, today));
+	const shift = endDate ? Math.ceil(late / 7) * 7 : late;
+	return { startDate: addDays(startDate, shift), endDate: endDate && addDays(endDate, shift) };
+}
+
+/** An earlier post with the dates and wage that would let it be published at `now`. */
+export function repeatPost(post, { now, rates }) {
+	const today = koreanDate(now);
+	const schedule = post.period === "same_day" ? shiftToday(post, now) : datesMovedOn(post, today);
+	const next = { ...post, ...schedule };
+	return {
+		...next,
+		hourlyWage: Math.max(post.hourlyWage, wageFloor(next, today, rates)),
+		adultsOnly: post.adultsOnly || (touchesNight(next) && !touchesNight(post)),
+	};
+}

@@ -1,0 +1,42 @@
+// Wording that Korean law bars from a job post without good reason. These are hints for the
+// writer, never a refusal: no pattern can tell a lawful exception from a breach.
+
+const SEX = "(?:여성|남성|여자|남자|여학생|남학생|주부)";
+const WANTED = String.raw`\s*(?:분|직원|알바|사원)?들?\s*[을를]?\s*(?:만|우대|선호|환영|모집|구함|구해|구합|한정|사절|불가)`;
+const AGE = String.raw`(?<!\d)[2-7]\d\s*(?:세|살)`;
+const SEX_EN = "(?:wom[ae]n|m[ae]n|females?|males?|girls?|guys?|ladies)";
+
+const PATTERNS = {
+	sex: [
+		SEX + WANTED,
+		String.raw`여직원|남직원|여종업원|여알바|남알바|아가씨|웨이트리스|이모님|주방\s*이모|군필|병역\s*필|미혼`,
+		String.raw`\b${SEX_EN}\s+(?:only|preferred|wanted|staff)\b`,
+		String.raw`\b(?:only|no)\s+${SEX_EN}\b|\b(?:waitress(?:es)?|unmarried)\b`,
+	],
+	age: [
+		String.raw`${AGE}\s*(?:이하|미만|이상|까지)|(?<!\d)\d\d\s*세?\s*[~-]\s*${AGE}`,
+		String.raw`(?<!\d)[2-6]0\s*대(?:\s*(?:초반|중반|후반))?${WANTED}`,
+		String.raw`\d\d\s*년생\s*(?:이후|이전|부터|까지|이상|이하)|젊은\s*(?:분|사람|직원|친구)`,
+		String.raw`\b(?:under|over|aged?)\s+[2-7]\d(?:\s*(?:-|to)\s*\d\d|\s+years|\s+only|(?=[.,](?!\d)|$))`,
+		String.raw`\byoung\s+(?:staff|people|person|and)\b|\bin your [2-6]0s\b`,
+	],
+	looks: [
+		String.raw`용모|외모|훈남|훈녀|날씬|잘생긴|예쁜\s*(?:분|사람|직원)|몸무게|체중|(?:키|신장)\s*1\d\d`,
+		String.raw`\b(?:good[- ]looking|handsome|slim|attractive\s+(?:staff|appearance|person))\b|\b1[5-9]\d\s*cm\b`,
+	],
+};
+
+const FINDERS = Object.entries(PATTERNS).map(([ground, patterns]) => [
+	ground,
+	new RegExp(`(${patterns.join("|")})([^.,\\n]{0,8}?(?:무관|상관\\s*없|안\\s*봐))?`, "gim"),
+]);
+
+/** The `{ ground, phrase }`s in a text that choose people by "sex", "age" or "looks". */
+export function findUnfairWording(text) {
+	const plain = text.normalize("NFKC");
+	return FINDERS.flatMap(([ground, finder]) => {
+		// "외모 무관" says that it does not matter.
+		const meant = [...plain.matchAll(finder)].filter(([, , waived]) => !waived);
+		return [...new Set(meant.map(([, phrase]) => phrase))].map((phrase) => ({ ground, phrase }));
+	});
+}

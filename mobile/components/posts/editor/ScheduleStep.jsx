@@ -1,0 +1,87 @@
+import { touchesNight, VENUES } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { possibleWeekdays } from "../../../hooks/usePostEditor";
+import { periodOptions, weekdayOptions } from "../../../utils/options";
+import { ChipsField, DateTimeField, PickerField, SwitchField, TextField } from "../../form";
+import { Banner, Stack } from "../../ui";
+
+function Days({ form, values }) {
+	const { t } = useTranslation();
+	const start = { form, name: "startDate", mode: "date" };
+	if (values.period === "same_day")
+		return (
+			<DateTimeField {...start} label={t("jobs.field.date")} hint={t("posts.editor.sameDayHint")} />
+		);
+
+	const possible = possibleWeekdays(values);
+	return (
+		<>
+			<DateTimeField {...start} label={t("jobs.field.startDate")} />
+			<DateTimeField
+				optional
+				form={form}
+				name="endDate"
+				mode="date"
+				label={t("jobs.field.endDate")}
+				hint={values.endDate ? undefined : t("posts.editor.noEndHint")}
+			/>
+			<ChipsField
+				form={form}
+				name="weekdays"
+				label={t("jobs.field.weekdays")}
+				hint={values.weekdays ? undefined : t("posts.editor.noWeekdaysHint")}
+				options={weekdayOptions().filter(({ value }) => possible.includes(value))}
+			/>
+		</>
+	);
+}
+
+export default function ScheduleStep({ editor }) {
+	const { t } = useTranslation();
+	const { form, values, shop, followHours, followPeriod } = editor;
+	const time = { form, mode: "time", grow: true, onPick: followHours };
+	const hasHours = Boolean(values.startTime && values.endTime);
+
+	return (
+		<>
+			<PickerField
+				form={form}
+				name="period"
+				label={t("jobs.field.period")}
+				options={periodOptions()}
+				onPick={followPeriod}
+			/>
+			<Days form={form} values={values} />
+			<Stack row align="flex-start">
+				<DateTimeField {...time} name="startTime" label={t("jobs.field.startTime")} />
+				<DateTimeField
+					{...time}
+					name="endTime"
+					label={t("jobs.field.endTime")}
+					hint={
+						hasHours && values.endTime < values.startTime ? t("posts.editor.nextDay") : undefined
+					}
+				/>
+			</Stack>
+			<TextField
+				optional
+				form={form}
+				name="breakMinutes"
+				label={t("posts.editor.breakMinutes")}
+				hint={t("posts.editor.breakHint")}
+				inputMode="numeric"
+			/>
+			{VENUES[shop.category].drinkLed ? (
+				<Banner icon="wine" message={t("posts.editor.drinkLed")} />
+			) : (
+				<SwitchField
+					checkbox
+					form={form}
+					name="adultsOnly"
+					label={t("jobs.field.adultsOnly")}
+					hint={hasHours && touchesNight(values) ? t("posts.editor.nightHint") : undefined}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { usePost } from "../../hooks/usePosts";
+import { useUser } from "../../src/stores/useSessionStore";
+import ExpectedPay from "../hiring/ExpectedPay";
+import JobHeading from "../jobs/JobHeading";
+import JobPlace from "../jobs/JobPlace";
+import JobTerms from "../jobs/JobTerms";
+import SeekerActions from "../jobs/SeekerActions";
+import { MyFit } from "../people";
+import PostActions from "../posts/PostActions";
+import PostMenu from "../posts/PostMenu";
+import { SafetyMenu } from "../safety";
+import { LastUpdated, QueryScreen } from "../shared";
+import { IconButton, Screen } from "../ui";
+
+function OwnerTools({ post }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const edit = () => navigation.navigate("PostEditor", { id: post.id });
+	return (
+		<>
+			<IconButton icon="create-outline" label={t("posts.editor.edit")} onPress={edit} />
+			<PostMenu post={post} />
+		</>
+	);
+}
+
+export default function JobDetail({ route }) {
+	const { t } = useTranslation();
+	const query = usePost(route.params.id);
+	const isMine = useUser()?.id === query.data?.ownerId;
+
+	return (
+		<QueryScreen query={query} title={t("jobs.detail")}>
+			{(post) => (
+				<Screen
+					scroll
+					title={post.shopName}
+					actions={
+						isMine ? (
+							<OwnerTools post={post} />
+						) : (
+							<SafetyMenu target={{ type: "post", id: post.id }} userId={post.ownerId} />
+						)
+					}
+					footer={
+						isMine ? <PostActions post={post} main="primary" /> : <SeekerActions post={post} />
+					}
+				>
+					<LastUpdated query={query} />
+					<JobHeading post={post} isMine={isMine} />
+					{!isMine && <ExpectedPay post={post} />}
+					<JobTerms post={post} />
+					{!isMine && <MyFit post={post} />}
+					<JobPlace shop={post.shop} />
+				</Screen>
+			)}
+		</QueryScreen>
+	);
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from "react-i18next";
+import { usePostEditor } from "../../../hooks/usePostEditor";
+import { usePostStart } from "../../../hooks/usePostStart";
+import { FormScreen } from "../../form";
+import EditorFooter from "../../posts/editor/EditorFooter";
+import { stepsFrom } from "../../posts/editor/steps";
+import NoShop from "../../posts/NoShop";
+import PostMenu from "../../posts/PostMenu";
+import { QueryScreen } from "../../shared";
+import { Screen, Stepper } from "../../ui";
+
+function PostForm({ title, start }) {
+	const { t } = useTranslation();
+	const steps = stepsFrom(start.step);
+	const editor = usePostEditor(start, steps);
+	const { form, place, post } = editor;
+	const { name: step, Body } = steps[place.current];
+
+	return (
+		<FormScreen
+			form={form}
+			title={title}
+			actions={post && <PostMenu post={post} />}
+			top={
+				<Stepper
+					labels={steps.map(({ name }) => t(`posts.steps.${name}`))}
+					current={place.current}
+					faulty={editor.faultySteps}
+					onChange={place.goTo}
+				/>
+			}
+			scrollKey={step}
+			footer={<EditorFooter editor={editor} step={step} />}
+		>
+			<Body editor={editor} />
+		</FormScreen>
+	);
+}
+
+export default function PostEditor({ route: { params = {} } }) {
+	const { t } = useTranslation();
+	const query = usePostStart(params);
+	const title = params.id ? t("posts.editor.edit") : t("posts.new");
+	return (
+		<QueryScreen query={query} title={title}>
+			{(start) =>
+				start.shops.length > 0 ? (
+					<PostForm title={title} start={start} />
+				) : (
+					<Screen scroll title={title}>
+						<NoShop />
+					</Screen>
+				)
+			}
+		</QueryScreen>
+	);
+}
