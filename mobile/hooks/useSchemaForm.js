@@ -71,5 +71,7 @@ export function useSchemaForm({
 		waitFor: (work) => (unfinished.current = Promise.allSettled([unfinished.current, work])),
 		pending: action.pending || isWaiting,
 		wasSaved: () => saved.current,
+		/** Lets the screen be left with no question, as when its record has been deleted. */
+		release: () => (saved.current = true),
 	};
 }

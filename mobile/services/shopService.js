@@ -10,3 +10,7 @@ export const saveShop = (id, fields) =>
 	id ? api.put(`/shops/${id}`, fields) : api.post("/shops", fields);
 
 export const deleteShop = (id) => api.delete(`/shops/${id}`);
+
+export const fetchEateries = (query) => api.get("/eateries", query);
+
+export const fetchEateryPins = (area) => api.get("/eateries/pins", area);

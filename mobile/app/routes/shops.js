@@ -1,1 +1,12 @@
-export const SHOP_SCREENS = {};
+import { lazy } from "react";
+
+export const SHOP_SCREENS = {
+	ShopPage: {
+		component: lazy(() => import("../../components/screens/ShopPage")),
+		path: "shops/:id",
+	},
+	ShopEditor: {
+		component: lazy(() => import("../../components/screens/owner/ShopEditor")),
+		path: "shop-editor",
+	},
+};

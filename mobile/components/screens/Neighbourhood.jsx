@@ -1,7 +1,38 @@
+import { lazy, Suspense, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "../ui";
+import { useUser } from "../../src/stores/useSessionStore";
+import { optionsOf } from "../../utils/options";
+import { Pills, Screen, Skeleton } from "../ui";
+
+const SECTIONS = {
+	eateries: lazy(() => import("../shops/LocalEateries")),
+	premises: lazy(() => import("../premises/PremisesMarket")),
+};
 
 export default function Neighbourhood() {
 	const { t } = useTranslation();
-	return <Screen title={t("common.tabs.Neighbourhood")} />;
+	const isOwner = useUser()?.activeRole === "owner";
+	const [chosen, choose] = useState(null);
+	const section = chosen ?? (isOwner ? "premises" : "eateries");
+	const Section = SECTIONS[section];
+	const switcher = (
+		<Pills
+			label={t("shops.section")}
+			options={optionsOf("shops", Object.keys(SECTIONS))}
+			value={section}
+			onChange={choose}
+		/>
+	);
+
+	return (
+		<Suspense
+			fallback={
+				<Screen scroll title={t("common.tabs.Neighbourhood")} top={switcher}>
+					<Skeleton />
+				</Screen>
+			}
+		>
+			<Section switcher={switcher} />
+		</Suspense>
+	);
 }

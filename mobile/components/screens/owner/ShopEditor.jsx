@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import { useShop } from "../../../hooks/useShops";
+import { QueryScreen } from "../../shared";
+import ShopForm from "../../shops/ShopForm";
+
+function StoredShop({ id }) {
+	const { t } = useTranslation();
+	return (
+		<QueryScreen query={useShop(id)} title={t("shops.editor.edit")}>
+			{(shop) => <ShopForm shop={shop} />}
+		</QueryScreen>
+	);
+}
+
+export default function ShopEditor({ route }) {
+	const id = route.params?.id;
+	return id ? <StoredShop id={id} /> : <ShopForm />;
+}

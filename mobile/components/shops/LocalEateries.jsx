@@ -1,0 +1,51 @@
+import { DEFAULT_RADIUS_KM } from "@local-part-time-job/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useEateries } from "../../hooks/useEateries";
+import { radiusOptions } from "../../utils/options";
+import { NearbyList, OriginBar, ViewToggle } from "../map";
+import WiderRadiusButton from "../people/WiderRadiusButton";
+import { EmptyState, Pills, Screen } from "../ui";
+import EateryCard from "./EateryCard";
+
+export default function LocalEateries({ switcher }) {
+	const { t } = useTranslation();
+	const [view, setView] = useState("list");
+	const [radiusKm, setRadius] = useState(DEFAULT_RADIUS_KM);
+	const eateries = useEateries(radiusKm);
+
+	return (
+		<Screen
+			title={t("common.tabs.Neighbourhood")}
+			actions={<ViewToggle view={view} onChange={setView} />}
+			top={
+				<>
+					{switcher}
+					<Pills
+						label={t("common.radius")}
+						options={radiusOptions()}
+						value={radiusKm}
+						onChange={setRadius}
+					/>
+				</>
+			}
+		>
+			<NearbyList
+				{...eateries}
+				view={view}
+				radiusKm={radiusKm}
+				row={EateryCard}
+				header={<OriginBar />}
+				empty={
+					<EmptyState
+						icon="restaurant-outline"
+						title={t("shops.empty.title")}
+						hint={t("shops.empty.hint")}
+					>
+						<WiderRadiusButton radiusKm={radiusKm} onChange={setRadius} />
+					</EmptyState>
+				}
+			/>
+		</Screen>
+	);
+}

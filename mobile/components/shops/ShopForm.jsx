@@ -1,0 +1,161 @@
+import {
+	CUISINES,
+	MAX_SHOP_PHOTOS,
+	SHOP_CATEGORIES,
+	shopRecord,
+	VENUES,
+} from "@local-part-time-job/domain";
+import { useNavigation } from "@react-navigation/native";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useAction } from "../../hooks/useAction";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { deleteShop, saveShop } from "../../services/shopService";
+import { optionsOf } from "../../utils/options";
+import { FormScreen, PickerField, SwitchField, TextField } from "../form";
+import { PointField } from "../map";
+import { PhotosField } from "../photos";
+import { Panel, Row } from "../ui";
+
+const BLANK = {
+	name: "",
+	category: null,
+	cuisine: null,
+	addressText: "",
+	lat: null,
+	lng: null,
+	photoUrls: [],
+	hours: "",
+	intro: "",
+	promoted: false,
+	fiveOrMoreStaff: false,
+	businessNumber: "",
+};
+
+function DeleteShop({ id, form }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const remove = useAction(() => deleteShop(id), {
+		ask: {
+			title: t("shops.editor.deleteTitle"),
+			message: t("shops.editor.deleteMessage"),
+			confirmLabel: t("common.delete"),
+			destructive: true,
+		},
+		success: t("shops.editor.deleted"),
+		onDone() {
+			form.release();
+			navigation.popToTop();
+		},
+	});
+	return (
+		<Panel>
+			<Row
+				icon="trash-outline"
+				tone="error"
+				label={t("shops.editor.delete")}
+				onPress={remove.run}
+			/>
+		</Panel>
+	);
+}
+
+/** Edits `shop`, or without one registers a new shop. */
+export default function ShopForm({ shop }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const form = useSchemaForm({
+		schema: shopRecord.create,
+		defaultValues: shop ?? BLANK,
+		save: (fields) => saveShop(shop?.id, fields),
+		success: t("common.saved"),
+		onDone: () => navigation.goBack(),
+	});
+	const category = useWatch({ control: form.control, name: "category" });
+
+	return (
+		<FormScreen form={form} title={t(shop ? "shops.editor.edit" : "shops.editor.new")}>
+			<TextField
+				form={form}
+				name="name"
+				icon="storefront"
+				label={t("shops.editor.name")}
+				max={50}
+			/>
+			<PickerField
+				form={form}
+				name="category"
+				icon="restaurant"
+				label={t("shops.editor.category")}
+				options={optionsOf("trade.venue", SHOP_CATEGORIES)}
+				hint={VENUES[category]?.drinkLed && t("shops.editor.drinkLed")}
+			/>
+			<PickerField
+				optional
+				form={form}
+				name="cuisine"
+				icon="fish"
+				label={t("shops.editor.cuisine")}
+				options={optionsOf("trade.cuisine", CUISINES)}
+			/>
+			<TextField
+				form={form}
+				name="addressText"
+				icon="home"
+				label={t("shops.editor.address")}
+				placeholder={t("shops.editor.addressExample")}
+			/>
+			<PointField form={form} label={t("shops.editor.pin")} hint={t("shops.editor.pinHint")} />
+			<PhotosField
+				form={form}
+				name="photoUrls"
+				purpose="shop"
+				max={MAX_SHOP_PHOTOS}
+				label={t("shops.editor.photos")}
+			/>
+			<TextField
+				optional
+				form={form}
+				name="hours"
+				icon="time"
+				label={t("shops.page.hours")}
+				placeholder={t("shops.editor.hoursExample")}
+			/>
+			<TextField
+				optional
+				multiline
+				form={form}
+				name="intro"
+				icon="document-text"
+				label={t("shops.page.about")}
+				max={500}
+			/>
+			<Panel>
+				<SwitchField
+					form={form}
+					name="promoted"
+					icon="megaphone"
+					label={t("shops.editor.promote")}
+					hint={t("shops.editor.promoteHint")}
+				/>
+				<SwitchField
+					form={form}
+					name="fiveOrMoreStaff"
+					icon="people"
+					label={t("shops.editor.staff")}
+					hint={t("shops.editor.staffHint")}
+				/>
+			</Panel>
+			<TextField
+				optional
+				form={form}
+				name="businessNumber"
+				icon="shield-checkmark"
+				inputMode="numeric"
+				label={t("shops.editor.businessNumber")}
+				hint={t("shops.editor.businessHint")}
+			/>
+			{shop && <DeleteShop id={shop.id} form={form} />}
+		</FormScreen>
+	);
+}

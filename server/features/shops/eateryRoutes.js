@@ -1,0 +1,43 @@
+import { areaQuery, nearbyQuery } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { findNearby, findPins } from "../../platform/nearby.js";
+import { notBlocked } from "../moderation/blocks.js";
+import { businessChecked } from "./shop.js";
+
+const ROW_COLUMNS = [
+	"id",
+	"name",
+	"category",
+	"cuisine",
+	"addressText",
+	"lat",
+	"lng",
+	"photoUrls",
+	"hours",
+	"intro",
+	"createdAt",
+	businessChecked,
+];
+
+const eateriesFor = (viewerId) => ({
+	table: "shops",
+	where: sql`shops.promoted and ${notBlocked(viewerId, "shops.ownerId")}`,
+});
+
+export default async function eateryRoutes(app, { ctx }) {
+	app.get(
+		"/eateries",
+		{ schema: { summary: "Promoted shops by distance", querystring: nearbyQuery } },
+		(request) =>
+			findNearby(ctx, request.query, {
+				...eateriesFor(request.user.id),
+				rows: ctx.db.selectFrom("shops").select(ROW_COLUMNS),
+			}),
+	);
+
+	app.get(
+		"/eateries/pins",
+		{ schema: { summary: "Promoted shops as map pins", querystring: areaQuery } },
+		(request) => findPins(ctx, request.query, eateriesFor(request.user.id)),
+	);
+}
