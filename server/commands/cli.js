@@ -5,6 +5,7 @@ import { readSettings } from "../platform/settings.js";
 import { VERSION } from "../platform/version.js";
 import { backup, restore } from "./backups.js";
 import { addModerationCommands } from "./moderation.js";
+import { addSeedCommand } from "./seed.js";
 import { serve } from "./serve.js";
 
 const settings = () => readSettings(process.env);
@@ -33,6 +34,7 @@ program
 	.option("--overwrite", "replace the data that is there")
 	.action((file, options) => restore(settings(), file, options));
 
+addSeedCommand(program, settings);
 addModerationCommands(program, settings);
 
 try {

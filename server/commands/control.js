@@ -54,13 +54,13 @@ async function askServer(settings, task, input) {
 }
 
 /** The whole app is built, though it never listens, so that a task's events reach other nodes. */
-async function runHere(settings, task, input) {
+export async function withContext(settings, { create }, work) {
 	const log = createLog("error");
-	const database = await openDatabase(settings, log, { create: false });
+	const database = await openDatabase(settings, log, { create });
 	const { app, ctx } = await buildApp({ settings, database, log, clock: systemClock });
 	try {
 		await app.ready();
-		return await TASKS[task](ctx, input);
+		return await work(ctx);
 	} finally {
 		await app.close();
 		await database.close();
@@ -69,8 +69,10 @@ async function runHere(settings, task, input) {
 
 /** Runs one of tasks.js's `TASKS`, whether or not the server is running, and gives its result. */
 export function runOnDatabase(settings, task, input) {
-	return runHere(settings, task, input).catch((error) => {
-		if (error instanceof FolderInUse) return askServer(settings, task, input);
-		throw error;
-	});
+	return withContext(settings, { create: false }, (ctx) => TASKS[task](ctx, input)).catch(
+		(error) => {
+			if (error instanceof FolderInUse) return askServer(settings, task, input);
+			throw error;
+		},
+	);
 }

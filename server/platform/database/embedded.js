@@ -16,7 +16,7 @@ const PG_VERSION = "19";
 export class FolderInUse extends OperatorError {}
 
 /** The kernel holds the lock, so it ends with the process however that ends. */
-function lockFolder(dataDir) {
+export function lockFolder(dataDir) {
 	const descriptor = fs.openSync(path.join(dataDir, "lock"), "a");
 	if (!locks.tryLock(descriptor)) {
 		fs.closeSync(descriptor);

@@ -6,7 +6,7 @@ import { sql } from "kysely";
 import { OperatorError } from "../operatorError.js";
 import { BACKUP_FORMAT } from "./backup.js";
 import { migrate, MIGRATIONS } from "./migrate.js";
-import { columnList, dataTables } from "./tables.js";
+import { columnList, dataTables, holdsAccounts } from "./tables.js";
 
 const BATCH_CHARACTERS = 2_000_000;
 
@@ -36,8 +36,7 @@ async function* readBackup(file) {
 }
 
 async function assertEmpty(db) {
-	// Every other record belongs to an account.
-	if (await db.selectFrom("users").select("id").limit(1).executeTakeFirst()) {
+	if (await holdsAccounts(db)) {
 		throw new OperatorError("The database already holds data. Add --overwrite to replace it.");
 	}
 }

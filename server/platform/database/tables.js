@@ -29,3 +29,7 @@ export async function dataTables(db) {
 }
 
 export const columnList = (table) => sql.join(table.columns.map((column) => sql.id(column)));
+
+/** Every other record belongs to an account, so a database with none is empty. */
+export const holdsAccounts = async (db) =>
+	Boolean(await db.selectFrom("users").select("id").limit(1).executeTakeFirst());

@@ -1,0 +1,80 @@
+import assert from "node:assert/strict";
+import fs from "node:fs";
+import path from "node:path";
+import { after, test } from "node:test";
+import { fileURLToPath } from "node:url";
+import { gunzipSync, gzipSync } from "node:zlib";
+import { sql } from "kysely";
+import { apiClient } from "../../testing/apiClient.js";
+import { makePhoto } from "../../testing/fixtures.js";
+import { scratchFolder } from "../../testing/scratchFolder.js";
+import { startTestServer } from "../../testing/testServer.js";
+import { writeBackup } from "../platform/database/backup.js";
+import { restoreBackup } from "../platform/database/restore.js";
+import { dataTables } from "../platform/database/tables.js";
+import { addSampleData } from "./sample/index.js";
+
+const FIRST_RELEASE = fileURLToPath(new URL("fixtures/release-0.1.backup.gz", import.meta.url));
+
+const [source, target] = [await startTestServer(), await startTestServer()];
+after(() => Promise.all([source.close(), target.close()]));
+
+async function contentsOf({ ctx }) {
+	const db = ctx.db.withoutPlugins();
+	const contents = {};
+	for (const { name } of await dataTables(db)) {
+		const query = sql`select to_jsonb(stored)::text as row from ${sql.id(name)} stored order by 1`;
+		contents[name] = (await query.execute(db)).rows;
+	}
+	return contents;
+}
+
+async function signInAs(server, loginId) {
+	const { token } = await server.nobody.post("/sign-in", { loginId, password: "sample-password" });
+	return apiClient(server.url, token);
+}
+
+await addSampleData(source.ctx);
+const owner = await signInAs(source, "sample-owner");
+const photoUrl = await makePhoto(owner, "shop");
+await owner.put("/device-token", { token: "a-device-token" });
+const file = path.join(scratchFolder(), "whole.gz");
+await writeBackup(source.ctx.db, file);
+
+test("a restored backup holds every row of every table", async () => {
+	await restoreBackup(target.ctx.db, file, { overwrite: false });
+	const restored = await contentsOf(target);
+	assert.deepEqual(restored, await contentsOf(source));
+	for (const table of ["photos", "device_tokens", "posts", "applications", "messages", "listings"])
+		assert.ok(restored[table].length > 0, table);
+
+	const photoOn = ({ url }) => apiClient(url, owner.token).get(photoUrl.replace("/api", ""));
+	assert.deepEqual(await photoOn(target), await photoOn(source));
+});
+
+test("a refused restore changes nothing", async () => {
+	const before = await contentsOf(source);
+	const whole = fs.readFileSync(file);
+	const text = gunzipSync(whole).toString();
+	for (const [bytes, overwrite, message] of [
+		[whole, false, /already holds data/],
+		[whole.subarray(0, Math.floor(whole.length / 2)), true, /not a whole backup/],
+		[gzipSync(text.slice(0, text.lastIndexOf('{"table"'))), true, /not a whole backup/],
+		[
+			gzipSync(text.replace(/"migration":"[^"]+"/, '"migration":"999-future"')),
+			true,
+			/newer release/,
+		],
+	]) {
+		const refused = path.join(scratchFolder(), "refused.gz");
+		fs.writeFileSync(refused, bytes);
+		await assert.rejects(restoreBackup(source.ctx.db, refused, { overwrite }), message);
+		assert.deepEqual(await contentsOf(source), before);
+	}
+});
+
+test("a backup from release 0.1 restores over other data", async () => {
+	await restoreBackup(target.ctx.db, FIRST_RELEASE, { overwrite: true });
+	const shops = await (await signInAs(target, "sample-owner")).getAll("/shops");
+	assert.deepEqual(shops.map(({ name }) => name).sort(), ["샘플 모퉁이 커피", "샘플 한그릇 밥상"]);
+});

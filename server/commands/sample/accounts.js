@@ -1,0 +1,25 @@
+import { changeAccount } from "../../features/accounts/account.js";
+import { signIn } from "../../features/accounts/signIn.js";
+
+const PASSWORD = "sample-password";
+
+export const SAMPLE_LOGINS = `Sample logins: sample-owner and sample-seeker. Password: ${PASSWORD}`;
+
+/** The id of a new account that can sign in as sample-owner or sample-seeker. */
+export async function addLogin(ctx, role, name) {
+	const attempt = { loginId: `sample-${role}`, password: PASSWORD, create: true, address: "seed" };
+	const { user } = await signIn(ctx, attempt);
+	await changeAccount(ctx, user.id, { activeRole: role, displayName: `샘플 ${name}` });
+	return user.id;
+}
+
+/** The id of a new account that nobody can sign in to. */
+export async function addBystander(ctx, role, name) {
+	const { id } = await ctx.db
+		.insertInto("users")
+		.values({ createdAt: ctx.clock.now() })
+		.returning("id")
+		.executeTakeFirstOrThrow();
+	await changeAccount(ctx, id, { activeRole: role, displayName: `샘플 ${name}` });
+	return id;
+}

@@ -1,0 +1,21 @@
+import { sql } from "kysely";
+import { addLogin } from "./accounts.js";
+import { addListings } from "./listings.js";
+import { GANGNAM_STATION } from "./places.js";
+import { addSeekers } from "./seekers.js";
+import { addShopsNear } from "./shops.js";
+import { addShopsAtPoints } from "./shopsAtPoints.js";
+
+/** Adds a made-up neighbourhood, and counts its shops and posts. `points` says where the shops are. */
+export async function addSampleData(ctx, { near = GANGNAM_STATION, points } = {}) {
+	const ownerId = await addLogin(ctx, "owner", "박사장");
+	const posts = points
+		? await addShopsAtPoints(ctx, ownerId, near, points)
+		: await addShopsNear(ctx, ownerId, near);
+	// Otherwise searches are planned for empty tables.
+	await sql`analyze`.execute(ctx.db);
+	const ownPosts = posts.filter((post) => post.ownerId === ownerId);
+	await addSeekers(ctx, near, ownPosts);
+	await addListings(ctx, ownerId, near);
+	return { shops: new Set(posts.map((post) => post.shopId)).size, posts: posts.length };
+}

@@ -1,0 +1,65 @@
+import {
+	check,
+	postFromTemplate,
+	postRecord,
+	shopRecord,
+	TEMPLATES,
+} from "@local-part-time-job/domain";
+import { createPost } from "../../features/posts/savePost.js";
+import { createShop } from "../../features/shops/shop.js";
+import { addBystander } from "./accounts.js";
+import { placeOnSpiral } from "./places.js";
+
+/** Name, venue type, cuisine, the trade that it hires, and what it says of itself if promoted. */
+const SHOPS = [
+	["모퉁이 커피", "cafe", "coffee_dessert", "cafe", "매일 아침 직접 볶은 원두로 내려요."],
+	["한그릇 밥상", "restaurant", "korean", "hall", "제철 반찬 다섯 가지를 곁들인 백반집이에요."],
+	["불꽃 닭강정", "chicken_pizza", "snack", "cook"],
+	["파스타 정원", "restaurant", "western", "kitchen_chef", "생면 파스타를 그날 뽑아 내요."],
+	["번개 도시락", "delivery", "korean", "delivery"],
+	["잔칫날 케이터링", "catering", "korean", "restaurant"],
+	["골목 반찬", "takeaway", "korean", "other"],
+	["밀밭 베이커리", "bakery", "coffee_dessert", "cafe", "천연 발효빵이 오전 8시에 나와요."],
+	["숯불 마당", "restaurant", "barbecue", "hall", "단체석이 있는 숯불구이 집이에요."],
+	["홍등 반점", "restaurant", "chinese", "cook"],
+	["바다 초밥", "restaurant", "japanese", "kitchen_chef", "점심에는 초밥 정식을 준비해요."],
+	["달려라 피자", "chicken_pizza", "western", "delivery"],
+	["푸른들 뷔페", "restaurant", "korean", "restaurant"],
+	["나눔 공유주방", "other", "other", "other"],
+];
+const OWN_SHOPS = 2;
+
+/** A template as an open post that pays `extraWage` above the minimum. */
+export function openPostFrom(ctx, { shopId, category, template, extraWage }) {
+	const { rates } = ctx.settings;
+	const post = postFromTemplate(template, { language: "ko", now: ctx.clock.now(), rates });
+	const hourlyWage = Math.ceil((post.hourlyWage + extraWage) / 100) * 100;
+	return check(postRecord.create, { ...post, shopId, category, hourlyWage, status: "open" });
+}
+
+/** Adds shops around `near`, the nearest of them `ownerId`'s, and gives their posts. */
+export async function addShopsNear(ctx, ownerId, near) {
+	const posts = [];
+	for (const [index, [name, venue, cuisine, category, intro]] of SHOPS.entries()) {
+		const holder = index < OWN_SHOPS ? ownerId : await addBystander(ctx, "owner", `${name} 사장`);
+		const fields = check(shopRecord.create, {
+			...placeOnSpiral(near, index, 130),
+			name: `샘플 ${name}`,
+			category: venue,
+			cuisine,
+			intro,
+			hours: "매일 06:00–23:00",
+			promoted: Boolean(intro),
+			fiveOrMoreStaff: index % 2 === 1,
+		});
+		const { id: shopId } = await createShop(ctx, holder, fields);
+		// The two shops of a trade share its templates, so that no post appears twice.
+		const half = index < SHOPS.length / 2 ? 0 : 1;
+		for (const template of TEMPLATES[category].filter((_, place) => place % 2 === half)) {
+			const extraWage = (category === "kitchen_chef" ? 5000 : 0) + (posts.length % 6) * 500;
+			const post = openPostFrom(ctx, { shopId, category, template, extraWage });
+			posts.push(await createPost(ctx, holder, post));
+		}
+	}
+	return posts;
+}
