@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { useBlock } from "../../hooks/useSafety";
 import { useUser } from "../../src/stores/useSessionStore";
 import { Dialog, IconButton, Row } from "../ui";
@@ -14,6 +15,10 @@ function Choices({ target, userId, onBlock, onClose }) {
 		await (onBlock ?? plainBlock.run)();
 		onClose();
 	}
+
+	// The report takes the menu's place, but iOS presents a second modal only from within the first.
+	const report = isReporting && <ReportDialog target={target} onClose={onClose} />;
+	if (report && Platform.OS !== "ios") return report;
 
 	return (
 		<Dialog sheet title={t("safety.menu")} onClose={onClose}>
@@ -31,8 +36,7 @@ function Choices({ target, userId, onBlock, onClose }) {
 				disabled={plainBlock.pending}
 				onPress={block}
 			/>
-			{/* Inside the menu, since iOS presents a second modal only from within the first. */}
-			{isReporting && <ReportDialog target={target} onClose={onClose} />}
+			{report}
 		</Dialog>
 	);
 }
