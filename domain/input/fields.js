@@ -64,9 +64,19 @@ export const id = typed((text) => text.toLowerCase(), z.guid());
 
 export const idParams = z.object({ id });
 
-export const latitude = numeric(z.number().min(-90).max(90));
+/** A hair's breadth from zero is zero: squaring it in a distance would underflow in PostgreSQL. */
+const degrees = (most) =>
+	numeric(
+		z
+			.number()
+			.min(-most)
+			.max(most)
+			.overwrite((angle) => (Math.abs(angle) < 1e-12 ? 0 : angle)),
+	);
 
-export const longitude = numeric(z.number().min(-180).max(180));
+export const latitude = degrees(90);
+
+export const longitude = degrees(180);
 
 /** A list without repeats, also as "a,b". */
 export const setOf = (item, { min = 0, max = 50 } = {}) =>

@@ -112,4 +112,6 @@ export function describeFailure(error, language, log) {
 
 /** English if an Accept-Language header names it before Korean; otherwise Korean. */
 export const languageOf = (header) =>
-	/\b(ko|en)\b/i.exec(header)?.[1].toLowerCase() === "en" ? "en" : "ko";
+	typeof header === "string" && /\b(ko|en)\b/i.exec(header)?.[1].toLowerCase() === "en"
+		? "en"
+		: "ko";

@@ -1,0 +1,195 @@
+import assert from "node:assert/strict";
+import { after, before, test } from "node:test";
+import fc from "fast-check";
+import { io } from "socket.io-client";
+import { makeAccessScene } from "../../testing/accessScene.js";
+import { EVENTS, OUTSIDERS, ROUTES } from "../../testing/accessTable.js";
+import { photoForm } from "../../testing/fixtures.js";
+import { inAddress, MALFORMED, malformedJson } from "../../testing/malformed.js";
+import { startTestServer } from "../../testing/testServer.js";
+
+const SEED = 11;
+const RUNS_PER_FIELD = 8;
+const BLANK = /\{(\w+)\}/g;
+
+let server;
+before(async () => {
+	server = await startTestServer();
+	server.clock.set("2027-03-10T03:00:00Z");
+});
+after(() => server.close());
+
+const shapeOf = (route) => route.replace(BLANK, "{}");
+const fill = (template, { values }) => template.replace(BLANK, (_, name) => values[name]);
+const filled = (fields, caller) => fields && JSON.parse(fill(JSON.stringify(fields), caller));
+
+/** The OpenAPI operation of every route that the server has, by its shape. */
+const servedRoutes = () =>
+	new Map(
+		Object.entries(server.app.swagger().paths).flatMap(([path, methods]) =>
+			Object.entries(methods).map(([method, operation]) => [
+				shapeOf(`${method.toUpperCase()} ${path.replace("/api", "")}`),
+				operation,
+			]),
+		),
+	);
+
+/** The status of a row's request. A `fault` puts its `json` in place of one field, or of the body. */
+async function call(caller, route, { query, body, form } = {}, fault = {}) {
+	const [method, template] = route.split(" ");
+	const path = fault.in === "path" ? template.replace(fault.name, inAddress(fault.json)) : template;
+	if (form) return (await caller.send(method, path, form)).status;
+
+	const search = new URLSearchParams(filled(query, caller));
+	if (fault.in === "query") search.delete(fault.name);
+	const extra = fault.in === "query" ? `&${fault.name}=${inAddress(fault.json)}` : "";
+
+	const fields = filled(body, caller);
+	let payload = JSON.stringify(fields);
+	if (fault.in === "whole") payload = fault.json;
+	if (fault.in === "body")
+		payload = JSON.stringify({ ...fields, [fault.name]: "{fault}" }).replace(
+			'"{fault}"',
+			() => fault.json,
+		);
+
+	const { statusCode } = await server.app.inject({
+		method,
+		url: `/api${fill(path, caller)}?${search}${extra}`,
+		headers: {
+			"content-type": "application/json",
+			...(caller.token && { authorization: `Bearer ${caller.token}` }),
+		},
+		payload,
+	});
+	return statusCode;
+}
+
+/** Every place in a route's request that takes a value, optional ones included. */
+function fieldsOf(route, { parameters = [], requestBody }) {
+	const body = requestBody?.content["application/json"]?.schema.properties;
+	return [
+		...(route.match(BLANK) ?? []).map((name) => ({ in: "path", name })),
+		...parameters.filter((p) => p.in === "query").map(({ name }) => ({ in: "query", name })),
+		...Object.keys(body ?? {}).map((name) => ({ in: "body", name })),
+		...(body ? [{ in: "whole" }] : []),
+	];
+}
+
+async function emit(socket, event, payload) {
+	const { ok, error } = await socket.timeout(10_000).emitWithAck(event, payload);
+	return ok ? "ok" : error.code;
+}
+
+async function emitOnce(caller, event, payload) {
+	const socket = await caller.connect().catch((refusal) => refusal);
+	if (socket instanceof Error) return socket.data.code;
+	return emit(socket, event, filled(payload, caller)).finally(() => socket.close());
+}
+
+/** A line for each caller whose answer is not the one in her column. */
+async function surprises(name, callers, expected, ask) {
+	const lines = [];
+	for (const [column, who] of callers.entries()) {
+		const answer = await ask(who);
+		if (answer !== expected[column])
+			lines.push(`${name} as ${who}: ${answer}, not ${expected[column]}`);
+	}
+	return lines;
+}
+
+test("every route and socket event has a row in the access table", () => {
+	assert.deepEqual(
+		new Set(ROUTES.map(([route]) => shapeOf(route))),
+		new Set(servedRoutes().keys()),
+	);
+	assert.deepEqual(
+		new Set(EVENTS.map(([event]) => event)),
+		new Set(server.ctx.realtime.events.keys()),
+	);
+});
+
+test("each route and event answers each kind of caller as the table says", async () => {
+	let scene = await makeAccessScene(server);
+	const wrong = [];
+	for (const [event, codes, payload] of EVENTS) {
+		const ask = (who) => emitOnce(scene[who], event, payload);
+		wrong.push(...(await surprises(event, [...OUTSIDERS, "owner"], codes, ask)));
+	}
+	for (const [route, statuses, request = {}] of ROUTES) {
+		scene ??= await makeAccessScene(server);
+		const ask = (who) => call(scene[who], route, request);
+		wrong.push(...(await surprises(route, [...OUTSIDERS, request.as ?? "owner"], statuses, ask)));
+		if (request.endsScene) scene = undefined;
+	}
+	assert.deepEqual(wrong, []);
+});
+
+test("no malformed value makes a route fail", async () => {
+	const scene = await makeAccessScene(server);
+	const served = servedRoutes();
+	const failures = new Set();
+	let seed = SEED;
+	for (const [route, , request = {}] of ROUTES) {
+		for (const field of fieldsOf(route, served.get(shapeOf(route)) ?? {})) {
+			seed += 1;
+			for (const json of fc.sample(malformedJson, { seed, numRuns: RUNS_PER_FIELD })) {
+				const status = await call(scene[request.as ?? "owner"], route, request, { ...field, json });
+				if (status >= 500) failures.add(`${route} ${field.name ?? "body"}=${json.slice(0, 80)}`);
+			}
+		}
+	}
+	for (const json of MALFORMED) {
+		for (const form of [photoForm(json), photoForm("shop", json)])
+			if ((await call(scene.owner, "POST /photos", { form })) !== 422)
+				failures.add(`POST /photos ${json.slice(0, 80)}`);
+	}
+	assert.deepEqual([...failures], []);
+	// With a lost session, every answer above would have been a harmless 401.
+	for (const who of ["owner", "seeker"]) assert.equal(await call(scene[who], "GET /me"), 200);
+});
+
+test("a point a hair from zero can be searched", async () => {
+	const seeker = await server.signUp("seeker");
+	assert.deepEqual((await seeker.get("/posts", { lat: 1e-320, lng: 1e-320 })).items, []);
+});
+
+test("no malformed value makes a socket event fail", async (t) => {
+	const { owner } = await makeAccessScene(server);
+	const socket = await owner.connect();
+	t.after(() => socket.close());
+	for (const [event, , template] of EVENTS) {
+		const valid = filled(template, owner);
+		for (const json of MALFORMED) {
+			const value = JSON.parse(json);
+			const payloads = Object.keys(valid).map((name) => ({ ...valid, [name]: value }));
+			for (const payload of [value, ...payloads])
+				assert.match(
+					await emit(socket, event, payload),
+					/^(ok|invalid|not_found)$/,
+					`${event} ${json.slice(0, 80)}`,
+				);
+		}
+	}
+});
+
+test(
+	"a handshake with a malformed token and language is refused",
+	{ timeout: 60_000 },
+	async () => {
+		for (const json of MALFORMED) {
+			const value = JSON.parse(json);
+			const socket = io(server.url, {
+				transports: ["websocket"],
+				auth: { token: value, language: value },
+				forceNew: true,
+				reconnection: false,
+			});
+			const refusal = await new Promise((resolve) =>
+				socket.once("connect", resolve).once("connect_error", resolve),
+			);
+			socket.close();
+			assert.equal(refusal?.data?.code, "unauthorized", json.slice(0, 80));
+		}
+	},
+);
