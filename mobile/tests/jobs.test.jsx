@@ -46,7 +46,7 @@ test("acceptance 3: the same-day filter shows only same-day posts", async () => 
 	for (const period of PERIODS) await makePost(owner, shop, { period, title: `A ${period} job` });
 	await openApp({ as: await signUp("seeker"), at: place });
 	await see("A long job");
-	await tap("Same-day");
+	await tap("Same-day", within(screen.getByLabelText("Period")));
 	await waitFor(() => expect(screen.getByTestId("job")).toHaveTextContent(/A same_day job/));
 });
 
