@@ -1,6 +1,6 @@
 // Draws the README's picture from a running `npm run demo`: node scripts/screenshots.js URL PASSWORD
 import sharp from "sharp";
-import { launchChromium, openPhone } from "../e2e/support/browser.js";
+import { launchChromium, openPhone, see } from "../e2e/support/browser.js";
 import { apiClient } from "../testing/apiClient.js";
 import { GANGNAM } from "../testing/fixtures.js";
 
@@ -10,18 +10,19 @@ const [WIDTH, HEIGHT, GUTTER] = [390, 844, 16];
 const signIn = (loginId) => apiClient(url).post("/sign-in", { loginId, password });
 const [seeker, owner] = [await signIn("sample-seeker"), await signIn("sample-owner")];
 const { items } = await apiClient(url, seeker.token).get("/posts", GANGNAM);
+const [nearest] = items;
 const screens = [
-	{ as: seeker },
-	{ as: seeker, path: `jobs/${items[0].id}`, scheme: "light" },
-	{ as: owner },
-	{ as: owner, path: "hiring/cost", scheme: "light" },
+	{ as: seeker, shows: nearest.title },
+	{ as: seeker, path: `jobs/${nearest.id}`, scheme: "light", shows: nearest.title },
+	{ as: owner, shows: nearest.title },
+	{ as: owner, path: "hiring/cost", scheme: "light", shows: "근무 조건" },
 ];
 
 const browser = await launchChromium();
 const shots = [];
 for (const [index, screen] of screens.entries()) {
 	const page = await openPhone(browser, url, screen);
-	await page.waitForLoadState("networkidle");
+	await see(page, screen.shows);
 	shots.push({ input: await page.screenshot(), left: index * (WIDTH + GUTTER), top: 0 });
 }
 await browser.close();
