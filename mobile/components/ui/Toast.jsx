@@ -25,12 +25,12 @@ export default function Toast({ toast }) {
 
 	useEffect(() => {
 		buzz(toast.tone);
-		const timer = setTimeout(hideToast, stayMs);
+		const timer = setTimeout(hideToast, stayMs, toast);
 		return () => clearTimeout(timer);
 	}, [toast, stayMs]);
 
 	function open() {
-		hideToast();
+		hideToast(toast);
 		toast.onPress();
 	}
 	const Body = toast.onPress ? Tappable : View;

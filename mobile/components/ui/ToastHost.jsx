@@ -7,8 +7,6 @@ import { useToastStore } from "../../src/stores/useToastStore";
 import Toast from "./Toast";
 import { useIsFrontHost } from "./useIsFrontHost";
 
-const ID = "toast";
-
 const Passthrough = ({ children }) => children;
 
 /** gluestack keeps clear of the status bar on iOS only. */
@@ -29,9 +27,10 @@ function Presenter() {
 	const toast = useToastStore((state) => isFront && state.toast);
 
 	useEffect(() => {
-		if (toast)
-			show({ id: ID, placement: "top", duration: null, render: () => <Toast toast={toast} /> });
-		else close(ID);
+		if (!toast) return;
+		// Each gets an id of its own: gluestack removes a closed id late, even if it is in use again.
+		const id = show({ placement: "top", duration: null, render: () => <Toast toast={toast} /> });
+		return () => close(id);
 	}, [toast, show, close]);
 	return null;
 }

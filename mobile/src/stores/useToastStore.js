@@ -7,4 +7,6 @@ export const useToastStore = create(() => ({ toast: null, hosts: [] }));
 export const showToast = (tone, message, options) =>
 	useToastStore.setState({ toast: { tone, message, ...options } });
 
-export const hideToast = () => useToastStore.setState({ toast: null });
+/** Does nothing if another toast has already taken its place. */
+export const hideToast = (toast) =>
+	useToastStore.setState((state) => (state.toast === toast ? { toast: null } : state));

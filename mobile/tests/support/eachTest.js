@@ -5,7 +5,7 @@ import { Linking } from "react-native";
 import { forgetSession } from "../../services/sessionService";
 import { useConfirmStore } from "../../src/stores/useConfirmStore";
 import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
-import { hideToast } from "../../src/stores/useToastStore";
+import { useToastStore } from "../../src/stores/useToastStore";
 import { device, resetDevice } from "./device";
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -30,7 +30,7 @@ console.warn = (...message) =>
 afterEach(async () => {
 	cleanup();
 	await forgetSession();
-	hideToast();
+	useToastStore.setState({ toast: null });
 	useConfirmStore.setState({ question: null });
 	usePreferencesStore.setState(usePreferencesStore.getInitialState());
 	await AsyncStorage.clear();
