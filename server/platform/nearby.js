@@ -107,7 +107,7 @@ export const pageValues = (query) =>
 		query,
 		query.cursor ? readCursor(query.cursor, position) : BEFORE_ALL,
 		query.limit + 1,
-RING_GROWTH.page,
+		RING_GROWTH.page,
 	);
 
 export const pinValues = (area) => valuesAfter(area, BEFORE_ALL, MOST_PINNED + 1, RING_GROWTH.pins);

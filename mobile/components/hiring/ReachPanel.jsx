@@ -15,12 +15,10 @@ function Reach({ reach: { count, wider, withDay }, radiusKm, canAddDay }) {
 		...(isMore(wider)
 			? [{ ...wider, label: t("hiring.reach.wider", { km: wider.radiusKm }) }]
 			: []),
-		...days
-			.slice(0, DAYS_SHOWN)
-			.map((gain) => ({
-				...gain,
-				label: t("hiring.reach.withDay", { day: formatWeekday(gain.day) }),
-			})),
+		...days.slice(0, DAYS_SHOWN).map((gain) => ({
+			...gain,
+			label: t("hiring.reach.withDay", { day: formatWeekday(gain.day) }),
+		})),
 	];
 	return (
 		<>

@@ -55,7 +55,9 @@ function defineSearch(parameters, build) {
 // A post's row was written as JSON when it was saved, so only its distance is added here.
 const rowWithDistance = sql`(select '{"distanceM":' || near.distance || ',' || list_row from posts where id = near.key)`;
 
-const listRows = defineSearch(PAGE_PARAMETERS, (given, source) => jsonItemsOf(given, source, rowWithDistance));
+const listRows = defineSearch(PAGE_PARAMETERS, (given, source) =>
+	jsonItemsOf(given, source, rowWithDistance),
+);
 
 /** One page of open posts by distance, as JSON text. */
 export async function searchPosts(ctx, viewerId, query) {

@@ -187,15 +187,13 @@ test("filters and order equal brute force", async () => {
 		noKeyMoney: fc.constant(true),
 		groundFloor: fc.constant(true),
 	});
-	const someFilters = fc
-		.subarray(optional, { maxLength: 3 })
-		.chain((chosen) =>
-			fc.record({
-				radiusKm: fc.constantFrom(...PREMISES_RADII_KM),
-				status,
-				...Object.fromEntries(chosen),
-			}),
-		);
+	const someFilters = fc.subarray(optional, { maxLength: 3 }).chain((chosen) =>
+		fc.record({
+			radiusKm: fc.constantFrom(...PREMISES_RADII_KM),
+			status,
+			...Object.fromEntries(chosen),
+		}),
+	);
 	await fc.assert(
 		fc.asyncProperty(someFilters, async (filters) => {
 			const expected = listings
