@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { pointFrom, TEMPLATES } from "@local-part-time-job/domain";
-import { GANGNAM, makeProfile, makeResume, makeShop } from "../testing/fixtures.js";
+import { freshPlace, GANGNAM, makeProfile, makeResume, makeShop } from "../testing/fixtures.js";
 import { control, see, startBrowserRun, tap, type } from "./support/browser.js";
+import { survey } from "./support/survey.js";
 
 const run = await startBrowserRun();
 after(run.close);
@@ -47,3 +48,42 @@ test("an owner posts, a seeker applies and accepts an offer, and the two chat", 
 	await see(mina, "Can you start at six?");
 	assert.equal((await seeker.getAll("/me/offers"))[0].status, "accepted");
 });
+
+for (const [trade, category, label, title] of [
+	["chef", "kitchen_chef", "Head chef", "Head chef, Korean kitchen"],
+	["barista", "cafe", "Café", "Weekend café opening"],
+	["catering", "restaurant", "Restaurant", "Weekend banquet staff"],
+	["rider", "delivery", "Delivery", "Weekend shop rider"],
+]) {
+	test(`${trade}: from template to filtered search, application and checklist`, async () => {
+		const place = freshPlace();
+		const [owner, seeker] = [await run.server.signUp("owner"), await run.server.signUp("seeker")];
+		await makeShop(owner, place);
+		await makeProfile(seeker, { ...place, categories: [category] });
+		await makeResume(seeker);
+
+		const boss = await run.open({ as: owner, language: "en", path: "post-editor" });
+		await tap(boss, label, "radio");
+		await tap(boss, new RegExp(title));
+		await tap(boss, "Publish");
+		await see(boss, "Your post is live.");
+		const [post] = await owner.getAll("/me/posts");
+
+		const page = await run.open({ as: seeker, language: "en", at: place });
+		await tap(page, `${label} 1`, "checkbox");
+		await tap(page, new RegExp(title));
+		await see(page, "How you fit");
+		await tap(page, "Apply");
+		if (post.adultsOnly) await tap(page, "I am an adult", "checkbox");
+		await tap(page, "Send application");
+		await control(page, "Applied").waitFor();
+		await Promise.all([boss.close(), page.close()]);
+
+		await survey(
+			run,
+			`trade-${trade}`,
+			{ as: seeker, at: place, path: `jobs/${post.id}` },
+			(page, t) => see(page, t("people.myFit.title")),
+		);
+	});
+}

@@ -1,4 +1,6 @@
 import { CATEGORIES, PERIODS, pointFrom, TEMPLATES } from "@local-part-time-job/domain";
+import { fireEvent } from "@testing-library/react-native";
+import { openURL } from "expo-linking";
 import trade from "../src/locales/en/trade.json";
 import {
 	agree,
@@ -9,6 +11,7 @@ import {
 	makeShop,
 	openApp,
 	pick,
+	pickDateTime,
 	screen,
 	see,
 	seeGone,
@@ -19,6 +22,8 @@ import {
 	waitFor,
 	within,
 } from "./support/app";
+
+jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => {}) }));
 
 async function ownerWithShop() {
 	const place = freshPlace();
@@ -101,6 +106,67 @@ test("acceptance 11: a shop registered and then promoted shows in Local eateries
 	await see("300 m");
 	await tap(/Corner Noodles/);
 	await see("12 Test-ro");
+});
+
+test("widening says how many jobs it adds; a job can be called, asked about and reported", async () => {
+	const place = freshPlace();
+	const owner = await signUp("owner", { phone: "01012345678" });
+	await makePost(owner, await makeShop(owner, pointFrom(place, 4000)), {
+		title: "Far job",
+		sharePhone: true,
+	});
+	await openApp({ as: await signUp("seeker"), at: place });
+	await tap("Widen radius to 5 km (1 job)");
+	await tap(/Far job/);
+	await tap("Call");
+	expect(openURL).toHaveBeenCalledWith("tel:010-1234-5678");
+
+	await tap("Report or block");
+	await tap("Report");
+	await tap("Scam or asks for money");
+	await tap("Send report");
+	await see("Your report was sent.");
+	await tap("Chat");
+	await type("Message", "Is it still open?");
+	await tap("Send");
+	await waitFor(async () =>
+		expect(await owner.getAll("/threads")).toMatchObject([{ unreadCount: 1 }]),
+	);
+});
+
+test("reaching the end of Home loads the next page", async () => {
+	const { place, owner, shop } = await ownerWithShop();
+	for (let count = 0; count < 21; count++) await makePost(owner, shop);
+	await openApp({ as: await signUp("seeker"), at: place });
+	const loaded = () => screen.getByTestId("list").props.data;
+	await waitFor(() => expect(loaded()).toHaveLength(20));
+	fireEvent(screen.getByTestId("list"), "endReached");
+	await waitFor(() => expect(loaded()).toHaveLength(21));
+});
+
+test("an owner edits an open post, deletes its shop, and switches role", async () => {
+	const { owner, shop } = await ownerWithShop();
+	const post = await makePost(owner, shop);
+	await openApp({ as: owner, path: `jobs/${post.id}` });
+	await tap("Edit post");
+	await tap(/^Step \d: Job$/);
+	await type("Title", "Evening barista");
+	await tap(/^Step \d: When$/);
+	await pickDateTime("End time", "21:30");
+	await tap("Save");
+	await see("18:00–21:30");
+	expect(await owner.get(`/posts/${post.id}`)).toMatchObject({
+		title: "Evening barista",
+		status: "open",
+	});
+
+	await openApp({ as: owner, path: `shop-editor?id=${shop.id}` });
+	await tap("Delete shop");
+	await agree();
+	await see("Start with your shop");
+	await tapTab("Profile");
+	await tap("Job seeker");
+	expect(await screen.findByTestId("Home tab")).toBeOnTheScreen();
 });
 
 test.each(CATEGORIES)(
