@@ -1,7 +1,6 @@
 // Choices for Pills, Chips and PickerField: `{ value, label, icon?, hue? }`.
 import { CATALOGUE, CATEGORIES, PERIODS, RADII_KM } from "@local-part-time-job/domain";
 import i18n from "../src/locales/i18n";
-import { formatWeekday, WEEK_ORDER } from "./format";
 
 export const PERIOD_HUES = { long: "sky", short: "green", same_day: "rose" };
 
@@ -24,6 +23,3 @@ export const periodOptions = () =>
 
 export const radiusOptions = (radii = RADII_KM) =>
 	radii.map((km) => ({ value: km, label: i18n.t("common.km", { km }) }));
-
-export const weekdayOptions = () =>
-	WEEK_ORDER.map((day) => ({ value: day, label: formatWeekday(day) }));

@@ -1,22 +1,17 @@
-import { useController } from "react-hook-form";
 import { Chips } from "../ui";
 import FieldFrame from "./FieldFrame";
+import { useField } from "./useField";
 
-/** `onPick(value)` runs after the field has changed, for whatever depends on it. */
 export default function ChipsField({ form, name, options, single, onPick, ...frame }) {
-	const { field, fieldState } = useController({ control: form.control, name });
-	function pick(value) {
-		field.onChange(value);
-		onPick?.(value);
-	}
+	const { value, onChange, error } = useField(form, name, onPick);
 	return (
-		<FieldFrame {...frame} error={fieldState.error}>
+		<FieldFrame {...frame} error={error}>
 			<Chips
 				label={frame.label}
 				options={options}
 				single={single}
-				value={single ? field.value : (field.value ?? [])}
-				onChange={pick}
+				value={single ? value : (value ?? [])}
+				onChange={onChange}
 			/>
 		</FieldFrame>
 	);

@@ -1,20 +1,13 @@
-import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { IconButton, Stack } from "../ui";
 import DateTimeInput from "./DateTimeInput";
 import FieldFrame from "./FieldFrame";
+import { useField } from "./useField";
 
-/** `mode` is "date" (YYYY-MM-DD) or "time" (HH:MM). `onPick(value)` runs after a change. */
+/** `mode` is "date" (YYYY-MM-DD) or "time" (HH:MM). */
 export default function DateTimeField({ form, name, mode, onPick, ...frame }) {
 	const { t } = useTranslation();
-	const {
-		field,
-		fieldState: { error },
-	} = useController({ control: form.control, name });
-	function pick(value) {
-		field.onChange(value);
-		onPick?.(value);
-	}
+	const { value, onChange, error } = useField(form, name, onPick);
 	return (
 		<FieldFrame {...frame} error={error}>
 			<Stack row gap="xs">
@@ -22,17 +15,17 @@ export default function DateTimeField({ form, name, mode, onPick, ...frame }) {
 					<DateTimeInput
 						mode={mode}
 						label={frame.label}
-						value={field.value}
-						onChange={pick}
+						value={value}
+						onChange={onChange}
 						invalid={Boolean(error)}
 					/>
 				</Stack>
-				{frame.optional && field.value ? (
+				{frame.optional && value ? (
 					<IconButton
 						icon="close-circle"
 						tone="secondary"
 						label={t("common.clear", { label: frame.label })}
-						onPress={() => pick(null)}
+						onPress={() => onChange(null)}
 					/>
 				) : null}
 			</Stack>

@@ -1,25 +1,17 @@
-import { useController } from "react-hook-form";
 import FieldFrame from "./FieldFrame";
 import Select from "./Select";
+import { useField } from "./useField";
 
-/** `onPick(value)` runs after the field has changed, for whatever depends on it. */
 export default function PickerField({ form, name, options, onPick, ...frame }) {
-	const {
-		field,
-		fieldState: { error },
-	} = useController({ control: form.control, name });
-	function pick(value) {
-		field.onChange(value);
-		onPick?.(value);
-	}
+	const { value, onChange, error } = useField(form, name, onPick);
 	return (
 		<FieldFrame {...frame} error={error}>
 			<Select
 				label={frame.label}
 				optional={frame.optional}
 				options={options}
-				value={field.value}
-				onChange={pick}
+				value={value}
+				onChange={onChange}
 				invalid={Boolean(error)}
 			/>
 		</FieldFrame>

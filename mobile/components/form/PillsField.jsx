@@ -1,12 +1,12 @@
-import { useController } from "react-hook-form";
 import { Pills } from "../ui";
 import FieldFrame from "./FieldFrame";
+import { useField } from "./useField";
 
 export default function PillsField({ form, name, options, ...frame }) {
-	const { field, fieldState } = useController({ control: form.control, name });
+	const { value, onChange, error } = useField(form, name);
 	return (
-		<FieldFrame {...frame} error={fieldState.error}>
-			<Pills label={frame.label} options={options} value={field.value} onChange={field.onChange} />
+		<FieldFrame {...frame} error={error}>
+			<Pills label={frame.label} options={options} value={value} onChange={onChange} />
 		</FieldFrame>
 	);
 }

@@ -1,14 +1,14 @@
-import { useController } from "react-hook-form";
 import { CheckRow, SwitchRow } from "../ui";
 import FieldFrame from "./FieldFrame";
+import { useField } from "./useField";
 
 /** A yes or no: a switch, or with `checkbox` a box to tick. */
 export default function SwitchField({ form, name, checkbox, ...row }) {
-	const { field, fieldState } = useController({ control: form.control, name });
+	const { value, onChange, error } = useField(form, name);
 	const Control = checkbox ? CheckRow : SwitchRow;
 	return (
-		<FieldFrame error={fieldState.error}>
-			<Control {...row} value={field.value} onChange={field.onChange} />
+		<FieldFrame error={error}>
+			<Control {...row} value={value} onChange={onChange} />
 		</FieldFrame>
 	);
 }

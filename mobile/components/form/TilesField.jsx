@@ -1,12 +1,12 @@
-import { useController } from "react-hook-form";
 import { Tiles } from "../ui";
 import FieldFrame from "./FieldFrame";
+import { useField } from "./useField";
 
 export default function TilesField({ form, name, options, ...frame }) {
-	const { field, fieldState } = useController({ control: form.control, name });
+	const { value, onChange, error } = useField(form, name);
 	return (
-		<FieldFrame {...frame} error={fieldState.error}>
-			<Tiles label={frame.label} options={options} value={field.value} onChange={field.onChange} />
+		<FieldFrame {...frame} error={error}>
+			<Tiles label={frame.label} options={options} value={value} onChange={onChange} />
 		</FieldFrame>
 	);
 }

@@ -1,6 +1,5 @@
 export { default as ChipsField } from "./ChipsField";
 export { default as DateTimeField } from "./DateTimeField";
-export { default as FieldButton } from "./FieldButton";
 export { default as FieldFrame } from "./FieldFrame";
 export { default as FormScreen } from "./FormScreen";
 export { default as PickerField } from "./PickerField";
@@ -9,3 +8,6 @@ export { default as Select } from "./Select";
 export { default as SwitchField } from "./SwitchField";
 export { default as TextField } from "./TextField";
 export { default as TilesField } from "./TilesField";
+export { useField } from "./useField";
+export { default as WeekdayChips } from "./WeekdayChips";
+export { default as WeekdaysField } from "./WeekdaysField";

@@ -1,14 +1,14 @@
 import { CATALOGUE } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { categoryOptions, optionsOf, periodOptions, weekdayOptions } from "../../utils/options";
+import { categoryOptions, optionsOf, periodOptions } from "../../utils/options";
 import {
-	ChipsField,
 	DateTimeField,
 	PickerField,
 	PillsField,
 	SwitchField,
 	TextField,
+	WeekdaysField,
 } from "../form";
 import { Stack } from "../ui";
 
@@ -27,7 +27,7 @@ export default function PlanFields({ form, brief }) {
 				{!brief && <TextField {...number("headcount")} grow />}
 			</Stack>
 			<PillsField {...field("period")} options={periodOptions()} />
-			{repeats && <ChipsField {...field("weekdays")} options={weekdayOptions()} />}
+			{repeats && <WeekdaysField {...field("weekdays")} />}
 			{!brief && (
 				<>
 					<Stack row align="flex-start">

@@ -4,9 +4,9 @@ import { useConfig } from "../../hooks/useConfig";
 import { useJobCounts } from "../../hooks/useNearbyJobs";
 import { clearJobFilters, setJobFilters } from "../../src/stores/useJobFilterStore";
 import { formatWon, today } from "../../utils/format";
-import { optionsOf, radiusOptions, weekdayOptions } from "../../utils/options";
+import { optionsOf, radiusOptions } from "../../utils/options";
 import { formatJobCount } from "../../utils/postText";
-import { FieldFrame } from "../form";
+import { FieldFrame, WeekdayChips } from "../form";
 import { Button, Chips, Dialog, Pills, SwitchRow } from "../ui";
 import CategoryChips from "./CategoryChips";
 
@@ -70,7 +70,10 @@ export default function FilterSheet({ filters, onClose }) {
 				<CategoryChips filters={filters} />
 			</FieldFrame>
 			{specialties.length > 0 && choice("specialty", specialties)}
-			{choice("weekdays", weekdayOptions(), { hint: t("jobs.filter.weekdaysHint") })}
+			{choice("weekdays", undefined, {
+				Control: WeekdayChips,
+				hint: t("jobs.filter.weekdaysHint"),
+			})}
 			{choice("timeOfDay", dayPartOptions(t))}
 			{choice("minWage", wageOptions(rates), { single: true })}
 			<SwitchRow

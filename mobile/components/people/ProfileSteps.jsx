@@ -2,14 +2,16 @@ import { detailsWithin, tradeItems } from "@local-part-time-job/domain";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { formatMonths } from "../../utils/format";
+import { categoryOptions, optionsOf, periodOptions, radiusOptions } from "../../utils/options";
 import {
-	categoryOptions,
-	optionsOf,
-	periodOptions,
-	radiusOptions,
-	weekdayOptions,
-} from "../../utils/options";
-import { ChipsField, FieldFrame, PillsField, Select, SwitchField, TextField } from "../form";
+	ChipsField,
+	FieldFrame,
+	PillsField,
+	Select,
+	SwitchField,
+	TextField,
+	WeekdaysField,
+} from "../form";
 import { PointField } from "../map";
 import { Banner, Chips, Panel } from "../ui";
 import QualificationFields from "./QualificationFields";
@@ -43,12 +45,7 @@ function WorkStep({ form }) {
 				label={t("people.fields.periods")}
 				options={periodOptions()}
 			/>
-			<ChipsField
-				form={form}
-				name="availableDays"
-				label={t("people.profile.days")}
-				options={weekdayOptions()}
-			/>
+			<WeekdaysField form={form} name="availableDays" label={t("people.profile.days")} />
 			<TextField
 				form={form}
 				name="intro"

@@ -5,3 +5,4 @@ export { default as QueryList } from "./QueryList";
 export { default as QueryScreen } from "./QueryScreen";
 export { default as QueryView } from "./QueryView";
 export { default as QueryFallback, hasData } from "./QueryFallback";
+export { default as WiderRadiusButton } from "./WiderRadiusButton";

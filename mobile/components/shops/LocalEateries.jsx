@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useEateries } from "../../hooks/useEateries";
 import { radiusOptions } from "../../utils/options";
 import { NearbyList, OriginBar, ViewToggle } from "../map";
-import WiderRadiusButton from "../people/WiderRadiusButton";
+import { WiderRadiusButton } from "../shared";
 import { EmptyState, Pills, Screen } from "../ui";
 import EateryCard from "./EateryCard";
 

@@ -4,7 +4,10 @@ import Icon from "./Icon";
 import Tappable from "./Tappable";
 import Text from "./Text";
 
-/** A small pill inside a thumb-sized target. `name` replaces the label for screen readers. */
+/**
+ * A small pill inside a thumb-sized target. `name` replaces the label for screen readers, and
+ * `even` chips share their row equally.
+ */
 export default function Chip({
 	label,
 	name = label,
@@ -12,6 +15,7 @@ export default function Chip({
 	endIcon,
 	hue = "amber",
 	chosen,
+	even,
 	role = "checkbox",
 	onPress,
 }) {
@@ -24,11 +28,12 @@ export default function Chip({
 			label={name}
 			aria-checked={role === "button" ? undefined : Boolean(chosen)}
 			onPress={onPress}
-			style={styles.target}
+			style={[styles.target, even && styles.evenTarget]}
 		>
 			<View
 				style={[
 					styles.chip,
+					even && styles.evenChip,
 					chosen && { backgroundColor: hues[hue].tint, borderColor: hues[hue].solid },
 				]}
 			>
@@ -44,6 +49,8 @@ export default function Chip({
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 	target: { justifyContent: "center", maxWidth: "100%", paddingVertical: space.xs },
+	evenTarget: { flex: 1, paddingHorizontal: space.xxs },
+	evenChip: { paddingHorizontal: 0 },
 	chip: {
 		flexDirection: "row",
 		alignItems: "center",

@@ -1,8 +1,8 @@
 import { touchesNight, VENUES } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { possibleWeekdays } from "../../../hooks/usePostEditor";
-import { periodOptions, weekdayOptions } from "../../../utils/options";
-import { ChipsField, DateTimeField, PickerField, SwitchField, TextField } from "../../form";
+import { periodOptions } from "../../../utils/options";
+import { DateTimeField, PickerField, SwitchField, TextField, WeekdaysField } from "../../form";
 import { Banner, Stack } from "../../ui";
 
 function Days({ form, values }) {
@@ -25,12 +25,12 @@ function Days({ form, values }) {
 				label={t("jobs.field.endDate")}
 				hint={values.endDate ? undefined : t("posts.editor.noEndHint")}
 			/>
-			<ChipsField
+			<WeekdaysField
 				form={form}
 				name="weekdays"
 				label={t("jobs.field.weekdays")}
 				hint={values.weekdays ? undefined : t("posts.editor.noWeekdaysHint")}
-				options={weekdayOptions().filter(({ value }) => possible.includes(value))}
+				days={possible}
 			/>
 		</>
 	);

@@ -6,8 +6,7 @@ import { useRecommendations } from "../../../hooks/useTalent";
 import { radiusOptions } from "../../../utils/options";
 import { OfferDialog } from "../../people";
 import TalentCard, { seekerIdOf } from "../../people/TalentCard";
-import WiderRadiusButton from "../../people/WiderRadiusButton";
-import { QueryList } from "../../shared";
+import { QueryList, WiderRadiusButton } from "../../shared";
 import { Banner, Button, EmptyState, Pills, Screen, Stack, Text } from "../../ui";
 
 export default function Recommended({ navigation, route }) {

@@ -10,8 +10,7 @@ import { Select } from "../../form";
 import { OfferDialog } from "../../people";
 import TalentCard, { seekerIdOf } from "../../people/TalentCard";
 import TalentFilters from "../../people/TalentFilters";
-import WiderRadiusButton from "../../people/WiderRadiusButton";
-import { QueryList, QueryScreen } from "../../shared";
+import { QueryList, QueryScreen, WiderRadiusButton } from "../../shared";
 import { Button, Chips, EmptyState, IconButton, Pills, Screen } from "../../ui";
 
 function AroundShop({ shops, shop }) {

@@ -6,5 +6,5 @@ export default function WiderRadiusButton({ radiusKm, onChange }) {
 	const { t } = useTranslation();
 	const km = RADII_KM.find((radius) => radius > radiusKm);
 	if (!km) return null;
-	return <Button kind="quiet" label={t("people.widen", { km })} onPress={() => onChange(km)} />;
+	return <Button kind="quiet" label={t("common.widen", { km })} onPress={() => onChange(km)} />;
 }
