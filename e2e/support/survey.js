@@ -1,5 +1,5 @@
-// Checks a screen for access faults and clipping. With SHOTS=1 it does so in every look, and
-// writes them side by side to e2e/shots/NAME.png.
+// Checks a screen for access faults, clipping and broken words. With SHOTS=1 it does so in every
+// look, and writes them side by side to e2e/shots/NAME.png.
 import assert from "node:assert/strict";
 import fs from "node:fs";
 import { AxeBuilder } from "@axe-core/playwright";
@@ -51,6 +51,26 @@ function clippedTexts() {
 		.map((text) => text.textContent);
 }
 
+/** Runs in the page: words and figures that start on one line and end on the next. */
+function brokenWords() {
+	const WORD = /[\p{L}\p{N}]+(?:[,.:]\p{N}+\p{L}*)*/gu;
+	const LONGEST_REAL_WORD = 20;
+	const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+	const broken = [];
+	while (walker.nextNode()) {
+		const node = walker.currentNode;
+		for (const { 0: word, index } of node.data.matchAll(WORD)) {
+			const range = new Range();
+			range.setStart(node, index);
+			range.setEnd(node, index + word.length);
+			const [first, ...rest] = range.getClientRects();
+			const isBroken = rest.some(({ top }) => top > first.top + first.height / 2);
+			if (isBroken && word.length <= LONGEST_REAL_WORD) broken.push(word);
+		}
+	}
+	return broken;
+}
+
 async function faultsOf(page) {
 	const { violations } = await new AxeBuilder({ page })
 		.setLegacyMode()
@@ -61,6 +81,9 @@ async function faultsOf(page) {
 			.filter(({ impact }) => impact === "serious" || impact === "critical")
 			.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
 		...(await page.evaluate(clippedTexts)).map((text) => `clipped: ${text}`),
+		...(process.env.SHOTS ? await page.evaluate(brokenWords) : []).map(
+			(word) => `broken across lines: ${word}`,
+		),
 	];
 }
 

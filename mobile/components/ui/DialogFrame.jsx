@@ -86,7 +86,8 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 	body: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.lg },
 	footer: {
 		flexDirection: "row",
-		gap: space.md,
+		flexWrap: "wrap",
+		gap: space.sm,
 		padding: space.lg,
 		borderTopWidth: size.hairline,
 		borderTopColor: colors.border,

@@ -4,7 +4,7 @@ import Panel from "./Panel";
 import Stack from "./Stack";
 import Text from "./Text";
 
-/** A screen's key figure over a strip of up to three `cells`, each `{ label, value }`. */
+/** A screen's key figure over `cells`, each `{ label, value }`, on as many lines as they need. */
 export default function HeroFigure({ label, value, note, cells = [] }) {
 	const styles = useStyles();
 	return (
@@ -24,16 +24,18 @@ export default function HeroFigure({ label, value, note, cells = [] }) {
 			</Stack>
 			{cells.length > 0 && (
 				<View style={styles.strip}>
-					{cells.map((cell, index) => (
-						<View key={cell.label} style={[styles.cell, index > 0 && styles.ruled]}>
-							<Text variant="tiny" tone="secondary" center>
-								{cell.label}
-							</Text>
-							<Text variant="label" center>
-								{cell.value}
-							</Text>
-						</View>
-					))}
+					<View style={styles.cells}>
+						{cells.map((cell) => (
+							<View key={cell.label} style={styles.cell}>
+								<Text variant="tiny" tone="secondary" center>
+									{cell.label}
+								</Text>
+								<Text variant="label" center>
+									{cell.value}
+								</Text>
+							</View>
+						))}
+					</View>
 				</View>
 			)}
 		</Panel>
@@ -42,11 +44,19 @@ export default function HeroFigure({ label, value, note, cells = [] }) {
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
 	strip: {
-		flexDirection: "row",
+		overflow: "hidden",
 		paddingTop: space.md,
 		borderTopWidth: size.hairline,
 		borderTopColor: colors.border,
 	},
-	cell: { flexGrow: 1, flexShrink: 1, gap: space.xxs, paddingHorizontal: space.xs },
-	ruled: { borderLeftWidth: size.hairline, borderLeftColor: colors.border },
+	// Pulled left so that the strip hides the rule before the first cell of each line.
+	cells: { flexDirection: "row", flexWrap: "wrap", rowGap: space.md, marginLeft: -size.hairline },
+	cell: {
+		flexGrow: 1,
+		flexShrink: 1,
+		gap: space.xxs,
+		paddingHorizontal: space.xs,
+		borderLeftWidth: size.hairline,
+		borderLeftColor: colors.border,
+	},
 }));

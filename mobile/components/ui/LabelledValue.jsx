@@ -1,16 +1,16 @@
 import Stack from "./Stack";
 import Text from "./Text";
 
-/** One line of a panel: what it is on the left, its value on the right. */
+/** One line of a panel: what it is on the left, its value on the right, or beneath if both are long. */
 export default function LabelledValue({ label, value, hint, strong }) {
 	return (
 		<Stack gap="xxs">
-			<Stack row align="baseline" justify="space-between">
+			<Stack row wrap align="baseline" style={{ rowGap: 0 }}>
 				<Text tone="secondary">{label}</Text>
 				<Text
 					variant={strong ? "heading" : "label"}
 					tone={strong ? "accent" : "text"}
-					style={{ textAlign: "right" }}
+					style={{ flexGrow: 1, textAlign: "right" }}
 				>
 					{value}
 				</Text>

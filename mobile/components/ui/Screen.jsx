@@ -86,6 +86,7 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
 	content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.xs },
 	footer: {
 		flexDirection: "row",
+		flexWrap: "wrap",
 		alignItems: "center",
 		gap: space.sm,
 		paddingHorizontal: space.lg,

@@ -58,7 +58,7 @@ export default function Stepper({ labels, current, faulty = [], onChange }) {
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 	steps: { flexDirection: "row" },
-	step: { flex: 1, gap: space.xs },
+	step: { flexGrow: 1, flexShrink: 1, gap: space.xs },
 	line: { flexDirection: "row", alignItems: "center" },
 	joint: { flex: 1, height: 2 * size.hairline },
 	joined: { backgroundColor: colors.border },

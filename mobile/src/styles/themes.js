@@ -141,10 +141,11 @@ const TYPE = {
 
 export const TEXT_SCALES = { normal: 1, large: 1.15, largest: 1.35 };
 
+/** Headings grow by as many points as body text does, or a long figure would not fit a phone. */
 const typeAt = (scale) =>
 	Object.fromEntries(
 		Object.entries(TYPE).map(([name, [size, fontWeight, leading]]) => {
-			const fontSize = Math.round(size * scale);
+			const fontSize = Math.round(size + Math.min(size, TYPE.body[0]) * (scale - 1));
 			return [name, { fontSize, fontWeight, lineHeight: Math.round(fontSize * leading) }];
 		}),
 	);
