@@ -13,7 +13,7 @@ export default function HeroFigure({ label, value, note, cells = [] }) {
 				<Text variant="caption" tone="secondary" center>
 					{label}
 				</Text>
-				<Text variant="hero" tone="accent" center>
+				<Text testID="figure" variant="hero" tone="accent" center>
 					{value}
 				</Text>
 				{note ? (

@@ -36,6 +36,7 @@ export default function TemplateStep({ editor }) {
 					return (
 						<Card
 							key={post.title}
+							testID="template"
 							hue={PERIOD_HUES[post.period]}
 							onPress={() => editor.applyTemplate(category, template)}
 						>
