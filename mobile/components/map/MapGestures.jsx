@@ -1,18 +1,21 @@
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { panned, zoomed } from "../../utils/mercator";
 
 /** Drag and pinch. It has its own root view, since on Android a dialog is outside the app's. */
 export default function MapGestures({ view, onMove, onDragging, children }) {
-	// Several events can arrive between two renders, and each builds on the last.
-	const latest = { camera: view.camera };
-	const moveTo = (camera) => onMove(Object.assign(latest, { camera }).camera);
+	// Renders lag behind events, so during a gesture each event builds on the last, not on `view`.
+	const [latest] = useState({});
+	const hold = (camera) => Object.assign(latest, { camera }).camera;
+	const moveTo = (camera) => onMove(hold(camera));
 
 	const drag = Gesture.Pan()
 		.withTestId("map drag")
 		.runOnJS(true)
 		.minDistance(4)
 		.averageTouches(true)
+		.onBegin(() => hold(view.camera))
 		.onStart(() => onDragging(true))
 		// A mouse that drags the map by a pin still clicks that pin, just after it lets go.
 		.onEnd(() => setTimeout(onDragging, 0, false))
@@ -20,6 +23,7 @@ export default function MapGestures({ view, onMove, onDragging, children }) {
 	const pinch = Gesture.Pinch()
 		.withTestId("map pinch")
 		.runOnJS(true)
+		.onBegin(() => hold(view.camera))
 		.onChange(({ scaleChange, focalX, focalY }) =>
 			moveTo(
 				zoomed(
