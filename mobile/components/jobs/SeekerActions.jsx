@@ -2,7 +2,7 @@ import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
 import { useOpenChat } from "../../hooks/useOpenChat";
 import { showToast } from "../../src/stores/useToastStore";
-import { ApplyButton } from "../people";
+import ApplyButton from "../applications/ApplyButton";
 import { IconButton } from "../ui";
 
 /** Job detail's footer for anyone but its owner. */

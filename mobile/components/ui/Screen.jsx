@@ -17,11 +17,21 @@ import Text from "./Text";
 /**
  * The frame of every screen, clear of the system bars and the keyboard.
  *
+ * - `heading` stands in for a `title` that is more than text.
  * - `actions` sit at the end of the title; `top` stays beneath it; `footer` is a row of buttons.
  * - With `scroll` the children scroll, padded and spaced, and go back to the top when
  *   `scrollKey` changes. Without it they fill the space, as a list does.
  */
-export default function Screen({ title, actions, top, footer, scroll, scrollKey, children }) {
+export default function Screen({
+	title,
+	heading,
+	actions,
+	top,
+	footer,
+	scroll,
+	scrollKey,
+	children,
+}) {
 	const { t } = useTranslation();
 	const { size, space } = useTheme();
 	const styles = useStyles();
@@ -40,9 +50,11 @@ export default function Screen({ title, actions, top, footer, scroll, scrollKey,
 					{hasBack && (
 						<IconButton icon="chevron-back" label={t("common.back")} onPress={navigation.goBack} />
 					)}
-					<Text role="heading" variant={isTab ? "display" : "title"} numberOfLines={2} grow>
-						{title}
-					</Text>
+					{heading ?? (
+						<Text role="heading" variant={isTab ? "display" : "title"} numberOfLines={2} grow>
+							{title}
+						</Text>
+					)}
 					{actions}
 				</View>
 				{top ? <View style={styles.top}>{top}</View> : null}

@@ -4,7 +4,7 @@ import { usePastHires, useSavedCandidates } from "../../../hooks/useCandidates";
 import { optionsOf } from "../../../utils/options";
 import NoteDialog from "../../hiring/NoteDialog";
 import RehireCard from "../../hiring/RehireCard";
-import { OfferDialog } from "../../people";
+import OfferDialog from "../../people/OfferDialog";
 import { QueryList } from "../../shared";
 import { Button, EmptyState, Pills, Screen } from "../../ui";
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { usePost } from "../../../hooks/usePosts";
 import { useRecommendations } from "../../../hooks/useTalent";
 import { radiusOptions } from "../../../utils/options";
-import { OfferDialog } from "../../people";
+import OfferDialog from "../../people/OfferDialog";
 import TalentCard, { seekerIdOf } from "../../people/TalentCard";
 import { QueryList, WiderRadiusButton } from "../../shared";
 import { Banner, Button, EmptyState, Pills, Screen, Stack, Text } from "../../ui";

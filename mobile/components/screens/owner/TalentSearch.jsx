@@ -7,7 +7,7 @@ import { useTalent } from "../../../hooks/useTalent";
 import { useTalentFilters } from "../../../hooks/useTalentFilters";
 import { categoryOptions, radiusOptions } from "../../../utils/options";
 import { Select } from "../../form";
-import { OfferDialog } from "../../people";
+import OfferDialog from "../../people/OfferDialog";
 import TalentCard, { seekerIdOf } from "../../people/TalentCard";
 import TalentFilters from "../../people/TalentFilters";
 import { QueryList, QueryScreen, WiderRadiusButton } from "../../shared";

@@ -7,8 +7,8 @@ import { useResumes } from "../../../hooks/useResumes";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { applyToPost } from "../../../services/applicationService";
 import { FormScreen, SwitchField, TextField } from "../../form";
-import PostTerms from "../../people/PostTerms";
-import ResumeChoices from "../../people/ResumeChoices";
+import PostTerms from "../../applications/PostTerms";
+import ResumeChoices from "../../resumes/ResumeChoices";
 import { QueryScreen } from "../../shared";
 import { Button, EmptyState, Panel, Screen, Text } from "../../ui";
 

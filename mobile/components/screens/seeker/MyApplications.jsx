@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useMyApplications } from "../../../hooks/useApplications";
 import { useMyOffers } from "../../../hooks/useOffers";
 import { useTalentProfile } from "../../../hooks/useTalent";
-import MyApplicationCard from "../../people/MyApplicationCard";
-import MyOfferCard from "../../people/MyOfferCard";
+import MyApplicationCard from "../../applications/MyApplicationCard";
+import MyOfferCard from "../../applications/MyOfferCard";
 import { QueryList } from "../../shared";
 import { Button, EmptyState, Pills, Screen } from "../../ui";
 

@@ -1,7 +1,7 @@
 import { MAX_RESUMES } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { useResumes } from "../../../hooks/useResumes";
-import ResumeCard from "../../people/ResumeCard";
+import ResumeCard from "../../resumes/ResumeCard";
 import { QueryList } from "../../shared";
 import { Banner, Button, EmptyState, Fab, Screen } from "../../ui";
 

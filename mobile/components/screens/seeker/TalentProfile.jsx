@@ -8,7 +8,7 @@ import { useTalentProfile } from "../../../hooks/useTalent";
 import { saveTalentProfile } from "../../../services/talentService";
 import { showToast } from "../../../src/stores/useToastStore";
 import { FormScreen } from "../../form";
-import { PROFILE_STEPS } from "../../people/ProfileSteps";
+import { PROFILE_STEPS } from "../../resumes/ProfileSteps";
 import { QueryScreen } from "../../shared";
 import { Button, Stepper } from "../../ui";
 

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { shownStatus, STATUS_HUES } from "../../utils/peopleText";
 import { Card } from "../ui";
 import PostTerms from "./PostTerms";
-import StatusBadges from "./StatusBadges";
+import StatusBadges from "../people/StatusBadges";
 
 /** An application or offer in the seeker's list. It opens its job for as long as that exists. */
 export default function MyJobCard({ record, note, changesTitle, actions, children }) {

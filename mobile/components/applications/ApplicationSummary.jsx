@@ -1,6 +1,6 @@
 import { useApplication } from "../../hooks/useApplications";
-import SentResume from "./SentResume";
-import StatusBadges from "./StatusBadges";
+import SentResume from "../people/SentResume";
+import StatusBadges from "../people/StatusBadges";
 
 /** The resume card at the top of a chat about an application. */
 export default function ApplicationSummary({ id }) {

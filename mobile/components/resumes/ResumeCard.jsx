@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { useDeleteResume } from "../../hooks/useResumes";
 import { formatWhen } from "../../utils/format";
 import { Button, Card, IconButton, Text } from "../ui";
-import Experiences from "./Experiences";
-import ResumeHeading from "./ResumeHeading";
+import Experiences from "../people/Experiences";
+import ResumeHeading from "../people/ResumeHeading";
 
 function ResumeCard({ item: resume }) {
 	const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { useResumes } from "../../hooks/useResumes";
 import { useTalentProfile } from "../../hooks/useTalent";
 import { today } from "../../utils/format";
 import { Button, Panel, Text } from "../ui";
-import FitChecklist from "./FitChecklist";
-import MatchScore from "./MatchScore";
+import FitChecklist from "../people/FitChecklist";
+import MatchScore from "../people/MatchScore";
 
 function hintFor(profile) {
 	if (!profile) return "people.myFit.noProfile";

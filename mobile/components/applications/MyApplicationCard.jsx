@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useWithdrawal } from "../../hooks/useApplications";
 import { formatWhen } from "../../utils/format";
 import { Button, Fact } from "../ui";
-import ChatButton from "./ChatButton";
+import ChatButton from "../people/ChatButton";
 import MyJobCard from "./MyJobCard";
 
 function MyApplicationCard({ item: application }) {

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { useOfferAnswers } from "../../hooks/useOffers";
 import { formatWhen } from "../../utils/format";
 import { Button } from "../ui";
-import ChatButton from "./ChatButton";
+import ChatButton from "../people/ChatButton";
 import MyJobCard from "./MyJobCard";
-import Quote from "./Quote";
+import Quote from "../people/Quote";
 
 function Answers({ id }) {
 	const { t } = useTranslation();

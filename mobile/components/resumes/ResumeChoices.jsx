@@ -2,7 +2,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { makeStyles } from "../../src/styles/theming";
 import { Icon, Stack, Tappable } from "../ui";
-import ResumeHeading from "./ResumeHeading";
+import ResumeHeading from "../people/ResumeHeading";
 
 /** Sets the form's `resumeId` to one of `resumes`. */
 export default function ResumeChoices({ form, resumes }) {
