@@ -23,7 +23,12 @@ export const formatWeekday = (day) => i18n.t(`common.weekday.${day}`);
 export function formatWeekdays(days) {
 	const ordered = WEEK_ORDER.filter((day) => days.includes(day));
 	const name = NAMED_WEEKS[ordered.join("")];
-	return name ? i18n.t(`common.days.${name}`) : ordered.map(formatWeekday).join("·");
+	if (name) return i18n.t(`common.days.${name}`);
+	const labels = ordered.map(formatWeekday);
+	const isLongRun = ordered.length > 3 && WEEK_ORDER.join("").includes(ordered.join(""));
+	return isLongRun
+		? i18n.t("common.range", { start: labels[0], end: labels.at(-1) })
+		: labels.join("·");
 }
 
 /** "1월 6일", with the year if it is not this one. */

@@ -2,6 +2,8 @@ import { formatDistance, nearestLandmark } from "@local-part-time-job/domain";
 import i18n from "../src/locales/i18n";
 
 const NEAR_M = 500;
+/** A landmark's own point is no surer than this. */
+const STEP_M = 100;
 const TOO_FAR_TO_HELP_M = 60_000;
 
 export const landmarkName = ({ name }) => name[i18n.language];
@@ -15,12 +17,13 @@ export function helpfulLandmark(point) {
 /** A point in words, with no geocoder: "강남역 북동쪽 1.2 km". */
 export function describePoint(point) {
 	const { landmark, distanceM, direction } = helpfulLandmark(point) ?? {};
-	if (!landmark)
-		return i18n.t("map.coordinates", { lat: point.lat.toFixed(3), lng: point.lng.toFixed(3) });
+	// Not `lng`, which i18next takes for the language.
+	const [latitude, longitude] = [point.lat.toFixed(3), point.lng.toFixed(3)];
+	if (!landmark) return i18n.t("map.coordinates", { latitude, longitude });
 	return i18n.t(distanceM < NEAR_M ? "map.near" : "map.from", {
 		landmark: landmarkName(landmark),
 		direction: i18n.t(`map.compass.${direction}`),
-		distance: formatDistance(distanceM),
+		distance: formatDistance(Math.round(distanceM / STEP_M) * STEP_M),
 	});
 }
 

@@ -1,7 +1,7 @@
 // A post's facts in words, for rows and the detail screen.
 import { groupDigits, JOB_COUNT_CAP } from "@local-part-time-job/domain";
 import i18n from "../src/locales/i18n";
-import { formatDate, formatDay, formatWeekdays, today } from "./format";
+import { formatDate, formatDay, formatHours, formatWeekdays, formatWon, today } from "./format";
 
 /** The specialty, or failing that the category. */
 export const formatTrade = ({ category, specialty }) =>
@@ -12,6 +12,11 @@ export function formatWorkDays({ period, startDate, endDate, weekdays }) {
 	if (period !== "same_day" && startDate !== endDate) return formatWeekdays(weekdays);
 	return startDate === today() ? i18n.t("common.date.today") : formatDay(startDate);
 }
+
+export const formatShift = (post) => `${formatWorkDays(post)} ${formatHours(post)}`;
+
+export const formatWage = ({ hourlyWage }) =>
+	i18n.t("jobs.perHour", { wage: formatWon(hourlyWage) });
 
 export function formatWorkDates({ period, startDate, endDate }) {
 	if (period === "same_day" || startDate === endDate) return formatDay(startDate);

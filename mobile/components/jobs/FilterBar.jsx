@@ -1,49 +1,51 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { countJobFilters, setJobFilters } from "../../src/stores/useJobFilterStore";
+import { makeStyles } from "../../src/styles/theming";
 import { periodOptions } from "../../utils/options";
-import { OriginBar } from "../map";
-import { Chip, IconButton, Pills, Stack } from "../ui";
+import { IconButton, Pills, Stack } from "../ui";
+import CategoryChips from "./CategoryChips";
 import FilterSheet from "./FilterSheet";
 
-/** What stays above Home's list and map: from where, how far, for how long, and the other filters. */
+/** What stays above Home's list and map: the period, the categories and the way to the rest. */
 export default function FilterBar({ filters }) {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const [isOpen, setOpen] = useState(false);
-	const open = () => setOpen(true);
-	const radius = t("common.km", { km: filters.radiusKm });
+	// Brief, so that all four fit the narrowest phone at the largest text size.
+	const periods = periodOptions().map((option) => ({
+		...option,
+		label: t(`jobs.filter.period.${option.value}`),
+	}));
 
 	return (
-		<Stack gap="xxs">
-			<OriginBar
-				end={
-					<Chip
-						role="button"
-						label={radius}
-						name={`${t("common.radius")} ${radius}`}
-						endIcon="chevron-down"
-						onPress={open}
-					/>
-				}
+		<Stack gap="xs" style={styles.bar}>
+			<Pills
+				label={t("jobs.field.period")}
+				options={[{ value: null, label: t("common.all") }, ...periods]}
+				value={filters.period}
+				onChange={(period) => setJobFilters({ period })}
 			/>
-			<Stack row gap="xs">
-				<Stack grow>
-					<Pills
-						label={t("jobs.field.period")}
-						options={[{ value: null, label: t("common.all") }, ...periodOptions()]}
-						value={filters.period}
-						onChange={(period) => setJobFilters({ period })}
-					/>
-				</Stack>
+			<Stack row gap="sm">
 				<IconButton
 					filled
 					icon="options-outline"
 					label={t("jobs.filter.title")}
 					count={countJobFilters({ ...filters, period: null })}
-					onPress={open}
+					onPress={() => setOpen(true)}
 				/>
+				<View style={styles.categories}>
+					<CategoryChips scroll filters={filters} />
+				</View>
 			</Stack>
 			{isOpen && <FilterSheet filters={filters} onClose={() => setOpen(false)} />}
 		</Stack>
 	);
 }
+
+const useStyles = makeStyles(({ space }) => ({
+	bar: { marginBottom: -space.xs },
+	// The chips run to the screen's right edge, and stop at the button on their left.
+	categories: { flex: 1, overflow: "hidden", marginRight: -space.lg, paddingRight: space.lg },
+}));

@@ -13,19 +13,25 @@ import CategoryChips from "./CategoryChips";
 /** Thousands of won above the minimum wage, rounded down. */
 const WAGE_STEPS = [1, 2, 3, 5, 10];
 
-function wageOptions(rates) {
+function wageOptions(t, rates) {
 	const thousands = Math.floor(rateOn("minimumHourlyWage", today(), rates).value / 1000);
 	return WAGE_STEPS.map((step) => (thousands + step) * 1000).map((value) => ({
 		value,
-		label: `${formatWon(value)}+`,
+		label: t("jobs.filter.wageFrom", { wage: formatWon(value) }),
 	}));
 }
 
-const dayPartOptions = (t) =>
-	Object.entries(DAY_PARTS).map(([value, from]) => ({
+function dayPartOptions(t) {
+	const hours = Object.values(DAY_PARTS).map((time) => Number.parseInt(time, 10));
+	return Object.keys(DAY_PARTS).map((value, index) => ({
 		value,
-		label: t("jobs.filter.dayPartFrom", { part: t(`jobs.dayPart.${value}`), from }),
+		label: t("jobs.filter.dayPart", {
+			part: t(`jobs.dayPart.${value}`),
+			from: hours[index],
+			to: hours[(index + 1) % hours.length],
+		}),
 	}));
+}
 
 /** Every filter of Home. A change applies at once, and the button says what it leaves. */
 export default function FilterSheet({ filters, onClose }) {
@@ -37,14 +43,13 @@ export default function FilterSheet({ filters, onClose }) {
 			? t("common.done")
 			: t("jobs.filter.show", { count: total, number: formatJobCount(total) });
 
-	const choice = (name, options, { Control = Chips, hint, single } = {}) => (
+	const choice = (name, Control, { hint, ...props }) => (
 		<FieldFrame label={t(`jobs.filter.${name}`)} hint={hint}>
 			<Control
-				single={single}
 				label={t(`jobs.filter.${name}`)}
-				options={options}
 				value={filters[name]}
 				onChange={(value) => setJobFilters({ [name]: value })}
+				{...props}
 			/>
 		</FieldFrame>
 	);
@@ -62,20 +67,19 @@ export default function FilterSheet({ filters, onClose }) {
 				</>
 			}
 		>
-			{choice("radiusKm", radiusOptions(), { Control: Pills })}
+			{choice("radiusKm", Pills, { options: radiusOptions() })}
 			<FieldFrame
 				label={t("jobs.field.category")}
 				hint={specialties.length === 0 ? t("jobs.filter.categoryHint") : undefined}
 			>
 				<CategoryChips filters={filters} />
 			</FieldFrame>
-			{specialties.length > 0 && choice("specialty", specialties)}
-			{choice("weekdays", undefined, {
-				Control: WeekdayChips,
+			{specialties.length > 0 && choice("specialty", Chips, { options: specialties })}
+			{choice("weekdays", WeekdayChips, {
 				hint: t("jobs.filter.weekdaysHint"),
 			})}
-			{choice("timeOfDay", dayPartOptions(t))}
-			{choice("minWage", wageOptions(rates), { single: true })}
+			{choice("timeOfDay", Chips, { options: dayPartOptions(t) })}
+			{choice("minWage", Chips, { options: wageOptions(t, rates), single: true })}
 			<SwitchRow
 				label={t("jobs.field.beginnersWelcome")}
 				value={filters.beginnersWelcome}

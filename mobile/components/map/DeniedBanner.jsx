@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Banner, Tappable } from "../ui";
 
-/** One line, since it stays above the lists for as long as location is refused. */
 export default function DeniedBanner() {
 	const { t } = useTranslation();
 	// A page cannot open its browser's settings.

@@ -12,6 +12,7 @@ export default function NoOrigin({ status, header }) {
 	const styles = useStyles();
 	const [isPicking, setPicking] = useState(false);
 	const [isAsking, setAsking] = useState(false);
+	const canAsk = status === "unasked";
 
 	async function ask() {
 		setAsking(true);
@@ -30,19 +31,19 @@ export default function NoOrigin({ status, header }) {
 					title={t("map.origin.title")}
 					hint={t(status === "noFix" ? "map.origin.noFix" : "map.origin.why")}
 				>
-					<Stack gap="sm">
+					<Stack gap="sm" style={!canAsk && styles.pickFirst}>
 						<Button
-							kind={status === "unasked" ? "quiet" : "primary"}
-							icon="map-outline"
-							label={t("map.pickOnMap")}
-							onPress={() => setPicking(true)}
-						/>
-						<Button
-							kind={status === "unasked" ? "primary" : "quiet"}
+							kind={canAsk ? "primary" : "quiet"}
 							icon="navigate"
 							label={t("map.useMyLocation")}
 							busy={isAsking}
 							onPress={ask}
+						/>
+						<Button
+							kind={canAsk ? "quiet" : "primary"}
+							icon="map-outline"
+							label={t("map.pickOnMap")}
+							onPress={() => setPicking(true)}
 						/>
 					</Stack>
 				</EmptyState>
@@ -54,4 +55,5 @@ export default function NoOrigin({ status, header }) {
 
 const useStyles = makeStyles(({ space }) => ({
 	content: { gap: space.md, paddingHorizontal: space.lg },
+	pickFirst: { flexDirection: "column-reverse" },
 }));

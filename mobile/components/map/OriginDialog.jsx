@@ -5,8 +5,10 @@ import { useMyShops } from "../../hooks/useShops";
 import { locate } from "../../services/locationService";
 import { pickOrigin, useOriginStore } from "../../src/stores/useOriginStore";
 import { useUser } from "../../src/stores/useSessionStore";
+import { radiusOptions } from "../../utils/options";
 import { describePoint } from "../../utils/places";
-import { Dialog, Icon, Row } from "../ui";
+import { FieldFrame } from "../form";
+import { Dialog, Icon, Pills, Row } from "../ui";
 import OriginPicker from "./OriginPicker";
 
 export const ORIGIN_ICONS = { here: "navigate", home: "home", picked: "location" };
@@ -28,7 +30,7 @@ function ShopRows({ onClose }) {
 	));
 }
 
-export default function OriginDialog({ onClose }) {
+export default function OriginDialog({ radius, onClose }) {
 	const { t } = useTranslation();
 	const { source } = useOrigin();
 	const { fix, picked } = useOriginStore();
@@ -60,6 +62,16 @@ export default function OriginDialog({ onClose }) {
 			{isOwner && <ShopRows onClose={onClose} />}
 			{picked && choiceRow("picked", picked)}
 			<Row icon="map" label={t("map.pickOnMap")} onPress={() => setPicking(true)} />
+			{radius && (
+				<FieldFrame label={t("common.radius")}>
+					<Pills
+						label={t("common.radius")}
+						options={radiusOptions()}
+						value={radius.km}
+						onChange={radius.onChange}
+					/>
+				</FieldFrame>
+			)}
 		</Dialog>
 	);
 }

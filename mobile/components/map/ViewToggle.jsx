@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { Chip } from "../ui";
+import { IconButton } from "../ui";
 
 const OTHER_VIEW = {
-	list: { view: "map", icon: "map-outline", name: "map.showMap" },
-	map: { view: "list", icon: "list", name: "map.showList" },
+	list: { view: "map", icon: "map-outline", label: "map.showMap" },
+	map: { view: "list", icon: "list", label: "map.showList" },
 };
 
 /** Switches a NearbyList's `view` between "list" and "map". */
@@ -11,12 +11,6 @@ export default function ViewToggle({ view, onChange }) {
 	const { t } = useTranslation();
 	const other = OTHER_VIEW[view];
 	return (
-		<Chip
-			role="button"
-			icon={other.icon}
-			label={t(`map.${other.view}`)}
-			name={t(other.name)}
-			onPress={() => onChange(other.view)}
-		/>
+		<IconButton icon={other.icon} label={t(other.label)} onPress={() => onChange(other.view)} />
 	);
 }

@@ -2,10 +2,9 @@ import { DEFAULT_RADIUS_KM } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useEateries } from "../../hooks/useEateries";
-import { radiusOptions } from "../../utils/options";
 import { NearbyList, OriginBar, ViewToggle } from "../map";
 import { WiderRadiusButton } from "../shared";
-import { EmptyState, Pills, Screen } from "../ui";
+import { EmptyState, Screen } from "../ui";
 import EateryCard from "./EateryCard";
 
 export default function LocalEateries({ switcher }) {
@@ -21,12 +20,7 @@ export default function LocalEateries({ switcher }) {
 			top={
 				<>
 					{switcher}
-					<Pills
-						label={t("common.radius")}
-						options={radiusOptions()}
-						value={radiusKm}
-						onChange={setRadius}
-					/>
+					<OriginBar radius={{ km: radiusKm, onChange: setRadius }} />
 				</>
 			}
 		>
@@ -35,7 +29,6 @@ export default function LocalEateries({ switcher }) {
 				view={view}
 				radiusKm={radiusKm}
 				row={EateryCard}
-				header={<OriginBar />}
 				empty={
 					<EmptyState
 						icon="restaurant-outline"

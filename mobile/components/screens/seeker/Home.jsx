@@ -1,31 +1,35 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useNearbyJobs } from "../../../hooks/useNearbyJobs";
-import { useJobFilterStore } from "../../../src/stores/useJobFilterStore";
+import { setJobFilters, useJobFilterStore } from "../../../src/stores/useJobFilterStore";
+import ActiveFilters from "../../jobs/ActiveFilters";
 import FilterBar from "../../jobs/FilterBar";
-import FilterChips from "../../jobs/FilterChips";
 import JobCard from "../../jobs/JobCard";
 import NoJobs from "../../jobs/NoJobs";
-import { NearbyList, ViewToggle } from "../../map";
+import { LocationBanner, NearbyList, OriginButton, ViewToggle } from "../../map";
 import { NoticeBell } from "../../notices";
 import { Screen } from "../../ui";
 
 export default function Home() {
-	const { t } = useTranslation();
 	const [view, setView] = useState("list");
 	const filters = useJobFilterStore();
 	const { query, pins } = useNearbyJobs(filters);
+	const radius = { km: filters.radiusKm, onChange: (radiusKm) => setJobFilters({ radiusKm }) };
 
 	return (
 		<Screen
-			title={t("jobs.home")}
+			heading={<OriginButton isHeading radius={radius} />}
 			actions={
 				<>
 					<ViewToggle view={view} onChange={setView} />
 					<NoticeBell />
 				</>
 			}
-			top={<FilterBar filters={filters} />}
+			top={
+				<>
+					<LocationBanner />
+					<FilterBar filters={filters} />
+				</>
+			}
 		>
 			<NearbyList
 				view={view}
@@ -33,7 +37,7 @@ export default function Home() {
 				pins={pins}
 				radiusKm={filters.radiusKm}
 				row={JobCard}
-				header={<FilterChips filters={filters} />}
+				header={<ActiveFilters filters={filters} />}
 				empty={<NoJobs filters={filters} />}
 			/>
 		</Screen>

@@ -1,0 +1,38 @@
+import { formatDistance } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { makeStyles } from "../../src/styles/theming";
+import { formatShift, formatWage } from "../../utils/postText";
+import { Fact, Stack, Text } from "../ui";
+
+/** The three lines that every card of a job has: where and how far, what, how much and when. */
+export default function JobLines({ post }) {
+	useTranslation();
+	const styles = useStyles();
+	return (
+		<Stack gap="xxs">
+			<Stack row gap="sm" justify="space-between">
+				<Text variant="caption" tone="secondary" numberOfLines={1} grow>
+					{post.shopName}
+				</Text>
+				{post.distanceM !== undefined && (
+					<Fact strong icon="navigate">
+						{formatDistance(post.distanceM)}
+					</Fact>
+				)}
+			</Stack>
+			<Text variant="heading" numberOfLines={2}>
+				{post.title}
+			</Text>
+			<Stack row wrap gap="xxs" align="baseline" justify="space-between" style={styles.terms}>
+				<Text variant="label" tone="accent">
+					{formatWage(post)}
+				</Text>
+				<Text variant="caption" tone="secondary">
+					{formatShift(post)}
+				</Text>
+			</Stack>
+		</Stack>
+	);
+}
+
+const useStyles = makeStyles(({ space }) => ({ terms: { columnGap: space.sm } }));
