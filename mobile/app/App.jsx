@@ -1,10 +1,8 @@
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import RecoveryCodeDialog from "../components/account/RecoveryCodeDialog";
 import { ErrorBoundary } from "../components/shared";
-import { ConfirmHost, ToastHost } from "../components/ui";
+import { ConfirmHost, KeyboardProvider, ToastHost } from "../components/ui";
 import { persistOptions, queryClient } from "../services/queryCache";
 import RootNavigator from "./RootNavigator";
 import ThemeProvider from "./ThemeProvider";
@@ -15,21 +13,19 @@ export default function App() {
 	if (!isReady) return null;
 
 	return (
-		<GestureHandlerRootView>
-			<SafeAreaProvider>
-				<KeyboardProvider>
-					<ThemeProvider>
-						<ErrorBoundary>
-							<PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-								<RootNavigator />
-							</PersistQueryClientProvider>
-						</ErrorBoundary>
-						<RecoveryCodeDialog />
-						<ConfirmHost />
-						<ToastHost />
-					</ThemeProvider>
-				</KeyboardProvider>
-			</SafeAreaProvider>
-		</GestureHandlerRootView>
+		<SafeAreaProvider>
+			<KeyboardProvider>
+				<ThemeProvider>
+					<ErrorBoundary>
+						<PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+							<RootNavigator />
+						</PersistQueryClientProvider>
+					</ErrorBoundary>
+					<RecoveryCodeDialog />
+					<ConfirmHost />
+					<ToastHost />
+				</ThemeProvider>
+			</KeyboardProvider>
+		</SafeAreaProvider>
 	);
 }

@@ -19,6 +19,13 @@
 			#root {
 				display: flex;
 			}
+			@media (prefers-reduced-motion: reduce) {
+				* {
+					animation-duration: 1ms !important;
+					animation-iteration-count: 1 !important;
+					transition: none !important;
+				}
+			}
 		</style>
 	</head>
 	<body>

@@ -1,6 +1,6 @@
 import { lazy, Suspense } from "react";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import ApplicationSummary from "../applications/ApplicationSummary";
+import { useKeyboardState } from "../ui";
 import PinnedJob from "./PinnedJob";
 
 const ListingChatCard = lazy(() => import("../premises/ListingChatCard"));

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { panned, zoomed } from "../../utils/mercator";
 
-/** Drag and pinch. It has its own root view, since on Android a dialog is outside the app's. */
+/** Drag and pinch. The root view is here, not around the app: on Android a dialog would be outside it. */
 export default function MapGestures({ view, onMove, onDragging, children }) {
 	// Renders lag behind events, so during a gesture each event builds on the last, not on `view`.
 	const [latest] = useState({});

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import IconButton from "./IconButton";
+import { KeyboardAvoidingView } from "./keyboard";
 import Text from "./Text";
 import ToastHost from "./ToastHost";
 

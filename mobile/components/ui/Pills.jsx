@@ -1,27 +1,19 @@
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
-import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import Icon from "./Icon";
+import { Sliding } from "./motion";
 import Tappable from "./Tappable";
 import Text from "./Text";
-
-const SPRING = { duration: 250, dampingRatio: 0.8 };
 
 function Highlight({ frame, hue }) {
 	const { hues } = useTheme();
 	const styles = useStyles();
-	const slide = useAnimatedStyle(
-		() => ({ left: withSpring(frame.x, SPRING), width: withSpring(frame.width, SPRING) }),
-		[frame],
-	);
 	return (
-		<Animated.View
-			style={[
-				styles.highlight,
-				{ backgroundColor: hues[hue].tint, borderColor: hues[hue].rim },
-				slide,
-			]}
+		<Sliding
+			left={frame.x}
+			width={frame.width}
+			style={[styles.highlight, { backgroundColor: hues[hue].tint, borderColor: hues[hue].rim }]}
 		/>
 	);
 }

@@ -3,15 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import { use } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import {
-	KeyboardAvoidingView,
-	KeyboardAwareScrollView,
-	KeyboardStickyView,
-} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import Backdrop from "./Backdrop";
 import IconButton from "./IconButton";
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
 import Text from "./Text";
 
 /**

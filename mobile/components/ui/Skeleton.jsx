@@ -1,31 +1,17 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Animated, {
-	useAnimatedStyle,
-	useSharedValue,
-	withRepeat,
-	withTiming,
-} from "react-native-reanimated";
 import { makeStyles } from "../../src/styles/theming";
+import { Pulsing } from "./motion";
 
 const CARD_OPACITIES = [1, 0.84, 0.68, 0.52];
 const BAR_WIDTHS = ["75%", "60%", "40%"];
 
-/** The shapes of cards that are still loading. Reanimated stills it for reduced motion. */
+/** The shapes of cards that are still loading. */
 export default function Skeleton() {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	const glow = useSharedValue(0.5);
-	useEffect(() => glow.set(withRepeat(withTiming(1, { duration: 1200 }), -1, true)), [glow]);
-	const pulse = useAnimatedStyle(() => ({ opacity: glow.get() }));
-
 	return (
-		<Animated.View
-			role="progressbar"
-			aria-label={t("common.loading")}
-			style={[styles.cards, pulse]}
-		>
+		<Pulsing role="progressbar" aria-label={t("common.loading")} style={styles.cards}>
 			{CARD_OPACITIES.map((opacity) => (
 				<View key={opacity} style={[styles.card, { opacity }]}>
 					{BAR_WIDTHS.map((width) => (
@@ -33,7 +19,7 @@ export default function Skeleton() {
 					))}
 				</View>
 			))}
-		</Animated.View>
+		</Pulsing>
 	);
 }
 

@@ -17,6 +17,7 @@ export { default as HeroFigure } from "./HeroFigure";
 export { default as Icon } from "./Icon";
 export { default as IconButton } from "./IconButton";
 export { default as Input, useFieldBox } from "./Input";
+export { KeyboardProvider, useKeyboardState } from "./keyboard";
 export { default as LabelledValue } from "./LabelledValue";
 export { default as Panel } from "./Panel";
 export { default as Pills } from "./Pills";

@@ -150,6 +150,8 @@ const typeAt = (scale) =>
 		}),
 	);
 
+export const MOTION = { slideMs: 250, pulseMs: 1200, dimmed: 0.5 };
+
 /** Five labels share the bar's width, so they keep one size, as the platforms' own tab bars do. */
 export const TAB_LABEL = typeAt(1).tiny;
 

@@ -1,0 +1,23 @@
+// CSS does Reanimated's work here with no script. index.html stills it for reduced motion.
+import { StyleSheet, View } from "react-native";
+import { MOTION } from "../../src/styles/themes";
+
+export const Sliding = ({ left, width, style }) => (
+	<View style={[style, styles.sliding, { left, width }]} />
+);
+
+export const Pulsing = ({ style, ...props }) => <View style={[style, styles.pulsing]} {...props} />;
+
+const styles = StyleSheet.create({
+	sliding: {
+		transitionProperty: "left, width",
+		transitionDuration: `${MOTION.slideMs}ms`,
+		transitionTimingFunction: "ease-out",
+	},
+	pulsing: {
+		animationKeyframes: { from: { opacity: MOTION.dimmed }, to: { opacity: 1 } },
+		animationDuration: `${MOTION.pulseMs}ms`,
+		animationDirection: "alternate",
+		animationIterationCount: "infinite",
+	},
+});
