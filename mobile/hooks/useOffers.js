@@ -1,11 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { changeOffer, fetchMyOffers, fetchSentOffers } from "../services/offerService";
+import { changeOffer, fetchMyOffers, fetchOffer, fetchSentOffers } from "../services/offerService";
 import { useAction } from "./useAction";
 import { usePagedQuery } from "./usePagedQuery";
 
 export const useMyOffers = (status) =>
 	usePagedQuery(["offers", "mine", status], (cursor) => fetchMyOffers({ status, cursor }));
+
+/** `data` is the offer of a post that the user has received, or null. */
+export const useMyOfferOf = (postId) =>
+	useQuery({
+		queryKey: ["offers", "of", postId],
+		queryFn: async () => (await fetchMyOffers({ postId })).items[0] ?? null,
+	});
+
+export const useOffer = (id) =>
+	useQuery({ queryKey: ["offers", "one", id], queryFn: () => fetchOffer(id) });
 
 export const useSentOffers = (postId, status) =>
 	usePagedQuery(["offers", postId, status], (cursor) =>
@@ -18,7 +29,7 @@ export function useOfferAnswers(id) {
 	return {
 		accept: useAction(() => changeOffer(id, { status: "accepted" }), {
 			success: t("people.mine.accepted"),
-			onDone: ({ threadId }) => navigation.navigate("ChatRoom", { id: threadId }),
+			onDone: ({ threadId }) => navigation.navigate("ChatRoom", { id: threadId }, { pop: true }),
 		}),
 		decline: useAction(() => changeOffer(id, { status: "declined" }), {
 			ask: {

@@ -1,5 +1,5 @@
 import { tryCheck } from "@local-part-time-job/domain";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { set, useForm } from "react-hook-form";
 import i18n from "../src/locales/i18n";
 import { showToast } from "../src/stores/useToastStore";
@@ -34,6 +34,13 @@ export function useSchemaForm({
 	const saved = useRef(false);
 	const unfinished = useRef(null);
 	const [isWaiting, setWaiting] = useState(false);
+
+	// A problem found by a "Next" button would otherwise stay until the form is submitted.
+	const { subscribe, getFieldState, trigger } = form;
+	useEffect(() => {
+		const callback = ({ name }) => name && getFieldState(name).invalid && trigger(name);
+		return subscribe({ formState: { values: true }, callback });
+	}, [subscribe, getFieldState, trigger]);
 
 	function showFieldProblems({ fields = {} }) {
 		for (const [field, message] of Object.entries(fields))

@@ -18,6 +18,8 @@ export async function sendOffers(postId, seekerIds, message) {
 
 export const fetchMyOffers = (query) => api.get("/me/offers", query);
 
+export const fetchOffer = (id) => api.get(`/offers/${id}`);
+
 export const fetchSentOffers = (postId, query) => api.get(`/posts/${postId}/offers`, query);
 
 export const changeOffer = (id, change) => api.put(`/offers/${id}`, change);

@@ -6,6 +6,7 @@ import { Platform } from "react-native";
 import { PASSWORD } from "../../testing/apiClient";
 import { makeChat, say } from "../../testing/chat";
 import { SCREENS_BY_STAGE } from "../app/routes";
+import { Photo } from "../components/photos";
 import i18n from "../src/locales/i18n";
 import { useDeviceTokenStore } from "../src/stores/useDeviceTokenStore";
 import { useLiveStore } from "../src/stores/useLiveStore";
@@ -27,7 +28,7 @@ import {
 	waitFor,
 	within,
 } from "./support/app";
-import { setOnline } from "./support/device";
+import { device, setOnline } from "./support/device";
 
 const sockets = [];
 afterEach(() => {
@@ -117,6 +118,37 @@ test("acceptance 9: a message shows in the other's open room, and read marks go 
 	await screen.findByRole("heading", { name: /Report/ });
 });
 
+test("the card atop a room follows the job to an offer, and to an application with its photo", async () => {
+	const { owner, seeker, post, place, path } = await startChat();
+	await makeProfile(seeker, place);
+	await owner.post(`/posts/${post.id}/offers`, { seekerId: seeker.id, message: "같이 일해요" });
+	await openApp({ as: seeker, path: `jobs/${post.id}` });
+	await see("같이 일해요");
+	await tap("Accept");
+	await tap("Accepted");
+	await see("Your offer");
+
+	await openApp({ as: seeker, path: `apply/${post.id}` });
+	await tap("Create a resume");
+	await type("Resume title", "주말 가능");
+	await tap("Latte art");
+	device.photos = [{ width: 640, height: 480 }];
+	await tap("Add photo");
+	await screen.findByLabelText("Remove Photo 1");
+	await tap("Save");
+	await tap("Send application");
+	await see("Application sent.");
+
+	await openApp({ as: owner, path });
+	await see("테스트 카페");
+	await see("Submitted");
+	await tap("Open resume: 주말 가능");
+	await see("Latte art");
+	const [{ photoUrl }] = await seeker.getAll("/resumes");
+	expect(screen.UNSAFE_getByType(Photo).props.url).toBe(photoUrl);
+	expect((await owner.send("GET", photoUrl.replace("/api", ""))).status).toBe(200);
+});
+
 test("acceptance 10: offline a message shows as sending, survives a restart, and is then delivered in order", async () => {
 	const { seeker, path, ownerSays, stored } = await startChat();
 	await ownerSays("#1");
@@ -145,7 +177,7 @@ test("acceptance 10: offline a message shows as sending, survives a restart, and
 test("a refused message fails, and a tap sends it once it can go", async () => {
 	const { owner, seeker, path, stored } = await startChat();
 	await openApp({ as: seeker, path });
-	await see(/This is the start of your chat/);
+	await see(/If anyone asks for a bank book/);
 	await connected();
 	setOnline(false);
 	await write("첫째");
@@ -190,7 +222,7 @@ test("older history loads on scroll", async () => {
 	await see("Show earlier messages");
 	expect(screen.getByTestId("messages").props.data).toHaveLength(30);
 	fireEvent(screen.getByTestId("messages"), "endReached");
-	await see(/This is the start of your chat/);
+	await see(/If anyone asks for a bank book/);
 	expect(screen.getByTestId("messages").props.data.map(({ body }) => body)).toEqual(
 		numbered(1, 35).reverse(),
 	);
@@ -199,7 +231,7 @@ test("older history loads on scroll", async () => {
 test("unsent messages wait through an expired session for the same user, and signing out asks", async () => {
 	const { seeker, path, stored } = await startChat();
 	await openApp({ as: seeker, path });
-	await see(/This is the start of your chat/);
+	await see(/If anyone asks for a bank book/);
 	setOnline(false);
 	await write("기다린 메시지");
 	await seeker.post("/sign-out");

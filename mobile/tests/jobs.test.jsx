@@ -1,7 +1,9 @@
 import { CATEGORIES, PERIODS, pointFrom, TEMPLATES } from "@local-part-time-job/domain";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import trade from "../src/locales/en/trade.json";
+import { useJobFilterStore } from "../src/stores/useJobFilterStore";
 import {
 	agree,
 	freshPlace,
@@ -132,6 +134,58 @@ test("widening says how many jobs it adds; a job can be called, asked about and 
 	await waitFor(async () =>
 		expect(await owner.getAll("/threads")).toMatchObject([{ unreadCount: 1 }]),
 	);
+});
+
+test("filters are set in the sheet, outlast a restart, and come off one by one", async () => {
+	const { place, owner, shop } = await ownerWithShop();
+	const wanted = {
+		specialty: "barista",
+		weekdays: [6, 0],
+		startTime: "08:00",
+		endTime: "14:00",
+		hourlyWage: 50_000,
+		beginnersWelcome: true,
+	};
+	const misses = {
+		"Beginners welcome": { beginnersWelcome: false },
+		Morning: { startTime: "12:00" },
+		Weekends: { weekdays: [1, 2, 3, 4] },
+		Barista: { specialty: "baking" },
+		Café: { category: "hall", specialty: null },
+	};
+	await makePost(owner, shop, { ...wanted, title: "Just right" });
+	await makePost(owner, shop, { ...wanted, title: "Pays less", hourlyWage: 15_000 });
+	for (const [filter, fields] of Object.entries(misses))
+		await makePost(owner, shop, { ...wanted, ...fields, title: `Not ${filter}` });
+	await makePost(owner, await makeShop(owner, pointFrom(place, 2000)), wanted);
+	const seeJobs = (count) =>
+		waitFor(() => expect(screen.getByTestId("list").props.data).toHaveLength(count));
+
+	await openApp({ as: await signUp("seeker"), at: place });
+	await tap("Filters");
+	for (const choice of ["1 km", /^Café \d/, "Barista", "Sat", "Sun", /^Morning/, /^₩[\d,]+\+$/])
+		await tap(choice);
+	await tap("Beginners welcome");
+	await tap("Show 1 job");
+	await seeJobs(1);
+
+	// A restart forgets all but what the device holds.
+	const held = await AsyncStorage.getItem("jobFilters");
+	screen.unmount();
+	useJobFilterStore.setState(useJobFilterStore.getInitialState());
+	await AsyncStorage.setItem("jobFilters", held);
+	await openApp({ at: place });
+	await see("Just right");
+	await seeJobs(1);
+	await tap(/^Remove ₩/);
+	await see("Pays less");
+	for (const [index, filter] of Object.keys(misses).entries()) {
+		await tap(`Remove ${filter}`);
+		await seeJobs(index + 3);
+	}
+	await see("Mon–Thu 08:00–14:00");
+	await tap("Widen radius to 3 km (8 jobs)");
+	await seeJobs(8);
 });
 
 test("reaching the end of Home loads the next page", async () => {

@@ -117,15 +117,17 @@ test("a profile keeps what still applies when its categories change, and only a 
 	const seeker = await signUp("seeker");
 	const expiresOn = addDays(koreanDate(Date.now()), 100);
 	await openApp({ as: seeker, at: { lat: 37.4991, lng: 127.0312 }, path: "talent-profile" });
-	for (const choice of ["Café", "Delivery", "Sat", "Next", "Barista", "Moped licence"])
-		await tap(choice);
+	for (const choice of ["Café", "Delivery", "Sat", "Next"]) await tap(choice);
+	await see("Choose at least 1.");
+	await tap("Long-term");
+	await seeGone("Choose at least 1.");
+	for (const choice of ["Next", "Barista", "Moped licence"]) await tap(choice);
 	await pick("Café experience", 12);
 	await pickDateTime("Health certificate expiry", expiresOn);
 	for (const choice of ["Next", "Visible to owners", "5 km", "Use my location"]) await tap(choice);
 	await screen.findByTestId("map");
-	await tap("Save");
-	await see("Choose at least 1.");
-	for (const choice of ["Long-term", "Delivery", /Step 3/, "Save"]) await tap(choice);
+	await tap("Previous");
+	for (const choice of ["Previous", "Delivery", /Step 3/, "Save"]) await tap(choice);
 	await see("Saved. Owners nearby can now find you.");
 
 	expect(await seeker.get("/me/profile")).toMatchObject({

@@ -51,6 +51,9 @@ Object.assign(NativeModules.RNMBXModule.EventTypes, {
 	MapLoadingError: "MapLoadingError",
 });
 
+/** Far from any landmark, so it is named by its coordinates. */
+const PARIS = { lat: 48.855, lng: 2.35 };
+
 const { extra } = Constants.expoConfig;
 afterEach(() => {
 	Object.assign(extra, { mapboxToken: "", sentryDsn: "" });
@@ -103,10 +106,11 @@ describe("the origin", () => {
 	});
 
 	test("it ignores drift, follows a real move on return, and can be the home area", async () => {
-		const { seeker, here } = await neighbourhood(["Barista"]);
+		const { seeker, here } = await neighbourhood(["Barista"], PARIS);
 		await makeProfile(seeker, here);
 		await openApp({ as: seeker, at: here });
 		await see("500 m");
+		await see(`Lat ${here.lat.toFixed(3)}, long ${here.lng.toFixed(3)}`);
 
 		device.position = pointFrom(here, 20);
 		await act(locate);

@@ -2,14 +2,14 @@ import { canMoveApplication } from "@local-part-time-job/domain";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useWithdrawal } from "../../hooks/useApplications";
-import { formatWhen } from "../../utils/format";
 import { Button, Fact } from "../ui";
 import ChatButton from "../people/ChatButton";
+import { applicationDateline } from "./datelines";
 import MyJobCard from "./MyJobCard";
 
 function MyApplicationCard({ item: application }) {
 	const { t } = useTranslation();
-	const { id, status, post, resume, createdAt } = application;
+	const { id, status, post, resume } = application;
 	const withdrawal = useWithdrawal(id);
 	const actions = [
 		canMoveApplication(status, "withdrawn") && (
@@ -29,7 +29,7 @@ function MyApplicationCard({ item: application }) {
 	return (
 		<MyJobCard
 			record={application}
-			note={t("people.mine.appliedOn", { when: formatWhen(createdAt) })}
+			note={applicationDateline(application)}
 			changesTitle={t("people.mine.changedSinceApplying")}
 			actions={actions.some(Boolean) && actions}
 		>

@@ -58,10 +58,11 @@ export default function Composer({ threadId, onSend }) {
 	);
 }
 
-const useStyles = makeStyles(({ gradients, radius, size, space }) => ({
+const useStyles = makeStyles(({ gradients, radius, size, space, type }) => ({
 	input: {
 		flex: 1,
 		minWidth: 0,
+		lineHeight: type.input.lineHeight,
 		maxHeight: size.textArea,
 		paddingHorizontal: space.lg,
 		borderRadius: radius.sheet,

@@ -1,9 +1,16 @@
 import { lazy, Suspense } from "react";
-import ApplicationSummary from "../applications/ApplicationSummary";
-import { useKeyboardState } from "../ui";
+import { useOffer } from "../../hooks/useOffers";
+import { StatusBadge } from "../people/StatusBadges";
+import { Stack, useKeyboardState } from "../ui";
 import PinnedJob from "./PinnedJob";
+import PinnedResume from "./PinnedResume";
 
 const ListingChatCard = lazy(() => import("../premises/ListingChatCard"));
+
+function OfferedJob({ thread }) {
+	const { data: offer } = useOffer(thread.contextId);
+	return <PinnedJob thread={thread} badge={offer && <StatusBadge record={offer} />} />;
+}
 
 /** What the chat is about. It gives its room to the messages while the keyboard is up. */
 export default function SubjectCard({ thread }) {
@@ -16,12 +23,11 @@ export default function SubjectCard({ thread }) {
 				<ListingChatCard thread={thread} />
 			</Suspense>
 		);
-
-	const hasResume = contextType === "application";
+	if (contextType === "offer") return <OfferedJob thread={thread} />;
 	return (
-		<>
-			<PinnedJob thread={thread} brief={hasResume} />
-			{hasResume && <ApplicationSummary id={contextId} />}
-		</>
+		<Stack gap="xxs">
+			<PinnedJob thread={thread} />
+			{contextType === "application" && <PinnedResume applicationId={contextId} />}
+		</Stack>
 	);
 }

@@ -16,6 +16,8 @@ function ThreadRow({ item: thread }) {
 	const unsent = useOutboxStore((outbox) =>
 		outbox.unsent.filter((draft) => draft.threadId === id).at(-1),
 	);
+	// A seeker knows the shop by name, and its owner hardly at all.
+	const subject = [!thread.isHost && thread.shopName, title].filter(Boolean).join(" · ");
 	const isPremises = thread.contextType === "premises";
 	const hue = thread.readOnlyReason ? "slate" : isPremises ? "violet" : "amber";
 
@@ -35,11 +37,11 @@ function ThreadRow({ item: thread }) {
 					{formatWhen(thread.lastMessageAt)}
 				</Text>
 			</Stack>
-			{title ? (
+			{subject ? (
 				<Stack row gap="xs">
 					<Icon name={isPremises ? "business" : "briefcase"} size="xs" hue={hue} />
 					<Text variant="caption" tone="secondary" numberOfLines={1}>
-						{title}
+						{subject}
 					</Text>
 				</Stack>
 			) : null}

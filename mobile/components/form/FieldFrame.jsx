@@ -17,7 +17,7 @@ export default function FieldFrame({
 	return (
 		<Stack gap="xs" grow={grow}>
 			{label ? (
-				<Stack row gap="xs">
+				<Stack row wrap={!icon} gap="xs">
 					{icon && <Icon name={icon} size="sm" tone="accent" />}
 					<Text variant="label">{label}</Text>
 					{optional && (

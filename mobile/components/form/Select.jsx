@@ -2,8 +2,8 @@ import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
-import { useTheme } from "../../src/styles/theming";
-import { Button, Dialog, useFieldBox } from "../ui";
+import { makeStyles, useTheme } from "../../src/styles/theming";
+import { Button, Dialog, Icon, useFieldBox } from "../ui";
 import FieldButton from "./FieldButton";
 
 /** Pickers carry only text reliably, so this stands for null. */
@@ -14,6 +14,7 @@ export default function Select({ label, options, value, onChange, optional, inva
 	const { t } = useTranslation();
 	const { colors, size } = useTheme();
 	const field = useFieldBox();
+	const styles = useStyles();
 	const [isOpen, setOpen] = useState(false);
 	const chosen = options.find((option) => option.value === value);
 	const blank = { value: NONE, label: t(optional ? "common.notSet" : "common.choose") };
@@ -34,8 +35,16 @@ export default function Select({ label, options, value, onChange, optional, inva
 		</Picker>
 	);
 
-	if (Platform.OS === "web")
-		return picker({ style: [field.box, field.text, invalid && field.invalid] });
+	if (Platform.OS === "web") {
+		return (
+			<View style={styles.withArrow}>
+				{picker({ style: [field.box, field.text, styles.bare, invalid && field.invalid] })}
+				<View style={styles.arrow}>
+					<Icon name="chevron-down" />
+				</View>
+			</View>
+		);
+	}
 	if (Platform.OS === "android") {
 		return (
 			<View style={[field.box, { paddingHorizontal: 0 }, invalid && field.invalid]}>
@@ -70,3 +79,10 @@ export default function Select({ label, options, value, onChange, optional, inva
 		</>
 	);
 }
+
+// A browser draws its own arrow hard against the edge, so that one is hidden.
+const useStyles = makeStyles(({ size, space }) => ({
+	withArrow: { justifyContent: "center" },
+	bare: { appearance: "none", paddingRight: size.touch },
+	arrow: { position: "absolute", right: space.md, pointerEvents: "none" },
+}));

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { setJobFilters } from "../../src/stores/useJobFilterStore";
 import { makeStyles } from "../../src/styles/theming";
 import { formatWeekdays, formatWon } from "../../utils/format";
-import { Chip, Stack } from "../ui";
+import { Chip } from "../ui";
 
 /** Each filter that may be out of sight, as its `label` and the change that `undo`es it. */
 function filtersInForce(filters, t) {
@@ -33,7 +34,7 @@ export default function ActiveFilters({ filters }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	return (
-		<Stack row wrap style={styles.chips}>
+		<View style={styles.chips}>
 			{filtersInForce(filters, t).map(({ label, undo }) => (
 				<Chip
 					key={label}
@@ -45,10 +46,10 @@ export default function ActiveFilters({ filters }) {
 					onPress={() => setJobFilters(undo)}
 				/>
 			))}
-		</Stack>
+		</View>
 	);
 }
 
 const useStyles = makeStyles(({ space }) => ({
-	chips: { rowGap: 0, columnGap: space.sm, marginBottom: -space.sm },
+	chips: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm, marginBottom: -space.sm },
 }));

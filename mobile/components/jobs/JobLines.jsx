@@ -1,5 +1,6 @@
 import { formatDistance } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
 import { formatShift, formatWage } from "../../utils/postText";
 import { Fact, Stack, Text } from "../ui";
@@ -23,16 +24,24 @@ export default function JobLines({ post }) {
 			<Text variant="heading" numberOfLines={2}>
 				{post.title}
 			</Text>
-			<Stack row wrap gap="xxs" align="baseline" justify="space-between" style={styles.terms}>
+			<View style={styles.terms}>
 				<Text variant="label" tone="accent">
 					{formatWage(post)}
 				</Text>
 				<Text variant="caption" tone="secondary">
 					{formatShift(post)}
 				</Text>
-			</Stack>
+			</View>
 		</Stack>
 	);
 }
 
-const useStyles = makeStyles(({ space }) => ({ terms: { columnGap: space.sm } }));
+const useStyles = makeStyles(({ space }) => ({
+	terms: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "baseline",
+		justifyContent: "space-between",
+		columnGap: space.sm,
+	},
+}));

@@ -1,14 +1,17 @@
 import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
-import { useOpenChat } from "../../hooks/useOpenChat";
+import { useMyOfferOf } from "../../hooks/useOffers";
 import { showToast } from "../../src/stores/useToastStore";
 import ApplyButton from "../applications/ApplyButton";
+import OfferAnswers from "../applications/OfferAnswers";
+import ChatButton from "../people/ChatButton";
 import { IconButton } from "../ui";
 
-/** Job detail's footer for anyone but its owner. */
+/** Job detail's footer for anyone but its owner. Whoever holds an offer has no need to apply. */
 export default function SeekerActions({ post }) {
 	const { t } = useTranslation();
-	const chat = useOpenChat();
+	const { data: offer } = useMyOfferOf(post.id);
+	const [isWaiting, isAccepted] = [offer?.status === "sent", offer?.status === "accepted"];
 	// A tablet has no dialler, so the number is shown instead.
 	const call = () => openURL(`tel:${post.phone}`).catch(() => showToast("info", post.phone));
 	return (
@@ -16,14 +19,9 @@ export default function SeekerActions({ post }) {
 			{post.phone && (
 				<IconButton filled icon="call-outline" label={t("jobs.call")} onPress={call} />
 			)}
-			<IconButton
-				filled
-				icon="chatbubble-outline"
-				label={t("jobs.chat")}
-				disabled={chat.pending}
-				onPress={() => chat.run({ contextType: "job", contextId: post.id })}
-			/>
-			<ApplyButton post={post} />
+			<ChatButton compact={!isAccepted} contextType="job" contextId={post.id} />
+			{isWaiting && <OfferAnswers id={offer.id} />}
+			{!isWaiting && !isAccepted && <ApplyButton post={post} />}
 		</>
 	);
 }

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useOpenChat } from "../../hooks/useOpenChat";
 import { Button, IconButton } from "../ui";
 
-/** Opens the chat about an application or offer. `compact` leaves room for other actions. */
+/** Opens the chat about a job, application or offer. `compact` leaves room for other actions. */
 export default function ChatButton({ contextType, contextId, compact }) {
 	const { t } = useTranslation();
 	const chat = useOpenChat();

@@ -9,7 +9,7 @@ import Qualifications from "./Qualifications";
 import Quote from "./Quote";
 import ResumeHeading from "./ResumeHeading";
 
-function WholeResume({ application, onClose }) {
+export function WholeResume({ application, onClose }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { resume, note, profile, displayName } = application;

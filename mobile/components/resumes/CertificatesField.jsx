@@ -29,7 +29,13 @@ function OtherCertificate({ unlisted, onAdd, onClose }) {
 			footer={<Button grow label={t("people.certificate.add")} onPress={addTyped} />}
 		>
 			<FieldFrame label={label} error={message ? { message } : undefined}>
-				<Input label={label} value={typed} onChangeText={setTyped} invalid={Boolean(message)} />
+				<Input
+					label={label}
+					value={typed}
+					onChangeText={setTyped}
+					onSubmitEditing={addTyped}
+					invalid={Boolean(message)}
+				/>
 			</FieldFrame>
 			<FieldFrame label={t("people.certificate.official")}>
 				<Chips

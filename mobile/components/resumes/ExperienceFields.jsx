@@ -1,9 +1,17 @@
 import { MAX_EXPERIENCES } from "@local-part-time-job/domain";
-import { useFieldArray } from "react-hook-form";
+import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { formatMonths } from "../../utils/format";
 import { categoryOptions } from "../../utils/options";
 import { PickerField, TextField } from "../form";
 import { Button, IconButton, Panel } from "../ui";
+
+/** Long service is counted in years, so the months are read back that way. */
+function MonthsField(field) {
+	const months = Number(useWatch({ control: field.form.control, name: field.name }));
+	const hint = Number.isInteger(months) && months >= 12 ? formatMonths(months) : undefined;
+	return <TextField {...field} inputMode="numeric" hint={hint} />;
+}
 
 /** A resume's past jobs. A new one starts in `category`. */
 export default function ExperienceFields({ form, category = null }) {
@@ -29,8 +37,8 @@ export default function ExperienceFields({ form, category = null }) {
 				return (
 					<Panel key={id} title={title} icon="briefcase" action={removal}>
 						<TextField {...field("shop")} />
-						<TextField {...field("role")} />
-						<TextField {...field("months")} inputMode="numeric" />
+						<TextField {...field("role")} placeholder={t("people.resumes.rolePlaceholder")} />
+						<MonthsField {...field("months")} />
 						<PickerField {...field("category")} optional options={categoryOptions()} />
 					</Panel>
 				);

@@ -13,32 +13,29 @@ import {
 	WeekdaysField,
 } from "../form";
 import { PointField } from "../map";
-import { Banner, Chips, Panel } from "../ui";
+import { Banner, Panel } from "../ui";
 import QualificationFields from "./QualificationFields";
 
 const EXPERIENCE_MONTHS = [0, 1, 3, 6, 12, 18, 24, 36, 60, 84, 120, 180, 240];
 
 function WorkStep({ form }) {
 	const { t } = useTranslation();
-	const { field, fieldState } = useController({ control: form.control, name: "categories" });
-	const label = t("people.fields.categories");
 
-	function chooseCategories(categories) {
-		field.onChange(categories);
+	function keepDetailsWithin(categories) {
 		for (const [name, kept] of Object.entries(detailsWithin(categories, form.getValues())))
 			form.setValue(name, kept);
 	}
 
 	return (
 		<>
-			<FieldFrame label={label} hint={t("people.profile.categoriesHint")} error={fieldState.error}>
-				<Chips
-					label={label}
-					options={categoryOptions()}
-					value={field.value}
-					onChange={chooseCategories}
-				/>
-			</FieldFrame>
+			<ChipsField
+				form={form}
+				name="categories"
+				label={t("people.fields.categories")}
+				hint={t("people.profile.categoriesHint")}
+				options={categoryOptions()}
+				onPick={keepDetailsWithin}
+			/>
 			<ChipsField
 				form={form}
 				name="periods"

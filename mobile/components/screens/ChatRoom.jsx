@@ -7,7 +7,7 @@ import MessageList from "../chat/MessageList";
 import SubjectCard from "../chat/SubjectCard";
 import { SafetyMenu } from "../safety";
 import { QueryScreen } from "../shared";
-import { Screen, Text } from "../ui";
+import { Screen, Stack, Text } from "../ui";
 
 /** In a concealed chat the guest can name only the listing, and neither side can block by id. */
 function RoomMenu({ thread }) {
@@ -22,6 +22,22 @@ function RoomMenu({ thread }) {
 	return <SafetyMenu target={target} userId={peer.id} />;
 }
 
+function RoomHeading({ thread }) {
+	useTranslation();
+	return (
+		<Stack grow gap="xxs">
+			<Text role="heading" variant={thread.shopName ? "heading" : "title"} numberOfLines={1}>
+				{peerName(thread.peer)}
+			</Text>
+			{thread.shopName && (
+				<Text variant="caption" tone="secondary" numberOfLines={1}>
+					{thread.shopName}
+				</Text>
+			)}
+		</Stack>
+	);
+}
+
 function Room({ thread }) {
 	const { t } = useTranslation();
 	const room = useRoom(thread);
@@ -34,7 +50,7 @@ function Room({ thread }) {
 	);
 	return (
 		<Screen
-			title={peerName(thread.peer)}
+			heading={<RoomHeading thread={thread} />}
 			actions={<RoomMenu thread={thread} />}
 			top={<SubjectCard thread={thread} />}
 			footer={footer}

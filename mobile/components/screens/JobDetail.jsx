@@ -3,11 +3,13 @@ import { useTranslation } from "react-i18next";
 import { usePost } from "../../hooks/usePosts";
 import { useUser } from "../../src/stores/useSessionStore";
 import MyFit from "../applications/MyFit";
+import MyStanding from "../applications/MyStanding";
 import ExpectedPay from "../hiring/ExpectedPay";
 import JobHeading from "../jobs/JobHeading";
 import JobPlace from "../jobs/JobPlace";
 import JobTerms from "../jobs/JobTerms";
 import SeekerActions from "../jobs/SeekerActions";
+import { Gallery } from "../photos";
 import PostActions from "../posts/PostActions";
 import PostMenu from "../posts/PostMenu";
 import { SafetyMenu } from "../safety";
@@ -49,10 +51,12 @@ export default function JobDetail({ route }) {
 					}
 				>
 					<LastUpdated query={query} />
+					{post.shop.photoUrls.length > 0 && <Gallery urls={post.shop.photoUrls} />}
 					<JobHeading post={post} isMine={isMine} />
-					{!isMine && <ExpectedPay post={post} />}
+					{!isMine && <MyStanding post={post} />}
 					<JobTerms post={post} />
 					{!isMine && <MyFit post={post} />}
+					{!isMine && <ExpectedPay post={post} />}
 					<JobPlace shop={post.shop} />
 				</Screen>
 			)}

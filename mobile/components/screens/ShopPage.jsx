@@ -1,5 +1,6 @@
-import { VENUES } from "@local-part-time-job/domain";
+import { distanceBetween, formatDistance, VENUES } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
+import { useOrigin } from "../../hooks/useOrigin";
 import { useShopPosts } from "../../hooks/usePosts";
 import { useShop } from "../../hooks/useShops";
 import { useUser } from "../../src/stores/useSessionStore";
@@ -13,6 +14,12 @@ import { Fact, IconButton, Panel, Screen, Text } from "../ui";
 
 function About({ shop }) {
 	const { t } = useTranslation();
+	const { point } = useOrigin();
+	const distance = point && (
+		<Fact strong icon="navigate">
+			{formatDistance(distanceBetween(point, shop))}
+		</Fact>
+	);
 	return (
 		<>
 			<Gallery urls={shop.photoUrls} icon={VENUES[shop.category].icon} />
@@ -21,7 +28,7 @@ function About({ shop }) {
 				{shop.intro ? <Text>{shop.intro}</Text> : null}
 				{shop.hours ? <Fact icon="time">{shop.hours}</Fact> : null}
 			</Panel>
-			<Panel title={t("shops.page.place")} icon="location">
+			<Panel title={t("shops.page.place")} icon="location" action={distance}>
 				<Text selectable>{shop.addressText}</Text>
 				<PinMap point={shop} />
 			</Panel>

@@ -17,6 +17,7 @@ const idOf = (item) => item.id;
 /**
  * A query whose `data` is a list, with its loading, failed and `empty` states, pull-to-refresh and
  * endless scroll. `row` is a memoised component that takes `item` and whatever is in `rowProps`.
+ * `footer` follows the last row.
  */
 export default function QueryList({
 	query,
@@ -25,6 +26,7 @@ export default function QueryList({
 	keyOf = idOf,
 	header,
 	empty,
+	footer,
 	onRefresh,
 	...list
 }) {
@@ -83,7 +85,9 @@ export default function QueryList({
 			ListFooterComponent={
 				query.isFetchingNextPage ? (
 					<ActivityIndicator aria-label={t("common.loading")} color={colors.accent} />
-				) : null
+				) : (
+					(hasData(query) && query.data.length > 0 && !query.hasNextPage && footer) || null
+				)
 			}
 			columnWrapperStyle={columns > 1 ? styles.pair : undefined}
 			contentContainerStyle={styles.content}

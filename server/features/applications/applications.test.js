@@ -158,7 +158,9 @@ test("an offer goes once, to a visible profile, and accepting it twice opens one
 	);
 	assert.deepEqual(await race(offer(seeker), offer(seeker)), ["201", "409 already_offered"]);
 
-	const path = `/offers/${(await seeker.getAll("/me/offers"))[0].id}`;
+	const offersOf = ({ id }) => seeker.getAll("/me/offers", { postId: id });
+	assert.deepEqual(await offersOf(await scene.anotherPost()), []);
+	const path = `/offers/${(await offersOf(post))[0].id}`;
 	assert.equal(await outcome(owner, "PUT", path, { status: "accepted" }), "404 not_found");
 	assert.equal(await outcome(await server.signUp("seeker"), "GET", path), "404 not_found");
 	await Promise.all([1, 2].map(() => seeker.put(path, { status: "accepted" })));

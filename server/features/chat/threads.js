@@ -28,6 +28,9 @@ const threadsOf = (ctx, userId) =>
 			sql`(select body from messages where thread_id = threads.id and seq = threads.last_seq)`.as(
 				"lastMessageBody",
 			),
+			sql`(select shop_name from posts where id = subject_id and deleted_at is null)`.as(
+				"shopName",
+			),
 			unreadCount(userId).as("unreadCount"),
 			sql`coalesce((select min(seq) - 1 from ${unreadFrom(userId)}), last_seq)`.as("peerReadSeq"),
 			READ_ONLY_REASON.as("readOnlyReason"),

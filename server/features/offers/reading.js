@@ -40,6 +40,7 @@ export const listReceivedOffers = (ctx, seekerId, query) =>
 	newestFirst(
 		selectOffers(ctx, query)
 			.where("seekerId", "=", seekerId)
+			.$if(Boolean(query.postId), (select) => select.where("jobPostId", "=", query.postId))
 			.where(notBlocked(seekerId, "ownerId")),
 		query,
 		{ time: "createdAt", key: "id", present: presentOffer },

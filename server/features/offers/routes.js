@@ -1,4 +1,5 @@
 import {
+	id,
 	idParams,
 	MINUTE_MS,
 	offerChange,
@@ -46,7 +47,7 @@ export default async function offerRoutes(app, { ctx, timers }) {
 			schema: {
 				summary: "The offers that one has received, newest first",
 				description: "`post` and `postChanges` are as in `/me/applications`.",
-				querystring: offersQuery,
+				querystring: offersQuery.extend({ postId: id.optional() }),
 			},
 		},
 		(request) => listReceivedOffers(ctx, request.user.id, request.query),

@@ -31,7 +31,9 @@ function ApplyForm({ post, resumes, onCreateResume }) {
 		<FormScreen form={form} title={t("people.apply.title")} submitLabel={t("people.apply.submit")}>
 			<Panel>
 				<PostTerms post={post} />
-				{post.adultsOnly && (
+			</Panel>
+			{post.adultsOnly && (
+				<Panel>
 					<SwitchField
 						checkbox
 						form={form}
@@ -39,8 +41,8 @@ function ApplyForm({ post, resumes, onCreateResume }) {
 						label={t("people.apply.adult")}
 						hint={t("people.apply.adultHint")}
 					/>
-				)}
-			</Panel>
+				</Panel>
+			)}
 			<ResumeChoices form={form} resumes={resumes} />
 			{resumes.length < MAX_RESUMES && (
 				<Button kind="dashed" icon="add" label={t("people.resumes.new")} onPress={onCreateResume} />
@@ -66,7 +68,8 @@ export default function Apply({ navigation, route }) {
 	const postQuery = usePost(route.params.id);
 	const resumesQuery = useResumes();
 	const title = t("people.apply.title");
-	const createResume = () => navigation.navigate("ResumeEditor");
+	const createResume = () =>
+		navigation.navigate("ResumeEditor", { category: postQuery.data.category });
 
 	const noResume = (
 		<Screen scroll title={title}>

@@ -1,4 +1,4 @@
-import { resumeRecord } from "@local-part-time-job/domain";
+import { CATEGORIES, resumeRecord } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -8,10 +8,10 @@ import { useTalentProfile } from "../../../hooks/useTalent";
 import { changeResume, createResume } from "../../../services/resumeService";
 import { FormScreen, TextField } from "../../form";
 import ExperienceFields from "../../resumes/ExperienceFields";
-import QualificationFields from "../../resumes/QualificationFields";
+import ResumeQualifications from "../../resumes/ResumeQualifications";
 import { PhotosField } from "../../photos";
 import { QueryScreen } from "../../shared";
-import { EmptyState, Panel, Screen } from "../../ui";
+import { EmptyState, Screen } from "../../ui";
 
 /** A new resume starts from what her profile already says. */
 const blankResume = (profile) => ({
@@ -25,7 +25,7 @@ const blankResume = (profile) => ({
 	healthCertificateExpiresOn: profile?.healthCertificateExpiresOn ?? null,
 });
 
-function ResumeForm({ title, resume, profile }) {
+function ResumeForm({ title, resume, profile, category }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const form = useSchemaForm({
@@ -36,10 +36,8 @@ function ResumeForm({ title, resume, profile }) {
 		onDone: navigation.goBack,
 	});
 	const experiences = useWatch({ control: form.control, name: "experiences" });
-	const categories = [
-		...(profile?.categories ?? []),
-		...experiences.flatMap(({ category }) => category ?? []),
-	];
+	const trades = [category, profile?.categories, experiences.map((job) => job.category)];
+	const categories = [...new Set(trades.flat().filter(Boolean))];
 
 	return (
 		<FormScreen form={form} title={title}>
@@ -61,20 +59,15 @@ function ResumeForm({ title, resume, profile }) {
 				hint={t("people.resumes.photoHint")}
 			/>
 			<ExperienceFields form={form} category={categories[0]} />
-			<Panel title={t("people.resumes.qualifications")} icon="ribbon" gap="lg">
-				<QualificationFields
-					form={form}
-					categories={categories}
-					certificatesName="certifications"
-				/>
-			</Panel>
+			<ResumeQualifications form={form} suggested={categories} />
 		</FormScreen>
 	);
 }
 
+/** The `category` param is the trade of the job that a new resume is being written for. */
 export default function ResumeEditor({ route }) {
 	const { t } = useTranslation();
-	const id = route.params?.id;
+	const { id, category } = route.params ?? {};
 	const resumes = useResumes();
 	const profile = useTalentProfile();
 	const resume = resumes.data?.find((held) => held.id === id);
@@ -88,7 +81,12 @@ export default function ResumeEditor({ route }) {
 						<EmptyState icon="eye-off-outline" title={t("people.resumes.gone")} />
 					</Screen>
 				) : (
-					<ResumeForm title={title} resume={resume} profile={profile.data} />
+					<ResumeForm
+						title={title}
+						resume={resume}
+						profile={profile.data}
+						category={CATEGORIES.find((known) => known === category)}
+					/>
 				)
 			}
 		</QueryScreen>

@@ -46,19 +46,26 @@ function ProfileForm({ profile }) {
 		},
 	});
 	const { errors } = useFormState({ control: form.control });
-	const { Fields } = PROFILE_STEPS[steps.current];
+	const { Fields, fields } = PROFILE_STEPS[steps.current];
 	// A first profile is walked through to its end; a later change can be saved from any step.
 	const canSave = Boolean(profile) || steps.isLast;
 
+	async function next() {
+		if (canSave || (await form.trigger(fields))) steps.goTo(steps.current + 1);
+		else showToast("error", t("common.checkFields"));
+	}
+
 	const footer = (
 		<>
-			{!steps.isLast && (
+			{steps.current > 0 && (
 				<Button
-					grow
-					kind={canSave ? "quiet" : "primary"}
-					label={t("common.next")}
-					onPress={() => steps.goTo(steps.current + 1)}
+					kind="quiet"
+					label={t("common.previous")}
+					onPress={() => steps.goTo(steps.current - 1)}
 				/>
+			)}
+			{!steps.isLast && (
+				<Button grow kind={canSave ? "quiet" : "primary"} label={t("common.next")} onPress={next} />
 			)}
 			{canSave && (
 				<Button grow label={t("common.save")} busy={form.pending} onPress={form.submit} />

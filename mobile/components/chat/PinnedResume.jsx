@@ -1,0 +1,27 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useApplication } from "../../hooks/useApplications";
+import { WholeResume } from "../people/SentResume";
+import { StatusBadge } from "../people/StatusBadges";
+import PinnedRow from "./PinnedRow";
+
+/** The resume of the application that a chat is about, and how that stands. */
+export default function PinnedResume({ applicationId }) {
+	const { t } = useTranslation();
+	const { data: application } = useApplication(applicationId);
+	const [isOpen, setOpen] = useState(false);
+	if (!application) return null;
+	const { title } = application.resume;
+	return (
+		<>
+			<PinnedRow
+				icon="document-text"
+				title={title}
+				label={t("people.resume.open", { title })}
+				badge={<StatusBadge record={application} />}
+				onPress={() => setOpen(true)}
+			/>
+			{isOpen && <WholeResume application={application} onClose={() => setOpen(false)} />}
+		</>
+	);
+}

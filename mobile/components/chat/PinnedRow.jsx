@@ -1,0 +1,38 @@
+import { makeStyles } from "../../src/styles/theming";
+import { Icon, Stack, Tappable, Text } from "../ui";
+
+/** A line of the card at the top of a room. Without `onPress` it leads nowhere. */
+export default function PinnedRow({ icon, title, detail, badge, label, onPress }) {
+	const styles = useStyles();
+	return (
+		<Tappable label={label} disabled={!onPress} onPress={onPress} style={styles.row}>
+			<Icon name={icon} tone="accent" />
+			<Stack grow gap="xxs">
+				<Stack row gap="xs" justify="space-between">
+					<Text variant="label" numberOfLines={1}>
+						{title}
+					</Text>
+					{badge}
+				</Stack>
+				{detail && (
+					<Text variant="caption" tone="secondary" numberOfLines={1}>
+						{detail}
+					</Text>
+				)}
+			</Stack>
+			{onPress && <Icon name="chevron-forward" size="sm" />}
+		</Tappable>
+	);
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+	row: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: space.sm,
+		paddingHorizontal: space.md,
+		paddingVertical: space.sm,
+		borderRadius: radius.md,
+		backgroundColor: colors.raised,
+	},
+}));
