@@ -3,7 +3,7 @@ import fs from "node:fs";
 import { after, test } from "node:test";
 import { GANGNAM } from "../testing/fixtures.js";
 import { makeHiringScene } from "../testing/hiringFixture.js";
-import { see, startBrowserRun, tap } from "./support/browser.js";
+import { control, see, startBrowserRun, tap } from "./support/browser.js";
 import { survey, textsIn } from "./support/survey.js";
 
 const run = await startBrowserRun();
@@ -16,13 +16,13 @@ await owner.put(`/saved-candidates/${seekers[0].id}`, { note: "마감을 혼자�
 const surveyTool = (name, path, reach) =>
 	test(name, () => survey(run, `hiring-${name}`, { as: owner, path: `hiring/${path}` }, reach));
 
-surveyTool("calculator", "cost", (page, t) => see(page, t("hiring.cost.items")));
+surveyTool("calculator", "cost", (page, t) => see(page, t("hiring.item.pension")));
 
 surveyTool("compare", "compare", async (page, t) => {
 	for (const name of "ABC") {
 		await tap(page, t("hiring.compare.add"));
 		await tap(page, t("common.save"));
-		await see(page, t("hiring.compare.edit", { name }));
+		await control(page, t("hiring.compare.edit", { name })).waitFor();
 	}
 	await see(page, t("hiring.people", { people: 6 }));
 });

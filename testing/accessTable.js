@@ -107,6 +107,7 @@ export const ROUTES = [
 
 	["GET /wage-benchmark", signedIn(200), near],
 	["GET /reach", holderAsOwner(200), { query: { ...work, weekdays: "1,2" } }],
+	["PUT /posts/{post}/hires/{seeker}", holderAsOwner(200), { body: { leftOn: null } }],
 	["GET /past-hires", anyOwner(200)],
 	["GET /saved-candidates", anyOwner(200)],
 	["GET /saved-candidates/marks", anyOwner(200)],

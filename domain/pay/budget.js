@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineRecord, problem } from "../input/check.js";
-import { id, optional, won } from "../input/fields.js";
+import { calendarDate, id, idParams, optional, won } from "../input/fields.js";
 import { isRealDate } from "../time.js";
 
 /** How many months ahead a post is held against its shop's budget. */
@@ -19,6 +19,10 @@ export const budgetRecord = defineRecord({
 	/** What the owner used to pay for one advert elsewhere. */
 	advertPrice: optional(won(1, 100_000_000)),
 });
+
+export const hireParams = idParams.extend({ seekerId: id });
+
+export const lastDaySchema = z.object({ leftOn: optional(calendarDate) });
 
 export const reportQuery = z.object({ month });
 

@@ -1,7 +1,16 @@
 import { mapValues, sum, weeksToMonth } from "./arithmetic.js";
-import { describeJob, PAY_ITEMS, payFor, standingOn, totalOf, wageOn } from "./job.js";
+import {
+	describeJob,
+	HOLIDAY_ITEMS,
+	PAY_ITEMS,
+	payFor,
+	standingOn,
+	totalOf,
+	wageOn,
+} from "./job.js";
 import { INSURANCE_ITEMS, percentNameOf, premiumsOf, unconfirmedPremiums } from "./jobInsurance.js";
-import { monthOf } from "./months.js";
+import { endOfMonths, monthOf } from "./months.js";
+import { joinedOn } from "./plan.js";
 import { rateOn } from "./rates.js";
 import { breakDueFor } from "./shift.js";
 import { weekOfWork, workByMonth } from "./workload.js";
@@ -33,9 +42,17 @@ function costOf(job, work, standing, monthsBilled, rates) {
 
 /** Pension and health are billed for a month only if the job already runs on its first day. */
 const costByMonth = (job, months, rates) =>
-	months.map(({ date, work }) =>
-		costOf(job, work, standingOn(job, date, rates), date.endsWith("-01") ? 1 : 0, rates),
-	);
+	months.map(({ date, work, isCalendarConfirmed }) => {
+		const cost = costOf(
+			job,
+			work,
+			standingOn(job, date, rates),
+			date.endsWith("-01") ? 1 : 0,
+			rates,
+		);
+		if (!isCalendarConfirmed) cost.estimated.push(...HOLIDAY_ITEMS);
+		return cost;
+	});
 
 /** Adds up `costs` of one person, for everyone hired. */
 function summarise(costs, headcount) {
@@ -54,7 +71,7 @@ function summarise(costs, headcount) {
 	};
 }
 
-/** An ordinary shift, week and month, as far as the job lasts that long. */
+/** An ordinary shift, week and month, with no public holiday, as far as the job lasts that long. */
 function usualCosts(job, standing, rates) {
 	const days = job.weekdays.length;
 	const week = weekOfWork(job.shift, days);
@@ -84,6 +101,7 @@ function cautionsOf(job, months, rates) {
 		},
 		job.shift.unpaid < breakDue && { kind: "breakTooShort", minutes: breakDue },
 		job.fiveOrMoreStaff && isOverLimit && { kind: "over52Hours" },
+		job.weekdays.length === 7 && !job.exempt.weeklyHoliday && { kind: "noDayOff" },
 	].filter(Boolean);
 }
 
@@ -94,11 +112,12 @@ function cautionsOf(job, months, rates) {
  *   `{ items, total, pay, perHour, work, estimated, exempt }`.
  * - `usualSpan`: the one to lead with
  * - `byMonth`: each calendar month's total
+ * - `holidayPay`: what public holidays add to the pay of the whole
  * - `percents`: the owner's rate for each insurance on the first day
  */
 export function estimateCost(plan, rates) {
 	const job = describeJob(plan);
-	const months = workByMonth(job);
+	const months = workByMonth(job, rates);
 	const costs = costByMonth(job, months, rates);
 	const whole = summarise(costs, job.headcount);
 	const hasOneShift = whole.work.shifts <= job.headcount;
@@ -110,22 +129,25 @@ export function estimateCost(plan, rates) {
 		byMonth: Object.fromEntries(
 			months.map(({ date }, index) => [monthOf(date), totalOf(costs[index].items) * job.headcount]),
 		),
+		holidayPay: sum(HOLIDAY_ITEMS.map((item) => whole.items[item])),
 		percents: Object.fromEntries(INSURANCE_ITEMS.map((item) => [item, percentOf(item)])),
 		lastDay: job.lastDay,
-		weekdays: job.weekdays,
 		cautions: cautionsOf(job, months, rates),
 	};
 }
 
-/**
- * What one person hired on `hiredOn` costs in each of `months` ("YYYY-MM"). She starts on that
- * day if the job was under way, and otherwise with it.
- */
-export function costOfHire(plan, hiredOn, months, rates) {
-	const isUnderWay =
-		plan.period !== "same_day" && hiredOn > plan.startDate && hiredOn <= (plan.endDate ?? hiredOn);
-	const job = describeJob(isUnderWay ? { ...plan, startDate: hiredOn } : plan);
-	const wanted = workByMonth(job).filter(({ date }) => months.includes(monthOf(date)));
+/** A long job with no end goes on until she leaves, so it lasts a year at least, and past `lastMonth`. */
+function endOfHire({ period, startDate, endDate }, leftOn, lastMonth) {
+	if (leftOn && leftOn >= startDate && leftOn <= (endDate ?? leftOn)) return leftOn;
+	if (endDate || period !== "long") return endDate;
+	return [endOfMonths(startDate, 12), endOfMonths(`${lastMonth}-01`, 1)].sort()[1];
+}
+
+/** What one person costs in each of `months` ("YYYY-MM", in order). `leftOn` is her last day, if known. */
+export function costOfHire(plan, { hiredOn, leftOn }, months, rates) {
+	const hers = joinedOn(plan, hiredOn);
+	const job = describeJob({ ...hers, endDate: endOfHire(hers, leftOn, months.at(-1)) });
+	const wanted = workByMonth(job, rates, months.at(-1)).filter(({ date }) => date >= months[0]);
 	return costByMonth(job, wanted, rates).map((cost, index) => ({
 		month: monthOf(wanted[index].date),
 		total: totalOf(cost.items),

@@ -42,6 +42,7 @@ test("a month is itemised, and multiplied by the headcount", () => {
 		night: 0,
 		overtime: 0,
 		holiday: 0,
+		paidHoliday: 0,
 		pension: 2 * 78_200,
 		health: 2 * 56_230,
 		longTermCare: 2 * 7810,
@@ -96,16 +97,48 @@ test("pension and health start with the first month that the job runs from its f
 });
 
 test("hours past 40 a week are overtime, unless they fall on a holiday", () => {
-	const sixDays = {
-		period: "short",
-		endDate: "2027-02-07",
-		weekdays: [1, 2, 3, 4, 5, 6],
-		endTime: "19:00",
-		fiveOrMoreStaff: true,
-	};
-	const premiums = ({ spans }) => [spans.whole.items.overtime, spans.whole.items.holiday];
-	assert.deepEqual(premiums(estimate(sixDays)), [48_000, 0]);
-	assert.deepEqual(premiums(estimate({ ...sixDays, holidayShifts: 1 })), [0, 48_000]);
+	const sixDays = { weekdays: [1, 2, 3, 4, 5, 6], endTime: "19:00", fiveOrMoreStaff: true };
+	function premiumsOfWeek(startDate) {
+		const { items } = estimate({ ...sixDays, startDate, endDate: addDays(startDate, 6) }).spans
+			.whole;
+		return [items.overtime, items.holiday];
+	}
+	assert.deepEqual(premiumsOfWeek("2027-03-08"), [48_000, 0]);
+	assert.deepEqual(premiumsOfWeek("2027-03-01"), [0, 48_000]);
+});
+
+test("public holidays are paid from five staff and 15 hours a week, and 1 May in every shop", () => {
+	const dayOff = 5 * 12_000;
+	function holidayPay(startDate, changes, rates) {
+		const week = { startDate, endDate: addDays(startDate, 6), fiveOrMoreStaff: true, ...changes };
+		const { items, estimated } = estimateCost(planOf(week), rates).spans.whole;
+		return [items.paidHoliday / dayOff, items.holiday / dayOff, estimated.includes("holiday")];
+	}
+	// 설날 is Saturday to Monday, and Tuesday stands in for its Sunday.
+	assert.deepEqual(holidayPay("2027-02-06"), [2, 1, false]);
+	assert.deepEqual(holidayPay("2027-02-06", { fiveOrMoreStaff: false }), [0, 0, false]);
+	assert.deepEqual(holidayPay("2027-02-06", { weekdays: [0, 1] }), [0, 0, false]);
+
+	assert.deepEqual(holidayPay("2027-05-01", { weekdays: [6, 1] }), [1, 0.5, false]);
+	const small = { weekdays: [6, 1, 3], fiveOrMoreStaff: false };
+	assert.deepEqual(holidayPay("2027-05-01", small), [1, 0, false]);
+	assert.deepEqual(holidayPay("2027-05-01", { period: "same_day" }), [0, 0, false]);
+	assert.deepEqual(holidayPay("2027-05-01", { ...small, specialty: "agency_rider" }), [
+		0,
+		0,
+		false,
+	]);
+
+	// A year with no list has only the fixed dates, until the operator gives one.
+	assert.deepEqual(holidayPay("2035-03-01"), [1, 0.5, true]);
+	const year = { from: "2035-01-01", value: ["03-01", "03-02"], confirmed: true, source: "test" };
+	const rates = changeRates({ publicHolidays: [year] });
+	assert.deepEqual(holidayPay("2035-03-01", {}, rates), [2, 1, false]);
+});
+
+test("a week with no day off, or past 52 hours, is pointed out", () => {
+	const { cautions } = estimate({ weekdays: WEEKDAYS, endTime: "19:00", fiveOrMoreStaff: true });
+	assert.deepEqual(cautions, [{ kind: "over52Hours" }, { kind: "noDayOff" }]);
 });
 
 test("an agency rider costs only the fee and employment insurance", () => {
@@ -134,7 +167,6 @@ test("impossible input names its field and cause", () => {
 	assert.match(problemsOf({ endTime: "10:00" }).endTime, /same time/);
 	assert.match(problemsOf({ weekdays: [] }).weekdays, /at least one/);
 	assert.match(problemsOf({ weekdays: [0], endDate: "2027-02-03" }).weekdays, /between the dates/);
-	assert.match(problemsOf({ period: "same_day", holidayShifts: 2 }).holidayShifts, /shifts \(1\)/);
 	assert.deepEqual(Object.keys(problemsOf({ startDate: "2027-02-30" })), ["startDate"]);
 	assert.throws(() => shiftPay({ ...USUAL, breakMinutes: 400 }), /breakMinutes/);
 });
@@ -153,12 +185,21 @@ test("a seeker's pay is the owner's, less her own premiums and any day labourer'
 	assert.deepEqual([oneDay.span, oneDay.net], ["shift", 200_000 - 2000 - 1350 - 130]);
 });
 
-test("a hire costs nothing before she starts, and a budget is passed only above its figure", () => {
-	const costs = costOfHire(planOf(), "2027-03-29", ["2027-02", "2027-03"]);
-	assert.deepEqual(
-		costs.map(({ month, total }) => [month, total]),
-		[["2027-03", 180_000 + 2250 + 1540 + 15_000]],
-	);
+test("a seeker who joins a job under way is shown only the days that are left", () => {
+	const pay = expectedPay(planOf({ endDate: "2027-03-12" }), "2027-03-11");
+	assert.deepEqual([pay.span, pay.gross], ["whole", 2 * 60_000]);
+});
+
+test("a hire costs from her first day, and with no end date until she leaves", () => {
+	const costs = (months, leftOn) =>
+		costOfHire(planOf(), { hiredOn: "2027-03-29", leftOn }, months).map(({ total }) => total);
+	assert.deepEqual(costs(["2027-02", "2027-03"]), [180_000 + 2250 + 1540 + 15_000]);
+	assert.equal(costs(["2029-06"]).length, 1);
+	// One who leaves within the year earns no severance.
+	assert.deepEqual(costs(["2027-03", "2027-04"], "2027-03-31"), [180_000 + 2250 + 1540]);
+});
+
+test("a budget is passed only above its figure", () => {
 	const budget = { monthlyBudget: 100, planned: { "2027-02": 60, "2027-03": 61 } };
 	assert.deepEqual(firstMonthOverBudget({ "2027-02": 40, "2027-03": 40 }, budget), {
 		month: "2027-03",
@@ -190,7 +231,6 @@ const plans = fc
 		breakMinutes: fc.option(fc.nat(120)),
 		hourlyWage: fc.integer({ min: 9000, max: 60_000 }),
 		headcount: fc.integer({ min: 1, max: 5 }),
-		holidayShifts: fc.nat(2),
 		fiveOrMoreStaff: fc.boolean(),
 	})
 	.map(({ startsIn, lasts, ...plan }) => {

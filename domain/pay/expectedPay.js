@@ -1,6 +1,7 @@
 import { levy, mapValues, sum } from "./arithmetic.js";
-import { describeJob, payFor, standingOn, totalOf } from "./job.js";
+import { describeJob, HOLIDAY_ITEMS, payFor, standingOn, totalOf } from "./job.js";
 import { premiumsOf, unconfirmedPremiums } from "./jobInsurance.js";
+import { joinedOn } from "./plan.js";
 import { rateOn } from "./rates.js";
 import { dayLabourTax } from "./tax.js";
 import { workByMonth } from "./workload.js";
@@ -14,16 +15,17 @@ function taxOn(job, { date, work, pay }, rates) {
 }
 
 /**
- * What one worker can expect from a plan, by the same sums as its cost: for a `span` of a "month",
- * or of the "whole" job or its one "shift" if it is shorter. `deductions.tax` is null if unknown.
+ * What a worker taken on `today` can expect from a plan, by the same sums as its cost: for a `span`
+ * of an ordinary "month", or of the "whole" job or its one "shift" if less is left.
+ * `deductions.tax` is null if unknown.
  */
 export function expectedPay(plan, today, rates) {
-	const job = describeJob(plan);
+	const job = describeJob(joinedOn(plan, today));
 	const periods = job.lastsAMonth
-		? [{ date: today > job.startDate ? today : job.startDate, work: job.month }]
-		: workByMonth(job);
+		? [{ date: job.startDate, work: job.month, isCalendarConfirmed: true }]
+		: workByMonth(job, rates);
 
-	const slips = periods.map(({ date, work }) => {
+	const slips = periods.map(({ date, work, isCalendarConfirmed }) => {
 		const standing = standingOn(job, date, rates);
 		const items = payFor(job, work, standing.wage);
 		const pay = totalOf(items);
@@ -36,6 +38,7 @@ export function expectedPay(plan, today, rates) {
 			estimated: [
 				...unconfirmedPremiums("worker", job, standing, premiums, rates),
 				...(isTaxUnsure ? ["tax"] : []),
+				...(isCalendarConfirmed ? [] : HOLIDAY_ITEMS),
 			],
 		};
 	});
@@ -45,7 +48,7 @@ export function expectedPay(plan, today, rates) {
 			first === null ? null : sum(slips.map((slip) => slip[part][key])),
 		);
 	const [items, deductions, work] = [add("items"), add("deductions"), add("work")];
-	const shortSpan = work.shifts > 1 ? "whole" : "shift";
+	const shortSpan = work.shifts === 1 ? "shift" : "whole";
 	return {
 		span: job.lastsAMonth ? "month" : shortSpan,
 		items,
@@ -55,5 +58,7 @@ export function expectedPay(plan, today, rates) {
 		net: totalOf(items) - totalOf(deductions),
 		estimated: [...new Set(slips.flatMap((slip) => slip.estimated))],
 		isRider: job.isRider,
+		hasPublicHolidays: !job.exempt.paidHoliday,
+		lastDay: job.lastDay,
 	};
 }

@@ -5,7 +5,7 @@ export * from "./expectedPay.js";
 export * from "./insurance.js";
 export * from "./market.js";
 export { addMonths, monthOf } from "./months.js";
-export { planSchema, postFieldsOf, workingWeekdays } from "./plan.js";
+export { joinedOn, planSchema, postFieldsOf, workingWeekdays } from "./plan.js";
 export * from "./rates.js";
 export * from "./rateTable.js";
 export { leastBreakMinutes, shiftPay } from "./shift.js";

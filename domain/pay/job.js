@@ -10,14 +10,29 @@ import { contractedMinutes, monthOfWork } from "./workload.js";
 
 const SIXTY_HOURS = 60 * 60;
 
-export const PAY_ITEMS = ["base", "weeklyHoliday", "night", "overtime", "holiday"];
+export const HOLIDAY_ITEMS = ["holiday", "paidHoliday"];
+
+export const PAY_ITEMS = ["base", "weeklyHoliday", "night", "overtime", ...HOLIDAY_ITEMS];
+
+/** Why each part of pay does not apply to a job, or false if it does. */
+function payExemptions({ isRider, fiveOrMoreStaff, lastsAWeek, weeklyMinutes }) {
+	const rider = isRider && "rider";
+	const premium = rider || (!fiveOrMoreStaff && "underFiveStaff");
+	const fewHours = weeklyMinutes < FIFTEEN_HOURS && "under15Hours";
+	return {
+		weeklyHoliday: rider || (!lastsAWeek && "underAWeek") || fewHours,
+		night: premium,
+		overtime: premium,
+		holiday: premium,
+		paidHoliday: rider || ((premium || fewHours) && "noPublicHolidays"),
+	};
+}
 
 /** The facts of a plan that every sum starts from. */
 export function describeJob(plan) {
 	const [shift, weekdays, lastDay] = [splitShift(plan), workingWeekdays(plan), lastDayOf(plan)];
-	const holidayShifts = plan.holidayShifts ?? 0;
 	const lasts = (months) => lastDay >= endOfMonths(plan.startDate, months);
-	return {
+	const job = {
 		startDate: plan.startDate,
 		hourlyWage: plan.hourlyWage,
 		headcount: plan.headcount,
@@ -25,15 +40,16 @@ export function describeJob(plan) {
 		shift,
 		weekdays,
 		lastDay,
-		holidayShifts,
-		month: monthOfWork(shift, weekdays.length, holidayShifts),
+		month: monthOfWork(shift, weekdays.length),
 		weeklyMinutes: contractedMinutes(shift, weekdays.length),
 		isRider: plan.specialty === "agency_rider",
+		isOneDay: lastDay === plan.startDate,
 		lastsAWeek: daysBetween(plan.startDate, lastDay) >= 6,
 		lastsAMonth: lasts(1),
 		lastsThreeMonths: lasts(3),
 		lastsAYear: lasts(12),
 	};
+	return Object.assign(job, { exempt: payExemptions(job) });
 }
 
 /** An employee's wage rises with the minimum wage. */
@@ -42,24 +58,8 @@ export const wageOn = (job, date, rates) =>
 		? job.hourlyWage
 		: Math.max(job.hourlyWage, rateOn("minimumHourlyWage", date, rates).value);
 
-/** Why each part of pay does not apply to a job, or false if it does. */
-function payExemptions(job) {
-	const rider = job.isRider && "rider";
-	const premium = rider || (!job.fiveOrMoreStaff && "underFiveStaff");
-	return {
-		weeklyHoliday:
-			rider ||
-			(!job.lastsAWeek && "underAWeek") ||
-			(job.weeklyMinutes < FIFTEEN_HOURS && "under15Hours"),
-		night: premium,
-		overtime: premium,
-		holiday: premium,
-	};
-}
-
 /** The PAY_ITEMS of some work, in won. */
-export function payFor(job, work, wage) {
-	const exempt = payExemptions(job);
+export function payFor({ exempt }, work, wage) {
 	const premium = (item) => (exempt[item] ? 0 : premiumFor(work[item], wage));
 	return {
 		base: wageFor(work.paid, wage),
@@ -67,6 +67,7 @@ export function payFor(job, work, wage) {
 		night: premium("night"),
 		overtime: premium("overtime"),
 		holiday: premium("holiday"),
+		paidHoliday: wageFor(work.paidHoliday, wage),
 	};
 }
 
@@ -90,7 +91,8 @@ export function standingOn(job, date, rates) {
 	const rider = job.isRider && "rider";
 	const brief = rider || (!job.lastsAMonth && "underAMonth");
 	const fewHours = weeksToMonth(job.weeklyMinutes) < SIXTY_HOURS && "under60Hours";
-	const exempt = Object.assign(payExemptions(job), {
+	const exempt = {
+		...job.exempt,
 		pension: brief || (monthlyPay < rate("pensionPayThreshold") && fewHours),
 		health: brief || fewHours,
 		longTermCare: brief || fewHours,
@@ -100,6 +102,6 @@ export function standingOn(job, date, rates) {
 			rider ||
 			(!job.lastsAYear && "underAYear") ||
 			(job.weeklyMinutes < FIFTEEN_HOURS && "under15Hours"),
-	});
+	};
 	return { date, wage, monthlyPay, exempt };
 }

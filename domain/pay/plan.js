@@ -6,7 +6,6 @@ import { CATEGORIES, SPECIALTIES } from "../trade/catalogue.js";
 import { addDays } from "../time.js";
 import { endOfMonths } from "./months.js";
 import { shiftFields, shiftProblem } from "./shift.js";
-import { countShifts } from "./workload.js";
 
 const MOST_MONTHS_COSTED = 60;
 
@@ -25,6 +24,13 @@ export function workingWeekdays(plan) {
 	return isChosen ? covered.filter((day) => plan.weekdays.includes(day)) : covered;
 }
 
+/** A plan for someone taken on on `date`: she starts then if it is under way, and otherwise with it. */
+export function joinedOn(plan, date) {
+	const isUnderWay =
+		plan.period !== "same_day" && date > plan.startDate && date <= (plan.endDate ?? date);
+	return isUnderWay ? { ...plan, startDate: date } : plan;
+}
+
 function datesProblem(plan) {
 	if (plan.period !== "same_day" && plan.endDate && plan.endDate < plan.startDate)
 		return problem(
@@ -32,29 +38,18 @@ function datesProblem(plan) {
 			"The end date is before the start date.",
 			"endDate",
 		);
-	const weekdays = workingWeekdays(plan);
-	if (weekdays.length === 0) {
-		return plan.weekdays.length === 0
-			? problem(
-					"일하는 요일을 하나 이상 골라 주세요.",
-					"Choose at least one working day.",
-					"weekdays",
-				)
-			: problem(
-					"고른 요일이 근무 기간 안에 하루도 없어요.",
-					"None of these days falls between the dates.",
-					"weekdays",
-				);
-	}
-	const [lastDay, monthEnd] = [lastDayOf(plan), endOfMonths(plan.startDate, 1)];
-	const shifts = countShifts(plan.startDate, lastDay < monthEnd ? lastDay : monthEnd, weekdays);
-	if (plan.holidayShifts > shifts) {
-		return problem(
-			`근무 횟수(${shifts}회)보다 많을 수 없어요.`,
-			`That is more than the number of shifts (${shifts}).`,
-			"holidayShifts",
-		);
-	}
+	if (workingWeekdays(plan).length > 0) return undefined;
+	return plan.weekdays.length === 0
+		? problem(
+				"일하는 요일을 하나 이상 골라 주세요.",
+				"Choose at least one working day.",
+				"weekdays",
+			)
+		: problem(
+				"고른 요일이 근무 기간 안에 하루도 없어요.",
+				"None of these days falls between the dates.",
+				"weekdays",
+			);
 }
 
 /** What a hire's cost depends on. A post, with its shop's `fiveOrMoreStaff`, is such a plan. */
@@ -68,8 +63,6 @@ export const planSchema = z
 		weekdays: optional(weekdaySet()),
 		...shiftFields,
 		headcount: wholeNumber(1, 100).default(1),
-		/** How many shifts a month fall on a holiday. */
-		holidayShifts: optional(wholeNumber(0, 31)),
 	})
 	.superRefine(
 		(plan, context) => {
@@ -80,6 +73,6 @@ export const planSchema = z
 	);
 
 /** The fields of a post that a plan fills in. */
-export function postFieldsOf({ breakStart, fiveOrMoreStaff, holidayShifts, ...fields }) {
+export function postFieldsOf({ breakStart, fiveOrMoreStaff, ...fields }) {
 	return fields.period === "same_day" ? { ...fields, endDate: null, weekdays: null } : fields;
 }

@@ -7,12 +7,29 @@ const carriedFrom = (from, entries) => [
 	unconfirmed(from, entries.at(-1).value, "직전 값 적용"),
 ];
 
+const holidaysOf = (year, dates) =>
+	confirmed(`${year}-01-01`, dates.split(/\s+/), `${year}년 월력요항, 관공서의 공휴일에 관한 규정`);
+
 /** Each rate is a list of values in date order; one holds from its date until the next. */
 export const RATES = {
 	minimumHourlyWage: [
 		confirmed("2025-01-01", 10_030, "고용노동부 2025년 최저임금 고시"),
 		confirmed("2026-01-01", 10_320, "고용노동부 2026년 최저임금 고시"),
 		confirmed("2027-01-01", 10_700, "고용노동부고시 제2026-60호"),
+	],
+
+	/** Unlike the rest, an entry holds for its own year only. */
+	publicHolidays: [
+		holidaysOf(
+			2026,
+			`01-01 02-16 02-17 02-18 03-01 03-02 05-01 05-05 05-24 05-25 06-03 06-06
+			07-17 08-15 08-17 09-24 09-25 09-26 10-03 10-05 10-09 12-25`,
+		),
+		holidaysOf(
+			2027,
+			`01-01 02-06 02-07 02-08 02-09 03-01 05-01 05-03 05-05 05-13 06-06 07-17
+			07-19 08-15 08-16 09-14 09-15 09-16 10-03 10-04 10-09 10-11 12-25 12-27`,
+		),
 	],
 
 	pensionPercent: [4.75, 5, 5.25, 5.5, 5.75, 6, 6.25, 6.5].map((percent, years) =>

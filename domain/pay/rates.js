@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { problem } from "../input/check.js";
 import { calendarDate, requiredText } from "../input/fields.js";
+import { isRealDate } from "../time.js";
 import { RATES } from "./rateTable.js";
 
 /** The entry of a rate that holds on a date. Dates before the table take its first entry. */
@@ -17,7 +18,20 @@ const firstOfMonth = calendarDate.refine(
 	problem("그 달의 1일이어야 해요.", "Must be the first day of a month."),
 );
 
+const firstOfYear = calendarDate.refine(
+	(date) => date.endsWith("-01-01"),
+	problem("그 해의 1월 1일이어야 해요.", "Must be the first day of a year."),
+);
+
+const dayOfYear = z
+	.string()
+	.refine(
+		(day) => isRealDate(`2000-${day}`),
+		problem("날짜를 05-05처럼 적어 주세요.", "Write a day such as 05-05."),
+	);
+
 function valueOf(name) {
+	if (name === "publicHolidays") return z.array(dayOfYear);
 	if (name.endsWith("Percent")) return z.number().min(0).max(100).multipleOf(0.0001);
 	return name === "minimumHourlyWage" ? z.int().min(1).max(1e6) : z.int().min(0).max(1e9);
 }
@@ -26,7 +40,7 @@ const entriesOf = (name) =>
 	z
 		.array(
 			z.object({
-				from: firstOfMonth,
+				from: name === "publicHolidays" ? firstOfYear : firstOfMonth,
 				value: valueOf(name),
 				confirmed: z.boolean(),
 				source: requiredText(200),

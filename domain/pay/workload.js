@@ -1,20 +1,13 @@
 // One person's work in minutes, before any wage or rate applies:
-// `{ shifts, paid, unpaid, night, overtime, holiday, weeklyHoliday }`.
+// `{ shifts, paid, unpaid, night, overtime, holiday, paidHoliday, weeklyHoliday }`.
 import { daysBetween, weekdayOf } from "../time.js";
 import { mapValues, weeksToMonth } from "./arithmetic.js";
+import { paidHolidaysIn } from "./holidays.js";
 import { addMonths, monthOf } from "./months.js";
 import { holidayMinutes } from "./shift.js";
 import { weeklyHolidayMinutes } from "./weeklyHoliday.js";
 
 const STANDARD_WEEK_MINUTES = 40 * 60;
-
-export function countShifts(firstDay, lastDay, weekdays) {
-	const [days, first] = [daysBetween(firstDay, lastDay) + 1, weekdayOf(firstDay)];
-	return weekdays.reduce(
-		(count, day) => count + Math.ceil((days - ((day - first + 7) % 7)) / 7),
-		0,
-	);
-}
 
 /** Hours past 8 a day are overtime, so they are not contracted hours (소정근로시간). */
 export const contractedMinutes = (shift, shifts) => (shift.paid - shift.overtime) * shifts;
@@ -31,43 +24,39 @@ export const weekOfWork = (shift, shifts) => ({
 	night: shift.night * shifts,
 	overtime: overtimeIn(shift, shifts),
 	holiday: 0,
+	paidHoliday: 0,
 	weeklyHoliday: weeklyHolidayMinutes(contractedMinutes(shift, shifts), shifts),
 });
 
-/** An average month of such weeks, with `holidayShifts` of its shifts on holidays. */
-export function monthOfWork(shift, shiftsAWeek, holidayShifts) {
+/** An average month of such weeks. The official one of a 40-hour week is 174 + 35 = 209 hours. */
+export function monthOfWork(shift, shiftsAWeek) {
 	const week = weekOfWork(shift, shiftsAWeek);
 	const month = mapValues(week, weeksToMonth);
+	if (week.paid !== STANDARD_WEEK_MINUTES || shiftsAWeek !== 5) return month;
 	const toWholeHours = (minutes) => Math.round(minutes / 60) * 60;
-	// Holiday hours earn no overtime premium on top.
-	const displaced = week.overtime - overtimeIn(shift, shiftsAWeek - 1);
-	const holidays = Math.min(holidayShifts, month.shifts);
 	return {
 		...month,
-		// The official month of a 40-hour week is 174 + 35 = 209 hours.
-		...(week.paid === STANDARD_WEEK_MINUTES &&
-			shiftsAWeek === 5 && {
-				paid: toWholeHours(month.paid),
-				weeklyHoliday: toWholeHours(month.weeklyHoliday),
-			}),
-		overtime: Math.max(0, month.overtime - displaced * holidays),
-		holiday: holidayMinutes(shift) * holidays,
+		paid: toWholeHours(month.paid),
+		weeklyHoliday: toWholeHours(month.weeklyHoliday),
 	};
 }
 
 /**
- * The work of each calendar month from `startDate` to `lastDay`, as `{ date, work }`, where `date`
- * is its first day within the job. A shift belongs to the day on which it starts. Weeks run from
- * the first day, and only a whole one earns its holiday.
+ * The work of each calendar month of a job, as `{ date, work, isCalendarConfirmed }`, where `date`
+ * is its first day within the job. A shift belongs to the day on which it starts, and is worked on
+ * holidays too. Weeks run from the first day, and only a whole one earns its weekly holiday.
  */
-export function workByMonth({ startDate, lastDay, weekdays, shift, holidayShifts }) {
+export function workByMonth(job, rates, lastMonth = monthOf(job.lastDay)) {
+	const { startDate, lastDay, weekdays, shift } = job;
 	const week = weekOfWork(shift, weekdays.length);
 	const [days, firstWeekday] = [daysBetween(startDate, lastDay) + 1, weekdayOf(startDate)];
 	const months = [];
-	let [day, ordinaryThisWeek, holidaysTaken] = [0, 0, 0];
+	let [day, ordinaryThisWeek] = [0, 0];
 
-	for (let date = startDate; day < days;) {
+	for (let date = startDate; day < days && monthOf(date) <= lastMonth;) {
 		const nextDate = `${addMonths(monthOf(date), 1)}-01`;
+		const holidays = paidHolidaysIn(monthOf(date), job, rates);
+		const toDayOfMonth = Number(date.slice(8)) - day;
 		const work = mapValues(week, () => 0);
 		for (const end = Math.min(days, daysBetween(startDate, nextDate)); day < end; day++) {
 			if (day % 7 === 0) ordinaryThisWeek = 0;
@@ -77,17 +66,17 @@ export function workByMonth({ startDate, lastDay, weekdays, shift, holidayShifts
 			work.paid += shift.paid;
 			work.unpaid += shift.unpaid;
 			work.night += shift.night;
-			const monthsBegun = Math.floor((day * 12) / 365) + 1;
-			if (holidaysTaken < holidayShifts * monthsBegun) {
-				holidaysTaken++;
+			if (holidays.days.includes(day + toDayOfMonth)) {
+				// Holiday hours earn no overtime premium on top.
 				work.holiday += holidayMinutes(shift);
+				work.paidHoliday += contractedMinutes(shift, 1);
 			} else {
 				work.overtime +=
 					overtimeIn(shift, ordinaryThisWeek + 1) - overtimeIn(shift, ordinaryThisWeek);
 				ordinaryThisWeek++;
 			}
 		}
-		months.push({ date, work });
+		months.push({ date, work, isCalendarConfirmed: holidays.confirmed });
 		date = nextDate;
 	}
 	return months;

@@ -1,4 +1,11 @@
-import { budgetRecord, monthOf, workingWeekdays } from "@local-part-time-job/domain";
+import {
+	budgetRecord,
+	groupDigits,
+	lastDaySchema,
+	monthOf,
+	workingWeekdays,
+} from "@local-part-time-job/domain";
+import { useRoute } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import {
@@ -8,15 +15,16 @@ import {
 	fetchGoingRate,
 	fetchReach,
 	fetchReport,
+	setLastDay,
 } from "../services/hiringService";
 import { useAction } from "./useAction";
 import { useSchemaForm } from "./useSchemaForm";
 import { useMyShops } from "./useShops";
 
 /** The owner's `shops` and the `shop` that a tool is working on, which is undefined if she has none. */
-export function useChosenShop(firstId) {
+export function useChosenShop() {
 	const query = useMyShops();
-	const [id, choose] = useState(firstId);
+	const [id, choose] = useState(useRoute().params?.shopId);
 	const shops = query.data ?? [];
 	return { query, shops, shop: shops.find((shop) => shop.id === id) ?? shops[0], choose };
 }
@@ -39,16 +47,28 @@ export function useReach(shop, plan, radiusKm) {
 export function useBudget(shop, startDate, exceptPostId) {
 	const query = { month: monthOf(startDate), exceptPostId };
 	return useQuery({
-		queryKey: ["budget", shop.id, query],
+		queryKey: ["budget", shop?.id, query],
 		queryFn: () => fetchBudget(shop.id, query),
+		enabled: Boolean(shop),
 	});
 }
 
 export const useBudgetForm = (shopId, { monthlyBudget, advertPrice }, onDone) =>
 	useSchemaForm({
 		schema: budgetRecord.create,
-		defaultValues: { monthlyBudget, advertPrice },
+		defaultValues: {
+			monthlyBudget: monthlyBudget && groupDigits(monthlyBudget),
+			advertPrice: advertPrice && groupDigits(advertPrice),
+		},
 		save: (changes) => changeBudget(shopId, changes),
+		onDone,
+	});
+
+export const useLastDayForm = (hire, onDone) =>
+	useSchemaForm({
+		schema: lastDaySchema,
+		defaultValues: { leftOn: hire.leftOn },
+		save: (fields) => setLastDay(hire, fields),
 		onDone,
 	});
 

@@ -1,4 +1,11 @@
-import { postRecord, repeatPost, tryCheck, VENUES, wageFloor } from "@local-part-time-job/domain";
+import {
+	postRecord,
+	repeatPost,
+	touchesNight,
+	tryCheck,
+	VENUES,
+	wageFloor,
+} from "@local-part-time-job/domain";
 import i18n from "../src/locales/i18n";
 import { today } from "../utils/format";
 import { formatTrade } from "../utils/postText";
@@ -48,7 +55,7 @@ function startOf({ id, shopId, plan }, { shops, source, rates }) {
 	if (!planned) return { values: blank, step: "template" };
 	const values = { ...blank, ...planned };
 	const title = values.title || i18n.t("posts.editor.planTitle", { trade: formatTrade(values) });
-	return { values: { ...values, title }, step: "job" };
+	return { values: { ...values, title, adultsOnly: touchesNight(values) }, step: "pay" };
 }
 
 /**

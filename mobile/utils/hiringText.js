@@ -1,9 +1,9 @@
-import { groupDigits } from "@local-part-time-job/domain";
+import { formatKorean, groupDigits, koreanInstant } from "@local-part-time-job/domain";
 import i18n from "../src/locales/i18n";
 import { formatWon } from "./format";
 
 export const formatMonth = (month) =>
-	i18n.t("hiring.month", { year: month.slice(0, 4), month: Number(month.slice(5)) });
+	formatKorean(koreanInstant(`${month}-01`), i18n.t("hiring.month"));
 
 /** 450 minutes are "7.5 h". */
 export const formatWorkHours = (minutes) =>
@@ -24,9 +24,14 @@ export const formatReach = (people) =>
 export const formatEstimate = (amount, isEstimate) =>
 	isEstimate ? i18n.t("hiring.about", { amount: formatWon(amount) }) : formatWon(amount);
 
-/** Short enough for a narrow column: Korean counts in 만, English in thousands. */
-export function formatRoughly(amount) {
-	const thousands = Math.round(amount / 1000);
-	const figure = groupDigits(i18n.language === "ko" ? thousands / 10 : thousands);
+export const formatTotal = (span) => formatEstimate(span.total, span.estimated.length > 0);
+
+export const formatPerHour = (span) => formatEstimate(span.perHour, span.estimated.length > 0);
+
+/** A span's total for a narrow column: from a million, Korean counts in 만 and English in millions. */
+export function formatRoughly(span) {
+	if (span.total < 1_000_000) return formatTotal(span);
+	const manwon = Math.round(span.total / 10_000);
+	const figure = i18n.language === "ko" ? groupDigits(manwon) : (manwon / 100).toFixed(2);
 	return i18n.t("hiring.roughly", { figure });
 }

@@ -1,11 +1,20 @@
+import { parseWon } from "@local-part-time-job/domain";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useBudgetForm } from "../../hooks/useHiring";
+import { formatWon } from "../../utils/format";
 import { TextField } from "../form";
 import SaveDialog from "./SaveDialog";
 
 export default function BudgetDialog({ shopId, budget, onClose }) {
 	const { t } = useTranslation();
 	const form = useBudgetForm(shopId, budget, onClose);
+	const typed = useWatch({ control: form.control });
+	// Echoed, since an owner who types 400 may mean 400만.
+	function hintOf(name) {
+		const amount = parseWon(typed[name] ?? "");
+		return amount ? `= ${formatWon(amount)}` : t(`hiring.budget.${name}Hint`);
+	}
 	return (
 		<SaveDialog title={t("hiring.budget.edit")} form={form} onClose={onClose}>
 			{["monthlyBudget", "advertPrice"].map((name) => (
@@ -14,7 +23,7 @@ export default function BudgetDialog({ shopId, budget, onClose }) {
 					form={form}
 					name={name}
 					label={t(`hiring.budget.${name}`)}
-					hint={t(`hiring.budget.${name}Hint`)}
+					hint={hintOf(name)}
 					inputMode="numeric"
 					optional
 				/>

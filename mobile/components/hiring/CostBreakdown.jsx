@@ -11,7 +11,7 @@ const HUES = { base: "amber", allowances: "green", insurance: "sky", severance: 
 
 function CostRing({ span: { items, total } }) {
 	const { t } = useTranslation();
-	const { size } = useTheme();
+	const { size, space } = useTheme();
 	const slices = Object.entries(COST_GROUPS)
 		.map(([group, names]) => ({
 			group,
@@ -20,7 +20,7 @@ function CostRing({ span: { items, total } }) {
 		}))
 		.filter(({ share }) => share > 0);
 	return (
-		<Stack row wrap gap="xl" justify="center">
+		<Stack row wrap gap="xl" justify="center" style={{ marginBottom: space.sm }}>
 			<Ring slices={slices} size={size.textArea} />
 			<Stack gap="sm" align="flex-start">
 				{slices.map(({ group, hue, share }) => (
@@ -35,17 +35,31 @@ function CostRing({ span: { items, total } }) {
 	);
 }
 
-/** One span of an estimate as a chart and its items. `percents` are the insurance rates. */
-export default function CostBreakdown({ span, percents }) {
+/** The span on show of a `cost`, as a chart and its items. */
+export default function CostBreakdown({ cost: { span, spanName, estimate } }) {
 	const { t } = useTranslation();
 	const { items, exempt, estimated, work } = span;
 	const why = (item) =>
 		exempt[item]
 			? t(`hiring.exempt.${exempt[item]}`)
-			: t(`hiring.why.${item}`, { percent: percents[item], hours: formatWorkHours(work.paid) });
+			: t(`hiring.why.${item}`, {
+					percent: estimate.percents[item],
+					hours: formatWorkHours(work.paid),
+				});
+	const notes = [
+		spanName !== "whole" &&
+			estimate.holidayPay > 0 &&
+			t("hiring.cost.holidays", { amount: formatWon(estimate.holidayPay) }),
+		estimated.length > 0 && t("hiring.cost.estimated"),
+		t("hiring.cost.leavesOut"),
+	];
 
 	return (
-		<Panel title={t("hiring.cost.items")} icon="pie-chart" gap="xxs">
+		<Panel
+			title={t("hiring.cost.items", { span: t(`hiring.span.${spanName}`) })}
+			icon="pie-chart"
+			gap="xxs"
+		>
 			<CostRing span={span} />
 			{Object.entries(COST_GROUPS).map(([group, names]) => (
 				<Fragment key={group}>
@@ -74,8 +88,7 @@ export default function CostBreakdown({ span, percents }) {
 				</Fragment>
 			))}
 			<Text variant="caption" tone="muted">
-				{estimated.length > 0 && `${t("hiring.cost.estimated")} `}
-				{t("hiring.cost.leavesOut")}
+				{notes.filter(Boolean).join(" ")}
 			</Text>
 		</Panel>
 	);

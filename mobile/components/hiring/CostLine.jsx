@@ -21,12 +21,12 @@ export default function CostLine({ label, value, why, hue, muted }) {
 					size="xs"
 					hue={muted ? undefined : hue}
 				/>
-				<Text tone={tone} grow>
-					{label}
-				</Text>
-				<Text variant="label" tone={tone}>
-					{value}
-				</Text>
+				<Stack row wrap grow gap="sm" style={{ rowGap: 0 }}>
+					<Text tone={tone}>{label}</Text>
+					<Text variant="label" tone={tone} style={{ flexGrow: 1, textAlign: "right" }}>
+						{value}
+					</Text>
+				</Stack>
 				<Icon name={isOpen ? "chevron-up" : "chevron-down"} size="sm" />
 			</Stack>
 			{isOpen && (

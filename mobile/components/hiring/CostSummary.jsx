@@ -1,66 +1,46 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatDate, formatWon } from "../../utils/format";
-import { formatEstimate, formatWorkHours } from "../../utils/hiringText";
+import { formatPerHour, formatTotal, formatWorkHours } from "../../utils/hiringText";
 import { optionsOf } from "../../utils/options";
-import { Banner, HeroFigure, Pills } from "../ui";
-import CostBreakdown from "./CostBreakdown";
+import { HeroFigure, Pills } from "../ui";
 
-const CAUTION_HUES = { belowMinimum: "rose", breakTooShort: "rose", over52Hours: "rose" };
+const CELLS = {
+	pay: (span) => formatWon(span.pay),
+	perHour: formatPerHour,
+	hours: (span) => formatWorkHours(span.work.paid),
+};
 
-/** A plan's cost over the span that the owner picks. `children` sit between it and its items. */
-export default function CostSummary({ plan, estimate, problems, children }) {
+/** A plan's cost over the span picked. With no estimate it keeps its height, so fields stay put. */
+export default function CostSummary({ cost: { plan, estimate, span, spanName, spanNames, pick } }) {
 	const { t } = useTranslation();
-	const [picked, pick] = useState();
-	const name = estimate?.spans[picked] ? picked : estimate?.usualSpan;
-	const span = estimate?.spans[name];
-
-	// The children hold the fields being typed in, so they stay mounted while there is no estimate.
+	function note() {
+		if (!span) return t("hiring.cost.cannot");
+		if (spanName === "whole") return t("hiring.cost.until", { date: formatDate(estimate.lastDay) });
+		return estimate.holidayPay > 0 ? t("hiring.cost.ordinary") : t("hiring.cost.includes");
+	}
 	return (
 		<>
-			{span ? (
-				<>
-					{estimate.spans.shift && (
-						<Pills
-							label={t("hiring.cost.span")}
-							options={optionsOf("hiring.span", Object.keys(estimate.spans))}
-							value={name}
-							onChange={pick}
-						/>
-					)}
-					<HeroFigure
-						label={t(`hiring.cost.of.${name}`, { people: plan.headcount })}
-						value={formatEstimate(span.total, span.estimated.length > 0)}
-						note={
-							name === "whole" && t("hiring.cost.until", { date: formatDate(estimate.lastDay) })
-						}
-						cells={[
-							{ label: t("hiring.cost.pay"), value: formatWon(span.pay) },
-							{ label: t("hiring.cost.perHour"), value: formatWon(span.perHour) },
-							{ label: t("hiring.cost.hours"), value: formatWorkHours(span.work.paid) },
-						]}
-					/>
-					{estimate.cautions.map(({ kind, date, wage, minutes }) => (
-						<Banner
-							key={kind}
-							hue={CAUTION_HUES[kind]}
-							message={t(`hiring.caution.${kind}`, {
-								date: date && formatDate(date),
-								wage: wage && formatWon(wage),
-								minutes,
-							})}
-						/>
-					))}
-				</>
-			) : (
-				<HeroFigure
-					label={t("hiring.cost.title")}
-					value="–"
-					note={t("hiring.cost.cannot", { problem: problems[0] })}
+			{spanNames.length > 1 && (
+				<Pills
+					label={t("hiring.cost.span")}
+					options={optionsOf("hiring.span", spanNames)}
+					value={spanName}
+					onChange={pick}
 				/>
 			)}
-			{children}
-			{span && <CostBreakdown span={span} percents={estimate.percents} />}
+			<HeroFigure
+				label={
+					span
+						? t(`hiring.cost.of.${spanName}`, { people: plan.headcount })
+						: t("hiring.cost.title")
+				}
+				value={span ? formatTotal(span) : "–"}
+				note={note()}
+				cells={Object.entries(CELLS).map(([name, format]) => ({
+					label: t(`hiring.cost.${name}`),
+					value: span ? format(span) : "–",
+				}))}
+			/>
 		</>
 	);
 }

@@ -1,39 +1,56 @@
 import { expectedPay } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { useConfig } from "../../hooks/useConfig";
-import { formatWon, today } from "../../utils/format";
+import { makeStyles } from "../../src/styles/theming";
+import { formatDate, formatWon, today } from "../../utils/format";
 import { formatEstimate, formatWorkHours } from "../../utils/hiringText";
-import { LabelledValue, Panel, Text } from "../ui";
-
-const nonZero = (amounts) => Object.entries(amounts).filter(([, amount]) => amount > 0);
+import { LabelledValue, Panel, Stack, Text } from "../ui";
 
 /** What a post pays one worker, by the sums that its owner saw. */
 export default function ExpectedPay({ post }) {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const { rates } = useConfig();
 	const pay = expectedPay({ ...post, fiveOrMoreStaff: post.shop.fiveOrMoreStaff }, today(), rates);
+	const isEstimate = pay.estimated.length > 0;
+	const lines = (amounts) => (
+		<Stack gap="xxs" style={styles.parts}>
+			{Object.entries(amounts)
+				.filter(([, amount]) => amount > 0)
+				.map(([item, amount]) => (
+					<Stack key={item} row wrap justify="space-between" gap="xxs">
+						<Text variant="caption" tone="secondary">
+							{t(`hiring.item.${item}`)}
+						</Text>
+						<Text variant="caption" tone="secondary">
+							{formatEstimate(amount, pay.estimated.includes(item))}
+						</Text>
+					</Stack>
+				))}
+		</Stack>
+	);
 	const notes = [
+		pay.span === "whole" && t("hiring.pay.until", { date: formatDate(pay.lastDay) }),
 		t("hiring.pay.basis", { hours: formatWorkHours(pay.work.paid) }),
+		pay.span === "month" && pay.hasPublicHolidays && t("hiring.pay.holidays"),
 		pay.isRider && t("hiring.pay.rider"),
 		pay.deductions.tax === null && t("hiring.pay.noTax"),
-		pay.estimated.length > 0 && t("hiring.cost.estimated"),
+		isEstimate && t("hiring.cost.estimated"),
 	];
+
 	return (
 		<Panel title={t(`hiring.pay.title.${pay.span}`)} icon="wallet" gap="sm">
-			{nonZero(pay.items).map(([item, amount]) => (
-				<LabelledValue key={item} label={t(`hiring.item.${item}`)} value={formatWon(amount)} />
-			))}
-			{nonZero(pay.deductions).map(([item, amount]) => (
-				<LabelledValue
-					key={item}
-					label={t(`hiring.item.${item}`)}
-					value={`−${formatWon(amount)}`}
-				/>
-			))}
+			<LabelledValue label={t("hiring.cost.pay")} value={formatWon(pay.gross)} />
+			{lines(pay.items)}
+			<LabelledValue
+				label={t("hiring.pay.deductions")}
+				value={formatEstimate(pay.gross - pay.net, isEstimate)}
+			/>
+			{lines(pay.deductions)}
 			<LabelledValue
 				strong
 				label={t("hiring.pay.net")}
-				value={formatEstimate(pay.net, pay.estimated.length > 0)}
+				value={formatEstimate(pay.net, isEstimate)}
 			/>
 			<Text variant="caption" tone="muted">
 				{notes.filter(Boolean).join(" ")}
@@ -41,3 +58,7 @@ export default function ExpectedPay({ post }) {
 		</Panel>
 	);
 }
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+	parts: { paddingLeft: space.md, borderLeftWidth: size.hairline, borderLeftColor: colors.outline },
+}));

@@ -1,11 +1,11 @@
-import { GOING_RATE_NEEDS, RADII_KM, wageStanding } from "@local-part-time-job/domain";
+import { GOING_RATE_NEEDS, wageStanding } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useGoingRate } from "../../hooks/useHiring";
 import { makeStyles } from "../../src/styles/theming";
 import { formatWon } from "../../utils/format";
-import { QueryView } from "../shared";
-import { Button, Icon, LabelledValue, Panel, Stack, Text } from "../ui";
+import { QueryView, WiderRadiusButton } from "../shared";
+import { Icon, LabelledValue, Panel, Stack, Text } from "../ui";
 
 /** The middle half of nearby wages as a band, with its median, and a pointer at `wage`. */
 function WageScale({ rate: { p25, median, p75 }, wage }) {
@@ -30,20 +30,13 @@ function WageScale({ rate: { p25, median, p75 }, wage }) {
 export default function GoingRatePanel({ shop, plan, radiusKm, onWiden }) {
 	const { t } = useTranslation();
 	const query = useGoingRate(shop, plan.category, radiusKm);
-	const widerKm = RADII_KM.find((km) => km > radiusKm);
 
 	const tooFew = ({ count: found }) => (
 		<>
 			<Text tone="secondary">
 				{t("hiring.rate.tooFew", { found, km: radiusKm, ...GOING_RATE_NEEDS })}
 			</Text>
-			{widerKm && (
-				<Button
-					kind="quiet"
-					label={t("hiring.rate.widen", { km: widerKm })}
-					onPress={() => onWiden(widerKm)}
-				/>
-			)}
+			<WiderRadiusButton radiusKm={radiusKm} onChange={onWiden} />
 		</>
 	);
 	const quartiles = (rate) => (

@@ -18,7 +18,7 @@ export default function HiringTools({ shopId }) {
 	const navigation = useNavigation();
 	return (
 		<Panel title={t("hiring.tools.title")} icon="wallet">
-			<Stack row wrap gap="xs" align="flex-start" justify="center">
+			<Stack row wrap gap="xxs" align="flex-start" justify="center">
 				{Object.entries(TOOLS).map(([screen, look]) => (
 					<Tappable
 						key={screen}
@@ -37,6 +37,7 @@ export default function HiringTools({ shopId }) {
 	);
 }
 
-const useStyles = makeStyles(({ space }) => ({
-	tool: { flexGrow: 1, alignItems: "center", gap: space.xs },
+const useStyles = makeStyles(({ space, type }) => ({
+	// Five share a line until the text is too large for their longest word.
+	tool: { flex: 1, minWidth: 4.5 * type.tiny.fontSize, alignItems: "center", gap: space.xs },
 }));

@@ -12,47 +12,80 @@ import {
 } from "../form";
 import { Stack } from "../ui";
 
-/** The terms of a plan. `brief` keeps to those that the going rate and reach depend on. */
-export default function PlanFields({ form, brief }) {
+/** The plan as typed, and the props that each of its fields takes. */
+function usePlanFields(form) {
 	const { t } = useTranslation();
-	const { category, period, fiveOrMoreStaff } = useWatch({ control: form.control });
 	const field = (name) => ({ form, name, label: t(`hiring.plan.${name}`) });
-	const number = (name) => ({ ...field(name), inputMode: "numeric" });
-	const repeats = period !== "same_day";
+	return {
+		values: useWatch({ control: form.control }),
+		field,
+		number: (name) => ({ ...field(name), inputMode: "numeric" }),
+	};
+}
 
+function CategoryField({ form, ...props }) {
+	const onPick = () => form.setValue("specialty", null);
+	return <PickerField form={form} options={categoryOptions()} onPick={onPick} {...props} />;
+}
+
+/** What the going rate depends on. */
+export function WageFields({ form }) {
+	const { field, number } = usePlanFields(form);
 	return (
-		<Stack gap="lg">
+		<Stack row align="flex-start">
+			<CategoryField {...field("category")} grow />
+			<TextField {...number("hourlyWage")} grow />
+		</Stack>
+	);
+}
+
+export function DaysFields({ form }) {
+	const { values, field } = usePlanFields(form);
+	return (
+		<>
+			<PillsField {...field("period")} options={periodOptions()} />
+			{values.period !== "same_day" && <WeekdaysField {...field("weekdays")} />}
+		</>
+	);
+}
+
+/** The terms that move a cost most. */
+export function MainFields({ form }) {
+	const { field, number } = usePlanFields(form);
+	return (
+		<>
 			<Stack row align="flex-start">
 				<TextField {...number("hourlyWage")} grow />
-				{!brief && <TextField {...number("headcount")} grow />}
+				<TextField {...number("headcount")} grow />
 			</Stack>
-			<PillsField {...field("period")} options={periodOptions()} />
-			{repeats && <WeekdaysField {...field("weekdays")} />}
-			{!brief && (
-				<>
-					<Stack row align="flex-start">
-						<DateTimeField {...field("startTime")} mode="time" grow />
-						<DateTimeField {...field("endTime")} mode="time" grow />
-					</Stack>
-					<TextField {...number("breakMinutes")} optional hint={t("hiring.plan.breakHint")} />
-					<DateTimeField {...field("startDate")} mode="date" />
-					{repeats && <DateTimeField {...field("endDate")} mode="date" optional />}
-				</>
+			<Stack row align="flex-start">
+				<DateTimeField {...field("startTime")} mode="time" grow />
+				<DateTimeField {...field("endTime")} mode="time" grow />
+			</Stack>
+			<DaysFields form={form} />
+		</>
+	);
+}
+
+export function DetailFields({ form }) {
+	const { t } = useTranslation();
+	const { values, field, number } = usePlanFields(form);
+	return (
+		<>
+			<SwitchField {...field("fiveOrMoreStaff")} hint={t("hiring.plan.fiveHint")} />
+			<TextField {...number("breakMinutes")} optional hint={t("hiring.plan.breakHint")} />
+			<DateTimeField {...field("startDate")} mode="date" />
+			{values.period !== "same_day" && (
+				<DateTimeField {...field("endDate")} mode="date" optional hint={t("hiring.plan.endHint")} />
 			)}
-			<PickerField
-				{...field("category")}
-				options={categoryOptions()}
-				onPick={() => form.setValue("specialty", null)}
-			/>
-			{!brief && category === "delivery" && (
+			<CategoryField {...field("category")} />
+			{values.category === "delivery" && (
 				<PickerField
 					{...field("specialty")}
 					optional
 					options={optionsOf("trade.specialty", CATALOGUE.delivery.specialties)}
 				/>
 			)}
-			{!brief && <SwitchField {...field("fiveOrMoreStaff")} hint={t("hiring.plan.fiveHint")} />}
-			{!brief && fiveOrMoreStaff && <TextField {...number("holidayShifts")} optional />}
-		</Stack>
+		</>
 	);
 }

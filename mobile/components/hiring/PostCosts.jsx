@@ -1,30 +1,32 @@
 import { DEFAULT_RADIUS_KM } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
-import { useChosenShop } from "../../hooks/useHiring";
-import { useEstimate } from "../../hooks/usePlan";
-import BudgetWarning from "./BudgetWarning";
+import { usePostCost } from "../../hooks/useCost";
+import { Banner } from "../ui";
+import CostBreakdown from "./CostBreakdown";
+import CostCautions from "./CostCautions";
 import CostSummary from "./CostSummary";
 import GoingRatePanel from "./GoingRatePanel";
 import ReachPanel from "./ReachPanel";
 
-/** The post editor's live cost, going rate and reach. `postId` is the post being edited, if any. */
-export default function PostCosts({ form, postId }) {
-	const values = useWatch({ control: form.control });
-	const shop = useChosenShop().shops.find(({ id }) => id === values.shopId);
-	const cost = useEstimate({ ...values, fiveOrMoreStaff: shop?.fiveOrMoreStaff });
+/** The post editor's live cost, going rate and reach. */
+export default function PostCosts({ editor }) {
+	const { cost, overBudget } = usePostCost(editor);
 	const [radiusKm, setRadius] = useState(DEFAULT_RADIUS_KM);
-	const isReady = Boolean(shop && cost.plan?.category);
+	const market = { shop: editor.shop, plan: cost.plan, radiusKm };
 
 	return (
-		<CostSummary {...cost}>
-			{isReady && (
+		<>
+			<CostSummary cost={cost} />
+			{cost.plan ? (
 				<>
-					<BudgetWarning shop={shop} postId={postId} {...cost} />
-					<GoingRatePanel shop={shop} plan={cost.plan} radiusKm={radiusKm} onWiden={setRadius} />
-					<ReachPanel shop={shop} plan={cost.plan} radiusKm={radiusKm} />
+					<CostCautions estimate={cost.estimate} overBudget={overBudget} />
+					<GoingRatePanel {...market} onWiden={setRadius} />
+					<ReachPanel {...market} />
+					<CostBreakdown cost={cost} />
 				</>
+			) : (
+				<Banner message={cost.problem} />
 			)}
-		</CostSummary>
+		</>
 	);
 }

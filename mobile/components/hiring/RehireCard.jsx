@@ -1,7 +1,8 @@
+import { koreanDate } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { formatWeekdays, formatWhen } from "../../utils/format";
+import { formatDate, formatWeekdays } from "../../utils/format";
 import { Avatar, Button, Card, CheckRow, Fact, Stack, Text } from "../ui";
 import SaveCandidateButton from "./SaveCandidateButton";
 
@@ -12,7 +13,10 @@ export default memo(function RehireCard({ item, picked, onPick, onNote }) {
 	const isHire = Boolean(item.hiredAt);
 	const hue = isHire ? "green" : "sky";
 	const hint = isHire
-		? t("hiring.candidates.hired", { when: formatWhen(item.hiredAt), times: item.timesHired })
+		? t("hiring.candidates.hired", {
+				date: formatDate(koreanDate(item.hiredAt)),
+				count: item.timesHired,
+			})
 		: item.categories.map((category) => t(`trade.category.${category}`)).join(" · ");
 	const days = !isHire && formatWeekdays(item.availableDays);
 

@@ -2,11 +2,12 @@ import { useTranslation } from "react-i18next";
 import { formatWon } from "../../utils/format";
 import { formatEstimate, formatWait } from "../../utils/hiringText";
 import { Bar, Button, HeroFigure, LabelledValue, Panel, Stack, StatTile, Text } from "../ui";
+import StaffPanel from "./StaffPanel";
 
 const FUNNEL_HUES = { views: "slate", applications: "sky", offers: "violet", hires: "green" };
 
 function Budget({
-	report: { plannedCost, monthlyBudget, advertPrice, notSpent, published },
+	report: { plannedCost, monthlyBudget, isEstimate, advertPrice, notSpent, published },
 	onEdit,
 }) {
 	const { t } = useTranslation();
@@ -23,7 +24,7 @@ function Budget({
 					<LabelledValue
 						strong
 						label={isOver ? t("hiring.budget.over") : t("hiring.budget.left")}
-						value={formatWon(Math.abs(monthlyBudget - plannedCost))}
+						value={formatEstimate(Math.abs(monthlyBudget - plannedCost), isEstimate)}
 					/>
 				</>
 			) : (
@@ -56,7 +57,7 @@ function Funnel({ report }) {
 	);
 }
 
-function Posts({ report: { posts, postCount } }) {
+function Posts({ report: { posts, postCount, isEstimate } }) {
 	const { t } = useTranslation();
 	return (
 		<Panel title={t("hiring.report.byPost")} icon="megaphone">
@@ -64,7 +65,7 @@ function Posts({ report: { posts, postCount } }) {
 				<LabelledValue
 					key={post.id}
 					label={post.deleted ? t("hiring.report.deleted", { title: post.title }) : post.title}
-					value={formatWon(post.plannedCost)}
+					value={formatEstimate(post.plannedCost, isEstimate && post.plannedCost > 0)}
 					hint={Object.keys(FUNNEL_HUES)
 						.map((stage) => `${t(`hiring.report.${stage}`)} ${post[stage]}`)
 						.join(" · ")}
@@ -91,6 +92,7 @@ export default function ReportPanels({ report, onEditBudget }) {
 				}))}
 			/>
 			<Budget report={report} onEdit={onEditBudget} />
+			{report.staff.length > 0 && <StaffPanel staff={report.staff} />}
 			<Funnel report={report} />
 			<Stack row>
 				<StatTile

@@ -18,7 +18,7 @@ const titleFor = (t, seekers) =>
 		? t("people.offer.toOne", { name: seekers[0].displayName })
 		: t("people.offer.toMany", { people: seekers.length });
 
-function OfferForm({ seekers, postId, posts, onClose }) {
+function OfferForm({ seekers, postId, posts, onSent, onClose }) {
 	const { t } = useTranslation();
 	const seekerIds = seekers.map((seeker) => seeker.seekerId);
 	const form = useSchemaForm({
@@ -29,6 +29,7 @@ function OfferForm({ seekers, postId, posts, onClose }) {
 			const skipped = seekers.length - sent;
 			if (skipped > 0) showToast("info", t("people.offer.sentSome", { sent, skipped }));
 			else showToast("success", t("people.offer.sent"));
+			onSent?.();
 			onClose();
 		},
 	});
@@ -76,12 +77,13 @@ function OfferForm({ seekers, postId, posts, onClose }) {
 	);
 }
 
-function OfferAnyPost({ seekers, shopId, onClose }) {
+function OfferAnyPost({ seekers, shopId, onSent, onClose }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const query = useMyPosts({ status: "open", shopId, limit: 100 });
 	const posts = query.data;
-	if (posts?.length > 0) return <OfferForm {...{ seekers, posts, onClose }} postId={posts[0].id} />;
+	if (posts?.length > 0)
+		return <OfferForm {...{ seekers, posts, onSent, onClose }} postId={posts[0].id} />;
 
 	function writePost() {
 		onClose();

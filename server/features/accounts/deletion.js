@@ -12,6 +12,7 @@ const PERSONAL_ROWS = {
 	applications: ["seekerId"],
 	offers: ["seekerId", "ownerId"],
 	savedCandidates: ["seekerId", "ownerId"],
+	departures: ["seekerId"],
 	talentProfiles: ["userId"],
 	resumes: ["userId"],
 	healthReminders: ["userId"],

@@ -26,24 +26,25 @@ export const changeBudget = (ctx, ownerId, shopId, changes) =>
 			.executeTakeFirst();
 	});
 
-/** What each hire of a shop costs in each of `months`: `{ postId, month, total, isEstimate }`. */
+/** What each hire of a shop costs in each of `months`: `{ hire, month, total, isEstimate }`. */
 export async function plannedCosts(ctx, shop, months) {
 	const [first, after] = [`${months[0]}-01`, `${addMonths(months.at(-1), 1)}-01`];
 	const { rows } = await prepared(sql`
-		select posts.id, specialty, period, start_date, end_date, weekdays, start_time, end_time,
-			break_minutes, hourly_wage, hired_at
-		from ${hiresOf(shop.ownerId)} hires join posts on posts.id = hires.job_post_id
+		select posts.id as post_id, posts.title, specialty, period, start_date, end_date, weekdays, start_time, end_time,
+			break_minutes, hourly_wage, seeker_id, hired_at, left_on
+		from ${hiresOf(shop.ownerId)} hires left join departures using (seeker_id, job_post_id)
+			join posts on posts.id = hires.job_post_id
 		where posts.shop_id = ${shop.id} and start_date < ${after}
 			and coalesce(end_date, case when period = 'same_day' then start_date end, ${first}) >= ${first}`).execute(
 		ctx.db,
 	);
-	return rows.flatMap(({ id: postId, hiredAt, ...terms }) =>
+	return rows.flatMap((hire) =>
 		costOfHire(
-			{ ...terms, fiveOrMoreStaff: shop.fiveOrMoreStaff },
-			koreanDate(hiredAt),
+			{ ...hire, fiveOrMoreStaff: shop.fiveOrMoreStaff },
+			{ hiredOn: koreanDate(hire.hiredAt), leftOn: hire.leftOn },
 			months,
 			ctx.settings.rates,
-		).map((cost) => ({ postId, ...cost })),
+		).map((cost) => ({ hire, ...cost })),
 	);
 }
 
@@ -53,6 +54,6 @@ export async function readCommitments(ctx, ownerId, shopId, { month, exceptPostI
 	const months = Array.from({ length: BUDGET_MONTHS }, (_, index) => addMonths(month, index));
 	const planned = Object.fromEntries(months.map((name) => [name, 0]));
 	for (const cost of await plannedCosts(ctx, shop, months))
-		if (cost.postId !== exceptPostId) planned[cost.month] += cost.total;
+		if (cost.hire.postId !== exceptPostId) planned[cost.month] += cost.total;
 	return { ...(await budgetOf(ctx, shopId)), planned };
 }

@@ -4,6 +4,7 @@ import { prepared } from "../../platform/database/prepared.js";
 import { ownShop } from "../shops/shop.js";
 import { budgetOf, plannedCosts } from "./budget.js";
 import { hiresOf } from "./hires.js";
+import { staffAmong } from "./staff.js";
 
 const COUNTS = ["published", "views", "applications", "offers", "hires"];
 
@@ -54,8 +55,8 @@ export async function hiringReport(ctx, ownerId, shopId, month) {
 	const shop = await ownShop(ctx, ownerId, shopId);
 	const costs = await plannedCosts(ctx, shop, [month]);
 	const costByPost = new Map();
-	for (const { postId, total } of costs)
-		costByPost.set(postId, (costByPost.get(postId) ?? 0) + total);
+	for (const { hire, total } of costs)
+		costByPost.set(hire.postId, (costByPost.get(hire.postId) ?? 0) + total);
 
 	const posts = (await activityByPost(ctx, shop, month, [...costByPost.keys()]))
 		.map((post) => ({ ...post, plannedCost: costByPost.get(post.id) ?? 0 }))
@@ -72,6 +73,7 @@ export async function hiringReport(ctx, ownerId, shopId, month) {
 		isEstimate: costs.some((cost) => cost.isEstimate),
 		...budget,
 		notSpent: budget.advertPrice && budget.advertPrice * totals.published,
+		staff: await staffAmong(ctx, ownerId, costs),
 		postCount: posts.length,
 		posts,
 	};

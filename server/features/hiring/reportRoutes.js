@@ -1,8 +1,16 @@
-import { budgetRecord, commitmentsQuery, idParams, reportQuery } from "@local-part-time-job/domain";
+import {
+	budgetRecord,
+	commitmentsQuery,
+	hireParams,
+	idParams,
+	lastDaySchema,
+	reportQuery,
+} from "@local-part-time-job/domain";
 import { languageOf } from "../../platform/refusals.js";
 import { changeBudget, readCommitments } from "./budget.js";
 import { hiringReport } from "./report.js";
 import { reportAsCsv } from "./reportCsv.js";
+import { setLastDay } from "./staff.js";
 
 const POSTS_SHOWN = 20;
 
@@ -16,7 +24,7 @@ export default async function reportRoutes(app, { ctx }) {
 			config,
 			schema: {
 				summary: "A shop's hiring in one month",
-				description: `Counts of posts \`published\`, \`views\`, \`applications\`, \`offers\` and \`hires\`; median \`minutesToFirstApplicant\` and \`minutesToHire\`; \`plannedCost\` beside \`monthlyBudget\`; \`notSpent\`, which is null without an \`advertPrice\`; and the ${POSTS_SHOWN} costliest of \`postCount\` \`posts\`.`,
+				description: `Counts of posts \`published\`, \`views\`, \`applications\`, \`offers\` and \`hires\`; median \`minutesToFirstApplicant\` and \`minutesToHire\`; \`plannedCost\` beside \`monthlyBudget\`; \`notSpent\`, which is null without an \`advertPrice\`; the \`staff\` on long and short jobs who make up that cost; and the ${POSTS_SHOWN} costliest of \`postCount\` \`posts\`.`,
 				params: idParams,
 				querystring: reportQuery,
 			},
@@ -44,6 +52,19 @@ export default async function reportRoutes(app, { ctx }) {
 				.header("content-disposition", `attachment; filename="hiring-${report.month}.csv"`)
 				.send(reportAsCsv(report, languageOf(request.headers["accept-language"])));
 		},
+	);
+
+	app.put(
+		"/posts/:id/hires/:seekerId",
+		{
+			config,
+			schema: {
+				summary: "Sets a hire's last day, after which she adds no planned cost; null clears",
+				params: hireParams,
+				body: lastDaySchema,
+			},
+		},
+		(request) => setLastDay(ctx, request.user.id, request.params, request.body),
 	);
 
 	app.get(

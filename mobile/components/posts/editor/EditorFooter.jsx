@@ -1,12 +1,16 @@
 import { useTranslation } from "react-i18next";
+import { usePostCost } from "../../../hooks/useCost";
 import { Button } from "../../ui";
 
 /** A post that is still private is saved as a draft or published; a closed one can be reopened. */
-export default function EditorFooter({ editor: { form, post, place }, step }) {
+export default function EditorFooter({ editor, step }) {
 	const { t } = useTranslation();
+	const { form, post, place } = editor;
+	const { mayPublish } = usePostCost(editor);
+	const publish = async () => (await mayPublish()) && form.submit("open");
 	const next = () => place.goTo(place.current + 1);
 	const save = { disabled: form.pending, onPress: form.submit };
-	const open = { grow: true, busy: form.pending, onPress: () => form.submit("open") };
+	const open = { grow: true, busy: form.pending, onPress: publish };
 
 	if (step === "template")
 		return <Button grow kind="quiet" label={t("posts.templates.skip")} onPress={next} />;

@@ -43,8 +43,9 @@ function Preview({ values, shop }) {
 	);
 }
 
-export default function PayStep({ editor: { form, values, shop, place, post } }) {
+export default function PayStep({ editor }) {
 	const { t } = useTranslation();
+	const { form, values, shop, place } = editor;
 	const { rates } = useConfig();
 	const phone = useUser()?.phone;
 	const toText = () => place.showFaults(["description"]);
@@ -79,7 +80,7 @@ export default function PayStep({ editor: { form, values, shop, place, post } })
 				hint={phone ? t("posts.editor.sharePhoneHint", { phone }) : t("posts.editor.noPhoneHint")}
 				disabled={!phone && !values.sharePhone}
 			/>
-			<PostCosts form={form} postId={post?.id} />
+			<PostCosts editor={editor} />
 		</>
 	);
 }

@@ -1,36 +1,65 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useChosenShop } from "../../../hooks/useHiring";
-import { usePostFromPlan, useStartingPlan } from "../../../hooks/usePlan";
+import { useStartingPlan } from "../../../hooks/usePlan";
 import { MOST_PLANS, putPlan, removePlan, usePlansStore } from "../../../src/stores/usePlansStore";
+import { useTheme } from "../../../src/styles/theming";
 import PlanDialog from "../../hiring/PlanDialog";
 import PlanTable from "../../hiring/PlanTable";
 import ShopChoice from "../../hiring/ShopChoice";
-import { Button, EmptyState, Panel, Screen, Text } from "../../ui";
+import { Button, EmptyState, Panel, Screen, Stack, Text } from "../../ui";
 
-const nameOf = (index) => "ABC"[index];
+const NAMES = ["A", "B", "C"];
 
-export default function ComparePlans({ route }) {
+/** One child over each column of the table. */
+function Columns({ children }) {
+	const { space } = useTheme();
+	return (
+		<Stack row gap="xs" style={{ paddingHorizontal: space.lg }}>
+			{children.map((child) => (
+				<Stack key={child.key} grow>
+					{child}
+				</Stack>
+			))}
+		</Stack>
+	);
+}
+
+export default function ComparePlans() {
 	const { t } = useTranslation();
-	const chosen = useChosenShop(route.params?.shopId);
+	const chosen = useChosenShop();
 	const plans = usePlansStore((state) => state.plans);
 	const startingPlan = useStartingPlan(chosen.shop);
-	const post = usePostFromPlan(chosen.shop);
 	const [editing, edit] = useState(null);
 
 	const thenClose = (change) => (plan) => {
 		change(editing, plan);
 		edit(null);
 	};
+	const heads = plans.map((_, index) => (
+		<Button
+			key={index}
+			kind="quiet"
+			icon="create-outline"
+			label={NAMES[index]}
+			aria-label={t("hiring.compare.edit", { name: NAMES[index] })}
+			onPress={() => edit(index)}
+		/>
+	));
 	const add = (
 		<Button grow icon="add" label={t("hiring.compare.add")} onPress={() => edit(plans.length)} />
 	);
 
 	return (
-		<Screen scroll title={t("hiring.tools.ComparePlans")} footer={plans.length < MOST_PLANS && add}>
+		<Screen
+			scroll
+			title={t("hiring.tools.ComparePlans")}
+			top={plans.length > 0 && <Columns>{heads}</Columns>}
+			footer={plans.length < MOST_PLANS && add}
+		>
 			<ShopChoice chosen={chosen} />
 			{plans.length > 0 ? (
-				<PlanTable shop={chosen.shop} plans={plans} nameOf={nameOf} onEdit={edit} onPost={post} />
+				<PlanTable shop={chosen.shop} plans={plans} names={NAMES} />
 			) : (
 				<EmptyState
 					icon="git-compare-outline"
@@ -48,7 +77,7 @@ export default function ComparePlans({ route }) {
 			</Panel>
 			{editing !== null && (
 				<PlanDialog
-					title={t("hiring.compare.plan", { name: nameOf(editing) })}
+					title={t("hiring.compare.plan", { name: NAMES[editing] })}
 					start={plans[editing] ?? startingPlan}
 					onSave={thenClose(putPlan)}
 					onRemove={plans[editing] && thenClose(removePlan)}

@@ -1,63 +1,41 @@
 import { DEFAULT_RADIUS_KM } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useChosenShop } from "../../../hooks/useHiring";
-import { usePlanForm, usePostFromPlan, useStartingPlan } from "../../../hooks/usePlan";
+import { usePlanForm, useStartingPlan } from "../../../hooks/usePlan";
 import { radiusOptions } from "../../../utils/options";
 import GoingRatePanel from "../../hiring/GoingRatePanel";
-import NeedsShop from "../../hiring/NeedsShop";
-import PlanFields from "../../hiring/PlanFields";
+import { DaysFields, WageFields } from "../../hiring/PlanFields";
+import PostPlanButton from "../../hiring/PostPlanButton";
 import ReachPanel from "../../hiring/ReachPanel";
 import ShopChoice from "../../hiring/ShopChoice";
-import { Banner, Button, Panel, Pills, Screen } from "../../ui";
+import ShopTool from "../../hiring/ShopTool";
+import { Pills, Screen } from "../../ui";
 
-function Market({ chosen, shop, title }) {
+function Market({ chosen, title }) {
 	const { t } = useTranslation();
+	const { shop } = chosen;
 	const [radiusKm, setRadius] = useState(DEFAULT_RADIUS_KM);
-	// These two have no field here, so they must not be able to spoil the plan.
-	const { form, plan, problems } = usePlanForm({
-		...useStartingPlan(shop),
-		endDate: null,
-		holidayShifts: null,
-	});
-	const post = usePostFromPlan(shop);
+	// The end date has no field here, so it must not be able to spoil the plan.
+	const start = { ...useStartingPlan(shop), endDate: null };
+	const { form, cost, lastPlan } = usePlanForm(start);
+	const market = { shop, plan: lastPlan, radiusKm };
 	return (
-		<Screen
-			scroll
-			title={title}
-			footer={
-				<Button grow label={t("hiring.plan.post")} disabled={!plan} onPress={() => post(plan)} />
-			}
-		>
+		<Screen scroll title={title} footer={<PostPlanButton shop={shop} plan={cost.plan} />}>
 			<ShopChoice chosen={chosen} />
+			<WageFields form={form} />
 			<Pills
 				label={t("common.radius")}
 				options={radiusOptions()}
 				value={radiusKm}
 				onChange={setRadius}
 			/>
-			{plan ? (
-				<>
-					<GoingRatePanel shop={shop} plan={plan} radiusKm={radiusKm} onWiden={setRadius} />
-					<ReachPanel shop={shop} plan={plan} radiusKm={radiusKm} />
-				</>
-			) : (
-				<Banner message={t("hiring.cost.cannot", { problem: problems[0] })} />
-			)}
-			<Panel title={t("hiring.plan.title")} icon="options">
-				<PlanFields form={form} brief />
-			</Panel>
+			<GoingRatePanel {...market} onWiden={setRadius} />
+			<DaysFields form={form} />
+			<ReachPanel {...market} />
 		</Screen>
 	);
 }
 
-export default function GoingRate({ route }) {
-	const { t } = useTranslation();
-	const chosen = useChosenShop(route.params?.shopId);
-	const title = t("hiring.tools.GoingRate");
-	return (
-		<NeedsShop chosen={chosen} title={title}>
-			{(shop) => <Market chosen={chosen} shop={shop} title={title} />}
-		</NeedsShop>
-	);
+export default function GoingRate() {
+	return <ShopTool body={Market} />;
 }

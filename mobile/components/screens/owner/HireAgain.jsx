@@ -77,6 +77,7 @@ export default function HireAgain({ navigation, route }) {
 				<OfferDialog
 					seekers={seekers}
 					shopId={route.params?.shopId}
+					onSent={() => setPicked({})}
 					onClose={() => setOffering(false)}
 				/>
 			)}

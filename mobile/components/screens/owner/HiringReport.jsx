@@ -1,18 +1,19 @@
 import { addMonths, monthOf } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useChosenShop, useReport, useReportExport } from "../../../hooks/useHiring";
+import { useReport, useReportExport } from "../../../hooks/useHiring";
 import { today } from "../../../utils/format";
 import { formatMonth } from "../../../utils/hiringText";
 import BudgetDialog from "../../hiring/BudgetDialog";
-import NeedsShop from "../../hiring/NeedsShop";
 import ReportPanels from "../../hiring/ReportPanels";
 import ShopChoice from "../../hiring/ShopChoice";
+import ShopTool from "../../hiring/ShopTool";
 import { QueryView } from "../../shared";
 import { Button, IconButton, Screen, Stack, Text } from "../../ui";
 
-function Report({ chosen, shop, title }) {
+function Report({ chosen, title }) {
 	const { t } = useTranslation();
+	const { shop } = chosen;
 	const [month, setMonth] = useState(monthOf(today()));
 	const [budget, editBudget] = useState(null);
 	const query = useReport(shop.id, month);
@@ -63,13 +64,6 @@ function Report({ chosen, shop, title }) {
 	);
 }
 
-export default function HiringReport({ route }) {
-	const { t } = useTranslation();
-	const chosen = useChosenShop(route.params?.shopId);
-	const title = t("hiring.tools.HiringReport");
-	return (
-		<NeedsShop chosen={chosen} title={title}>
-			{(shop) => <Report chosen={chosen} shop={shop} title={title} />}
-		</NeedsShop>
-	);
+export default function HiringReport() {
+	return <ShopTool body={Report} />;
 }

@@ -1,12 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { useChosenShop } from "../../hooks/useHiring";
 import { QueryScreen } from "../shared";
 import { Button, EmptyState, Screen } from "../ui";
 
-/** For a tool that works on a shop: `children(shop)` gives its Screen once there is one. */
-export default function NeedsShop({ chosen, title, children }) {
+/** A hiring tool that needs a shop. Once there is one, `body` is its Screen. */
+export default function ShopTool({ body: Body }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
+	const chosen = useChosenShop();
+	const title = t(`hiring.tools.${useRoute().name}`);
 	const noShop = (
 		<Screen scroll title={title}>
 			<EmptyState
@@ -20,7 +23,7 @@ export default function NeedsShop({ chosen, title, children }) {
 	);
 	return (
 		<QueryScreen query={chosen.query} title={title}>
-			{() => (chosen.shop ? children(chosen.shop) : noShop)}
+			{() => (chosen.shop ? <Body chosen={chosen} title={title} /> : noShop)}
 		</QueryScreen>
 	);
 }

@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+import { formatDate, formatWon } from "../../utils/format";
+import { Banner } from "../ui";
+
+const HARMLESS = ["rider", "minimumRises"];
+
+/** What the owner should know beside the sums. `overBudget` is from `useBudgetWarning`. */
+export default function CostCautions({ estimate, overBudget }) {
+	const { t } = useTranslation();
+	const warning = { hue: "rose", icon: "warning" };
+	return (
+		<>
+			{overBudget ? <Banner {...warning} message={overBudget} /> : null}
+			{estimate?.cautions.map(({ kind, date, wage, minutes }) => (
+				<Banner
+					key={kind}
+					{...(!HARMLESS.includes(kind) && warning)}
+					message={t(`hiring.caution.${kind}`, {
+						date: date && formatDate(date),
+						wage: wage && formatWon(wage),
+						minutes,
+					})}
+				/>
+			))}
+		</>
+	);
+}

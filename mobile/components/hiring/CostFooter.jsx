@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import { formatTotal } from "../../utils/hiringText";
+import { LabelledValue, Stack, Text } from "../ui";
+
+/** Keeps the total, or why there is none, in sight while a long form scrolls. `children` are buttons. */
+export default function CostFooter({ cost: { span, spanName, problem }, children }) {
+	const { t } = useTranslation();
+	return (
+		<Stack grow gap="sm">
+			{span ? (
+				<LabelledValue label={t(`hiring.span.${spanName}`)} value={formatTotal(span)} />
+			) : (
+				<Text variant="caption" tone="error">
+					{problem}
+				</Text>
+			)}
+			<Stack row wrap gap="sm">
+				{children}
+			</Stack>
+		</Stack>
+	);
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from "react-i18next";
+import { useLastDayForm } from "../../hooks/useHiring";
+import { DateTimeField } from "../form";
+import SaveDialog from "./SaveDialog";
+
+export default function LastDayDialog({ title, hire, onClose }) {
+	const { t } = useTranslation();
+	const form = useLastDayForm(hire, onClose);
+	return (
+		<SaveDialog title={title} form={form} onClose={onClose}>
+			<DateTimeField
+				form={form}
+				name="leftOn"
+				mode="date"
+				label={t("hiring.staff.leftOn")}
+				hint={t("hiring.staff.leftOnHint")}
+				optional
+			/>
+		</SaveDialog>
+	);
+}

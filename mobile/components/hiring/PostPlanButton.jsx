@@ -1,0 +1,16 @@
+import { postFieldsOf } from "@local-part-time-job/domain";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button } from "../ui";
+
+/** Opens the post editor, filled in from `plan`. */
+export default function PostPlanButton({ shop, plan, label }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const open = () =>
+		navigation.navigate("PostEditor", {
+			...(shop && { shopId: shop.id }),
+			plan: JSON.stringify(postFieldsOf(plan)),
+		});
+	return <Button grow label={label ?? t("hiring.plan.post")} disabled={!plan} onPress={open} />;
+}
