@@ -1,9 +1,9 @@
-import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import RecoveryCodeDialog from "../components/account/RecoveryCodeDialog";
 import { ErrorBoundary } from "../components/shared";
 import { ConfirmHost, KeyboardProvider, ToastHost } from "../components/ui";
-import { persistOptions, queryClient } from "../services/queryCache";
+import { queryClient } from "../services/queryCache";
 import RootNavigator from "./RootNavigator";
 import ThemeProvider from "./ThemeProvider";
 import { useLaunch } from "./useLaunch";
@@ -17,9 +17,9 @@ export default function App() {
 			<KeyboardProvider>
 				<ThemeProvider>
 					<ErrorBoundary>
-						<PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+						<QueryClientProvider client={queryClient}>
 							<RootNavigator />
-						</PersistQueryClientProvider>
+						</QueryClientProvider>
 					</ErrorBoundary>
 					<RecoveryCodeDialog />
 					<ConfirmHost />

@@ -1,13 +1,13 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { Suspense } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen, Skeleton } from "../components/ui";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { useTheme } from "../src/styles/theming";
 import { linking } from "./linking";
 import LiveUpdates from "./LiveUpdates";
+import { STACK_OPTIONS } from "./Offstage";
 import { SCREENS_BY_STAGE } from "./routes";
+import { screenLayout } from "./screenLayout";
 
 const Stack = createNativeStackNavigator();
 
@@ -15,18 +15,6 @@ function stageOf({ token, user }) {
 	if (!token) return "signedOut";
 	return user.activeRole ? "signedIn" : "settingUp";
 }
-
-const whileLoading = ({ children }) => (
-	<Suspense
-		fallback={
-			<Screen scroll>
-				<Skeleton />
-			</Screen>
-		}
-	>
-		{children}
-	</Suspense>
-);
 
 export default function RootNavigator() {
 	const { t } = useTranslation();
@@ -51,7 +39,10 @@ export default function RootNavigator() {
 			linking={linking}
 			documentTitle={{ formatter: () => t("common.appName") }}
 		>
-			<Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={whileLoading}>
+			<Stack.Navigator
+				screenOptions={{ headerShown: false, ...STACK_OPTIONS }}
+				screenLayout={screenLayout}
+			>
 				{Object.entries(SCREENS_BY_STAGE[stage]).map(([name, { component }]) => (
 					<Stack.Screen
 						key={name}

@@ -7,6 +7,7 @@ import { useUser } from "../src/stores/useSessionStore";
 import { TAB_LABEL } from "../src/styles/themes";
 import { useTheme } from "../src/styles/theming";
 import { TAB_SCREENS } from "./routes/tabs";
+import { screenLayout } from "./screenLayout";
 
 const Tabs = createBottomTabNavigator();
 
@@ -20,6 +21,7 @@ export default function TabNavigator() {
 
 	return (
 		<Tabs.Navigator
+			screenLayout={screenLayout}
 			screenOptions={{
 				headerShown: false,
 				tabBarInactiveTintColor: colors.secondary,

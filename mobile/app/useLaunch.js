@@ -4,6 +4,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { config as configureZod } from "zod";
 import { refreshAccount } from "../services/accountService";
+import { keepCache } from "../services/queryCache";
 import { restoreSession } from "../services/sessionService";
 import "../src/locales/i18n";
 import { restoreStores } from "../src/stores";
@@ -17,14 +18,15 @@ SplashScreen.preventAutoHideAsync();
 export function useLaunch() {
 	const [isReady, setReady] = useState(false);
 	useEffect(() => {
-		Promise.allSettled([restoreStores().then(restoreSession), loadAsync(Ionicons.font)]).then(
-			() => {
-				setReady(true);
-				SplashScreen.hide();
-				prefetchScreens();
-				refreshAccount();
-			},
-		);
+		const font = loadAsync(Ionicons.font);
+		const [stopKeeping, cache] = keepCache();
+		Promise.allSettled([font, cache, restoreStores().then(restoreSession)]).then(() => {
+			setReady(true);
+			SplashScreen.hide();
+			prefetchScreens();
+			refreshAccount();
+		});
+		return stopKeeping;
 	}, []);
 	return isReady;
 }

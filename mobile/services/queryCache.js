@@ -4,6 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
+import { persistQueryClient } from "@tanstack/react-query-persist-client";
 import { Image } from "expo-image";
 import { AppState } from "react-native";
 import { onUserLeft } from "../src/stores/useSessionStore";
@@ -52,7 +53,8 @@ function serialize(stored) {
 	return JSON.stringify({ ...stored, clientState: { mutations: [], queries } });
 }
 
-export const persistOptions = {
+const persistOptions = {
+	queryClient,
 	persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "cache", serialize }),
 	buster: CACHE_VERSION,
 	maxAge: KEPT_MS,
@@ -61,6 +63,9 @@ export const persistOptions = {
 		shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.stored !== false,
 	},
 };
+
+/** Reads the stored cache and then keeps it up to date. Gives `[stop, whenRead]`. */
+export const keepCache = () => persistQueryClient(persistOptions);
 
 /** Marks everything stale, so that the open screens fetch again. */
 export const refreshScreens = () => queryClient.invalidateQueries();

@@ -1,9 +1,9 @@
-import { lazy, Suspense, useState } from "react";
+import { lazy, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { cameraAround, zoomed } from "../../utils/mercator";
-import { IconButton, Text } from "../ui";
+import { Deferred, IconButton, Text } from "../ui";
 import Marker from "./Marker";
 
 const MapCanvas = lazy(() => import("./MapCanvas"));
@@ -56,9 +56,9 @@ export default function MapFrame({ centre, radiusM, resetKey, onAim, caption, st
 			onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}
 			style={[styles.frame, style]}
 		>
-			<Suspense>
+			<Deferred>
 				<MapCanvas {...scene} {...{ camera, frame, radiusM, onMove }} />
-			</Suspense>
+			</Deferred>
 			<View style={[StyleSheet.absoluteFill, styles.overlay]}>
 				{onAim && <Marker x={frame.width / 2} y={frame.height / 2} />}
 				{caption ? (

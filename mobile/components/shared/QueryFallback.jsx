@@ -5,10 +5,10 @@ import { Button, EmptyState, Skeleton } from "../ui";
 export const hasData = ({ data, error }) =>
 	data !== undefined && error?.status !== 404 && error?.status !== 403;
 
-/** Stands in for a query that has no data: a skeleton, or what went wrong and a way to retry. */
+/** Stands in for a query's data until it is drawn: a skeleton, or what went wrong and a way to retry. */
 export default function QueryFallback({ query }) {
 	const { t } = useTranslation();
-	if (!query.isError && !query.isPaused) return <Skeleton />;
+	if (hasData(query) || !(query.isError || query.isPaused)) return <Skeleton />;
 	const isGone = query.error?.status === 404;
 	return (
 		<EmptyState

@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { useCallback, useState } from "react";
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
 	ActivityIndicator,
@@ -56,17 +56,22 @@ export default function QueryList({
 		),
 		[Row, rowProps, cell],
 	);
+	// Rows are the costly part, so a tap is answered first and they follow.
+	const data = hasData(query) && query.data;
+	const rows = useDeferredValue(
+		useMemo(() => data && { data, renderItem, keyExtractor: keyOf }, [data, renderItem, keyOf]),
+		false,
+	);
 
 	return (
 		<FlatList
 			key={columns}
 			testID="list"
 			tabIndex={0}
-			data={hasData(query) ? query.data : []}
+			{...(rows || { data: [] })}
+			strictMode
 			numColumns={columns}
-			keyExtractor={keyOf}
-			renderItem={renderItem}
-			initialNumToRender={6}
+			initialNumToRender={4}
 			maxToRenderPerBatch={4}
 			windowSize={7}
 			onEndReached={loadMore}
@@ -81,7 +86,7 @@ export default function QueryList({
 					<LastUpdated query={query} />
 				</View>
 			}
-			ListEmptyComponent={hasData(query) ? empty : <QueryFallback query={query} />}
+			ListEmptyComponent={data.length === 0 ? empty : <QueryFallback query={query} />}
 			ListFooterComponent={
 				query.isFetchingNextPage ? (
 					<ActivityIndicator aria-label={t("common.loading")} color={colors.accent} />

@@ -1,9 +1,12 @@
+import { useDeferredValue } from "react";
 import { Screen } from "../ui";
 import QueryFallback, { hasData } from "./QueryFallback";
 
 /** For a screen that cannot be drawn without its record: `children(data)` gives that Screen. */
 export default function QueryScreen({ query, title, children }) {
-	if (hasData(query)) return children(query.data);
+	// The tap that opened it is answered with the frame, even when the record is at hand.
+	const isDue = useDeferredValue(true, false);
+	if (isDue && hasData(query)) return children(query.data);
 	return (
 		<Screen scroll title={title}>
 			<QueryFallback query={query} />

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useTheme } from "../../src/styles/theming";
+import { makeStyles } from "../../src/styles/theming";
 
 /** Children in a column, or with `row` in a line, a step of the spacing scale apart. */
 export default function Stack({
@@ -12,14 +12,17 @@ export default function Stack({
 	style,
 	...props
 }) {
-	const { space } = useTheme();
-	const layout = {
+	const styles = useStyles(row, gap, wrap, grow, align, justify);
+	return <View style={[styles.stack, style]} {...props} />;
+}
+
+const useStyles = makeStyles(({ space }, row, gap, wrap, grow, align, justify) => ({
+	stack: {
 		flexDirection: row ? "row" : "column",
 		flexWrap: wrap ? "wrap" : "nowrap",
 		gap: space[gap],
 		alignItems: align,
 		justifyContent: justify,
 		...(grow && { flex: 1, minWidth: 0 }),
-	};
-	return <View style={[layout, style]} {...props} />;
-}
+	},
+}));

@@ -1,17 +1,17 @@
 import { Pressable } from "react-native";
-import { useTheme } from "../../src/styles/theming";
+import { makeStyles } from "../../src/styles/theming";
 
 /**
  * Anything that can be tapped: it has a role, is large enough for a thumb and dims when pressed.
  * `onPress` gets no event, so a handler that takes an argument can be passed as it is.
  */
 export default function Tappable({ role = "button", label, onPress, disabled, style, ...props }) {
-	const { opacity, size } = useTheme();
+	const styles = useStyles();
 	const look = ({ pressed }) => [
-		{ minHeight: size.touch, minWidth: size.touch },
+		styles.target,
 		style,
-		pressed && { opacity: opacity.pressed },
-		disabled && { opacity: opacity.disabled },
+		pressed && styles.pressed,
+		disabled && styles.disabled,
 	];
 	return (
 		<Pressable
@@ -24,3 +24,9 @@ export default function Tappable({ role = "button", label, onPress, disabled, st
 		/>
 	);
 }
+
+const useStyles = makeStyles(({ opacity, size }) => ({
+	target: { minHeight: size.touch, minWidth: size.touch },
+	pressed: { opacity: opacity.pressed },
+	disabled: { opacity: opacity.disabled },
+}));

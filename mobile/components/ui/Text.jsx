@@ -1,5 +1,5 @@
 import { Text as NativeText } from "react-native";
-import { useTheme } from "../../src/styles/theming";
+import { makeStyles } from "../../src/styles/theming";
 
 /** `variant` is a step of the type scale; `tone` names a theme colour, or `hue` one of its hues. */
 export default function Text({
@@ -11,18 +11,16 @@ export default function Text({
 	style,
 	...props
 }) {
-	const { type, colors, hues } = useTheme();
-	const look = {
+	const styles = useStyles(variant, tone, hue, center, grow);
+	return <NativeText lineBreakStrategyIOS="hangul-word" style={[styles.text, style]} {...props} />;
+}
+
+const useStyles = makeStyles(({ colors, hues, type }, variant, tone, hue, center, grow) => ({
+	text: {
+		...type[variant],
 		color: hue ? hues[hue].text : colors[tone],
 		flexShrink: 1,
 		...(center && { textAlign: "center" }),
 		...(grow && { flex: 1 }),
-	};
-	return (
-		<NativeText
-			lineBreakStrategyIOS="hangul-word"
-			style={[type[variant], look, style]}
-			{...props}
-		/>
-	);
-}
+	},
+}));

@@ -9,6 +9,7 @@ export { default as Chip } from "./Chip";
 export { default as Chips } from "./Chips";
 export { default as ConfirmHost } from "./ConfirmHost";
 export { default as CountBadge, cappedCount } from "./CountBadge";
+export { default as Deferred } from "./Deferred";
 export { default as Dialog } from "./Dialog";
 export { default as EmptyState } from "./EmptyState";
 export { default as Fab } from "./Fab";

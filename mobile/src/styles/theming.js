@@ -6,14 +6,17 @@ export const ThemeContext = createContext(THEMES.dark.normal);
 
 export const useTheme = () => use(ThemeContext);
 
-/** A hook for a file's styles. They are built once per theme, however many rows use them. */
+/**
+ * A hook for a file's styles. They are built once for each theme and each set of plain values
+ * passed to the hook, however many rows use them.
+ */
 export function makeStyles(build) {
 	const sheets = new Map();
-	function sheetFor(theme) {
-		if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(build(theme)));
-		return sheets.get(theme);
+	function sheetFor(theme, choices) {
+		if (!sheets.has(theme)) sheets.set(theme, {});
+		return (sheets.get(theme)[choices.join()] ??= StyleSheet.create(build(theme, ...choices)));
 	}
-	return function useStyles() {
-		return sheetFor(useTheme());
+	return function useStyles(...choices) {
+		return sheetFor(useTheme(), choices);
 	};
 }

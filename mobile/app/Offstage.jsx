@@ -1,0 +1,4 @@
+export { Fragment as default } from "react";
+
+/** Phones take the screens behind the front one out of view by themselves. */
+export const STACK_OPTIONS = {};

@@ -1,0 +1,15 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+/** A screen behind the front one is neither painted nor reachable, but keeps its layout. */
+export default function Offstage({ children }) {
+	return <View style={[styles.screen, !useIsFocused() && styles.behind]}>{children}</View>;
+}
+
+/** The stack would otherwise hide it with `display: none`, and going back would lay it out anew. */
+export const STACK_OPTIONS = { presentation: "transparentModal" };
+
+const styles = StyleSheet.create({
+	screen: { flex: 1, contain: "strict" },
+	behind: { contentVisibility: "hidden" },
+});
