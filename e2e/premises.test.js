@@ -1,5 +1,5 @@
 import { after, test } from "node:test";
-import { makeListing, makeShop } from "../testing/fixtures.js";
+import { makeListing, makePhoto, makeShop } from "../testing/fixtures.js";
 import { see, startBrowserRun, tap, type } from "./support/browser.js";
 import { survey, textsIn } from "./support/survey.js";
 
@@ -13,6 +13,7 @@ const listings = await Promise.all([
 	makeListing(seller, {
 		floor: 1,
 		trade: "cafe",
+		photoUrls: [await makePhoto(seller, "premises")],
 		region: "seoul",
 		fittings: ["hood", "gas"],
 		monthlySales: 24e6,
@@ -27,8 +28,10 @@ test("acceptance 12: a confidential listing goes from the editor to done", async
 	const selling = await run.open({ as: seller, path: "premises-editor" });
 	await tap(selling, "달빛카페");
 	await type(selling, t("premises.field.title"), "달빛 카페 넘겨요");
+	await tap(selling, t("premises.field.confidential"), "switch");
 	await selling.reload();
 	await see(selling, t("premises.editor.resumed"));
+	await see(selling, t("premises.editor.givenAway", { secrets: "달빛카페" }));
 	await tap(selling, t("common.next"));
 	await type(selling, t("premises.field.deposit"), "3,000");
 	await type(selling, t("premises.field.keyMoney"), "1억 2천");
@@ -37,9 +40,8 @@ test("acceptance 12: a confidential listing goes from the editor to done", async
 	await tap(selling, t("common.next"));
 	await type(selling, t("premises.field.areaM2"), "15평");
 	await tap(selling, t("common.next"));
-	await tap(selling, t("premises.editor.confidential"), "switch");
-	await see(selling, t("premises.editor.givenAway", { secrets: "달빛카페" }));
 	await tap(selling, t("premises.editor.publish"));
+	await tap(selling, t("premises.editor.anyway"));
 	await see(selling, t("premises.sum.title"));
 
 	const [{ id }] = await seller.getAll("/me/premises");
@@ -48,7 +50,6 @@ test("acceptance 12: a confidential listing goes from the editor to done", async
 	await tap(buying, t("premises.detail.contact"));
 	await buying.getByRole("textbox").waitFor();
 
-	await selling.reload();
 	await tap(selling, "박민아");
 	await tap(selling, t("premises.chat.reveal"));
 	await selling.getByTestId("confirm").click();
@@ -59,6 +60,7 @@ test("acceptance 12: a confidential listing goes from the editor to done", async
 	await tap(selling, t("premises.seller.finish"));
 	await selling.getByTestId("confirm").click();
 	await see(buying, t("premises.status.done"));
+	await Promise.all([selling, buying].map((page) => page.context().close()));
 });
 
 const SCREENS = [
@@ -75,3 +77,9 @@ const SCREENS = [
 ];
 for (const [name, as, path, text] of SCREENS)
 	test(name, () => survey(run, name, { as, path }, (page, t) => see(page, t(text))));
+
+test("listing-filters", () =>
+	survey(run, "listing-filters", { as: seller, path: "neighbourhood" }, async (page, t) => {
+		await tap(page, t("premises.filter.title"));
+		await see(page, t("premises.filter.apply"));
+	}));

@@ -1,15 +1,7 @@
 // A listing's sums. docs/premises.md names the law behind each.
 export const M2_PER_PYEONG = 400 / 121;
 
-/** The converted deposit at or below which the whole Commercial Lease Act applies. */
-export const DEPOSIT_THRESHOLDS = {
-	seoul: 900_000_000,
-	overcrowded: 690_000_000,
-	metropolitan: 540_000_000,
-	elsewhere: 370_000_000,
-};
-
-export const FEWEST_COMPARABLES = 5;
+const FEWEST_COMPARABLES = 5;
 
 const SMALL_LEASE_BELOW = 50_000_000;
 
@@ -44,9 +36,6 @@ export function premisesFigures({ dealType, price, deposit, monthlyRent, areaM2 
 		pyeong: toPyeong(areaM2),
 	};
 }
-
-export const isWithinThreshold = (convertedDeposit, region) =>
-	convertedDeposit <= DEPOSIT_THRESHOLDS[region];
 
 /** `premisesFigures`, with what taking the place over would cost and earn its buyer. */
 export function buyerFigures(listing) {

@@ -6,6 +6,7 @@ import { groupDigits, MAN, parseWon } from "../input/money.js";
 import { cleanText } from "../input/text.js";
 import { M2_PER_PYEONG } from "./figures.js";
 import { listingRecord } from "./listing.js";
+import { regionOfAddress } from "./regions.js";
 import { LISTING_FILTERS, rangesAscend } from "./search.js";
 
 export const AREA_UNITS = ["m2", "pyeong"];
@@ -48,8 +49,11 @@ const readFloor = (typed) =>
 		.replace(/^(b|지하) ?/i, "-")
 		.replace(/(\d) ?[층f]$/i, "$1");
 
-/** A schema that runs `translate(typed, moneyAt, faults)` and checks its result with `schema`. */
-const translating = (schema, translate) =>
+/**
+ * A schema that runs `translate(typed, moneyAt, faults)` and checks its result with `schema`.
+ * `shown(problems, typed)` may move a problem to the field that caused it.
+ */
+const translating = (schema, translate, shown = (problems) => problems) =>
 	z.any().transform((typed, issues) => {
 		const faults = {};
 		function moneyAt(field, ifBlank) {
@@ -59,7 +63,9 @@ const translating = (schema, translate) =>
 			return amount;
 		}
 		const { value, error } = tryCheck(schema, translate(typed, moneyAt, faults));
-		for (const [field, { ko, en }] of Object.entries({ ...error?.problems, ...faults }))
+		for (const [field, { ko, en }] of Object.entries(
+			shown({ ...error?.problems, ...faults }, typed),
+		))
 			issues.addIssue(problem(ko, en, field));
 		return value;
 	});
@@ -75,23 +81,45 @@ function transferTerms(typed, moneyAt, faults) {
 	const price = typedTransferPrice(typed);
 	const deposit = moneyAt("deposit", MISSING_MONEY);
 	if (price === 0) faults.deposit = NOTHING_TO_PAY;
-	return { price, deposit, monthlyRent: moneyAt("monthlyRent", MISSING_MONEY) };
+	return {
+		price,
+		deposit,
+		monthlyRent: moneyAt("monthlyRent", MISSING_MONEY),
+		region: regionOfAddress(typed.addressText) ?? typed.region,
+	};
 }
 
-const NO_LEASE = { deposit: null, monthlyRent: null, leaseEndsOn: null, landlordConsent: null };
+/** A transfer has no price field, so a sum that is too large is shown beside its key money. */
+function besideVisibleFields(problems, { dealType }) {
+	if (dealType === "sale") return problems;
+	const { price, ...others } = problems;
+	return price && !others.deposit ? { keyMoney: price, ...others } : others;
+}
+
+const NO_LEASE = {
+	deposit: null,
+	monthlyRent: null,
+	region: null,
+	leaseEndsOn: null,
+	landlordConsent: null,
+};
 
 /** The editor's values, as the fields of a listing. It never sets the status. */
-export const listingForm = translating(listingRecord.create, (typed, moneyAt, faults) => ({
-	...typed,
-	...(typed.dealType === "sale"
-		? { ...NO_LEASE, price: moneyAt("price") }
-		: transferTerms(typed, moneyAt, faults)),
-	maintenanceFee: moneyAt("maintenanceFee"),
-	monthlySales: moneyAt("monthlySales"),
-	monthlyProfit: moneyAt("monthlyProfit"),
-	areaM2: readArea(typed.areaM2, typed.areaUnit) ?? typed.areaM2,
-	floor: readFloor(typed.floor),
-})).transform(({ status, ...fields }) => fields);
+export const listingForm = translating(
+	listingRecord.create,
+	(typed, moneyAt, faults) => ({
+		...typed,
+		...(typed.dealType === "sale"
+			? { ...NO_LEASE, price: moneyAt("price") }
+			: transferTerms(typed, moneyAt, faults)),
+		maintenanceFee: moneyAt("maintenanceFee"),
+		monthlySales: moneyAt("monthlySales"),
+		monthlyProfit: moneyAt("monthlyProfit"),
+		areaM2: readArea(typed.areaM2, typed.areaUnit) ?? typed.areaM2,
+		floor: readFloor(typed.floor),
+	}),
+	besideVisibleFields,
+).transform(({ status, ...fields }) => fields);
 
 const NEW_LISTING = {
 	title: "",
@@ -103,28 +131,19 @@ const NEW_LISTING = {
 	confidential: false,
 };
 
-const typedAmounts = (source, fields) =>
-	Object.fromEntries(fields.map((field) => [field, typedManwon(source[field])]));
+const PLAIN_AMOUNTS = ["deposit", "monthlyRent", "maintenanceFee", "monthlySales", "monthlyProfit"];
 
 /** The editor's values for a listing, or for a new one. */
 export function listingAsTyped(listing = NEW_LISTING) {
 	const { dealType, price, deposit } = listing;
-	const keyMoney = dealType === "sale" || !price ? null : price - (deposit ?? 0);
+	const isSale = dealType === "sale";
+	const keyMoney = isSale || !price ? null : price - (deposit ?? 0);
 	const { status, ...fields } = listingRecord.fields;
 	return {
 		...Object.fromEntries(Object.keys(fields).map((field) => [field, listing[field] ?? null])),
-		...typedAmounts(
-			{ ...listing, price: dealType === "sale" ? price : null, keyMoney: keyMoney || null },
-			[
-				"price",
-				"deposit",
-				"keyMoney",
-				"monthlyRent",
-				"maintenanceFee",
-				"monthlySales",
-				"monthlyProfit",
-			],
-		),
+		...Object.fromEntries(PLAIN_AMOUNTS.map((field) => [field, typedManwon(listing[field])])),
+		price: isSale ? typedManwon(price) : "",
+		keyMoney: keyMoney ? typedManwon(keyMoney) : "",
 		noKeyMoney: keyMoney === 0,
 		areaUnit: "m2",
 	};
@@ -132,18 +151,19 @@ export function listingAsTyped(listing = NEW_LISTING) {
 
 const filterSchema = z.object(LISTING_FILTERS).superRefine(rangesAscend);
 
+/** Pyeong are shown to one decimal, so "from 10평" must take in 33㎡, which is 9.98. */
+function areaBound(typed, unit, direction) {
+	const areaM2 = readArea(typed, unit);
+	if (areaM2 === null) return typed;
+	return unit === "pyeong" ? Math.max(0, areaM2 + direction * 0.05 * M2_PER_PYEONG) : areaM2;
+}
+
 /** The filter sheet's values, as the filters of `GET /premises`. */
 export const listingFilterForm = translating(filterSchema, (typed, moneyAt) => ({
 	...typed,
 	minPrice: moneyAt("minPrice"),
 	maxPrice: moneyAt("maxPrice"),
 	maxRent: moneyAt("maxRent"),
-	minArea: readArea(typed.minArea, typed.areaUnit) ?? typed.minArea,
-	maxArea: readArea(typed.maxArea, typed.areaUnit) ?? typed.maxArea,
+	minArea: areaBound(typed.minArea, typed.areaUnit, -1),
+	maxArea: areaBound(typed.maxArea, typed.areaUnit, 1),
 }));
-
-export const listingFiltersAsTyped = (filters) => ({
-	...filters,
-	...typedAmounts(filters, ["minPrice", "maxPrice", "maxRent"]),
-	areaUnit: "m2",
-});

@@ -16,11 +16,10 @@ import {
 import { photoUrl } from "../photos.js";
 import { DAY_MS } from "../time.js";
 import { SHOP_CATEGORIES } from "../trade/venues.js";
-import { DEPOSIT_THRESHOLDS } from "./figures.js";
+import { LEASE_REGIONS } from "./regions.js";
 
 export const DEAL_TYPES = ["lease_transfer", "sale"];
 export const BUILDING_USES = ["neighbourhood_1", "neighbourhood_2", "retail", "office", "other"];
-export const LEASE_REGIONS = Object.keys(DEPOSIT_THRESHOLDS);
 export const LANDLORD_CONSENTS = ["given", "discussing", "not_asked"];
 export const FITTINGS = ["hood", "gas", "power", "drainage", "cold_room"];
 export const BUYER_CHECKS = [
@@ -31,13 +30,14 @@ export const BUYER_CHECKS = [
 	"succession_report",
 ];
 
+export const MOST_COMPARED = 3;
 export const MAX_LISTING_PHOTOS = 10;
 export const MAX_LISTING_TITLE = 50;
 export const MAX_LISTING_DESCRIPTION = 2000;
 /** With these two caps every sum stays an exact JavaScript integer. */
-export const MAX_PREMISES_PRICE = 1e12;
-export const MAX_MONTHLY_AMOUNT = 1e10;
-export const MAX_AREA_M2 = 100_000;
+const MAX_PREMISES_PRICE = 1e12;
+const MAX_MONTHLY_AMOUNT = 1e10;
+const MAX_AREA_M2 = 100_000;
 export const CONFIRM_LISTING_AFTER_MS = 30 * DAY_MS;
 
 /** The statuses that each may move to. */
@@ -107,19 +107,3 @@ export const listingChange = listingRecord.change.extend({
 
 export const isConfirmationDue = ({ status, confirmedAt }, now) =>
 	status !== "done" && now - new Date(confirmedAt) >= CONFIRM_LISTING_AFTER_MS;
-
-const lettersOf = (text) =>
-	text
-		.normalize("NFKC")
-		.toLowerCase()
-		.replace(/[^\p{L}\p{N}]/gu, "");
-
-/** Those of `secrets` that `text` holds, whatever their spacing, case or punctuation. */
-export function secretsIn(text, secrets) {
-	const letters = lettersOf(text);
-	// "달빛카페 역삼점" is also given away without its branch.
-	const stemOf = (secret) => lettersOf(secret.trim().replace(/\s+\S+점$/u, ""));
-	return [...new Set(secrets)].filter(
-		(secret) => stemOf(secret) !== "" && letters.includes(stemOf(secret)),
-	);
-}

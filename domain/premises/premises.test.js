@@ -6,9 +6,11 @@ import {
 	check,
 	isWithinThreshold,
 	listingAsTyped,
+	listingFilterForm,
 	listingForm,
 	parseWon,
 	premisesFigures,
+	regionOfAddress,
 	secretsIn,
 	spellWon,
 	tryCheck,
@@ -129,11 +131,41 @@ test("the editor's values become a listing, and come back unchanged", () => {
 	const listing = check(listingForm, typed);
 	assert.deepEqual([listing.price, listing.areaM2, listing.floor], [150e6, 49.59, -1]);
 	assert.deepEqual(check(listingForm, listingAsTyped(listing)), listing);
-	assert.ok(tryCheck(listingForm, { ...typed, keyMoney: "많이" }).error.problems.keyMoney);
+	const faultyFields = (changes) =>
+		Object.keys(tryCheck(listingForm, { ...typed, ...changes }).error.problems);
+	for (const keyMoney of ["많이", "", "9999억 9천"])
+		assert.deepEqual(faultyFields({ keyMoney }), ["keyMoney"]);
+	assert.deepEqual(faultyFields({ deposit: "0", noKeyMoney: true }), ["deposit"]);
 });
 
-test("a shop's name is found without its spacing or branch", () => {
-	assert.deepEqual(secretsIn("달빛 카페 넘겨요", ["달빛카페 역삼점", "해님식당", "!"]), [
-		"달빛카페 역삼점",
-	]);
+test("a filter in pyeong takes in every area that is shown as its bound", () => {
+	const { minArea, maxArea } = check(listingFilterForm, {
+		areaUnit: "pyeong",
+		minArea: "10",
+		maxArea: "10",
+	});
+	assert.deepEqual(
+		[32.8, 33, 33.2, 33.3].map((areaM2) => areaM2 >= minArea && areaM2 <= maxArea),
+		[false, true, true, false],
+	);
+});
+
+test("an address gives its region only where its name settles it", () => {
+	for (const [address, region] of Object.entries({
+		"서울특별시 강남구 테헤란로 1": "seoul",
+		"부산 기장군 기장읍": "overcrowded",
+		"대구 중구 동성로 1": "metropolitan",
+		"경기도 광주시 경안동": "metropolitan",
+		"경상북도 경주시 황남동": "elsewhere",
+		"대구 달성군 화원읍": null,
+		"경기 수원시 팔달구": null,
+		"광주 동구 충장로 1": null,
+		"서울대입구역 앞": null,
+	}))
+		assert.equal(regionOfAddress(address), region, address);
+});
+
+test("a secret is found without its spacing, branch or city", () => {
+	const secrets = ["달빛카페 역삼점", "서울 강남구 테헤란로 12, 1층", "해님식당", "!", null];
+	assert.deepEqual(secretsIn("테헤란로12 달빛 카페 넘겨요", secrets), secrets.slice(0, 2));
 });

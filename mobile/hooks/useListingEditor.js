@@ -1,17 +1,21 @@
 import { listingAsTyped, listingForm } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { createListing, changeListing } from "../services/premisesService";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { changeListing, createListing } from "../services/premisesService";
 import {
-	usePremisesStore,
-	keepListingDraft,
 	dropListingDraft,
+	keepListingDraft,
+	readListingDraft,
 } from "../src/stores/usePremisesStore";
+import { confirm } from "../src/stores/useConfirmStore";
+import { useSecretsIn } from "./useListingSecrets";
 import { useSchemaForm } from "./useSchemaForm";
 import { useSteps } from "./useSteps";
 
 export const LISTING_STEPS = [
-	{ name: "place", fields: ["title", "addressText", "lat", "lng"] },
+	{ name: "place", fields: ["confidential", "title", "addressText", "lat", "lng"] },
 	{
 		name: "money",
 		fields: [
@@ -40,52 +44,78 @@ export const LISTING_STEPS = [
 			"moveInOn",
 		],
 	},
-	{ name: "story", fields: ["description", "photoUrls", "confidential"] },
+	{ name: "story", fields: ["description", "photoUrls"] },
 ];
+
+/** The question to put before a save that would tell more than the seller may mean to, if any. */
+function useDisclosureQuestion(form, listing) {
+	const { t } = useTranslation();
+	const secrets = useSecretsIn(form, ["title", "description"]);
+	const isConfidential = useWatch({ control: form.control, name: "confidential" });
+	if (listing?.confidential && !isConfidential)
+		return {
+			title: t("premises.editor.publicTitle"),
+			message: t("premises.editor.publicMessage"),
+			confirmLabel: t("premises.editor.makePublic"),
+		};
+	return (
+		secrets && {
+			title: t("premises.editor.givenAwayTitle"),
+			message: t("premises.editor.givenAway", { secrets }),
+			confirmLabel: t("premises.editor.anyway"),
+		}
+	);
+}
 
 /** The editor's form for a listing, or for a new one. Each change is kept on the device as a draft. */
 export function useListingEditor(listing) {
+	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const key = listing?.id ?? "new";
-	const [draft, setDraft] = useState(() => usePremisesStore.getState().drafts[key]);
+	const [draft, setDraft] = useState(() => readListingDraft(listing));
 	const steps = useSteps(LISTING_STEPS);
 	const form = useSchemaForm({
 		schema: listingForm,
-		defaultValues: draft ?? listingAsTyped(listing),
+		defaultValues: draft?.values ?? listingAsTyped(listing),
 		save: (fields) => (listing ? changeListing(listing.id, fields) : createListing(fields)),
+		success: t(listing ? "common.saved" : "premises.editor.published"),
 		onInvalid: steps.showFaults,
 		onDone({ id }) {
-			dropListingDraft(key);
+			dropListingDraft(listing);
 			if (listing) navigation.goBack();
 			else navigation.replace("ListingDetail", { id });
 		},
 	});
+	const question = useDisclosureQuestion(form, listing);
 
 	const { watch, getFieldState, trigger } = form;
 	useEffect(
 		() =>
 			watch((values, { name }) => {
 				if (!name) return;
-				keepListingDraft(key, values);
+				keepListingDraft(listing, values);
 				// A problem found by Next would otherwise stay until the form is submitted.
 				if (getFieldState(name).invalid) trigger(name);
 			}).unsubscribe,
-		[watch, getFieldState, trigger, key],
+		[watch, getFieldState, trigger, listing],
 	);
 
 	return {
 		form,
 		steps,
-		isResumed: Boolean(draft),
+		draft,
 		async next() {
 			if (await trigger(LISTING_STEPS[steps.current].fields, { shouldFocus: true }))
 				steps.goTo(steps.current + 1);
 		},
-		startOver() {
+		async save() {
+			// With a faulty field there is nothing to ask yet: submitting only points it out.
+			if (question && (await trigger()) && !(await confirm(question))) return;
+			form.submit();
+		},
+		discardDraft() {
 			form.reset(listingAsTyped(listing));
-			dropListingDraft(key);
-			setDraft(undefined);
-			steps.goTo(0);
+			dropListingDraft(listing);
+			setDraft(null);
 		},
 	};
 }

@@ -1,5 +1,7 @@
 import { RADII_KM } from "@local-part-time-job/domain";
+import { useNavigation } from "@react-navigation/native";
 import { useQuery, useQueries } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 import {
 	fetchListings,
 	fetchListingPins,
@@ -9,7 +11,10 @@ import {
 	fetchMyListings,
 	fetchSavedListings,
 	changeListing,
+	deleteListing,
+	revealListing,
 } from "../services/premisesService";
+import { dropListingDraft } from "../src/stores/usePremisesStore";
 import { useAction } from "./useAction";
 import { useNearbyQuery } from "./useNearbyQuery";
 import { useOrigin } from "./useOrigin";
@@ -54,3 +59,33 @@ export function useNearbyListings(radiusKm, filters) {
 
 export const useChangeListing = (id, options) =>
 	useAction((changes) => changeListing(id, changes), options);
+
+export function useDeleteListing(id) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	return useAction(() => deleteListing(id), {
+		ask: {
+			title: t("premises.seller.deleteTitle"),
+			message: t("premises.seller.deleteMessage"),
+			confirmLabel: t("common.delete"),
+			destructive: true,
+		},
+		onDone() {
+			dropListingDraft({ id });
+			navigation.goBack();
+		},
+	});
+}
+
+/** Shows a confidential listing to the enquirer in `thread`. */
+export function useRevealListing({ id, subjectId, peer }) {
+	const { t } = useTranslation();
+	return useAction(() => revealListing(subjectId, id), {
+		ask: {
+			title: t("premises.chat.revealTitle", { name: peer.displayName }),
+			message: t("premises.chat.revealMessage"),
+			confirmLabel: t("premises.chat.reveal"),
+		},
+		success: t("premises.chat.revealed", { name: peer.displayName }),
+	});
+}

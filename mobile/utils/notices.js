@@ -1,5 +1,6 @@
 import i18n from "../src/locales/i18n";
 import { formatDate, formatWon } from "./format";
+import { formatMoney } from "./premisesFormat";
 
 const ofPost = (screen) => (data) => ({ screen, params: { id: data.postId } });
 const listing = (data) => ({ screen: "ListingDetail", params: { id: data.listingId } });
@@ -33,14 +34,14 @@ export const kindsOnTab = (tab) => Object.keys(LOOKS).filter((kind) => LOOKS[kin
 /** A stored notice as `{ id, title, body, icon, hue, target }`. */
 export function describeNotice({ id, kind, data }) {
 	const [icon, hue, targetOf] = LOOKS[kind] ?? UNKNOWN;
-	const amount = data.price ?? data.minimumHourlyWage;
+	const wage = data.minimumHourlyWage;
 	return {
 		id,
 		icon,
 		hue,
 		title: i18n.t([`notices.kind.${kind}`, "notices.title"], {
 			context: data.status,
-			amount: amount && formatWon(amount),
+			amount: data.price ? formatMoney(data.price) : wage && formatWon(wage),
 		}),
 		body: data.expiresOn
 			? i18n.t("notices.validUntil", { date: formatDate(data.expiresOn) })

@@ -1,8 +1,17 @@
-import { buyerFigures, groupDigits, spellWon, toPyeong } from "@local-part-time-job/domain";
+import {
+	buyerFigures,
+	distanceBetween,
+	formatDistance,
+	groupDigits,
+	spellWon,
+	toPyeong,
+} from "@local-part-time-job/domain";
 import i18n from "../src/locales/i18n";
 import { formatDate, formatMonths, formatWon } from "./format";
 
 export const LISTING_HUES = { open: "green", reserved: "amber", done: "slate" };
+
+const about = (value) => i18n.t("premises.about", { value });
 
 /** A large amount, short but never rounded: "1억 2,000만원" or "₩120M". */
 export function formatMoney(amount) {
@@ -10,6 +19,19 @@ export function formatMoney(amount) {
 	return amount >= 1e6 && amount % 1e4 === 0
 		? i18n.t("premises.millions", { amount: groupDigits(amount / 1e6) })
 		: formatWon(amount);
+}
+
+/** A figure that came of a division, to three digits: "약 501만원". */
+export const formatRoughly = (amount) => {
+	const rounded = Number(amount.toPrecision(3));
+	return rounded === amount ? formatMoney(amount) : about(formatMoney(rounded));
+};
+
+/** A row's own distance, or else that from `origin`, if there is one. */
+export function formatListingDistance(listing, origin) {
+	const distanceM = listing.distanceM ?? (origin && distanceBetween(origin, listing));
+	if (distanceM == null) return null;
+	return listing.confidential ? about(formatDistance(distanceM)) : formatDistance(distanceM);
 }
 
 export const formatArea = (areaM2) =>
@@ -36,7 +58,7 @@ const FIELD_FORMATS = {
 	floor: formatFloor,
 	buildingUse: named("premises.use"),
 	trade: named("trade.venue"),
-	seats: groupDigits,
+	seats: (seats) => i18n.t("premises.seats", { seats: groupDigits(seats) }),
 	fittings: (fittings) => fittings.map(named("premises.fitting")).join(", "),
 	leaseEndsOn: formatDate,
 	landlordConsent: named("premises.consent"),
@@ -46,21 +68,27 @@ const FIELD_FORMATS = {
 const SUM_FORMATS = {
 	cashOnDayOne: formatMoney,
 	monthlyFixedCost: formatMoney,
-	pricePerPyeong: formatWon,
-	rentPerPyeong: formatWon,
+	pricePerPyeong: formatRoughly,
+	rentPerPyeong: formatRoughly,
 	paybackMonths: formatMonths,
 	convertedDeposit: formatMoney,
 	keyMoneyWithholding: formatMoney,
 	brokerFeeCap: formatMoney,
 };
 
-/** A listing's fields and sums as `{ name, label, value }`, leaving out those that it lacks. */
+/**
+ * A listing's fields and sums as `{ name, label, value, raw }`. Fields that it lacks are left out,
+ * and so are sums of 0, which come of what the seller left blank or does not ask.
+ */
 export function listingFacts(listing, names) {
-	const values = { ...listing, ...buyerFigures(listing) };
+	const figures = { ...listing, ...buyerFigures(listing) };
 	return names.flatMap((name) => {
-		const value = values[name] != null && (FIELD_FORMATS[name] ?? SUM_FORMATS[name])(values[name]);
-		const label = i18n.t(`premises.${name in SUM_FORMATS ? "sum" : "field"}.${name}`);
-		return value ? { name, label, value } : [];
+		const raw = figures[name];
+		const isSum = name in SUM_FORMATS;
+		if (raw == null || (isSum && raw === 0)) return [];
+		const value = (isSum ? SUM_FORMATS : FIELD_FORMATS)[name](raw);
+		const label = i18n.t(`premises.${isSum ? "sum" : "field"}.${name}`);
+		return value ? { name, label, value, raw } : [];
 	});
 }
 

@@ -38,12 +38,13 @@ create table listings (
 	reminded boolean not null default false
 );
 create index on listings (owner_id, created_at, id);
--- Holds every filtered column, so that a search reads the table only for the rows it returns.
-create index listings_nearby on listings (status, band, lng) include (
-	lat, created_at, price, deposit, monthly_rent, area_m2, id, owner_id, floor, confidential,
-	deal_type, trade
-);
+-- A search reads the table only for the rows it returns. The ranges are keys, not included
+-- columns, because the B-tree rejects a row by a key several times faster than a filter does.
+create index listings_nearby on listings (
+	status, band, lng, area_m2, price, monthly_rent, (price - deposit), floor, lat
+) include (created_at, deposit, id, owner_id, confidential, deal_type, trade);
 create index on listings (confirmed_at) where status <> 'done' and not reminded;
+create index on notices ((data ->> 'listingId')) where data ->> 'listingId' is not null;
 
 -- What one browsing user has done with one listing.
 create table listing_marks (

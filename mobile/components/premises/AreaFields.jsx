@@ -6,7 +6,7 @@ import { formatArea } from "../../utils/premisesFormat";
 import { PillsField, TextField } from "../form";
 import { Stack } from "../ui";
 
-/** Area `fields`, each `{ name, label }`, under one choice of unit. Each is echoed in both units. */
+/** Area `fields`, each `{ form, name, label }`, under one choice of unit. Each is echoed in both units. */
 export default function AreaFields({ form, fields }) {
 	const { t } = useTranslation();
 	const [unit, ...typed] = useWatch({
@@ -27,8 +27,8 @@ export default function AreaFields({ form, fields }) {
 					<TextField
 						key={field.name}
 						grow
-						form={form}
 						inputMode="decimal"
+						placeholder={t(`premises.unit.${unit}`)}
 						hint={areas[index] ? `= ${formatArea(areas[index])}` : undefined}
 						{...field}
 					/>

@@ -1,25 +1,22 @@
-import { formatDistance, VENUES } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
-import {
-	LISTING_HUES,
-	formatMoney,
-	formatArea,
-	formatFloor,
-	priceParts,
-} from "../../utils/premisesFormat";
-import { Photo } from "../photos";
-import { Card, Fact, Stack, Text } from "../ui";
+import { formatMoney, LISTING_HUES, priceParts } from "../../utils/premisesFormat";
+import { Card, Stack, Text } from "../ui";
 import ListingBadges from "./ListingBadges";
+import ListingMeasures from "./ListingMeasures";
+import ListingPhoto from "./ListingPhoto";
 
-/** A listing in a list. `children` and `actions` are what that list adds. */
-function ListingCard({ item: listing, actions, children }) {
-	const { t } = useTranslation();
+/**
+ * A listing in a list. `children` and `actions` are what that list adds; one that is not by
+ * distance may give the `origin` to measure from.
+ */
+function ListingCard({ item: listing, origin, actions, children }) {
+	useTranslation();
 	const navigation = useNavigation();
 	const styles = useStyles();
-	const distance = listing.distanceM !== undefined && formatDistance(listing.distanceM);
 	return (
 		<Card
 			testID="listing"
@@ -27,12 +24,8 @@ function ListingCard({ item: listing, actions, children }) {
 			actions={actions}
 			onPress={() => navigation.navigate("ListingDetail", { id: listing.id })}
 		>
-			<Stack row align="flex-start">
-				<Photo
-					url={listing.photoUrls[0]}
-					icon={listing.concealed ? "lock-closed" : VENUES[listing.trade ?? "other"].icon}
-					style={styles.photo}
-				/>
+			<Stack row>
+				<ListingPhoto listing={listing} style={styles.photo} />
 				<Stack grow gap="xxs">
 					<Text variant="label" numberOfLines={2}>
 						{listing.title}
@@ -40,22 +33,16 @@ function ListingCard({ item: listing, actions, children }) {
 					<Text variant="title" tone="accent">
 						{formatMoney(listing.price)}
 					</Text>
-					<Text variant="caption" tone="secondary">
-						{priceParts(listing)
-							.map(({ label, value }) => `${label} ${value}`)
-							.join(" · ")}
-					</Text>
+					<View style={styles.parts}>
+						{priceParts(listing).map(({ name, label, value }) => (
+							<Text key={name} variant="caption" tone="secondary">
+								{label} {value}
+							</Text>
+						))}
+					</View>
 				</Stack>
 			</Stack>
-			<Stack row wrap gap="sm">
-				{distance && (
-					<Fact strong icon="navigate">
-						{listing.confidential ? t("premises.about", { distance }) : distance}
-					</Fact>
-				)}
-				<Fact icon="resize">{formatArea(listing.areaM2)}</Fact>
-				{listing.floor !== null && <Fact icon="layers">{formatFloor(listing.floor)}</Fact>}
-			</Stack>
+			<ListingMeasures listing={listing} origin={origin} />
 			<ListingBadges listing={listing} />
 			{children}
 		</Card>
@@ -64,6 +51,12 @@ function ListingCard({ item: listing, actions, children }) {
 
 export default memo(ListingCard);
 
-const useStyles = makeStyles(({ radius, size }) => ({
-	photo: { width: size.emblem, height: size.emblem, borderRadius: radius.lg },
+const useStyles = makeStyles(({ radius, size, space }) => ({
+	photo: {
+		width: size.emblem,
+		height: size.emblem,
+		alignSelf: "flex-start",
+		borderRadius: radius.lg,
+	},
+	parts: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
 }));

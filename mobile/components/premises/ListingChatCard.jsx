@@ -1,59 +1,56 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../hooks/useAction";
 import { useListing } from "../../hooks/useListings";
-import { revealListing } from "../../services/premisesService";
-import { LISTING_HUES, formatMoney } from "../../utils/premisesFormat";
+import { formatMoney, LISTING_HUES } from "../../utils/premisesFormat";
 import { hasData } from "../shared";
-import { Badge, Banner, Button, Card, Stack, Text } from "../ui";
+import { Badge, Banner, Card, Fact, Stack, Text } from "../ui";
+import { ReserveButton, RevealButton } from "./seller/ChatActions";
 
-/** The listing at the top of its chat, where a confidential one's seller reveals it. */
+/** The listing at the top of its chat, where its seller reveals it or reserves it for this enquirer. */
 export default function ListingChatCard({ thread }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const id = thread.subjectId;
+	const { subjectId: id, isHost, hostConcealed, readOnlyReason } = thread;
 	const query = useListing(id);
-	const reveal = useAction(() => revealListing(id, thread.id), {
-		ask: {
-			title: t("premises.chat.revealTitle"),
-			message: t("premises.chat.revealMessage"),
-			confirmLabel: t("premises.chat.reveal"),
-		},
-	});
 	if (!hasData(query))
 		return query.error?.status === 404 ? (
 			<Banner hue="slate" icon="storefront" message={t("premises.chat.gone")} />
 		) : null;
 
-	const { title, price, status } = query.data;
-	const canReveal = thread.isHost && thread.hostConcealed && !thread.readOnlyReason;
+	const { title, price, status, reservedThreadId } = query.data;
+	const isHeldHere = status === "reserved" && reservedThreadId === thread.id;
+	const canAct = isHost && !readOnlyReason && (hostConcealed || status === "open");
 	return (
 		<Card
 			hue={LISTING_HUES[status]}
 			onPress={() => navigation.navigate("ListingDetail", { id }, { pop: true })}
 			actions={
-				canReveal && (
-					<Button
-						grow
-						kind="quiet"
-						icon="lock-open"
-						label={t("premises.chat.reveal")}
-						busy={reveal.pending}
-						onPress={reveal.run}
-					/>
+				canAct && (
+					<>
+						{hostConcealed && <RevealButton thread={thread} />}
+						{status === "open" && <ReserveButton thread={thread} />}
+					</>
 				)
 			}
 		>
-			<Stack row gap="sm">
-				<Stack grow gap="xxs">
-					<Text variant="label" numberOfLines={1}>
-						{title}
-					</Text>
+			<Stack gap="xxs">
+				<Text variant="label" numberOfLines={1}>
+					{title}
+				</Text>
+				<Stack row wrap gap="xs" justify="space-between">
 					<Text variant="label" tone="accent">
 						{formatMoney(price)}
 					</Text>
+					<Badge
+						hue={LISTING_HUES[status]}
+						label={t(isHeldHere ? "premises.chat.heldHere" : `premises.status.${status}`)}
+					/>
 				</Stack>
-				<Badge hue={LISTING_HUES[status]} label={t(`premises.status.${status}`)} />
+				{hostConcealed && !readOnlyReason && (
+					<Fact icon="lock-closed">
+						{t(isHost ? "premises.chat.concealedHost" : "premises.chat.concealedGuest")}
+					</Fact>
+				)}
 			</Stack>
 		</Card>
 	);

@@ -5,15 +5,13 @@ import { formatMoney } from "../../utils/premisesFormat";
 import { TextField } from "../form";
 
 /** Money in 만원 or as "1억 2천", echoed as it is typed. It keeps the full keyboard, for 억 and 천. */
-export default function MoneyField({ form, name, ...field }) {
+export default function MoneyField(field) {
 	const { t } = useTranslation();
-	const amount = readManwon(useWatch({ control: form.control, name }));
+	const amount = readManwon(useWatch({ control: field.form.control, name: field.name }));
 	return (
 		<TextField
-			form={form}
-			name={name}
-			label={t(`premises.field.${name}`)}
-			hint={amount === null ? t("premises.moneyHint") : `= ${formatMoney(amount)}`}
+			placeholder={t("premises.moneyUnit")}
+			hint={amount !== null && `= ${formatMoney(amount)}`}
 			autoCorrect={false}
 			{...field}
 		/>

@@ -1,9 +1,9 @@
-import { check, listingFilterForm, PREMISES_RADII_KM } from "@local-part-time-job/domain";
+import { PREMISES_RADII_KM } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useListingFilters } from "../../hooks/useListingFilters";
 import { useNearbyListings } from "../../hooks/useListings";
-import { usePremisesStore } from "../../src/stores/usePremisesStore";
 import { useUser } from "../../src/stores/useSessionStore";
 import { radiusOptions } from "../../utils/options";
 import { NearbyList, OriginBar, ViewToggle } from "../map";
@@ -11,24 +11,38 @@ import { Button, Chip, EmptyState, Fab, IconButton, Pills, Screen } from "../ui"
 import ListingCard from "./ListingCard";
 import ListingFilterSheet from "./ListingFilterSheet";
 
-const NO_FILTERS = check(listingFilterForm, {});
 const WIDEST_KM = PREMISES_RADII_KM.at(-1);
 
-const setRadius = (radiusKm) => usePremisesStore.setState({ radiusKm });
-const setFilters = (filters) => usePremisesStore.setState({ filters });
+function NoListings({ filters: { radiusKm, setRadius, inUse, reset } }) {
+	const { t } = useTranslation();
+	const km = PREMISES_RADII_KM.find((radius) => radius > radiusKm);
+	return (
+		<EmptyState
+			icon="storefront-outline"
+			title={t(inUse > 0 ? "premises.empty.filtered" : "premises.empty.title")}
+			hint={t(km || inUse > 0 ? "premises.empty.hint" : "premises.empty.nowhere")}
+		>
+			{km && (
+				<Button
+					kind="quiet"
+					label={t(km === WIDEST_KM ? "premises.empty.widest" : "common.widen", { km })}
+					onPress={() => setRadius(km)}
+				/>
+			)}
+			{inUse > 0 && <Button kind="link" label={t("premises.empty.reset")} onPress={reset} />}
+		</EmptyState>
+	);
+}
 
 export default function PremisesMarket({ switcher }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const isOwner = useUser()?.activeRole === "owner";
-	const radiusKm = usePremisesStore((store) => store.radiusKm);
-	const filters = { ...NO_FILTERS, ...usePremisesStore((store) => store.filters) };
-	const listings = useNearbyListings(radiusKm, filters);
+	const filters = useListingFilters();
+	const { radiusKm, setRadius } = filters;
+	const listings = useNearbyListings(radiusKm, filters.values);
 	const [view, setView] = useState("list");
 	const [isFiltering, setFiltering] = useState(false);
-	const filtersInUse = Object.keys(NO_FILTERS).filter(
-		(name) => String(filters[name]) !== String(NO_FILTERS[name]),
-	).length;
 	const radii = radiusOptions(PREMISES_RADII_KM).map((option) =>
 		option.value === WIDEST_KM ? { ...option, label: t("premises.nationwide") } : option,
 	);
@@ -46,7 +60,7 @@ export default function PremisesMarket({ switcher }) {
 					<IconButton
 						icon="options-outline"
 						label={t("premises.filter.title")}
-						count={filtersInUse}
+						count={filters.inUse}
 						onPress={() => setFiltering(true)}
 					/>
 					<ViewToggle view={view} onChange={setView} />
@@ -78,39 +92,12 @@ export default function PremisesMarket({ switcher }) {
 						}
 					/>
 				}
-				empty={
-					<EmptyState
-						icon="storefront-outline"
-						title={t("premises.empty.title")}
-						hint={t("premises.empty.hint")}
-					>
-						{radiusKm < WIDEST_KM && (
-							<Button
-								kind="quiet"
-								label={t("premises.empty.widen")}
-								onPress={() => setRadius(PREMISES_RADII_KM.find((km) => km > radiusKm))}
-							/>
-						)}
-						{filtersInUse > 0 && (
-							<Button
-								kind="link"
-								label={t("premises.filter.reset")}
-								onPress={() => setFilters({})}
-							/>
-						)}
-					</EmptyState>
-				}
+				empty={<NoListings filters={filters} />}
 			/>
 			{isOwner && view === "list" && (
 				<Fab label={t("premises.add")} onPress={() => navigation.navigate("ListingEditor")} />
 			)}
-			{isFiltering && (
-				<ListingFilterSheet
-					filters={filters}
-					onChange={setFilters}
-					onClose={() => setFiltering(false)}
-				/>
-			)}
+			{isFiltering && <ListingFilterSheet filters={filters} onClose={() => setFiltering(false)} />}
 		</Screen>
 	);
 }

@@ -1,13 +1,13 @@
+import { MOST_COMPARED } from "@local-part-time-job/domain";
 import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSavedListings } from "../../hooks/useListings";
+import { useOrigin } from "../../hooks/useOrigin";
 import ListingCard from "../premises/ListingCard";
 import { QueryList } from "../shared";
 import { Button, CheckRow, EmptyState, Screen, Stack, Text } from "../ui";
 
-const MOST_COMPARED = 3;
-
-const SavedCard = memo(function SavedCard({ item, chosen, setChosen }) {
+const SavedCard = memo(function SavedCard({ item, origin, chosen, setChosen }) {
 	const { t } = useTranslation();
 	const isChosen = chosen.includes(item.id);
 	const choose = (isOn) =>
@@ -15,6 +15,7 @@ const SavedCard = memo(function SavedCard({ item, chosen, setChosen }) {
 	return (
 		<ListingCard
 			item={item}
+			origin={origin}
 			actions={
 				<Stack grow>
 					<CheckRow
@@ -34,12 +35,14 @@ export default function SavedListings({ navigation }) {
 	const query = useSavedListings();
 	const [ticked, setChosen] = useState([]);
 	const { data } = query;
+	const origin = useOrigin().point;
 	const rowProps = useMemo(
 		() => ({
 			chosen: ticked.filter((id) => data?.some((listing) => listing.id === id)),
 			setChosen,
+			origin,
 		}),
-		[ticked, data],
+		[ticked, data, origin],
 	);
 	const { chosen } = rowProps;
 	const canCompare = data?.length > 1;
@@ -50,7 +53,7 @@ export default function SavedListings({ navigation }) {
 				canCompare && (
 					<Button
 						grow
-						label={t("premises.compare.title")}
+						label={t("premises.compare.go", { number: chosen.length, most: MOST_COMPARED })}
 						disabled={chosen.length < 2}
 						onPress={() => navigation.navigate("CompareListings", { ids: chosen.join() })}
 					/>

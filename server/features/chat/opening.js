@@ -81,6 +81,9 @@ async function findOrStart(ctx, userId, context) {
 
 	const thread = await ensureThread(ctx, { ...context, ...about });
 	if (thread.created) emitTo(ctx, [hostId, guestId], "thread:changed", { threadId: thread.id });
+	// A listing shows its seller who has enquired.
+	if (thread.created && context.contextType === "premises")
+		emitTo(ctx, [hostId], "data:changed", {});
 	return thread;
 }
 

@@ -1,9 +1,6 @@
-import { DAY_MS } from "@local-part-time-job/domain";
+import { UNUSED_PHOTO_KEPT_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { PHOTO_PATH } from "./photos.js";
-
-/** Time enough to finish the form that a photo was picked for. */
-const GRACE_MS = DAY_MS;
 
 /** A new column that holds photos must be added here, or its photos will be swept away. */
 const isUnused = sql`not exists (
@@ -21,7 +18,7 @@ export async function sweepPhotos(ctx) {
 	const unused = await ctx.db
 		.selectFrom("photos")
 		.select("id")
-		.where("createdAt", "<=", new Date(ctx.clock.now() - GRACE_MS))
+		.where("createdAt", "<=", new Date(ctx.clock.now() - UNUSED_PHOTO_KEPT_MS))
 		.where(isUnused)
 		.forUpdate()
 		.skipLocked()

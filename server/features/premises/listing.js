@@ -6,6 +6,7 @@ import { assertOwnPhotos } from "../photos/ownership.js";
 import { tellFollowers } from "./audience.js";
 import { readListing } from "./detail.js";
 import { refusals } from "./refusals.js";
+import { updateTraces } from "./traces.js";
 import { visibleListing } from "./visibility.js";
 
 const MOST_LISTINGS = 100;
@@ -101,18 +102,6 @@ async function reservationAfter(ctx, stored, status, threadId = stored.reservedT
 	return threadId;
 }
 
-/**
- * Chats follow the title, so that a name taken out of it leaves them too. Turning public reveals
- * the seller in every chat still going. Turning confidential conceals her only in later ones:
- * those who already chat with her know who she is.
- */
-async function updateThreads(ctx, stored, { title, confidential }) {
-	const threads = ctx.db.updateTable("threads").where("subjectId", "=", stored.id);
-	if (title !== stored.title) await threads.set({ title }).execute();
-	if (stored.confidential && !confidential)
-		await threads.set({ hostConcealed: false }).where("endedAt", "is", null).execute();
-}
-
 function newsOf(before, after) {
 	const isCut = after.dealType === before.dealType && after.price < before.price;
 	return [
@@ -138,8 +127,9 @@ export async function changeListing(ctx, ownerId, id, { reservedThreadId, ...cha
 			})
 			.where("id", "=", id)
 			.execute();
-		await updateThreads(ctx, stored, listing);
-		await tellFollowers(ctx, { id, ...listing }, newsOf(stored, listing));
+		const changed = { ...stored, ...listing };
+		await updateTraces(ctx, stored, changed);
+		await tellFollowers(ctx, changed, newsOf(stored, changed));
 		return readListing(ctx, ownerId, id);
 	});
 }

@@ -11,6 +11,7 @@ import fc from "fast-check";
 import { nextEvent, say } from "../../../testing/chat.js";
 import { freshPlace, makeListing, makePhoto } from "../../../testing/fixtures.js";
 import { startTestServer } from "../../../testing/testServer.js";
+import { reinstateAccount, suspendAccount } from "../moderation/operator.js";
 import { createListing } from "./listing.js";
 
 const server = await startTestServer();
@@ -25,6 +26,14 @@ const people = () =>
 const enquire = (buyer, { id }) =>
 	buyer.post("/threads", { contextType: "premises", contextId: id });
 const noticeKinds = async (user) => (await user.getAll("/notices")).map(({ kind }) => kind).sort();
+
+/** Many more of one listing, faster than through the API. */
+async function copyListing({ id }, count) {
+	const { db } = server.ctx;
+	const row = await db.selectFrom("listings").selectAll().where("id", "=", id).executeTakeFirst();
+	const copy = { ...row, id: undefined, band: undefined, priceHistory: undefined };
+	await db.insertInto("listings").values(Array(count).fill(copy)).execute();
+}
 
 test("acceptance 12: reserved, then done, leaves the open filter, and followers are told", async () => {
 	const [seller, buyer, saver] = await people();
@@ -130,6 +139,106 @@ test("nothing gives a confidential listing away until it is revealed, and then t
 	assert.equal((await buyer.getAll("/threads"))[0].hostConcealed, false);
 });
 
+test("turning confidential takes the old title and photos out of chats, notices and saved lists", async () => {
+	const [seller, enquirer, saver] = await people();
+	const [kept, dropped, shared] = await Promise.all(
+		[1, 2, 3].map(() => makePhoto(seller, "premises")),
+	);
+	const listing = await makeListing(seller, {
+		...pointFrom(freshPlace(), 170, 40),
+		title: "달빛카페",
+		photoUrls: [kept, dropped, shared],
+	});
+	await makeListing(seller, { ...freshPlace(), photoUrls: [shared] });
+	const path = `/premises/${listing.id}`;
+	await enquire(enquirer, listing);
+	await saver.put(`${path}/saved`);
+	await seller.put(path, { price: 70e6 });
+
+	const { photoUrls } = await seller.put(path, {
+		confidential: true,
+		title: "작은 가게",
+		photoUrls: [kept, shared],
+	});
+	await enquire(saver, listing);
+	const seenBy = async (user) =>
+		JSON.stringify(
+			await Promise.all(
+				[path, "/me/saved-premises", "/threads", "/notices"].map((route) => user.get(route)),
+			),
+		);
+	const secrets = [
+		"달빛카페",
+		seller.id,
+		"숨은사장",
+		listing.addressText,
+		String(listing.lat),
+		...photoUrls,
+	];
+	const knownTo = async (user) => {
+		const seen = await seenBy(user);
+		return secrets.filter((secret) => seen.includes(secret));
+	};
+	assert.deepEqual(await knownTo(saver), []);
+	assert.deepEqual(await knownTo(enquirer), secrets.slice(1));
+	const statusOf = async (url) => (await fetch(server.url + url)).status;
+	assert.deepEqual(
+		await Promise.all([kept, dropped, shared, ...photoUrls].map(statusOf)),
+		[404, 404, 200, 200, 200],
+	);
+});
+
+test("a checklist is its buyer's own, and outlasts saving and unsaving", async () => {
+	const [seller, buyer, other] = await people();
+	const path = `/premises/${(await makeListing(seller, freshPlace())).id}`;
+	const ticks = ["title_register", "title_register", "building_register", "succession_report"];
+	await Promise.all(ticks.map((item) => buyer.put(`${path}/checks/${item}`)));
+	await buyer.delete(`${path}/checks/building_register`);
+	await buyer.put(`${path}/saved`);
+	await buyer.delete(`${path}/saved`);
+	assert.deepEqual((await buyer.get(path)).checks.sort(), ["succession_report", "title_register"]);
+	for (const user of [seller, other]) assert.deepEqual((await user.get(path)).checks, []);
+	assert.equal((await buyer.send("PUT", `${path}/checks/horoscope`)).status, 422);
+	assert.equal((await seller.send("PUT", `${path}/checks/title_register`)).status, 409);
+});
+
+test("an owner keeps at most 100 listings, however she races", async () => {
+	const [seller] = await people();
+	const ctx = { ...server.ctx, settings: { ...server.ctx.settings, rateLimits: true } };
+	const listing = await makeListing(seller, freshPlace());
+	await copyListing(listing, 98);
+	const tries = await Promise.allSettled(
+		[1, 2, 3].map(() => createListing(ctx, seller.id, listing)),
+	);
+	assert.deepEqual(
+		tries.flatMap(({ reason }) => reason?.code ?? []),
+		["too_many_listings", "too_many_listings"],
+	);
+	await seller.delete(`/premises/${listing.id}`);
+	await createListing(ctx, seller.id, listing);
+});
+
+test("a suspended seller's listings, confidential ones too, are gone until she is reinstated", async () => {
+	const [seller, buyer] = await people();
+	const place = freshPlace();
+	const neighbour = await makeListing(await server.signUp("owner"), place);
+	const listing = await makeListing(seller, { ...place, confidential: true });
+	await copyListing(await makeListing(seller, place), 3);
+	await buyer.put(`/premises/${listing.id}/saved`);
+	const shown = async () => ({
+		listed: (await buyer.getAll("/premises", place)).length,
+		pinned: (await buyer.get("/premises/pins", place)).pins[0][2],
+		saved: (await buyer.getAll("/me/saved-premises")).length,
+		compared: (await buyer.get(`/premises/${neighbour.id}/surroundings`)).comparison.length > 0,
+		detail: (await buyer.send("GET", `/premises/${listing.id}`)).status,
+	});
+	await suspendAccount(server.ctx, { account: seller.id });
+	assert.deepEqual(await shown(), { listed: 1, pinned: 1, saved: 0, compared: false, detail: 404 });
+	await assert.rejects(enquire(buyer, listing), /404/);
+	await reinstateAccount(server.ctx, { account: seller.id });
+	assert.deepEqual(await shown(), { listed: 6, pinned: 6, saved: 1, compared: true, detail: 200 });
+});
+
 test("filters and order equal brute force", async () => {
 	const [seller, buyer] = await people();
 	const origin = { lat: 60, lng: 127 };
@@ -165,6 +274,9 @@ test("filters and order equal brute force", async () => {
 			distanceM: distanceBetween(origin, fields.confidential ? coarsePoint(point) : point),
 		});
 	}
+	// Out of reach, but enough of them that a wide search which they match must go by rings.
+	const crowd = { lat: -60, lng: 0, trade: "cafe", price: 4e6, deposit: 2e6, areaM2: 15, floor: 1 };
+	await copyListing(await makeListing(seller, crowd), 200);
 	const tests = {
 		radiusKm: (row, km) => row.distanceM <= km * 1000,
 		status: (row, wanted) => row.status === wanted,
@@ -173,6 +285,7 @@ test("filters and order equal brute force", async () => {
 		minPrice: (row, least) => row.price >= least,
 		maxPrice: (row, most) => row.price <= most,
 		minArea: (row, least) => row.areaM2 >= least,
+		maxArea: (row, most) => row.areaM2 <= most,
 		maxRent: (row, most) => row.dealType !== "sale" && row.monthlyRent <= most,
 		noKeyMoney: (row) => row.dealType !== "sale" && row.price === row.deposit,
 		groundFloor: (row) => row.floor === 1,
@@ -182,7 +295,8 @@ test("filters and order equal brute force", async () => {
 		trade,
 		minPrice: millions(3, 4),
 		maxPrice: millions(4, 6),
-		minArea: area,
+		minArea: fc.integer({ min: 10, max: 15 }),
+		maxArea: fc.integer({ min: 15, max: 20 }),
 		maxRent: millions(0, 3),
 		noKeyMoney: fc.constant(true),
 		groundFloor: fc.constant(true),
@@ -205,7 +319,7 @@ test("filters and order equal brute force", async () => {
 				expected.map(({ id }) => id),
 			);
 		}),
-		{ seed: 6, numRuns: 40 },
+		{ seed: 6, numRuns: 80 },
 	);
 });
 
@@ -222,6 +336,8 @@ test("a listing is compared only with five or more neighbours", async () => {
 
 test("the seller is asked once to confirm after 30 days", async () => {
 	const [seller] = await people();
+	// Reminders go out in batches, and the earlier tests' listings would fill the first.
+	await server.ctx.db.deleteFrom("listings").execute();
 	await makeListing(seller, freshPlace());
 	for (const [days, asked] of [
 		[29, 0],

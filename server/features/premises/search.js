@@ -5,6 +5,9 @@ import { conceal, isVisibleTo, listingRows } from "./visibility.js";
 /** Matches the `band` column of the listings table. */
 export const LISTINGS_TABLE = { table: "listings", bandsPerDegree: 200 };
 
+const WIDE_FROM_KM = 30;
+const FEW_MATCHES = 200;
+
 const range = (column, least, most) =>
 	(least !== null || most !== null) &&
 	sql`${sql.ref(column)} between ${least ?? 0} and ${most ?? Number.MAX_SAFE_INTEGER}`;
@@ -20,20 +23,32 @@ function matching(viewerId, filters) {
 		range("listings.areaM2", filters.minArea, filters.maxArea),
 		(maxRent !== null || noKeyMoney) && sql`listings.deal_type = 'lease_transfer'`,
 		maxRent !== null && sql`listings.monthly_rent <= ${maxRent}`,
-		noKeyMoney && sql`listings.price = listings.deposit`,
+		noKeyMoney && sql`listings.price - listings.deposit = 0`,
 		groundFloor && sql`listings.floor = 1`,
 		isVisibleTo(viewerId),
 	];
 	return sql.join(conditions.filter(Boolean), sql` and `);
 }
 
-export const searchListings = (ctx, viewerId, query) =>
+/**
+ * Growing rings read the same rows again and again when too few match to fill a page. So a wide
+ * search first looks for matches anywhere, and if they are few, measures only those.
+ */
+async function sourceFor(ctx, viewerId, query) {
+	const source = { ...LISTINGS_TABLE, where: matching(viewerId, query) };
+	if (query.radiusKm < WIDE_FROM_KM) return source;
+	const { rows } =
+		await sql`select id from listings where ${source.where} limit ${FEW_MATCHES}`.execute(ctx.db);
+	if (rows.length === FEW_MATCHES) return source;
+	return { ...source, box: () => sql`listings.id = any(${rows.map((row) => row.id)})` };
+}
+
+export const searchListings = async (ctx, viewerId, query) =>
 	findNearby(ctx, query, {
-		...LISTINGS_TABLE,
-		where: matching(viewerId, query),
+		...(await sourceFor(ctx, viewerId, query)),
 		rows: listingRows(ctx, viewerId),
 		present: conceal,
 	});
 
-export const pinListings = (ctx, viewerId, query) =>
-	findPins(ctx, query, { ...LISTINGS_TABLE, where: matching(viewerId, query) });
+export const pinListings = async (ctx, viewerId, query) =>
+	findPins(ctx, query, await sourceFor(ctx, viewerId, query));

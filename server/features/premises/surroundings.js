@@ -5,7 +5,7 @@ import { findNearby, withinRadius } from "../../platform/nearby.js";
 import { notFound } from "../../platform/refusals.js";
 import { wageBenchmark } from "../hiring/goingRate.js";
 import { LISTINGS_TABLE } from "./search.js";
-import { visibleListing } from "./visibility.js";
+import { SELLER_IN_GOOD_STANDING, visibleListing } from "./visibility.js";
 
 const TERMS = ["dealType", "price", "deposit", "monthlyRent", "areaM2"];
 const MOST_COMPARABLES = 30;
@@ -33,7 +33,8 @@ export async function readSurroundings(ctx, viewerId, id) {
 			{ ...area, limit: MOST_COMPARABLES },
 			{
 				...LISTINGS_TABLE,
-				where: sql`status = 'open' and deal_type = ${terms.dealType} and listings.id <> ${id}`,
+				where: sql`status = 'open' and deal_type = ${terms.dealType} and listings.id <> ${id}
+					and ${SELLER_IN_GOOD_STANDING}`,
 				rows: ctx.db.selectFrom("listings").select(TERMS),
 			},
 		),

@@ -1,4 +1,5 @@
 // Who may see a listing, and how much of it. Every answer about a listing is built here.
+import { withoutSecrets } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { notBlocked } from "../moderation/blocks.js";
 
@@ -8,13 +9,15 @@ const isConcealedFrom = (viewer) => sql`(
 		select from threads where threads.subject_id = listings.id
 			and threads.guest_id = ${viewer} and not threads.host_concealed))`;
 
+export const SELLER_IN_GOOD_STANDING = sql`not exists (
+	select from users where users.id = listings.owner_id and users.suspended_at is not null)`;
+
 /**
  * A block hides a listing only from those who know its seller, since vanishing would name her. A
  * suspension hides it from everyone.
  */
 export const isVisibleTo = (viewer) => sql`(
-	${notBlocked(viewer, "listings.ownerId")} or ${isConcealedFrom(viewer)} and not exists (
-		select from users where users.id = listings.owner_id and users.suspended_at is not null))`;
+	${notBlocked(viewer, "listings.ownerId")} or ${isConcealedFrom(viewer)} and ${SELLER_IN_GOOD_STANDING})`;
 
 const ROW_FIELDS = [
 	"id",
@@ -52,15 +55,11 @@ export const listingRows = (ctx, viewerId) =>
 			isConcealedFrom(viewerId).as("concealed"),
 		]);
 
-export const conceal = (row) =>
-	row.concealed ? { ...row, ownerId: null, addressText: null, photoUrls: [] } : row;
+export const conceal = (row) => (row.concealed ? withoutSecrets(row) : row);
 
 /** The exact point replaces the shown one only for those who may know it. */
-export function concealDetail({ exactLat, exactLng, ...detail }) {
-	return detail.concealed
-		? { ...conceal(detail), sellerName: null }
-		: { ...detail, lat: exactLat, lng: exactLng };
-}
+export const concealDetail = ({ exactLat, exactLng, ...detail }) =>
+	detail.concealed ? conceal(detail) : { ...detail, lat: exactLat, lng: exactLng };
 
 /** A select of one listing, with no columns yet, that is empty if the viewer may not see it. */
 export const visibleListing = (ctx, viewerId, id) =>

@@ -2,15 +2,52 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { LISTING_STEPS, useListingEditor } from "../../../hooks/useListingEditor";
 import { useListing } from "../../../hooks/useListings";
-import { PlaceStep, MoneyStep, SpaceStep, StoryStep } from "../../premises/editorSteps";
+import DraftBanner from "../../premises/editor/DraftBanner";
+import MoneyStep from "../../premises/editor/MoneyStep";
+import PlaceStep from "../../premises/editor/PlaceStep";
+import SpaceStep from "../../premises/editor/SpaceStep";
+import StoryStep from "../../premises/editor/StoryStep";
 import { QueryScreen } from "../../shared";
-import { Banner, Button, Screen, Stepper } from "../../ui";
+import { Button, Screen, Stepper } from "../../ui";
 
 const STEP_VIEWS = { place: PlaceStep, money: MoneyStep, space: SpaceStep, story: StoryStep };
 
+/** A new listing is led through every step; a change can be saved from any. */
+function Footer({ editor: { form, steps, next, save }, isNew }) {
+	const { t } = useTranslation();
+	const saveButton = (
+		<Button
+			grow
+			label={t(isNew ? "premises.editor.publish" : "common.save")}
+			busy={form.pending}
+			onPress={save}
+		/>
+	);
+	if (!isNew)
+		return (
+			<>
+				{!steps.isLast && <Button kind="quiet" label={t("common.next")} onPress={next} />}
+				{saveButton}
+			</>
+		);
+	return (
+		<>
+			{steps.current > 0 && (
+				<Button
+					kind="quiet"
+					label={t("common.previous")}
+					onPress={() => steps.goTo(steps.current - 1)}
+				/>
+			)}
+			{steps.isLast ? saveButton : <Button grow label={t("common.next")} onPress={next} />}
+		</>
+	);
+}
+
 function Editor({ listing, title }) {
 	const { t } = useTranslation();
-	const { form, steps, isResumed, next, startOver } = useListingEditor(listing);
+	const editor = useListingEditor(listing);
+	const { form, steps, draft, discardDraft } = editor;
 	const { errors } = useFormState({ control: form.control });
 	const Step = STEP_VIEWS[LISTING_STEPS[steps.current].name];
 	return (
@@ -26,33 +63,9 @@ function Editor({ listing, title }) {
 					onChange={steps.goTo}
 				/>
 			}
-			footer={
-				<>
-					{steps.current > 0 && (
-						<Button
-							kind="quiet"
-							label={t("common.previous")}
-							onPress={() => steps.goTo(steps.current - 1)}
-						/>
-					)}
-					{steps.isLast ? (
-						<Button
-							grow
-							label={listing ? t("common.save") : t("premises.editor.publish")}
-							busy={form.pending}
-							onPress={form.submit}
-						/>
-					) : (
-						<Button grow label={t("common.next")} onPress={next} />
-					)}
-				</>
-			}
+			footer={<Footer editor={editor} isNew={!listing} />}
 		>
-			{isResumed && steps.current === 0 && (
-				<Banner hue="sky" message={t("premises.editor.resumed")}>
-					<Button kind="link" label={t("premises.editor.startOver")} onPress={startOver} />
-				</Banner>
-			)}
+			{draft && steps.current === 0 && <DraftBanner draft={draft} onDiscard={discardDraft} />}
 			<Step form={form} />
 		</Screen>
 	);

@@ -1,9 +1,10 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useMyListings } from "../../../hooks/useListings";
-import DealButtons from "../../premises/DealButtons";
 import ListingCard from "../../premises/ListingCard";
-import { Interest, ConfirmPrompt } from "../../premises/sellerParts";
+import ConfirmPrompt from "../../premises/seller/ConfirmPrompt";
+import DealButtons from "../../premises/seller/DealButtons";
+import Interest from "../../premises/seller/Interest";
 import { QueryList } from "../../shared";
 import { Button, EmptyState, Screen, Stack } from "../../ui";
 
@@ -15,7 +16,7 @@ const OwnCard = memo(function OwnCard({ item }) {
 				item.status !== "done" && (
 					<Stack grow gap="sm">
 						<ConfirmPrompt listing={item} />
-						<Stack row gap="sm">
+						<Stack row wrap gap="sm">
 							<DealButtons listing={item} kind="quiet" />
 						</Stack>
 					</Stack>

@@ -1,9 +1,27 @@
 import { groupDigits } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { useSurroundings } from "../../hooks/useListings";
-import { formatWon } from "../../utils/format";
-import { hasData, QueryFallback } from "../shared";
-import { LabelledValue, Panel, Text } from "../ui";
+import { useSurroundings } from "../../../hooks/useListings";
+import { formatWon } from "../../../utils/format";
+import { formatRoughly } from "../../../utils/premisesFormat";
+import { hasData, QueryFallback } from "../../shared";
+import { LabelledValue, Panel, Text } from "../../ui";
+
+function Comparison({ measure, value, median, count }) {
+	const { t } = useTranslation();
+	const percent = median > 0 ? Math.round((100 * Math.abs(value - median)) / median) : 0;
+	return (
+		<LabelledValue
+			label={t(`premises.sum.${measure}`)}
+			value={formatRoughly(value)}
+			hint={t("premises.nearby.median", {
+				context: percent > 0 ? (value < median ? "below" : "above") : undefined,
+				number: count,
+				median: formatRoughly(median),
+				percent,
+			})}
+		/>
+	);
+}
 
 export default function Surroundings({ id }) {
 	const { t } = useTranslation();
@@ -12,13 +30,8 @@ export default function Surroundings({ id }) {
 	const { radiusKm, comparison, wage, seekers } = query.data;
 	return (
 		<Panel icon="stats-chart" title={t("premises.nearby.title", { km: radiusKm })}>
-			{comparison.map(({ measure, value, median, count }) => (
-				<LabelledValue
-					key={measure}
-					label={t(`premises.sum.${measure}`)}
-					value={formatWon(value)}
-					hint={t("premises.nearby.median", { number: count, median: formatWon(median) })}
-				/>
+			{comparison.map((line) => (
+				<Comparison key={line.measure} {...line} />
 			))}
 			{comparison.length === 0 && (
 				<Text variant="caption" tone="muted">

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useEnquirers } from "../../hooks/useListings";
-import { Button, Row } from "../ui";
+import { useEnquirers } from "../../../hooks/useListings";
+import { Button, Row } from "../../ui";
 
 /** A listing's enquirers, each with the `rowFor(enquirer)` props of a Row. */
 export default function EnquirerRows({ id, rowFor }) {

@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../hooks/useAction";
-import { useOpenChat } from "../../hooks/useOpenChat";
-import { setListingSaved } from "../../services/premisesService";
-import { Button, IconButton } from "../ui";
+import { useAction } from "../../../hooks/useAction";
+import { useOpenChat } from "../../../hooks/useOpenChat";
+import { setListingSaved } from "../../../services/premisesService";
+import { Button, IconButton } from "../../ui";
 
 export default function BuyerButtons({ listing: { id, saved } }) {
 	const { t } = useTranslation();
-	const save = useAction(() => setListingSaved(id, !saved));
+	const save = useAction(() => setListingSaved(id, !saved), {
+		success: !saved && t("premises.saved.added"),
+	});
 	const chat = useOpenChat();
 	return (
 		<>

@@ -1,8 +1,8 @@
 import { BUYER_CHECKS } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../hooks/useAction";
-import { setListingCheck } from "../../services/premisesService";
-import { CheckRow, Panel } from "../ui";
+import { useAction } from "../../../hooks/useAction";
+import { setListingCheck } from "../../../services/premisesService";
+import { CheckRow, Panel } from "../../ui";
 
 function Item({ listing, item }) {
 	const { t } = useTranslation();
@@ -22,8 +22,9 @@ export default function BuyerChecklist({ listing }) {
 	const items = BUYER_CHECKS.filter(
 		(item) => listing.dealType !== "sale" || item !== "landlord_consent",
 	);
+	const done = items.filter((item) => listing.checks.includes(item)).length;
 	return (
-		<Panel icon="checkmark-done" title={t("premises.checks.title")}>
+		<Panel icon="checkmark-done" title={t("premises.checklist", { done, total: items.length })}>
 			{items.map((item) => (
 				<Item key={item} listing={listing} item={item} />
 			))}

@@ -1,0 +1,34 @@
+// What a confidential listing keeps from those it has not been revealed to.
+import { coarsePoint } from "../distance.js";
+
+/** A listing as they get it. */
+export const withoutSecrets = (listing) => ({
+	...listing,
+	...coarsePoint(listing),
+	concealed: true,
+	ownerId: null,
+	sellerName: null,
+	addressText: null,
+	photoUrls: [],
+});
+
+const lettersOf = (text) =>
+	text
+		.normalize("NFKC")
+		.toLowerCase()
+		.replace(/[^\p{L}\p{N}]/gu, "");
+
+const BRANCH = /\s+\S+점$/u;
+const STREET_AND_NUMBER = /\S+[로길] ?\d+(?:-\d+)?/u;
+
+/** "달빛카페 역삼점" is also given away without its branch, and an address without its city. */
+const stemOf = (secret) =>
+	lettersOf(STREET_AND_NUMBER.exec(secret)?.[0] ?? secret.trim().replace(BRANCH, ""));
+
+/** Those of `secrets` that `text` holds, whatever their spacing, case or punctuation. */
+export function secretsIn(text, secrets) {
+	const letters = lettersOf(text);
+	return [...new Set(secrets)].filter(
+		(secret) => secret && stemOf(secret) !== "" && letters.includes(stemOf(secret)),
+	);
+}

@@ -1,0 +1,28 @@
+// The Commercial Lease Act's four regions.
+import { cleanText } from "../input/text.js";
+
+/** The converted deposit at or below which the whole Act applies. */
+export const DEPOSIT_THRESHOLDS = {
+	seoul: 900_000_000,
+	overcrowded: 690_000_000,
+	metropolitan: 540_000_000,
+	elsewhere: 370_000_000,
+};
+
+export const LEASE_REGIONS = Object.keys(DEPOSIT_THRESHOLDS);
+
+export const isWithinThreshold = (convertedDeposit, region) =>
+	convertedDeposit <= DEPOSIT_THRESHOLDS[region];
+
+/** Incheon, Gwangju and most of Gyeonggi are left out: their names alone do not settle it. */
+const ADDRESS_OPENINGS = {
+	seoul: /^서울(특별시|시)? /,
+	overcrowded: /^부산(광역시|시)? /,
+	metropolitan:
+		/^((대구|대전|울산)(광역시|시)? \S+구|세종(특별자치시|시)?|경기도? (파주|화성|안산|용인|김포|광주)시?) /,
+	elsewhere: /^((강원|제주|전북)(특별자치도|도)?|[충경][북남]|전남|(충청|경상|전라)[북남]도) /,
+};
+
+/** The region that an address plainly lies in, or null. */
+export const regionOfAddress = (address) =>
+	LEASE_REGIONS.find((region) => ADDRESS_OPENINGS[region].test(cleanText(address))) ?? null;

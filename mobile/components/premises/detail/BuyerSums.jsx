@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { listingFacts } from "../../../utils/premisesFormat";
+import { LabelledValue, Panel } from "../../ui";
+import LeaseActRegion from "./LeaseActRegion";
+
+const SUMS = [
+	"cashOnDayOne",
+	"monthlyFixedCost",
+	"rentPerPyeong",
+	"paybackMonths",
+	"keyMoneyWithholding",
+	"brokerFeeCap",
+	"convertedDeposit",
+];
+
+export default function BuyerSums({ listing }) {
+	const { t } = useTranslation();
+	const hintOf = (name) =>
+		name === "monthlyFixedCost" && listing.maintenanceFee === null
+			? t("premises.sum.noMaintenanceFee")
+			: t(`premises.sumHint.${name}`, { context: listing.dealType, defaultValue: "" });
+	return (
+		<Panel icon="calculator" title={t("premises.sum.title")}>
+			{listingFacts(listing, SUMS).map(({ name, label, value }) => (
+				<LabelledValue
+					key={name}
+					label={label}
+					value={value}
+					strong={name === SUMS[0]}
+					hint={hintOf(name)}
+				/>
+			))}
+			{listing.dealType !== "sale" && <LeaseActRegion listing={listing} />}
+		</Panel>
+	);
+}
