@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { problem } from "./input/check.js";
 import { freeText, id, requiredText } from "./input/fields.js";
 
 export const REPORT_TARGETS = ["user", "shop", "post", "premises", "message"];
@@ -21,5 +22,13 @@ export const reportSchema = z.object({
 	reason: requiredText(REPORT_TEXT_MAX),
 	details: freeText(REPORT_TEXT_MAX).default(""),
 });
+
+/** The app's form. "Other" alone would give the operator nothing to act on. */
+export const reportForm = reportSchema
+	.extend({ reason: z.enum(REPORT_REASONS) })
+	.refine(
+		({ reason, details }) => reason !== "other" || details !== "",
+		problem("어떤 문제인지 적어 주세요.", "Please say what is wrong.", "details"),
+	);
 
 export const blockParams = z.object({ userId: id });

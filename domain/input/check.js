@@ -27,9 +27,12 @@ export const problem = (ko, en, field) => ({
 
 const REQUIRED = { ko: "꼭 입력해 주세요.", en: "This is required." };
 
+const NOT_CHOSEN = { ...REQUIRED, ko: "하나를 골라 주세요." };
+
 function explain(issue) {
 	if (issue.code === "custom") return issue.params;
-	if (issue.input === undefined || issue.input === null || issue.input === "") return REQUIRED;
+	if (issue.input === undefined || issue.input === null || issue.input === "")
+		return issue.code === "invalid_value" ? NOT_CHOSEN : REQUIRED;
 	const bound = groupDigits(issue.minimum ?? issue.maximum);
 	switch (`${issue.code} ${issue.origin ?? issue.expected ?? ""}`.trim()) {
 		case "too_small array":

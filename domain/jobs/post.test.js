@@ -12,6 +12,7 @@ import {
 	postFromTemplate,
 	postRecord,
 	repeatPost,
+	shiftTiming,
 	TEMPLATES,
 	touchesNight,
 	tradeCorrections,
@@ -53,6 +54,20 @@ test("dates cover their weekdays, across the end of a week too", () => {
 		[0, 1, 6],
 	);
 	assert.equal(coveredWeekdays(postWith({})).length, 7);
+});
+
+test("tonight's shift is ahead, under way or over, and cover can start now within its hours", () => {
+	const timing = (clock, startTime = "18:00") =>
+		shiftTiming(
+			{ startDate: WEDNESDAY, startTime, endTime: "02:00" },
+			koreanInstant(WEDNESDAY, clock).getTime(),
+		);
+	assert.deepEqual(timing("15:10"), { minutesToStart: 170, hasEnded: false, startNow: null });
+	assert.deepEqual(timing("18:09"), { minutesToStart: -9, hasEnded: false, startNow: null });
+	assert.deepEqual(timing("19:07"), { minutesToStart: -67, hasEnded: false, startNow: "19:00" });
+	assert.deepEqual(timing("00:30"), { minutesToStart: 1050, hasEnded: false, startNow: "00:30" });
+	assert.equal(timing("02:00").startNow, null);
+	assert.equal(timing("23:00", "00:30").hasEnded, true);
 });
 
 test("night is after 22:00 and before 06:00", () => {

@@ -2,6 +2,7 @@ import {
 	addDays,
 	DAY_MS,
 	daysBetween,
+	formatKorean,
 	koreanInstant,
 	MINUTE_MS,
 	minutesOf,
@@ -39,6 +40,23 @@ export function coveredWeekdays({ period, startDate, endDate }) {
 /** A post past its time reads as closed at once, before any timer has written that. */
 export const postStatusAt = (post, now) =>
 	post.status === "open" && new Date(post.closesAt) <= now ? "closed" : post.status;
+
+/**
+ * Where `now` falls against a same-day shift: `minutesToStart` is negative once it has begun.
+ * `startNow` is a start time for cover that is needed at once, if the clock is within the shift's
+ * hours. At 00:30 it is within 18:00 to 02:00, though today's such shift is far off.
+ */
+export function shiftTiming(shift, now) {
+	const clock = formatKorean(now, "HH:mm");
+	const roundedDown = `${clock.slice(0, 4)}0`;
+	const elapsed = shiftMinutes({ startTime: shift.startTime, endTime: clock });
+	const isWithinHours = elapsed >= 10 && elapsed < shiftMinutes(shift);
+	return {
+		minutesToStart: Math.ceil((koreanInstant(shift.startDate, shift.startTime) - now) / MINUTE_MS),
+		hasEnded: shiftEnd(shift, shift.startDate) <= now,
+		startNow: isWithinHours ? roundedDown : null,
+	};
+}
 
 /** Whether any of the shift falls between 22:00 and 06:00, when minors may not work. */
 export function touchesNight(shift) {

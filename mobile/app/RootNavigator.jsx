@@ -40,6 +40,7 @@ export default function RootNavigator() {
 			documentTitle={{ formatter: () => t("common.appName") }}
 		>
 			<Stack.Navigator
+				UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
 				screenOptions={{ headerShown: false, ...STACK_OPTIONS }}
 				screenLayout={screenLayout}
 			>

@@ -1,13 +1,27 @@
+import { getStateFromPath } from "@react-navigation/native";
+import { useSessionStore } from "../src/stores/useSessionStore";
 import { SCREENS_BY_STAGE, TAB_SCREENS } from "./routes";
 
 const pathsOf = (screens) =>
 	Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
 
+/**
+ * A link opens above the tabs, or with nobody signed in above Welcome, so there is always a way
+ * back. One that needs an account is left as it is, and the navigator opens it after sign-in.
+ */
+function stateFromPath(path, config) {
+	const state = getStateFromPath(path, config);
+	const linked = state?.routes.at(-1);
+	const isSignedOut = !useSessionStore.getState().token;
+	if (!isSignedOut || !SCREENS_BY_STAGE.signedOut[linked?.name]) return state;
+	return getStateFromPath(path, { ...config, initialRouteName: "Welcome" });
+}
+
 /** Every screen has an address, which is its deep link on phones and its URL in browsers. */
 export const linking = {
 	prefixes: ["localparttimejob://"],
+	getStateFromPath: stateFromPath,
 	config: {
-		// A deep link opens above the tabs, so there is always a way back.
 		initialRouteName: "Tabs",
 		screens: {
 			...pathsOf(Object.assign({}, ...Object.values(SCREENS_BY_STAGE))),

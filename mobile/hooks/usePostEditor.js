@@ -1,5 +1,6 @@
 import {
 	coveredWeekdays,
+	groupDigits,
 	isRealDate,
 	postFromTemplate,
 	postRecord,
@@ -33,6 +34,8 @@ function withPossibleWeekdays(values) {
 	return { ...values, weekdays: ticked.length > 0 ? ticked : null };
 }
 
+const asTyped = (values) => ({ ...values, hourlyWage: groupDigits(values.hourlyWage) });
+
 const schema = z.preprocess(withPossibleWeekdays, postRecord.create);
 
 /**
@@ -48,7 +51,7 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 
 	const form = useSchemaForm({
 		schema,
-		defaultValues,
+		defaultValues: asTyped(defaultValues),
 		save: (fields, status) =>
 			post ? changePost(post.id, { ...fields, status }) : createPost({ ...fields, status }),
 		onInvalid: place.showFaults,
@@ -92,7 +95,7 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 		const hasWork = Object.keys(dirtyFields).some((name) => name !== "shopId");
 		if (hasWork && !(await confirm(question))) return;
 		const fields = postFromTemplate(template, { language: i18n.language, now: Date.now(), rates });
-		form.reset({ ...blankPost(shop, rates), ...fields, category });
+		form.reset(asTyped({ ...blankPost(shop, rates), ...fields, category }));
 		wasNight.current = touchesNight(fields);
 		adultsOnlyByDay.current = false;
 		place.goTo(indexOf("pay"));

@@ -14,12 +14,12 @@ import { usePagedQuery } from "./usePagedQuery";
 export const usePost = (id, options) =>
 	useQuery({ queryKey: ["posts", id], queryFn: () => fetchPost(id), ...options });
 
-/** `filters` is `{ status?, shopId?, limit? }`. */
+/** `filters` is `{ status?, shopId?, toReview?, limit? }`. */
 export const useMyPosts = (filters = {}) =>
 	usePagedQuery(["posts", "mine", filters], (cursor) => fetchMyPosts({ ...filters, cursor }));
 
-export const usePostSummary = () =>
-	useQuery({ queryKey: ["posts", "summary"], queryFn: fetchPostSummary });
+export const usePostSummary = (shopId) =>
+	useQuery({ queryKey: ["posts", "summary", shopId], queryFn: () => fetchPostSummary({ shopId }) });
 
 export const useShopPosts = (shopId) =>
 	usePagedQuery(["posts", "ofShop", shopId], (cursor) => fetchShopPosts(shopId, { cursor }));

@@ -1,4 +1,4 @@
-import { reportSchema } from "@local-part-time-job/domain";
+import { reportForm } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { blockUser, fetchBlocks, sendReport, unblockUser } from "../services/safetyService";
 import { useAction } from "./useAction";
@@ -8,7 +8,7 @@ import { useSchemaForm } from "./useSchemaForm";
 export function useReportForm(target, onDone) {
 	const { t } = useTranslation();
 	return useSchemaForm({
-		schema: reportSchema,
+		schema: reportForm,
 		defaultValues: { targetType: target.type, targetId: target.id, reason: "", details: "" },
 		save: sendReport,
 		success: t("safety.report.sent"),

@@ -4,7 +4,7 @@ export const fetchPost = (id) => api.get(`/posts/${id}`);
 
 export const fetchMyPosts = (query) => api.get("/me/posts", query);
 
-export const fetchPostSummary = () => api.get("/me/posts/summary");
+export const fetchPostSummary = (query) => api.get("/me/posts/summary", query);
 
 export const fetchShopPosts = (shopId, query) => api.get(`/shops/${shopId}/posts`, query);
 

@@ -84,6 +84,40 @@ test("acceptance 6: a low wage blocks publishing but not a draft, and a post can
 	expect(await owner.getAll("/me/posts")).toHaveLength(1);
 });
 
+test("the editor points out unfair wording, and a new category keeps what still applies", async () => {
+	const { owner, shop } = await ownerWithShop();
+	const draft = await makePost(owner, shop, {
+		status: "draft",
+		title: "Chef, women only",
+		category: "kitchen_chef",
+		specialty: "korean_chef",
+		kitchenSize: 4,
+		mealsProvided: true,
+		requiredCertificates: ["korean_cook", "master_cook"],
+	});
+	const warning = /“women only” chooses people by sex/;
+	await openApp({ as: owner });
+	await tap("Drafts 1");
+	await tap("Continue editing");
+	await tap(/^Step \d: Pay$/);
+	await see(warning);
+	await tap("Change the wording");
+	await type("Title", "Line cook");
+	await seeGone(warning);
+
+	await pick("Category", "cook");
+	await tap("Save draft");
+	await see("Saved.");
+	expect(await owner.get(`/posts/${draft.id}`)).toMatchObject({
+		title: "Line cook",
+		category: "cook",
+		specialty: null,
+		kitchenSize: null,
+		mealsProvided: true,
+		requiredCertificates: ["korean_cook"],
+	});
+});
+
 test("acceptance 11: a shop registered and then promoted shows in Local eateries", async () => {
 	const place = freshPlace();
 	const [owner, seeker] = [await signUp("owner"), await signUp("seeker")];

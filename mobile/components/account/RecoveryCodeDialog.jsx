@@ -1,26 +1,66 @@
+import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { dropRecoveryCode } from "../../services/accountService";
-import { useSessionStore } from "../../src/stores/useSessionStore";
+import { confirm } from "../../src/stores/useConfirmStore";
+import { useSessionStore, useUser } from "../../src/stores/useSessionStore";
+import { showToast } from "../../src/stores/useToastStore";
 import { makeStyles } from "../../src/styles/theming";
-import { Button, Dialog, Text } from "../ui";
+import { shareFile } from "../../utils/shareFile";
+import { Button, Dialog, Stack, Text } from "../ui";
 
 /** Shows a new recovery code over whichever screen the user has moved on to. */
 export default function RecoveryCodeDialog() {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const code = useSessionStore((session) => session.recoveryCode);
+	const loginId = useUser()?.authSubject;
 	if (!code) return null;
+
+	async function copy() {
+		if (await setStringAsync(code)) showToast("success", t("account.code.copied"));
+		else showToast("error", t("account.code.notCopied"));
+	}
+
+	const save = () =>
+		shareFile("recovery-code.txt", t("account.code.file", { loginId, code }), "text/plain");
+
+	// A stray tap beside the dialog must not lose a code that is shown only once.
+	async function dismiss() {
+		const question = {
+			title: t("account.code.leave.title"),
+			message: t("account.code.leave.message"),
+			cancelLabel: t("account.code.leave.back"),
+			confirmLabel: t("common.close"),
+		};
+		if (await confirm(question)) dropRecoveryCode();
+	}
 
 	return (
 		<Dialog
 			title={t("account.code.title")}
-			onClose={dropRecoveryCode}
+			onClose={dismiss}
 			footer={<Button grow label={t("account.code.kept")} onPress={dropRecoveryCode} />}
 		>
-			<Text tone="secondary">{t("account.code.why")}</Text>
 			<Text selectable center variant="heading" hue="amber" style={styles.code}>
 				{code}
 			</Text>
+			<Stack row wrap gap="sm">
+				<Button
+					grow
+					kind="quiet"
+					icon="copy-outline"
+					label={t("account.code.copy")}
+					onPress={copy}
+				/>
+				<Button
+					grow
+					kind="quiet"
+					icon="download-outline"
+					label={t("account.code.save")}
+					onPress={save}
+				/>
+			</Stack>
+			<Text tone="secondary">{t("account.code.why")}</Text>
 			<Text variant="caption" tone="secondary">
 				{t("account.code.once")}
 			</Text>

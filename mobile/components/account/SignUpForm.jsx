@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useSignUpForm } from "../../hooks/useSignIn";
-import { Button, Panel, Screen } from "../ui";
+import { FormScreen } from "../form";
+import { Button, Panel } from "../ui";
 import ConsentField from "./ConsentField";
 import { LoginIdField, NewPasswordFields } from "./CredentialFields";
 
@@ -9,12 +10,10 @@ export default function SignUpForm({ typed, onCancel }) {
 	const { t } = useTranslation();
 	const form = useSignUpForm(typed);
 	return (
-		<Screen
-			scroll
+		<FormScreen
+			form={form}
 			title={t("account.signUp.title")}
-			footer={
-				<Button grow label={t("account.signUp.submit")} busy={form.pending} onPress={form.submit} />
-			}
+			submitLabel={t("account.signUp.submit")}
 		>
 			<Panel>
 				<LoginIdField
@@ -26,6 +25,6 @@ export default function SignUpForm({ typed, onCancel }) {
 			</Panel>
 			<ConsentField form={form} />
 			<Button kind="link" label={t("account.signUp.haveAccount")} onPress={onCancel} />
-		</Screen>
+		</FormScreen>
 	);
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useApplicationDecision } from "../../hooks/useApplicants";
 import { formatWhen } from "../../utils/format";
 import { STATUS_HUES } from "../../utils/peopleText";
-import { Button, Stack } from "../ui";
+import { Button } from "../ui";
 import CandidateCard from "./CandidateCard";
 import ChatButton from "./ChatButton";
 import Experiences from "./Experiences";
@@ -28,16 +28,16 @@ function Decisions({ application: { id, status } }) {
 	const decision = useApplicationDecision(id);
 	return (
 		<>
-			<ChatButton compact contextType="application" contextId={id} />
+			<ChatButton compact={status !== "hired"} contextType="application" contextId={id} />
 			{CHOICES[status].map(({ action, to, kind }) => (
-				<Stack key={action} style={{ flexGrow: 1 }}>
-					<Button
-						kind={kind}
-						label={t(`people.applicants.${action}`)}
-						disabled={decision.pending}
-						onPress={() => decision.run(to)}
-					/>
-				</Stack>
+				<Button
+					key={action}
+					grow
+					kind={kind}
+					label={t(`people.applicants.${action}`)}
+					disabled={decision.pending}
+					onPress={() => decision.run(to)}
+				/>
 			))}
 		</>
 	);

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
 import { formatRoughDistance } from "../../utils/peopleText";
 import SaveCandidateButton from "../hiring/SaveCandidateButton";
@@ -22,15 +23,15 @@ export default function CandidateCard({ candidate, hue, badges, actions, childre
 						{displayName}
 					</Text>
 					{isVisible && (
-						<Text variant="label" tone="accent">
+						<Text variant="caption" tone="accent">
 							{formatRoughDistance(distanceM)}
 						</Text>
 					)}
 				</Stack>
-				<Stack row gap="xxs">
+				<View style={styles.tools}>
 					{isVisible && <SaveCandidateButton seekerId={seekerId} />}
 					<SafetyMenu target={{ type: "user", id: seekerId }} userId={seekerId} />
-				</Stack>
+				</View>
 			</Stack>
 			{badges}
 			{scoreParts && <MatchScore score={score} parts={scoreParts} />}
@@ -46,6 +47,7 @@ export default function CandidateCard({ candidate, hue, badges, actions, childre
 }
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
+	tools: { flexDirection: "row", marginLeft: -space.sm, marginRight: -space.md },
 	ownWords: {
 		marginTop: space.xs,
 		paddingTop: space.md,

@@ -1,15 +1,13 @@
 import { id, offerSchema } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
-import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { confirmDiscard } from "../../hooks/useLeaveGuard";
 import { useMyPosts } from "../../hooks/usePosts";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { sendOffers } from "../../services/offerService";
 import { showToast } from "../../src/stores/useToastStore";
-import { PickerField, TextField } from "../form";
+import { FormDialog, PickerField, TextField } from "../form";
 import { QueryView } from "../shared";
-import { Button, Dialog, EmptyState } from "../ui";
+import { Button, Dialog, EmptyState, Fact } from "../ui";
 
 const schema = offerSchema.pick({ message: true }).extend({ postId: id });
 
@@ -21,6 +19,7 @@ const titleFor = (t, seekers) =>
 function OfferForm({ seekers, postId, posts, onSent, onClose }) {
 	const { t } = useTranslation();
 	const seekerIds = seekers.map((seeker) => seeker.seekerId);
+	const isOneShop = posts?.every(({ shopId }) => shopId === posts[0].shopId);
 	const form = useSchemaForm({
 		schema,
 		defaultValues: { postId, message: t("people.offer.defaultMessage") },
@@ -33,27 +32,18 @@ function OfferForm({ seekers, postId, posts, onSent, onClose }) {
 			onClose();
 		},
 	});
-	const { dirtyFields } = useFormState({ control: form.control });
-
-	async function close() {
-		if (!dirtyFields.message || (await confirmDiscard())) onClose();
-	}
 
 	return (
-		<Dialog
-			sheet
+		<FormDialog
+			form={form}
+			precious="message"
 			title={titleFor(t, seekers)}
-			onClose={close}
-			footer={
-				<Button
-					grow
-					icon="paper-plane"
-					label={t("people.offer.send")}
-					busy={form.pending}
-					onPress={form.submit}
-				/>
-			}
+			submitLabel={t("people.offer.send")}
+			onClose={onClose}
 		>
+			{seekers.length > 1 && (
+				<Fact icon="people">{seekers.map((seeker) => seeker.displayName).join(", ")}</Fact>
+			)}
 			{posts && (
 				<PickerField
 					form={form}
@@ -61,7 +51,7 @@ function OfferForm({ seekers, postId, posts, onSent, onClose }) {
 					label={t("people.offer.post")}
 					options={posts.map(({ id: value, title, shopName }) => ({
 						value,
-						label: `${title} · ${shopName}`,
+						label: isOneShop ? title : `${title} · ${shopName}`,
 					}))}
 				/>
 			)}
@@ -73,7 +63,7 @@ function OfferForm({ seekers, postId, posts, onSent, onClose }) {
 				max={300}
 				multiline
 			/>
-		</Dialog>
+		</FormDialog>
 	);
 }
 
@@ -82,8 +72,11 @@ function OfferAnyPost({ seekers, shopId, onSent, onClose }) {
 	const navigation = useNavigation();
 	const query = useMyPosts({ status: "open", shopId, limit: 100 });
 	const posts = query.data;
-	if (posts?.length > 0)
-		return <OfferForm {...{ seekers, posts, onSent, onClose }} postId={posts[0].id} />;
+	if (posts?.length > 0) {
+		const likeliest =
+			posts.find(({ category }) => seekers[0].categories?.includes(category)) ?? posts[0];
+		return <OfferForm {...{ seekers, posts, onSent, onClose }} postId={likeliest.id} />;
+	}
 
 	function writePost() {
 		onClose();

@@ -14,7 +14,7 @@ function Decisions({ offer: { id, hiredAt } }) {
 	const hire = useOfferHire(id);
 	return (
 		<>
-			<ChatButton compact contextType="offer" contextId={id} />
+			<ChatButton compact={!hiredAt} contextType="offer" contextId={id} />
 			<Button
 				grow
 				kind={hiredAt ? "quiet" : "primary"}

@@ -8,8 +8,14 @@ import ProfileDetails from "./ProfileDetails";
 
 export const seekerIdOf = (talent) => talent.seekerId;
 
-/** A visible profile, from a search or a post's matches. Without `onOffer` it is only to read. */
-function TalentCard({ item: talent, onOffer }) {
+const isInTheRunning = ({ applicationStatus, offerStatus }) =>
+	offerStatus === "accepted" || ["submitted", "reviewed", "hired"].includes(applicationStatus);
+
+/**
+ * A visible profile, from a search or a post's matches. Without `onOffer` it is only to read.
+ * `onReview` leads to where someone who is already in the running is decided on.
+ */
+function TalentCard({ item: talent, onOffer, onReview }) {
 	const { t } = useTranslation();
 	const { applicationStatus, offerStatus } = talent;
 	const badges = (applicationStatus || offerStatus) && (
@@ -25,9 +31,13 @@ function TalentCard({ item: talent, onOffer }) {
 			)}
 		</Stack>
 	);
+	const review = isInTheRunning(talent) && (
+		<Button grow label={t("posts.applicants")} onPress={onReview} />
+	);
 	const offer = onOffer && !offerStatus && (
 		<Button
 			grow
+			kind="quiet"
 			icon="paper-plane"
 			label={t("people.offer.action")}
 			onPress={() => onOffer(talent)}
@@ -38,7 +48,14 @@ function TalentCard({ item: talent, onOffer }) {
 			candidate={talent}
 			hue={CATALOGUE[talent.categories[0]].hue}
 			badges={badges}
-			actions={offer}
+			actions={
+				(offer || review) && (
+					<>
+						{offer}
+						{review}
+					</>
+				)
+			}
 		>
 			<ProfileDetails profile={talent} />
 		</CandidateCard>

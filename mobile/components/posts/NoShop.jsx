@@ -2,14 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState } from "../ui";
 
-export default function NoShop() {
+/** What a screen shows an owner who has no shop yet. `hint` says why it needs one. */
+export default function NoShop({ hint }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	return (
 		<EmptyState
 			icon="storefront-outline"
 			title={t("posts.noShop.title")}
-			hint={t("posts.noShop.hint")}
+			hint={hint ?? t("posts.noShop.hint")}
 		>
 			<Button
 				icon="add"

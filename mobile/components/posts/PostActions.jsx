@@ -2,21 +2,26 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "../ui";
 
-/** An owner's next steps with a post, as a row of buttons. `main` is the kind of the last. */
-export default function PostActions({ post: { id, status }, main = "quiet" }) {
+/** An owner's next steps with a post, as a row of buttons. `main` names the screen to stress. */
+export default function PostActions({ post: { id, status }, main }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const link = (label, screen, params, kind = "quiet") => (
-		<Button grow kind={kind} label={label} onPress={() => navigation.navigate(screen, params)} />
+	const link = (label, screen, params) => (
+		<Button
+			grow
+			kind={screen === main ? "primary" : "quiet"}
+			label={label}
+			onPress={() => navigation.navigate(screen, params)}
+		/>
 	);
 
-	if (status === "draft") return link(t("posts.resumeDraft"), "PostEditor", { id }, main);
+	if (status === "draft") return link(t("posts.resumeDraft"), "PostEditor", { id });
 	return (
 		<>
 			{status === "open"
 				? link(t("posts.recommended"), "Recommended", { id })
 				: link(t("posts.again"), "PostEditor", { from: id })}
-			{link(t("posts.applicants"), "Applicants", { id }, main)}
+			{link(t("posts.applicants"), "Applicants", { id })}
 		</>
 	);
 }

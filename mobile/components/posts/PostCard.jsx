@@ -17,7 +17,7 @@ function PostCard({ item: post }) {
 			testID="post"
 			hue={STATUS_HUES[post.status]}
 			onPress={() => navigation.navigate("JobDetail", { id: post.id })}
-			actions={<PostActions post={post} />}
+			actions={<PostActions post={post} main={post.newApplicantCount > 0 ? "Applicants" : null} />}
 		>
 			<Stack row wrap gap="xs">
 				<StatusBadge status={post.status} />
@@ -43,7 +43,7 @@ function PostCard({ item: post }) {
 			</Stack>
 			{post.status !== "draft" && (
 				<Stack row wrap>
-					<Fact strong icon="people">
+					<Fact strong={post.applicantCount > 0} icon="people">
 						{t("posts.applicantCount", { count: post.applicantCount })}
 					</Fact>
 					<Fact icon="checkmark-circle">

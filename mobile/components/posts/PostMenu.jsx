@@ -5,7 +5,7 @@ import { canReopen, useClosePost, useDeletePost, useReopenPost } from "../../hoo
 import { Dialog, IconButton, Row } from "../ui";
 
 /** What an owner can do with her post besides editing it. */
-export default function PostMenu({ post }) {
+export default function PostMenu({ post, onDeleted }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const [isOpen, setOpen] = useState(false);
@@ -15,6 +15,7 @@ export default function PostMenu({ post }) {
 	const remove = useDeletePost({
 		onDone() {
 			hide();
+			onDeleted?.();
 			navigation.popToTop();
 		},
 	});
@@ -48,8 +49,8 @@ export default function PostMenu({ post }) {
 					)}
 					<Row
 						icon="copy-outline"
-						label={t("posts.again")}
-						hint={t("posts.againHint")}
+						label={t("posts.copy")}
+						hint={t("posts.copyHint")}
 						onPress={repeat}
 					/>
 					<Row

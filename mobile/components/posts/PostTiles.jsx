@@ -1,26 +1,62 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { usePostSummary } from "../../hooks/usePosts";
-import { Stack, StatTile } from "../ui";
+import { makeStyles, useTheme } from "../../src/styles/theming";
+import { Tappable, Text } from "../ui";
 
-const TILES = [
-	{ name: "openCount", icon: "megaphone", hue: "sky" },
-	{ name: "newApplicantCount", icon: "mail-unread", hue: "amber" },
-	{ name: "hireCount", icon: "checkmark-circle", hue: "green" },
-];
+/** Each view of an owner's posts: the `filter` that lists it, and its `figure` in the summary. */
+export const POST_VIEWS = {
+	open: { filter: { status: "open" }, figure: "openCount", hue: "green" },
+	toReview: { filter: { toReview: true }, figure: "newApplicantCount", hue: "amber" },
+	draft: { filter: { status: "draft" }, figure: "draftCount", hue: "sky" },
+	closed: { filter: { status: "closed" }, figure: "closedCount", hue: "slate" },
+};
 
-export default function PostTiles() {
+/** The dashboard's figures. Tapping one lists only its posts; tapping it again lists all. */
+export default function PostTiles({ shopId, view, onChoose }) {
 	const { t } = useTranslation();
-	const summary = usePostSummary().data;
+	const { hues } = useTheme();
+	const styles = useStyles();
+	const summary = usePostSummary(shopId).data;
 	return (
-		<Stack row gap="sm">
-			{TILES.map(({ name, ...look }) => (
-				<StatTile
-					key={name}
-					{...look}
-					label={t(`posts.tiles.${name}`)}
-					value={summary?.[name] ?? "–"}
-				/>
-			))}
-		</Stack>
+		<View role="radiogroup" aria-label={t("posts.statusFilter")} style={styles.tiles}>
+			{Object.entries(POST_VIEWS).map(([name, { figure, hue }]) => {
+				const [label, value] = [t(`posts.views.${name}`), summary?.[figure] ?? "–"];
+				const isChosen = name === view;
+				return (
+					<Tappable
+						key={name}
+						role="radio"
+						label={`${label} ${value}`}
+						aria-checked={isChosen}
+						onPress={() => onChoose(isChosen ? null : name)}
+						style={[
+							styles.tile,
+							isChosen && { borderColor: hues[hue].solid, backgroundColor: hues[hue].tint },
+						]}
+					>
+						<Text variant="title" tone="secondary" hue={value > 0 ? hue : undefined}>
+							{value}
+						</Text>
+						<Text variant="tiny" tone={isChosen ? "text" : "secondary"} center>
+							{label}
+						</Text>
+					</Tappable>
+				);
+			})}
+		</View>
 	);
 }
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+	tiles: { flexDirection: "row", gap: space.sm },
+	tile: {
+		flex: 1,
+		alignItems: "center",
+		paddingVertical: space.sm,
+		borderRadius: radius.lg,
+		borderWidth: size.hairline,
+		borderColor: colors.border,
+		backgroundColor: colors.card,
+	},
+}));

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Badge } from "../ui";
 
-export const STATUS_HUES = { open: "green", draft: "amber", closed: "slate" };
+export const STATUS_HUES = { open: "green", draft: "sky", closed: "slate" };
 
 export default function StatusBadge({ status }) {
 	const { t } = useTranslation();

@@ -1,10 +1,9 @@
 import { REPORT_REASONS, REPORT_TEXT_MAX } from "@local-part-time-job/domain";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useReportForm } from "../../hooks/useSafety";
-import { confirmDiscard } from "../../hooks/useLeaveGuard";
 import { optionsOf } from "../../utils/options";
-import { TextField, TilesField } from "../form";
-import { Button, Dialog } from "../ui";
+import { FormDialog, TextField, TilesField } from "../form";
 
 const ICONS = {
 	false_info: "alert-circle-outline",
@@ -19,23 +18,19 @@ const ICONS = {
 export default function ReportDialog({ target, onClose }) {
 	const { t } = useTranslation();
 	const form = useReportForm(target, onClose);
-	const reasons = optionsOf("safety.report.reasons", REPORT_REASONS).map((reason) => ({
-		...reason,
-		icon: ICONS[reason.value],
+	const reason = useWatch({ control: form.control, name: "reason" });
+	const reasons = optionsOf("safety.report.reasons", REPORT_REASONS).map((option) => ({
+		...option,
+		icon: ICONS[option.value],
 	}));
 
-	async function leave() {
-		if (form.getValues("details") === "" || (await confirmDiscard())) onClose();
-	}
-
 	return (
-		<Dialog
-			sheet
+		<FormDialog
+			form={form}
+			precious="details"
 			title={t(`safety.report.title.${target.type}`)}
-			onClose={leave}
-			footer={
-				<Button grow label={t("safety.report.send")} busy={form.pending} onPress={form.submit} />
-			}
+			submitLabel={t("safety.report.send")}
+			onClose={onClose}
 		>
 			<TilesField form={form} name="reason" label={t("safety.report.reason")} options={reasons} />
 			<TextField
@@ -44,9 +39,9 @@ export default function ReportDialog({ target, onClose }) {
 				label={t("safety.report.details")}
 				hint={t("safety.report.private")}
 				max={REPORT_TEXT_MAX}
-				optional
+				optional={reason !== "other"}
 				multiline
 			/>
-		</Dialog>
+		</FormDialog>
 	);
 }

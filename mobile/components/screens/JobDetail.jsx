@@ -10,7 +10,7 @@ import JobPlace from "../jobs/JobPlace";
 import JobTerms from "../jobs/JobTerms";
 import SeekerActions from "../jobs/SeekerActions";
 import { Gallery } from "../photos";
-import PostActions from "../posts/PostActions";
+import PostFooter from "../posts/PostFooter";
 import PostMenu from "../posts/PostMenu";
 import { SafetyMenu } from "../safety";
 import { LastUpdated, QueryScreen } from "../shared";
@@ -46,9 +46,7 @@ export default function JobDetail({ route }) {
 							<SafetyMenu target={{ type: "post", id: post.id }} userId={post.ownerId} />
 						)
 					}
-					footer={
-						isMine ? <PostActions post={post} main="primary" /> : <SeekerActions post={post} />
-					}
+					footer={isMine ? <PostFooter post={post} /> : <SeekerActions post={post} />}
 				>
 					<LastUpdated query={query} />
 					{post.shop.photoUrls.length > 0 && <Gallery urls={post.shop.photoUrls} />}

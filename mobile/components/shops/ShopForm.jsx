@@ -1,76 +1,17 @@
-import {
-	CUISINES,
-	MAX_SHOP_PHOTOS,
-	SHOP_CATEGORIES,
-	shopRecord,
-	VENUES,
-} from "@local-part-time-job/domain";
-import { useNavigation } from "@react-navigation/native";
+import { CUISINES, MAX_SHOP_PHOTOS, SHOP_CATEGORIES, VENUES } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../hooks/useAction";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { deleteShop, saveShop } from "../../services/shopService";
+import { useShopEditor } from "../../hooks/useShopEditor";
 import { optionsOf } from "../../utils/options";
 import { FormScreen, PickerField, SwitchField, TextField } from "../form";
 import { PointField } from "../map";
 import { PhotosField } from "../photos";
-import { Panel, Row } from "../ui";
-
-const BLANK = {
-	name: "",
-	category: null,
-	cuisine: null,
-	addressText: "",
-	lat: null,
-	lng: null,
-	photoUrls: [],
-	hours: "",
-	intro: "",
-	promoted: false,
-	fiveOrMoreStaff: false,
-	businessNumber: "",
-};
-
-function DeleteShop({ id, form }) {
-	const { t } = useTranslation();
-	const navigation = useNavigation();
-	const remove = useAction(() => deleteShop(id), {
-		ask: {
-			title: t("shops.editor.deleteTitle"),
-			message: t("shops.editor.deleteMessage"),
-			confirmLabel: t("common.delete"),
-			destructive: true,
-		},
-		success: t("shops.editor.deleted"),
-		onDone() {
-			form.release();
-			navigation.popToTop();
-		},
-	});
-	return (
-		<Panel>
-			<Row
-				icon="trash-outline"
-				tone="error"
-				label={t("shops.editor.delete")}
-				onPress={remove.run}
-			/>
-		</Panel>
-	);
-}
+import { Panel, Row, Stack, Text } from "../ui";
 
 /** Edits `shop`, or without one registers a new shop. */
 export default function ShopForm({ shop }) {
 	const { t } = useTranslation();
-	const navigation = useNavigation();
-	const form = useSchemaForm({
-		schema: shopRecord.create,
-		defaultValues: shop ?? BLANK,
-		save: (fields) => saveShop(shop?.id, fields),
-		success: t("common.saved"),
-		onDone: () => navigation.goBack(),
-	});
+	const { form, remove } = useShopEditor(shop);
 	const category = useWatch({ control: form.control, name: "category" });
 
 	return (
@@ -90,6 +31,27 @@ export default function ShopForm({ shop }) {
 				options={optionsOf("trade.venue", SHOP_CATEGORIES)}
 				hint={VENUES[category]?.drinkLed && t("shops.editor.drinkLed")}
 			/>
+			<TextField
+				form={form}
+				name="addressText"
+				icon="home"
+				label={t("shops.editor.address")}
+				placeholder={t("shops.editor.addressExample")}
+			/>
+			<PointField
+				form={form}
+				icon="location"
+				label={t("shops.editor.pin")}
+				hint={t("shops.editor.pinHint")}
+			/>
+			<Stack gap="xxs">
+				<Text role="heading" variant="heading">
+					{t("shops.editor.more")}
+				</Text>
+				<Text variant="caption" tone="secondary">
+					{t("shops.editor.moreHint")}
+				</Text>
+			</Stack>
 			<PickerField
 				optional
 				form={form}
@@ -98,15 +60,9 @@ export default function ShopForm({ shop }) {
 				label={t("shops.editor.cuisine")}
 				options={optionsOf("trade.cuisine", CUISINES)}
 			/>
-			<TextField
-				form={form}
-				name="addressText"
-				icon="home"
-				label={t("shops.editor.address")}
-				placeholder={t("shops.editor.addressExample")}
-			/>
-			<PointField form={form} label={t("shops.editor.pin")} hint={t("shops.editor.pinHint")} />
 			<PhotosField
+				optional
+				icon="images"
 				form={form}
 				name="photoUrls"
 				purpose="shop"
@@ -155,7 +111,16 @@ export default function ShopForm({ shop }) {
 				label={t("shops.editor.businessNumber")}
 				hint={t("shops.editor.businessHint")}
 			/>
-			{shop && <DeleteShop id={shop.id} form={form} />}
+			{shop && (
+				<Panel>
+					<Row
+						icon="trash-outline"
+						tone="error"
+						label={t("shops.editor.delete")}
+						onPress={remove.run}
+					/>
+				</Panel>
+			)}
 		</FormScreen>
 	);
 }

@@ -24,7 +24,7 @@ export default function Button({ label, icon, kind = "primary", grow, busy, disa
 			label={label}
 			disabled={disabled || busy}
 			aria-busy={busy}
-			style={[styles.button, styles[kind], grow && styles.grow]}
+			style={[styles.button, styles[kind], grow ? styles.grow : gradient && styles.roomy]}
 			{...props}
 		>
 			{gradient && (
@@ -61,6 +61,7 @@ const useStyles = makeStyles(({ colors, gradients, radius, size, space }) => ({
 		overflow: "hidden",
 	},
 	grow: { flexGrow: 1, flexShrink: 1 },
+	roomy: { paddingHorizontal: space.xl },
 	primary: { backgroundColor: gradients.accent[0] },
 	danger: { backgroundColor: gradients.danger[0] },
 	quiet: { backgroundColor: colors.raised, borderWidth: size.hairline, borderColor: colors.border },

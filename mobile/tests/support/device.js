@@ -3,6 +3,7 @@ const listeners = new Set();
 
 const freshDevice = () => ({
 	keychain: new Map(),
+	clipboard: "",
 	online: true,
 	/** The GPS fix; null if there is none to be had. */
 	position: null,

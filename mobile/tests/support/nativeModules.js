@@ -25,6 +25,13 @@ jest.mock("@react-native-community/netinfo", () => ({
 	addEventListener: require("./device").watchNetwork,
 }));
 
+jest.mock("expo-clipboard", () => ({
+	async setStringAsync(text) {
+		require("./device").device.clipboard = text;
+		return true;
+	},
+}));
+
 jest.mock("expo-secure-store", () => {
 	const { device } = require("./device");
 	return {

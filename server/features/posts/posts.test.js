@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY_MS, pointFrom } from "@local-part-time-job/domain";
 import { GANGNAM, makePost, makeShop } from "../../../testing/fixtures.js";
+import { hiringScene } from "../../../testing/hiringScene.js";
 import { startTestServer } from "../../../testing/testServer.js";
 
 const server = await startTestServer();
@@ -215,6 +216,29 @@ test("posts follow their shop, and a drink-led shop's are always for adults", as
 	assert.equal((await read(anyone)).adultsOnly, true);
 	assert.equal((await change(anyone, { adultsOnly: false })).adultsOnly, true);
 	assert.equal((await publish()).adultsOnly, true);
+});
+
+test("the dashboard counts posts by status and shop, and finds those with new applicants", async () => {
+	setKoreanTime(`${WEDNESDAY}T16:00`);
+	const { owner, shop, post, anotherPost, ...hiring } = await hiringScene(server);
+	const tonight = await anotherPost({ period: "same_day" });
+	await anotherPost({ status: "draft" });
+	await makePost(owner, await makeShop(owner), { today: WEDNESDAY });
+	const seeker = await hiring.seeker("Mina");
+	for (const to of [post, tonight]) await hiring.apply(seeker, { to });
+
+	setKoreanTime("2027-01-07T02:00");
+	const counts = { openCount: 2, draftCount: 1, closedCount: 1, newApplicantCount: 1 };
+	assert.deepEqual(await owner.get("/me/posts/summary"), counts);
+	assert.deepEqual(await owner.get("/me/posts/summary", { shopId: shop.id }), {
+		...counts,
+		openCount: 1,
+	});
+	const toReview = await owner.getAll("/me/posts", { toReview: true });
+	assert.deepEqual(
+		toReview.map(({ id }) => id),
+		[post.id],
+	);
 });
 
 test("an owner has at most 200 open posts, even in a race", async () => {

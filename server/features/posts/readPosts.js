@@ -1,3 +1,4 @@
+import { POST_STATUSES } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { newestFirst } from "../../platform/paging.js";
 import { notFound } from "../../platform/refusals.js";
@@ -63,23 +64,29 @@ export async function viewPost(ctx, viewerId, id) {
 const statusNow = (ctx) =>
 	sql`case when ${isOpen(ctx)} then 'open' when posts.status = 'draft' then 'draft' else 'closed' end`;
 
-export function listOwnPosts(ctx, ownerId, { status, shopId, ...page }) {
+export function listOwnPosts(ctx, ownerId, { status, shopId, toReview, ...page }) {
 	const select = withCounts(livePosts(ctx))
 		.select(POST_COLUMNS)
 		.selectAll("counts")
 		.where("ownerId", "=", ownerId)
 		.$if(status?.length > 0, (posts) => posts.where(sql`${statusNow(ctx)} = any(${status})`))
-		.$if(shopId !== undefined, (posts) => posts.where("shopId", "=", shopId));
+		.$if(shopId !== undefined, (posts) => posts.where("shopId", "=", shopId))
+		.$if(Boolean(toReview), (posts) => posts.where(isOpen(ctx)).where("newApplicantCount", ">", 0));
 	return newestFirst(select, page, { ...BY_CREATION, present: (row) => presentPost(ctx, row) });
 }
 
-/** The dashboard's figures, over an owner's open posts. */
-export function summariseOwnPosts(ctx, ownerId) {
-	const total = (column) => sql`coalesce(sum(${sql.ref(column)}), 0)::int`.as(column);
-	return withCounts(livePosts(ctx))
-		.select([sql`count(*)`.as("openCount"), total("newApplicantCount"), total("hireCount")])
+const unreviewedCount = sql`(
+	select count(*) from applications where job_post_id = posts.id and status = 'submitted')`;
+
+/** The dashboard's figures. Applications that wait on a closed post are not counted. */
+export function summariseOwnPosts(ctx, ownerId, { shopId }) {
+	const countOf = (status) =>
+		sql`count(*) filter (where ${statusNow(ctx)} = ${status})`.as(`${status}Count`);
+	const waiting = sql`coalesce(sum(${unreviewedCount}) filter (where ${isOpen(ctx)}), 0)::int`;
+	return livePosts(ctx)
+		.select([...POST_STATUSES.map(countOf), waiting.as("newApplicantCount")])
 		.where("ownerId", "=", ownerId)
-		.where(isOpen(ctx))
+		.$if(shopId !== undefined, (posts) => posts.where("shopId", "=", shopId))
 		.executeTakeFirst();
 }
 

@@ -1,4 +1,5 @@
 import {
+	flag,
 	id,
 	idParams,
 	MINUTE_MS,
@@ -17,6 +18,7 @@ import { changePost, createPost } from "./savePost.js";
 const ownPostsQuery = pageQuery.extend({
 	status: setOf(z.enum(POST_STATUSES)).optional(),
 	shopId: id.optional(),
+	toReview: flag.optional(),
 });
 
 export default async function postRoutes(app, { ctx, timers }) {
@@ -88,7 +90,7 @@ export default async function postRoutes(app, { ctx, timers }) {
 			schema: {
 				summary: "One's own posts, newest first",
 				description:
-					"Each has `applicantCount` (applications not withdrawn, and accepted offers), `newApplicantCount` (not yet reviewed) and `hireCount`.",
+					"Each has `applicantCount` (applications not withdrawn, and accepted offers), `newApplicantCount` (not yet reviewed) and `hireCount`. `toReview` keeps only open posts with new applicants.",
 				querystring: ownPostsQuery,
 			},
 		},
@@ -99,10 +101,13 @@ export default async function postRoutes(app, { ctx, timers }) {
 		"/me/posts/summary",
 		{
 			schema: {
-				summary: "`{ openCount, newApplicantCount, hireCount }` over one's own open posts",
+				summary: "How many posts one has, at every shop or at one",
+				description:
+					"`{ openCount, draftCount, closedCount, newApplicantCount }`. The last counts unreviewed applications to open posts.",
+				querystring: ownPostsQuery.pick({ shopId: true }),
 			},
 		},
-		(request) => summariseOwnPosts(ctx, request.user.id),
+		(request) => summariseOwnPosts(ctx, request.user.id, request.query),
 	);
 
 	app.get(

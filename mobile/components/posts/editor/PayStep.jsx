@@ -1,53 +1,45 @@
-import {
-	coveredWeekdays,
-	isRealDate,
-	parseWon,
-	VENUES,
-	wageFloor,
-} from "@local-part-time-job/domain";
+import { wageFloor } from "@local-part-time-job/domain";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useConfig } from "../../../hooks/useConfig";
 import { useUser } from "../../../src/stores/useSessionStore";
 import { formatWon, today } from "../../../utils/format";
-import { PERIOD_HUES } from "../../../utils/options";
-import { formatWorkDates } from "../../../utils/postText";
 import { SwitchField, TextField } from "../../form";
 import PostCosts from "../../hiring/PostCosts";
-import JobSummary from "../../jobs/JobSummary";
-import { Button, Card, Fact, Stack, Text } from "../../ui";
+import { Button, Row, Stack } from "../../ui";
+import HoursFields from "./HoursFields";
+import PostPreview from "./PostPreview";
 import WordingNote from "./WordingNote";
 
-/** The post as seekers will see it, from values that may still be half typed. */
-function Preview({ values, shop }) {
+/** With no number to share, it leads to where one is added. The editor waits beneath. */
+function PhoneSharing({ form }) {
 	const { t } = useTranslation();
-	if (!isRealDate(values.startDate) || !values.startTime || !values.endTime) return null;
-	const post = {
-		...values,
-		shopName: shop.name,
-		title: values.title || t("posts.editor.untitled"),
-		weekdays: values.weekdays ?? coveredWeekdays(values),
-		hourlyWage: parseWon(values.hourlyWage) ?? 0,
-		perDeliveryFee: parseWon(values.perDeliveryFee),
-		adultsOnly: values.adultsOnly || VENUES[shop.category].drinkLed,
-	};
+	const navigation = useNavigation();
+	const phone = useUser()?.phone;
+	const label = t("posts.editor.sharePhone");
+	if (!phone)
+		return (
+			<Row
+				label={label}
+				hint={t("posts.editor.noPhoneHint")}
+				onPress={() => navigation.navigate("Identity")}
+			/>
+		);
 	return (
-		<Card hue={PERIOD_HUES[post.period]}>
-			<JobSummary post={post} />
-			<Fact icon="calendar-outline">{formatWorkDates(post)}</Fact>
-			{post.description ? (
-				<Text variant="caption" tone="secondary" numberOfLines={2}>
-					{post.description}
-				</Text>
-			) : null}
-		</Card>
+		<SwitchField
+			form={form}
+			name="sharePhone"
+			label={label}
+			hint={t("posts.editor.sharePhoneHint", { phone })}
+		/>
 	);
 }
 
+/** The last step, which a template leads straight to. Today's hours are what most often differ. */
 export default function PayStep({ editor }) {
 	const { t } = useTranslation();
 	const { form, values, shop, place } = editor;
 	const { rates } = useConfig();
-	const phone = useUser()?.phone;
 	const toText = () => place.showFaults(["description"]);
 
 	return (
@@ -55,7 +47,8 @@ export default function PayStep({ editor }) {
 			<WordingNote values={values}>
 				<Button kind="link" label={t("posts.wording.edit")} onPress={toText} />
 			</WordingNote>
-			<Preview values={values} shop={shop} />
+			<PostPreview values={values} shop={shop} />
+			{values.period === "same_day" && <HoursFields editor={editor} />}
 			<Stack row align="flex-start">
 				<TextField
 					grow
@@ -73,13 +66,7 @@ export default function PayStep({ editor }) {
 					inputMode="numeric"
 				/>
 			</Stack>
-			<SwitchField
-				form={form}
-				name="sharePhone"
-				label={t("posts.editor.sharePhone")}
-				hint={phone ? t("posts.editor.sharePhoneHint", { phone }) : t("posts.editor.noPhoneHint")}
-				disabled={!phone && !values.sharePhone}
-			/>
+			<PhoneSharing form={form} />
 			<PostCosts editor={editor} />
 		</>
 	);

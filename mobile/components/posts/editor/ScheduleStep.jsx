@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { possibleWeekdays } from "../../../hooks/usePostEditor";
 import { periodOptions } from "../../../utils/options";
 import { DateTimeField, PickerField, SwitchField, TextField, WeekdaysField } from "../../form";
-import { Banner, Stack } from "../../ui";
+import { Banner } from "../../ui";
+import HoursFields from "./HoursFields";
 
 function Days({ form, values }) {
 	const { t } = useTranslation();
@@ -38,8 +39,7 @@ function Days({ form, values }) {
 
 export default function ScheduleStep({ editor }) {
 	const { t } = useTranslation();
-	const { form, values, shop, followHours, followPeriod } = editor;
-	const time = { form, mode: "time", grow: true, onPick: followHours };
+	const { form, values, shop, followPeriod } = editor;
 	const hasHours = Boolean(values.startTime && values.endTime);
 
 	return (
@@ -52,17 +52,7 @@ export default function ScheduleStep({ editor }) {
 				onPick={followPeriod}
 			/>
 			<Days form={form} values={values} />
-			<Stack row align="flex-start">
-				<DateTimeField {...time} name="startTime" label={t("jobs.field.startTime")} />
-				<DateTimeField
-					{...time}
-					name="endTime"
-					label={t("jobs.field.endTime")}
-					hint={
-						hasHours && values.endTime < values.startTime ? t("posts.editor.nextDay") : undefined
-					}
-				/>
-			</Stack>
+			<HoursFields editor={editor} />
 			<TextField
 				optional
 				form={form}

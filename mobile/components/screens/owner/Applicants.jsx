@@ -1,16 +1,14 @@
-import { APPLICANT_ORDERS, APPLICATION_STATUSES } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useApplicantCounts, useApplicants } from "../../../hooks/useApplicants";
 import { useSentOffers } from "../../../hooks/useOffers";
 import { usePost } from "../../../hooks/usePosts";
-import { optionsOf } from "../../../utils/options";
-import { STATUS_HUES } from "../../../utils/peopleText";
 import ApplicantCard from "../../people/ApplicantCard";
+import ApplicantChoices from "../../people/ApplicantChoices";
 import SentOfferCard from "../../people/SentOfferCard";
 import { QueryList } from "../../shared";
-import { Badge, Button, Chips, EmptyState, Pills, Screen, Stack, Text } from "../../ui";
+import { Badge, Button, EmptyState, Pills, Screen, Stack, Text } from "../../ui";
 
 function Progress({ postId }) {
 	const { t } = useTranslation();
@@ -37,39 +35,9 @@ function Nobody({ postId, title }) {
 			<Button
 				icon="sparkles"
 				label={t("people.recommended.title")}
-				onPress={() => navigation.navigate("Recommended", { id: postId })}
+				onPress={() => navigation.navigate("Recommended", { id: postId }, { pop: true })}
 			/>
 		</EmptyState>
-	);
-}
-
-function ViewChoices({ byStatus, view, onChange }) {
-	const { t } = useTranslation();
-	const statuses = APPLICATION_STATUSES.filter(
-		(status) => byStatus[status] > 0 || status === view.status,
-	);
-	if (statuses.length === 0) return null;
-	return (
-		<Stack gap="xs">
-			<Pills
-				label={t("people.applicants.sort")}
-				options={optionsOf("people.applicants.order", APPLICANT_ORDERS)}
-				value={view.sort}
-				onChange={(sort) => onChange({ ...view, sort })}
-			/>
-			<Chips
-				scroll
-				single
-				label={t("people.applicants.filter")}
-				options={statuses.map((value) => ({
-					value,
-					label: `${t(`people.status.${value}`)} ${byStatus[value]}`,
-					hue: STATUS_HUES[value],
-				}))}
-				value={view.status}
-				onChange={(status) => onChange({ ...view, status })}
-			/>
-		</Stack>
 	);
 }
 
@@ -87,7 +55,7 @@ function Candidates({ postId }) {
 	const header = (
 		<>
 			<Progress postId={postId} />
-			{counts && <ViewChoices byStatus={counts.byStatus} view={view} onChange={setView} />}
+			{counts && <ApplicantChoices byStatus={counts.byStatus} view={view} onChange={setView} />}
 			{offers.map((offer) => (
 				<SentOfferCard key={offer.id} item={offer} />
 			))}
@@ -106,7 +74,9 @@ function Candidates({ postId }) {
 			query={applicants}
 			row={ApplicantCard}
 			header={header}
-			empty={offers.length === 0 ? <Nobody postId={postId} title={title} /> : null}
+			empty={
+				offers.length === 0 && !accepted.isPending ? <Nobody postId={postId} title={title} /> : null
+			}
 		/>
 	);
 }

@@ -3,25 +3,22 @@ import { useTranslation } from "react-i18next";
 import { useMyPosts } from "../../../hooks/usePosts";
 import { useMyShops } from "../../../hooks/useShops";
 import { refreshScreens } from "../../../services/queryCache";
-import { optionsOf } from "../../../utils/options";
 import HiringTools from "../../hiring/HiringTools";
 import { NoticeBell } from "../../notices";
 import FirstRun from "../../posts/FirstRun";
 import PostCard from "../../posts/PostCard";
-import PostTiles from "../../posts/PostTiles";
+import PostTiles, { POST_VIEWS } from "../../posts/PostTiles";
 import ShopStrip from "../../posts/ShopStrip";
 import { QueryList, QueryScreen } from "../../shared";
-import { EmptyState, Fab, Pills, Screen } from "../../ui";
-
-const STATUSES = ["open", "draft", "closed"];
+import { EmptyState, Fab, Screen } from "../../ui";
 
 function Overview({ shops, onNewPost }) {
 	const { t } = useTranslation();
-	const [status, setStatus] = useState(null);
+	const [view, setView] = useState(null);
 	const [chosenId, chooseShop] = useState();
 	// The chosen shop may since have been deleted.
 	const shopId = shops.find(({ id }) => id === chosenId)?.id;
-	const posts = useMyPosts({ status, shopId });
+	const posts = useMyPosts({ ...POST_VIEWS[view]?.filter, shopId });
 
 	return (
 		<>
@@ -32,24 +29,15 @@ function Overview({ shops, onNewPost }) {
 				header={
 					<>
 						<ShopStrip shops={shops} chosenId={shopId} onChoose={chooseShop} />
-						<PostTiles />
 						<HiringTools shopId={shopId} />
-						<Pills
-							label={t("posts.statusFilter")}
-							options={[
-								{ value: null, label: t("common.all") },
-								...optionsOf("posts.status", STATUSES),
-							]}
-							value={status}
-							onChange={setStatus}
-						/>
+						<PostTiles shopId={shopId} view={view} onChoose={setView} />
 					</>
 				}
 				empty={
 					<EmptyState
 						icon="megaphone-outline"
-						title={t(`posts.empty.${status ?? "all"}`)}
-						hint={t("posts.empty.hint")}
+						title={t(`posts.empty.${view ?? "all"}`)}
+						hint={view ? t("posts.empty.viewHint") : t("posts.empty.hint")}
 					/>
 				}
 			/>

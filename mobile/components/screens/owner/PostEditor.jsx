@@ -20,7 +20,7 @@ function PostForm({ title, start }) {
 		<FormScreen
 			form={form}
 			title={title}
-			actions={post && <PostMenu post={post} />}
+			actions={post && <PostMenu post={post} onDeleted={form.release} />}
 			top={
 				<Stepper
 					labels={steps.map(({ name }) => t(`posts.steps.${name}`))}

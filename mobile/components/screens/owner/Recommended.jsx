@@ -9,6 +9,9 @@ import TalentCard, { seekerIdOf } from "../../people/TalentCard";
 import { QueryList, WiderRadiusButton } from "../../shared";
 import { Banner, Button, EmptyState, Pills, Screen, Stack, Text } from "../../ui";
 
+/** How many of the best matches one tap offers the post to. */
+const BATCH_SIZE = 5;
+
 export default function Recommended({ navigation, route }) {
 	const { t } = useTranslation();
 	const { id } = route.params;
@@ -17,7 +20,23 @@ export default function Recommended({ navigation, route }) {
 	const [offeredTo, setOfferedTo] = useState(null);
 	const matches = useRecommendations(id, radiusKm);
 	const isOpen = post?.status === "open";
-	const rowProps = useMemo(() => ({ onOffer: isOpen ? setOfferedTo : undefined }), [isOpen]);
+	const rowProps = useMemo(
+		() => ({
+			onOffer: isOpen ? (match) => setOfferedTo([match]) : undefined,
+			onReview: () => navigation.navigate("Applicants", { id }, { pop: true }),
+		}),
+		[isOpen, navigation, id],
+	);
+	const batch = (matches.data ?? [])
+		.filter((match) => !match.offerStatus && !match.applicationStatus)
+		.slice(0, BATCH_SIZE);
+	const footer = isOpen && batch.length > 1 && (
+		<Button
+			grow
+			label={t("people.recommended.offerBest", { people: batch.length })}
+			onPress={() => setOfferedTo(batch)}
+		/>
+	);
 
 	const header = post && (
 		<Stack gap="xs">
@@ -44,6 +63,7 @@ export default function Recommended({ navigation, route }) {
 	return (
 		<Screen
 			title={t("people.recommended.title")}
+			footer={footer}
 			top={
 				<Pills
 					label={t("common.radius")}
@@ -62,7 +82,7 @@ export default function Recommended({ navigation, route }) {
 				empty={empty}
 			/>
 			{offeredTo && (
-				<OfferDialog seekers={[offeredTo]} postId={id} onClose={() => setOfferedTo(null)} />
+				<OfferDialog seekers={offeredTo} postId={id} onClose={() => setOfferedTo(null)} />
 			)}
 		</Screen>
 	);

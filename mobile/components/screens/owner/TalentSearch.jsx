@@ -10,6 +10,7 @@ import { Select } from "../../form";
 import OfferDialog from "../../people/OfferDialog";
 import TalentCard, { seekerIdOf } from "../../people/TalentCard";
 import TalentFilters from "../../people/TalentFilters";
+import NoShop from "../../posts/NoShop";
 import { QueryList, QueryScreen, WiderRadiusButton } from "../../shared";
 import { Button, Chips, EmptyState, IconButton, Pills, Screen } from "../../ui";
 
@@ -90,32 +91,18 @@ function AroundShop({ shops, shop }) {
 	);
 }
 
-function NoShop() {
-	const { t } = useTranslation();
-	const navigation = useNavigation();
-	return (
-		<Screen scroll title={t("people.search.title")}>
-			<EmptyState
-				icon="storefront-outline"
-				title={t("people.search.noShop")}
-				hint={t("people.search.noShopHint")}
-			>
-				<Button
-					label={t("people.search.addShop")}
-					onPress={() => navigation.navigate("ShopEditor")}
-				/>
-			</EmptyState>
-		</Screen>
-	);
-}
-
 export default function TalentSearch({ route }) {
 	const { t } = useTranslation();
 	return (
 		<QueryScreen query={useMyShops()} title={t("people.search.title")}>
 			{(shops) => {
 				const shop = shops.find(({ id }) => id === route.params?.shopId) ?? shops[0];
-				return shop ? <AroundShop shops={shops} shop={shop} /> : <NoShop />;
+				if (shop) return <AroundShop shops={shops} shop={shop} />;
+				return (
+					<Screen scroll title={t("people.search.title")}>
+						<NoShop hint={t("people.search.noShopHint")} />
+					</Screen>
+				);
 			}}
 		</QueryScreen>
 	);

@@ -1,0 +1,23 @@
+import { useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { confirmDiscard } from "../../hooks/useLeaveGuard";
+import { Button, Dialog } from "../ui";
+
+/** A sheet that is one form. It asks before losing changes, or only those to the `precious` field. */
+export default function FormDialog({ form, submitLabel, precious, onClose, ...dialog }) {
+	const { t } = useTranslation();
+	const { isDirty, dirtyFields } = useFormState({ control: form.control });
+	async function close() {
+		const hasWork = precious ? dirtyFields[precious] : isDirty;
+		if (!hasWork || (await confirmDiscard())) onClose();
+	}
+	const submit = (
+		<Button
+			grow
+			label={submitLabel ?? t("common.save")}
+			busy={form.pending}
+			onPress={form.submit}
+		/>
+	);
+	return <Dialog sheet onClose={close} footer={submit} {...dialog} />;
+}
