@@ -6,7 +6,7 @@ import { QUOTAS } from "../server/platform/quotas.js";
 import { apiClient, PASSWORD, signUp } from "../testing/apiClient.js";
 import { makeChat, nextEvent, say, until } from "../testing/chat.js";
 import { assertNothingLost, startPhone } from "../testing/chatPhone.js";
-import { startPostgres } from "../testing/postgresCluster.js";
+import { queryOnce, startPostgres } from "../testing/postgresCluster.js";
 import { startServerProcess } from "../testing/serverProcess.js";
 
 const timeout = 120_000;
@@ -23,11 +23,7 @@ async function startNode(env) {
 	return node;
 }
 
-async function query(text) {
-	const client = new pg.Client(postgres.url);
-	await client.connect();
-	return (await client.query(text).finally(() => client.end())).rows;
-}
+const query = (text) => queryOnce(postgres.url, text);
 
 const RELAYS = "from pg_stat_activity where query like 'LISTEN%'";
 

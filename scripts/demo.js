@@ -6,14 +6,13 @@ import { SAMPLE_LOGINS } from "../server/commands/sample/accounts.js";
 import { seed, withSeedOptions } from "../server/commands/seed.js";
 import { serve } from "../server/commands/serve.js";
 import { lockFolder } from "../server/platform/database/embedded.js";
-import { OperatorError } from "../server/platform/operatorError.js";
+import { runPlainly } from "../server/platform/operatorError.js";
 import { readSettings } from "../server/platform/settings.js";
 
 /** The new data is made beside the old, so that a refused file or a crash loses nothing. */
 async function replaceData(settings, { near, points }) {
 	const { dataDir } = settings;
 	const unfinished = path.join(dataDir, "unfinished");
-	fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
 	const unlock = lockFolder(dataDir);
 	fs.rmSync(unfinished, { recursive: true, force: true });
 	// npm runs scripts in the project's root, but a path is typed from where the user stands.
@@ -25,15 +24,11 @@ async function replaceData(settings, { near, points }) {
 	unlock();
 }
 
-try {
+await runPlainly(async () => {
 	const options = withSeedOptions(program.name("npm run demo --")).parse().opts();
 	const settings = readSettings({ ...process.env, DATA_DIR: "./demo-data", DATABASE_URL: "" });
 	const isEmpty = !fs.existsSync(path.join(settings.dataDir, "database"));
 	if (isEmpty || Object.keys(options).length > 0) await replaceData(settings, options);
 	await serve(settings, {});
 	console.log(SAMPLE_LOGINS);
-} catch (error) {
-	if (!(error instanceof OperatorError)) throw error;
-	console.error(error.message);
-	process.exitCode = 1;
-}
+});

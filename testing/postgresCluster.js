@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
+import pg from "pg";
 import { freePort } from "./freePort.js";
 
 function findPrograms() {
@@ -64,4 +65,11 @@ export async function startPostgres(config = {}) {
 			fs.rmSync(folder, { recursive: true });
 		},
 	};
+}
+
+/** The rows of one query, on a connection of its own. */
+export async function queryOnce(url, text) {
+	const client = new pg.Client(url);
+	await client.connect();
+	return (await client.query(text).finally(() => client.end())).rows;
 }

@@ -7,14 +7,14 @@ export const CLI = fileURLToPath(new URL("../server/commands/cli.js", import.met
 
 /**
  * The shipped command in a process of its own, on a free port unless `env` names one. Fails with
- * what it printed if it does not start. `stop(signal)` ends it and gives its exit code.
+ * what it printed if it does not start. `stop(signal)` ends it; that and `exited` give its exit code.
  */
 export async function startServerProcess(env, command = [CLI, "serve", "--api-only"]) {
 	const child = spawn(process.execPath, command, {
 		env: { PATH: process.env.PATH, PORT: "0", RATE_LIMITS: "off", LOG_LEVEL: "error", ...env },
 		stdio: ["ignore", "pipe", "pipe"],
 	});
-	const closed = once(child, "close").then(([code]) => code);
+	const exited = once(child, "close").then(([code]) => code);
 	const output = [];
 	createInterface(child.stderr).on("line", (line) => output.push(line));
 
@@ -24,15 +24,15 @@ export async function startServerProcess(env, command = [CLI, "serve", "--api-on
 			const address = / is at (http:\/\/[^/\s]+)/.exec(line);
 			if (address) resolve(address[1]);
 		});
-		closed.then((code) =>
+		exited.then((code) =>
 			reject(new Error(`The server exited with ${code}: ${output.join("\n")}`)),
 		);
 	});
 	function stop(signal = "SIGTERM") {
 		child.kill(signal);
-		return closed;
+		return exited;
 	}
-	return { url, pid: child.pid, output, stop };
+	return { url, pid: child.pid, output, exited, stop };
 }
 
 /** Runs the shipped command to its end, and gives `{ code, stdout, stderr }`. */

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import { PGlite } from "@electric-sql/pglite";
-import pg from "pg";
 import { postgresStore } from "../server/platform/database/connect.js";
 import { pgliteStore } from "../server/platform/database/embedded.js";
+import { queryOnce } from "./postgresCluster.js";
 
 const EMPTY_CLUSTER = new URL("../node_modules/.cache/empty-cluster.tar", import.meta.url);
 
@@ -23,12 +23,10 @@ async function inMemory() {
 export async function createDatabaseOn(serverUrl, originalUrl) {
 	const original = originalUrl ? new URL(originalUrl).pathname.slice(1) : "template1";
 	const name = `test_${randomUUID().replaceAll("-", "")}`;
-	const client = new pg.Client(serverUrl);
-	await client.connect();
-	await client.query(
+	await queryOnce(
+		serverUrl,
 		`create database ${name} template ${original}${originalUrl ? " strategy file_copy" : ""}`,
 	);
-	await client.end();
 	return Object.assign(new URL(serverUrl), { pathname: name }).href;
 }
 

@@ -11,7 +11,6 @@ import { scratchFolder } from "../../testing/scratchFolder.js";
 import { startTestServer } from "../../testing/testServer.js";
 import { writeBackup } from "../platform/database/backup.js";
 import { restoreBackup } from "../platform/database/restore.js";
-import { dataTables } from "../platform/database/tables.js";
 import { addSampleData } from "./sample/index.js";
 
 const FIRST_RELEASE = fileURLToPath(new URL("fixtures/release-0.1.backup.gz", import.meta.url));
@@ -22,7 +21,10 @@ after(() => Promise.all([source.close(), target.close()]));
 async function contentsOf({ ctx }) {
 	const db = ctx.db.withoutPlugins();
 	const contents = {};
-	for (const { name } of await dataTables(db)) {
+	const { rows: tables } = await sql`
+		select tablename as name from pg_tables where schemaname = current_schema()
+			and tablename !~ '^(kysely_|quota_uses$|socket_io_)'`.execute(db);
+	for (const { name } of tables) {
 		const query = sql`select to_jsonb(stored)::text as row from ${sql.id(name)} stored order by 1`;
 		contents[name] = (await query.execute(db)).rows;
 	}
@@ -65,12 +67,24 @@ test("a refused restore changes nothing", async () => {
 			true,
 			/newer release/,
 		],
+		[gzipSync(text.replace('"table":"shops"', '"table":"stalls"')), true, /not a whole backup/],
+		[gzipSync(text.replace('"lat": ', '"lat": "north", "was": ')), true, /Cannot restore/],
 	]) {
 		const refused = path.join(scratchFolder(), "refused.gz");
 		fs.writeFileSync(refused, bytes);
 		await assert.rejects(restoreBackup(source.ctx.db, refused, { overwrite }), message);
 		assert.deepEqual(await contentsOf(source), before);
 	}
+});
+
+test("a backup that cannot be written says so, and leaves no file", async (t) => {
+	const folder = scratchFolder();
+	const handle = await fs.promises.open(file);
+	t.mock.method(Object.getPrototypeOf(handle), "sync", () => Promise.reject(new Error("ENOSPC")));
+	await handle.close();
+	await assert.rejects(writeBackup(source.ctx.db, path.join(folder, "new.gz")), /Cannot write/);
+	assert.deepEqual(fs.readdirSync(folder), []);
+	await assert.rejects(writeBackup(source.ctx.db, file), /already exists/);
 });
 
 test("a backup from release 0.1 restores over other data", async () => {

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { program } from "commander";
-import { OperatorError } from "../platform/operatorError.js";
-import { readSettings } from "../platform/settings.js";
+import { runPlainly } from "../platform/operatorError.js";
+import { readSettings, SETTING_NAMES } from "../platform/settings.js";
 import { VERSION } from "../platform/version.js";
 import { backup, restore } from "./backups.js";
 import { addModerationCommands } from "./moderation.js";
@@ -13,10 +13,14 @@ const settings = () => readSettings(process.env);
 program
 	.name("local-part-time-job")
 	.version(VERSION)
-	.description("Nearby food-service part-time work. Settings come from the environment.");
+	.description("Nearby food-service part-time work in Korea.")
+	.addHelpText(
+		"after",
+		`\nSettings come from the environment (see docs/settings.md):\n  ${SETTING_NAMES.join("\n  ")}`,
+	);
 
 program
-	.command("serve", { isDefault: true })
+	.command("serve")
 	.description("serve the app and the API (the default)")
 	.option("--api-only", "leave out the browser app")
 	.action((options) => serve(settings(), options));
@@ -37,10 +41,6 @@ program
 addSeedCommand(program, settings);
 addModerationCommands(program, settings);
 
-try {
-	await program.parseAsync();
-} catch (error) {
-	if (!(error instanceof OperatorError)) throw error;
-	console.error(error.message);
-	process.exitCode = 1;
-}
+// With Commander's own default command, a mistyped one would be taken for an argument of serve.
+const words = process.argv.length > 2 ? process.argv.slice(2) : ["serve"];
+await runPlainly(() => program.parseAsync(words, { from: "user" }));

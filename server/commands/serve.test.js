@@ -6,20 +6,25 @@ import { setTimeout as pause } from "node:timers/promises";
 import fc from "fast-check";
 import { apiClient, signUp } from "../../testing/apiClient.js";
 import { makePost, makeShop } from "../../testing/fixtures.js";
+import { until } from "../../testing/chat.js";
 import { scratchFolder } from "../../testing/scratchFolder.js";
-import { runCommand, startServerProcess } from "../../testing/serverProcess.js";
+import { CLI, runCommand, startServerProcess } from "../../testing/serverProcess.js";
 import { VERSION } from "../platform/version.js";
 
 const env = { DATA_DIR: scratchFolder() };
 
-test("--help lists the commands, and --version gives the version", async () => {
-	assert.match((await runCommand({}, "--help")).stdout, /serve[^]*backup[^]*restore/);
-	assert.equal((await runCommand({}, "--version")).stdout, `${VERSION}\n`);
+test("--help lists the commands and settings, --version the version, and a slip is caught", async () => {
+	const [help, version, slip] = await Promise.all(
+		["--help", "--version", "bakup"].map((word) => runCommand({}, word)),
+	);
+	assert.match(help.stdout, /serve[^]*backup[^]*restore[^]*DATABASE_URL/);
+	assert.equal(version.stdout, `${VERSION}\n`);
+	assert.match(slip.stderr, /Did you mean backup/);
 });
 
 test("a bad setting is named in plain words", async () => {
 	const { code, stderr } = await runCommand(
-		{ ...env, PORT: "eighty", RATE_LIMITS: "no", TRUSTED_PROXY: "nearby" },
+		{ ...env, PORT: "eighty", RATE_LIMITS: "no", TRUSTED_PROXY: "nearby", LOG_LEVEL: "WARN\r" },
 		"serve",
 		"--api-only",
 	);
@@ -29,6 +34,12 @@ test("a bad setting is named in plain words", async () => {
 		"Bad setting RATE_LIMITS",
 		"Bad setting TRUSTED_PROXY",
 	]);
+});
+
+test("so is a data folder that cannot be one", async () => {
+	const { code, stderr } = await runCommand({ DATA_DIR: CLI }, "serve", "--api-only");
+	assert.equal(code, 1);
+	assert.match(stderr, /^Bad setting DATA_DIR: .*\n$/);
 });
 
 test("so is a busy port", async (t) => {
@@ -90,3 +101,31 @@ test("every acknowledged record survives 20 kills during writes", async (t) => {
 		[],
 	);
 });
+
+test(
+	"on a full disk no write is acknowledged, the server stops, and it starts again",
+	{ timeout: 120_000 },
+	async (t) => {
+		const failingDisk = import.meta.resolve("../../testing/failingDisk.js");
+		let token;
+		for (const call of ["writeSync", "fsyncSync"]) {
+			const server = await startServerProcess({ ...env, FAILING_CALL: call }, [
+				"--import",
+				failingDisk,
+				CLI,
+				"serve",
+				"--api-only",
+			]);
+			t.after(() => server.stop("SIGKILL"));
+			token ??= (await signUp(server.url, "owner", { displayName: "디스크가 차기 전" })).token;
+			const owner = apiClient(server.url, token);
+			assert.equal((await owner.get("/me")).displayName, "디스크가 차기 전");
+
+			process.kill(server.pid, "SIGUSR2");
+			await until(() => server.output.includes("The disk is now full."), t.signal);
+			await assert.rejects(owner.put("/me", { displayName: "디스크가 찬 뒤" }));
+			assert.equal(await server.exited, 1);
+			assert.match(server.output.join("\n"), /Check that its disk has room/);
+		}
+	},
+);

@@ -1,12 +1,14 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import fc from "fast-check";
+import { sql } from "kysely";
 import { io } from "socket.io-client";
 import { makeAccessScene } from "../../testing/accessScene.js";
 import { EVENTS, OUTSIDERS, ROUTES } from "../../testing/accessTable.js";
 import { photoForm } from "../../testing/fixtures.js";
 import { inAddress, MALFORMED, malformedJson } from "../../testing/malformed.js";
 import { startTestServer } from "../../testing/testServer.js";
+import { dataTables } from "../platform/database/tables.js";
 
 const SEED = 11;
 const RUNS_PER_FIELD = 8;
@@ -123,6 +125,52 @@ test("each route and event answers each kind of caller as the table says", async
 		if (request.endsScene) scene = undefined;
 	}
 	assert.deepEqual(wrong, []);
+});
+
+/** Until the test ends, every commit that writes fails. Gives a count of those failures so far. */
+async function failCommits(t) {
+	const { db, log } = server.ctx;
+	const triggers = (await dataTables(db)).map(
+		({ name }) => `create constraint trigger fail after insert or update or delete on ${name}
+			initially deferred for each row execute function fail_commit();`,
+	);
+	await sql
+		.raw(
+			`
+		create sequence failed_commits;
+		create function fail_commit() returns trigger language plpgsql as
+			$$ begin perform nextval('failed_commits'); raise disk_full; end $$;
+		${triggers.join("")}`,
+		)
+		.execute(db);
+	t.after(() => sql`drop function fail_commit cascade`.execute(db));
+	t.mock.method(log, "error", () => {});
+	return async () =>
+		(await sql`select coalesce(pg_sequence_last_value('failed_commits'), 0) as count`.execute(db))
+			.rows[0].count;
+}
+
+test("when a commit fails, no route or event claims success or tells anyone", async (t) => {
+	const scene = await makeAccessScene(server);
+	const failures = await failCommits(t);
+	const told = t.mock.method(server.ctx.realtime, "emit");
+	const attempts = [
+		...EVENTS.map(([event, , payload]) => [event, () => emitOnce(scene.owner, event, payload)]),
+		...ROUTES.map(([route, , request = {}]) => [
+			route,
+			() => call(scene[request.as ?? "owner"], route, request),
+		]),
+	];
+	const wrong = [];
+	for (const [name, attempt] of attempts) {
+		const before = await failures();
+		told.mock.resetCalls();
+		const answer = await attempt();
+		const isHonest = [503, "unavailable"].includes(answer) && told.mock.callCount() === 0;
+		if ((await failures()) > before && !isHonest) wrong.push(`${name}: ${answer}`);
+	}
+	assert.deepEqual(wrong, []);
+	assert.ok((await failures()) > 30);
 });
 
 test("no malformed value makes a route fail", async () => {

@@ -83,9 +83,12 @@ export const notFound = () => commonRefusals.not_found();
 
 const INVALID = { ko: "입력한 내용을 확인해 주세요.", en: "Please check what you entered." };
 
-/** Classes 08 and 57P0 are PostgreSQL's lost connection and shutdown; `pg` gives some no code. */
+/**
+ * Classes 08, 53 and 57P0 are PostgreSQL's lost connection, lack of disk or memory, and shutdown.
+ * `pg` gives some no code.
+ */
 const isDatabaseDown = ({ code, message }) =>
-	/^(08|57P0|53300|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/.test(code) ||
+	/^(08|53|57P0|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/.test(code) ||
 	/Connection terminated|not queryable|timeout exceeded when trying to connect/.test(message);
 
 function asRefusal(error) {

@@ -15,14 +15,26 @@ import { OperatorError } from "./operatorError.js";
 
 const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
+const oneOf = (...choices) => z.string().toLowerCase().pipe(z.enum(choices));
+
+const postgresUrl = z
+	.string()
+	.refine(
+		(text) => /^postgres(ql)?:\/\//.test(text) && URL.canParse(text),
+		problem(
+			"postgres://USER:PASSWORD@HOST:5432/NAME 꼴로 적어 주세요.",
+			"Write it as postgres://USER:PASSWORD@HOST:5432/NAME, with signs such as # and / in the password percent-encoded.",
+		),
+	);
+
 const environment = z.object({
 	PORT: wholeNumber(0, 65_535).default(3000),
 	HOST: z.string().default("127.0.0.1"),
 	DATA_DIR: z.string().default("./data"),
-	DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+	DATABASE_URL: postgresUrl.optional(),
 	MINIMUM_HOURLY_WAGE: won(1, 1_000_000).optional(),
 	RATES_FILE: z.string().optional(),
-	RATE_LIMITS: z.enum(["on", "off"]).default("on"),
+	RATE_LIMITS: oneOf("on", "off").default("on"),
 	TRUSTED_PROXY: setOf(
 		z
 			.string()
@@ -34,11 +46,13 @@ const environment = z.object({
 				),
 			),
 	).optional(),
-	LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+	LOG_LEVEL: oneOf("debug", "info", "warn", "error", "silent").default("info"),
 	OPERATOR_NAME: z.string().optional(),
 	OPERATOR_CONTACT: z.string().optional(),
 	OPERATOR_FILING_NUMBER: z.string().optional(),
 });
+
+export const SETTING_NAMES = Object.keys(environment.shape);
 
 /** The checked value, or stops the start with a line for each field at fault. */
 function checkSettings(schema, input, prefix = "") {
@@ -70,7 +84,8 @@ function ratesFrom({ RATES_FILE: file, MINIMUM_HOURLY_WAGE: value }) {
 
 /** The server's settings from environment variables. An empty variable counts as unset. */
 export function readSettings(variables) {
-	const given = Object.entries(variables).filter(([, text]) => text.trim() !== "");
+	// A settings file saved on Windows leaves a carriage return on each value.
+	const given = SETTING_NAMES.map((name) => [name, variables[name]?.trim() || undefined]);
 	const env = checkSettings(environment, Object.fromEntries(given));
 	return {
 		port: env.PORT,

@@ -4,6 +4,7 @@ import { pipeline } from "node:stream/promises";
 import { createGzip } from "node:zlib";
 import { sql } from "kysely";
 import { OperatorError } from "../operatorError.js";
+import { renameDurably } from "./durableFiles.js";
 import { MIGRATIONS } from "./migrate.js";
 import { columnList, dataTables } from "./tables.js";
 
@@ -37,14 +38,9 @@ async function* backupLines(db, counts) {
 	yield `${JSON.stringify({ counts })}\n`;
 }
 
-/** Writes one consistent snapshot to a new file, and gives the number of rows in each table. */
-export async function writeBackup(db, file) {
-	if (fs.existsSync(file)) throw new OperatorError(`${file} already exists. Name a new file.`);
-	const unfinished = `${file}.unfinished`;
-	const output = await fs.promises.open(unfinished, "w", 0o600).catch(({ message }) => {
-		throw new OperatorError(`Cannot write the backup: ${message}`);
-	});
+async function writeSnapshot(db, file) {
 	const counts = {};
+	const output = await fs.promises.open(file, "w", 0o600);
 	try {
 		await db
 			.withoutPlugins()
@@ -54,10 +50,22 @@ export async function writeBackup(db, file) {
 				pipeline(backupLines(snapshot, counts), createGzip(), (zipped) => output.writeFile(zipped)),
 			);
 		await output.sync();
-		fs.renameSync(unfinished, file);
 	} finally {
 		await output.close();
-		fs.rmSync(unfinished, { force: true });
 	}
 	return counts;
+}
+
+/** Writes one consistent snapshot to a new file, and gives the number of rows in each table. */
+export async function writeBackup(db, file) {
+	if (fs.existsSync(file)) throw new OperatorError(`${file} already exists. Name a new file.`);
+	const unfinished = `${file}.unfinished`;
+	try {
+		const counts = await writeSnapshot(db, unfinished);
+		renameDurably(unfinished, file);
+		return counts;
+	} catch (error) {
+		if (fs.existsSync(unfinished)) fs.rmSync(unfinished);
+		throw new OperatorError(`Cannot write the backup: ${error.message}`);
+	}
 }

@@ -22,6 +22,22 @@ export const postgresStore = (connectionString) => ({
 	shared: true,
 });
 
+async function assertSuitable(pool) {
+	const { rows } = await pool
+		.query(
+			"select current_setting('server_version_num')::int / 10000 as version, current_setting('server_encoding') as encoding",
+		)
+		.catch(({ message, code }) => {
+			throw new OperatorError(`Cannot reach the database: ${message || code}`);
+		});
+	const [{ version, encoding }] = rows;
+	if (version < 15 || encoding !== "UTF8") {
+		throw new OperatorError(
+			`The database must be PostgreSQL 15 or later, encoded as UTF8. This one is ${version}, as ${encoding}.`,
+		);
+	}
+}
+
 /**
  * Connects to a store and migrates it. Gives `{ db, pool, shared, maintain?, analyseGrown?,
  * close }`, where `shared` says that other nodes may be using it too.
@@ -42,10 +58,7 @@ export async function connectDatabase(store, log) {
 	}
 
 	try {
-		const probe = await pool.connect().catch(({ message, code }) => {
-			throw new OperatorError(`Cannot reach the database: ${message || code}`);
-		});
-		probe.release();
+		await assertSuitable(pool);
 		await migrate(db);
 	} catch (error) {
 		await close();

@@ -10,9 +10,15 @@ export const MIGRATIONS = fs
 	.map((file) => file.replace(/\.sql$/, ""))
 	.sort();
 
-const load = (name) => ({
-	up: (db) => sql.raw(fs.readFileSync(new URL(`${name}.sql`, FOLDER), "utf8")).execute(db),
-});
+const textOf = (name) => fs.readFileSync(new URL(`${name}.sql`, FOLDER), "utf8");
+
+const load = (name) => ({ up: (db) => sql.raw(textOf(name)).execute(db) });
+
+/** The name of each "table" or "function" that the migrations make. A schema may hold others too. */
+export function madeByMigrations(kind) {
+	const creation = new RegExp(`(?<=^create (unlogged |or replace )?${kind} )\\w+`, "gm");
+	return MIGRATIONS.flatMap((name) => textOf(name).match(creation) ?? []);
+}
 
 /**
  * Brings a database up to the migration `upTo`. Kysely holds an advisory lock throughout, so nodes
@@ -32,5 +38,5 @@ export async function migrate(db, { upTo, inTransaction } = {}) {
 			"This database was written by a newer release. It was left as it is; upgrade to open it.",
 		);
 	}
-	if (error) throw error;
+	if (error) throw new OperatorError(`Cannot set up the database: ${error.message}`);
 }

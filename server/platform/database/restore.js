@@ -5,7 +5,7 @@ import { createGunzip } from "node:zlib";
 import { sql } from "kysely";
 import { OperatorError } from "../operatorError.js";
 import { BACKUP_FORMAT } from "./backup.js";
-import { migrate, MIGRATIONS } from "./migrate.js";
+import { madeByMigrations, migrate, MIGRATIONS } from "./migrate.js";
 import { columnList, dataTables, holdsAccounts } from "./tables.js";
 
 const BATCH_CHARACTERS = 2_000_000;
@@ -41,16 +41,12 @@ async function assertEmpty(db) {
 	}
 }
 
-/** Drops the tables and functions that migrations made, and leaves those of extensions. */
-async function dropSchemaObjects(db) {
-	const { rows } = await sql`
-		select statement from (
-			select oid, format('drop table if exists %s cascade', oid::regclass) as statement from pg_class
-				where relkind = 'r' and relnamespace = current_schema()::regnamespace
-			union all select oid, format('drop routine if exists %s cascade', oid::regprocedure) from pg_proc
-				where pronamespace = current_schema()::regnamespace
-		) made where oid not in (select objid from pg_depend where deptype = 'e')`.execute(db);
-	for (const { statement } of rows) await sql.raw(statement).execute(db);
+/** Leaves whatever else shares the schema. */
+async function dropOwnSchema(db) {
+	const list = (names) => sql.join(names.map((name) => sql.id(name)));
+	const tables = [...madeByMigrations("table"), "kysely_migration", "kysely_migration_lock"];
+	await sql`drop table if exists ${list(tables)} cascade;
+		drop function if exists ${list(madeByMigrations("function"))} cascade`.execute(db);
 }
 
 /** The rows are loaded into the schema that they were saved from, and then migrated. */
@@ -61,13 +57,14 @@ async function load(db, file) {
 	if (format !== BACKUP_FORMAT || !MIGRATIONS.includes(migration)) {
 		throw new OperatorError(`${file} was written by a newer release. Upgrade to restore it.`);
 	}
-	await dropSchemaObjects(db);
+	await dropOwnSchema(db);
 	await migrate(db, { upTo: migration, inTransaction: true });
 
 	const tables = await dataTables(db);
 	let table, counts;
 	for await (const part of parts) {
 		if (part.table) table = tables.find(({ name }) => name === part.table);
+		if (!table) throw damaged(file);
 		if (part.rows) {
 			const [name, columns] = [sql.id(table.name), columnList(table)];
 			await sql`insert into ${name} (${columns})
@@ -97,7 +94,8 @@ export async function restoreBackup(db, file, { overwrite }) {
 				return counts;
 			} catch (error) {
 				await sql`rollback`.execute(connection);
-				throw error;
+				if (!error.severity) throw error;
+				throw new OperatorError(`Cannot restore ${file}: ${error.message}. Nothing was changed.`);
 			}
 		});
 }

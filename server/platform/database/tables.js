@@ -1,12 +1,8 @@
 import { sql } from "kysely";
+import { madeByMigrations } from "./migrate.js";
 
 /** Bookkeeping that a restored database makes afresh. */
-const NOT_DATA = [
-	"kysely_migration",
-	"kysely_migration_lock",
-	"quota_uses",
-	"socket_io_attachments",
-];
+const NOT_DATA = ["quota_uses", "socket_io_attachments"];
 
 /** Each table of stored data as `{ name, columns }`, after the tables that it refers to. */
 export async function dataTables(db) {
@@ -17,8 +13,8 @@ export async function dataTables(db) {
 			array(select confrelid::regclass::text from pg_constraint
 				where conrelid = t.oid and contype = 'f' and confrelid <> t.oid) as parents
 		from pg_class t
-		where relkind = 'r' and relnamespace = current_schema()::regnamespace and relname <> all(${NOT_DATA})
-			and not exists (select from pg_depend where objid = t.oid and deptype = 'e')
+		where relkind = 'r' and relnamespace = current_schema()::regnamespace
+			and relname = any(${madeByMigrations("table")}) and relname <> all(${NOT_DATA})
 		order by relname`.execute(db);
 
 	const withParents = (table) => [
