@@ -55,6 +55,9 @@ create index on posts (shop_id);
 create index on posts (owner_id, created_at, id);
 create index on posts (closes_at) where status = 'open';
 
+-- Same-day posts that the seekers near them have yet to be told of.
+create table unannounced_posts (post_id uuid primary key references posts on delete cascade);
+
 -- The first time that each seeker opened a post.
 create table post_views (
 	post_id uuid not null references posts on delete cascade,

@@ -46,7 +46,7 @@ begin
 			new.hourly_wage as "hourlyWage", new.per_delivery_fee as "perDeliveryFee",
 			new.beginners_welcome as "beginnersWelcome", new.meals_provided as "mealsProvided",
 			new.adults_only as "adultsOnly", new.min_experience_months as "minExperienceMonths",
-			new.status, new.lat, new.lng,
+			new.vehicle, new.guest_count as "guestCount", new.status, new.lat, new.lng,
 			to_char(new.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt"
 	) listed where listed.status = 'open';
 	return new;
@@ -59,7 +59,7 @@ for each row execute function write_list_row();
 -- The "is not null" conditions open an index only to searches that name its leading keys. Without
 -- them, PostgreSQL 18 and later skip-scan the wrong index, which is ten times slower.
 create index posts_near on posts (band, lng, lat)
-	include (traits, hourly_wage, closes_at, created_at, id, owner_id, specialty, category, shop_id)
+	include (traits, hourly_wage, closes_at, created_at, id, owner_id, specialty)
 	where status = 'open' and band is not null;
 
 -- These lead with a lane, so that a narrow filter reads only the posts that may pass it.
@@ -83,5 +83,15 @@ alter table talent_profiles add traits int generated always as (
 
 create index profiles_near on talent_profiles (band, lng) where visible and band is not null;
 create index profiles_near_by_radius on talent_profiles (radius_km, (floor(lat * 100)::int), lng, lat)
-	include (traits, user_id)
-	where visible and floor(lat * 100)::int is not null;
+	include (traits, visible, user_id)
+	where floor(lat * 100)::int is not null;
+
+-- "cook 0", "cook 1" and "cook 2" for someone who has cooked for 30 months.
+create function years_completed(months_by_trade jsonb) returns text[]
+language sql immutable parallel safe
+return array(select key || ' ' || generate_series(0, value::int / 12) from jsonb_each_text(months_by_trade));
+
+create index profiles_by_trade on talent_profiles using gin (
+	(array[floor(lat * 100)::int]), (array[floor(lng * 100)::int]),
+	specialties, certificates, years_completed(experience_months)
+) with (fastupdate = off) where visible;

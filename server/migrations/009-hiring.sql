@@ -23,9 +23,5 @@ create table hiring_budgets (
 	advert_price int
 );
 
--- Reach counts tens of thousands of profiles, so it reads them from this index alone.
-create index on talent_profiles (radius_km, band, lng)
-	include (lat, user_id, categories, periods, available_days) where visible;
-
 create index on applications (owner_id) where hired_at is not null;
 create index on offers (owner_id) where hired_at is not null;

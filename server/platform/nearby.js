@@ -10,11 +10,9 @@ import { prepared } from "./database/prepared.js";
 import { cursorTime, readCursor, toPage, writeCursor } from "./paging.js";
 
 const FIRST_RING_M = 50;
-/** Wide steps suit a page, where each ring's start-up dominates; narrow ones suit a map's many rows. */
-const RING_GROWTH = { page: 2.5, pins: 1.5 };
+const RING_GROWTH = 2.5;
 const BANDS_PER_DEGREE = 1000;
 const LANE_BANDS_PER_DEGREE = 100;
-const MOST_PINNED = 20_000;
 
 const position = z.tuple([z.number().min(0).max(1e8), cursorTime, id]);
 const BEFORE_ALL = [-1, "epoch", "00000000-0000-0000-0000-000000000000"];
@@ -64,7 +62,7 @@ function inBands(table, band, perDegree, { south, north, west, east }) {
 export const inLanes = (key, lanes) => (table, sides) =>
 	sql`${key} = any(${lanes}) and ${inBands(table, null, LANE_BANDS_PER_DEGREE, sides)}`;
 
-const inBox = ({ table, box, bandsPerDegree = BANDS_PER_DEGREE }, sides) =>
+export const inBox = ({ table, box, bandsPerDegree = BANDS_PER_DEGREE }, sides) =>
 	box?.(table, sides) ?? inBands(table, sql.ref(`${table}.band`), bandsPerDegree, sides);
 
 /** A condition, served by the source's index: the row lies in the circle, edge included. */
@@ -75,7 +73,7 @@ export const inCircle = (circle, source) => sql`(
 export const withinRadius = (table, area, bandsPerDegree) =>
 	inCircle(circleAround(area), { table, bandsPerDegree });
 
-/** The SQL types of what `pageValues` and `pinValues` give. */
+/** The SQL types of what `pageValues` gives. */
 export const PAGE_PARAMETERS = {
 	...AREA_PARAMETERS,
 	rings: "float8[]",
@@ -85,35 +83,28 @@ export const PAGE_PARAMETERS = {
 	count: "int",
 };
 
-function valuesAfter(area, [afterM, afterTime, afterKey], count, growth) {
-	const circle = circleAround(area);
+/** What `nearest` needs for the page that `{ lat, lng, radiusKm, cursor, limit }` asks for. */
+export function pageValues(query) {
+	const [afterM, afterTime, afterKey] = query.cursor
+		? readCursor(query.cursor, position)
+		: BEFORE_ALL;
+	const circle = circleAround(query);
 	// Every ring reads the disc inside it again, so those of a late page start wider.
 	const first = Math.max(FIRST_RING_M, afterM / 8);
 	const rings = [-1];
-	for (let width = first; rings.at(-1) < circle.radiusM; width *= growth)
+	for (let width = first; rings.at(-1) < circle.radiusM; width *= RING_GROWTH)
 		rings.push(Math.min(circle.radiusM, Math.ceil(Math.max(0, afterM) + width)));
 	return Object.assign(circle, {
 		rings: `{${rings}}`,
 		afterM,
 		afterTime,
 		afterKey,
-		count,
+		count: query.limit + 1,
 	});
 }
 
-/** What `nearest` needs for the page that `{ lat, lng, radiusKm, cursor, limit }` asks for. */
-export const pageValues = (query) =>
-	valuesAfter(
-		query,
-		query.cursor ? readCursor(query.cursor, position) : BEFORE_ALL,
-		query.limit + 1,
-		RING_GROWTH.page,
-	);
-
-export const pinValues = (area) => valuesAfter(area, BEFORE_ALL, MOST_PINNED + 1, RING_GROWTH.pins);
-
 /** A subquery of the nearest rows by distance, then newest, then id: `key, time, distance`. */
-function nearest(values, source, columns = sql``) {
+function nearest(values, source) {
 	const { table, key = "id", where } = source;
 	const { rings, afterM, afterTime, afterKey, count } = values;
 	// In subqueries, values are hidden from the planner, which then keeps one plan for all calls.
@@ -128,7 +119,7 @@ function nearest(values, source, columns = sql``) {
 		cross join lateral (
 			select * from (
 				select ${sql.ref(`${table}.${key}`)} as key, ${sql.ref(`${table}.createdAt`)} as time,
-					${distanceSql(table, values)} as distance ${columns}
+					${distanceSql(table, values)} as distance
 				from ${sql.table(table)}
 				where ${inBox(source, boxOf(values, sql`ring.outside`))} and (${where}) offset 0
 			) candidate
@@ -174,25 +165,4 @@ export function toJsonPage([{ count, items }], limit) {
 	const shown = items.slice(0, items.lastIndexOf(BETWEEN_ITEMS));
 	const { distanceM, createdAt, id } = JSON.parse(shown.slice(shown.lastIndexOf("\n") + 1));
 	return `{"items":[${shown}],"nextCursor":"${writeCursor([distanceM, Date.parse(createdAt), id])}"}`;
-}
-
-/** The select whose rows `toPins` takes. */
-export const pinsOf = (values, source) => sql`
-	select lat, lng, count(*) from ${nearest(values, source, sql`, lat, lng`)} near
-	group by lat, lng order by min(distance)`;
-
-export function toPins(rows) {
-	const truncated = rows.reduce((sum, row) => sum + row.count, 0) > MOST_PINNED;
-	// The cut may fall within the last point, which would then show too low a count.
-	const whole = truncated && rows.length > 1 ? rows.slice(0, -1) : rows;
-	return { pins: whole.map(({ lat, lng, count }) => [lat, lng, count]), truncated };
-}
-
-/**
- * A list's map: `{ pins: [[lat, lng, count], …], truncated }`, one pin per distinct point, nearest
- * first. Only the nearest rows are pinned, and `truncated` says that more lie beyond them.
- */
-export async function findPins(ctx, area, source) {
-	const { rows } = await prepared(pinsOf(pinValues(area), source)).execute(ctx.db);
-	return toPins(rows);
 }

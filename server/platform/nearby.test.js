@@ -6,7 +6,8 @@ import { sql } from "kysely";
 import { rowsNear } from "../../testing/bruteForce.js";
 import { GANGNAM } from "../../testing/fixtures.js";
 import { startTestServer } from "../../testing/testServer.js";
-import { findNearby, findPins, toPins, withinRadius } from "./nearby.js";
+import { findNearby, withinRadius } from "./nearby.js";
+import { findPins, PIN_CAP } from "./pins.js";
 
 const server = await startTestServer();
 after(server.close);
@@ -116,15 +117,27 @@ test("a cursor from elsewhere is refused", async () => {
 	await assert.rejects(search, { code: "invalid_cursor" });
 });
 
-test("pins that reach the cap leave out the point where the cut fell", () => {
-	const near = { lat: 1, lng: 1, count: 19_999 };
-	const far = (count) => ({ lat: 2, lng: 2, count });
-	assert.deepEqual(toPins([near, far(1)]), {
-		pins: [
-			[1, 1, 19_999],
-			[2, 2, 1],
-		],
-		truncated: false,
-	});
-	assert.deepEqual(toPins([near, far(2)]), { pins: [[1, 1, 19_999]], truncated: true });
+test("pins are whole up to the cap, and past it stop short of the radius and say so", async () => {
+	await sql`create table spots (lat float8, lng float8, band int generated always as (floor(lat * 1000)) stored)`.execute(
+		ctx.db,
+	);
+	const add = (metres, count) => {
+		const { lat, lng } = pointFrom(GANGNAM, metres);
+		return sql`insert into spots (lat, lng) select ${lat}, ${lng} from generate_series(1, ${count}::int)`.execute(
+			ctx.db,
+		);
+	};
+	async function counts() {
+		const area = { ...GANGNAM, radiusKm: 10 };
+		const { pins, truncated } = await findPins(ctx, area, { table: "spots", where: sql`true` });
+		return [pins.map(([, , count]) => count), truncated];
+	}
+
+	await add(9900, 1);
+	await add(10_100, 5);
+	await add(1000, PIN_CAP - 3);
+	await add(10, 2);
+	assert.deepEqual(await counts(), [[2, PIN_CAP - 3, 1], false]);
+	await add(10, 2);
+	assert.deepEqual(await counts(), [[4, PIN_CAP - 3], true]);
 });

@@ -15,6 +15,11 @@ export function emitTo(ctx, userIds, event, payload) {
 	ctx.afterCommit(() => ctx.realtime?.emit(userIds, event, payload));
 }
 
+/** The same for `[[userId, payload], …]`. However many they are, other nodes get one message. */
+export function emitEach(ctx, event, payloads) {
+	ctx.afterCommit(() => ctx.realtime?.emitEach(event, payloads));
+}
+
 /** Socket.IO on the HTTP server's port, with the same sessions and refusals as the routes. */
 export function createRealtime(httpServer, ctx, database) {
 	let isClosing = false;
@@ -45,6 +50,11 @@ export function createRealtime(httpServer, ctx, database) {
 	}
 	const leaveNodes =
 		database.shared && joinNodes(io, { pool: database.pool, log: ctx.log, onGap: recoverFromGap });
+
+	function emitEachHere(event, payloads) {
+		for (const [userId, payload] of payloads) io.local.to(userRoom(userId)).emit(event, payload);
+	}
+	io.on("each", emitEachHere);
 
 	const failureFor = ({ handshake }, error) =>
 		describeFailure(
@@ -102,6 +112,11 @@ export function createRealtime(httpServer, ctx, database) {
 		emit(userIds, event, payload) {
 			// With no room named, Socket.IO would send to everyone.
 			if (userIds.length > 0) io.to(userIds.map(userRoom)).emit(event, payload);
+		},
+
+		emitEach(event, payloads) {
+			emitEachHere(event, payloads);
+			if (database.shared && payloads.length > 0) io.serverSideEmit("each", event, payloads);
 		},
 
 		disconnectSessions(sessions) {

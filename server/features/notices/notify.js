@@ -1,6 +1,6 @@
 import { NOTICE_KINDS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { emitTo } from "../../platform/realtime.js";
+import { emitEach, emitTo } from "../../platform/realtime.js";
 
 /**
  * Stores a notice for each user who has not muted its topic, and sends it as `notice:new`. The
@@ -15,7 +15,11 @@ export async function notify(ctx, userIds, kind, details) {
 		where id = any(${userIds}) and deleted_at is null and ${topic} <> all(muted_topics)
 		returning id, user_id, kind, data, created_at, read_at`.execute(ctx.db);
 
-	for (const { userId, ...notice } of rows) emitTo(ctx, [userId], "notice:new", notice);
+	emitEach(
+		ctx,
+		"notice:new",
+		rows.map(({ userId, ...notice }) => [userId, notice]),
+	);
 	const told = new Set(rows.map((row) => row.userId));
 	emitTo(
 		ctx,

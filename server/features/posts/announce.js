@@ -1,25 +1,36 @@
-import { RADII_KM } from "@local-part-time-job/domain";
+import { RADII_KM, WEEKDAYS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { distanceSql, withinRadius } from "../../platform/nearby.js";
-import { notBlocked } from "../moderation/blocks.js";
+import { circleAround } from "../../platform/nearby.js";
 import { notify } from "../notices/notify.js";
+import { seekersNear, sharesTrait, traitsOf } from "../talent/nearPost.js";
+import { isOpen } from "./post.js";
+import { bitsOf } from "./searchTraits.js";
 
 /**
  * Tells the seekers who want same-day work of this trade on this weekday, and have the shop within
  * their radius. A hidden profile counts too, since the owner learns nothing of who was told.
  */
-export async function announceSameDayPost(ctx, post) {
-	const widest = { lat: post.lat, lng: post.lng, radiusKm: Math.max(...RADII_KM) };
-	const seekers = await ctx.db
-		.selectFrom("talentProfiles")
-		.select("userId")
-		.where(sql`${post.category} = any(categories) and 'same_day' = any(periods)`)
-		.where(sql`(available_days = '{}' or available_days && ${post.weekdays})`)
-		.where(withinRadius("talentProfiles", widest))
-		.where(sql`${distanceSql("talentProfiles", post)} <= radius_km * 1000`)
-		.where("userId", "<>", post.ownerId)
-		.where(notBlocked(post.ownerId, "userId"))
-		.execute();
-	const seekerIds = seekers.map((seeker) => seeker.userId);
+async function announce(ctx, post) {
+	const { category, period, days } = traitsOf(post);
+	const wants = sql`${sharesTrait(category)} and ${sharesTrait(period)}
+		and (${sharesTrait(days)} or not ${sharesTrait(bitsOf(WEEKDAYS))})`;
+	const widest = circleAround({ ...post, radiusKm: Math.max(...RADII_KM) });
+	const { rows } =
+		await sql`select user_id from ${seekersNear(widest, post.ownerId, wants)} seeker`.execute(
+			ctx.db,
+		);
+	const seekerIds = rows.map((seeker) => seeker.userId);
 	await notify(ctx, seekerIds, "same_day_post", { postId: post.id, postTitle: post.title });
+}
+
+/** Thousands may have to be told, so a timer does it and the owner does not wait. */
+export const queueAnnouncement = (ctx, postId) =>
+	ctx.db.insertInto("unannouncedPosts").values({ postId }).execute();
+
+export async function announceQueuedPosts(ctx) {
+	const { rows } = await sql`
+		with due as (delete from unannounced_posts returning post_id)
+		select id, owner_id, title, category, period, weekdays, lat, lng
+		from posts where id = any(array(select post_id from due)) and ${isOpen(ctx)}`.execute(ctx.db);
+	for (const post of rows) await announce(ctx, post);
 }

@@ -10,6 +10,7 @@ import {
 } from "@local-part-time-job/domain";
 import { z } from "zod";
 import { transact } from "../../platform/context.js";
+import { announceQueuedPosts } from "./announce.js";
 import { closeEndedPosts, closeUnderpaidPosts } from "./closing.js";
 import { ownPost, removePost } from "./post.js";
 import { listOwnPosts, listShopPosts, summariseOwnPosts, viewPost } from "./readPosts.js";
@@ -24,6 +25,7 @@ const ownPostsQuery = pageQuery.extend({
 export default async function postRoutes(app, { ctx, timers }) {
 	timers.every("close ended posts", MINUTE_MS, closeEndedPosts);
 	timers.every("close underpaid posts", MINUTE_MS, closeUnderpaidPosts);
+	timers.every("announce same-day posts", 2000, announceQueuedPosts);
 
 	app.post(
 		"/posts",

@@ -9,7 +9,7 @@ import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { commonRefusals } from "../../platform/refusals.js";
 import { ownShop } from "../shops/shop.js";
-import { announceSameDayPost } from "./announce.js";
+import { queueAnnouncement } from "./announce.js";
 import {
 	columnsFromShop,
 	expireOffersOf,
@@ -82,7 +82,7 @@ async function storePost(ctx, { shop, fields, before }, write) {
 	const post = presentPost(ctx, await write(columns).returning(POST_COLUMNS).executeTakeFirst());
 	if ([before?.status, post.status].includes("closed")) await expireOffersOf(ctx, [post.id]);
 	if (opens && !before?.publishedAt && post.period === "same_day")
-		await announceSameDayPost(ctx, post);
+		await queueAnnouncement(ctx, post.id);
 	return post;
 }
 

@@ -9,11 +9,9 @@ import {
 	jsonItemsOf,
 	PAGE_PARAMETERS,
 	pageValues,
-	pinsOf,
-	pinValues,
 	toJsonPage,
-	toPins,
 } from "../../platform/nearby.js";
+import { pinsOf } from "../../platform/pins.js";
 import { notBlocked } from "../moderation/blocks.js";
 import { isOpenAt } from "./post.js";
 import { chooseIndex, INDEXES } from "./searchIndexes.js";
@@ -64,10 +62,10 @@ export async function searchPosts(ctx, viewerId, query) {
 	return toJsonPage(await listRows(ctx, viewerId, query, pageValues(query)), query.limit);
 }
 
-const pinRows = defineSearch(PAGE_PARAMETERS, pinsOf);
+const pinRows = defineSearch(AREA_PARAMETERS, pinsOf);
 
 export async function pinPosts(ctx, viewerId, query) {
-	return toPins(await pinRows(ctx, viewerId, query, pinValues(query)));
+	return (await pinRows(ctx, viewerId, query, circleAround(query)))[0];
 }
 
 const countRows = defineSearch(

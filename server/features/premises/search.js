@@ -1,5 +1,6 @@
 import { sql } from "kysely";
-import { findNearby, findPins } from "../../platform/nearby.js";
+import { findNearby } from "../../platform/nearby.js";
+import { findPins } from "../../platform/pins.js";
 import { conceal, isVisibleTo, listingRows } from "./visibility.js";
 
 /** Matches the `band` column of the listings table. */

@@ -1,6 +1,7 @@
 import { areaQuery, nearbyQuery } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { findNearby, findPins } from "../../platform/nearby.js";
+import { findNearby } from "../../platform/nearby.js";
+import { findPins } from "../../platform/pins.js";
 import { notBlocked } from "../moderation/blocks.js";
 import { businessChecked } from "./shop.js";
 

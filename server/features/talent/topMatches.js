@@ -2,21 +2,13 @@
 // scores can only belong to people close by, and the search widens only while places are unfilled.
 import {
 	LOWEST_SHOWN_SCORE,
-	RADII_KM,
 	RECOMMENDATION_COUNT,
 	SCORE_WEIGHTS,
 } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { defineStatement } from "../../platform/database/prepared.js";
-import {
-	AREA_PARAMETERS,
-	boxOf,
-	circleAround,
-	distanceSql,
-	inLanes,
-} from "../../platform/nearby.js";
-import { notBlocked } from "../moderation/blocks.js";
-import { bitsOf } from "../posts/searchTraits.js";
+import { AREA_PARAMETERS, circleAround } from "../../platform/nearby.js";
+import { nearnessPoints, seekersNear, traitPoints, traitsOf } from "./nearPost.js";
 
 const BEST_SCORE = Object.values(SCORE_WEIGHTS).reduce((sum, weight) => sum + weight);
 /** Each pass finds the scores from its floor up to the floor of the pass before. */
@@ -24,7 +16,8 @@ const FLOORS = [99.3, 98.5, 97, 92, 57, LOWEST_SHOWN_SCORE];
 
 const passes = sql.join(
 	FLOORS.map((floor, index) => {
-		const shareOfRadius = Math.min(1, (BEST_SCORE - floor) / SCORE_WEIGHTS.distance);
+		// The margin keeps rounding from losing a score that lies on a floor.
+		const shareOfRadius = Math.min(1, (BEST_SCORE - floor) / SCORE_WEIGHTS.distance + 1e-9);
 		return sql.raw(
 			`(${floor}::float8, ${FLOORS[index - 1] ?? BEST_SCORE + 1}::float8, ${shareOfRadius}::float8)`,
 		);
@@ -34,35 +27,23 @@ const passes = sql.join(
 const bestMatches = defineStatement(
 	{ ...AREA_PARAMETERS, viewerId: "uuid", category: "int", period: "int", days: "int" },
 	(given) => {
-		const points = (part) =>
-			sql`(traits & ${given[part]} <> 0)::int * ${sql.lit(SCORE_WEIGHTS[part])}`;
-		const tier = sql`${points("category")} + ${points("period")} + ${points("days")}`;
-		const nearness = sql.lit(SCORE_WEIGHTS.distance);
+		const { category, period, days } = given;
+		const tier = traitPoints({ category, period, days });
 		const count = sql.lit(RECOMMENDATION_COUNT);
 		// No more than the distance, and far cheaper to work out.
 		const leastM = sql`greatest(abs(lat - ${given.lat}) / ${given.latPerM}, abs(lng - ${given.lng}) / ${given.lngPerM})`;
-		const inReach = inLanes(sql`radius_km`, sql`array[lane.km]`);
+		const mayPass = sql`visible and ${tier} + ${sql.lit(SCORE_WEIGHTS.distance)} >= pass.floor
+			and ${tier} + ${nearnessPoints(leastM)} >= pass.floor`;
 
 		// The lateral join makes the passes in order, and the outer limit stops it once 20 are found.
 		return sql`
 			select hit.* from (values ${passes}) pass(floor, ceiling, share)
 			cross join lateral (
-				select seeker_id, distance_m from (
-					select km, least(km * 1000 * pass.share, ${given.radiusM}) as reach
-					from unnest(array[${sql.join(RADII_KM.map(sql.lit))}]) km offset 0
-				) lane
-				cross join lateral (
-					select user_id as seeker_id, ${tier} as tier, ${distanceSql("talentProfiles", given)} as distance_m
-					from talent_profiles
-					where visible and ${inReach("talentProfiles", boxOf(given, sql`lane.reach`))}
-						and ${tier} + ${nearness} >= pass.floor
-						and ${tier} + ${nearness} * (1 - ${leastM} / (lane.km * 1000)) >= pass.floor
-						and user_id <> ${given.viewerId} and ${notBlocked(given.viewerId, "userId")} offset 0
-				) candidate
-				cross join lateral (select tier + ${nearness} * (1 - distance_m / (lane.km * 1000)) as score) scored
-				where distance_m <= least(lane.km * 1000, ${given.radiusM})
-					and score >= pass.floor and score < pass.ceiling
-				order by score desc, distance_m, seeker_id limit ${count}
+				select user_id as seeker_id, distance as distance_m
+				from ${seekersNear(given, given.viewerId, mayPass, sql`pass.share`)} seeker,
+					lateral (select ${tier} + ${nearnessPoints(sql`distance`)} as score) scored
+				where score >= pass.floor and score < pass.ceiling
+				order by score desc, distance, user_id limit ${count}
 			) hit limit ${count}`;
 	},
 );
@@ -75,7 +56,5 @@ export const topMatches = (ctx, post, { viewerId, radiusKm }) =>
 	bestMatches(ctx, {
 		...circleAround({ lat: post.lat, lng: post.lng, radiusKm }),
 		viewerId,
-		category: bitsOf([post.category]),
-		period: bitsOf([post.period]),
-		days: bitsOf(post.weekdays),
+		...traitsOf(post),
 	});

@@ -1,0 +1,45 @@
+// The map of a list by distance. Its `source` is the list's own: see nearby.js.
+import { sql } from "kysely";
+import { prepared } from "./database/prepared.js";
+import { boxOf, circleAround, distanceSql, inBox } from "./nearby.js";
+
+export const PIN_CAP = 20_000;
+/** More than √2, so that the box around one reach lies within the circle of the next. */
+const REACH_GROWTH = 1.5;
+const REACH_STEPS = 12;
+
+/**
+ * The select whose one row `findPins` gives. Counting rows in a box is far cheaper than sorting them
+ * by distance, so a crowded map is cut at the first of some growing reaches whose box is over the cap.
+ */
+export function pinsOf(circle, source) {
+	const table = sql.table(source.table);
+	const within = (metres) =>
+		sql`from ${table} where ${inBox(source, boxOf(circle, metres))} and (${source.where})`;
+	return sql`
+		select cut.metres is not null as truncated, (
+			select coalesce(json_agg(array[lat, lng, count]), '[]') from (
+				select * from (
+					select *, ${distanceSql(source.table, circle)} as distance
+					from (select lat, lng, count(*) ${within(sql`reach.metres`)} group by lat, lng) ${table} offset 0
+				) point where distance <= reach.metres order by distance
+			) pin) as pins
+		from (
+			select (
+				select step.metres from (
+					select ${circle.radiusM}::float8 / ${sql.lit(REACH_GROWTH)}::float8 ^ steps as metres
+					from generate_series(${sql.lit(REACH_STEPS)}, 1, -1) steps offset 0
+				) step
+				where exists (select ${within(sql`step.metres`)} offset (select ${sql.lit(PIN_CAP)})) limit 1
+			) as metres offset 0
+		) cut, lateral (select coalesce(cut.metres, ${circle.radiusM}) as metres offset 0) reach`;
+}
+
+/**
+ * `{ pins: [[lat, lng, count], …], truncated }`, one pin per distinct point, nearest first. With
+ * over `PIN_CAP` rows in range they may stop short of the radius, and `truncated` then says so.
+ */
+export async function findPins(ctx, area, source) {
+	const { rows } = await prepared(pinsOf(circleAround(area), source)).execute(ctx.db);
+	return rows[0];
+}
