@@ -99,7 +99,7 @@ test("a buyer filters, saves, ticks her checklist and compares", async () => {
 	for (const card of screen.getAllByTestId("listing")) await tap("Add to comparison", within(card));
 	await tap("Compare (2/3)");
 	await see("₩152M");
-	expect(await see("₩82M")).toBeOnTheScreen();
+	await see("₩82M");
 	expect(screen.getAllByText("Lowest")).toHaveLength(2);
 });
 
@@ -110,6 +110,8 @@ test("a seller turns confidential, previews it, then reveals and reserves from a
 	await openApp({ as: seller, path: `premises/${listing.id}` });
 	await tap("Edit");
 	await tap("List in confidence");
+	await tap("Back");
+	await tap("Go on editing");
 	await tap("Save");
 	await see("Publish it like this?");
 	await tap("Cancel");

@@ -49,7 +49,7 @@ const FIELD_FORMATS = {
 	dealType: named("premises.deal"),
 	status: named("premises.status"),
 	deposit: formatMoney,
-	keyMoney: (amount) => (amount === 0 ? i18n.t("premises.noKeyMoney") : formatMoney(amount)),
+	keyMoney: (amount) => (amount === 0 ? i18n.t("premises.none") : formatMoney(amount)),
 	monthlyRent: formatMoney,
 	maintenanceFee: formatMoney,
 	monthlySales: formatMoney,

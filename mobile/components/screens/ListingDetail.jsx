@@ -11,9 +11,11 @@ import ListingHeading from "../premises/detail/ListingHeading";
 import PriceHistory from "../premises/detail/PriceHistory";
 import StatusBanner from "../premises/detail/StatusBanner";
 import Surroundings from "../premises/detail/Surroundings";
+import ConfirmPrompt from "../premises/seller/ConfirmPrompt";
 import DealButtons from "../premises/seller/DealButtons";
 import SellerActions from "../premises/seller/SellerActions";
 import SellerPanel from "../premises/seller/SellerPanel";
+import UnsavedChanges from "../premises/seller/UnsavedChanges";
 import { SafetyMenu } from "../safety";
 import { QueryScreen } from "../shared";
 import { Screen, Text } from "../ui";
@@ -60,6 +62,8 @@ function SellerView({ listing }) {
 			actions={<SellerActions id={listing.id} />}
 			footer={listing.status !== "done" && <DealButtons listing={listing} />}
 		>
+			<ConfirmPrompt listing={listing} />
+			<UnsavedChanges listing={listing} />
 			<ListingHeading listing={listing} />
 			<SellerPanel listing={listing} />
 			<Particulars listing={listing} />

@@ -25,6 +25,9 @@ export function keepListingDraft(listing, values) {
 
 export const dropListingDraft = (listing) => storeDraft(listing, undefined);
 
+export const useHasListingDraft = (listing) =>
+	usePremisesStore(({ drafts }) => Boolean(drafts[keyOf(listing)]));
+
 /** `{ values, lostPhotos }`, without the photos that the server has since swept away as unused. */
 export function readListingDraft(listing) {
 	const draft = storedDraft(listing);

@@ -1,60 +1,67 @@
-import { addDays, koreanDate, MAN } from "@local-part-time-job/domain";
-import { createListing } from "../../features/premises/listing.js";
+import { randomUUID } from "node:crypto";
+import { addDays, distanceBetween, koreanDate, MAN } from "@local-part-time-job/domain";
+import { sendMessage } from "../../features/chat/messages.js";
+import { openThread } from "../../features/chat/opening.js";
+import { changeListing, createListing } from "../../features/premises/listing.js";
+import { saveListing } from "../../features/premises/marks.js";
 import { addBystander } from "./accounts.js";
-import { placeOnSpiral } from "./places.js";
+import { OTHERS_LISTINGS, OWN_LISTING } from "./listingTemplates.js";
+import { addPictures } from "./pictures.js";
+import { GANGNAM_STATION, placeOnSpiral } from "./places.js";
 
-/** Amounts are in 만 원. One with no rent is for sale. */
-const LISTINGS = [
-	{ title: "역세권 1층 카페", trade: "cafe", areaM2: 49.5, price: 9000, rent: 280, sales: 2400 },
-	{
-		title: "오피스 상권 백반집",
-		trade: "restaurant",
-		areaM2: 82,
-		price: 13_000,
-		rent: 420,
-		sales: 4600,
-	},
-	{ title: "배달 전문 주방", trade: "delivery", areaM2: 26, price: 2800, rent: 110, floor: -1 },
-	{ title: "오븐 갖춘 빵집", trade: "bakery", areaM2: 59, price: 11_000, rent: 330, sales: 3200 },
-	{ title: "먹자골목 2층 호프", trade: "pub", areaM2: 115, price: 15_000, rent: 480, floor: 2 },
-	{ title: "단지 앞 상가 매매", trade: "takeaway", areaM2: 36, price: 78_000 },
-	{
-		title: "주택가 치킨집",
-		trade: "chicken_pizza",
-		areaM2: 43,
-		price: 6000,
-		rent: 190,
-		sales: 2900,
-		confidential: true,
-	},
-	{ title: "대로변 분식집", trade: "fast_food", areaM2: 33, price: 7000, rent: 240, sales: 2100 },
-	{ title: "테라스 식당 매매", trade: "restaurant", areaM2: 99, price: 165_000 },
-];
+const SELLERS = ["정미경", "오상훈", "한은정", "배진수"];
+const SURELY_SEOUL_M = 3000;
 
-const leaseTerms = (ctx, rent, index) => ({
-	dealType: "lease_transfer",
-	deposit: 12 * rent * MAN,
-	monthlyRent: rent * MAN,
-	leaseEndsOn: addDays(koreanDate(ctx.clock.now()), 300 + 60 * index),
-	landlordConsent: index % 2 ? "discussing" : "given",
-});
+const inWon = (amounts) =>
+	Object.fromEntries(Object.entries(amounts).map(([name, amount]) => [name, amount * MAN]));
 
-/** Adds premises around `near`. One is `ownerId`'s, and she can enquire about the rest. */
+async function addListing(ctx, ownerId, template, near, index) {
+	const { title, about, colour, amounts, cutBy = 0, ...fields } = template;
+	const { keyMoney = 0, deposit, price = deposit + keyMoney, ...monthly } = inWon(amounts);
+	const today = koreanDate(ctx.clock.now());
+	const lease = deposit && {
+		dealType: "lease_transfer",
+		deposit,
+		region: distanceBetween(near, GANGNAM_STATION) < SURELY_SEOUL_M ? "seoul" : null,
+		leaseEndsOn: addDays(today, 300 + 60 * index),
+		landlordConsent: fields.confidential ? "not_asked" : "given",
+	};
+	const { id } = await createListing(ctx, ownerId, {
+		dealType: "sale",
+		floor: 1,
+		buildingUse: "neighbourhood_2",
+		moveInOn: addDays(today, 20 + 7 * index),
+		...lease,
+		...monthly,
+		...fields,
+		...placeOnSpiral(near, index, 190),
+		title: `샘플 ${title}`,
+		description: `${about}\n\n실제 매물이 아닌 샘플이에요.`,
+		price: price + cutBy * MAN,
+		photoUrls: await addPictures(ctx, { ownerId, purpose: "premises", colour }),
+	});
+	if (cutBy > 0) await changeListing(ctx, ownerId, id, { price });
+	return id;
+}
+
+/**
+ * Adds premises around `near`. `ownerId` has saved two, ready to compare, and has a confidential
+ * one of her own whose enquirer is waiting for it to be revealed.
+ */
 export async function addListings(ctx, ownerId, near) {
-	const sellerId = await addBystander(ctx, "owner", "점포 주인");
-	for (const [index, { title, price, rent, sales, ...fields }] of LISTINGS.entries()) {
-		await createListing(ctx, index === LISTINGS.length - 1 ? ownerId : sellerId, {
-			floor: 1,
-			...fields,
-			...placeOnSpiral(near, index, 190),
-			...(rent ? leaseTerms(ctx, rent, index) : { dealType: "sale" }),
-			...(sales && { monthlySales: sales * MAN, monthlyProfit: (sales * MAN) / 5 }),
-			title: `샘플 ${title}`,
-			price: price * MAN,
-			maintenanceFee: Math.round(fields.areaM2 / 3) * MAN,
-			buildingUse: "neighbourhood_2",
-			fittings: ["hood", "gas", "drainage"],
-			description: "실제 매물이 아닌 샘플이에요. 주방 설비와 집기를 그대로 넘겨요.",
-		});
+	const sellerIds = [];
+	for (const name of SELLERS) sellerIds.push(await addBystander(ctx, "owner", name));
+	for (const [index, template] of OTHERS_LISTINGS.entries()) {
+		const id = await addListing(ctx, sellerIds[index % SELLERS.length], template, near, index);
+		if (index < 2) await saveListing(ctx, ownerId, id);
 	}
+
+	const contextId = await addListing(ctx, ownerId, OWN_LISTING, near, OTHERS_LISTINGS.length);
+	const [enquirerId] = sellerIds;
+	const thread = await openThread(ctx, enquirerId, { contextType: "premises", contextId });
+	await sendMessage(ctx, enquirerId, {
+		threadId: thread.id,
+		clientId: randomUUID(),
+		body: "안녕하세요, 2호점 자리를 찾고 있어요. 주소와 사진을 볼 수 있을까요?",
+	});
 }

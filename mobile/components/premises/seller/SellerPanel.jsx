@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Panel, Row } from "../../ui";
-import ConfirmPrompt from "./ConfirmPrompt";
 import EnquirerRows from "./EnquirerRows";
 import Interest from "./Interest";
 
@@ -18,8 +17,7 @@ export default function SellerPanel({ listing }) {
 			.filter(Boolean)
 			.join(" · ");
 	return (
-		<Panel icon="key" title={t("premises.mine")}>
-			<ConfirmPrompt listing={listing} />
+		<Panel icon="people" title={t("premises.seller.interest")}>
 			<Interest listing={listing} />
 			{listing.confidential && (
 				<Row
