@@ -1,27 +1,17 @@
 // Fit and score depend on today's profiles and today's post, so no index can order them. The few
-// facts that they need are read for every applicant at once, and ranked by the domain's own rules.
-import {
-	distanceBetween,
-	fitChecklist,
-	fitRank,
-	id,
-	koreanDate,
-	scoreMatch,
-} from "@local-part-time-job/domain";
+// facts that they need are read for every applicant at once, and ranked here.
+import { fitChecklist, fitRank, id, koreanDate } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { z } from "zod";
+import { distanceSql } from "../../platform/nearby.js";
 import { readCursor, toPage } from "../../platform/paging.js";
-import { visibleProfile } from "../talent/candidate.js";
+import { nearnessPoints, traitPoints, traitsOf } from "../talent/nearPost.js";
 
-const SCORED_FIELDS = ["categories", "periods", "availableDays", "lat", "lng", "radiusKm"];
-const CHECKED_FIELDS = [
-	"specialties",
-	"experienceMonths",
-	"certificates",
-	"healthCertificateExpiresOn",
-	"licences",
-	"vehicles",
-];
+/** What `fitChecklist` reads. The resume comes without its bulkier other fields. */
+const CHECKED_COLUMNS = sql`, resume - '{id,userId,title,photoUrl,skills,updatedAt}'::text[] as resume,
+	confirms_adult as "confirmsAdult", shown.visible, categories, specialties, certificates, licences,
+	vehicles, available_days as "availableDays", experience_months as "experienceMonths",
+	health_certificate_expires_on as "healthCertificateExpiresOn"`;
 const NO_SCORE = -1;
 
 /** Fit, score, time and id, each descending. */
@@ -37,26 +27,25 @@ function compare(a, b) {
 export async function rankApplicants(ctx, post, applications, { sort, cursor, limit }) {
 	const after = cursor && readCursor(cursor, position);
 	const byFit = sort === "fit";
-	const facts = await applications
-		.clearSelect()
-		.select([
-			"id",
-			sql`date_part('epoch', created_at)`.as("time"),
-			visibleProfile("seekerId", byFit ? [...SCORED_FIELDS, ...CHECKED_FIELDS] : SCORED_FIELDS),
-		])
-		.$if(byFit, (select) => select.select(["resume", "confirmsAdult"]))
-		.execute();
+	const score = sql`${traitPoints(traitsOf(post))} + greatest(0, ${nearnessPoints(distanceSql("shown", post))})`;
+	const facts = sql`
+		select id, date_part('epoch', sent.created_at) as time, coalesce(${score}, ${NO_SCORE}) as score
+			${byFit ? CHECKED_COLUMNS : sql``}
+		from ${applications.clearSelect().selectAll()} sent
+		left join lateral (select * from talent_profiles where user_id = seeker_id and visible offset 0) shown on true`;
+	// One JSON value is read several times faster than thousands of rows of arrays.
+	const { rows } =
+		await sql`select coalesce(json_agg(facts), '[]') as applicants from (${facts}) facts`.execute(
+			ctx.db,
+		);
 
 	const today = koreanDate(ctx.clock.now());
-	const scoreOf = ({ profile }) =>
-		profile ? scoreMatch(post, profile, distanceBetween(post, profile)).score : NO_SCORE;
-	const positions = facts
-		.map((row) => [
-			byFit ? fitRank(fitChecklist(post, row, today)) : 0,
-			scoreOf(row),
-			row.time,
-			row.id,
-		])
+	function fitOf(row) {
+		const { visible, resume, confirmsAdult } = row;
+		return fitRank(fitChecklist(post, { profile: visible && row, resume, confirmsAdult }, today));
+	}
+	const positions = rows[0].applicants
+		.map((row) => [byFit ? fitOf(row) : 0, row.score, row.time, row.id])
 		.filter((place) => !after || compare(place, after) > 0)
 		.sort(compare);
 	return toPage(

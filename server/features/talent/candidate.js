@@ -23,7 +23,8 @@ const SHOWN_FIELDS = [
 ];
 
 /** Selects, as `profile`, the profile of the seeker in `column`: null if hidden or missing. */
-export function visibleProfile(column, fields = [...SHOWN_FIELDS, "lat", "lng", "radiusKm"]) {
+export function visibleProfile(column) {
+	const fields = [...SHOWN_FIELDS, "lat", "lng", "radiusKm"];
 	const values = Object.fromEntries(fields.map((field) => [field, sql.ref(`shown.${field}`)]));
 	return sql`(select ${jsonBuildObject(values)} from talent_profiles shown
 		where shown.user_id = ${sql.ref(column)} and shown.visible)`.as("profile");
