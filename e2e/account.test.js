@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
 import { after, test } from "node:test";
 import { PASSWORD } from "../testing/apiClient.js";
 import { makeShop } from "../testing/fixtures.js";
@@ -64,6 +65,21 @@ test("the recovery code", () =>
 		await tap(page, t("account.signUp.submit"));
 		await see(page, t("account.code.why"));
 	}));
+
+test("a recovery code can be saved as a file", async () => {
+	const page = await run.open({ as: seeker, path: "settings/recovery-code" });
+	await type(page, ko("settings.password.current"), PASSWORD);
+	await tap(page, ko("settings.code.renew"));
+	const code = await page.getByText(/^(\w{5}-){3}\w{5}$/).textContent();
+	const [file] = await Promise.all([
+		page.waitForEvent("download"),
+		tap(page, ko("account.code.save")),
+	]);
+	assert.equal(
+		await readFile(await file.path(), "utf8"),
+		ko("account.code.file", { loginId: seeker.loginId, code }),
+	);
+});
 
 test("the safety menu, the report dialog and the blocked users", async () => {
 	const as = await run.server.signUp("seeker");

@@ -1,7 +1,15 @@
+import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { addDays, koreanDate, pointFrom } from "@local-part-time-job/domain";
-import { GANGNAM, makePost, makeProfile, makeResume, makeShop } from "../testing/fixtures.js";
-import { see, startBrowserRun, tap } from "./support/browser.js";
+import { addDays, koreanDate, koreanInstant, pointFrom } from "@local-part-time-job/domain";
+import {
+	freshPlace,
+	GANGNAM,
+	makePost,
+	makeProfile,
+	makeResume,
+	makeShop,
+} from "../testing/fixtures.js";
+import { control, see, startBrowserRun, tap, type } from "./support/browser.js";
 import { survey } from "./support/survey.js";
 
 const run = await startBrowserRun();
@@ -111,3 +119,51 @@ surveyed("recommended", owner, `recommended/${post.id}`, "김민아");
 surveyed("talent-search", owner, "talent", "김민아");
 surveyed("talent-filters", owner, "talent", "김민아", ["people.search.filters"]);
 surveyed("offer", owner, "talent", "김민아", ["people.offer.action"]);
+
+test("at half past midnight an owner finds cover until two, offers it to the best, and hires", async (context) => {
+	const today = addDays(koreanDate(Date.now()), 1);
+	const now = koreanInstant(today, "00:30");
+	run.server.clock.set(now);
+	context.after(() => run.server.clock.set(Date.now()));
+	const place = freshPlace();
+	const [boss, near, far] = [await signUp("owner"), await signUp("seeker"), await signUp("seeker")];
+	await makeShop(boss, { ...place, category: "restaurant" });
+	await makeProfile(near, { ...place, categories: ["hall"] });
+	await makeProfile(far, { ...pointFrom(place, 2000), categories: ["hall"] });
+
+	const page = await run.open({ as: boss, language: "en" });
+	await page.clock.setFixedTime(now);
+	await tap(page, "New post");
+	await tap(page, /Server today/);
+	await type(page, "End time", "02:00");
+	await see(page, "This shift starts in 17 h 30 min.");
+	await tap(page, "Start now, at 00:30");
+	await see(page, "This shift starts now.");
+
+	await tap(page, "Share my phone number");
+	await type(page, "Phone number", "010 1234 5678");
+	await tap(page, "Save");
+	await tap(page, "Share my phone number", "switch");
+	await tap(page, "Publish");
+	await see(page, "Your post is live.");
+	const [{ startDate, startTime, endTime, adultsOnly, sharePhone }] =
+		await boss.getAll("/me/posts");
+	assert.deepEqual(
+		[startDate, startTime, endTime, adultsOnly, sharePhone],
+		[today, "00:30", "02:00", true, true],
+	);
+
+	await tap(page, "Matches");
+	await tap(page, "Offer to the best 2");
+	await tap(page, "Send offer");
+	await see(page, "Offer sent.");
+	assert.equal((await far.getAll("/me/offers")).length, 1);
+	const [sent] = await near.getAll("/me/offers");
+	await near.put(`/offers/${sent.id}`, { status: "accepted" });
+	await see(page, "Offer: Accepted");
+	await tap(page, "Applicants");
+	await tap(page, "Hire");
+	await tap(page, "Keep it open");
+	await tap(page, "Chat");
+	await control(page, "Send").waitFor();
+});

@@ -1,6 +1,7 @@
 import { CATALOGUE, formatDistance } from "@local-part-time-job/domain";
 import { LinearGradient } from "expo-linear-gradient";
 import { View } from "react-native";
+import { THEMES } from "../../src/styles/themes";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { Icon, Text } from "../ui";
 
@@ -77,5 +78,6 @@ const useStyles = makeStyles(({ colors, hues, radius, shadows, size, space }) =>
 		backgroundColor: colors.card,
 		boxShadow: shadows.card,
 	},
-	distance: { flexShrink: 0, fontWeight: "700" },
+	// Part of the drawing, so it keeps one size.
+	distance: { ...THEMES.dark.normal.type.caption, flexShrink: 0, fontWeight: "700" },
 }));

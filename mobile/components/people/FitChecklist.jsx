@@ -16,7 +16,7 @@ function nameOf(t, { kind, value, state, preferred }) {
 		case "category":
 			return state === "missing" ? t("people.fit.otherCategory") : t(`trade.category.${value}`);
 		case "days":
-			return formatWeekdays(value);
+			return t("people.fit.days", { days: formatWeekdays(value) });
 		case "experience":
 			return t("people.fit.experience", { span: formatMonths(value) });
 		case "certificate":

@@ -18,6 +18,8 @@ export default function PostTiles({ shopId, view, onChoose }) {
 	const { hues } = useTheme();
 	const styles = useStyles();
 	const summary = usePostSummary(shopId).data;
+	if (!view && summary && Object.values(summary).every((count) => count === 0)) return null;
+
 	return (
 		<View role="radiogroup" aria-label={t("posts.statusFilter")} style={styles.tiles}>
 			{Object.entries(POST_VIEWS).map(([name, { figure, hue }]) => {

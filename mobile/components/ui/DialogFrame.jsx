@@ -42,7 +42,7 @@ export default function DialogFrame({ title, onClose, footer, sheet, overlay, ch
 					]}
 				>
 					<View style={styles.header}>
-						<Text role="heading" variant="title" grow>
+						<Text role="heading" variant="title" grow style={styles.title}>
 							{title}
 						</Text>
 						<IconButton icon="close" tone="secondary" label={t("common.close")} onPress={onClose} />
@@ -82,6 +82,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 		borderTopRightRadius: radius.sheet,
 	},
 	header: { flexDirection: "row", alignItems: "center", paddingLeft: space.lg, padding: space.sm },
+	title: { paddingVertical: space.sm },
 	scroll: { flexGrow: 0 },
 	body: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.lg },
 	footer: {

@@ -1,9 +1,20 @@
 import { addDays, shiftTiming } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { makeStyles } from "../../../src/styles/theming";
 import { formatHours, today } from "../../../utils/format";
 import { DateTimeField } from "../../form";
 import { Banner, Button, Fact, Stack } from "../../ui";
+
+function formatWait(t, total) {
+	const [hours, minutes] = [Math.floor(total / 60), total % 60];
+	const parts = [
+		hours > 0 && t("posts.timing.hours", { hours }),
+		minutes > 0 && t("posts.timing.minutes", { minutes }),
+	];
+	return parts.filter(Boolean).join(" ");
+}
 
 /** Says how today's shift stands against the clock, since its hours alone can mislead at night. */
 function Timing({ editor: { values, set, followHours } }) {
@@ -26,23 +37,16 @@ function Timing({ editor: { values, set, followHours } }) {
 		);
 	}
 
-	const [hours, minutes] = [Math.floor(minutesToStart / 60), minutesToStart % 60];
-	const span = [
-		hours > 0 && t("posts.timing.hours", { hours }),
-		minutes > 0 && t("posts.timing.minutes", { minutes }),
-	];
-	const message =
-		minutesToStart > 0
-			? t("posts.timing.ahead", { span: span.filter(Boolean).join(" ") })
-			: t("posts.timing.begun", { end: values.endTime });
-	if (!startNow) return <Fact icon="time-outline">{message}</Fact>;
+	const ahead =
+		minutesToStart > 0 && t("posts.timing.ahead", { span: formatWait(t, minutesToStart) });
+	if (!startNow) return <Fact icon="time-outline">{ahead || t("posts.timing.now")}</Fact>;
 
 	function beginNow() {
 		set({ startTime: startNow });
 		followHours();
 	}
 	return (
-		<Banner icon="time" message={message}>
+		<Banner icon="time" message={ahead || t("posts.timing.begun", { end: values.endTime })}>
 			<Button
 				kind="link"
 				label={t("posts.timing.startNow", { time: startNow })}
@@ -54,23 +58,33 @@ function Timing({ editor: { values, set, followHours } }) {
 
 export default function HoursFields({ editor }) {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const { form, values, followHours } = editor;
 	const { period, startDate, startTime, endTime } = values;
-	const time = { form, mode: "time", grow: true, onPick: followHours };
+	const time = { form, mode: "time", onPick: followHours };
 	const hasHours = Boolean(startTime && endTime) && startTime !== endTime;
 
 	return (
 		<Stack gap="sm">
-			<Stack row align="flex-start">
-				<DateTimeField {...time} name="startTime" label={t("jobs.field.startTime")} />
-				<DateTimeField
-					{...time}
-					name="endTime"
-					label={t("jobs.field.endTime")}
-					hint={hasHours && endTime < startTime ? t("posts.editor.nextDay") : undefined}
-				/>
+			<Stack row wrap align="flex-start">
+				<View style={styles.time}>
+					<DateTimeField {...time} name="startTime" label={t("jobs.field.startTime")} />
+				</View>
+				<View style={styles.time}>
+					<DateTimeField
+						{...time}
+						name="endTime"
+						label={t("jobs.field.endTime")}
+						hint={hasHours && endTime < startTime ? t("posts.editor.nextDay") : undefined}
+					/>
+				</View>
 			</Stack>
 			{hasHours && period === "same_day" && startDate === today() && <Timing editor={editor} />}
 		</Stack>
 	);
 }
+
+const useStyles = makeStyles(({ type }) => ({
+	// Side by side while each has room for "06:00 PM" and the picker's icon.
+	time: { flex: 1, minWidth: 8 * type.input.fontSize },
+}));

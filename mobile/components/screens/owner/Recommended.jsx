@@ -30,10 +30,13 @@ export default function Recommended({ navigation, route }) {
 	const batch = (matches.data ?? [])
 		.filter((match) => !match.offerStatus && !match.applicationStatus)
 		.slice(0, BATCH_SIZE);
+	const hasOffered = matches.data?.some((match) => match.offerStatus);
 	const footer = isOpen && batch.length > 1 && (
 		<Button
 			grow
-			label={t("people.recommended.offerBest", { people: batch.length })}
+			label={t(`people.recommended.${hasOffered ? "offerNext" : "offerBest"}`, {
+				people: batch.length,
+			})}
 			onPress={() => setOfferedTo(batch)}
 		/>
 	);
