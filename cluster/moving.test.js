@@ -3,25 +3,14 @@ import assert from "node:assert/strict";
 import path from "node:path";
 import { test } from "node:test";
 import { apiClient, signUp } from "../testing/apiClient.js";
-import { makeChat, say } from "../testing/chat.js";
+import { makeChat, sayOnce } from "../testing/chat.js";
 import { GANGNAM, makePhoto } from "../testing/fixtures.js";
 import { queryOnce } from "../testing/postgresCluster.js";
 import { scratchFolder } from "../testing/scratchFolder.js";
-import { runCommand, startServerProcess } from "../testing/serverProcess.js";
+import { commandOutput, runCommand, startServerProcess } from "../testing/serverProcess.js";
 import { createDatabaseOn } from "../testing/testStore.js";
 
 const postgresUrl = process.env.TEST_POSTGRES_URL;
-
-async function succeed(env, ...words) {
-	const { code, stdout, stderr } = await runCommand(env, ...words);
-	assert.equal(code, 0, stderr);
-	return stdout;
-}
-
-async function sayOnce(user, thread, body) {
-	const socket = await user.connect();
-	return (await say(socket, thread, body).finally(() => socket.close())).message;
-}
 
 test("an embedded install moves to a PostgreSQL that holds another program's table", async (t) => {
 	const embedded = { DATA_DIR: scratchFolder() };
@@ -43,19 +32,19 @@ test("an embedded install moves to a PostgreSQL that holds another program's tab
 			user.get("/posts", GANGNAM),
 		]);
 	const before = await seenBy(seeker);
-	const [records] = /\d+ records/.exec(await succeed(embedded, "backup", move));
+	const [records] = /\d+ records/.exec(await commandOutput(embedded, "backup", move));
 
-	assert.match(await succeed(postgres, "restore", move), new RegExp(records));
+	assert.match(await commandOutput(postgres, "restore", move), new RegExp(records));
 	const moved = await startServerProcess(postgres);
 	t.after(() => moved.stop());
 	const stillSignedIn = apiClient(moved.url, seeker.token);
 	assert.deepEqual(await seenBy(stillSignedIn), before);
 	assert.equal((await sayOnce(stillSignedIn, thread, "옮긴 뒤")).seq, 2);
 
-	await succeed(postgres, "backup", later);
+	await commandOutput(postgres, "backup", later);
 	await moved.stop();
 	assert.match((await runCommand(postgres, "restore", later)).stderr, /Add --overwrite/);
-	await succeed(postgres, "restore", later, "--overwrite");
+	await commandOutput(postgres, "restore", later, "--overwrite");
 	assert.deepEqual(await queryOnce(postgres.DATABASE_URL, "table ledger"), [{ entry: "kept" }]);
 });
 

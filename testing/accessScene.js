@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { BUYER_CHECKS, koreanDate } from "@local-part-time-job/domain";
 import { PASSWORD } from "./apiClient.js";
+import { sayOnce } from "./chat.js";
 import { makeListing, makePhoto, makePost, makeProfile, makeResume, makeShop } from "./fixtures.js";
 
 /**
@@ -38,13 +39,7 @@ export async function makeAccessScene(server) {
 	const secretListing = (await makeListing(owner, { confidential: true })).id;
 	const enquire = async (contextId) =>
 		(await seeker.post("/threads", { contextType: "premises", contextId })).id;
-	const socket = await seeker.connect();
-	const { message } = await socket.emitWithAck("message:send", {
-		threadId: dealings.thread,
-		body: "안녕하세요",
-		clientId: randomUUID(),
-	});
-	socket.close();
+	const message = await sayOnce(seeker, { id: dealings.thread }, "안녕하세요");
 
 	const values = {
 		...dealings,

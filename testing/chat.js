@@ -12,6 +12,12 @@ export async function makeChat(owner, seeker, shop, post) {
 export const say = (socket, thread, body, clientId = randomUUID()) =>
 	socket.emitWithAck("message:send", { threadId: thread.id, body, clientId });
 
+/** Sends a message on a socket of its own, and gives the stored message. */
+export async function sayOnce(user, thread, body) {
+	const socket = await user.connect();
+	return (await say(socket, thread, body).finally(() => socket.close())).message;
+}
+
 /** The payload of a socket's next `event`. */
 export const nextEvent = (socket, event) => new Promise((resolve) => socket.once(event, resolve));
 

@@ -45,3 +45,10 @@ export const runCommand = (env, ...args) =>
 			(error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
 		),
 	);
+
+/** What a command printed. Throws if it fails. */
+export async function commandOutput(env, ...args) {
+	const { code, stdout, stderr } = await runCommand(env, ...args);
+	if (code !== 0) throw new Error(`${args[0]} exited with ${code}: ${stderr}`);
+	return stdout;
+}

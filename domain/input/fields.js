@@ -45,7 +45,7 @@ export const optional = (schema) =>
 
 function readNumber(text) {
 	const plain = narrow(text);
-	const isNumber = /^[-+]?(\d{1,3}(,\d{3})+|\d+)(\.\d+)?(e[-+]?\d+)?$/.test(plain);
+	const isNumber = /^[-+]?(\d{1,3}(,\d{3})+|\d+)(\.\d+)?(e[-+]?\d+)?$/i.test(plain);
 	return isNumber ? Number(plain.replaceAll(",", "")) : plain;
 }
 
@@ -127,12 +127,24 @@ export const clockTime = typed(
 		.meta({ examples: ["18:30"] }),
 );
 
-const readPhone = (text) =>
-	narrow(text)
+/** Each kind of number, in its groups. 010 has no short form, so a dropped digit is caught. */
+const PHONE_FORMS = [
+	/^(010|070)(\d{4})(\d{4})$/,
+	/^(02|050\d|01[16-9]|0[3-68]\d)(\d{3,4})(\d{4})$/,
+	/^(1[568]\d\d)(\d{4})$/,
+];
+
+const phoneGroups = (digits) =>
+	PHONE_FORMS.map((form) => form.exec(digits))
+		.find(Boolean)
+		?.slice(1);
+
+function readPhone(text) {
+	const digits = narrow(text)
 		.replace(/[\s().\p{Pd}\p{Cf}]/gu, "")
-		.replace(/^\+820?/, "0")
-		.replace(/^(02|050\d|0\d\d)(\d{3,4})(\d{4})$/, "$1-$2-$3")
-		.replace(/^(1[568]\d\d)(\d{4})$/, "$1-$2");
+		.replace(/^\+?820?/, "0");
+	return phoneGroups(digits)?.join("-") ?? digits;
+}
 
 /** A Korean number, stored as "010-1234-5678". */
 export const phoneNumber = typed(
@@ -140,7 +152,7 @@ export const phoneNumber = typed(
 	z
 		.string()
 		.refine(
-			(phone) => /^(0\d{1,3}-\d{3,4}|1[568]\d\d)-\d{4}$/.test(phone),
+			(phone) => phoneGroups(phone.replaceAll("-", "")),
 			problem(
 				"전화번호를 010-1234-5678처럼 입력해 주세요.",
 				"Enter a Korean number such as 010-1234-5678.",

@@ -3,7 +3,8 @@ const EOK = 100_000_000;
 const NUMERALS = "일이삼사오육칠팔구";
 const DIGITS = String.raw`(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d+)?`;
 const GROUP = new RegExp(`^((?:${DIGITS})?천)?((?:${DIGITS})?백)?((?:${DIGITS})?십)?(${DIGITS})?$`);
-const AMOUNT = /^(₩)?([^억만원]*억)?([^억만원]*만)?([^억만원]+)?(원)?$/;
+/** The ₩ key of a Korean keyboard types a backslash on Windows. */
+const AMOUNT = /^([₩\\])?([^억만원]*억)?([^억만원]*만)?([^억만원]+)?(원)?$/;
 
 const digitsValue = (digits) => Number(digits.replaceAll(",", ""));
 
@@ -56,7 +57,7 @@ export function parseWon(typed, unit = 1) {
 	// "1억만" is no amount: it is "1억 2천만" with its figure left out.
 	if (!(eok || man || last) || (eok && man === "만")) return null;
 
-	// After 만, only won are left to count.
+	// After 만, only won are left to count: "12만 5천" is 125,000 whatever the unit.
 	const lastScale = sign || won || man ? 1 : eok ? MAN : unit;
 	const amount = sumOfTerms(
 		[

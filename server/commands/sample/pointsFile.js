@@ -3,14 +3,21 @@ import { latitude, longitude, tryCheck } from "@local-part-time-job/domain";
 import { parse } from "csv-parse/sync";
 import { OperatorError } from "../../platform/operatorError.js";
 
-const COLUMNS = { lat: latitude, lng: longitude };
+const COLUMNS = {
+	lat: { names: ["lat", "latitude", "위도"], schema: latitude },
+	lng: { names: ["lng", "lon", "longitude", "경도"], schema: longitude },
+};
+const NAMES_LATITUDE = new RegExp(
+	`^.*(^|[\\t;,])[" ]*(${COLUMNS.lat.names.join("|")})[" ]*([\\t;,]|$).*`,
+	"im",
+);
 
 function readRows(file) {
 	try {
 		const bytes = fs.readFileSync(file);
 		// Excel's "Unicode text" is UTF-16. The decoder drops either byte order mark.
 		const text = new TextDecoder(bytes[0] === 0xff ? "utf-16le" : "utf-8").decode(bytes);
-		const header = /^.*\blat\b.*$/im.exec(text)?.[0] ?? "";
+		const header = NAMES_LATITUDE.exec(text)?.[0] ?? "";
 		return parse(text, {
 			delimiter: ["\t", ";"].find((mark) => header.includes(mark)) ?? ",",
 			record_delimiter: ["\r\n", "\n", "\r"],
@@ -24,19 +31,32 @@ function readRows(file) {
 	}
 }
 
-/** The `{ lat, lng }` of each row of a CSV file, as a spreadsheet may have saved it. */
+const placeOf = ({ names }, { record }) =>
+	record.findIndex((cell) => names.includes(cell.trim().toLowerCase()));
+
+/** The `{ lat, lng }` of each row of a CSV file. Whatever stands above its column names is passed over. */
 export function readPoints(file) {
-	const [header, ...rows] = readRows(file);
-	const names = header?.record.map((name) => name.trim().toLowerCase()) ?? [];
-	if (!Object.keys(COLUMNS).every((column) => names.includes(column)))
-		throw new OperatorError(`${file} must begin with a line that names the columns lat and lng.`);
+	const all = readRows(file);
+	const header = all.find((row) =>
+		Object.values(COLUMNS).every((column) => placeOf(column, row) >= 0),
+	);
+	if (!header)
+		throw new OperatorError(
+			`${file} needs a line that names the columns lat and lng (or 위도 and 경도, in UTF-8).`,
+		);
+	const rows = all.slice(all.indexOf(header) + 1);
 	if (rows.length === 0) throw new OperatorError(`${file} has no rows under its column names.`);
 
-	function readCell({ record, info }, column) {
-		const { value, error } = tryCheck(COLUMNS[column], record[names.indexOf(column)]);
-		if (error)
-			throw new OperatorError(`${file}, line ${info.lines}, ${column}: ${error.fields("en").body}`);
-		return value;
-	}
-	return rows.map((row) => ({ lat: readCell(row, "lat"), lng: readCell(row, "lng") }));
+	const [readLat, readLng] = Object.entries(COLUMNS).map(([name, column]) => {
+		const place = placeOf(column, header);
+		return ({ record, info }) => {
+			const cell = record[place] ?? "";
+			const { value, error } = tryCheck(column.schema, cell);
+			if (!error) return value;
+			throw new OperatorError(
+				`${file}, line ${info.lines}, ${name} ${JSON.stringify(cell)}: ${error.fields("en").body}`,
+			);
+		};
+	});
+	return rows.map((row) => ({ lat: readLat(row), lng: readLng(row) }));
 }

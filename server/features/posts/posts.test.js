@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { DAY_MS, pointFrom } from "@local-part-time-job/domain";
-import { GANGNAM, makePost, makeShop } from "../../../testing/fixtures.js";
+import { DAY_MS, NOTICE_KINDS, pointFrom } from "@local-part-time-job/domain";
+import { freshPlace, GANGNAM, makePost, makeProfile, makeShop } from "../../../testing/fixtures.js";
 import { hiringScene } from "../../../testing/hiringScene.js";
 import { startTestServer } from "../../../testing/testServer.js";
 
@@ -260,4 +260,41 @@ test("an owner has at most 200 open posts, even in a race", async () => {
 			.size,
 		200,
 	);
+});
+
+test("a same-day post is announced once, to those who want that work there on that day", async () => {
+	const { owner } = await scene();
+	const place = freshPlace();
+	const shop = await makeShop(owner, place);
+	const cases = {
+		fits: [{}, 1],
+		hidden: [{ visible: false }, 1],
+		"any day": [{ availableDays: [] }, 1],
+		"travels far": [{ ...pointFrom(place, 8000, 0), radiusKm: 10 }, 1],
+		"too far": [pointFrom(place, 4000, 0), 0],
+		"other trade": [{ categories: ["hall"] }, 0],
+		"long-term only": [{ periods: ["long"] }, 0],
+		"weekends only": [{ availableDays: [0, 6] }, 0],
+		muted: [{}, 0],
+		blocking: [{}, 0],
+		owner: [{}, 0],
+	};
+	await owner.put("/me", { activeRole: "seeker" });
+	const people = { owner };
+	for (const [name, [profile]] of Object.entries(cases)) {
+		people[name] ??= await server.signUp("seeker");
+		await makeProfile(people[name], { ...place, periods: ["same_day"], ...profile });
+	}
+	await people.muted.put("/me", { mutedTopics: [NOTICE_KINDS.same_day_post.topic] });
+	await people.blocking.put(`/blocks/${owner.id}`);
+
+	const publish = (fields) => makePost(owner, shop, { today: WEDNESDAY, ...fields });
+	const post = await publish({ period: "same_day" });
+	await Promise.all([publish(), publish({ period: "same_day", status: "draft" })]);
+	await server.runTimers();
+	for (const status of ["closed", "open"]) await owner.put(`/posts/${post.id}`, { status });
+	await server.runTimers();
+
+	for (const [name, [, notices]] of Object.entries(cases))
+		assert.equal((await people[name].get("/notices/unread")).count, notices, name);
 });
