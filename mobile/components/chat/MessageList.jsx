@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, FlatList, View } from "react-native";
 import { useHasLasted } from "../../hooks/useHasLasted";
@@ -38,6 +38,14 @@ export default function MessageList({ room }) {
 		if (justWritten) list.current.scrollToOffset({ offset: 0 });
 	}, [justWritten]);
 
+	const { retry, discard } = room;
+	const renderLine = useCallback(
+		({ item: { key, ...line } }) => (
+			<MessageLine {...line} clientId={key} onRetry={retry} onDiscard={discard} />
+		),
+		[retry, discard],
+	);
+
 	return (
 		<>
 			{isCutOff && (
@@ -51,10 +59,10 @@ export default function MessageList({ room }) {
 				testID="messages"
 				tabIndex={0}
 				data={room.lines}
-				renderItem={({ item: { key, ...line } }) => (
-					<MessageLine {...line} clientId={key} onRetry={room.retry} onDiscard={room.discard} />
-				)}
-				initialNumToRender={15}
+				renderItem={renderLine}
+				strictMode
+				initialNumToRender={12}
+				windowSize={5}
 				onEndReached={room.loadOlder}
 				onEndReachedThreshold={0.5}
 				keyboardShouldPersistTaps="handled"

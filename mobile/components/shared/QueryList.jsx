@@ -73,7 +73,7 @@ export default function QueryList({
 			numColumns={columns}
 			initialNumToRender={4}
 			maxToRenderPerBatch={4}
-			windowSize={7}
+			windowSize={5}
 			onEndReached={loadMore}
 			onEndReachedThreshold={2}
 			keyboardShouldPersistTaps="handled"

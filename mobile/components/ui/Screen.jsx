@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
-import { use } from "react";
+import { use, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -36,6 +36,8 @@ export default function Screen({
 	const isTab = use(BottomTabBarHeightContext) !== undefined;
 	const hasBack = !isTab && navigation.canGoBack();
 	const bottom = isTab ? 0 : insets.bottom;
+	// A tap that turns the page is answered before the new page is drawn.
+	const isTurning = useDeferredValue(scrollKey) !== scrollKey;
 	const footerRow = footer ? <View style={styles.footer}>{footer}</View> : null;
 
 	return (
@@ -63,7 +65,7 @@ export default function Screen({
 							keyboardShouldPersistTaps="handled"
 							contentContainerStyle={styles.content}
 						>
-							{children}
+							{!isTurning && children}
 						</KeyboardAwareScrollView>
 						<KeyboardStickyView offset={{ opened: bottom }}>{footerRow}</KeyboardStickyView>
 					</>
