@@ -63,6 +63,6 @@ create table post_views (
 	post_id uuid not null references posts on delete cascade,
 	viewer_id uuid not null references users,
 	created_at timestamptz(3) not null,
-	primary key (post_id, viewer_id)
+	primary key (post_id, viewer_id) include (created_at)
 );
 create index on post_views (viewer_id);

@@ -64,7 +64,7 @@ create table applications (
 );
 create index on applications (job_post_id, created_at, id);
 create index on applications (seeker_id, created_at, id);
-create index on applications (owner_id, created_at);
+create index on applications (owner_id, created_at) include (job_post_id);
 
 create table offers (
 	id uuid primary key default gen_random_uuid(),
@@ -79,6 +79,6 @@ create table offers (
 	unique (job_post_id, seeker_id)
 );
 create index on offers (seeker_id, created_at, id);
-create index on offers (owner_id, created_at);
+create index on offers (owner_id, created_at) include (job_post_id);
 create index on offers (job_post_id, created_at, id);
 create index on offers (created_at) where status = 'sent';

@@ -1,7 +1,9 @@
 import { GOING_RATE_NEEDS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { withinRadius } from "../../platform/nearby.js";
+import { circleAround, inCircle } from "../../platform/nearby.js";
 import { isOpen } from "../posts/post.js";
+import { chooseIndex } from "../posts/searchIndexes.js";
+import { bitsRuledOut } from "../posts/searchTraits.js";
 
 /** The wage of the post at a rank, from 1, among `{ wage, count }` in ascending order. */
 function wageAt(rank, tallies) {
@@ -24,8 +26,10 @@ async function hasShops(ctx, condition, wanted) {
 
 /** `{ count, p25, median, p75 }` of the open posts in an area, by nearest rank. */
 export async function wageBenchmark(ctx, { category, ...area }) {
-	const condition = sql`${isOpen(ctx)} and ${withinRadius("posts", area)}
-		and ${category ? sql`category = ${category}` : sql`true`}`;
+	const ruledOut = bitsRuledOut({ category: category && [category] });
+	const { index, lanes } = chooseIndex({ ruledOut, minWage: 0 });
+	const condition = sql`${isOpen(ctx)} and traits & ${ruledOut} = 0
+		and ${inCircle(circleAround(area), { table: "posts", box: index.box(lanes) })}`;
 	const { rows: tallies } = await sql`
 		select hourly_wage as wage, count(*) from posts where ${condition}
 		group by hourly_wage order by hourly_wage`.execute(ctx.db);
