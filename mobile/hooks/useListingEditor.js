@@ -87,16 +87,11 @@ export function useListingEditor(listing) {
 	});
 	const question = useDisclosureQuestion(form, listing);
 
-	const { watch, getFieldState, trigger } = form;
+	const { watch, trigger } = form;
 	useEffect(
-		() =>
-			watch((values, { name }) => {
-				if (!name) return;
-				keepListingDraft(listing, values);
-				// A problem found by Next would otherwise stay until the form is submitted.
-				if (getFieldState(name).invalid) trigger(name);
-			}).unsubscribe,
-		[watch, getFieldState, trigger, listing],
+		// A reset names no field, and must not make a draft.
+		() => watch((values, { name }) => name && keepListingDraft(listing, values)).unsubscribe,
+		[watch, listing],
 	);
 
 	return {

@@ -25,4 +25,4 @@ export const radiusOptions = (radii = RADII_KM) =>
 	radii.map((km) => ({ value: km, label: i18n.t("common.km", { km }) }));
 
 /** The next radius out, if there is one. */
-export const widerRadius = (radiusKm) => RADII_KM.find((km) => km > radiusKm);
+export const widerRadius = (radiusKm, radii = RADII_KM) => radii.find((km) => km > radiusKm);

@@ -5,8 +5,8 @@ import { Badge, Stack } from "../ui";
 
 export default function ListingBadges({ listing }) {
 	const { t } = useTranslation();
-	const { dealType, price, deposit, ownerId } = listing;
-	const isMine = useUser()?.id === ownerId;
+	const { dealType, price, deposit, ownerId, distanceM } = listing;
+	const isMineAmongOthers = useUser()?.id === ownerId && distanceM !== undefined;
 	return (
 		<Stack row wrap gap="xs">
 			<Badge hue={LISTING_HUES[listing.status]} label={t(`premises.status.${listing.status}`)} />
@@ -20,7 +20,7 @@ export default function ListingBadges({ listing }) {
 			{listing.previousPrice > price && (
 				<Badge hue="rose" icon="trending-down" label={t("premises.priceCut")} />
 			)}
-			{isMine && <Badge icon="person" label={t("premises.own")} />}
+			{isMineAmongOthers && <Badge icon="person" label={t("premises.own")} />}
 		</Stack>
 	);
 }

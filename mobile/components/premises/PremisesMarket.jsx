@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useListingFilters } from "../../hooks/useListingFilters";
 import { useNearbyListings } from "../../hooks/useListings";
 import { useUser } from "../../src/stores/useSessionStore";
-import { radiusOptions } from "../../utils/options";
+import { radiusOptions, widerRadius } from "../../utils/options";
 import { NearbyList, OriginBar, ViewToggle } from "../map";
 import { Button, Chip, EmptyState, Fab, IconButton, Pills, Screen } from "../ui";
 import ListingCard from "./ListingCard";
@@ -15,7 +15,7 @@ const WIDEST_KM = PREMISES_RADII_KM.at(-1);
 
 function NoListings({ filters: { radiusKm, setRadius, inUse, reset } }) {
 	const { t } = useTranslation();
-	const km = PREMISES_RADII_KM.find((radius) => radius > radiusKm);
+	const km = widerRadius(radiusKm, PREMISES_RADII_KM);
 	return (
 		<EmptyState
 			icon="storefront-outline"
