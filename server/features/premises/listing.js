@@ -1,5 +1,6 @@
 import { check, coarsePoint, LISTING_MOVES, listingRecord } from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
+import { countOwned } from "../../platform/owned.js";
 import { spendQuota } from "../../platform/quotas.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { assertOwnPhotos } from "../photos/ownership.js";
@@ -57,20 +58,8 @@ const assertListingPhotos = (ctx, ownerId, urls) =>
 	assertOwnPhotos(ctx, { ownerId, purpose: "premises", urls, field: "photoUrls" });
 
 async function assertRoomForListing(ctx, ownerId) {
-	if (!ctx.settings.rateLimits) return;
-	// Locking the account makes her racing creates count one after another.
-	await ctx.db
-		.selectFrom("users")
-		.select("id")
-		.where("id", "=", ownerId)
-		.forNoKeyUpdate()
-		.execute();
-	const { count } = await ctx.db
-		.selectFrom("listings")
-		.select((eb) => eb.fn.countAll().as("count"))
-		.where("ownerId", "=", ownerId)
-		.executeTakeFirst();
-	if (count >= MOST_LISTINGS) throw refusals.too_many_listings(MOST_LISTINGS);
+	if (ctx.settings.rateLimits && (await countOwned(ctx, "listings", ownerId)) >= MOST_LISTINGS)
+		throw refusals.too_many_listings(MOST_LISTINGS);
 }
 
 export function createListing(ctx, ownerId, fields) {

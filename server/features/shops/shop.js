@@ -1,6 +1,7 @@
 import { MAX_SHOPS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
+import { countOwned } from "../../platform/owned.js";
 import { newestFirst } from "../../platform/paging.js";
 import { defineRefusals, notFound } from "../../platform/refusals.js";
 import { notBlocked } from "../moderation/blocks.js";
@@ -65,19 +66,7 @@ const assertShopPhotos = (ctx, ownerId, urls = []) =>
 
 export const createShop = (ctx, ownerId, fields) =>
 	transact(ctx, async (ctx) => {
-		// Racing requests take turns at the owner's row, so the limit holds.
-		await ctx.db
-			.selectFrom("users")
-			.select("id")
-			.where("id", "=", ownerId)
-			.forNoKeyUpdate()
-			.execute();
-		const { count } = await ctx.db
-			.selectFrom("shops")
-			.select(sql`count(*)`.as("count"))
-			.where("ownerId", "=", ownerId)
-			.executeTakeFirst();
-		if (count >= MAX_SHOPS) throw refusals.too_many_shops();
+		if ((await countOwned(ctx, "shops", ownerId)) >= MAX_SHOPS) throw refusals.too_many_shops();
 		await assertShopPhotos(ctx, ownerId, fields.photoUrls);
 		return ctx.db
 			.insertInto("shops")
