@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { cappedCount, Icon } from "../components/ui";
 import { useTabBadges } from "../hooks/useTabBadges";
-import { useUser } from "../src/stores/useSessionStore";
+import { useSessionStore } from "../src/stores/useSessionStore";
 import { TAB_LABEL } from "../src/styles/themes";
 import { useTheme } from "../src/styles/theming";
 import { TAB_SCREENS } from "./routes/tabs";
@@ -16,7 +16,7 @@ export default function TabNavigator() {
 	const { colors, gradients, size } = useTheme();
 	const badges = useTabBadges();
 	const { bottom } = useSafeAreaInsets();
-	const role = useUser()?.activeRole;
+	const role = useSessionStore(({ user }) => user?.activeRole);
 	const tabs = Object.entries(TAB_SCREENS).filter(([, tab]) => (tab.role ?? role) === role);
 
 	return (

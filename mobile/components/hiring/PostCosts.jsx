@@ -1,7 +1,7 @@
 import { DEFAULT_RADIUS_KM } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { usePostCost } from "../../hooks/useCost";
-import { Banner } from "../ui";
+import { Banner, BelowFold } from "../ui";
 import CostBreakdown from "./CostBreakdown";
 import CostCautions from "./CostCautions";
 import CostSummary from "./CostSummary";
@@ -20,9 +20,11 @@ export default function PostCosts({ editor }) {
 			{cost.plan ? (
 				<>
 					<CostCautions estimate={cost.estimate} overBudget={overBudget} />
-					<GoingRatePanel {...market} onWiden={setRadius} />
-					<ReachPanel {...market} />
-					<CostBreakdown cost={cost} />
+					<BelowFold>
+						<GoingRatePanel {...market} onWiden={setRadius} />
+						<ReachPanel {...market} />
+						<CostBreakdown cost={cost} />
+					</BelowFold>
 				</>
 			) : (
 				<Banner message={cost.problem} />

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { countJobFilters, setJobFilters } from "../../src/stores/useJobFilterStore";
@@ -8,11 +8,27 @@ import { IconButton, Pills, Stack } from "../ui";
 import CategoryChips from "./CategoryChips";
 import FilterSheet from "./FilterSheet";
 
+function FilterButton({ filters }) {
+	const { t } = useTranslation();
+	const [isOpen, setOpen] = useState(false);
+	return (
+		<>
+			<IconButton
+				filled
+				icon="options-outline"
+				label={t("jobs.filter.title")}
+				count={countJobFilters({ ...filters, period: null })}
+				onPress={() => setOpen(true)}
+			/>
+			{isOpen && <FilterSheet filters={filters} onClose={() => setOpen(false)} />}
+		</>
+	);
+}
+
 /** What stays above Home's list and map: the period, the categories and the way to the rest. */
-export default function FilterBar({ filters }) {
+function FilterBar({ filters }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	const [isOpen, setOpen] = useState(false);
 	// Brief, so that all four fit the narrowest phone at the largest text size.
 	const periods = periodOptions().map((option) => ({
 		...option,
@@ -28,21 +44,16 @@ export default function FilterBar({ filters }) {
 				onChange={(period) => setJobFilters({ period })}
 			/>
 			<Stack row gap="sm">
-				<IconButton
-					filled
-					icon="options-outline"
-					label={t("jobs.filter.title")}
-					count={countJobFilters({ ...filters, period: null })}
-					onPress={() => setOpen(true)}
-				/>
+				<FilterButton filters={filters} />
 				<View style={styles.categories}>
 					<CategoryChips scroll filters={filters} />
 				</View>
 			</Stack>
-			{isOpen && <FilterSheet filters={filters} onClose={() => setOpen(false)} />}
 		</Stack>
 	);
 }
+
+export default memo(FilterBar);
 
 const useStyles = makeStyles(({ space }) => ({
 	bar: { marginBottom: -space.xs },

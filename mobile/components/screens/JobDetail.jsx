@@ -14,7 +14,7 @@ import PostFooter from "../posts/PostFooter";
 import PostMenu from "../posts/PostMenu";
 import { SafetyMenu } from "../safety";
 import { LastUpdated, QueryScreen } from "../shared";
-import { IconButton, Screen } from "../ui";
+import { BelowFold, IconButton, Screen } from "../ui";
 
 function OwnerTools({ post }) {
 	const { t } = useTranslation();
@@ -53,9 +53,11 @@ export default function JobDetail({ route }) {
 					<JobHeading post={post} isMine={isMine} />
 					{!isMine && <MyStanding post={post} />}
 					<JobTerms post={post} />
-					{!isMine && <MyFit post={post} />}
-					{!isMine && <ExpectedPay post={post} />}
-					<JobPlace shop={post.shop} />
+					<BelowFold>
+						{!isMine && <MyFit post={post} />}
+						{!isMine && <ExpectedPay post={post} />}
+						<JobPlace shop={post.shop} />
+					</BelowFold>
 				</Screen>
 			)}
 		</QueryScreen>

@@ -72,7 +72,8 @@ export default function QueryList({
 			strictMode
 			numColumns={columns}
 			initialNumToRender={4}
-			maxToRenderPerBatch={4}
+			maxToRenderPerBatch={2}
+			updateCellsBatchingPeriod={25}
 			windowSize={5}
 			onEndReached={loadMore}
 			onEndReachedThreshold={2}

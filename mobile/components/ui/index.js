@@ -2,6 +2,7 @@ export { default as Avatar } from "./Avatar";
 export { default as Badge } from "./Badge";
 export { default as Banner } from "./Banner";
 export { default as Bar } from "./Bar";
+export { default as BelowFold } from "./BelowFold";
 export { default as Button } from "./Button";
 export { default as Card } from "./Card";
 export { default as CheckRow } from "./CheckRow";

@@ -73,6 +73,7 @@ function Candidates({ postId }) {
 		<QueryList
 			query={applicants}
 			row={ApplicantCard}
+			initialNumToRender={2}
 			header={header}
 			empty={
 				offers.length === 0 && !accepted.isPending ? <Nobody postId={postId} title={title} /> : null

@@ -79,6 +79,7 @@ export default function Recommended({ navigation, route }) {
 			<QueryList
 				query={matches}
 				row={TalentCard}
+				initialNumToRender={2}
 				rowProps={rowProps}
 				keyOf={seekerIdOf}
 				header={header}

@@ -78,6 +78,7 @@ function AroundShop({ shops, shop }) {
 			<QueryList
 				query={talent}
 				row={TalentCard}
+				initialNumToRender={2}
 				rowProps={rowProps}
 				keyOf={seekerIdOf}
 				header={shopChoice}

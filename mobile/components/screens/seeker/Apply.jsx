@@ -1,4 +1,4 @@
-import { applySchemaFor, MAX_RESUMES } from "@local-part-time-job/domain";
+import { applySchemaFor, MAX_RESUMES, MINUTE_MS } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
@@ -65,7 +65,8 @@ function ApplyForm({ post, resumes, onCreateResume }) {
 
 export default function Apply({ navigation, route }) {
 	const { t } = useTranslation();
-	const postQuery = usePost(route.params.id);
+	// Job detail, beneath this screen, has just fetched it.
+	const postQuery = usePost(route.params.id, { staleTime: MINUTE_MS });
 	const resumesQuery = useResumes();
 	const title = t("people.apply.title");
 	const createResume = () =>
