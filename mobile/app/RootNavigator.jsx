@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
+import { Deferred } from "../components/ui";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { useTheme } from "../src/styles/theming";
 import { linking } from "./linking";
@@ -54,7 +55,11 @@ export default function RootNavigator() {
 					/>
 				))}
 			</Stack.Navigator>
-			{stage === "signedIn" && <LiveUpdates />}
+			{stage === "signedIn" && (
+				<Deferred>
+					<LiveUpdates />
+				</Deferred>
+			)}
 		</NavigationContainer>
 	);
 }

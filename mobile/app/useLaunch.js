@@ -4,7 +4,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { config as configureZod } from "zod";
 import { refreshAccount } from "../services/accountService";
-import { keepCache } from "../services/queryCache";
+import { keepCache, restoreCache } from "../services/queryCache";
 import { restoreSession } from "../services/sessionService";
 import "../src/locales/i18n";
 import { restoreStores } from "../src/stores";
@@ -19,14 +19,13 @@ export function useLaunch() {
 	const [isReady, setReady] = useState(false);
 	useEffect(() => {
 		const font = loadAsync(Ionicons.font);
-		const [stopKeeping, cache] = keepCache();
-		Promise.allSettled([font, cache, restoreStores().then(restoreSession)]).then(() => {
+		Promise.allSettled([font, restoreCache(), restoreStores().then(restoreSession)]).then(() => {
 			setReady(true);
 			SplashScreen.hide();
 			prefetchScreens();
 			refreshAccount();
 		});
-		return stopKeeping;
+		return keepCache();
 	}, []);
 	return isReady;
 }

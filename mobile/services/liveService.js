@@ -5,12 +5,14 @@ import { useHistoryStore } from "../src/stores/useHistoryStore";
 import { useLiveStore } from "../src/stores/useLiveStore";
 import { useOutboxStore } from "../src/stores/useOutboxStore";
 import { onUserLeft } from "../src/stores/useSessionStore";
+import { gathered } from "../utils/gathered";
 import { createChatClient } from "./chat/chatClient";
 import { createConnection } from "./chat/connection";
 import { queryClient, refreshScreens } from "./queryCache";
 import { expireSession } from "./sessionService";
 import { fetchMessages } from "./threadService";
 
+/** A burst of events costs one round of requests. */
 const GATHER_MS = 150;
 
 const listeners = new Set();
@@ -21,19 +23,11 @@ export function onServerEvent(handler) {
 	return () => listeners.delete(handler);
 }
 
-/** A burst of events costs one round of requests. */
-function gathered(refresh) {
-	let timer;
-	return () => {
-		timer ??= setTimeout(() => {
-			timer = undefined;
-			refresh();
-		}, GATHER_MS);
-	};
-}
-
-const refreshAll = gathered(refreshScreens);
-const refreshThreads = gathered(() => queryClient.invalidateQueries({ queryKey: ["threads"] }));
+const refreshAll = gathered(refreshScreens, GATHER_MS);
+const refreshThreads = gathered(
+	() => queryClient.invalidateQueries({ queryKey: ["threads"] }),
+	GATHER_MS,
+);
 
 function keepScreensFresh(connection) {
 	// At launch the screens have only just loaded. After any break they may have missed events.

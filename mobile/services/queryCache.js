@@ -4,16 +4,22 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
-import { persistQueryClient } from "@tanstack/react-query-persist-client";
+import {
+	persistQueryClientRestore,
+	persistQueryClientSave,
+} from "@tanstack/react-query-persist-client";
 import { Image } from "expo-image";
 import { AppState } from "react-native";
 import { onUserLeft } from "../src/stores/useSessionStore";
+import { gathered } from "../utils/gathered";
 
 /** Raise it when an answer's shape changes: the cache is then dropped and fetched again. */
 const CACHE_VERSION = "1";
 const KEPT_MS = 14 * DAY_MS;
 /** Android cannot read back a stored value of more than 2 MB, and Hangul takes three bytes. */
 const KEPT_CHARACTERS = 650_000;
+/** Writing it takes several frames, which must not fall between a tap and its answer. */
+const SAVE_AFTER_MS = 1000;
 
 export const queryClient = new QueryClient({
 	defaultOptions: {
@@ -55,7 +61,12 @@ function serialize(stored) {
 
 const persistOptions = {
 	queryClient,
-	persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "cache", serialize }),
+	persister: createAsyncStoragePersister({
+		storage: AsyncStorage,
+		key: "cache",
+		serialize,
+		throttleTime: 0,
+	}),
 	buster: CACHE_VERSION,
 	maxAge: KEPT_MS,
 	dehydrateOptions: {
@@ -64,8 +75,23 @@ const persistOptions = {
 	},
 };
 
-/** Reads the stored cache and then keeps it up to date. Gives `[stop, whenRead]`. */
-export const keepCache = () => persistQueryClient(persistOptions);
+export const restoreCache = () => persistQueryClientRestore(persistOptions);
+
+/** Stores the cache soon after each new answer, until the function that it returns is called. */
+export function keepCache() {
+	let isKeeping = true;
+	const saveSoon = gathered(
+		() => isKeeping && persistQueryClientSave(persistOptions),
+		SAVE_AFTER_MS,
+	);
+	const unsubscribe = queryClient.getQueryCache().subscribe(({ type, action }) => {
+		if (type === "removed" || action?.type === "success") saveSoon();
+	});
+	return () => {
+		isKeeping = false;
+		unsubscribe();
+	};
+}
 
 /** Marks everything stale, so that the open screens fetch again. */
 export const refreshScreens = () => queryClient.invalidateQueries();
