@@ -2,15 +2,15 @@ import assert from "node:assert/strict";
 import fs from "node:fs";
 import { after, test } from "node:test";
 import { GANGNAM } from "../testing/fixtures.js";
-import { makeHiringScene } from "../testing/hiringFixture.js";
+import { hiringToolsScene } from "../testing/hiringToolsScene.js";
 import { control, see, startBrowserRun, tap } from "./support/browser.js";
 import { survey, textsIn } from "./support/survey.js";
 
 const run = await startBrowserRun();
 after(run.close);
 
-const { owner, shop, seekers } = await makeHiringScene(run.server.signUp, GANGNAM);
-await owner.put(`/shops/${shop.id}/budget`, { monthlyBudget: 4_000_000, advertPrice: 30_000 });
+const { owner, shop, seekers } = await hiringToolsScene(run.server.signUp, GANGNAM);
+await owner.put(`/shops/${shop.id}/budget`, { monthlyBudget: 3_000_000, advertPrice: 30_000 });
 await owner.put(`/saved-candidates/${seekers[0].id}`, { note: "마감을 혼자서도 잘해요." });
 
 const surveyTool = (name, path, reach) =>
@@ -33,6 +33,17 @@ surveyTool("going-rate", "going-rate", async (page, t) => {
 });
 
 surveyTool("again", "again", (page) => tap(page, "김민아", "checkbox"));
+
+surveyTool("over-budget", "again", async (page, t) => {
+	await tap(page, t("hiring.candidates.postAgain"));
+	await see(page, t("hiring.rate.p75"));
+	await see(page, /over your budget|예산을 .* 넘어요/);
+});
+
+surveyTool("last-day", "report", async (page, t) => {
+	await tap(page, "김민아");
+	await see(page, t("hiring.staff.leftOnHint"));
+});
 
 surveyTool("report", "report", (page, t) => see(page, t("hiring.report.notSpent")));
 

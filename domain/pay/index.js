@@ -3,6 +3,7 @@ export * from "./candidates.js";
 export * from "./estimate.js";
 export * from "./expectedPay.js";
 export * from "./insurance.js";
+export { HOLIDAY_ITEMS } from "./job.js";
 export * from "./market.js";
 export { addMonths, monthOf } from "./months.js";
 export { joinedOn, planSchema, postFieldsOf, workingWeekdays } from "./plan.js";

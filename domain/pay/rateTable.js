@@ -8,7 +8,11 @@ const carriedFrom = (from, entries) => [
 ];
 
 const holidaysOf = (year, dates) =>
-	confirmed(`${year}-01-01`, dates.split(/\s+/), `${year}년 월력요항, 관공서의 공휴일에 관한 규정`);
+	confirmed(
+		`${year}-01-01`,
+		dates.split(/\s+/),
+		"관보 (@hyunbinseo/holidays-kr 5.2027.1에서 확인)",
+	);
 
 /** Each rate is a list of values in date order; one holds from its date until the next. */
 export const RATES = {

@@ -7,8 +7,8 @@ import {
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { confirm } from "../src/stores/useConfirmStore";
-import { formatWon, today } from "../utils/format";
-import { formatMonth } from "../utils/hiringText";
+import { today } from "../utils/format";
+import { formatEstimate, formatMonth } from "../utils/hiringText";
 import { useConfig } from "./useConfig";
 import { useBudget } from "./useHiring";
 
@@ -45,14 +45,13 @@ export function useBudgetWarning(shop, { plan, estimate }, postId) {
 	const from = plan?.startDate > today() ? plan.startDate : today();
 	const { data: budget } = useBudget(shop, from, postId);
 	const over = budget && estimate && firstMonthOverBudget(estimate.byMonth, budget);
-	return (
-		over &&
-		t("hiring.budget.warning", {
-			month: formatMonth(over.month),
-			total: formatWon(over.total),
-			excess: formatWon(over.excess),
-		})
-	);
+	if (!over) return undefined;
+	const isEstimate = estimate.spans.whole.estimated.length > 0;
+	return t("hiring.budget.warning", {
+		month: formatMonth(over.month),
+		total: formatEstimate(over.total, isEstimate),
+		excess: formatEstimate(over.excess, isEstimate),
+	});
 }
 
 /** For the post editor. `mayPublish()` asks first if the post would pass the budget. */

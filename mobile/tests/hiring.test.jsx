@@ -1,5 +1,5 @@
 import { addMonths, koreanDate, monthOf } from "@local-part-time-job/domain";
-import { makeHiringScene } from "../../testing/hiringFixture";
+import { hiringToolsScene } from "../../testing/hiringToolsScene";
 import { shareFile } from "../utils/shareFile";
 import {
 	agree,
@@ -22,7 +22,7 @@ jest.mock("../utils/shareFile", () => ({ shareFile: jest.fn() }));
 
 let scene;
 beforeAll(async () => {
-	scene = await makeHiringScene(signUp, freshPlace());
+	scene = await hiringToolsScene(signUp, freshPlace());
 });
 
 async function openTool(name) {
@@ -89,7 +89,7 @@ test("plans are compared by cost and reach, and one becomes a post", async () =>
 	await type("Hourly wage", "20000");
 	await type("People", "2");
 	await tap("Sat");
-	await pickDateTime("Ends", "23:00");
+	await pickDateTime("End time", "23:00");
 	await tap("Save");
 	await see("20 h");
 	await see("132 h");

@@ -7,7 +7,7 @@ export const formatMonth = (month) =>
 
 /** 450 minutes are "7.5 h". */
 export const formatWorkHours = (minutes) =>
-	i18n.t("hiring.hours", { hours: Math.round(minutes / 6) / 10 });
+	i18n.t("hiring.hours", { hours: groupDigits(Math.round(minutes / 6) / 10) });
 
 /** In minutes, hours or days, whichever reads best. */
 export function formatWait(minutes) {

@@ -3,8 +3,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useBudgetForm } from "../../hooks/useHiring";
 import { formatWon } from "../../utils/format";
-import { TextField } from "../form";
-import SaveDialog from "./SaveDialog";
+import { FormDialog, TextField } from "../form";
 
 export default function BudgetDialog({ shopId, budget, onClose }) {
 	const { t } = useTranslation();
@@ -16,7 +15,7 @@ export default function BudgetDialog({ shopId, budget, onClose }) {
 		return amount ? `= ${formatWon(amount)}` : t(`hiring.budget.${name}Hint`);
 	}
 	return (
-		<SaveDialog title={t("hiring.budget.edit")} form={form} onClose={onClose}>
+		<FormDialog title={t("hiring.budget.edit")} form={form} onClose={onClose}>
 			{["monthlyBudget", "advertPrice"].map((name) => (
 				<TextField
 					key={name}
@@ -28,6 +27,6 @@ export default function BudgetDialog({ shopId, budget, onClose }) {
 					optional
 				/>
 			))}
-		</SaveDialog>
+		</FormDialog>
 	);
 }

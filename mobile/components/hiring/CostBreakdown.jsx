@@ -1,4 +1,4 @@
-import { COST_GROUPS } from "@local-part-time-job/domain";
+import { COST_GROUPS, HOLIDAY_ITEMS } from "@local-part-time-job/domain";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "../../src/styles/theming";
@@ -46,6 +46,13 @@ export default function CostBreakdown({ cost: { span, spanName, estimate } }) {
 					percent: estimate.percents[item],
 					hours: formatWorkHours(work.paid),
 				});
+	function valueOf(item) {
+		const isOnlyInWhole = HOLIDAY_ITEMS.includes(item) && estimate.spans.whole.items[item] > 0;
+		if (isOnlyInWhole && spanName !== "whole") return t("hiring.cost.inWhole");
+		return exempt[item]
+			? t("hiring.cost.notDue")
+			: formatEstimate(items[item], estimated.includes(item));
+	}
 	const notes = [
 		spanName !== "whole" &&
 			estimate.holidayPay > 0 &&
@@ -67,11 +74,7 @@ export default function CostBreakdown({ cost: { span, spanName, estimate } }) {
 						<CostLine
 							key={item}
 							label={t(`hiring.item.${item}`)}
-							value={
-								exempt[item]
-									? t("hiring.cost.notDue")
-									: formatEstimate(items[item], estimated.includes(item))
-							}
+							value={valueOf(item)}
 							why={why(item)}
 							hue={HUES[group]}
 							muted={items[item] === 0}

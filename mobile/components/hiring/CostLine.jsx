@@ -1,12 +1,11 @@
 import { useState } from "react";
 import { useTheme } from "../../src/styles/theming";
-import { Icon, Stack, Tappable, Text } from "../ui";
+import { Icon, LabelledValue, Stack, Tappable, Text } from "../ui";
 
 /** One item of a sum, which opens to say `why`. */
 export default function CostLine({ label, value, why, hue, muted }) {
 	const { space } = useTheme();
 	const [isOpen, setOpen] = useState(false);
-	const tone = muted ? "muted" : "text";
 	return (
 		<Tappable
 			label={`${label}, ${value}`}
@@ -21,11 +20,8 @@ export default function CostLine({ label, value, why, hue, muted }) {
 					size="xs"
 					hue={muted ? undefined : hue}
 				/>
-				<Stack row wrap grow gap="sm" style={{ rowGap: 0 }}>
-					<Text tone={tone}>{label}</Text>
-					<Text variant="label" tone={tone} style={{ flexGrow: 1, textAlign: "right" }}>
-						{value}
-					</Text>
+				<Stack grow>
+					<LabelledValue label={label} value={value} minor={muted} />
 				</Stack>
 				<Icon name={isOpen ? "chevron-up" : "chevron-down"} size="sm" />
 			</Stack>

@@ -18,14 +18,12 @@ export default function ExpectedPay({ post }) {
 			{Object.entries(amounts)
 				.filter(([, amount]) => amount > 0)
 				.map(([item, amount]) => (
-					<Stack key={item} row wrap justify="space-between" gap="xxs">
-						<Text variant="caption" tone="secondary">
-							{t(`hiring.item.${item}`)}
-						</Text>
-						<Text variant="caption" tone="secondary">
-							{formatEstimate(amount, pay.estimated.includes(item))}
-						</Text>
-					</Stack>
+					<LabelledValue
+						key={item}
+						minor
+						label={t(`hiring.item.${item}`)}
+						value={formatEstimate(amount, pay.estimated.includes(item))}
+					/>
 				))}
 		</Stack>
 	);

@@ -1,13 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { useLastDayForm } from "../../hooks/useHiring";
-import { DateTimeField } from "../form";
-import SaveDialog from "./SaveDialog";
+import { DateTimeField, FormDialog } from "../form";
 
 export default function LastDayDialog({ title, hire, onClose }) {
 	const { t } = useTranslation();
 	const form = useLastDayForm(hire, onClose);
 	return (
-		<SaveDialog title={title} form={form} onClose={onClose}>
+		<FormDialog title={title} form={form} onClose={onClose}>
 			<DateTimeField
 				form={form}
 				name="leftOn"
@@ -16,6 +15,6 @@ export default function LastDayDialog({ title, hire, onClose }) {
 				hint={t("hiring.staff.leftOnHint")}
 				optional
 			/>
-		</SaveDialog>
+		</FormDialog>
 	);
 }

@@ -1,14 +1,13 @@
 import { CANDIDATE_NOTE_LENGTH } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { useNoteForm } from "../../hooks/useCandidates";
-import { TextField } from "../form";
-import SaveDialog from "./SaveDialog";
+import { FormDialog, TextField } from "../form";
 
 export default function NoteDialog({ candidate, onClose }) {
 	const { t } = useTranslation();
 	const form = useNoteForm(candidate, onClose);
 	return (
-		<SaveDialog title={candidate.displayName} form={form} onClose={onClose}>
+		<FormDialog title={candidate.displayName} form={form} onClose={onClose}>
 			<TextField
 				form={form}
 				name="note"
@@ -17,6 +16,6 @@ export default function NoteDialog({ candidate, onClose }) {
 				max={CANDIDATE_NOTE_LENGTH}
 				multiline
 			/>
-		</SaveDialog>
+		</FormDialog>
 	);
 }

@@ -6,6 +6,7 @@ import {
 	DateTimeField,
 	PickerField,
 	PillsField,
+	ShiftFields,
 	SwitchField,
 	TextField,
 	WeekdaysField,
@@ -51,17 +52,14 @@ export function DaysFields({ form }) {
 
 /** The terms that move a cost most. */
 export function MainFields({ form }) {
-	const { field, number } = usePlanFields(form);
+	const { number } = usePlanFields(form);
 	return (
 		<>
 			<Stack row align="flex-start">
 				<TextField {...number("hourlyWage")} grow />
 				<TextField {...number("headcount")} grow />
 			</Stack>
-			<Stack row align="flex-start">
-				<DateTimeField {...field("startTime")} mode="time" grow />
-				<DateTimeField {...field("endTime")} mode="time" grow />
-			</Stack>
+			<ShiftFields form={form} />
 			<DaysFields form={form} />
 		</>
 	);

@@ -5,7 +5,7 @@ import { useReach } from "../../hooks/useHiring";
 import { formatDate, formatHours, formatWeekdays, formatWon } from "../../utils/format";
 import { formatPerHour, formatReach, formatRoughly, formatWorkHours } from "../../utils/hiringText";
 import { Panel, Stack } from "../ui";
-import ComparisonRow from "./ComparisonRow";
+import PlanRow from "./PlanRow";
 import PostPlanButton from "./PostPlanButton";
 
 const THRESHOLD_ITEMS = ["weeklyHoliday", "pension", "health", "employment", "severance"];
@@ -23,12 +23,12 @@ export default function PlanTable({ shop, plans, names }) {
 		return { plan, estimate, ...estimate.spans };
 	});
 	const row = (label, cell, strong) => (
-		<ComparisonRow key={label} {...{ label, names, strong }} cells={columns.map(cell)} />
+		<PlanRow key={label} {...{ label, names, strong }} cells={columns.map(cell)} />
 	);
 
 	return (
 		<>
-			<Panel title={t("hiring.compare.result")} icon="wallet">
+			<Panel title={t("hiring.compare.result")} icon="wallet" gap="sm">
 				{columns.some(({ month }) => month) &&
 					row(t("hiring.compare.month"), ({ month }) => (month ? formatRoughly(month) : "–"), true)}
 				{row(t("hiring.compare.whole"), ({ whole }) => formatRoughly(whole))}
@@ -49,7 +49,7 @@ export default function PlanTable({ shop, plans, names }) {
 					))}
 				</Stack>
 			</Panel>
-			<Panel title={t("hiring.plan.title")} icon="options">
+			<Panel title={t("hiring.plan.title")} icon="options" gap="sm">
 				{row(t("hiring.compare.wage"), ({ plan }) => formatWon(plan.hourlyWage))}
 				{row(t("hiring.plan.headcount"), ({ plan }) => plan.headcount)}
 				{row(t("hiring.plan.weekdays"), ({ plan }) =>
@@ -59,7 +59,7 @@ export default function PlanTable({ shop, plans, names }) {
 				{row(t("hiring.plan.period"), ({ plan }) => t(`trade.period.${plan.period}`))}
 				{row(t("hiring.compare.until"), ({ estimate }) => formatDate(estimate.lastDay))}
 			</Panel>
-			<Panel title={t("hiring.compare.duties")} icon="shield-checkmark">
+			<Panel title={t("hiring.compare.duties")} icon="shield-checkmark" gap="sm">
 				{THRESHOLD_ITEMS.map((item) =>
 					row(t(`hiring.item.${item}`), ({ whole }) =>
 						whole.exempt[item] ? t("hiring.cost.notDue") : t("hiring.compare.due"),

@@ -1,16 +1,17 @@
-import { postFieldsOf } from "@local-part-time-job/domain";
+import { joinedOn, postFieldsOf } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { today } from "../../utils/format";
 import { Button } from "../ui";
 
-/** Opens the post editor, filled in from `plan`. */
+/** Opens the post editor, filled in from `plan`. One kept from an earlier day starts today. */
 export default function PostPlanButton({ shop, plan, label }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const open = () =>
 		navigation.navigate("PostEditor", {
 			...(shop && { shopId: shop.id }),
-			plan: JSON.stringify(postFieldsOf(plan)),
+			plan: JSON.stringify(postFieldsOf(joinedOn(plan, today()))),
 		});
 	return <Button grow label={label ?? t("hiring.plan.post")} disabled={!plan} onPress={open} />;
 }

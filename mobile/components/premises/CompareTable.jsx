@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useOrigin } from "../../hooks/useOrigin";
 import { makeStyles } from "../../src/styles/theming";
 import { formatListingDistance, formatMoney, listingFacts } from "../../utils/premisesFormat";
-import { Stack, Tappable, Text } from "../ui";
+import { Columns, Stack, TableRow, Tappable, Text } from "../ui";
 import ListingPhoto from "./ListingPhoto";
 
 /** On these lines the lowest is marked. */
@@ -27,45 +27,30 @@ const FACTS = [
 	"status",
 ];
 
-function Columns({ listings, children: cellOf }) {
-	return (
-		<Stack row gap="sm" align="flex-start">
-			{listings.map((listing, index) => (
-				<Stack key={listing.id} grow gap="xxs">
-					{cellOf(listing, index)}
-				</Stack>
-			))}
-		</Stack>
-	);
-}
-
-function Line({ label, listings, values, lowestAt }) {
+function Line({ label, values, lowestAt }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	return (
-		<Stack gap="xxs" style={styles.line}>
-			<Text variant="caption" tone="secondary">
-				{label}
-			</Text>
-			<Columns listings={listings}>
-				{(_, index) => (
-					<>
+		<TableRow label={label}>
+			<Columns>
+				{values.map((value, index) => (
+					<Stack key={index} gap="xxs">
 						<Text
 							variant="caption"
 							hue={index === lowestAt ? "green" : undefined}
 							style={styles.value}
 						>
-							{values[index] ?? t("premises.unknown")}
+							{value ?? t("premises.unknown")}
 						</Text>
 						{index === lowestAt && (
 							<Text variant="tiny" hue="green">
 								{t("premises.compare.lowest")}
 							</Text>
 						)}
-					</>
-				)}
+					</Stack>
+				))}
 			</Columns>
-		</Stack>
+		</TableRow>
 	);
 }
 
@@ -82,7 +67,6 @@ function FactLine({ name, listings }) {
 	return (
 		<Line
 			label={facts.find(Boolean).label}
-			listings={listings}
 			values={facts.map((fact) => fact?.value)}
 			lowestAt={COSTS.includes(name) ? indexOfLowest(facts) : undefined}
 		/>
@@ -94,9 +78,9 @@ export function CompareHeads({ listings }) {
 	useTranslation();
 	const navigation = useNavigation();
 	return (
-		<Columns listings={listings}>
-			{({ id, title, price }) => (
-				<Tappable onPress={() => navigation.navigate("ListingDetail", { id })}>
+		<Columns>
+			{listings.map(({ id, title, price }) => (
+				<Tappable key={id} onPress={() => navigation.navigate("ListingDetail", { id })}>
 					<Text variant="label" tone="accent">
 						{formatMoney(price)}
 					</Text>
@@ -104,7 +88,7 @@ export function CompareHeads({ listings }) {
 						{title}
 					</Text>
 				</Tappable>
-			)}
+			))}
 		</Columns>
 	);
 }
@@ -117,27 +101,27 @@ export function CompareLines({ listings }) {
 		names.map((name) => <FactLine key={name} name={name} listings={listings} />);
 	return (
 		<Stack gap="sm">
-			<Columns listings={listings}>
-				{(listing) => <ListingPhoto listing={listing} style={styles.photo} />}
+			<Columns>
+				{listings.map((listing) => (
+					<ListingPhoto key={listing.id} listing={listing} style={styles.photo} />
+				))}
 			</Columns>
 			{linesOf(COSTS)}
 			{point && (
 				<Line
 					label={t("premises.compare.distance")}
-					listings={listings}
 					values={listings.map((listing) => formatListingDistance(listing, point))}
 				/>
 			)}
 			{linesOf(FACTS)}
-			<Text variant="caption" tone="muted" style={styles.line}>
+			<Text variant="caption" tone="muted">
 				{t("premises.detail.ownFigures")}
 			</Text>
 		</Stack>
 	);
 }
 
-const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
+const useStyles = makeStyles(({ radius, size, type }) => ({
 	photo: { height: size.emblem, borderRadius: radius.lg },
-	line: { paddingTop: space.sm, borderTopWidth: size.hairline, borderTopColor: colors.border },
 	value: { fontWeight: type.heading.fontWeight },
 }));

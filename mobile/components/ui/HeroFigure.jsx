@@ -4,6 +4,9 @@ import Panel from "./Panel";
 import Stack from "./Stack";
 import Text from "./Text";
 
+/** A longer figure would not fit across a small phone. */
+const LONGEST_HERO = 12;
+
 /** A screen's key figure over `cells`, each `{ label, value }`, on as many lines as they need. */
 export default function HeroFigure({ label, value, note, cells = [] }) {
 	const styles = useStyles();
@@ -13,7 +16,12 @@ export default function HeroFigure({ label, value, note, cells = [] }) {
 				<Text variant="caption" tone="secondary" center>
 					{label}
 				</Text>
-				<Text testID="figure" variant="hero" tone="accent" center>
+				<Text
+					testID="figure"
+					variant={String(value).length > LONGEST_HERO ? "display" : "hero"}
+					tone="accent"
+					center
+				>
 					{value}
 				</Text>
 				{note ? (

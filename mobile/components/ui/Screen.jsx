@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
-import { use, useDeferredValue } from "react";
+import { use, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -38,7 +38,16 @@ export default function Screen({
 	const bottom = isTab ? 0 : insets.bottom;
 	// A tap that turns the page is answered before the new page is drawn.
 	const isTurning = useDeferredValue(scrollKey) !== scrollKey;
-	const footerRow = footer ? <View style={styles.footer}>{footer}</View> : null;
+	// A focused field must clear the footer, which can run to several lines.
+	const oneLine = size.control + 2 * space.lg;
+	const [footerHeight, setFooterHeight] = useState(oneLine);
+	const measure = ({ nativeEvent }) =>
+		setFooterHeight(Math.max(oneLine, nativeEvent.layout.height));
+	const footerRow = footer ? (
+		<View style={styles.footer} onLayout={measure}>
+			{footer}
+		</View>
+	) : null;
 
 	return (
 		<View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottom }]}>
@@ -61,7 +70,7 @@ export default function Screen({
 						<KeyboardAwareScrollView
 							key={scrollKey}
 							tabIndex={0}
-							bottomOffset={size.control + 3 * space.lg}
+							bottomOffset={footerHeight + space.lg}
 							keyboardShouldPersistTaps="handled"
 							contentContainerStyle={styles.content}
 						>

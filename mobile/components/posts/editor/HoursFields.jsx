@@ -1,10 +1,8 @@
 import { addDays, shiftTiming } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { makeStyles } from "../../../src/styles/theming";
 import { formatHours, today } from "../../../utils/format";
-import { DateTimeField } from "../../form";
+import { ShiftFields } from "../../form";
 import { Banner, Button, Fact, Stack } from "../../ui";
 
 function formatWait(t, total) {
@@ -57,34 +55,14 @@ function Timing({ editor: { values, set, followHours } }) {
 }
 
 export default function HoursFields({ editor }) {
-	const { t } = useTranslation();
-	const styles = useStyles();
 	const { form, values, followHours } = editor;
 	const { period, startDate, startTime, endTime } = values;
-	const time = { form, mode: "time", onPick: followHours };
 	const hasHours = Boolean(startTime && endTime) && startTime !== endTime;
 
 	return (
 		<Stack gap="sm">
-			<Stack row wrap align="flex-start">
-				<View style={styles.time}>
-					<DateTimeField {...time} name="startTime" label={t("jobs.field.startTime")} />
-				</View>
-				<View style={styles.time}>
-					<DateTimeField
-						{...time}
-						name="endTime"
-						label={t("jobs.field.endTime")}
-						hint={hasHours && endTime < startTime ? t("posts.editor.nextDay") : undefined}
-					/>
-				</View>
-			</Stack>
+			<ShiftFields form={form} onPick={followHours} />
 			{hasHours && period === "same_day" && startDate === today() && <Timing editor={editor} />}
 		</Stack>
 	);
 }
-
-const useStyles = makeStyles(({ type }) => ({
-	// Side by side while each has room for "06:00 PM" and the picker's icon.
-	time: { flex: 1, minWidth: 8 * type.input.fontSize },
-}));

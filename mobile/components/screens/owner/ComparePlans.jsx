@@ -7,26 +7,21 @@ import { useTheme } from "../../../src/styles/theming";
 import PlanDialog from "../../hiring/PlanDialog";
 import PlanTable from "../../hiring/PlanTable";
 import ShopChoice from "../../hiring/ShopChoice";
-import { Button, EmptyState, Panel, Screen, Stack, Text } from "../../ui";
+import { Button, Columns, EmptyState, Panel, Screen, Text } from "../../ui";
 
+const THRESHOLDS = [
+	"under15Hours",
+	"under60Hours",
+	"underPay",
+	"underAYear",
+	"underFiveStaff",
+	"noPublicHolidays",
+];
 const NAMES = ["A", "B", "C"];
-
-/** One child over each column of the table. */
-function Columns({ children }) {
-	const { space } = useTheme();
-	return (
-		<Stack row gap="xs" style={{ paddingHorizontal: space.lg }}>
-			{children.map((child) => (
-				<Stack key={child.key} grow>
-					{child}
-				</Stack>
-			))}
-		</Stack>
-	);
-}
 
 export default function ComparePlans() {
 	const { t } = useTranslation();
+	const { space } = useTheme();
 	const chosen = useChosenShop();
 	const plans = usePlansStore((state) => state.plans);
 	const startingPlan = useStartingPlan(chosen.shop);
@@ -54,7 +49,7 @@ export default function ComparePlans() {
 		<Screen
 			scroll
 			title={t("hiring.tools.ComparePlans")}
-			top={plans.length > 0 && <Columns>{heads}</Columns>}
+			top={plans.length > 0 && <Columns style={{ paddingHorizontal: space.lg }}>{heads}</Columns>}
 			footer={plans.length < MOST_PLANS && add}
 		>
 			<ShopChoice chosen={chosen} />
@@ -68,7 +63,7 @@ export default function ComparePlans() {
 				/>
 			)}
 			<Panel title={t("hiring.compare.thresholds")} icon="information-circle" gap="sm">
-				{["under15Hours", "under60Hours", "underAYear", "underFiveStaff"].map((rule) => (
+				{THRESHOLDS.map((rule) => (
 					<Text key={rule} variant="caption" tone="secondary">
 						{t(`hiring.exempt.${rule}`)}
 					</Text>

@@ -6,7 +6,7 @@ const NAMES = ["김민아", "이준호", "박서연", "최도윤", "정하은", 
  * An owner with an open `post`, among 5 café posts from 3 shops and 6 visible seekers. She has hired
  * the first of them and saved the second. `signUp(role, account)` makes each account.
  */
-export async function makeHiringScene(signUp, place) {
+export async function hiringToolsScene(signUp, place) {
 	const owner = await signUp("owner");
 	const shop = await makeShop(owner, { name: "모퉁이 카페", ...place });
 	const post = await makePost(owner, shop, { weekdays: [1, 2, 3, 4, 5] });

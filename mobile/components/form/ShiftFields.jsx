@@ -1,0 +1,33 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { makeStyles } from "../../src/styles/theming";
+import { Stack } from "../ui";
+import DateTimeField from "./DateTimeField";
+
+/** A form's `startTime` and `endTime`. */
+export default function ShiftFields({ form, onPick }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const [start, end] = useWatch({ control: form.control, name: ["startTime", "endTime"] });
+	const hints = { endTime: end && end < start ? t("posts.editor.nextDay") : undefined };
+	return (
+		<Stack row wrap align="flex-start">
+			{["startTime", "endTime"].map((name) => (
+				<View key={name} style={styles.time}>
+					<DateTimeField
+						{...{ form, name, onPick }}
+						mode="time"
+						label={t(`jobs.field.${name}`)}
+						hint={hints[name]}
+					/>
+				</View>
+			))}
+		</Stack>
+	);
+}
+
+const useStyles = makeStyles(({ type }) => ({
+	// Side by side while each has room for "06:00 PM" and the picker's icon.
+	time: { flex: 1, minWidth: 8 * type.input.fontSize },
+}));
