@@ -1,14 +1,12 @@
 // The app's chat code against the shipped server on its embedded database, while things break.
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import fs from "node:fs";
-import os from "node:os";
-import path from "node:path";
 import { after, test } from "node:test";
 import fc from "fast-check";
 import { apiClient, signUp } from "../testing/apiClient.js";
 import { makeChat, say } from "../testing/chat.js";
 import { assertNothingLost, PATIENCE, startPhone } from "../testing/chatPhone.js";
+import { scratchFolder } from "../testing/scratchFolder.js";
 import { startServerProcess } from "../testing/serverProcess.js";
 
 const SEED = Number(process.env.FAULT_SEED ?? 20270106);
@@ -16,12 +14,9 @@ const MESSAGES_EACH_WAY = 1000;
 const MOST_UNSENT = 8;
 const timeout = 300_000;
 
-const env = { DATA_DIR: fs.mkdtempSync(path.join(os.tmpdir(), "part-time-job-faults-")) };
+const env = { DATA_DIR: scratchFolder() };
 let server = await startServerProcess(env);
-after(async () => {
-	await server.stop();
-	fs.rmSync(env.DATA_DIR, { recursive: true });
-});
+after(() => server.stop());
 
 async function killServer() {
 	await server.stop("SIGKILL");

@@ -3,13 +3,12 @@
 import assert from "node:assert/strict";
 import fs from "node:fs";
 import { createRequire } from "node:module";
-import os from "node:os";
 import path from "node:path";
-import { after, before, describe, test } from "node:test";
+import { before, describe, test } from "node:test";
+import { scratchFolder } from "../testing/scratchFolder.js";
 import { expo, MOBILE } from "./expo.js";
 
-const scratch = fs.mkdtempSync(path.join(os.tmpdir(), "native-build-"));
-after(() => fs.rmSync(scratch, { recursive: true }));
+const scratch = scratchFolder();
 
 const read = (...parts) => fs.readFileSync(path.join(...parts), "utf8");
 const allMatches = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);

@@ -1,4 +1,9 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { pointFrom } from "@local-part-time-job/domain";
 import { apiClient, PASSWORD } from "../../testing/apiClient";
+import { makeChat, sayOnce } from "../../testing/chat";
+import { saveToken } from "../utils/tokenStorage";
+import FIRST_RELEASE from "./fixtures/release-0.1.storage.json";
 import {
 	agree,
 	freshPlace,
@@ -150,4 +155,35 @@ test("a report needs a reason, and words if that is 'other', which are not lost 
 	await tap("Send report");
 	await see("Your report was sent.");
 	await seeGone("What is wrong?");
+});
+
+test("what release 0.1 stored on a phone still opens", async () => {
+	const sixKmAway = pointFrom(FIRST_RELEASE.origin.state.picked, 6000);
+	const { seeker, thread } = await makeChat(
+		await signUp("owner"),
+		await signUp("seeker"),
+		sixKmAway,
+	);
+	await sayOnce(seeker, thread, "보낸 메시지");
+	for (const [key, stored] of Object.entries(FIRST_RELEASE)) {
+		const text = JSON.stringify(stored).replaceAll("USER_ID", seeker.id);
+		await AsyncStorage.setItem(key, text.replaceAll("THREAD_ID", thread.id));
+	}
+	await saveToken(seeker.token);
+
+	await openApp();
+	await see("6.0 km");
+	await waitFor(async () =>
+		expect(await seeker.get(`/threads/${thread.id}`)).toMatchObject({
+			lastMessageBody: "못 보낸 메시지",
+		}),
+	);
+	await openApp({ path: `chats/${thread.id}` });
+	await screen.findByDisplayValue("쓰다 만 메시지");
+
+	await seeker.put("/me", { activeRole: "owner" });
+	await openApp({ path: "hiring/compare" });
+	await see(/23,450/);
+	await openApp({ path: "premises-editor" });
+	await screen.findByDisplayValue("쓰다 만 매물");
 });

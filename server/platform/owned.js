@@ -1,18 +1,14 @@
-/**
- * How many rows of `table` an owner has, for a limit on them. Call it inside the transaction that
- * adds one: racing requests take turns at her account's row, so the limit holds.
- */
-export async function countOwned(ctx, table, ownerId) {
-	await ctx.db
-		.selectFrom("users")
-		.select("id")
-		.where("id", "=", ownerId)
-		.forNoKeyUpdate()
-		.execute();
+/** Makes one account's writes take turns until the transaction ends, for rules that no row holds. */
+export const lockAccount = (ctx, userId) =>
+	ctx.db.selectFrom("users").select("id").where("id", "=", userId).forNoKeyUpdate().execute();
+
+/** How many rows of a table an account has. Racing requests count one after another, so a limit holds. */
+export async function countOwned(ctx, table, userId, column = "ownerId") {
+	await lockAccount(ctx, userId);
 	const { count } = await ctx.db
 		.selectFrom(table)
 		.select((eb) => eb.fn.countAll().as("count"))
-		.where("ownerId", "=", ownerId)
+		.where(column, "=", userId)
 		.executeTakeFirst();
 	return count;
 }

@@ -12,7 +12,7 @@ const refusals = defineRefusals({
 });
 
 /** An SQL array of everyone whom a user has blocked or is blocked by, and the suspended. */
-export const blockedWith = (userId) => sql`array(
+const blockedWith = (userId) => sql`array(
 	select blocked_id from blocks where blocker_id = ${userId}
 	union all select blocker_id from blocks where blocked_id = ${userId}
 	union all select id from users where suspended_at is not null)`;

@@ -298,3 +298,19 @@ test("a same-day post is announced once, to those who want that work there on th
 	for (const [name, [, notices]] of Object.entries(cases))
 		assert.equal((await people[name].get("/notices/unread")).count, notices, name);
 });
+
+test("posts at one point come newest first and once each, though a nearer one arrives between pages", async () => {
+	const { owner, seeker } = await scene();
+	const here = freshPlace();
+	const publishAt = (shop) => makePost(owner, shop, { today: WEDNESDAY });
+	const shop = await makeShop(owner, pointFrom(here, 500));
+	const tied = await Promise.all(Array.from({ length: 45 }, () => publishAt(shop)));
+	setKoreanTime(`${WEDNESDAY}T16:05`);
+	const newest = await publishAt(shop);
+
+	const first = await seeker.get("/posts", here);
+	await publishAt(await makeShop(owner, here));
+	const rest = await seeker.getAll("/posts", { ...here, cursor: first.nextCursor });
+	const idsOf = (posts) => posts.map(({ id }) => id);
+	assert.deepEqual(idsOf([...first.items, ...rest]), [newest.id, ...idsOf(tied).sort()]);
+});

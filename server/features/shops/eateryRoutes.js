@@ -3,22 +3,7 @@ import { sql } from "kysely";
 import { findNearby } from "../../platform/nearby.js";
 import { findPins } from "../../platform/pins.js";
 import { notBlocked } from "../moderation/blocks.js";
-import { businessChecked } from "./shop.js";
-
-const ROW_COLUMNS = [
-	"id",
-	"name",
-	"category",
-	"cuisine",
-	"addressText",
-	"lat",
-	"lng",
-	"photoUrls",
-	"hours",
-	"intro",
-	"createdAt",
-	businessChecked,
-];
+import { ROW_COLUMNS } from "./shop.js";
 
 const eateriesFor = (viewerId) => ({
 	table: "shops",

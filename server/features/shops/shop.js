@@ -16,11 +16,9 @@ const refusals = defineRefusals({
 	},
 });
 
-export const businessChecked = sql`shops.business_checked_at is not null`.as("businessChecked");
-
-const COLUMNS = [
+/** What a list of shops shows of each. */
+export const ROW_COLUMNS = [
 	"id",
-	"ownerId",
 	"name",
 	"category",
 	"cuisine",
@@ -30,12 +28,11 @@ const COLUMNS = [
 	"photoUrls",
 	"hours",
 	"intro",
-	"promoted",
-	"fiveOrMoreStaff",
 	"createdAt",
-	"businessNumber",
-	businessChecked,
+	sql`shops.business_checked_at is not null`.as("businessChecked"),
 ];
+
+const COLUMNS = [...ROW_COLUMNS, "ownerId", "promoted", "fiveOrMoreStaff", "businessNumber"];
 
 const shopsOf = (ctx, ownerId) =>
 	ctx.db.selectFrom("shops").select(COLUMNS).where("ownerId", "=", ownerId);

@@ -1,6 +1,6 @@
 import { coarsePoint, detailsWithin, profileRecord } from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
-import { lockSeeker } from "./seekerLock.js";
+import { lockAccount } from "../../platform/owned.js";
 
 const OWN_COLUMNS = ["userId", ...Object.keys(profileRecord.fields), "updatedAt"];
 
@@ -15,7 +15,7 @@ export const findOwnProfile = (ctx, userId) =>
 /** Creates or changes a profile. New categories keep only the stored details that still apply. */
 export const saveProfile = (ctx, userId, changes) =>
 	transact(ctx, async (ctx) => {
-		await lockSeeker(ctx, userId);
+		await lockAccount(ctx, userId);
 		const stored = await findOwnProfile(ctx, userId);
 		const kept = stored && changes.categories && detailsWithin(changes.categories, stored);
 		const profile = profileRecord.merge({ ...stored, ...kept }, changes);

@@ -1,9 +1,9 @@
 import { MAX_RESUMES, resumeRecord } from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
+import { countOwned, lockAccount } from "../../platform/owned.js";
 import { newestFirst } from "../../platform/paging.js";
 import { defineRefusals, notFound } from "../../platform/refusals.js";
 import { assertOwnPhotos } from "../photos/ownership.js";
-import { lockSeeker } from "./seekerLock.js";
 
 const refusals = defineRefusals({
 	too_many_resumes: {
@@ -30,9 +30,8 @@ async function toRow(ctx, ownerId, resume) {
 
 export const createResume = (ctx, userId, resume) =>
 	transact(ctx, async (ctx) => {
-		await lockSeeker(ctx, userId);
-		const held = await resumesOf(ctx, userId).clearSelect().select("id").execute();
-		if (held.length >= MAX_RESUMES) throw refusals.too_many_resumes();
+		if ((await countOwned(ctx, "resumes", userId, "userId")) >= MAX_RESUMES)
+			throw refusals.too_many_resumes();
 		return ctx.db
 			.insertInto("resumes")
 			.values({ ...(await toRow(ctx, userId, resume)), userId })
@@ -42,7 +41,7 @@ export const createResume = (ctx, userId, resume) =>
 
 export const changeResume = (ctx, userId, id, changes) =>
 	transact(ctx, async (ctx) => {
-		await lockSeeker(ctx, userId);
+		await lockAccount(ctx, userId);
 		const resume = resumeRecord.merge(await ownResume(ctx, userId, id), changes);
 		return ctx.db
 			.updateTable("resumes")

@@ -1,14 +1,13 @@
 import assert from "node:assert/strict";
 import fs from "node:fs";
-import os from "node:os";
 import path from "node:path";
-import { after, test } from "node:test";
+import { test } from "node:test";
 import { sql } from "kysely";
+import { scratchFolder } from "../../../testing/scratchFolder.js";
 import { createLog } from "../log.js";
 import { openDatabase } from "./connect.js";
 
-const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), "embedded-test-"));
-after(() => fs.rmSync(dataDir, { recursive: true }));
+const dataDir = scratchFolder();
 
 const open = (create = false) => openDatabase({ dataDir }, createLog("error"), { create });
 
