@@ -92,7 +92,6 @@ export function standingOn(job, date, rates) {
 	const brief = rider || (!job.lastsAMonth && "underAMonth");
 	const fewHours = weeksToMonth(job.weeklyMinutes) < SIXTY_HOURS && "under60Hours";
 	const exempt = {
-		...job.exempt,
 		pension: brief || (monthlyPay < rate("pensionPayThreshold") && fewHours),
 		health: brief || fewHours,
 		longTermCare: brief || fewHours,
@@ -103,5 +102,6 @@ export function standingOn(job, date, rates) {
 			(!job.lastsAYear && "underAYear") ||
 			(job.weeklyMinutes < FIFTEEN_HOURS && "under15Hours"),
 	};
-	return { date, wage, monthlyPay, exempt };
+	// A spread here took much of an estimate's time.
+	return { date, wage, monthlyPay, exempt: Object.assign(exempt, job.exempt) };
 }

@@ -5,8 +5,12 @@ import { isRealDate } from "../time.js";
 import { RATES } from "./rateTable.js";
 
 /** The entry of a rate that holds on a date. Dates before the table take its first entry. */
-export const rateOn = (name, date, rates = RATES) =>
-	rates[name].findLast((entry) => entry.from <= date) ?? rates[name][0];
+export function rateOn(name, date, rates = RATES) {
+	const entries = rates[name];
+	let index = entries.length - 1;
+	while (index > 0 && entries[index].from > date) index--;
+	return entries[index];
+}
 
 /** The least that a post may pay: the minimum wage at the later of today and its start. */
 export const wageFloor = ({ startDate }, today, rates = RATES) =>

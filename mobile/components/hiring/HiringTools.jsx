@@ -18,7 +18,7 @@ export default function HiringTools({ shopId }) {
 	const navigation = useNavigation();
 	return (
 		<Panel title={t("hiring.tools.title")} icon="wallet">
-			<Stack row wrap gap="sm" align="flex-start" justify="center" style={styles.tools}>
+			<Stack row wrap gap="xs" align="flex-start" justify="center" style={styles.tools}>
 				{Object.entries(TOOLS).map(([screen, look]) => (
 					<Tappable
 						key={screen}
@@ -38,7 +38,7 @@ export default function HiringTools({ shopId }) {
 }
 
 const useStyles = makeStyles(({ space, type }) => ({
-	tools: { marginHorizontal: -space.md },
+	tools: { marginHorizontal: -space.sm },
 	// Five share a line until the text is too large for their longest word.
 	tool: { flex: 1, minWidth: 4.4 * type.tiny.fontSize, alignItems: "center", gap: space.xs },
 }));
