@@ -51,5 +51,5 @@ const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
 		paddingLeft: space.lg,
 		padding: space.xs,
 	},
-	rows: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+	rows: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));

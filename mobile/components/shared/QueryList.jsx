@@ -47,7 +47,7 @@ export default function QueryList({
 		if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
 	}
 
-	const cell = columns > 1 ? styles.half : undefined;
+	const cell = columns > 1 ? styles.half : styles.cell;
 	const renderItem = useCallback(
 		({ item }) => (
 			<View style={cell}>
@@ -92,7 +92,7 @@ export default function QueryList({
 				query.isFetchingNextPage ? (
 					<ActivityIndicator aria-label={t("common.loading")} color={colors.accent} />
 				) : (
-					(hasData(query) && query.data.length > 0 && !query.hasNextPage && footer) || null
+					(rows && rows.data.length > 0 && !query.hasNextPage && footer) || null
 				)
 			}
 			columnWrapperStyle={columns > 1 ? styles.pair : undefined}
@@ -104,8 +104,10 @@ export default function QueryList({
 
 const useStyles = makeStyles(({ size, space }) => ({
 	// The foot stays clear of a floating button.
-	content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: size.fab + space.xxxl },
-	header: { gap: space.md },
+	content: { paddingHorizontal: space.lg, paddingBottom: size.fab + space.xl },
+	header: { gap: space.md, paddingBottom: space.md },
+	// Not a `gap`, which the list leaves out when it works out where its undrawn rows are.
+	cell: { paddingBottom: space.md },
 	pair: { justifyContent: "space-between" },
-	half: { width: "49%" },
+	half: { width: "49%", paddingBottom: space.md },
 }));
