@@ -43,6 +43,11 @@ create index on listings (owner_id, created_at, id);
 create index listings_nearby on listings (
 	status, band, lng, area_m2, price, monthly_rent, (price - deposit), floor, lat
 ) include (created_at, deposit, id, owner_id, confidential, deal_type, trade);
+-- For a range that few listings fall in. Being partial keeps them out of generic plans, which
+-- cannot tell such a range from one that holds everything.
+create index on listings (area_m2) where status = 'open';
+create index on listings (price) where status = 'open';
+create index on listings (monthly_rent) where status = 'open';
 create index on listings (confirmed_at) where status <> 'done' and not reminded;
 create index on notices ((data ->> 'listingId')) where data ->> 'listingId' is not null;
 

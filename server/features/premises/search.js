@@ -41,7 +41,11 @@ async function sourceFor(ctx, viewerId, query) {
 	const { rows } =
 		await sql`select id from listings where ${source.where} limit ${FEW_MATCHES}`.execute(ctx.db);
 	if (rows.length === FEW_MATCHES) return source;
-	return { ...source, box: () => sql`listings.id = any(${rows.map((row) => row.id)})` };
+	return {
+		...source,
+		where: sql`true`,
+		box: () => sql`listings.id = any(${rows.map((row) => row.id)})`,
+	};
 }
 
 export const searchListings = async (ctx, viewerId, query) =>
