@@ -11,7 +11,7 @@ import {
 import { INSURANCE_ITEMS, percentNameOf, premiumsOf, unconfirmedPremiums } from "./jobInsurance.js";
 import { endOfMonths, monthOf } from "./months.js";
 import { joinedOn } from "./plan.js";
-import { rateOn } from "./rates.js";
+import { changeDatesOf, rateOn } from "./rates.js";
 import { breakDueFor } from "./shift.js";
 import { weekOfWork, workByMonth } from "./workload.js";
 
@@ -41,18 +41,16 @@ function costOf(job, work, standing, monthsBilled, rates) {
 }
 
 /** Pension and health are billed for a month only if the job already runs on its first day. */
-const costByMonth = (job, months, rates) =>
-	months.map(({ date, work, isCalendarConfirmed }) => {
-		const cost = costOf(
-			job,
-			work,
-			standingOn(job, date, rates),
-			date.endsWith("-01") ? 1 : 0,
-			rates,
-		);
+function costByMonth(job, months, rates) {
+	const changeDates = changeDatesOf(rates);
+	let standing;
+	return months.map(({ date, work, isCalendarConfirmed }) => {
+		if (!standing || changeDates.has(date)) standing = standingOn(job, date, rates);
+		const cost = costOf(job, work, standing, date.endsWith("-01") ? 1 : 0, rates);
 		if (!isCalendarConfirmed) cost.estimated.push(...HOLIDAY_ITEMS);
 		return cost;
 	});
+}
 
 /** Adds up `costs` of one person, for everyone hired. */
 function summarise(costs, headcount) {

@@ -11,10 +11,11 @@ const FIXED_DATES = "01-01 03-01 05-01 05-05 06-06 07-17 08-15 10-03 10-09 12-25
  * `confirmed`.
  */
 export function paidHolidaysIn(month, job, rates = RATES) {
+	const [yearName, monthName] = month.split("-");
 	const daysOf = (dates) =>
-		dates.filter((date) => date.startsWith(month.slice(5))).map((date) => Number(date.slice(3)));
+		dates.filter((date) => date.startsWith(monthName)).map((date) => Number(date.slice(3)));
 	if (job.exempt.paidHoliday)
 		return { days: job.isRider || job.isOneDay ? [] : daysOf([LABOUR_DAY]), confirmed: true };
-	const year = rates.publicHolidays.find(({ from }) => from.startsWith(month.slice(0, 4)));
+	const year = rates.publicHolidays.find(({ from }) => from.startsWith(yearName));
 	return { days: daysOf(year?.value ?? FIXED_DATES), confirmed: Boolean(year?.confirmed) };
 }

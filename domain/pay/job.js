@@ -1,6 +1,7 @@
 // One person's job under a plan: what it pays, and which of the law's duties it triggers.
 import { daysBetween } from "../time.js";
 import { sum, wageFor, weeksToMonth } from "./arithmetic.js";
+import { insurancePremiums } from "./insurance.js";
 import { endOfMonths } from "./months.js";
 import { lastDayOf, workingWeekdays } from "./plan.js";
 import { rateOn } from "./rates.js";
@@ -83,7 +84,10 @@ function employmentExemption(job, monthlyPay, rate) {
 	return job.weeklyMinutes < FIFTEEN_HOURS && "under15Hours";
 }
 
-/** A job on one date: its `wage`, its usual `monthlyPay`, and why each cost is `exempt`, if it is. */
+/**
+ * A job on one date: its `wage`, its usual `monthlyPay`, the `monthlyPremiums` on that if it were in
+ * every insurance, and why each cost is `exempt`, if it is.
+ */
 export function standingOn(job, date, rates) {
 	const rate = (name) => rateOn(name, date, rates).value;
 	const wage = wageOn(job, date, rates);
@@ -102,6 +106,7 @@ export function standingOn(job, date, rates) {
 			(!job.lastsAYear && "underAYear") ||
 			(job.weeklyMinutes < FIFTEEN_HOURS && "under15Hours"),
 	};
+	const monthlyPremiums = insurancePremiums({ monthlyPay, date }, rates);
 	// A spread here took much of an estimate's time.
-	return { date, wage, monthlyPay, exempt: Object.assign(exempt, job.exempt) };
+	return { date, wage, monthlyPay, monthlyPremiums, exempt: Object.assign(exempt, job.exempt) };
 }

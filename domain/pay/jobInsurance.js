@@ -1,5 +1,4 @@
 import { levy, mapValues } from "./arithmetic.js";
-import { insurancePremiums } from "./insurance.js";
 import { rateOn } from "./rates.js";
 
 const BILLED_MONTHLY = ["pension", "health", "longTermCare"];
@@ -17,8 +16,8 @@ export function percentNameOf(item, side, job) {
  * health are billed on the usual monthly pay, for `monthsBilled`; the others follow `pay` itself.
  */
 export function premiumsOf(side, job, standing, { pay, monthsBilled }, rates) {
-	const { date, monthlyPay, exempt } = standing;
-	return mapValues(insurancePremiums({ monthlyPay, date }, rates)[side], (monthly, item) => {
+	const { date, monthlyPremiums, exempt } = standing;
+	return mapValues(monthlyPremiums[side], (monthly, item) => {
 		if (exempt[item]) return 0;
 		if (BILLED_MONTHLY.includes(item)) return Math.round(monthly * monthsBilled);
 		return levy(pay, rateOn(percentNameOf(item, side, job), date, rates).value);

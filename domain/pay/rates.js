@@ -12,6 +12,13 @@ export function rateOn(name, date, rates = RATES) {
 	return entries[index];
 }
 
+/** The dates on which any rate changes. */
+export const changeDatesOf = (rates = RATES) => {
+	const dates = new Set();
+	for (const name in rates) for (const { from } of rates[name]) dates.add(from);
+	return dates;
+};
+
 /** The least that a post may pay: the minimum wage at the later of today and its start. */
 export const wageFloor = ({ startDate }, today, rates = RATES) =>
 	rateOn("minimumHourlyWage", startDate > today ? startDate : today, rates).value;
