@@ -1,11 +1,14 @@
 // What the searches must answer, worked out the slow way from the domain's rules alone.
 import {
-	dayPartOf,
+	DAY_PARTS,
 	distanceBetween,
 	LOWEST_SHOWN_SCORE,
 	RECOMMENDATION_COUNT,
 	scoreMatch,
 } from "@local-part-time-job/domain";
+
+const dayPartOf = (startTime) =>
+	Object.keys(DAY_PARTS).findLast((part) => DAY_PARTS[part] <= startTime) ?? "night";
 
 const among = (chosen, value) => !chosen?.length || chosen.includes(value);
 

@@ -6,9 +6,6 @@ import { PERIODS } from "./schedule.js";
 /** A shift belongs to the part of the day in which it starts: from each time up to the next. */
 export const DAY_PARTS = { morning: "05:00", midday: "11:00", evening: "17:00", night: "22:00" };
 
-export const dayPartOf = (startTime) =>
-	Object.keys(DAY_PARTS).findLast((part) => DAY_PARTS[part] <= startTime) ?? "night";
-
 /** Home's filters. An empty list filters nothing. */
 export const jobFilters = z.object({
 	category: setOf(z.enum(CATEGORIES)).optional(),

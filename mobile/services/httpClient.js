@@ -14,7 +14,7 @@ export class ApiError extends Error {
 	}
 }
 
-export const unreachable = () =>
+const unreachable = () =>
 	new ApiError(0, { code: "unreachable", message: i18n.t("common.unreachable") });
 
 /** Empty values are left out, and lists are joined with commas. */

@@ -88,7 +88,14 @@ test("a backup that cannot be written says so, and leaves no file", async (t) =>
 });
 
 test("a backup from release 0.1 restores over other data", async () => {
-	await restoreBackup(target.ctx.db, FIRST_RELEASE, { overwrite: true });
-	const shops = await (await signInAs(target, "sample-owner")).getAll("/shops");
+	const counts = await restoreBackup(target.ctx.db, FIRST_RELEASE, { overwrite: true });
+	const restored = await contentsOf(target);
+	for (const [table, count] of Object.entries(counts))
+		assert.equal(restored[table].length, count, table);
+
+	const owner = await signInAs(target, "sample-owner");
+	const shops = await owner.getAll("/shops");
 	assert.deepEqual(shops.map(({ name }) => name).sort(), ["샘플 모퉁이 커피", "샘플 한그릇 밥상"]);
+	const photo = await owner.get(shops[0].photoUrls[0].replace("/api", ""));
+	assert.equal(photo.toString("hex", 0, 3), "ffd8ff");
 });

@@ -8,6 +8,7 @@ import {
 import { createPost } from "../../features/posts/savePost.js";
 import { createShop } from "../../features/shops/shop.js";
 import { addBystander } from "./accounts.js";
+import { addPictures } from "./pictures.js";
 import { placeOnSpiral } from "./places.js";
 
 /** Name, venue type, cuisine, the trade that it hires, and what it says of itself if promoted. */
@@ -28,6 +29,7 @@ const SHOPS = [
 	["나눔 공유주방", "other", "other", "other"],
 ];
 const OWN_SHOPS = 2;
+const AWNINGS = ["#B4532A", "#2F6B5A", "#34558B", "#8C3B5B", "#A8741A"];
 
 /** A template as an open post that pays `extraWage` above the minimum. */
 export function openPostFrom(ctx, { shopId, category, template, extraWage }) {
@@ -42,6 +44,7 @@ export async function addShopsNear(ctx, ownerId, near) {
 	const posts = [];
 	for (const [index, [name, venue, cuisine, category, intro]] of SHOPS.entries()) {
 		const holder = index < OWN_SHOPS ? ownerId : await addBystander(ctx, "owner", `${name} 사장`);
+		const look = { ownerId: holder, purpose: "shop", colour: AWNINGS[index % AWNINGS.length] };
 		const fields = check(shopRecord.create, {
 			...placeOnSpiral(near, index, 130),
 			name: `샘플 ${name}`,
@@ -50,6 +53,7 @@ export async function addShopsNear(ctx, ownerId, near) {
 			intro,
 			hours: "매일 06:00–23:00",
 			promoted: Boolean(intro),
+			photoUrls: intro ? await addPictures(ctx, look) : [],
 			fiveOrMoreStaff: index % 2 === 1,
 		});
 		const { id: shopId } = await createShop(ctx, holder, fields);
