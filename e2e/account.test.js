@@ -113,7 +113,7 @@ test("an account can be deleted from a browser, leaving nothing on the device", 
 	const as = await run.server.signUp("seeker", { displayName: "떠나는사람" });
 	const page = await run.open({ as, path: "delete-account" });
 	await tap(page, ko("settings.deletion.submit"));
-	await tap(page, ko("common.delete"));
+	await tap(page, ko("settings.deletion.confirm"));
 	await control(page, ko("account.signIn")).waitFor();
 	assert.equal((await as.send("GET", "/me")).status, 401);
 	const stored = await page.evaluate(() => JSON.stringify(localStorage));

@@ -81,9 +81,7 @@ async function faultsOf(page) {
 			.filter(({ impact }) => impact === "serious" || impact === "critical")
 			.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
 		...(await page.evaluate(clippedTexts)).map((text) => `clipped: ${text}`),
-		...(process.env.SHOTS ? await page.evaluate(brokenWords) : []).map(
-			(word) => `broken across lines: ${word}`,
-		),
+		...(await page.evaluate(brokenWords)).map((word) => `broken across lines: ${word}`),
 	];
 }
 

@@ -65,7 +65,7 @@ export function useDeleteAccount() {
 		ask: {
 			title: t("settings.deletion.ask"),
 			message: t("settings.deletion.final"),
-			confirmLabel: t("common.delete"),
+			confirmLabel: t("settings.deletion.confirm"),
 			destructive: true,
 		},
 		success: t("settings.deletion.done"),

@@ -131,6 +131,7 @@ test("signed out, a link has a way back, and one that needs an account opens aft
 	await openApp({ path: "privacy" });
 	await tap("Back");
 	await see("nearest first");
+	expect(screen.queryByRole("button", { name: "Back" })).toBeNull();
 
 	await openApp({ path: "delete-account" });
 	await tap("Sign in");

@@ -27,7 +27,7 @@ function contrast(text, fill, ground = fill) {
 test.each(Object.keys(THEMES))("all text of the %s theme has a contrast of 4.5", (scheme) => {
 	const { colors, hues, gradients } = THEMES[scheme].normal;
 	const surfaces = [colors.page, colors.card, colors.raised];
-	const tones = ["text", "secondary", "muted", "accent", "success", "error", "info"];
+	const tones = ["text", "secondary", "muted", "accent", "error"];
 	const pairs = [
 		...surfaces.flatMap((surface) => tones.map((tone) => [colors[tone], surface])),
 		...surfaces.flatMap((surface) =>

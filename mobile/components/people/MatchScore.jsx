@@ -15,8 +15,8 @@ export default function MatchScore({ score, parts }) {
 	const slices = PARTS.map((part) => ({ share: parts[part] / 100, hue: PART_HUES[part] }));
 
 	return (
-		<Stack row gap="lg">
-			<Ring slices={slices} size={size.emblem}>
+		<Stack row>
+			<Ring slices={slices} size={size.scoreRing}>
 				<Text aria-hidden variant="title">
 					{score}
 				</Text>
@@ -25,7 +25,7 @@ export default function MatchScore({ score, parts }) {
 				row
 				wrap
 				grow
-				gap="md"
+				gap="sm"
 				align="flex-end"
 				accessible
 				role="group"

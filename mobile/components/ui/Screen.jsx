@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { use, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -34,7 +34,9 @@ export default function Screen({
 	const navigation = useNavigation();
 	const insets = useSafeAreaInsets();
 	const isTab = use(BottomTabBarHeightContext) !== undefined;
-	const hasBack = !isTab && navigation.canGoBack();
+	const { name } = useRoute();
+	// Not canGoBack(), which is also true for a first screen that mounts beneath a deep link.
+	const hasBack = !isTab && navigation.getState().routes[0].name !== name;
 	const bottom = isTab ? 0 : insets.bottom;
 	// A tap that turns the page is answered before the new page is drawn.
 	const isTurning = useDeferredValue(scrollKey) !== scrollKey;
