@@ -27,6 +27,11 @@ function usePresence(threadId, unreadSeq) {
 	}, [chat, threadId, unreadSeq, isInSight, isConnected]);
 }
 
+export function useSendMessage(threadId) {
+	const chat = useLiveStore((live) => live.chat);
+	return (body) => chat.send({ threadId, body, clientId: randomUUID() });
+}
+
 /** A thread's lines, newest first, and what can be done with them. */
 export function useRoom({ id: threadId, peerReadSeq, lastSeq }) {
 	const userId = useUser()?.id;
@@ -56,7 +61,6 @@ export function useRoom({ id: threadId, peerReadSeq, lastSeq }) {
 
 	const actions = useMemo(
 		() => ({
-			send: (body) => chat.send({ threadId, body, clientId: randomUUID() }),
 			retry: () => chat.retry(threadId),
 			discard: (clientId) => chat.discard(clientId),
 		}),

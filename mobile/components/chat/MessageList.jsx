@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, FlatList, View } from "react-native";
 import { useHasLasted } from "../../hooks/useHasLasted";
+import { useRoom } from "../../hooks/useRoom";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { Banner, Button, Text } from "../ui";
 import MessageLine from "./MessageLine";
@@ -25,7 +26,8 @@ function AboveOldest({ room }) {
 	);
 }
 
-export default function MessageList({ room }) {
+export default function MessageList({ thread }) {
+	const room = useRoom(thread);
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const list = useRef();

@@ -1,4 +1,4 @@
-import { lazy, memo, Suspense } from "react";
+import { lazy, Suspense } from "react";
 import { useOffer } from "../../hooks/useOffers";
 import { StatusBadge } from "../people/StatusBadges";
 import { Stack, useKeyboardState } from "../ui";
@@ -13,7 +13,7 @@ function OfferedJob({ thread }) {
 }
 
 /** What the chat is about. It gives its room to the messages while the keyboard is up. */
-function SubjectCard({ thread }) {
+export default function SubjectCard({ thread }) {
 	const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
 	const { contextType, contextId } = thread;
 	if (isTyping) return null;
@@ -31,5 +31,3 @@ function SubjectCard({ thread }) {
 		</Stack>
 	);
 }
-
-export default memo(SubjectCard);

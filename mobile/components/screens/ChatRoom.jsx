@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useRoom } from "../../hooks/useRoom";
+import { useSendMessage } from "../../hooks/useRoom";
 import { useEndThread, useThread } from "../../hooks/useThreads";
 import { peerName } from "../../utils/chat";
 import Composer from "../chat/Composer";
@@ -40,13 +40,13 @@ function RoomHeading({ thread }) {
 
 function Room({ thread }) {
 	const { t } = useTranslation();
-	const room = useRoom(thread);
+	const send = useSendMessage(thread.id);
 	const footer = thread.readOnlyReason ? (
 		<Text variant="caption" tone="secondary" center grow>
 			{t(`chat.readOnly.${thread.readOnlyReason}`)}
 		</Text>
 	) : (
-		<Composer threadId={thread.id} onSend={room.send} />
+		<Composer threadId={thread.id} onSend={send} />
 	);
 	return (
 		<Screen
@@ -55,7 +55,7 @@ function Room({ thread }) {
 			top={<SubjectCard thread={thread} />}
 			footer={footer}
 		>
-			<MessageList room={room} />
+			<MessageList thread={thread} />
 		</Screen>
 	);
 }

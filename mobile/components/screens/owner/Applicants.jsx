@@ -8,7 +8,7 @@ import ApplicantCard from "../../people/ApplicantCard";
 import ApplicantChoices from "../../people/ApplicantChoices";
 import SentOfferCard from "../../people/SentOfferCard";
 import { QueryList } from "../../shared";
-import { Badge, Button, EmptyState, Pills, Screen, Stack, Text } from "../../ui";
+import { Badge, Button, Deferred, EmptyState, Pills, Screen, Stack, Text } from "../../ui";
 
 function Progress({ postId }) {
 	const { t } = useTranslation();
@@ -111,7 +111,9 @@ export default function Applicants({ route }) {
 	);
 	return (
 		<Screen title={t("people.applicants.title")} top={lists}>
-			<List postId={route.params.id} />
+			<Deferred>
+				<List postId={route.params.id} />
+			</Deferred>
 		</Screen>
 	);
 }
