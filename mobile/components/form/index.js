@@ -10,6 +10,5 @@ export { default as ShiftFields } from "./ShiftFields";
 export { default as SwitchField } from "./SwitchField";
 export { default as TextField } from "./TextField";
 export { default as TilesField } from "./TilesField";
-export { useField } from "./useField";
 export { default as WeekdayChips } from "./WeekdayChips";
 export { default as WeekdaysField } from "./WeekdaysField";
