@@ -1,7 +1,8 @@
+import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { pointFrom, postFromTemplate, TEMPLATES } from "@local-part-time-job/domain";
 import { GANGNAM, makePost, makeProfile, makeShop } from "../testing/fixtures.js";
-import { see, startBrowserRun, tap, type } from "./support/browser.js";
+import { control, see, startBrowserRun, tap, type } from "./support/browser.js";
 import { survey } from "./support/survey.js";
 
 const run = await startBrowserRun();
@@ -29,7 +30,11 @@ for (const [name, category, template, metres] of [
 const rider = posts.at(-1);
 
 test("Home and its filters", async () => {
-	await survey(run, "home", { as: seeker }, (page) => see(page, "500 m"));
+	await survey(run, "home", { as: seeker }, async (page, t) => {
+		await see(page, "500 m");
+		const last = await control(page, t("trade.period.same_day"), "radio").boundingBox();
+		assert.ok(last.x + last.width < page.viewportSize().width, "every period shows unscrolled");
+	});
 	await survey(run, "home-filters", { as: seeker }, async (page, t) => {
 		await tap(page, t("jobs.filter.title"));
 		await see(page, t("jobs.filter.show", { count: 3, number: 3 }));

@@ -222,6 +222,18 @@ test("filters are set in the sheet, outlast a restart, and come off one by one",
 	await seeJobs(8);
 });
 
+test("an owner who would apply elsewhere is offered the seeker's role first", async () => {
+	const { owner, shop } = await ownerWithShop();
+	const post = await makePost(owner, shop);
+	await openApp({ as: await signUp("owner"), path: `apply/${post.id}` });
+	await tap("Switch to job seeker");
+	await tap("Create a resume");
+	await type("Resume title", "Evenings");
+	await tap("Save");
+	await tap("Send application");
+	await see("Application sent.");
+});
+
 test("reaching the end of Home loads the next page", async () => {
 	const { place, owner, shop } = await ownerWithShop();
 	for (let count = 0; count < 21; count++) await makePost(owner, shop);

@@ -15,7 +15,7 @@ export default function PinnedRow({ icon, title, detail, badge, label, onPress }
 					{badge}
 				</Stack>
 				{detail && (
-					<Text variant="caption" tone="secondary" numberOfLines={1}>
+					<Text variant="caption" tone="secondary" numberOfLines={2}>
 						{detail}
 					</Text>
 				)}

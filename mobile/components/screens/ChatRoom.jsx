@@ -30,7 +30,7 @@ function RoomHeading({ thread }) {
 				{peerName(thread.peer)}
 			</Text>
 			{thread.shopName && (
-				<Text variant="caption" tone="secondary" numberOfLines={1}>
+				<Text variant="tiny" tone="secondary" numberOfLines={1}>
 					{thread.shopName}
 				</Text>
 			)}

@@ -49,9 +49,9 @@ export default function JobDetail({ route }) {
 					footer={isMine ? <PostFooter post={post} /> : <SeekerActions post={post} />}
 				>
 					<LastUpdated query={query} />
-					{post.shop.photoUrls.length > 0 && <Gallery urls={post.shop.photoUrls} />}
 					<JobHeading post={post} isMine={isMine} />
 					{!isMine && <MyStanding post={post} />}
+					{post.shop.photoUrls.length > 0 && <Gallery urls={post.shop.photoUrls} />}
 					<JobTerms post={post} />
 					<BelowFold>
 						{!isMine && <MyFit post={post} />}

@@ -6,6 +6,7 @@ import { usePost } from "../../../hooks/usePosts";
 import { useResumes } from "../../../hooks/useResumes";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { applyToPost } from "../../../services/applicationService";
+import SeekersOnly from "../../applications/SeekersOnly";
 import { FormScreen, SwitchField, TextField } from "../../form";
 import PostTerms from "../../applications/PostTerms";
 import ResumeChoices from "../../resumes/ResumeChoices";
@@ -84,18 +85,20 @@ export default function Apply({ navigation, route }) {
 		</Screen>
 	);
 	return (
-		<QueryScreen query={postQuery} title={title}>
-			{(post) => (
-				<QueryScreen query={resumesQuery} title={title}>
-					{(resumes) =>
-						resumes.length > 0 ? (
-							<ApplyForm post={post} resumes={resumes} onCreateResume={createResume} />
-						) : (
-							noResume
-						)
-					}
-				</QueryScreen>
-			)}
-		</QueryScreen>
+		<SeekersOnly title={title}>
+			<QueryScreen query={postQuery} title={title}>
+				{(post) => (
+					<QueryScreen query={resumesQuery} title={title}>
+						{(resumes) =>
+							resumes.length > 0 ? (
+								<ApplyForm post={post} resumes={resumes} onCreateResume={createResume} />
+							) : (
+								noResume
+							)
+						}
+					</QueryScreen>
+				)}
+			</QueryScreen>
+		</SeekersOnly>
 	);
 }

@@ -7,6 +7,7 @@ import { useSteps } from "../../../hooks/useSteps";
 import { useTalentProfile } from "../../../hooks/useTalent";
 import { saveTalentProfile } from "../../../services/talentService";
 import { showToast } from "../../../src/stores/useToastStore";
+import SeekersOnly from "../../applications/SeekersOnly";
 import { FormScreen } from "../../form";
 import { PROFILE_STEPS } from "../../resumes/ProfileSteps";
 import { QueryScreen } from "../../shared";
@@ -96,8 +97,10 @@ function ProfileForm({ profile }) {
 export default function TalentProfile() {
 	const { t } = useTranslation();
 	return (
-		<QueryScreen query={useTalentProfile()} title={t("people.profile.title")}>
-			{(profile) => <ProfileForm profile={profile} />}
-		</QueryScreen>
+		<SeekersOnly title={t("people.profile.title")}>
+			<QueryScreen query={useTalentProfile()} title={t("people.profile.title")}>
+				{(profile) => <ProfileForm profile={profile} />}
+			</QueryScreen>
+		</SeekersOnly>
 	);
 }

@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { useAction } from "../../hooks/useAction";
+import { changeAccount } from "../../services/accountService";
+import { useUser } from "../../src/stores/useSessionStore";
+import { Button, EmptyState, Screen } from "../ui";
+
+/** Offers an owner the seeker's role before she fills in a form that would be refused without it. */
+export default function SeekersOnly({ title, children }) {
+	const { t } = useTranslation();
+	const roles = useUser()?.roles;
+	const change = useAction(() => changeAccount({ activeRole: "seeker" }));
+	if (roles?.includes("seeker")) return children;
+	return (
+		<Screen scroll title={title}>
+			<EmptyState
+				icon="swap-horizontal"
+				title={t("people.seekersOnly.title")}
+				hint={t("people.seekersOnly.hint")}
+			>
+				<Button label={t("people.seekersOnly.action")} busy={change.pending} onPress={change.run} />
+			</EmptyState>
+		</Screen>
+	);
+}
