@@ -45,7 +45,7 @@ create table notices (
 );
 create index on notices (user_id, created_at, id);
 create index on notices (user_id, kind) where read_at is null;
--- Deleting an account erases the notices that quote its posts and listings.
+-- Finds the notices that quote a post or listing.
 create index on notices (coalesce(data ->> 'postId', data ->> 'listingId'));
 
 create table device_tokens (

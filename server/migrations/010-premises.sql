@@ -49,7 +49,6 @@ create index on listings (area_m2) where status = 'open';
 create index on listings (price) where status = 'open';
 create index on listings (monthly_rent) where status = 'open';
 create index on listings (confirmed_at) where status <> 'done' and not reminded;
-create index on notices ((data ->> 'listingId')) where data ->> 'listingId' is not null;
 
 -- What one browsing user has done with one listing.
 create table listing_marks (

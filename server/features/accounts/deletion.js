@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { emitTo } from "../../platform/realtime.js";
 import { endSessions } from "../../platform/sessions.js";
+import { isAbout } from "../notices/notify.js";
 
 /**
  * The rows that go with an account: those of each table that name it in one of these columns.
@@ -44,11 +45,10 @@ async function eraseNoticesAbout(ctx, userId) {
 		select id from posts where owner_id = ${userId}
 		union all select id from listings where owner_id = ${userId}`.execute(ctx.db);
 	if (rows.length === 0) return;
-	await sql`
-		delete from notices
-		where coalesce(data->>'postId', data->>'listingId') = any(${rows.map((row) => row.id)})`.execute(
-		ctx.db,
-	);
+	await ctx.db
+		.deleteFrom("notices")
+		.where(isAbout(rows.map((row) => row.id)))
+		.execute();
 }
 
 /** Threads stay for the other side, without the account's titles or the cards that are going. */

@@ -28,3 +28,7 @@ export async function notify(ctx, userIds, kind, details) {
 		{},
 	);
 }
+
+/** An SQL condition on `notices`: it quotes one of these posts or listings. */
+export const isAbout = (ids) =>
+	sql`coalesce(data ->> 'postId', data ->> 'listingId') = any(${ids})`;

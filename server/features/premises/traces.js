@@ -2,6 +2,7 @@
 // or it would go on telling what the seller has since chosen to hide.
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
+import { isAbout } from "../notices/notify.js";
 import { PHOTO_PATH } from "../photos/photos.js";
 
 const photoIds = (urls) => urls.map((url) => url.slice(PHOTO_PATH.length));
@@ -12,7 +13,7 @@ async function retitle(ctx, listing) {
 	await threadsAbout(ctx, listing).set({ title: listing.title }).execute();
 	await sql`
 		update notices set data = jsonb_set(data, '{listingTitle}', to_jsonb(${listing.title}::text))
-		where data ->> 'listingId' = ${listing.id}`.execute(ctx.db);
+		where ${isAbout([listing.id])}`.execute(ctx.db);
 }
 
 const revealToAll = (ctx, listing) =>
