@@ -153,16 +153,23 @@ export async function findNearby(ctx, query, { rows, present = (row) => row, ...
 
 // JSON holds no bare line break, so this marks where each item ends.
 const BETWEEN_ITEMS = ",\n";
+const PAGE_START = Buffer.from('{"items":[');
 
-/** The select whose one row `toJsonPage` takes. `item` is the JSON text of the row at `near`. */
+/**
+ * The select whose one row `toJsonPage` takes. `item` is the JSON text of the row at `near`. It
+ * comes as bytes, since decoding Hangul only to encode it again would be a sixth of Node's work.
+ */
 export const jsonItemsOf = (values, source, item) => sql`
-	select count(*), coalesce(string_agg(${item}, ${sql.lit(BETWEEN_ITEMS)}), '') as items
+	select count(*), convert_to(coalesce(string_agg(${item}, ${sql.lit(BETWEEN_ITEMS)}), ''), 'UTF8') as items
 	from ${nearest(values, source)} near`;
 
-/** A page as JSON text. Its items need `distanceM`, `createdAt` and `id` for the cursor. */
+const pageOf = (items, nextCursor) =>
+	Buffer.concat([PAGE_START, items, Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`)]);
+
+/** A page as JSON bytes. Its items need `distanceM`, `createdAt` and `id` for the cursor. */
 export function toJsonPage([{ count, items }], limit) {
-	if (count <= limit) return `{"items":[${items}],"nextCursor":null}`;
-	const shown = items.slice(0, items.lastIndexOf(BETWEEN_ITEMS));
-	const { distanceM, createdAt, id } = JSON.parse(shown.slice(shown.lastIndexOf("\n") + 1));
-	return `{"items":[${shown}],"nextCursor":"${writeCursor([distanceM, Date.parse(createdAt), id])}"}`;
+	if (count <= limit) return pageOf(items, null);
+	const shown = items.subarray(0, items.lastIndexOf(BETWEEN_ITEMS));
+	const { distanceM, createdAt, id } = JSON.parse(shown.subarray(shown.lastIndexOf("\n") + 1));
+	return pageOf(shown, writeCursor([distanceM, Date.parse(createdAt), id]));
 }

@@ -57,7 +57,7 @@ const listRows = defineSearch(PAGE_PARAMETERS, (given, source) =>
 	jsonItemsOf(given, source, rowWithDistance),
 );
 
-/** One page of open posts by distance, as JSON text. */
+/** One page of open posts by distance, as JSON bytes. */
 export async function searchPosts(ctx, viewerId, query) {
 	return toJsonPage(await listRows(ctx, viewerId, query, pageValues(query)), query.limit);
 }

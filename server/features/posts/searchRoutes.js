@@ -15,7 +15,7 @@ export default async function searchRoutes(app, { ctx }) {
 		async (request, reply) => {
 			const page = await searchPosts(ctx, request.user.id, request.query);
 			reply.type("application/json; charset=utf-8");
-			return Buffer.from(page);
+			return page;
 		},
 	);
 
