@@ -95,7 +95,7 @@ export function pageValues(query) {
 	for (let width = first; rings.at(-1) < circle.radiusM; width *= RING_GROWTH)
 		rings.push(Math.min(circle.radiusM, Math.ceil(Math.max(0, afterM) + width)));
 	return Object.assign(circle, {
-		rings: `{${rings}}`,
+		rings,
 		afterM,
 		afterTime,
 		afterKey,

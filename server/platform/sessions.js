@@ -1,8 +1,7 @@
 import { hash, randomBytes } from "node:crypto";
-import { setImmediate } from "node:timers/promises";
 import { DAY_MS, HOUR_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { defineStatement } from "./database/prepared.js";
+import { defineStatement } from "./database/statement.js";
 import { commonRefusals } from "./refusals.js";
 
 const LIFETIME_MS = 90 * DAY_MS;
@@ -23,40 +22,18 @@ export async function startSession(ctx, userId) {
 	return token;
 }
 
-const findSessions = defineStatement(
-	{ sessions: "text[]" },
-	({ sessions }) => sql`
-		select * from unnest(${sessions}) session, lateral (
-			select users.id, users.roles, sessions.used_at from sessions join users on users.id = sessions.user_id
-			where sessions.token_hash = session offset 0
-		) found`,
+const findSession = defineStatement(
+	{ session: "text" },
+	({ session }) => sql`
+		select users.id, users.roles, sessions.used_at from sessions join users on users.id = sessions.user_id
+		where sessions.token_hash = ${session}`,
 );
-
-const waiting = new WeakMap();
-
-/**
- * Requests that arrive in one turn of the event loop share one query. It starts after all of them
- * have arrived and nothing is kept, so a session that has ended is never let in.
- */
-async function findSession(ctx, session) {
-	if (!waiting.has(ctx)) {
-		const sessions = [];
-		const rows = setImmediate().then(() => {
-			waiting.delete(ctx);
-			return findSessions(ctx, { sessions });
-		});
-		waiting.set(ctx, { sessions, rows });
-	}
-	const { sessions, rows } = waiting.get(ctx);
-	sessions.push(session);
-	return (await rows).find((row) => row.session === session);
-}
 
 /** The `{ id, roles, session }` that a token signs in, or a 401. */
 export async function authenticate(ctx, token) {
 	if (typeof token !== "string") throw commonRefusals.unauthorized();
 	const session = hashOf(token);
-	const user = await findSession(ctx, session);
+	const [user] = await findSession(ctx, { session });
 	if (!user || user.usedAt <= oldestLiveUse(ctx)) throw commonRefusals.unauthorized();
 
 	const now = ctx.clock.now();

@@ -1,7 +1,7 @@
 // Home's searches. Each is compiled once for each index, since they are the server's busiest.
 import { CATEGORIES, JOB_COUNT_CAP } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { defineStatement } from "../../platform/database/prepared.js";
+import { defineStatement } from "../../platform/database/statement.js";
 import {
 	AREA_PARAMETERS,
 	circleAround,
@@ -78,8 +78,10 @@ const countRows = defineSearch(
 export async function countPosts(ctx, viewerId, query) {
 	const count = async (filters) =>
 		(await countRows(ctx, viewerId, filters, circleAround(query)))[0].count;
-	const byCategory = {};
-	for (const category of CATEGORIES)
-		byCategory[category] = await count({ ...query, category: [category], specialty: [] });
-	return { total: await count(query), byCategory };
+	const countOf = async (category) => [
+		category,
+		await count({ ...query, category: [category], specialty: [] }),
+	];
+	const [total, ...byCategory] = await Promise.all([count(query), ...CATEGORIES.map(countOf)]);
+	return { total, byCategory: Object.fromEntries(byCategory) };
 }

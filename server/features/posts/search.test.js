@@ -19,6 +19,7 @@ import { bestSeekerIds, passesFilters, rowsNear } from "../../../testing/bruteFo
 import { GANGNAM, makePost, makeShop } from "../../../testing/fixtures.js";
 import { startTestServer } from "../../../testing/testServer.js";
 import { topMatches } from "../talent/topMatches.js";
+import { searchPosts } from "./search.js";
 
 const server = await startTestServer();
 after(server.close);
@@ -73,12 +74,8 @@ await insertRows(ctx, "blocks", [
 	...blockedSeekers.map((other, index) => (index % 2 ? block(owner, other) : block(other, owner))),
 ]);
 
-const listable = posts.filter(
-	(post) =>
-		post.status === "open" &&
-		post.closesAt > now &&
-		otherOwners.some(({ id }) => id === post.ownerId),
-);
+const openPosts = posts.filter((post) => post.status === "open" && post.closesAt > now);
+const listable = openPosts.filter((post) => otherOwners.some(({ id }) => id === post.ownerId));
 const expectedPosts = (query) =>
 	rowsNear(
 		listable.filter((post) => passesFilters(post, query)),
@@ -122,6 +119,23 @@ test("every combination of filters lists what brute force lists", async () => {
 		await fc.assert(property, { seed, numRuns: 2 });
 	}
 	assert.ok(listed > 3000, `only ${listed} posts were compared`);
+});
+
+test("searches that share a round trip each get their own answer", async () => {
+	const views = [
+		[seeker, listable],
+		[owner, openPosts],
+	];
+	const searches = fc.sample(fc.tuple(anyArea, fc.constantFrom(...views)), {
+		seed: 3,
+		numRuns: 20,
+	});
+	await Promise.all(
+		searches.map(async ([area, [viewer, visible]]) => {
+			const { items } = JSON.parse(await searchPosts(ctx, viewer.id, { ...area, limit: 20 }));
+			assert.deepEqual(ids(items), ids(rowsNear(visible, area).slice(0, 20)));
+		}),
+	);
 });
 
 test("counts and pins equal brute force", () =>

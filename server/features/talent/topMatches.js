@@ -6,7 +6,7 @@ import {
 	SCORE_WEIGHTS,
 } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { defineStatement } from "../../platform/database/prepared.js";
+import { defineStatement } from "../../platform/database/statement.js";
 import { AREA_PARAMETERS, circleAround } from "../../platform/nearby.js";
 import { nearnessPoints, seekersNear, traitPoints, traitsOf } from "./nearPost.js";
 

@@ -11,31 +11,6 @@ const names = new Map();
  */
 export const prepared = (query) => sql`${sql.raw(MARK)}${query}`;
 
-/**
- * A prepared query that is also compiled only once, for the busiest paths. `types` gives each
- * parameter's SQL type by name, and `build` is handed their placeholders. Gives
- * `(ctx, values) => rows`.
- */
-export function defineStatement(types, build) {
-	// In a subquery a value is hidden from the planner, which then keeps one plan for all calls.
-	const placeholder = ([name, type]) => [name, sql.raw(`(select $:${name}::${type})::${type}`)];
-	const given = Object.fromEntries(Object.entries(types).map(placeholder));
-
-	// PostgreSQL refuses a parameter that the text never uses, so only those used are numbered.
-	function compile(db) {
-		const query = prepared(build(given)).compile(db);
-		const used = [...new Set(query.sql.match(/(?<=\$:)\w+/g))];
-		const text = query.sql.replace(/\$:(\w+)/g, (_, name) => `$${used.indexOf(name) + 1}`);
-		return (values) => ({ ...query, sql: text, parameters: used.map((name) => values[name]) });
-	}
-
-	let bind;
-	return async (ctx, values) => {
-		bind ??= compile(ctx.db);
-		return (await ctx.db.executeQuery(bind(values))).rows;
-	};
-}
-
 /** Kysely sends only unnamed statements, so this names the marked ones on their way out. */
 export class PreparingClient extends pg.Client {
 	query(text, ...rest) {
