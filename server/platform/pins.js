@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { prepared } from "./database/prepared.js";
 import { boxOf, circleAround, distanceSql, inBox } from "./nearby.js";
 
-export const PIN_CAP = 20_000;
+export const PIN_CAP = 10_000;
 /** More than √2, so that the box around one reach lies within the circle of the next. */
 const REACH_GROWTH = 1.5;
 const REACH_STEPS = 12;
@@ -16,12 +16,14 @@ export function pinsOf(circle, source) {
 	const table = sql.table(source.table);
 	const within = (metres) =>
 		sql`from ${table} where ${inBox(source, boxOf(circle, metres))} and (${source.where})`;
+	// In the order of the index by band, which spares a sort.
+	const point = source.box ? sql`lng, lat` : sql`band, lng, lat`;
 	return sql`
 		select cut.metres is not null as truncated, (
 			select coalesce(json_agg(array[lat, lng, count]), '[]') from (
 				select * from (
 					select *, ${distanceSql(source.table, circle)} as distance
-					from (select lat, lng, count(*) ${within(sql`reach.metres`)} group by lat, lng) ${table} offset 0
+					from (select lat, lng, count(*) ${within(sql`reach.metres`)} group by ${point}) ${table} offset 0
 				) point where distance <= reach.metres order by distance
 			) pin) as pins
 		from (

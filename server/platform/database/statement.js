@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { prepared } from "./prepared.js";
 
 /** A batch runs on one connection, so more calls than this are spread over several. */
-const MOST_CALLS = 8;
+const MOST_CALLS = 5;
 
 /** `build`'s query, run for each element of a JSON array. Its rows carry their element's `turn`. */
 function forEachCall(types, build) {
