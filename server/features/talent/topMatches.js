@@ -12,7 +12,7 @@ import { nearnessPoints, seekersNear, traitPoints, traitsOf } from "./nearPost.j
 
 const BEST_SCORE = Object.values(SCORE_WEIGHTS).reduce((sum, weight) => sum + weight);
 /** Each pass finds the scores from its floor up to the floor of the pass before. */
-const FLOORS = [99.3, 98.5, 97, 92, 57, LOWEST_SHOWN_SCORE];
+const FLOORS = [99, 98, 96, 58.5, 57, LOWEST_SHOWN_SCORE];
 
 const passes = sql.join(
 	FLOORS.map((floor, index) => {
