@@ -7,7 +7,7 @@ import { EARTH_RADIUS_M, id, reachInDegrees } from "@local-part-time-job/domain"
 import { sql } from "kysely";
 import { z } from "zod";
 import { prepared } from "./database/prepared.js";
-import { cursorTime, readCursor, toPage, writeCursor } from "./paging.js";
+import { cursorSql, cursorTime, readCursor, toPage } from "./paging.js";
 
 const FIRST_RING_M = 50;
 const RING_GROWTH = 2.5;
@@ -151,25 +151,16 @@ export async function findNearby(ctx, query, { rows, present = (row) => row, ...
 	);
 }
 
-// JSON holds no bare line break, so this marks where each item ends.
-const BETWEEN_ITEMS = ",\n";
-const PAGE_START = Buffer.from('{"items":[');
-
 /**
- * The select whose one row `toJsonPage` takes. `item` is the JSON text of the row at `near`. It
- * comes as bytes, since decoding Hangul only to encode it again would be a sixth of Node's work.
+ * A select of one whole `page` as JSON, where `item` is the JSON text of the row at `near`. It comes
+ * as bytes, since decoding Hangul only to encode it again would be a sixth of Node's work.
  */
-export const jsonItemsOf = (values, source, item) => sql`
-	select count(*), convert_to(coalesce(string_agg(${item}, ${sql.lit(BETWEEN_ITEMS)}), ''), 'UTF8') as items
-	from ${nearest(values, source)} near`;
-
-const pageOf = (items, nextCursor) =>
-	Buffer.concat([PAGE_START, items, Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`)]);
-
-/** A page as JSON bytes. Its items need `distanceM`, `createdAt` and `id` for the cursor. */
-export function toJsonPage([{ count, items }], limit) {
-	if (count <= limit) return pageOf(items, null);
-	const shown = items.subarray(0, items.lastIndexOf(BETWEEN_ITEMS));
-	const { distanceM, createdAt, id } = JSON.parse(shown.subarray(shown.lastIndexOf("\n") + 1));
-	return pageOf(shown, writeCursor([distanceM, Date.parse(createdAt), id]));
+export function jsonPageOf(values, source, item) {
+	const position = sql`json_build_array(distance, (extract(epoch from time) * 1000)::bigint, key)`;
+	return sql`
+		select convert_to('{"items":[' || coalesce(string_agg(${item}, ',') filter (where place < ${values.count}), '')
+			|| '],"nextCursor":' || case when count(*) < ${values.count} then 'null'
+				else '"' || min(${cursorSql(position)}) filter (where place = ${values.count} - 1) || '"' end
+			|| '}', 'UTF8') as page
+		from (select *, row_number() over () as place from ${nearest(values, source)} hit) near`;
 }

@@ -11,8 +11,11 @@ export const cursorTime = z
 	.max(1e14)
 	.transform((ms) => new Date(ms));
 
-export const writeCursor = (position) =>
-	Buffer.from(JSON.stringify(position)).toString("base64url");
+const writeCursor = (position) => Buffer.from(JSON.stringify(position)).toString("base64url");
+
+/** The same in SQL, from a `json` value. */
+export const cursorSql = (position) =>
+	sql`translate(encode(convert_to(${position}::text, 'UTF8'), 'base64'), E'+/=\\n', '-_')`;
 
 /** The position that a cursor holds, checked against a zod schema. */
 export function readCursor(cursor, schema) {

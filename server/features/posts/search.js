@@ -6,10 +6,9 @@ import {
 	AREA_PARAMETERS,
 	circleAround,
 	inCircle,
-	jsonItemsOf,
+	jsonPageOf,
 	PAGE_PARAMETERS,
 	pageValues,
-	toJsonPage,
 } from "../../platform/nearby.js";
 import { pinsOf } from "../../platform/pins.js";
 import { notBlocked } from "../moderation/blocks.js";
@@ -54,12 +53,13 @@ function defineSearch(parameters, build) {
 const rowWithDistance = sql`(select '{"distanceM":' || near.distance || ',' || list_row from posts where id = near.key)`;
 
 const listRows = defineSearch(PAGE_PARAMETERS, (given, source) =>
-	jsonItemsOf(given, source, rowWithDistance),
+	jsonPageOf(given, source, rowWithDistance),
 );
 
 /** One page of open posts by distance, as JSON bytes. */
 export async function searchPosts(ctx, viewerId, query) {
-	return toJsonPage(await listRows(ctx, viewerId, query, pageValues(query)), query.limit);
+	const [{ page }] = await listRows(ctx, viewerId, query, pageValues(query));
+	return page;
 }
 
 const pinRows = defineSearch(AREA_PARAMETERS, pinsOf);
