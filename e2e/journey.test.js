@@ -8,6 +8,15 @@ import { survey } from "./support/survey.js";
 const run = await startBrowserRun();
 after(run.close);
 
+/** Runs in the page: once a toast shows, where it starts and what a tap on it would reach. */
+function toastStanding() {
+	const toast = document.querySelector("[data-testid=toast]");
+	if (!toast) return null;
+	const { x, y, width, height } = toast.getBoundingClientRect();
+	const reached = document.elementFromPoint(x + width / 2, y + height / 2);
+	return { top: y, takesTaps: toast.contains(reached) || reached.contains(toast) };
+}
+
 test("an owner posts, a seeker applies and accepts an offer, and the two chat", async () => {
 	const owner = await run.server.signUp("owner");
 	const seeker = await run.server.signUp("seeker", { displayName: "Mina" });
@@ -30,6 +39,12 @@ test("an owner posts, a seeker applies and accepts an offer, and the two chat", 
 	await tap(mina, "Apply");
 	await tap(mina, "Send application");
 	await control(mina, "Applied").waitFor();
+
+	const back = await control(mina, "Back").boundingBox();
+	const [toast] = await Promise.all([mina.waitForFunction(toastStanding), tap(mina, "Applied")]);
+	const { top, takesTaps } = await toast.jsonValue();
+	assert.ok(top >= back.y + back.height, "the toast covers Back");
+	assert.equal(takesTaps, false);
 
 	await boss.goto(`/applicants/${post.id}`);
 	await see(boss, "카페 경력 이력서");

@@ -10,6 +10,7 @@ import { Photo } from "../components/photos";
 import i18n from "../src/locales/i18n";
 import { useDeviceTokenStore } from "../src/stores/useDeviceTokenStore";
 import { useLiveStore } from "../src/stores/useLiveStore";
+import { useToastStore } from "../src/stores/useToastStore";
 import { describeNotice } from "../utils/notices";
 import {
 	agree,
@@ -285,6 +286,8 @@ test("a message outside its room raises an alert that opens it, unless chat is m
 	});
 	await ownerSays("알림 권한이 없어도");
 	await see("알림 권한이 없어도");
+	await tap("Dismiss");
+	expect(useToastStore.getState().toast).toBeNull();
 
 	const user = await seeker.put("/me", { mutedTopics: ["chat"] });
 	await openApp({ as: { ...seeker, user }, path: "chats" });

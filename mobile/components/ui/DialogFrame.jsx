@@ -58,7 +58,7 @@ export default function DialogFrame({ title, onClose, footer, sheet, overlay, ch
 					{footer ? <View style={styles.footer}>{footer}</View> : null}
 				</View>
 			</KeyboardAvoidingView>
-			<ToastHost />
+			<ToastHost inset={space.xxl} />
 			{overlay}
 		</Modal>
 	);

@@ -1,11 +1,13 @@
 import { BlurView } from "expo-blur";
 import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { hideToast } from "../../src/stores/useToastStore";
 import { fade } from "../../src/styles/themes";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { buzz } from "../../utils/haptics";
 import Icon from "./Icon";
+import IconButton from "./IconButton";
 import Stack from "./Stack";
 import Tappable from "./Tappable";
 import Text from "./Text";
@@ -16,8 +18,9 @@ const TONES = {
 	info: { hue: "amber", icon: "notifications", stayMs: 5000 },
 };
 
-/** A toast with nothing to open lets taps through, so it never blocks the header beneath it. */
+/** Taps pass through a toast with nothing to open, and one that takes them can be closed. */
 export default function Toast({ toast }) {
+	const { t } = useTranslation();
 	const { dark, hues, size, space } = useTheme();
 	const styles = useStyles();
 	const width = Math.min(useWindowDimensions().width - 2 * space.lg, size.dialog);
@@ -38,12 +41,11 @@ export default function Toast({ toast }) {
 	return (
 		<View
 			role="alert"
-			style={[
-				styles.toast,
-				{ width, borderColor: hues[hue].solid, pointerEvents: toast.onPress ? "auto" : "none" },
-			]}
+			testID="toast"
+			style={[styles.toast, { width, borderColor: hues[hue].solid }]}
 		>
 			<BlurView tint={dark ? "dark" : "light"} style={StyleSheet.absoluteFill} />
+			<View style={[StyleSheet.absoluteFill, styles.wash]} />
 			<Body onPress={toast.onPress && open} style={styles.body}>
 				<Icon name={icon} size="lg" hue={hue} />
 				<Stack grow gap="xxs">
@@ -57,23 +59,34 @@ export default function Toast({ toast }) {
 					</Text>
 				</Stack>
 			</Body>
+			{toast.onPress && (
+				<IconButton
+					icon="close"
+					tone="secondary"
+					label={t("common.dismiss")}
+					onPress={() => hideToast(toast)}
+				/>
+			)}
 		</View>
 	);
 }
 
 const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
 	toast: {
-		marginTop: space.sm,
+		flexDirection: "row",
+		alignItems: "center",
+		marginTop: space.xs,
 		overflow: "hidden",
 		borderRadius: radius.lg,
 		borderWidth: size.hairline,
 		boxShadow: shadows.card,
 	},
+	wash: { backgroundColor: fade(colors.raised, 0.94) },
 	body: {
+		flex: 1,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: space.md,
 		padding: space.md,
-		backgroundColor: fade(colors.raised, 0.94),
 	},
 }));

@@ -4,24 +4,29 @@ import { useEffect } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useToastStore } from "../../src/stores/useToastStore";
+import { useTheme } from "../../src/styles/theming";
 import Toast from "./Toast";
 import { useIsFrontHost } from "./useIsFrontHost";
 
 const Passthrough = ({ children }) => children;
 
-/** gluestack keeps clear of the status bar on iOS only. */
-function BelowStatusBar({ children }) {
+/**
+ * Holds a toast beneath the header. gluestack keeps clear of the status bar except on Android, and
+ * in a browser its own frame catches taps, so there the frame is given no height.
+ */
+function BelowHeader({ headerHeight, takesTaps, children }) {
 	const { top } = useSafeAreaInsets();
-	return (
-		<View style={[styles.through, { paddingTop: Platform.OS === "ios" ? 0 : top }]}>
-			{children}
-		</View>
-	);
+	const place = Platform.select({
+		web: { height: 0, top: headerHeight },
+		ios: { paddingTop: headerHeight },
+		android: { paddingTop: top + headerHeight },
+	});
+	return <View style={[place, takesTaps ? styles.around : styles.through]}>{children}</View>;
 }
 
-const useToast = createToastHook(BelowStatusBar, Passthrough);
+const useToast = createToastHook(BelowHeader, Passthrough);
 
-function Presenter() {
+function Presenter({ headerHeight }) {
 	const { show, close } = useToast();
 	const isFront = useIsFrontHost(useToastStore);
 	const toast = useToastStore((state) => isFront && state.toast);
@@ -29,21 +34,30 @@ function Presenter() {
 	useEffect(() => {
 		if (!toast) return;
 		// Each gets an id of its own: gluestack removes a closed id late, even if it is in use again.
-		const id = show({ placement: "top", duration: null, render: () => <Toast toast={toast} /> });
+		const id = show({
+			placement: "top",
+			duration: null,
+			containerStyle: { headerHeight, takesTaps: Boolean(toast.onPress) },
+			render: () => <Toast toast={toast} />,
+		});
 		return () => close(id);
-	}, [toast, show, close]);
+	}, [toast, headerHeight, show, close]);
 	return null;
 }
 
-/** Shows the present toast. */
-export default function ToastHost() {
+/** Shows the present toast, clear of a header that starts `inset` beneath the status bar. */
+export default function ToastHost({ inset = 0 }) {
+	const { size } = useTheme();
 	return (
 		<OverlayProvider>
 			<ToastProvider>
-				<Presenter />
+				<Presenter headerHeight={inset + size.fab} />
 			</ToastProvider>
 		</OverlayProvider>
 	);
 }
 
-const styles = StyleSheet.create({ through: { pointerEvents: "box-none" } });
+const styles = StyleSheet.create({
+	around: { pointerEvents: "box-none" },
+	through: { pointerEvents: "none" },
+});
