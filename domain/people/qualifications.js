@@ -6,7 +6,9 @@ export const HEALTH_REMINDER_DAYS = 30;
 export const MAX_EXPERIENCE_MONTHS = 720;
 
 /** Catalogue ids, or the seeker's own words. */
-export const certificateEntry = requiredText(50);
+const certificateEntry = requiredText(50);
+
+export const typedCertificate = z.object({ name: certificateEntry });
 
 export const certificateList = setOf(certificateEntry, { max: 20 }).default([]);
 

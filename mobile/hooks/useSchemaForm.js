@@ -19,6 +19,7 @@ const resolverFor = (schema) => (values) => {
  * by either appear beside their fields, and the form keeps its contents.
  *
  * `save(values, extra)` gets the clean values and whatever was passed to `form.submit(extra)`.
+ * A form with no `save` writes nothing, so it works offline, and `onDone` gets the clean values.
  * `onInvalid(fields)` hears which fields are at fault. The other options are `useAction`'s.
  */
 export function useSchemaForm({
@@ -68,7 +69,8 @@ export function useSchemaForm({
 			await unfinished.current;
 			setWaiting(false);
 		}
-		return form.handleSubmit((values) => action.run({ values, extra }), pointOut)();
+		const finish = (values) => (save ? action.run({ values, extra }) : onDone(values));
+		return form.handleSubmit(finish, pointOut)();
 	}
 
 	return {

@@ -76,6 +76,8 @@ test("a buyer filters, saves, ticks her checklist and compares", async () => {
 	await type("Area from", "10");
 	await type("Price from", "2억");
 	await type("Price up to", "1억");
+	await tap("Close");
+	await tap("Keep editing");
 	await tap("Show listings");
 	await see("The maximum is below the minimum.");
 	await type("Price from", "");

@@ -3,21 +3,36 @@ import { useTranslation } from "react-i18next";
 import { confirmDiscard } from "../../hooks/useLeaveGuard";
 import { Button, Dialog } from "../ui";
 
-/** A sheet that is one form. It asks before losing changes, or only those to the `precious` field. */
-export default function FormDialog({ form, submitLabel, precious, onClose, ...dialog }) {
+/**
+ * A sheet that is one form. It asks before losing changes, or only those to the `precious` field.
+ * `secondary` is a quiet button beside the one that submits.
+ */
+export default function FormDialog({
+	form,
+	submitLabel,
+	precious,
+	secondary,
+	disabled,
+	onClose,
+	...dialog
+}) {
 	const { t } = useTranslation();
 	const { isDirty, dirtyFields } = useFormState({ control: form.control });
 	async function close() {
 		const hasWork = precious ? dirtyFields[precious] : isDirty;
 		if (!hasWork || (await confirmDiscard())) onClose();
 	}
-	const submit = (
-		<Button
-			grow
-			label={submitLabel ?? t("common.save")}
-			busy={form.pending}
-			onPress={form.submit}
-		/>
+	const footer = (
+		<>
+			{secondary}
+			<Button
+				grow
+				label={submitLabel ?? t("common.save")}
+				busy={form.pending}
+				disabled={disabled}
+				onPress={form.submit}
+			/>
+		</>
 	);
-	return <Dialog sheet onClose={close} footer={submit} {...dialog} />;
+	return <Dialog sheet onClose={close} footer={footer} {...dialog} />;
 }

@@ -6,41 +6,35 @@ import {
 } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { showToast } from "../../src/stores/useToastStore";
 import { optionsOf } from "../../utils/options";
 import { LISTING_HUES } from "../../utils/premisesFormat";
-import { ChipsField, FieldFrame, SwitchField } from "../form";
-import { Button, Dialog, Stack } from "../ui";
+import { ChipsField, FieldFrame, FormDialog, SwitchField } from "../form";
+import { Button, Stack } from "../ui";
 import AreaFields from "./AreaFields";
 import MoneyField from "./MoneyField";
 
 export default function ListingFilterSheet({ filters, onClose }) {
 	const { t } = useTranslation();
-	const form = useSchemaForm({ schema: listingFilterForm, defaultValues: filters.typed });
-	// Not `form.submit`, which is for writes and is refused offline.
-	const apply = form.handleSubmit(
-		() => {
+	const form = useSchemaForm({
+		schema: listingFilterForm,
+		defaultValues: filters.typed,
+		onDone() {
 			filters.apply(form.getValues());
 			onClose();
 		},
-		() => showToast("error", t("common.checkFields")),
-	);
+	});
 	function reset() {
 		filters.reset();
 		onClose();
 	}
 	const field = (name) => ({ form, name, label: t(`premises.filter.${name}`) });
 	return (
-		<Dialog
-			sheet
+		<FormDialog
+			form={form}
 			title={t("premises.filter.title")}
+			submitLabel={t("premises.filter.apply")}
+			secondary={<Button kind="quiet" label={t("premises.filter.reset")} onPress={reset} />}
 			onClose={onClose}
-			footer={
-				<>
-					<Button kind="quiet" label={t("premises.filter.reset")} onPress={reset} />
-					<Button grow label={t("premises.filter.apply")} onPress={apply} />
-				</>
-			}
 		>
 			<ChipsField
 				form={form}
@@ -73,6 +67,6 @@ export default function ListingFilterSheet({ filters, onClose }) {
 					hue: LISTING_HUES[option.value],
 				}))}
 			/>
-		</Dialog>
+		</FormDialog>
 	);
 }

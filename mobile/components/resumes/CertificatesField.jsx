@@ -1,42 +1,36 @@
-import { certificateEntry, CERTIFICATES, tradeItems, tryCheck } from "@local-part-time-job/domain";
+import { CERTIFICATES, tradeItems, typedCertificate } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { certificateFrom, certificateName } from "../../utils/peopleText";
-import { FieldFrame } from "../form";
-import { Button, Chips, Dialog, Input } from "../ui";
+import { FieldFrame, FormDialog, TextField } from "../form";
+import { Button, Chips } from "../ui";
 
 const optionsFor = (certificates) =>
 	certificates.map((value) => ({ value, label: certificateName(value) }));
 
 function OtherCertificate({ unlisted, onAdd, onClose }) {
-	const { t, i18n } = useTranslation();
-	const [typed, setTyped] = useState("");
-	const [message, setMessage] = useState();
-	const label = t("people.certificate.name");
-
-	function addTyped() {
-		const { value, error } = tryCheck(certificateEntry, typed);
-		if (error) setMessage(Object.values(error.fields(i18n.language))[0]);
-		else onAdd(certificateFrom(value));
-	}
+	const { t } = useTranslation();
+	const form = useSchemaForm({
+		schema: typedCertificate,
+		defaultValues: { name: "" },
+		onDone: ({ name }) => onAdd(certificateFrom(name)),
+	});
 
 	return (
-		<Dialog
-			sheet
+		<FormDialog
+			form={form}
 			title={t("people.certificate.other")}
+			submitLabel={t("people.certificate.add")}
 			onClose={onClose}
-			footer={<Button grow label={t("people.certificate.add")} onPress={addTyped} />}
 		>
-			<FieldFrame label={label} error={message ? { message } : undefined}>
-				<Input
-					label={label}
-					value={typed}
-					onChangeText={setTyped}
-					onSubmitEditing={addTyped}
-					invalid={Boolean(message)}
-				/>
-			</FieldFrame>
+			<TextField
+				form={form}
+				name="name"
+				label={t("people.certificate.name")}
+				onSubmitEditing={() => form.submit()}
+			/>
 			<FieldFrame label={t("people.certificate.official")}>
 				<Chips
 					single
@@ -45,7 +39,7 @@ function OtherCertificate({ unlisted, onAdd, onClose }) {
 					onChange={onAdd}
 				/>
 			</FieldFrame>
-		</Dialog>
+		</FormDialog>
 	);
 }
 
