@@ -239,6 +239,25 @@ test("the dashboard counts posts by status and shop, and finds those with new ap
 		toReview.map(({ id }) => id),
 		[post.id],
 	);
+
+	const waiting = async () => [
+		(await owner.get("/me/posts/summary")).newApplicantCount,
+		...(await owner.getAll("/me/posts", { toReview: true })).map((one) => one.newApplicantCount),
+	];
+	const junho = await hiring.seeker("Junho", {});
+	const offer = `/offers/${(await hiring.offer(junho)).id}`;
+	assert.deepEqual(await waiting(), [1, 1]);
+	await junho.put(offer, { status: "accepted" });
+	assert.deepEqual(await waiting(), [2, 2]);
+	await owner.put(offer, { hired: true });
+	assert.deepEqual(await waiting(), [1, 1]);
+	await owner.put(offer, { hired: false });
+	const { id } = await hiring.apply(junho);
+	assert.deepEqual(await waiting(), [2, 2], "he waits once, by offer and application");
+	await owner.put(`/applications/${id}`, { status: "rejected" });
+	assert.deepEqual(await waiting(), [1, 1]);
+	await owner.put(`/blocks/${seeker.id}`);
+	assert.deepEqual(await waiting(), [0]);
 });
 
 test("an owner has at most 200 open posts, even in a race", async () => {

@@ -23,15 +23,29 @@ const sharedPhone = sql`(select phone from users where id = posts.owner_id and p
 /** Everyone in the running for a post, once each, whether she applied or accepted an offer. */
 const candidateCounts = sql`lateral (
 	select count(distinct seeker_id) as applicant_count,
-		count(*) filter (where status = 'submitted') as new_applicant_count,
 		count(distinct seeker_id) filter (where hired) as hire_count
 	from (
-		select seeker_id, status, status = 'hired' as hired from applications
+		select seeker_id, status = 'hired' as hired from applications
 		where job_post_id = posts.id and status <> 'withdrawn'
 		union all
-		select seeker_id, status, hired_at is not null from offers
+		select seeker_id, hired_at is not null from offers
 		where job_post_id = posts.id and status = 'accepted'
 	) candidates)`.as("counts");
+
+/**
+ * How many people wait for the owner's word: unreviewed applicants, and while the post is open,
+ * those who accepted an offer and on whom she has not decided.
+ */
+const waitingCount = (ctx, ownerId) => sql`(
+	select count(*) from (
+		select seeker_id from applications where job_post_id = posts.id and status = 'submitted'
+		union
+		select seeker_id from offers
+		where job_post_id = posts.id and status = 'accepted' and hired_at is null and ${isOpen(ctx)}
+			and not exists (
+				select from applications where job_post_id = posts.id and seeker_id = offers.seeker_id
+					and status in ('hired', 'rejected'))
+	) waiting where ${notBlocked(ownerId, "seekerId")})`;
 
 const livePosts = (ctx) => ctx.db.selectFrom("posts").where("posts.deletedAt", "is", null);
 
@@ -65,24 +79,22 @@ const statusNow = (ctx) =>
 	sql`case when ${isOpen(ctx)} then 'open' when posts.status = 'draft' then 'draft' else 'closed' end`;
 
 export function listOwnPosts(ctx, ownerId, { status, shopId, toReview, ...page }) {
+	const waiting = waitingCount(ctx, ownerId);
 	const select = withCounts(livePosts(ctx))
-		.select(POST_COLUMNS)
+		.select([...POST_COLUMNS, waiting.as("newApplicantCount")])
 		.selectAll("counts")
 		.where("ownerId", "=", ownerId)
 		.$if(status?.length > 0, (posts) => posts.where(sql`${statusNow(ctx)} = any(${status})`))
 		.$if(shopId !== undefined, (posts) => posts.where("shopId", "=", shopId))
-		.$if(Boolean(toReview), (posts) => posts.where(isOpen(ctx)).where("newApplicantCount", ">", 0));
+		.$if(Boolean(toReview), (posts) => posts.where(isOpen(ctx)).where(waiting, ">", 0));
 	return newestFirst(select, page, { ...BY_CREATION, present: (row) => presentPost(ctx, row) });
 }
 
-const unreviewedCount = sql`(
-	select count(*) from applications where job_post_id = posts.id and status = 'submitted')`;
-
-/** The dashboard's figures. Applications that wait on a closed post are not counted. */
+/** The dashboard's figures. People who wait on a closed post are not counted. */
 export function summariseOwnPosts(ctx, ownerId, { shopId }) {
 	const countOf = (status) =>
 		sql`count(*) filter (where ${statusNow(ctx)} = ${status})`.as(`${status}Count`);
-	const waiting = sql`coalesce(sum(${unreviewedCount}) filter (where ${isOpen(ctx)}), 0)::int`;
+	const waiting = sql`coalesce(sum(${waitingCount(ctx, ownerId)}) filter (where ${isOpen(ctx)}), 0)::int`;
 	return livePosts(ctx)
 		.select([...POST_STATUSES.map(countOf), waiting.as("newApplicantCount")])
 		.where("ownerId", "=", ownerId)

@@ -92,7 +92,7 @@ export default async function postRoutes(app, { ctx, timers }) {
 			schema: {
 				summary: "One's own posts, newest first",
 				description:
-					"Each has `applicantCount` (applications not withdrawn, and accepted offers), `newApplicantCount` (not yet reviewed) and `hireCount`. `toReview` keeps only open posts with new applicants.",
+					"Each has `applicantCount` (applications not withdrawn, and accepted offers), `newApplicantCount` (people who wait for the owner: unreviewed applicants and, on an open post, accepted offers not yet marked hired) and `hireCount`. `toReview` keeps only open posts where someone waits.",
 				querystring: ownPostsQuery,
 			},
 		},
@@ -105,7 +105,7 @@ export default async function postRoutes(app, { ctx, timers }) {
 			schema: {
 				summary: "How many posts one has, at every shop or at one",
 				description:
-					"`{ openCount, draftCount, closedCount, newApplicantCount }`. The last counts unreviewed applications to open posts.",
+					"`{ openCount, draftCount, closedCount, newApplicantCount }`. The last adds up that figure of `/me/posts` over the open posts.",
 				querystring: ownPostsQuery.pick({ shopId: true }),
 			},
 		},
