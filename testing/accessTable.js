@@ -94,6 +94,7 @@ export const ROUTES = [
 	["GET /posts/{post}/applications", holder(200)],
 	["GET /posts/{post}/applications/counts", holder(200)],
 	["GET /me/applications", signedIn(200)],
+	["GET /me/applications/marks", signedIn(200)],
 	["GET /applications/{application}", parties(200, 200)],
 	["PUT /applications/{application}", holder(200), { body: { status: "reviewed" } }],
 
@@ -101,6 +102,7 @@ export const ROUTES = [
 	["POST /posts/{newPost}/offers", holderAsOwner(403), offerTo("{blocked}")],
 	["GET /posts/{post}/offers", holder(200)],
 	["GET /me/offers", signedIn(200)],
+	["GET /offers/marks", anyOwner(200), { query: { seekerId: "{seeker}" } }],
 	["GET /offers/{offer}", parties(200, 200)],
 	["PUT /offers/{offer}", parties(200, 403), asSeeker({ status: "accepted" })],
 	["PUT /offers/{offer}", holder(200), { body: { hired: true } }],

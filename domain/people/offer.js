@@ -18,4 +18,6 @@ export const offerChange = z
 		problem("status와 hired 중 하나만 보내 주세요.", "Send either status or hired.", "status"),
 	);
 
+export const offeredMarksQuery = z.object({ seekerId: setOf(id, { min: 1, max: 200 }) });
+
 export const offersQuery = pageQuery.extend({ status: setOf(z.enum(OFFER_STATUSES)).optional() });

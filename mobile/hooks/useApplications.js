@@ -1,7 +1,9 @@
+import { MINUTE_MS } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import {
 	fetchApplication,
+	fetchAppliedMarks,
 	fetchMyApplications,
 	setApplicationStatus,
 } from "../services/applicationService";
@@ -17,6 +19,17 @@ export const useMyApplicationTo = (postId) =>
 		queryKey: ["applications", "to", postId],
 		queryFn: async () => (await fetchMyApplications({ postId })).items[0] ?? null,
 	});
+
+/** The status of the user's application to an open post, if any. One query serves every row. */
+export const useAppliedMark = (postId) =>
+	useQuery({
+		queryKey: ["applications", "marks"],
+		queryFn: fetchAppliedMarks,
+		select: (marks) => marks.find((mark) => mark.postId === postId)?.status,
+		// Rows mount as a list scrolls, and every write refreshes this anyway.
+		staleTime: MINUTE_MS,
+		retryOnMount: false,
+	}).data;
 
 export const useApplication = (id) =>
 	useQuery({ queryKey: ["applications", id], queryFn: () => fetchApplication(id) });

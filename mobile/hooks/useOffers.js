@@ -1,7 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { changeOffer, fetchMyOffers, fetchOffer, fetchSentOffers } from "../services/offerService";
+import {
+	changeOffer,
+	fetchMyOffers,
+	fetchOffer,
+	fetchOfferedMarks,
+	fetchSentOffers,
+} from "../services/offerService";
 import { useAction } from "./useAction";
 import { usePagedQuery } from "./usePagedQuery";
 
@@ -22,6 +28,20 @@ export const useSentOffers = (postId, status) =>
 	usePagedQuery(["offers", postId, status], (cursor) =>
 		fetchSentOffers(postId, { status, cursor }),
 	);
+
+/** A function that gives those of `seekers` who have already been offered a post. */
+export function useAlreadyOffered(seekers) {
+	const seekerIds = seekers.map((seeker) => seeker.seekerId);
+	const { data: marks = [] } = useQuery({
+		queryKey: ["offers", "marks", seekerIds],
+		queryFn: () => fetchOfferedMarks(seekerIds),
+		meta: { stored: false },
+	});
+	return (postId) =>
+		seekers.filter(({ seekerId }) =>
+			marks.some((mark) => mark.postId === postId && mark.seekerId === seekerId),
+		);
+}
 
 export function useOfferAnswers(id) {
 	const { t } = useTranslation();

@@ -4,6 +4,8 @@ export const applyToPost = (postId, answers) => api.post(`/posts/${postId}/appli
 
 export const fetchMyApplications = (query) => api.get("/me/applications", query);
 
+export const fetchAppliedMarks = async () => (await api.get("/me/applications/marks")).marks;
+
 export const fetchApplication = (id) => api.get(`/applications/${id}`);
 
 export const fetchApplicants = (postId, query) => api.get(`/posts/${postId}/applications`, query);

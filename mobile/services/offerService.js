@@ -18,6 +18,9 @@ export async function sendOffers(postId, seekerIds, message) {
 
 export const fetchMyOffers = (query) => api.get("/me/offers", query);
 
+export const fetchOfferedMarks = async (seekerIds) =>
+	(await api.get("/offers/marks", { seekerId: seekerIds })).marks;
+
 export const fetchOffer = (id) => api.get(`/offers/${id}`);
 
 export const fetchSentOffers = (postId, query) => api.get(`/posts/${postId}/offers`, query);

@@ -33,8 +33,9 @@ const seeNames = (...names) =>
 		),
 	);
 
-test("applying takes three taps from Home, and the job then says so", async () => {
+test("applying takes three taps from Home, and the job and its row then say so", async () => {
 	const { post, ...scene } = await hiringShop();
+	const other = await scene.anotherPost({ title: "Another job" });
 	const seeker = await scene.seeker("Mina");
 	await makeResume(seeker);
 
@@ -44,6 +45,9 @@ test("applying takes three taps from Home, and the job then says so", async () =
 	await tap("Send application");
 	await tap("Applied");
 	await see("You have already applied to this job.");
+	await tap("Back");
+	await (await cardOf("job", post.title)).findByText("Applied");
+	expect((await cardOf("job", other.title)).queryByText("Applied")).toBeNull();
 });
 
 test("acceptance 4 and 5: an application reaches the owner with its resume, and happens once", async () => {
@@ -85,6 +89,8 @@ test("with no resume she writes one, comes back, confirms her age and applies; t
 	await type("Months worked", "１２");
 	await tap("Add another certificate");
 	await type("Certificate name", "한식 조리 기능사");
+	await tap("Close");
+	await tap("Keep editing");
 	await tap("Add");
 	await tap("Save");
 
@@ -188,7 +194,10 @@ test("acceptance 7 and 8: the visible match is offered the job, accepts, and is 
 	for (const party of [mina, owner])
 		expect(await party.getAll("/threads")).toMatchObject([{ id: threadId }]);
 
-	await openApp({ as: owner, path: `applicants/${post.id}` });
+	await openApp({ as: owner });
+	await tap("To review 1");
+	await see("1 to review");
+	await tap("Applicants");
 	await see("Accepted");
 	await tap("Hire");
 	await see("Every place is filled");
@@ -252,6 +261,7 @@ test("with no matches the owner goes on to Talent search, filters it, offers and
 		4000,
 	);
 	await scene.seeker("Junho", other);
+	const newer = await scene.anotherPost({ title: "Newer" });
 
 	await openApp({ as: owner, path: `recommended/${post.id}` });
 	await tap("Widen to 5 km");
@@ -267,7 +277,13 @@ test("with no matches the owner goes on to Talent search, filters it, offers and
 	await tap("Offer");
 	await tap("Send offer");
 	await see("Offer sent.");
-	expect(await mina.getAll("/me/offers")).toMatchObject([{ jobPostId: post.id }]);
+	expect(await mina.getAll("/me/offers")).toMatchObject([{ jobPostId: newer.id }]);
+
+	await tap("Offer");
+	await pick("Job to offer", newer.id);
+	await see(/^Already offered to Mina\./);
+	expect(screen.getByRole("button", { name: "Send offer" })).toBeDisabled();
+	await tap("Close");
 
 	await tap(/Report or block/);
 	await tap("Block");

@@ -17,6 +17,12 @@ export const STATUS_HUES = {
 /** An accepted offer keeps its status when it becomes a hire, but reads as hired. */
 export const shownStatus = ({ status, hiredAt }) => (hiredAt ? "hired" : status);
 
+/** How a job that she has applied to is marked, whatever the owner has decided since. */
+export const appliedLook = (status) =>
+	status === "withdrawn"
+		? { label: i18n.t("people.status.withdrawn") }
+		: { label: i18n.t("people.apply.applied"), icon: "checkmark-circle" };
+
 export const listLabels = (prefix, ids) => ids.map((id) => i18n.t(`${prefix}.${id}`)).join(" · ");
 
 /** The official name for a catalogue id; anything else is the seeker's own words. */

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useMyApplicationTo } from "../../hooks/useApplications";
 import { showToast } from "../../src/stores/useToastStore";
+import { appliedLook } from "../../utils/peopleText";
 import { Button } from "../ui";
 
 /** A job's main action: it opens the resume picker, or says why it will not. */
@@ -11,13 +12,11 @@ export default function ApplyButton({ post }) {
 	const { data: application } = useMyApplicationTo(post.id);
 
 	if (application) {
-		const isWithdrawn = application.status === "withdrawn";
 		return (
 			<Button
 				grow
 				kind="quiet"
-				icon={isWithdrawn ? undefined : "checkmark-circle"}
-				label={isWithdrawn ? t("people.status.withdrawn") : t("people.apply.applied")}
+				{...appliedLook(application.status)}
 				onPress={() => showToast("info", t("people.apply.already"))}
 			/>
 		);

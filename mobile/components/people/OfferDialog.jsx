@@ -1,13 +1,16 @@
 import { id, offerSchema } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useAlreadyOffered } from "../../hooks/useOffers";
 import { useMyPosts } from "../../hooks/usePosts";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { sendOffers } from "../../services/offerService";
 import { showToast } from "../../src/stores/useToastStore";
 import { FormDialog, PickerField, TextField } from "../form";
 import { QueryView } from "../shared";
-import { Button, Dialog, EmptyState, Fact } from "../ui";
+import { Banner, Button, Dialog, EmptyState, Fact } from "../ui";
 
 const schema = offerSchema.pick({ message: true }).extend({ postId: id });
 
@@ -16,10 +19,41 @@ const titleFor = (t, seekers) =>
 		? t("people.offer.toOne", { name: seekers[0].displayName })
 		: t("people.offer.toMany", { people: seekers.length });
 
+const namesOf = (seekers) => seekers.map((seeker) => seeker.displayName).join(", ");
+
+const likeliestOf = (posts, [seeker]) =>
+	posts.find(({ category }) => seeker.categories?.includes(category)) ?? posts[0];
+
+/** Until the owner picks a post herself, it moves off one that can no longer be offered. */
+function PostChoice({ form, seekers, posts, isSpent }) {
+	const { t } = useTranslation();
+	const { setValue } = form;
+	const hasPicked = useRef(false);
+	const isOneShop = posts.every(({ shopId }) => shopId === posts[0].shopId);
+	const unspent = posts.filter((post) => !isSpent(post.id));
+	const suggestedId = likeliestOf(unspent, seekers)?.id;
+	useEffect(() => {
+		if (suggestedId && !hasPicked.current) setValue("postId", suggestedId);
+	}, [setValue, suggestedId]);
+
+	const options = posts.map(({ id: value, title, shopName }) => {
+		const name = isOneShop ? title : `${title} · ${shopName}`;
+		return { value, label: isSpent(value) ? t("people.offer.spentPost", { name }) : name };
+	});
+	return (
+		<PickerField
+			form={form}
+			name="postId"
+			label={t("people.offer.post")}
+			options={options}
+			onPick={() => (hasPicked.current = true)}
+		/>
+	);
+}
+
 function OfferForm({ seekers, postId, posts, onSent, onClose }) {
 	const { t } = useTranslation();
 	const seekerIds = seekers.map((seeker) => seeker.seekerId);
-	const isOneShop = posts?.every(({ shopId }) => shopId === posts[0].shopId);
 	const form = useSchemaForm({
 		schema,
 		defaultValues: { postId, message: t("people.offer.defaultMessage") },
@@ -32,6 +66,10 @@ function OfferForm({ seekers, postId, posts, onSent, onClose }) {
 			onClose();
 		},
 	});
+	const chosenId = useWatch({ control: form.control, name: "postId" });
+	const offeredOf = useAlreadyOffered(seekers);
+	const isSpent = (someId) => offeredOf(someId).length === seekers.length;
+	const offered = offeredOf(chosenId);
 
 	return (
 		<FormDialog
@@ -39,20 +77,16 @@ function OfferForm({ seekers, postId, posts, onSent, onClose }) {
 			precious="message"
 			title={titleFor(t, seekers)}
 			submitLabel={t("people.offer.send")}
+			disabled={isSpent(chosenId)}
 			onClose={onClose}
 		>
-			{seekers.length > 1 && (
-				<Fact icon="people">{seekers.map((seeker) => seeker.displayName).join(", ")}</Fact>
-			)}
-			{posts && (
-				<PickerField
-					form={form}
-					name="postId"
-					label={t("people.offer.post")}
-					options={posts.map(({ id: value, title, shopName }) => ({
-						value,
-						label: isOneShop ? title : `${title} · ${shopName}`,
-					}))}
+			{seekers.length > 1 && <Fact icon="people">{namesOf(seekers)}</Fact>}
+			{posts && <PostChoice {...{ form, seekers, posts, isSpent }} />}
+			{offered.length > 0 && (
+				<Banner
+					message={t(`people.offer.already.${isSpent(chosenId) ? "all" : "some"}`, {
+						names: namesOf(offered),
+					})}
 				/>
 			)}
 			<TextField
@@ -73,9 +107,8 @@ function OfferAnyPost({ seekers, shopId, onSent, onClose }) {
 	const query = useMyPosts({ status: "open", shopId, limit: 100 });
 	const posts = query.data;
 	if (posts?.length > 0) {
-		const likeliest =
-			posts.find(({ category }) => seekers[0].categories?.includes(category)) ?? posts[0];
-		return <OfferForm {...{ seekers, posts, onSent, onClose }} postId={likeliest.id} />;
+		const postId = likeliestOf(posts, seekers).id;
+		return <OfferForm {...{ seekers, postId, posts, onSent, onClose }} />;
 	}
 
 	function writePost() {

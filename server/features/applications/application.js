@@ -14,6 +14,7 @@ import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { moveThreadContext } from "../chat/threadRecord.js";
 import { assertNotBlocked, notBlocked } from "../moderation/blocks.js";
 import { notify } from "../notices/notify.js";
+import { isOpen } from "../posts/post.js";
 import { ownResume } from "../talent/resume.js";
 import { fillsHeadcount } from "./hires.js";
 import { isParty, presentWithPost, selectWithPost } from "./postCopy.js";
@@ -41,6 +42,17 @@ export const listOwnApplications = (ctx, seekerId, { postId, ...page }) =>
 		page,
 		{ time: "createdAt", key: "id", present: (row) => presentApplication(ctx, row) },
 	);
+
+export const listAppliedMarks = async (ctx, seekerId) => ({
+	marks: await ctx.db
+		.selectFrom("applications")
+		.innerJoin("posts", "posts.id", "applications.jobPostId")
+		.select(["posts.id as postId", "applications.status"])
+		.where("applications.seekerId", "=", seekerId)
+		.where(isOpen(ctx))
+		.where(notBlocked(seekerId, "posts.ownerId"))
+		.execute(),
+});
 
 /** Held until the application is stored, so that the post cannot close or change under it. */
 const holdPublishedPost = (ctx, id) =>

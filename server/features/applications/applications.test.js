@@ -33,6 +33,12 @@ test("racing applications make one record and one notice, and a withdrawn one st
 
 	await seeker.put(`/applications/${id}`, { status: "withdrawn" });
 	assert.equal(await apply(), "409 already_applied");
+
+	const marksOf = async (user) => (await user.get("/me/applications/marks")).marks;
+	assert.deepEqual(await marksOf(seeker), [{ postId: post.id, status: "withdrawn" }]);
+	assert.deepEqual(await marksOf(owner), []);
+	await owner.put(`/posts/${post.id}`, { status: "closed" });
+	assert.deepEqual(await marksOf(seeker), []);
 });
 
 test("applying needs an open post of someone else's, one's own resume, and for some an adult", async () => {
@@ -157,6 +163,11 @@ test("an offer goes once, to a visible profile, and accepting it twice opens one
 		"409 post_closed",
 	);
 	assert.deepEqual(await race(offer(seeker), offer(seeker)), ["201", "409 already_offered"]);
+
+	const marksOf = async (user, { id }) => (await user.get("/offers/marks", { seekerId: id })).marks;
+	assert.deepEqual(await marksOf(owner, seeker), [{ postId: post.id, seekerId: seeker.id }]);
+	assert.deepEqual(await marksOf(owner, await scene.seeker("소라", {})), []);
+	assert.deepEqual(await marksOf(await server.signUp("owner"), seeker), []);
 
 	const offersOf = ({ id }) => seeker.getAll("/me/offers", { postId: id });
 	assert.deepEqual(await offersOf(await scene.anotherPost()), []);

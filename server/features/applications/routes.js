@@ -10,6 +10,7 @@ import { countApplicants, listApplicants } from "./applicants.js";
 import {
 	applyToPost,
 	changeApplication,
+	listAppliedMarks,
 	listOwnApplications,
 	readApplication,
 } from "./application.js";
@@ -69,6 +70,17 @@ export default async function applicationRoutes(app, { ctx }) {
 			},
 		},
 		(request) => listOwnApplications(ctx, request.user.id, request.query),
+	);
+
+	app.get(
+		"/me/applications/marks",
+		{
+			schema: {
+				summary: "The open posts that one has applied to, for marking lists of posts",
+				description: "`{ marks: [{ postId, status }] }`, with each application's status.",
+			},
+		},
+		(request) => listAppliedMarks(ctx, request.user.id),
 	);
 
 	app.get(

@@ -4,7 +4,7 @@ import { newestFirst } from "../../platform/paging.js";
 import { notFound } from "../../platform/refusals.js";
 import { isParty, presentWithPost, selectWithPost } from "../applications/postCopy.js";
 import { notBlocked } from "../moderation/blocks.js";
-import { ownPost } from "../posts/post.js";
+import { isOpen, ownPost } from "../posts/post.js";
 import { presentCandidate, visibleProfile } from "../talent/candidate.js";
 import { offerStatus } from "./expiry.js";
 
@@ -45,6 +45,17 @@ export const listReceivedOffers = (ctx, seekerId, query) =>
 		query,
 		{ time: "createdAt", key: "id", present: presentOffer },
 	);
+
+export const listOfferedMarks = async (ctx, ownerId, seekerIds) => ({
+	marks: await ctx.db
+		.selectFrom("offers")
+		.innerJoin("posts", "posts.id", "offers.jobPostId")
+		.select(["posts.id as postId", "offers.seekerId"])
+		.where("offers.ownerId", "=", ownerId)
+		.where("offers.seekerId", "=", sql`any(${seekerIds})`)
+		.where(isOpen(ctx))
+		.execute(),
+});
 
 export async function listSentOffers(ctx, ownerId, postId, query) {
 	const post = await ownPost(ctx, ownerId, postId);

@@ -3,12 +3,13 @@ import {
 	idParams,
 	MINUTE_MS,
 	offerChange,
+	offeredMarksQuery,
 	offerSchema,
 	offersQuery,
 } from "@local-part-time-job/domain";
 import { expireOffers } from "./expiry.js";
 import { answerOffer, markOfferHired, sendOffer } from "./offer.js";
-import { listReceivedOffers, listSentOffers, readOffer } from "./reading.js";
+import { listOfferedMarks, listReceivedOffers, listSentOffers, readOffer } from "./reading.js";
 
 export default async function offerRoutes(app, { ctx, timers }) {
 	timers.every("expire offers", MINUTE_MS, expireOffers);
@@ -51,6 +52,19 @@ export default async function offerRoutes(app, { ctx, timers }) {
 			},
 		},
 		(request) => listReceivedOffers(ctx, request.user.id, request.query),
+	);
+
+	app.get(
+		"/offers/marks",
+		{
+			config: { role: "owner" },
+			schema: {
+				summary: "Which of one's open posts these seekers have already been offered",
+				description: "`{ marks: [{ postId, seekerId }] }`, whatever became of each offer.",
+				querystring: offeredMarksQuery,
+			},
+		},
+		(request) => listOfferedMarks(ctx, request.user.id, request.query.seekerId),
 	);
 
 	app.get(
