@@ -36,7 +36,7 @@ const businessNumber = z
 	.refine(
 		hasRightCheckDigit,
 		problem(
-			"있을 수 없는 번호예요. 잘못 입력한 숫자가 없는지 봐 주세요.",
+			"올바르지 않은 번호예요. 잘못 입력한 숫자가 없는지 확인해 주세요.",
 			"No such number can exist. Check it for a mistyped digit.",
 		),
 	);

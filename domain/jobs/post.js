@@ -25,7 +25,7 @@ function checkPost(post, context) {
 	if (post.startTime === post.endTime)
 		refuse(
 			"endTime",
-			"시작 시간과 끝나는 시간이 같아요.",
+			"시작 시간과 종료 시간이 같아요.",
 			"The shift starts and ends at the same time.",
 		);
 	else if (post.breakMinutes >= shiftMinutes(post))

@@ -68,7 +68,7 @@ export function shiftProblem(shift) {
 	const length = shiftMinutes(shift);
 	if (length === 0) {
 		return problem(
-			"시작 시간과 끝나는 시간이 같아요.",
+			"시작 시간과 종료 시간이 같아요.",
 			"The shift starts and ends at the same time.",
 			"endTime",
 		);

@@ -31,7 +31,7 @@ export function rangesAscend(filters, issues) {
 	]) {
 		if (filters[most] !== null && filters[least] > filters[most])
 			issues.addIssue(
-				problem("최댓값이 최솟값보다 작아요.", "The maximum is below the minimum.", most),
+				problem("최소보다 작게 정할 수 없어요.", "The maximum is below the minimum.", most),
 			);
 	}
 }

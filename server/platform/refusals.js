@@ -63,17 +63,17 @@ export const commonRefusals = defineRefusals({
 	},
 	rate_limited: {
 		status: 429,
-		ko: "요청이 너무 많아요. 잠시 후 다시 해 주세요.",
+		ko: "요청이 너무 많아요. 잠시 후 다시 시도해 주세요.",
 		en: "Too many tries. Please wait a while.",
 	},
 	internal: {
 		status: 500,
-		ko: "서버에 문제가 생겼어요. 다시 해 주세요.",
+		ko: "서버에 문제가 생겼어요. 다시 시도해 주세요.",
 		en: "Something went wrong on the server. Please try again.",
 	},
 	unavailable: {
 		status: 503,
-		ko: "지금은 서버를 쓸 수 없어요. 잠시 후 다시 해 주세요.",
+		ko: "지금은 서비스를 이용할 수 없어요. 잠시 후 다시 시도해 주세요.",
 		en: "The server is unavailable. Please try again shortly.",
 	},
 });

@@ -18,7 +18,7 @@ const COLUMNS = {
 	notSpent: { ko: "쓰지 않은 광고비(원)", en: "Advert fees not spent (won)" },
 };
 
-const TOTAL = { ko: "합계 (시간은 중앙값)", en: "Total (times are medians)" };
+const TOTAL = { ko: "합계 (시간은 중간값)", en: "Total (times are medians)" };
 
 /** A row for each post, then the totals. Without the byte order mark, Korean Excel garbles UTF-8. */
 export function reportAsCsv({ posts, ...report }, language) {

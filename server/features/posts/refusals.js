@@ -17,7 +17,7 @@ export const refusals = defineRefusals({
 	already_ended: (field) => ({
 		status: 422,
 		field,
-		ko: "이미 지난 근무라서 올릴 수 없어요.",
+		ko: "이미 끝난 근무라서 올릴 수 없어요.",
 		en: "This work has already ended.",
 	}),
 	invalid_transition: {

@@ -8,7 +8,7 @@ import { assertOwnPhotos } from "../photos/ownership.js";
 const refusals = defineRefusals({
 	too_many_resumes: {
 		status: 409,
-		ko: `이력서는 ${MAX_RESUMES}개까지 만들 수 있어요. 안 쓰는 이력서를 지워 주세요.`,
+		ko: `이력서는 ${MAX_RESUMES}개까지 만들 수 있어요. 안 쓰는 이력서를 삭제해 주세요.`,
 		en: `You can keep ${MAX_RESUMES} resumes. Delete one that you no longer use.`,
 	},
 });
