@@ -98,10 +98,6 @@ export function useListingEditor(listing) {
 		form,
 		steps,
 		draft,
-		async next() {
-			if (await trigger(LISTING_STEPS[steps.current].fields, { shouldFocus: true }))
-				steps.goTo(steps.current + 1);
-		},
 		async save() {
 			// With a faulty field there is nothing to ask yet: submitting only points it out.
 			if (question && (await trigger()) && !(await confirm(question))) return;

@@ -14,6 +14,7 @@ export function useSteps(steps, first = 0) {
 	};
 	return {
 		current,
+		fields: steps[current].fields,
 		isLast: current === steps.length - 1,
 		goTo: setCurrent,
 		stepsHolding,

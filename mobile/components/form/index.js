@@ -7,6 +7,7 @@ export { default as PickerField } from "./PickerField";
 export { default as PillsField } from "./PillsField";
 export { default as Select } from "./Select";
 export { default as ShiftFields } from "./ShiftFields";
+export { default as StepsFooter } from "./StepsFooter";
 export { default as SwitchField } from "./SwitchField";
 export { default as TextField } from "./TextField";
 export { default as TilesField } from "./TilesField";

@@ -5,10 +5,10 @@ import { useMyShops } from "../../hooks/useShops";
 import { locate } from "../../services/locationService";
 import { pickOrigin, useOriginStore } from "../../src/stores/useOriginStore";
 import { useUser } from "../../src/stores/useSessionStore";
-import { radiusOptions } from "../../utils/options";
 import { describePoint } from "../../utils/places";
 import { FieldFrame } from "../form";
-import { Dialog, Icon, Pills, Row } from "../ui";
+import { RadiusPills } from "../shared";
+import { Dialog, Icon, Row } from "../ui";
 import OriginPicker from "./OriginPicker";
 
 export const ORIGIN_ICONS = { here: "navigate", home: "home", picked: "location" };
@@ -64,12 +64,7 @@ export default function OriginDialog({ radius, onClose }) {
 			<Row icon="map" label={t("map.pickOnMap")} onPress={() => setPicking(true)} />
 			{radius && (
 				<FieldFrame label={t("common.radius")}>
-					<Pills
-						label={t("common.radius")}
-						options={radiusOptions()}
-						value={radius.km}
-						onChange={radius.onChange}
-					/>
+					<RadiusPills value={radius.km} onChange={radius.onChange} />
 				</FieldFrame>
 			)}
 		</Dialog>

@@ -1,18 +1,16 @@
 import { DEFAULT_RADIUS_KM } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { usePlanForm, useStartingPlan } from "../../../hooks/usePlan";
-import { radiusOptions } from "../../../utils/options";
 import GoingRatePanel from "../../hiring/GoingRatePanel";
 import { DaysFields, WageFields } from "../../hiring/PlanFields";
 import PostPlanButton from "../../hiring/PostPlanButton";
 import ReachPanel from "../../hiring/ReachPanel";
 import ShopChoice from "../../hiring/ShopChoice";
 import ShopTool from "../../hiring/ShopTool";
-import { Pills, Screen } from "../../ui";
+import { RadiusPills } from "../../shared";
+import { Screen } from "../../ui";
 
 function Market({ chosen, title }) {
-	const { t } = useTranslation();
 	const { shop } = chosen;
 	const [radiusKm, setRadius] = useState(DEFAULT_RADIUS_KM);
 	// The end date has no field here, so it must not be able to spoil the plan.
@@ -23,12 +21,7 @@ function Market({ chosen, title }) {
 		<Screen scroll title={title} footer={<PostPlanButton shop={shop} plan={cost.plan} />}>
 			<ShopChoice chosen={chosen} />
 			<WageFields form={form} />
-			<Pills
-				label={t("common.radius")}
-				options={radiusOptions()}
-				value={radiusKm}
-				onChange={setRadius}
-			/>
+			<RadiusPills value={radiusKm} onChange={setRadius} />
 			<GoingRatePanel {...market} onWiden={setRadius} />
 			<DaysFields form={form} />
 			<ReachPanel {...market} />

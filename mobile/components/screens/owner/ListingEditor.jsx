@@ -2,52 +2,20 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { LISTING_STEPS, useListingEditor } from "../../../hooks/useListingEditor";
 import { useListing } from "../../../hooks/useListings";
+import { StepsFooter } from "../../form";
 import DraftBanner from "../../premises/editor/DraftBanner";
 import MoneyStep from "../../premises/editor/MoneyStep";
 import PlaceStep from "../../premises/editor/PlaceStep";
 import SpaceStep from "../../premises/editor/SpaceStep";
 import StoryStep from "../../premises/editor/StoryStep";
 import { QueryScreen } from "../../shared";
-import { Button, Screen, Stepper } from "../../ui";
+import { Screen, Stepper } from "../../ui";
 
 const STEP_VIEWS = { place: PlaceStep, money: MoneyStep, space: SpaceStep, story: StoryStep };
 
-/** A new listing is led through every step; a change can be saved from any. */
-function Footer({ editor: { form, steps, next, save }, isNew }) {
-	const { t } = useTranslation();
-	const saveButton = (
-		<Button
-			grow
-			label={t(isNew ? "premises.editor.publish" : "common.save")}
-			busy={form.pending}
-			onPress={save}
-		/>
-	);
-	if (!isNew)
-		return (
-			<>
-				{!steps.isLast && <Button kind="quiet" label={t("common.next")} onPress={next} />}
-				{saveButton}
-			</>
-		);
-	return (
-		<>
-			{steps.current > 0 && (
-				<Button
-					kind="quiet"
-					label={t("common.previous")}
-					onPress={() => steps.goTo(steps.current - 1)}
-				/>
-			)}
-			{steps.isLast ? saveButton : <Button grow label={t("common.next")} onPress={next} />}
-		</>
-	);
-}
-
 function Editor({ listing, title }) {
 	const { t } = useTranslation();
-	const editor = useListingEditor(listing);
-	const { form, steps, draft, discardDraft } = editor;
+	const { form, steps, draft, discardDraft, save } = useListingEditor(listing);
 	const { errors } = useFormState({ control: form.control });
 	const Step = STEP_VIEWS[LISTING_STEPS[steps.current].name];
 	return (
@@ -63,7 +31,15 @@ function Editor({ listing, title }) {
 					onChange={steps.goTo}
 				/>
 			}
-			footer={<Footer editor={editor} isNew={!listing} />}
+			footer={
+				<StepsFooter
+					form={form}
+					steps={steps}
+					isNew={!listing}
+					saveLabel={listing ? undefined : t("premises.editor.publish")}
+					onSave={save}
+				/>
+			}
 		>
 			{draft && steps.current === 0 && <DraftBanner draft={draft} onDiscard={discardDraft} />}
 			<Step form={form} />

@@ -3,11 +3,10 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { usePost } from "../../../hooks/usePosts";
 import { useRecommendations } from "../../../hooks/useTalent";
-import { radiusOptions } from "../../../utils/options";
 import OfferDialog from "../../people/OfferDialog";
 import TalentCard, { seekerIdOf } from "../../people/TalentCard";
-import { QueryList, WiderRadiusButton } from "../../shared";
-import { Banner, Button, EmptyState, Pills, Screen, Stack, Text } from "../../ui";
+import { QueryList, RadiusPills, WiderRadiusButton } from "../../shared";
+import { Banner, Button, EmptyState, Screen, Stack, Text } from "../../ui";
 
 /** How many of the best matches one tap offers the post to. */
 const BATCH_SIZE = 5;
@@ -67,14 +66,7 @@ export default function Recommended({ navigation, route }) {
 		<Screen
 			title={t("people.recommended.title")}
 			footer={footer}
-			top={
-				<Pills
-					label={t("common.radius")}
-					options={radiusOptions()}
-					value={radiusKm}
-					onChange={setRadiusKm}
-				/>
-			}
+			top={<RadiusPills value={radiusKm} onChange={setRadiusKm} />}
 		>
 			<QueryList
 				query={matches}

@@ -5,14 +5,14 @@ import { useTranslation } from "react-i18next";
 import { useMyShops } from "../../../hooks/useShops";
 import { useTalent } from "../../../hooks/useTalent";
 import { useTalentFilters } from "../../../hooks/useTalentFilters";
-import { categoryOptions, radiusOptions } from "../../../utils/options";
+import { categoryOptions } from "../../../utils/options";
 import { Select } from "../../form";
 import OfferDialog from "../../people/OfferDialog";
 import TalentCard, { seekerIdOf } from "../../people/TalentCard";
 import TalentFilters from "../../people/TalentFilters";
 import NoShop from "../../posts/NoShop";
-import { QueryList, QueryScreen, WiderRadiusButton } from "../../shared";
-import { Button, Chips, EmptyState, IconButton, Pills, Screen } from "../../ui";
+import { QueryList, QueryScreen, RadiusPills, WiderRadiusButton } from "../../shared";
+import { Button, Chips, EmptyState, IconButton, Screen } from "../../ui";
 
 function AroundShop({ shops, shop }) {
 	const { t } = useTranslation();
@@ -33,12 +33,7 @@ function AroundShop({ shops, shop }) {
 				value={filters.values.category}
 				onChange={(category) => filters.change({ category })}
 			/>
-			<Pills
-				label={t("common.radius")}
-				options={radiusOptions()}
-				value={radiusKm}
-				onChange={setRadiusKm}
-			/>
+			<RadiusPills value={radiusKm} onChange={setRadiusKm} />
 		</>
 	);
 	const shopChoice = shops.length > 1 && (

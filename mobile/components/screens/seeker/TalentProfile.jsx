@@ -8,10 +8,10 @@ import { useTalentProfile } from "../../../hooks/useTalent";
 import { saveTalentProfile } from "../../../services/talentService";
 import { showToast } from "../../../src/stores/useToastStore";
 import SeekersOnly from "../../applications/SeekersOnly";
-import { FormScreen } from "../../form";
+import { FormScreen, StepsFooter } from "../../form";
 import { PROFILE_STEPS } from "../../resumes/ProfileSteps";
 import { QueryScreen } from "../../shared";
-import { Button, Stepper } from "../../ui";
+import { Stepper } from "../../ui";
 
 const BLANK = {
 	categories: [],
@@ -47,32 +47,8 @@ function ProfileForm({ profile }) {
 		},
 	});
 	const { errors } = useFormState({ control: form.control });
-	const { Fields, fields } = PROFILE_STEPS[steps.current];
-	// A first profile is walked through to its end; a later change can be saved from any step.
-	const canSave = Boolean(profile) || steps.isLast;
+	const { Fields } = PROFILE_STEPS[steps.current];
 
-	async function next() {
-		if (canSave || (await form.trigger(fields))) steps.goTo(steps.current + 1);
-		else showToast("error", t("common.checkFields"));
-	}
-
-	const footer = (
-		<>
-			{steps.current > 0 && (
-				<Button
-					kind="quiet"
-					label={t("common.previous")}
-					onPress={() => steps.goTo(steps.current - 1)}
-				/>
-			)}
-			{!steps.isLast && (
-				<Button grow kind={canSave ? "quiet" : "primary"} label={t("common.next")} onPress={next} />
-			)}
-			{canSave && (
-				<Button grow label={t("common.save")} busy={form.pending} onPress={form.submit} />
-			)}
-		</>
-	);
 	const stepper = (
 		<Stepper
 			labels={PROFILE_STEPS.map(({ name }) => t(`people.profile.steps.${name}`))}
@@ -86,7 +62,7 @@ function ProfileForm({ profile }) {
 			form={form}
 			title={t("people.profile.title")}
 			top={stepper}
-			footer={footer}
+			footer={<StepsFooter form={form} steps={steps} isNew={!profile} />}
 			scrollKey={steps.current}
 		>
 			<Fields form={form} />

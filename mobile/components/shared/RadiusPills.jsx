@@ -1,0 +1,8 @@
+import { useTranslation } from "react-i18next";
+import { radiusOptions } from "../../utils/options";
+import { Pills } from "../ui";
+
+export default function RadiusPills(props) {
+	const { t } = useTranslation();
+	return <Pills label={t("common.radius")} options={radiusOptions()} {...props} />;
+}
