@@ -110,7 +110,7 @@ test("acceptance 9: a message shows in the other's open room, and read marks go 
 
 	await type("Message", "쓰다 만 글");
 	await tap("Back");
-	await waitFor(() => expect(screen.queryByLabelText(/^\d+ unread$/)).toBeNull());
+	await waitFor(() => expect(screen.queryAllByLabelText(/^\d+ unread$/).length).toBe(0));
 	await tap(/박사장/);
 	await screen.findByDisplayValue("쓰다 만 글");
 

@@ -93,7 +93,7 @@ test("plans are compared by cost and reach, and one becomes a post", async () =>
 	await tap("Save");
 	await see("20 h");
 	await see("132 h");
-	await waitFor(() => expect(screen.getAllByText("6 people")).toHaveLength(2));
+	await waitFor(() => expect(screen.queryAllByText("6 people").length).toBe(2));
 
 	await tap("Post B");
 	await see("True cost of a month, for 2");

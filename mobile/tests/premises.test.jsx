@@ -97,7 +97,7 @@ test("a buyer filters, saves, ticks her checklist and compares", async () => {
 
 	await tap("Back");
 	await tap("Saved listings");
-	await waitFor(() => expect(screen.getAllByRole("checkbox")).toHaveLength(2));
+	await waitFor(() => expect(screen.queryAllByRole("checkbox").length).toBe(2));
 	for (const card of screen.getAllByTestId("listing")) await tap("Add to comparison", within(card));
 	await tap("Compare (2/3)");
 	await see("₩152M");

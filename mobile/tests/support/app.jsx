@@ -25,7 +25,8 @@ export async function openApp({ as, at = null, path } = {}) {
 /** Waits for text to show, and gives its first element. */
 export const see = async (text) => (await screen.findAllByText(text))[0];
 
-export const seeGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+/** It compares a count: describing an element for each failed try would hold up the app for seconds. */
+export const seeGone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 /** Taps the control of that name once it is enabled. Of several, the last: a dialog's, if one is open. */
 export async function tap(name, scope = screen) {
