@@ -10,6 +10,7 @@ export default function Offstage({ children }) {
 export const STACK_OPTIONS = { presentation: "transparentModal" };
 
 const styles = StyleSheet.create({
-	screen: { flex: 1, contain: "strict" },
+	// The tabs switch pointer events off and on, which every element inside would inherit.
+	screen: { flex: 1, contain: "strict", pointerEvents: "auto" },
 	behind: { contentVisibility: "hidden" },
 });

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { useJobCounts } from "../../hooks/useNearbyJobs";
 import { setJobFilters } from "../../src/stores/useJobFilterStore";
@@ -8,7 +9,7 @@ import { Chips } from "../ui";
 /** The categories, each with how many jobs it holds under the other filters. */
 export default function CategoryChips({ filters, scroll }) {
 	const { t } = useTranslation();
-	const counts = useJobCounts(filters).data?.byCategory;
+	const counts = useJobCounts(useDeferredValue(filters)).data?.byCategory;
 	const withCount = (option) =>
 		counts
 			? { ...option, label: `${option.label} ${formatJobCount(counts[option.value] ?? 0)}` }

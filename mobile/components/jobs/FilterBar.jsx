@@ -1,7 +1,11 @@
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { countJobFilters, setJobFilters } from "../../src/stores/useJobFilterStore";
+import {
+	countJobFilters,
+	setJobFilters,
+	useJobFilterStore,
+} from "../../src/stores/useJobFilterStore";
 import { makeStyles } from "../../src/styles/theming";
 import { periodOptions } from "../../utils/options";
 import { IconButton, Pills, Stack } from "../ui";
@@ -26,9 +30,10 @@ function FilterButton({ filters }) {
 }
 
 /** What stays above Home's list and map: the period, the categories and the way to the rest. */
-function FilterBar({ filters }) {
+function FilterBar() {
 	const { t } = useTranslation();
 	const styles = useStyles();
+	const filters = useJobFilterStore();
 	// Brief, so that all four fit the narrowest phone at the largest text size.
 	const periods = periodOptions().map((option) => ({
 		...option,

@@ -1,6 +1,6 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
+import Gradient from "./Gradient";
 import Icon from "./Icon";
 import Tappable from "./Tappable";
 import Text from "./Text";
@@ -27,14 +27,7 @@ export default function Button({ label, icon, kind = "primary", grow, busy, disa
 			style={[styles.button, styles[kind], grow ? styles.grow : gradient && styles.roomy]}
 			{...props}
 		>
-			{gradient && (
-				<LinearGradient
-					colors={gradients[gradient]}
-					start={{ x: 0, y: 0 }}
-					end={{ x: 1, y: 0 }}
-					style={StyleSheet.absoluteFill}
-				/>
-			)}
+			{gradient && <Gradient colors={gradients[gradient]} style={StyleSheet.absoluteFill} />}
 			{busy ? (
 				<ActivityIndicator aria-hidden color={colors[tone]} />
 			) : (

@@ -1,6 +1,6 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
+import Gradient from "./Gradient";
 import Tappable from "./Tappable";
 
 /**
@@ -13,12 +13,7 @@ export default function Card({ hue = "amber", onPress, actions, children, ...pro
 	const Body = onPress ? Tappable : View;
 	return (
 		<View style={styles.card} {...props}>
-			<LinearGradient
-				colors={[hues[hue].solid, hues[hue].rim]}
-				start={{ x: 0, y: 0 }}
-				end={{ x: 1, y: 0 }}
-				style={styles.strip}
-			/>
+			<Gradient colors={[hues[hue].solid, hues[hue].rim]} style={styles.strip} />
 			<Body onPress={onPress} style={styles.body}>
 				{children}
 			</Body>

@@ -1,8 +1,9 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { useTheme } from "../../src/styles/theming";
 
 /** An Ionicon. It is decoration: whatever it stands for needs a label of its own. */
-export default function Icon({ name, size = "md", tone = "secondary", hue }) {
+function Icon({ name, size = "md", tone = "secondary", hue }) {
 	const { icon, colors, hues } = useTheme();
 	return (
 		<Ionicons
@@ -13,3 +14,5 @@ export default function Icon({ name, size = "md", tone = "secondary", hue }) {
 		/>
 	);
 }
+
+export default memo(Icon);

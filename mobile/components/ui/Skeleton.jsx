@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
@@ -7,7 +8,7 @@ const CARD_OPACITIES = [1, 0.84, 0.68, 0.52];
 const BAR_WIDTHS = ["75%", "60%", "40%"];
 
 /** The shapes of cards that are still loading. */
-export default function Skeleton() {
+function Skeleton() {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	return (
@@ -22,6 +23,8 @@ export default function Skeleton() {
 		</Pulsing>
 	);
 }
+
+export default memo(Skeleton);
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 	cards: { gap: space.md },

@@ -1,19 +1,14 @@
+import { memo } from "react";
 import { Text as NativeText } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
 
 /** `variant` is a step of the type scale; `tone` names a theme colour, or `hue` one of its hues. */
-export default function Text({
-	variant = "body",
-	tone = "text",
-	hue,
-	center,
-	grow,
-	style,
-	...props
-}) {
+function Text({ variant = "body", tone = "text", hue, center, grow, style, ...props }) {
 	const styles = useStyles(variant, tone, hue, center, grow);
 	return <NativeText lineBreakStrategyIOS="hangul-word" style={[styles.text, style]} {...props} />;
 }
+
+export default memo(Text);
 
 const useStyles = makeStyles(({ colors, hues, type }, variant, tone, hue, center, grow) => ({
 	text: {

@@ -1,22 +1,15 @@
 import { useState } from "react";
-import { useNearbyJobs } from "../../../hooks/useNearbyJobs";
 import { setJobFilters, useJobFilterStore } from "../../../src/stores/useJobFilterStore";
-import { widerRadius } from "../../../utils/options";
-import ActiveFilters from "../../jobs/ActiveFilters";
 import FilterBar from "../../jobs/FilterBar";
-import JobCard from "../../jobs/JobCard";
-import NoJobs from "../../jobs/NoJobs";
-import WidenRadius from "../../jobs/WidenRadius";
-import { LocationBanner, NearbyList, OriginButton, ViewToggle } from "../../map";
+import NearbyJobs from "../../jobs/NearbyJobs";
+import { LocationBanner, OriginButton, ViewToggle } from "../../map";
 import { NoticeBell } from "../../notices";
 import { Screen } from "../../ui";
 
 export default function Home() {
 	const [view, setView] = useState("list");
-	const filters = useJobFilterStore();
-	const { query, pins } = useNearbyJobs(filters);
-	const wider = widerRadius(filters.radiusKm);
-	const radius = { km: filters.radiusKm, onChange: (radiusKm) => setJobFilters({ radiusKm }) };
+	const km = useJobFilterStore(({ radiusKm }) => radiusKm);
+	const radius = { km, onChange: (radiusKm) => setJobFilters({ radiusKm }) };
 
 	return (
 		<Screen
@@ -30,20 +23,11 @@ export default function Home() {
 			top={
 				<>
 					<LocationBanner />
-					<FilterBar filters={filters} />
+					<FilterBar />
 				</>
 			}
 		>
-			<NearbyList
-				view={view}
-				query={query}
-				pins={pins}
-				radiusKm={filters.radiusKm}
-				row={JobCard}
-				header={<ActiveFilters filters={filters} />}
-				footer={wider && <WidenRadius filters={filters} km={wider} shown={query.data?.length} />}
-				empty={<NoJobs filters={filters} />}
-			/>
+			<NearbyJobs view={view} />
 		</Screen>
 	);
 }
