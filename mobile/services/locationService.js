@@ -19,8 +19,9 @@ export const requestLocationPermission = async () => (await permission(true)) ==
 async function permission(ask) {
 	try {
 		const { status } = await Location.getForegroundPermissionsAsync();
-		// "Allow once", and Safari, forget the answer: someone who allowed it before is asked again.
-		const hasLapsed = status === "undetermined" && useOriginStore.getState().fix !== null;
+		// "Allow once" and Safari forget the answer, which Android then calls "denied". So someone who
+		// allowed it before is asked again, and only once, since a refusal erases the fix.
+		const hasLapsed = useOriginStore.getState().fix !== null;
 		if (status === "granted" || !(ask || hasLapsed)) return status;
 		return (await Location.requestForegroundPermissionsAsync()).status;
 	} catch {
@@ -30,11 +31,16 @@ async function permission(ask) {
 }
 
 /** A fresh point, or null in time. Everyone who asks meanwhile shares the one request. */
-function freshPoint() {
+function freshPoint(ask) {
 	awaitedFix ??= new Promise((resolve) => {
 		const timer = setTimeout(resolve, FIX_TIMEOUT_MS, null);
-		// Without maximumAge a browser repeats its first fix for ever.
-		Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, maximumAge: 0 })
+		Location.getCurrentPositionAsync({
+			accuracy: Location.Accuracy.High,
+			// Without this a browser repeats its first fix for ever.
+			maximumAge: 0,
+			// Closing Android's "turn on location" dialog is a return to the app, which would open it again.
+			mayShowUserSettingsDialog: ask,
+		})
 			.then(pointOf, () => null)
 			.then(resolve)
 			.finally(() => clearTimeout(timer));
@@ -44,13 +50,13 @@ function freshPoint() {
 
 /**
  * Where the phone is, as `{ status, point }`: "found", "noFix" with the last known point if there
- * is one, "unasked" or "denied". With `ask` it may show the permission prompt.
+ * is one, "unasked" or "denied". With `ask` it may show the system's prompts.
  */
 export async function findPosition({ ask }) {
 	const answer = await permission(ask);
 	if (answer !== "granted")
 		return { status: answer === "denied" ? "denied" : "unasked", point: null };
-	const point = await freshPoint();
+	const point = await freshPoint(ask);
 	if (point) return { status: "found", point };
 	const lastKnown = await Location.getLastKnownPositionAsync().then(pointOf, () => null);
 	return { status: "noFix", point: lastKnown ?? useOriginStore.getState().fix };

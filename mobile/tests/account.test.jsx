@@ -7,6 +7,7 @@ import FIRST_RELEASE from "./fixtures/release-0.1.storage.json";
 import {
 	agree,
 	freshPlace,
+	inOneModal,
 	makeShop,
 	openApp,
 	screen,
@@ -144,14 +145,19 @@ test("signed out, a link has a way back, and one that needs an account opens aft
 test("a report needs a reason, and words if that is 'other', which are not lost without a question", async () => {
 	const shop = await makeShop(await signUp("owner"), freshPlace());
 	await openApp({ as: await signUp("seeker"), path: `shops/${shop.id}` });
-	for (const step of ["Report or block", "Report", "Send report"]) await tap(step);
+	await tap("Report or block");
+	await inOneModal(() => tap("Report"));
+	await tap("Send report");
 	await see("This is required.");
 	await tap("Something else");
 	await tap("Send report");
 	await see("Please say what is wrong.");
 
 	await type("Details", "It closed last year.");
-	await tap("Close");
+	await inOneModal(async () => {
+		await tap("Close");
+		await see("Keep editing");
+	});
 	await tap("Keep editing");
 	await tap("Send report");
 	await see("Your report was sent.");

@@ -3,6 +3,7 @@ import { hiringScene } from "../../testing/hiringScene";
 import {
 	agree,
 	makeResume,
+	inOneModal,
 	openApp,
 	pick,
 	pickDateTime,
@@ -275,6 +276,7 @@ test("with no matches the owner goes on to Talent search, filters it, offers and
 	await seeNames("Mina");
 
 	await tap("Offer");
+	await inOneModal(() => see("Send offer"));
 	await tap("Send offer");
 	await see("Offer sent.");
 	expect(await mina.getAll("/me/offers")).toMatchObject([{ jobPostId: newer.id }]);

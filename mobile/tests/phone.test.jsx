@@ -8,7 +8,7 @@ import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, render } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { openSettings } from "expo-linking";
-import { getCurrentPositionAsync } from "expo-location";
+import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from "expo-location";
 import { NativeModules } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { Photo, PhotosField } from "../components/photos";
@@ -22,6 +22,7 @@ import { beginSession } from "../services/sessionService";
 import { useOriginStore } from "../src/stores/useOriginStore";
 import {
 	freshPlace,
+	inOneModal,
 	makePost,
 	makeProfile,
 	makeResume,
@@ -123,6 +124,25 @@ describe("the origin", () => {
 		await see("500 m");
 		await changeOrigin("My location");
 		await see("200 m");
+
+		await tap(/^Change where to search from/);
+		await inOneModal(() => tap("Pick on the map"));
+		await see("Use this point");
+	});
+
+	test("a one-time permission is asked for again once, and only a tap may ask to turn GPS on", async () => {
+		const { seeker, here } = await neighbourhood(["Barista"]);
+		await openApp({ as: seeker, at: here });
+		await see("500 m");
+		const mayAskForGps = () => getCurrentPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog;
+		expect(mayAskForGps()).toBe(false);
+		await changeOrigin("My location");
+		await waitFor(() => expect(mayAskForGps()).toBe(true));
+
+		device.locationAllowed = false;
+		requestForegroundPermissionsAsync.mockClear();
+		for (const launch of [locate, locate]) await act(launch);
+		expect(requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
 	});
 
 	test("a position that never arrives is asked for once, and 8 s later the last known serves", async () => {

@@ -1,5 +1,5 @@
 import { formatKorean, koreanInstant } from "@local-part-time-job/domain";
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
@@ -27,24 +27,27 @@ const MODES = {
 export default function DateTimeInput({ mode, label, value, onChange, invalid }) {
 	const { t, i18n } = useTranslation();
 	const { dark } = useTheme();
-	// The moment that the open picker shows; null while it is closed.
+	// The moment that iOS's wheel shows; null while it is closed.
 	const [shown, setShown] = useState(null);
 	const { icon, format, show, instant } = MODES[mode];
+	const picker = { testID: `${label} picker`, mode, timeZoneName: "Asia/Seoul" };
 
 	const close = () => setShown(null);
 	function accept(moment) {
 		close();
 		onChange(formatKorean(moment, format));
 	}
-	const picker = (props) => (
-		<DateTimePicker
-			testID={`${label} picker`}
-			mode={mode}
-			value={shown}
-			timeZoneName="Asia/Seoul"
-			{...props}
-		/>
-	);
+
+	function open() {
+		if (Platform.OS === "ios") return setShown(instant(value));
+		// As a component, Android's dialog would go back to its opening value at every render.
+		DateTimePickerAndroid.open({
+			...picker,
+			value: instant(value),
+			is24Hour: true,
+			onValueChange: (_, moment) => accept(moment),
+		});
+	}
 
 	return (
 		<>
@@ -53,24 +56,23 @@ export default function DateTimeInput({ mode, label, value, onChange, invalid })
 				text={value ? show(value) : undefined}
 				icon={icon}
 				invalid={invalid}
-				onPress={() => setShown(instant(value))}
+				onPress={open}
 			/>
-			{shown &&
-				Platform.OS === "android" &&
-				picker({ is24Hour: true, onValueChange: (_, moment) => accept(moment), onDismiss: close })}
-			{shown && Platform.OS === "ios" && (
+			{shown && (
 				<Dialog
 					sheet
 					title={label}
 					onClose={close}
 					footer={<Button grow label={t("common.done")} onPress={() => accept(shown)} />}
 				>
-					{picker({
-						display: "spinner",
-						locale: i18n.language,
-						themeVariant: dark ? "dark" : "light",
-						onValueChange: (_, moment) => setShown(moment),
-					})}
+					<DateTimePicker
+						{...picker}
+						value={shown}
+						display="spinner"
+						locale={i18n.language}
+						themeVariant={dark ? "dark" : "light"}
+						onValueChange={(_, moment) => setShown(moment)}
+					/>
 				</Dialog>
 			)}
 		</>

@@ -50,6 +50,8 @@ export default function Select({ label, options, value, onChange, optional, inva
 			<View style={[field.box, { paddingHorizontal: 0 }, invalid && field.invalid]}>
 				{picker({
 					prompt: label,
+					// Android's Picker drops `aria-label`.
+					accessibilityLabel: label,
 					dropdownIconColor: colors.secondary,
 					style: { color: colors.text, minHeight: size.control },
 				})}

@@ -8,7 +8,7 @@ import { useUser } from "../../src/stores/useSessionStore";
 import { describePoint } from "../../utils/places";
 import { FieldFrame } from "../form";
 import { RadiusPills } from "../shared";
-import { Dialog, Icon, Row } from "../ui";
+import { Dialog, Icon, Row, SharedWindow } from "../ui";
 import OriginPicker from "./OriginPicker";
 
 export const ORIGIN_ICONS = { here: "navigate", home: "home", picked: "location" };
@@ -30,13 +30,12 @@ function ShopRows({ onClose }) {
 	));
 }
 
-export default function OriginDialog({ radius, onClose }) {
+function OriginChoices({ radius, onPickOnMap, onClose }) {
 	const { t } = useTranslation();
 	const { source } = useOrigin();
 	const { fix, picked } = useOriginStore();
 	const home = useHomeArea();
 	const isOwner = useUser()?.activeRole === "owner";
-	const [isPicking, setPicking] = useState(false);
 
 	function choose(choice) {
 		useOriginStore.setState({ choice });
@@ -54,19 +53,31 @@ export default function OriginDialog({ radius, onClose }) {
 		/>
 	);
 
-	if (isPicking) return <OriginPicker onClose={onClose} />;
 	return (
 		<Dialog sheet title={t("map.origin.title")} onClose={onClose}>
 			{choiceRow("here", fix)}
 			{home && choiceRow("home", home)}
 			{isOwner && <ShopRows onClose={onClose} />}
 			{picked && choiceRow("picked", picked)}
-			<Row icon="map" label={t("map.pickOnMap")} onPress={() => setPicking(true)} />
+			<Row icon="map" label={t("map.pickOnMap")} onPress={onPickOnMap} />
 			{radius && (
 				<FieldFrame label={t("common.radius")}>
 					<RadiusPills value={radius.km} onChange={radius.onChange} />
 				</FieldFrame>
 			)}
 		</Dialog>
+	);
+}
+
+export default function OriginDialog({ radius, onClose }) {
+	const [isPicking, setPicking] = useState(false);
+	return (
+		<SharedWindow>
+			{isPicking ? (
+				<OriginPicker onClose={onClose} />
+			) : (
+				<OriginChoices radius={radius} onPickOnMap={() => setPicking(true)} onClose={onClose} />
+			)}
+		</SharedWindow>
 	);
 }

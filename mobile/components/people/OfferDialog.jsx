@@ -10,7 +10,7 @@ import { sendOffers } from "../../services/offerService";
 import { showToast } from "../../src/stores/useToastStore";
 import { FormDialog, PickerField, TextField } from "../form";
 import { QueryView } from "../shared";
-import { Banner, Button, Dialog, EmptyState, Fact } from "../ui";
+import { Banner, Button, Dialog, EmptyState, Fact, SharedWindow } from "../ui";
 
 const schema = offerSchema.pick({ message: true }).extend({ postId: id });
 
@@ -137,5 +137,10 @@ function OfferAnyPost({ seekers, shopId, onSent, onClose }) {
  * picks one of her open posts, or of those at `shopId`.
  */
 export default function OfferDialog(props) {
-	return props.postId ? <OfferForm {...props} /> : <OfferAnyPost {...props} />;
+	if (props.postId) return <OfferForm {...props} />;
+	return (
+		<SharedWindow>
+			<OfferAnyPost {...props} />
+		</SharedWindow>
+	);
 }

@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 import { useBlock } from "../../hooks/useSafety";
 import { useUser } from "../../src/stores/useSessionStore";
-import { Dialog, IconButton, Row } from "../ui";
+import { Dialog, IconButton, Row, SharedWindow } from "../ui";
 import ReportDialog from "./ReportDialog";
 
 function Choices({ target, userId, onBlock, onClose }) {
@@ -16,10 +15,7 @@ function Choices({ target, userId, onBlock, onClose }) {
 		onClose();
 	}
 
-	// The report takes the menu's place, but iOS presents a second modal only from within the first.
-	const report = isReporting && <ReportDialog target={target} onClose={onClose} />;
-	if (report && Platform.OS !== "ios") return report;
-
+	if (isReporting) return <ReportDialog target={target} onClose={onClose} />;
 	return (
 		<Dialog sheet title={t("safety.menu")} onClose={onClose}>
 			<Row
@@ -36,7 +32,6 @@ function Choices({ target, userId, onBlock, onClose }) {
 				disabled={plainBlock.pending}
 				onPress={block}
 			/>
-			{report}
 		</Dialog>
 	);
 }
@@ -61,7 +56,11 @@ export default function SafetyMenu({ target, userId, onBlock }) {
 				label={canBlock ? t("safety.menu") : t("safety.report.action")}
 				onPress={() => setOpen(true)}
 			/>
-			{isOpen && <Opened {...{ target, userId, onBlock }} onClose={() => setOpen(false)} />}
+			{isOpen && (
+				<SharedWindow>
+					<Opened {...{ target, userId, onBlock }} onClose={() => setOpen(false)} />
+				</SharedWindow>
+			)}
 		</>
 	);
 }

@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, useTheme } from "../../src/styles/theming";
+import DialogWindow from "./DialogWindow";
 import IconButton from "./IconButton";
 import { KeyboardAvoidingView } from "./keyboard";
 import Text from "./Text";
 import ToastHost from "./ToastHost";
 
-/** The modal that Dialog and ConfirmHost both draw. */
+/** The frame that Dialog and ConfirmHost both draw. */
 export default function DialogFrame({ title, onClose, footer, sheet, overlay, children }) {
 	const { t } = useTranslation();
 	const { space } = useTheme();
@@ -15,14 +16,7 @@ export default function DialogFrame({ title, onClose, footer, sheet, overlay, ch
 	const { top, bottom } = useSafeAreaInsets();
 
 	return (
-		<Modal
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			animationType="fade"
-			aria-label={title}
-			onRequestClose={onClose}
-		>
+		<DialogWindow label={title} onClose={onClose} overlay={overlay}>
 			<Pressable
 				aria-hidden
 				tabIndex={-1}
@@ -59,8 +53,7 @@ export default function DialogFrame({ title, onClose, footer, sheet, overlay, ch
 				</View>
 			</KeyboardAvoidingView>
 			<ToastHost inset={space.xxl} />
-			{overlay}
-		</Modal>
+		</DialogWindow>
 	);
 }
 

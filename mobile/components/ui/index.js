@@ -13,6 +13,7 @@ export { default as ConfirmHost } from "./ConfirmHost";
 export { default as CountBadge, cappedCount } from "./CountBadge";
 export { default as Deferred } from "./Deferred";
 export { default as Dialog } from "./Dialog";
+export { SharedWindow } from "./DialogWindow";
 export { default as EmptyState } from "./EmptyState";
 export { default as Fab } from "./Fab";
 export { default as Fact } from "./Fact";

@@ -1,7 +1,8 @@
 // Drives the whole app, in English, as a person would: by what the screen says.
 import { koreanInstant } from "@local-part-time-job/domain";
-import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { Modal, Platform } from "react-native";
 import { signUp as signUpAt } from "../../../testing/apiClient";
 import App from "../../app/App";
 import { beginSession } from "../../services/sessionService";
@@ -57,6 +58,16 @@ export async function pick(label, value) {
 export async function pickDateTime(label, value) {
 	const moment = value.includes(":") ? koreanInstant("2027-01-06", value) : koreanInstant(value);
 	await tap(label);
+	if (Platform.OS === "android")
+		return act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, moment));
 	fireEvent(await screen.findByTestId(`${label} picker`), "valueChange", {}, moment);
-	if (Platform.OS === "ios") await tap("Done");
+	await tap("Done");
+}
+
+/** On iOS, checks that the dialogs which `steps` lead to stay in the one modal that is open now. */
+export async function inOneModal(steps) {
+	const modals = () => screen.UNSAFE_queryAllByType(Modal).map(({ instance }) => instance);
+	const [first] = modals();
+	await steps();
+	if (Platform.OS === "ios") expect(modals().map((modal) => modal === first)).toEqual([true]);
 }

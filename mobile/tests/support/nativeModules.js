@@ -12,7 +12,11 @@ jest.mock("react-native-keyboard-controller", () =>
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 jest.mock("@notifee/react-native", () => require("@notifee/react-native/jest-mock"));
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("@react-native-community/datetimepicker", () => ({
+	__esModule: true,
+	default: "DateTimePicker",
+	DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-localization", () => ({ getLocales: () => [{ languageCode: "en" }] }));
 jest.mock("expo-constants", () => ({
@@ -48,7 +52,7 @@ jest.mock("expo-location", () => {
 	return {
 		Accuracy: {},
 		getForegroundPermissionsAsync: permission,
-		requestForegroundPermissionsAsync: permission,
+		requestForegroundPermissionsAsync: jest.fn(permission),
 		getLastKnownPositionAsync: async () => positionAt(device.lastKnownPosition),
 		getCurrentPositionAsync: jest.fn(async () => {
 			if (!device.position) throw new Error("Current location is unavailable");
