@@ -6,6 +6,7 @@ import {
 	payFor,
 	standingOn,
 	totalOf,
+	unconfirmedPay,
 	wageOn,
 } from "./job.js";
 import { INSURANCE_ITEMS, percentNameOf, premiumsOf, unconfirmedPremiums } from "./jobInsurance.js";
@@ -36,7 +37,10 @@ function costOf(job, work, standing, monthsBilled, rates) {
 		items: Object.assign(payItems, premiums, {
 			severance: standing.exempt.severance ? 0 : Math.round(pay / 12),
 		}),
-		estimated: unconfirmedPremiums("owner", job, standing, premiums, rates),
+		estimated: [
+			...unconfirmedPay(job, payItems, standing.date, rates),
+			...unconfirmedPremiums("owner", job, standing, premiums, rates),
+		],
 	};
 }
 

@@ -9,6 +9,7 @@ import {
 	estimateCost,
 	expectedPay,
 	firstMonthOverBudget,
+	insurancePremiums,
 	leastBreakMinutes,
 	minutesOf,
 	PERIODS,
@@ -188,6 +189,35 @@ test("a seeker's pay is the owner's, less her own premiums and any day labourer'
 test("a seeker who joins a job under way is shown only the days that are left", () => {
 	const pay = expectedPay(planOf({ endDate: "2027-03-12" }), "2027-03-11");
 	assert.deepEqual([pay.span, pay.gross], ["whole", 2 * 60_000]);
+});
+
+test("after midnight on an overnight job's last night, one shift is left", () => {
+	const nights = planOf({ endDate: "2027-04-30", startTime: "22:00", endTime: "03:30" });
+	const pay = expectedPay(nights, "2027-05-01");
+	assert.deepEqual([pay.span, pay.gross], ["shift", 60_000]);
+});
+
+test("a public holiday's pay is taxed as its own day, though the average day is too low", () => {
+	const march = { period: "short", startDate: "2027-03-01", endDate: "2027-03-05" };
+	const hours = { startTime: "09:00", endTime: "18:00", hourlyWage: 10_700, fiveOrMoreStaff: true };
+	const { gross, deductions } = expectedPay(planOf({ ...march, ...hours }), "2027-02-01");
+	// 1 March pays 214,000: 2.7% of 64,000, and a tenth of that again.
+	assert.deepEqual([gross, deductions.tax], [214_000 + 4 * 85_600, 1720 + 170]);
+});
+
+test("pay at the minimum wage is an estimate in a year whose minimum is not yet known", () => {
+	const isUnsure = (startDate, hourlyWage) => [
+		estimate({ startDate, hourlyWage }).spans.month.estimated.includes("base"),
+		expectedPay(planOf({ startDate, hourlyWage }), startDate).estimated.includes("base"),
+	];
+	assert.deepEqual(isUnsure("2028-03-01", 10_700), [true, true]);
+	assert.deepEqual(isUnsure("2027-03-01", 10_700), [false, false]);
+	assert.deepEqual(isUnsure("2028-03-01", 15_000), [false, false]);
+});
+
+test("long-term care takes the unrounded ratio until October 2026", () => {
+	const careOn = (date) => insurancePremiums({ monthlyPay: 2_390_000, date }).worker.longTermCare;
+	assert.deepEqual([careOn("2026-10-01"), careOn("2026-11-01")], [11_290, 11_280]);
 });
 
 test("a hire costs from her first day, and with no end date until she leaves", () => {

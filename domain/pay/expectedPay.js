@@ -1,18 +1,32 @@
+import { addDays } from "../time.js";
 import { levy, mapValues, sum } from "./arithmetic.js";
-import { describeJob, HOLIDAY_ITEMS, payFor, standingOn, totalOf } from "./job.js";
+import { describeJob, HOLIDAY_ITEMS, payFor, standingOn, totalOf, unconfirmedPay } from "./job.js";
 import { premiumsOf, unconfirmedPremiums } from "./jobInsurance.js";
 import { joinedOn } from "./plan.js";
 import { rateOn } from "./rates.js";
-import { dayLabourTax } from "./tax.js";
+import { taxOnDays } from "./tax.js";
 import { workByMonth } from "./workload.js";
 
-/** What is withheld as tax, or null where that depends on the worker's household. */
-function taxOn(job, { date, work, pay }, rates) {
-	if (job.isRider) return levy(pay, rateOn("riderTaxPercent", date, rates).value);
-	if (job.lastsThreeMonths) return null;
-	const dailyPay = work.shifts > 0 ? Math.round(pay / work.shifts) : 0;
-	return totalOf(dayLabourTax({ dailyPay, days: work.shifts, date }, rates));
+/** A public holiday pays far more than the other days, and each day is taxed by itself. */
+function daysOf({ shifts, holidayShifts }, items) {
+	const share = (amount, days) => (days > 0 ? Math.round(amount / days) : 0);
+	const holidayExtra = sum(HOLIDAY_ITEMS.map((item) => items[item]));
+	const usual = share(totalOf(items) - holidayExtra, shifts);
+	return [
+		{ dailyPay: usual, days: shifts - holidayShifts },
+		{ dailyPay: usual + share(holidayExtra, holidayShifts), days: holidayShifts },
+	];
 }
+
+/** What is withheld as tax, or null where that depends on the worker's household. */
+function taxOn(job, { date, work, items }, rates) {
+	if (job.isRider) return levy(totalOf(items), rateOn("riderTaxPercent", date, rates).value);
+	return job.lastsThreeMonths ? null : totalOf(taxOnDays(daysOf(work, items), date, rates));
+}
+
+/** The last shift of an overnight job, and so its post, runs into the day after its end. */
+const workdayOf = ({ startTime, endTime, endDate }, today) =>
+	endDate && endTime < startTime && today === addDays(endDate, 1) ? endDate : today;
 
 /**
  * What a worker taken on `today` can expect from a plan, by the same sums as its cost: for a `span`
@@ -20,7 +34,7 @@ function taxOn(job, { date, work, pay }, rates) {
  * `deductions.tax` is null if unknown.
  */
 export function expectedPay(plan, today, rates) {
-	const job = describeJob(joinedOn(plan, today));
+	const job = describeJob(joinedOn(plan, workdayOf(plan, today)));
 	const periods = job.lastsAMonth
 		? [{ date: job.startDate, work: job.month, isCalendarConfirmed: true }]
 		: workByMonth(job, rates);
@@ -34,8 +48,9 @@ export function expectedPay(plan, today, rates) {
 		return {
 			work,
 			items,
-			deductions: { ...premiums, tax: taxOn(job, { date, work, pay }, rates) },
+			deductions: { ...premiums, tax: taxOn(job, { date, work, items }, rates) },
 			estimated: [
+				...unconfirmedPay(job, items, date, rates),
 				...unconfirmedPremiums("worker", job, standing, premiums, rates),
 				...(isTaxUnsure ? ["tax"] : []),
 				...(isCalendarConfirmed ? [] : HOLIDAY_ITEMS),

@@ -10,5 +10,5 @@ export { joinedOn, planSchema, postFieldsOf, workingWeekdays } from "./plan.js";
 export * from "./rates.js";
 export * from "./rateTable.js";
 export { leastBreakMinutes, shiftPay } from "./shift.js";
-export * from "./tax.js";
+export { dayLabourTax } from "./tax.js";
 export { weeklyHolidayPay } from "./weeklyHoliday.js";

@@ -72,6 +72,13 @@ export function payFor({ exempt }, work, wage) {
 	};
 }
 
+/** The items of `pay` that a minimum wage not yet announced would raise. */
+export function unconfirmedPay(job, pay, date, rates) {
+	const { value, confirmed } = rateOn("minimumHourlyWage", date, rates);
+	if (confirmed || job.isRider || job.hourlyWage > value) return [];
+	return PAY_ITEMS.filter((item) => pay[item] > 0);
+}
+
 export const totalOf = (items) => sum(Object.values(items));
 
 function employmentExemption(job, monthlyPay, rate) {

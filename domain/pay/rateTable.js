@@ -16,11 +16,11 @@ const holidaysOf = (year, dates) =>
 
 /** Each rate is a list of values in date order; one holds from its date until the next. */
 export const RATES = {
-	minimumHourlyWage: [
+	minimumHourlyWage: carriedFrom("2028-01-01", [
 		confirmed("2025-01-01", 10_030, "고용노동부 2025년 최저임금 고시"),
 		confirmed("2026-01-01", 10_320, "고용노동부 2026년 최저임금 고시"),
 		confirmed("2027-01-01", 10_700, "고용노동부고시 제2026-60호"),
-	],
+	]),
 
 	/** Unlike the rest, an entry holds for its own year only. */
 	publicHolidays: [
@@ -58,7 +58,8 @@ export const RATES = {
 	]),
 	/** Of the health premium, not of pay. */
 	longTermCarePercent: carriedFrom("2028-01-01", [
-		confirmed("2026-01-01", 13.14, "노인장기요양보험법 시행령 제4조"),
+		confirmed("2026-01-01", 13.1405, "노인장기요양보험법 제9조 (0.9448 ÷ 7.19)"),
+		confirmed("2026-11-01", 13.14, "노인장기요양보험법 시행령 제4조"),
 		confirmed("2027-01-01", 13.9, "2027년 장기요양보험료율 결정 (2026-10-30)"),
 	]),
 

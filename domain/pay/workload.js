@@ -1,5 +1,5 @@
 // One person's work in minutes, before any wage or rate applies:
-// `{ shifts, paid, unpaid, night, overtime, holiday, paidHoliday, weeklyHoliday }`.
+// `{ shifts, holidayShifts, paid, unpaid, night, overtime, holiday, paidHoliday, weeklyHoliday }`.
 import { daysBetween, weekdayOf } from "../time.js";
 import { mapValues, weeksToMonth } from "./arithmetic.js";
 import { paidHolidaysIn } from "./holidays.js";
@@ -19,6 +19,7 @@ const overtimeIn = (shift, shifts) =>
 /** An ordinary, whole week of so many shifts. `shift` is from `splitShift`. */
 export const weekOfWork = (shift, shifts) => ({
 	shifts,
+	holidayShifts: 0,
 	paid: shift.paid * shifts,
 	unpaid: shift.unpaid * shifts,
 	night: shift.night * shifts,
@@ -67,6 +68,7 @@ export function workByMonth(job, rates, lastMonth = monthOf(job.lastDay)) {
 			work.unpaid += shift.unpaid;
 			work.night += shift.night;
 			if (holidays.days.includes(day + toDayOfMonth)) {
+				work.holidayShifts++;
 				// Holiday hours earn no overtime premium on top.
 				work.holiday += holidayMinutes(shift);
 				work.paidHoliday += contractedMinutes(shift, 1);
