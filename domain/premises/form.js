@@ -46,6 +46,7 @@ const readFloor = (typed) =>
 	String(typed ?? "")
 		.normalize("NFKC")
 		.trim()
+		.replace(/^지상 ?/, "")
 		.replace(/^(b|지하) ?/i, "-")
 		.replace(/(\d) ?[층f]$/i, "$1");
 

@@ -131,6 +131,7 @@ test("the editor's values become a listing, and come back unchanged", () => {
 	const listing = check(listingForm, typed);
 	assert.deepEqual([listing.price, listing.areaM2, listing.floor], [150e6, 49.59, -1]);
 	assert.deepEqual(check(listingForm, listingAsTyped(listing)), listing);
+	assert.equal(check(listingForm, { ...typed, floor: "지상 2층" }).floor, 2);
 	const faultyFields = (changes) =>
 		Object.keys(tryCheck(listingForm, { ...typed, ...changes }).error.problems);
 	for (const keyMoney of ["많이", "", "9999억 9천"])
@@ -168,4 +169,12 @@ test("an address gives its region only where its name settles it", () => {
 test("a secret is found without its spacing, branch or city", () => {
 	const secrets = ["달빛카페 역삼점", "서울 강남구 테헤란로 12, 1층", "해님식당", "!", null];
 	assert.deepEqual(secretsIn("테헤란로12 달빛 카페 넘겨요", secrets), secrets.slice(0, 2));
+	for (const [text, secret] of [
+		["달빛카페 양도", "달빛카페(역삼점)"],
+		["달빛카페 양도", "달빛카페 (역삼점)"],
+		["치킨거리 양도", "치킨거리 1호점"],
+		["역삼동 823-21 1층 코너", "서울 강남구 역삼동 823-21"],
+	])
+		assert.deepEqual(secretsIn(text, [secret]), [secret]);
+	assert.deepEqual(secretsIn("역삼동 1층 코너", ["서울 강남구 역삼동 823-21"]), []);
 });

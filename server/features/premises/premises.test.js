@@ -134,9 +134,13 @@ test("nothing gives a confidential listing away until it is revealed, and then t
 	assert.deepEqual(leaksIn(await chosen.get(path)), secrets);
 	assert.ok((await noticeKinds(chosen)).includes("listing_revealed"));
 
+	const latecomer = await server.signUp("seeker");
+	await enquire(latecomer, listing);
 	await seller.put(path, { confidential: false });
+	assert.equal((await latecomer.getAll("/threads"))[0].peer.id, seller.id);
 	assert.equal((await buyer.send("GET", path)).status, 404);
-	assert.equal((await buyer.getAll("/threads"))[0].hostConcealed, false);
+	const [ended] = await buyer.getAll("/threads");
+	assert.deepEqual([ended.readOnlyReason, leaksIn(ended)], ["ended", []], "she is blocked");
 });
 
 test("turning confidential takes the old title and photos out of chats, notices and saved lists", async () => {

@@ -2,6 +2,7 @@
 // or it would go on telling what the seller has since chosen to hide.
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
+import { notBlocked } from "../moderation/blocks.js";
 import { isAbout } from "../notices/notify.js";
 import { PHOTO_PATH } from "../photos/photos.js";
 
@@ -16,8 +17,17 @@ async function retitle(ctx, listing) {
 		where ${isAbout([listing.id])}`.execute(ctx.db);
 }
 
-const revealToAll = (ctx, listing) =>
-	threadsAbout(ctx, listing).set({ hostConcealed: false }).where("endedAt", "is", null).execute();
+/** A concealed chat outlasts a block. Such a one now ends, so that it never names the seller. */
+async function revealToAll(ctx, listing) {
+	const concealed = threadsAbout(ctx, listing)
+		.where("hostConcealed", "=", true)
+		.where("endedAt", "is", null);
+	await concealed
+		.set({ hostConcealed: false })
+		.where(notBlocked(listing.ownerId, "guestId"))
+		.execute();
+	await concealed.set({ endedAt: ctx.clock.now() }).execute();
+}
 
 /** A photo opens for whoever has its URL, so each gets a new one and those once shown stop working. */
 async function renamePhotos(ctx, before, { id, ownerId, photoUrls }) {
