@@ -4,9 +4,13 @@ import { startPostgres } from "../testing/postgresCluster.js";
 
 const files = process.argv.length > 2 ? process.argv.slice(2) : ["server/", "cluster/"];
 const postgres = await startPostgres({ fsync: "off", max_connections: 300 });
-const { status } = spawnSync(process.execPath, ["--test", "--test-reporter=spec", ...files], {
-	stdio: "inherit",
-	env: { ...process.env, TEST_POSTGRES_URL: postgres.url },
-});
+const { status } = spawnSync(
+	process.execPath,
+	["--test", "--test-reporter=spec", "--test-concurrency=3", ...files],
+	{
+		stdio: "inherit",
+		env: { ...process.env, TEST_POSTGRES_URL: postgres.url },
+	},
+);
 postgres.remove();
 process.exitCode = status ?? 1;
