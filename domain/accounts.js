@@ -15,15 +15,22 @@ export const loginId = z
 		problem("글자, 숫자와 . _ - @ +만 쓸 수 있어요.", "Use only letters, digits and . _ - @ +"),
 	);
 
-export const password = z
+const hasLength = (typed, least) => [...typed].length >= least && [...typed].length <= 128;
+const isLongEnough = (typed) => hasLength(typed, 8);
+const wrongLength = (field) =>
+	problem("비밀번호는 8자에서 128자까지예요.", "A password has 8 to 128 characters.", field);
+
+/** A try at the present password, which is merely wrong if it is too short. */
+const password = z
 	.string()
 	.transform((typed) => typed.normalize("NFC"))
-	.refine(
-		(typed) => [...typed].length >= 8 && [...typed].length <= 128,
-		problem("비밀번호는 8자에서 128자까지예요.", "A password has 8 to 128 characters."),
-	);
+	.refine((typed) => hasLength(typed, 1), wrongLength());
 
-export const signInSchema = z.object({ loginId, password, create: z.boolean().default(false) });
+const newPassword = password.refine(isLongEnough, wrongLength());
+
+export const signInSchema = z
+	.object({ loginId, password, create: z.boolean().default(false) })
+	.refine((given) => !given.create || isLongEnough(given.password), wrongLength("password"));
 
 /** Crockford's base 32, which leaves out the letters that are mistaken for digits. */
 export const RECOVERY_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
@@ -50,9 +57,9 @@ const recoveryCode = z
 		),
 	);
 
-export const recoverySchema = z.object({ loginId, recoveryCode, newPassword: password });
+export const recoverySchema = z.object({ loginId, recoveryCode, newPassword });
 
-export const passwordChangeSchema = z.object({ password, newPassword: password });
+export const passwordChangeSchema = z.object({ password, newPassword });
 
 export const passwordProofSchema = z.object({ password });
 

@@ -64,13 +64,15 @@ function explain(issue) {
 	}
 }
 
+/** A fault in one value of a list is the list's: "categories", but "experiences.0.months". */
+const fieldAt = (path) => path.join(".").replace(/\.\d+$/, "") || "body";
+
 /** `{ value }` if the input passes the schema, otherwise `{ error }`, an InvalidInput. */
 export function tryCheck(schema, input) {
 	const result = schema.safeParse(input, { reportInput: true });
 	if (result.success) return { value: result.data };
 	const problems = {};
-	for (const issue of result.error.issues)
-		problems[issue.path.join(".") || "body"] ??= explain(issue);
+	for (const issue of result.error.issues) problems[fieldAt(issue.path)] ??= explain(issue);
 	return { error: new InvalidInput(problems) };
 }
 

@@ -39,6 +39,22 @@ test("ten wrong passwords lock the account for a quarter of an hour", async () =
 	assert.equal((await signIn({ loginId })).status, 200);
 });
 
+test("a short password is wrong for an account, and too short for a new one", async () => {
+	const { loginId } = await server.signUp();
+	assert.equal((await signIn({ loginId, password: "wrong" })).status, 401);
+	const { status, body } = await signIn({ loginId: "newcomer", password: "short", create: true });
+	assert.deepEqual([status, Object.keys(body.error.fields)], [422, ["password"]]);
+});
+
+test("a request with no body may be labelled as a form, but a form's fields are refused", async () => {
+	const user = await server.signUp("seeker");
+	const form = { "content-type": "application/x-www-form-urlencoded" };
+	const statusOf = async (...request) => (await user.send(...request, form)).status;
+	assert.equal(await statusOf("PUT", "/me", { displayName: "민아" }), 422);
+	assert.equal(await statusOf("POST", "/sign-out", undefined), 200);
+	assert.equal(await statusOf("GET", "/me", undefined), 401);
+});
+
 test("a refusal names its field, in the language asked for", async () => {
 	const { status, body } = await signIn(
 		{ loginId: "abc" },

@@ -231,9 +231,9 @@ test("a bad filter is refused by name", async () => {
 	);
 	assert.equal(status, 422);
 	assert.deepEqual(Object.keys(body.error.fields).sort(), [
-		"category.0",
+		"category",
 		"lat",
 		"radiusKm",
-		"weekdays.0",
+		"weekdays",
 	]);
 });

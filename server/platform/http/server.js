@@ -1,5 +1,5 @@
 import { tryCheck } from "@local-part-time-job/domain";
-import Fastify from "fastify";
+import Fastify, { errorCodes } from "fastify";
 import { describeFailure, languageOf } from "../refusals.js";
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -27,10 +27,13 @@ export function createHttpServer({ settings, log }) {
 	);
 	app.setErrorHandler(refuse);
 
-	// Many clients label every request as JSON, even a DELETE that has no body.
+	// Many clients label a request that has no body as JSON, and axios and curl label it as a form.
 	const parseJson = app.getDefaultJsonParser("error", "error");
 	app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
 		body === "" ? done(null, undefined) : parseJson(request, body, done),
+	);
+	app.addContentTypeParser("*", { parseAs: "string" }, (request, body, done) =>
+		done(body === "" ? null : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE()),
 	);
 
 	// The route's pattern is logged, never its address: a query string can hold coordinates.
