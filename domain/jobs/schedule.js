@@ -12,7 +12,7 @@ import {
 
 export const PERIODS = ["long", "short", "same_day"];
 
-const OPEN_ENDED_DAYS = 30;
+export const OPEN_ENDED_DAYS = 30;
 const DAY_MINUTES = 24 * 60;
 
 /** An `endTime` before `startTime` ends the next day. */

@@ -1,22 +1,21 @@
 import { APPLICATION_STATUSES, koreanDate } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { newestFirst } from "../../platform/paging.js";
-import { notBlocked } from "../moderation/blocks.js";
 import { ownPost } from "../posts/post.js";
 import { presentCandidate, visibleProfile } from "../talent/candidate.js";
 import { presentApplication } from "./application.js";
-import { hiredCount } from "./hires.js";
+import { hiredCount, isListedFor } from "./hires.js";
 import { selectWithPost } from "./postCopy.js";
 import { rankApplicants } from "./ranking.js";
 
-const sentTo = (post) => sql`job_post_id = ${post.id} and ${notBlocked(post.ownerId, "seekerId")}`;
+const sentTo = (post) => sql`job_post_id = ${post.id} and ${isListedFor(post.ownerId)}`;
 
 /** The applications to an owner's post, each with the seeker's score and fit. */
 export async function listApplicants(ctx, ownerId, postId, query) {
 	const post = await ownPost(ctx, ownerId, postId);
 	const today = koreanDate(ctx.clock.now());
 	const applications = selectWithPost(ctx, "applications")
-		.select(visibleProfile("seekerId"))
+		.select(visibleProfile(ownerId, "seekerId"))
 		.where(sentTo(post))
 		.$if(query.status?.length > 0, (select) => select.where("status", "in", query.status));
 	const present = (row) => ({

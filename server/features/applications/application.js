@@ -12,7 +12,7 @@ import { newestFirst } from "../../platform/paging.js";
 import { emitTo } from "../../platform/realtime.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { moveThreadContext } from "../chat/threadRecord.js";
-import { assertNotBlocked, notBlocked } from "../moderation/blocks.js";
+import { assertNotBlocked, isBlocked, notBlocked } from "../moderation/blocks.js";
 import { notify } from "../notices/notify.js";
 import { isOpen } from "../posts/post.js";
 import { ownResume } from "../talent/resume.js";
@@ -104,7 +104,8 @@ async function move(ctx, application, status) {
 	const { id, seekerId, ownerId, jobPostId: postId, postCopy } = application;
 	const isWithdrawal = status === "withdrawn";
 	if (!canMoveApplication(application.status, status)) throw commonRefusals.invalid_transition();
-	if (!isWithdrawal) await assertNotBlocked(ctx, ownerId, seekerId);
+	if (!isWithdrawal && application.status !== "hired")
+		await assertNotBlocked(ctx, ownerId, seekerId);
 
 	await ctx.db
 		.updateTable("applications")
@@ -112,7 +113,9 @@ async function move(ctx, application, status) {
 		.where("id", "=", id)
 		.execute();
 
-	if (isWithdrawal || status === "submitted") emitTo(ctx, [ownerId, seekerId], "data:changed", {});
+	const isQuiet =
+		isWithdrawal || status === "submitted" || (await isBlocked(ctx, ownerId, seekerId));
+	if (isQuiet) emitTo(ctx, [ownerId, seekerId], "data:changed", {});
 	else
 		await notify(ctx, [seekerId], "application_decided", {
 			postId,

@@ -242,3 +242,29 @@ for (const blocker of ["owner", "seeker"]) {
 			assert.deepEqual(await seeker.getAll(list), []);
 	});
 }
+
+test("a hire outlasts a block, without her profile, until the owner undoes it", async () => {
+	const { owner, post, ...scene } = await hiringScene(server);
+	const [mina, junho] = [await scene.seeker("민아", {}), await scene.seeker("준호", {})];
+	const application = `/applications/${(await scene.apply(mina)).id}`;
+	const offer = `/offers/${(await scene.offer(junho)).id}`;
+	await junho.put(offer, { status: "accepted" });
+	await owner.put(application, { status: "hired" });
+	await owner.put(offer, { hired: true });
+	for (const seeker of [mina, junho]) await seeker.put(`/blocks/${owner.id}`);
+
+	async function shown() {
+		const lists = ["applications", "offers"].map((list) =>
+			owner.getAll(`/posts/${post.id}/${list}`),
+		);
+		const [{ applicantCount, hireCount }] = await owner.getAll("/me/posts");
+		const profiles = (await Promise.all(lists)).flat().map(({ profile }) => profile);
+		return { profiles, applicantCount, hireCount };
+	}
+	assert.deepEqual(await shown(), { profiles: [null, null], applicantCount: 2, hireCount: 2 });
+	await owner.put(application, { status: "reviewed" });
+	await owner.put(offer, { hired: false });
+	assert.deepEqual(await shown(), { profiles: [], applicantCount: 0, hireCount: 0 });
+	assert.deepEqual(await noticesOf(mina), ["application_decided"], "only of the hire");
+	await assert.rejects(owner.put(offer, { hired: true }), /403/);
+});

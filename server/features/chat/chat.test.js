@@ -59,6 +59,14 @@ test("a post and a seeker have one thread, whose context follows the application
 	assert.equal((await opening(second, "application", application.id)).status, 404);
 });
 
+test("opening a chat from the job leaves its card on a later offer", async (t) => {
+	const { owner, seeker, post } = await startChat(t);
+	await makeProfile(seeker);
+	await seeker.post(`/posts/${post.id}/applications`, { resumeId: (await makeResume(seeker)).id });
+	await owner.post(`/posts/${post.id}/offers`, { seekerId: seeker.id, message: "같이 일해요" });
+	assert.equal((await opening(seeker, "job", post.id)).body.contextType, "offer");
+});
+
 test("no thread starts with oneself, on a draft or closed post, or after a declined offer", async (t) => {
 	const { owner, post } = await startChat(t);
 	const seeker = await server.signUp("seeker");
@@ -66,6 +74,8 @@ test("no thread starts with oneself, on a draft or closed post, or after a decli
 	assert.equal(await codeOf(owner, "job", post.id), "self_dealing");
 	assert.equal(await codeOf(seeker, "shop", post.id), "invalid");
 	const draft = await makePost(owner, { id: post.shopId }, { status: "draft" });
+	assert.equal(await codeOf(seeker, "job", draft.id), "not_found");
+	await owner.delete(`/posts/${draft.id}`);
 	assert.equal(await codeOf(seeker, "job", draft.id), "not_found");
 
 	await makeProfile(seeker);

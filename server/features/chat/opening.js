@@ -23,7 +23,7 @@ async function aboutPost(ctx, userId, id) {
 			isOpen(ctx).as("isOpenNow"),
 		])
 		.where("posts.id", "=", id)
-		.where("posts.status", "<>", "draft")
+		.where("posts.publishedAt", "is not", null)
 		.executeTakeFirstOrThrow(notFound);
 	if (applicationId)
 		return { ...subject, guestId: userId, contextType: "application", contextId: applicationId };
@@ -79,7 +79,8 @@ async function findOrStart(ctx, userId, context) {
 	if (!(existing ?? about).hostConcealed) await assertNotBlocked(ctx, hostId, guestId);
 	if (!existing && whyNotNew) throw whyNotNew();
 
-	const thread = await ensureThread(ctx, { ...context, ...about });
+	// Opened from the job, a new thread starts at her application, and an old one keeps its card.
+	const thread = await ensureThread(ctx, { ...context, ...about, ...(existing && context) });
 	if (thread.created) emitTo(ctx, [hostId, guestId], "thread:changed", { threadId: thread.id });
 	// A listing shows its seller who has enquired.
 	if (thread.created && context.contextType === "premises")

@@ -21,8 +21,12 @@ const blockedWith = (userId) => sql`array(
 export const notBlocked = (viewerId, column) =>
 	sql`${sql.ref(column)} <> all(${blockedWith(viewerId)})`;
 
-export async function assertNotBlocked(ctx, userId, otherId) {
+export async function isBlocked(ctx, userId, otherId) {
 	const { rows } =
 		await sql`select ${otherId}::uuid = any(${blockedWith(userId)}) as blocked`.execute(ctx.db);
-	if (rows[0].blocked) throw refusals.blocked();
+	return rows[0].blocked;
+}
+
+export async function assertNotBlocked(ctx, userId, otherId) {
+	if (await isBlocked(ctx, userId, otherId)) throw refusals.blocked();
 }

@@ -24,7 +24,7 @@ const TARGETS = {
 			.selectFrom("posts")
 			.select(["ownerId as authorId", joined("title", "shopName", "description")])
 			.where("id", "=", id)
-			.where("status", "<>", "draft"),
+			.where("publishedAt", "is not", null),
 	premises: (db, id) =>
 		db
 			.selectFrom("listings")

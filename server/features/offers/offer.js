@@ -95,7 +95,7 @@ export const markOfferHired = (ctx, ownerId, id, hired) =>
 	transact(ctx, async (ctx) => {
 		const offer = await lockOffer(ctx, id, "ownerId", ownerId);
 		if (offer.status !== "accepted") throw commonRefusals.invalid_transition();
-		await assertNotBlocked(ctx, ownerId, offer.seekerId);
+		if (hired) await assertNotBlocked(ctx, ownerId, offer.seekerId);
 
 		if (hired !== Boolean(offer.hiredAt)) {
 			const hiredAt = hired ? ctx.clock.now() : null;

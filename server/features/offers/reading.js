@@ -2,6 +2,7 @@ import { koreanDate, OFFER_LIFETIME_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { newestFirst } from "../../platform/paging.js";
 import { notFound } from "../../platform/refusals.js";
+import { isListedFor } from "../applications/hires.js";
 import { isParty, presentWithPost, selectWithPost } from "../applications/postCopy.js";
 import { notBlocked } from "../moderation/blocks.js";
 import { isOpen, ownPost } from "../posts/post.js";
@@ -62,9 +63,9 @@ export async function listSentOffers(ctx, ownerId, postId, query) {
 	const today = koreanDate(ctx.clock.now());
 	return newestFirst(
 		selectOffers(ctx, query)
-			.select(visibleProfile("seekerId"))
+			.select(visibleProfile(ownerId, "seekerId"))
 			.where("jobPostId", "=", postId)
-			.where(notBlocked(ownerId, "seekerId")),
+			.where(isListedFor(ownerId)),
 		query,
 		{
 			time: "createdAt",

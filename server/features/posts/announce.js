@@ -25,11 +25,19 @@ async function announce(ctx, post) {
 
 /** Thousands may have to be told, so a timer does it and the owner does not wait. */
 export const queueAnnouncement = (ctx, postId) =>
-	ctx.db.insertInto("unannouncedPosts").values({ postId }).execute();
+	ctx.db
+		.insertInto("unannouncedPosts")
+		.values({ postId })
+		.onConflict((conflict) => conflict.doNothing())
+		.execute();
 
+/** A closed post keeps its turn for as long as it could be reopened. */
 export async function announceQueuedPosts(ctx) {
 	const { rows } = await sql`
-		with due as (delete from unannounced_posts returning post_id)
+		with due as (
+			delete from unannounced_posts
+			where (select status = 'open' or closes_at <= ${ctx.clock.now()} from posts where id = post_id)
+			returning post_id)
 		select id, owner_id, title, category, period, weekdays, lat, lng
 		from posts where id = any(array(select post_id from due)) and ${isOpen(ctx)}`.execute(ctx.db);
 	for (const post of rows) await announce(ctx, post);

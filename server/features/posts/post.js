@@ -2,6 +2,7 @@
 import { postRecord, postStatusAt, VENUES } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { notFound } from "../../platform/refusals.js";
+import { refreshCandidates } from "./audience.js";
 
 /** An SQL condition on `posts`. A post past its time is closed before any timer says so. */
 export const isOpenAt = (now) => sql`(posts.status = 'open' and posts.closes_at > ${now})`;
@@ -58,11 +59,10 @@ export async function closePosts(ctx, condition, changes) {
 		.where(condition)
 		.returning(["id", "ownerId", "title", "startDate"])
 		.execute();
-	if (closed.length > 0)
-		await expireOffersOf(
-			ctx,
-			closed.map((post) => post.id),
-		);
+	if (closed.length === 0) return closed;
+	const ids = closed.map((post) => post.id);
+	await expireOffersOf(ctx, ids);
+	await refreshCandidates(ctx, sql`id = any(${ids})`);
 	return closed;
 }
 

@@ -115,6 +115,11 @@ test("the 30 days run from publishing, and neither an edit nor reopening extends
 	await assert.rejects(change(post, { status: "draft" }), refusal(409, "invalid_transition"));
 	server.clock.advance(1);
 	assert.equal(await statusOf(post), "closed");
+	await assert.rejects(
+		change(post, { status: "open" }),
+		refusal(409, "invalid_transition", "endDate"),
+	);
+	assert.equal((await change(post, { status: "open", endDate: "2027-03-31" })).status, "open");
 });
 
 test("weekdays follow the dates until they are chosen", async () => {
@@ -254,6 +259,9 @@ test("the dashboard counts posts by status and shop, and finds those with new ap
 	await owner.put(offer, { hired: false });
 	const { id } = await hiring.apply(junho);
 	assert.deepEqual(await waiting(), [2, 2], "he waits once, by offer and application");
+	await owner.put(offer, { hired: true });
+	assert.deepEqual(await waiting(), [1, 1], "a hire by offer answers his application too");
+	await owner.put(offer, { hired: false });
 	await owner.put(`/applications/${id}`, { status: "rejected" });
 	assert.deepEqual(await waiting(), [1, 1]);
 	await owner.put(`/blocks/${seeker.id}`);

@@ -2,6 +2,7 @@ import { POST_STATUSES } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { newestFirst } from "../../platform/paging.js";
 import { notFound } from "../../platform/refusals.js";
+import { isListedFor } from "../applications/hires.js";
 import { notBlocked } from "../moderation/blocks.js";
 import { isOpen, POST_COLUMNS, presentPost } from "./post.js";
 
@@ -21,35 +22,33 @@ const applicationBy = (seekerId) =>
 const sharedPhone = sql`(select phone from users where id = posts.owner_id and posts.share_phone)`;
 
 /** Everyone in the running for a post, once each, whether she applied or accepted an offer. */
-const candidateCounts = sql`lateral (
+const candidateCounts = (ownerId) =>
+	sql`lateral (
 	select count(distinct seeker_id) as applicant_count,
-		count(distinct seeker_id) filter (where hired) as hire_count
+		count(distinct seeker_id) filter (where hired_at is not null) as hire_count
 	from (
-		select seeker_id, status = 'hired' as hired from applications
-		where job_post_id = posts.id and status <> 'withdrawn'
+		select seeker_id, hired_at from applications where job_post_id = posts.id and status <> 'withdrawn'
 		union all
-		select seeker_id, hired_at is not null from offers
-		where job_post_id = posts.id and status = 'accepted'
-	) candidates)`.as("counts");
+		select seeker_id, hired_at from offers where job_post_id = posts.id and status = 'accepted'
+	) candidates where ${isListedFor(ownerId)})`.as("counts");
 
 /**
  * How many people wait for the owner's word: unreviewed applicants, and while the post is open,
- * those who accepted an offer and on whom she has not decided.
+ * those who accepted an offer. A decision on either settles both.
  */
 const waitingCount = (ctx, ownerId) => sql`(
 	select count(*) from (
-		select seeker_id from applications where job_post_id = posts.id and status = 'submitted'
-		union
-		select seeker_id from offers
-		where job_post_id = posts.id and status = 'accepted' and hired_at is null and ${isOpen(ctx)}
-			and not exists (
-				select from applications where job_post_id = posts.id and seeker_id = offers.seeker_id
-					and status in ('hired', 'rejected'))
-	) waiting where ${notBlocked(ownerId, "seekerId")})`;
+		select from (
+			select seeker_id, status = 'submitted' as waits, status in ('hired', 'rejected') as decided
+			from applications where job_post_id = posts.id
+			union all
+			select seeker_id, ${isOpen(ctx)}, hired_at is not null
+			from offers where job_post_id = posts.id and status = 'accepted'
+		) candidates where ${notBlocked(ownerId, "seekerId")}
+		group by seeker_id having bool_or(waits) and not bool_or(decided)
+	) waiting)`;
 
 const livePosts = (ctx) => ctx.db.selectFrom("posts").where("posts.deletedAt", "is", null);
-
-const withCounts = (select) => select.innerJoin(candidateCounts, (join) => join.onTrue());
 
 const recordView = (ctx, postId, viewerId) =>
 	sql`insert into post_views (post_id, viewer_id, created_at)
@@ -80,7 +79,8 @@ const statusNow = (ctx) =>
 
 export function listOwnPosts(ctx, ownerId, { status, shopId, toReview, ...page }) {
 	const waiting = waitingCount(ctx, ownerId);
-	const select = withCounts(livePosts(ctx))
+	const select = livePosts(ctx)
+		.innerJoin(candidateCounts(ownerId), (join) => join.onTrue())
 		.select([...POST_COLUMNS, waiting.as("newApplicantCount")])
 		.selectAll("counts")
 		.where("ownerId", "=", ownerId)

@@ -1,5 +1,20 @@
-import { groupDigits } from "@local-part-time-job/domain";
+import { groupDigits, OPEN_ENDED_DAYS } from "@local-part-time-job/domain";
 import { defineRefusals } from "../../platform/refusals.js";
+
+/** Why a post has no time left, beside the field that would give it more. */
+function outOfTime({ period, endDate }) {
+	if (period !== "same_day" && !endDate)
+		return {
+			field: "endDate",
+			ko: `종료일이 없는 공고는 올린 지 ${OPEN_ENDED_DAYS}일이 지나면 마감돼요. 종료일을 정하거나 새로 올려 주세요.`,
+			en: `With no end date, a post closes ${OPEN_ENDED_DAYS} days after publishing. Give it one, or post it again.`,
+		};
+	return {
+		field: period === "same_day" ? "endTime" : "endDate",
+		ko: "이미 끝난 근무라서 올릴 수 없어요.",
+		en: "This work has already ended.",
+	};
+}
 
 export const refusals = defineRefusals({
 	wage_below_minimum: (floor) => ({
@@ -14,16 +29,13 @@ export const refusals = defineRefusals({
 		ko: "당일 공고는 오늘 날짜로만 올릴 수 있어요.",
 		en: "A same-day post must start today.",
 	},
-	already_ended: (field) => ({
-		status: 422,
-		field,
-		ko: "이미 끝난 근무라서 올릴 수 없어요.",
-		en: "This work has already ended.",
-	}),
-	invalid_transition: {
+	already_ended: (post) => ({ status: 422, ...outOfTime(post) }),
+	invalid_transition: (post) => ({ status: 409, ...outOfTime(post) }),
+	work_has_begun: {
 		status: 409,
-		ko: "모집 기간이 끝난 공고예요. 날짜를 고치거나 새로 올려 주세요.",
-		en: "This post has no time left. Change its dates, or post it again.",
+		field: "startDate",
+		ko: "채용한 사람이 이미 근무를 시작해서 시작일을 바꿀 수 없어요. 새 일정은 새 공고로 올려 주세요.",
+		en: "Someone you hired has already begun, so the start is fixed. Post it again for new dates.",
 	},
 	too_many_open_posts: (most) => ({
 		status: 409,

@@ -8,8 +8,10 @@ import {
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { commonRefusals } from "../../platform/refusals.js";
+import { hiredCount } from "../applications/hires.js";
 import { ownShop } from "../shops/shop.js";
 import { queueAnnouncement } from "./announce.js";
+import { refreshCandidates } from "./audience.js";
 import {
 	columnsFromShop,
 	expireOffersOf,
@@ -44,11 +46,22 @@ function assertMayBeOpen(ctx, post, before) {
 	}
 	const floor = wageFloor(post, today, ctx.settings.rates);
 	if (post.hourlyWage < floor) throw refusals.wage_below_minimum(floor);
-	if (post.closesAt <= now) {
-		throw before?.status === "closed"
-			? refusals.invalid_transition()
-			: refusals.already_ended(post.period === "same_day" ? "endTime" : "endDate");
-	}
+	if (post.closesAt <= now)
+		throw refusals[before?.status === "closed" ? "invalid_transition" : "already_ended"](post);
+}
+
+const startsAlike = (a, b) =>
+	a.startDate === b.startDate && (a.period === "same_day") === (b.period === "same_day");
+
+/** Hires are costed from the post's dates, so a new start would rewrite the months already worked. */
+async function assertStartMayMove(ctx, post) {
+	if (post.startDate >= koreanDate(ctx.clock.now())) return;
+	const { hired } = await ctx.db
+		.selectFrom("posts")
+		.select(hiredCount.as("hired"))
+		.where("id", "=", post.id)
+		.executeTakeFirst();
+	if (hired > 0) throw refusals.work_has_begun();
 }
 
 async function assertRoomToOpen(ctx, ownerId) {
@@ -76,13 +89,16 @@ async function storePost(ctx, { shop, fields, before }, write) {
 		publishedAt,
 		closesAt: publishedAt && closingTime(fields, publishedAt),
 	};
+	const hasNewStart = !before?.publishedAt || !startsAlike(before, fields);
+	if (before?.publishedAt && hasNewStart) await assertStartMayMove(ctx, before);
 	if (opens) assertMayBeOpen(ctx, columns, before);
 	if (opens && before?.status !== "open") await assertRoomToOpen(ctx, shop.ownerId);
 
 	const post = presentPost(ctx, await write(columns).returning(POST_COLUMNS).executeTakeFirst());
 	if ([before?.status, post.status].includes("closed")) await expireOffersOf(ctx, [post.id]);
-	if (opens && !before?.publishedAt && post.period === "same_day")
+	if (publishedAt && hasNewStart && post.period === "same_day")
 		await queueAnnouncement(ctx, post.id);
+	if (before?.publishedAt) await refreshCandidates(ctx, sql`id = ${post.id}`);
 	return post;
 }
 

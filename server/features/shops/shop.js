@@ -6,6 +6,7 @@ import { newestFirst } from "../../platform/paging.js";
 import { defineRefusals, notFound } from "../../platform/refusals.js";
 import { notBlocked } from "../moderation/blocks.js";
 import { assertOwnPhotos } from "../photos/ownership.js";
+import { refreshCandidates } from "../posts/audience.js";
 import { followShop } from "../posts/post.js";
 
 const refusals = defineRefusals({
@@ -91,4 +92,8 @@ export const changeShop = (ctx, ownerId, id, changes) =>
 	});
 
 /** Its posts go with it. Their applications stay, and read as closed. */
-export const removeShop = (ctx, id) => ctx.db.deleteFrom("shops").where("id", "=", id).execute();
+export const removeShop = (ctx, id) =>
+	transact(ctx, async (ctx) => {
+		await refreshCandidates(ctx, sql`shop_id = ${id}`);
+		await ctx.db.deleteFrom("shops").where("id", "=", id).execute();
+	});

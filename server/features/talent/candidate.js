@@ -7,6 +7,7 @@ import {
 } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { jsonBuildObject } from "kysely/helpers/postgres";
+import { notBlocked } from "../moderation/blocks.js";
 
 const SHOWN_FIELDS = [
 	"intro",
@@ -22,12 +23,14 @@ const SHOWN_FIELDS = [
 	"vehicles",
 ];
 
-/** Selects, as `profile`, the profile of the seeker in `column`: null if hidden or missing. */
-export function visibleProfile(column) {
+/** Selects, as `profile`, the profile of the seeker in `column`: null if hidden, missing or blocked. */
+export function visibleProfile(ownerId, column) {
 	const fields = [...SHOWN_FIELDS, "lat", "lng", "radiusKm"];
 	const values = Object.fromEntries(fields.map((field) => [field, sql.ref(`shown.${field}`)]));
 	return sql`(select ${jsonBuildObject(values)} from talent_profiles shown
-		where shown.user_id = ${sql.ref(column)} and shown.visible)`.as("profile");
+		where shown.user_id = ${sql.ref(column)} and shown.visible and ${notBlocked(ownerId, "shown.userId")})`.as(
+		"profile",
+	);
 }
 
 /** A visible profile without its home point, radius or health-certificate date. */

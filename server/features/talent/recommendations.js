@@ -22,7 +22,7 @@ export async function recommendTalent(ctx, ownerId, postId, { radiusKm }) {
 			"users.displayName",
 			"applications.status as applicationStatus",
 			offerStatus(ctx).as("offerStatus"),
-			visibleProfile("users.id"),
+			visibleProfile(ownerId, "users.id"),
 		])
 		.where("users.id", "=", sql`any(${seekerIds})`)
 		.orderBy(sql`array_position(${seekerIds}::uuid[], users.id)`)

@@ -54,7 +54,7 @@ export async function searchTalent(ctx, ownerId, query) {
 			rows: ctx.db
 				.selectFrom("talentProfiles")
 				.innerJoin("users", "users.id", "talentProfiles.userId")
-				.select(["users.id as seekerId", "users.displayName", visibleProfile("users.id")]),
+				.select(["users.id as seekerId", "users.displayName", visibleProfile(ownerId, "users.id")]),
 			present: ({ profile, ...seeker }) => ({ ...seeker, ...presentProfile(profile, today) }),
 		},
 	);
