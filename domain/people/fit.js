@@ -79,6 +79,28 @@ export function fitChecklist(post, { profile, resume, confirmsAdult }, today) {
 	return items;
 }
 
+/** The fields of a `profile` and of a `resume` that the checklist of this post reads. */
+export function fieldsChecked(post) {
+	const asksCertificates = post.requiredCertificates.length + post.preferredCertificates.length > 0;
+	const inBoth = [
+		post.healthCertificateRequired && "healthCertificateExpiresOn",
+		post.licence && "licences",
+		post.vehicle && "vehicles",
+	];
+	const profile = [
+		"categories",
+		"availableDays",
+		post.specialty && "specialties",
+		post.minExperienceMonths > 0 && "experienceMonths",
+		asksCertificates && "certificates",
+	];
+	const resume = ["experiences", asksCertificates && "certifications"];
+	return {
+		profile: [...profile, ...inBoth].filter(Boolean),
+		resume: [...resume, ...inBoth].filter(Boolean),
+	};
+}
+
 const POINTS = { met: 100, unknown: 0, missing: -100 };
 
 /** Higher fits better: requirements met less those missing, then preferences met. */

@@ -4,6 +4,7 @@ import fc from "fast-check";
 import {
 	CATEGORIES,
 	CERTIFICATES,
+	fieldsChecked,
 	fitChecklist,
 	fitRank,
 	LICENCES,
@@ -86,6 +87,17 @@ test("what a profile or a resume meets alone is still met with both", () =>
 				if (state === "met") assert.equal(together[index].state, "met");
 			});
 		}
+	}));
+
+test("the fields that a post is said to check give its whole checklist", () =>
+	holds(posts, profiles, resumes, (post, profile, resume) => {
+		const only = (record, names) => Object.fromEntries(names.map((name) => [name, record[name]]));
+		const fields = fieldsChecked(post);
+		const pared = { profile: only(profile, fields.profile), resume: only(resume, fields.resume) };
+		assert.deepEqual(
+			fitChecklist(post, pared, TODAY),
+			fitChecklist(post, { profile, resume }, TODAY),
+		);
 	}));
 
 test("a profile made for the post meets it all, and nobody ranks above it", () =>

@@ -1,26 +1,29 @@
 // Fit and score depend on today's profiles and today's post, so no index can order them. The few
 // facts that they need are read for every applicant at once, and ranked here.
-import { fitChecklist, fitRank, id, koreanDate } from "@local-part-time-job/domain";
+import { fieldsChecked, fitChecklist, fitRank, id, koreanDate } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { z } from "zod";
 import { distanceSql } from "../../platform/nearby.js";
 import { readCursor, toPage } from "../../platform/paging.js";
 import { nearnessPoints, traitPoints, traitsOf } from "../talent/nearPost.js";
 
-/** What `fitChecklist` reads. The resume comes without its bulkier other fields. */
-const CHECKED_COLUMNS = sql`, resume - '{id,userId,title,photoUrl,skills,updatedAt}'::text[] as resume,
-	confirms_adult as "confirmsAdult", shown.visible, categories, specialties, certificates, licences,
-	vehicles, available_days as "availableDays", experience_months as "experienceMonths",
-	health_certificate_expires_on as "healthCertificateExpiresOn"`;
 const NO_SCORE = -1;
 
 /** Fit, score, time and id, each descending. */
 const position = z.tuple([z.number(), z.number(), z.number(), id]);
 
-function compare(a, b) {
-	const at = a.findIndex((part, index) => part !== b[index]);
-	if (at < 0) return 0;
-	return a[at] > b[at] ? -1 : 1;
+const compare = (a, b) =>
+	b[0] - a[0] || b[1] - a[1] || b[2] - a[2] || Number(a[3] < b[3]) - Number(a[3] > b[3]);
+
+/** A row's own columns are her profile's. Writing JSON is most of the time, so none is spare. */
+function checkedColumns(post) {
+	const { profile, resume } = fieldsChecked(post);
+	const ofProfile = profile.map(
+		(name) => sql`${sql.ref(`shown.${name}`)} as ${sql.raw(`"${name}"`)}`,
+	);
+	const ofResume = resume.map((name) => sql`${sql.lit(name)}, resume -> ${sql.lit(name)}`);
+	return sql`, shown.visible, ${sql.join(ofProfile)}, json_build_object(${sql.join(ofResume)}) as resume,
+		confirms_adult as "confirmsAdult"`;
 }
 
 /** One page of the ids in a select of `applications`, best first by "fit" or "score". */
@@ -30,7 +33,7 @@ export async function rankApplicants(ctx, post, applications, { sort, cursor, li
 	const score = sql`${traitPoints(traitsOf(post))} + greatest(0, ${nearnessPoints(distanceSql("shown", post))})`;
 	const facts = sql`
 		select id, date_part('epoch', sent.created_at) as time, coalesce(${score}, ${NO_SCORE}) as score
-			${byFit ? CHECKED_COLUMNS : sql``}
+			${byFit ? checkedColumns(post) : sql``}
 		from ${applications.clearSelect().selectAll()} sent
 		left join lateral (select * from talent_profiles where user_id = seeker_id and visible offset 0) shown on true`;
 	// One JSON value is read several times faster than thousands of rows of arrays.
