@@ -7,7 +7,7 @@ import { formatWon, today } from "../../utils/format";
 import { optionsOf, radiusOptions } from "../../utils/options";
 import { formatJobCount } from "../../utils/postText";
 import { FieldFrame, WeekdayChips } from "../form";
-import { Button, Chips, Dialog, Pills, SwitchRow } from "../ui";
+import { BelowFold, Button, Chips, Dialog, Pills, SwitchRow } from "../ui";
 import CategoryChips from "./CategoryChips";
 
 /** Thousands of won above the minimum wage, rounded down. */
@@ -68,23 +68,26 @@ export default function FilterSheet({ filters, onClose }) {
 			}
 		>
 			{choice("radiusKm", Pills, { options: radiusOptions() })}
-			<FieldFrame
-				label={t("jobs.field.category")}
-				hint={specialties.length === 0 ? t("jobs.filter.categoryHint") : undefined}
-			>
-				<CategoryChips filters={filters} />
-			</FieldFrame>
-			{specialties.length > 0 && choice("specialty", Chips, { options: specialties })}
-			{choice("weekdays", WeekdayChips, {
-				hint: t("jobs.filter.weekdaysHint"),
-			})}
-			{choice("timeOfDay", Chips, { options: dayPartOptions(t) })}
-			{choice("minWage", Chips, { options: wageOptions(t, rates), single: true })}
-			<SwitchRow
-				label={t("jobs.field.beginnersWelcome")}
-				value={filters.beginnersWelcome}
-				onChange={(isOn) => setJobFilters({ beginnersWelcome: isOn || null })}
-			/>
+			{/* These are drawn while the sheet fades in. */}
+			<BelowFold>
+				<FieldFrame
+					label={t("jobs.field.category")}
+					hint={specialties.length === 0 ? t("jobs.filter.categoryHint") : undefined}
+				>
+					<CategoryChips filters={filters} />
+				</FieldFrame>
+				{specialties.length > 0 && choice("specialty", Chips, { options: specialties })}
+				{choice("weekdays", WeekdayChips, {
+					hint: t("jobs.filter.weekdaysHint"),
+				})}
+				{choice("timeOfDay", Chips, { options: dayPartOptions(t) })}
+				{choice("minWage", Chips, { options: wageOptions(t, rates), single: true })}
+				<SwitchRow
+					label={t("jobs.field.beginnersWelcome")}
+					value={filters.beginnersWelcome}
+					onChange={(isOn) => setJobFilters({ beginnersWelcome: isOn || null })}
+				/>
+			</BelowFold>
 		</Dialog>
 	);
 }

@@ -18,7 +18,7 @@ import SellerPanel from "../premises/seller/SellerPanel";
 import UnsavedChanges from "../premises/seller/UnsavedChanges";
 import { SafetyMenu } from "../safety";
 import { QueryScreen } from "../shared";
-import { Screen, Text } from "../ui";
+import { BelowFold, Screen, Text } from "../ui";
 
 function Particulars({ listing }) {
 	return (
@@ -44,11 +44,13 @@ function BuyerView({ listing }) {
 		>
 			<StatusBanner listing={listing} />
 			<ListingHeading listing={listing} />
-			<Particulars listing={listing} />
-			<BuyerChecklist listing={listing} />
-			<Text variant="caption" tone="muted">
-				{t("premises.detail.notice")}
-			</Text>
+			<BelowFold>
+				<Particulars listing={listing} />
+				<BuyerChecklist listing={listing} />
+				<Text variant="caption" tone="muted">
+					{t("premises.detail.notice")}
+				</Text>
+			</BelowFold>
 		</Screen>
 	);
 }
@@ -66,7 +68,9 @@ function SellerView({ listing }) {
 			<UnsavedChanges listing={listing} />
 			<ListingHeading listing={listing} />
 			<SellerPanel listing={listing} />
-			<Particulars listing={listing} />
+			<BelowFold>
+				<Particulars listing={listing} />
+			</BelowFold>
 		</Screen>
 	);
 }
