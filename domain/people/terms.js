@@ -3,6 +3,7 @@ export const POST_TERMS = [
 	"title",
 	"shopName",
 	"hourlyWage",
+	"period",
 	"startDate",
 	"endDate",
 	"weekdays",
@@ -12,7 +13,7 @@ export const POST_TERMS = [
 
 /** The copy of a post that an application or offer keeps. */
 export const copyOfPost = (post) =>
-	Object.fromEntries([...POST_TERMS, "category", "period"].map((field) => [field, post[field]]));
+	Object.fromEntries([...POST_TERMS, "category"].map((field) => [field, post[field]]));
 
 /** The present value of each term that differs from the copy. */
 export const changedTerms = (copy, post) =>

@@ -122,6 +122,12 @@ export const listingForm = translating(
 	besideVisibleFields,
 ).transform(({ status, ...fields }) => fields);
 
+/** What the editor's `fields` change in a listing. It shows no sitting tenant's terms, so a sale keeps them. */
+export function listingChanges(listing, fields) {
+	if (listing.dealType !== "sale" || fields.dealType !== "sale") return fields;
+	return Object.fromEntries(Object.entries(fields).filter(([name]) => !(name in NO_LEASE)));
+}
+
 const NEW_LISTING = {
 	title: "",
 	dealType: "lease_transfer",

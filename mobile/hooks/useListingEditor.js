@@ -1,4 +1,4 @@
-import { listingAsTyped, listingForm } from "@local-part-time-job/domain";
+import { listingAsTyped, listingChanges, listingForm } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
@@ -76,7 +76,8 @@ export function useListingEditor(listing) {
 	const form = useSchemaForm({
 		schema: listingForm,
 		defaultValues: draft?.values ?? listingAsTyped(listing),
-		save: (fields) => (listing ? changeListing(listing.id, fields) : createListing(fields)),
+		save: (fields) =>
+			listing ? changeListing(listing.id, listingChanges(listing, fields)) : createListing(fields),
 		success: t(listing ? "common.saved" : "premises.editor.published"),
 		onInvalid: steps.showFaults,
 		onDone({ id }) {

@@ -10,6 +10,7 @@ import i18n from "../src/locales/i18n";
 import { today } from "../utils/format";
 import { formatTrade } from "../utils/postText";
 import { useConfig } from "./useConfig";
+import { useFresh } from "./useFresh";
 import { usePost } from "./usePosts";
 import { useMyShops } from "./useShops";
 
@@ -66,7 +67,7 @@ export function usePostStart(params) {
 	const { rates } = useConfig();
 	const shops = useMyShops();
 	const sourceId = params.id ?? params.from;
-	const source = usePost(sourceId, { enabled: Boolean(sourceId) });
+	const source = useFresh(usePost(sourceId, { enabled: Boolean(sourceId) }));
 
 	if (!shops.data) return shops;
 	if (shops.data.length === 0) return { data: { shops: [] } };

@@ -269,6 +269,18 @@ test("an owner edits an open post, deletes its shop, and switches role", async (
 	expect(await screen.findByTestId("Home tab")).toBeOnTheScreen();
 });
 
+test("an editor opens on what another device has saved since, and so does not undo it", async () => {
+	const { owner, shop } = await ownerWithShop();
+	const post = await makePost(owner, shop);
+	await openApp({ as: owner, path: `jobs/${post.id}` });
+	await see(post.title);
+	await owner.put(`/posts/${post.id}`, { title: "From the tablet" });
+	await tap("Edit post");
+	await screen.findByDisplayValue("From the tablet");
+	await tap("Save");
+	await see("From the tablet");
+});
+
 test.each(CATEGORIES)(
 	"%s: from template to post, filtered search, application and checklist",
 	async (category) => {

@@ -169,3 +169,23 @@ test("a draft outlives the app, but not its day-old photos", async () => {
 	await agree();
 	await waitFor(() => expect(screen.getByLabelText("Title")).toHaveDisplayValue(""));
 });
+
+test("a sale keeps its tenant's terms through an edit, and no key money pays back at once", async () => {
+	const owner = await signUp("owner");
+	const sale = await makeListing(owner, { dealType: "sale", ...freshPlace() });
+	await openApp({ as: owner, path: `premises-editor/${sale.id}` });
+	await type("Title", "Let to a café");
+	await tap("Save");
+	await see("Saved.");
+	expect(await owner.get(`/premises/${sale.id}`)).toMatchObject({
+		title: "Let to a café",
+		deposit: sale.deposit,
+		monthlyRent: sale.monthlyRent,
+	});
+
+	const free = { price: 30e6, monthlyRent: null, monthlyProfit: 3e6, region: "seoul" };
+	const { id } = await makeListing(owner, { ...free, ...freshPlace() });
+	await openApp({ as: owner, path: `premises/${id}` });
+	await see("0 mo");
+	expect(screen.queryByText(/^Seoul: at or below/)).toBeNull();
+});

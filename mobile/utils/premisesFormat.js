@@ -78,14 +78,14 @@ const SUM_FORMATS = {
 
 /**
  * A listing's fields and sums as `{ name, label, value, raw }`. Fields that it lacks are left out,
- * and so are sums of 0, which come of what the seller left blank or does not ask.
+ * and so are sums of ₩0, which come of what the seller left blank or does not ask.
  */
 export function listingFacts(listing, names) {
 	const figures = { ...listing, ...buyerFigures(listing) };
 	return names.flatMap((name) => {
 		const raw = figures[name];
 		const isSum = name in SUM_FORMATS;
-		if (raw == null || (isSum && raw === 0)) return [];
+		if (raw == null || (isSum && raw === 0 && name !== "paybackMonths")) return [];
 		const value = (isSum ? SUM_FORMATS : FIELD_FORMATS)[name](raw);
 		const label = i18n.t(`premises.${isSum ? "sum" : "field"}.${name}`);
 		return value ? { name, label, value, raw } : [];

@@ -4,6 +4,9 @@ import { useTranslation } from "react-i18next";
 import { today } from "../../utils/format";
 import { Button } from "../ui";
 
+const fromToday = (plan) =>
+	plan.period === "same_day" ? { ...plan, startDate: today() } : joinedOn(plan, today());
+
 /** Opens the post editor, filled in from `plan`. One kept from an earlier day starts today. */
 export default function PostPlanButton({ shop, plan, label }) {
 	const { t } = useTranslation();
@@ -11,7 +14,7 @@ export default function PostPlanButton({ shop, plan, label }) {
 	const open = () =>
 		navigation.navigate("PostEditor", {
 			...(shop && { shopId: shop.id }),
-			plan: JSON.stringify(postFieldsOf(joinedOn(plan, today()))),
+			plan: JSON.stringify(postFieldsOf(fromToday(plan))),
 		});
 	return <Button grow label={label ?? t("hiring.plan.post")} disabled={!plan} onPress={open} />;
 }

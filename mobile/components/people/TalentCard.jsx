@@ -21,7 +21,14 @@ function TalentCard({ item: talent, onOffer, onReview }) {
 	const badges = (applicationStatus || offerStatus) && (
 		<Stack row wrap gap="xs">
 			{applicationStatus && (
-				<Badge label={t("people.recommended.applied")} hue={STATUS_HUES[applicationStatus]} />
+				<Badge
+					label={t(
+						applicationStatus === "withdrawn"
+							? "people.status.withdrawn"
+							: "people.recommended.applied",
+					)}
+					hue={STATUS_HUES[applicationStatus]}
+				/>
 			)}
 			{offerStatus && (
 				<Badge

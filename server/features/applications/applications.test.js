@@ -67,7 +67,11 @@ test("an application keeps its resume and terms through edits and deletions", as
 	const seeker = await scene.seeker("민아");
 	const { id, resumeId } = await scene.apply(seeker, { healthCertificateExpiresOn: "2027-09-17" });
 	await seeker.delete(`/resumes/${resumeId}`);
-	await owner.put(`/posts/${post.id}`, { hourlyWage: 12_000, description: "not a term" });
+	await owner.put(`/posts/${post.id}`, {
+		hourlyWage: 12_000,
+		period: "short",
+		description: "not a term",
+	});
 
 	const changed = await owner.get(`/applications/${id}`);
 	assert.equal(changed.resume.title, "카페 경력 이력서");
@@ -75,7 +79,7 @@ test("an application keeps its resume and terms through edits and deletions", as
 	assert.doesNotMatch(JSON.stringify(changed), /2027-09-17/);
 	assert.deepEqual(
 		[changed.post.hourlyWage, changed.postChanges],
-		[15_000, { hourlyWage: 12_000 }],
+		[15_000, { hourlyWage: 12_000, period: "short" }],
 	);
 
 	await owner.delete(`/shops/${shop.id}`);

@@ -15,6 +15,8 @@ const SUMS = [
 
 export default function BuyerSums({ listing }) {
 	const { t } = useTranslation();
+	const statesLease =
+		listing.dealType !== "sale" && listing.deposit !== null && listing.monthlyRent !== null;
 	const hintOf = (name) =>
 		name === "monthlyFixedCost" && listing.maintenanceFee === null
 			? t("premises.sum.noMaintenanceFee")
@@ -30,7 +32,7 @@ export default function BuyerSums({ listing }) {
 					hint={hintOf(name)}
 				/>
 			))}
-			{listing.dealType !== "sale" && <LeaseActRegion listing={listing} />}
+			{statesLease && <LeaseActRegion listing={listing} />}
 		</Panel>
 	);
 }

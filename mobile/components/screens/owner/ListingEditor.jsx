@@ -1,5 +1,6 @@
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useFresh } from "../../../hooks/useFresh";
 import { LISTING_STEPS, useListingEditor } from "../../../hooks/useListingEditor";
 import { useListing } from "../../../hooks/useListings";
 import { StepsFooter } from "../../form";
@@ -50,7 +51,7 @@ function Editor({ listing, title }) {
 export default function ListingEditor({ route }) {
 	const { t } = useTranslation();
 	const id = route.params?.id;
-	const query = useListing(id);
+	const query = useFresh(useListing(id));
 	if (!id) return <Editor title={t("premises.add")} />;
 	const title = t("premises.editor.edit");
 	return (

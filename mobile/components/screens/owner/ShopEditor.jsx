@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useFresh } from "../../../hooks/useFresh";
 import { useShop } from "../../../hooks/useShops";
 import { QueryScreen } from "../../shared";
 import ShopForm from "../../shops/ShopForm";
@@ -6,7 +7,7 @@ import ShopForm from "../../shops/ShopForm";
 function StoredShop({ id }) {
 	const { t } = useTranslation();
 	return (
-		<QueryScreen query={useShop(id)} title={t("shops.editor.edit")}>
+		<QueryScreen query={useFresh(useShop(id))} title={t("shops.editor.edit")}>
 			{(shop) => <ShopForm shop={shop} />}
 		</QueryScreen>
 	);

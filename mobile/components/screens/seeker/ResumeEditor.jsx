@@ -2,6 +2,7 @@ import { CATEGORIES, resumeRecord } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useFresh } from "../../../hooks/useFresh";
 import { useResumes } from "../../../hooks/useResumes";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useTalentProfile } from "../../../hooks/useTalent";
@@ -68,7 +69,7 @@ function ResumeForm({ title, resume, profile, category }) {
 export default function ResumeEditor({ route }) {
 	const { t } = useTranslation();
 	const { id, category } = route.params ?? {};
-	const resumes = useResumes();
+	const resumes = useFresh(useResumes());
 	const profile = useTalentProfile();
 	const resume = resumes.data?.find((held) => held.id === id);
 	const title = id ? t("people.resumes.edit") : t("people.resumes.new");

@@ -2,6 +2,7 @@ import { DEFAULT_RADIUS_KM, profileRecord } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useFresh } from "../../../hooks/useFresh";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useSteps } from "../../../hooks/useSteps";
 import { useTalentProfile } from "../../../hooks/useTalent";
@@ -74,7 +75,7 @@ export default function TalentProfile() {
 	const { t } = useTranslation();
 	return (
 		<SeekersOnly title={t("people.profile.title")}>
-			<QueryScreen query={useTalentProfile()} title={t("people.profile.title")}>
+			<QueryScreen query={useFresh(useTalentProfile())} title={t("people.profile.title")}>
 				{(profile) => <ProfileForm profile={profile} />}
 			</QueryScreen>
 		</SeekersOnly>
