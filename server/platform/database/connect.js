@@ -4,6 +4,7 @@ import { OperatorError } from "../operatorError.js";
 import { openEmbeddedStore } from "./embedded.js";
 import { migrate } from "./migrate.js";
 import { PreparingClient } from "./prepared.js";
+import { endIfSilent } from "./silence.js";
 
 const { DATE, INT8 } = pg.types.builtins;
 // A calendar date stays text, so no zone can shift it. Every bigint here is far below 2^53.
@@ -20,17 +21,22 @@ export const postgresStore = (connectionString) => ({
 		options: "-c jit=off",
 	},
 	shared: true,
+	silenceMs: 5000,
 });
 
-async function assertSuitable(pool) {
-	const { rows } = await pool
-		.query(
+async function describeServer(pool) {
+	try {
+		const { rows } = await pool.query(
 			"select current_setting('server_version_num')::int / 10000 as version, current_setting('server_encoding') as encoding",
-		)
-		.catch(({ message, code }) => {
-			throw new OperatorError(`Cannot reach the database: ${message || code}`);
-		});
-	const [{ version, encoding }] = rows;
+		);
+		return rows[0];
+	} catch ({ message, code }) {
+		throw new OperatorError(`Cannot reach the database at DATABASE_URL: ${message || code}`);
+	}
+}
+
+async function assertSuitable(pool) {
+	const { version, encoding } = await describeServer(pool);
 	if (version < 15 || encoding !== "UTF8") {
 		throw new OperatorError(
 			`The database must be PostgreSQL 15 or later, encoded as UTF8. This one is ${version}, as ${encoding}.`,
@@ -47,6 +53,8 @@ export async function connectDatabase(store, log) {
 	// Without listeners, a dropped connection would end the process.
 	const logLoss = (err) => log.warn({ err }, "database connection lost");
 	pool.on("error", () => {}).on("connect", (client) => client.on("error", logLoss));
+	if (store.silenceMs)
+		pool.on("connect", (client) => endIfSilent(client, store.poolOptions, store.silenceMs));
 
 	const db = new Kysely({
 		dialect: new PostgresDialect({ pool }),

@@ -1,0 +1,29 @@
+// After a failover a connection can go quiet without closing, and TCP would wait a quarter of an
+// hour. A plain time limit would also end slow work, so PostgreSQL is asked which of the two it is.
+import pg from "pg";
+
+async function isAtWork({ processID }, options, ms) {
+	const probe = new pg.Client({ ...options, query_timeout: ms }).on("error", () => {});
+	try {
+		await probe.connect();
+		const active = "select from pg_stat_activity where pid = $1 and state = 'active'";
+		return (await probe.query(active, [processID])).rowCount > 0;
+	} catch (error) {
+		// A refusal, as when there are too many connections, is an answer from a living server.
+		return Boolean(error.severity);
+	} finally {
+		probe.end();
+	}
+}
+
+/** Ends `client` when a query has heard nothing for `ms` and the server is not running it. */
+export function endIfSilent(client, options, ms) {
+	const { stream } = client.connection;
+	stream.setTimeout(ms).on("timeout", async () => {
+		if (client.readyForQuery) return;
+		const { bytesRead } = stream;
+		if ((await isAtWork(client, options, ms)) || stream.bytesRead > bytesRead)
+			stream.setTimeout(ms);
+		else stream.destroy();
+	});
+}
