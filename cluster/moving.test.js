@@ -44,7 +44,11 @@ test("an embedded install moves to a PostgreSQL that holds another program's tab
 	await commandOutput(postgres, "backup", later);
 	await moved.stop();
 	assert.match((await runCommand(postgres, "restore", later)).stderr, /Add --overwrite/);
-	await commandOutput(postgres, "restore", later, "--overwrite");
+	await queryOnce(postgres.DATABASE_URL, "create view wages as select hourly_wage from posts");
+	const overwrite = ["restore", later, "--overwrite"];
+	assert.match((await runCommand(postgres, ...overwrite)).stderr, /view wages depends on/);
+	await queryOnce(postgres.DATABASE_URL, "drop view wages");
+	await commandOutput(postgres, ...overwrite);
 	assert.deepEqual(await queryOnce(postgres.DATABASE_URL, "table ledger"), [{ entry: "kept" }]);
 });
 

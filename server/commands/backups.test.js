@@ -77,6 +77,12 @@ test("a refused restore changes nothing", async () => {
 	}
 });
 
+test("a file that cannot be read is not called damaged", () =>
+	assert.rejects(
+		restoreBackup(source.ctx.db, scratchFolder(), { overwrite: true }),
+		/Cannot read/,
+	));
+
 test("a backup that cannot be written says so, and leaves no file", async (t) => {
 	const folder = scratchFolder();
 	const handle = await fs.promises.open(file);

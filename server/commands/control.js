@@ -29,8 +29,9 @@ async function answer(ctx, connection) {
 /** Takes tasks from this user's commands. Call it while holding the folder's lock. */
 export async function listenForTasks(ctx) {
 	process.chdir(ctx.settings.dataDir);
-	fs.rmSync(FOLDER, { recursive: true, force: true });
-	fs.mkdirSync(FOLDER, { mode: 0o700 });
+	fs.mkdirSync(FOLDER, { recursive: true });
+	fs.chmodSync(FOLDER, 0o700);
+	fs.rmSync(SOCKET, { force: true });
 	const server = net.createServer({ allowHalfOpen: true }, (connection) => {
 		connection.on("error", (err) => ctx.log.warn({ err }, "control socket"));
 		answer(ctx, connection).then(

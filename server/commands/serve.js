@@ -9,6 +9,9 @@ import { listenForTasks } from "./control.js";
 
 const BROWSER_APP = fileURLToPath(new URL("../../mobile/dist", import.meta.url));
 
+/** A phone that loses its signal in the middle of an upload would otherwise hold up the end. */
+const DRAIN_MS = 10_000;
+
 const LISTEN_FAILURES = {
 	EADDRINUSE: ({ port }) => `Port ${port} is busy. Stop what is using it, or set another PORT.`,
 	EACCES: ({ port }) => `This user may not listen on port ${port}. Set another PORT.`,
@@ -34,6 +37,7 @@ export async function serve(settings, { apiOnly }) {
 
 	async function drain() {
 		await stopTakingTasks?.();
+		setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref();
 		await app.close();
 		await database.close();
 	}

@@ -1,6 +1,9 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
+import fs from "node:fs";
+import http from "node:http";
 import net from "node:net";
+import path from "node:path";
 import { test } from "node:test";
 import { apiClient } from "../../testing/apiClient.js";
 import { scratchFolder } from "../../testing/scratchFolder.js";
@@ -20,7 +23,7 @@ test("--help lists the commands and settings, --version the version, and a slip 
 
 test("a bad setting is named in plain words", async () => {
 	const { code, stderr } = await runCommand(
-		{ ...env, PORT: "eighty", RATE_LIMITS: "no", TRUSTED_PROXY: "nearby", LOG_LEVEL: "WARN\r" },
+		{ ...env, PORT: "eighty", RATE_LIMITS: "no", TRUSTED_PROXY: "0.0.0.0/0", LOG_LEVEL: "WARN\r" },
 		"serve",
 		"--api-only",
 	);
@@ -36,6 +39,14 @@ test("so is a data folder that cannot be one", async () => {
 	const { code, stderr } = await runCommand({ DATA_DIR: CLI }, "serve", "--api-only");
 	assert.equal(code, 1);
 	assert.match(stderr, /^Bad setting DATA_DIR: .*\n$/);
+});
+
+test("so is a database address that cannot be used", async () => {
+	for (const rest of ["user:p%aa@127.0.0.1/jobs", "127.0.0.1/jobs?sslrootcert=missing.pem"]) {
+		const { code, stderr } = await runCommand({ DATABASE_URL: `postgres://${rest}` }, "reports");
+		assert.equal(code, 1);
+		assert.match(stderr, /^Cannot reach the database at DATABASE_URL: .*\n$/);
+	}
 });
 
 test("so is a busy port", async (t) => {
@@ -56,3 +67,33 @@ test("a second server on the same folder is refused, and the first carries on", 
 	assert.deepEqual(await apiClient(first.url).get("/health"), { ok: true });
 	assert.equal(await first.stop(), 0);
 });
+
+test("in a folder that others can open, the data is private and their files are left", async () => {
+	const within = (...parts) => path.join(env.DATA_DIR, ...parts);
+	const own = ["database", "control"];
+	for (const folder of ["", ...own]) fs.chmodSync(within(folder), 0o755);
+	fs.writeFileSync(within("control", "notes.txt"), "kept");
+	await (await startServerProcess(env)).stop();
+	for (const folder of own) assert.equal(fs.statSync(within(folder)).mode & 0o777, 0o700);
+	assert.equal(fs.readFileSync(within("control", "notes.txt"), "utf8"), "kept");
+});
+
+test(
+	"a request that stalls does not keep the server from stopping",
+	{ timeout: 60_000 },
+	async (t) => {
+		const server = await startServerProcess(env);
+		t.after(() => server.stop("SIGKILL"));
+		const headers = {
+			"content-type": "application/json",
+			"content-length": 99,
+			expect: "100-continue",
+		};
+		const stalled = http.request(`${server.url}/api/sign-in`, { method: "POST", headers });
+		await once(
+			stalled.on("error", () => {}),
+			"continue",
+		);
+		assert.equal(await server.stop(), 0);
+	},
+);

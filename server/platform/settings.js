@@ -39,10 +39,10 @@ const environment = z.object({
 		z
 			.string()
 			.refine(
-				(text) => addressOrRange.safeParse(text).success,
+				(text) => addressOrRange.safeParse(text).success && !text.endsWith("/0"),
 				problem(
-					"IP 주소나 CIDR 범위를 적어 주세요.",
-					"List IP addresses or CIDR ranges, with commas.",
+					"IP 주소나 CIDR 범위를 적어 주세요. /0은 쓸 수 없어요.",
+					"List IP addresses or CIDR ranges, with commas. /0 would trust everyone.",
 				),
 			),
 	).optional(),

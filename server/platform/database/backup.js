@@ -1,4 +1,5 @@
 // A backup is gzipped lines of JSON, so it depends on no database's version. See docs/backups.md.
+import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import { pipeline } from "node:stream/promises";
 import { createGzip } from "node:zlib";
@@ -59,7 +60,7 @@ async function writeSnapshot(db, file) {
 /** Writes one consistent snapshot to a new file, and gives the number of rows in each table. */
 export async function writeBackup(db, file) {
 	if (fs.existsSync(file)) throw new OperatorError(`${file} already exists. Name a new file.`);
-	const unfinished = `${file}.unfinished`;
+	const unfinished = `${file}.${randomUUID()}.unfinished`;
 	try {
 		const counts = await writeSnapshot(db, unfinished);
 		renameDurably(unfinished, file);

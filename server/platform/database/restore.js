@@ -9,6 +9,7 @@ import { madeByMigrations, migrate, MIGRATIONS } from "./migrate.js";
 import { columnList, dataTables, holdsAccounts } from "./tables.js";
 
 const BATCH_CHARACTERS = 2_000_000;
+const STILL_DEPENDED_ON = "2BP01";
 
 const damaged = (file) => new OperatorError(`${file} is not a whole backup. Nothing was changed.`);
 
@@ -30,8 +31,10 @@ async function* readBackup(file) {
 			}
 			if (!isRow) yield JSON.parse(line);
 		}
-	} catch {
-		throw damaged(file);
+	} catch (error) {
+		throw error.syscall
+			? new OperatorError(`Cannot read ${file}: ${error.message}`)
+			: damaged(file);
 	}
 }
 
@@ -41,12 +44,12 @@ async function assertEmpty(db) {
 	}
 }
 
-/** Leaves whatever else shares the schema. */
+/** With no `cascade`, another program's view or foreign key stops the restore and is not lost. */
 async function dropOwnSchema(db) {
 	const list = (names) => sql.join(names.map((name) => sql.id(name)));
 	const tables = [...madeByMigrations("table"), "kysely_migration", "kysely_migration_lock"];
-	await sql`drop table if exists ${list(tables)} cascade;
-		drop function if exists ${list(madeByMigrations("function"))} cascade`.execute(db);
+	await sql`drop table if exists ${list(tables)};
+		drop function if exists ${list(madeByMigrations("function"))}`.execute(db);
 }
 
 /** The rows are loaded into the schema that they were saved from, and then migrated. */
@@ -95,7 +98,10 @@ export async function restoreBackup(db, file, { overwrite }) {
 			} catch (error) {
 				await sql`rollback`.execute(connection);
 				if (!error.severity) throw error;
-				throw new OperatorError(`Cannot restore ${file}: ${error.message}. Nothing was changed.`);
+				const dependents = error.code === STILL_DEPENDED_ON ? `\n${error.detail}` : "";
+				throw new OperatorError(
+					`Cannot restore ${file}: ${error.message}. Nothing was changed.${dependents}`,
+				);
 			}
 		});
 }
