@@ -153,14 +153,14 @@ export async function findNearby(ctx, query, { rows, present = (row) => row, ...
 
 /**
  * A select of one whole `page` as JSON, where `item` is the JSON text of the row at `near`. It comes
- * as bytes, since decoding Hangul only to encode it again would be a sixth of Node's work.
+ * in base64, which Node turns into bytes five times faster than it does text with Hangul in it.
  */
 export function jsonPageOf(values, source, item) {
 	const position = sql`json_build_array(distance, (extract(epoch from time) * 1000)::bigint, key)`;
 	return sql`
-		select convert_to('{"items":[' || coalesce(string_agg(${item}, ',') filter (where place < ${values.count}), '')
+		select encode(convert_to('{"items":[' || coalesce(string_agg(${item}, ',') filter (where place < ${values.count}), '')
 			|| '],"nextCursor":' || case when count(*) < ${values.count} then 'null'
 				else '"' || min(${cursorSql(position)}) filter (where place = ${values.count} - 1) || '"' end
-			|| '}', 'UTF8') as page
+			|| '}', 'UTF8'), 'base64') as page
 		from (select *, row_number() over () as place from ${nearest(values, source)} hit) near`;
 }

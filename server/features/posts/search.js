@@ -59,7 +59,7 @@ const listRows = defineSearch(PAGE_PARAMETERS, (given, source) =>
 /** One page of open posts by distance, as JSON bytes. */
 export async function searchPosts(ctx, viewerId, query) {
 	const [{ page }] = await listRows(ctx, viewerId, query, pageValues(query));
-	return page;
+	return Buffer.from(page, "base64");
 }
 
 const pinRows = defineSearch(AREA_PARAMETERS, pinsOf);
