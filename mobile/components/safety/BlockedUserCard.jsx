@@ -2,7 +2,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useUnblock } from "../../hooks/useSafety";
 import { formatWhen } from "../../utils/format";
-import { Avatar, Button, Card, Stack, Text } from "../ui";
+import { Button, Card, Stack, Text } from "../ui";
 
 export default memo(function BlockedUserCard({ item: { userId, displayName, createdAt } }) {
 	const { t } = useTranslation();
@@ -10,7 +10,6 @@ export default memo(function BlockedUserCard({ item: { userId, displayName, crea
 	return (
 		<Card hue="slate">
 			<Stack row>
-				<Avatar name={displayName} hue="slate" />
 				<Stack grow gap="xxs">
 					<Text variant="label">{displayName}</Text>
 					<Text variant="caption" tone="secondary">

@@ -1,27 +1,34 @@
-import { View } from "react-native";
-import { makeStyles } from "../../src/styles/theming";
+import { useWindowDimensions, View } from "react-native";
+import { makeStyles, useTheme } from "../../src/styles/theming";
 import Panel from "./Panel";
 import Stack from "./Stack";
 import Text from "./Text";
 
-/** A longer figure would not fit across a small phone. */
-const LONGEST_HERO = 12;
+/** The width of a bold digit in the widest usual typefaces. */
+const DIGIT_EMS = 0.72;
+
+/** A figure must never break across lines, so a long one shrinks to the room in its panel. */
+function useFittedSize(figure) {
+	const { size, space, type } = useTheme();
+	const { width, fontScale } = useWindowDimensions();
+	const room = Math.min(width, size.page) - 4 * space.lg;
+	return Math.min(
+		type.hero.fontSize,
+		Math.floor(room / (String(figure).length * DIGIT_EMS * fontScale)),
+	);
+}
 
 /** A screen's key figure over `cells`, each `{ label, value }`, on as many lines as they need. */
 export default function HeroFigure({ label, value, note, cells = [] }) {
 	const styles = useStyles();
+	const fontSize = useFittedSize(value);
 	return (
 		<Panel>
 			<Stack gap="xxs">
 				<Text variant="caption" tone="secondary" center>
 					{label}
 				</Text>
-				<Text
-					testID="figure"
-					variant={String(value).length > LONGEST_HERO ? "display" : "hero"}
-					tone="accent"
-					center
-				>
+				<Text testID="figure" variant="hero" style={{ fontSize }} tone="accent" center>
 					{value}
 				</Text>
 				{note ? (
