@@ -140,6 +140,10 @@ export async function survey(run, name, options, reach) {
 					.map(({ finished }) => finished),
 			),
 		);
+		// It takes its role only in a render after that.
+		await page.waitForFunction(
+			() => [...document.querySelectorAll("[aria-modal]")].at(-1)?.hasAttribute("role") ?? true,
+		);
 		faults.push(...(await faultsOf(page)));
 		if (process.env.SHOTS) shots.push(await shoot(page, look === LOOKS[2]));
 		await page.context().close();
