@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { addLogin } from "./accounts.js";
+import { addHiring } from "./hiring.js";
 import { addListings } from "./listings.js";
 import { GANGNAM_STATION } from "./places.js";
 import { addSeekers } from "./seekers.js";
@@ -15,7 +16,7 @@ export async function addSampleData(ctx, { near = GANGNAM_STATION, points } = {}
 	// Otherwise searches are planned for empty tables.
 	await sql`analyze`.execute(ctx.db);
 	const ownPosts = posts.filter((post) => post.ownerId === ownerId);
-	await addSeekers(ctx, near, ownPosts);
+	await addHiring(ctx, ownerId, ownPosts, await addSeekers(ctx, near, ownPosts));
 	await addListings(ctx, ownerId, near);
 	return { shops: new Set(posts.map((post) => post.shopId)).size, posts: posts.length };
 }

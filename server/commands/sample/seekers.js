@@ -10,6 +10,7 @@ import {
 import { applyToPost } from "../../features/applications/application.js";
 import { sendMessage } from "../../features/chat/messages.js";
 import { openThread } from "../../features/chat/opening.js";
+import { viewPost } from "../../features/posts/readPosts.js";
 import { saveProfile } from "../../features/talent/profile.js";
 import { createResume } from "../../features/talent/resume.js";
 import { addBystander, addLogin } from "./accounts.js";
@@ -65,9 +66,13 @@ async function addChat(ctx, { id, ownerId, seekerId }) {
 		await sendMessage(ctx, senderId, { threadId: thread.id, clientId: randomUUID(), body });
 }
 
-/** Adds seekers of every trade around `near`. Some apply to `ownPosts`, and sample-seeker chats. */
+/**
+ * Adds seekers of every trade around `near`, who read the `ownPosts` of their trades. Some apply,
+ * and sample-seeker chats. Gives the others, each with her `application` if she made one.
+ */
 export async function addSeekers(ctx, near, ownPosts) {
-	const post = ownPosts.find(({ period }) => period === "long");
+	const lasting = ownPosts.filter(({ period }) => period === "long");
+	const others = [];
 	for (const [index, name] of NAMES.split(" ").entries()) {
 		const trades = [index, index + 3].map((step) => CATEGORIES[step % CATEGORIES.length]);
 		const seeker = await equip(ctx, await addBystander(ctx, "seeker", name), {
@@ -75,12 +80,17 @@ export async function addSeekers(ctx, near, ownPosts) {
 			months: 3 + ((index * 11) % 40),
 			place: placeOnSpiral(near, index, 110),
 		});
-		if (trades[0] === post.category) await apply(ctx, seeker, post);
+		for (const { id, category } of ownPosts)
+			if (trades.includes(category)) await viewPost(ctx, seeker.id, id);
+		const post = lasting.find(({ category }) => category === trades[0]);
+		others.push({ ...seeker, application: post && (await apply(ctx, seeker, post)) });
 	}
 	const seeker = await equip(ctx, await addLogin(ctx, "seeker", "김하늘"), {
 		categories: ["cafe", "hall"],
 		months: 14,
 		place: near,
 	});
-	await addChat(ctx, await apply(ctx, seeker, post));
+	await viewPost(ctx, seeker.id, lasting[0].id);
+	await addChat(ctx, await apply(ctx, seeker, lasting[0]));
+	return others;
 }

@@ -1,4 +1,5 @@
 import {
+	CATEGORIES,
 	check,
 	postFromTemplate,
 	postRecord,
@@ -27,6 +28,13 @@ const SHOPS = [
 	["달려라 피자", "chicken_pizza", "western", "delivery"],
 	["푸른들 뷔페", "restaurant", "korean", "restaurant"],
 	["나눔 공유주방", "other", "other", "other"],
+	["느린 오후", "cafe", "coffee_dessert", "cafe"],
+	["뚝배기 국밥", "restaurant", "korean", "hall"],
+	["바삭 돈가스", "restaurant", "japanese", "cook"],
+	["언덕 비스트로", "restaurant", "western", "kitchen_chef"],
+	["한밤 족발", "delivery", "korean", "delivery"],
+	["큰상 연회장", "catering", "korean", "restaurant"],
+	["새벽 김밥", "takeaway", "snack", "other"],
 ];
 const OWN_SHOPS = 2;
 const AWNINGS = ["#B4532A", "#2F6B5A", "#34558B", "#8C3B5B", "#A8741A"];
@@ -57,8 +65,8 @@ export async function addShopsNear(ctx, ownerId, near) {
 			fiveOrMoreStaff: index % 2 === 1,
 		});
 		const { id: shopId } = await createShop(ctx, holder, fields);
-		// The two shops of a trade share its templates, so that no post appears twice.
-		const half = index < SHOPS.length / 2 ? 0 : 1;
+		// A trade's shops take turns at each half of its templates. Three make a going rate.
+		const half = Math.floor(index / CATEGORIES.length) % 2;
 		for (const template of TEMPLATES[category].filter((_, place) => place % 2 === half)) {
 			const extraWage = (category === "kitchen_chef" ? 5000 : 0) + (posts.length % 6) * 500;
 			const post = openPostFrom(ctx, { shopId, category, template, extraWage });
