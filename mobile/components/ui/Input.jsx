@@ -26,7 +26,7 @@ export default function Input({ label, invalid, style, ...props }) {
 			style={[
 				field.box,
 				field.text,
-				{ paddingVertical: space.md },
+				{ paddingVertical: props.multiline ? space.md : space.sm },
 				invalid && field.invalid,
 				style,
 			]}

@@ -98,6 +98,7 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		minHeight: size.fab,
+		paddingVertical: space.xxs,
 		paddingLeft: space.lg,
 		paddingRight: space.sm,
 	},

@@ -23,6 +23,7 @@ export default function HireAgain({ navigation, route }) {
 	const [noted, setNoted] = useState(null);
 	const [isOffering, setOffering] = useState(false);
 	const seekers = Object.values(picked);
+	const hasAnyone = seekers.length > 0 || lists[list].data?.length > 0;
 	const rowProps = useMemo(
 		() => ({ picked, onPick: (item) => setPicked(toggled(picked, item)), onNote: setNoted }),
 		[picked],
@@ -40,17 +41,19 @@ export default function HireAgain({ navigation, route }) {
 				/>
 			}
 			footer={
-				<Button
-					grow
-					icon="paper-plane"
-					label={
-						seekers.length > 0
-							? t("hiring.candidates.offer", { people: seekers.length })
-							: t("hiring.candidates.pick")
-					}
-					disabled={seekers.length === 0}
-					onPress={() => setOffering(true)}
-				/>
+				hasAnyone && (
+					<Button
+						grow
+						icon="paper-plane"
+						label={
+							seekers.length > 0
+								? t("hiring.candidates.offer", { people: seekers.length })
+								: t("hiring.candidates.pick")
+						}
+						disabled={seekers.length === 0}
+						onPress={() => setOffering(true)}
+					/>
+				)
 			}
 		>
 			<QueryList
