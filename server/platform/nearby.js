@@ -9,8 +9,8 @@ import { z } from "zod";
 import { prepared } from "./database/prepared.js";
 import { cursorSql, cursorTime, readCursor, toPage } from "./paging.js";
 
-const FIRST_RING_M = 50;
-const RING_GROWTH = 2.5;
+const FIRST_RING_M = 35;
+const RING_GROWTH = 1.8;
 const BANDS_PER_DEGREE = 1000;
 const LANE_BANDS_PER_DEGREE = 100;
 
@@ -83,14 +83,17 @@ export const PAGE_PARAMETERS = {
 	count: "int",
 };
 
-/** What `nearest` needs for the page that `{ lat, lng, radiusKm, cursor, limit }` asks for. */
-export function pageValues(query) {
+/**
+ * What `nearest` needs for the page that `{ lat, lng, radiusKm, cursor, limit }` asks for. The
+ * smaller the `share` of rows likely to match, the wider the first ring.
+ */
+export function pageValues(query, share = 1) {
 	const [afterM, afterTime, afterKey] = query.cursor
 		? readCursor(query.cursor, position)
 		: BEFORE_ALL;
 	const circle = circleAround(query);
 	// Every ring reads the disc inside it again, so those of a late page start wider.
-	const first = Math.max(FIRST_RING_M, afterM / 8);
+	const first = Math.max(FIRST_RING_M / Math.sqrt(share), afterM / 8);
 	const rings = [-1];
 	for (let width = first; rings.at(-1) < circle.radiusM; width *= RING_GROWTH)
 		rings.push(Math.min(circle.radiusM, Math.ceil(Math.max(0, afterM) + width)));
@@ -113,8 +116,8 @@ function nearest(values, source) {
 	// The lateral join visits rings in order, and the outer limit stops it once the page is full.
 	return sql`(
 		select hit.* from (
-			select edges[step - 1] as inside, edges[step] as outside
-			from (select ${rings}::float8[] as edges offset 0) given, generate_series(2, cardinality(edges)) step offset 0
+			select unnest(trim_array(edges, 1)) as inside, unnest(edges[2:]) as outside
+			from (select ${rings}::float8[] as edges offset 0) given offset 0
 		) ring
 		cross join lateral (
 			select * from (
@@ -158,9 +161,9 @@ export async function findNearby(ctx, query, { rows, present = (row) => row, ...
 export function jsonPageOf(values, source, item) {
 	const position = sql`json_build_array(distance, (extract(epoch from time) * 1000)::bigint, key)`;
 	return sql`
-		select encode(convert_to('{"items":[' || coalesce(string_agg(${item}, ',') filter (where place < ${values.count}), '')
-			|| '],"nextCursor":' || case when count(*) < ${values.count} then 'null'
-				else '"' || min(${cursorSql(position)}) filter (where place = ${values.count} - 1) || '"' end
-			|| '}', 'UTF8'), 'base64') as page
+		select encode(textsend(concat('{"items":[', string_agg(${item}, ',') filter (where place < ${values.count}),
+			'],"nextCursor":', case when count(*) < ${values.count} then 'null'
+				else '"' || min(${cursorSql(position)}) filter (where place = ${values.count} - 1) || '"' end,
+			'}')), 'base64') as page
 		from (select *, row_number() over () as place from ${nearest(values, source)} hit) near`;
 }

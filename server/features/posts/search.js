@@ -29,55 +29,58 @@ const passing = ({ viewerId, now, ruledOut, minWage, specialties }) => sql`
 	and (${specialties} is null or specialty = any(${specialties}))
 	and ${isOpenAt(now)} and ${notBlocked(viewerId, "posts.ownerId")}`;
 
-/** Gives `(ctx, viewerId, filters, values) => rows`, run on the index that suits the filters. */
-function defineSearch(parameters, build) {
+/** Gives `(ctx, viewerId, filters) => rows`, run on the index that suits the filters. */
+function defineSearch(parameters, valuesOf, build) {
 	const statementOn = (index) =>
 		defineStatement({ ...parameters, ...FILTER_PARAMETERS, lanes: index.type }, (given) =>
 			build(given, { table: "posts", where: passing(given), box: index.box(given.lanes) }),
 		);
 	const statements = new Map(INDEXES.map((index) => [index, statementOn(index)]));
 
-	return (ctx, viewerId, filters, values) => {
+	return (ctx, viewerId, filters) => {
 		const search = {
 			ruledOut: bitsRuledOut(filters),
 			minWage: filters.minWage ?? 0,
 			specialties: filters.specialty?.length > 0 ? filters.specialty : null,
 		};
-		const { index, lanes } = chooseIndex(search);
+		const { index, lanes, share } = chooseIndex(search);
 		const now = ctx.clock.now().toISOString();
-		return statements.get(index)(ctx, Object.assign(values, search, { viewerId, now, lanes }));
+		return statements.get(index)(
+			ctx,
+			Object.assign(valuesOf(filters, share), search, { viewerId, now, lanes }),
+		);
 	};
 }
 
 // A post's row was written as JSON when it was saved, so only its distance is added here.
 const rowWithDistance = sql`(select '{"distanceM":' || near.distance || ',' || list_row from posts where id = near.key)`;
 
-const listRows = defineSearch(PAGE_PARAMETERS, (given, source) =>
+const listRows = defineSearch(PAGE_PARAMETERS, pageValues, (given, source) =>
 	jsonPageOf(given, source, rowWithDistance),
 );
 
 /** One page of open posts by distance, as JSON bytes. */
 export async function searchPosts(ctx, viewerId, query) {
-	const [{ page }] = await listRows(ctx, viewerId, query, pageValues(query));
+	const [{ page }] = await listRows(ctx, viewerId, query);
 	return Buffer.from(page, "base64");
 }
 
-const pinRows = defineSearch(AREA_PARAMETERS, pinsOf);
+const pinRows = defineSearch(AREA_PARAMETERS, circleAround, pinsOf);
 
 export async function pinPosts(ctx, viewerId, query) {
-	return (await pinRows(ctx, viewerId, query, circleAround(query)))[0];
+	return (await pinRows(ctx, viewerId, query))[0];
 }
 
 const countRows = defineSearch(
 	AREA_PARAMETERS,
+	circleAround,
 	(given, source) => sql`select count(*) from (
 		select from posts where ${inCircle(given, source)} and ${source.where}
 		limit (select ${sql.lit(JOB_COUNT_CAP)})) counted`,
 );
 
 export async function countPosts(ctx, viewerId, query) {
-	const count = async (filters) =>
-		(await countRows(ctx, viewerId, filters, circleAround(query)))[0].count;
+	const count = async (filters) => (await countRows(ctx, viewerId, filters))[0].count;
 	const countOf = async (category) => [
 		category,
 		await count({ ...query, category: [category], specialty: [] }),

@@ -1,5 +1,6 @@
 import { tryCheck } from "@local-part-time-job/domain";
 import Fastify, { errorCodes } from "fastify";
+import { z } from "zod";
 import { describeFailure, languageOf } from "../refusals.js";
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -20,11 +21,10 @@ export function createHttpServer({ settings, log }) {
 		trustProxy: settings.trustedProxy,
 		frameworkErrors: refuse,
 	});
-	app.setValidatorCompiler(
-		({ schema }) =>
-			(input) =>
-				tryCheck(schema, input),
-	);
+	app.setValidatorCompiler(({ schema }) => {
+		let compiled;
+		return (input) => tryCheck((compiled ??= z.compile(schema)), input);
+	});
 	app.setErrorHandler(refuse);
 
 	// Many clients label a request that has no body as JSON, and axios and curl label it as a form.
