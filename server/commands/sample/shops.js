@@ -37,6 +37,8 @@ const SHOPS = [
 	["새벽 김밥", "takeaway", "snack", "other"],
 ];
 const OWN_SHOPS = 2;
+/** So that a place is still open after the sample hire. */
+const OWN_POST = { headcount: 2 };
 const AWNINGS = ["#B4532A", "#2F6B5A", "#34558B", "#8C3B5B", "#A8741A"];
 
 /** A template as an open post that pays `extraWage` above the minimum. */
@@ -70,7 +72,7 @@ export async function addShopsNear(ctx, ownerId, near) {
 		for (const template of TEMPLATES[category].filter((_, place) => place % 2 === half)) {
 			const extraWage = (category === "kitchen_chef" ? 5000 : 0) + (posts.length % 6) * 500;
 			const post = openPostFrom(ctx, { shopId, category, template, extraWage });
-			posts.push(await createPost(ctx, holder, post));
+			posts.push(await createPost(ctx, holder, { ...post, ...(holder === ownerId && OWN_POST) }));
 		}
 	}
 	return posts;
