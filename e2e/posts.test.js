@@ -32,8 +32,8 @@ const rider = posts.at(-1);
 test("Home and its filters", async () => {
 	await survey(run, "home", { as: seeker }, async (page, t) => {
 		await see(page, "500 m");
-		const last = await control(page, t("trade.period.same_day"), "radio").boundingBox();
-		assert.ok(last.x + last.width < page.viewportSize().width, "every period shows unscrolled");
+		const topOf = async (key) => (await control(page, t(key), "radio").boundingBox()).y;
+		assert.equal(await topOf("trade.period.same_day"), await topOf("common.all"), "one line");
 	});
 	await survey(run, "home-filters", { as: seeker }, async (page, t) => {
 		await tap(page, t("jobs.filter.title"));
@@ -45,6 +45,16 @@ test("Job detail", () =>
 	survey(run, "job-detail", { as: seeker, path: `jobs/${rider.id}` }, (page, t) =>
 		see(page, t("people.myFit.title")),
 	));
+
+test("a cached job that refreshes quickly is not shown as out of date", async () => {
+	const page = await run.open({ as: seeker, path: `jobs/${rider.id}`, language: "en" });
+	await page.waitForFunction((id) => localStorage.cache?.includes(`["posts","${id}"]`), rider.id);
+	await page.clock.install();
+	await page.reload();
+	await see(page, rider.description);
+	await page.clock.runFor(5000);
+	await page.getByText("Last updated").waitFor({ state: "hidden" });
+});
 
 test("the dashboard", () =>
 	survey(run, "dashboard", { as: owner }, (page) => see(page, rider.title)));
