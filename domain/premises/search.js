@@ -6,7 +6,8 @@ import { areaQuery, pageQuery, radiusField } from "../input/paging.js";
 import { SHOP_CATEGORIES } from "../trade/venues.js";
 import { DEAL_TYPES, LISTING_STATUSES } from "./listing.js";
 
-export const PREMISES_RADII_KM = [...RADII_KM, 30, 500];
+export const NATIONWIDE_KM = 500;
+export const PREMISES_RADII_KM = [...RADII_KM, 30, NATIONWIDE_KM];
 
 const amount = optional(won(0, Number.MAX_SAFE_INTEGER));
 const area = optional(numeric(z.number().min(0)));

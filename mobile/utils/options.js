@@ -1,5 +1,11 @@
 // Choices for Pills, Chips and PickerField: `{ value, label, icon?, hue? }`.
-import { CATALOGUE, CATEGORIES, PERIODS, RADII_KM } from "@local-part-time-job/domain";
+import {
+	CATALOGUE,
+	CATEGORIES,
+	NATIONWIDE_KM,
+	PERIODS,
+	RADII_KM,
+} from "@local-part-time-job/domain";
 import i18n from "../src/locales/i18n";
 
 export const PERIOD_HUES = { long: "sky", short: "green", same_day: "rose" };
@@ -21,8 +27,11 @@ export const periodOptions = () =>
 		hue: PERIOD_HUES[option.value],
 	}));
 
+export const formatRadius = (km, key = "common.km") =>
+	i18n.t(km === NATIONWIDE_KM ? "premises.nationwide" : key, { km });
+
 export const radiusOptions = (radii = RADII_KM) =>
-	radii.map((km) => ({ value: km, label: i18n.t("common.km", { km }) }));
+	radii.map((km) => ({ value: km, label: formatRadius(km) }));
 
 /** The next radius out, if there is one. */
 export const widerRadius = (radiusKm, radii = RADII_KM) => radii.find((km) => km > radiusKm);

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { Pills } from "../ui";
+import { Select } from "../form";
 
 /** Shown only to an owner of several shops. `chosen` is from `useChosenShop`. */
 export default function ShopChoice({ chosen: { shops, shop, choose } }) {
 	const { t } = useTranslation();
 	if (shops.length < 2) return null;
 	const options = shops.map(({ id, name }) => ({ value: id, label: name }));
-	return <Pills label={t("hiring.shop")} options={options} value={shop.id} onChange={choose} />;
+	return <Select label={t("hiring.shop")} options={options} value={shop.id} onChange={choose} />;
 }

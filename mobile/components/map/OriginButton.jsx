@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useOrigin } from "../../hooks/useOrigin";
 import { makeStyles } from "../../src/styles/theming";
+import { formatRadius } from "../../utils/options";
 import { describePoint } from "../../utils/places";
 import { Icon, Stack, Tappable, Text } from "../ui";
 import OriginDialog, { ORIGIN_ICONS } from "./OriginDialog";
@@ -13,8 +14,8 @@ function nameOf({ source, status }) {
 }
 
 /**
- * Says where distances are measured from, and changes it; given a `radius` of `{ km, onChange }`,
- * how far too. With `isHeading` it is the screen's title.
+ * Says where distances are measured from, and changes it; given a `radius` of
+ * `{ km, onChange, choices? }`, how far too. With `isHeading` it is the screen's title.
  */
 export default function OriginButton({ radius, isHeading }) {
 	const { t } = useTranslation();
@@ -39,7 +40,7 @@ export default function OriginButton({ radius, isHeading }) {
 							</Text>
 							{radius && (
 								<Text variant="tiny" tone="accent" style={styles.radius}>
-									{t("map.within", { km: radius.km })}
+									{formatRadius(radius.km, "map.within")}
 								</Text>
 							)}
 						</Stack>

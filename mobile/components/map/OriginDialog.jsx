@@ -62,7 +62,7 @@ function OriginChoices({ radius, onPickOnMap, onClose }) {
 			<Row icon="map" label={t("map.pickOnMap")} onPress={onPickOnMap} />
 			{radius && (
 				<FieldFrame label={t("common.radius")}>
-					<RadiusPills value={radius.km} onChange={radius.onChange} />
+					<RadiusPills radii={radius.choices} value={radius.km} onChange={radius.onChange} />
 				</FieldFrame>
 			)}
 		</Dialog>

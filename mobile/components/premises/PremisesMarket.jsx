@@ -1,17 +1,15 @@
-import { PREMISES_RADII_KM } from "@local-part-time-job/domain";
+import { NATIONWIDE_KM, PREMISES_RADII_KM } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useListingFilters } from "../../hooks/useListingFilters";
 import { useNearbyListings } from "../../hooks/useListings";
 import { useUser } from "../../src/stores/useSessionStore";
-import { radiusOptions, widerRadius } from "../../utils/options";
+import { widerRadius } from "../../utils/options";
 import { NearbyList, OriginBar, ViewToggle } from "../map";
-import { Button, Chip, EmptyState, Fab, IconButton, Pills, Screen } from "../ui";
+import { Button, Chip, EmptyState, Fab, IconButton, Screen } from "../ui";
 import ListingCard from "./ListingCard";
 import ListingFilterSheet from "./ListingFilterSheet";
-
-const WIDEST_KM = PREMISES_RADII_KM.at(-1);
 
 function NoListings({ filters: { radiusKm, setRadius, inUse, reset } }) {
 	const { t } = useTranslation();
@@ -25,7 +23,7 @@ function NoListings({ filters: { radiusKm, setRadius, inUse, reset } }) {
 			{km && (
 				<Button
 					kind="quiet"
-					label={t(km === WIDEST_KM ? "premises.empty.widest" : "common.widen", { km })}
+					label={t(km === NATIONWIDE_KM ? "premises.empty.widest" : "common.widen", { km })}
 					onPress={() => setRadius(km)}
 				/>
 			)}
@@ -43,8 +41,14 @@ export default function PremisesMarket({ switcher }) {
 	const listings = useNearbyListings(radiusKm, filters.values);
 	const [view, setView] = useState("list");
 	const [isFiltering, setFiltering] = useState(false);
-	const radii = radiusOptions(PREMISES_RADII_KM).map((option) =>
-		option.value === WIDEST_KM ? { ...option, label: t("premises.nationwide") } : option,
+	const radius = { km: radiusKm, onChange: setRadius, choices: PREMISES_RADII_KM };
+	const myListings = isOwner && (
+		<Chip
+			role="button"
+			icon="key-outline"
+			label={t("premises.mine")}
+			onPress={() => navigation.navigate("MyListings")}
+		/>
 	);
 
 	return (
@@ -69,7 +73,7 @@ export default function PremisesMarket({ switcher }) {
 			top={
 				<>
 					{switcher}
-					<Pills label={t("common.radius")} options={radii} value={radiusKm} onChange={setRadius} />
+					<OriginBar radius={radius} end={myListings} />
 				</>
 			}
 		>
@@ -78,20 +82,6 @@ export default function PremisesMarket({ switcher }) {
 				view={view}
 				radiusKm={radiusKm}
 				row={ListingCard}
-				header={
-					<OriginBar
-						end={
-							isOwner && (
-								<Chip
-									role="button"
-									icon="key-outline"
-									label={t("premises.mine")}
-									onPress={() => navigation.navigate("MyListings")}
-								/>
-							)
-						}
-					/>
-				}
 				empty={<NoListings filters={filters} />}
 			/>
 			{isOwner && view === "list" && (

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { radiusOptions } from "../../utils/options";
 import { Pills } from "../ui";
 
-export default function RadiusPills(props) {
+export default function RadiusPills({ radii, ...props }) {
 	const { t } = useTranslation();
-	return <Pills label={t("common.radius")} options={radiusOptions()} {...props} />;
+	return <Pills label={t("common.radius")} options={radiusOptions(radii)} {...props} />;
 }

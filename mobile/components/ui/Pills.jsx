@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import Icon from "./Icon";
 import { Sliding } from "./motion";
@@ -13,12 +13,16 @@ function Highlight({ frame, hue }) {
 		<Sliding
 			left={frame.x}
 			width={frame.width}
-			style={[styles.highlight, { backgroundColor: hues[hue].tint, borderColor: hues[hue].rim }]}
+			style={[
+				styles.highlight,
+				{ top: frame.y, height: frame.height },
+				{ backgroundColor: hues[hue].tint, borderColor: hues[hue].rim },
+			]}
 		/>
 	);
 }
 
-/** A choice of exactly one of `options`, marked by a highlight that slides to it. */
+/** A choice of one of a few `options`, marked by a sliding highlight. They wrap, so none is hidden. */
 export default function Pills({ label, options, value, onChange }) {
 	const styles = useStyles();
 	const [frames, setFrames] = useState({});
@@ -26,70 +30,56 @@ export default function Pills({ label, options, value, onChange }) {
 
 	return (
 		<View style={styles.track}>
-			<ScrollView
-				horizontal
-				showsHorizontalScrollIndicator={false}
-				keyboardShouldPersistTaps="handled"
-				contentContainerStyle={styles.fill}
-			>
-				<View role="radiogroup" aria-label={label} style={styles.pills}>
-					{frames[chosenIndex] && (
-						<Highlight frame={frames[chosenIndex]} hue={options[chosenIndex].hue ?? "amber"} />
-					)}
-					{options.map((option, index) => {
-						const hue = index === chosenIndex ? (option.hue ?? "amber") : undefined;
-						return (
-							<Tappable
-								key={String(option.value)}
-								role="radio"
-								label={option.label}
-								aria-checked={index === chosenIndex}
-								onPress={() => onChange(option.value)}
-								onLayout={({ nativeEvent: { layout } }) =>
-									setFrames((known) => ({
-										...known,
-										[index]: { x: layout.x, width: layout.width },
-									}))
-								}
-								style={styles.pill}
-							>
-								{option.icon && <Icon name={option.icon} size="sm" hue={hue} />}
-								<Text variant="caption" tone="secondary" hue={hue} style={styles.label}>
-									{option.label}
-								</Text>
-							</Tappable>
-						);
-					})}
-				</View>
-			</ScrollView>
+			<View role="radiogroup" aria-label={label} style={styles.pills}>
+				{frames[chosenIndex] && (
+					<Highlight frame={frames[chosenIndex]} hue={options[chosenIndex].hue ?? "amber"} />
+				)}
+				{options.map((option, index) => {
+					const hue = index === chosenIndex ? (option.hue ?? "amber") : undefined;
+					return (
+						<Tappable
+							key={String(option.value)}
+							role="radio"
+							label={option.label}
+							aria-checked={index === chosenIndex}
+							onPress={() => onChange(option.value)}
+							onLayout={({ nativeEvent: { layout } }) =>
+								setFrames((known) => ({ ...known, [index]: layout }))
+							}
+							style={styles.pill}
+						>
+							{option.icon && <Icon name={option.icon} size="sm" hue={hue} />}
+							<Text variant="caption" tone="secondary" hue={hue} style={styles.label}>
+								{option.label}
+							</Text>
+						</Tappable>
+					);
+				})}
+			</View>
 		</View>
 	);
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 	track: {
-		overflow: "hidden",
 		padding: space.xxs,
 		borderRadius: radius.card,
 		borderWidth: size.hairline,
 		borderColor: colors.border,
 		backgroundColor: colors.card,
 	},
-	fill: { flexGrow: 1 },
-	pills: { flexGrow: 1, flexDirection: "row" },
+	pills: { flexDirection: "row", flexWrap: "wrap" },
 	pill: {
 		flexGrow: 1,
 		flexDirection: "row",
 		alignItems: "center",
 		justifyContent: "center",
 		gap: space.xs,
-		paddingHorizontal: space.sm,
+		paddingHorizontal: space.xs,
 	},
 	label: { fontWeight: "700" },
 	highlight: {
 		position: "absolute",
-		top: 0,
-		bottom: 0,
 		borderRadius: radius.xl,
 		borderWidth: 2 * size.hairline,
 	},
