@@ -237,3 +237,10 @@ test("a bad filter is refused by name", async () => {
 		"weekdays",
 	]);
 });
+
+test("a filter left blank is no filter", async () => {
+	const plain = `/posts?${new URLSearchParams(GANGNAM)}`;
+	const blank = await seeker.send("GET", `${plain}&radiusKm=&minWage=&category=&cursor=&limit=`);
+	assert.equal(blank.status, 200);
+	assert.deepEqual(blank.body, await seeker.get(plain));
+});

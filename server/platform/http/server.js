@@ -5,6 +5,10 @@ import { describeFailure, languageOf } from "../refusals.js";
 
 const MAX_BODY_BYTES = 64 * 1024;
 
+/** A form sends the filters that were left empty too, as in `?minWage=&cursor=`. */
+const withoutBlanks = (query) =>
+	Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
+
 /** A Fastify that checks input with the domain's schemas and refuses in the API's one shape. */
 export function createHttpServer({ settings, log }) {
 	function refuse(failure, request, reply) {
@@ -21,9 +25,10 @@ export function createHttpServer({ settings, log }) {
 		trustProxy: settings.trustedProxy,
 		frameworkErrors: refuse,
 	});
-	app.setValidatorCompiler(({ schema }) => {
+	app.setValidatorCompiler(({ schema, httpPart }) => {
 		let compiled;
-		return (input) => tryCheck((compiled ??= z.compile(schema)), input);
+		const validate = (input) => tryCheck((compiled ??= z.compile(schema)), input);
+		return httpPart === "querystring" ? (query) => validate(withoutBlanks(query)) : validate;
 	});
 	app.setErrorHandler(refuse);
 
