@@ -30,7 +30,9 @@ function OwnerTools({ post }) {
 
 export default function JobDetail({ route }) {
 	const { t } = useTranslation();
-	const query = usePost(route.params.id);
+	// By default a query reports changes only in what has been read of it. A quick refetch can end
+	// before LastUpdated first looks, which would then see it as fetching for ever.
+	const query = usePost(route.params.id, { notifyOnChangeProps: "all" });
 	const isMine = useUser()?.id === query.data?.ownerId;
 
 	return (

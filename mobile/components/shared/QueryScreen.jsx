@@ -6,9 +6,6 @@ import QueryFallback, { hasData } from "./QueryFallback";
 export default function QueryScreen({ query, title, children }) {
 	// The tap that opened it is answered with the frame, even when the record is at hand.
 	const isDue = useDeferredValue(true, false);
-	// A query reports changes only in what has been read of it, and a quick refetch can end
-	// before the children first look. They would then see it as fetching for ever.
-	void query.fetchStatus;
 	if (isDue && hasData(query)) return children(query.data);
 	return (
 		<Screen scroll title={title}>
