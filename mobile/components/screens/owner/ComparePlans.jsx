@@ -6,7 +6,7 @@ import { MOST_PLANS, putPlan, removePlan, usePlansStore } from "../../../src/sto
 import { useTheme } from "../../../src/styles/theming";
 import PlanDialog from "../../hiring/PlanDialog";
 import PlanTable from "../../hiring/PlanTable";
-import ShopChoice from "../../hiring/ShopChoice";
+import ShopChoice from "../../shops/ShopChoice";
 import { Button, Columns, EmptyState, Panel, Screen, Text } from "../../ui";
 
 const THRESHOLDS = [

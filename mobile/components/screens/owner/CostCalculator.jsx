@@ -8,7 +8,7 @@ import CostFooter from "../../hiring/CostFooter";
 import CostSummary from "../../hiring/CostSummary";
 import { DetailFields, MainFields } from "../../hiring/PlanFields";
 import PostPlanButton from "../../hiring/PostPlanButton";
-import ShopChoice from "../../hiring/ShopChoice";
+import ShopChoice from "../../shops/ShopChoice";
 import { Panel, Screen, Skeleton } from "../../ui";
 
 function Calculator({ chosen, title }) {

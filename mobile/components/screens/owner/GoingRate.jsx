@@ -5,7 +5,7 @@ import GoingRatePanel from "../../hiring/GoingRatePanel";
 import { DaysFields, WageFields } from "../../hiring/PlanFields";
 import PostPlanButton from "../../hiring/PostPlanButton";
 import ReachPanel from "../../hiring/ReachPanel";
-import ShopChoice from "../../hiring/ShopChoice";
+import ShopChoice from "../../shops/ShopChoice";
 import ShopTool from "../../hiring/ShopTool";
 import { RadiusPills } from "../../shared";
 import { Screen } from "../../ui";

@@ -6,7 +6,7 @@ import { today } from "../../../utils/format";
 import { formatMonth } from "../../../utils/hiringText";
 import BudgetDialog from "../../hiring/BudgetDialog";
 import ReportPanels from "../../hiring/ReportPanels";
-import ShopChoice from "../../hiring/ShopChoice";
+import ShopChoice from "../../shops/ShopChoice";
 import ShopTool from "../../hiring/ShopTool";
 import { QueryView } from "../../shared";
 import { Button, IconButton, Screen, Stack, Text } from "../../ui";

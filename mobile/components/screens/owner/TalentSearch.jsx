@@ -6,12 +6,12 @@ import { useMyShops } from "../../../hooks/useShops";
 import { useTalent } from "../../../hooks/useTalent";
 import { useTalentFilters } from "../../../hooks/useTalentFilters";
 import { categoryOptions } from "../../../utils/options";
-import { Select } from "../../form";
 import OfferDialog from "../../people/OfferDialog";
 import TalentCard, { seekerIdOf } from "../../people/TalentCard";
 import TalentFilters from "../../people/TalentFilters";
 import NoShop from "../../posts/NoShop";
 import { QueryList, QueryScreen, RadiusPills, WiderRadiusButton } from "../../shared";
+import ShopChoice from "../../shops/ShopChoice";
 import { Button, Chips, EmptyState, IconButton, Screen } from "../../ui";
 
 function AroundShop({ shops, shop }) {
@@ -36,14 +36,7 @@ function AroundShop({ shops, shop }) {
 			<RadiusPills value={radiusKm} onChange={setRadiusKm} />
 		</>
 	);
-	const shopChoice = shops.length > 1 && (
-		<Select
-			label={t("people.search.shop")}
-			options={shops.map(({ id, name }) => ({ value: id, label: name }))}
-			value={shop.id}
-			onChange={(shopId) => navigation.setParams({ shopId })}
-		/>
-	);
+	const choose = (shopId) => navigation.setParams({ shopId });
 	const empty = (
 		<EmptyState
 			icon="people-outline"
@@ -76,7 +69,7 @@ function AroundShop({ shops, shop }) {
 				initialNumToRender={2}
 				rowProps={rowProps}
 				keyOf={seekerIdOf}
-				header={shopChoice}
+				header={<ShopChoice label={t("people.search.shop")} chosen={{ shops, shop, choose }} />}
 				empty={empty}
 			/>
 			{isFiltering && <TalentFilters filters={filters} onClose={() => setFiltering(false)} />}

@@ -1,0 +1,12 @@
+import { useTranslation } from "react-i18next";
+import { Select } from "../form";
+
+/** Shown only to an owner of several shops. */
+export default function ShopChoice({ chosen: { shops, shop, choose }, label }) {
+	const { t } = useTranslation();
+	if (shops.length < 2) return null;
+	const options = shops.map(({ id, name }) => ({ value: id, label: name }));
+	return (
+		<Select label={label ?? t("hiring.shop")} options={options} value={shop.id} onChange={choose} />
+	);
+}
