@@ -1,35 +1,37 @@
+import fs from "node:fs";
 import js from "@eslint/js";
 import expo from "eslint-config-expo/flat.js";
 import importPlugin from "eslint-plugin-import";
 import globals from "globals";
+import { LAYERS } from "./layers.js";
 
-/** Each layer may import only from the layers after it. */
-const downward = (root, layers) =>
-	layers.slice(1).map((layer, index) => ({
-		target: layer.map((part) => `${root}/${part}`),
-		from: layers
-			.slice(0, index + 1)
-			.flat()
-			.map((part) => `${root}/${part}`),
-		message: "Imports run only downward: see docs/architecture.md.",
-	}));
+/** The folders of `mobile/` that hold no code of the app's. */
+const NOT_LAYERS = /^(\..*|android|assets|dist|ios|node_modules|public|tests)$/;
+
+/** One rule for each folder: it may not import from its own row, or from a row above. */
+function downward([root, rows]) {
+	const unplaced = fs
+		.readdirSync(new URL(root, import.meta.url), { withFileTypes: true })
+		.filter((entry) => entry.isDirectory() && !NOT_LAYERS.test(entry.name))
+		.find((folder) => !rows.flat().includes(folder.name));
+	if (unplaced) throw new Error(`Give ${root}/${unplaced.name} its place in layers.js.`);
+	return rows
+		.flatMap((row, index) =>
+			row.map((folder) => ({
+				target: `${root}/${folder}`,
+				from: rows
+					.slice(0, index + 1)
+					.flat()
+					.filter((other) => other !== folder)
+					.map((other) => `${root}/${other}`),
+				message: "Imports run only downward: see layers.js.",
+			})),
+		)
+		.filter((zone) => zone.from.length > 0);
+}
 
 const zones = [
-	...downward("server", [["commands"], ["app.js"], ["features"], ["platform"]]),
-	...downward("mobile", [
-		["app"],
-		["components/screens"],
-		["components"],
-		["hooks"],
-		["services"],
-		["src", "utils"],
-	]).map((zone) =>
-		// components/ holds the screens too, and they may import each other's parts.
-		zone.target[0] === "mobile/components"
-			? { ...zone, target: "mobile/components/!(screens)/**" }
-			: zone,
-	),
-	{ target: "mobile/components/ui", from: "mobile/components", except: ["./ui"] },
+	...Object.entries(LAYERS).flatMap(downward),
 	{ target: "mobile/components/ui", from: ["mobile/hooks", "mobile/services"] },
 	{ target: "mobile", from: "server" },
 	{ target: "server", from: "mobile" },
@@ -60,7 +62,7 @@ export default [
 		files: ["mobile/*.js", "mobile/tests/**"],
 		rules: { "@typescript-eslint/no-require-imports": "off" },
 	},
-	{ files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
+	{ files: ["tests/browser/**", "bench/**"], languageOptions: { globals: globals.browser } },
 	{ files: ["mobile/tests/**"], languageOptions: { globals: globals.jest } },
 	{
 		files: ["**/*.{js,jsx}"],
@@ -75,6 +77,8 @@ export default [
 			"import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones }],
 		},
 	},
+	// A feature's test may set its scene with any other feature.
+	{ files: ["server/features/**/*.test.js"], rules: { "import/no-restricted-paths": "off" } },
 	{
 		files: ["domain/**", "server/features/**"],
 		ignores: ["**/*.test.js"],

@@ -40,7 +40,7 @@ export function bearingBetween(a, b) {
 }
 
 /** Degrees of latitude and longitude either side of `origin` that hold a circle of `metres`. */
-export function reachInDegrees(origin, metres) {
+export function spanInDegrees(origin, metres) {
 	const arc = metres / EARTH_RADIUS_M;
 	const spread = Math.sin(arc) / Math.cos(origin.lat * RADIANS);
 	const slack = 1e-9;

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { distanceBetween, formatDistance, pointFrom, reachInDegrees } from "./index.js";
+import { distanceBetween, formatDistance, pointFrom, spanInDegrees } from "./index.js";
 
 const KNOWN_DISTANCES = [
 	[
@@ -40,7 +40,7 @@ test("a point at some distance measures that far, and lies within the reach in d
 	fc.assert(
 		fc.property(origins, between(0, 10_000), between(0, 360), (origin, metres, bearing) => {
 			const point = pointFrom(origin, metres, bearing);
-			const reach = reachInDegrees(origin, metres);
+			const reach = spanInDegrees(origin, metres);
 			assert.ok(Math.abs(distanceBetween(origin, point) - metres) < 0.001);
 			assert.ok(Math.abs(point.lat - origin.lat) <= reach.lat);
 			assert.ok(Math.abs(point.lng - origin.lng) <= reach.lng);

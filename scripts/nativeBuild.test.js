@@ -5,7 +5,7 @@ import fs from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 import { before, describe, test } from "node:test";
-import { scratchFolder } from "../testing/scratchFolder.js";
+import { scratchFolder } from "../tests/support/scratchFolder.js";
 import { expo, MOBILE } from "./expo.js";
 
 const scratch = scratchFolder();

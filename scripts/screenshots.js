@@ -1,8 +1,8 @@
 // Draws the README's picture from a running `npm run demo`: node scripts/screenshots.js URL PASSWORD
 import sharp from "sharp";
-import { launchChromium, openPhone, see } from "../e2e/support/browser.js";
-import { apiClient } from "../testing/apiClient.js";
-import { GANGNAM } from "../testing/fixtures.js";
+import { launchChromium, openPhone, see } from "../tests/browser/support/browser.js";
+import { apiClient } from "../tests/support/apiClient.js";
+import { GANGNAM } from "../tests/support/fixtures.js";
 
 const [url, password] = process.argv.slice(2);
 const [WIDTH, HEIGHT, GUTTER] = [390, 844, 16];

@@ -1,8 +1,8 @@
 // Runs the server's tests and those of several nodes, or the files given, on a throwaway PostgreSQL.
 import { spawnSync } from "node:child_process";
-import { startPostgres } from "../testing/postgresCluster.js";
+import { startPostgres } from "../tests/support/postgresCluster.js";
 
-const files = process.argv.length > 2 ? process.argv.slice(2) : ["server/", "cluster/"];
+const files = process.argv.length > 2 ? process.argv.slice(2) : ["server/", "tests/cluster/"];
 const postgres = await startPostgres({ fsync: "off", max_connections: 300 });
 const { status } = spawnSync(
 	process.execPath,

@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 import autoload from "@fastify/autoload";
 import { HOUR_MS, MINUTE_MS } from "@local-part-time-job/domain";
 import { createContext } from "./platform/context.js";
+import { loadFromFeatures } from "./platform/featureFiles.js";
 import { serveApiDocs } from "./platform/http/apiDocs.js";
 import { serveBrowserApp } from "./platform/http/browserApp.js";
 import { guardRoutes } from "./platform/http/guard.js";
@@ -16,7 +17,8 @@ const FEATURES = fileURLToPath(new URL("features", import.meta.url));
 
 /**
  * The HTTP and Socket.IO server, not yet listening, with its context and timers. Every
- * `routes.js` or `…Routes.js` under features/ is mounted at /api and given `{ ctx, timers }`.
+ * `routes.js` or `…Routes.js` under features/ is mounted at /api and given `{ ctx }`, and every
+ * `timers.js` is given the timers.
  */
 export async function buildApp({ settings, database, clock, log, browserAppDir }) {
 	const ctx = createContext({ db: database.db, clock, settings, log });
@@ -30,6 +32,7 @@ export async function buildApp({ settings, database, clock, log, browserAppDir }
 		timers.everyOutsideTransaction("vacuum", 10 * MINUTE_MS, () => database.maintain(ctx.db));
 		timers.everyOutsideTransaction("analyse", 5000, () => database.analyseGrown(ctx.db));
 	}
+	for (const addTimers of await loadFromFeatures("timers.js")) addTimers(timers);
 
 	await protect(app, settings);
 	await serveApiDocs(app);
@@ -42,7 +45,7 @@ export async function buildApp({ settings, database, clock, log, browserAppDir }
 				matchFilter: /routes\.js$/i,
 				dirNameRoutePrefix: false,
 				forceESM: true,
-				options: { ctx, timers },
+				options: { ctx },
 			});
 		},
 		{ prefix: "/api" },

@@ -1,6 +1,6 @@
 import { mapValues, sum, weeksToMonth } from "./arithmetic.js";
 import {
-	describeJob,
+	describePost,
 	HOLIDAY_ITEMS,
 	PAY_ITEMS,
 	payFor,
@@ -118,7 +118,7 @@ function cautionsOf(job, months, rates) {
  * - `percents`: the owner's rate for each insurance on the first day
  */
 export function estimateCost(plan, rates) {
-	const job = describeJob(plan);
+	const job = describePost(plan);
 	const months = workByMonth(job, rates);
 	const costs = costByMonth(job, months, rates);
 	const whole = summarise(costs, job.headcount);
@@ -148,7 +148,7 @@ function endOfHire({ period, startDate, endDate }, leftOn, lastMonth) {
 /** What one person costs in each of `months` ("YYYY-MM", in order). `leftOn` is her last day, if known. */
 export function costOfHire(plan, { hiredOn, leftOn }, months, rates) {
 	const hers = joinedOn(plan, hiredOn);
-	const job = describeJob({ ...hers, endDate: endOfHire(hers, leftOn, months.at(-1)) });
+	const job = describePost({ ...hers, endDate: endOfHire(hers, leftOn, months.at(-1)) });
 	const wanted = workByMonth(job, rates, months.at(-1)).filter(({ date }) => date >= months[0]);
 	return costByMonth(job, wanted, rates).map((cost, index) => ({
 		month: monthOf(wanted[index].date),

@@ -1,6 +1,6 @@
 import { addDays } from "../time.js";
 import { levy, mapValues, sum } from "./arithmetic.js";
-import { describeJob, HOLIDAY_ITEMS, payFor, standingOn, totalOf, unconfirmedPay } from "./job.js";
+import { describePost, HOLIDAY_ITEMS, payFor, standingOn, totalOf, unconfirmedPay } from "./job.js";
 import { premiumsOf, unconfirmedPremiums } from "./jobInsurance.js";
 import { joinedOn } from "./plan.js";
 import { rateOn } from "./rates.js";
@@ -34,7 +34,7 @@ const workdayOf = ({ startTime, endTime, endDate }, today) =>
  * `deductions.tax` is null if unknown.
  */
 export function expectedPay(plan, today, rates) {
-	const job = describeJob(joinedOn(plan, workdayOf(plan, today)));
+	const job = describePost(joinedOn(plan, workdayOf(plan, today)));
 	const periods = job.lastsAMonth
 		? [{ date: job.startDate, work: job.month, isCalendarConfirmed: true }]
 		: workByMonth(job, rates);

@@ -30,7 +30,7 @@ function payExemptions({ isRider, fiveOrMoreStaff, lastsAWeek, weeklyMinutes }) 
 }
 
 /** The facts of a plan that every sum starts from. */
-export function describeJob(plan) {
+export function describePost(plan) {
 	const [shift, weekdays, lastDay] = [splitShift(plan), workingWeekdays(plan), lastDayOf(plan)];
 	const lasts = (months) => lastDay >= endOfMonths(plan.startDate, months);
 	const job = {

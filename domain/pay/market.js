@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { id, weekdaySet } from "../input/fields.js";
 import { areaQuery, radiusField } from "../input/paging.js";
-import { PERIODS } from "../jobs/schedule.js";
+import { PERIODS } from "../posts/schedule.js";
 import { CATEGORIES } from "../trade/catalogue.js";
 
 /** Below either of these, quartiles would only repeat a neighbour's wage. */

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { problem } from "../input/check.js";
 import { calendarDate, optional, weekdaySet, wholeNumber } from "../input/fields.js";
-import { coveredWeekdays, PERIODS } from "../jobs/schedule.js";
+import { coveredWeekdays, PERIODS } from "../posts/schedule.js";
 import { CATEGORIES, SPECIALTIES } from "../trade/catalogue.js";
 import { addDays } from "../time.js";
 import { endOfMonths } from "./months.js";

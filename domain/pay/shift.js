@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { check, problem } from "../input/check.js";
 import { clockTime, optional, wholeNumber, won } from "../input/fields.js";
-import { shiftMinutes } from "../jobs/schedule.js";
+import { shiftMinutes } from "../posts/schedule.js";
 import { minutesOf } from "../time.js";
 import { wageFor } from "./arithmetic.js";
 

@@ -13,7 +13,7 @@ import {
 	wholeNumber,
 } from "../input/fields.js";
 import { pageQuery, radiusField } from "../input/paging.js";
-import { PERIODS } from "../jobs/schedule.js";
+import { PERIODS } from "../posts/schedule.js";
 import {
 	CATEGORIES,
 	CERTIFICATES,

@@ -1,10 +1,10 @@
 import { useEffect } from "react";
-import { useOpenTarget } from "../hooks/useNotices";
+import { useOpenTarget } from "../hooks/notices/useNotices";
 import { goLive } from "../services/liveService";
 import { PushService } from "../services/pushService";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { showToast } from "../src/stores/useToastStore";
-import { onAlertTapped, showAlert } from "../utils/systemAlerts";
+import { onAlertTapped, showAlert } from "../utils/device/systemAlerts";
 
 /** Holds the socket and raises alerts, for as long as someone is signed in. */
 export default function LiveUpdates() {

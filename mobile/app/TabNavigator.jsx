@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { cappedCount, Icon } from "../components/ui";
-import { useTabBadges } from "../hooks/useTabBadges";
+import { useTabBadges } from "../hooks/notices/useTabBadges";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { TAB_LABEL } from "../src/styles/themes";
 import { useTheme } from "../src/styles/theming";

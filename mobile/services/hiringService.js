@@ -1,4 +1,4 @@
-import { shareFile } from "../utils/shareFile";
+import { shareFile } from "../utils/device/shareFile";
 import { api } from "./httpClient";
 
 export const fetchGoingRate = (query) => api.get("/wage-benchmark", query);

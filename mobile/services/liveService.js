@@ -5,7 +5,7 @@ import { useHistoryStore } from "../src/stores/useHistoryStore";
 import { useLiveStore } from "../src/stores/useLiveStore";
 import { useOutboxStore } from "../src/stores/useOutboxStore";
 import { onUserLeft } from "../src/stores/useSessionStore";
-import { gathered } from "../utils/gathered";
+import { gathered } from "../utils/timing/gathered";
 import { createChatClient } from "./chat/chatClient";
 import { createConnection } from "./chat/connection";
 import { queryClient, refreshScreens } from "./queryCache";

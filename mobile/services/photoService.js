@@ -3,7 +3,7 @@ import { SERVER_URL } from "../src/config/server";
 import i18n from "../src/locales/i18n";
 import { api, ApiError, requestHeaders } from "./httpClient";
 
-const imageTools = () => import("../utils/imageTools");
+const imageTools = () => import("../utils/device/imageTools");
 
 /** An image source for a photo's URL. It carries the session, which a resume's photo needs. */
 export const photoSource = (url) => ({ uri: SERVER_URL + url, headers: requestHeaders() });

@@ -11,7 +11,7 @@ import {
 import { Image } from "expo-image";
 import { AppState } from "react-native";
 import { onUserLeft } from "../src/stores/useSessionStore";
-import { gathered } from "../utils/gathered";
+import { gathered } from "../utils/timing/gathered";
 
 /** Raise it when an answer's shape changes: the cache is then dropped and fetched again. */
 const CACHE_VERSION = "1";

@@ -2,7 +2,7 @@
 import i18n from "../src/locales/i18n";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { showToast } from "../src/stores/useToastStore";
-import { loadToken, saveToken } from "../utils/tokenStorage";
+import { loadToken, saveToken } from "../utils/device/tokenStorage";
 
 export async function restoreSession() {
 	const token = await loadToken();

@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { pointFrom } from "@local-part-time-job/domain";
-import { apiClient, PASSWORD } from "../../testing/apiClient";
-import { makeChat, sayOnce } from "../../testing/chat";
-import { saveToken } from "../utils/tokenStorage";
+import { apiClient, PASSWORD } from "../../tests/support/apiClient";
+import { makeChat, sayOnce } from "../../tests/support/chat";
+import { saveToken } from "../utils/device/tokenStorage";
 import FIRST_RELEASE from "./fixtures/release-0.1.storage.json";
 import {
 	agree,

@@ -3,15 +3,15 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { NOTICE_KINDS } from "@local-part-time-job/domain";
 import { fireEvent } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { PASSWORD } from "../../testing/apiClient";
-import { makeChat, say } from "../../testing/chat";
+import { PASSWORD } from "../../tests/support/apiClient";
+import { makeChat, say } from "../../tests/support/chat";
 import { SCREENS_BY_STAGE } from "../app/routes";
 import { Photo } from "../components/photos";
 import i18n from "../src/locales/i18n";
 import { useDeviceTokenStore } from "../src/stores/useDeviceTokenStore";
 import { useLiveStore } from "../src/stores/useLiveStore";
 import { useToastStore } from "../src/stores/useToastStore";
-import { describeNotice } from "../utils/notices";
+import { describeNotice } from "../utils/text/noticeText";
 import {
 	agree,
 	freshPlace,

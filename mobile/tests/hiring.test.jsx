@@ -1,6 +1,6 @@
 import { addMonths, koreanDate, monthOf } from "@local-part-time-job/domain";
-import { hiringToolsScene } from "../../testing/hiringToolsScene";
-import { shareFile } from "../utils/shareFile";
+import { hiringToolsScene } from "../../tests/support/hiringToolsScene";
+import { shareFile } from "../utils/device/shareFile";
 import {
 	agree,
 	freshPlace,
@@ -18,7 +18,7 @@ import {
 } from "./support/app";
 import { setOnline } from "./support/device";
 
-jest.mock("../utils/shareFile", () => ({ shareFile: jest.fn() }));
+jest.mock("../utils/device/shareFile", () => ({ shareFile: jest.fn() }));
 
 let scene;
 beforeAll(async () => {

@@ -1,5 +1,5 @@
 import { addDays, koreanDate } from "@local-part-time-job/domain";
-import { hiringScene } from "../../testing/hiringScene";
+import { hiringScene } from "../../tests/support/hiringScene";
 import {
 	agree,
 	makeResume,
@@ -162,8 +162,8 @@ test("her list shows changed and closed jobs, and she can withdraw and decline",
 
 	await openApp({ as: seeker, path: "applications" });
 	await see(/Changed since you applied\s₩15,000 → ₩14,000/);
-	expect((await cardOf("my job", "Gone")).getByText("Closed")).toBeOnTheScreen();
-	await tap("Withdraw", await cardOf("my job", post.title));
+	expect((await cardOf("my post", "Gone")).getByText("Closed")).toBeOnTheScreen();
+	await tap("Withdraw", await cardOf("my post", post.title));
 	await agree();
 	await see("Withdrawn");
 	await tap("Offers (1)");

@@ -14,7 +14,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { Photo, PhotosField } from "../components/photos";
 import { ErrorBoundary } from "../components/shared";
 import { Button } from "../components/ui";
-import { useSchemaForm } from "../hooks/useSchemaForm";
+import { useSchemaForm } from "../hooks/shared/useSchemaForm";
 import { startCrashReports } from "../services/crashService";
 import { locate } from "../services/locationService";
 import { queryClient } from "../services/queryCache";

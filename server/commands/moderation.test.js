@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { apiClient, PASSWORD, signUp } from "../../testing/apiClient.js";
-import { makeChat, nextEvent, sayOnce } from "../../testing/chat.js";
-import { freshPlace, makeListing, makeProfile, makeShop } from "../../testing/fixtures.js";
-import { scratchFolder } from "../../testing/scratchFolder.js";
-import { commandOutput, startServerProcess } from "../../testing/serverProcess.js";
-import { createDatabaseOn } from "../../testing/testStore.js";
+import { apiClient, PASSWORD, signUp } from "../../tests/support/apiClient.js";
+import { makeChat, nextEvent, sayOnce } from "../../tests/support/chat.js";
+import { freshPlace, makeListing, makeProfile, makeShop } from "../../tests/support/fixtures.js";
+import { scratchFolder } from "../../tests/support/scratchFolder.js";
+import { commandOutput, startServerProcess } from "../../tests/support/serverProcess.js";
+import { createDatabaseOn } from "../../tests/support/testStore.js";
 
 const postgres = process.env.TEST_POSTGRES_URL;
 const env = {

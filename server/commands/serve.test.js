@@ -5,9 +5,9 @@ import http from "node:http";
 import net from "node:net";
 import path from "node:path";
 import { test } from "node:test";
-import { apiClient } from "../../testing/apiClient.js";
-import { scratchFolder } from "../../testing/scratchFolder.js";
-import { CLI, runCommand, startServerProcess } from "../../testing/serverProcess.js";
+import { apiClient } from "../../tests/support/apiClient.js";
+import { scratchFolder } from "../../tests/support/scratchFolder.js";
+import { CLI, runCommand, startServerProcess } from "../../tests/support/serverProcess.js";
 import { VERSION } from "../platform/version.js";
 
 const env = { DATA_DIR: scratchFolder() };

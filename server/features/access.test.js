@@ -3,11 +3,11 @@ import { after, before, test } from "node:test";
 import fc from "fast-check";
 import { sql } from "kysely";
 import { io } from "socket.io-client";
-import { makeAccessScene } from "../../testing/accessScene.js";
-import { EVENTS, OUTSIDERS, ROUTES } from "../../testing/accessTable.js";
-import { photoForm } from "../../testing/fixtures.js";
-import { inAddress, MALFORMED, malformedJson } from "../../testing/malformed.js";
-import { startTestServer } from "../../testing/testServer.js";
+import { makeAccessScene } from "../../tests/support/accessScene.js";
+import { EVENTS, OUTSIDERS, ROUTES } from "../../tests/support/accessTable.js";
+import { photoForm } from "../../tests/support/fixtures.js";
+import { inAddress, MALFORMED, malformedJson } from "../../tests/support/malformed.js";
+import { startTestServer } from "../../tests/support/testServer.js";
 import { dataTables } from "../platform/database/tables.js";
 
 const SEED = 11;

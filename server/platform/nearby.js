@@ -3,7 +3,7 @@
 //
 // A `source` says what to search: `{ table, key = "id", where, bandsPerDegree, box }`. `where` is
 // a condition on that table alone, run on every candidate. `box`, from `inLanes`, picks another index.
-import { EARTH_RADIUS_M, id, reachInDegrees } from "@local-part-time-job/domain";
+import { EARTH_RADIUS_M, id, spanInDegrees } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { z } from "zod";
 import { prepared } from "./database/prepared.js";
@@ -37,10 +37,10 @@ export const AREA_PARAMETERS = {
 /** An area, with degrees a metre that make a box hold any circle up to its radius. */
 export function circleAround({ lat, lng, radiusKm }) {
 	const radiusM = radiusKm * 1000;
-	const reach = reachInDegrees({ lat, lng }, radiusM);
+	const span = spanInDegrees({ lat, lng }, radiusM);
 	// The margin keeps rounding from cutting off the edge of a small ring.
 	const perMetre = (degrees) => (degrees / radiusM) * 1.000001;
-	return { lat, lng, radiusM, latPerM: perMetre(reach.lat), lngPerM: perMetre(reach.lng) };
+	return { lat, lng, radiusM, latPerM: perMetre(span.lat), lngPerM: perMetre(span.lng) };
 }
 
 /** The sides of the box that holds the first `metres` of a circle. */

@@ -3,9 +3,9 @@ import { after, test } from "node:test";
 import { pointFrom, RADII_KM } from "@local-part-time-job/domain";
 import fc from "fast-check";
 import { sql } from "kysely";
-import { rowsNear } from "../../testing/bruteForce.js";
-import { GANGNAM } from "../../testing/fixtures.js";
-import { startTestServer } from "../../testing/testServer.js";
+import { rowsNear } from "../../tests/support/bruteForce.js";
+import { GANGNAM } from "../../tests/support/fixtures.js";
+import { startTestServer } from "../../tests/support/testServer.js";
 import { findNearby, withinRadius } from "./nearby.js";
 import { findPins, PIN_CAP } from "./pins.js";
 

@@ -5,8 +5,8 @@ import { boxOf, circleAround, distanceSql, inBox } from "./nearby.js";
 
 export const PIN_CAP = 10_000;
 /** More than √2, so that the box around one reach lies within the circle of the next. */
-const REACH_GROWTH = 1.5;
-const REACH_STEPS = 12;
+const SPAN_GROWTH = 1.5;
+const SPAN_STEPS = 12;
 
 /**
  * The select whose one row `findPins` gives. Counting rows in a box is far cheaper than sorting them
@@ -23,18 +23,18 @@ export function pinsOf(circle, source) {
 			select coalesce(json_agg(array[lat, lng, count]), '[]') from (
 				select * from (
 					select *, ${distanceSql(source.table, circle)} as distance
-					from (select lat, lng, count(*) ${within(sql`reach.metres`)} group by ${point}) ${table} offset 0
-				) point where distance <= reach.metres order by distance
+					from (select lat, lng, count(*) ${within(sql`span.metres`)} group by ${point}) ${table} offset 0
+				) point where distance <= span.metres order by distance
 			) pin) as pins
 		from (
 			select (
 				select step.metres from (
-					select ${circle.radiusM}::float8 / ${sql.lit(REACH_GROWTH)}::float8 ^ steps as metres
-					from generate_series(${sql.lit(REACH_STEPS)}, 1, -1) steps offset 0
+					select ${circle.radiusM}::float8 / ${sql.lit(SPAN_GROWTH)}::float8 ^ steps as metres
+					from generate_series(${sql.lit(SPAN_STEPS)}, 1, -1) steps offset 0
 				) step
 				where exists (select ${within(sql`step.metres`)} offset (select ${sql.lit(PIN_CAP)})) limit 1
 			) as metres offset 0
-		) cut, lateral (select coalesce(cut.metres, ${circle.radiusM}) as metres offset 0) reach`;
+		) cut, lateral (select coalesce(cut.metres, ${circle.radiusM}) as metres offset 0) span`;
 }
 
 /**

@@ -1,22 +1,22 @@
 import { sql } from "kysely";
 import { transact } from "./context.js";
 
-/** The server's periodic work. Every job also runs at start, which catches up after downtime. */
+/** The server's periodic work. Every task also runs at start, which catches up after downtime. */
 export function createTimers(ctx) {
-	const jobs = [];
+	const tasks = [];
 	const running = new Map();
 	let intervals = [];
 
-	function run(job) {
-		if (!running.has(job))
+	function run(task) {
+		if (!running.has(task))
 			running.set(
-				job,
-				job.work().finally(() => running.delete(job)),
+				task,
+				task.work().finally(() => running.delete(task)),
 			);
-		return running.get(job);
+		return running.get(task);
 	}
-	const runLogged = (job) =>
-		run(job).catch((err) => ctx.log.error({ err }, `timer failed: ${job.name}`));
+	const runLogged = (task) =>
+		run(task).catch((err) => ctx.log.error({ err }, `timer failed: ${task.name}`));
 
 	const onOneNode = (name, work) => () =>
 		transact(ctx, async (ctx) => {
@@ -27,19 +27,19 @@ export function createTimers(ctx) {
 
 	return {
 		/** `work(ctx)` runs in a transaction, on one node at a time. It must be safe to repeat. */
-		every: (name, periodMs, work) => jobs.push({ name, periodMs, work: onOneNode(name, work) }),
+		every: (name, periodMs, work) => tasks.push({ name, periodMs, work: onOneNode(name, work) }),
 
 		/** For upkeep that cannot run in a transaction. */
-		everyOutsideTransaction: (name, periodMs, work) => jobs.push({ name, periodMs, work }),
+		everyOutsideTransaction: (name, periodMs, work) => tasks.push({ name, periodMs, work }),
 
-		/** Runs every job now, and fails if one does. */
+		/** Runs every task now, and fails if one does. */
 		async runAll() {
-			for (const job of jobs) await run(job);
+			for (const task of tasks) await run(task);
 		},
 
 		start() {
-			jobs.forEach(runLogged);
-			intervals = jobs.map((job) => setInterval(runLogged, job.periodMs, job));
+			tasks.forEach(runLogged);
+			intervals = tasks.map((task) => setInterval(runLogged, task.periodMs, task));
 		},
 
 		async stop() {

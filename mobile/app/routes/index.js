@@ -3,9 +3,9 @@ import TabNavigator from "../TabNavigator";
 import { ACCOUNT_SCREENS, SETUP_SCREENS, WELCOME_SCREENS } from "./account";
 import { CHAT_SCREENS } from "./chat";
 import { HIRING_SCREENS } from "./hiring";
-import { JOB_SCREENS } from "./jobs";
+import { POST_SCREENS } from "./posts";
 import { PEOPLE_SCREENS } from "./people";
-import { PREMISES_SCREENS } from "./premises";
+import { LISTING_SCREENS } from "./listings";
 import { SHOP_SCREENS } from "./shops";
 
 export { TAB_SCREENS } from "./tabs";
@@ -19,9 +19,9 @@ export const SCREENS_BY_STAGE = {
 		...ACCOUNT_SCREENS,
 		...CHAT_SCREENS,
 		...HIRING_SCREENS,
-		...JOB_SCREENS,
+		...POST_SCREENS,
 		...PEOPLE_SCREENS,
-		...PREMISES_SCREENS,
+		...LISTING_SCREENS,
 		...SHOP_SCREENS,
 	},
 };

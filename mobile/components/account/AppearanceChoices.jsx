@@ -2,7 +2,7 @@ import { LANGUAGES } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
 import { TEXT_SCALES, THEMES } from "../../src/styles/themes";
-import { optionsOf } from "../../utils/options";
+import { optionsOf } from "../../utils/text/options";
 import { FieldFrame } from "../form";
 import { Panel, Pills, Text, Tiles } from "../ui";
 

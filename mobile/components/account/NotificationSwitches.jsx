@@ -1,6 +1,6 @@
 import { NOTICE_TOPICS } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { useAccountField } from "../../hooks/useAccount";
+import { useAccountField } from "../../hooks/account/useAccount";
 import { Panel, SwitchRow } from "../ui";
 
 export default function NotificationSwitches() {

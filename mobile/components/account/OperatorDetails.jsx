@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useConfig } from "../../hooks/useConfig";
+import { useConfig } from "../../hooks/shared/useConfig";
 import { Stack, Text } from "../ui";
 
 /** Who runs this server, which Korean law requires a job-information service to show. */

@@ -5,7 +5,7 @@ import { confirm } from "../../src/stores/useConfirmStore";
 import { useSessionStore, useUser } from "../../src/stores/useSessionStore";
 import { showToast } from "../../src/stores/useToastStore";
 import { makeStyles } from "../../src/styles/theming";
-import { shareFile } from "../../utils/shareFile";
+import { shareFile } from "../../utils/device/shareFile";
 import { Button, Dialog, Stack, Text } from "../ui";
 
 /** Shows a new recovery code over whichever screen the user has moved on to. */

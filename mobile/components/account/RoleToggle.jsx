@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useAccountField } from "../../hooks/useAccount";
+import { useAccountField } from "../../hooks/account/useAccount";
 import { Pills } from "../ui";
 import { roleOptions } from "./roleOptions";
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useSignUpForm } from "../../hooks/useSignIn";
+import { useSignUpForm } from "../../hooks/account/useSignIn";
 import { FormScreen } from "../form";
 import { Button, Panel } from "../ui";
 import ConsentField from "./ConsentField";

@@ -1,5 +1,5 @@
 import { ROLES } from "@local-part-time-job/domain";
-import { optionsOf } from "../../utils/options";
+import { optionsOf } from "../../utils/text/options";
 
 const ICONS = { seeker: "walk", owner: "storefront" };
 

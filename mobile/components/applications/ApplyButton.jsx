@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useMyApplicationTo } from "../../hooks/useApplications";
+import { useMyApplicationTo } from "../../hooks/applications/useApplications";
 import { showToast } from "../../src/stores/useToastStore";
-import { appliedLook } from "../../utils/peopleText";
+import { appliedLook } from "../../utils/text/peopleText";
 import { Button } from "../ui";
 
 /** A job's main action: it opens the resume picker, or says why it will not. */

@@ -1,11 +1,11 @@
 import { canMoveApplication } from "@local-part-time-job/domain";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useWithdrawal } from "../../hooks/useApplications";
+import { useWithdrawal } from "../../hooks/applications/useApplications";
 import { Button, Fact } from "../ui";
 import ChatButton from "../people/ChatButton";
 import { applicationDateline } from "./datelines";
-import MyJobCard from "./MyJobCard";
+import MyPostCard from "./MyPostCard";
 
 function MyApplicationCard({ item: application }) {
 	const { t } = useTranslation();
@@ -27,14 +27,14 @@ function MyApplicationCard({ item: application }) {
 		),
 	];
 	return (
-		<MyJobCard
+		<MyPostCard
 			record={application}
 			note={applicationDateline(application)}
 			changesTitle={t("people.mine.changedSinceApplying")}
 			actions={actions.some(Boolean) && actions}
 		>
 			<Fact icon="document-text-outline">{resume.title}</Fact>
-		</MyJobCard>
+		</MyPostCard>
 	);
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import ChatButton from "../people/ChatButton";
 import Quote from "../people/Quote";
 import { offerDateline } from "./datelines";
-import MyJobCard from "./MyJobCard";
+import MyPostCard from "./MyPostCard";
 import OfferAnswers from "./OfferAnswers";
 
 function MyOfferCard({ item: offer }) {
@@ -20,14 +20,14 @@ function MyOfferCard({ item: offer }) {
 		accepted: <ChatButton {...chat} />,
 	};
 	return (
-		<MyJobCard
+		<MyPostCard
 			record={offer}
 			note={offerDateline(offer)}
 			changesTitle={t("people.mine.changedSinceOffer")}
 			actions={actions[status]}
 		>
 			<Quote text={message} />
-		</MyJobCard>
+		</MyPostCard>
 	);
 }
 

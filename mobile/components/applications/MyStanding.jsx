@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useMyApplicationTo } from "../../hooks/useApplications";
-import { useMyOfferOf } from "../../hooks/useOffers";
+import { useMyApplicationTo } from "../../hooks/applications/useApplications";
+import { useMyOfferOf } from "../../hooks/applications/useOffers";
 import Quote from "../people/Quote";
 import StatusBadges from "../people/StatusBadges";
 import { Panel } from "../ui";

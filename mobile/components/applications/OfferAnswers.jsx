@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useOfferAnswers } from "../../hooks/useOffers";
+import { useOfferAnswers } from "../../hooks/applications/useOffers";
 import { Button } from "../ui";
 
 export default function OfferAnswers({ id }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../hooks/useAction";
+import { useAction } from "../../hooks/shared/useAction";
 import { changeAccount } from "../../services/accountService";
 import { useUser } from "../../src/stores/useSessionStore";
 import { Button, EmptyState, Screen } from "../ui";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { makeStyles } from "../../src/styles/theming";
-import { formatDay } from "../../utils/format";
+import { formatDay } from "../../utils/text/format";
 import { ReportDialog } from "../safety";
 import { Button, IconButton, Stack, Tappable, Text } from "../ui";
 

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, FlatList, View } from "react-native";
-import { useHasLasted } from "../../hooks/useHasLasted";
-import { useRoom } from "../../hooks/useRoom";
+import { useHasLasted } from "../../hooks/shared/useHasLasted";
+import { useRoom } from "../../hooks/chat/useRoom";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { Banner, Button, Text } from "../ui";
 import MessageLine from "./MessageLine";

@@ -1,15 +1,15 @@
 import { lazy, Suspense } from "react";
-import { useOffer } from "../../hooks/useOffers";
+import { useOffer } from "../../hooks/applications/useOffers";
 import { StatusBadge } from "../people/StatusBadges";
 import { Stack, useKeyboardState } from "../ui";
-import PinnedJob from "./PinnedJob";
+import PinnedPost from "./PinnedPost";
 import PinnedResume from "./PinnedResume";
 
-const ListingChatCard = lazy(() => import("../premises/ListingChatCard"));
+const ListingChatCard = lazy(() => import("../listings/ListingChatCard"));
 
-function OfferedJob({ thread }) {
+function OfferedPost({ thread }) {
 	const { data: offer } = useOffer(thread.contextId);
-	return <PinnedJob thread={thread} badge={offer && <StatusBadge record={offer} />} />;
+	return <PinnedPost thread={thread} badge={offer && <StatusBadge record={offer} />} />;
 }
 
 /** What the chat is about. It gives its room to the messages while the keyboard is up. */
@@ -23,10 +23,10 @@ export default function SubjectCard({ thread }) {
 				<ListingChatCard thread={thread} />
 			</Suspense>
 		);
-	if (contextType === "offer") return <OfferedJob thread={thread} />;
+	if (contextType === "offer") return <OfferedPost thread={thread} />;
 	return (
 		<Stack gap="xxs">
-			<PinnedJob thread={thread} />
+			<PinnedPost thread={thread} />
 			{contextType === "application" && <PinnedResume applicationId={contextId} />}
 		</Stack>
 	);

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { hasFailed } from "../../services/chat/outbox";
 import { useOutboxStore } from "../../src/stores/useOutboxStore";
-import { peerName } from "../../utils/chat";
-import { formatWhen } from "../../utils/format";
+import { peerName } from "../../utils/text/chatText";
+import { formatWhen } from "../../utils/text/format";
 import { InboxRow } from "../shared";
 import { Avatar, Badge, CountBadge, Icon, Stack, Text } from "../ui";
 
@@ -18,8 +18,8 @@ function ThreadRow({ item: thread }) {
 	);
 	// A seeker knows the shop by name, and its owner hardly at all.
 	const subject = [!thread.isHost && thread.shopName, title].filter(Boolean).join(" · ");
-	const isPremises = thread.contextType === "premises";
-	const hue = thread.readOnlyReason ? "slate" : isPremises ? "violet" : "amber";
+	const isListing = thread.contextType === "premises";
+	const hue = thread.readOnlyReason ? "slate" : isListing ? "violet" : "amber";
 
 	return (
 		<InboxRow
@@ -39,7 +39,7 @@ function ThreadRow({ item: thread }) {
 			</Stack>
 			{subject ? (
 				<Stack row gap="xs">
-					<Icon name={isPremises ? "business" : "briefcase"} size="xs" hue={hue} />
+					<Icon name={isListing ? "business" : "briefcase"} size="xs" hue={hue} />
 					<Text variant="caption" tone="secondary" numberOfLines={1}>
 						{subject}
 					</Text>

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { useTheme } from "../../src/styles/theming";
-import { formatDay, today } from "../../utils/format";
+import { formatDay, today } from "../../utils/text/format";
 import { Button, Dialog } from "../ui";
 import FieldButton from "./FieldButton";
 

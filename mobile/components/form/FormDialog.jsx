@@ -1,6 +1,6 @@
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { confirmDiscard } from "../../hooks/useLeaveGuard";
+import { confirmDiscard } from "../../hooks/shared/useLeaveGuard";
 import { Button, Dialog } from "../ui";
 
 /**

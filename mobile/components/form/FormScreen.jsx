@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useLeaveGuard } from "../../hooks/shared/useLeaveGuard";
 import { Button, Screen } from "../ui";
 
 /** A screen that is one form. It asks before losing changes; its default `footer` is Save. */

@@ -10,7 +10,7 @@ export default function ShiftFields({ form, onPick }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const [start, end] = useWatch({ control: form.control, name: ["startTime", "endTime"] });
-	const hints = { endTime: end && end < start ? t("posts.editor.nextDay") : undefined };
+	const hints = { endTime: end && end < start ? t("publishing.editor.nextDay") : undefined };
 	return (
 		<Stack row wrap align="flex-start">
 			{["startTime", "endTime"].map((name) => (
@@ -18,7 +18,7 @@ export default function ShiftFields({ form, onPick }) {
 					<DateTimeField
 						{...{ form, name, onPick }}
 						mode="time"
-						label={t(`jobs.field.${name}`)}
+						label={t(`posts.field.${name}`)}
 						hint={hints[name]}
 					/>
 				</View>

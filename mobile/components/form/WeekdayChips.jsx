@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { formatWeekday, WEEK_ORDER } from "../../utils/format";
+import { formatWeekday, WEEK_ORDER } from "../../utils/text/format";
 import { Chip } from "../ui";
 
 const WORKING_DAYS = 5;

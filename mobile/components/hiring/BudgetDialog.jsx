@@ -1,8 +1,8 @@
 import { parseWon } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useBudgetForm } from "../../hooks/useHiring";
-import { formatWon } from "../../utils/format";
+import { useBudgetForm } from "../../hooks/hiring/useHiring";
+import { formatWon } from "../../utils/text/format";
 import { FormDialog, TextField } from "../form";
 
 export default function BudgetDialog({ shopId, budget, onClose }) {

@@ -2,8 +2,8 @@ import { COST_GROUPS, HOLIDAY_ITEMS } from "@local-part-time-job/domain";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "../../src/styles/theming";
-import { formatWon } from "../../utils/format";
-import { formatEstimate, formatWorkHours } from "../../utils/hiringText";
+import { formatWon } from "../../utils/text/format";
+import { formatEstimate, formatWorkHours } from "../../utils/text/hiringText";
 import { Badge, Panel, Ring, Stack, Text } from "../ui";
 import CostLine from "./CostLine";
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { formatDate, formatWon } from "../../utils/format";
+import { formatDate, formatWon } from "../../utils/text/format";
 import { Banner } from "../ui";
 
 const HARMLESS = ["rider", "minimumRises"];

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { formatTotal } from "../../utils/hiringText";
+import { formatTotal } from "../../utils/text/hiringText";
 import { LabelledValue, Stack, Text } from "../ui";
 
 /** Keeps the total, or why there is none, in sight while a long form scrolls. `children` are buttons. */

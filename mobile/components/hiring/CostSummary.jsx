@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { formatDate, formatWon } from "../../utils/format";
-import { formatPerHour, formatTotal, formatWorkHours } from "../../utils/hiringText";
-import { optionsOf } from "../../utils/options";
+import { formatDate, formatWon } from "../../utils/text/format";
+import { formatPerHour, formatTotal, formatWorkHours } from "../../utils/text/hiringText";
+import { optionsOf } from "../../utils/text/options";
 import { HeroFigure, Pills } from "../ui";
 
 const CELLS = {

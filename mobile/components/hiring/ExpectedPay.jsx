@@ -1,9 +1,9 @@
 import { expectedPay } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { useConfig } from "../../hooks/useConfig";
+import { useConfig } from "../../hooks/shared/useConfig";
 import { makeStyles } from "../../src/styles/theming";
-import { formatDate, formatWon, today } from "../../utils/format";
-import { formatEstimate, formatWorkHours } from "../../utils/hiringText";
+import { formatDate, formatWon, today } from "../../utils/text/format";
+import { formatEstimate, formatWorkHours } from "../../utils/text/hiringText";
 import { LabelledValue, Panel, Stack, Text } from "../ui";
 
 /** What a post pays one worker, by the sums that its owner saw. */

@@ -1,9 +1,9 @@
 import { GOING_RATE_NEEDS, wageStanding } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useGoingRate } from "../../hooks/useHiring";
+import { useGoingRate } from "../../hooks/hiring/useHiring";
 import { makeStyles } from "../../src/styles/theming";
-import { formatWon } from "../../utils/format";
+import { formatWon } from "../../utils/text/format";
 import { QueryView, WiderRadiusButton } from "../shared";
 import { Icon, LabelledValue, Panel, Stack, Text } from "../ui";
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useLastDayForm } from "../../hooks/useHiring";
+import { useLastDayForm } from "../../hooks/hiring/useHiring";
 import { DateTimeField, FormDialog } from "../form";
 
 export default function LastDayDialog({ title, hire, onClose }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { confirmDiscard } from "../../hooks/useLeaveGuard";
-import { usePlanForm } from "../../hooks/usePlan";
+import { confirmDiscard } from "../../hooks/shared/useLeaveGuard";
+import { usePlanForm } from "../../hooks/hiring/usePlan";
 import { Button, Dialog } from "../ui";
 import CostCautions from "./CostCautions";
 import CostFooter from "./CostFooter";

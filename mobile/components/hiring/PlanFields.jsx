@@ -1,7 +1,7 @@
 import { CATALOGUE } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { categoryOptions, optionsOf, periodOptions } from "../../utils/options";
+import { categoryOptions, optionsOf, periodOptions } from "../../utils/text/options";
 import {
 	DateTimeField,
 	PickerField,

@@ -1,9 +1,14 @@
 import { DEFAULT_RADIUS_KM, estimateCost, workingWeekdays } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { useConfig } from "../../hooks/useConfig";
-import { useReach } from "../../hooks/useHiring";
-import { formatDate, formatHours, formatWeekdays, formatWon } from "../../utils/format";
-import { formatPerHour, formatReach, formatRoughly, formatWorkHours } from "../../utils/hiringText";
+import { useConfig } from "../../hooks/shared/useConfig";
+import { useReach } from "../../hooks/hiring/useHiring";
+import { formatDate, formatHours, formatWeekdays, formatWon } from "../../utils/text/format";
+import {
+	formatPerHour,
+	formatReach,
+	formatRoughly,
+	formatWorkHours,
+} from "../../utils/text/hiringText";
 import { Panel, Stack } from "../ui";
 import PlanRow from "./PlanRow";
 import PostPlanButton from "./PostPlanButton";

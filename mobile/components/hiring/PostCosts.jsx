@@ -1,6 +1,6 @@
 import { DEFAULT_RADIUS_KM } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { usePostCost } from "../../hooks/useCost";
+import { usePostCost } from "../../hooks/hiring/useCost";
 import { Banner, BelowFold } from "../ui";
 import CostBreakdown from "./CostBreakdown";
 import CostCautions from "./CostCautions";

@@ -1,7 +1,7 @@
 import { joinedOn, postFieldsOf } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { today } from "../../utils/format";
+import { today } from "../../utils/text/format";
 import { Button } from "../ui";
 
 const fromToday = (plan) =>

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { useReach } from "../../hooks/useHiring";
-import { formatWeekday } from "../../utils/format";
-import { formatReach } from "../../utils/hiringText";
+import { useReach } from "../../hooks/hiring/useHiring";
+import { formatWeekday } from "../../utils/text/format";
+import { formatReach } from "../../utils/text/hiringText";
 import { QueryView } from "../shared";
 import { LabelledValue, Panel, Text } from "../ui";
 

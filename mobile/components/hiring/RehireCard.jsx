@@ -2,9 +2,9 @@ import { koreanDate } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { formatDate, formatWeekdays } from "../../utils/format";
+import { formatDate, formatWeekdays } from "../../utils/text/format";
 import { Avatar, Button, Card, CheckRow, Fact, Stack, Text } from "../ui";
-import SaveCandidateButton from "./SaveCandidateButton";
+import SaveCandidateButton from "../people/SaveCandidateButton";
 
 /** A past hire, or a saved candidate. `picked` maps the ids of those chosen for an offer. */
 export default memo(function RehireCard({ item, picked, onPick, onNote }) {

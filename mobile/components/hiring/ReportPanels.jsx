@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { formatWon } from "../../utils/format";
-import { formatEstimate, formatWait } from "../../utils/hiringText";
+import { formatWon } from "../../utils/text/format";
+import { formatEstimate, formatWait } from "../../utils/text/hiringText";
 import { Bar, Button, HeroFigure, LabelledValue, Panel, Stack, StatTile, Text } from "../ui";
 import StaffPanel from "./StaffPanel";
 

@@ -1,7 +1,7 @@
 import { useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useChosenShop } from "../../hooks/useHiring";
-import NoShop from "../posts/NoShop";
+import { useChosenShop } from "../../hooks/hiring/useHiring";
+import NoShop from "../shops/NoShop";
 import { QueryScreen } from "../shared";
 import { Screen } from "../ui";
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { formatDate } from "../../utils/format";
-import { formatEstimate } from "../../utils/hiringText";
+import { formatDate } from "../../utils/text/format";
+import { formatEstimate } from "../../utils/text/hiringText";
 import { Panel, Row, Text } from "../ui";
 import LastDayDialog from "./LastDayDialog";
 

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import Supercluster from "supercluster";
 import { MAP_LABEL } from "../../src/styles/themes";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { panned, ZOOMS } from "../../utils/mercator";
+import { panned, ZOOMS } from "../../utils/geometry/mercator";
 import { Tappable, Text } from "../ui";
 import { CLUSTERING, pinFeatures, pointOf } from "./pinFeatures";
 

@@ -2,7 +2,7 @@ import { formatDistance, LANDMARKS } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { helpfulLandmark, landmarkName } from "../../utils/places";
+import { helpfulLandmark, landmarkName } from "../../utils/text/placeText";
 import { Icon } from "../ui";
 import MapLabel, { LABEL_BOX } from "./MapLabel";
 
@@ -27,14 +27,14 @@ function Signpost({ view }) {
 	const [midX, midY] = [view.width / 2, view.height / 2];
 	const at = view.place(nearest.landmark);
 	const [east, south] = [at.x - midX, at.y - midY];
-	const reach = Math.min(
+	const span = Math.min(
 		(midX - LABEL_BOX.width * 0.8) / Math.abs(east),
 		(midY - LABEL_BOX.height * 1.5) / Math.abs(south),
 	);
 	return (
 		<MapLabel
-			x={midX + east * reach}
-			y={midY + south * reach}
+			x={midX + east * span}
+			y={midY + south * span}
 			text={`${landmarkName(nearest.landmark)}\n${formatDistance(nearest.distanceM)}`}
 		>
 			<View style={{ transform: [{ rotate: `${Math.atan2(south, east)}rad` }] }}>

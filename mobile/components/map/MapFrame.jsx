@@ -2,7 +2,7 @@ import { lazy, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { cameraAround, zoomed } from "../../utils/mercator";
+import { cameraAround, zoomed } from "../../utils/geometry/mercator";
 import { Deferred, IconButton, Text } from "../ui";
 import Marker from "./Marker";
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import { panned, zoomed } from "../../utils/mercator";
+import { panned, zoomed } from "../../utils/geometry/mercator";
 
 /** Drag and pinch. The root view is here, not around the app: on Android a dialog would be outside it. */
 export default function MapGestures({ view, onMove, onDragging, children }) {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { mapboxToken } from "../../src/config/keys";
 import { useTheme } from "../../src/styles/theming";
-import { ZOOMS } from "../../utils/mercator";
+import { ZOOMS } from "../../utils/geometry/mercator";
 import { OriginLayers, PinLayers, SpotLayers } from "./MapboxLayers";
 import { mapboxStyle } from "./mapboxStyle";
 import { positionOf } from "./pinFeatures";

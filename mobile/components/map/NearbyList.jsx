@@ -1,4 +1,4 @@
-import { useOrigin } from "../../hooks/useOrigin";
+import { useOrigin } from "../../hooks/map/useOrigin";
 import { QueryList } from "../shared";
 import NearbyMap from "./NearbyMap";
 import NoOrigin from "./NoOrigin";

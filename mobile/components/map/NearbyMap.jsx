@@ -2,7 +2,7 @@ import { groupDigits } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { usePins } from "../../hooks/usePins";
+import { usePins } from "../../hooks/map/usePins";
 import { makeStyles } from "../../src/styles/theming";
 import { LastUpdated } from "../shared";
 import MapFrame from "./MapFrame";

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useOrigin } from "../../hooks/useOrigin";
+import { useOrigin } from "../../hooks/map/useOrigin";
 import { makeStyles } from "../../src/styles/theming";
-import { formatRadius } from "../../utils/options";
-import { describePoint } from "../../utils/places";
+import { formatRadius } from "../../utils/text/options";
+import { describePoint } from "../../utils/text/placeText";
 import { Icon, Stack, Tappable, Text } from "../ui";
 import OriginDialog, { ORIGIN_ICONS } from "./OriginDialog";
 

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useHomeArea, useOrigin } from "../../hooks/useOrigin";
-import { useMyShops } from "../../hooks/useShops";
+import { useHomeArea, useOrigin } from "../../hooks/map/useOrigin";
+import { useMyShops } from "../../hooks/shops/useShops";
 import { locate } from "../../services/locationService";
 import { pickOrigin, useOriginStore } from "../../src/stores/useOriginStore";
 import { useUser } from "../../src/stores/useSessionStore";
-import { describePoint } from "../../utils/places";
+import { describePoint } from "../../utils/text/placeText";
 import { FieldFrame } from "../form";
 import { RadiusPills } from "../shared";
 import { Dialog, Icon, Row, SharedWindow } from "../ui";

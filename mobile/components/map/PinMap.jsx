@@ -1,11 +1,11 @@
 import { distanceBetween } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { useOrigin } from "../../hooks/useOrigin";
+import { useOrigin } from "../../hooks/map/useOrigin";
 import { useTheme } from "../../src/styles/theming";
-import { describePoint } from "../../utils/places";
+import { describePoint } from "../../utils/text/placeText";
 import MapFrame from "./MapFrame";
 
-const REACH_M = { least: 900, most: 12_000 };
+const SPAN_M = { least: 900, most: 12_000 };
 /** Holds every place that rounds to one coarse point. */
 const APPROXIMATE_M = 400;
 
@@ -15,13 +15,13 @@ export default function PinMap({ point, approximate }) {
 	const { size } = useTheme();
 	const origin = useOrigin().point;
 	const distanceM = origin ? distanceBetween(origin, point) : Infinity;
-	const showsOrigin = distanceM < REACH_M.most;
+	const showsOrigin = distanceM < SPAN_M.most;
 
 	return (
 		<MapFrame
 			still
 			centre={point}
-			radiusM={Math.max(REACH_M.least, showsOrigin ? distanceM * 1.15 : 0)}
+			radiusM={Math.max(SPAN_M.least, showsOrigin ? distanceM * 1.15 : 0)}
 			origin={showsOrigin ? origin : null}
 			spot={{ lat: point.lat, lng: point.lng, radiusM: approximate && APPROXIMATE_M }}
 			caption={describePoint(point)}

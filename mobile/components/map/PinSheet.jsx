@@ -1,7 +1,7 @@
 import { groupDigits } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useRowsAtPin } from "../../hooks/usePins";
+import { useRowsAtPin } from "../../hooks/map/usePins";
 import { makeStyles } from "../../src/styles/theming";
 import { QueryList } from "../shared";
 import { EmptyState, IconButton, Text } from "../ui";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { viewOf } from "../../utils/mercator";
+import { viewOf } from "../../utils/geometry/mercator";
 import Clusters from "./Clusters";
 import Ground from "./Ground";
 import Landmarks from "./Landmarks";

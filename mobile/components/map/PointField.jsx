@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useMyPosition } from "../../hooks/useMyPosition";
+import { useMyPosition } from "../../hooks/map/useMyPosition";
 import { makeStyles } from "../../src/styles/theming";
-import { describePoint } from "../../utils/places";
+import { describePoint } from "../../utils/text/placeText";
 import { FieldFrame } from "../form";
 import { Button, Stack } from "../ui";
 import MapFrame from "./MapFrame";

@@ -2,16 +2,16 @@ import { LANDMARKS } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
-import { useMyPosition } from "../../hooks/useMyPosition";
+import { useMyPosition } from "../../hooks/map/useMyPosition";
 import { useOriginStore } from "../../src/stores/useOriginStore";
 import { useTheme } from "../../src/styles/theming";
-import { describePoint, landmarkName } from "../../utils/places";
+import { describePoint, landmarkName } from "../../utils/text/placeText";
 import { FieldFrame, Select } from "../form";
 import { Button, Dialog, Stack } from "../ui";
 import MapFrame from "./MapFrame";
 import PositionProblem from "./PositionProblem";
 
-const REACH_M = { point: 1200, city: 9000 };
+const SPAN_M = { point: 1200, city: 9000 };
 
 /**
  * A map that moves beneath a fixed pin. It opens on `initial`, else on the last known point; with
@@ -63,7 +63,7 @@ export default function PointPicker({ title, initial, onPick, onClose }) {
 				<PositionProblem problem={position.problem} />
 				<MapFrame
 					centre={start ?? LANDMARKS[0]}
-					radiusM={start ? REACH_M.point : REACH_M.city}
+					radiusM={start ? SPAN_M.point : SPAN_M.city}
 					resetKey={jumps}
 					onAim={setPoint}
 					caption={point ? describePoint(point) : t("map.picker.hint")}

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Image, View } from "react-native";
 import { mapboxToken } from "../../src/config/keys";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { tilesIn } from "../../utils/mercator";
+import { tilesIn } from "../../utils/geometry/mercator";
 import { Text } from "../ui";
 import { mapboxStyle } from "./mapboxStyle";
 

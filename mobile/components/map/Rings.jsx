@@ -1,15 +1,15 @@
 import { StyleSheet } from "react-native";
 import Svg, { Circle, G } from "react-native-svg";
 import { useTheme } from "../../src/styles/theming";
-import { roundLength } from "../../utils/mercator";
-import { formatLength } from "../../utils/places";
+import { roundLength } from "../../utils/geometry/mercator";
+import { formatLength } from "../../utils/text/placeText";
 import MapLabel from "./MapLabel";
 
 const WIDEST_GAP_PIXELS = 90;
 const DASHES = "3 5";
 
 /** How near to and far from `at` the frame reaches, in metres. */
-function reachOf({ width, height, metresPerPixel }, { x, y }) {
+function spanOf({ width, height, metresPerPixel }, { x, y }) {
 	const near = Math.hypot(Math.max(0, -x, x - width), Math.max(0, -y, y - height));
 	const far = Math.hypot(Math.max(x, width - x), Math.max(y, height - y));
 	return { nearM: near * metresPerPixel, farM: far * metresPerPixel };
@@ -29,7 +29,7 @@ export default function Rings({ view, origin, edgeM = Infinity, spot }) {
 	const circleAt = ({ x, y }, r, look) => <Circle key={r} cx={x} cy={y} r={r} {...look} />;
 
 	const at = origin && view.place(origin);
-	const { nearM, farM } = at ? reachOf(view, at) : { nearM: 0, farM: 0 };
+	const { nearM, farM } = at ? spanOf(view, at) : { nearM: 0, farM: 0 };
 	const stepM = roundLength(WIDEST_GAP_PIXELS * view.metresPerPixel);
 	const rings = ringsBetween(nearM, Math.min(farM, edgeM), stepM);
 	const labels = (edgeM < farM ? [...rings, edgeM] : rings)

@@ -1,4 +1,4 @@
-import { ZOOMS } from "../../utils/mercator";
+import { ZOOMS } from "../../utils/geometry/mercator";
 
 /** Both maps merge pins alike. At the closest zoom nothing is merged, so every pin can be reached. */
 export const CLUSTERING = { radius: 56, maxZoom: ZOOMS.max - 1 };

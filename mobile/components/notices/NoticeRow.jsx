@@ -1,8 +1,8 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useOpenTarget } from "../../hooks/useNotices";
-import { formatWhen } from "../../utils/format";
-import { describeNotice } from "../../utils/notices";
+import { useOpenTarget } from "../../hooks/notices/useNotices";
+import { formatWhen } from "../../utils/text/format";
+import { describeNotice } from "../../utils/text/noticeText";
 import { InboxRow } from "../shared";
 import { Avatar, Badge, Stack, Text } from "../ui";
 

@@ -1,8 +1,8 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useApplicationDecision } from "../../hooks/useApplicants";
-import { formatWhen } from "../../utils/format";
-import { STATUS_HUES } from "../../utils/peopleText";
+import { useApplicationDecision } from "../../hooks/applications/useApplicants";
+import { formatWhen } from "../../utils/text/format";
+import { STATUS_HUES } from "../../utils/text/peopleText";
 import { Button } from "../ui";
 import CandidateCard from "./CandidateCard";
 import ChatButton from "./ChatButton";

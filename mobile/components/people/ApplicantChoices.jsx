@@ -1,7 +1,7 @@
 import { APPLICANT_ORDERS, APPLICATION_STATUSES } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { optionsOf } from "../../utils/options";
-import { STATUS_HUES } from "../../utils/peopleText";
+import { optionsOf } from "../../utils/text/options";
+import { STATUS_HUES } from "../../utils/text/peopleText";
 import { Chips, Stack } from "../ui";
 
 /** How a post's applicants are sorted and filtered. A choice that would change nothing is left out. */

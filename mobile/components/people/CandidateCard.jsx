@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
-import { formatRoughDistance } from "../../utils/peopleText";
-import SaveCandidateButton from "../hiring/SaveCandidateButton";
+import { formatRoughDistance } from "../../utils/text/peopleText";
+import SaveCandidateButton from "./SaveCandidateButton";
 import { SafetyMenu } from "../safety";
 import { Avatar, Card, Fact, Stack, Text } from "../ui";
 import FitChecklist from "./FitChecklist";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useOpenChat } from "../../hooks/useOpenChat";
+import { useOpenChat } from "../../hooks/chat/useOpenChat";
 import { Button, IconButton } from "../ui";
 
 /** Opens the chat about a job, application or offer. `compact` leaves room for other actions. */

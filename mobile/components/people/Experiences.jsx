@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { formatMonths } from "../../utils/format";
+import { formatMonths } from "../../utils/text/format";
 import { Fact, Stack } from "../ui";
 
 /** A resume's past jobs, or with `most` the first few and a count of the rest. */

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
-import { formatMonths, formatWeekdays } from "../../utils/format";
-import { certificateName } from "../../utils/peopleText";
+import { formatMonths, formatWeekdays } from "../../utils/text/format";
+import { certificateName } from "../../utils/text/peopleText";
 import { Badge, Stack, Text } from "../ui";
 
 const LOOKS = {

@@ -1,7 +1,7 @@
 import { CATALOGUE } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { formatMonths, formatWeekdays } from "../../utils/format";
-import { listLabels } from "../../utils/peopleText";
+import { formatMonths, formatWeekdays } from "../../utils/text/format";
+import { listLabels } from "../../utils/text/peopleText";
 import { Badge, Fact, Stack, Text } from "../ui";
 import Qualifications from "./Qualifications";
 

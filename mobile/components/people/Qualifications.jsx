@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { certificateName, listLabels } from "../../utils/peopleText";
+import { certificateName, listLabels } from "../../utils/text/peopleText";
 import { Fact } from "../ui";
 
 /** The skills, certificates and rider's details of a profile or resume, as an owner gets them. */

@@ -1,7 +1,7 @@
 import { totalMonths } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { makeStyles } from "../../src/styles/theming";
-import { formatMonths } from "../../utils/format";
+import { formatMonths } from "../../utils/text/format";
 import { Photo } from "../photos";
 import { Avatar, Stack, Text } from "../ui";
 

@@ -1,8 +1,8 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useOfferHire } from "../../hooks/useApplicants";
-import { formatWhen } from "../../utils/format";
-import { shownStatus, STATUS_HUES } from "../../utils/peopleText";
+import { useOfferHire } from "../../hooks/applications/useApplicants";
+import { formatWhen } from "../../utils/text/format";
+import { shownStatus, STATUS_HUES } from "../../utils/text/peopleText";
 import { Button } from "../ui";
 import CandidateCard from "./CandidateCard";
 import ChatButton from "./ChatButton";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { shownStatus, STATUS_HUES } from "../../utils/peopleText";
+import { shownStatus, STATUS_HUES } from "../../utils/text/peopleText";
 import { Badge, Stack, Text } from "../ui";
 
 export function StatusBadge({ record }) {

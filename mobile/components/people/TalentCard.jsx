@@ -1,7 +1,7 @@
 import { CATALOGUE } from "@local-part-time-job/domain";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { STATUS_HUES } from "../../utils/peopleText";
+import { STATUS_HUES } from "../../utils/text/peopleText";
 import { Badge, Button, Stack } from "../ui";
 import CandidateCard from "./CandidateCard";
 import ProfileDetails from "./ProfileDetails";
@@ -39,7 +39,7 @@ function TalentCard({ item: talent, onOffer, onReview }) {
 		</Stack>
 	);
 	const review = isInTheRunning(talent) && (
-		<Button grow label={t("posts.applicants")} onPress={onReview} />
+		<Button grow label={t("publishing.applicants")} onPress={onReview} />
 	);
 	const offer = onOffer && !offerStatus && (
 		<Button

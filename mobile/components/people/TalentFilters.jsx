@@ -1,7 +1,7 @@
 import { tradeItems } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { formatMonths } from "../../utils/format";
-import { categoryOptions, optionsOf, periodOptions } from "../../utils/options";
+import { formatMonths } from "../../utils/text/format";
+import { categoryOptions, optionsOf, periodOptions } from "../../utils/text/options";
 import { FieldFrame } from "../form";
 import { Button, Chips, Dialog, SwitchRow } from "../ui";
 

@@ -2,7 +2,7 @@ import { openSettings } from "expo-linking";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Platform, View } from "react-native";
-import { usePhotoUploads } from "../../hooks/usePhotoUploads";
+import { usePhotoUploads } from "../../hooks/photos/usePhotoUploads";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { FieldFrame } from "../form";
 import { Banner, Button, Icon, Stack, Tappable, Text } from "../ui";

@@ -1,56 +1,30 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { formatHours, formatWon } from "../../utils/format";
-import { formatWorkDays } from "../../utils/postText";
-import PeriodBadge from "../jobs/PeriodBadge";
-import { Badge, Card, Fact, Stack, Text } from "../ui";
-import PostActions from "./PostActions";
-import StatusBadge, { STATUS_HUES } from "./StatusBadge";
+import { useAppliedMark } from "../../hooks/applications/useApplications";
+import { PERIOD_HUES } from "../../utils/text/options";
+import { appliedLook } from "../../utils/text/peopleText";
+import { Badge, Card } from "../ui";
+import PostSummary from "./PostSummary";
 
-/** One of an owner's posts, and how its hiring stands. */
+function AppliedBadge({ postId }) {
+	useTranslation();
+	const status = useAppliedMark(postId);
+	if (!status) return null;
+	return <Badge hue={status === "withdrawn" ? "slate" : "green"} {...appliedLook(status)} />;
+}
+
 function PostCard({ item: post }) {
-	const { t } = useTranslation();
 	const navigation = useNavigation();
 	return (
 		<Card
-			testID="post"
-			hue={STATUS_HUES[post.status]}
-			onPress={() => navigation.navigate("JobDetail", { id: post.id })}
-			actions={<PostActions post={post} main={post.newApplicantCount > 0 ? "Applicants" : null} />}
+			testID="job"
+			hue={PERIOD_HUES[post.period]}
+			onPress={() => navigation.navigate("PostDetail", { id: post.id })}
 		>
-			<Stack row wrap gap="xs">
-				<StatusBadge status={post.status} />
-				<PeriodBadge period={post.period} />
-				{post.newApplicantCount > 0 && (
-					<Badge
-						hue="amber"
-						icon="mail-unread"
-						label={t("posts.newApplicants", { number: post.newApplicantCount })}
-					/>
-				)}
-			</Stack>
-			<Stack gap="xxs">
-				<Text variant="heading" numberOfLines={2}>
-					{post.title}
-				</Text>
-				<Text variant="caption" tone="secondary">
-					{post.shopName} · {t("jobs.perHour", { wage: formatWon(post.hourlyWage) })}
-				</Text>
-				<Text variant="caption" tone="secondary">
-					{formatWorkDays(post)} {formatHours(post)}
-				</Text>
-			</Stack>
-			{post.status !== "draft" && (
-				<Stack row wrap>
-					<Fact strong={post.applicantCount > 0} icon="people">
-						{t("posts.applicantCount", { count: post.applicantCount })}
-					</Fact>
-					<Fact icon="checkmark-circle">
-						{t("posts.hired", { hired: post.hireCount, wanted: post.headcount })}
-					</Fact>
-				</Stack>
-			)}
+			<PostSummary post={post}>
+				<AppliedBadge postId={post.id} />
+			</PostSummary>
 		</Card>
 	);
 }

@@ -2,8 +2,8 @@ import { CERTIFICATES, tradeItems, typedCertificate } from "@local-part-time-job
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { certificateFrom, certificateName } from "../../utils/peopleText";
+import { useSchemaForm } from "../../hooks/shared/useSchemaForm";
+import { certificateFrom, certificateName } from "../../utils/text/peopleText";
 import { FieldFrame, FormDialog, TextField } from "../form";
 import { Button, Chips } from "../ui";
 

@@ -1,8 +1,8 @@
 import { MAX_EXPERIENCES } from "@local-part-time-job/domain";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { formatMonths } from "../../utils/format";
-import { categoryOptions } from "../../utils/options";
+import { formatMonths } from "../../utils/text/format";
+import { categoryOptions } from "../../utils/text/options";
 import { PickerField, TextField } from "../form";
 import { Button, IconButton, Panel } from "../ui";
 

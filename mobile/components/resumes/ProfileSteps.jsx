@@ -1,8 +1,8 @@
 import { detailsWithin, tradeItems } from "@local-part-time-job/domain";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { formatMonths } from "../../utils/format";
-import { categoryOptions, optionsOf, periodOptions, radiusOptions } from "../../utils/options";
+import { formatMonths } from "../../utils/text/format";
+import { categoryOptions, optionsOf, periodOptions, radiusOptions } from "../../utils/text/options";
 import {
 	ChipsField,
 	FieldFrame,

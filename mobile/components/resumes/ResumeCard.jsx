@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useDeleteResume } from "../../hooks/useResumes";
-import { formatWhen } from "../../utils/format";
+import { useDeleteResume } from "../../hooks/talent/useResumes";
+import { formatWhen } from "../../utils/text/format";
 import { Button, Card, IconButton, Text } from "../ui";
 import Experiences from "../people/Experiences";
 import ResumeHeading from "../people/ResumeHeading";

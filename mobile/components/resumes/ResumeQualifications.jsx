@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { categoryOptions } from "../../utils/options";
+import { categoryOptions } from "../../utils/text/options";
 import { FieldFrame } from "../form";
 import { Chips, Panel } from "../ui";
 import QualificationFields from "./QualificationFields";

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useUnblock } from "../../hooks/useSafety";
-import { formatWhen } from "../../utils/format";
+import { useUnblock } from "../../hooks/safety/useSafety";
+import { formatWhen } from "../../utils/text/format";
 import { Button, Card, Stack, Text } from "../ui";
 
 export default memo(function BlockedUserCard({ item: { userId, displayName, createdAt } }) {

@@ -1,8 +1,8 @@
 import { REPORT_REASONS, REPORT_TEXT_MAX } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useReportForm } from "../../hooks/useSafety";
-import { optionsOf } from "../../utils/options";
+import { useReportForm } from "../../hooks/safety/useSafety";
+import { optionsOf } from "../../utils/text/options";
 import { FormDialog, TextField, TilesField } from "../form";
 
 const ICONS = {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useBlock } from "../../hooks/useSafety";
+import { useBlock } from "../../hooks/safety/useSafety";
 import { useUser } from "../../src/stores/useSessionStore";
 import { Dialog, IconButton, Row, SharedWindow } from "../ui";
 import ReportDialog from "./ReportDialog";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { useSendMessage } from "../../hooks/useRoom";
-import { useEndThread, useThread } from "../../hooks/useThreads";
-import { peerName } from "../../utils/chat";
+import { useSendMessage } from "../../hooks/chat/useRoom";
+import { useEndThread, useThread } from "../../hooks/chat/useThreads";
+import { peerName } from "../../utils/text/chatText";
 import Composer from "../chat/Composer";
 import MessageList from "../chat/MessageList";
 import SubjectCard from "../chat/SubjectCard";

@@ -1,7 +1,7 @@
 import { MOST_COMPARED } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { useListingsById } from "../../hooks/useListings";
-import { CompareHeads, CompareLines } from "../premises/CompareTable";
+import { useListingsById } from "../../hooks/listings/useListings";
+import { CompareHeads, CompareLines } from "../listings/CompareTable";
 import { hasData, QueryFallback } from "../shared";
 import { Screen } from "../ui";
 
@@ -10,7 +10,7 @@ export default function CompareListings({ route }) {
 	const queries = useListingsById(route.params.ids.split(",", MOST_COMPARED));
 	const listings = queries.filter(hasData).map(({ data }) => data);
 	return (
-		<Screen scroll title={t("premises.compare.title")} top={<CompareHeads listings={listings} />}>
+		<Screen scroll title={t("listings.compare.title")} top={<CompareHeads listings={listings} />}>
 			{listings.length > 0 ? (
 				<CompareLines listings={listings} />
 			) : (

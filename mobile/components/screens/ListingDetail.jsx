@@ -1,21 +1,21 @@
 import { withoutSecrets } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { useListing } from "../../hooks/useListings";
+import { useListing } from "../../hooks/listings/useListings";
 import { useUser } from "../../src/stores/useSessionStore";
 import { PinMap } from "../map";
-import BuyerButtons from "../premises/detail/BuyerButtons";
-import BuyerChecklist from "../premises/detail/BuyerChecklist";
-import BuyerSums from "../premises/detail/BuyerSums";
-import ListingFacts from "../premises/detail/ListingFacts";
-import ListingHeading from "../premises/detail/ListingHeading";
-import PriceHistory from "../premises/detail/PriceHistory";
-import StatusBanner from "../premises/detail/StatusBanner";
-import Surroundings from "../premises/detail/Surroundings";
-import ConfirmPrompt from "../premises/seller/ConfirmPrompt";
-import DealButtons from "../premises/seller/DealButtons";
-import SellerActions from "../premises/seller/SellerActions";
-import SellerPanel from "../premises/seller/SellerPanel";
-import UnsavedChanges from "../premises/seller/UnsavedChanges";
+import BuyerButtons from "../listings/detail/BuyerButtons";
+import BuyerChecklist from "../listings/detail/BuyerChecklist";
+import BuyerSums from "../listings/detail/BuyerSums";
+import ListingFacts from "../listings/detail/ListingFacts";
+import ListingHeading from "../listings/detail/ListingHeading";
+import PriceHistory from "../listings/detail/PriceHistory";
+import StatusBanner from "../listings/detail/StatusBanner";
+import Surroundings from "../listings/detail/Surroundings";
+import ConfirmPrompt from "../listings/seller/ConfirmPrompt";
+import DealButtons from "../listings/seller/DealButtons";
+import SellerActions from "../listings/seller/SellerActions";
+import SellerPanel from "../listings/seller/SellerPanel";
+import UnsavedChanges from "../listings/seller/UnsavedChanges";
 import { SafetyMenu } from "../safety";
 import { QueryScreen } from "../shared";
 import { BelowFold, Screen, Text } from "../ui";
@@ -38,7 +38,7 @@ function BuyerView({ listing }) {
 	return (
 		<Screen
 			scroll
-			title={t("premises.listing")}
+			title={t("listings.listing")}
 			actions={<SafetyMenu target={{ type: "premises", id }} userId={ownerId ?? undefined} />}
 			footer={<BuyerButtons listing={listing} />}
 		>
@@ -48,7 +48,7 @@ function BuyerView({ listing }) {
 				<Particulars listing={listing} />
 				<BuyerChecklist listing={listing} />
 				<Text variant="caption" tone="muted">
-					{t("premises.detail.notice")}
+					{t("listings.detail.notice")}
 				</Text>
 			</BelowFold>
 		</Screen>
@@ -60,7 +60,7 @@ function SellerView({ listing }) {
 	return (
 		<Screen
 			scroll
-			title={t("premises.listing")}
+			title={t("listings.listing")}
 			actions={<SellerActions id={listing.id} />}
 			footer={listing.status !== "done" && <DealButtons listing={listing} />}
 		>
@@ -80,7 +80,7 @@ function Preview({ listing }) {
 	const { t } = useTranslation();
 	const shown = withoutSecrets(listing);
 	return (
-		<Screen scroll title={t("premises.seller.preview")}>
+		<Screen scroll title={t("listings.seller.preview")}>
 			<ListingHeading listing={shown} />
 			<Particulars listing={shown} />
 		</Screen>
@@ -94,7 +94,7 @@ export default function ListingDetail({ route }) {
 	const isMine = useUser()?.id === query.data?.ownerId;
 	const OwnView = preview ? Preview : SellerView;
 	return (
-		<QueryScreen query={query} title={t("premises.listing")}>
+		<QueryScreen query={query} title={t("listings.listing")}>
 			{(listing) => (isMine ? <OwnView listing={listing} /> : <BuyerView listing={listing} />)}
 		</QueryScreen>
 	);

@@ -1,19 +1,19 @@
 import { lazy, Suspense, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useUser } from "../../src/stores/useSessionStore";
-import { optionsOf } from "../../utils/options";
+import { optionsOf } from "../../utils/text/options";
 import { Pills, Screen, Skeleton } from "../ui";
 
 const SECTIONS = {
 	eateries: lazy(() => import("../shops/LocalEateries")),
-	premises: lazy(() => import("../premises/PremisesMarket")),
+	listings: lazy(() => import("../listings/ListingMarket")),
 };
 
 export default function Neighbourhood() {
 	const { t } = useTranslation();
 	const isOwner = useUser()?.activeRole === "owner";
 	const [chosen, choose] = useState(null);
-	const section = chosen ?? (isOwner ? "premises" : "eateries");
+	const section = chosen ?? (isOwner ? "listings" : "eateries");
 	const Section = SECTIONS[section];
 	const switcher = (
 		<Pills

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../hooks/useAction";
-import { useNotices, useUnreadNotices } from "../../hooks/useNotices";
+import { useAction } from "../../hooks/shared/useAction";
+import { useNotices, useUnreadNotices } from "../../hooks/notices/useNotices";
 import { markNoticesRead } from "../../services/noticeService";
 import NoticeRow from "../notices/NoticeRow";
 import { QueryList } from "../shared";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useRecoveryForm } from "../../hooks/useSignIn";
+import { useRecoveryForm } from "../../hooks/account/useSignIn";
 import { LoginIdField, NewPasswordFields } from "../account/CredentialFields";
 import { FormScreen, TextField } from "../form";
 import { Panel, Text } from "../ui";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useSignOut } from "../../hooks/useSignOut";
-import { useSetupForm } from "../../hooks/useSignIn";
+import { useSignOut } from "../../hooks/account/useSignOut";
+import { useSetupForm } from "../../hooks/account/useSignIn";
 import IdentityFields from "../account/IdentityFields";
 import LocationAsk from "../account/LocationAsk";
 import { roleOptions } from "../account/roleOptions";

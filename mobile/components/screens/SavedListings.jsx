@@ -1,9 +1,9 @@
 import { MOST_COMPARED } from "@local-part-time-job/domain";
 import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSavedListings } from "../../hooks/useListings";
-import { useOrigin } from "../../hooks/useOrigin";
-import ListingCard from "../premises/ListingCard";
+import { useSavedListings } from "../../hooks/listings/useListings";
+import { useOrigin } from "../../hooks/map/useOrigin";
+import ListingCard from "../listings/ListingCard";
 import { QueryList } from "../shared";
 import { Button, CheckRow, EmptyState, Screen, Stack, Text } from "../ui";
 
@@ -19,7 +19,7 @@ const SavedCard = memo(function SavedCard({ item, origin, chosen, setChosen }) {
 			actions={
 				<Stack grow>
 					<CheckRow
-						label={t("premises.compare.pick")}
+						label={t("listings.compare.pick")}
 						value={isChosen}
 						disabled={!isChosen && chosen.length >= MOST_COMPARED}
 						onChange={choose}
@@ -48,12 +48,12 @@ export default function SavedListings({ navigation }) {
 	const canCompare = data?.length > 1;
 	return (
 		<Screen
-			title={t("premises.saved.title")}
+			title={t("listings.saved.title")}
 			footer={
 				canCompare && (
 					<Button
 						grow
-						label={t("premises.compare.go", { number: chosen.length, most: MOST_COMPARED })}
+						label={t("listings.compare.go", { number: chosen.length, most: MOST_COMPARED })}
 						disabled={chosen.length < 2}
 						onPress={() => navigation.navigate("CompareListings", { ids: chosen.join() })}
 					/>
@@ -64,12 +64,12 @@ export default function SavedListings({ navigation }) {
 				query={query}
 				row={SavedCard}
 				rowProps={rowProps}
-				header={canCompare && <Text tone="secondary">{t("premises.compare.hint")}</Text>}
+				header={canCompare && <Text tone="secondary">{t("listings.compare.hint")}</Text>}
 				empty={
 					<EmptyState
 						icon="heart-outline"
-						title={t("premises.empty.saved")}
-						hint={t("premises.empty.savedHint")}
+						title={t("listings.empty.saved")}
+						hint={t("listings.empty.savedHint")}
 					/>
 				}
 			/>

@@ -1,10 +1,10 @@
 import { distanceBetween, formatDistance, VENUES } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { useOrigin } from "../../hooks/useOrigin";
-import { useShopPosts } from "../../hooks/usePosts";
-import { useShop } from "../../hooks/useShops";
+import { useOrigin } from "../../hooks/map/useOrigin";
+import { useShopPosts } from "../../hooks/posts/usePosts";
+import { useShop } from "../../hooks/shops/useShops";
 import { useUser } from "../../src/stores/useSessionStore";
-import JobCard from "../jobs/JobCard";
+import PostCard from "../posts/PostCard";
 import { PinMap } from "../map";
 import { Gallery } from "../photos";
 import { SafetyMenu } from "../safety";
@@ -64,9 +64,9 @@ export default function ShopPage({ navigation, route }) {
 				>
 					<QueryList
 						query={posts}
-						row={JobCard}
+						row={PostCard}
 						header={<About shop={shop} />}
-						empty={<Text tone="secondary">{t("shops.page.noJobs")}</Text>}
+						empty={<Text tone="secondary">{t("shops.page.noPosts")}</Text>}
 						onRefresh={query.refetch}
 					/>
 				</Screen>

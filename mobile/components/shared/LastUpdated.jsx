@@ -1,7 +1,7 @@
 import { formatKorean, koreanDate } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { useHasLasted } from "../../hooks/useHasLasted";
-import { formatDate, today } from "../../utils/format";
+import { useHasLasted } from "../../hooks/shared/useHasLasted";
+import { formatDate, today } from "../../utils/text/format";
 import { Banner, Button } from "../ui";
 
 const SLOW_MS = 1500;

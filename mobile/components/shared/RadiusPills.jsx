@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { radiusOptions } from "../../utils/options";
+import { radiusOptions } from "../../utils/text/options";
 import { Pills } from "../ui";
 
 export default function RadiusPills({ radii, ...props }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { widerRadius } from "../../utils/options";
+import { widerRadius } from "../../utils/text/options";
 import { Button } from "../ui";
 
 export default function WiderRadiusButton({ radiusKm, onChange }) {

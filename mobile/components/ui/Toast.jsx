@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { hideToast } from "../../src/stores/useToastStore";
 import { fade } from "../../src/styles/themes";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { buzz } from "../../utils/haptics";
+import { buzz } from "../../utils/device/haptics";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 import Stack from "./Stack";

@@ -6,9 +6,9 @@ import "./useHistoryStore";
 import "./useOutboxStore";
 import "./useOriginStore";
 import "./usePlansStore";
-import "./useJobFilterStore";
+import "./usePostFilterStore";
 import "./usePreferencesStore";
-import "./usePremisesStore";
+import "./useListingStore";
 import "./useSessionStore";
 
 export { restoreStores } from "./persisted";

@@ -3,12 +3,12 @@ import { koreanInstant } from "@local-part-time-job/domain";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Modal, Platform } from "react-native";
-import { signUp as signUpAt } from "../../../testing/apiClient";
+import { signUp as signUpAt } from "../../../tests/support/apiClient";
 import App from "../../app/App";
 import { beginSession } from "../../services/sessionService";
 import { device } from "./device";
 
-export * from "../../../testing/fixtures";
+export * from "../../../tests/support/fixtures";
 export { screen, waitFor, within } from "@testing-library/react-native";
 
 /** A new account on the run's server, as an API client. */

@@ -33,7 +33,11 @@ globalThis.FormData = class extends FormData {
 	append(name, value, ...rest) {
 		if (!value.uri) return super.append(name, value, ...rest);
 		require("./device").device.uploaded.push(JSON.parse(value.uri));
-		super.append(name, new Blob([require("../../../testing/fixtures").TINY_IMAGE]), value.name);
+		super.append(
+			name,
+			new Blob([require("../../../tests/support/fixtures").TINY_IMAGE]),
+			value.name,
+		);
 	}
 };
 

@@ -4,7 +4,7 @@ const { once } = require("node:events");
 const path = require("node:path");
 
 module.exports = async function startServer() {
-	const server = fork(path.join(__dirname, "../../../testing/serveForParent.js"));
+	const server = fork(path.join(__dirname, "../../../tests/support/serveForParent.js"));
 	[process.env.TEST_SERVER_URL] = await once(server, "message");
 	globalThis.testServer = server;
 };

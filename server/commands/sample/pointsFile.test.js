@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
-import { scratchFolder } from "../../../testing/scratchFolder.js";
+import { scratchFolder } from "../../../tests/support/scratchFolder.js";
 import { readPoints } from "./pointsFile.js";
 
 const file = path.join(scratchFolder(), "points.csv");

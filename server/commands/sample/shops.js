@@ -6,7 +6,7 @@ import {
 	shopRecord,
 	TEMPLATES,
 } from "@local-part-time-job/domain";
-import { createPost } from "../../features/posts/savePost.js";
+import { createPost } from "../../features/publishing/savePost.js";
 import { createShop } from "../../features/shops/shop.js";
 import { addBystander } from "./accounts.js";
 import { addPictures } from "./pictures.js";

@@ -9,8 +9,8 @@ import {
 	makeProfile,
 	makeResume,
 	makeShop,
-} from "../../../testing/fixtures.js";
-import { startTestServer } from "../../../testing/testServer.js";
+} from "../../../tests/support/fixtures.js";
+import { startTestServer } from "../../../tests/support/testServer.js";
 
 const server = await startTestServer();
 after(server.close);
@@ -39,20 +39,20 @@ async function makeMember(mark, phone) {
 		...user,
 		mark,
 		secrets: [mark, phone, user.loginId, ...photos.map((url) => url.split("/").at(-1))],
-		job: await makePost(user, shop, { description: mark, sharePhone: true }),
-		offeredJob: await makePost(user, shop),
+		advert: await makePost(user, shop, { description: mark, sharePhone: true }),
+		offeredPost: await makePost(user, shop),
 		listing: await makeListing(user, { title: mark }),
 		resume: await makeResume(user, { title: mark, photoUrl: photos[1] }),
 	};
 }
 
 async function dealWith(user, other) {
-	await user.get(`/posts/${other.job.id}`);
-	await user.post(`/posts/${other.job.id}/applications`, {
+	await user.get(`/posts/${other.advert.id}`);
+	await user.post(`/posts/${other.advert.id}/applications`, {
 		resumeId: user.resume.id,
 		note: user.mark,
 	});
-	await user.post(`/posts/${user.offeredJob.id}/offers`, {
+	await user.post(`/posts/${user.offeredPost.id}/offers`, {
 		seekerId: other.id,
 		message: user.mark,
 	});

@@ -1,6 +1,5 @@
 import {
 	accountRecord,
-	MINUTE_MS,
 	passwordChangeSchema,
 	passwordProofSchema,
 	recoverySchema,
@@ -8,13 +7,11 @@ import {
 } from "@local-part-time-job/domain";
 import { endSessions } from "../../platform/sessions.js";
 import { changeAccount, readAccount } from "./account.js";
-import { deleteAccount, finishDeletions } from "./deletion.js";
+import { deleteAccount } from "./deletion.js";
 import { changePassword, recoverAccount, renewRecoveryCode } from "./passwords.js";
 import { signIn } from "./signIn.js";
 
-export default async function accountRoutes(app, { ctx, timers }) {
-	timers.every("finish deletions", 10 * MINUTE_MS, finishDeletions);
-
+export default async function accountRoutes(app, { ctx }) {
 	app.post(
 		"/sign-in",
 		{

@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { after, test } from "node:test";
 import { DAY_MS, MINUTE_MS } from "@local-part-time-job/domain";
-import { apiClient, PASSWORD } from "../../../testing/apiClient.js";
-import { startTestServer } from "../../../testing/testServer.js";
+import { apiClient, PASSWORD } from "../../../tests/support/apiClient.js";
+import { startTestServer } from "../../../tests/support/testServer.js";
 
 const server = await startTestServer({ env: { RATE_LIMITS: "on" } });
 after(server.close);

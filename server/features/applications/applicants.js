@@ -4,7 +4,7 @@ import { newestFirst } from "../../platform/paging.js";
 import { ownPost } from "../posts/post.js";
 import { presentCandidate, visibleProfile } from "../talent/candidate.js";
 import { presentApplication } from "./application.js";
-import { hiredCount, isListedFor } from "./hires.js";
+import { hiredCount, isListedFor } from "../hires/hires.js";
 import { selectWithPost } from "./postCopy.js";
 import { rankApplicants } from "./ranking.js";
 

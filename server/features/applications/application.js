@@ -12,11 +12,11 @@ import { newestFirst } from "../../platform/paging.js";
 import { emitTo } from "../../platform/realtime.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { moveThreadContext } from "../chat/threadRecord.js";
-import { assertNotBlocked, isBlocked, notBlocked } from "../moderation/blocks.js";
+import { assertNotBlocked, isBlocked, notBlocked } from "../blocks/blocks.js";
 import { notify } from "../notices/notify.js";
 import { isOpen } from "../posts/post.js";
 import { ownResume } from "../talent/resume.js";
-import { fillsHeadcount } from "./hires.js";
+import { fillsHeadcount } from "../hires/hires.js";
 import { isParty, presentWithPost, selectWithPost } from "./postCopy.js";
 import { refusals } from "./refusals.js";
 

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY_MS, fitRank } from "@local-part-time-job/domain";
-import { makeResume } from "../../../testing/fixtures.js";
-import { hiringScene } from "../../../testing/hiringScene.js";
-import { startTestServer } from "../../../testing/testServer.js";
+import { makeResume } from "../../../tests/support/fixtures.js";
+import { hiringScene } from "../../../tests/support/hiringScene.js";
+import { startTestServer } from "../../../tests/support/testServer.js";
 import { QUOTAS, spendQuota } from "../../platform/quotas.js";
 
 const server = await startTestServer({ env: { RATE_LIMITS: "on" } });

@@ -3,9 +3,9 @@ import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { DAY_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { makeChat, nextEvent, say } from "../../../testing/chat.js";
-import { makeListing, makePost, makeProfile, makeResume } from "../../../testing/fixtures.js";
-import { startTestServer } from "../../../testing/testServer.js";
+import { makeChat, nextEvent, say } from "../../../tests/support/chat.js";
+import { makeListing, makePost, makeProfile, makeResume } from "../../../tests/support/fixtures.js";
+import { startTestServer } from "../../../tests/support/testServer.js";
 import { QUOTAS, spendQuota } from "../../platform/quotas.js";
 import { notify } from "../notices/notify.js";
 

@@ -4,7 +4,7 @@ import { prepared } from "../../platform/database/prepared.js";
 import { readCursor, toPage } from "../../platform/paging.js";
 import { spendQuota } from "../../platform/quotas.js";
 import { emitTo } from "../../platform/realtime.js";
-import { assertNotBlocked } from "../moderation/blocks.js";
+import { assertNotBlocked } from "../blocks/blocks.js";
 import { idSeenBy, joinedThread, peerIdIn, READ_ONLY_REASON, takesPart } from "./access.js";
 import { chatRefusals } from "./refusals.js";
 

@@ -3,9 +3,9 @@ import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { emitTo } from "../../platform/realtime.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
-import { assertNotBlocked } from "../moderation/blocks.js";
+import { assertNotBlocked } from "../blocks/blocks.js";
 import { isOpen } from "../posts/post.js";
-import { listingForEnquiry } from "../premises/listing.js";
+import { listingForEnquiry } from "../listings/listing.js";
 import { chatRefusals } from "./refusals.js";
 import { ensureThread } from "./threadRecord.js";
 

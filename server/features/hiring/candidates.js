@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { newestFirst } from "../../platform/paging.js";
 import { commonRefusals, defineRefusals, notFound } from "../../platform/refusals.js";
-import { assertNotBlocked, notBlocked } from "../moderation/blocks.js";
+import { assertNotBlocked, notBlocked } from "../blocks/blocks.js";
 import { hiresOf } from "./hires.js";
 
 const refusals = defineRefusals({

@@ -21,8 +21,8 @@ import {
 	makeProfile,
 	makeResume,
 	makeShop,
-} from "../../../testing/fixtures.js";
-import { startTestServer } from "../../../testing/testServer.js";
+} from "../../../tests/support/fixtures.js";
+import { startTestServer } from "../../../tests/support/testServer.js";
 import { readSettings } from "../../platform/settings.js";
 
 const server = await startTestServer();
@@ -206,20 +206,20 @@ test("a past hire is listed once, and can be offered work only while her profile
 test("the report counts a Korean month, with deleted posts, against the budget", async () => {
 	const { owner, shop, place, post } = await openShop();
 	const title = '=HYPERLINK("x"), 마감';
-	const job = await post({ title, period: "short", endDate: "2027-03-02", headcount: 3 });
+	const advert = await post({ title, period: "short", endDate: "2027-03-02", headcount: 3 });
 	const [applicant, invited] = [await seekerAt(place), await seekerAt(place)];
-	for (const seeker of [applicant, invited, invited]) await seeker.get(`/posts/${job.id}`);
-	const offer = await owner.post(`/posts/${job.id}/offers`, {
+	for (const seeker of [applicant, invited, invited]) await seeker.get(`/posts/${advert.id}`);
+	const offer = await owner.post(`/posts/${advert.id}/offers`, {
 		seekerId: invited.id,
 		message: "같이 해요",
 	});
 	server.clock.advance(HOUR_MS);
-	const application = await apply(applicant, job);
+	const application = await apply(applicant, advert);
 	await invited.put(`/offers/${offer.id}`, { status: "accepted" });
 	server.clock.advance(2 * HOUR_MS);
 	await hire(owner, application);
 	await owner.put(`/offers/${offer.id}`, { hired: true });
-	await owner.delete(`/posts/${job.id}`);
+	await owner.delete(`/posts/${advert.id}`);
 
 	const report = (month) => owner.get(`/shops/${shop.id}/hiring-report`, { month });
 	// Each of the two works 2 × 7.5 hours at 15,000, with 1.25% and 0.86% on top.
@@ -252,7 +252,7 @@ test("the report counts a Korean month, with deleted posts, against the budget",
 	assert.equal((await report("2027-03")).notSpent, 15_000);
 	const budget = await owner.get(budgetPath, { month: "2027-02" });
 	assert.deepEqual([budget.monthlyBudget, budget.planned["2027-03"]], [500_000, plannedCost]);
-	const editing = await owner.get(budgetPath, { month: "2027-03", exceptPostId: job.id });
+	const editing = await owner.get(budgetPath, { month: "2027-03", exceptPostId: advert.id });
 	assert.equal(editing.planned["2027-03"], 0);
 
 	const { body } = await owner.send("GET", `/shops/${shop.id}/hiring-report.csv?month=2027-03`);
@@ -266,9 +266,9 @@ test("the report counts a Korean month, with deleted posts, against the budget",
 
 test("a hire with no end date counts until the owner gives her last day", async () => {
 	const { owner, shop, place, post } = await openShop();
-	const [job, seeker] = [await post(), await seekerAt(place, "민아")];
-	const application = await apply(seeker, job);
-	const leave = (leftOn) => owner.send("PUT", `/posts/${job.id}/hires/${seeker.id}`, { leftOn });
+	const [advert, seeker] = [await post(), await seekerAt(place, "민아")];
+	const application = await apply(seeker, advert);
+	const leave = (leftOn) => owner.send("PUT", `/posts/${advert.id}/hires/${seeker.id}`, { leftOn });
 	const staffIn = async (month) =>
 		(await owner.get(`/shops/${shop.id}/hiring-report`, { month })).staff.map((person) => [
 			person.displayName,

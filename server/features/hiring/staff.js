@@ -2,7 +2,7 @@ import { joinedOn, koreanDate } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { defineRefusals, notFound } from "../../platform/refusals.js";
-import { notBlocked } from "../moderation/blocks.js";
+import { notBlocked } from "../blocks/blocks.js";
 import { hiresOf } from "./hires.js";
 
 const STAFF_SHOWN = 50;

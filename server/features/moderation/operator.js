@@ -5,8 +5,8 @@ import { transact } from "../../platform/context.js";
 import { OperatorError } from "../../platform/operatorError.js";
 import { endSessions } from "../../platform/sessions.js";
 import { removePost } from "../posts/post.js";
-import { removeListing } from "../premises/listing.js";
-import { removeShop } from "../shops/shop.js";
+import { removeListing } from "../listings/listing.js";
+import { removeShop } from "../publishing/shopChanges.js";
 import { findTarget } from "./targets.js";
 
 /** A thread's messages are numbered without gaps, so one that is taken down keeps its place. */

@@ -1,5 +1,4 @@
-import { blockParams, pageQuery, reportSchema } from "@local-part-time-job/domain";
-import { blockUser, listBlocks, unblockUser } from "./blockList.js";
+import { reportSchema } from "@local-part-time-job/domain";
 import { fileReport } from "./reports.js";
 
 export default async function moderationRoutes(app, { ctx }) {
@@ -15,32 +14,5 @@ export default async function moderationRoutes(app, { ctx }) {
 		},
 		async (request, reply) =>
 			reply.code(201).send(await fileReport(ctx, request.user.id, request.body)),
-	);
-
-	app.get(
-		"/blocks",
-		{
-			schema: {
-				summary: "The users whom I have blocked, newest first",
-				description: "Items are `{ userId, displayName, createdAt }`.",
-				querystring: pageQuery,
-			},
-		},
-		(request) => listBlocks(ctx, request.user.id, request.query),
-	);
-
-	app.put(
-		"/blocks/:userId",
-		{ schema: { summary: "Blocks a user. A block works both ways", params: blockParams } },
-		(request) => blockUser(ctx, request.user.id, request.params.userId),
-	);
-
-	app.delete(
-		"/blocks/:userId",
-		{ schema: { summary: "Lifts my block on a user", params: blockParams } },
-		async (request, reply) => {
-			await unblockUser(ctx, request.user.id, request.params.userId);
-			return reply.code(204).send();
-		},
 	);
 }

@@ -1,10 +1,8 @@
-import { DAY_MS, deviceTokenSchema, noticeSelection, pageQuery } from "@local-part-time-job/domain";
+import { deviceTokenSchema, noticeSelection, pageQuery } from "@local-part-time-job/domain";
 import { saveDeviceToken } from "./deviceTokens.js";
-import { countUnreadNotices, listNotices, markNoticesRead, sweepNotices } from "./inbox.js";
+import { countUnreadNotices, listNotices, markNoticesRead } from "./inbox.js";
 
-export default async function noticeRoutes(app, { ctx, timers }) {
-	timers.every("sweep notices", DAY_MS, sweepNotices);
-
+export default async function noticeRoutes(app, { ctx }) {
 	app.get(
 		"/notices",
 		{

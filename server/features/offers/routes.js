@@ -1,19 +1,15 @@
 import {
 	id,
 	idParams,
-	MINUTE_MS,
 	offerChange,
 	offeredMarksQuery,
 	offerSchema,
 	offersQuery,
 } from "@local-part-time-job/domain";
-import { expireOffers } from "./expiry.js";
 import { answerOffer, markOfferHired, sendOffer } from "./offer.js";
 import { listOfferedMarks, listReceivedOffers, listSentOffers, readOffer } from "./reading.js";
 
-export default async function offerRoutes(app, { ctx, timers }) {
-	timers.every("expire offers", MINUTE_MS, expireOffers);
-
+export default async function offerRoutes(app, { ctx }) {
 	app.post(
 		"/posts/:id/offers",
 		{

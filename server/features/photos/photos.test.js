@@ -10,8 +10,8 @@ import {
 	makeShop,
 	photoForm,
 	TINY_IMAGE,
-} from "../../../testing/fixtures.js";
-import { startTestServer } from "../../../testing/testServer.js";
+} from "../../../tests/support/fixtures.js";
+import { startTestServer } from "../../../tests/support/testServer.js";
 import { QUOTAS, spendQuota } from "../../platform/quotas.js";
 
 const server = await startTestServer({ env: { RATE_LIMITS: "on" } });

@@ -1,17 +1,10 @@
 import multipart from "@fastify/multipart";
-import {
-	check,
-	HOUR_MS,
-	idParams,
-	PHOTO_MAX_BYTES,
-	photoUploadSchema,
-} from "@local-part-time-job/domain";
+import { check, idParams, PHOTO_MAX_BYTES, photoUploadSchema } from "@local-part-time-job/domain";
 import { spendQuota } from "../../platform/quotas.js";
 import { commonRefusals } from "../../platform/refusals.js";
 import { authenticate, bearerToken } from "../../platform/sessions.js";
 import { assertEntitled, findPhoto, savePhoto } from "./photos.js";
 import { refusals } from "./refusals.js";
-import { sweepPhotos } from "./sweep.js";
 
 const LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 4, fieldSize: 100 };
 
@@ -32,8 +25,7 @@ async function readUpload(request) {
 	return { ...check(photoUploadSchema, upload), bytes: upload.bytes };
 }
 
-export default async function photoRoutes(app, { ctx, timers }) {
-	timers.every("sweep photos", HOUR_MS, sweepPhotos);
+export default async function photoRoutes(app, { ctx }) {
 	await app.register(multipart, { limits: LIMITS });
 
 	app.post(

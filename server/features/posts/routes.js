@@ -1,47 +1,7 @@
-import {
-	flag,
-	id,
-	idParams,
-	MINUTE_MS,
-	pageQuery,
-	POST_STATUSES,
-	postRecord,
-	setOf,
-} from "@local-part-time-job/domain";
-import { z } from "zod";
-import { transact } from "../../platform/context.js";
-import { announceQueuedPosts } from "./announce.js";
-import { closeEndedPosts, closeUnderpaidPosts } from "./closing.js";
-import { ownPost, removePost } from "./post.js";
-import { listOwnPosts, listShopPosts, summariseOwnPosts, viewPost } from "./readPosts.js";
-import { changePost, createPost } from "./savePost.js";
+import { idParams, pageQuery } from "@local-part-time-job/domain";
+import { listShopPosts, viewPost } from "./readPosts.js";
 
-const ownPostsQuery = pageQuery.extend({
-	status: setOf(z.enum(POST_STATUSES)).optional(),
-	shopId: id.optional(),
-	toReview: flag.optional(),
-});
-
-export default async function postRoutes(app, { ctx, timers }) {
-	timers.every("close ended posts", MINUTE_MS, closeEndedPosts);
-	timers.every("close underpaid posts", MINUTE_MS, closeUnderpaidPosts);
-	timers.every("announce same-day posts", 2000, announceQueuedPosts);
-
-	app.post(
-		"/posts",
-		{
-			config: { role: "owner" },
-			schema: {
-				summary: 'Saves a draft, or with `status: "open"` publishes a post',
-				description:
-					"Publishing checks the minimum wage, that a same-day post starts today, and that the work has not ended. Without `weekdays`, they follow the dates. A drink-led shop's post is always `adultsOnly`.",
-				body: postRecord.create,
-			},
-		},
-		async (request, reply) =>
-			reply.code(201).send(await createPost(ctx, request.user.id, request.body)),
-	);
-
+export default async function postRoutes(app, { ctx }) {
 	app.get(
 		"/posts/:id",
 		{
@@ -53,63 +13,6 @@ export default async function postRoutes(app, { ctx, timers }) {
 			},
 		},
 		(request) => viewPost(ctx, request.user.id, request.params.id),
-	);
-
-	app.put(
-		"/posts/:id",
-		{
-			schema: {
-				summary: "Changes one's own post; `status` publishes, closes or reopens it",
-				description:
-					"An open post must still pass the checks of publishing. A published post cannot return to draft. `weekdays: null` makes them follow the dates again.",
-				params: idParams,
-				body: postRecord.change,
-			},
-		},
-		(request) => changePost(ctx, request.user.id, request.params.id, request.body),
-	);
-
-	app.delete(
-		"/posts/:id",
-		{
-			schema: {
-				summary: "Deletes one's own post; its applications stay readable as closed",
-				params: idParams,
-			},
-		},
-		async (request, reply) => {
-			await transact(ctx, async (ctx) => {
-				const post = await ownPost(ctx, request.user.id, request.params.id, { lock: true });
-				await removePost(ctx, post.id);
-			});
-			return reply.code(204).send();
-		},
-	);
-
-	app.get(
-		"/me/posts",
-		{
-			schema: {
-				summary: "One's own posts, newest first",
-				description:
-					"Each has `applicantCount` (applications not withdrawn, and accepted offers), `newApplicantCount` (people who wait for the owner: unreviewed applicants and, on an open post, accepted offers not yet marked hired) and `hireCount`. `toReview` keeps only open posts where someone waits.",
-				querystring: ownPostsQuery,
-			},
-		},
-		(request) => listOwnPosts(ctx, request.user.id, request.query),
-	);
-
-	app.get(
-		"/me/posts/summary",
-		{
-			schema: {
-				summary: "How many posts one has, at every shop or at one",
-				description:
-					"`{ openCount, draftCount, closedCount, newApplicantCount }`. The last adds up that figure of `/me/posts` over the open posts.",
-				querystring: ownPostsQuery.pick({ shopId: true }),
-			},
-		},
-		(request) => summariseOwnPosts(ctx, request.user.id, request.query),
 	);
 
 	app.get(

@@ -1,5 +1,5 @@
 // Home's searches. Each is compiled once for each index, since they are the server's busiest.
-import { CATEGORIES, JOB_COUNT_CAP } from "@local-part-time-job/domain";
+import { CATEGORIES, POST_COUNT_CAP } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { defineStatement } from "../../platform/database/statement.js";
 import {
@@ -11,7 +11,7 @@ import {
 	pageValues,
 } from "../../platform/nearby.js";
 import { pinsOf } from "../../platform/pins.js";
-import { notBlocked } from "../moderation/blocks.js";
+import { notBlocked } from "../blocks/blocks.js";
 import { isOpenAt } from "./post.js";
 import { chooseIndex, INDEXES } from "./searchIndexes.js";
 import { bitsRuledOut } from "./searchTraits.js";
@@ -76,7 +76,7 @@ const countRows = defineSearch(
 	circleAround,
 	(given, source) => sql`select count(*) from (
 		select from posts where ${inCircle(given, source)} and ${source.where}
-		limit (select ${sql.lit(JOB_COUNT_CAP)})) counted`,
+		limit (select ${sql.lit(POST_COUNT_CAP)})) counted`,
 );
 
 export async function countPosts(ctx, viewerId, query) {

@@ -3,7 +3,7 @@ import { after, test } from "node:test";
 import {
 	CATEGORIES,
 	DAY_PARTS,
-	JOB_COUNT_CAP,
+	POST_COUNT_CAP,
 	PERIODS,
 	pointFrom,
 	RADII_KM,
@@ -15,10 +15,10 @@ import fc from "fast-check";
 import { insertRows } from "../../../bench/support/load.js";
 import { createRandom } from "../../../bench/support/random.js";
 import { postRow, profileRow, shopRow, userRow } from "../../../bench/support/records.js";
-import { bestSeekerIds, passesFilters, rowsNear } from "../../../testing/bruteForce.js";
-import { GANGNAM, makePost, makeShop } from "../../../testing/fixtures.js";
-import { startTestServer } from "../../../testing/testServer.js";
-import { topMatches } from "../talent/topMatches.js";
+import { bestSeekerIds, passesFilters, rowsNear } from "../../../tests/support/bruteForce.js";
+import { GANGNAM, makePost, makeShop } from "../../../tests/support/fixtures.js";
+import { startTestServer } from "../../../tests/support/testServer.js";
+import { topMatches } from "../matching/topMatches.js";
 import { searchPosts } from "./search.js";
 
 const server = await startTestServer();
@@ -218,10 +218,10 @@ test("counting stops at the cap", async () => {
 	await insertRows(
 		ctx,
 		"posts",
-		many(JOB_COUNT_CAP + 1, () => postRow(random, shop)),
+		many(POST_COUNT_CAP + 1, () => postRow(random, shop)),
 	);
 	const { total } = await seeker.get("/posts/counts", { lat: shop.lat, lng: shop.lng });
-	assert.equal(total, JOB_COUNT_CAP);
+	assert.equal(total, POST_COUNT_CAP);
 });
 
 test("a bad filter is refused by name", async () => {

@@ -1,4 +1,4 @@
-import { areaQuery, JOB_COUNT_CAP, jobFilters, nearbyQuery } from "@local-part-time-job/domain";
+import { areaQuery, POST_COUNT_CAP, jobFilters, nearbyQuery } from "@local-part-time-job/domain";
 import { countPosts, pinPosts, searchPosts } from "./search.js";
 
 const filteredArea = areaQuery.extend(jobFilters.shape);
@@ -24,7 +24,7 @@ export default async function searchRoutes(app, { ctx }) {
 		{
 			schema: {
 				summary: "How many open posts an area holds",
-				description: `\`{ total, byCategory }\`. \`byCategory\` ignores the category and specialty filters. A count of ${JOB_COUNT_CAP} means that many or more.`,
+				description: `\`{ total, byCategory }\`. \`byCategory\` ignores the category and specialty filters. A count of ${POST_COUNT_CAP} means that many or more.`,
 				querystring: filteredArea,
 			},
 		},

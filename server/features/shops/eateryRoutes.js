@@ -2,7 +2,7 @@ import { areaQuery, nearbyQuery } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { findNearby } from "../../platform/nearby.js";
 import { findPins } from "../../platform/pins.js";
-import { notBlocked } from "../moderation/blocks.js";
+import { notBlocked } from "../blocks/blocks.js";
 import { ROW_COLUMNS } from "./shop.js";
 
 const eateriesFor = (viewerId) => ({

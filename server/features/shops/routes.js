@@ -1,5 +1,5 @@
 import { idParams, pageQuery, shopRecord } from "@local-part-time-job/domain";
-import { changeShop, createShop, listOwnShops, ownShop, readShop, removeShop } from "./shop.js";
+import { createShop, listOwnShops, readShop } from "./shop.js";
 
 export default async function shopRoutes(app, { ctx }) {
 	const config = { role: "owner" };
@@ -26,27 +26,5 @@ export default async function shopRoutes(app, { ctx }) {
 			},
 		},
 		(request) => readShop(ctx, request.user.id, request.params.id),
-	);
-
-	app.put(
-		"/shops/:id",
-		{
-			schema: {
-				summary: "Changes one's own shop; moving it moves its posts",
-				params: idParams,
-				body: shopRecord.change,
-			},
-		},
-		(request) => changeShop(ctx, request.user.id, request.params.id, request.body),
-	);
-
-	app.delete(
-		"/shops/:id",
-		{ schema: { summary: "Deletes one's own shop and its posts", params: idParams } },
-		async (request, reply) => {
-			const shop = await ownShop(ctx, request.user.id, request.params.id);
-			await removeShop(ctx, shop.id);
-			return reply.code(204).send();
-		},
 	);
 }

@@ -4,10 +4,8 @@ import { transact } from "../../platform/context.js";
 import { countOwned } from "../../platform/owned.js";
 import { newestFirst } from "../../platform/paging.js";
 import { defineRefusals, notFound } from "../../platform/refusals.js";
-import { notBlocked } from "../moderation/blocks.js";
+import { notBlocked } from "../blocks/blocks.js";
 import { assertOwnPhotos } from "../photos/ownership.js";
-import { refreshCandidates } from "../posts/audience.js";
-import { followShop } from "../posts/post.js";
 
 const refusals = defineRefusals({
 	too_many_shops: {
@@ -33,10 +31,16 @@ export const ROW_COLUMNS = [
 	sql`shops.business_checked_at is not null`.as("businessChecked"),
 ];
 
-const COLUMNS = [...ROW_COLUMNS, "ownerId", "promoted", "fiveOrMoreStaff", "businessNumber"];
+export const SHOP_COLUMNS = [
+	...ROW_COLUMNS,
+	"ownerId",
+	"promoted",
+	"fiveOrMoreStaff",
+	"businessNumber",
+];
 
 const shopsOf = (ctx, ownerId) =>
-	ctx.db.selectFrom("shops").select(COLUMNS).where("ownerId", "=", ownerId);
+	ctx.db.selectFrom("shops").select(SHOP_COLUMNS).where("ownerId", "=", ownerId);
 
 export const listOwnShops = (ctx, ownerId, page) =>
 	newestFirst(shopsOf(ctx, ownerId), page, { time: "createdAt", key: "id" });
@@ -52,14 +56,14 @@ export const ownShop = (ctx, ownerId, id) =>
 export async function readShop(ctx, viewerId, id) {
 	const { businessNumber, ...shop } = await ctx.db
 		.selectFrom("shops")
-		.select(COLUMNS)
+		.select(SHOP_COLUMNS)
 		.where("id", "=", id)
 		.where(notBlocked(viewerId, "shops.ownerId"))
 		.executeTakeFirstOrThrow(notFound);
 	return shop.ownerId === viewerId ? { ...shop, businessNumber } : shop;
 }
 
-const assertShopPhotos = (ctx, ownerId, urls = []) =>
+export const assertShopPhotos = (ctx, ownerId, urls = []) =>
 	assertOwnPhotos(ctx, { ownerId, urls, purpose: "shop", field: "photoUrls" });
 
 export const createShop = (ctx, ownerId, fields) =>
@@ -69,31 +73,6 @@ export const createShop = (ctx, ownerId, fields) =>
 		return ctx.db
 			.insertInto("shops")
 			.values({ ...fields, ownerId, createdAt: ctx.clock.now() })
-			.returning(COLUMNS)
+			.returning(SHOP_COLUMNS)
 			.executeTakeFirst();
-	});
-
-export const changeShop = (ctx, ownerId, id, changes) =>
-	transact(ctx, async (ctx) => {
-		const before = await ownShop(ctx, ownerId, id);
-		const alters = (...fields) =>
-			fields.some((field) => field in changes && changes[field] !== before[field]);
-		if (Object.keys(changes).length === 0) return before;
-
-		await assertShopPhotos(ctx, ownerId, changes.photoUrls);
-		const shop = await ctx.db
-			.updateTable("shops")
-			.set({ ...changes, ...(alters("businessNumber", "name") && { businessCheckedAt: null }) })
-			.where("id", "=", id)
-			.returning(COLUMNS)
-			.executeTakeFirst();
-		if (alters("name", "lat", "lng", "category")) await followShop(ctx, shop);
-		return shop;
-	});
-
-/** Its posts go with it. Their applications stay, and read as closed. */
-export const removeShop = (ctx, id) =>
-	transact(ctx, async (ctx) => {
-		await refreshCandidates(ctx, sql`shop_id = ${id}`);
-		await ctx.db.deleteFrom("shops").where("id", "=", id).execute();
 	});

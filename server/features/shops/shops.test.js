@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { MAX_SHOPS, pointFrom } from "@local-part-time-job/domain";
-import { freshPlace, makePost, makeShop } from "../../../testing/fixtures.js";
-import { startTestServer } from "../../../testing/testServer.js";
+import { freshPlace, makePost, makeShop } from "../../../tests/support/fixtures.js";
+import { startTestServer } from "../../../tests/support/testServer.js";
 
 const server = await startTestServer();
 after(server.close);

@@ -7,7 +7,7 @@ import {
 } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { jsonBuildObject } from "kysely/helpers/postgres";
-import { notBlocked } from "../moderation/blocks.js";
+import { notBlocked } from "../blocks/blocks.js";
 
 const SHOWN_FIELDS = [
 	"intro",

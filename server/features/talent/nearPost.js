@@ -2,7 +2,7 @@
 import { RADII_KM, SCORE_WEIGHTS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { boxOf, distanceSql, inLanes } from "../../platform/nearby.js";
-import { notBlocked } from "../moderation/blocks.js";
+import { notBlocked } from "../blocks/blocks.js";
 import { bitsOf } from "../posts/searchTraits.js";
 
 /** The trait bits that a profile may share with a post, by part of the score. */
@@ -35,14 +35,14 @@ export function seekersNear(circle, ownerId, where, share = sql`1`) {
 	const inLane = inLanes(sql`radius_km`, sql`array[lane.km]`);
 	return sql`(
 		select seeker.* from (
-			select km, least(km * 1000 * ${share}, ${circle.radiusM}::float8) as reach
+			select km, least(km * 1000 * ${share}, ${circle.radiusM}::float8) as span
 			from unnest(array[${sql.join(RADII_KM.map(sql.lit))}]) km offset 0
 		) lane
 		cross join lateral (
 			select user_id, traits, radius_km, ${distanceSql("talentProfiles", circle)} as distance
 			from talent_profiles
-			where ${inLane("talentProfiles", boxOf(circle, sql`lane.reach`))} and ${where}
+			where ${inLane("talentProfiles", boxOf(circle, sql`lane.span`))} and ${where}
 				and user_id <> ${ownerId} and ${notBlocked(ownerId, "userId")} offset 0
 		) seeker
-		where distance <= lane.reach)`;
+		where distance <= lane.span)`;
 }

@@ -1,20 +1,9 @@
-import {
-	HOUR_MS,
-	idParams,
-	profileRecord,
-	radiusField,
-	talentQuery,
-} from "@local-part-time-job/domain";
-import { z } from "zod";
+import { profileRecord, talentQuery } from "@local-part-time-job/domain";
 import { notFound } from "../../platform/refusals.js";
-import { remindOfHealthCertificates } from "./healthReminder.js";
 import { findOwnProfile, saveProfile } from "./profile.js";
-import { recommendTalent } from "./recommendations.js";
 import { searchTalent } from "./search.js";
 
-export default async function talentRoutes(app, { ctx, timers }) {
-	timers.every("remind of health certificates", HOUR_MS, remindOfHealthCertificates);
-
+export default async function talentRoutes(app, { ctx }) {
 	app.get(
 		"/me/profile",
 		{ schema: { summary: "One's own talent profile, or 404 if there is none yet" } },
@@ -51,20 +40,5 @@ export default async function talentRoutes(app, { ctx, timers }) {
 			},
 		},
 		(request) => searchTalent(ctx, request.user.id, request.query),
-	);
-
-	app.get(
-		"/posts/:id/recommendations",
-		{
-			config: { role: "owner" },
-			schema: {
-				summary: "The 20 visible profiles that best match one's own post",
-				description:
-					"Each is as in `/talent`, with `score`, `scoreParts`, the `fit` checklist, and her `applicationStatus` and `offerStatus` for this post.",
-				params: idParams,
-				querystring: z.object({ radiusKm: radiusField() }),
-			},
-		},
-		(request) => recommendTalent(ctx, request.user.id, request.params.id, request.query),
 	);
 }

@@ -1,7 +1,7 @@
 import { CATEGORIES, koreanDate } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { findNearby } from "../../platform/nearby.js";
-import { notBlocked } from "../moderation/blocks.js";
+import { notBlocked } from "../blocks/blocks.js";
 import { ownShop } from "../shops/shop.js";
 import { presentProfile, visibleProfile } from "./candidate.js";
 

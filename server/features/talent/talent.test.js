@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY_MS, MAX_RESUMES } from "@local-part-time-job/domain";
-import { makePhoto, makeProfile, makeResume } from "../../../testing/fixtures.js";
-import { hiringScene } from "../../../testing/hiringScene.js";
-import { startTestServer } from "../../../testing/testServer.js";
+import { makePhoto, makeProfile, makeResume } from "../../../tests/support/fixtures.js";
+import { hiringScene } from "../../../tests/support/hiringScene.js";
+import { startTestServer } from "../../../tests/support/testServer.js";
 
 const server = await startTestServer();
 after(server.close);

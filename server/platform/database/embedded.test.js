@@ -3,7 +3,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { sql } from "kysely";
-import { scratchFolder } from "../../../testing/scratchFolder.js";
+import { scratchFolder } from "../../../tests/support/scratchFolder.js";
 import { createLog } from "../log.js";
 import { openDatabase } from "./connect.js";
 

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useApplicantCounts, useApplicants } from "../../../hooks/useApplicants";
-import { useSentOffers } from "../../../hooks/useOffers";
-import { usePost } from "../../../hooks/usePosts";
+import { useApplicantCounts, useApplicants } from "../../../hooks/applications/useApplicants";
+import { useSentOffers } from "../../../hooks/applications/useOffers";
+import { usePost } from "../../../hooks/posts/usePosts";
 import ApplicantCard from "../../people/ApplicantCard";
 import ApplicantChoices from "../../people/ApplicantChoices";
 import SentOfferCard from "../../people/SentOfferCard";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useChosenShop } from "../../../hooks/useHiring";
-import { useStartingPlan } from "../../../hooks/usePlan";
+import { useChosenShop } from "../../../hooks/hiring/useHiring";
+import { useStartingPlan } from "../../../hooks/hiring/usePlan";
 import { MOST_PLANS, putPlan, removePlan, usePlansStore } from "../../../src/stores/usePlansStore";
 import { useTheme } from "../../../src/styles/theming";
 import PlanDialog from "../../hiring/PlanDialog";

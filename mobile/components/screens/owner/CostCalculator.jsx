@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { useBudgetWarning } from "../../../hooks/useCost";
-import { useChosenShop } from "../../../hooks/useHiring";
-import { usePlanForm, useStartingPlan } from "../../../hooks/usePlan";
+import { useBudgetWarning } from "../../../hooks/hiring/useCost";
+import { useChosenShop } from "../../../hooks/hiring/useHiring";
+import { usePlanForm, useStartingPlan } from "../../../hooks/hiring/usePlan";
 import CostBreakdown from "../../hiring/CostBreakdown";
 import CostCautions from "../../hiring/CostCautions";
 import CostFooter from "../../hiring/CostFooter";

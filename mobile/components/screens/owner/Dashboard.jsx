@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useMyPosts } from "../../../hooks/usePosts";
-import { useMyShops } from "../../../hooks/useShops";
+import { useMyPosts } from "../../../hooks/posts/usePosts";
+import { useMyShops } from "../../../hooks/shops/useShops";
 import { refreshScreens } from "../../../services/queryCache";
 import HiringTools from "../../hiring/HiringTools";
 import { NoticeBell } from "../../notices";
-import FirstRun from "../../posts/FirstRun";
-import PostCard from "../../posts/PostCard";
-import PostTiles, { POST_VIEWS } from "../../posts/PostTiles";
-import ShopStrip from "../../posts/ShopStrip";
+import FirstRun from "../../publishing/FirstRun";
+import OwnPostCard from "../../publishing/OwnPostCard";
+import PostTiles, { POST_VIEWS } from "../../publishing/PostTiles";
+import ShopStrip from "../../publishing/ShopStrip";
 import { QueryList, QueryScreen } from "../../shared";
 import { EmptyState, Fab, Screen } from "../../ui";
 
@@ -24,7 +24,7 @@ function Overview({ shops, onNewPost }) {
 		<>
 			<QueryList
 				query={posts}
-				row={PostCard}
+				row={OwnPostCard}
 				onRefresh={() => void refreshScreens()}
 				header={
 					<>
@@ -36,12 +36,12 @@ function Overview({ shops, onNewPost }) {
 				empty={
 					<EmptyState
 						icon="megaphone-outline"
-						title={t(`posts.empty.${view ?? "all"}`)}
-						hint={view ? t("posts.empty.viewHint") : t("posts.empty.hint")}
+						title={t(`publishing.empty.${view ?? "all"}`)}
+						hint={view ? t("publishing.empty.viewHint") : t("publishing.empty.hint")}
 					/>
 				}
 			/>
-			<Fab label={t("posts.new")} onPress={() => onNewPost(shopId)} />
+			<Fab label={t("publishing.new")} onPress={() => onNewPost(shopId)} />
 		</>
 	);
 }

@@ -1,6 +1,6 @@
 import { DEFAULT_RADIUS_KM } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { usePlanForm, useStartingPlan } from "../../../hooks/usePlan";
+import { usePlanForm, useStartingPlan } from "../../../hooks/hiring/usePlan";
 import GoingRatePanel from "../../hiring/GoingRatePanel";
 import { DaysFields, WageFields } from "../../hiring/PlanFields";
 import PostPlanButton from "../../hiring/PostPlanButton";

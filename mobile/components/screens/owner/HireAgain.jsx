@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { usePastHires, useSavedCandidates } from "../../../hooks/useCandidates";
-import { optionsOf } from "../../../utils/options";
+import { usePastHires, useSavedCandidates } from "../../../hooks/hiring/useCandidates";
+import { optionsOf } from "../../../utils/text/options";
 import NoteDialog from "../../hiring/NoteDialog";
 import RehireCard from "../../hiring/RehireCard";
 import OfferDialog from "../../people/OfferDialog";

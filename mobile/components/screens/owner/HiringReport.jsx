@@ -1,9 +1,9 @@
 import { addMonths, monthOf } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useReport, useReportExport } from "../../../hooks/useHiring";
-import { today } from "../../../utils/format";
-import { formatMonth } from "../../../utils/hiringText";
+import { useReport, useReportExport } from "../../../hooks/hiring/useHiring";
+import { today } from "../../../utils/text/format";
+import { formatMonth } from "../../../utils/text/hiringText";
 import BudgetDialog from "../../hiring/BudgetDialog";
 import ReportPanels from "../../hiring/ReportPanels";
 import ShopChoice from "../../shops/ShopChoice";

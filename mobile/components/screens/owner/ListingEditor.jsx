@@ -1,14 +1,14 @@
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useFresh } from "../../../hooks/useFresh";
-import { LISTING_STEPS, useListingEditor } from "../../../hooks/useListingEditor";
-import { useListing } from "../../../hooks/useListings";
+import { useFresh } from "../../../hooks/shared/useFresh";
+import { LISTING_STEPS, useListingEditor } from "../../../hooks/listings/useListingEditor";
+import { useListing } from "../../../hooks/listings/useListings";
 import { StepsFooter } from "../../form";
-import DraftBanner from "../../premises/editor/DraftBanner";
-import MoneyStep from "../../premises/editor/MoneyStep";
-import PlaceStep from "../../premises/editor/PlaceStep";
-import SpaceStep from "../../premises/editor/SpaceStep";
-import StoryStep from "../../premises/editor/StoryStep";
+import DraftBanner from "../../listings/editor/DraftBanner";
+import MoneyStep from "../../listings/editor/MoneyStep";
+import PlaceStep from "../../listings/editor/PlaceStep";
+import SpaceStep from "../../listings/editor/SpaceStep";
+import StoryStep from "../../listings/editor/StoryStep";
 import { QueryScreen } from "../../shared";
 import { Screen, Stepper } from "../../ui";
 
@@ -26,7 +26,7 @@ function Editor({ listing, title }) {
 			title={title}
 			top={
 				<Stepper
-					labels={LISTING_STEPS.map(({ name }) => t(`premises.editor.step.${name}`))}
+					labels={LISTING_STEPS.map(({ name }) => t(`listings.editor.step.${name}`))}
 					current={steps.current}
 					faulty={steps.stepsHolding(Object.keys(errors))}
 					onChange={steps.goTo}
@@ -37,7 +37,7 @@ function Editor({ listing, title }) {
 					form={form}
 					steps={steps}
 					isNew={!listing}
-					saveLabel={listing ? undefined : t("premises.editor.publish")}
+					saveLabel={listing ? undefined : t("listings.editor.publish")}
 					onSave={save}
 				/>
 			}
@@ -52,8 +52,8 @@ export default function ListingEditor({ route }) {
 	const { t } = useTranslation();
 	const id = route.params?.id;
 	const query = useFresh(useListing(id));
-	if (!id) return <Editor title={t("premises.add")} />;
-	const title = t("premises.editor.edit");
+	if (!id) return <Editor title={t("listings.add")} />;
+	const title = t("listings.editor.edit");
 	return (
 		<QueryScreen query={query} title={title}>
 			{(listing) => <Editor listing={listing} title={title} />}

@@ -1,10 +1,10 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useMyListings } from "../../../hooks/useListings";
-import ListingCard from "../../premises/ListingCard";
-import ConfirmPrompt from "../../premises/seller/ConfirmPrompt";
-import DealButtons from "../../premises/seller/DealButtons";
-import Interest from "../../premises/seller/Interest";
+import { useMyListings } from "../../../hooks/listings/useListings";
+import ListingCard from "../../listings/ListingCard";
+import ConfirmPrompt from "../../listings/seller/ConfirmPrompt";
+import DealButtons from "../../listings/seller/DealButtons";
+import Interest from "../../listings/seller/Interest";
 import { QueryList } from "../../shared";
 import { Button, EmptyState, Screen, Stack } from "../../ui";
 
@@ -33,12 +33,12 @@ export default function MyListings({ navigation }) {
 	const query = useMyListings();
 	return (
 		<Screen
-			title={t("premises.mine")}
+			title={t("listings.mine")}
 			footer={
 				<Button
 					grow
 					icon="add"
-					label={t("premises.add")}
+					label={t("listings.add")}
 					onPress={() => navigation.navigate("ListingEditor")}
 				/>
 			}
@@ -49,8 +49,8 @@ export default function MyListings({ navigation }) {
 				empty={
 					<EmptyState
 						icon="key-outline"
-						title={t("premises.empty.mine")}
-						hint={t("premises.empty.mineHint")}
+						title={t("listings.empty.mine")}
+						hint={t("listings.empty.mineHint")}
 					/>
 				}
 			/>

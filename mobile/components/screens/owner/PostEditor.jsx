@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { usePostEditor } from "../../../hooks/usePostEditor";
-import { usePostStart } from "../../../hooks/usePostStart";
+import { usePostEditor } from "../../../hooks/publishing/usePostEditor";
+import { usePostStart } from "../../../hooks/publishing/usePostStart";
 import { FormScreen } from "../../form";
-import EditorFooter from "../../posts/editor/EditorFooter";
-import { stepsFrom } from "../../posts/editor/steps";
-import NoShop from "../../posts/NoShop";
-import PostMenu from "../../posts/PostMenu";
+import EditorFooter from "../../publishing/editor/EditorFooter";
+import { stepsFrom } from "../../publishing/editor/steps";
+import NoShop from "../../shops/NoShop";
+import PostMenu from "../../publishing/PostMenu";
 import { QueryScreen } from "../../shared";
 import { Screen, Stepper } from "../../ui";
 
@@ -23,7 +23,7 @@ function PostForm({ title, start }) {
 			actions={post && <PostMenu post={post} onDeleted={form.release} />}
 			top={
 				<Stepper
-					labels={steps.map(({ name }) => t(`posts.steps.${name}`))}
+					labels={steps.map(({ name }) => t(`publishing.steps.${name}`))}
 					current={place.current}
 					faulty={editor.faultySteps}
 					onChange={place.goTo}
@@ -40,7 +40,7 @@ function PostForm({ title, start }) {
 export default function PostEditor({ route: { params = {} } }) {
 	const { t } = useTranslation();
 	const query = usePostStart(params);
-	const title = params.id ? t("posts.editor.edit") : t("posts.new");
+	const title = params.id ? t("publishing.editor.edit") : t("publishing.new");
 	return (
 		<QueryScreen query={query} title={title}>
 			{(start) =>

@@ -1,8 +1,8 @@
 import { DEFAULT_RADIUS_KM, RECOMMENDATION_COUNT } from "@local-part-time-job/domain";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { usePost } from "../../../hooks/usePosts";
-import { useRecommendations } from "../../../hooks/useTalent";
+import { usePost } from "../../../hooks/posts/usePosts";
+import { useRecommendations } from "../../../hooks/talent/useTalent";
 import OfferDialog from "../../people/OfferDialog";
 import TalentCard, { seekerIdOf } from "../../people/TalentCard";
 import { QueryList, RadiusPills, WiderRadiusButton } from "../../shared";

@@ -2,13 +2,13 @@ import { applySchemaFor, MAX_RESUMES, MINUTE_MS } from "@local-part-time-job/dom
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { usePost } from "../../../hooks/usePosts";
-import { useResumes } from "../../../hooks/useResumes";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
+import { usePost } from "../../../hooks/posts/usePosts";
+import { useResumes } from "../../../hooks/talent/useResumes";
+import { useSchemaForm } from "../../../hooks/shared/useSchemaForm";
 import { applyToPost } from "../../../services/applicationService";
 import SeekersOnly from "../../applications/SeekersOnly";
 import { FormScreen, SwitchField, TextField } from "../../form";
-import PostTerms from "../../applications/PostTerms";
+import AppliedTerms from "../../applications/AppliedTerms";
 import ResumeChoices from "../../resumes/ResumeChoices";
 import { QueryScreen } from "../../shared";
 import { Button, EmptyState, Panel, Screen, Text } from "../../ui";
@@ -31,7 +31,7 @@ function ApplyForm({ post, resumes, onCreateResume }) {
 	return (
 		<FormScreen form={form} title={t("people.apply.title")} submitLabel={t("people.apply.submit")}>
 			<Panel>
-				<PostTerms post={post} />
+				<AppliedTerms post={post} />
 			</Panel>
 			{post.adultsOnly && (
 				<Panel>

@@ -1,15 +1,15 @@
 import { useState } from "react";
-import { setJobFilters, useJobFilterStore } from "../../../src/stores/useJobFilterStore";
-import FilterBar from "../../jobs/FilterBar";
-import NearbyJobs from "../../jobs/NearbyJobs";
+import { setPostFilters, usePostFilterStore } from "../../../src/stores/usePostFilterStore";
+import FilterBar from "../../posts/FilterBar";
+import NearbyPosts from "../../posts/NearbyPosts";
 import { LocationBanner, OriginButton, ViewToggle } from "../../map";
 import { NoticeBell } from "../../notices";
 import { Screen } from "../../ui";
 
 export default function Home() {
 	const [view, setView] = useState("list");
-	const km = useJobFilterStore(({ radiusKm }) => radiusKm);
-	const radius = { km, onChange: (radiusKm) => setJobFilters({ radiusKm }) };
+	const km = usePostFilterStore(({ radiusKm }) => radiusKm);
+	const radius = { km, onChange: (radiusKm) => setPostFilters({ radiusKm }) };
 
 	return (
 		<Screen
@@ -27,7 +27,7 @@ export default function Home() {
 				</>
 			}
 		>
-			<NearbyJobs view={view} />
+			<NearbyPosts view={view} />
 		</Screen>
 	);
 }

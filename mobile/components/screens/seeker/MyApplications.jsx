@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useMyApplications } from "../../../hooks/useApplications";
-import { useMyOffers } from "../../../hooks/useOffers";
-import { useTalentProfile } from "../../../hooks/useTalent";
+import { useMyApplications } from "../../../hooks/applications/useApplications";
+import { useMyOffers } from "../../../hooks/applications/useOffers";
+import { useTalentProfile } from "../../../hooks/talent/useTalent";
 import MyApplicationCard from "../../applications/MyApplicationCard";
 import MyOfferCard from "../../applications/MyOfferCard";
 import { QueryList } from "../../shared";
@@ -17,7 +17,7 @@ function Applications() {
 			title={t("people.mine.noApplications")}
 			hint={t("people.mine.noApplicationsHint")}
 		>
-			<Button label={t("people.mine.findJobs")} onPress={() => navigation.navigate("Home")} />
+			<Button label={t("people.mine.findPosts")} onPress={() => navigation.navigate("Home")} />
 		</EmptyState>
 	);
 	return <QueryList query={useMyApplications()} row={MyApplicationCard} empty={empty} />;

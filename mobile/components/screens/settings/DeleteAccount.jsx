@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useDeleteAccount } from "../../../hooks/useAccount";
+import { useDeleteAccount } from "../../../hooks/account/useAccount";
 import { Banner, Button, Panel, Screen, Text } from "../../ui";
 
 export default function DeleteAccount() {

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useSignOut } from "../../../hooks/useSignOut";
+import { useSignOut } from "../../../hooks/account/useSignOut";
 import AppearanceChoices from "../../account/AppearanceChoices";
 import LinkRows from "../../account/LinkRows";
 import NotificationSwitches from "../../account/NotificationSwitches";

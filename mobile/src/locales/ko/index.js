@@ -2,13 +2,13 @@ import account from "./account.json";
 import chat from "./chat.json";
 import common from "./common.json";
 import hiring from "./hiring.json";
-import jobs from "./jobs.json";
+import listings from "./listings.json";
 import map from "./map.json";
 import notices from "./notices.json";
 import people from "./people.json";
 import photos from "./photos.json";
 import posts from "./posts.json";
-import premises from "./premises.json";
+import publishing from "./publishing.json";
 import safety from "./safety.json";
 import settings from "./settings.json";
 import shops from "./shops.json";
@@ -19,13 +19,13 @@ export default {
 	chat,
 	common,
 	hiring,
-	jobs,
+	listings,
 	map,
 	notices,
 	people,
 	photos,
 	posts,
-	premises,
+	publishing,
 	safety,
 	settings,
 	shops,

@@ -1,0 +1,41 @@
+// The order of folders, from the top down. A folder imports only from the rows after its own, so
+// there is no cycle between folders. ESLint enforces this, and docs/architecture.md draws it.
+export const LAYERS = {
+	server: [["commands"], ["app.js"], ["features"], ["platform"], ["migrations"]],
+	"server/features": [
+		["accounts", "moderation"],
+		["matching", "publishing"],
+		["offers"],
+		["applications"],
+		["chat"],
+		["listings"],
+		["hiring"],
+		["hires"],
+		["talent"],
+		["posts"],
+		["shops"],
+		["blocks", "notices", "photos", "service"],
+	],
+	mobile: [["app"], ["components"], ["hooks"], ["services"], ["utils"], ["src"]],
+	"mobile/components": [
+		["screens"],
+		["publishing", "chat"],
+		["hiring", "listings"],
+		["applications", "resumes"],
+		["people"],
+		["posts"],
+		["shops"],
+		["account", "map", "notices", "photos", "safety"],
+		["form", "shared"],
+		["ui"],
+	],
+	"mobile/hooks": [
+		["publishing", "listings"],
+		["applications", "hiring", "notices"],
+		["posts", "chat"],
+		["shops"],
+		["map"],
+		["account", "photos", "safety", "talent"],
+		["shared"],
+	],
+};

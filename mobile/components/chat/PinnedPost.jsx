@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { usePost } from "../../hooks/posts/usePosts";
+import { formatShift, formatWage } from "../../utils/text/postText";
+import { Badge } from "../ui";
+import PinnedRow from "./PinnedRow";
+
+/** The job that a chat is about. A chat outlives its post, and then only the title is left. */
+export default function PinnedPost({ thread, badge }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const { data, error } = usePost(thread.subjectId);
+	const isGone = error?.status === 404 || error?.status === 403;
+	const post = isGone ? undefined : data;
+	const title = post?.title ?? thread.title;
+	if (!title) return null;
+
+	const isClosed = isGone || post?.status === "closed";
+	const open = () => navigation.navigate("PostDetail", { id: thread.subjectId }, { pop: true });
+	return (
+		<PinnedRow
+			icon="briefcase"
+			title={title}
+			detail={post && `${formatWage(post)} · ${formatShift(post)}`}
+			badge={badge ?? (isClosed && <Badge label={t("people.closed")} />)}
+			onPress={isGone ? undefined : open}
+		/>
+	);
+}

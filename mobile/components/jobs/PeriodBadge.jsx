@@ -1,8 +1,0 @@
-import { useTranslation } from "react-i18next";
-import { PERIOD_HUES } from "../../utils/options";
-import { Badge } from "../ui";
-
-export default function PeriodBadge({ period }) {
-	const { t } = useTranslation();
-	return <Badge hue={PERIOD_HUES[period]} label={t(`trade.period.${period}`)} />;
-}

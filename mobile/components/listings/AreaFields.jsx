@@ -1,0 +1,39 @@
+import { AREA_UNITS, readArea } from "@local-part-time-job/domain";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { optionsOf } from "../../utils/text/options";
+import { formatArea } from "../../utils/text/listingText";
+import { PillsField, TextField } from "../form";
+import { Stack } from "../ui";
+
+/** Area `fields`, each `{ form, name, label }`, under one choice of unit. Each is echoed in both units. */
+export default function AreaFields({ form, fields }) {
+	const { t } = useTranslation();
+	const [unit, ...typed] = useWatch({
+		control: form.control,
+		name: ["areaUnit", ...fields.map(({ name }) => name)],
+	});
+	const areas = typed.map((text) => readArea(text, unit));
+	return (
+		<>
+			<PillsField
+				form={form}
+				name="areaUnit"
+				label={t("listings.field.areaUnit")}
+				options={optionsOf("listings.unit", AREA_UNITS)}
+			/>
+			<Stack row align="flex-start">
+				{fields.map((field, index) => (
+					<TextField
+						key={field.name}
+						grow
+						inputMode="decimal"
+						placeholder={t(`listings.unit.${unit}`)}
+						hint={areas[index] ? `= ${formatArea(areas[index])}` : undefined}
+						{...field}
+					/>
+				))}
+			</Stack>
+		</>
+	);
+}

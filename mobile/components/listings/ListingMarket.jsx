@@ -1,0 +1,93 @@
+import { NATIONWIDE_KM, LISTING_RADII_KM } from "@local-part-time-job/domain";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useListingFilters } from "../../hooks/listings/useListingFilters";
+import { useNearbyListings } from "../../hooks/listings/useListings";
+import { useUser } from "../../src/stores/useSessionStore";
+import { widerRadius } from "../../utils/text/options";
+import { NearbyList, OriginBar, ViewToggle } from "../map";
+import { Button, Chip, EmptyState, Fab, IconButton, Screen } from "../ui";
+import ListingCard from "./ListingCard";
+import ListingFilterSheet from "./ListingFilterSheet";
+
+function NoListings({ filters: { radiusKm, setRadius, inUse, reset } }) {
+	const { t } = useTranslation();
+	const km = widerRadius(radiusKm, LISTING_RADII_KM);
+	return (
+		<EmptyState
+			icon="storefront-outline"
+			title={t(inUse > 0 ? "listings.empty.filtered" : "listings.empty.title")}
+			hint={t(km || inUse > 0 ? "listings.empty.hint" : "listings.empty.nowhere")}
+		>
+			{km && (
+				<Button
+					kind="quiet"
+					label={t(km === NATIONWIDE_KM ? "listings.empty.widest" : "common.widen", { km })}
+					onPress={() => setRadius(km)}
+				/>
+			)}
+			{inUse > 0 && <Button kind="link" label={t("listings.empty.reset")} onPress={reset} />}
+		</EmptyState>
+	);
+}
+
+export default function ListingMarket({ switcher }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const isOwner = useUser()?.activeRole === "owner";
+	const filters = useListingFilters();
+	const { radiusKm, setRadius } = filters;
+	const listings = useNearbyListings(radiusKm, filters.values);
+	const [view, setView] = useState("list");
+	const [isFiltering, setFiltering] = useState(false);
+	const radius = { km: radiusKm, onChange: setRadius, choices: LISTING_RADII_KM };
+	const myListings = isOwner && (
+		<Chip
+			role="button"
+			icon="key-outline"
+			label={t("listings.mine")}
+			onPress={() => navigation.navigate("MyListings")}
+		/>
+	);
+
+	return (
+		<Screen
+			title={t("common.tabs.Neighbourhood")}
+			actions={
+				<>
+					<IconButton
+						icon="heart-outline"
+						label={t("listings.saved.title")}
+						onPress={() => navigation.navigate("SavedListings")}
+					/>
+					<IconButton
+						icon="options-outline"
+						label={t("listings.filter.title")}
+						count={filters.inUse}
+						onPress={() => setFiltering(true)}
+					/>
+					<ViewToggle view={view} onChange={setView} />
+				</>
+			}
+			top={
+				<>
+					{switcher}
+					<OriginBar radius={radius} end={myListings} />
+				</>
+			}
+		>
+			<NearbyList
+				{...listings}
+				view={view}
+				radiusKm={radiusKm}
+				row={ListingCard}
+				empty={<NoListings filters={filters} />}
+			/>
+			{isOwner && view === "list" && (
+				<Fab label={t("listings.add")} onPress={() => navigation.navigate("ListingEditor")} />
+			)}
+			{isFiltering && <ListingFilterSheet filters={filters} onClose={() => setFiltering(false)} />}
+		</Screen>
+	);
+}

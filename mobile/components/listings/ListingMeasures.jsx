@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+import { formatArea, formatFloor, formatListingDistance } from "../../utils/text/listingText";
+import { Fact, Stack } from "../ui";
+
+/** How far, how large and on which floor. */
+export default function ListingMeasures({ listing, origin }) {
+	useTranslation();
+	const distance = formatListingDistance(listing, origin);
+	return (
+		<Stack row wrap gap="sm">
+			{distance && (
+				<Fact strong icon="navigate">
+					{distance}
+				</Fact>
+			)}
+			<Fact icon="resize">{formatArea(listing.areaM2)}</Fact>
+			{listing.floor !== null && <Fact icon="layers">{formatFloor(listing.floor)}</Fact>}
+		</Stack>
+	);
+}

@@ -1,0 +1,19 @@
+import { readManwon } from "@local-part-time-job/domain";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { formatMoney } from "../../utils/text/listingText";
+import { TextField } from "../form";
+
+/** Money in 만원 or as "1억 2천", echoed as it is typed. It keeps the full keyboard, for 억 and 천. */
+export default function MoneyField(field) {
+	const { t } = useTranslation();
+	const amount = readManwon(useWatch({ control: field.form.control, name: field.name }));
+	return (
+		<TextField
+			placeholder={t("listings.moneyUnit")}
+			hint={amount !== null && `= ${formatMoney(amount)}`}
+			autoCorrect={false}
+			{...field}
+		/>
+	);
+}

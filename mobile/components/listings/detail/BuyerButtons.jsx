@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { useAction } from "../../../hooks/shared/useAction";
+import { useOpenChat } from "../../../hooks/chat/useOpenChat";
+import { setListingSaved } from "../../../services/listingService";
+import { Button, IconButton } from "../../ui";
+
+export default function BuyerButtons({ listing: { id, saved } }) {
+	const { t } = useTranslation();
+	const save = useAction(() => setListingSaved(id, !saved), {
+		success: !saved && t("listings.saved.added"),
+	});
+	const chat = useOpenChat();
+	return (
+		<>
+			<IconButton
+				filled
+				icon={saved ? "heart" : "heart-outline"}
+				tone="accent"
+				label={saved ? t("listings.saved.remove") : t("listings.saved.add")}
+				onPress={save.run}
+			/>
+			<Button
+				grow
+				icon="chatbubble"
+				label={t("listings.detail.contact")}
+				busy={chat.pending}
+				onPress={() => chat.run({ contextType: "premises", contextId: id })}
+			/>
+		</>
+	);
+}

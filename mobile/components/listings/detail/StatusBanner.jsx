@@ -1,0 +1,16 @@
+import { useTranslation } from "react-i18next";
+import { Banner } from "../../ui";
+
+/** What a reserved or finished deal means for the buyer who is looking at it. */
+export default function StatusBanner({ listing: { status, reservedThreadId } }) {
+	const { t } = useTranslation();
+	if (status === "open") return null;
+	if (status === "done")
+		return <Banner hue="slate" icon="checkmark-circle" message={t("listings.detail.done")} />;
+	// The server names the reserved chat only to the two who are in it.
+	return reservedThreadId ? (
+		<Banner hue="green" icon="bookmark" message={t("listings.detail.reservedForMe")} />
+	) : (
+		<Banner icon="bookmark" message={t("listings.detail.reserved")} />
+	);
+}

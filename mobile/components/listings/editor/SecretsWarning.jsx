@@ -1,0 +1,11 @@
+import { useTranslation } from "react-i18next";
+import { useSecretsIn } from "../../../hooks/listings/useListingSecrets";
+import { Banner } from "../../ui";
+
+/** Shows while one field of a confidential listing holds something that names the seller. */
+export default function SecretsWarning({ form, name }) {
+	const { t } = useTranslation();
+	const secrets = useSecretsIn(form, [name]);
+	if (!secrets) return null;
+	return <Banner hue="rose" icon="warning" message={t("listings.editor.givenAway", { secrets })} />;
+}

@@ -1,0 +1,34 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useMyShops } from "../../../hooks/shops/useShops";
+import { FieldFrame } from "../../form";
+import { Chip, Stack } from "../../ui";
+
+/** Fills in the place from one of the seller's shops. Its name is left out, as it may be a secret. */
+export default function ShopChips({ form }) {
+	const { t } = useTranslation();
+	const shops = useMyShops().data ?? [];
+	const address = useWatch({ control: form.control, name: "addressText" });
+	if (shops.length === 0) return null;
+
+	function startFrom({ addressText, lat, lng, category }) {
+		for (const [name, value] of Object.entries({ addressText, lat, lng, trade: category }))
+			form.setValue(name, value);
+	}
+	return (
+		<FieldFrame label={t("listings.editor.fromShop")}>
+			<Stack row wrap gap="xs">
+				{shops.map((shop) => (
+					<Chip
+						key={shop.id}
+						role="button"
+						icon="storefront"
+						label={shop.name}
+						chosen={shop.addressText === address}
+						onPress={() => startFrom(shop)}
+					/>
+				))}
+			</Stack>
+		</FieldFrame>
+	);
+}

@@ -1,0 +1,50 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useChangeListing } from "../../../hooks/listings/useListings";
+import { Button } from "../../ui";
+import ReserveDialog from "./ReserveDialog";
+
+/** The moves that a seller can make from her listing's status. */
+export default function DealButtons({ listing: { id, status }, kind }) {
+	const { t } = useTranslation();
+	const [isReserving, setReserving] = useState(false);
+	const reopen = useChangeListing(id);
+	const finish = useChangeListing(id, {
+		ask: {
+			title: t("listings.seller.finishTitle"),
+			message: t("listings.seller.finishMessage"),
+			confirmLabel: t("listings.seller.finish"),
+		},
+	});
+	return (
+		<>
+			{status === "open" && (
+				<Button
+					grow
+					kind={kind}
+					label={t("listings.seller.reserve")}
+					onPress={() => setReserving(true)}
+				/>
+			)}
+			{status === "reserved" && (
+				<>
+					<Button
+						grow
+						kind="quiet"
+						label={t("listings.seller.reopen")}
+						busy={reopen.pending}
+						onPress={() => reopen.run({ status: "open" })}
+					/>
+					<Button
+						grow
+						kind={kind}
+						label={t("listings.seller.finish")}
+						busy={finish.pending}
+						onPress={() => finish.run({ status: "done" })}
+					/>
+				</>
+			)}
+			{isReserving && <ReserveDialog id={id} onClose={() => setReserving(false)} />}
+		</>
+	);
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import { useEnquirers } from "../../../hooks/listings/useListings";
+import { Button, Row } from "../../ui";
+
+/** A listing's enquirers, each with the `rowFor(enquirer)` props of a Row. */
+export default function EnquirerRows({ id, rowFor }) {
+	const { t } = useTranslation();
+	const query = useEnquirers(id);
+	return (
+		<>
+			{query.data?.map((enquirer) => (
+				<Row key={enquirer.id} icon="chatbubble-outline" {...rowFor(enquirer)} />
+			))}
+			{query.hasNextPage && (
+				<Button
+					kind="link"
+					label={t("listings.seller.moreEnquirers")}
+					onPress={query.fetchNextPage}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Panel, Row } from "../../ui";
+import EnquirerRows from "./EnquirerRows";
+import Interest from "./Interest";
+
+/** What only its seller sees of a listing: who is interested, and how much each of them knows. */
+export default function SellerPanel({ listing }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const standingOf = ({ id, revealed }) =>
+		[
+			id === listing.reservedThreadId && t("listings.seller.holder"),
+			listing.confidential &&
+				t(revealed ? "listings.seller.knows" : "listings.seller.knowsNothing"),
+		]
+			.filter(Boolean)
+			.join(" · ");
+	return (
+		<Panel icon="people" title={t("listings.seller.interest")}>
+			<Interest listing={listing} />
+			{listing.confidential && (
+				<Row
+					icon="eye-outline"
+					label={t("listings.seller.preview")}
+					hint={t("listings.seller.previewHint")}
+					onPress={() => navigation.push("ListingDetail", { id: listing.id, preview: true })}
+				/>
+			)}
+			<EnquirerRows
+				id={listing.id}
+				rowFor={(enquirer) => ({
+					label: enquirer.displayName,
+					hint: standingOf(enquirer),
+					onPress: () => navigation.navigate("ChatRoom", { id: enquirer.id }, { pop: true }),
+				})}
+			/>
+		</Panel>
+	);
+}

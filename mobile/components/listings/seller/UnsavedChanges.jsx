@@ -1,0 +1,20 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useHasListingDraft } from "../../../src/stores/useListingStore";
+import { Banner, Button } from "../../ui";
+
+/** Leaving the editor asks nothing, so she might otherwise take a draft for what buyers now see. */
+export default function UnsavedChanges({ listing }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	if (!useHasListingDraft(listing)) return null;
+	return (
+		<Banner icon="create" message={t("listings.seller.unsaved")}>
+			<Button
+				kind="link"
+				label={t("listings.seller.resume")}
+				onPress={() => navigation.navigate("ListingEditor", { id: listing.id })}
+			/>
+		</Banner>
+	);
+}

@@ -1,0 +1,48 @@
+import { useDeferredValue, useMemo } from "react";
+import { View } from "react-native";
+import { useNearbyPosts } from "../../hooks/posts/useNearbyPosts";
+import { usePostFilterStore } from "../../src/stores/usePostFilterStore";
+import { makeStyles } from "../../src/styles/theming";
+import { widerRadius } from "../../utils/text/options";
+import { NearbyList } from "../map";
+import ActiveFilters from "./ActiveFilters";
+import PostCard from "./PostCard";
+import NoPosts from "./NoPosts";
+import WidenRadius from "./WidenRadius";
+
+function Matches({ view, filters }) {
+	const { query, pins } = useNearbyPosts(filters);
+	const wider = widerRadius(filters.radiusKm);
+	return (
+		<NearbyList
+			view={view}
+			query={query}
+			pins={pins}
+			radiusKm={filters.radiusKm}
+			row={PostCard}
+			header={<ActiveFilters filters={filters} />}
+			footer={wider && <WidenRadius filters={filters} km={wider} shown={query.data?.length} />}
+			empty={<NoPosts filters={filters} />}
+		/>
+	);
+}
+
+/** Home's list or map. A tapped filter is answered first, and this is dimmed until it has followed. */
+export default function NearbyPosts({ view }) {
+	const styles = useStyles();
+	const chosen = usePostFilterStore();
+	const filters = useDeferredValue(chosen);
+	const isBehind = filters !== chosen;
+	// Not memo(Matches): inside one, React 19.2 leaves useEffectEvent with its first render's values.
+	const matches = useMemo(() => <Matches view={view} filters={filters} />, [view, filters]);
+	return (
+		<View aria-busy={isBehind} style={[styles.posts, isBehind && styles.behind]}>
+			{matches}
+		</View>
+	);
+}
+
+const useStyles = makeStyles(({ opacity }) => ({
+	posts: { flex: 1 },
+	behind: { opacity: opacity.disabled },
+}));

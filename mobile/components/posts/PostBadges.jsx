@@ -1,0 +1,34 @@
+import { CATALOGUE, groupDigits } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { formatMonths, formatWon } from "../../utils/text/format";
+import { formatTrade } from "../../utils/text/postText";
+import { Badge, Stack, Text } from "../ui";
+import PeriodBadge from "./PeriodBadge";
+
+/** What kind of job this is, at a glance. `children` are badges that go first. */
+export default function PostBadges({ post, children }) {
+	const { t } = useTranslation();
+	const { icon, hue } = CATALOGUE[post.category];
+	const notes = [
+		post.perDeliveryFee > 0 && t("posts.badge.fee", { fee: formatWon(post.perDeliveryFee) }),
+		post.vehicle && t(`trade.vehicle.${post.vehicle}`),
+		post.guestCount && t("posts.badge.guests", { guests: groupDigits(post.guestCount) }),
+		post.minExperienceMonths > 0 &&
+			t("posts.badge.experience", { time: formatMonths(post.minExperienceMonths) }),
+		post.beginnersWelcome && t("posts.badge.beginners"),
+		post.mealsProvided && t("posts.badge.meals"),
+		post.adultsOnly && t("posts.field.adultsOnly"),
+	].filter(Boolean);
+	return (
+		<Stack row wrap gap="xs">
+			{children}
+			<PeriodBadge period={post.period} />
+			<Badge icon={icon} hue={hue} label={formatTrade(post)} />
+			{notes.length > 0 && (
+				<Text variant="tiny" tone="secondary">
+					{notes.join(" · ")}
+				</Text>
+			)}
+		</Stack>
+	);
+}

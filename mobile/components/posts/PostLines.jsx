@@ -1,0 +1,47 @@
+import { formatDistance } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { makeStyles } from "../../src/styles/theming";
+import { formatShift, formatWage } from "../../utils/text/postText";
+import { Fact, Stack, Text } from "../ui";
+
+/** The three lines that every card of a job has: where and how far, what, how much and when. */
+export default function PostLines({ post }) {
+	useTranslation();
+	const styles = useStyles();
+	return (
+		<Stack gap="xxs">
+			<Stack row gap="sm" justify="space-between">
+				<Text variant="caption" tone="secondary" numberOfLines={1} grow>
+					{post.shopName}
+				</Text>
+				{post.distanceM !== undefined && (
+					<Fact strong icon="navigate">
+						{formatDistance(post.distanceM)}
+					</Fact>
+				)}
+			</Stack>
+			<Text variant="heading" numberOfLines={2}>
+				{post.title}
+			</Text>
+			<View style={styles.terms}>
+				<Text variant="label" tone="accent">
+					{formatWage(post)}
+				</Text>
+				<Text variant="caption" tone="secondary">
+					{formatShift(post)}
+				</Text>
+			</View>
+		</Stack>
+	);
+}
+
+const useStyles = makeStyles(({ space }) => ({
+	terms: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "baseline",
+		justifyContent: "space-between",
+		columnGap: space.sm,
+	},
+}));

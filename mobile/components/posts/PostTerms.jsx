@@ -1,0 +1,67 @@
+import { groupDigits, koreanDate, leastBreakMinutes } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { formatDate, formatMonths } from "../../utils/text/format";
+import { formatWorkDates } from "../../utils/text/postText";
+import { LabelledValue, Panel, Text } from "../ui";
+
+/** A panel of the `lines` that have a value, each under its field's name. */
+function Terms({ lines, ...panel }) {
+	const { t } = useTranslation();
+	const shown = Object.entries(lines).filter(([, value]) => value);
+	return (
+		<Panel {...panel}>
+			{shown.map(([name, value]) => (
+				<LabelledValue key={name} label={t(`posts.term.${name}`)} value={value} />
+			))}
+		</Panel>
+	);
+}
+
+/** What the work is, what it offers and what it asks for. */
+export default function PostTerms({ post }) {
+	const { t } = useTranslation();
+	const named = (list, ids) => ids.map((id) => t(`trade.${list}.${id}`)).join("\n");
+	const people = (count) => count && t("posts.people", { count, number: groupDigits(count) });
+	const breakMinutes = post.breakMinutes ?? leastBreakMinutes(post);
+	// A post that closes at midnight is open through the day before.
+	const lastDay = post.status === "open" && koreanDate(new Date(post.closesAt).getTime() - 1);
+
+	const work = {
+		dates: formatWorkDates(post),
+		break: breakMinutes > 0 && t("posts.unpaidMinutes", { minutes: breakMinutes }),
+		headcount: people(post.headcount),
+		event: post.eventName,
+		guests: people(post.guestCount),
+		kitchen: people(post.kitchenSize),
+		monthlyPay: post.monthlyPayNote,
+		vehicle: post.vehicle && t(`trade.vehicle.${post.vehicle}`),
+		provided: ["meals", "uniform", "vehicle"]
+			.filter((perk) => post[`${perk}Provided`])
+			.map((perk) => t(`posts.perk.${perk}`))
+			.join(", "),
+		openUntil: lastDay && post.period !== "same_day" && formatDate(lastDay),
+	};
+	const needs = {
+		experience: post.minExperienceMonths
+			? t("posts.atLeast", { time: formatMonths(post.minExperienceMonths) })
+			: t("posts.anyExperience"),
+		required: named("certificate", post.requiredCertificates),
+		preferred: named("certificate", post.preferredCertificates),
+		healthCertificate: post.healthCertificateRequired && t("posts.needed"),
+		licence: post.licence && t(`trade.licence.${post.licence}`),
+		insurance: post.insuranceRequired && t("posts.needed"),
+		age: post.adultsOnly && t("posts.field.adultsOnly"),
+	};
+
+	return (
+		<>
+			{post.description ? (
+				<Panel icon="document-text" title={t("posts.field.description")}>
+					<Text selectable>{post.description}</Text>
+				</Panel>
+			) : null}
+			<Terms icon="calendar" title={t("posts.terms")} lines={work} />
+			<Terms icon="checkmark-circle" title={t("posts.needs")} lines={needs} />
+		</>
+	);
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+import { usePostCounts } from "../../hooks/posts/useNearbyPosts";
+import { setPostFilters } from "../../src/stores/usePostFilterStore";
+import { formatPostCount } from "../../utils/text/postText";
+import { Button } from "../ui";
+
+/** Widens Home to `km`, and says how many jobs that holds. After `shown` jobs, only if it adds some. */
+export default function WidenRadius({ filters, km, shown = 0 }) {
+	const { t } = useTranslation();
+	const { data, isPlaceholderData } = usePostCounts({ ...filters, radiusKm: km });
+	const total = isPlaceholderData ? undefined : data?.total;
+	if (shown > 0 && (total ?? 0) <= shown) return null;
+	return (
+		<Button
+			kind={shown > 0 ? "quiet" : "primary"}
+			icon="expand"
+			label={
+				total === undefined
+					? t("posts.empty.widen", { km })
+					: t("posts.empty.widenFor", { km, count: total, number: formatPostCount(total) })
+			}
+			onPress={() => setPostFilters({ radiusKm: km })}
+		/>
+	);
+}

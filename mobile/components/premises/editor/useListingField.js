@@ -1,7 +1,0 @@
-import { useTranslation } from "react-i18next";
-
-/** Gives the props that tie a field to the form and to its label. */
-export function useListingField(form) {
-	const { t } = useTranslation();
-	return (name) => ({ form, name, label: t(`premises.field.${name}`) });
-}

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button } from "../ui";
+
+/** An owner's next steps with a post, as a row of buttons. `main` names the screen to stress. */
+export default function PostActions({ post: { id, status }, main }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const link = (label, screen, params) => (
+		<Button
+			grow
+			kind={screen === main ? "primary" : "quiet"}
+			label={label}
+			onPress={() => navigation.navigate(screen, params)}
+		/>
+	);
+
+	if (status === "draft") return link(t("publishing.resumeDraft"), "PostEditor", { id });
+	return (
+		<>
+			{status === "open"
+				? link(t("publishing.recommended"), "Recommended", { id })
+				: link(t("publishing.again"), "PostEditor", { from: id })}
+			{link(t("publishing.applicants"), "Applicants", { id })}
+		</>
+	);
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { usePostCost } from "../../../hooks/hiring/useCost";
+import { Button } from "../../ui";
+
+/** A post that is still private is saved as a draft or published; a closed one can be reopened. */
+export default function EditorFooter({ editor, step }) {
+	const { t } = useTranslation();
+	const { form, post, place } = editor;
+	const { mayPublish } = usePostCost(editor);
+	const publish = async () => (await mayPublish()) && form.submit("open");
+	const next = () => place.goTo(place.current + 1);
+	const save = { disabled: form.pending, onPress: form.submit };
+	const open = { grow: true, busy: form.pending, onPress: publish };
+
+	if (step === "template")
+		return <Button grow kind="quiet" label={t("publishing.templates.skip")} onPress={next} />;
+	if (post?.status === "open") return <Button grow label={t("common.save")} {...save} />;
+	if (post?.publishedAt) {
+		return (
+			<>
+				<Button kind="quiet" label={t("common.save")} {...save} />
+				<Button label={t("publishing.editor.saveAndReopen")} {...open} />
+			</>
+		);
+	}
+	return (
+		<>
+			<Button kind="quiet" label={t("publishing.editor.saveDraft")} {...save} />
+			{place.isLast ? (
+				<Button label={t("publishing.editor.publish")} {...open} />
+			) : (
+				<Button grow label={t("common.next")} onPress={next} />
+			)}
+		</>
+	);
+}

@@ -1,0 +1,32 @@
+import { coveredWeekdays, isRealDate, parseWon, VENUES } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { PERIOD_HUES } from "../../../utils/text/options";
+import { formatWorkDates } from "../../../utils/text/postText";
+import PostSummary from "../../posts/PostSummary";
+import { Card, Fact, Text } from "../../ui";
+
+/** The post as seekers will see it, from values that may still be half typed. */
+export default function PostPreview({ values, shop }) {
+	const { t } = useTranslation();
+	if (!isRealDate(values.startDate) || !values.startTime || !values.endTime) return null;
+	const post = {
+		...values,
+		shopName: shop.name,
+		title: values.title || t("publishing.editor.untitled"),
+		weekdays: values.weekdays ?? coveredWeekdays(values),
+		hourlyWage: parseWon(values.hourlyWage) ?? 0,
+		perDeliveryFee: parseWon(values.perDeliveryFee),
+		adultsOnly: values.adultsOnly || VENUES[shop.category].drinkLed,
+	};
+	return (
+		<Card hue={PERIOD_HUES[post.period]}>
+			<PostSummary post={post} />
+			<Fact icon="calendar-outline">{formatWorkDates(post)}</Fact>
+			{post.description ? (
+				<Text variant="caption" tone="secondary" numberOfLines={2}>
+					{post.description}
+				</Text>
+			) : null}
+		</Card>
+	);
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from "react-i18next";
+import { PickerField } from "../../form";
+
+/** An owner of one shop has nothing to choose. */
+export default function ShopField({ editor: { form, shops } }) {
+	const { t } = useTranslation();
+	if (shops.length === 1) return null;
+	return (
+		<PickerField
+			form={form}
+			name="shopId"
+			label={t("posts.field.shop")}
+			options={shops.map((shop) => ({ value: shop.id, label: shop.name }))}
+		/>
+	);
+}

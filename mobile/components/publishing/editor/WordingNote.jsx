@@ -1,0 +1,20 @@
+import { findUnfairWording } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { Banner } from "../../ui";
+
+/** Points out words that choose people by sex, age or looks. It never stops a post. */
+export default function WordingNote({ values: { title, description }, children }) {
+	const { t } = useTranslation();
+	const findings = findUnfairWording(`${title}\n${description}`);
+	if (findings.length === 0) return null;
+	const lines = findings.map(({ ground, phrase }) => t(`publishing.wording.${ground}`, { phrase }));
+	return (
+		<Banner
+			hue="rose"
+			icon="warning"
+			message={[...lines, t("publishing.wording.advice")].join("\n")}
+		>
+			{children}
+		</Banner>
+	);
+}

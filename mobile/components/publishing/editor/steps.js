@@ -1,0 +1,35 @@
+import { TRADE_FIELDS } from "@local-part-time-job/domain";
+import WorkStep from "./WorkStep";
+import NeedsStep from "./NeedsStep";
+import PayStep from "./PayStep";
+import ScheduleStep from "./ScheduleStep";
+import TemplateStep from "./TemplateStep";
+
+const FORM_STEPS = [
+	{
+		name: "job",
+		Body: WorkStep,
+		fields: ["shopId", "category", "specialty", "title", "description"],
+	},
+	{
+		name: "schedule",
+		Body: ScheduleStep,
+		fields: ["period", "startDate", "endDate", "weekdays", "startTime", "endTime", "breakMinutes"],
+	},
+	{
+		name: "needs",
+		Body: NeedsStep,
+		fields: [
+			"minExperienceMonths",
+			"requiredCertificates",
+			"preferredCertificates",
+			...TRADE_FIELDS,
+		],
+	},
+	{ name: "pay", Body: PayStep, fields: ["hourlyWage", "headcount"] },
+];
+
+const WITH_TEMPLATES = [{ name: "template", Body: TemplateStep, fields: [] }, ...FORM_STEPS];
+
+/** Only a post that starts from nothing is offered templates. */
+export const stepsFrom = (firstStep) => (firstStep === "template" ? WITH_TEMPLATES : FORM_STEPS);

@@ -1,0 +1,73 @@
+import {
+	accountRecord,
+	passwordChangeForm,
+	passwordProofSchema,
+} from "@local-part-time-job/domain";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+	changeAccount,
+	changePassword,
+	deleteAccount,
+	renewRecoveryCode,
+} from "../../services/accountService";
+import { useUser } from "../../src/stores/useSessionStore";
+import { useAction } from "../shared/useAction";
+import { useSchemaForm } from "../shared/useSchemaForm";
+
+/** One field of the account as `[value, change]`. It shows the new value while that is saved. */
+export function useAccountField(field) {
+	const stored = useUser()?.[field];
+	const [wanted, setWanted] = useState(stored);
+	const { run, pending } = useAction((value) => {
+		setWanted(value);
+		return changeAccount({ [field]: value });
+	});
+	return [pending ? wanted : stored, run];
+}
+
+export function useIdentityForm() {
+	const { t } = useTranslation();
+	const user = useUser();
+	return useSchemaForm({
+		schema: accountRecord.change,
+		defaultValues: { displayName: user?.displayName, phone: user?.phone ?? "" },
+		save: changeAccount,
+		success: t("common.saved"),
+		onDone: useNavigation().goBack,
+	});
+}
+
+export function usePasswordForm() {
+	const { t } = useTranslation();
+	return useSchemaForm({
+		schema: passwordChangeForm,
+		defaultValues: { password: "", newPassword: "", repeat: "" },
+		save: changePassword,
+		success: t("settings.password.changed"),
+		onDone: useNavigation().goBack,
+	});
+}
+
+export function useRecoveryCodeForm() {
+	return useSchemaForm({
+		schema: passwordProofSchema,
+		defaultValues: { password: "" },
+		save: renewRecoveryCode,
+		onDone: useNavigation().goBack,
+	});
+}
+
+export function useDeleteAccount() {
+	const { t } = useTranslation();
+	return useAction(deleteAccount, {
+		ask: {
+			title: t("settings.deletion.ask"),
+			message: t("settings.deletion.final"),
+			confirmLabel: t("settings.deletion.confirm"),
+			destructive: true,
+		},
+		success: t("settings.deletion.done"),
+	});
+}

@@ -1,0 +1,64 @@
+import { accountRecord, recoveryForm, signInSchema, signUpForm } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { changeAccount, recoverAccount, signIn } from "../../services/accountService";
+import { confirm } from "../../src/stores/useConfirmStore";
+import { useUser } from "../../src/stores/useSessionStore";
+import { useSchemaForm } from "../shared/useSchemaForm";
+
+/** An unknown ID may be a slip of the finger, so `onCreate(typed)` runs only after a question. */
+export function useSignInForm(onCreate) {
+	const { t } = useTranslation();
+
+	async function offerToCreate() {
+		const question = {
+			title: t("account.unknown.title"),
+			message: t("account.unknown.message", { loginId: form.getValues("loginId").trim() }),
+			cancelLabel: t("account.unknown.check"),
+			confirmLabel: t("account.unknown.create"),
+		};
+		if (await confirm(question)) onCreate(form.getValues());
+	}
+
+	const form = useSchemaForm({
+		schema: signInSchema,
+		// After a session expires its user is still known.
+		defaultValues: { loginId: useUser()?.authSubject ?? "", password: "" },
+		save: signIn,
+		onRefused: ({ code }) => code === "unknown_account" && offerToCreate(),
+	});
+	return form;
+}
+
+export function useSignUpForm(typed) {
+	const { t } = useTranslation();
+	const form = useSchemaForm({
+		schema: signUpForm,
+		defaultValues: { ...typed, create: true, repeat: "", consents: [] },
+		save: signIn,
+		// Creating an ID that exists is a sign-in to it, and so fails on the password.
+		onRefused({ code }) {
+			if (code !== "wrong_password") return false;
+			form.setError(
+				"loginId",
+				{ type: "server", message: t("account.signUp.taken") },
+				{ shouldFocus: true },
+			);
+			return true;
+		},
+	});
+	return form;
+}
+
+export const useRecoveryForm = () =>
+	useSchemaForm({
+		schema: recoveryForm,
+		defaultValues: { loginId: "", recoveryCode: "", newPassword: "", repeat: "" },
+		save: recoverAccount,
+	});
+
+export const useSetupForm = () =>
+	useSchemaForm({
+		schema: accountRecord.create,
+		defaultValues: { activeRole: "seeker", displayName: "", phone: "" },
+		save: changeAccount,
+	});

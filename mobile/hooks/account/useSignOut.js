@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+import { signOut } from "../../services/accountService";
+import { confirm } from "../../src/stores/useConfirmStore";
+import { useOutboxStore } from "../../src/stores/useOutboxStore";
+
+/** Gives a function that signs out. That drops any unsent messages, so it then asks first. */
+export function useSignOut() {
+	const { t } = useTranslation();
+	return async () => {
+		const count = useOutboxStore.getState().unsent.length;
+		const question = {
+			title: t("chat.signOut.title", { count }),
+			message: t("chat.signOut.message"),
+			confirmLabel: t("chat.signOut.confirm"),
+			destructive: true,
+		};
+		if (count === 0 || (await confirm(question))) await signOut();
+	};
+}

@@ -1,0 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
+import { openThread } from "../../services/threadService";
+import { useAction } from "../shared/useAction";
+
+/** `run({ contextType, contextId })` goes to the chat about that, which it starts if need be. */
+export function useOpenChat() {
+	const navigation = useNavigation();
+	return useAction(openThread, {
+		onDone: ({ id }) => navigation.navigate("ChatRoom", { id }, { pop: true }),
+	});
+}

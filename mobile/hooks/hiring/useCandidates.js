@@ -1,0 +1,48 @@
+import { savedCandidateSchema } from "@local-part-time-job/domain";
+import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import {
+	fetchPastHires,
+	fetchSavedCandidates,
+	fetchSavedMarks,
+	forgetCandidate,
+	saveCandidate,
+} from "../../services/candidateService";
+import { useAction } from "../shared/useAction";
+import { usePagedQuery } from "../shared/usePagedQuery";
+import { useSchemaForm } from "../shared/useSchemaForm";
+
+export const usePastHires = () => usePagedQuery(["candidates", "hired"], fetchPastHires);
+
+export const useSavedCandidates = () =>
+	usePagedQuery(["candidates", "saved"], fetchSavedCandidates);
+
+/** Whether a seeker is saved, and the action that turns that around. One query serves every row. */
+export function useSavedMark(seekerId) {
+	const { t } = useTranslation();
+	const { data: mark } = useQuery({
+		queryKey: ["candidates", "marks"],
+		queryFn: fetchSavedMarks,
+		select: (marks) => marks.find((saved) => saved.seekerId === seekerId),
+		// Rows mount as a list scrolls, and every write refreshes this anyway.
+		staleTime: 60_000,
+	});
+	const save = useAction(() => saveCandidate(seekerId), { success: t("hiring.candidates.saved") });
+	const forget = useAction(() => forgetCandidate(seekerId), {
+		ask: mark?.hasNote && {
+			title: t("hiring.candidates.forgetTitle"),
+			message: t("hiring.candidates.forgetMessage"),
+			confirmLabel: t("hiring.candidates.forget"),
+			destructive: true,
+		},
+	});
+	return { isSaved: Boolean(mark), toggle: mark ? forget : save };
+}
+
+export const useNoteForm = ({ seekerId, note }, onDone) =>
+	useSchemaForm({
+		schema: savedCandidateSchema,
+		defaultValues: { note },
+		save: (fields) => saveCandidate(seekerId, fields),
+		onDone,
+	});

@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+import { useCallback } from "react";
+import { changeAccount } from "../../services/accountService";
+import { fetchNotices, fetchUnreadNotices, markNoticesRead } from "../../services/noticeService";
+import { queryClient } from "../../services/queryCache";
+import { useSessionStore } from "../../src/stores/useSessionStore";
+import { showToast } from "../../src/stores/useToastStore";
+import { usePagedQuery } from "../shared/usePagedQuery";
+
+const NONE = { count: 0, byKind: {} };
+
+export const useNotices = () => usePagedQuery(["notices", "list"], fetchNotices);
+
+export const useUnreadNotices = () =>
+	useQuery({ queryKey: ["notices", "unread"], queryFn: fetchUnreadNotices }).data ?? NONE;
+
+/** For notices that were read in passing. With no signal they simply stay unread. */
+export const markSeen = (selection) =>
+	markNoticesRead(selection).then(
+		() => queryClient.invalidateQueries({ queryKey: ["notices"] }),
+		() => {},
+	);
+
+/** Gives a function that opens an alert's or a notice's `target`, in the role that it needs. */
+export function useOpenTarget() {
+	const navigation = useNavigation();
+	return useCallback(
+		async ({ screen, params, role, noticeId }) => {
+			if (noticeId) markSeen({ id: noticeId });
+			try {
+				if (role && role !== useSessionStore.getState().user.activeRole)
+					await changeAccount({ activeRole: role });
+				navigation.navigate(screen, params, { pop: true });
+			} catch (error) {
+				showToast("error", error.message);
+			}
+		},
+		[navigation],
+	);
+}

@@ -1,0 +1,14 @@
+import { kindsOnTab } from "../../utils/text/noticeText";
+import { markSeen, useUnreadNotices } from "./useNotices";
+import { useUnreadMessages } from "../chat/useThreads";
+
+/** `countOn(tab)` is a tab's badge, and `clear(tab)` reads the notices that it counts. */
+export function useTabBadges() {
+	const unreadMessages = useUnreadMessages();
+	const { byKind } = useUnreadNotices();
+	const noticesOn = (tab) => kindsOnTab(tab).reduce((sum, kind) => sum + (byKind[kind] ?? 0), 0);
+	return {
+		countOn: (tab) => (tab === "Chats" ? unreadMessages : noticesOn(tab)),
+		clear: (tab) => noticesOn(tab) > 0 && markSeen({ kinds: kindsOnTab(tab) }),
+	};
+}

@@ -1,0 +1,64 @@
+import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import {
+	changePost,
+	deletePost,
+	fetchMyPosts,
+	fetchPost,
+	fetchPostSummary,
+	fetchShopPosts,
+} from "../../services/postService";
+import { useAction } from "../shared/useAction";
+import { usePagedQuery } from "../shared/usePagedQuery";
+
+export const usePost = (id, options) =>
+	useQuery({ queryKey: ["posts", id], queryFn: () => fetchPost(id), ...options });
+
+/** `filters` is `{ status?, shopId?, toReview?, limit? }`. */
+export const useMyPosts = (filters = {}) =>
+	usePagedQuery(["posts", "mine", filters], (cursor) => fetchMyPosts({ ...filters, cursor }));
+
+export const usePostSummary = (shopId) =>
+	useQuery({ queryKey: ["posts", "summary", shopId], queryFn: () => fetchPostSummary({ shopId }) });
+
+export const useShopPosts = (shopId) =>
+	usePagedQuery(["posts", "ofShop", shopId], (cursor) => fetchShopPosts(shopId, { cursor }));
+
+/** `run(id)` asks, then closes. `options` are `useAction`'s, and may put another question. */
+export function useClosePost(options) {
+	const { t } = useTranslation();
+	return useAction((id) => changePost(id, { status: "closed" }), {
+		ask: {
+			title: t("publishing.close.title"),
+			message: t("publishing.close.message"),
+			confirmLabel: t("publishing.close.action"),
+		},
+		success: t("publishing.close.done"),
+		...options,
+	});
+}
+
+export const canReopen = (post) =>
+	post.status === "closed" && new Date(post.closesAt).getTime() > Date.now();
+
+export function useReopenPost(options) {
+	const { t } = useTranslation();
+	return useAction((id) => changePost(id, { status: "open" }), {
+		success: t("publishing.reopen.done"),
+		...options,
+	});
+}
+
+export function useDeletePost(options) {
+	const { t } = useTranslation();
+	return useAction(deletePost, {
+		ask: {
+			title: t("publishing.delete.title"),
+			message: t("publishing.delete.message"),
+			confirmLabel: t("common.delete"),
+			destructive: true,
+		},
+		success: t("publishing.delete.done"),
+		...options,
+	});
+}

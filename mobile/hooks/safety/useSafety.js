@@ -1,0 +1,37 @@
+import { reportForm } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { blockUser, fetchBlocks, sendReport, unblockUser } from "../../services/safetyService";
+import { useAction } from "../shared/useAction";
+import { usePagedQuery } from "../shared/usePagedQuery";
+import { useSchemaForm } from "../shared/useSchemaForm";
+
+export function useReportForm(target, onDone) {
+	const { t } = useTranslation();
+	return useSchemaForm({
+		schema: reportForm,
+		defaultValues: { targetType: target.type, targetId: target.id, reason: "", details: "" },
+		save: sendReport,
+		success: t("safety.report.sent"),
+		onDone,
+	});
+}
+
+export function useBlock(userId) {
+	const { t } = useTranslation();
+	return useAction(() => blockUser(userId), {
+		ask: {
+			title: t("safety.block.ask"),
+			message: t("safety.block.effect"),
+			confirmLabel: t("safety.block.action"),
+			destructive: true,
+		},
+		success: t("safety.block.done"),
+	});
+}
+
+export function useUnblock(userId) {
+	const { t } = useTranslation();
+	return useAction(() => unblockUser(userId), { success: t("safety.blocked.lifted") });
+}
+
+export const useBlockedUsers = () => usePagedQuery(["blocks"], fetchBlocks);

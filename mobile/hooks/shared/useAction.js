@@ -1,0 +1,48 @@
+import { onlineManager } from "@tanstack/react-query";
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ApiError } from "../../services/httpClient";
+import { refreshScreens } from "../../services/queryCache";
+import { confirm } from "../../src/stores/useConfirmStore";
+import { showToast } from "../../src/stores/useToastStore";
+
+/**
+ * A write to the server, as `{ run, pending }`. Offline it is blocked with a toast, a second tap
+ * while it runs is ignored, a refusal is shown, and afterwards the open screens refresh.
+ *
+ * - `ask`: a question for `confirm`, put first
+ * - `success`: a toast's text
+ * - `onDone(result)`: runs on success
+ * - `onRefused(error)`: return true if it showed the refusal itself
+ */
+export function useAction(write, { ask, success, onDone, onRefused } = {}) {
+	const { t } = useTranslation();
+	const [pending, setPending] = useState(false);
+	const running = useRef(false);
+
+	async function attempt(input) {
+		if (!onlineManager.isOnline()) return showToast("error", t("common.offline"));
+		if (ask && !(await confirm(ask))) return;
+		setPending(true);
+		try {
+			const result = await write(input);
+			if (success) showToast("success", success);
+			onDone?.(result);
+			refreshScreens();
+		} catch (error) {
+			if (!(error instanceof ApiError)) throw error;
+			// A conflict means that the screen is behind the server.
+			if (error.status === 409) refreshScreens();
+			if (!onRefused?.(error)) showToast("error", error.message);
+		} finally {
+			setPending(false);
+		}
+	}
+
+	async function run(input) {
+		if (running.current) return;
+		running.current = true;
+		await attempt(input).finally(() => (running.current = false));
+	}
+	return { run, pending };
+}

@@ -1,0 +1,24 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useFormState } from "react-hook-form";
+import i18n from "../../src/locales/i18n";
+import { confirm } from "../../src/stores/useConfirmStore";
+
+/** Resolves to whether what was typed may be thrown away. */
+export const confirmDiscard = () =>
+	confirm({
+		title: i18n.t("common.discard.title"),
+		message: i18n.t("common.discard.message"),
+		confirmLabel: i18n.t("common.discard.confirm"),
+		cancelLabel: i18n.t("common.discard.cancel"),
+		destructive: true,
+	});
+
+/** Asks before the screen is left with changes in `form` that were not saved. */
+export function useLeaveGuard(form) {
+	const navigation = useNavigation();
+	const { isDirty } = useFormState({ control: form.control });
+
+	usePreventRemove(isDirty, async ({ data }) => {
+		if (form.wasSaved() || (await confirmDiscard())) navigation.dispatch(data.action);
+	});
+}

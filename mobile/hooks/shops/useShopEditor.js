@@ -1,0 +1,48 @@
+import { shopRecord } from "@local-part-time-job/domain";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { deleteShop, saveShop } from "../../services/shopService";
+import { useAction } from "../shared/useAction";
+import { useSchemaForm } from "../shared/useSchemaForm";
+
+const BLANK = {
+	name: "",
+	category: null,
+	cuisine: null,
+	addressText: "",
+	lat: null,
+	lng: null,
+	photoUrls: [],
+	hours: "",
+	intro: "",
+	promoted: false,
+	fiveOrMoreStaff: false,
+	businessNumber: "",
+};
+
+/** The `form` for `shop`, or for a new one, and the action that will `remove` it. */
+export function useShopEditor(shop) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const form = useSchemaForm({
+		schema: shopRecord.create,
+		defaultValues: shop ?? BLANK,
+		save: (fields) => saveShop(shop?.id, fields),
+		success: t("common.saved"),
+		onDone: () => navigation.goBack(),
+	});
+	const remove = useAction(() => deleteShop(shop.id), {
+		ask: {
+			title: t("shops.editor.deleteTitle"),
+			message: t("shops.editor.deleteMessage"),
+			confirmLabel: t("common.delete"),
+			destructive: true,
+		},
+		success: t("shops.editor.deleted"),
+		onDone() {
+			form.release();
+			navigation.popToTop();
+		},
+	});
+	return { form, remove };
+}

@@ -1,0 +1,32 @@
+import { DEFAULT_RADIUS_KM, tradeItems } from "@local-part-time-job/domain";
+import { createPersonalStore } from "./personalStore";
+
+/** Every filter but the radius, turned off. */
+const NO_POST_FILTERS = {
+	category: [],
+	period: null,
+	specialty: [],
+	weekdays: [],
+	timeOfDay: [],
+	minWage: null,
+	beginnersWelcome: null,
+};
+
+/** Home's filters, under the names that `GET /posts` takes. */
+export const usePostFilterStore = createPersonalStore("jobFilters", () => ({
+	...NO_POST_FILTERS,
+	radiusKm: DEFAULT_RADIUS_KM,
+}));
+
+/** A specialty goes with its category: left behind, it would hide every job. */
+export const setPostFilters = (changes) =>
+	usePostFilterStore.setState((before) => {
+		const next = { ...before, ...changes };
+		const offered = tradeItems("specialties", next.category);
+		return { ...next, specialty: next.specialty.filter((id) => offered.includes(id)) };
+	});
+
+export const clearPostFilters = () => setPostFilters(NO_POST_FILTERS);
+
+export const countPostFilters = (filters) =>
+	Object.keys(NO_POST_FILTERS).filter((name) => String(filters[name] ?? "") !== "").length;

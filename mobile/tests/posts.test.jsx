@@ -1,0 +1,319 @@
+import { CATEGORIES, PERIODS, pointFrom, TEMPLATES } from "@local-part-time-job/domain";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent } from "@testing-library/react-native";
+import { openURL } from "expo-linking";
+import trade from "../src/locales/en/trade.json";
+import { usePostFilterStore } from "../src/stores/usePostFilterStore";
+import {
+	agree,
+	freshPlace,
+	makePost,
+	makeProfile,
+	makeResume,
+	makeShop,
+	openApp,
+	pick,
+	pickDateTime,
+	screen,
+	see,
+	seeGone,
+	signUp,
+	tap,
+	tapTab,
+	type,
+	waitFor,
+	within,
+} from "./support/app";
+
+jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => {}) }));
+
+async function ownerWithShop() {
+	const place = freshPlace();
+	const owner = await signUp("owner");
+	return { place, owner, shop: await makeShop(owner, place) };
+}
+
+test("acceptance 2: the nearer post is first, and shows its distance", async () => {
+	const { place, owner } = await ownerWithShop();
+	for (const [title, metres] of [
+		["Near job", 500],
+		["Far job", 2000],
+	]) {
+		await makePost(owner, await makeShop(owner, pointFrom(place, metres)), { title });
+	}
+	await openApp({ as: await signUp("seeker"), at: place });
+	const [first, second] = await screen.findAllByTestId("job");
+	expect(within(first).getByText("Near job")).toBeOnTheScreen();
+	expect(within(first).getByText("500 m")).toBeOnTheScreen();
+	expect(within(second).getByText("2.0 km")).toBeOnTheScreen();
+});
+
+test("acceptance 3: the same-day filter shows only same-day posts", async () => {
+	const { place, owner, shop } = await ownerWithShop();
+	for (const period of PERIODS) await makePost(owner, shop, { period, title: `A ${period} job` });
+	await openApp({ as: await signUp("seeker"), at: place });
+	await see("A long job");
+	await tap("Same-day", within(screen.getByLabelText("Period")));
+	await waitFor(() => expect(screen.getByTestId("job")).toHaveTextContent(/A same_day job/));
+});
+
+test("acceptance 6: a low wage blocks publishing but not a draft, and a post can be deleted", async () => {
+	const { owner, shop } = await ownerWithShop();
+	const earlier = await makePost(owner, shop);
+	await openApp({ as: owner, path: `post-editor?from=${earlier.id}` });
+	await type("Wage (₩/h)", "9,000원");
+	await tap("Publish");
+	await see(/The wage must be at least the minimum/);
+	expect(await owner.getAll("/me/posts")).toHaveLength(1);
+
+	await tap("Save draft");
+	await seeGone("Save draft");
+	expect(await owner.getAll("/me/posts", { status: "draft" })).toMatchObject([
+		{ hourlyWage: 9000 },
+	]);
+
+	await openApp({ as: owner, path: `jobs/${earlier.id}` });
+	await tap("Manage post");
+	await tap("Close post");
+	await agree();
+	await see("The post is closed.");
+	await tap("Manage post");
+	await tap("Delete post");
+	await agree();
+	await see("The post is deleted.");
+	expect(await owner.getAll("/me/posts")).toHaveLength(1);
+});
+
+test("the editor points out unfair wording, and a new category keeps what still applies", async () => {
+	const { owner, shop } = await ownerWithShop();
+	const draft = await makePost(owner, shop, {
+		status: "draft",
+		title: "Chef, women only",
+		category: "kitchen_chef",
+		specialty: "korean_chef",
+		kitchenSize: 4,
+		mealsProvided: true,
+		requiredCertificates: ["korean_cook", "master_cook"],
+	});
+	const warning = /“women only” chooses people by sex/;
+	await openApp({ as: owner });
+	await tap("Drafts 1");
+	await tap("Continue editing");
+	await tap(/^Step \d: Pay$/);
+	await see(warning);
+	await tap("Change the wording");
+	await type("Title", "Line cook");
+	await seeGone(warning);
+
+	await pick("Category", "cook");
+	await tap("Save draft");
+	await see("Saved.");
+	expect(await owner.get(`/posts/${draft.id}`)).toMatchObject({
+		title: "Line cook",
+		category: "cook",
+		specialty: null,
+		kitchenSize: null,
+		mealsProvided: true,
+		requiredCertificates: ["korean_cook"],
+	});
+});
+
+test("acceptance 11: a shop registered and then promoted shows in Local eateries", async () => {
+	const place = freshPlace();
+	const [owner, seeker] = [await signUp("owner"), await signUp("seeker")];
+	await openApp({ as: owner, at: place });
+	await tap("Register a shop");
+	await type("Shop name", "Corner Noodles");
+	await pick("Venue type", "restaurant");
+	await type("Address", "12 Test-ro");
+	await tap("Use my location");
+	await screen.findByTestId("map", { includeHiddenElements: true });
+	await tap("Save");
+	await see("Saved.");
+	expect(await seeker.getAll("/eateries", place)).toEqual([]);
+
+	await tap("Edit Corner Noodles");
+	await tap("Promote as a local eatery");
+	await tap("Save");
+	await seeGone("Promote as a local eatery");
+
+	await openApp({ as: seeker, at: pointFrom(place, 300) });
+	await tapTab("Neighbourhood");
+	await see("300 m");
+	await tap(/Corner Noodles/);
+	await see("12 Test-ro");
+});
+
+test("widening says how many jobs it adds; a job can be called, asked about and reported", async () => {
+	const place = freshPlace();
+	const owner = await signUp("owner", { phone: "01012345678" });
+	await makePost(owner, await makeShop(owner, pointFrom(place, 4000)), {
+		title: "Far job",
+		sharePhone: true,
+	});
+	await openApp({ as: await signUp("seeker"), at: place });
+	await tap("Widen radius to 5 km (1 job)");
+	await tap(/Far job/);
+	await tap("Call");
+	expect(openURL).toHaveBeenCalledWith("tel:010-1234-5678");
+
+	await tap("Report or block");
+	await tap("Report");
+	await tap("Scam or asks for money");
+	await tap("Send report");
+	await see("Your report was sent.");
+	await tap("Chat");
+	await type("Message", "Is it still open?");
+	await tap("Send");
+	await waitFor(async () =>
+		expect(await owner.getAll("/threads")).toMatchObject([{ unreadCount: 1 }]),
+	);
+});
+
+test("filters are set in the sheet, outlast a restart, and come off one by one", async () => {
+	const { place, owner, shop } = await ownerWithShop();
+	const wanted = {
+		specialty: "barista",
+		weekdays: [6, 0],
+		startTime: "08:00",
+		endTime: "14:00",
+		hourlyWage: 50_000,
+		beginnersWelcome: true,
+	};
+	const misses = {
+		"Beginners welcome": { beginnersWelcome: false },
+		Morning: { startTime: "12:00" },
+		Weekends: { weekdays: [1, 2, 3, 4] },
+		Barista: { specialty: "baking" },
+		Café: { category: "hall", specialty: null },
+	};
+	await makePost(owner, shop, { ...wanted, title: "Just right" });
+	await makePost(owner, shop, { ...wanted, title: "Pays less", hourlyWage: 15_000 });
+	for (const [filter, fields] of Object.entries(misses))
+		await makePost(owner, shop, { ...wanted, ...fields, title: `Not ${filter}` });
+	await makePost(owner, await makeShop(owner, pointFrom(place, 2000)), wanted);
+	const seePosts = (count) =>
+		waitFor(() => expect(screen.getByTestId("list").props.data).toHaveLength(count));
+
+	await openApp({ as: await signUp("seeker"), at: place });
+	await tap("Filters");
+	for (const choice of ["1 km", /^Café \d/, "Barista", "Sat", "Sun", /^Morning/, /^₩[\d,]+\+$/])
+		await tap(choice);
+	await tap("Beginners welcome");
+	await tap("Show 1 job");
+	await seePosts(1);
+
+	// A restart forgets all but what the device holds.
+	const held = await AsyncStorage.getItem("jobFilters");
+	screen.unmount();
+	usePostFilterStore.setState(usePostFilterStore.getInitialState());
+	await AsyncStorage.setItem("jobFilters", held);
+	await openApp({ at: place });
+	await see("Just right");
+	await seePosts(1);
+	await tap(/^Remove ₩/);
+	await see("Pays less");
+	for (const [index, filter] of Object.keys(misses).entries()) {
+		await tap(`Remove ${filter}`);
+		await seePosts(index + 3);
+	}
+	await see("Mon–Thu 08:00–14:00");
+	await tap("Widen radius to 3 km (8 jobs)");
+	await seePosts(8);
+});
+
+test("an owner who would apply elsewhere is offered the seeker's role first", async () => {
+	const { owner, shop } = await ownerWithShop();
+	const post = await makePost(owner, shop);
+	await openApp({ as: await signUp("owner"), path: `apply/${post.id}` });
+	await tap("Switch to job seeker");
+	await tap("Create a resume");
+	await type("Resume title", "Evenings");
+	await tap("Save");
+	await tap("Send application");
+	await see("Application sent.");
+});
+
+test("reaching the end of Home loads the next page", async () => {
+	const { place, owner, shop } = await ownerWithShop();
+	for (let count = 0; count < 21; count++) await makePost(owner, shop);
+	await openApp({ as: await signUp("seeker"), at: place });
+	const loaded = () => screen.getByTestId("list").props.data;
+	await waitFor(() => expect(loaded()).toHaveLength(20));
+	fireEvent(screen.getByTestId("list"), "endReached");
+	await waitFor(() => expect(loaded()).toHaveLength(21));
+});
+
+test("an owner edits an open post, deletes its shop, and switches role", async () => {
+	const { owner, shop } = await ownerWithShop();
+	const post = await makePost(owner, shop);
+	await openApp({ as: owner, path: `jobs/${post.id}` });
+	await tap("Edit post");
+	await tap(/^Step \d: Job$/);
+	await type("Title", "Evening barista");
+	await tap(/^Step \d: When$/);
+	await pickDateTime("End time", "21:30");
+	await tap("Save");
+	await see("18:00–21:30");
+	expect(await owner.get(`/posts/${post.id}`)).toMatchObject({
+		title: "Evening barista",
+		status: "open",
+	});
+
+	await openApp({ as: owner, path: `shop-editor?id=${shop.id}` });
+	await tap("Delete shop");
+	await agree();
+	await see("Start with your shop");
+	await tapTab("Profile");
+	await tap("Job seeker");
+	expect(await screen.findByTestId("Home tab")).toBeOnTheScreen();
+});
+
+test("an editor opens on what another device has saved since, and so does not undo it", async () => {
+	const { owner, shop } = await ownerWithShop();
+	const post = await makePost(owner, shop);
+	await openApp({ as: owner, path: `jobs/${post.id}` });
+	await see(post.title);
+	await owner.put(`/posts/${post.id}`, { title: "From the tablet" });
+	await tap("Edit post");
+	await screen.findByDisplayValue("From the tablet");
+	await tap("Save");
+	await see("From the tablet");
+});
+
+test.each(CATEGORIES)(
+	"%s: from template to post, filtered search, application and checklist",
+	async (category) => {
+		const { place, owner, shop } = await ownerWithShop();
+		await makePost(owner, shop, {
+			title: "Another trade",
+			category: CATEGORIES.find((other) => other !== category),
+		});
+		const title = TEMPLATES[category].find(({ period }) => period === "long").title.en;
+		const label = trade.category[category];
+
+		await openApp({ as: owner, path: "post-editor" });
+		await tap(label);
+		await tap(new RegExp(title));
+		await tap("Publish");
+		await see("Your post is live.");
+
+		const seeker = await signUp("seeker");
+		await makeProfile(seeker, { ...place, categories: [category] });
+		await makeResume(seeker);
+		await openApp({ as: seeker, at: place });
+		await see("Another trade");
+		await tap(`${label} 1`);
+		await seeGone("Another trade");
+		await tap(new RegExp(title));
+		await see("How you fit");
+		await tap("Apply");
+		const post = (await owner.getAll("/me/posts")).find((mine) => mine.category === category);
+		if (post.adultsOnly) await tap("I am an adult");
+		await tap("Send application");
+		await see("Application sent.");
+
+		await openApp({ as: owner, path: `applicants/${post.id}` });
+		expect(await screen.findByLabelText(/^Score \d+ of 100\. Category 40/)).toBeOnTheScreen();
+	},
+);

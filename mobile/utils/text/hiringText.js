@@ -1,0 +1,37 @@
+import { formatKorean, groupDigits, koreanInstant } from "@local-part-time-job/domain";
+import i18n from "../../src/locales/i18n";
+import { formatWon } from "./format";
+
+export const formatMonth = (month) =>
+	formatKorean(koreanInstant(`${month}-01`), i18n.t("hiring.month"));
+
+/** 450 minutes are "7.5 h". */
+export const formatWorkHours = (minutes) =>
+	i18n.t("hiring.hours", { hours: groupDigits(Math.round(minutes / 6) / 10) });
+
+/** In minutes, hours or days, whichever reads best. */
+export function formatWait(minutes) {
+	if (minutes === null) return "–";
+	if (minutes < 60) return i18n.t("hiring.minutes", { minutes });
+	if (minutes < 48 * 60) return formatWorkHours(minutes);
+	return i18n.t("hiring.days", { days: Math.round(minutes / 144) / 10 });
+}
+
+/** The server gives null in place of a count under 5. */
+export const formatReach = (people) =>
+	people === null ? i18n.t("hiring.reach.few") : i18n.t("hiring.people", { people });
+
+export const formatEstimate = (amount, isEstimate) =>
+	isEstimate ? i18n.t("hiring.about", { amount: formatWon(amount) }) : formatWon(amount);
+
+export const formatTotal = (span) => formatEstimate(span.total, span.estimated.length > 0);
+
+export const formatPerHour = (span) => formatEstimate(span.perHour, span.estimated.length > 0);
+
+/** A span's total for a narrow column: from a million, Korean counts in 만 and English in millions. */
+export function formatRoughly(span) {
+	if (span.total < 1_000_000) return formatTotal(span);
+	const manwon = Math.round(span.total / 10_000);
+	const figure = i18n.language === "ko" ? groupDigits(manwon) : (manwon / 100).toFixed(2);
+	return i18n.t("hiring.roughly", { figure });
+}

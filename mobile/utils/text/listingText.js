@@ -1,0 +1,99 @@
+import {
+	buyerFigures,
+	distanceBetween,
+	formatDistance,
+	groupDigits,
+	spellWon,
+	toPyeong,
+} from "@local-part-time-job/domain";
+import i18n from "../../src/locales/i18n";
+import { formatDate, formatMonths, formatWon } from "./format";
+
+export const LISTING_HUES = { open: "green", reserved: "amber", done: "slate" };
+
+const about = (value) => i18n.t("listings.about", { value });
+
+/** A large amount, short but never rounded: "1억 2,000만원" or "₩120M". */
+export function formatMoney(amount) {
+	if (i18n.language === "ko") return spellWon(amount);
+	return amount >= 1e6 && amount % 1e4 === 0
+		? i18n.t("listings.millions", { amount: groupDigits(amount / 1e6) })
+		: formatWon(amount);
+}
+
+/** A figure that came of a division, to three digits: "약 501만원". */
+export const formatRoughly = (amount) => {
+	const rounded = Number(amount.toPrecision(3));
+	return rounded === amount ? formatMoney(amount) : about(formatMoney(rounded));
+};
+
+/** A row's own distance, or else that from `origin`, if there is one. */
+export function formatListingDistance(listing, origin) {
+	const distanceM = listing.distanceM ?? (origin && distanceBetween(origin, listing));
+	if (distanceM == null) return null;
+	return listing.confidential ? about(formatDistance(distanceM)) : formatDistance(distanceM);
+}
+
+export const formatArea = (areaM2) =>
+	i18n.t("listings.area", {
+		m2: groupDigits(Math.round(areaM2 * 100) / 100),
+		pyeong: groupDigits(toPyeong(areaM2)),
+	});
+
+export const formatFloor = (floor) =>
+	i18n.t(floor > 0 ? "listings.floorAbove" : "listings.floorBelow", { floor: Math.abs(floor) });
+
+const named = (prefix) => (id) => i18n.t(`${prefix}.${id}`);
+
+const FIELD_FORMATS = {
+	dealType: named("listings.deal"),
+	status: named("listings.status"),
+	deposit: formatMoney,
+	keyMoney: (amount) => (amount === 0 ? i18n.t("listings.none") : formatMoney(amount)),
+	monthlyRent: formatMoney,
+	maintenanceFee: formatMoney,
+	monthlySales: formatMoney,
+	monthlyProfit: formatMoney,
+	areaM2: formatArea,
+	floor: formatFloor,
+	buildingUse: named("listings.use"),
+	trade: named("trade.venue"),
+	seats: (seats) => i18n.t("listings.seats", { seats: groupDigits(seats) }),
+	fittings: (fittings) => fittings.map(named("listings.fitting")).join(", "),
+	leaseEndsOn: formatDate,
+	landlordConsent: named("listings.consent"),
+	moveInOn: formatDate,
+};
+
+const SUM_FORMATS = {
+	cashOnDayOne: formatMoney,
+	monthlyFixedCost: formatMoney,
+	pricePerPyeong: formatRoughly,
+	rentPerPyeong: formatRoughly,
+	paybackMonths: formatMonths,
+	convertedDeposit: formatMoney,
+	keyMoneyWithholding: formatMoney,
+	brokerFeeCap: formatMoney,
+};
+
+/**
+ * A listing's fields and sums as `{ name, label, value, raw }`. Fields that it lacks are left out,
+ * and so are sums of ₩0, which come of what the seller left blank or does not ask.
+ */
+export function listingFacts(listing, names) {
+	const figures = { ...listing, ...buyerFigures(listing) };
+	return names.flatMap((name) => {
+		const raw = figures[name];
+		const isSum = name in SUM_FORMATS;
+		if (raw == null || (isSum && raw === 0 && name !== "paybackMonths")) return [];
+		const value = (isSum ? SUM_FORMATS : FIELD_FORMATS)[name](raw);
+		const label = i18n.t(`listings.${isSum ? "sum" : "field"}.${name}`);
+		return value ? { name, label, value, raw } : [];
+	});
+}
+
+export const priceParts = (listing) =>
+	listingFacts(
+		listing,
+		listing.dealType === "sale" ? ["pricePerPyeong"] : ["deposit", "keyMoney", "monthlyRent"],
+	);

@@ -1,0 +1,31 @@
+import { formatDistance, nearestLandmark } from "@local-part-time-job/domain";
+import i18n from "../../src/locales/i18n";
+
+const NEAR_M = 500;
+/** A landmark's own point is no surer than this. */
+const STEP_M = 100;
+const TOO_FAR_TO_HELP_M = 60_000;
+
+export const landmarkName = ({ name }) => name[i18n.language];
+
+/** `nearestLandmark`, or null if that is too far away to give any bearings. */
+export function helpfulLandmark(point) {
+	const nearest = nearestLandmark(point);
+	return nearest.distanceM < TOO_FAR_TO_HELP_M ? nearest : null;
+}
+
+/** A point in words, with no geocoder: "강남역 북동쪽 1.2 km". */
+export function describePoint(point) {
+	const { landmark, distanceM, direction } = helpfulLandmark(point) ?? {};
+	// Not `lng`, which i18next takes for the language.
+	const [latitude, longitude] = [point.lat.toFixed(3), point.lng.toFixed(3)];
+	if (!landmark) return i18n.t("map.coordinates", { latitude, longitude });
+	return i18n.t(distanceM < NEAR_M ? "map.near" : "map.from", {
+		landmark: landmarkName(landmark),
+		direction: i18n.t(`map.compass.${direction}`),
+		distance: formatDistance(Math.round(distanceM / STEP_M) * STEP_M),
+	});
+}
+
+/** A ring's or scale bar's length: "500 m", "3 km". */
+export const formatLength = (metres) => formatDistance(metres).replace(".0 ", " ");

@@ -1,0 +1,112 @@
+import {
+	idParams,
+	listingChange,
+	listingPinsQuery,
+	listingRecord,
+	listingSearchQuery,
+	pageQuery,
+} from "@local-part-time-job/domain";
+import { listOwnListings, viewListing } from "./detail.js";
+import { changeListing, createListing, ownListing, removeListing } from "./listing.js";
+import { pinListings, searchListings } from "./search.js";
+import { readSurroundings } from "./surroundings.js";
+
+export default async function listingRoutes(app, { ctx }) {
+	app.post(
+		"/premises",
+		{
+			config: { role: "owner" },
+			schema: {
+				summary: "Lists premises for sale or lease transfer",
+				description: "A transfer's `price` is its deposit plus its key money.",
+				body: listingRecord.create,
+			},
+		},
+		async ({ user, body }, reply) => reply.code(201).send(await createListing(ctx, user.id, body)),
+	);
+
+	app.get(
+		"/premises",
+		{
+			schema: {
+				summary: "Listings by distance",
+				description:
+					"Areas are in ㎡. `maxRent` and `noKeyMoney` match lease transfers only. A confidential listing is placed at its rounded point.",
+				querystring: listingSearchQuery,
+			},
+		},
+		({ user, query }) => searchListings(ctx, user.id, query),
+	);
+
+	app.get(
+		"/premises/:id",
+		{
+			schema: {
+				summary: "A listing, with its price history and the caller's checklist",
+				description:
+					"While `concealed` is true, the point is rounded, `photoUrls` is empty, and `addressText`, `ownerId` and `sellerName` are null.",
+				params: idParams,
+			},
+		},
+		({ user, params }) => viewListing(ctx, user.id, params.id),
+	);
+
+	app.get(
+		"/premises/pins",
+		{
+			schema: {
+				summary: "The map of a search, as `{ pins: [[lat, lng, count]], truncated }`",
+				querystring: listingPinsQuery,
+			},
+		},
+		({ user, query }) => pinListings(ctx, user.id, query),
+	);
+
+	app.get(
+		"/premises/:id/surroundings",
+		{
+			schema: {
+				summary: "A listing beside its neighbours, with the going wage and job seekers nearby",
+				description: "`comparison` is empty, and `seekers.count` null, below 5.",
+				params: idParams,
+			},
+		},
+		({ user, params }) => readSurroundings(ctx, user.id, params.id),
+	);
+
+	app.put(
+		"/premises/:id",
+		{
+			schema: {
+				summary: "Changes a listing or its status, and confirms that it still stands",
+				description:
+					"Status moves from open to reserved, and from reserved to open or done. `reservedThreadId` reserves it for one enquirer. An empty body only confirms it.",
+				params: idParams,
+				body: listingChange,
+			},
+		},
+		({ user, params, body }) => changeListing(ctx, user.id, params.id, body),
+	);
+
+	app.delete(
+		"/premises/:id",
+		{ schema: { summary: "Deletes a listing. Its chats stay", params: idParams } },
+		async ({ user, params }, reply) => {
+			await ownListing(ctx, user.id, params.id);
+			await removeListing(ctx, params.id);
+			return reply.code(204).send();
+		},
+	);
+
+	app.get(
+		"/me/premises",
+		{
+			schema: {
+				summary: "One's own listings, newest first, each with its `interest`",
+				description: "`interest` is `{ views, saves, enquirers }`, each counting people.",
+				querystring: pageQuery,
+			},
+		},
+		({ user, query }) => listOwnListings(ctx, user.id, query),
+	);
+}

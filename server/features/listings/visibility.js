@@ -1,0 +1,66 @@
+// Who may see a listing, and how much of it. Every answer about a listing is built here.
+import { withoutSecrets } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { notBlocked } from "../blocks/blocks.js";
+
+/** The viewer is an id, or a column that holds one. */
+const isConcealedFrom = (viewer) => sql`(
+	listings.confidential and listings.owner_id <> ${viewer} and not exists (
+		select from threads where threads.subject_id = listings.id
+			and threads.guest_id = ${viewer} and not threads.host_concealed))`;
+
+export const SELLER_IN_GOOD_STANDING = sql`not exists (
+	select from users where users.id = listings.owner_id and users.suspended_at is not null)`;
+
+/**
+ * A block hides a listing only from those who know its seller, since vanishing would name her. A
+ * suspension hides it from everyone.
+ */
+export const isVisibleTo = (viewer) => sql`(
+	${notBlocked(viewer, "listings.ownerId")} or ${isConcealedFrom(viewer)} and ${SELLER_IN_GOOD_STANDING})`;
+
+const ROW_FIELDS = [
+	"id",
+	"title",
+	"dealType",
+	"price",
+	"deposit",
+	"monthlyRent",
+	"maintenanceFee",
+	"areaM2",
+	"floor",
+	"trade",
+	"status",
+	"confidential",
+	"lat",
+	"lng",
+	"createdAt",
+	"confirmedAt",
+	"ownerId",
+	"addressText",
+	"photoUrls",
+];
+
+/** Listings as rows of a list, joined to the viewer's own `marks`. Pass each through `conceal`. */
+export const listingRows = (ctx, viewerId) =>
+	ctx.db
+		.selectFrom("listings")
+		.leftJoin("listingMarks as marks", (join) =>
+			join.onRef("marks.listingId", "=", "listings.id").on("marks.userId", "=", viewerId),
+		)
+		.select(ROW_FIELDS.map((field) => `listings.${field}`))
+		.select([
+			sql`(listings.price_history -> -2 ->> 'price')::bigint`.as("previousPrice"),
+			sql`marks.saved_at is not null`.as("saved"),
+			isConcealedFrom(viewerId).as("concealed"),
+		]);
+
+export const conceal = (row) => (row.concealed ? withoutSecrets(row) : row);
+
+/** The exact point replaces the shown one only for those who may know it. */
+export const concealDetail = ({ exactLat, exactLng, ...detail }) =>
+	detail.concealed ? conceal(detail) : { ...detail, lat: exactLat, lng: exactLng };
+
+/** A select of one listing, with no columns yet, that is empty if the viewer may not see it. */
+export const visibleListing = (ctx, viewerId, id) =>
+	ctx.db.selectFrom("listings").where("listings.id", "=", id).where(isVisibleTo(viewerId));

@@ -1,0 +1,41 @@
+import { koreanDate } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { offerStatus } from "../offers/expiry.js";
+import { ownPost } from "../posts/post.js";
+import { presentMatch, presentProfile, visibleProfile } from "../talent/candidate.js";
+import { topMatches } from "./topMatches.js";
+
+/** The best matches for a post, each with what has already passed between her and that post. */
+export async function recommendTalent(ctx, ownerId, postId, { radiusKm }) {
+	const post = await ownPost(ctx, ownerId, postId);
+	const matches = await topMatches(ctx, post, { viewerId: ownerId, radiusKm });
+	const seekerIds = matches.map((match) => match.seekerId);
+	const toThisPost = (table) => (join) =>
+		join.onRef(`${table}.seekerId`, "=", "users.id").on(`${table}.jobPostId`, "=", post.id);
+
+	const seekers = await ctx.db
+		.selectFrom("users")
+		.leftJoin("applications", toThisPost("applications"))
+		.leftJoin("offers", toThisPost("offers"))
+		.select([
+			"users.id as seekerId",
+			"users.displayName",
+			"applications.status as applicationStatus",
+			offerStatus(ctx).as("offerStatus"),
+			visibleProfile(ownerId, "users.id"),
+		])
+		.where("users.id", "=", sql`any(${seekerIds})`)
+		.orderBy(sql`array_position(${seekerIds}::uuid[], users.id)`)
+		.execute();
+
+	const today = koreanDate(ctx.clock.now());
+	const items = seekers
+		// She may have hidden her profile between the two queries.
+		.filter(({ profile }) => profile)
+		.map(({ profile, ...seeker }) => ({
+			...seeker,
+			...presentProfile(profile, today),
+			...presentMatch(post, { profile }, today),
+		}));
+	return { items, nextCursor: null };
+}

@@ -1,0 +1,94 @@
+import {
+	flag,
+	id,
+	idParams,
+	pageQuery,
+	POST_STATUSES,
+	postRecord,
+	setOf,
+} from "@local-part-time-job/domain";
+import { z } from "zod";
+import { transact } from "../../platform/context.js";
+import { ownPost, removePost } from "../posts/post.js";
+import { listOwnPosts, summariseOwnPosts } from "./ownPosts.js";
+import { changePost, createPost } from "./savePost.js";
+
+const ownPostsQuery = pageQuery.extend({
+	status: setOf(z.enum(POST_STATUSES)).optional(),
+	shopId: id.optional(),
+	toReview: flag.optional(),
+});
+
+export default async function publishingRoutes(app, { ctx }) {
+	app.post(
+		"/posts",
+		{
+			config: { role: "owner" },
+			schema: {
+				summary: 'Saves a draft, or with `status: "open"` publishes a post',
+				description:
+					"Publishing checks the minimum wage, that a same-day post starts today, and that the work has not ended. Without `weekdays`, they follow the dates. A drink-led shop's post is always `adultsOnly`.",
+				body: postRecord.create,
+			},
+		},
+		async (request, reply) =>
+			reply.code(201).send(await createPost(ctx, request.user.id, request.body)),
+	);
+
+	app.put(
+		"/posts/:id",
+		{
+			schema: {
+				summary: "Changes one's own post; `status` publishes, closes or reopens it",
+				description:
+					"An open post must still pass the checks of publishing. A published post cannot return to draft. `weekdays: null` makes them follow the dates again.",
+				params: idParams,
+				body: postRecord.change,
+			},
+		},
+		(request) => changePost(ctx, request.user.id, request.params.id, request.body),
+	);
+
+	app.delete(
+		"/posts/:id",
+		{
+			schema: {
+				summary: "Deletes one's own post; its applications stay readable as closed",
+				params: idParams,
+			},
+		},
+		async (request, reply) => {
+			await transact(ctx, async (ctx) => {
+				const post = await ownPost(ctx, request.user.id, request.params.id, { lock: true });
+				await removePost(ctx, post.id);
+			});
+			return reply.code(204).send();
+		},
+	);
+
+	app.get(
+		"/me/posts",
+		{
+			schema: {
+				summary: "One's own posts, newest first",
+				description:
+					"Each has `applicantCount` (applications not withdrawn, and accepted offers), `newApplicantCount` (people who wait for the owner: unreviewed applicants and, on an open post, accepted offers not yet marked hired) and `hireCount`. `toReview` keeps only open posts where someone waits.",
+				querystring: ownPostsQuery,
+			},
+		},
+		(request) => listOwnPosts(ctx, request.user.id, request.query),
+	);
+
+	app.get(
+		"/me/posts/summary",
+		{
+			schema: {
+				summary: "How many posts one has, at every shop or at one",
+				description:
+					"`{ openCount, draftCount, closedCount, newApplicantCount }`. The last adds up that figure of `/me/posts` over the open posts.",
+				querystring: ownPostsQuery.pick({ shopId: true }),
+			},
+		},
+		(request) => summariseOwnPosts(ctx, request.user.id, request.query),
+	);
+}

@@ -1,0 +1,124 @@
+import {
+	closingTime,
+	coveredWeekdays,
+	koreanDate,
+	postRecord,
+	wageFloor,
+} from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { transact } from "../../platform/context.js";
+import { commonRefusals } from "../../platform/refusals.js";
+import { hiredCount } from "../hires/hires.js";
+import { ownShop } from "../shops/shop.js";
+import { queueAnnouncement } from "./announce.js";
+import { refreshCandidates } from "../posts/audience.js";
+import {
+	columnsFromShop,
+	expireOffersOf,
+	isOpen,
+	ownPost,
+	POST_COLUMNS,
+	presentPost,
+} from "../posts/post.js";
+import { refusals } from "./refusals.js";
+
+const MAX_OPEN_POSTS = 200;
+
+/** A same-day post is its one date. Other posts follow their dates unless weekdays were chosen. */
+function scheduleColumns(post) {
+	const isSameDay = post.period === "same_day";
+	const weekdaysChosen = !isSameDay && post.weekdays !== null;
+	return {
+		endDate: isSameDay ? post.endDate && post.startDate : post.endDate,
+		weekdays: weekdaysChosen ? post.weekdays : coveredWeekdays(post),
+		weekdaysChosen,
+	};
+}
+
+function assertMayBeOpen(ctx, post, before) {
+	const now = ctx.clock.now();
+	const today = koreanDate(now);
+	if (post.period === "same_day" && post.startDate !== today) {
+		// Last night's post may still be edited or reopened while its shift runs past midnight.
+		const isLastNights =
+			before?.publishedAt && before.startDate === post.startDate && post.startDate < today;
+		if (!isLastNights) throw refusals.same_day_not_today();
+	}
+	const floor = wageFloor(post, today, ctx.settings.rates);
+	if (post.hourlyWage < floor) throw refusals.wage_below_minimum(floor);
+	if (post.closesAt <= now)
+		throw refusals[before?.status === "closed" ? "invalid_transition" : "already_ended"](post);
+}
+
+const startsAlike = (a, b) =>
+	a.startDate === b.startDate && (a.period === "same_day") === (b.period === "same_day");
+
+/** Hires are costed from the post's dates, so a new start would rewrite the months already worked. */
+async function assertStartMayMove(ctx, post) {
+	if (post.startDate >= koreanDate(ctx.clock.now())) return;
+	const { hired } = await ctx.db
+		.selectFrom("posts")
+		.select(hiredCount.as("hired"))
+		.where("id", "=", post.id)
+		.executeTakeFirst();
+	if (hired > 0) throw refusals.work_has_begun();
+}
+
+async function assertRoomToOpen(ctx, ownerId) {
+	// Racing requests would otherwise each see room for one more.
+	await sql`select pg_advisory_xact_lock(hashtext(${`open posts ${ownerId}`}))`.execute(ctx.db);
+	const { open } = await ctx.db
+		.selectFrom("posts")
+		.select(sql`count(*)`.as("open"))
+		.where("ownerId", "=", ownerId)
+		.where(isOpen(ctx))
+		.executeTakeFirst();
+	if (open >= MAX_OPEN_POSTS) throw refusals.too_many_open_posts(MAX_OPEN_POSTS);
+}
+
+/** Checks a post against the rules, and stores it with `write(columns)`. `before` is its last state. */
+async function storePost(ctx, { shop, fields, before }, write) {
+	const opens = fields.status === "open";
+	const publishedAt = before?.publishedAt ?? (opens ? ctx.clock.now() : null);
+	if (publishedAt && fields.status === "draft") throw commonRefusals.invalid_transition();
+
+	const columns = {
+		...fields,
+		...scheduleColumns(fields),
+		...columnsFromShop(shop),
+		publishedAt,
+		closesAt: publishedAt && closingTime(fields, publishedAt),
+	};
+	const hasNewStart = !before?.publishedAt || !startsAlike(before, fields);
+	if (before?.publishedAt && hasNewStart) await assertStartMayMove(ctx, before);
+	if (opens) assertMayBeOpen(ctx, columns, before);
+	if (opens && before?.status !== "open") await assertRoomToOpen(ctx, shop.ownerId);
+
+	const post = presentPost(ctx, await write(columns).returning(POST_COLUMNS).executeTakeFirst());
+	if ([before?.status, post.status].includes("closed")) await expireOffersOf(ctx, [post.id]);
+	if (publishedAt && hasNewStart && post.period === "same_day")
+		await queueAnnouncement(ctx, post.id);
+	if (before?.publishedAt) await refreshCandidates(ctx, sql`id = ${post.id}`);
+	return post;
+}
+
+export const createPost = (ctx, ownerId, fields) =>
+	transact(ctx, async (ctx) => {
+		const shop = await ownShop(ctx, ownerId, fields.shopId);
+		return storePost(ctx, { shop, fields }, (columns) =>
+			ctx.db.insertInto("posts").values({ ...columns, createdAt: ctx.clock.now() }),
+		);
+	});
+
+export const changePost = (ctx, ownerId, id, changes) =>
+	transact(ctx, async (ctx) => {
+		// The shop is locked before the post, as when a shop changes, so the two cannot deadlock.
+		const { shopId } = await ownPost(ctx, ownerId, id);
+		const shop = await ownShop(ctx, ownerId, changes.shopId ?? shopId);
+		const before = await ownPost(ctx, ownerId, id, { lock: true });
+		const weekdays = before.weekdaysChosen ? before.weekdays : null;
+		const fields = postRecord.merge({ ...before, weekdays }, changes);
+		return storePost(ctx, { shop, fields, before }, (columns) =>
+			ctx.db.updateTable("posts").set(columns).where("id", "=", id),
+		);
+	});

@@ -1,0 +1,31 @@
+// Changing or deleting a shop carries over to its posts.
+import { sql } from "kysely";
+import { transact } from "../../platform/context.js";
+import { refreshCandidates } from "../posts/audience.js";
+import { followShop } from "../posts/post.js";
+import { assertShopPhotos, ownShop, SHOP_COLUMNS } from "../shops/shop.js";
+
+export const changeShop = (ctx, ownerId, id, changes) =>
+	transact(ctx, async (ctx) => {
+		const before = await ownShop(ctx, ownerId, id);
+		const alters = (...fields) =>
+			fields.some((field) => field in changes && changes[field] !== before[field]);
+		if (Object.keys(changes).length === 0) return before;
+
+		await assertShopPhotos(ctx, ownerId, changes.photoUrls);
+		const shop = await ctx.db
+			.updateTable("shops")
+			.set({ ...changes, ...(alters("businessNumber", "name") && { businessCheckedAt: null }) })
+			.where("id", "=", id)
+			.returning(SHOP_COLUMNS)
+			.executeTakeFirst();
+		if (alters("name", "lat", "lng", "category")) await followShop(ctx, shop);
+		return shop;
+	});
+
+/** Its posts go with it. Their applications stay, and read as closed. */
+export const removeShop = (ctx, id) =>
+	transact(ctx, async (ctx) => {
+		await refreshCandidates(ctx, sql`shop_id = ${id}`);
+		await ctx.db.deleteFrom("shops").where("id", "=", id).execute();
+	});

@@ -1,0 +1,55 @@
+import assert from "node:assert/strict";
+import fs from "node:fs";
+import { after, test } from "node:test";
+import { GANGNAM } from "../support/fixtures.js";
+import { hiringToolsScene } from "../support/hiringToolsScene.js";
+import { control, see, startBrowserRun, tap } from "./support/browser.js";
+import { survey, textsIn } from "./support/survey.js";
+
+const run = await startBrowserRun();
+after(run.close);
+
+const { owner, shop, seekers } = await hiringToolsScene(run.server.signUp, GANGNAM);
+await owner.put(`/shops/${shop.id}/budget`, { monthlyBudget: 3_000_000, advertPrice: 30_000 });
+await owner.put(`/saved-candidates/${seekers[0].id}`, { note: "마감을 혼자서도 잘해요." });
+
+const surveyTool = (name, path, reach) =>
+	test(name, () => survey(run, `hiring-${name}`, { as: owner, path: `hiring/${path}` }, reach));
+
+surveyTool("calculator", "cost", (page, t) => see(page, t("hiring.item.pension")));
+
+surveyTool("compare", "compare", async (page, t) => {
+	for (const name of "ABC") {
+		await tap(page, t("hiring.compare.add"));
+		await tap(page, t("common.save"));
+		await control(page, t("hiring.compare.edit", { name })).waitFor();
+	}
+	await see(page, t("hiring.people", { people: 6 }));
+});
+
+surveyTool("going-rate", "going-rate", async (page, t) => {
+	await see(page, t("hiring.rate.p75"));
+	await see(page, t("hiring.people", { people: 6 }));
+});
+
+surveyTool("again", "again", (page) => tap(page, "김민아", "checkbox"));
+
+surveyTool("over-budget", "again", async (page, t) => {
+	await tap(page, t("hiring.candidates.postAgain"));
+	await see(page, t("hiring.rate.p75"));
+	await see(page, /over your budget|예산을 .* 넘어요/);
+});
+
+surveyTool("last-day", "report", async (page, t) => {
+	await tap(page, "김민아");
+	await see(page, t("hiring.staff.leftOnHint"));
+});
+
+surveyTool("report", "report", (page, t) => see(page, t("hiring.report.notSpent")));
+
+test("the report downloads as a CSV that keeps its byte order mark", async () => {
+	const page = await run.open({ as: owner, path: "hiring/report" });
+	const downloading = page.waitForEvent("download");
+	await tap(page, textsIn("ko")("hiring.report.export"));
+	assert.match(fs.readFileSync(await (await downloading).path(), "utf8"), /^\uFEFF월,가게/);
+});
