@@ -3,8 +3,8 @@ import { after, before, test } from "node:test";
 import fc from "fast-check";
 import { sql } from "kysely";
 import { io } from "socket.io-client";
-import { makeAccessScene } from "../../tests/support/accessScene.js";
-import { EVENTS, OUTSIDERS, ROUTES } from "../../tests/support/accessTable.js";
+import { OUTSIDERS } from "../../tests/support/accessColumns.js";
+import { AREAS, EVENTS, ROUTES } from "../../tests/support/accessTable.js";
 import { photoForm } from "../../tests/support/fixtures.js";
 import { inAddress, MALFORMED, malformedJson } from "../../tests/support/malformed.js";
 import { startTestServer } from "../../tests/support/testServer.js";
@@ -89,7 +89,7 @@ async function emitOnce(caller, event, payload) {
 	return emit(socket, event, filled(payload, caller)).finally(() => socket.close());
 }
 
-/** A line for each caller whose answer is not the one in her column. */
+/** A line for each caller whose answer is not the one in its column. */
 async function surprises(name, callers, expected, ask) {
 	const lines = [];
 	for (const [column, who] of callers.entries()) {
@@ -112,20 +112,35 @@ test("every route and socket event has a row in the access table", () => {
 });
 
 test("each route and event answers each kind of caller as the table says", async () => {
-	let scene = await makeAccessScene(server);
 	const wrong = [];
-	for (const [event, codes, payload] of EVENTS) {
-		const ask = (who) => emitOnce(scene[who], event, payload);
-		wrong.push(...(await surprises(event, [...OUTSIDERS, "owner"], codes, ask)));
-	}
-	for (const [route, statuses, request = {}] of ROUTES) {
-		scene ??= await makeAccessScene(server);
-		const ask = (who) => call(scene[who], route, request);
-		wrong.push(...(await surprises(route, [...OUTSIDERS, request.as ?? "owner"], statuses, ask)));
-		if (request.endsScene) scene = undefined;
+	for (const { routes, events, makeScene } of AREAS) {
+		let scene = await makeScene(server);
+		for (const [event, codes, payload] of events) {
+			const ask = (who) => emitOnce(scene[who], event, payload);
+			wrong.push(...(await surprises(event, [...OUTSIDERS, "owner"], codes, ask)));
+		}
+		for (const [route, statuses, request = {}] of routes) {
+			scene ??= await makeScene(server);
+			const ask = (who) => call(scene[who], route, request);
+			wrong.push(...(await surprises(route, [...OUTSIDERS, request.as ?? "owner"], statuses, ask)));
+			if (request.endsScene) scene = undefined;
+		}
 	}
 	assert.deepEqual(wrong, []);
 });
+
+/** Every row of the table, with the caller who has the right to it. */
+async function rightfulCalls() {
+	const calls = { routes: [], events: [] };
+	for (const { routes, events, makeScene } of AREAS) {
+		const scene = await makeScene(server);
+		for (const [route, , request = {}] of routes)
+			calls.routes.push({ route, request, caller: scene[request.as ?? "owner"] });
+		for (const [event, , payload] of events)
+			calls.events.push({ event, payload, caller: scene.owner });
+	}
+	return calls;
+}
 
 /** Until the test ends, every commit that writes fails. Gives a count of those failures so far. */
 async function failCommits(t) {
@@ -151,15 +166,12 @@ async function failCommits(t) {
 }
 
 test("when a commit fails, no route or event claims success or tells anyone", async (t) => {
-	const scene = await makeAccessScene(server);
+	const { routes, events } = await rightfulCalls();
 	const failures = await failCommits(t);
 	const told = t.mock.method(server.ctx.realtime, "emit");
 	const attempts = [
-		...EVENTS.map(([event, , payload]) => [event, () => emitOnce(scene.owner, event, payload)]),
-		...ROUTES.map(([route, , request = {}]) => [
-			route,
-			() => call(scene[request.as ?? "owner"], route, request),
-		]),
+		...events.map(({ event, payload, caller }) => [event, () => emitOnce(caller, event, payload)]),
+		...routes.map(({ route, request, caller }) => [route, () => call(caller, route, request)]),
 	];
 	const wrong = [];
 	for (const [name, attempt] of attempts) {
@@ -174,27 +186,28 @@ test("when a commit fails, no route or event claims success or tells anyone", as
 });
 
 test("no malformed value makes a route fail", async () => {
-	const scene = await makeAccessScene(server);
+	const { routes } = await rightfulCalls();
 	const served = servedRoutes();
 	const failures = new Set();
 	let seed = SEED;
-	for (const [route, , request = {}] of ROUTES) {
+	for (const { route, request, caller } of routes) {
 		for (const field of fieldsOf(route, served.get(shapeOf(route)) ?? {})) {
 			seed += 1;
 			for (const json of fc.sample(malformedJson, { seed, numRuns: RUNS_PER_FIELD })) {
-				const status = await call(scene[request.as ?? "owner"], route, request, { ...field, json });
+				const status = await call(caller, route, request, { ...field, json });
 				if (status >= 500) failures.add(`${route} ${field.name ?? "body"}=${json.slice(0, 80)}`);
 			}
 		}
 	}
 	for (const json of MALFORMED) {
 		for (const form of [photoForm(json), photoForm("shop", json)])
-			if ((await call(scene.owner, "POST /photos", { form })) !== 422)
+			if ((await call(routes[0].caller, "POST /photos", { form })) !== 422)
 				failures.add(`POST /photos ${json.slice(0, 80)}`);
 	}
 	assert.deepEqual([...failures], []);
 	// With a lost session, every answer above would have been a harmless 401.
-	for (const who of ["owner", "seeker"]) assert.equal(await call(scene[who], "GET /me"), 200);
+	for (const caller of new Set(routes.map((row) => row.caller)))
+		assert.equal(await call(caller, "GET /me"), 200);
 });
 
 test("a point a hair from zero can be searched", async () => {
@@ -203,11 +216,10 @@ test("a point a hair from zero can be searched", async () => {
 });
 
 test("no malformed value makes a socket event fail", async (t) => {
-	const { owner } = await makeAccessScene(server);
-	const socket = await owner.connect();
-	t.after(() => socket.close());
-	for (const [event, , template] of EVENTS) {
-		const valid = filled(template, owner);
+	for (const { event, payload: template, caller } of (await rightfulCalls()).events) {
+		const socket = await caller.connect();
+		t.after(() => socket.close());
+		const valid = filled(template, caller);
 		for (const json of MALFORMED) {
 			const value = JSON.parse(json);
 			const payloads = Object.keys(valid).map((name) => ({ ...valid, [name]: value }));

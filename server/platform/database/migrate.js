@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import { Migrator, sql } from "kysely";
 import { OperatorError } from "../operatorError.js";
+import { markingWhatIsMade } from "./ownObjects.js";
 
 const FOLDER = new URL("../../migrations/", import.meta.url);
 
@@ -12,13 +13,9 @@ export const MIGRATIONS = fs
 
 const textOf = (name) => fs.readFileSync(new URL(`${name}.sql`, FOLDER), "utf8");
 
-const load = (name) => ({ up: (db) => sql.raw(textOf(name)).execute(db) });
-
-/** The name of each "table" or "function" that the migrations make. A schema may hold others too. */
-export function madeByMigrations(kind) {
-	const creation = new RegExp(`(?<=^create (unlogged |or replace )?${kind} )\\w+`, "gm");
-	return MIGRATIONS.flatMap((name) => textOf(name).match(creation) ?? []);
-}
+const load = (name) => ({
+	up: (db) => markingWhatIsMade(db, () => sql.raw(textOf(name)).execute(db)),
+});
 
 /**
  * Brings a database up to the migration `upTo`. Kysely holds an advisory lock throughout, so nodes

@@ -5,7 +5,8 @@ import { createGunzip } from "node:zlib";
 import { sql } from "kysely";
 import { OperatorError } from "../operatorError.js";
 import { BACKUP_FORMAT } from "./backup.js";
-import { madeByMigrations, migrate, MIGRATIONS } from "./migrate.js";
+import { migrate, MIGRATIONS } from "./migrate.js";
+import { dropOwnObjects } from "./ownObjects.js";
 import { columnList, dataTables, holdsAccounts } from "./tables.js";
 
 const BATCH_CHARACTERS = 2_000_000;
@@ -44,14 +45,6 @@ async function assertEmpty(db) {
 	}
 }
 
-/** With no `cascade`, another program's view or foreign key stops the restore and is not lost. */
-async function dropOwnSchema(db) {
-	const list = (names) => sql.join(names.map((name) => sql.id(name)));
-	const tables = [...madeByMigrations("table"), "kysely_migration", "kysely_migration_lock"];
-	await sql`drop table if exists ${list(tables)};
-		drop function if exists ${list(madeByMigrations("function"))}`.execute(db);
-}
-
 /** The rows are loaded into the schema that they were saved from, and then migrated. */
 async function load(db, file) {
 	const parts = readBackup(file);
@@ -60,7 +53,8 @@ async function load(db, file) {
 	if (format !== BACKUP_FORMAT || !MIGRATIONS.includes(migration)) {
 		throw new OperatorError(`${file} was written by a newer release. Upgrade to restore it.`);
 	}
-	await dropOwnSchema(db);
+	await dropOwnObjects(db);
+	await sql`drop table kysely_migration, kysely_migration_lock`.execute(db);
 	await migrate(db, { upTo: migration, inTransaction: true });
 
 	const tables = await dataTables(db);

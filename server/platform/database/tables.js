@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { madeByMigrations } from "./migrate.js";
+import { isOwnTable } from "./ownObjects.js";
 
 /** Bookkeeping that a restored database makes afresh. */
 const NOT_DATA = ["quota_uses", "socket_io_attachments"];
@@ -13,8 +13,8 @@ export async function dataTables(db) {
 			array(select confrelid::regclass::text from pg_constraint
 				where conrelid = t.oid and contype = 'f' and confrelid <> t.oid) as parents
 		from pg_class t
-		where relkind = 'r' and relnamespace = current_schema()::regnamespace
-			and relname = any(${madeByMigrations("table")}) and relname <> all(${NOT_DATA})
+		where ${isOwnTable} and relnamespace = current_schema()::regnamespace
+			and relname <> all(${NOT_DATA})
 		order by relname`.execute(db);
 
 	const withParents = (table) => [

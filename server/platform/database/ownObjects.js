@@ -1,0 +1,43 @@
+// A schema may hold other programs' tables too, so whatever a migration makes is marked as ours with
+// a comment. The database's own catalogue says what was made, so no wording of the SQL can hide it.
+import { sql } from "kysely";
+
+const MARK = "local-part-time-job";
+
+/** In an order in which they can be dropped. */
+const KINDS = ["view", "materialized view", "table", "sequence", "function", "procedure", "type"];
+
+async function objectsInSchema(db) {
+	const { rows } = await sql`
+		select type as kind, identity, obj_description(oid, catalogue::text) = ${MARK} as ours
+		from (
+			select 'pg_class'::regclass as catalogue, oid, relnamespace as namespace from pg_class
+			union all select 'pg_proc'::regclass, oid, pronamespace from pg_proc
+			union all select 'pg_type'::regclass, oid, typnamespace from pg_type where typtype in ('d', 'e')
+		) object, pg_identify_object(catalogue, oid, 0)
+		where namespace = current_schema()::regnamespace and type = any(${KINDS})`.execute(db);
+	return rows;
+}
+
+/** Runs `make`, and marks whatever the schema has gained by it. */
+export async function markingWhatIsMade(db, make) {
+	const before = new Set((await objectsInSchema(db)).map(({ identity }) => identity));
+	await make();
+	const comments = (await objectsInSchema(db))
+		.filter(({ identity }) => !before.has(identity))
+		.map(({ kind, identity }) => `comment on ${kind} ${identity} is '${MARK}';`);
+	if (comments.length > 0) await sql.raw(comments.join("")).execute(db);
+}
+
+/** An SQL condition on a row of `pg_class`. */
+export const isOwnTable = sql`relkind = 'r' and obj_description(oid, 'pg_class') = ${MARK}`;
+
+/** With no `cascade`, another program's view or foreign key stops this and is not lost. */
+export async function dropOwnObjects(db) {
+	const ours = (await objectsInSchema(db)).filter((object) => object.ours);
+	for (const kind of KINDS) {
+		const names = ours.filter((object) => object.kind === kind).map(({ identity }) => identity);
+		// A column's own sequence has gone with its table by now.
+		if (names.length > 0) await sql.raw(`drop ${kind} if exists ${names.join()}`).execute(db);
+	}
+}
