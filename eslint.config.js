@@ -43,6 +43,9 @@ const restrictedSyntax = (...rules) => [
 	...rules.map(([selector, message]) => ({ selector, message })),
 ];
 
+const hasOption = (name) => `:has(> ObjectExpression:has(> Property[key.name='${name}']))`;
+const NAME_THE_TOPICS = "A write names the topics that it `changes`: see domain/topics.js.";
+
 export default [
 	{ ignores: ["mobile/dist", "mobile/android", "mobile/ios", "**/.expo", "data", "demo-data"] },
 	js.configs.recommended,
@@ -89,6 +92,7 @@ export default [
 					"MemberExpression[object.name='Date'][property.name='now']",
 					"Take the time from the clock.",
 				],
+				["Literal[value='data:changed']", "Name what changed, with tellChanged."],
 			),
 		},
 	},
@@ -98,6 +102,11 @@ export default [
 			"no-restricted-syntax": restrictedSyntax(
 				["Literal[value=/^#[0-9a-fA-F]{3,8}$|^rgba?\\(/]", "Colours come from the theme."],
 				["JSXText[value=/[A-Za-z가-힣]/]", "Text comes from i18next."],
+				[`CallExpression[callee.name='useAction']:not(${hasOption("changes")})`, NAME_THE_TOPICS],
+				[
+					`CallExpression[callee.name='useSchemaForm']${hasOption("save")}:not(${hasOption("changes")})`,
+					NAME_THE_TOPICS,
+				],
 			),
 		},
 	},

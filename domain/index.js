@@ -16,4 +16,5 @@ export * from "./safety.js";
 export * from "./listings/index.js";
 export * from "./shops.js";
 export * from "./time.js";
+export * from "./topics.js";
 export * from "./trade/index.js";

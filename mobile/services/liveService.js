@@ -1,4 +1,5 @@
 // The one socket of the whole app, and what its events do to the open screens.
+import { NOTICE_KINDS, TOPICS } from "@local-part-time-job/domain";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { SERVER_URL } from "../src/config/server";
 import { useHistoryStore } from "../src/stores/useHistoryStore";
@@ -8,7 +9,7 @@ import { onUserLeft } from "../src/stores/useSessionStore";
 import { gathered } from "../utils/timing/gathered";
 import { createChatClient } from "./chat/chatClient";
 import { createConnection } from "./chat/connection";
-import { queryClient, refreshScreens } from "./queryCache";
+import { refreshTopics } from "./queryCache";
 import { expireSession } from "./sessionService";
 import { fetchMessages } from "./threadService";
 
@@ -23,11 +24,19 @@ export function onServerEvent(handler) {
 	return () => listeners.delete(handler);
 }
 
-const refreshAll = gathered(refreshScreens, GATHER_MS);
-const refreshThreads = gathered(
-	() => queryClient.invalidateQueries({ queryKey: ["threads"] }),
-	GATHER_MS,
-);
+const changed = new Set();
+const refreshChanged = gathered(() => {
+	// A newer server may name topics that this release has no screen for.
+	refreshTopics(TOPICS.filter((topic) => changed.has(topic)));
+	changed.clear();
+}, GATHER_MS);
+
+function refreshSoon(topics) {
+	topics.forEach((topic) => changed.add(topic));
+	refreshChanged();
+}
+const refreshAll = () => refreshSoon(TOPICS);
+const refreshThreads = () => refreshSoon(["threads"]);
 
 function keepScreensFresh(connection) {
 	// At launch the screens have only just loaded. After any break they may have missed events.
@@ -35,8 +44,11 @@ function keepScreensFresh(connection) {
 	for (const event of ["disconnect", "connect_error"])
 		connection.on(event, () => (hadBreak = true));
 	connection.on("connect", () => (hadBreak ? refreshAll() : refreshThreads()));
-	for (const event of ["notice:new", "data:changed", "sync:needed"])
-		connection.on(event, refreshAll);
+	connection.on("sync:needed", refreshAll);
+	connection.on("data:changed", ({ topics }) => refreshSoon(topics));
+	connection.on("notice:new", ({ kind }) =>
+		refreshSoon(["notices", ...(NOTICE_KINDS[kind]?.changes ?? TOPICS)]),
+	);
 }
 
 /** Connects with a session's token, until the function that it returns is called. */

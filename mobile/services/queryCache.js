@@ -1,5 +1,5 @@
 // What the server last said, kept on the device so that every list opens with no signal.
-import { DAY_MS } from "@local-part-time-job/domain";
+import { DAY_MS, knownTopics } from "@local-part-time-job/domain";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
@@ -12,6 +12,7 @@ import { Image } from "expo-image";
 import { AppState } from "react-native";
 import { onUserLeft } from "../src/stores/useSessionStore";
 import { gathered } from "../utils/timing/gathered";
+import { topicsShownBy } from "./queryTopics";
 
 /** Raise it when an answer's shape changes: the cache is then dropped and fetched again. */
 const CACHE_VERSION = "1";
@@ -95,6 +96,14 @@ export function keepCache() {
 
 /** Marks everything stale, so that the open screens fetch again. */
 export const refreshScreens = () => queryClient.invalidateQueries();
+
+/** The same for only the queries that show one of `topics`. */
+export function refreshTopics(topics) {
+	const changed = new Set(knownTopics(topics));
+	// A stored answer may be under a key that only an earlier release used.
+	const predicate = ({ queryKey }) => topicsShownBy(queryKey)?.some((topic) => changed.has(topic));
+	return queryClient.invalidateQueries({ predicate });
+}
 
 onUserLeft(() => {
 	queryClient.clear();

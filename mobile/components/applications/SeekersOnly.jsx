@@ -8,7 +8,7 @@ import { Button, EmptyState, Screen } from "../ui";
 export default function SeekersOnly({ title, children }) {
 	const { t } = useTranslation();
 	const roles = useUser()?.roles;
-	const change = useAction(() => changeAccount({ activeRole: "seeker" }));
+	const change = useAction(() => changeAccount({ activeRole: "seeker" }), { changes: ["account"] });
 	if (roles?.includes("seeker")) return children;
 	return (
 		<Screen scroll title={title}>

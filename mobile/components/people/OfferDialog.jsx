@@ -57,6 +57,7 @@ function OfferForm({ seekers, postId, posts, onSent, onClose }) {
 	const form = useSchemaForm({
 		schema,
 		defaultValues: { postId, message: t("people.offer.defaultMessage") },
+		changes: ["offers"],
 		save: (values) => sendOffers(values.postId, seekerIds, values.message),
 		onDone(sent) {
 			const skipped = seekers.length - sent;

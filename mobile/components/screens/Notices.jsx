@@ -10,7 +10,7 @@ export default function Notices() {
 	const { t } = useTranslation();
 	const notices = useNotices();
 	const { count } = useUnreadNotices();
-	const readAll = useAction(() => markNoticesRead({}));
+	const readAll = useAction(() => markNoticesRead({}), { changes: ["notices"] });
 
 	return (
 		<Screen

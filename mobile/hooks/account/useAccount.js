@@ -20,10 +20,13 @@ import { useSchemaForm } from "../shared/useSchemaForm";
 export function useAccountField(field) {
 	const stored = useUser()?.[field];
 	const [wanted, setWanted] = useState(stored);
-	const { run, pending } = useAction((value) => {
-		setWanted(value);
-		return changeAccount({ [field]: value });
-	});
+	const { run, pending } = useAction(
+		(value) => {
+			setWanted(value);
+			return changeAccount({ [field]: value });
+		},
+		{ changes: ["account"] },
+	);
 	return [pending ? wanted : stored, run];
 }
 
@@ -33,6 +36,7 @@ export function useIdentityForm() {
 	return useSchemaForm({
 		schema: accountRecord.change,
 		defaultValues: { displayName: user?.displayName, phone: user?.phone ?? "" },
+		changes: ["account"],
 		save: changeAccount,
 		success: t("common.saved"),
 		onDone: useNavigation().goBack,
@@ -44,6 +48,7 @@ export function usePasswordForm() {
 	return useSchemaForm({
 		schema: passwordChangeForm,
 		defaultValues: { password: "", newPassword: "", repeat: "" },
+		changes: [],
 		save: changePassword,
 		success: t("settings.password.changed"),
 		onDone: useNavigation().goBack,
@@ -54,6 +59,7 @@ export function useRecoveryCodeForm() {
 	return useSchemaForm({
 		schema: passwordProofSchema,
 		defaultValues: { password: "" },
+		changes: [],
 		save: renewRecoveryCode,
 		onDone: useNavigation().goBack,
 	});
@@ -62,6 +68,7 @@ export function useRecoveryCodeForm() {
 export function useDeleteAccount() {
 	const { t } = useTranslation();
 	return useAction(deleteAccount, {
+		changes: [],
 		ask: {
 			title: t("settings.deletion.ask"),
 			message: t("settings.deletion.final"),

@@ -1,4 +1,10 @@
-import { accountRecord, recoveryForm, signInSchema, signUpForm } from "@local-part-time-job/domain";
+import {
+	accountRecord,
+	recoveryForm,
+	signInSchema,
+	signUpForm,
+	TOPICS,
+} from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { changeAccount, recoverAccount, signIn } from "../../services/accountService";
 import { confirm } from "../../src/stores/useConfirmStore";
@@ -23,6 +29,7 @@ export function useSignInForm(onCreate) {
 		schema: signInSchema,
 		// After a session expires its user is still known.
 		defaultValues: { loginId: useUser()?.authSubject ?? "", password: "" },
+		changes: TOPICS,
 		save: signIn,
 		onRefused: ({ code }) => code === "unknown_account" && offerToCreate(),
 	});
@@ -34,6 +41,7 @@ export function useSignUpForm(typed) {
 	const form = useSchemaForm({
 		schema: signUpForm,
 		defaultValues: { ...typed, create: true, repeat: "", consents: [] },
+		changes: [],
 		save: signIn,
 		// Creating an ID that exists is a sign-in to it, and so fails on the password.
 		onRefused({ code }) {
@@ -53,6 +61,7 @@ export const useRecoveryForm = () =>
 	useSchemaForm({
 		schema: recoveryForm,
 		defaultValues: { loginId: "", recoveryCode: "", newPassword: "", repeat: "" },
+		changes: TOPICS,
 		save: recoverAccount,
 	});
 
@@ -60,5 +69,6 @@ export const useSetupForm = () =>
 	useSchemaForm({
 		schema: accountRecord.create,
 		defaultValues: { activeRole: "seeker", displayName: "", phone: "" },
+		changes: ["account"],
 		save: changeAccount,
 	});

@@ -34,6 +34,7 @@ function useDecision(write) {
 		},
 	});
 	return useAction(write, {
+		changes: ["applications", "offers", "hires"],
 		onDone: ({ fillsHeadcount, jobPostId }) => fillsHeadcount && close.run(jobPostId),
 	});
 }

@@ -26,7 +26,7 @@ export const useAppliedMark = (postId) =>
 		queryKey: ["applications", "marks"],
 		queryFn: fetchAppliedMarks,
 		select: (marks) => marks.find((mark) => mark.postId === postId)?.status,
-		// Rows mount as a list scrolls, and every write refreshes this anyway.
+		// Rows mount as a list scrolls, and a change to any mark refreshes this anyway.
 		staleTime: MINUTE_MS,
 		retryOnMount: false,
 	}).data;
@@ -37,6 +37,7 @@ export const useApplication = (id) =>
 export function useWithdrawal(id) {
 	const { t } = useTranslation();
 	return useAction(() => setApplicationStatus(id, "withdrawn"), {
+		changes: ["applications"],
 		ask: {
 			title: t("people.mine.withdrawTitle"),
 			message: t("people.mine.withdrawMessage"),

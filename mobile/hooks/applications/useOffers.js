@@ -48,10 +48,12 @@ export function useOfferAnswers(id) {
 	const navigation = useNavigation();
 	return {
 		accept: useAction(() => changeOffer(id, { status: "accepted" }), {
+			changes: ["offers"],
 			success: t("people.mine.accepted"),
 			onDone: ({ threadId }) => navigation.navigate("ChatRoom", { id: threadId }, { pop: true }),
 		}),
 		decline: useAction(() => changeOffer(id, { status: "declined" }), {
+			changes: ["offers"],
 			ask: {
 				title: t("people.mine.declineTitle"),
 				message: t("people.mine.declineMessage"),

@@ -6,6 +6,7 @@ import { useAction } from "../shared/useAction";
 export function useOpenChat() {
 	const navigation = useNavigation();
 	return useAction(openThread, {
+		changes: ["threads", "listings"],
 		onDone: ({ id }) => navigation.navigate("ChatRoom", { id }, { pop: true }),
 	});
 }

@@ -29,6 +29,7 @@ export const useUnreadMessages = () =>
 export function useEndThread(id) {
 	const { t } = useTranslation();
 	return useAction(() => endThread(id), {
+		changes: ["threads", "listings"],
 		ask: {
 			title: t("chat.end.title"),
 			message: t("chat.end.message"),

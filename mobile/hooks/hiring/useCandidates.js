@@ -24,11 +24,15 @@ export function useSavedMark(seekerId) {
 		queryKey: ["candidates", "marks"],
 		queryFn: fetchSavedMarks,
 		select: (marks) => marks.find((saved) => saved.seekerId === seekerId),
-		// Rows mount as a list scrolls, and every write refreshes this anyway.
+		// Rows mount as a list scrolls, and a change to any mark refreshes this anyway.
 		staleTime: 60_000,
 	});
-	const save = useAction(() => saveCandidate(seekerId), { success: t("hiring.candidates.saved") });
+	const save = useAction(() => saveCandidate(seekerId), {
+		changes: ["candidates"],
+		success: t("hiring.candidates.saved"),
+	});
 	const forget = useAction(() => forgetCandidate(seekerId), {
+		changes: ["candidates"],
 		ask: mark?.hasNote && {
 			title: t("hiring.candidates.forgetTitle"),
 			message: t("hiring.candidates.forgetMessage"),
@@ -43,6 +47,7 @@ export const useNoteForm = ({ seekerId, note }, onDone) =>
 	useSchemaForm({
 		schema: savedCandidateSchema,
 		defaultValues: { note },
+		changes: ["candidates"],
 		save: (fields) => saveCandidate(seekerId, fields),
 		onDone,
 	});

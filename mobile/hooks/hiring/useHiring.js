@@ -60,6 +60,7 @@ export const useBudgetForm = (shopId, { monthlyBudget, advertPrice }, onDone) =>
 			monthlyBudget: monthlyBudget && groupDigits(monthlyBudget),
 			advertPrice: advertPrice && groupDigits(advertPrice),
 		},
+		changes: ["budgets"],
 		save: (changes) => changeBudget(shopId, changes),
 		onDone,
 	});
@@ -68,6 +69,7 @@ export const useLastDayForm = (hire, onDone) =>
 	useSchemaForm({
 		schema: lastDaySchema,
 		defaultValues: { leftOn: hire.leftOn },
+		changes: ["hires"],
 		save: (fields) => setLastDay(hire, fields),
 		onDone,
 	});
@@ -78,4 +80,5 @@ export const useReport = (shopId, month) =>
 		queryFn: () => fetchReport(shopId, month),
 	});
 
-export const useReportExport = (shopId, month) => useAction(() => exportReport(shopId, month));
+export const useReportExport = (shopId, month) =>
+	useAction(() => exportReport(shopId, month), { changes: [] });

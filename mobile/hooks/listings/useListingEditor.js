@@ -76,6 +76,7 @@ export function useListingEditor(listing) {
 	const form = useSchemaForm({
 		schema: listingForm,
 		defaultValues: draft?.values ?? listingAsTyped(listing),
+		changes: ["listings"],
 		save: (fields) =>
 			listing ? changeListing(listing.id, listingChanges(listing, fields)) : createListing(fields),
 		success: t(listing ? "common.saved" : "listings.editor.published"),

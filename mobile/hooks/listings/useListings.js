@@ -58,12 +58,13 @@ export function useNearbyListings(radiusKm, filters) {
 }
 
 export const useChangeListing = (id, options) =>
-	useAction((changes) => changeListing(id, changes), options);
+	useAction((changes) => changeListing(id, changes), { changes: ["listings"], ...options });
 
 export function useDeleteListing(id) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	return useAction(() => deleteListing(id), {
+		changes: ["listings"],
 		ask: {
 			title: t("listings.seller.deleteTitle"),
 			message: t("listings.seller.deleteMessage"),
@@ -81,6 +82,7 @@ export function useDeleteListing(id) {
 export function useRevealListing({ id, subjectId, peer }) {
 	const { t } = useTranslation();
 	return useAction(() => revealListing(subjectId, id), {
+		changes: ["listings"],
 		ask: {
 			title: t("listings.chat.revealTitle", { name: peer.displayName }),
 			message: t("listings.chat.revealMessage"),

@@ -19,7 +19,7 @@ function pinsOf(rows) {
 /** Every pin in range; until they come, or with no signal, those of the list's `rows`. */
 export function usePins(source, origin, rows) {
 	const { data } = useQuery({
-		queryKey: ["pins", source.key, origin],
+		queryKey: [...source.key, "pins", origin],
 		queryFn: () => source.fetchPins(),
 		...NOT_STORED,
 	});
@@ -38,7 +38,7 @@ export function useRowsAtPin(source, pin, origin, knownRows) {
 	const known = rowsHere(knownRows ?? []);
 
 	const query = usePagedQuery(
-		["rows at pin", source.key, pin, origin],
+		[...source.key, "rows at pin", pin, origin],
 		async (cursor) => {
 			const page = await source.fetchPage(pin, cursor);
 			const items = rowsHere(page.items);

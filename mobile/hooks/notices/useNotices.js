@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { changeAccount } from "../../services/accountService";
 import { fetchNotices, fetchUnreadNotices, markNoticesRead } from "../../services/noticeService";
-import { queryClient } from "../../services/queryCache";
+import { refreshTopics } from "../../services/queryCache";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import { showToast } from "../../src/stores/useToastStore";
 import { usePagedQuery } from "../shared/usePagedQuery";
@@ -18,7 +18,7 @@ export const useUnreadNotices = () =>
 /** For notices that were read in passing. With no signal they simply stay unread. */
 export const markSeen = (selection) =>
 	markNoticesRead(selection).then(
-		() => queryClient.invalidateQueries({ queryKey: ["notices"] }),
+		() => refreshTopics(["notices"]),
 		() => {},
 	);
 

@@ -28,6 +28,7 @@ export const useShopPosts = (shopId) =>
 export function useClosePost(options) {
 	const { t } = useTranslation();
 	return useAction((id) => changePost(id, { status: "closed" }), {
+		changes: ["posts"],
 		ask: {
 			title: t("publishing.close.title"),
 			message: t("publishing.close.message"),
@@ -44,6 +45,7 @@ export const canReopen = (post) =>
 export function useReopenPost(options) {
 	const { t } = useTranslation();
 	return useAction((id) => changePost(id, { status: "open" }), {
+		changes: ["posts"],
 		success: t("publishing.reopen.done"),
 		...options,
 	});
@@ -52,6 +54,7 @@ export function useReopenPost(options) {
 export function useDeletePost(options) {
 	const { t } = useTranslation();
 	return useAction(deletePost, {
+		changes: ["posts"],
 		ask: {
 			title: t("publishing.delete.title"),
 			message: t("publishing.delete.message"),

@@ -52,6 +52,7 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 	const form = useSchemaForm({
 		schema,
 		defaultValues: asTyped(defaultValues),
+		changes: ["posts"],
 		save: (fields, status) =>
 			post ? changePost(post.id, { ...fields, status }) : createPost({ ...fields, status }),
 		onInvalid: place.showFaults,

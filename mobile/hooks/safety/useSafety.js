@@ -1,4 +1,4 @@
-import { reportForm } from "@local-part-time-job/domain";
+import { reportForm, TOPICS } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { blockUser, fetchBlocks, sendReport, unblockUser } from "../../services/safetyService";
 import { useAction } from "../shared/useAction";
@@ -10,6 +10,7 @@ export function useReportForm(target, onDone) {
 	return useSchemaForm({
 		schema: reportForm,
 		defaultValues: { targetType: target.type, targetId: target.id, reason: "", details: "" },
+		changes: [],
 		save: sendReport,
 		success: t("safety.report.sent"),
 		onDone,
@@ -19,6 +20,7 @@ export function useReportForm(target, onDone) {
 export function useBlock(userId) {
 	const { t } = useTranslation();
 	return useAction(() => blockUser(userId), {
+		changes: TOPICS,
 		ask: {
 			title: t("safety.block.ask"),
 			message: t("safety.block.effect"),
@@ -31,7 +33,10 @@ export function useBlock(userId) {
 
 export function useUnblock(userId) {
 	const { t } = useTranslation();
-	return useAction(() => unblockUser(userId), { success: t("safety.blocked.lifted") });
+	return useAction(() => unblockUser(userId), {
+		changes: TOPICS,
+		success: t("safety.blocked.lifted"),
+	});
 }
 
 export const useBlockedUsers = () => usePagedQuery(["blocks"], fetchBlocks);

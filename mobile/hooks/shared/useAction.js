@@ -2,7 +2,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ApiError } from "../../services/httpClient";
-import { refreshScreens } from "../../services/queryCache";
+import { refreshScreens, refreshTopics } from "../../services/queryCache";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { showToast } from "../../src/stores/useToastStore";
 
@@ -10,12 +10,13 @@ import { showToast } from "../../src/stores/useToastStore";
  * A write to the server, as `{ run, pending }`. Offline it is blocked with a toast, a second tap
  * while it runs is ignored, a refusal is shown, and afterwards the open screens refresh.
  *
+ * - `changes`: the topics that it changes, from domain/topics.js. ESLint requires it
  * - `ask`: a question for `confirm`, put first
  * - `success`: a toast's text
  * - `onDone(result)`: runs on success
  * - `onRefused(error)`: return true if it showed the refusal itself
  */
-export function useAction(write, { ask, success, onDone, onRefused } = {}) {
+export function useAction(write, { changes, ask, success, onDone, onRefused }) {
 	const { t } = useTranslation();
 	const [pending, setPending] = useState(false);
 	const running = useRef(false);
@@ -28,10 +29,10 @@ export function useAction(write, { ask, success, onDone, onRefused } = {}) {
 			const result = await write(input);
 			if (success) showToast("success", success);
 			onDone?.(result);
-			refreshScreens();
+			refreshTopics(changes);
 		} catch (error) {
 			if (!(error instanceof ApiError)) throw error;
-			// A conflict means that the screen is behind the server.
+			// A conflict means that the screen is behind the server, in a way that is not known.
 			if (error.status === 409) refreshScreens();
 			if (!onRefused?.(error)) showToast("error", error.message);
 		} finally {

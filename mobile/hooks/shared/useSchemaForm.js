@@ -26,6 +26,7 @@ export function useSchemaForm({
 	schema,
 	defaultValues,
 	save,
+	changes,
 	onDone,
 	onRefused,
 	onInvalid,
@@ -51,6 +52,7 @@ export function useSchemaForm({
 
 	const action = useAction(({ values, extra }) => save(values, extra), {
 		...options,
+		changes,
 		onDone(result) {
 			saved.current = true;
 			onDone?.(result);

@@ -27,11 +27,13 @@ export function useShopEditor(shop) {
 	const form = useSchemaForm({
 		schema: shopRecord.create,
 		defaultValues: shop ?? BLANK,
+		changes: ["shops"],
 		save: (fields) => saveShop(shop?.id, fields),
 		success: t("common.saved"),
 		onDone: () => navigation.goBack(),
 	});
 	const remove = useAction(() => deleteShop(shop.id), {
+		changes: ["shops"],
 		ask: {
 			title: t("shops.editor.deleteTitle"),
 			message: t("shops.editor.deleteMessage"),

@@ -9,6 +9,7 @@ export const useResumes = () => useQuery({ queryKey: ["resumes"], queryFn: fetch
 export function useDeleteResume({ id, title }) {
 	const { t } = useTranslation();
 	return useAction(() => deleteResume(id), {
+		changes: ["resumes"],
 		ask: {
 			title: t("people.resumes.deleteTitle", { title }),
 			message: t("people.resumes.deleteMessage"),

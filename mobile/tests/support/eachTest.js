@@ -2,6 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { timeoutManager } from "@tanstack/react-query";
 import { cleanup, configure } from "@testing-library/react-native";
 import { Linking } from "react-native";
+import { queryClient } from "../../services/queryCache";
+import { topicsShownBy } from "../../services/queryTopics";
 import { forgetSession } from "../../services/sessionService";
 import { useConfirmStore } from "../../src/stores/useConfirmStore";
 import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
@@ -29,10 +31,16 @@ console.warn = (...message) =>
 
 afterEach(async () => {
 	cleanup();
+	const queryKeys = queryClient
+		.getQueryCache()
+		.getAll()
+		.map(({ queryKey }) => queryKey);
 	await forgetSession();
 	useToastStore.setState({ toast: null });
 	useConfirmStore.setState({ question: null });
 	usePreferencesStore.setState(usePreferencesStore.getInitialState());
 	await AsyncStorage.clear();
 	resetDevice();
+	const unlisted = queryKeys.find((key) => !topicsShownBy(key));
+	if (unlisted) throw new Error(`Give "${unlisted[0]}" its row in services/queryTopics.js.`);
 });

@@ -1,7 +1,7 @@
-import { HOUR_MS } from "@local-part-time-job/domain";
+import { HOUR_MS, TOPICS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
-import { emitTo } from "../../platform/realtime.js";
+import { tellChanged } from "../../platform/topics.js";
 import { endSessions } from "../../platform/sessions.js";
 import { isAbout } from "../notices/notify.js";
 
@@ -60,11 +60,10 @@ async function stripThreads(ctx, userId) {
 			context_id = subject_id
 		where host_id = ${userId} or guest_id = ${userId}
 		returning case when host_id = ${userId} then guest_id else host_id end as peer_id`.execute(ctx.db);
-	emitTo(
+	tellChanged(
 		ctx,
 		rows.map((row) => row.peerId),
-		"data:changed",
-		{},
+		TOPICS,
 	);
 }
 

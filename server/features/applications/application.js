@@ -9,7 +9,7 @@ import {
 } from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
 import { newestFirst } from "../../platform/paging.js";
-import { emitTo } from "../../platform/realtime.js";
+import { tellChanged } from "../../platform/topics.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { moveThreadContext } from "../chat/threadRecord.js";
 import { assertNotBlocked, isBlocked, notBlocked } from "../blocks/blocks.js";
@@ -115,7 +115,7 @@ async function move(ctx, application, status) {
 
 	const isQuiet =
 		isWithdrawal || status === "submitted" || (await isBlocked(ctx, ownerId, seekerId));
-	if (isQuiet) emitTo(ctx, [ownerId, seekerId], "data:changed", {});
+	if (isQuiet) tellChanged(ctx, [ownerId, seekerId], ["applications", "hires"]);
 	else
 		await notify(ctx, [seekerId], "application_decided", {
 			postId,

@@ -2,6 +2,7 @@
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { emitTo } from "../../platform/realtime.js";
+import { tellChanged } from "../../platform/topics.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { assertNotBlocked } from "../blocks/blocks.js";
 import { isOpen } from "../posts/post.js";
@@ -84,7 +85,7 @@ async function findOrStart(ctx, userId, context) {
 	if (thread.created) emitTo(ctx, [hostId, guestId], "thread:changed", { threadId: thread.id });
 	// A listing shows its seller who has enquired.
 	if (thread.created && context.contextType === "premises")
-		emitTo(ctx, [hostId], "data:changed", {});
+		tellChanged(ctx, [hostId], ["threads", "listings"]);
 	return thread;
 }
 

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { emitTo } from "../../platform/realtime.js";
+import { tellChanged } from "../../platform/topics.js";
 import { notify } from "../notices/notify.js";
 import { isVisibleTo } from "./visibility.js";
 
@@ -19,7 +19,7 @@ async function followersOf(ctx, id) {
 export async function tellFollowers(ctx, { id, title, price, status }, kinds = []) {
 	const followers = await followersOf(ctx, id);
 	if (followers.length === 0) return;
-	if (kinds.length === 0) emitTo(ctx, followers, "data:changed", {});
+	if (kinds.length === 0) tellChanged(ctx, followers, ["listings"]);
 	for (const kind of kinds)
 		await notify(ctx, followers, kind, { listingId: id, listingTitle: title, price, status });
 }

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { newestFirst } from "../../platform/paging.js";
-import { emitTo } from "../../platform/realtime.js";
+import { tellChanged } from "../../platform/topics.js";
 import { notFound } from "../../platform/refusals.js";
 import { notBlocked } from "../blocks/blocks.js";
 import { notify } from "../notices/notify.js";
@@ -46,5 +46,5 @@ export const revealListing = (ctx, ownerId, id, threadId) =>
 			.where("id", "=", threadId)
 			.execute();
 		await notify(ctx, [guestId], "listing_revealed", { listingId: id, listingTitle: title });
-		emitTo(ctx, [ownerId], "data:changed", {});
+		tellChanged(ctx, [ownerId], ["listings"]);
 	});

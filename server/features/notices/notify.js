@@ -1,13 +1,14 @@
 import { NOTICE_KINDS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { emitEach, emitTo } from "../../platform/realtime.js";
+import { emitEach } from "../../platform/realtime.js";
+import { tellChanged } from "../../platform/topics.js";
 
 /**
  * Stores a notice for each user who has not muted its topic, and sends it as `notice:new`. The
  * others get `data:changed`, so their open screens still refresh.
  */
 export async function notify(ctx, userIds, kind, details) {
-	const { topic, data: fields } = NOTICE_KINDS[kind];
+	const { topic, changes, data: fields } = NOTICE_KINDS[kind];
 	const data = Object.fromEntries(fields.map((field) => [field, details[field]]));
 	const { rows } = await sql`
 		insert into notices (user_id, kind, data, created_at)
@@ -21,11 +22,10 @@ export async function notify(ctx, userIds, kind, details) {
 		rows.map(({ userId, ...notice }) => [userId, notice]),
 	);
 	const told = new Set(rows.map((row) => row.userId));
-	emitTo(
+	tellChanged(
 		ctx,
 		userIds.filter((userId) => !told.has(userId)),
-		"data:changed",
-		{},
+		changes,
 	);
 }
 

@@ -1,6 +1,6 @@
 import { OFFER_LIFETIME_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { emitTo } from "../../platform/realtime.js";
+import { tellChanged } from "../../platform/topics.js";
 import { isOpen } from "../posts/post.js";
 
 /** A condition on `offers`: still unanswered, and a week old or for a post that is not open. */
@@ -20,5 +20,5 @@ export async function expireOffers(ctx) {
 		.returning(["seekerId", "ownerId"])
 		.execute();
 	const parties = new Set(expired.flatMap(({ seekerId, ownerId }) => [seekerId, ownerId]));
-	emitTo(ctx, [...parties], "data:changed", {});
+	tellChanged(ctx, [...parties], ["offers"]);
 }

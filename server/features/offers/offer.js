@@ -1,7 +1,7 @@
 import { copyOfPost } from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
 import { spendQuota } from "../../platform/quotas.js";
-import { emitTo } from "../../platform/realtime.js";
+import { tellChanged } from "../../platform/topics.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { fillsHeadcount } from "../hires/hires.js";
 import { refusals } from "../applications/refusals.js";
@@ -101,7 +101,7 @@ export const markOfferHired = (ctx, ownerId, id, hired) =>
 			const hiredAt = hired ? ctx.clock.now() : null;
 			await ctx.db.updateTable("offers").set({ hiredAt }).where("id", "=", id).execute();
 			if (hired) await notify(ctx, [offer.seekerId], "offer_hired", noticeDetailsOf(offer));
-			else emitTo(ctx, [offer.seekerId], "data:changed", {});
+			else tellChanged(ctx, [offer.seekerId], ["offers", "hires"]);
 		}
 		return {
 			...(await readOffer(ctx, ownerId, id)),

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { emitTo } from "../../platform/realtime.js";
+import { tellChanged } from "../../platform/topics.js";
 
 /** Refreshes the open screens of those who applied to, or were offered, the posts that meet `condition`. */
 export async function refreshCandidates(ctx, condition) {
@@ -7,10 +7,9 @@ export async function refreshCandidates(ctx, condition) {
 	const { rows } = await sql`
 		select seeker_id from applications where job_post_id = any(${postIds})
 		union select seeker_id from offers where job_post_id = any(${postIds})`.execute(ctx.db);
-	emitTo(
+	tellChanged(
 		ctx,
 		rows.map((row) => row.seekerId),
-		"data:changed",
-		{},
+		["posts"],
 	);
 }

@@ -7,6 +7,7 @@ import { Button, IconButton } from "../../ui";
 export default function BuyerButtons({ listing: { id, saved } }) {
 	const { t } = useTranslation();
 	const save = useAction(() => setListingSaved(id, !saved), {
+		changes: ["listings"],
 		success: !saved && t("listings.saved.added"),
 	});
 	const chat = useOpenChat();

@@ -6,7 +6,9 @@ import { CheckRow, Panel } from "../../ui";
 
 function Item({ listing, item }) {
 	const { t } = useTranslation();
-	const tick = useAction((isDone) => setListingCheck(listing.id, item, isDone));
+	const tick = useAction((isDone) => setListingCheck(listing.id, item, isDone), {
+		changes: ["listings"],
+	});
 	return (
 		<CheckRow
 			label={t(`listings.check.${item}`)}

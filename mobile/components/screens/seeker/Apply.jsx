@@ -20,6 +20,7 @@ function ApplyForm({ post, resumes, onCreateResume }) {
 	const form = useSchemaForm({
 		schema: applySchemaFor(post),
 		defaultValues: { resumeId: latestId, note: "", confirmsAdult: false },
+		changes: ["applications"],
 		save: (answers) => applyToPost(post.id, answers),
 		success: t("people.apply.sent"),
 		onDone: navigation.goBack,

@@ -32,6 +32,7 @@ function ResumeForm({ title, resume, profile, category }) {
 	const form = useSchemaForm({
 		schema: resumeRecord.create,
 		defaultValues: resume ?? blankResume(profile),
+		changes: ["resumes"],
 		save: (values) => (resume ? changeResume(resume.id, values) : createResume(values)),
 		success: t("common.saved"),
 		onDone: navigation.goBack,

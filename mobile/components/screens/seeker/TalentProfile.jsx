@@ -37,6 +37,7 @@ function ProfileForm({ profile }) {
 	const form = useSchemaForm({
 		schema: profileRecord.create,
 		defaultValues: profile ?? BLANK,
+		changes: ["profile"],
 		save: saveTalentProfile,
 		onInvalid: steps.showFaults,
 		onDone({ visible }) {

@@ -1,0 +1,27 @@
+/**
+ * The kinds of record that can change. A write, a notice and a `data:changed` event each name the
+ * ones that they change, and the app fetches again only what shows those.
+ */
+export const TOPICS = [
+	"account",
+	"applications",
+	"blocks",
+	"budgets",
+	"candidates",
+	"hires",
+	"listings",
+	"notices",
+	"offers",
+	"posts",
+	"profile",
+	"resumes",
+	"shops",
+	"threads",
+];
+
+/** Gives `topics` back, or throws: a misspelt one would leave screens stale in silence. */
+export function knownTopics(topics) {
+	const unknown = topics.find((topic) => !TOPICS.includes(topic));
+	if (unknown) throw new Error(`Add "${unknown}" to domain/topics.js, or correct it.`);
+	return topics;
+}

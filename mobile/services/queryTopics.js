@@ -1,0 +1,32 @@
+/**
+ * For the first word of each query key, the topics whose changes alter its answer. The topics are
+ * listed in domain/topics.js. A row for a key's first two words takes the place of that one.
+ */
+const QUERY_TOPICS = {
+	applicants: ["applications", "offers", "hires", "posts", "shops"],
+	applications: ["applications", "hires", "posts", "shops"],
+	blocks: ["blocks"],
+	budget: ["budgets", "hires", "posts", "shops"],
+	candidates: ["candidates", "hires"],
+	config: [],
+	eateries: ["shops", "posts"],
+	goingRate: ["posts", "shops"],
+	hiringReport: ["applications", "offers", "hires", "budgets", "posts", "shops"],
+	listings: ["listings"],
+	notices: ["notices"],
+	offers: ["offers", "hires", "posts", "shops"],
+	posts: ["posts", "shops", "applications", "offers", "hires"],
+	"posts counts": ["posts", "shops"],
+	"posts nearby": ["posts", "shops"],
+	reach: ["profile", "shops"],
+	recommendations: ["profile", "applications", "offers", "posts", "shops"],
+	resumes: ["resumes"],
+	shops: ["shops", "posts", "account"],
+	talent: ["profile", "shops"],
+	talentProfile: ["profile"],
+	threads: ["threads", "applications", "offers", "hires", "listings", "posts", "shops"],
+};
+
+/** Undefined for a key that has no row. */
+export const topicsShownBy = ([first, second]) =>
+	QUERY_TOPICS[`${first} ${second}`] ?? QUERY_TOPICS[first];
