@@ -3,6 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import DialogWindow from "./DialogWindow";
+import DoubleTapShield from "./DoubleTapShield";
 import IconButton from "./IconButton";
 import { KeyboardAvoidingView } from "./keyboard";
 import Text from "./Text";
@@ -49,7 +50,12 @@ export default function DialogFrame({ title, onClose, footer, sheet, overlay, ch
 					>
 						{children}
 					</ScrollView>
-					{footer ? <View style={styles.footer}>{footer}</View> : null}
+					{footer ? (
+						<View style={styles.footer}>
+							{footer}
+							<DoubleTapShield />
+						</View>
+					) : null}
 				</View>
 			</KeyboardAvoidingView>
 			<ToastHost inset={space.xxl} />

@@ -1,0 +1,17 @@
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+const DOUBLE_TAP_MS = 400;
+
+/**
+ * Covers the buttons before it for a moment after they appear. The second half of a double tap
+ * was aimed at whatever stood there before, and must not land on them.
+ */
+export default function DoubleTapShield() {
+	const [isUp, setUp] = useState(true);
+	useEffect(() => {
+		const timer = setTimeout(setUp, DOUBLE_TAP_MS, false);
+		return () => clearTimeout(timer);
+	}, []);
+	return isUp ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
