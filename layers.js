@@ -31,8 +31,9 @@ export const LAYERS = {
 	],
 	"mobile/hooks": [
 		["publishing", "listings"],
-		["applications", "hiring", "notices"],
+		["applications", "notices"],
 		["posts", "chat"],
+		["hiring"],
 		["shops"],
 		["map"],
 		["account", "photos", "safety", "talent"],

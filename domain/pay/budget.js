@@ -2,6 +2,8 @@ import { z } from "zod";
 import { defineRecord, problem } from "../input/check.js";
 import { calendarDate, id, idParams, optional, won } from "../input/fields.js";
 import { isRealDate } from "../time.js";
+import { mapValues } from "./arithmetic.js";
+import { costOfHire } from "./estimate.js";
 
 /** How many months ahead a post is held against its shop's budget. */
 export const BUDGET_MONTHS = 12;
@@ -28,7 +30,9 @@ export const reportQuery = z.object({ month });
 
 export const commitmentsQuery = z.object({
 	month,
-	exceptPostId: id.optional().describe("Leaves out the hires of a post that is being edited"),
+	exceptPostId: id
+		.optional()
+		.describe("A post that is being edited or filled, to be counted apart"),
 });
 
 /**
@@ -42,4 +46,40 @@ export function firstMonthOverBudget(byMonth, { monthlyBudget, planned }) {
 		.map((name) => ({ month: name, total: planned[name] + byMonth[name] }))
 		.map((cost) => ({ ...cost, excess: cost.total - monthlyBudget }))
 		.find((cost) => cost.excess > 0);
+}
+
+/** What so many `people`, taken on for a post on the day `from`, would cost: `{ month, total, isEstimate }`. */
+export const costOfPlaces = (post, { people, from }, months, rates) =>
+	costOfHire(post, { hiredOn: from }, months, rates).map((cost) => ({
+		...cost,
+		total: cost.total * people,
+	}));
+
+/**
+ * The first month in which filling a `post` would pass its shop's `budget` (the answer of
+ * `GET /shops/:id/budget`), as `{ month, total, excess, unfilled, isEstimate }`, or undefined.
+ * `people` defaults to the post's free places. With the post as it was `before` an edit, only the
+ * months that the edit makes dearer count.
+ */
+export function budgetOverrun({ post, from, people, before }, budget, rates) {
+	const { monthlyBudget, fiveOrMoreStaff, planned, unfilled, excepted } = budget;
+	if (monthlyBudget === null) return undefined;
+	function costsOf(terms) {
+		const places = { people: people ?? Math.max(0, terms.headcount - excepted.hired), from };
+		return costOfPlaces({ fiveOrMoreStaff, ...terms }, places, Object.keys(planned), rates);
+	}
+	const former = before && before.shopId === post.shopId ? costsOf(before) : [];
+	const formerIn = (name) => former.find((cost) => cost.month === name)?.total ?? 0;
+	const dearer = costsOf(post).filter((cost) => cost.total > formerIn(cost.month));
+
+	const over = firstMonthOverBudget(
+		Object.fromEntries(dearer.map((cost) => [cost.month, cost.total])),
+		{
+			monthlyBudget,
+			planned: mapValues(planned, (cost, name) => cost + unfilled[name] + excepted.planned[name]),
+		},
+	);
+	if (!over) return undefined;
+	const { isEstimate } = dearer.find((cost) => cost.month === over.month);
+	return { ...over, unfilled: unfilled[over.month], isEstimate };
 }

@@ -44,7 +44,7 @@ export default function PostMenu({ post, onDeleted }) {
 						<Row
 							icon="lock-open-outline"
 							label={t("publishing.reopen.action")}
-							onPress={() => reopen.run(post.id)}
+							onPress={() => reopen.run(post)}
 						/>
 					)}
 					<Row

@@ -1,15 +1,9 @@
-import {
-	estimateCost,
-	firstMonthOverBudget,
-	planSchema,
-	tryCheck,
-} from "@local-part-time-job/domain";
+import { budgetOverrun, estimateCost, planSchema, tryCheck } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { confirm } from "../../src/stores/useConfirmStore";
-import { today } from "../../utils/text/format";
-import { formatEstimate, formatMonth } from "../../utils/text/hiringText";
+import { formatOverrun, notBeforeToday } from "../../utils/text/hiringText";
 import { useConfig } from "../shared/useConfig";
+import { useBudgetQuestion } from "./useBudgetQuestion";
 import { useBudget } from "./useHiring";
 
 const EVERY_SPAN = ["shift", "week", "month", "whole"];
@@ -40,29 +34,32 @@ export function useCost(values) {
 }
 
 /** A sentence, if filling a plan would pass the shop's budget. `postId` is the post being edited. */
-export function useBudgetWarning(shop, { plan, estimate }, postId) {
-	const { t } = useTranslation();
-	const from = plan?.startDate > today() ? plan.startDate : today();
+export function useBudgetWarning(shop, { plan }, postId) {
+	const { rates } = useConfig();
+	const from = notBeforeToday(plan?.startDate);
 	const { data: budget } = useBudget(shop, from, postId);
-	const over = budget && estimate && firstMonthOverBudget(estimate.byMonth, budget);
-	if (!over) return undefined;
-	const isEstimate = estimate.spans.whole.estimated.length > 0;
-	return t("hiring.budget.warning", {
-		month: formatMonth(over.month),
-		total: formatEstimate(over.total, isEstimate),
-		excess: formatEstimate(over.excess, isEstimate),
-	});
+	const overrun = budget && plan && budgetOverrun({ post: plan, from }, budget, rates);
+	return overrun ? formatOverrun(overrun) : undefined;
 }
 
-/** For the post editor. `mayPublish()` asks first if the post would pass the budget. */
-export function usePostCost({ values, shop, post }) {
-	const { t } = useTranslation();
-	const cost = useCost({ ...values, fiveOrMoreStaff: shop.fiveOrMoreStaff });
-	const overBudget = useBudgetWarning(shop, cost, post?.id);
-	const question = {
-		title: t("hiring.budget.ask"),
-		message: overBudget,
-		confirmLabel: t("hiring.budget.anyway"),
-	};
-	return { cost, overBudget, mayPublish: () => !overBudget || confirm(question) };
+const planOfPost = ({ values, shop }) => ({ ...values, fiveOrMoreStaff: shop.fiveOrMoreStaff });
+
+/** The post editor's live `cost`, and a sentence if it is `overBudget`. */
+export function usePostCost(editor) {
+	const cost = useCost(planOfPost(editor));
+	return { cost, overBudget: useBudgetWarning(editor.shop, cost, editor.post?.id) };
+}
+
+/** `useBudgetQuestion` for the post in the editor, as `allows(step)`. */
+export function useEditorBudgetQuestion(editor) {
+	const { shop, post } = editor;
+	const question = useBudgetQuestion();
+	function allows(step) {
+		const { value: plan } = tryCheck(planSchema, planOfPost(editor));
+		// Terms that make no plan are refused by the form, which names the field.
+		if (!plan) return true;
+		const edited = { ...plan, id: post?.id, shopId: shop.id };
+		return question.allows(step, edited, { before: step === "save" && post });
+	}
+	return { ...question, allows };
 }

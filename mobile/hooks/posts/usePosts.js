@@ -8,6 +8,7 @@ import {
 	fetchPostSummary,
 	fetchShopPosts,
 } from "../../services/postService";
+import { useBudgetQuestion } from "../hiring/useBudgetQuestion";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
 
@@ -42,13 +43,19 @@ export function useClosePost(options) {
 export const canReopen = (post) =>
 	post.status === "closed" && new Date(post.closesAt).getTime() > Date.now();
 
+/** `run(post)` reopens it, after asking if that would pass the budget. */
 export function useReopenPost(options) {
 	const { t } = useTranslation();
-	return useAction((id) => changePost(id, { status: "open" }), {
+	const budget = useBudgetQuestion();
+	const reopen = useAction((id) => changePost(id, { status: "open" }), {
 		changes: ["posts"],
 		success: t("publishing.reopen.done"),
 		...options,
 	});
+	return {
+		run: async (post) => (await budget.allows("reopen", post)) && reopen.run(post.id),
+		pending: budget.pending || reopen.pending,
+	};
 }
 
 export function useDeletePost(options) {

@@ -1,6 +1,8 @@
 import { formatKorean, groupDigits, koreanInstant } from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
-import { formatWon } from "./format";
+import { formatWon, today } from "./format";
+
+export const notBeforeToday = (date) => (date > today() ? date : today());
 
 export const formatMonth = (month) =>
 	formatKorean(koreanInstant(`${month}-01`), i18n.t("hiring.month"));
@@ -23,6 +25,18 @@ export const formatReach = (people) =>
 
 export const formatEstimate = (amount, isEstimate) =>
 	isEstimate ? i18n.t("hiring.about", { amount: formatWon(amount) }) : formatWon(amount);
+
+/** Says by how much a budget would be passed. `overrun` is from the domain's `budgetOverrun`. */
+export function formatOverrun({ month, total, excess, unfilled, isEstimate }) {
+	const warning = i18n.t("hiring.budget.warning", {
+		month: formatMonth(month),
+		total: formatEstimate(total, isEstimate),
+		excess: formatEstimate(excess, isEstimate),
+	});
+	if (unfilled === 0) return warning;
+	const amount = formatEstimate(unfilled, isEstimate);
+	return `${warning} ${i18n.t("hiring.budget.unfilled", { amount })}`;
+}
 
 export const formatTotal = (span) => formatEstimate(span.total, span.estimated.length > 0);
 

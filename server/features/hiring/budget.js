@@ -1,7 +1,14 @@
-import { addMonths, BUDGET_MONTHS, costOfHire, koreanDate } from "@local-part-time-job/domain";
+import {
+	addMonths,
+	BUDGET_MONTHS,
+	costOfHire,
+	costOfPlaces,
+	koreanDate,
+} from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { prepared } from "../../platform/database/prepared.js";
+import { isOpen, POST_COLUMNS } from "../posts/post.js";
 import { ownShop } from "../shops/shop.js";
 import { hiresOf } from "./hires.js";
 
@@ -48,12 +55,45 @@ export async function plannedCosts(ctx, shop, months) {
 	);
 }
 
-/** A shop's budget, and what those already hired cost in `month` and the months after it. */
-export async function readCommitments(ctx, ownerId, shopId, { month, exceptPostId }) {
+/** What the free places on a shop's open posts would cost if they were filled today. */
+async function unfilledCosts(ctx, shop, months, exceptPostId) {
+	const posts = await ctx.db
+		.selectFrom("posts")
+		.select([...POST_COLUMNS, placesTaken(shop.ownerId, sql`posts.id`).as("hired")])
+		.where("shopId", "=", shop.id)
+		.where(isOpen(ctx))
+		.execute();
+	const [from, { fiveOrMoreStaff }] = [koreanDate(ctx.clock.now()), shop];
+	return posts
+		.filter((post) => post.id !== exceptPostId && post.headcount > post.hired)
+		.flatMap((post) => {
+			const places = { people: post.headcount - post.hired, from };
+			return costOfPlaces({ ...post, fiveOrMoreStaff }, places, months, ctx.settings.rates);
+		});
+}
+
+const placesTaken = (ownerId, postId) =>
+	sql`(select count(*) from ${hiresOf(ownerId)} hires where job_post_id = ${postId})`;
+
+/** A shop's budget, and what its hires and open posts cost in `month` and the months after it. */
+export async function readCommitments(ctx, ownerId, shopId, { month, exceptPostId = null }) {
 	const shop = await ownShop(ctx, ownerId, shopId);
 	const months = Array.from({ length: BUDGET_MONTHS }, (_, index) => addMonths(month, index));
-	const planned = Object.fromEntries(months.map((name) => [name, 0]));
-	for (const cost of await plannedCosts(ctx, shop, months))
-		if (cost.hire.postId !== exceptPostId) planned[cost.month] += cost.total;
-	return { ...(await budgetOf(ctx, shopId)), planned };
+	function byMonth(costs) {
+		const totals = Object.fromEntries(months.map((name) => [name, 0]));
+		for (const cost of costs) totals[cost.month] += cost.total;
+		return totals;
+	}
+	const costs = await plannedCosts(ctx, shop, months);
+	const isExcepted = (cost) => cost.hire.postId === exceptPostId;
+	const { hired } = await ctx.db
+		.selectNoFrom(placesTaken(ownerId, exceptPostId).as("hired"))
+		.executeTakeFirst();
+	return {
+		...(await budgetOf(ctx, shopId)),
+		fiveOrMoreStaff: shop.fiveOrMoreStaff,
+		planned: byMonth(costs.filter((cost) => !isExcepted(cost))),
+		unfilled: byMonth(await unfilledCosts(ctx, shop, months, exceptPostId)),
+		excepted: { hired, planned: byMonth(costs.filter(isExcepted)) },
+	};
 }

@@ -72,8 +72,10 @@ export default async function reportRoutes(app, { ctx }) {
 		{
 			config,
 			schema: {
-				summary: "A shop's budget, and what its hires already cost in the 12 months from `month`",
-				description: "`{ monthlyBudget, advertPrice, planned }`; `planned` maps each month to won.",
+				summary:
+					"A shop's budget, and what its hires and open posts cost in the 12 months from `month`",
+				description:
+					"`{ monthlyBudget, advertPrice, fiveOrMoreStaff, planned, unfilled, excepted }`. `planned` (those hired) and `unfilled` (the free places on open posts) map each month to won. Both leave out `exceptPostId`, whose own `hired` count and `planned` cost are in `excepted`.",
 				params: idParams,
 				querystring: commitmentsQuery,
 			},

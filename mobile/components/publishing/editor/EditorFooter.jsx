@@ -1,20 +1,24 @@
 import { useTranslation } from "react-i18next";
-import { usePostCost } from "../../../hooks/hiring/useCost";
+import { useEditorBudgetQuestion } from "../../../hooks/hiring/useCost";
 import { Button } from "../../ui";
 
 /** A post that is still private is saved as a draft or published; a closed one can be reopened. */
 export default function EditorFooter({ editor, step }) {
 	const { t } = useTranslation();
 	const { form, post, place } = editor;
-	const { mayPublish } = usePostCost(editor);
-	const publish = async () => (await mayPublish()) && form.submit("open");
+	const budget = useEditorBudgetQuestion(editor);
+	const isBusy = form.pending || budget.pending;
+	const publish = async () =>
+		(await budget.allows(post?.publishedAt ? "reopen" : "publish")) && form.submit("open");
+	const saveOpen = async () => (await budget.allows("save")) && form.submit();
 	const next = () => place.goTo(place.current + 1);
-	const save = { disabled: form.pending, onPress: form.submit };
-	const open = { grow: true, busy: form.pending, onPress: publish };
+	const save = { disabled: isBusy, onPress: form.submit };
+	const open = { grow: true, busy: isBusy, onPress: publish };
 
 	if (step === "template")
 		return <Button grow kind="quiet" label={t("publishing.templates.skip")} onPress={next} />;
-	if (post?.status === "open") return <Button grow label={t("common.save")} {...save} />;
+	if (post?.status === "open")
+		return <Button grow label={t("common.save")} busy={isBusy} onPress={saveOpen} />;
 	if (post?.publishedAt) {
 		return (
 			<>
