@@ -1,6 +1,7 @@
 export * from "./accounts.js";
 export * from "./chat.js";
 export * from "./distance.js";
+export * from "./hires/index.js";
 export * from "./input/check.js";
 export * from "./input/fields.js";
 export * from "./input/money.js";

@@ -68,7 +68,11 @@ test("a refused restore changes nothing", async () => {
 			/newer release/,
 		],
 		[gzipSync(text.replace('"table":"shops"', '"table":"stalls"')), true, /not a whole backup/],
-		[gzipSync(text.replace('"lat": ', '"lat": "north", "was": ')), true, /Cannot restore/],
+		[
+			gzipSync(text.replace('"headcount": ', '"headcount": "two", "was": ')),
+			true,
+			/Cannot restore/,
+		],
 	]) {
 		const refused = path.join(scratchFolder(), "refused.gz");
 		fs.writeFileSync(refused, bytes);

@@ -1,25 +1,26 @@
 // An application or offer outlives its post. It shows its own copy of the terms, beside the
 // post's present status and whatever has changed since.
-import { changedTerms, POST_TERMS } from "@local-part-time-job/domain";
+import { changedTerms } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { jsonBuildObject } from "kysely/helpers/postgres";
-import { isOpen } from "../posts/post.js";
+import { postNow } from "../hires/postTerms.js";
 
 /** The rows of "applications" or "offers", with what `presentWithPost` needs. */
 export function selectWithPost(ctx, table) {
-	const terms = Object.fromEntries(POST_TERMS.map((term) => [term, sql.ref(`posts.${term}`)]));
-	const postNow = sql`(select ${jsonBuildObject({ ...terms, isOpen: isOpen(ctx) })} from posts
-		where posts.id = ${sql.ref(`${table}.jobPostId`)} and posts.deleted_at is null)`;
 	const displayName = sql`(select display_name from users where id = ${sql.ref(`${table}.seekerId`)})`;
 	return ctx.db
 		.selectFrom(table)
 		.selectAll(table)
-		.select([postNow.as("postNow"), displayName.as("displayName")]);
+		.select([postNow(ctx, `${table}.jobPostId`).as("postNow"), displayName.as("displayName")]);
 }
 
 export const presentWithPost = ({ postCopy, postNow, ...record }) => ({
 	...record,
-	post: { ...postCopy, status: postNow?.isOpen ? "open" : "closed", deleted: !postNow },
+	post: {
+		...postCopy,
+		...(postNow && { adultsOnly: postNow.adultsOnly }),
+		status: postNow?.isOpen ? "open" : "closed",
+		deleted: !postNow,
+	},
 	postChanges: postNow ? changedTerms(postCopy, postNow) : {},
 });
 

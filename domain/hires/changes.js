@@ -1,0 +1,75 @@
+// Each of these takes a hire and gives it back changed. None of them touches a finished day,
+// apart from a last day that is set in the past, which is logged for both sides to see.
+import { changedTerms } from "../people/terms.js";
+import { coveredWeekdays } from "../posts/schedule.js";
+import { addDays, koreanDate, koreanInstant } from "../time.js";
+import { mayCancel, termsOn } from "./hire.js";
+
+const entriesBefore = (hire, date) => hire.termsHistory.filter(({ from }) => from < date);
+
+/** A same-day job that is agreed for another date moves there whole. */
+function termsFrom(terms, firstDay) {
+	if (terms.period !== "same_day") return terms;
+	const moved = { ...terms, startDate: firstDay, endDate: terms.endDate && firstDay };
+	return { ...moved, weekdays: coveredWeekdays(moved) };
+}
+
+/** A first hire, or with an earlier `hire` one more stretch after it. */
+export function withStretch(hire, { terms, firstDay, lastDay }, now) {
+	const at = now.toISOString();
+	const earlier = hire?.stretches ?? [];
+	return {
+		...hire,
+		stretches: [...earlier, { firstDay, lastDay, hiredAt: at, lastDayChanges: [] }],
+		termsHistory: [
+			...(earlier.length > 0 ? entriesBefore(hire, firstDay) : []),
+			{ from: firstDay, at, terms: termsFrom(terms, firstDay) },
+		],
+		undoneBy: null,
+		undoneAt: null,
+	};
+}
+
+export function withLastDay(hire, lastDay, by, now) {
+	const stretch = hire.stretches.at(-1);
+	if (stretch.lastDay === lastDay) return hire;
+	const change = { at: now.toISOString(), by, from: stretch.lastDay, to: lastDay };
+	const lastDayChanges = [...stretch.lastDayChanges, change];
+	return {
+		...hire,
+		stretches: [...hire.stretches.slice(0, -1), { ...stretch, lastDay, lastDayChanges }],
+	};
+}
+
+const areAlike = (a, b) => Object.keys(changedTerms(a, b)).length === 0;
+
+/** New terms from a date. They also hold through changes that were already set for later dates. */
+export function withTerms(hire, { from, ...changes }, now) {
+	const at = now.toISOString();
+	const changed = [
+		{ from, terms: termsOn(hire, from) },
+		...hire.termsHistory.filter((entry) => entry.from > from),
+	].map((entry) => ({ from: entry.from, at, terms: { ...entry.terms, ...changes } }));
+	if (changed.every((entry) => areAlike(entry.terms, termsOn(hire, entry.from)))) return hire;
+
+	const { firstDay } = hire.stretches.at(-1);
+	const termsHistory = [...entriesBefore(hire, from), ...changed].filter(
+		(entry, index, all) => entry.from <= firstDay || !areAlike(entry.terms, all[index - 1].terms),
+	);
+	return { ...hire, termsHistory };
+}
+
+/** Takes a hire back. Before any work its latest stretch goes; after that, the stretch ends now. */
+export function undone(hire, by, now) {
+	const today = koreanDate(now);
+	const { firstDay, lastDay } = hire.stretches.at(-1);
+	if (mayCancel(hire, today)) {
+		const stretches = hire.stretches.slice(0, -1);
+		const termsHistory = stretches.length > 0 ? entriesBefore(hire, firstDay) : hire.termsHistory;
+		return { ...hire, stretches, termsHistory, undoneBy: by, undoneAt: now };
+	}
+	const hasBegunToday = koreanInstant(today, termsOn(hire, today).startTime) <= now;
+	const latest = hasBegunToday ? today : addDays(today, -1);
+	const ended = lastDay && lastDay <= latest ? hire : withLastDay(hire, latest, by, now);
+	return { ...ended, undoneBy: by, undoneAt: now };
+}

@@ -1,0 +1,3 @@
+export * from "./changes.js";
+export * from "./hire.js";
+export * from "./schemas.js";

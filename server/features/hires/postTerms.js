@@ -1,0 +1,30 @@
+import { changedTerms, COPIED_FIELDS } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { jsonBuildObject } from "kysely/helpers/postgres";
+import { isOpen } from "../posts/post.js";
+import { refusals } from "./refusals.js";
+
+/** The address of a row of `posts`, which is a term though only its shop stores it. */
+export const addressOfPost = sql`(select address_text from shops where shops.id = posts.shop_id)`;
+
+/** The present terms of the post whose id is in `column`, with `isOpen`. Null once it is deleted. */
+export function postNow(ctx, column) {
+	const fields = Object.fromEntries(COPIED_FIELDS.map((name) => [name, sql.ref(`posts.${name}`)]));
+	return sql`(select ${jsonBuildObject({ ...fields, addressText: addressOfPost, isOpen: isOpen(ctx) })}
+		from posts where posts.id = ${sql.ref(column)} and posts.deleted_at is null)`;
+}
+
+/** A published post with its address, held so that it cannot close or change until the commit. */
+export const holdPost = (ctx, id) =>
+	ctx.db
+		.selectFrom("posts")
+		.selectAll()
+		.select(addressOfPost.as("addressText"))
+		.where("id", "=", id)
+		.where("publishedAt", "is not", null)
+		.forShare()
+		.executeTakeFirst();
+
+export function assertTermsAsSeen(post, seenTerms = {}) {
+	if (Object.keys(changedTerms(seenTerms, post)).length > 0) throw refusals.terms_changed();
+}

@@ -1,0 +1,78 @@
+import { groupDigits } from "@local-part-time-job/domain";
+import { defineRefusals } from "../../platform/refusals.js";
+
+export const refusals = defineRefusals({
+	terms_changed: {
+		status: 409,
+		ko: "그사이 근무 조건이 바뀌었어요. 바뀐 조건을 확인해 주세요.",
+		en: "The terms have just changed. Please check them again.",
+	},
+	headcount_full: (headcount) => ({
+		status: 409,
+		ko: `모집 인원 ${headcount}명을 이미 모두 채용했어요.`,
+		en: `Every place is taken (headcount: ${headcount}).`,
+	}),
+	shop_deleted: {
+		status: 409,
+		ko: "삭제한 가게의 공고로는 채용할 수 없어요.",
+		en: "This post's shop has been deleted, so nobody can be hired on it.",
+	},
+	work_is_over: {
+		status: 409,
+		field: "firstDay",
+		ko: "공고의 근무 기간이 이미 지났어요. 첫 근무일과 마지막 근무일을 정해 주세요.",
+		en: "The post's dates are past. Choose a first and a last day.",
+	},
+	first_day_too_early: (earliest) => ({
+		status: 422,
+		field: "firstDay",
+		ko: `첫 근무일은 ${earliest}부터 정할 수 있어요.`,
+		en: `The first day can be ${earliest} at the earliest.`,
+	}),
+	last_day_needed: {
+		status: 422,
+		field: "lastDay",
+		ko: "첫 근무일이 공고의 종료일보다 늦어요. 마지막 근무일도 정해 주세요.",
+		en: "The first day is after the post's end. Choose a last day too.",
+	},
+	left_before_start: (firstDay, field = "lastDay") => ({
+		status: 422,
+		field,
+		ko: `첫 근무일(${firstDay})보다 빠를 수 없어요.`,
+		en: `That is before the first day of work (${firstDay}).`,
+	}),
+	only_owner_corrects: {
+		status: 422,
+		field: "lastDay",
+		ko: "지난 근무일을 고치거나 근무를 늘리는 건 사장님만 할 수 있어요.",
+		en: "Only the owner can correct past days or extend the job.",
+	},
+	work_has_begun: {
+		status: 409,
+		ko: "이미 근무를 시작해서 취소할 수 없어요. 마지막 근무일을 정해 주세요.",
+		en: "Work has begun, so this cannot be cancelled. Give a last day instead.",
+	},
+	hire_is_over: {
+		status: 409,
+		ko: "이미 끝났거나 취소된 채용이에요.",
+		en: "This hire has ended or was cancelled.",
+	},
+	terms_in_the_past: {
+		status: 422,
+		field: "from",
+		ko: "새 조건은 오늘부터 적용할 수 있어요.",
+		en: "New terms can start today at the earliest.",
+	},
+	terms_after_the_end: (lastDay) => ({
+		status: 422,
+		field: "from",
+		ko: `마지막 근무일(${lastDay})보다 늦을 수 없어요.`,
+		en: `That is after the last day of work (${lastDay}).`,
+	}),
+	wage_below_minimum: (floor) => ({
+		status: 422,
+		field: "hourlyWage",
+		ko: `최저시급 ${groupDigits(floor)}원 이상이어야 해요.`,
+		en: `The wage must be at least the minimum of ₩${groupDigits(floor)} an hour.`,
+	}),
+});
