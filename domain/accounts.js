@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { defineRecord, problem } from "./input/check.js";
 import { optional, phoneNumber, requiredText, setOf } from "./input/fields.js";
-import { NOTICE_TOPICS } from "./notices.js";
+import { NOTICE_TOPICS } from "./notices/index.js";
 
 export const ROLES = ["seeker", "owner"];
 

@@ -9,7 +9,7 @@ export * from "./input/paging.js";
 export * from "./input/text.js";
 export * from "./posts/index.js";
 export * from "./landmarks.js";
-export * from "./notices.js";
+export * from "./notices/index.js";
 export * from "./pay/index.js";
 export * from "./people/index.js";
 export * from "./photos.js";

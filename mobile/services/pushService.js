@@ -5,7 +5,7 @@ import { useDeviceTokenStore } from "../src/stores/useDeviceTokenStore";
 import { useLiveStore } from "../src/stores/useLiveStore";
 import { onUserLeft, useSessionStore } from "../src/stores/useSessionStore";
 import { peerName } from "../utils/text/chatText";
-import { describeNotice } from "../utils/text/noticeText";
+import { describeNotice } from "../utils/notices/looks";
 import { allowAlerts, dismissAlerts } from "../utils/device/systemAlerts";
 import { onServerEvent } from "./liveService";
 import { saveDeviceToken } from "./noticeService";

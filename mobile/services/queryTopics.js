@@ -14,6 +14,7 @@ const QUERY_TOPICS = {
 	hiringReport: ["applications", "offers", "hires", "budgets", "posts", "shops"],
 	listings: ["listings"],
 	notices: ["notices"],
+	"notices list": ["notices", "posts", "shops", "listings"],
 	offers: ["offers", "hires", "posts", "shops"],
 	posts: ["posts", "shops", "applications", "offers", "hires"],
 	"posts counts": ["posts", "shops"],

@@ -11,7 +11,7 @@ import i18n from "../src/locales/i18n";
 import { useDeviceTokenStore } from "../src/stores/useDeviceTokenStore";
 import { useLiveStore } from "../src/stores/useLiveStore";
 import { useToastStore } from "../src/stores/useToastStore";
-import { describeNotice } from "../utils/text/noticeText";
+import { describeNotice } from "../utils/notices/looks";
 import {
 	agree,
 	freshPlace,
@@ -314,7 +314,7 @@ test("notices wait in the inbox and on a tab, arrive live, and open their screen
 	await within(screen.getByTestId("Dashboard tab")).findByText("1");
 	expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
 		title: "You have a new applicant",
-		body: post.title,
+		body: `김민아 · ${post.shopName} · ${post.title}`,
 	});
 	await tap(/김민아/);
 	await see("카페 경력 이력서");

@@ -15,6 +15,9 @@ import { addSampleData } from "./sample/index.js";
 
 const FIRST_RELEASE = fileURLToPath(new URL("fixtures/release-0.1.backup.gz", import.meta.url));
 
+/** Later migrations have moved their rows into other tables. */
+const REPLACED_TABLES = ["health_reminders", "unannounced_posts"];
+
 const [source, target] = [await startTestServer(), await startTestServer()];
 after(() => Promise.all([source.close(), target.close()]));
 
@@ -101,9 +104,11 @@ test("a backup from release 0.1 restores over other data", async () => {
 	const counts = await restoreBackup(target.ctx.db, FIRST_RELEASE, { overwrite: true });
 	const restored = await contentsOf(target);
 	for (const [table, count] of Object.entries(counts))
-		assert.equal(restored[table].length, count, table);
+		if (!REPLACED_TABLES.includes(table)) assert.equal(restored[table].length, count, table);
 
 	const owner = await signInAs(target, "sample-owner");
+	const [{ data, subject }] = await owner.getAll("/notices");
+	assert.equal(subject.title, data.postTitle);
 	const shops = await owner.getAll("/shops");
 	assert.deepEqual(shops.map(({ name }) => name).sort(), ["샘플 모퉁이 커피", "샘플 한그릇 밥상"]);
 	const photo = await owner.get(shops[0].photoUrls[0].replace("/api", ""));

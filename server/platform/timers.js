@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { sql } from "kysely";
 import { transact } from "./context.js";
 
@@ -5,7 +6,9 @@ import { transact } from "./context.js";
 export function createTimers(ctx) {
 	const tasks = [];
 	const running = new Map();
+	const queues = [];
 	let intervals = [];
+	let isStopping = false;
 
 	function run(task) {
 		if (!running.has(task))
@@ -25,24 +28,39 @@ export function createTimers(ctx) {
 			if (rows[0].won) await work(ctx);
 		});
 
+	const drain = (step) => async () => {
+		// The embedded database answers without ever yielding to the sockets.
+		while (!isStopping && (await transact(ctx, step))) await setImmediate();
+	};
+
+	// Queues come last, so that one round also works off what the other tasks have queued.
+	const everyTask = () => [...tasks, ...queues];
+
 	return {
 		/** `work(ctx)` runs in a transaction, on one node at a time. It must be safe to repeat. */
 		every: (name, periodMs, work) => tasks.push({ name, periodMs, work: onOneNode(name, work) }),
+
+		/**
+		 * For a queue. `step(ctx)` takes one batch in a transaction of its own, and runs again for as
+		 * long as it returns true. Every node runs it, so it must lock the rows that it takes.
+		 */
+		inBatches: (name, periodMs, step) => queues.push({ name, periodMs, work: drain(step) }),
 
 		/** For upkeep that cannot run in a transaction. */
 		everyOutsideTransaction: (name, periodMs, work) => tasks.push({ name, periodMs, work }),
 
 		/** Runs every task now, and fails if one does. */
 		async runAll() {
-			for (const task of tasks) await run(task);
+			for (const task of everyTask()) await run(task);
 		},
 
 		start() {
-			tasks.forEach(runLogged);
-			intervals = tasks.map((task) => setInterval(runLogged, task.periodMs, task));
+			everyTask().forEach(runLogged);
+			intervals = everyTask().map((task) => setInterval(runLogged, task.periodMs, task));
 		},
 
 		async stop() {
+			isStopping = true;
 			intervals.forEach(clearInterval);
 			await Promise.allSettled(running.values());
 		},

@@ -2,14 +2,14 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useOpenTarget } from "../../hooks/notices/useNotices";
 import { formatWhen } from "../../utils/text/format";
-import { describeNotice } from "../../utils/text/noticeText";
+import { describeNotice } from "../../utils/notices/looks";
 import { InboxRow } from "../shared";
 import { Avatar, Badge, Stack, Text } from "../ui";
 
 function NoticeRow({ item: notice }) {
 	const { t } = useTranslation();
 	const open = useOpenTarget();
-	const { title, body, icon, hue, target } = describeNotice(notice);
+	const { title, body, icon, hue, target, isGone } = describeNotice(notice);
 	return (
 		<InboxRow
 			avatar={<Avatar icon={icon} hue={hue} />}
@@ -23,6 +23,7 @@ function NoticeRow({ item: notice }) {
 			<Stack row gap="sm" justify="space-between">
 				<Text variant="tiny" tone="muted">
 					{formatWhen(notice.createdAt)}
+					{isGone && ` · ${t("notices.gone")}`}
 				</Text>
 				{!notice.readAt && <Badge hue="amber" label={t("notices.unread")} />}
 			</Stack>

@@ -1,4 +1,4 @@
-import { kindsOnTab } from "../../utils/text/noticeText";
+import { kindsOnTab } from "../../utils/notices/looks";
 import { markSeen, useUnreadNotices } from "./useNotices";
 import { useUnreadMessages } from "../chat/useThreads";
 

@@ -1,31 +1,7 @@
-import { HOUR_MS, TOPICS } from "@local-part-time-job/domain";
-import { sql } from "kysely";
+import { HOUR_MS } from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
-import { tellChanged } from "../../platform/topics.js";
+import { loadFromFeatures } from "../../platform/featureFiles.js";
 import { endSessions } from "../../platform/sessions.js";
-import { isAbout } from "../notices/notify.js";
-
-/**
- * The rows that go with an account: those of each table that name it in one of these columns.
- * Posts, budgets, a listing's marks and device tokens follow by cascade.
- */
-const PERSONAL_ROWS = {
-	applications: ["seekerId"],
-	offers: ["seekerId", "ownerId"],
-	savedCandidates: ["seekerId", "ownerId"],
-	departures: ["seekerId"],
-	talentProfiles: ["userId"],
-	resumes: ["userId"],
-	healthReminders: ["userId"],
-	postViews: ["viewerId"],
-	listingMarks: ["userId"],
-	shops: ["ownerId"],
-	listings: ["ownerId"],
-	photos: ["ownerId"],
-	notices: ["userId"],
-	blocks: ["blockerId", "blockedId"],
-	reports: ["authorId"],
-};
 
 const EMPTIED_USER = {
 	authSubject: null,
@@ -39,38 +15,18 @@ const EMPTIED_USER = {
 	suspendedAt: null,
 };
 
-/** Other people's notices quote the titles of the account's posts and listings. */
-async function eraseNoticesAbout(ctx, userId) {
-	const { rows } = await sql`
-		select id from posts where owner_id = ${userId}
-		union all select id from listings where owner_id = ${userId}`.execute(ctx.db);
-	if (rows.length === 0) return;
-	await ctx.db
-		.deleteFrom("notices")
-		.where(isAbout(rows.map((row) => row.id)))
-		.execute();
-}
-
-/** Threads stay for the other side, without the account's titles or the cards that are going. */
-async function stripThreads(ctx, userId) {
-	const { rows } = await sql`
-		update threads set
-			title = case when host_id = ${userId} then '' else title end,
-			context_type = case when context_type = 'premises' then context_type else 'job' end,
-			context_id = subject_id
-		where host_id = ${userId} or guest_id = ${userId}
-		returning case when host_id = ${userId} then guest_id else host_id end as peer_id`.execute(ctx.db);
-	tellChanged(
-		ctx,
-		rows.map((row) => row.peerId),
-		TOPICS,
-	);
-}
-
+/**
+ * Each feature says in its `erasure.js` what becomes of its own rows:
+ *
+ * - `prepare(ctx, userId)` runs first, while every feature's rows are still there
+ * - `rows` maps a table to its columns that name a user. A row that names this one is deleted
+ * - `spared` lists the other such columns, whose rows stay or go by another way. A test checks that
+ *   every reference to `users` is in one of the two
+ */
 async function eraseRecords(ctx, userId) {
-	await eraseNoticesAbout(ctx, userId);
-	await stripThreads(ctx, userId);
-	for (const [table, columns] of Object.entries(PERSONAL_ROWS)) {
+	const erasures = await loadFromFeatures("erasure.js");
+	for (const { prepare } of erasures) await prepare?.(ctx, userId);
+	for (const [table, columns] of erasures.flatMap(({ rows = {} }) => Object.entries(rows))) {
 		await ctx.db
 			.deleteFrom(table)
 			.where((eb) => eb.or(columns.map((column) => eb(column, "=", userId))))

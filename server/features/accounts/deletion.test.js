@@ -11,6 +11,7 @@ import {
 	makeShop,
 } from "../../../tests/support/fixtures.js";
 import { startTestServer } from "../../../tests/support/testServer.js";
+import { loadFromFeatures } from "../../platform/featureFiles.js";
 
 const server = await startTestServer();
 after(server.close);
@@ -98,6 +99,22 @@ test("after a deletion no table holds anything personal, and the messages remain
 	assert.equal((await stayer.get(`/threads/${thread.id}`)).peer.deleted, true);
 	assert.equal((await stayer.get(`/threads/${thread.id}/messages`)).items[0].body, "안녕하세요");
 	assert.equal((await stayer.get("/me/applications")).items[0].post.status, "closed");
+});
+
+test("every column that refers to a user is in its feature's erasure.js", async () => {
+	const snakeCase = (name) => name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+	const declared = (await loadFromFeatures("erasure.js"))
+		.flatMap(({ rows = {}, spared = {} }) => [...Object.entries(rows), ...Object.entries(spared)])
+		.flatMap(([table, columns]) => columns.map((column) => snakeCase(`${table}.${column}`)));
+	const { rows } = await sql`
+		select conrelid::regclass || '.' || attname as name
+		from pg_constraint join pg_attribute on attrelid = conrelid and attnum = any(conkey)
+		where confrelid = 'users'::regclass`.execute(server.ctx.db);
+	assert.ok(rows.length > 0);
+	assert.deepEqual(
+		rows.map(({ name }) => name).filter((name) => !declared.includes(name)),
+		[],
+	);
 });
 
 test("what a request in flight writes after a deletion is cleared too", async () => {

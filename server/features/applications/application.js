@@ -96,7 +96,13 @@ export const applyToPost = (ctx, seekerId, postId, input) =>
 			contextType: "application",
 			contextId: id,
 		});
-		await notify(ctx, [post.ownerId], "application_received", { postId, postTitle: post.title });
+		await notify(
+			ctx,
+			[post.ownerId],
+			"application_received",
+			{ postId, postTitle: post.title },
+			{ actorId: seekerId },
+		);
 		return readApplication(ctx, seekerId, id);
 	});
 

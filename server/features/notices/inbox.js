@@ -1,17 +1,22 @@
 import { DAY_MS } from "@local-part-time-job/domain";
+import { sql } from "kysely";
 import { newestFirst } from "../../platform/paging.js";
+import { isAbout } from "./notify.js";
+import { liveParts } from "./subjects.js";
 
 const KEPT_MS = 90 * DAY_MS;
 
-export const listNotices = (ctx, userId, page) =>
-	newestFirst(
+export async function listNotices(ctx, userId, page) {
+	const { subject, who } = await liveParts();
+	return newestFirst(
 		ctx.db
 			.selectFrom("notices")
-			.select(["id", "kind", "data", "createdAt", "readAt"])
+			.select(["id", "kind", "data", "createdAt", "readAt", subject.as("subject"), who.as("who")])
 			.where("userId", "=", userId),
 		page,
 		{ time: "notices.createdAt", key: "notices.id" },
 	);
+}
 
 export async function countUnreadNotices(ctx, userId) {
 	const rows = await ctx.db
@@ -35,6 +40,13 @@ export const markNoticesRead = (ctx, userId, { id, kinds }) =>
 		.where("readAt", "is", null)
 		.$if(id !== undefined, (update) => update.where("id", "=", id))
 		.$if(kinds !== undefined, (update) => update.where("kind", "in", kinds))
+		.execute();
+
+/** Other people's notices quote the titles of the rows that an account owns in `table`. */
+export const eraseNoticesAbout = (ctx, table, ownerId) =>
+	ctx.db
+		.deleteFrom("notices")
+		.where(isAbout(sql`array(select id from ${sql.table(table)} where owner_id = ${ownerId})`))
 		.execute();
 
 export const sweepNotices = (ctx) =>

@@ -2,33 +2,68 @@ import { NOTICE_KINDS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { emitEach } from "../../platform/realtime.js";
 import { tellChanged } from "../../platform/topics.js";
+import { liveParts } from "./subjects.js";
+
+/** The columns that a notice has whoever reads it, in the inbox and in the queue alike. */
+export function draftOf(kind, details, { actorId = null, key = null }) {
+	const { subject, data: fields } = NOTICE_KINDS[kind];
+	const data = Object.fromEntries(fields.map((field) => [field, details[field]]));
+	return { kind, subjectId: subject ? details[`${subject}Id`] : null, actorId, key, data };
+}
 
 /**
- * Stores a notice for each user who has not muted its topic, and sends it as `notice:new`. The
- * others get `data:changed`, so their open screens still refresh.
+ * Stores each draft for its `userId`, and sends it as `notice:new`. Whoever has muted its kind, or
+ * has had it before, gets `data:changed` in its place, so that open screens still refresh. With
+ * `unlessGone`, a draft whose subject its reader can no longer see is dropped.
  */
-export async function notify(ctx, userIds, kind, details) {
-	const { topic, changes, data: fields } = NOTICE_KINDS[kind];
-	const data = Object.fromEntries(fields.map((field) => [field, details[field]]));
+export async function deliver(ctx, drafts, { unlessGone = false } = {}) {
+	if (drafts.length === 0) return;
+	const { subject, who } = await liveParts();
+	const records = drafts.map(({ userId, kind, subjectId, actorId, key, data }) => ({
+		user_id: userId,
+		subject_id: subjectId,
+		actor_id: actorId,
+		muted_by: NOTICE_KINDS[kind].mutedBy,
+		kind,
+		key,
+		data,
+	}));
 	const { rows } = await sql`
-		insert into notices (user_id, kind, data, created_at)
-		select id, ${kind}, ${JSON.stringify(data)}, ${ctx.clock.now()} from users
-		where id = any(${userIds}) and deleted_at is null and ${topic} <> all(muted_topics)
-		returning id, user_id, kind, data, created_at, read_at`.execute(ctx.db);
+		with stored as (
+			insert into notices (user_id, kind, subject_id, actor_id, key, data, created_at)
+			select user_id, kind, subject_id, actor_id, key, data, ${ctx.clock.now()}
+			from jsonb_to_recordset(${JSON.stringify(records)}) notices (
+				user_id uuid, kind text, subject_id uuid, actor_id uuid, key text, data jsonb, muted_by text)
+			where (select deleted_at is null and muted_by <> all(muted_topics) from users where id = user_id)
+				${unlessGone ? sql`and (subject_id is null or ${subject} is not null)` : sql``}
+			on conflict do nothing returning *)
+		select id, user_id, kind, data, created_at, read_at, ${subject} as subject, ${who} as who
+		from stored notices`.execute(ctx.db);
 
 	emitEach(
 		ctx,
 		"notice:new",
 		rows.map(({ userId, ...notice }) => [userId, notice]),
 	);
-	const told = new Set(rows.map((row) => row.userId));
-	tellChanged(
+	const told = new Set(rows.map(({ userId, kind }) => userId + kind));
+	const untold = drafts.filter(({ userId, kind }) => !told.has(userId + kind));
+	for (const kind of new Set(untold.map((draft) => draft.kind))) {
+		const userIds = untold.filter((draft) => draft.kind === kind).map(({ userId }) => userId);
+		tellChanged(ctx, userIds, NOTICE_KINDS[kind].changes);
+	}
+}
+
+/**
+ * Tells a few users now. `options.actorId` is the person who caused it. With `options.key`, nobody
+ * gets the same kind, subject and key twice. For many users, or for later, see queue.js.
+ */
+export function notify(ctx, userIds, kind, details, options = {}) {
+	const draft = draftOf(kind, details, options);
+	return deliver(
 		ctx,
-		userIds.filter((userId) => !told.has(userId)),
-		changes,
+		userIds.map((userId) => ({ ...draft, userId })),
 	);
 }
 
-/** An SQL condition on `notices`: it quotes one of these posts or listings. */
-export const isAbout = (ids) =>
-	sql`coalesce(data ->> 'postId', data ->> 'listingId') = any(${ids})`;
+/** An SQL condition on `notices`: it is about one of these records. */
+export const isAbout = (ids) => sql`subject_id = any(${ids})`;

@@ -8,7 +8,8 @@ export default async function noticeRoutes(app, { ctx }) {
 		{
 			schema: {
 				summary: "One's notices of the last 90 days, newest first",
-				description: "Each has a `kind`, that kind's `data`, `createdAt` and `readAt`.",
+				description:
+					"Each has a `kind`, that kind's `data`, `createdAt` and `readAt`. `subject` is the record that it is about and `who` caused it, as they are now, or null.",
 				querystring: pageQuery,
 			},
 		},

@@ -86,7 +86,13 @@ export const answerOffer = (ctx, seekerId, id, status) =>
 				hostId: offer.ownerId,
 			});
 		}
-		await notify(ctx, [offer.ownerId], "offer_answered", { ...noticeDetailsOf(offer), status });
+		await notify(
+			ctx,
+			[offer.ownerId],
+			"offer_answered",
+			{ ...noticeDetailsOf(offer), status },
+			{ actorId: seekerId },
+		);
 		return readOffer(ctx, seekerId, id);
 	});
 

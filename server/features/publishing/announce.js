@@ -1,16 +1,23 @@
 import { RADII_KM, WEEKDAYS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { circleAround } from "../../platform/nearby.js";
-import { notify } from "../notices/notify.js";
+import { cancelNotices, queueForAudience } from "../notices/queue.js";
 import { seekersNear, sharesTrait, traitsOf } from "../talent/nearPost.js";
 import { isOpen } from "../posts/post.js";
 import { bitsOf } from "../posts/searchTraits.js";
 
 /**
- * Tells the seekers who want same-day work of this trade on this weekday, and have the shop within
- * their radius. A hidden profile counts too, since the owner learns nothing of who was told.
+ * The seekers who want same-day work of this trade on this weekday, and have the shop within their
+ * radius. A hidden profile counts too, since the owner learns nothing of who was told.
  */
-async function announce(ctx, post) {
+export async function sameDayAudience(ctx, { postId }) {
+	const post = await ctx.db
+		.selectFrom("posts")
+		.select(["ownerId", "category", "period", "weekdays", "lat", "lng"])
+		.where("id", "=", postId)
+		.where(isOpen(ctx))
+		.executeTakeFirst();
+	if (!post) return [];
 	const { category, period, days } = traitsOf(post);
 	const wants = sql`${sharesTrait(category)} and ${sharesTrait(period)}
 		and (${sharesTrait(days)} or not ${sharesTrait(bitsOf(WEEKDAYS))})`;
@@ -19,26 +26,22 @@ async function announce(ctx, post) {
 		await sql`select user_id from ${seekersNear(widest, post.ownerId, wants)} seeker`.execute(
 			ctx.db,
 		);
-	const seekerIds = rows.map((seeker) => seeker.userId);
-	await notify(ctx, seekerIds, "same_day_post", { postId: post.id, postTitle: post.title });
+	return rows.map((seeker) => seeker.userId);
 }
 
-/** Thousands may have to be told, so a timer does it and the owner does not wait. */
-export const queueAnnouncement = (ctx, postId) =>
-	ctx.db
-		.insertInto("unannouncedPosts")
-		.values({ postId })
-		.onConflict((conflict) => conflict.doNothing())
-		.execute();
+/** The day for which a post is looking for same-day help, if it is. */
+const dayOnOffer = (post) =>
+	post?.status === "open" && post.period === "same_day" ? post.startDate : null;
 
-/** A closed post keeps its turn for as long as it could be reopened. */
-export async function announceQueuedPosts(ctx) {
-	const { rows } = await sql`
-		with due as (
-			delete from unannounced_posts
-			where (select status = 'open' or closes_at <= ${ctx.clock.now()} from posts where id = post_id)
-			returning post_id)
-		select id, owner_id, title, category, period, weekdays, lat, lng
-		from posts where id = any(array(select post_id from due)) and ${isOpen(ctx)}`.execute(ctx.db);
-	for (const post of rows) await announce(ctx, post);
+/**
+ * Follows a post that was just saved. Thousands may have to be told, so the queue does it and the
+ * owner does not wait. Each seeker hears once for a day, however often the post is reopened.
+ */
+export async function updateAnnouncement(ctx, before, post) {
+	const day = dayOnOffer(post);
+	if (day === dayOnOffer(before)) return;
+	await cancelNotices(ctx, { subjectId: post.id, kind: "same_day_post" });
+	if (!day) return;
+	const details = { postId: post.id, postTitle: post.title };
+	await queueForAudience(ctx, "same_day_post", details, { key: day, expiresAt: post.closesAt });
 }

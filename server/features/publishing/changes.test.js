@@ -1,7 +1,6 @@
 // What changing a published post does to the people around it.
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { nextEvent } from "../../../tests/support/chat.js";
 import { hiringScene } from "../../../tests/support/hiringScene.js";
 import { startTestServer } from "../../../tests/support/testServer.js";
 
@@ -9,6 +8,12 @@ const server = await startTestServer();
 after(server.close);
 
 const setDay = (date) => server.clock.set(`${date}T12:00+09:00`);
+
+/** The offer's expiry is a change of its own, which may come first. */
+const hearsOfPosts = (socket) =>
+	new Promise((resolve) =>
+		socket.on("data:changed", ({ topics }) => topics.includes("posts") && resolve(topics)),
+	);
 
 test(
 	"applicants and those offered hear of an edit, the end and the shop's deletion",
@@ -27,9 +32,9 @@ test(
 			() => (setDay("2027-01-10"), server.runTimers()),
 			() => owner.delete(`/shops/${shop.id}`),
 		]) {
-			const heard = Promise.all(sockets.map((socket) => nextEvent(socket, "data:changed")));
+			const heard = Promise.all(sockets.map(hearsOfPosts));
 			await change();
-			assert.deepEqual(await heard, [{}, {}]);
+			assert.deepEqual(await heard, [["posts"], ["posts"]]);
 		}
 	},
 );

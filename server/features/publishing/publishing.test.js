@@ -318,7 +318,7 @@ test("a same-day post is announced once, to those who want that work there on th
 		people[name] ??= await server.signUp("seeker");
 		await makeProfile(people[name], { ...place, periods: ["same_day"], ...profile });
 	}
-	await people.muted.put("/me", { mutedTopics: [NOTICE_KINDS.same_day_post.topic] });
+	await people.muted.put("/me", { mutedTopics: [NOTICE_KINDS.same_day_post.mutedBy] });
 	await people.blocking.put(`/blocks/${owner.id}`);
 
 	const publish = (fields) => makePost(owner, shop, { today: WEDNESDAY, ...fields });

@@ -10,7 +10,7 @@ import { transact } from "../../platform/context.js";
 import { commonRefusals } from "../../platform/refusals.js";
 import { hiredCount } from "../hires/hires.js";
 import { ownShop } from "../shops/shop.js";
-import { queueAnnouncement } from "./announce.js";
+import { updateAnnouncement } from "./announce.js";
 import { refreshCandidates } from "../posts/audience.js";
 import {
 	columnsFromShop,
@@ -96,8 +96,7 @@ async function storePost(ctx, { shop, fields, before }, write) {
 
 	const post = presentPost(ctx, await write(columns).returning(POST_COLUMNS).executeTakeFirst());
 	if ([before?.status, post.status].includes("closed")) await expireOffersOf(ctx, [post.id]);
-	if (publishedAt && hasNewStart && post.period === "same_day")
-		await queueAnnouncement(ctx, post.id);
+	await updateAnnouncement(ctx, before, post);
 	if (before?.publishedAt) await refreshCandidates(ctx, sql`id = ${post.id}`);
 	return post;
 }

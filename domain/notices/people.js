@@ -1,0 +1,10 @@
+import { aboutPost } from "./posts.js";
+
+export default {
+	application_received: aboutPost("applications", ["applications"]),
+	application_decided: aboutPost("applications", ["applications", "hires"], ["status"]),
+	offer_received: aboutPost("offers", ["offers"]),
+	offer_answered: aboutPost("offers", ["offers"], ["status"]),
+	offer_hired: aboutPost("offers", ["offers", "hires"]),
+	health_certificate_expiring: { mutedBy: "reminders", changes: [], data: ["expiresOn"] },
+};

@@ -1,0 +1,25 @@
+import i18n from "../../src/locales/i18n";
+import { formatDate } from "../text/format";
+import { ofPost, seekerTab } from "./targets";
+
+// Applications and offers stay readable after their post is deleted.
+const forOwner = { tab: "Dashboard", target: ofPost("Applicants"), outlivesSubject: true };
+const forSeeker = (list) => ({
+	tab: "Applications",
+	target: seekerTab(list),
+	outlivesSubject: true,
+});
+
+export default {
+	application_received: { icon: "document-text", hue: "amber", ...forOwner },
+	application_decided: { icon: "document-text", hue: "sky", ...forSeeker("applications") },
+	offer_received: { icon: "mail", hue: "amber", ...forSeeker("offers") },
+	offer_answered: { icon: "mail-open", hue: "sky", ...forOwner },
+	offer_hired: { icon: "checkmark-circle", hue: "green", ...forSeeker("offers") },
+	health_certificate_expiring: {
+		icon: "medkit",
+		hue: "orange",
+		target: () => ({ screen: "TalentProfile" }),
+		body: ({ expiresOn }) => i18n.t("notices.validUntil", { date: formatDate(expiresOn) }),
+	},
+};

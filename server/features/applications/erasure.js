@@ -1,0 +1,1 @@
+export default { rows: { applications: ["seekerId"] }, spared: { applications: ["ownerId"] } };

@@ -1,0 +1,1 @@
+export default { rows: { savedCandidates: ["seekerId", "ownerId"], departures: ["seekerId"] } };

@@ -1,0 +1,1 @@
+export default { rows: { reports: ["authorId"] }, spared: { reports: ["reporterId"] } };

@@ -1,0 +1,16 @@
+import { sql } from "kysely";
+
+async function forgetPerson(ctx, userId) {
+	for (const table of ["notices", "queuedNotices"])
+		await ctx.db.updateTable(table).set({ actorId: null }).where("actorId", "=", userId).execute();
+	await sql`
+		update queued_notices set waiting = array_remove(waiting, ${userId}::uuid)
+		where user_id is null and ${userId} = any(waiting)`.execute(ctx.db);
+}
+
+export default {
+	prepare: forgetPerson,
+	rows: { notices: ["userId"], queuedNotices: ["userId"] },
+	// Device tokens go with the account's sessions.
+	spared: { notices: ["actorId"], queuedNotices: ["actorId"], deviceTokens: ["userId"] },
+};

@@ -1,0 +1,85 @@
+// Notices that are due later or meant for many. A batch leaves the queue in the transaction that
+// stores it, so each is sent once across restarts and nodes.
+import { DAY_MS } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { deliver, draftOf } from "./notify.js";
+import { declared } from "./subjects.js";
+
+/** The embedded database has one connection, which requests get back between batches. */
+const BATCH = 200;
+
+async function enqueue(ctx, userIds, kind, details, options) {
+	const { subjectId, actorId, key, data } = draftOf(kind, details, options);
+	const { dueAt = ctx.clock.now(), expiresAt = new Date(dueAt.getTime() + DAY_MS) } = options;
+	await sql`
+		insert into queued_notices (user_id, kind, subject_id, actor_id, key, data, due_at, expires_at)
+		select user_id, ${kind}, ${subjectId}, ${actorId}, ${key}, ${JSON.stringify(data)}, ${dueAt}, ${expiresAt}
+		from unnest(${userIds}::uuid[]) user_id
+		on conflict (subject_id, kind, key, user_id) do update set
+			actor_id = excluded.actor_id, data = excluded.data, waiting = null,
+			due_at = excluded.due_at, expires_at = excluded.expires_at`.execute(ctx.db);
+}
+
+/**
+ * Tells users at `options.dueAt`, or as soon as may be. `options.key` is required, and queueing
+ * the same again moves it. Nothing is sent after `options.expiresAt`, which is a day later unless
+ * given, or once the subject is gone.
+ */
+export const queueNotice = (ctx, userIds, kind, details, options) =>
+	enqueue(ctx, [...new Set(userIds)], kind, details, options);
+
+/** The same for whoever `audiences[kind](ctx, data)`, in a feature's `notices.js`, names when it is due. */
+export const queueForAudience = (ctx, kind, details, options) =>
+	enqueue(ctx, [null], kind, details, options);
+
+/** Drops the unsent notices that match all of the given `subjectId`, `kind` and `key`. */
+export async function cancelNotices(ctx, match) {
+	const given = Object.entries(match);
+	if (given.length === 0) throw new Error("Say which notices to cancel.");
+	await ctx.db
+		.deleteFrom("queuedNotices")
+		.where((eb) => eb.and(given.map(([column, value]) => eb(column, "=", value))))
+		.execute();
+}
+
+const dueNow = (ctx) =>
+	ctx.db
+		.selectFrom("queuedNotices")
+		.where("dueAt", "<=", ctx.clock.now())
+		.orderBy("dueAt")
+		.forUpdate()
+		.skipLocked();
+
+async function takeAddressed(ctx) {
+	const due = dueNow(ctx).select("id").where("userId", "is not", null).limit(BATCH);
+	const drafts = await ctx.db
+		.deleteFrom("queuedNotices")
+		.where(sql`id = any(array${due})`)
+		.returningAll()
+		.execute();
+	return drafts.length > 0 && drafts;
+}
+
+async function takeFromAudience(ctx) {
+	const due = dueNow(ctx).selectAll().where("userId", "is", null).limit(1);
+	const draft = await due.executeTakeFirst();
+	if (!draft) return false;
+	const audienceOf = (await declared("audiences"))[draft.kind];
+	const hasExpired = draft.expiresAt <= ctx.clock.now();
+	const waiting = hasExpired ? [] : (draft.waiting ?? (await audienceOf(ctx, draft.data)));
+	const remainder =
+		waiting.length > BATCH
+			? ctx.db.updateTable("queuedNotices").set({ waiting: waiting.slice(BATCH) })
+			: ctx.db.deleteFrom("queuedNotices");
+	await remainder.where("id", "=", draft.id).execute();
+	return waiting.slice(0, BATCH).map((userId) => ({ ...draft, userId }));
+}
+
+/** Sends one batch, and says whether there was one. A reminder never waits behind an audience. */
+export async function sendQueuedBatch(ctx) {
+	const drafts = (await takeAddressed(ctx)) || (await takeFromAudience(ctx));
+	if (!drafts) return false;
+	const timely = drafts.filter(({ expiresAt }) => expiresAt > ctx.clock.now());
+	await deliver(ctx, timely, { unlessGone: true });
+	return true;
+}

@@ -1,0 +1,25 @@
+// A feature's `notices.js` gives `subjects`: for each type of record that a notice can be about, a
+// select of its `title`, its `place` and anything else that the app shows. It may refer to
+// `notices.subject_id` and to the reader, `notices.user_id`, and finds no row once the record is gone.
+import { NOTICE_KINDS } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { loadFromFeatures } from "../../platform/featureFiles.js";
+
+/** One part of every feature's `notices.js`, as one object. */
+export const declared = async (part) =>
+	Object.assign({}, ...(await loadFromFeatures("notices.js")).map((file) => file[part]));
+
+const kindsAbout = (type) =>
+	Object.keys(NOTICE_KINDS).filter((kind) => NOTICE_KINDS[kind].subject === type);
+
+/** For a row of `notices`, `subject` as it is now and the name of `who` caused it, or nulls. */
+export async function liveParts() {
+	const cases = Object.entries(await declared("subjects")).map(
+		([type, select]) => sql`
+			when notices.kind = any(${kindsAbout(type)}) then (select to_jsonb(live) from (${select}) live)`,
+	);
+	return {
+		subject: sql`case ${sql.join(cases, sql``)} end`,
+		who: sql`(select display_name from users where users.id = notices.actor_id)`,
+	};
+}

@@ -1,0 +1,1 @@
+export default { rows: { offers: ["seekerId", "ownerId"] } };

@@ -1,0 +1,2 @@
+// A shop takes its posts and its budget with it.
+export default { rows: { shops: ["ownerId"] } };

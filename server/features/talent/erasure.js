@@ -1,0 +1,1 @@
+export default { rows: { talentProfiles: ["userId"], resumes: ["userId"] } };
