@@ -4,7 +4,7 @@ export const LAYERS = {
 	server: [["commands"], ["app.js"], ["features"], ["platform"], ["migrations"]],
 	"server/features": [
 		["accounts", "moderation"],
-		["matching", "publishing"],
+		["applicants", "matching", "publishing"],
 		["offers"],
 		["applications"],
 		["chat"],

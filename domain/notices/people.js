@@ -6,5 +6,7 @@ export default {
 	offer_received: aboutPost("offers", ["offers"]),
 	offer_answered: aboutPost("offers", ["offers"], ["status"]),
 	offer_hired: aboutPost("offers", ["offers", "hires"]),
+	offer_turned_down: aboutPost("offers", ["offers"]),
+	offer_taken_back: aboutPost("offers", ["offers"]),
 	health_certificate_expiring: { mutedBy: "reminders", changes: [], data: ["expiresOn"] },
 };

@@ -16,6 +16,8 @@ export default {
 	offer_received: { icon: "mail", hue: "amber", ...forSeeker("offers") },
 	offer_answered: { icon: "mail-open", hue: "sky", ...forOwner },
 	offer_hired: { icon: "checkmark-circle", hue: "green", ...forSeeker("offers") },
+	offer_turned_down: { icon: "mail-open", hue: "slate", ...forSeeker("offers") },
+	offer_taken_back: { icon: "mail-open", hue: "slate", ...forSeeker("offers") },
 	health_certificate_expiring: {
 		icon: "medkit",
 		hue: "orange",

@@ -1,6 +1,5 @@
 import {
 	applySchemaFor,
-	canMoveApplication,
 	check,
 	copyOfPost,
 	koreanDate,
@@ -9,14 +8,15 @@ import {
 } from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
 import { newestFirst } from "../../platform/paging.js";
-import { tellChanged } from "../../platform/topics.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { moveThreadContext } from "../chat/threadRecord.js";
-import { assertNotBlocked, isBlocked, notBlocked } from "../blocks/blocks.js";
+import { assertNotBlocked, notBlocked } from "../blocks/blocks.js";
 import { notify } from "../notices/notify.js";
-import { isOpen } from "../posts/post.js";
 import { ownResume } from "../talent/resume.js";
 import { fillsHeadcount } from "../hires/hires.js";
+import { assertTermsAsSeen, holdPost } from "../hires/postTerms.js";
+import { writeResult } from "../hires/result.js";
+import { decide, lockDealings, lockDealingsOf, resultOnEntering, withdraw } from "./decision.js";
 import { isParty, presentWithPost, selectWithPost } from "./postCopy.js";
 import { refusals } from "./refusals.js";
 
@@ -43,35 +43,18 @@ export const listOwnApplications = (ctx, seekerId, { postId, ...page }) =>
 		{ time: "createdAt", key: "id", present: (row) => presentApplication(ctx, row) },
 	);
 
-export const listAppliedMarks = async (ctx, seekerId) => ({
-	marks: await ctx.db
-		.selectFrom("applications")
-		.innerJoin("posts", "posts.id", "applications.jobPostId")
-		.select(["posts.id as postId", "applications.status"])
-		.where("applications.seekerId", "=", seekerId)
-		.where(isOpen(ctx))
-		.where(notBlocked(seekerId, "posts.ownerId"))
-		.execute(),
-});
-
-/** Held until the application is stored, so that the post cannot close or change under it. */
-const holdPublishedPost = (ctx, id) =>
-	ctx.db
-		.selectFrom("posts")
-		.selectAll()
-		.where("id", "=", id)
-		.where("publishedAt", "is not", null)
-		.forShare()
-		.executeTakeFirstOrThrow(notFound);
-
 export const applyToPost = (ctx, seekerId, postId, input) =>
 	transact(ctx, async (ctx) => {
 		const now = ctx.clock.now();
-		const post = await holdPublishedPost(ctx, postId);
+		const dealings = await lockDealings(ctx, { postId, seekerId });
+		const post = await holdPost(ctx, postId);
+		if (!post) throw notFound();
 		if (post.ownerId === seekerId) throw commonRefusals.self_dealing();
 		await assertNotBlocked(ctx, seekerId, post.ownerId);
 		if (postStatusAt(post, now) !== "open") throw refusals.post_closed();
-		const answers = check(applySchemaFor(post), input);
+		if (dealings.application) throw refusals.already_applied();
+		assertTermsAsSeen(post, input.seenTerms);
+		const { seenTerms, ...answers } = check(applySchemaFor(post), input);
 		const resume = await ownResume(ctx, seekerId, answers.resumeId);
 
 		const { id } = await ctx.db
@@ -86,9 +69,9 @@ export const applyToPost = (ctx, seekerId, postId, input) =>
 				status: "submitted",
 				createdAt: now,
 			})
-			.onConflict((conflict) => conflict.columns(["jobPostId", "seekerId"]).doNothing())
 			.returning("id")
-			.executeTakeFirstOrThrow(() => refusals.already_applied());
+			.executeTakeFirst();
+		if (dealings.result) await writeResult(ctx, dealings, resultOnEntering(dealings));
 
 		await moveThreadContext(ctx, {
 			subjectId: postId,
@@ -106,43 +89,15 @@ export const applyToPost = (ctx, seekerId, postId, input) =>
 		return readApplication(ctx, seekerId, id);
 	});
 
-async function move(ctx, application, status) {
-	const { id, seekerId, ownerId, jobPostId: postId, postCopy } = application;
-	const isWithdrawal = status === "withdrawn";
-	if (!canMoveApplication(application.status, status)) throw commonRefusals.invalid_transition();
-	if (!isWithdrawal && application.status !== "hired")
-		await assertNotBlocked(ctx, ownerId, seekerId);
-
-	await ctx.db
-		.updateTable("applications")
-		.set({ status, hiredAt: status === "hired" ? ctx.clock.now() : null })
-		.where("id", "=", id)
-		.execute();
-
-	const isQuiet =
-		isWithdrawal || status === "submitted" || (await isBlocked(ctx, ownerId, seekerId));
-	if (isQuiet) tellChanged(ctx, [ownerId, seekerId], ["applications", "hires"]);
-	else
-		await notify(ctx, [seekerId], "application_decided", {
-			postId,
-			postTitle: postCopy.title,
-			status,
-		});
-}
-
-/** Only the seeker withdraws, and only the owner decides. Repeating a change does nothing more. */
-export const changeApplication = (ctx, userId, id, { status }) =>
+/** Only the seeker withdraws, and only the owner decides. */
+export const changeApplication = (ctx, userId, id, change) =>
 	transact(ctx, async (ctx) => {
-		const application = await ctx.db
-			.selectFrom("applications")
-			.selectAll()
-			.where("id", "=", id)
-			.where(status === "withdrawn" ? "seekerId" : "ownerId", "=", userId)
-			.forUpdate()
-			.executeTakeFirstOrThrow(notFound);
-		if (application.status !== status) await move(ctx, application, status);
+		const isWithdrawal = change.status === "withdrawn";
+		const party = isWithdrawal ? "seekerId" : "ownerId";
+		const dealings = await lockDealingsOf(ctx, "applications", id, party, userId);
+		await (isWithdrawal ? withdraw(ctx, dealings) : decide(ctx, dealings, change));
 		return {
 			...(await readApplication(ctx, userId, id)),
-			fillsHeadcount: status === "hired" && (await fillsHeadcount(ctx, application.jobPostId)),
+			fillsHeadcount: change.status === "hired" && (await fillsHeadcount(ctx, dealings.postId)),
 		};
 	});

@@ -4,13 +4,19 @@ import { changedTerms } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { postNow } from "../hires/postTerms.js";
 
+const RESULT_COLUMNS = { applications: "applications.status", offers: "offers.result" };
+
 /** The rows of "applications" or "offers", with what `presentWithPost` needs. */
 export function selectWithPost(ctx, table) {
 	const displayName = sql`(select display_name from users where id = ${sql.ref(`${table}.seekerId`)})`;
+	const ofHire = (column) => sql`(select ${sql.ref(`hires.${column}`)} from hires
+		where post_id = ${sql.ref(`${table}.jobPostId`)} and hires.seeker_id = ${sql.ref(`${table}.seekerId`)}
+			and ${sql.ref(RESULT_COLUMNS[table])} = 'hired')`;
 	return ctx.db
 		.selectFrom(table)
 		.selectAll(table)
-		.select([postNow(ctx, `${table}.jobPostId`).as("postNow"), displayName.as("displayName")]);
+		.select([postNow(ctx, `${table}.jobPostId`).as("postNow"), displayName.as("displayName")])
+		.select([ofHire("id").as("hireId"), ofHire("hiredAt").as("hiredAt")]);
 }
 
 export const presentWithPost = ({ postCopy, postNow, ...record }) => ({

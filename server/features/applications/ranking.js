@@ -15,7 +15,7 @@ const position = z.tuple([z.number(), z.number(), z.number(), id]);
 const compare = (a, b) =>
 	b[0] - a[0] || b[1] - a[1] || b[2] - a[2] || Number(a[3] < b[3]) - Number(a[3] > b[3]);
 
-/** A row's own columns are her profile's. Writing JSON is most of the time, so none is spare. */
+/** A row's own columns are the profile's. Writing JSON is most of the time, so none is spare. */
 function checkedColumns(post) {
 	const { profile, resume } = fieldsChecked(post);
 	const ofProfile = profile.map(
@@ -26,8 +26,7 @@ function checkedColumns(post) {
 		confirms_adult as "confirmsAdult"`;
 }
 
-/** One page of the ids in a select of `applications`, best first by "fit" or "score". */
-export async function rankApplicants(ctx, post, applications, { sort, cursor, limit }) {
+async function rankIds(ctx, post, applications, { sort, cursor, limit }) {
 	const after = cursor && readCursor(cursor, position);
 	const byFit = sort === "fit";
 	const score = sql`${traitPoints(traitsOf(post))} + greatest(0, ${nearnessPoints(distanceSql("shown", post))})`;
@@ -57,4 +56,14 @@ export async function rankApplicants(ctx, post, applications, { sort, cursor, li
 		(place) => place,
 		(place) => place.at(-1),
 	);
+}
+
+/** One page of a select of applications or cards, best first by "fit" or "score". */
+export async function rankedPage(ctx, post, applications, query) {
+	const { items: ids, nextCursor } = await rankIds(ctx, post, applications, query);
+	const items = await applications
+		.where("id", "=", sql`any(${ids})`)
+		.orderBy(sql`array_position(${ids}::uuid[], id)`)
+		.execute();
+	return { items, nextCursor };
 }

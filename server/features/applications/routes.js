@@ -1,6 +1,6 @@
 import {
 	applicantsQuery,
-	applicationChange,
+	applicationDecision,
 	applySchema,
 	id,
 	idParams,
@@ -10,7 +10,6 @@ import { countApplicants, listApplicants } from "./applicants.js";
 import {
 	applyToPost,
 	changeApplication,
-	listAppliedMarks,
 	listOwnApplications,
 	readApplication,
 } from "./application.js";
@@ -39,7 +38,7 @@ export default async function applicationRoutes(app, { ctx }) {
 			schema: {
 				summary: "The applicants to one's own post",
 				description:
-					"Each carries `displayName`, `resume` and the `fit` checklist. `profile`, `score`, `scoreParts` and `distanceM` are null unless her profile is visible.",
+					"Each carries `displayName`, `resume` and the `fit` checklist. `profile`, `score`, `scoreParts` and `distanceM` are null unless the seeker's profile is visible.",
 				params: idParams,
 				querystring: applicantsQuery,
 			},
@@ -73,17 +72,6 @@ export default async function applicationRoutes(app, { ctx }) {
 	);
 
 	app.get(
-		"/me/applications/marks",
-		{
-			schema: {
-				summary: "The open posts that one has applied to, for marking lists of posts",
-				description: "`{ marks: [{ postId, status }] }`, with each application's status.",
-			},
-		},
-		(request) => listAppliedMarks(ctx, request.user.id),
-	);
-
-	app.get(
 		"/applications/:id",
 		{ schema: { summary: "An application, for its seeker or its owner", params: idParams } },
 		(request) => readApplication(ctx, request.user.id, request.params.id),
@@ -94,9 +82,10 @@ export default async function applicationRoutes(app, { ctx }) {
 		{
 			schema: {
 				summary: "The owner reviews, hires, rejects or undoes; the seeker withdraws",
-				description: "`fillsHeadcount` says that this hire leaves an open post with no places.",
+				description:
+					"The result holds for the same person's accepted offer too. A hire gives `hireId`, and `fillsHeadcount` says that it leaves an open post with no places. Undoing a hire cancels it or, once work has begun, ends it.",
 				params: idParams,
-				body: applicationChange,
+				body: applicationDecision,
 			},
 		},
 		(request) => changeApplication(ctx, request.user.id, request.params.id, request.body),

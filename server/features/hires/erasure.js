@@ -1,1 +1,43 @@
-export default { spared: { hires: ["ownerId", "seekerId"] } };
+// A hire stays for the other side, under "deleted user", and goes once both have left.
+import { koreanDate } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { cancelHire, moveLastDay } from "./changes.js";
+import { lockOwnHire } from "./hire.js";
+import { isActive } from "./hires.js";
+
+const isParty = (userId) => sql`(owner_id = ${userId} or seeker_id = ${userId})`;
+
+/** Work that has yet to begin is called off, and any other ends today. */
+async function stopWork(ctx, userId) {
+	const today = koreanDate(ctx.clock.now());
+	const active = await ctx.db
+		.selectFrom("hires")
+		.select("id")
+		.where(isParty(userId))
+		.where(isActive(ctx))
+		.execute();
+	for (const key of active) {
+		const { hire, side } = await lockOwnHire(ctx, userId, key);
+		if (hire.undoneBy) continue;
+		if (hire.stretches.at(-1).firstDay > today) await cancelHire(ctx, hire, side);
+		else if (!hire.lastDay || hire.lastDay > today) await moveLastDay(ctx, hire, side, today);
+	}
+}
+
+async function prepare(ctx, userId) {
+	await stopWork(ctx, userId);
+	await ctx.db
+		.updateTable("hires")
+		.set({ reportNote: null, sharesPhone: false })
+		.where(isParty(userId))
+		.execute();
+	await ctx.db
+		.deleteFrom("hires")
+		.where(isParty(userId))
+		.where(
+			sql`not exists (select from users where users.id in (owner_id, seeker_id) and deleted_at is null)`,
+		)
+		.execute();
+}
+
+export default { prepare, spared: { hires: ["ownerId", "seekerId"] } };

@@ -1,24 +1,37 @@
+// What other features' queries need of hires.
 import { sql } from "kysely";
 import { notBlocked } from "../blocks/blocks.js";
 import { isOpen } from "../posts/post.js";
 
-/** How many people a row of `posts` has hired. Someone hired by application and offer counts once. */
-export const hiredCount = sql`(select count(*) from (
-	select seeker_id from applications where job_post_id = posts.id and hired_at is not null
-	union select seeker_id from offers where job_post_id = posts.id and hired_at is not null) hired)`;
+/** A condition on `hires`. One that is past its last day has ended, with no timer to say so. */
+export const isActive = (ctx) =>
+	sql`(hires.undone_by is null and coalesce(hires.ends_at > ${ctx.clock.now()}, true))`;
 
-/** A condition on applications or offers. A hire outlasts a block, or the owner could not undo it. */
-export const isListedFor = (ownerId) =>
-	sql`(hired_at is not null or ${notBlocked(ownerId, "seekerId")})`;
+/** How many places on a row of `posts` are taken. While it is open, someone who has left frees one. */
+export const hiredCount = (ctx) => sql`(select count(*) from hires
+	where hires.post_id = posts.id and hires.first_day is not null
+		and (${isActive(ctx)} or not ${isOpen(ctx)}))`;
+
+/**
+ * A condition on applications or offers, whose `resultColumn` says where each stands. A hire
+ * outlasts a block, or the owner could not undo it.
+ */
+export const isListedFor = (ownerId, resultColumn) =>
+	sql`(${sql.ref(resultColumn)} = 'hired' or ${notBlocked(ownerId, "seekerId")})`;
+
+/** `{ hired, working, headcount, isOpen }` of a post, or undefined if it went with its shop. */
+export const placesOf = (ctx, postId) =>
+	ctx.db
+		.selectFrom("posts")
+		.select([hiredCount(ctx).as("hired"), "headcount", isOpen(ctx).as("isOpen")])
+		.select(
+			sql`(select count(*) from hires where post_id = posts.id and ${isActive(ctx)})`.as("working"),
+		)
+		.where("id", "=", postId)
+		.executeTakeFirst();
 
 /** Whether a post is still open though it has everyone that it asked for. */
 export async function fillsHeadcount(ctx, postId) {
-	const filled = await ctx.db
-		.selectFrom("posts")
-		.select("id")
-		.where("id", "=", postId)
-		.where(isOpen(ctx))
-		.where("headcount", "<=", hiredCount)
-		.executeTakeFirst();
-	return Boolean(filled);
+	const places = await placesOf(ctx, postId);
+	return Boolean(places?.isOpen) && places.hired >= places.headcount;
 }

@@ -1,11 +1,18 @@
-import { copyOfPost } from "@local-part-time-job/domain";
+import { acceptSchemaFor, check, copyOfPost } from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
 import { spendQuota } from "../../platform/quotas.js";
-import { tellChanged } from "../../platform/topics.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { fillsHeadcount } from "../hires/hires.js";
 import { refusals } from "../applications/refusals.js";
-import { ensureThread, moveThreadContext } from "../chat/threadRecord.js";
+import { assertTermsAsSeen, holdPost } from "../hires/postTerms.js";
+import { refreshPair, tellOtherSide, writeResult } from "../hires/result.js";
+import {
+	decide,
+	lockDealingsOf,
+	openOfferChat,
+	resultOnEntering,
+} from "../applications/decision.js";
+import { moveThreadContext } from "../chat/threadRecord.js";
 import { assertNotBlocked } from "../blocks/blocks.js";
 import { notify } from "../notices/notify.js";
 import { ownPost } from "../posts/post.js";
@@ -30,7 +37,7 @@ const assertVisible = (ctx, seekerId) =>
 		.forShare()
 		.executeTakeFirstOrThrow(notFound);
 
-/** Offers an owner's open post to a visible profile, once. A refusal spends none of her quota. */
+/** Offers an owner's open post to a visible profile, once. A refusal spends none of the quota. */
 export const sendOffer = (ctx, ownerId, postId, { seekerId, message }) =>
 	transact(ctx, async (ctx) => {
 		const post = await ownPost(ctx, ownerId, postId, { lock: true });
@@ -45,7 +52,7 @@ export const sendOffer = (ctx, ownerId, postId, { seekerId, message }) =>
 				jobPostId: postId,
 				ownerId,
 				seekerId,
-				postCopy: copyOfPost(post),
+				postCopy: copyOfPost(await holdPost(ctx, postId)),
 				message,
 				status: "sent",
 				createdAt: ctx.clock.now(),
@@ -60,57 +67,77 @@ export const sendOffer = (ctx, ownerId, postId, { seekerId, message }) =>
 		return readOffer(ctx, ownerId, offer.id);
 	});
 
-const lockOffer = (ctx, id, party, userId) =>
-	ctx.db
+/** The offer's status now. Its row is locked too, since closing the post expires it without the pair's lock. */
+async function lockStatus(ctx, { id }) {
+	const { status } = await ctx.db
 		.selectFrom("offers")
-		.select(["id", "jobPostId", "ownerId", "seekerId", "postCopy", "hiredAt"])
 		.select(offerStatus(ctx).as("status"))
 		.where("id", "=", id)
-		.where(party, "=", userId)
 		.forUpdate()
 		.executeTakeFirstOrThrow(notFound);
+	return status;
+}
+
+const writeOffer = (ctx, { id }, columns) =>
+	ctx.db.updateTable("offers").set(columns).where("id", "=", id).execute();
+
+async function accept(ctx, dealings, post, input) {
+	assertTermsAsSeen(post, input.seenTerms);
+	const { confirmsAdult, sharesPhone } = check(acceptSchemaFor(post), input);
+	await writeOffer(ctx, dealings.offer, { status: "accepted", confirmsAdult, sharesPhone });
+	await writeResult(ctx, dealings, resultOnEntering(dealings));
+	await openOfferChat(ctx, dealings.offer);
+}
 
 /** Accepting opens the chat. Repeating an answer does nothing more. */
-export const answerOffer = (ctx, seekerId, id, status) =>
-	transact(ctx, async (ctx) => {
-		const offer = await lockOffer(ctx, id, "seekerId", seekerId);
-		if (offer.status === status) return readOffer(ctx, seekerId, id);
-		if (offer.status !== "sent" || status === "expired") throw commonRefusals.invalid_transition();
-		await assertNotBlocked(ctx, seekerId, offer.ownerId);
+async function answer(ctx, dealings, { status, ...input }) {
+	const { offer } = dealings;
+	const post = await holdPost(ctx, dealings.postId);
+	const before = await lockStatus(ctx, offer);
+	if (before === status) return;
+	if (before !== "sent" || status === "expired") throw commonRefusals.invalid_transition();
+	await assertNotBlocked(ctx, offer.seekerId, offer.ownerId);
 
-		await ctx.db.updateTable("offers").set({ status }).where("id", "=", id).execute();
-		if (status === "accepted") {
-			await ensureThread(ctx, {
-				...threadContextOf(offer),
-				title: offer.postCopy.title,
-				hostId: offer.ownerId,
-			});
-		}
-		await notify(
-			ctx,
-			[offer.ownerId],
-			"offer_answered",
-			{ ...noticeDetailsOf(offer), status },
-			{ actorId: seekerId },
-		);
-		return readOffer(ctx, seekerId, id);
+	if (status === "accepted") await accept(ctx, dealings, post, input);
+	else await writeOffer(ctx, offer, { status });
+	await tellOtherSide(ctx, dealings, "worker", "offer_answered", {
+		...noticeDetailsOf(offer),
+		status,
 	});
+}
 
-/** Marks an accepted offer as a hire, or undoes that. Its status stays accepted. */
-export const markOfferHired = (ctx, ownerId, id, hired) =>
+async function takeBack(ctx, dealings) {
+	const { offer } = dealings;
+	const before = await lockStatus(ctx, offer);
+	if (before === "expired") return;
+	if (before !== "sent") throw commonRefusals.invalid_transition();
+	await writeOffer(ctx, offer, { status: "expired" });
+	refreshPair(ctx, dealings);
+	await tellOtherSide(ctx, dealings, "owner", "offer_taken_back", noticeDetailsOf(offer));
+}
+
+/** `hired: false` undoes a hire. Repeating it then must not go on to turn the person down. */
+async function hireOrNot(ctx, dealings, { hired, ...details }) {
+	if (dealings.offer.status !== "accepted") throw commonRefusals.invalid_transition();
+	if (hired) await decide(ctx, dealings, { ...details, status: "hired" });
+	else if (dealings.result === "hired") await decide(ctx, dealings, { status: "submitted" });
+	else if (!dealings.hire) await decide(ctx, dealings, { status: "rejected" });
+}
+
+/** The seeker answers. The owner takes a sent offer back, or decides on an accepted one. */
+export const changeOffer = (ctx, userId, id, change) =>
 	transact(ctx, async (ctx) => {
-		const offer = await lockOffer(ctx, id, "ownerId", ownerId);
-		if (offer.status !== "accepted") throw commonRefusals.invalid_transition();
-		if (hired) await assertNotBlocked(ctx, ownerId, offer.seekerId);
-
-		if (hired !== Boolean(offer.hiredAt)) {
-			const hiredAt = hired ? ctx.clock.now() : null;
-			await ctx.db.updateTable("offers").set({ hiredAt }).where("id", "=", id).execute();
-			if (hired) await notify(ctx, [offer.seekerId], "offer_hired", noticeDetailsOf(offer));
-			else tellChanged(ctx, [offer.seekerId], ["offers", "hires"]);
+		const isOwner = (await readOffer(ctx, userId, id)).ownerId === userId;
+		const isOwnersMove = !change.status || (isOwner && change.status === "expired");
+		const party = isOwnersMove ? "ownerId" : "seekerId";
+		const dealings = await lockDealingsOf(ctx, "offers", id, party, userId);
+		if (change.status) {
+			await (isOwnersMove ? takeBack(ctx, dealings) : answer(ctx, dealings, change));
+			return readOffer(ctx, userId, id);
 		}
+		await hireOrNot(ctx, dealings, change);
 		return {
-			...(await readOffer(ctx, ownerId, id)),
-			fillsHeadcount: hired && (await fillsHeadcount(ctx, offer.jobPostId)),
+			...(await readOffer(ctx, userId, id)),
+			fillsHeadcount: change.hired && (await fillsHeadcount(ctx, dealings.postId)),
 		};
 	});

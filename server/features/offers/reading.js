@@ -3,10 +3,11 @@ import { sql } from "kysely";
 import { newestFirst } from "../../platform/paging.js";
 import { notFound } from "../../platform/refusals.js";
 import { isListedFor } from "../hires/hires.js";
+import { postOfApplicants, presentSuitability } from "../applications/applicants.js";
 import { isParty, presentWithPost, selectWithPost } from "../applications/postCopy.js";
 import { notBlocked } from "../blocks/blocks.js";
-import { isOpen, ownPost } from "../posts/post.js";
-import { presentCandidate, visibleProfile } from "../talent/candidate.js";
+import { isOpen } from "../posts/post.js";
+import { visibleProfile } from "../talent/candidate.js";
 import { offerStatus } from "./expiry.js";
 
 const threadId = sql`(select id from threads
@@ -23,10 +24,14 @@ const selectOffers = (ctx, { status } = {}) =>
 		])
 		.$if(status?.length > 0, (select) => select.where(offerStatus(ctx), "in", status));
 
+/** When an offer lapses: after a week, or when its post closes if that is sooner. */
+export const offerExpiry = (createdAt, postClosesAt) =>
+	new Date(Math.min(createdAt.getTime() + OFFER_LIFETIME_MS, postClosesAt ?? Infinity));
+
 const presentOffer = ({ statusNow, closesAt, ...row }) => ({
 	...presentWithPost(row),
 	status: statusNow,
-	expiresAt: new Date(Math.min(row.createdAt.getTime() + OFFER_LIFETIME_MS, closesAt ?? Infinity)),
+	expiresAt: offerExpiry(row.createdAt, closesAt),
 });
 
 export async function readOffer(ctx, userId, id) {
@@ -59,18 +64,18 @@ export const listOfferedMarks = async (ctx, ownerId, seekerIds) => ({
 });
 
 export async function listSentOffers(ctx, ownerId, postId, query) {
-	const post = await ownPost(ctx, ownerId, postId);
+	const post = await postOfApplicants(ctx, ownerId, postId);
 	const today = koreanDate(ctx.clock.now());
 	return newestFirst(
 		selectOffers(ctx, query)
 			.select(visibleProfile(ownerId, "seekerId"))
 			.where("jobPostId", "=", postId)
-			.where(isListedFor(ownerId)),
+			.where(isListedFor(ownerId, "result")),
 		query,
 		{
 			time: "createdAt",
 			key: "id",
-			present: (row) => ({ ...presentOffer(row), ...presentCandidate(post, row, today) }),
+			present: (row) => ({ ...presentOffer(row), ...presentSuitability(post, row, today) }),
 		},
 	);
 }

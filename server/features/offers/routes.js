@@ -6,7 +6,7 @@ import {
 	offerSchema,
 	offersQuery,
 } from "@local-part-time-job/domain";
-import { answerOffer, markOfferHired, sendOffer } from "./offer.js";
+import { changeOffer, sendOffer } from "./offer.js";
 import { listOfferedMarks, listReceivedOffers, listSentOffers, readOffer } from "./reading.js";
 
 export default async function offerRoutes(app, { ctx }) {
@@ -73,16 +73,13 @@ export default async function offerRoutes(app, { ctx }) {
 		"/offers/:id",
 		{
 			schema: {
-				summary: "The seeker accepts or declines; the owner then sets `hired`",
+				summary: "The seeker accepts or declines; the owner takes it back, hires or turns down",
 				description:
-					"An accepted offer carries `threadId`. After a hire, `fillsHeadcount` says that an open post has no places left.",
+					'Accepting an adults-only post needs `confirmsAdult: true`. An accepted offer carries `threadId`, and a `result` in the words of an application\'s status. The owner takes a sent offer back with `status: "expired"`. `hired: false` undoes a hire, or turns down someone who was never hired. After a hire, `fillsHeadcount` says that an open post has no places left.',
 				params: idParams,
 				body: offerChange,
 			},
 		},
-		({ user, params, body }) =>
-			body.status
-				? answerOffer(ctx, user.id, params.id, body.status)
-				: markOfferHired(ctx, user.id, params.id, body.hired),
+		(request) => changeOffer(ctx, request.user.id, request.params.id, request.body),
 	);
 }

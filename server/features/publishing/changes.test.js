@@ -39,20 +39,20 @@ test(
 	},
 );
 
-test("once a hire has begun the start is fixed, so a past month keeps its cost", async () => {
+test("a post can reopen with new dates, and its hire keeps the days agreed", async () => {
 	setDay("2027-01-06");
 	const dates = { period: "short", startDate: "2027-01-11", endDate: "2027-01-15" };
 	const { owner, post, ...scene } = await hiringScene(server, dates);
 	const { id } = await scene.apply(await scene.seeker("민아"));
-	await owner.put(`/applications/${id}`, { status: "hired" });
+	const { hireId } = await owner.put(`/applications/${id}`, { status: "hired" });
 	const change = (changes) => owner.put(`/posts/${post.id}`, changes);
 	assert.equal((await change({ startDate: "2027-01-12" })).startDate, "2027-01-12");
 
 	setDay("2027-03-02");
 	const march = { status: "open", startDate: "2027-03-08", endDate: "2027-03-12" };
-	await assert.rejects(change(march), /409 .*"work_has_begun".*"startDate":/);
-	await owner.put(`/applications/${id}`, { status: "reviewed" });
 	assert.equal((await change(march)).status, "open");
+	const { firstDay, lastDay, status } = await owner.get(`/hires/${hireId}`);
+	assert.deepEqual([firstDay, lastDay, status], ["2027-01-11", "2027-01-15", "ended"]);
 });
 
 test("a same-day post moved to a new day is announced again when it reopens", async () => {

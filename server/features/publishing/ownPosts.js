@@ -1,47 +1,34 @@
 import { POST_STATUSES } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { newestFirst } from "../../platform/paging.js";
-import { isListedFor } from "../hires/hires.js";
+import { hiredCount, isListedFor } from "../hires/hires.js";
 import { notBlocked } from "../blocks/blocks.js";
 import { isOpen, POST_COLUMNS, presentPost } from "../posts/post.js";
 import { BY_CREATION, livePosts } from "../posts/readPosts.js";
 
-/** Everyone in the running for a post, once each, whether she applied or accepted an offer. */
-const candidateCounts = (ownerId) =>
-	sql`lateral (
-	select count(distinct seeker_id) as applicant_count,
-		count(distinct seeker_id) filter (where hired_at is not null) as hire_count
-	from (
-		select seeker_id, hired_at from applications where job_post_id = posts.id and status <> 'withdrawn'
-		union all
-		select seeker_id, hired_at from offers where job_post_id = posts.id and status = 'accepted'
-	) candidates where ${isListedFor(ownerId)})`.as("counts");
+/** Everyone who applied to a post or accepted an offer of it, once each, with the one `result`. */
+const candidates = sql`(
+	select seeker_id, status as result from applications where job_post_id = posts.id
+	union all
+	select seeker_id, result from offers where job_post_id = posts.id and result is not null
+		and not exists (select from applications where job_post_id = posts.id and seeker_id = offers.seeker_id)
+) candidates`;
 
-/**
- * How many people wait for the owner's word: unreviewed applicants, and while the post is open,
- * those who accepted an offer. A decision on either settles both.
- */
-const waitingCount = (ctx, ownerId) => sql`(
-	select count(*) from (
-		select from (
-			select seeker_id, status = 'submitted' as waits, status in ('hired', 'rejected') as decided
-			from applications where job_post_id = posts.id
-			union all
-			select seeker_id, ${isOpen(ctx)}, hired_at is not null
-			from offers where job_post_id = posts.id and status = 'accepted'
-		) candidates where ${notBlocked(ownerId, "seekerId")}
-		group by seeker_id having bool_or(waits) and not bool_or(decided)
-	) waiting)`;
+const applicantCount = (ownerId) =>
+	sql`(select count(*) from ${candidates} where result <> 'withdrawn' and ${isListedFor(ownerId, "result")})`;
+
+/** How many people wait for the owner's word. */
+const waitingCount = (ownerId) =>
+	sql`(select count(*) from ${candidates} where result = 'submitted' and ${notBlocked(ownerId, "seekerId")})`;
 
 const statusNow = (ctx) =>
 	sql`case when ${isOpen(ctx)} then 'open' when posts.status = 'draft' then 'draft' else 'closed' end`;
 
 export function listOwnPosts(ctx, ownerId, { status, shopId, toReview, ...page }) {
-	const waiting = waitingCount(ctx, ownerId);
+	const waiting = waitingCount(ownerId);
 	const select = livePosts(ctx)
-		.innerJoin(candidateCounts(ownerId), (join) => join.onTrue())
 		.select([...POST_COLUMNS, waiting.as("newApplicantCount")])
-		.selectAll("counts")
+		.select([applicantCount(ownerId).as("applicantCount"), hiredCount(ctx).as("hireCount")])
 		.where("ownerId", "=", ownerId)
 		.$if(status?.length > 0, (posts) => posts.where(sql`${statusNow(ctx)} = any(${status})`))
 		.$if(shopId !== undefined, (posts) => posts.where("shopId", "=", shopId))
@@ -53,7 +40,7 @@ export function listOwnPosts(ctx, ownerId, { status, shopId, toReview, ...page }
 export function summariseOwnPosts(ctx, ownerId, { shopId }) {
 	const countOf = (status) =>
 		sql`count(*) filter (where ${statusNow(ctx)} = ${status})`.as(`${status}Count`);
-	const waiting = sql`coalesce(sum(${waitingCount(ctx, ownerId)}) filter (where ${isOpen(ctx)}), 0)::int`;
+	const waiting = sql`coalesce(sum(${waitingCount(ownerId)}) filter (where ${isOpen(ctx)}), 0)::int`;
 	return livePosts(ctx)
 		.select([...POST_STATUSES.map(countOf), waiting.as("newApplicantCount")])
 		.where("ownerId", "=", ownerId)

@@ -31,12 +31,6 @@ export const refusals = defineRefusals({
 	},
 	already_ended: (post) => ({ status: 422, ...outOfTime(post) }),
 	invalid_transition: (post) => ({ status: 409, ...outOfTime(post) }),
-	work_has_begun: {
-		status: 409,
-		field: "startDate",
-		ko: "채용한 사람이 이미 근무를 시작해서 시작일을 바꿀 수 없어요. 새 일정은 새 공고로 올려 주세요.",
-		en: "Someone you hired has already begun, so the start is fixed. Post it again for new dates.",
-	},
 	too_many_open_posts: (most) => ({
 		status: 409,
 		ko: `공고는 ${most}개까지 열어 둘 수 있어요. 끝난 공고를 먼저 마감해 주세요.`,

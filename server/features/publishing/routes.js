@@ -72,7 +72,7 @@ export default async function publishingRoutes(app, { ctx }) {
 			schema: {
 				summary: "One's own posts, newest first",
 				description:
-					"Each has `applicantCount` (applications not withdrawn, and accepted offers), `newApplicantCount` (people who wait for the owner: unreviewed applicants and, on an open post, accepted offers not yet marked hired) and `hireCount`. `toReview` keeps only open posts where someone waits.",
+					"Each has `applicantCount` (applications not withdrawn, and accepted offers), `newApplicantCount` (people who wait for the owner: applications and accepted offers that are still `submitted`) and `hireCount`. `toReview` keeps only open posts where someone waits.",
 				querystring: ownPostsQuery,
 			},
 		},

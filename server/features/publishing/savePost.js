@@ -8,7 +8,6 @@ import {
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { commonRefusals } from "../../platform/refusals.js";
-import { hiredCount } from "../hires/hires.js";
 import { ownShop } from "../shops/shop.js";
 import { updateAnnouncement } from "./announce.js";
 import { refreshCandidates } from "../posts/audience.js";
@@ -50,20 +49,6 @@ function assertMayBeOpen(ctx, post, before) {
 		throw refusals[before?.status === "closed" ? "invalid_transition" : "already_ended"](post);
 }
 
-const startsAlike = (a, b) =>
-	a.startDate === b.startDate && (a.period === "same_day") === (b.period === "same_day");
-
-/** Hires are costed from the post's dates, so a new start would rewrite the months already worked. */
-async function assertStartMayMove(ctx, post) {
-	if (post.startDate >= koreanDate(ctx.clock.now())) return;
-	const { hired } = await ctx.db
-		.selectFrom("posts")
-		.select(hiredCount.as("hired"))
-		.where("id", "=", post.id)
-		.executeTakeFirst();
-	if (hired > 0) throw refusals.work_has_begun();
-}
-
 async function assertRoomToOpen(ctx, ownerId) {
 	// Racing requests would otherwise each see room for one more.
 	await sql`select pg_advisory_xact_lock(hashtext(${`open posts ${ownerId}`}))`.execute(ctx.db);
@@ -89,8 +74,6 @@ async function storePost(ctx, { shop, fields, before }, write) {
 		publishedAt,
 		closesAt: publishedAt && closingTime(fields, publishedAt),
 	};
-	const hasNewStart = !before?.publishedAt || !startsAlike(before, fields);
-	if (before?.publishedAt && hasNewStart) await assertStartMayMove(ctx, before);
 	if (opens) assertMayBeOpen(ctx, columns, before);
 	if (opens && before?.status !== "open") await assertRoomToOpen(ctx, shop.ownerId);
 

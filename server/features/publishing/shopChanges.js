@@ -20,6 +20,8 @@ export const changeShop = (ctx, ownerId, id, changes) =>
 			.returning(SHOP_COLUMNS)
 			.executeTakeFirst();
 		if (alters("name", "lat", "lng", "category")) await followShop(ctx, shop);
+		if (alters("name", "lat", "lng", "addressText"))
+			await refreshCandidates(ctx, sql`shop_id = ${id}`);
 		return shop;
 	});
 

@@ -154,6 +154,7 @@ export const ROUTES = [
 	["PUT /blocks/{bystander}", signedIn(200)],
 	["DELETE /blocks/{bystander}", signedIn(204)],
 
+	["PUT /offers/{offer}", holder(200), { body: { hired: false } }],
 	["PUT /applications/{application}", parties(200, 200), asSeeker({ status: "withdrawn" })],
 	["DELETE /resumes/{resume}", holder(204), asSeeker()],
 	["DELETE /premises/{listing}", holder(204)],

@@ -1,0 +1,112 @@
+// The owner's decision on one person, and the seeker's backing out, however the two met.
+import { canMoveApplication, hireStatusAt } from "@local-part-time-job/domain";
+import { commonRefusals, notFound } from "../../platform/refusals.js";
+import { assertNotBlocked } from "../blocks/blocks.js";
+import { ensureThread } from "../chat/threadRecord.js";
+import { beginHire } from "../hires/begin.js";
+import { cancelHire, undoHire } from "../hires/changes.js";
+import { findHire, lockPair } from "../hires/hire.js";
+import { ofPair, tellOtherSide, writeResult } from "../hires/result.js";
+
+/**
+ * Locks, and gives, all that stands between a post and a seeker. `result` is undefined unless the
+ * seeker has applied or accepted an offer.
+ */
+export async function lockDealings(ctx, { postId, seekerId }) {
+	const pair = { postId, seekerId };
+	await lockPair(ctx, pair);
+	const rowOf = (table) =>
+		ctx.db.selectFrom(table).selectAll().where(ofPair(pair)).executeTakeFirst();
+	const [application, offer] = [await rowOf("applications"), await rowOf("offers")];
+	return {
+		...pair,
+		ownerId: (application ?? offer)?.ownerId,
+		postTitle: (application ?? offer)?.postCopy.title,
+		result: application?.status ?? offer?.result ?? undefined,
+		sharesPhone: Boolean(application?.sharesPhone || offer?.sharesPhone),
+		application,
+		offer,
+		hire: await findHire(ctx, pair),
+	};
+}
+
+/** The same, from the id of an application or offer that names the user in the column `party`. */
+export async function lockDealingsOf(ctx, table, id, party, userId) {
+	const pair = await ctx.db
+		.selectFrom(table)
+		.select(["jobPostId as postId", "seekerId"])
+		.where("id", "=", id)
+		.where(party, "=", userId)
+		.executeTakeFirstOrThrow(notFound);
+	const dealings = await lockDealings(ctx, pair);
+	// The seeker's account may have been deleted while this waited for the lock.
+	if (!dealings.ownerId) throw notFound();
+	return dealings;
+}
+
+/** Someone who applies or accepts after being turned down, or after backing out, waits afresh. */
+export const resultOnEntering = ({ result }) =>
+	["reviewed", "hired"].includes(result) ? result : "submitted";
+
+export const openOfferChat = (ctx, offer) =>
+	ensureThread(ctx, {
+		subjectId: offer.jobPostId,
+		guestId: offer.seekerId,
+		hostId: offer.ownerId,
+		title: offer.postCopy.title,
+		contextType: "offer",
+		contextId: offer.id,
+	});
+
+/** An offer that still waits for an answer is overtaken by a decision on the application. */
+async function settleOpenOffer(ctx, { offer }, result) {
+	const status = { hired: "accepted", rejected: "expired" }[result];
+	if (offer?.status !== "sent" || !status) return;
+	await ctx.db.updateTable("offers").set({ status }).where("id", "=", offer.id).execute();
+	if (status === "accepted") await openOfferChat(ctx, offer);
+}
+
+const OFFER_NOTICES = { hired: "offer_hired", rejected: "offer_turned_down" };
+
+function noticeOf({ application, result: before }, result) {
+	if (!application) return OFFER_NOTICES[result];
+	const isNews = result === "reviewed" ? before === "submitted" : result !== "submitted";
+	return isNews && "application_decided";
+}
+
+/**
+ * Moves locked `dealings` to the owner's `status`. Repeating a decision does nothing more, unless
+ * it is to hire `again` someone whose hire has ended.
+ */
+export async function decide(ctx, dealings, { status, ...details }, { again } = {}) {
+	const { result, hire, ownerId, seekerId, postTitle } = dealings;
+	const hasEnded = hire && hireStatusAt(hire, ctx.clock.now()) === "ended";
+	const isRehire = status === "hired" && hasEnded && (again || details.firstDay);
+	if (result === status && !isRehire) return;
+	if (!result || (result !== status && !canMoveApplication(result, status)))
+		throw commonRefusals.invalid_transition();
+
+	if (result === "hired" && status !== "hired") {
+		await undoHire(ctx, hire, "owner");
+		return writeResult(ctx, dealings, status);
+	}
+	await assertNotBlocked(ctx, ownerId, seekerId);
+	if (status === "hired") await beginHire(ctx, dealings, hire, details);
+	await settleOpenOffer(ctx, dealings, status);
+	await writeResult(ctx, dealings, status);
+	const kind = noticeOf(dealings, status);
+	if (kind) await tellOtherSide(ctx, dealings, "owner", kind, { postTitle, status });
+}
+
+/** The seeker leaves the running, on an application and an accepted offer alike. */
+export async function withdraw(ctx, dealings) {
+	const { result } = dealings;
+	if (result === "withdrawn") return;
+	if (!result || !canMoveApplication(result, "withdrawn"))
+		throw commonRefusals.invalid_transition();
+	await writeResult(ctx, dealings, "withdrawn");
+}
+
+/** Withdraws, or calls off a hire before any work. */
+export const backOut = (ctx, dealings) =>
+	dealings.result === "hired" ? cancelHire(ctx, dealings.hire, "worker") : withdraw(ctx, dealings);

@@ -1,0 +1,122 @@
+// The one path each to change a hire's terms, to end it and to take it back.
+import {
+	addDays,
+	agreedLastDay,
+	check,
+	hireStatusAt,
+	koreanDate,
+	mayCancel,
+	postRecord,
+	presentTerms,
+	termsOn,
+	undone,
+	wageFloor,
+	withLastDay,
+	withTerms,
+} from "@local-part-time-job/domain";
+import { transact } from "../../platform/context.js";
+import { commonRefusals, notFound } from "../../platform/refusals.js";
+import { lockOwnHire, storeHire } from "./hire.js";
+import { readHire } from "./reading.js";
+import { refusals } from "./refusals.js";
+import { refreshPair, tellOtherSide, writeResult } from "./result.js";
+
+const todayOf = (ctx) => koreanDate(ctx.clock.now());
+
+async function storeAndTell(ctx, hire, by, kind, details) {
+	await storeHire(ctx, hire);
+	refreshPair(ctx, hire);
+	const postTitle = presentTerms(hire, todayOf(ctx)).title;
+	await tellOtherSide(ctx, hire, by, kind, { hireId: hire.id, postTitle, ...details });
+}
+
+/** Cancels a hire or, once work has begun, ends it now. The pair must be locked. */
+export async function undoHire(ctx, hire, by) {
+	const changed = undone(hire, by, ctx.clock.now());
+	const { lastDay } = changed.stretches.at(-1) ?? {};
+	if (changed.stretches.length < hire.stretches.length)
+		await storeAndTell(ctx, changed, by, "hire_cancelled");
+	else if (lastDay !== hire.lastDay)
+		await storeAndTell(ctx, changed, by, "hire_last_day", { lastDay });
+	else await storeHire(ctx, changed);
+}
+
+/** Calls a hire off before any work. The pair must be locked. */
+export async function cancelHire(ctx, hire, by) {
+	if (hire.undoneBy) return;
+	if (!mayCancel(hire, todayOf(ctx))) throw refusals.work_has_begun();
+	await undoHire(ctx, hire, by);
+	await writeResult(ctx, hire, by === "owner" ? "rejected" : "withdrawn");
+}
+
+/** The pair must be locked. */
+export async function moveLastDay(ctx, hire, by, chosen, field) {
+	if (hire.undoneBy) throw refusals.hire_is_over();
+	const { firstDay } = hire.stretches.at(-1);
+	if (chosen && chosen < firstDay) throw refusals.left_before_start(firstDay, field);
+	const terms = termsOn(hire, firstDay);
+	const lastDay = chosen && terms.period !== "same_day" ? chosen : agreedLastDay(terms, firstDay);
+	if (lastDay === hire.lastDay) return;
+
+	if (by === "worker") {
+		const extendsIt = hire.lastDay && (!lastDay || lastDay > hire.lastDay);
+		if (extendsIt || lastDay < addDays(todayOf(ctx), -1)) throw refusals.only_owner_corrects();
+	}
+	const changed = withLastDay(hire, lastDay, by, ctx.clock.now());
+	await storeAndTell(ctx, changed, by, "hire_last_day", { lastDay });
+}
+
+/** Runs `change(ctx, hire, side)` on a user's locked hire, and gives the hire as it then reads. */
+const changing = (ctx, userId, key, change) =>
+	transact(ctx, async (ctx) => {
+		const { hire, side } = await lockOwnHire(ctx, userId, key);
+		await change(ctx, hire, side);
+		return readHire(ctx, userId, hire.id);
+	});
+
+/** Ends a hire on `lastDay`, or with null when it was agreed to end. Refusals name `field`. */
+export const setLastDay = (ctx, userId, key, lastDay, field) =>
+	changing(ctx, userId, key, (ctx, hire, side) => moveLastDay(ctx, hire, side, lastDay, field));
+
+async function changeDetails(ctx, hire, side, { reportNote, sharesPhone }) {
+	if (side === "owner" ? sharesPhone !== undefined : reportNote !== undefined) throw notFound();
+	if (reportNote !== undefined && reportNote !== hire.reportNote) {
+		if (hireStatusAt(hire, ctx.clock.now()) !== "active") throw refusals.hire_is_over();
+		await storeAndTell(ctx, { ...hire, reportNote }, side, "hire_note_changed");
+	}
+	if (sharesPhone !== undefined) {
+		await storeHire(ctx, { ...hire, sharesPhone });
+		refreshPair(ctx, hire);
+	}
+}
+
+/** Repeating a change does nothing more. */
+export const changeHire = (ctx, userId, id, { status, lastDay, ...details }) =>
+	transact(ctx, async (ctx) => {
+		await changing(ctx, userId, { id }, (...locked) => changeDetails(...locked, details));
+		if (lastDay !== undefined) await setLastDay(ctx, userId, { id }, lastDay);
+		return changing(ctx, userId, { id }, (ctx, hire, side) => {
+			if (status === "cancelled") return cancelHire(ctx, hire, side);
+			if (status && status !== hireStatusAt(hire, ctx.clock.now()))
+				throw commonRefusals.invalid_transition();
+		});
+	});
+
+export const changeTerms = (ctx, ownerId, id, { from: chosen, ...changes }) =>
+	changing(ctx, ownerId, { id, ownerId }, async (ctx, hire) => {
+		const now = ctx.clock.now();
+		if (hireStatusAt(hire, now) !== "active") throw refusals.hire_is_over();
+		if (chosen < koreanDate(now)) throw refusals.terms_in_the_past();
+		const { firstDay, lastDay } = hire.stretches.at(-1);
+		if (lastDay && chosen > lastDay) throw refusals.terms_after_the_end(lastDay);
+
+		const from = chosen < firstDay ? firstDay : chosen;
+		const floor = wageFloor({ startDate: from }, koreanDate(now), ctx.settings.rates);
+		if (changes.hourlyWage < floor) throw refusals.wage_below_minimum(floor);
+		const changed = withTerms(hire, { from, ...changes }, now);
+		if (changed === hire) return;
+		// The new terms must make sense as a post's would, through every later change as well.
+		for (const entry of changed.termsHistory)
+			if (entry.from >= from) check(postRecord.create, entry.terms);
+		await storeAndTell(ctx, changed, "owner", "hire_terms_changed", { from });
+	});

@@ -1,0 +1,38 @@
+// One person has one result on one post. It is written here alone, to the application and the
+// accepted offer together.
+import { tellChanged } from "../../platform/topics.js";
+import { isBlocked } from "../blocks/blocks.js";
+import { notify } from "../notices/notify.js";
+
+export const ofPair =
+	({ postId, seekerId }) =>
+	(eb) =>
+		eb.and({ jobPostId: postId, seekerId });
+
+/** Refreshes both sides' open screens. `pair` is `{ postId, seekerId, ownerId }`, as a hire is. */
+export const refreshPair = (ctx, { ownerId, seekerId }) =>
+	tellChanged(ctx, [ownerId, seekerId], ["applications", "offers", "hires"]);
+
+/** The pair must be locked. */
+export async function writeResult(ctx, pair, result) {
+	const hiredAt = result === "hired" ? ctx.clock.now() : null;
+	await ctx.db
+		.updateTable("applications")
+		.set({ status: result, hiredAt })
+		.where(ofPair(pair))
+		.execute();
+	await ctx.db
+		.updateTable("offers")
+		.set({ result, hiredAt })
+		.where(ofPair(pair))
+		.where("status", "=", "accepted")
+		.execute();
+	refreshPair(ctx, pair);
+}
+
+/** Tells the other side what `by`, "owner" or "worker", has done. No notice crosses a block. */
+export async function tellOtherSide(ctx, { postId, ownerId, seekerId }, by, kind, details) {
+	const [actorId, otherId] = by === "owner" ? [ownerId, seekerId] : [seekerId, ownerId];
+	if (await isBlocked(ctx, actorId, otherId)) return;
+	await notify(ctx, [otherId], kind, { postId, by, ...details }, { actorId });
+}
