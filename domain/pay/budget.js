@@ -3,7 +3,7 @@ import { defineRecord, problem } from "../input/check.js";
 import { calendarDate, id, idParams, optional, won } from "../input/fields.js";
 import { isRealDate } from "../time.js";
 import { mapValues } from "./arithmetic.js";
-import { costOfHire } from "./estimate.js";
+import { costOfPlaces } from "./hireCost.js";
 
 /** How many months ahead a post is held against its shop's budget. */
 export const BUDGET_MONTHS = 12;
@@ -47,13 +47,6 @@ export function firstMonthOverBudget(byMonth, { monthlyBudget, planned }) {
 		.map((cost) => ({ ...cost, excess: cost.total - monthlyBudget }))
 		.find((cost) => cost.excess > 0);
 }
-
-/** What so many `people`, taken on for a post on the day `from`, would cost: `{ month, total, isEstimate }`. */
-export const costOfPlaces = (post, { people, from }, months, rates) =>
-	costOfHire(post, { hiredOn: from }, months, rates).map((cost) => ({
-		...cost,
-		total: cost.total * people,
-	}));
 
 /**
  * The first month in which filling a `post` would pass its shop's `budget` (the answer of

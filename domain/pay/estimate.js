@@ -10,8 +10,7 @@ import {
 	wageOn,
 } from "./job.js";
 import { INSURANCE_ITEMS, percentNameOf, premiumsOf, unconfirmedPremiums } from "./jobInsurance.js";
-import { endOfMonths, monthOf } from "./months.js";
-import { joinedOn } from "./plan.js";
+import { monthOf } from "./months.js";
 import { changeDatesOf, rateOn } from "./rates.js";
 import { breakDueFor } from "./shift.js";
 import { weekOfWork, workByMonth } from "./workload.js";
@@ -45,7 +44,7 @@ function costOf(job, work, standing, monthsBilled, rates) {
 }
 
 /** Pension and health are billed for a month only if the job already runs on its first day. */
-function costByMonth(job, months, rates) {
+export function costByMonth(job, months, rates) {
 	const changeDates = changeDatesOf(rates);
 	let standing;
 	return months.map(({ date, work, isCalendarConfirmed }) => {
@@ -136,23 +135,4 @@ export function estimateCost(plan, rates) {
 		lastDay: job.lastDay,
 		cautions: cautionsOf(job, months, rates),
 	};
-}
-
-/** A long job with no end goes on until she leaves, so it lasts a year at least, and past `lastMonth`. */
-function endOfHire({ period, startDate, endDate }, leftOn, lastMonth) {
-	if (leftOn && leftOn >= startDate && leftOn <= (endDate ?? leftOn)) return leftOn;
-	if (endDate || period !== "long") return endDate;
-	return [endOfMonths(startDate, 12), endOfMonths(`${lastMonth}-01`, 1)].sort()[1];
-}
-
-/** What one person costs in each of `months` ("YYYY-MM", in order). `leftOn` is her last day, if known. */
-export function costOfHire(plan, { hiredOn, leftOn }, months, rates) {
-	const hers = joinedOn(plan, hiredOn);
-	const job = describePost({ ...hers, endDate: endOfHire(hers, leftOn, months.at(-1)) });
-	const wanted = workByMonth(job, rates, months.at(-1)).filter(({ date }) => date >= months[0]);
-	return costByMonth(job, wanted, rates).map((cost, index) => ({
-		month: monthOf(wanted[index].date),
-		total: totalOf(cost.items),
-		isEstimate: cost.estimated.length > 0,
-	}));
 }

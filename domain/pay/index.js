@@ -1,7 +1,8 @@
 export * from "./budget.js";
 export * from "./candidates.js";
-export * from "./estimate.js";
+export { COST_GROUPS, estimateCost } from "./estimate.js";
 export * from "./expectedPay.js";
+export * from "./hireCost.js";
 export * from "./insurance.js";
 export { HOLIDAY_ITEMS } from "./job.js";
 export * from "./market.js";

@@ -17,3 +17,10 @@ export function endOfMonths(date, count) {
 	);
 	return new Date(dayAfter - DAY_MS).toISOString().slice(0, 10);
 }
+
+/** The first of some dates, of which any may be null. */
+export const earliest = (...dates) => dates.filter(Boolean).sort()[0];
+
+export const latest = (...dates) => dates.sort().at(-1);
+
+export const endOfMonth = (month) => endOfMonths(`${month}-01`, 1);

@@ -1,9 +1,9 @@
 // One person's work in minutes, before any wage or rate applies:
 // `{ shifts, holidayShifts, paid, unpaid, night, overtime, holiday, paidHoliday, weeklyHoliday }`.
-import { daysBetween, weekdayOf } from "../time.js";
+import { addDays, daysBetween, weekdayOf } from "../time.js";
 import { mapValues, weeksToMonth } from "./arithmetic.js";
 import { paidHolidaysIn } from "./holidays.js";
-import { addMonths, monthOf } from "./months.js";
+import { addMonths, earliest, monthOf } from "./months.js";
 import { holidayMinutes } from "./shift.js";
 import { weeklyHolidayMinutes } from "./weeklyHoliday.js";
 
@@ -42,20 +42,27 @@ export function monthOfWork(shift, shiftsAWeek) {
 	};
 }
 
+const nextMonthOf = (date) => `${addMonths(monthOf(date), 1)}-01`;
+
 /**
- * The work of each calendar month of a job, as `{ date, work, isCalendarConfirmed }`, where `date`
- * is its first day within the job. A shift belongs to the day on which it starts, and is worked on
- * holidays too. Weeks run from the first day, and only a whole one earns its weekly holiday.
+ * The work of each calendar month of a job, or of its days `from` to `to`, as
+ * `{ date, work, isCalendarConfirmed }`, where `date` is the first of those days in the month.
+ * A shift belongs to the day on which it starts, and is worked on holidays too. Weeks run from the
+ * job's first day, and only a whole one earns its weekly holiday.
  */
-export function workByMonth(job, rates, lastMonth = monthOf(job.lastDay)) {
+export function workByMonth(job, rates, { from = job.startDate, to = job.lastDay } = {}) {
 	const { startDate, lastDay, weekdays, shift } = job;
 	const week = weekOfWork(shift, weekdays.length);
-	const [days, firstWeekday] = [daysBetween(startDate, lastDay) + 1, weekdayOf(startDate)];
+	const firstWeekday = weekdayOf(startDate);
+	const firstWanted = Math.max(0, daysBetween(startDate, from));
+	const days = daysBetween(startDate, to < lastDay ? to : lastDay) + 1;
 	const months = [];
-	let [day, ordinaryThisWeek] = [0, 0];
+	// The days of the week before `from` are walked too, since they count toward its 40 hours.
+	let [day, ordinaryThisWeek] = [firstWanted - (firstWanted % 7), 0];
 
-	for (let date = startDate; day < days && monthOf(date) <= lastMonth;) {
-		const nextDate = `${addMonths(monthOf(date), 1)}-01`;
+	for (let date = day > 0 ? addDays(startDate, day) : startDate; day < days;) {
+		const nextDate = day < firstWanted ? earliest(from, nextMonthOf(date)) : nextMonthOf(date);
+		const isWanted = day >= firstWanted;
 		const holidays = paidHolidaysIn(monthOf(date), job, rates);
 		const toDayOfMonth = Number(date.slice(8)) - day;
 		const work = mapValues(week, () => 0);
@@ -78,7 +85,7 @@ export function workByMonth(job, rates, lastMonth = monthOf(job.lastDay)) {
 				ordinaryThisWeek++;
 			}
 		}
-		months.push({ date, work, isCalendarConfirmed: holidays.confirmed });
+		if (isWanted) months.push({ date, work, isCalendarConfirmed: holidays.confirmed });
 		date = nextDate;
 	}
 	return months;

@@ -11,6 +11,7 @@ function Budget({
 	onEdit,
 }) {
 	const { t } = useTranslation();
+	if (!onEdit && !monthlyBudget && notSpent === null) return null;
 	const isOver = plannedCost > monthlyBudget;
 	return (
 		<Panel title={t("hiring.budget.title")} icon="wallet">
@@ -28,7 +29,7 @@ function Budget({
 					/>
 				</>
 			) : (
-				<Text tone="secondary">{t("hiring.budget.none")}</Text>
+				onEdit && <Text tone="secondary">{t("hiring.budget.none")}</Text>
 			)}
 			{notSpent !== null && (
 				<LabelledValue
@@ -37,7 +38,7 @@ function Budget({
 					hint={t("hiring.report.notSpentHint", { price: formatWon(advertPrice), published })}
 				/>
 			)}
-			<Button kind="quiet" label={t("hiring.budget.edit")} onPress={onEdit} />
+			{onEdit && <Button kind="quiet" label={t("hiring.budget.edit")} onPress={onEdit} />}
 		</Panel>
 	);
 }

@@ -4,7 +4,6 @@ import { transact } from "../../platform/context.js";
 import { newestFirst } from "../../platform/paging.js";
 import { commonRefusals, defineRefusals, notFound } from "../../platform/refusals.js";
 import { assertNotBlocked, notBlocked } from "../blocks/blocks.js";
-import { hiresOf } from "./hires.js";
 
 const refusals = defineRefusals({
 	too_many_saved: {
@@ -14,7 +13,7 @@ const refusals = defineRefusals({
 	},
 });
 
-/** Someone who hides her profile or blocks drops out, and returns with her note if she undoes it. */
+/** A seeker who hides the profile or blocks the owner drops out, and returns with the note on undoing that. */
 const shownSaved = (ctx, ownerId) =>
 	ctx.db
 		.selectFrom("savedCandidates as saved")
@@ -39,17 +38,24 @@ export const listSavedMarks = async (ctx, ownerId) => ({
 		.execute(),
 });
 
-/** One row a person, with her latest hire. Only while her profile is visible can she get an offer. */
+/** A subquery of an owner's hires, apart from those that were cancelled before any work. */
+const hiresOf = (ownerId) =>
+	sql`(select * from hires where owner_id = ${ownerId} and first_day is not null)`;
+
+/** One row a person, with the latest hire. Only someone whose profile is visible can get an offer. */
 export function listPastHires(ctx, ownerId, page) {
 	const latest = sql`(
-		select distinct on (seeker_id) *, count(*) over (partition by seeker_id) as times_hired
+		select distinct on (seeker_id) seeker_id, post_id,
+			(stretches -> -1 ->> 'hiredAt')::timestamptz as hired_at,
+			terms_history -> -1 -> 'terms' ->> 'title' as title,
+			sum(jsonb_array_length(stretches)) over (partition by seeker_id) as times_hired
 		from ${hiresOf(ownerId)} hires order by seeker_id, hired_at desc)`;
 	const people = ctx.db
 		.selectFrom(latest.as("hire"))
 		.innerJoin("users", "users.id", "hire.seekerId")
 		.leftJoin("talentProfiles as profile", "profile.userId", "hire.seekerId")
 		.leftJoin("posts", (join) =>
-			join.onRef("posts.id", "=", "hire.jobPostId").on("posts.deletedAt", "is", null),
+			join.onRef("posts.id", "=", "hire.postId").on("posts.deletedAt", "is", null),
 		)
 		.leftJoin("savedCandidates as saved", (join) =>
 			join.onRef("saved.seekerId", "=", "hire.seekerId").on("saved.ownerId", "=", ownerId),
@@ -65,7 +71,7 @@ export function listPastHires(ctx, ownerId, page) {
 	return newestFirst(people, page, { time: "hire.hiredAt", key: "hire.seekerId" });
 }
 
-/** An owner may keep a note only on someone she can see: a visible profile, or her own hire. */
+/** An owner may keep a note only on a visible profile, or on someone whom that owner has hired. */
 async function assertKnownTo(ctx, ownerId, seekerId) {
 	const { rows } = await sql`
 		select from users where id = ${seekerId} and deleted_at is null and (

@@ -1,1 +1,7 @@
-export default { rows: { savedCandidates: ["seekerId", "ownerId"], departures: ["seekerId"] } };
+export default {
+	rows: {
+		savedCandidates: ["seekerId", "ownerId"],
+		departures: ["seekerId"],
+		hiringBudgets: ["ownerId"],
+	},
+};

@@ -1,9 +1,9 @@
 import { addMonths, koreanInstant } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { prepared } from "../../platform/database/prepared.js";
-import { ownShop } from "../shops/shop.js";
-import { budgetOf, plannedCosts } from "./budget.js";
-import { hiresOf } from "./hires.js";
+import { notFound } from "../../platform/refusals.js";
+import { budgetOf } from "./budget.js";
+import { hiresAt, hiresMadeIn, plannedCosts } from "./hires.js";
 import { staffAmong } from "./staff.js";
 
 const COUNTS = ["published", "views", "applications", "offers", "hires"];
@@ -24,6 +24,8 @@ async function activityByPost(ctx, shop, month, alsoIds) {
 		select job_post_id as id, count(*) filter (where ${inMonth(time)}), min(${sql.ref(time)}) as first
 		from ${source} group by job_post_id)`;
 	const ownRows = (table) => sql`${sql.table(table)} where owner_id = ${shop.ownerId}`;
+	const standingHires = sql`(select post_id as job_post_id, created_at from hires
+		where owner_id = ${shop.ownerId} and first_day is not null) hires`;
 	// A post that was published again can have applicants from before that, whose wait is unknown.
 	const minutesTo = (time) => sql`
 		case when ${inMonth(time)} and ${sql.ref(time)} >= published_at
@@ -36,33 +38,78 @@ async function activityByPost(ctx, shop, month, alsoIds) {
 				(select count(*) from post_views where post_id = posts.id and ${inMonth("createdAt")}) as views,
 				coalesce(applied.count, 0) as applications,
 				coalesce(offered.count, 0) as offers,
-				coalesce(hired.count, 0) as hires,
 				${minutesTo("applied.first")} as minutes_to_first_applicant,
 				${minutesTo("hired.first")} as minutes_to_hire
 			from posts
 			left join ${countAndFirst(ownRows("applications"), "createdAt")} applied using (id)
 			left join ${countAndFirst(ownRows("offers"), "createdAt")} offered using (id)
-			left join ${countAndFirst(sql`${hiresOf(shop.ownerId)} hires`, "hiredAt")} hired using (id)
+			left join ${countAndFirst(standingHires, "createdAt")} hired using (id)
 			where shop_id = ${shop.id} offset 0
 		) activity
-		where published + views + applications + offers + hires > 0 or id = any(${alsoIds})
+		where published + views + applications + offers > 0 or id = any(${alsoIds})
 		order by published_at desc, id`).execute(ctx.db);
 	return rows;
 }
 
+/** The row of a post that has since gone with its shop, or moved to another. */
+const NO_ACTIVITY = {
+	publishedAt: null,
+	published: 0,
+	views: 0,
+	applications: 0,
+	offers: 0,
+	minutesToFirstApplicant: null,
+	minutesToHire: null,
+};
+
+/** A post with hires keeps the title and wage that they had in that month. */
+async function rowsByPost(ctx, shop, month, costs) {
+	const made = await hiresMadeIn(ctx, shop, month);
+	const withHires = [...made, ...costs];
+	const ids = withHires.map(({ hire }) => hire.postId);
+	const activity = await activityByPost(ctx, shop, month, ids);
+	const rows = new Map(activity.map((post) => [post.id, { ...post, hires: 0, plannedCost: 0 }]));
+	for (const { hire, terms } of withHires) {
+		const id = hire.postId;
+		const row = rows.get(id) ?? {
+			id,
+			...NO_ACTIVITY,
+			deleted: shop.deleted,
+			hires: 0,
+			plannedCost: 0,
+		};
+		rows.set(id, { ...row, title: terms.title, hourlyWage: terms.hourlyWage });
+	}
+	for (const { hire } of made) rows.get(hire.postId).hires++;
+	for (const { hire, total } of costs) rows.get(hire.postId).plannedCost += total;
+	return [...rows.values()].sort((a, b) => b.plannedCost - a.plannedCost);
+}
+
+/** An owner's shop, or a 404. A deleted one is still known by its hires. */
+async function reportedShop(ctx, ownerId, id) {
+	const shop = await ctx.db
+		.selectFrom("shops")
+		.select("name")
+		.where("id", "=", id)
+		.where("ownerId", "=", ownerId)
+		.executeTakeFirst();
+	if (shop) return { id, ownerId, name: shop.name, deleted: false };
+	const { termsHistory } = await hiresAt(ctx, { id, ownerId })
+		.select("termsHistory")
+		.orderBy("hiredAt", "desc")
+		.limit(1)
+		.executeTakeFirstOrThrow(notFound);
+	const { terms } = termsHistory.findLast((entry) => entry.terms.shopId === id) ?? termsHistory[0];
+	return { id, ownerId, name: terms.shopName, deleted: true };
+}
+
 /** One shop's hiring in one Korean calendar month, with a row for each post, costliest first. */
 export async function hiringReport(ctx, ownerId, shopId, month) {
-	const shop = await ownShop(ctx, ownerId, shopId);
+	const shop = await reportedShop(ctx, ownerId, shopId);
 	const costs = await plannedCosts(ctx, shop, [month]);
-	const costByPost = new Map();
-	for (const { hire, total } of costs)
-		costByPost.set(hire.postId, (costByPost.get(hire.postId) ?? 0) + total);
-
-	const posts = (await activityByPost(ctx, shop, month, [...costByPost.keys()]))
-		.map((post) => ({ ...post, plannedCost: costByPost.get(post.id) ?? 0 }))
-		.sort((a, b) => b.plannedCost - a.plannedCost);
+	const posts = await rowsByPost(ctx, shop, month, costs);
 	const totals = Object.fromEntries(COUNTS.map((field) => [field, sumOf(posts, field)]));
-	const budget = await budgetOf(ctx, shopId);
+	const budget = await budgetOf(ctx, shopId, month);
 	return {
 		shopName: shop.name,
 		month,

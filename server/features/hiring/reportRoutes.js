@@ -7,10 +7,10 @@ import {
 	reportQuery,
 } from "@local-part-time-job/domain";
 import { languageOf } from "../../platform/refusals.js";
+import { setLastDay } from "../hires/changes.js";
 import { changeBudget, readCommitments } from "./budget.js";
 import { hiringReport } from "./report.js";
 import { reportAsCsv } from "./reportCsv.js";
-import { setLastDay } from "./staff.js";
 
 const POSTS_SHOWN = 20;
 
@@ -59,12 +59,17 @@ export default async function reportRoutes(app, { ctx }) {
 		{
 			config,
 			schema: {
-				summary: "Sets a hire's last day, after which she adds no planned cost; null clears",
+				summary:
+					"Sets a hire's last day, as `PUT /hires/:id` does; null goes back to the agreed end",
 				params: hireParams,
 				body: lastDaySchema,
 			},
 		},
-		(request) => setLastDay(ctx, request.user.id, request.params, request.body),
+		async ({ user, params, body }) => {
+			const key = { postId: params.id, seekerId: params.seekerId, ownerId: user.id };
+			await setLastDay(ctx, user.id, key, body.leftOn, "leftOn");
+			return body;
+		},
 	);
 
 	app.get(
@@ -88,7 +93,8 @@ export default async function reportRoutes(app, { ctx }) {
 		{
 			config,
 			schema: {
-				summary: "Sets the monthly labour budget and the former price of an advert; null clears",
+				summary:
+					"Sets the monthly labour budget and the former price of an advert, from this month on; null clears",
 				params: idParams,
 				body: budgetRecord.change,
 			},

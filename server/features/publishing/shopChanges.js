@@ -4,6 +4,7 @@ import { transact } from "../../platform/context.js";
 import { refreshCandidates } from "../posts/audience.js";
 import { followShop } from "../posts/post.js";
 import { assertShopPhotos, ownShop, SHOP_COLUMNS } from "../shops/shop.js";
+import { recordSizeChange } from "../shops/sizes.js";
 
 export const changeShop = (ctx, ownerId, id, changes) =>
 	transact(ctx, async (ctx) => {
@@ -19,6 +20,7 @@ export const changeShop = (ctx, ownerId, id, changes) =>
 			.where("id", "=", id)
 			.returning(SHOP_COLUMNS)
 			.executeTakeFirst();
+		if (alters("fiveOrMoreStaff")) await recordSizeChange(ctx, shop);
 		if (alters("name", "lat", "lng", "category")) await followShop(ctx, shop);
 		if (alters("name", "lat", "lng", "addressText"))
 			await refreshCandidates(ctx, sql`shop_id = ${id}`);

@@ -1,2 +1,2 @@
-// A shop takes its posts and its budget with it.
+// A shop takes its posts with it.
 export default { rows: { shops: ["ownerId"] } };

@@ -6,6 +6,7 @@ import { newestFirst } from "../../platform/paging.js";
 import { defineRefusals, notFound } from "../../platform/refusals.js";
 import { notBlocked } from "../blocks/blocks.js";
 import { assertOwnPhotos } from "../photos/ownership.js";
+import { recordFirstSize } from "./sizes.js";
 
 const refusals = defineRefusals({
 	too_many_shops: {
@@ -70,9 +71,11 @@ export const createShop = (ctx, ownerId, fields) =>
 	transact(ctx, async (ctx) => {
 		if ((await countOwned(ctx, "shops", ownerId)) >= MAX_SHOPS) throw refusals.too_many_shops();
 		await assertShopPhotos(ctx, ownerId, fields.photoUrls);
-		return ctx.db
+		const shop = await ctx.db
 			.insertInto("shops")
 			.values({ ...fields, ownerId, createdAt: ctx.clock.now() })
 			.returning(SHOP_COLUMNS)
 			.executeTakeFirst();
+		await recordFirstSize(ctx, shop);
+		return shop;
 	});

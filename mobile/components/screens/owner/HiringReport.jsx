@@ -18,6 +18,7 @@ function Report({ chosen, title }) {
 	const [budget, editBudget] = useState(null);
 	const query = useReport(shop.id, month);
 	const csv = useReportExport(shop.id, month);
+	const isFinished = month < monthOf(today());
 	const step = (months) => () => setMonth(addMonths(month, months));
 
 	return (
@@ -57,7 +58,12 @@ function Report({ chosen, title }) {
 			}
 		>
 			<QueryView query={query}>
-				{(report) => <ReportPanels report={report} onEditBudget={() => editBudget(report)} />}
+				{(report) => (
+					<ReportPanels
+						report={report}
+						onEditBudget={isFinished ? undefined : () => editBudget(report)}
+					/>
+				)}
 			</QueryView>
 			{budget && <BudgetDialog shopId={shop.id} budget={budget} onClose={() => editBudget(null)} />}
 		</Screen>
