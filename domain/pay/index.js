@@ -8,6 +8,7 @@ export { HOLIDAY_ITEMS } from "./job.js";
 export * from "./market.js";
 export { addMonths, monthOf } from "./months.js";
 export { joinedOn, planSchema, postFieldsOf, workingWeekdays } from "./plan.js";
+export * from "./quotedPay.js";
 export * from "./rates.js";
 export * from "./rateTable.js";
 export { leastBreakMinutes, shiftPay } from "./shift.js";
