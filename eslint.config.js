@@ -93,6 +93,10 @@ export default [
 					"Take the time from the clock.",
 				],
 				["Literal[value='data:changed']", "Name what changed, with tellChanged."],
+				[
+					"CallExpression[callee.property.name='code'][arguments.0.value=201]",
+					"A create takes an Idempotency-Key: use `creating`, from platform/idempotency.js.",
+				],
 			),
 		},
 	},

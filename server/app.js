@@ -8,6 +8,7 @@ import { serveBrowserApp } from "./platform/http/browserApp.js";
 import { guardRoutes } from "./platform/http/guard.js";
 import { protect } from "./platform/http/protections.js";
 import { createHttpServer } from "./platform/http/server.js";
+import { sweepIdempotencyKeys } from "./platform/idempotency.js";
 import { sweepQuotas } from "./platform/quotas.js";
 import { createRealtime } from "./platform/realtime.js";
 import { endIdleSessions } from "./platform/sessions.js";
@@ -28,6 +29,7 @@ export async function buildApp({ settings, database, clock, log, browserAppDir }
 	const timers = createTimers(ctx);
 	timers.every("end idle sessions", HOUR_MS, endIdleSessions);
 	timers.every("sweep quotas", HOUR_MS, sweepQuotas);
+	timers.every("sweep idempotency keys", HOUR_MS, sweepIdempotencyKeys);
 	if (database.maintain) {
 		timers.everyOutsideTransaction("vacuum", 10 * MINUTE_MS, () => database.maintain(ctx.db));
 		timers.everyOutsideTransaction("analyse", 5000, () => database.analyseGrown(ctx.db));

@@ -1,1 +1,7 @@
-export default { spared: { sessions: ["userId"] } };
+import { forgetAnswersNaming } from "../../platform/idempotency.js";
+
+export default {
+	prepare: forgetAnswersNaming,
+	rows: { idempotencyKeys: ["userId"] },
+	spared: { sessions: ["userId"] },
+};

@@ -6,6 +6,7 @@ import {
 	idParams,
 	pageQuery,
 } from "@local-part-time-job/domain";
+import { creating } from "../../platform/idempotency.js";
 import { countApplicants, listApplicants } from "./applicants.js";
 import {
 	applyToPost,
@@ -26,10 +27,9 @@ export default async function applicationRoutes(app, { ctx }) {
 				body: applySchema,
 			},
 		},
-		async (request, reply) =>
-			reply
-				.code(201)
-				.send(await applyToPost(ctx, request.user.id, request.params.id, request.body)),
+		creating(ctx, (ctx, request) =>
+			applyToPost(ctx, request.user.id, request.params.id, request.body),
+		),
 	);
 
 	app.get(

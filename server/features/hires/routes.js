@@ -1,4 +1,5 @@
 import { hireChange, hiresQuery, idParams, termsChange } from "@local-part-time-job/domain";
+import { creating } from "../../platform/idempotency.js";
 import { changeHire, changeTerms } from "./changes.js";
 import { listHires, readHire } from "./reading.js";
 
@@ -51,9 +52,8 @@ export default async function hireRoutes(app, { ctx }) {
 				body: termsChange,
 			},
 		},
-		async (request, reply) =>
-			reply
-				.code(201)
-				.send(await changeTerms(ctx, request.user.id, request.params.id, request.body)),
+		creating(ctx, (ctx, request) =>
+			changeTerms(ctx, request.user.id, request.params.id, request.body),
+		),
 	);
 }

@@ -6,6 +6,7 @@ import {
 	listingSearchQuery,
 	pageQuery,
 } from "@local-part-time-job/domain";
+import { creating } from "../../platform/idempotency.js";
 import { listOwnListings, viewListing } from "./detail.js";
 import { changeListing, createListing, ownListing, removeListing } from "./listing.js";
 import { pinListings, searchListings } from "./search.js";
@@ -22,7 +23,7 @@ export default async function listingRoutes(app, { ctx }) {
 				body: listingRecord.create,
 			},
 		},
-		async ({ user, body }, reply) => reply.code(201).send(await createListing(ctx, user.id, body)),
+		creating(ctx, (ctx, { user, body }) => createListing(ctx, user.id, body)),
 	);
 
 	app.get(

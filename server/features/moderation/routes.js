@@ -1,4 +1,5 @@
 import { reportSchema } from "@local-part-time-job/domain";
+import { creating } from "../../platform/idempotency.js";
 import { fileReport } from "./reports.js";
 
 export default async function moderationRoutes(app, { ctx }) {
@@ -12,7 +13,6 @@ export default async function moderationRoutes(app, { ctx }) {
 				body: reportSchema,
 			},
 		},
-		async (request, reply) =>
-			reply.code(201).send(await fileReport(ctx, request.user.id, request.body)),
+		creating(ctx, (ctx, request) => fileReport(ctx, request.user.id, request.body)),
 	);
 }

@@ -6,6 +6,7 @@ import {
 	offerSchema,
 	offersQuery,
 } from "@local-part-time-job/domain";
+import { creating } from "../../platform/idempotency.js";
 import { changeOffer, sendOffer } from "./offer.js";
 import { listOfferedMarks, listReceivedOffers, listSentOffers, readOffer } from "./reading.js";
 
@@ -21,8 +22,9 @@ export default async function offerRoutes(app, { ctx }) {
 				body: offerSchema,
 			},
 		},
-		async (request, reply) =>
-			reply.code(201).send(await sendOffer(ctx, request.user.id, request.params.id, request.body)),
+		creating(ctx, (ctx, request) =>
+			sendOffer(ctx, request.user.id, request.params.id, request.body),
+		),
 	);
 
 	app.get(

@@ -4,9 +4,8 @@ import { reencode } from "./reencode.js";
 
 export const PHOTO_PATH = "/api/photos/";
 
-/** Stores an image and gives its URL. */
-export async function savePhoto(ctx, { ownerId, purpose, bytes }) {
-	const jpeg = await reencode(bytes);
+/** Stores a JPEG from `reencode`, and gives its URL. */
+export async function storePhoto(ctx, { ownerId, purpose, jpeg }) {
 	const { id } = await ctx.db
 		.insertInto("photos")
 		.values({ ownerId, purpose, jpeg, createdAt: ctx.clock.now() })
@@ -14,6 +13,10 @@ export async function savePhoto(ctx, { ownerId, purpose, bytes }) {
 		.executeTakeFirstOrThrow();
 	return PHOTO_PATH + id;
 }
+
+/** The same for any image. */
+export const savePhoto = async (ctx, { bytes, ...photo }) =>
+	storePhoto(ctx, { ...photo, jpeg: await reencode(bytes) });
 
 export const findPhoto = (ctx, id) =>
 	ctx.db

@@ -1,9 +1,11 @@
 import multipart from "@fastify/multipart";
 import { check, idParams, PHOTO_MAX_BYTES, photoUploadSchema } from "@local-part-time-job/domain";
+import { creatingFrom } from "../../platform/idempotency.js";
 import { spendQuota } from "../../platform/quotas.js";
 import { commonRefusals } from "../../platform/refusals.js";
 import { authenticate, bearerToken } from "../../platform/sessions.js";
-import { assertEntitled, findPhoto, savePhoto } from "./photos.js";
+import { assertEntitled, findPhoto, storePhoto } from "./photos.js";
+import { reencode } from "./reencode.js";
 import { refusals } from "./refusals.js";
 
 const LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 4, fieldSize: 100 };
@@ -38,14 +40,15 @@ export default async function photoRoutes(app, { ctx }) {
 				consumes: ["multipart/form-data"],
 			},
 		},
-		async (request, reply) => {
-			await spendQuota(ctx, "uploads", request.user.id);
-			const url = await savePhoto(ctx, {
-				ownerId: request.user.id,
-				...(await readUpload(request)),
-			});
-			return reply.code(201).send({ url });
-		},
+		creatingFrom(
+			ctx,
+			async (request) => {
+				await spendQuota(ctx, "uploads", request.user.id);
+				const { purpose, bytes } = await readUpload(request);
+				return { ownerId: request.user.id, purpose, jpeg: await reencode(bytes) };
+			},
+			async (ctx, photo) => ({ url: await storePhoto(ctx, photo) }),
+		),
 	);
 
 	app.get(

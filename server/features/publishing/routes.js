@@ -8,6 +8,7 @@ import {
 	setOf,
 } from "@local-part-time-job/domain";
 import { z } from "zod";
+import { creating } from "../../platform/idempotency.js";
 import { transact } from "../../platform/context.js";
 import { ownPost, removePost } from "../posts/post.js";
 import { listOwnPosts, summariseOwnPosts } from "./ownPosts.js";
@@ -31,8 +32,7 @@ export default async function publishingRoutes(app, { ctx }) {
 				body: postRecord.create,
 			},
 		},
-		async (request, reply) =>
-			reply.code(201).send(await createPost(ctx, request.user.id, request.body)),
+		creating(ctx, (ctx, request) => createPost(ctx, request.user.id, request.body)),
 	);
 
 	app.put(

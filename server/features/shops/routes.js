@@ -1,4 +1,5 @@
 import { idParams, pageQuery, shopRecord } from "@local-part-time-job/domain";
+import { creating } from "../../platform/idempotency.js";
 import { createShop, listOwnShops, readShop } from "./shop.js";
 
 export default async function shopRoutes(app, { ctx }) {
@@ -7,8 +8,7 @@ export default async function shopRoutes(app, { ctx }) {
 	app.post(
 		"/shops",
 		{ config, schema: { summary: "Registers a shop", body: shopRecord.create } },
-		async (request, reply) =>
-			reply.code(201).send(await createShop(ctx, request.user.id, request.body)),
+		creating(ctx, (ctx, request) => createShop(ctx, request.user.id, request.body)),
 	);
 
 	app.get(

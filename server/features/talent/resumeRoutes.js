@@ -1,4 +1,5 @@
 import { idParams, pageQuery, resumeRecord } from "@local-part-time-job/domain";
+import { creating } from "../../platform/idempotency.js";
 import { changeResume, createResume, deleteResume, listResumes, ownResume } from "./resume.js";
 
 export default async function resumeRoutes(app, { ctx }) {
@@ -8,8 +9,7 @@ export default async function resumeRoutes(app, { ctx }) {
 			config: { role: "seeker" },
 			schema: { summary: "Creates a resume", body: resumeRecord.create },
 		},
-		async (request, reply) =>
-			reply.code(201).send(await createResume(ctx, request.user.id, request.body)),
+		creating(ctx, (ctx, request) => createResume(ctx, request.user.id, request.body)),
 	);
 
 	app.get(

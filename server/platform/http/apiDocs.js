@@ -1,10 +1,15 @@
 import swagger from "@fastify/swagger";
 import swaggerUi from "@fastify/swagger-ui";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import { idempotencyHeader } from "../idempotency.js";
 import { VERSION } from "../version.js";
 
 function describeRoute(route) {
-	const { schema, url } = jsonSchemaTransform(route);
+	const headers = route.route.handler.takesIdempotencyKey && { headers: idempotencyHeader };
+	const { schema, url } = jsonSchemaTransform({
+		...route,
+		schema: { ...route.schema, ...headers },
+	});
 	const isPublic = route.route.config?.public;
 	return {
 		url,

@@ -1,0 +1,69 @@
+// A create whose answer is lost gets sent again. With an Idempotency-Key, that makes no second record.
+import { check, DAY_MS, id } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { z } from "zod";
+import { transact } from "./context.js";
+
+export const idempotencyHeader = z.object({
+	"idempotency-key": id
+		.optional()
+		.describe("A UUID. A repeat within a day gives the first record, and makes no other."),
+});
+
+const oldestKept = (ctx) => new Date(ctx.clock.now() - DAY_MS);
+
+/**
+ * Gives the record from `create(ctx)`, or the one that the request's key has already made. The key
+ * is stored in the record's own transaction, so a refusal or a crash leaves it free, and a racing
+ * repeat waits on its row.
+ */
+function createOnce(ctx, request, create) {
+	const key = check(idempotencyHeader, request.headers)["idempotency-key"];
+	return transact(ctx, async (ctx) => {
+		if (!key) return create(ctx);
+		const use = { userId: request.user.id, key, path: request.url.split("?")[0] };
+		const createdAt = ctx.clock.now();
+		const isFirst = await ctx.db
+			.insertInto("idempotencyKeys")
+			.values({ ...use, createdAt })
+			.onConflict((conflict) =>
+				conflict
+					.columns(Object.keys(use))
+					.doUpdateSet({ createdAt })
+					.where("idempotencyKeys.createdAt", "<=", oldestKept(ctx)),
+			)
+			.returning("key")
+			.executeTakeFirst();
+		const isThisUse = (eb) => eb.and(use);
+		if (!isFirst) {
+			const first = ctx.db.selectFrom("idempotencyKeys").select("answer").where(isThisUse);
+			return (await first.executeTakeFirstOrThrow()).answer;
+		}
+		const record = await create(ctx);
+		const answer = JSON.stringify(record);
+		await ctx.db.updateTable("idempotencyKeys").set({ answer }).where(isThisUse).execute();
+		return record;
+	});
+}
+
+/** The handler of a route that answers 201 with the record from `create(ctx, request)`. */
+export const creating = (ctx, create) => creatingFrom(ctx, (request) => request, create);
+
+/** The same when slow work comes first, outside the transaction: `create` gets `prepare(request)`. */
+export function creatingFrom(ctx, prepare, create) {
+	async function handler(request, reply) {
+		const input = await prepare(request);
+		return reply.code(201).send(await createOnce(ctx, request, (ctx) => create(ctx, input)));
+	}
+	return Object.assign(handler, { takesIdempotencyKey: true });
+}
+
+/** An answer that carries someone's id, as an offer does, may hold that person's details too. */
+export const forgetAnswersNaming = (ctx, userId) =>
+	ctx.db
+		.deleteFrom("idempotencyKeys")
+		.where(sql`strpos(answer::text, ${userId}) > 0`)
+		.execute();
+
+export const sweepIdempotencyKeys = (ctx) =>
+	ctx.db.deleteFrom("idempotencyKeys").where("createdAt", "<=", oldestKept(ctx)).execute();
