@@ -23,6 +23,7 @@ export const LAYERS = {
 		["hiring", "listings"],
 		["applications", "resumes"],
 		["people"],
+		["hires"],
 		["posts"],
 		["shops"],
 		["account", "map", "notices", "photos", "safety"],
@@ -36,7 +37,7 @@ export const LAYERS = {
 		["hiring"],
 		["shops"],
 		["map"],
-		["account", "photos", "safety", "talent"],
+		["account", "hires", "photos", "safety", "talent"],
 		["shared"],
 	],
 };

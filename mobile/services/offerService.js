@@ -23,6 +23,4 @@ export const fetchOfferedMarks = async (seekerIds) =>
 
 export const fetchOffer = (id) => api.get(`/offers/${id}`);
 
-export const fetchSentOffers = (postId, query) => api.get(`/posts/${postId}/offers`, query);
-
 export const changeOffer = (id, change) => api.put(`/offers/${id}`, change);

@@ -4,13 +4,14 @@
  */
 const QUERY_TOPICS = {
 	applicants: ["applications", "offers", "hires", "posts", "shops"],
-	applications: ["applications", "hires", "posts", "shops"],
+	applications: ["applications", "offers", "hires", "posts", "shops"],
 	blocks: ["blocks"],
 	budget: ["budgets", "hires", "posts", "shops"],
 	candidates: ["candidates", "hires"],
 	config: [],
 	eateries: ["shops", "posts"],
 	goingRate: ["posts", "shops"],
+	hires: ["hires"],
 	hiringReport: ["applications", "offers", "hires", "budgets", "posts", "shops"],
 	listings: ["listings"],
 	notices: ["notices"],

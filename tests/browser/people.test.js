@@ -159,10 +159,11 @@ test("at half past midnight an owner finds cover until two, offers it to the bes
 	await see(page, "Offer sent.");
 	assert.equal((await far.getAll("/me/offers")).length, 1);
 	const [sent] = await near.getAll("/me/offers");
-	await near.put(`/offers/${sent.id}`, { status: "accepted" });
+	await near.put(`/offers/${sent.id}`, { status: "accepted", confirmsAdult: true });
 	await see(page, "Offer: Accepted");
 	await tap(page, "Applicants");
 	await tap(page, "Hire");
+	await tap(page, "Confirm the hire");
 	await tap(page, "Keep it open");
 	await tap(page, "Chat");
 	await control(page, "Send").waitFor();

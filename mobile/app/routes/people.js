@@ -17,8 +17,9 @@ export const PEOPLE_SCREENS = {
 	},
 	Applicants: {
 		component: lazy(() => import("../../components/screens/owner/Applicants")),
-		path: "applicants/:id",
+		path: "applicants/:id?",
 	},
+	Hire: { component: lazy(() => import("../../components/screens/Hire")), path: "hires/:id" },
 	Recommended: {
 		component: lazy(() => import("../../components/screens/owner/Recommended")),
 		path: "recommended/:id",

@@ -1,22 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useMyApplicationTo } from "../../hooks/applications/useApplications";
 import { showToast } from "../../src/stores/useToastStore";
 import { appliedLook } from "../../utils/text/peopleText";
 import { Button } from "../ui";
 
-/** A job's main action: it opens the resume picker, or says why it will not. */
-export default function ApplyButton({ post }) {
+/** A job's main action: it opens the resume picker, or says why it will not. `standing` is that of an application already sent. */
+export default function ApplyButton({ post, standing }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const { data: application } = useMyApplicationTo(post.id);
 
-	if (application) {
+	if (standing) {
 		return (
 			<Button
 				grow
 				kind="quiet"
-				{...appliedLook(application.status)}
+				{...appliedLook(standing)}
 				onPress={() => showToast("info", t("people.apply.already"))}
 			/>
 		);

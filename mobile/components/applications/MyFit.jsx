@@ -13,7 +13,7 @@ function hintFor(profile) {
 	return profile.visible ? "people.myFit.hint" : "people.myFit.hidden";
 }
 
-/** How the seeker suits a post, by her profile and her latest resume. */
+/** How the seeker suits a post, by the profile and the latest resume. */
 export default function MyFit({ post }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
@@ -25,7 +25,7 @@ export default function MyFit({ post }) {
 	return (
 		<Panel title={t("people.myFit.title")} icon="checkmark-done">
 			{match && <MatchScore score={Math.round(match.score)} parts={match.parts} />}
-			<FitChecklist fit={fitChecklist(post, { profile, resume }, today())} />
+			{profile && <FitChecklist fit={fitChecklist(post, { profile, resume }, today())} />}
 			<Text variant="caption" tone="secondary">
 				{t(hintFor(profile))}
 			</Text>

@@ -1,23 +1,66 @@
 import { useNavigation } from "@react-navigation/native";
-import { shownStatus, STATUS_HUES } from "../../utils/text/peopleText";
-import { Card } from "../ui";
-import AppliedTerms from "./AppliedTerms";
-import StatusBadges from "../people/StatusBadges";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { latestTermsOf } from "../../hooks/applications/seenTerms";
+import { useWithdrawal } from "../../hooks/applications/useApplications";
+import { shownStanding, STATUS_HUES } from "../../utils/text/peopleText";
+import { formatWorkDates } from "../../utils/text/postText";
+import HireButton from "../hires/HireButton";
+import ChatButton, { chatOf } from "../people/ChatButton";
+import { isHeld } from "../people/StatusBadges";
+import PostLines from "../posts/PostLines";
+import { Button, Card, Fact } from "../ui";
+import OfferAnswers from "./OfferAnswers";
+import StandingLines, { isAnswerable, isWaiting } from "./StandingLines";
 
-/** An application or offer in the seeker's list. It opens its job for as long as that exists. */
-export default function MyPostCard({ record, note, changesTitle, actions, children }) {
+function Withdraw({ postId }) {
+	const { t } = useTranslation();
+	const { pending, run } = useWithdrawal(postId);
+	return (
+		<Button grow kind="quiet" label={t("people.mine.withdraw")} busy={pending} onPress={run} />
+	);
+}
+
+function actionsFor(card) {
+	const main =
+		(isHeld(card) && <HireButton kind="quiet" hire={card.hire} />) ||
+		(isAnswerable(card) && <OfferAnswers card={card} />) ||
+		(isWaiting(card) && <Withdraw postId={card.postId} />);
+	return (
+		main && (
+			<>
+				{(isHeld(card) || !card.post.deleted) && <ChatButton compact {...chatOf(card)} />}
+				{main}
+			</>
+		)
+	);
+}
+
+/** One post in the seeker's lists. It opens the hire if there is one, or else the post while that exists. */
+function MyPostCard({ item: card }) {
+	useTranslation();
 	const navigation = useNavigation();
-	const openPost = () => navigation.navigate("PostDetail", { id: record.jobPostId });
+	const { post, hire } = card;
+	const held = isHeld(card);
+	// An offer is accepted on the terms as they are now; an application was sent on those of its day.
+	const offered = isAnswerable(card) ? latestTermsOf(card) : post;
+	const open = () =>
+		held
+			? navigation.navigate("Hire", { id: hire.id })
+			: navigation.navigate("PostDetail", { id: card.postId });
 	return (
 		<Card
 			testID="my post"
-			hue={STATUS_HUES[shownStatus(record)]}
-			onPress={record.post.deleted ? undefined : openPost}
-			actions={actions}
+			hue={STATUS_HUES[shownStanding(card)]}
+			onPress={held || !post.deleted ? open : undefined}
+			actions={actionsFor(card)}
 		>
-			<StatusBadges record={record} note={note} />
-			<AppliedTerms post={record.post} changes={record.postChanges} changesTitle={changesTitle} />
-			{children}
+			<StandingLines card={card}>
+				<PostLines post={held ? hire.terms : offered} />
+				{!held && <Fact icon="calendar-outline">{formatWorkDates(offered)}</Fact>}
+			</StandingLines>
 		</Card>
 	);
 }
+
+export default memo(MyPostCard);

@@ -1,29 +1,19 @@
 import { useTranslation } from "react-i18next";
-import { useMyApplicationTo } from "../../hooks/applications/useApplications";
-import { useMyOfferOf } from "../../hooks/applications/useOffers";
-import Quote from "../people/Quote";
-import StatusBadges from "../people/StatusBadges";
+import { useMyStandingOn } from "../../hooks/applications/useApplications";
 import { Panel } from "../ui";
-import { applicationDateline, offerDateline } from "./datelines";
+import StandingLines from "./StandingLines";
 
-/** On a job's own screen, how the seeker's offer of it and application to it stand. */
+/** On a post's own screen, how the seeker stands with it. */
 export default function MyStanding({ post }) {
 	const { t } = useTranslation();
-	const { data: offer } = useMyOfferOf(post.id);
-	const { data: application } = useMyApplicationTo(post.id);
+	const { data: card } = useMyStandingOn(post.id);
+	if (!card) return null;
+	const [icon, title] = card.application
+		? ["document-text", t("people.mine.application")]
+		: ["mail", t("people.mine.offer")];
 	return (
-		<>
-			{offer && (
-				<Panel icon="mail" title={t("people.mine.offer")}>
-					<StatusBadges record={offer} note={offerDateline(offer)} />
-					<Quote text={offer.message} />
-				</Panel>
-			)}
-			{application && (
-				<Panel icon="document-text" title={t("people.mine.application")}>
-					<StatusBadges record={application} note={applicationDateline(application)} />
-				</Panel>
-			)}
-		</>
+		<Panel icon={icon} title={title} gap="sm">
+			<StandingLines card={card} />
+		</Panel>
 	);
 }

@@ -1,20 +1,46 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useOfferAnswers } from "../../hooks/applications/useOffers";
+import { latestTermsOf } from "../../hooks/applications/seenTerms";
+import { useAcceptForm, useDeclining } from "../../hooks/applications/useOffers";
+import { FormDialog } from "../form";
+import PostLines from "../posts/PostLines";
 import { Button } from "../ui";
+import ConsentFields, { useAsksConsent } from "./ConsentFields";
 
-export default function OfferAnswers({ id }) {
+/** Decline and Accept, for the offer on a seeker's card. With nothing to ask, Accept is one tap. */
+export default function OfferAnswers({ card }) {
 	const { t } = useTranslation();
-	const { accept, decline } = useOfferAnswers(id);
+	const [isAsking, setAsking] = useState(false);
+	const close = () => setAsking(false);
+	const form = useAcceptForm(card, close);
+	const declining = useDeclining(card.offer);
+	const asksConsent = useAsksConsent(card.post);
 	return (
 		<>
 			<Button
 				grow
 				kind="quiet"
 				label={t("people.mine.decline")}
-				busy={decline.pending}
-				onPress={decline.run}
+				busy={declining.pending}
+				onPress={declining.run}
 			/>
-			<Button grow label={t("people.mine.accept")} busy={accept.pending} onPress={accept.run} />
+			<Button
+				grow
+				label={t("people.mine.accept")}
+				busy={form.pending}
+				onPress={asksConsent ? () => setAsking(true) : form.submit}
+			/>
+			{isAsking && (
+				<FormDialog
+					form={form}
+					title={t("people.mine.acceptTitle")}
+					submitLabel={t("people.mine.acceptOffer")}
+					onClose={close}
+				>
+					<PostLines post={latestTermsOf(card)} />
+					<ConsentFields form={form} post={card.post} />
+				</FormDialog>
+			)}
 		</>
 	);
 }

@@ -1,27 +1,28 @@
-import { openURL } from "expo-linking";
-import { useTranslation } from "react-i18next";
-import { useMyOfferOf } from "../../hooks/applications/useOffers";
-import { showToast } from "../../src/stores/useToastStore";
+import { useMyStandingOn } from "../../hooks/applications/useApplications";
+import HireButton from "../hires/HireButton";
+import CallButton from "../people/CallButton";
+import ChatButton from "../people/ChatButton";
+import { isHeld } from "../people/StatusBadges";
 import ApplyButton from "./ApplyButton";
 import OfferAnswers from "./OfferAnswers";
-import ChatButton from "../people/ChatButton";
-import { IconButton } from "../ui";
+import { isAnswerable } from "./StandingLines";
 
-/** Job detail's footer for anyone but its owner. Whoever holds an offer has no need to apply. */
+function mainActionFor(post, card) {
+	if (card && isHeld(card)) return <HireButton hire={card.hire} />;
+	if (card && isAnswerable(card)) return <OfferAnswers card={card} />;
+	// Whoever has accepted an offer has no need to apply.
+	if (card?.offer?.status === "accepted" && !card.application) return null;
+	return <ApplyButton post={post} standing={card?.application && card.standing} />;
+}
+
+/** Job detail's footer for anyone but its owner. */
 export default function SeekerActions({ post }) {
-	const { t } = useTranslation();
-	const { data: offer } = useMyOfferOf(post.id);
-	const [isWaiting, isAccepted] = [offer?.status === "sent", offer?.status === "accepted"];
-	// A tablet has no dialler, so the number is shown instead.
-	const call = () => openURL(`tel:${post.phone}`).catch(() => showToast("info", post.phone));
+	const main = mainActionFor(post, useMyStandingOn(post.id).data);
 	return (
 		<>
-			{post.phone && (
-				<IconButton filled icon="call-outline" label={t("posts.call")} onPress={call} />
-			)}
-			<ChatButton compact={!isAccepted} contextType="job" contextId={post.id} />
-			{isWaiting && <OfferAnswers id={offer.id} />}
-			{!isWaiting && !isAccepted && <ApplyButton post={post} />}
+			<CallButton phone={post.phone} />
+			<ChatButton compact={Boolean(main)} contextType="job" contextId={post.id} />
+			{main}
 		</>
 	);
 }

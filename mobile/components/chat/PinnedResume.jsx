@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useApplication } from "../../hooks/applications/useApplications";
-import { WholeResume } from "../people/SentResume";
+import SentResume from "../people/SentResume";
 import { StatusBadge } from "../people/StatusBadges";
 import PinnedRow from "./PinnedRow";
 
@@ -21,7 +21,7 @@ export default function PinnedResume({ applicationId }) {
 				badge={<StatusBadge record={application} />}
 				onPress={() => setOpen(true)}
 			/>
-			{isOpen && <WholeResume application={application} onClose={() => setOpen(false)} />}
+			{isOpen && <SentResume application={application} onClose={() => setOpen(false)} />}
 		</>
 	);
 }

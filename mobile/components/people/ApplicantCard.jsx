@@ -1,69 +1,76 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useApplicationDecision } from "../../hooks/applications/useApplicants";
+import { makeStyles } from "../../src/styles/theming";
 import { formatWhen } from "../../utils/text/format";
-import { STATUS_HUES } from "../../utils/text/peopleText";
-import { Button } from "../ui";
+import { listLabels, shownStanding, STATUS_HUES } from "../../utils/text/peopleText";
+import { formatHireDates } from "../../utils/text/termsText";
+import { Fact, Icon, Stack, Tappable, Text } from "../ui";
+import ApplicantActions, { hasActions } from "./ApplicantActions";
 import CandidateCard from "./CandidateCard";
-import ChatButton from "./ChatButton";
-import Experiences from "./Experiences";
-import Quote from "./Quote";
-import SentResume from "./SentResume";
-import StatusBadges from "./StatusBadges";
+import { summariseResume } from "./ResumeHeading";
+import StatusBadges, { isHeld } from "./StatusBadges";
 
-const REVIEW = { action: "review", to: "reviewed", kind: "quiet" };
-const REJECT = { action: "reject", to: "rejected", kind: "quiet" };
-const HIRE = { action: "hire", to: "hired", kind: "primary" };
-const UNDO = { action: "undo", to: "reviewed", kind: "quiet" };
-
-const CHOICES = {
-	submitted: [REVIEW, REJECT, HIRE],
-	reviewed: [REJECT, HIRE],
-	hired: [UNDO],
-	rejected: [UNDO],
-};
-
-function Decisions({ application: { id, status } }) {
+/** The resume, or failing that the profile, in two lines. A tap opens all of it. */
+function Brief({ card, onPress }) {
 	const { t } = useTranslation();
-	const decision = useApplicationDecision(id);
+	const styles = useStyles();
+	const { application, profile } = card;
+	const [label, title, line] = application
+		? [
+				t("people.resume.open", { title: application.resume.title }),
+				application.resume.title,
+				[summariseResume(t, application.resume), application.note].filter(Boolean).join(" · "),
+			]
+		: [t("people.resume.profile"), listLabels("trade.category", profile.categories), profile.intro];
 	return (
-		<>
-			<ChatButton compact={status !== "hired"} contextType="application" contextId={id} />
-			{CHOICES[status].map(({ action, to, kind }) => (
-				<Button
-					key={action}
-					grow
-					kind={kind}
-					label={t(`people.applicants.${action}`)}
-					disabled={decision.pending}
-					onPress={() => decision.run(to)}
-				/>
-			))}
-		</>
+		<Tappable label={label} onPress={onPress} style={styles.brief}>
+			<Stack grow gap="xxs">
+				<Text variant="label" numberOfLines={1}>
+					{title}
+				</Text>
+				{line ? (
+					<Text variant="caption" tone="secondary" numberOfLines={1}>
+						{line}
+					</Text>
+				) : null}
+			</Stack>
+			<Icon name="chevron-forward" />
+		</Tappable>
 	);
 }
 
-function ApplicantCard({ item: application }) {
+/** One person on one post, however the two met. `showsPost` is for a list that spans posts. */
+function ApplicantCard({ item: card, showsPost, onOpen, onHire }) {
 	const { t } = useTranslation();
-	const { status, resume, note, createdAt } = application;
+	const { application, offer, profile, post, hire } = card;
+	const when = formatWhen((application ?? offer).createdAt);
+	const met = t(application ? "people.mine.appliedOn" : "people.mine.offeredOn", { when });
 	return (
 		<CandidateCard
-			candidate={application}
-			hue={STATUS_HUES[status]}
-			badges={
-				<StatusBadges
-					record={application}
-					note={t("people.mine.appliedOn", { when: formatWhen(createdAt) })}
-				/>
-			}
-			actions={status in CHOICES && <Decisions application={application} />}
+			candidate={card}
+			hue={STATUS_HUES[shownStanding(card)]}
+			badges={<StatusBadges card={card} />}
+			note={isHeld(card) ? formatHireDates(hire) : met}
+			actions={hasActions(card) && <ApplicantActions card={card} onHire={onHire} />}
 		>
-			<SentResume application={application}>
-				<Experiences experiences={resume.experiences} most={2} />
-			</SentResume>
-			<Quote text={note} />
+			{showsPost && (
+				<Fact icon="megaphone-outline">
+					{post.title} · {post.shopName}
+				</Fact>
+			)}
+			{(application || profile) && <Brief card={card} onPress={() => onOpen(card)} />}
 		</CandidateCard>
 	);
 }
 
 export default memo(ApplicantCard);
+
+const useStyles = makeStyles(({ space }) => ({
+	brief: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: space.sm,
+		marginTop: -space.xs,
+		marginBottom: -space.sm,
+	},
+}));

@@ -2,56 +2,57 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
 import { formatRoughDistance } from "../../utils/text/peopleText";
-import SaveCandidateButton from "./SaveCandidateButton";
 import { SafetyMenu } from "../safety";
-import { Avatar, Card, Fact, Stack, Text } from "../ui";
-import FitChecklist from "./FitChecklist";
-import MatchScore from "./MatchScore";
+import { Card, Stack, Text } from "../ui";
+import SaveCandidateButton from "./SaveCandidateButton";
+import ScoreButton from "./ScoreButton";
 
-/** A seeker as an owner sees her: who, how far and how she suits the post, above `children`. */
-export default function CandidateCard({ candidate, hue, badges, actions, children }) {
-	const { t } = useTranslation();
+/**
+ * A seeker as an owner sees them: who, how far and how well matched, above `children`. `badges`
+ * stand beside the name, and `note` follows the distance.
+ */
+export default function CandidateCard({ candidate, hue, badges, note, actions, children }) {
+	useTranslation();
 	const styles = useStyles();
-	const { seekerId, displayName, distanceM, score, scoreParts, fit } = candidate;
+	const { seekerId, displayName, distanceM, scoreParts } = candidate;
 	const isVisible = distanceM !== null;
+	const caption = [isVisible && formatRoughDistance(distanceM), note].filter(Boolean).join(" · ");
 	return (
 		<Card testID="candidate" hue={hue} actions={actions}>
-			<Stack row gap="sm">
-				<Avatar name={displayName} hue={hue} />
-				<Stack grow gap="xxs">
-					<Text variant="heading" numberOfLines={2}>
-						{displayName}
-					</Text>
-					{isVisible && (
-						<Text variant="caption" tone="accent">
-							{formatRoughDistance(distanceM)}
+			<View style={styles.heading}>
+				<Stack gap="xxs" style={styles.who}>
+					<Stack row wrap gap="xs">
+						<Text variant="heading" numberOfLines={2}>
+							{displayName}
 						</Text>
-					)}
+						{badges}
+					</Stack>
+					{caption ? (
+						<Text variant="caption" tone="secondary">
+							{caption}
+						</Text>
+					) : null}
 				</Stack>
 				<View style={styles.tools}>
+					{scoreParts && <ScoreButton candidate={candidate} />}
 					{isVisible && <SaveCandidateButton seekerId={seekerId} />}
 					<SafetyMenu target={{ type: "user", id: seekerId }} userId={seekerId} />
 				</View>
-			</Stack>
-			{badges}
-			{scoreParts && <MatchScore score={score} parts={scoreParts} />}
-			{fit && <FitChecklist fit={fit} />}
-			{!isVisible && <Fact icon="eye-off-outline">{t("people.score.none")}</Fact>}
-			{children && (
-				<Stack gap="sm" style={fit && styles.ownWords}>
-					{children}
-				</Stack>
-			)}
+			</View>
+			{children}
 		</Card>
 	);
 }
 
-const useStyles = makeStyles(({ colors, size, space }) => ({
-	tools: { flexDirection: "row", marginLeft: -space.sm, marginRight: -space.md },
-	ownWords: {
-		marginTop: space.xs,
-		paddingTop: space.md,
-		borderTopWidth: size.hairline,
-		borderTopColor: colors.border,
+const useStyles = makeStyles(({ space, type }) => ({
+	heading: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		gap: space.xs,
+		marginTop: -space.xs,
 	},
+	// With large text on a narrow phone, the tools move to a line of their own.
+	who: { flexGrow: 1, flexShrink: 1, flexBasis: 6 * type.heading.fontSize },
+	tools: { flexDirection: "row", marginRight: -space.md },
 }));

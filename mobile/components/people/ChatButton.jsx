@@ -3,7 +3,7 @@ import { useOpenChat } from "../../hooks/chat/useOpenChat";
 import { Button, IconButton } from "../ui";
 
 /** Opens the chat about a job, application or offer. `compact` leaves room for other actions. */
-export default function ChatButton({ contextType, contextId, compact }) {
+export default function ChatButton({ contextType, contextId, compact, kind = "quiet" }) {
 	const { t } = useTranslation();
 	const chat = useOpenChat();
 	const props = {
@@ -14,6 +14,12 @@ export default function ChatButton({ contextType, contextId, compact }) {
 	return compact ? (
 		<IconButton filled disabled={chat.pending} {...props} />
 	) : (
-		<Button grow kind="quiet" busy={chat.pending} {...props} />
+		<Button grow kind={kind} busy={chat.pending} {...props} />
 	);
 }
+
+/** What the chat between the two people on a card is about. */
+export const chatOf = ({ application, offer }) =>
+	application
+		? { contextType: "application", contextId: application.id }
+		: { contextType: "offer", contextId: offer.id };

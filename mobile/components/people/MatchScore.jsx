@@ -29,7 +29,7 @@ export default function MatchScore({ score, parts }) {
 				align="flex-end"
 				accessible
 				role="group"
-				aria-label={t("people.score.label", { ...rounded(parts), score })}
+				aria-label={describeScore(t, score, parts)}
 			>
 				{PARTS.map((part) => (
 					<Stack key={part} gap="xs" style={styles.part}>
@@ -50,5 +50,9 @@ export default function MatchScore({ score, parts }) {
 }
 
 const rounded = (parts) => Object.fromEntries(PARTS.map((part) => [part, Math.round(parts[part])]));
+
+/** The score and its parts in words, for screen readers. */
+export const describeScore = (t, score, parts) =>
+	t("people.score.label", { ...rounded(parts), score });
 
 const useStyles = makeStyles(() => ({ part: { flexGrow: 1, flexBasis: "40%" } }));

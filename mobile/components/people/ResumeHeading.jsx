@@ -5,10 +5,8 @@ import { formatMonths } from "../../utils/text/format";
 import { Photo } from "../photos";
 import { Avatar, Stack, Text } from "../ui";
 
-/** A resume in one line: its photo, title and total experience, then `end`. */
-export default function ResumeHeading({ resume, end }) {
-	const { t } = useTranslation();
-	const styles = useStyles();
+/** A resume's total experience and its count of certificates. */
+export function summariseResume(t, resume) {
 	const { experiences, certifications } = resume;
 	const summary = [
 		experiences.length > 0
@@ -16,7 +14,13 @@ export default function ResumeHeading({ resume, end }) {
 			: t("people.resume.noExperience"),
 		certifications.length > 0 && t("people.resume.certificates", { count: certifications.length }),
 	];
+	return summary.filter(Boolean).join(" · ");
+}
 
+/** A resume in one line: its photo, title and total experience, then `end`. */
+export default function ResumeHeading({ resume, end }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
 	return (
 		<Stack row>
 			{resume.photoUrl ? (
@@ -27,7 +31,7 @@ export default function ResumeHeading({ resume, end }) {
 			<Stack grow gap="xxs">
 				<Text variant="label">{resume.title}</Text>
 				<Text variant="caption" tone="secondary">
-					{summary.filter(Boolean).join(" · ")}
+					{summariseResume(t, resume)}
 				</Text>
 			</Stack>
 			{end}

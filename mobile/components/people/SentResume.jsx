@@ -1,20 +1,20 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { makeStyles } from "../../src/styles/theming";
 import { Photo } from "../photos";
-import { Dialog, Icon, Panel, Stack, Tappable } from "../ui";
+import { Dialog, Panel, Stack } from "../ui";
 import Experiences from "./Experiences";
 import ProfileDetails from "./ProfileDetails";
 import Qualifications from "./Qualifications";
 import Quote from "./Quote";
 import ResumeHeading from "./ResumeHeading";
 
-export function WholeResume({ application, onClose }) {
+/** The resume that an application carries, whole. The other props go to its Dialog. */
+export default function SentResume({ application, ...dialog }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { resume, note, profile, displayName } = application;
 	return (
-		<Dialog sheet title={t("people.resume.of", { name: displayName })} onClose={onClose}>
+		<Dialog sheet title={t("people.resume.of", { name: displayName })} {...dialog}>
 			{resume.photoUrl && (
 				<Photo url={resume.photoUrl} label={displayName} icon="person" style={styles.portrait} />
 			)}
@@ -33,33 +33,6 @@ export function WholeResume({ application, onClose }) {
 	);
 }
 
-/** The resume that an application carries, in brief above `children`. A tap opens all of it. */
-export default function SentResume({ application, children }) {
-	const { t } = useTranslation();
-	const styles = useStyles();
-	const [isOpen, setOpen] = useState(false);
-	const { resume } = application;
-	return (
-		<>
-			<Tappable
-				label={t("people.resume.open", { title: resume.title })}
-				onPress={() => setOpen(true)}
-				style={styles.brief}
-			>
-				<ResumeHeading resume={resume} end={<Icon name="chevron-forward" />} />
-				{children}
-			</Tappable>
-			{isOpen && <WholeResume application={application} onClose={() => setOpen(false)} />}
-		</>
-	);
-}
-
-const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-	brief: {
-		gap: space.sm,
-		padding: space.md,
-		borderRadius: radius.lg,
-		backgroundColor: colors.raised,
-	},
+const useStyles = makeStyles(({ radius, size }) => ({
 	portrait: { width: size.photo, height: size.photo, alignSelf: "center", borderRadius: radius.lg },
 }));

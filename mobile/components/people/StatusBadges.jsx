@@ -1,25 +1,27 @@
 import { useTranslation } from "react-i18next";
-import { shownStatus, STATUS_HUES } from "../../utils/text/peopleText";
-import { Badge, Stack, Text } from "../ui";
+import { shownStanding, shownStatus, STATUS_HUES } from "../../utils/text/peopleText";
+import { Badge } from "../ui";
 
-export function StatusBadge({ record }) {
+function Status({ status }) {
 	const { t } = useTranslation();
-	const status = shownStatus(record);
 	return <Badge label={t(`people.status.${status}`)} hue={STATUS_HUES[status]} />;
 }
 
-/** Where an application or offer stands, and whether its post has closed. */
-export default function StatusBadges({ record, note }) {
+/** Where one application or offer stands. */
+export const StatusBadge = ({ record }) => <Status status={shownStatus(record)} />;
+
+/** Whether the person on a card holds the job, or once did. */
+export const isHeld = ({ standing }) => standing === "hired" || standing === "ended";
+
+/** Where a card stands. That its post has closed matters only to someone who did not get the job. */
+export default function StatusBadges({ card }) {
 	const { t } = useTranslation();
 	return (
-		<Stack row wrap gap="xs">
-			<StatusBadge record={record} />
-			{record.post.status === "closed" && <Badge label={t("people.closed")} icon="lock-closed" />}
-			{note && (
-				<Text variant="caption" tone="secondary">
-					{note}
-				</Text>
+		<>
+			<Status status={shownStanding(card)} />
+			{card.post.status === "closed" && !isHeld(card) && (
+				<Badge label={t("people.closed")} icon="lock-closed" />
 			)}
-		</Stack>
+		</>
 	);
 }

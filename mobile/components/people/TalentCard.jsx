@@ -2,7 +2,7 @@ import { CATALOGUE } from "@local-part-time-job/domain";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { STATUS_HUES } from "../../utils/text/peopleText";
-import { Badge, Button, Stack } from "../ui";
+import { Badge, Button } from "../ui";
 import CandidateCard from "./CandidateCard";
 import ProfileDetails from "./ProfileDetails";
 
@@ -19,7 +19,7 @@ function TalentCard({ item: talent, onOffer, onReview }) {
 	const { t } = useTranslation();
 	const { applicationStatus, offerStatus } = talent;
 	const badges = (applicationStatus || offerStatus) && (
-		<Stack row wrap gap="xs">
+		<>
 			{applicationStatus && (
 				<Badge
 					label={t(
@@ -36,7 +36,7 @@ function TalentCard({ item: talent, onOffer, onReview }) {
 					hue={STATUS_HUES[offerStatus]}
 				/>
 			)}
-		</Stack>
+		</>
 	);
 	const review = isInTheRunning(talent) && (
 		<Button grow label={t("publishing.applicants")} onPress={onReview} />

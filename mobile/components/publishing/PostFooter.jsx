@@ -1,10 +1,11 @@
+import { APPLICANT_STANDINGS } from "@local-part-time-job/domain";
 import { useApplicantCounts } from "../../hooks/applications/useApplicants";
 import PostActions from "./PostActions";
 
 /** The foot of an owner's own post. Until someone applies, it points her to the matches. */
 export default function PostFooter({ post }) {
-	const byStatus = useApplicantCounts(post.id).data?.byStatus ?? {};
-	const hasApplicants = Object.values(byStatus).some((count) => count > 0);
+	const byStanding = useApplicantCounts({ postId: post.id }).data?.byStanding ?? {};
+	const hasApplicants = APPLICANT_STANDINGS.some((standing) => byStanding[standing] > 0);
 	const whileOpen = hasApplicants ? "Applicants" : "Recommended";
 	return <PostActions post={post} main={post.status === "open" ? whileOpen : "PostEditor"} />;
 }

@@ -13,5 +13,5 @@ export default function DoubleTapShield() {
 		const timer = setTimeout(setUp, DOUBLE_TAP_MS, false);
 		return () => clearTimeout(timer);
 	}, []);
-	return isUp ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+	return isUp ? <View testID="shield" collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }

@@ -1,30 +1,54 @@
+import { copyOfPost, hireDetails, proposedStretch } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-	fetchApplicantCounts,
-	fetchApplicants,
-	setApplicationStatus,
-} from "../../services/applicationService";
-import { changeOffer } from "../../services/offerService";
+import { decideOn, fetchApplicantCounts, fetchApplicants } from "../../services/applicationService";
+import { confirm } from "../../src/stores/useConfirmStore";
+import { today } from "../../utils/text/format";
+import { useBudgetQuestion } from "../hiring/useBudgetQuestion";
+import { useClosePost } from "../posts/usePosts";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
-import { useClosePost } from "../posts/usePosts";
+import { useSchemaForm } from "../shared/useSchemaForm";
 
-/** `view` is `{ sort, status? }`. */
-export const useApplicants = (postId, view) =>
-	usePagedQuery(["applicants", postId, view], (cursor) =>
-		fetchApplicants(postId, { ...view, cursor }),
-	);
+/** One card for each person on each post. `view` is `{ postId?, shopId?, sort?, standing?, via? }`. */
+export const useApplicants = (view) =>
+	usePagedQuery(["applicants", "cards", view], (cursor) => fetchApplicants({ ...view, cursor }));
 
-export const useApplicantCounts = (postId) =>
+/** `scope` is `{ postId?, shopId? }`. With neither, it counts across all of the owner's shops. */
+export const useApplicantCounts = (scope) =>
 	useQuery({
-		queryKey: ["applicants", postId, "counts"],
-		queryFn: () => fetchApplicantCounts(postId),
+		queryKey: ["applicants", "counts", scope],
+		queryFn: () => fetchApplicantCounts(scope),
 	});
 
-/** An owner's decision. The hire that fills the last place goes on to offer closing the post. */
-function useDecision(write) {
+export const useReviewing = (card, onDone) =>
+	useAction(() => decideOn(card, { status: "reviewed" }), {
+		changes: ["applications", "offers"],
+		onDone,
+	});
+
+export function useRejecting(card) {
 	const { t } = useTranslation();
+	return useAction(() => decideOn(card, { status: "rejected" }), {
+		changes: ["applications", "offers"],
+		ask: {
+			title: t("people.applicants.rejectTitle", { name: card.displayName }),
+			message: t("people.applicants.rejectMessage"),
+			confirmLabel: t("people.applicants.reject"),
+			cancelLabel: t("people.mine.keep"),
+			destructive: true,
+		},
+	});
+}
+
+/**
+ * The form that hires the person on `card` on `terms`. It asks before passing the budget or the
+ * headcount, and the hire that fills the last place goes on to offer closing the post.
+ */
+export function useHiringForm(card, terms, onDone) {
+	const { t } = useTranslation();
+	const budget = useBudgetQuestion();
 	const close = useClosePost({
 		ask: {
 			title: t("people.applicants.filledTitle"),
@@ -33,15 +57,44 @@ function useDecision(write) {
 			cancelLabel: t("people.applicants.keepOpen"),
 		},
 	});
-	return useAction(write, {
+	const [days] = useState(
+		() => proposedStretch(terms, new Date(), card.hire) ?? { firstDay: today(), lastDay: today() },
+	);
+
+	async function hire(details) {
+		const decision = { ...details, status: "hired", seenTerms: copyOfPost(terms) };
+		try {
+			return await decideOn(card, { ...decision, withinHeadcount: true });
+		} catch (error) {
+			const question = {
+				title: t("hires.make.fullTitle"),
+				message: t("hires.make.fullMessage", { name: card.displayName }),
+				confirmLabel: t("hires.make.anyway"),
+			};
+			if (error.code !== "headcount_full" || !(await confirm(question))) throw error;
+			return decideOn(card, decision);
+		}
+	}
+
+	const form = useSchemaForm({
+		schema: hireDetails,
+		defaultValues: { firstDay: days.firstDay, lastDay: days.lastDay, reportNote: "" },
+		save: hire,
 		changes: ["applications", "offers", "hires"],
-		onDone: ({ fillsHeadcount, jobPostId }) => fillsHeadcount && close.run(jobPostId),
+		success: t("hires.make.done", { name: card.displayName }),
+		onRefused: ({ code }) => code === "headcount_full",
+		async onDone({ fillsHeadcount }) {
+			if (fillsHeadcount) await close.run(card.postId);
+			onDone();
+		},
 	});
+
+	async function submit() {
+		// A deleted post may have lost its shop too, and with it the budget.
+		const isToAsk = !terms.deleted && (await form.trigger());
+		const post = { ...terms, id: card.postId, endDate: form.getValues("lastDay") };
+		if (!isToAsk || (await budget.allows("hire", post, { firstDay: form.getValues("firstDay") })))
+			await form.submit();
+	}
+	return { ...form, submit, pending: form.pending || budget.pending || close.pending };
 }
-
-/** `run(status)` */
-export const useApplicationDecision = (id) =>
-	useDecision((status) => setApplicationStatus(id, status));
-
-/** `run(hired)` */
-export const useOfferHire = (id) => useDecision((hired) => changeOffer(id, { hired }));

@@ -1,32 +1,39 @@
-import { MINUTE_MS } from "@local-part-time-job/domain";
+import { applySchemaFor, MINUTE_MS } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
+	applyToPost,
 	fetchApplication,
 	fetchAppliedMarks,
-	fetchMyApplications,
-	setApplicationStatus,
+	fetchMyStandings,
+	withdrawFrom,
 } from "../../services/applicationService";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
+import { useSchemaForm } from "../shared/useSchemaForm";
+import { termsOfPost, wasTurnedDown, writeOnSeenTerms } from "./seenTerms";
 
-export const useMyApplications = () =>
-	usePagedQuery(["applications", "mine"], (cursor) => fetchMyApplications({ cursor }));
+/** One card for each post that the seeker has to do with. `view` is `{ standing?, via? }`. */
+export const useMyStandings = (view) =>
+	usePagedQuery(["applications", "standings", view], (cursor) =>
+		fetchMyStandings({ ...view, cursor }),
+	);
 
-/** `data` is the user's application to a post, or null. */
-export const useMyApplicationTo = (postId) =>
+/** `data` is the seeker's card for a post, or null. */
+export const useMyStandingOn = (postId) =>
 	useQuery({
-		queryKey: ["applications", "to", postId],
-		queryFn: async () => (await fetchMyApplications({ postId })).items[0] ?? null,
+		queryKey: ["applications", "standing", postId],
+		queryFn: async () => (await fetchMyStandings({ postId })).items[0] ?? null,
 	});
 
-/** The status of the user's application to an open post, if any. One query serves every row. */
+/** The seeker's standing on an open post, if any. One query serves every row. */
 export const useAppliedMark = (postId) =>
 	useQuery({
 		queryKey: ["applications", "marks"],
 		queryFn: fetchAppliedMarks,
 		select: (marks) => marks.find((mark) => mark.postId === postId)?.status,
-		// Rows mount as a list scrolls, and a change to any mark refreshes this anyway.
+		// Rows mount as a list scrolls, and a change to an application refreshes this anyway.
 		staleTime: MINUTE_MS,
 		retryOnMount: false,
 	}).data;
@@ -34,10 +41,28 @@ export const useAppliedMark = (postId) =>
 export const useApplication = (id) =>
 	useQuery({ queryKey: ["applications", id], queryFn: () => fetchApplication(id) });
 
-export function useWithdrawal(id) {
+/** The Apply form. It holds the server to the terms that the screen opened with. */
+export function useApplyForm(post, resumeId, onDone) {
 	const { t } = useTranslation();
-	return useAction(() => setApplicationStatus(id, "withdrawn"), {
+	const [seen] = useState(() => termsOfPost(post));
+	const asking = { postId: post.id, seen, confirmLabel: t("people.apply.anyway") };
+	const form = useSchemaForm({
+		schema: applySchemaFor(post),
+		defaultValues: { resumeId, note: "", confirmsAdult: false, sharesPhone: false },
+		save: (answers) =>
+			writeOnSeenTerms(asking, (seenTerms) => applyToPost(post.id, { ...answers, seenTerms })),
 		changes: ["applications"],
+		success: t("people.apply.sent"),
+		onRefused: wasTurnedDown,
+		onDone,
+	});
+	return { form, seen };
+}
+
+export function useWithdrawal(postId) {
+	const { t } = useTranslation();
+	return useAction(() => withdrawFrom(postId), {
+		changes: ["applications", "offers", "hires"],
 		ask: {
 			title: t("people.mine.withdrawTitle"),
 			message: t("people.mine.withdrawMessage"),

@@ -1,3 +1,4 @@
+import { acceptSchemaFor } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
@@ -6,28 +7,17 @@ import {
 	fetchMyOffers,
 	fetchOffer,
 	fetchOfferedMarks,
-	fetchSentOffers,
 } from "../../services/offerService";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
+import { useSchemaForm } from "../shared/useSchemaForm";
+import { latestTermsOf, wasTurnedDown, writeOnSeenTerms } from "./seenTerms";
 
 export const useMyOffers = (status) =>
 	usePagedQuery(["offers", "mine", status], (cursor) => fetchMyOffers({ status, cursor }));
 
-/** `data` is the offer of a post that the user has received, or null. */
-export const useMyOfferOf = (postId) =>
-	useQuery({
-		queryKey: ["offers", "of", postId],
-		queryFn: async () => (await fetchMyOffers({ postId })).items[0] ?? null,
-	});
-
 export const useOffer = (id) =>
 	useQuery({ queryKey: ["offers", "one", id], queryFn: () => fetchOffer(id) });
-
-export const useSentOffers = (postId, status) =>
-	usePagedQuery(["offers", postId, status], (cursor) =>
-		fetchSentOffers(postId, { status, cursor }),
-	);
 
 /** A function that gives those of `seekers` who have already been offered a post. */
 export function useAlreadyOffered(seekers) {
@@ -43,23 +33,53 @@ export function useAlreadyOffered(seekers) {
 		);
 }
 
-export function useOfferAnswers(id) {
+/** The form that accepts the offer on a seeker's `card`, and then opens its chat. */
+export function useAcceptForm(card, onDone) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	return {
-		accept: useAction(() => changeOffer(id, { status: "accepted" }), {
-			changes: ["offers"],
-			success: t("people.mine.accepted"),
-			onDone: ({ threadId }) => navigation.navigate("ChatRoom", { id: threadId }, { pop: true }),
-		}),
-		decline: useAction(() => changeOffer(id, { status: "declined" }), {
-			changes: ["offers"],
-			ask: {
-				title: t("people.mine.declineTitle"),
-				message: t("people.mine.declineMessage"),
-				confirmLabel: t("people.mine.decline"),
-				destructive: true,
-			},
-		}),
-	};
+	const seen = latestTermsOf(card);
+	const asking = { postId: card.postId, seen, confirmLabel: t("people.mine.acceptAnyway") };
+	return useSchemaForm({
+		schema: acceptSchemaFor(card.post),
+		defaultValues: { confirmsAdult: false, sharesPhone: false },
+		save: (answers) =>
+			writeOnSeenTerms(asking, (seenTerms) =>
+				changeOffer(card.offer.id, { ...answers, seenTerms, status: "accepted" }),
+			),
+		changes: ["offers", "applications", "threads"],
+		success: t("people.mine.accepted"),
+		onRefused: wasTurnedDown,
+		onDone({ threadId }) {
+			onDone();
+			navigation.navigate("ChatRoom", { id: threadId }, { pop: true });
+		},
+	});
+}
+
+export function useDeclining(offer) {
+	const { t } = useTranslation();
+	return useAction(() => changeOffer(offer.id, { status: "declined" }), {
+		changes: ["offers", "applications"],
+		ask: {
+			title: t("people.mine.declineTitle"),
+			message: t("people.mine.declineMessage"),
+			confirmLabel: t("people.mine.decline"),
+			destructive: true,
+		},
+	});
+}
+
+/** The owner takes back the unanswered offer on `card`. */
+export function useTakingBack({ offer, displayName: name }) {
+	const { t } = useTranslation();
+	return useAction(() => changeOffer(offer.id, { status: "expired" }), {
+		changes: ["offers"],
+		ask: {
+			title: t("people.offer.takeBackTitle", { name }),
+			message: t("people.offer.takeBackMessage"),
+			confirmLabel: t("people.offer.takeBack"),
+			cancelLabel: t("people.mine.keep"),
+			destructive: true,
+		},
+	});
 }

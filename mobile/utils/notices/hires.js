@@ -1,7 +1,4 @@
-import { ofPost, seekerTab } from "./targets";
-
-const target = (data) =>
-	(data.by === "worker" ? ofPost("Applicants") : seekerTab("applications"))(data);
+const target = (data) => ({ screen: "Hire", params: { id: data.hireId } });
 const aboutHire = (icon, hue) => ({ icon, hue, target, body: ({ postTitle }) => postTitle });
 
 export default {

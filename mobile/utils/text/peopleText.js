@@ -1,23 +1,58 @@
 // A component that calls these must also call useTranslation, as for utils/format.
-import { CERTIFICATES, formatDistance } from "@local-part-time-job/domain";
+import {
+	addDays,
+	CERTIFICATES,
+	DAY_MS,
+	formatDistance,
+	formatKorean,
+	koreanDate,
+} from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
+import { formatDate, formatWhen } from "./format";
 
 export const STATUS_HUES = {
 	submitted: "amber",
 	sent: "amber",
+	offered: "amber",
 	reviewed: "sky",
 	accepted: "sky",
 	hired: "green",
+	ended: "slate",
 	rejected: "rose",
 	declined: "rose",
 	withdrawn: "slate",
 	expired: "slate",
 };
 
-/** An accepted offer keeps its status when it becomes a hire, but reads as hired. */
-export const shownStatus = ({ status, hiredAt }) => (hiredAt ? "hired" : status);
+/** An accepted offer keeps its status for good, so it reads as the owner's decision once there is one. */
+export const shownStatus = ({ status, result }) =>
+	result && result !== "submitted" ? result : status;
 
-/** How a job that she has applied to is marked, whatever the owner has decided since. */
+/** Someone who waits for the owner and never applied got there by accepting an offer. */
+export const shownStanding = ({ standing, application }) =>
+	standing === "submitted" && !application ? "accepted" : standing;
+
+/** An offer that lapses before this hour does so in the night of the day before. */
+const DAYBREAK = "06:00";
+
+function formatDeadline(expiresAt) {
+	const [date, time] = [koreanDate(expiresAt), formatKorean(expiresAt, "HH:mm")];
+	const dayBefore = formatDate(addDays(date, -1));
+	const isNear = new Date(expiresAt) - Date.now() < DAY_MS;
+	if (!isNear && time < DAYBREAK) return dayBefore;
+	return time === "00:00" ? `${dayBefore} 24:00` : `${formatDate(date)} ${time}`;
+}
+
+/** When the two met, or by when the offer must be answered, to stand beside the status. */
+export function formatDateline({ application, offer }) {
+	if (offer?.status === "sent")
+		return i18n.t("people.mine.answerBy", { when: formatDeadline(offer.expiresAt) });
+	return application
+		? i18n.t("people.mine.appliedOn", { when: formatWhen(application.createdAt) })
+		: offer && i18n.t("people.mine.offeredOn", { when: formatWhen(offer.createdAt) });
+}
+
+/** How a job that the seeker has applied to is marked, whatever the owner has decided since. */
 export const appliedLook = (status) =>
 	status === "withdrawn"
 		? { label: i18n.t("people.status.withdrawn") }

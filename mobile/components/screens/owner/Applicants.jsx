@@ -1,118 +1,117 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useApplicantCounts, useApplicants } from "../../../hooks/applications/useApplicants";
-import { useSentOffers } from "../../../hooks/applications/useOffers";
-import { usePost } from "../../../hooks/posts/usePosts";
+import HireDialog from "../../hires/HireDialog";
 import ApplicantCard from "../../people/ApplicantCard";
 import ApplicantChoices from "../../people/ApplicantChoices";
-import SentOfferCard from "../../people/SentOfferCard";
+import ApplicantSheet from "../../people/ApplicantSheet";
 import { QueryList } from "../../shared";
 import { Badge, Button, Deferred, EmptyState, Pills, Screen, Stack, Text } from "../../ui";
 
-function Progress({ postId }) {
+function Progress({ counts }) {
 	const { t } = useTranslation();
-	const { data: post } = usePost(postId);
-	const { data: counts } = useApplicantCounts(postId);
-	if (!post || !counts) return null;
 	return (
 		<Stack row wrap gap="sm" justify="space-between">
-			<Text variant="label">{post.title}</Text>
-			<Badge
-				icon="people"
-				hue={counts.hired >= counts.headcount ? "green" : "slate"}
-				label={t("people.applicants.progress", counts)}
-			/>
+			<Text variant="label">{counts.post.title}</Text>
+			{counts.post.deleted ? (
+				<Badge icon="trash" label={t("people.applicants.postDeleted")} />
+			) : (
+				<Badge
+					icon="people"
+					hue={counts.hired >= counts.headcount ? "green" : "slate"}
+					label={t("people.applicants.progress", counts)}
+				/>
+			)}
 		</Stack>
 	);
 }
 
-function Nobody({ postId, title }) {
+function Nobody({ title, openPostId }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
+	if (!openPostId) return <EmptyState icon="people-outline" title={title} />;
 	return (
 		<EmptyState icon="people-outline" title={title} hint={t("people.applicants.emptyHint")}>
 			<Button
 				icon="sparkles"
 				label={t("people.recommended.title")}
-				onPress={() => navigation.navigate("Recommended", { id: postId }, { pop: true })}
+				onPress={() => navigation.navigate("Recommended", { id: openPostId }, { pop: true })}
 			/>
 		</EmptyState>
 	);
 }
 
-/** Those who accepted an offer come first, since they are waiting only for the owner's word. */
-function Candidates({ postId }) {
+/** The dialogs live here, since a decision can take its card out of a filtered list. */
+function People({ postId, shopId, isOffers }) {
 	const { t } = useTranslation();
-	const [view, setView] = useState({ sort: "time", status: null });
-	const applicants = useApplicants(postId, view);
-	const accepted = useSentOffers(postId, "accepted");
-	const { data: counts } = useApplicantCounts(postId);
-	const offers = (accepted.data ?? []).filter(
-		({ hiredAt }) => !view.status || (view.status === "hired" && hiredAt),
+	const [view, setView] = useState({ sort: "time", standing: null });
+	const [opened, setOpened] = useState(null);
+	const [hiring, setHiring] = useState(null);
+	const cards = useApplicants({ postId, shopId, ...(isOffers ? { via: "offer" } : view) });
+	const { data: counts } = useApplicantCounts({ postId, shopId });
+	const rowProps = useMemo(
+		() => ({ showsPost: !postId, onOpen: setOpened, onHire: setHiring }),
+		[postId],
 	);
 
-	const header = (
-		<>
-			<Progress postId={postId} />
-			{counts && <ApplicantChoices byStatus={counts.byStatus} view={view} onChange={setView} />}
-			{offers.map((offer) => (
-				<SentOfferCard key={offer.id} item={offer} />
-			))}
-			{accepted.hasNextPage && (
-				<Button
-					kind="quiet"
-					label={t("people.applicants.moreAccepted")}
-					onPress={accepted.fetchNextPage}
+	const header = counts && (
+		<Stack gap="xs">
+			{counts.post && <Progress counts={counts} />}
+			{!isOffers && (
+				<ApplicantChoices
+					byStanding={counts.byStanding}
+					canSort={Boolean(postId)}
+					view={view}
+					onChange={setView}
 				/>
 			)}
+		</Stack>
+	);
+	const nobody = view.standing ? "noneWithStatus" : "empty";
+	const empty = (
+		<Nobody
+			title={t(`people.applicants.${isOffers ? "noOffers" : nobody}`)}
+			openPostId={counts?.post?.status === "open" && postId}
+		/>
+	);
+	return (
+		<>
+			<QueryList
+				query={cards}
+				row={ApplicantCard}
+				initialNumToRender={3}
+				{...{ rowProps, header, empty }}
+			/>
+			{opened && <ApplicantSheet card={opened} onClose={() => setOpened(null)} />}
+			{hiring && <HireDialog card={hiring} onClose={() => setHiring(null)} />}
 		</>
 	);
-	const title = view.status ? t("people.applicants.noneWithStatus") : t("people.applicants.empty");
-	return (
-		<QueryList
-			query={applicants}
-			row={ApplicantCard}
-			initialNumToRender={2}
-			header={header}
-			empty={
-				offers.length === 0 && !accepted.isPending ? <Nobody postId={postId} title={title} /> : null
-			}
-		/>
-	);
 }
 
-function SentOffers({ postId }) {
+/**
+ * The applicants of the post `id`, of the shop `shopId`, or with neither of all the owner's shops.
+ * The `list` param chooses the list, so that a notice can lead to the offers.
+ */
+export default function Applicants({ navigation, route }) {
 	const { t } = useTranslation();
-	return (
-		<QueryList
-			query={useSentOffers(postId)}
-			row={SentOfferCard}
-			header={<Progress postId={postId} />}
-			empty={<Nobody postId={postId} title={t("people.applicants.noOffers")} />}
-		/>
-	);
-}
-
-export default function Applicants({ route }) {
-	const { t } = useTranslation();
-	const [showsOffers, setShowsOffers] = useState(false);
-	const List = showsOffers ? SentOffers : Candidates;
+	const { id, shopId, list } = route.params ?? {};
+	const isOffers = list === "offers";
 	const lists = (
 		<Pills
 			label={t("people.applicants.title")}
 			options={[
-				{ value: false, label: t("people.applicants.title"), icon: "document-text" },
-				{ value: true, label: t("people.applicants.sentOffers"), icon: "paper-plane" },
+				{ value: "applicants", label: t("people.applicants.title"), icon: "document-text" },
+				{ value: "offers", label: t("people.applicants.sentOffers"), icon: "paper-plane" },
 			]}
-			value={showsOffers}
-			onChange={setShowsOffers}
+			value={isOffers ? "offers" : "applicants"}
+			onChange={(chosen) => navigation.setParams({ list: chosen })}
 		/>
 	);
 	return (
-		<Screen title={t("people.applicants.title")} top={lists}>
+		<Screen title={t(id ? "people.applicants.title" : "people.applicants.all")} top={lists}>
 			<Deferred>
-				<List postId={route.params.id} />
+				<People key={id} postId={id} shopId={shopId} isOffers={isOffers} />
 			</Deferred>
 		</Screen>
 	);

@@ -5,6 +5,7 @@ import { useMyShops } from "../../../hooks/shops/useShops";
 import { refreshScreens } from "../../../services/queryCache";
 import HiringTools from "../../hiring/HiringTools";
 import { NoticeBell } from "../../notices";
+import ApplicantsLink from "../../people/ApplicantsLink";
 import FirstRun from "../../publishing/FirstRun";
 import OwnPostCard from "../../publishing/OwnPostCard";
 import PostTiles, { POST_VIEWS } from "../../publishing/PostTiles";
@@ -29,6 +30,7 @@ function Overview({ shops, onNewPost }) {
 				header={
 					<>
 						<ShopStrip shops={shops} chosenId={shopId} onChoose={chooseShop} />
+						<ApplicantsLink shopId={shopId} />
 						<HiringTools shopId={shopId} />
 						<PostTiles shopId={shopId} view={view} onChoose={setView} />
 					</>
@@ -55,7 +57,14 @@ export default function Dashboard({ navigation }) {
 		<QueryScreen query={useMyShops()} title={title}>
 			{(shops) => (
 				<Screen title={title} actions={<NoticeBell />} scroll={shops.length === 0}>
-					{shops.length === 0 ? <FirstRun /> : <Overview shops={shops} onNewPost={newPost} />}
+					{shops.length === 0 ? (
+						<>
+							<ApplicantsLink />
+							<FirstRun />
+						</>
+					) : (
+						<Overview shops={shops} onNewPost={newPost} />
+					)}
 				</Screen>
 			)}
 		</QueryScreen>

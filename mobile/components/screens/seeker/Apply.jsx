@@ -1,50 +1,42 @@
-import { applySchemaFor, MAX_RESUMES, MINUTE_MS } from "@local-part-time-job/domain";
+import { MAX_RESUMES, MINUTE_MS } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { termsOfPost } from "../../../hooks/applications/seenTerms";
+import { useApplyForm } from "../../../hooks/applications/useApplications";
 import { usePost } from "../../../hooks/posts/usePosts";
 import { useResumes } from "../../../hooks/talent/useResumes";
-import { useSchemaForm } from "../../../hooks/shared/useSchemaForm";
-import { applyToPost } from "../../../services/applicationService";
+import { formatWorkDates } from "../../../utils/text/postText";
+import ConsentFields from "../../applications/ConsentFields";
 import SeekersOnly from "../../applications/SeekersOnly";
-import { FormScreen, SwitchField, TextField } from "../../form";
-import AppliedTerms from "../../applications/AppliedTerms";
+import { FormScreen, TextField } from "../../form";
+import ChangedTerms from "../../hires/ChangedTerms";
+import PostLines from "../../posts/PostLines";
 import ResumeChoices from "../../resumes/ResumeChoices";
 import { QueryScreen } from "../../shared";
-import { Button, EmptyState, Panel, Screen, Text } from "../../ui";
+import { Button, EmptyState, Fact, Panel, Screen, Text } from "../../ui";
 
 function ApplyForm({ post, resumes, onCreateResume }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const latestId = resumes[0].id;
-	const form = useSchemaForm({
-		schema: applySchemaFor(post),
-		defaultValues: { resumeId: latestId, note: "", confirmsAdult: false },
-		changes: ["applications"],
-		save: (answers) => applyToPost(post.id, answers),
-		success: t("people.apply.sent"),
-		onDone: navigation.goBack,
-	});
-	// A resume written from this screen is the one that she means to send.
+	const { form, seen } = useApplyForm(post, latestId, navigation.goBack);
+	// A resume written from this screen is the one that the seeker means to send.
 	const { setValue } = form;
 	useEffect(() => setValue("resumeId", latestId), [setValue, latestId]);
 
 	return (
 		<FormScreen form={form} title={t("people.apply.title")} submitLabel={t("people.apply.submit")}>
 			<Panel>
-				<AppliedTerms post={post} />
+				<PostLines post={post} />
+				<Fact icon="calendar-outline">{formatWorkDates(post)}</Fact>
+				<ChangedTerms
+					title={t("people.apply.changedTitle")}
+					before={seen}
+					after={termsOfPost(post)}
+				/>
 			</Panel>
-			{post.adultsOnly && (
-				<Panel>
-					<SwitchField
-						checkbox
-						form={form}
-						name="confirmsAdult"
-						label={t("people.apply.adult")}
-						hint={t("people.apply.adultHint")}
-					/>
-				</Panel>
-			)}
+			<ConsentFields form={form} post={post} />
 			<ResumeChoices form={form} resumes={resumes} />
 			{resumes.length < MAX_RESUMES && (
 				<Button kind="dashed" icon="add" label={t("people.resumes.new")} onPress={onCreateResume} />

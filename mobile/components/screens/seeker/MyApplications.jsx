@@ -1,10 +1,10 @@
+import { APPLICANT_STANDINGS } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useMyApplications } from "../../../hooks/applications/useApplications";
+import { useMyStandings } from "../../../hooks/applications/useApplications";
 import { useMyOffers } from "../../../hooks/applications/useOffers";
 import { useTalentProfile } from "../../../hooks/talent/useTalent";
-import MyApplicationCard from "../../applications/MyApplicationCard";
-import MyOfferCard from "../../applications/MyOfferCard";
+import MyPostCard from "../../applications/MyPostCard";
 import { QueryList } from "../../shared";
 import { Button, EmptyState, Pills, Screen } from "../../ui";
 
@@ -20,7 +20,13 @@ function Applications() {
 			<Button label={t("people.mine.findPosts")} onPress={() => navigation.navigate("Home")} />
 		</EmptyState>
 	);
-	return <QueryList query={useMyApplications()} row={MyApplicationCard} empty={empty} />;
+	return (
+		<QueryList
+			query={useMyStandings({ standing: APPLICANT_STANDINGS })}
+			row={MyPostCard}
+			empty={empty}
+		/>
+	);
 }
 
 function Offers() {
@@ -39,7 +45,7 @@ function Offers() {
 			/>
 		</EmptyState>
 	);
-	return <QueryList query={useMyOffers()} row={MyOfferCard} empty={empty} />;
+	return <QueryList query={useMyStandings({ via: "offer" })} row={MyPostCard} empty={empty} />;
 }
 
 /** The `list` param chooses the list, so that a notice can lead to the offers. */

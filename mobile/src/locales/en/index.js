@@ -1,6 +1,7 @@
 import account from "./account.json";
 import chat from "./chat.json";
 import common from "./common.json";
+import hires from "./hires.json";
 import hiring from "./hiring.json";
 import listings from "./listings.json";
 import map from "./map.json";
@@ -18,6 +19,7 @@ export default {
 	account,
 	chat,
 	common,
+	hires,
 	hiring,
 	listings,
 	map,

@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { latestTermsOf } from "../../hooks/applications/seenTerms";
+import { formatDateline } from "../../utils/text/peopleText";
+import { formatHireDates } from "../../utils/text/termsText";
+import ChangedTerms from "../hires/ChangedTerms";
+import Quote from "../people/Quote";
+import StatusBadges, { isHeld } from "../people/StatusBadges";
+import { Badge, Fact, Stack, Text } from "../ui";
+
+export const isWaiting = ({ standing }) => standing === "submitted" || standing === "reviewed";
+
+export const isAnswerable = (card) => card.offer?.status === "sent" && !isHeld(card);
+
+function HireLines({ hire }) {
+	return (
+		<>
+			<Fact icon="calendar-outline">{formatHireDates(hire)}</Fact>
+			<Fact icon="location-outline">{hire.terms.addressText}</Fact>
+			{hire.status === "active" && <Quote text={hire.reportNote} />}
+		</>
+	);
+}
+
+/** How a seeker stands with one post, around `children`: where to go once hired, or what has changed. */
+export default function StandingLines({ card, children }) {
+	const { t } = useTranslation();
+	const { application, offer, post } = card;
+	const isLive = isWaiting(card) || isAnswerable(card);
+	return (
+		<>
+			<Stack row wrap gap="xs">
+				<StatusBadges card={card} />
+				{isAnswerable(card) && post.adultsOnly && (
+					<Badge hue="rose" icon="alert-circle" label={t("posts.field.adultsOnly")} />
+				)}
+				{!isHeld(card) && (
+					<Text variant="caption" tone="secondary">
+						{formatDateline(card)}
+					</Text>
+				)}
+			</Stack>
+			{children}
+			{isHeld(card) && <HireLines hire={card.hire} />}
+			{isLive && (
+				<ChangedTerms
+					title={t(`people.mine.${application ? "changedSinceApplying" : "changedSinceOffer"}`)}
+					before={post}
+					after={latestTermsOf(card)}
+				/>
+			)}
+			{isLive && <Quote text={offer?.message} />}
+		</>
+	);
+}

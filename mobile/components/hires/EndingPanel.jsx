@@ -1,0 +1,47 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useHireCancelling, useHireFieldForm, useSide } from "../../hooks/hires/useHires";
+import { formatDay } from "../../utils/text/format";
+import { FormDialog } from "../form";
+import { Panel, Row } from "../ui";
+import { LastDayField } from "./HireFields";
+
+function EndDialog({ hire, onClose }) {
+	const { t } = useTranslation();
+	const form = useHireFieldForm(hire, "lastDay", onClose);
+	return (
+		<FormDialog form={form} title={t("hires.end.action")} onClose={onClose}>
+			<LastDayField form={form} hint={t("hires.end.hint")} />
+		</FormDialog>
+	);
+}
+
+/** The two ways out of a hire: a last day, or calling it off before the work begins. */
+export default function EndingPanel({ hire }) {
+	const { t } = useTranslation();
+	const [isEnding, setEnding] = useState(false);
+	const side = useSide(hire);
+	const cancelling = useHireCancelling(hire);
+	// The owner can still correct the last day of work that is over.
+	if (hire.status === "cancelled" || (hire.status === "ended" && side === "worker")) return null;
+	return (
+		<Panel>
+			<Row
+				icon="flag-outline"
+				label={t("hires.end.action")}
+				hint={hire.lastDay ? formatDay(hire.lastDay) : t("hires.end.none")}
+				onPress={() => setEnding(true)}
+			/>
+			{hire.canCancel && (
+				<Row
+					icon="close-circle-outline"
+					tone="error"
+					label={t(`hires.cancel.${side}.action`)}
+					disabled={cancelling.pending}
+					onPress={cancelling.run}
+				/>
+			)}
+			{isEnding && <EndDialog hire={hire} onClose={() => setEnding(false)} />}
+		</Panel>
+	);
+}

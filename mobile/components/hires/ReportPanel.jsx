@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useHireFieldForm, useSide } from "../../hooks/hires/useHires";
+import { FormDialog } from "../form";
+import { Button, Panel, Stack, Text } from "../ui";
+import { ReportNoteField } from "./HireFields";
+
+function NoteDialog({ hire, onClose }) {
+	const { t } = useTranslation();
+	const form = useHireFieldForm(hire, "reportNote", onClose);
+	return (
+		<FormDialog form={form} title={t("hires.report.edit")} onClose={onClose}>
+			<ReportNoteField form={form} />
+		</FormDialog>
+	);
+}
+
+/** Where the worker is to report: the shop, its address and the owner's word on it. */
+export default function ReportPanel({ hire }) {
+	const { t } = useTranslation();
+	const [isEditing, setEditing] = useState(false);
+	const canEdit = useSide(hire) === "owner" && hire.status === "active";
+	return (
+		<Panel icon="location" title={t("hires.report.place")}>
+			<Stack gap="xxs">
+				<Text variant="label">{hire.terms.shopName}</Text>
+				<Text selectable tone="secondary">
+					{hire.terms.addressText}
+				</Text>
+			</Stack>
+			{hire.reportNote ? <Text selectable>{hire.reportNote}</Text> : null}
+			{canEdit && (
+				<Button kind="quiet" label={t("hires.report.edit")} onPress={() => setEditing(true)} />
+			)}
+			{isEditing && <NoteDialog hire={hire} onClose={() => setEditing(false)} />}
+		</Panel>
+	);
+}

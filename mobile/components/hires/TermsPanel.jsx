@@ -1,0 +1,88 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSide, useTermsForm } from "../../hooks/hires/useHires";
+import { formatDay, today } from "../../utils/text/format";
+import { describeChanges } from "../../utils/text/termsText";
+import { DateTimeField, FormDialog, ShiftFields, TextField, WeekdaysField } from "../form";
+import { Badge, Button, Panel, Stack, Text } from "../ui";
+import TermLines from "./TermLines";
+
+function TermsDialog({ hire, onClose }) {
+	const { t } = useTranslation();
+	const form = useTermsForm(hire, onClose);
+	const number = (name, label) => <TextField {...{ form, name, label }} inputMode="numeric" />;
+	return (
+		<FormDialog form={form} title={t("hires.change.action")} onClose={onClose}>
+			<DateTimeField
+				form={form}
+				name="from"
+				mode="date"
+				label={t("hires.change.from")}
+				hint={t("hires.change.fromHint")}
+			/>
+			{number("hourlyWage", t("publishing.editor.hourlyWage"))}
+			{hire.terms.category === "delivery" &&
+				number("perDeliveryFee", t("posts.field.perDeliveryFee"))}
+			{hire.firstDay !== hire.lastDay && (
+				<WeekdaysField form={form} name="weekdays" label={t("posts.field.weekdays")} />
+			)}
+			<ShiftFields form={form} />
+			<TextField
+				form={form}
+				name="breakMinutes"
+				label={t("hires.change.break")}
+				hint={t("hires.change.breakHint")}
+				inputMode="numeric"
+				optional
+			/>
+		</FormDialog>
+	);
+}
+
+/** Each change since the first terms, the latest first. */
+function History({ history }) {
+	const { t } = useTranslation();
+	const changes = history
+		.slice(1)
+		.map(({ from, terms }, index) => ({
+			from,
+			lines: describeChanges(history[index].terms, terms),
+		}))
+		.filter(({ lines }) => lines.length > 0)
+		.reverse();
+	if (changes.length === 0) return null;
+	return (
+		<Panel icon="swap-horizontal" title={t("hires.change.history")}>
+			{changes.map(({ from, lines }) => (
+				<Stack key={from} gap="xxs">
+					<Stack row wrap gap="xs">
+						<Text variant="label">{t("posts.from", { start: formatDay(from) })}</Text>
+						{from > today() && <Badge hue="amber" label={t("hires.change.upcoming")} />}
+					</Stack>
+					<Text variant="caption" tone="secondary">
+						{lines.join("\n")}
+					</Text>
+				</Stack>
+			))}
+		</Panel>
+	);
+}
+
+/** A hire's terms as they stand, and their dated changes. The owner can add one. */
+export default function TermsPanel({ hire }) {
+	const { t } = useTranslation();
+	const [isChanging, setChanging] = useState(false);
+	const canChange = useSide(hire) === "owner" && hire.status === "active";
+	return (
+		<>
+			<Panel icon="calendar" title={t("posts.terms")}>
+				<TermLines terms={hire.terms} />
+				{canChange && (
+					<Button kind="quiet" label={t("hires.change.action")} onPress={() => setChanging(true)} />
+				)}
+			</Panel>
+			<History history={hire.termsHistory} />
+			{isChanging && <TermsDialog hire={hire} onClose={() => setChanging(false)} />}
+		</>
+	);
+}

@@ -1,0 +1,82 @@
+import { useTranslation } from "react-i18next";
+import { useRejecting, useReviewing } from "../../hooks/applications/useApplicants";
+import { useTakingBack } from "../../hooks/applications/useOffers";
+import { useHireCancelling } from "../../hooks/hires/useHires";
+import HireButton from "../hires/HireButton";
+import { Button } from "../ui";
+import ChatButton, { chatOf } from "./ChatButton";
+
+const Quiet = ({ label, action }) => (
+	<Button grow kind="quiet" label={label} disabled={action.pending} onPress={action.run} />
+);
+
+function Undecided({ card, onHire }) {
+	const { t } = useTranslation();
+	return (
+		<>
+			<Quiet label={t("people.applicants.reject")} action={useRejecting(card)} />
+			<Button grow label={t("people.applicants.hire")} onPress={() => onHire(card)} />
+		</>
+	);
+}
+
+function Hired({ card: { hire } }) {
+	const { t } = useTranslation();
+	const cancelling = useHireCancelling(hire);
+	return (
+		<>
+			{hire.canCancel && <Quiet label={t("hires.cancel.owner.action")} action={cancelling} />}
+			<HireButton kind="quiet" hire={hire} />
+		</>
+	);
+}
+
+function Ended({ card, onHire }) {
+	const { t } = useTranslation();
+	return (
+		<>
+			<Button
+				grow
+				kind="quiet"
+				label={t("people.applicants.hireAgain")}
+				onPress={() => onHire(card)}
+			/>
+			<HireButton kind="quiet" hire={card.hire} />
+		</>
+	);
+}
+
+function Rejected({ card }) {
+	const { t } = useTranslation();
+	return <Quiet label={t("people.applicants.reconsider")} action={useReviewing(card)} />;
+}
+
+function Offered({ card }) {
+	const { t } = useTranslation();
+	return <Quiet label={t("people.offer.takeBack")} action={useTakingBack(card)} />;
+}
+
+const ACTIONS = {
+	submitted: Undecided,
+	reviewed: Undecided,
+	hired: Hired,
+	ended: Ended,
+	rejected: Rejected,
+	offered: Offered,
+};
+
+export const hasActions = ({ standing }) => standing in ACTIONS;
+
+/**
+ * What the owner can do about one person. Buttons change under the finger as the standing moves,
+ * so every one that cannot be undone opens a question first.
+ */
+export default function ApplicantActions({ card, onHire }) {
+	const Actions = ACTIONS[card.standing];
+	return (
+		<>
+			{card.standing !== "offered" && <ChatButton compact {...chatOf(card)} />}
+			<Actions card={card} onHire={onHire} />
+		</>
+	);
+}

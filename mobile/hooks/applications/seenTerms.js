@@ -1,0 +1,31 @@
+import { copyOfPost } from "@local-part-time-job/domain";
+import { fetchPost } from "../../services/postService";
+import i18n from "../../src/locales/i18n";
+import { confirm } from "../../src/stores/useConfirmStore";
+import { describeChanges } from "../../utils/text/termsText";
+
+/** The terms of a post as Job detail has it. */
+export const termsOfPost = (post) => copyOfPost({ addressText: post.shop.addressText, ...post });
+
+/** The terms of a card's post as they are now. */
+export const latestTermsOf = ({ post, postChanges }) => ({ ...post, ...postChanges });
+
+/** For `onRefused`: the seeker has already seen this refusal, as a question, and said no. */
+export const wasTurnedDown = ({ code }) => code === "terms_changed";
+
+/**
+ * Runs `write(seenTerms)`, which the server refuses if the post has changed since. The seeker is
+ * then shown what changed, and the write is repeated only if they agree to it.
+ */
+export async function writeOnSeenTerms({ postId, seen, confirmLabel }, write) {
+	try {
+		return await write(copyOfPost(seen));
+	} catch (error) {
+		if (error.code !== "terms_changed") throw error;
+		const now = termsOfPost(await fetchPost(postId));
+		const title = i18n.t("people.apply.changedTitle");
+		const message = describeChanges(seen, now).join("\n");
+		if (!(await confirm({ title, message, confirmLabel }))) throw error;
+		return writeOnSeenTerms({ postId, seen: now, confirmLabel }, write);
+	}
+}

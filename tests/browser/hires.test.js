@@ -1,0 +1,66 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { addDays, koreanDate } from "@local-part-time-job/domain";
+import { hiringScene } from "../support/hiringScene.js";
+import { control, see, startBrowserRun, tap } from "./support/browser.js";
+import { survey } from "./support/survey.js";
+
+const run = await startBrowserRun();
+after(run.close);
+
+const inDays = (days) => addDays(koreanDate(Date.now()), days);
+const scene = await hiringScene(run.server, {
+	title: "평일 오후 바리스타",
+	startDate: inDays(2),
+	startTime: "13:00",
+	endTime: "18:00",
+	weekdays: [1, 2, 3, 4, 5],
+	headcount: 2,
+});
+const { owner, post } = scene;
+const mina = await scene.seeker("김민아", {});
+const junho = await scene.seeker("이준호", {});
+await mina.put("/me", { phone: "010-1234-5678" });
+const reportNote = "10분 일찍 뒷문으로 와서 점장님을 찾아 주세요.";
+const { hireId } = await owner.put(`/applications/${(await scene.apply(mina)).id}`, {
+	status: "hired",
+	reportNote,
+});
+await mina.put(`/hires/${hireId}`, { sharesPhone: true });
+await owner.post(`/hires/${hireId}/terms`, { from: inDays(30), hourlyWage: 16_000 });
+await scene.apply(junho);
+
+function surveyed(name, as, path, text, key) {
+	test(name, () =>
+		survey(run, name, { as, path }, async (page, t) => {
+			await see(page, text);
+			if (key) await tap(page, t(key));
+		}),
+	);
+}
+
+surveyed("hire-dialog", owner, `applicants/${post.id}`, "이준호", "people.applicants.hire");
+surveyed("hire-owner", owner, `hires/${hireId}`, reportNote);
+surveyed("hire-terms", owner, `hires/${hireId}`, reportNote, "hires.change.action");
+surveyed("hire-worker", mina, `hires/${hireId}`, reportNote);
+surveyed("my-hire", mina, "applications", reportNote);
+surveyed("all-applicants", owner, "applicants", "이준호");
+
+test("a dialog's button is covered when it appears, so a double tap cannot reach it", async () => {
+	const page = await run.open({ as: owner, language: "en", path: `applicants/${post.id}` });
+	await control(page, "Reject").waitFor();
+	// Runs in the page: what a tap on the question's button would reach as soon as it is drawn.
+	const reached = page.evaluate(
+		() =>
+			new Promise((resolve) => {
+				new MutationObserver(() => {
+					const box = document.querySelector("[data-testid=confirm]")?.getBoundingClientRect();
+					if (box) resolve(document.elementFromPoint(box.x + 9, box.y + 9).dataset.testid);
+				}).observe(document.body, { childList: true, subtree: true });
+			}),
+	);
+	await tap(page, "Reject");
+	assert.equal(await reached, "shield");
+	await tap(page, "Keep it");
+	assert.equal((await junho.getAll("/me/applications"))[0].status, "submitted");
+});
