@@ -69,6 +69,7 @@ export const STANDINGS = [...APPLICANT_STANDINGS, "offered", "declined", "expire
 export const standingsQuery = pageQuery.extend({
 	postId: id.optional(),
 	standing: setOf(z.enum(STANDINGS)).optional(),
+	via: z.enum(["offer"]).optional().describe("Only cards with an offer, whatever became of it"),
 });
 
 export const applicantScope = z.object({

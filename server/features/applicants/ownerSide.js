@@ -43,12 +43,11 @@ async function presentToOwner(ctx, ownerId, rows) {
 
 export async function listApplicantCards(ctx, ownerId, query) {
 	const post = query.postId && (await postOfApplicants(ctx, ownerId, query.postId));
-	const standings = query.standing?.length > 0 ? query.standing : APPLICANT_STANDINGS;
-	const cards = withProfile(ctx, ownerId, cardsInScope(ctx, ownerId, query)).where(
-		"standing",
-		"in",
-		standings,
-	);
+	const byDefault = query.via ? STANDINGS : APPLICANT_STANDINGS;
+	const standings = query.standing?.length > 0 ? query.standing : byDefault;
+	const cards = withProfile(ctx, ownerId, cardsInScope(ctx, ownerId, query))
+		.where("standing", "in", standings)
+		.$if(Boolean(query.via), (select) => select.where("offerId", "is not", null));
 	const page = await (query.sort === "time" || !post
 		? newestFirst(cards, query, BY_TIME)
 		: rankedPage(ctx, post, cards, query));

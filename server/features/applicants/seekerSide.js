@@ -13,9 +13,10 @@ const ownCards = (ctx, seekerId) => selectCards(ctx).where("seekerId", "=", seek
 const listedCards = (ctx, seekerId) =>
 	ownCards(ctx, seekerId).where(sql`(result = 'hired' or ${notBlocked(seekerId, "ownerId")})`);
 
-export async function listStandings(ctx, seekerId, { postId, standing, ...query }) {
+export async function listStandings(ctx, seekerId, { postId, standing, via, ...query }) {
 	const cards = withDetails(ctx, listedCards(ctx, seekerId))
 		.$if(Boolean(postId), (select) => select.where("jobPostId", "=", postId))
+		.$if(Boolean(via), (select) => select.where("offerId", "is not", null))
 		.$if(standing?.length > 0, (select) => select.where("standing", "in", standing));
 	const page = await newestFirst(cards, query, BY_TIME);
 	return { ...page, items: await presentCards(ctx, seekerId, page.items) };

@@ -13,6 +13,13 @@ const person = (ctx, viewerId, column, isShared) => sql`(
 
 const postSharesPhone = sql`(select share_phone from posts where posts.id = hires.post_id)`;
 
+const chatAbout = (table, contextType) => sql`(
+	select json_build_object('contextType', ${sql.lit(contextType)}, 'contextId', met.id) from ${sql.table(table)} met
+	where met.job_post_id = hires.post_id and met.seeker_id = hires.seeker_id)`;
+
+/** What `POST /threads` takes to open the chat between the two sides, even once the post is gone. */
+const chat = sql`coalesce(${chatAbout("applications", "application")}, ${chatAbout("offers", "offer")})`;
+
 const selectHires = (ctx, userId) =>
 	ctx.db
 		.selectFrom("hires")
@@ -20,6 +27,7 @@ const selectHires = (ctx, userId) =>
 		.select([
 			person(ctx, userId, "hires.seekerId", sql`hires.shares_phone`).as("worker"),
 			person(ctx, userId, "hires.ownerId", postSharesPhone).as("owner"),
+			chat.as("chat"),
 		])
 		.where(sql`(owner_id = ${userId} or seeker_id = ${userId})`);
 
