@@ -43,7 +43,7 @@ test("someone who applied and accepted an offer is one card, with one hire on bo
 	await tap("Hire details");
 	await tap("Change the terms");
 	await pickDateTime("Takes effect on", inDays(20));
-	await type(/^Hourly wage/, "16,000");
+	await type("Wage (₩/h)", "16,000");
 	await tap("Save");
 	await see("Pay: ₩15,000/h → ₩16,000/h");
 	await tap("Set the last day");
