@@ -3,8 +3,8 @@
 create table hires (
 	id uuid primary key default gen_random_uuid(),
 	post_id uuid not null,
-	-- The shop of the latest terms. Null where the shop was deleted before hires were records.
-	shop_id uuid,
+	-- The shop of the latest terms.
+	shop_id uuid not null,
 	owner_id uuid not null references users,
 	seeker_id uuid not null references users,
 	-- The runs of days employed, in order: [{firstDay, lastDay, hiredAt, lastDayChanges}].
@@ -65,7 +65,9 @@ from (
 	) both_kinds order by job_post_id, seeker_id, hired_at
 ) hired
 left join departures using (job_post_id, seeker_id),
-lateral (select post_copy || coalesce((select terms from post_terms where id = job_post_id), '{}') as terms) agreed,
+-- Where the post went with its shop, that shop's id is lost, and the post's stands in for it.
+lateral (select post_copy || coalesce(
+	(select terms from post_terms where id = job_post_id), jsonb_build_object('shopId', job_post_id)) as terms) agreed,
 lateral (select
 	terms ->> 'period' = 'same_day' as is_same_day,
 	(terms ->> 'startDate')::date as start_date,

@@ -30,7 +30,7 @@ export async function lockOwnHire(ctx, userId, key) {
 
 const columnsOf = (hire) => ({
 	...hire,
-	shopId: hire.termsHistory.at(-1).terms.shopId ?? null,
+	shopId: hire.termsHistory.at(-1).terms.shopId,
 	stretches: JSON.stringify(hire.stretches),
 	termsHistory: JSON.stringify(hire.termsHistory),
 	firstDay: hire.stretches[0]?.firstDay ?? null,

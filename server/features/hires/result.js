@@ -15,15 +15,10 @@ export const refreshPair = (ctx, { ownerId, seekerId }) =>
 
 /** The pair must be locked. */
 export async function writeResult(ctx, pair, result) {
-	const hiredAt = result === "hired" ? ctx.clock.now() : null;
-	await ctx.db
-		.updateTable("applications")
-		.set({ status: result, hiredAt })
-		.where(ofPair(pair))
-		.execute();
+	await ctx.db.updateTable("applications").set({ status: result }).where(ofPair(pair)).execute();
 	await ctx.db
 		.updateTable("offers")
-		.set({ result, hiredAt })
+		.set({ result })
 		.where(ofPair(pair))
 		.where("status", "=", "accepted")
 		.execute();

@@ -1,7 +1,6 @@
 export default {
 	rows: {
 		savedCandidates: ["seekerId", "ownerId"],
-		departures: ["seekerId"],
 		hiringBudgets: ["ownerId"],
 	},
 };
