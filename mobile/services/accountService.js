@@ -15,8 +15,31 @@ async function enter(session) {
 export const signIn = async ({ loginId, password, create }) =>
 	enter(await api.post("/sign-in", { loginId, password, create }));
 
-export const recoverAccount = async ({ loginId, recoveryCode, newPassword }) =>
-	enter(await api.post("/recover", { loginId, recoveryCode, newPassword }));
+let isNewPasswordInDoubt = false;
+
+/**
+ * If the answer to `replace()` is lost, the password may have changed all the same, and the new
+ * recovery code is lost with it. `tryNew()` finds out, by getting a code with the new password.
+ */
+async function replacePassword(replace, tryNew) {
+	try {
+		await replace();
+	} catch (error) {
+		isNewPasswordInDoubt ||= error.mayHaveWorked;
+		if (!isNewPasswordInDoubt) throw error;
+		await tryNew().catch(() => Promise.reject(error));
+	}
+	isNewPasswordInDoubt = false;
+}
+
+export const recoverAccount = ({ loginId, recoveryCode, newPassword }) =>
+	replacePassword(
+		async () => enter(await api.post("/recover", { loginId, recoveryCode, newPassword })),
+		async () => {
+			await signIn({ loginId, password: newPassword });
+			await renewRecoveryCode({ password: newPassword });
+		},
+	);
 
 /** Signing out must work with no signal, so the server is told but not waited for. */
 export async function signOut() {
@@ -24,9 +47,17 @@ export async function signOut() {
 	await forgetSession();
 }
 
-export async function changeAccount(changes) {
-	const user = await api.put("/me", changes);
+function keepAccount(user) {
 	if (useSessionStore.getState().user?.id === user.id) useSessionStore.setState({ user });
+}
+
+export const changeAccount = async (changes) => keepAccount(await api.put("/me", changes));
+
+/** It names the one switch, so it leaves alone what another device has done to the others. */
+export async function setTopicMuted({ topic, isMuted }) {
+	const path = `/me/muted-topics/${topic}`;
+	await (isMuted ? api.put(path) : api.delete(path));
+	keepAccount(await api.get("/me"));
 }
 
 /** Takes in what was changed on other devices. With no answer, the stored user serves. */
@@ -37,8 +68,11 @@ export async function refreshAccount() {
 	if (user && useSessionStore.getState().user === stored) useSessionStore.setState({ user });
 }
 
-export const changePassword = async ({ password, newPassword }) =>
-	offerRecoveryCode(await api.put("/me/password", { password, newPassword }));
+export const changePassword = ({ password, newPassword }) =>
+	replacePassword(
+		async () => offerRecoveryCode(await api.put("/me/password", { password, newPassword })),
+		() => renewRecoveryCode({ password: newPassword }),
+	);
 
 export const renewRecoveryCode = async (proof) =>
 	offerRecoveryCode(await api.put("/me/recovery-code", proof));

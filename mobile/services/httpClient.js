@@ -1,6 +1,7 @@
+import { randomUUID } from "expo-crypto";
 import { SERVER_URL } from "../src/config/server";
 import i18n from "../src/locales/i18n";
-import { useSessionStore } from "../src/stores/useSessionStore";
+import { onUserLeft, useSessionStore } from "../src/stores/useSessionStore";
 import { expireSession } from "./sessionService";
 
 const TIMEOUT_MS = 15_000;
@@ -11,6 +12,11 @@ export class ApiError extends Error {
 	constructor(status, { code, message, fields }) {
 		super(message);
 		Object.assign(this, { status, code, fields });
+	}
+
+	/** Unlike a refusal, it does not prove that the server did nothing. */
+	get mayHaveWorked() {
+		return this.status === 0 || this.status >= 500;
 	}
 }
 
@@ -30,14 +36,18 @@ export function requestHeaders() {
 	return { "accept-language": i18n.language, ...(token && { authorization: `Bearer ${token}` }) };
 }
 
-async function exchange(method, path, body) {
+async function exchange(method, path, body, headers) {
 	const timeout = new AbortController();
 	const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
 	try {
 		const response = await fetch(`${SERVER_URL}/api${path}`, {
 			method,
 			signal: timeout.signal,
-			headers: { ...requestHeaders(), ...(body && { "content-type": "application/json" }) },
+			headers: {
+				...requestHeaders(),
+				...headers,
+				...(body && { "content-type": "application/json" }),
+			},
 			body: body && JSON.stringify(body),
 		});
 		// As text, a file would lose its byte order mark.
@@ -81,11 +91,38 @@ async function answerOf(exchanging) {
 	throw new ApiError(status, answer.error);
 }
 
-const request = (method, path, body) => answerOf(exchange(method, path, body));
+const request = (...call) => answerOf(exchange(...call));
+
+/** The keys of the creates whose outcome is not known, by path and body. */
+const keysInDoubt = new Map();
+onUserLeft(() => keysInDoubt.clear());
+
+/**
+ * Sends an Idempotency-Key, so that a lost answer can be asked for again, here and then by the
+ * user, with no second record. A caller whose body may change between tries gives its own `key`.
+ */
+async function post(path, body, key) {
+	const { token } = useSessionStore.getState();
+	// A key belongs to an account.
+	if (!token) return request("POST", path, body);
+	const call = JSON.stringify([path, body]);
+	const headers = { "idempotency-key": key ?? keysInDoubt.get(call) ?? randomUUID() };
+	keysInDoubt.delete(call);
+	const send = () => request("POST", path, body, headers);
+	try {
+		return await send().catch((error) => {
+			if (error.status !== 0 || useSessionStore.getState().token !== token) throw error;
+			return send();
+		});
+	} catch (error) {
+		if (error.mayHaveWorked) keysInDoubt.set(call, headers["idempotency-key"]);
+		throw error;
+	}
+}
 
 export const api = {
 	get: (path, query) => request("GET", path + queryString(query)),
-	post: (path, body) => request("POST", path, body),
+	post,
 	put: (path, body) => request("PUT", path, body),
 	delete: (path) => request("DELETE", path),
 	upload: (path, form, onProgress) => answerOf(exchangeForm(path, form, onProgress)),

@@ -1,4 +1,8 @@
-import { api, ApiError } from "./httpClient";
+import { api } from "./httpClient";
+
+/** Any other failure, such as a closed post or a fault on the server, is no fact about the person. */
+const isAboutThePerson = ({ code }) =>
+	["already_offered", "already_applied", "blocked", "not_found"].includes(code);
 
 /**
  * Offers a post to each seeker, and gives how many offers went. One who cannot be offered it does
@@ -8,7 +12,7 @@ export async function sendOffers(postId, seekerIds, message) {
 	const refusals = [];
 	for (const seekerId of seekerIds) {
 		await api.post(`/posts/${postId}/offers`, { seekerId, message }).catch((error) => {
-			if (!(error instanceof ApiError) || error.status === 0) throw error;
+			if (!isAboutThePerson(error)) throw error;
 			refusals.push(error);
 		});
 	}

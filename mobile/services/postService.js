@@ -8,7 +8,7 @@ export const fetchPostSummary = (query) => api.get("/me/posts/summary", query);
 
 export const fetchShopPosts = (shopId, query) => api.get(`/shops/${shopId}/posts`, query);
 
-export const createPost = (fields) => api.post("/posts", fields);
+export const createPost = (fields, key) => api.post("/posts", fields, key);
 
 export const changePost = (id, changes) => api.put(`/posts/${id}`, changes);
 

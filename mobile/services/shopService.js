@@ -6,8 +6,9 @@ export const fetchMyShops = async () => (await api.get("/shops", { limit: MAX_SH
 
 export const fetchShop = (id) => api.get(`/shops/${id}`);
 
-export const saveShop = (id, fields) =>
-	id ? api.put(`/shops/${id}`, fields) : api.post("/shops", fields);
+export const createShop = (fields, key) => api.post("/shops", fields, key);
+
+export const changeShop = (id, changes) => api.put(`/shops/${id}`, changes);
 
 export const deleteShop = (id) => api.delete(`/shops/${id}`);
 

@@ -46,6 +46,7 @@ export async function makeAccessScene(server) {
 		today,
 		month: today.slice(0, 7),
 		check: BUYER_CHECKS[0],
+		topic: "offers",
 		password: PASSWORD,
 		loginId: owner.loginId,
 		clientId: randomUUID(),

@@ -23,7 +23,7 @@ function NoticeRow({ item: notice }) {
 			<Stack row gap="sm" justify="space-between">
 				<Text variant="tiny" tone="muted">
 					{formatWhen(notice.createdAt)}
-					{isGone && ` · ${t("notices.gone")}`}
+					{isGone && ` · ${t("common.gone")}`}
 				</Text>
 				{!notice.readAt && <Badge hue="amber" label={t("notices.unread")} />}
 			</Stack>

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useBlock } from "../../hooks/safety/useSafety";
@@ -5,10 +6,17 @@ import { useUser } from "../../src/stores/useSessionStore";
 import { Dialog, IconButton, Row, SharedWindow } from "../ui";
 import ReportDialog from "./ReportDialog";
 
+/** A block hides these, and perhaps the screens beneath them, which may be the same person's. */
+const HIDDEN_BY_A_BLOCK = ["shop", "post", "premises"];
+
 function Choices({ target, userId, onBlock, onClose }) {
 	const { t } = useTranslation();
 	const [isReporting, setReporting] = useState(false);
-	const plainBlock = useBlock(userId);
+	const navigation = useNavigation();
+	const plainBlock = useBlock(
+		userId,
+		() => HIDDEN_BY_A_BLOCK.includes(target.type) && navigation.popToTop(),
+	);
 
 	async function block() {
 		await (onBlock ?? plainBlock.run)();

@@ -17,7 +17,7 @@ import SellerActions from "../listings/seller/SellerActions";
 import SellerPanel from "../listings/seller/SellerPanel";
 import UnsavedChanges from "../listings/seller/UnsavedChanges";
 import { SafetyMenu } from "../safety";
-import { QueryScreen } from "../shared";
+import { LastUpdated, QueryScreen } from "../shared";
 import { BelowFold, Screen, Text } from "../ui";
 
 function Particulars({ listing }) {
@@ -32,7 +32,7 @@ function Particulars({ listing }) {
 	);
 }
 
-function BuyerView({ listing }) {
+function BuyerView({ listing, query }) {
 	const { t } = useTranslation();
 	const { id, ownerId } = listing;
 	return (
@@ -42,6 +42,7 @@ function BuyerView({ listing }) {
 			actions={<SafetyMenu target={{ type: "premises", id }} userId={ownerId ?? undefined} />}
 			footer={<BuyerButtons listing={listing} />}
 		>
+			<LastUpdated query={query} />
 			<StatusBanner listing={listing} />
 			<ListingHeading listing={listing} />
 			<BelowFold>
@@ -55,7 +56,7 @@ function BuyerView({ listing }) {
 	);
 }
 
-function SellerView({ listing }) {
+function SellerView({ listing, query }) {
 	const { t } = useTranslation();
 	return (
 		<Screen
@@ -64,6 +65,7 @@ function SellerView({ listing }) {
 			actions={<SellerActions id={listing.id} />}
 			footer={listing.status !== "done" && <DealButtons listing={listing} />}
 		>
+			<LastUpdated query={query} />
 			<ConfirmPrompt listing={listing} />
 			<UnsavedChanges listing={listing} />
 			<ListingHeading listing={listing} />
@@ -90,12 +92,14 @@ function Preview({ listing }) {
 export default function ListingDetail({ route }) {
 	const { t } = useTranslation();
 	const { id, preview } = route.params;
-	const query = useListing(id);
+	// LastUpdated first reads the query a frame later, and must not miss a refetch that ends sooner.
+	const query = useListing(id, { notifyOnChangeProps: "all" });
 	const isMine = useUser()?.id === query.data?.ownerId;
 	const OwnView = preview ? Preview : SellerView;
+	const View = isMine ? OwnView : BuyerView;
 	return (
 		<QueryScreen query={query} title={t("listings.listing")}>
-			{(listing) => (isMine ? <OwnView listing={listing} /> : <BuyerView listing={listing} />)}
+			{(listing) => <View listing={listing} query={query} />}
 		</QueryScreen>
 	);
 }

@@ -1,4 +1,6 @@
 import { formatKorean, koreanDate } from "@local-part-time-job/domain";
+import { onlineManager } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { useHasLasted } from "../../hooks/shared/useHasLasted";
 import { formatDate, today } from "../../utils/text/format";
@@ -6,11 +8,14 @@ import { Banner, Button } from "../ui";
 
 const SLOW_MS = 1500;
 
+const isOffline = () => !onlineManager.isOnline();
+
 /** Says how old a query's data is, whenever the server is slow, failing or out of reach. */
 export default function LastUpdated({ query }) {
 	const { t } = useTranslation();
 	const isSlow = useHasLasted(query.isRefetching, SLOW_MS);
-	if (!query.dataUpdatedAt || !(isSlow || query.isPaused || query.isError)) return null;
+	const isCutOff = useSyncExternalStore(onlineManager.subscribe, isOffline) || query.isPaused;
+	if (!query.dataUpdatedAt || !(isSlow || isCutOff || query.isError)) return null;
 
 	const date = koreanDate(query.dataUpdatedAt);
 	const when = `${date === today() ? t("common.date.today") : formatDate(date)} ${formatKorean(query.dataUpdatedAt, "HH:mm")}`;
@@ -20,7 +25,7 @@ export default function LastUpdated({ query }) {
 			icon={isSlow ? "time-outline" : "cloud-offline-outline"}
 			message={t("common.lastUpdated", { when })}
 		>
-			{query.isError && !query.isFetching && !query.isPaused && (
+			{query.isError && !query.isFetching && !isCutOff && (
 				<Button kind="link" label={t("common.retry")} onPress={query.refetch} />
 			)}
 		</Banner>

@@ -13,7 +13,7 @@ export default function QueryFallback({ query }) {
 	return (
 		<EmptyState
 			icon={isGone ? "eye-off-outline" : "cloud-offline-outline"}
-			title={t("common.loadFailed")}
+			title={isGone ? t("common.gone") : t("common.loadFailed")}
 			hint={query.isPaused ? t("common.offline") : query.error.message}
 		>
 			{!isGone && <Button kind="quiet" label={t("common.retry")} onPress={query.refetch} />}

@@ -8,11 +8,26 @@ import {
 	useWindowDimensions,
 	View,
 } from "react-native";
+import { useLoadMore } from "../../hooks/shared/useLoadMore";
 import { makeStyles, useTheme } from "../../src/styles/theming";
+import { Button } from "../ui";
 import LastUpdated from "./LastUpdated";
 import QueryFallback, { hasData } from "./QueryFallback";
 
 const idOf = (item) => item.id;
+
+/** After the last row: the list's own footer, or how the next page is getting on. */
+function End({ query, children }) {
+	const { t } = useTranslation();
+	const { colors } = useTheme();
+	if (!query.hasNextPage) return children;
+	if (query.isFetching)
+		return <ActivityIndicator aria-label={t("common.loading")} color={colors.accent} />;
+	if (!query.isError) return null;
+	return (
+		<Button kind="quiet" icon="refresh" label={t("common.loadMore")} onPress={query.refetch} />
+	);
+}
 
 /**
  * A query whose `data` is a list, with its loading, failed and `empty` states, pull-to-refresh and
@@ -30,21 +45,17 @@ export default function QueryList({
 	onRefresh,
 	...list
 }) {
-	const { t } = useTranslation();
 	const { colors, size } = useTheme();
 	const styles = useStyles();
 	const columns = useWindowDimensions().width >= size.twoColumnsFrom ? 2 : 1;
 	const [isPulling, setPulling] = useState(false);
+	const loadMore = useLoadMore(query);
 
 	async function refresh() {
 		setPulling(true);
 		// Offline a refetch waits for the network, which the spinner should not.
 		await Promise.all([onRefresh?.(), onlineManager.isOnline() && query.refetch()]);
 		setPulling(false);
-	}
-
-	function loadMore() {
-		if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
 	}
 
 	const cell = columns > 1 ? styles.half : styles.cell;
@@ -88,13 +99,7 @@ export default function QueryList({
 				</View>
 			}
 			ListEmptyComponent={data.length === 0 ? empty : <QueryFallback query={query} />}
-			ListFooterComponent={
-				query.isFetchingNextPage ? (
-					<ActivityIndicator aria-label={t("common.loading")} color={colors.accent} />
-				) : (
-					(rows && rows.data.length > 0 && !query.hasNextPage && footer) || null
-				)
-			}
+			ListFooterComponent={rows && rows.data.length > 0 ? <End query={query}>{footer}</End> : null}
 			columnWrapperStyle={columns > 1 ? styles.pair : undefined}
 			contentContainerStyle={styles.content}
 			{...list}

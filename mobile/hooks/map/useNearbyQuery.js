@@ -1,12 +1,24 @@
+import { distanceBetween } from "@local-part-time-job/domain";
 import { useQueryClient } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useCallback, useEffect, useEffectEvent, useRef } from "react";
 import { useOrigin } from "./useOrigin";
 import { usePagedQuery } from "../shared/usePagedQuery";
+
+const ELSEWHERE_M = 500;
+
+/** Rows that were fetched somewhere else, before the phone moved, get their distance from here. */
+const rowsSeenFrom = (point, { pages }) =>
+	pages.flatMap(({ items, from }) =>
+		!point || (from && distanceBetween(from, point) === 0)
+			? items
+			: items.map((row) => ({ ...row, distanceM: distanceBetween(point, row) })),
+	);
 
 /**
  * A paged list by distance from the origin. `key` names the list and its filters, without the
  * point: the list "from here" has one place in the cache wherever here is, so that it still opens
- * when the phone has moved and the server is slow or out of reach.
+ * when the phone has moved and the server is slow or out of reach. If it could not follow the
+ * phone, its `foundNear` is the point that it is from.
  */
 export function useNearbyQuery(key, fetchPage) {
 	const client = useQueryClient();
@@ -19,9 +31,9 @@ export function useNearbyQuery(key, fetchPage) {
 			// A cursor means something only at the point that it came from.
 			const from = next?.from ?? point;
 			const { nextCursor: cursor, ...page } = await fetchPage(from, next?.cursor);
-			return { ...page, nextCursor: cursor && { cursor, from } };
+			return { ...page, from, nextCursor: cursor && { cursor, from } };
 		},
-		{ enabled: point !== null },
+		{ enabled: point !== null, select: useCallback((data) => rowsSeenFrom(point, data), [point]) },
 	);
 
 	const lastHere = useRef(null);
@@ -35,5 +47,8 @@ export function useNearbyQuery(key, fetchPage) {
 		lastHere.current = here;
 	}, [here]);
 
-	return query;
+	const from = client.getQueryData(queryKey)?.pages[0].from;
+	const isStuck = query.isPaused || query.isError;
+	const isElsewhere = isStuck && from && point && distanceBetween(from, point) > ELSEWHERE_M;
+	return isElsewhere ? { ...query, foundNear: from } : query;
 }

@@ -2,6 +2,7 @@ import { distanceBetween } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { usePagedQuery } from "../shared/usePagedQuery";
+import { useRefreshOnReturn } from "../shared/useRefreshOnReturn";
 
 const SAME_POINT_M = 1;
 /** Pins can run to hundreds of kilobytes, which the device's cache has no room for. */
@@ -18,8 +19,10 @@ function pinsOf(rows) {
 
 /** Every pin in range; until they come, or with no signal, those of the list's `rows`. */
 export function usePins(source, origin, rows) {
+	const queryKey = [...source.key, "pins", origin];
+	useRefreshOnReturn(queryKey);
 	const { data } = useQuery({
-		queryKey: [...source.key, "pins", origin],
+		queryKey,
 		queryFn: () => source.fetchPins(),
 		...NOT_STORED,
 	});

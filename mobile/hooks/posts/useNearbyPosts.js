@@ -3,6 +3,7 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { fetchNearbyPosts, fetchPostCounts, fetchPostPins } from "../../services/postService";
 import { useNearbyQuery } from "../map/useNearbyQuery";
 import { useOrigin } from "../map/useOrigin";
+import { useRefreshOnReturn } from "../shared/useRefreshOnReturn";
 
 /** The jobs near the origin that pass `filters`, as the `query` and `pins` of a NearbyList. */
 export function useNearbyPosts(filters) {
@@ -24,8 +25,10 @@ export function useNearbyPosts(filters) {
 /** `{ total, byCategory }` near the origin. The last figures stay while new ones load. */
 export function usePostCounts(filters) {
 	const { point } = useOrigin();
+	const queryKey = ["posts", "counts", filters, point];
+	useRefreshOnReturn(queryKey);
 	return useQuery({
-		queryKey: ["posts", "counts", filters, point],
+		queryKey,
 		queryFn: () => fetchPostCounts({ ...filters, ...point }),
 		enabled: point !== null,
 		placeholderData: keepPreviousData,

@@ -13,13 +13,13 @@ import { useRef } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { changePost, createPost } from "../../services/postService";
+import { changePost, createPost, fetchPost } from "../../services/postService";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { showToast } from "../../src/stores/useToastStore";
 import { today } from "../../utils/text/format";
 import { useConfig } from "../shared/useConfig";
-import { blankPost } from "./usePostStart";
-import { useSchemaForm } from "../shared/useSchemaForm";
+import { blankPost, valuesOf } from "./usePostStart";
+import { useEditorForm } from "../shared/useEditorForm";
 import { useSteps } from "../shared/useSteps";
 
 /** The weekdays that can be worked between the dates in the form. */
@@ -49,12 +49,15 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 	const indexOf = (name) => steps.findIndex((candidate) => candidate.name === name);
 	const place = useSteps(steps, indexOf(step));
 
-	const form = useSchemaForm({
+	const form = useEditorForm({
 		schema,
 		defaultValues: asTyped(defaultValues),
 		changes: ["posts"],
-		save: (fields, status) =>
-			post ? changePost(post.id, { ...fields, status }) : createPost({ ...fields, status }),
+		record: post,
+		fieldsOf: valuesOf,
+		read: () => fetchPost(post.id),
+		create: (fields, key, status) => createPost({ ...fields, status }, key),
+		change: (id, changes, status) => changePost(id, { ...changes, status }),
 		onInvalid: place.showFaults,
 		onDone(saved) {
 			const isNowOpen = saved.status === "open" && post?.status !== "open";

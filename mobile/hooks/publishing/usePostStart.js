@@ -33,7 +33,7 @@ export const blankPost = (shop, rates) => ({
 	hourlyWage: wageFloor({ startDate: today() }, today(), rates),
 });
 
-const valuesOf = (post) => ({
+export const valuesOf = (post) => ({
 	...Object.fromEntries(Object.keys(DEFAULTS).map((name) => [name, post[name]])),
 	weekdays: post.weekdaysChosen ? post.weekdays : null,
 });

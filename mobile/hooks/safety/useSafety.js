@@ -17,7 +17,7 @@ export function useReportForm(target, onDone) {
 	});
 }
 
-export function useBlock(userId) {
+export function useBlock(userId, onDone) {
 	const { t } = useTranslation();
 	return useAction(() => blockUser(userId), {
 		changes: TOPICS,
@@ -28,6 +28,7 @@ export function useBlock(userId) {
 			destructive: true,
 		},
 		success: t("safety.block.done"),
+		onDone,
 	});
 }
 

@@ -34,7 +34,9 @@ export function useAction(write, { changes, ask, success, onDone, onRefused }) {
 			if (!(error instanceof ApiError)) throw error;
 			// A conflict means that the screen is behind the server, in a way that is not known.
 			if (error.status === 409) refreshScreens();
-			if (!onRefused?.(error)) showToast("error", error.message);
+			if (error.mayHaveWorked) refreshTopics(changes);
+			const isInDoubt = error.status === 0 && changes.length > 0;
+			if (!onRefused?.(error)) showToast("error", isInDoubt ? t("common.noAnswer") : error.message);
 		} finally {
 			setPending(false);
 		}

@@ -1,9 +1,9 @@
 import { shopRecord } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { deleteShop, saveShop } from "../../services/shopService";
+import { changeShop, createShop, deleteShop, fetchShop } from "../../services/shopService";
 import { useAction } from "../shared/useAction";
-import { useSchemaForm } from "../shared/useSchemaForm";
+import { useEditorForm } from "../shared/useEditorForm";
 
 const BLANK = {
 	name: "",
@@ -24,11 +24,14 @@ const BLANK = {
 export function useShopEditor(shop) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const form = useSchemaForm({
+	const form = useEditorForm({
 		schema: shopRecord.create,
 		defaultValues: shop ?? BLANK,
 		changes: ["shops"],
-		save: (fields) => saveShop(shop?.id, fields),
+		record: shop,
+		read: () => fetchShop(shop.id),
+		create: createShop,
+		change: changeShop,
 		success: t("common.saved"),
 		onDone: () => navigation.goBack(),
 	});

@@ -1,10 +1,12 @@
 // Drives the whole app, in English, as a person would: by what the screen says.
 import { koreanInstant } from "@local-part-time-job/domain";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { Modal, Platform } from "react-native";
+import { FlatList, Modal, Platform } from "react-native";
 import { signUp as signUpAt } from "../../../tests/support/apiClient";
 import App from "../../app/App";
+import { queryClient } from "../../services/queryCache";
 import { beginSession } from "../../services/sessionService";
 import { device } from "./device";
 
@@ -22,6 +24,20 @@ export async function openApp({ as, at = null, path } = {}) {
 	render(<App />);
 	await screen.findAllByRole("heading");
 }
+
+/** Closes the app once its cache holds `text`, so that the next `openApp` is a second launch. */
+export async function quitAfterStoring(text) {
+	await waitFor(async () => expect(await AsyncStorage.getItem("cache")).toContain(text));
+	screen.unmount();
+	queryClient.clear();
+}
+
+const frontList = () => screen.UNSAFE_getAllByType(FlatList).at(-1);
+
+/** The rows that the front list holds. Nothing is laid out here, so it draws only the first few. */
+export const listRows = () => frontList().props.data;
+
+export const scrollToEnd = () => act(() => frontList().props.onEndReached());
 
 /** Waits for text to show, and gives its first element. */
 export const see = async (text) => (await screen.findAllByText(text))[0];

@@ -9,6 +9,7 @@ import { useConfirmStore } from "../../src/stores/useConfirmStore";
 import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
 import { useToastStore } from "../../src/stores/useToastStore";
 import { device, resetDevice } from "./device";
+import { resetLink } from "./link";
 
 configure({ asyncUtilTimeout: 20_000 });
 Linking.getInitialURL = async () => device.launchUrl;
@@ -31,6 +32,7 @@ console.warn = (...message) =>
 
 afterEach(async () => {
 	cleanup();
+	resetLink();
 	const queryKeys = queryClient
 		.getQueryCache()
 		.getAll()

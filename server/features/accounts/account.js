@@ -20,6 +20,13 @@ export const readAccount = (ctx, userId) =>
 		.where("id", "=", userId)
 		.executeTakeFirstOrThrow();
 
+/** One switch at a time, so that two devices do not undo each other's choices. */
+export function setTopicMuted(ctx, userId, topic, isMuted) {
+	const others = sql`array_remove(muted_topics, ${topic})`;
+	const mutedTopics = isMuted ? sql`array_append(${others}, ${topic})` : others;
+	return changeAccount(ctx, userId, { mutedTopics });
+}
+
 /** Choosing a role also adds it to `roles`, which is what access follows. */
 export async function changeAccount(ctx, userId, changes) {
 	if (Object.keys(changes).length === 0) return readAccount(ctx, userId);

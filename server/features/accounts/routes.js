@@ -1,12 +1,14 @@
 import {
 	accountRecord,
+	NOTICE_TOPICS,
 	passwordChangeSchema,
 	passwordProofSchema,
 	recoverySchema,
 	signInSchema,
 } from "@local-part-time-job/domain";
+import { z } from "zod";
 import { endSessions } from "../../platform/sessions.js";
-import { changeAccount, readAccount } from "./account.js";
+import { changeAccount, readAccount, setTopicMuted } from "./account.js";
 import { deleteAccount } from "./deletion.js";
 import { changePassword, recoverAccount, renewRecoveryCode } from "./passwords.js";
 import { signIn } from "./signIn.js";
@@ -65,6 +67,23 @@ export default async function accountRoutes(app, { ctx }) {
 			},
 		},
 		(request) => changeAccount(ctx, request.user.id, request.body),
+	);
+
+	const params = z.object({ topic: z.enum(NOTICE_TOPICS) });
+
+	app.put(
+		"/me/muted-topics/:topic",
+		{ schema: { summary: "Mutes one group of notices. Gives the account", params } },
+		({ user, params }) => setTopicMuted(ctx, user.id, params.topic, true),
+	);
+
+	app.delete(
+		"/me/muted-topics/:topic",
+		{ schema: { summary: "Turns one group of notices back on", params } },
+		async ({ user, params }, reply) => {
+			await setTopicMuted(ctx, user.id, params.topic, false);
+			return reply.code(204).send();
+		},
 	);
 
 	app.put(

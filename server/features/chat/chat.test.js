@@ -283,7 +283,12 @@ test("a device token follows whoever signed in last, and goes with her session",
 test("notices arrive live, are read by id, by kind or all at once, and go after 90 days", async (t) => {
 	const [seeker, stranger] = [await server.signUp("seeker"), await server.signUp("seeker")];
 	const live = nextEvent(await connect(t, seeker), "notice:new");
-	for (const kind of ["offer_received", "same_day_post", "same_day_post", "offer_hired"]) {
+	for (const kind of [
+		"offer_taken_back",
+		"application_decided",
+		"application_decided",
+		"offer_hired",
+	]) {
 		server.clock.advance(1000);
 		await notify(server.ctx, [seeker.id], kind, { postId: randomUUID(), postTitle: "홀 서빙" });
 	}
@@ -294,9 +299,9 @@ test("notices arrive live, are read by id, by kind or all at once, and go after 
 	assert.equal((await seeker.get("/notices/unread")).count, 4);
 	assert.deepEqual(await seeker.put("/notices/read", { id: first.id }), {
 		count: 3,
-		byKind: { same_day_post: 2, offer_hired: 1 },
+		byKind: { application_decided: 2, offer_hired: 1 },
 	});
-	assert.equal((await seeker.put("/notices/read", { kinds: ["same_day_post"] })).count, 1);
+	assert.equal((await seeker.put("/notices/read", { kinds: ["application_decided"] })).count, 1);
 	assert.equal((await seeker.put("/notices/read", {})).count, 0);
 
 	// Used halfway, her session lasts too.

@@ -2,16 +2,25 @@ import { DAY_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { newestFirst } from "../../platform/paging.js";
 import { isAbout } from "./notify.js";
-import { liveParts } from "./subjects.js";
+import { isUnread, liveParts } from "./subjects.js";
 
 const KEPT_MS = 90 * DAY_MS;
 
 export async function listNotices(ctx, userId, page) {
 	const { subject, who } = await liveParts();
+	const readAt = sql`case when not ${await isUnread(ctx)} then coalesce(read_at, created_at) end`;
 	return newestFirst(
 		ctx.db
 			.selectFrom("notices")
-			.select(["id", "kind", "data", "createdAt", "readAt", subject.as("subject"), who.as("who")])
+			.select([
+				"id",
+				"kind",
+				"data",
+				"createdAt",
+				readAt.as("readAt"),
+				subject.as("subject"),
+				who.as("who"),
+			])
 			.where("userId", "=", userId),
 		page,
 		{ time: "notices.createdAt", key: "notices.id" },
@@ -23,7 +32,7 @@ export async function countUnreadNotices(ctx, userId) {
 		.selectFrom("notices")
 		.select((eb) => ["kind", eb.fn.countAll().as("count")])
 		.where("userId", "=", userId)
-		.where("readAt", "is", null)
+		.where(await isUnread(ctx))
 		.groupBy("kind")
 		.execute();
 	return {

@@ -50,6 +50,29 @@ test("a notice says who and where as they are now, and forgets whatever is delet
 	assert.deepEqual(await shown(), [null, null]);
 });
 
+test("a notice stops counting as unread once it asks for nothing", async () => {
+	const { owner, shop, ...scene } = await startScene();
+	const [first, second] = [await scene.seeker("민아"), await scene.seeker("준호")];
+	const offered = await scene.seeker("서연", {});
+	const application = await scene.apply(first);
+	await scene.apply(second);
+	const offer = await scene.offer(offered);
+	const unread = async (user) => (await user.get("/notices/unread")).byKind;
+	assert.deepEqual(await unread(offered), { offer_received: 1 });
+
+	await offered.put(`/offers/${offer.id}`, { status: "declined" });
+	await owner.put(`/applications/${application.id}`, { status: "reviewed" });
+	assert.deepEqual(await unread(offered), {});
+	assert.deepEqual(await unread(owner), { application_received: 1, offer_answered: 1 });
+
+	await owner.delete(`/shops/${shop.id}`);
+	assert.deepEqual(await unread(owner), {});
+	assert.deepEqual(
+		(await owner.getAll("/notices")).map(({ readAt }) => readAt !== null),
+		[true, true, true],
+	);
+});
+
 test("a queued notice goes once when due, unless it is cancelled, too late or about nothing", async () => {
 	const { owner, post, details, ...scene } = await startScene();
 	const seeker = await scene.seeker("민아");

@@ -12,6 +12,17 @@ export const declared = async (part) =>
 const kindsAbout = (type) =>
 	Object.keys(NOTICE_KINDS).filter((kind) => NOTICE_KINDS[kind].subject === type);
 
+/**
+ * A condition on `notices`. A feature's `settled[kind](ctx)` holds once a notice asks nothing more
+ * of its reader, as when its offer has been answered. It then counts as read, and badges nothing.
+ */
+export async function isUnread(ctx) {
+	const cases = Object.entries(await declared("settled")).map(
+		([kind, isSettled]) => sql` when ${kind} then not (${isSettled(ctx)})`,
+	);
+	return sql`(notices.read_at is null and case notices.kind ${sql.join(cases, sql``)} else true end)`;
+}
+
 /** For a row of `notices`, `subject` as it is now and the name of `who` caused it, or nulls. */
 export async function liveParts() {
 	const cases = Object.entries(await declared("subjects")).map(

@@ -1,9 +1,19 @@
 import { sql } from "kysely";
 import { notBlocked } from "../blocks/blocks.js";
+import { isOpen } from "./post.js";
 
 const post = sql`
 	select title, shop_name as place from posts
 	where posts.id = notices.subject_id and posts.deleted_at is null
 		and ${notBlocked(sql.ref("notices.userId"), "posts.ownerId")}`;
 
-export default { subjects: { post } };
+/** A condition on `notices`: its post has been deleted, alone or with its shop. */
+export const postIsGone = () => sql`not exists (${post})`;
+
+const postIsNotOpen = (ctx) =>
+	sql`not exists (select from posts where posts.id = notices.subject_id and ${isOpen(ctx)})`;
+
+export default {
+	subjects: { post },
+	settled: { same_day_post: postIsNotOpen, post_closed_by_wage: postIsGone },
+};

@@ -62,7 +62,7 @@ test("a same-day post moved to a new day is announced again when it reopens", as
 	async function noticesAfter(changes) {
 		await owner.put(`/posts/${post.id}`, changes);
 		await server.runTimers();
-		return (await seeker.get("/notices/unread")).count;
+		return (await seeker.getAll("/notices")).length;
 	}
 	assert.equal(await noticesAfter({ headcount: 2 }), 1);
 	setDay("2027-01-08");

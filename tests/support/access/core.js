@@ -48,6 +48,8 @@ export const ROUTES = [
 	["POST /recover", everyone(401), { body: recovery }],
 	["GET /me", signedIn(200)],
 	["PUT /me", signedIn(200), { body: { displayName: "새 이름" } }],
+	["PUT /me/muted-topics/{topic}", signedIn(200)],
+	["DELETE /me/muted-topics/{topic}", signedIn(204)],
 	["PUT /me/password", signedIn(200), { body: passwords }],
 	["PUT /me/recovery-code", signedIn(200), { body: { password: "{password}" } }],
 

@@ -4,9 +4,9 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useFresh } from "../../../hooks/shared/useFresh";
 import { useResumes } from "../../../hooks/talent/useResumes";
-import { useSchemaForm } from "../../../hooks/shared/useSchemaForm";
+import { useEditorForm } from "../../../hooks/shared/useEditorForm";
 import { useTalentProfile } from "../../../hooks/talent/useTalent";
-import { changeResume, createResume } from "../../../services/resumeService";
+import { changeResume, createResume, fetchResume } from "../../../services/resumeService";
 import { FormScreen, TextField } from "../../form";
 import ExperienceFields from "../../resumes/ExperienceFields";
 import ResumeQualifications from "../../resumes/ResumeQualifications";
@@ -29,11 +29,14 @@ const blankResume = (profile) => ({
 function ResumeForm({ title, resume, profile, category }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const form = useSchemaForm({
+	const form = useEditorForm({
 		schema: resumeRecord.create,
 		defaultValues: resume ?? blankResume(profile),
 		changes: ["resumes"],
-		save: (values) => (resume ? changeResume(resume.id, values) : createResume(values)),
+		record: resume,
+		read: () => fetchResume(resume.id),
+		create: createResume,
+		change: changeResume,
 		success: t("common.saved"),
 		onDone: navigation.goBack,
 	});

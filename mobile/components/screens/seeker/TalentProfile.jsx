@@ -3,10 +3,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useFresh } from "../../../hooks/shared/useFresh";
-import { useSchemaForm } from "../../../hooks/shared/useSchemaForm";
+import { useEditorForm } from "../../../hooks/shared/useEditorForm";
 import { useSteps } from "../../../hooks/shared/useSteps";
 import { useTalentProfile } from "../../../hooks/talent/useTalent";
-import { saveTalentProfile } from "../../../services/talentService";
+import { fetchTalentProfile, saveTalentProfile } from "../../../services/talentService";
 import { showToast } from "../../../src/stores/useToastStore";
 import SeekersOnly from "../../applications/SeekersOnly";
 import { FormScreen, StepsFooter } from "../../form";
@@ -34,11 +34,14 @@ function ProfileForm({ profile }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const steps = useSteps(PROFILE_STEPS);
-	const form = useSchemaForm({
+	const form = useEditorForm({
 		schema: profileRecord.create,
 		defaultValues: profile ?? BLANK,
 		changes: ["profile"],
-		save: saveTalentProfile,
+		record: profile,
+		read: fetchTalentProfile,
+		create: saveTalentProfile,
+		change: (id, changes) => saveTalentProfile(changes),
 		onInvalid: steps.showFaults,
 		onDone({ visible }) {
 			showToast(

@@ -1,0 +1,34 @@
+import { onlineManager, useMutation, useMutationState } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { refreshAccount, setTopicMuted } from "../../services/accountService";
+import { useUser } from "../../src/stores/useSessionStore";
+import { showToast } from "../../src/stores/useToastStore";
+
+const mutationKey = ["muted topics"];
+
+/** The notification switches. A tap shows at once, and taps made during a save follow it in order. */
+export function useMutedTopics() {
+	const { t } = useTranslation();
+	const stored = useUser()?.mutedTopics ?? [];
+	useEffect(() => void refreshAccount(), []);
+	const { mutate } = useMutation({
+		mutationKey,
+		mutationFn: setTopicMuted,
+		scope: { id: "muted topics" },
+		networkMode: "always",
+		onError: (error) => showToast("error", error.message),
+	});
+	const unsaved = useMutationState({
+		filters: { mutationKey, status: "pending" },
+		select: ({ state }) => state.variables,
+	});
+	return {
+		isMuted: (topic) =>
+			unsaved.filter((tap) => tap.topic === topic).at(-1)?.isMuted ?? stored.includes(topic),
+		setMuted: (topic, isMuted) =>
+			onlineManager.isOnline()
+				? mutate({ topic, isMuted })
+				: showToast("error", t("common.offline")),
+	};
+}

@@ -1,0 +1,83 @@
+import { hashKey } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import i18n from "../../src/locales/i18n";
+import { ApiError } from "../../services/httpClient";
+import { useSchemaForm } from "./useSchemaForm";
+
+const isSame = (a, b) => hashKey([a]) === hashKey([b]);
+
+/** The form shows this beside each of the fields, and turns to the step that holds the first. */
+const changedElsewhere = (names) =>
+	new ApiError(409, {
+		code: "changed_elsewhere",
+		message: i18n.t("common.conflict.message"),
+		fields: Object.fromEntries(names.map((name) => [name, i18n.t("common.conflict.field")])),
+	});
+
+/** Saves a new record. A try whose answer was lost may have made it, with the values of that time. */
+function newRecordSaver() {
+	const key = randomUUID();
+	const unanswered = [];
+	return async (fields, extra, { create, change }) => {
+		try {
+			const record = await create(fields, key, extra);
+			const isAsWanted = unanswered.every((sent) => isSame(sent, [fields, extra]));
+			return isAsWanted ? record : await change(record.id, fields, extra);
+		} catch (error) {
+			if (error.mayHaveWorked) unanswered.push([fields, extra]);
+			throw error;
+		}
+	};
+}
+
+/** Saves the fields that differ from `start`, unless one of them was changed elsewhere too. */
+function changeSaver(id, start) {
+	// What the user has been shown or warned of, and what tries with no answer may have written.
+	let known = start;
+	const sent = {};
+	return async (fields, extra, { read, change, fieldsOf }) => {
+		const names = Object.keys(fields).filter(
+			(name) => name in sent || !isSame(fields[name], start[name]),
+		);
+		const stored = fieldsOf(await read());
+		const clashes = names.filter((name) => {
+			const expected = [known[name], fields[name], ...(name in sent ? [sent[name]] : [])];
+			return !expected.some((value) => isSame(value, stored[name]));
+		});
+		if (clashes.length > 0) {
+			known = { ...known, ...Object.fromEntries(clashes.map((name) => [name, stored[name]])) };
+			throw changedElsewhere(clashes);
+		}
+		const changes = Object.fromEntries(names.map((name) => [name, fields[name]]));
+		return change(id, changes, extra).catch((error) => {
+			if (error.mayHaveWorked) Object.assign(sent, changes);
+			throw error;
+		});
+	};
+}
+
+/**
+ * A `useSchemaForm` that edits a `record`, or with none makes one. It sends only what the user
+ * changed. If such a field has changed on another device too, it says so, and a second Save wins.
+ *
+ * - `record`: what the form's values started from
+ * - `read()`: fetches the record as it is now
+ * - `create(fields, idempotencyKey, extra)` and `change(id, changes, extra)`
+ * - `fieldsOf(record)`: the record as the form's clean values, where the two differ
+ */
+export function useEditorForm({
+	record,
+	read,
+	create,
+	change,
+	fieldsOf = (record) => record,
+	changes,
+	...options
+}) {
+	const [saver] = useState(() =>
+		record ? changeSaver(record.id, fieldsOf(record)) : newRecordSaver(),
+	);
+	const save = (fields, extra) => saver(fields, extra, { read, create, change, fieldsOf });
+	return useSchemaForm({ ...options, changes, save });
+}

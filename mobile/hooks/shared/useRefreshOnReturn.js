@@ -1,0 +1,15 @@
+import { NavigationContext } from "@react-navigation/native";
+import { use, useEffect, useEffectEvent } from "react";
+import { queryClient } from "../../services/queryCache";
+
+/**
+ * Fetches a query again when the user comes back to its screen, which stayed mounted meanwhile.
+ * No event tells of what strangers change, such as a nearby post that closes.
+ */
+export function useRefreshOnReturn(queryKey) {
+	const navigation = use(NavigationContext);
+	const refresh = useEffectEvent(() =>
+		queryClient.refetchQueries({ queryKey, exact: true, type: "active" }, { cancelRefetch: false }),
+	);
+	useEffect(() => navigation?.addListener("focus", () => refresh()), [navigation]);
+}
