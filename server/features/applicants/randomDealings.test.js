@@ -194,7 +194,7 @@ test("no order of dealings gives two results, or changes a finished month", asyn
 	});
 	await fc.assert(property, {
 		seed: 20270110,
-		numRuns: Number(process.env.RUNS ?? 12),
+		numRuns: 12,
 		endOnFailure: true,
 	});
 
