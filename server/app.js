@@ -9,6 +9,7 @@ import { guardRoutes } from "./platform/http/guard.js";
 import { protect } from "./platform/http/protections.js";
 import { createHttpServer } from "./platform/http/server.js";
 import { sweepIdempotencyKeys } from "./platform/idempotency.js";
+import { createLimits } from "./platform/limits.js";
 import { sweepQuotas } from "./platform/quotas.js";
 import { createRealtime } from "./platform/realtime.js";
 import { endIdleSessions } from "./platform/sessions.js";
@@ -24,6 +25,7 @@ const FEATURES = fileURLToPath(new URL("features", import.meta.url));
 export async function buildApp({ settings, database, clock, log, browserAppDir }) {
 	const ctx = createContext({ db: database.db, clock, settings, log });
 	const app = createHttpServer(ctx);
+	ctx.limits = createLimits(ctx);
 	ctx.realtime = createRealtime(app.server, ctx, database);
 
 	const timers = createTimers(ctx);
@@ -36,12 +38,13 @@ export async function buildApp({ settings, database, clock, log, browserAppDir }
 	}
 	for (const addTimers of await loadFromFeatures("timers.js")) addTimers(timers);
 
-	await protect(app, settings);
+	await protect(app);
 	await serveApiDocs(app);
 	await serveBrowserApp(app, browserAppDir);
+	const routeCosts = new Map();
 	app.register(
 		async (api) => {
-			guardRoutes(api, ctx);
+			guardRoutes(api, ctx, routeCosts);
 			await api.register(autoload, {
 				dir: FEATURES,
 				matchFilter: /routes\.js$/i,
@@ -57,5 +60,5 @@ export async function buildApp({ settings, database, clock, log, browserAppDir }
 		await timers.stop();
 		await ctx.realtime.close();
 	});
-	return { app, ctx, timers };
+	return { app, ctx, timers, routeCosts };
 }

@@ -9,6 +9,7 @@ import { photoForm } from "../../tests/support/fixtures.js";
 import { inAddress, MALFORMED, malformedJson } from "../../tests/support/malformed.js";
 import { startTestServer } from "../../tests/support/testServer.js";
 import { dataTables } from "../platform/database/tables.js";
+import { COSTS } from "../platform/limits.js";
 
 const SEED = 11;
 const RUNS_PER_FIELD = 8;
@@ -109,6 +110,13 @@ test("every route and socket event has a row in the access table", () => {
 		new Set(EVENTS.map(([event]) => event)),
 		new Set(server.ctx.realtime.events.keys()),
 	);
+});
+
+test("every route and socket event names a cost, which sets its limit", () => {
+	const events = [...server.ctx.realtime.events].map(([event, { cost }]) => [event, cost]);
+	assert.equal(server.routeCosts.size, servedRoutes().size);
+	const unlimited = [...server.routeCosts, ...events].filter(([, cost]) => !(cost in COSTS));
+	assert.deepEqual(unlimited, []);
 });
 
 test("each route and event answers each kind of caller as the table says", async () => {

@@ -1,6 +1,6 @@
 /**
  * What every feature function takes first: `{ db, clock, settings, log, afterCommit }`, and once
- * serving, `realtime`.
+ * serving, `limits` and `realtime`.
  */
 export const createContext = (parts) => ({ ...parts, afterCommit: (effect) => effect() });
 

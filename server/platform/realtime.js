@@ -1,11 +1,12 @@
+import proxyAddress from "@fastify/proxy-addr";
 import { check } from "@local-part-time-job/domain";
 import { Server } from "socket.io";
-import { commonRefusals, describeFailure, languageOf } from "./refusals.js";
+import { describeFailure, languageOf } from "./refusals.js";
 import { joinNodes } from "./relay.js";
-import { authenticate, bearerToken, endedAmong } from "./sessions.js";
+import { bearerToken, endedAmong, identify } from "./sessions.js";
 
 const MAX_FRAME_BYTES = 16 * 1024;
-const MAX_WAITING_EVENTS = 500;
+const HANDSHAKE_MS = 20_000;
 
 const userRoom = (userId) => `user:${userId}`;
 const sessionRoom = (session) => `session:${session}`;
@@ -27,6 +28,7 @@ export function createRealtime(httpServer, ctx, database) {
 		transports: ["websocket"],
 		serveClient: false,
 		maxHttpBufferSize: MAX_FRAME_BYTES,
+		connectTimeout: HANDSHAKE_MS,
 		allowRequest: (request, answer) => answer(null, !isClosing),
 	});
 	const events = new Map();
@@ -63,10 +65,20 @@ export function createRealtime(httpServer, ctx, database) {
 			ctx.log,
 		).error;
 
+	const isProxy = proxyAddress.compile(ctx.settings.trustedProxy || []);
+
 	io.use(async (socket, next) => {
 		const { headers, auth } = socket.handshake;
 		try {
-			socket.data.user = await authenticate(ctx, bearerToken(headers.authorization) ?? auth.token);
+			const token = bearerToken(headers.authorization) ?? auth.token;
+			const user = await identify(ctx, token, proxyAddress(socket.request, isProxy));
+			ctx.limits.spend("read", { userId: user.id });
+			socket.data.user = user;
+			// A link that closed meanwhile will never say so again, and would hold its place for good.
+			if (socket.conn.readyState === "open") {
+				const release = ctx.limits.hold("sockets", user.id);
+				socket.once("disconnect", release);
+			}
 			next();
 		} catch (error) {
 			const failure = failureFor(socket, error);
@@ -80,23 +92,22 @@ export function createRealtime(httpServer, ctx, database) {
 
 		// A socket's events are handled one at a time, so they take effect in the order sent.
 		let turn = Promise.resolve();
-		let waiting = 0;
-		for (const [event, { schema, handle }] of events) {
+		const caller = { userId: user.id };
+		for (const [event, { cost, schema, handle }] of events) {
 			socket.on(event, (...sent) => {
 				// Left unacknowledged, it is sent again to another node.
 				if (isClosing) return;
 				const acknowledge = typeof sent.at(-1) === "function" ? sent.pop() : () => {};
 				const refuse = (error) => acknowledge({ ok: false, error: failureFor(socket, error) });
-				if (ctx.settings.rateLimits && waiting >= MAX_WAITING_EVENTS)
-					return refuse(commonRefusals.rate_limited());
-				waiting += 1;
+				try {
+					ctx.limits.spend(cost, caller);
+				} catch (refusal) {
+					return refuse(refusal);
+				}
 				const handled = turn
-					.then(() => handle(user, check(schema, sent[0])))
+					.then(() => ctx.limits.inTurn(cost, caller, () => handle(user, check(schema, sent[0]))))
 					.then((result) => acknowledge({ ok: true, ...result }), refuse)
-					.finally(() => {
-						waiting -= 1;
-						underWay.delete(handled);
-					});
+					.finally(() => underWay.delete(handled));
 				underWay.add(handled);
 				turn = handled;
 			});
@@ -107,7 +118,7 @@ export function createRealtime(httpServer, ctx, database) {
 		events,
 
 		/** Handles a client's event. What `handle(user, payload)` returns joins `{ ok: true }`. */
-		on: (event, schema, handle) => events.set(event, { schema, handle }),
+		on: (event, { cost, schema }, handle) => events.set(event, { cost, schema, handle }),
 
 		emit(userIds, event, payload) {
 			// With no room named, Socket.IO would send to everyone.

@@ -30,7 +30,7 @@ const findSession = defineStatement(
 );
 
 /** The `{ id, roles, session }` that a token signs in, or a 401. */
-export async function authenticate(ctx, token) {
+async function authenticate(ctx, token) {
 	if (typeof token !== "string") throw commonRefusals.unauthorized();
 	const session = hashOf(token);
 	const [user] = await findSession(ctx, { session });
@@ -45,6 +45,23 @@ export async function authenticate(ctx, token) {
 			.execute();
 	}
 	return { id: user.id, roles: user.roles, session };
+}
+
+/**
+ * The same for a caller at `address`, to which a bad token counts as a read. Once it has had too
+ * many, its tokens are looked up in turn: the good ones behind the same carrier must still work.
+ */
+export async function identify(ctx, token, address) {
+	const lookUp = () => authenticate(ctx, token);
+	const caller = { address };
+	try {
+		return await (ctx.limits.isSpent("read", caller)
+			? ctx.limits.inTurn("read", caller, lookUp)
+			: lookUp());
+	} catch (error) {
+		ctx.limits.spend("read", caller);
+		throw error;
+	}
 }
 
 /** Those of some sessions that no longer exist. */

@@ -22,13 +22,20 @@ export async function startTestServer({ env, browserAppDir } = {}) {
 	const log = createLog(settings.logLevel);
 	const database = await connectDatabase(await openTestStore(), log);
 	const clock = testClock();
-	const { app, ctx, timers } = await buildApp({ settings, database, clock, log, browserAppDir });
+	const { app, ctx, timers, routeCosts } = await buildApp({
+		settings,
+		database,
+		clock,
+		log,
+		browserAppDir,
+	});
 	const url = await app.listen({ port: 0, host: "127.0.0.1" });
 	return {
 		url,
 		app,
 		ctx,
 		clock,
+		routeCosts,
 		runTimers: timers.runAll,
 		nobody: apiClient(url),
 		signUp: (role, account) => signUp(url, role, account),

@@ -17,6 +17,7 @@ export default async function accountRoutes(app, { ctx }) {
 	app.post(
 		"/sign-in",
 		{
+			cost: "write",
 			config: { public: true },
 			schema: {
 				summary: "Signs in, or with `create` makes the account. Gives `{ token, user }`",
@@ -34,6 +35,7 @@ export default async function accountRoutes(app, { ctx }) {
 	app.post(
 		"/recover",
 		{
+			cost: "heavy",
 			config: { public: true },
 			schema: {
 				summary: "Replaces a forgotten password, given the recovery code, and signs in",
@@ -47,20 +49,21 @@ export default async function accountRoutes(app, { ctx }) {
 
 	app.post(
 		"/sign-out",
-		{ schema: { summary: "Ends this session and its sockets" } },
+		{ cost: "write", schema: { summary: "Ends this session and its sockets" } },
 		async (request) => {
 			await endSessions(ctx, (eb) => eb("tokenHash", "=", request.user.session));
 			return {};
 		},
 	);
 
-	app.get("/me", { schema: { summary: "The signed-in account" } }, (request) =>
+	app.get("/me", { cost: "read", schema: { summary: "The signed-in account" } }, (request) =>
 		readAccount(ctx, request.user.id),
 	);
 
 	app.put(
 		"/me",
 		{
+			cost: "write",
 			schema: {
 				summary: "Changes the account; choosing a role adds it to `roles`",
 				body: accountRecord.change,
@@ -89,6 +92,7 @@ export default async function accountRoutes(app, { ctx }) {
 	app.put(
 		"/me/password",
 		{
+			cost: "heavy",
 			schema: {
 				summary: "Changes the password, and ends every other session",
 				description:
@@ -102,6 +106,7 @@ export default async function accountRoutes(app, { ctx }) {
 	app.put(
 		"/me/recovery-code",
 		{
+			cost: "heavy",
 			schema: {
 				summary: "Replaces the recovery code. Gives `{ recoveryCode }`",
 				body: passwordProofSchema,
@@ -113,6 +118,7 @@ export default async function accountRoutes(app, { ctx }) {
 	app.delete(
 		"/me",
 		{
+			cost: "heavy",
 			schema: {
 				summary: "Deletes the account and everything personal",
 				description:

@@ -14,6 +14,7 @@ export default async function applicantRoutes(app, { ctx }) {
 	app.get(
 		"/applicants",
 		{
+			cost: "read",
 			schema: {
 				summary: "An owner's applicants, one card a person and post, at every shop or at one",
 				description:
@@ -27,6 +28,7 @@ export default async function applicantRoutes(app, { ctx }) {
 	app.get(
 		"/applicants/counts",
 		{
+			cost: "read",
 			schema: {
 				summary: "How many of those cards have each standing",
 				description:
@@ -40,6 +42,7 @@ export default async function applicantRoutes(app, { ctx }) {
 	app.put(
 		"/posts/:id/applicants/:seekerId",
 		{
+			cost: "write",
 			schema: {
 				summary: "The owner's decision on one person, however the two met",
 				description:
@@ -54,6 +57,7 @@ export default async function applicantRoutes(app, { ctx }) {
 	app.get(
 		"/me/standings",
 		{
+			cost: "read",
 			schema: {
 				summary: "Where a seeker stands on each post, newest first",
 				description: "The cards of `/applicants`, without score or fit.",
@@ -66,6 +70,7 @@ export default async function applicantRoutes(app, { ctx }) {
 	app.put(
 		"/me/standings/:id",
 		{
+			cost: "write",
 			schema: {
 				summary:
 					"Backs out of a post: an application, an accepted offer, or a hire before any work",
@@ -80,6 +85,7 @@ export default async function applicantRoutes(app, { ctx }) {
 	app.get(
 		"/me/applications/marks",
 		{
+			cost: "read",
 			schema: {
 				summary: "The open posts that one has applied to or accepted, for marking lists of posts",
 				description: "`{ marks: [{ postId, status }] }`, in the words of an application's status.",

@@ -19,6 +19,7 @@ export default async function applicationRoutes(app, { ctx }) {
 	app.post(
 		"/posts/:id/applications",
 		{
+			cost: "write",
 			config: { role: "seeker" },
 			schema: {
 				summary: "Applies to an open post, once, with a copy of one's resume",
@@ -35,6 +36,7 @@ export default async function applicationRoutes(app, { ctx }) {
 	app.get(
 		"/posts/:id/applications",
 		{
+			cost: "read",
 			schema: {
 				summary: "The applicants to one's own post",
 				description:
@@ -49,6 +51,7 @@ export default async function applicationRoutes(app, { ctx }) {
 	app.get(
 		"/posts/:id/applications/counts",
 		{
+			cost: "read",
 			schema: {
 				summary: "How far hiring for one's own post has come",
 				description: "`{ byStatus, hired, headcount }`. `hired` counts hires by offer too.",
@@ -61,6 +64,7 @@ export default async function applicationRoutes(app, { ctx }) {
 	app.get(
 		"/me/applications",
 		{
+			cost: "read",
 			schema: {
 				summary: "One's own applications, newest first",
 				description:
@@ -73,13 +77,17 @@ export default async function applicationRoutes(app, { ctx }) {
 
 	app.get(
 		"/applications/:id",
-		{ schema: { summary: "An application, for its seeker or its owner", params: idParams } },
+		{
+			cost: "read",
+			schema: { summary: "An application, for its seeker or its owner", params: idParams },
+		},
 		(request) => readApplication(ctx, request.user.id, request.params.id),
 	);
 
 	app.put(
 		"/applications/:id",
 		{
+			cost: "write",
 			schema: {
 				summary: "The owner reviews, hires, rejects or undoes; the seeker withdraws",
 				description:

@@ -5,6 +5,7 @@ export default async function blockRoutes(app, { ctx }) {
 	app.get(
 		"/blocks",
 		{
+			cost: "read",
 			schema: {
 				summary: "The users whom I have blocked, newest first",
 				description: "Items are `{ userId, displayName, createdAt }`.",
@@ -16,13 +17,16 @@ export default async function blockRoutes(app, { ctx }) {
 
 	app.put(
 		"/blocks/:userId",
-		{ schema: { summary: "Blocks a user. A block works both ways", params: blockParams } },
+		{
+			cost: "write",
+			schema: { summary: "Blocks a user. A block works both ways", params: blockParams },
+		},
 		(request) => blockUser(ctx, request.user.id, request.params.userId),
 	);
 
 	app.delete(
 		"/blocks/:userId",
-		{ schema: { summary: "Lifts my block on a user", params: blockParams } },
+		{ cost: "write", schema: { summary: "Lifts my block on a user", params: blockParams } },
 		async (request, reply) => {
 			await unblockUser(ctx, request.user.id, request.params.userId);
 			return reply.code(204).send();

@@ -22,6 +22,7 @@ export default async function chatRoutes(app, { ctx }) {
 	app.post(
 		"/threads",
 		{
+			cost: "write",
 			schema: {
 				summary: "Opens the thread about something (201), or gives the one there is (200)",
 				description: THREAD,
@@ -37,6 +38,7 @@ export default async function chatRoutes(app, { ctx }) {
 	app.get(
 		"/threads",
 		{
+			cost: "read",
 			schema: {
 				summary: "One's threads, by last message",
 				description: THREAD,
@@ -48,19 +50,23 @@ export default async function chatRoutes(app, { ctx }) {
 
 	app.get(
 		"/threads/unread",
-		{ schema: { summary: "The `{ count }` of unread messages in all of one's threads" } },
+		{
+			cost: "read",
+			schema: { summary: "The `{ count }` of unread messages in all of one's threads" },
+		},
 		({ user }) => countUnreadMessages(ctx, user.id),
 	);
 
 	app.get(
 		"/threads/:id",
-		{ schema: { summary: "One thread", description: THREAD, params: idParams } },
+		{ cost: "read", schema: { summary: "One thread", description: THREAD, params: idParams } },
 		({ user, params }) => readThread(ctx, user.id, params.id),
 	);
 
 	app.get(
 		"/threads/:id/messages",
 		{
+			cost: "read",
 			schema: {
 				summary: "A page of messages, ascending by `seq`",
 				description:
@@ -76,6 +82,7 @@ export default async function chatRoutes(app, { ctx }) {
 	app.post(
 		"/threads/:id/end",
 		{
+			cost: "write",
 			schema: {
 				summary: "Ends a chat whose host is concealed, in place of a block that would name her",
 				params: idParams,
@@ -84,14 +91,20 @@ export default async function chatRoutes(app, { ctx }) {
 		({ user, params }) => endThread(ctx, user.id, params.id),
 	);
 
-	ctx.realtime.on("thread:join", joinSchema, async (user, { threadId }) => {
-		const { lastSeq } = await joinedThread(ctx, user.id, threadId);
-		return { lastSeq };
-	});
+	ctx.realtime.on(
+		"thread:join",
+		{ cost: "read", schema: joinSchema },
+		async (user, { threadId }) => {
+			const { lastSeq } = await joinedThread(ctx, user.id, threadId);
+			return { lastSeq };
+		},
+	);
 
-	ctx.realtime.on("message:send", sendSchema, async (user, draft) => ({
+	ctx.realtime.on("message:send", { cost: "write", schema: sendSchema }, async (user, draft) => ({
 		message: await sendMessage(ctx, user.id, draft),
 	}));
 
-	ctx.realtime.on("message:read", readSchema, (user, mark) => markRead(ctx, user.id, mark));
+	ctx.realtime.on("message:read", { cost: "write", schema: readSchema }, (user, mark) =>
+		markRead(ctx, user.id, mark),
+	);
 }

@@ -7,6 +7,7 @@ export default async function hireRoutes(app, { ctx }) {
 	app.get(
 		"/me/hires",
 		{
+			cost: "read",
 			schema: {
 				summary: "One's own hires, as owner or as worker, newest first",
 				querystring: hiresQuery,
@@ -18,6 +19,7 @@ export default async function hireRoutes(app, { ctx }) {
 	app.get(
 		"/hires/:id",
 		{
+			cost: "read",
 			schema: {
 				summary: "A hire, for its owner or its worker",
 				description:
@@ -31,6 +33,7 @@ export default async function hireRoutes(app, { ctx }) {
 	app.put(
 		"/hires/:id",
 		{
+			cost: "write",
 			schema: {
 				summary: "Cancels a hire before any work, or gives it a last day",
 				description:
@@ -45,6 +48,7 @@ export default async function hireRoutes(app, { ctx }) {
 	app.post(
 		"/hires/:id/terms",
 		{
+			cost: "write",
 			schema: {
 				summary: "The owner changes a hire's pay or hours, from today or a later date",
 				description: "Answers with the hire. The worker is told.",

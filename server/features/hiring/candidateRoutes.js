@@ -13,6 +13,7 @@ export default async function candidateRoutes(app, { ctx }) {
 	app.get(
 		"/past-hires",
 		{
+			cost: "read",
 			config,
 			schema: {
 				summary: "Everyone the owner has hired, by latest hire",
@@ -27,6 +28,7 @@ export default async function candidateRoutes(app, { ctx }) {
 	app.get(
 		"/saved-candidates",
 		{
+			cost: "read",
 			config,
 			schema: {
 				summary: "Saved candidates whose profiles are still visible, with the owner's notes",
@@ -39,6 +41,7 @@ export default async function candidateRoutes(app, { ctx }) {
 	app.get(
 		"/saved-candidates/marks",
 		{
+			cost: "read",
 			config,
 			schema: {
 				summary: "Who is saved, for marking other lists: `{ marks: [{ seekerId, hasNote }] }`",
@@ -50,6 +53,7 @@ export default async function candidateRoutes(app, { ctx }) {
 	app.put(
 		"/saved-candidates/:id",
 		{
+			cost: "write",
 			config,
 			schema: {
 				summary: "Saves a visible profile or a past hire, by seeker id, with a private note",
@@ -62,7 +66,11 @@ export default async function candidateRoutes(app, { ctx }) {
 
 	app.delete(
 		"/saved-candidates/:id",
-		{ config, schema: { summary: "Forgets a saved candidate and the note", params: idParams } },
+		{
+			cost: "write",
+			config,
+			schema: { summary: "Forgets a saved candidate and the note", params: idParams },
+		},
 		async (request, reply) => {
 			await forgetCandidate(ctx, request.user.id, request.params.id);
 			return reply.code(204).send();

@@ -21,6 +21,7 @@ export default async function reportRoutes(app, { ctx }) {
 	app.get(
 		"/shops/:id/hiring-report",
 		{
+			cost: "search",
 			config,
 			schema: {
 				summary: "A shop's hiring in one month",
@@ -38,6 +39,7 @@ export default async function reportRoutes(app, { ctx }) {
 	app.get(
 		"/shops/:id/hiring-report.csv",
 		{
+			cost: "heavy",
 			config,
 			schema: {
 				summary: "The same report as CSV for Excel, with every post",
@@ -57,6 +59,7 @@ export default async function reportRoutes(app, { ctx }) {
 	app.put(
 		"/posts/:id/hires/:seekerId",
 		{
+			cost: "write",
 			config,
 			schema: {
 				summary:
@@ -75,6 +78,7 @@ export default async function reportRoutes(app, { ctx }) {
 	app.get(
 		"/shops/:id/budget",
 		{
+			cost: "search",
 			config,
 			schema: {
 				summary:
@@ -91,6 +95,7 @@ export default async function reportRoutes(app, { ctx }) {
 	app.put(
 		"/shops/:id/budget",
 		{
+			cost: "write",
 			config,
 			schema: {
 				summary:

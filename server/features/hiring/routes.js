@@ -6,6 +6,7 @@ export default async function hiringRoutes(app, { ctx }) {
 	app.get(
 		"/wage-benchmark",
 		{
+			cost: "search",
 			schema: {
 				summary: "The going hourly wage among open posts nearby",
 				description:
@@ -19,6 +20,7 @@ export default async function hiringRoutes(app, { ctx }) {
 	app.get(
 		"/reach",
 		{
+			cost: "search",
 			config: { role: "owner" },
 			schema: {
 				summary: "How many visible profiles would score 40 or more for a post at one's own shop",

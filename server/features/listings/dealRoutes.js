@@ -8,13 +8,17 @@ const checkParams = idParams.extend({ check: z.enum(BUYER_CHECKS) });
 export default async function dealRoutes(app, { ctx }) {
 	app.get(
 		"/me/saved-premises",
-		{ schema: { summary: "Saved listings, the last saved first", querystring: pageQuery } },
+		{
+			cost: "read",
+			schema: { summary: "Saved listings, the last saved first", querystring: pageQuery },
+		},
 		({ user, query }) => listSavedListings(ctx, user.id, query),
 	);
 
 	app.put(
 		"/premises/:id/saved",
 		{
+			cost: "write",
 			schema: {
 				summary: "Saves a listing, for notices of its price cuts and status",
 				params: idParams,
@@ -28,7 +32,10 @@ export default async function dealRoutes(app, { ctx }) {
 
 	app.delete(
 		"/premises/:id/saved",
-		{ schema: { summary: "Takes a listing out of the saved ones", params: idParams } },
+		{
+			cost: "write",
+			schema: { summary: "Takes a listing out of the saved ones", params: idParams },
+		},
 		async ({ user, params }, reply) => {
 			await unsaveListing(ctx, user.id, params.id);
 			return reply.code(204).send();
@@ -37,7 +44,10 @@ export default async function dealRoutes(app, { ctx }) {
 
 	app.put(
 		"/premises/:id/checks/:check",
-		{ schema: { summary: "Ticks an item of one's private checklist", params: checkParams } },
+		{
+			cost: "write",
+			schema: { summary: "Ticks an item of one's private checklist", params: checkParams },
+		},
 		async ({ user, params }) => {
 			await tickCheck(ctx, user.id, params.id, params.check);
 			return {};
@@ -46,7 +56,10 @@ export default async function dealRoutes(app, { ctx }) {
 
 	app.delete(
 		"/premises/:id/checks/:check",
-		{ schema: { summary: "Unticks an item of one's private checklist", params: checkParams } },
+		{
+			cost: "write",
+			schema: { summary: "Unticks an item of one's private checklist", params: checkParams },
+		},
 		async ({ user, params }, reply) => {
 			await untickCheck(ctx, user.id, params.id, params.check);
 			return reply.code(204).send();
@@ -56,6 +69,7 @@ export default async function dealRoutes(app, { ctx }) {
 	app.get(
 		"/premises/:id/enquirers",
 		{
+			cost: "read",
 			schema: {
 				summary: "Who is chatting about one's own listing",
 				description: "Items are `{ id, displayName, revealed }`, where `id` is the thread's.",
@@ -69,6 +83,7 @@ export default async function dealRoutes(app, { ctx }) {
 	app.put(
 		"/premises/:id/reveals/:threadId",
 		{
+			cost: "write",
 			schema: {
 				summary: "Reveals a confidential listing's details to the enquirer in one chat",
 				params: idParams.extend({ threadId: id }),

@@ -16,6 +16,7 @@ export default async function listingRoutes(app, { ctx }) {
 	app.post(
 		"/premises",
 		{
+			cost: "write",
 			config: { role: "owner" },
 			schema: {
 				summary: "Lists premises for sale or lease transfer",
@@ -29,6 +30,7 @@ export default async function listingRoutes(app, { ctx }) {
 	app.get(
 		"/premises",
 		{
+			cost: "read",
 			schema: {
 				summary: "Listings by distance",
 				description:
@@ -42,6 +44,7 @@ export default async function listingRoutes(app, { ctx }) {
 	app.get(
 		"/premises/:id",
 		{
+			cost: "read",
 			schema: {
 				summary: "A listing, with its price history and the caller's checklist",
 				description:
@@ -55,6 +58,7 @@ export default async function listingRoutes(app, { ctx }) {
 	app.get(
 		"/premises/pins",
 		{
+			cost: "search",
 			schema: {
 				summary: "The map of a search, as `{ pins: [[lat, lng, count]], truncated }`",
 				querystring: listingPinsQuery,
@@ -66,6 +70,7 @@ export default async function listingRoutes(app, { ctx }) {
 	app.get(
 		"/premises/:id/surroundings",
 		{
+			cost: "search",
 			schema: {
 				summary: "A listing beside its neighbours, with the going wage and job seekers nearby",
 				description: "`comparison` is empty, and `seekers.count` null, below 5.",
@@ -78,6 +83,7 @@ export default async function listingRoutes(app, { ctx }) {
 	app.put(
 		"/premises/:id",
 		{
+			cost: "write",
 			schema: {
 				summary: "Changes a listing or its status, and confirms that it still stands",
 				description:
@@ -91,7 +97,7 @@ export default async function listingRoutes(app, { ctx }) {
 
 	app.delete(
 		"/premises/:id",
-		{ schema: { summary: "Deletes a listing. Its chats stay", params: idParams } },
+		{ cost: "write", schema: { summary: "Deletes a listing. Its chats stay", params: idParams } },
 		async ({ user, params }, reply) => {
 			await ownListing(ctx, user.id, params.id);
 			await removeListing(ctx, params.id);
@@ -102,6 +108,7 @@ export default async function listingRoutes(app, { ctx }) {
 	app.get(
 		"/me/premises",
 		{
+			cost: "read",
 			schema: {
 				summary: "One's own listings, newest first, each with its `interest`",
 				description: "`interest` is `{ views, saves, enquirers }`, each counting people.",

@@ -6,6 +6,7 @@ export default async function matchingRoutes(app, { ctx }) {
 	app.get(
 		"/posts/:id/recommendations",
 		{
+			cost: "search",
 			config: { role: "owner" },
 			schema: {
 				summary: "The 20 visible profiles that best match one's own post",

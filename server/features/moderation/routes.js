@@ -6,6 +6,7 @@ export default async function moderationRoutes(app, { ctx }) {
 	app.post(
 		"/reports",
 		{
+			cost: "write",
 			schema: {
 				summary: "Reports a user, shop, post, listing or message to the operator",
 				description:

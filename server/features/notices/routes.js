@@ -6,6 +6,7 @@ export default async function noticeRoutes(app, { ctx }) {
 	app.get(
 		"/notices",
 		{
+			cost: "read",
 			schema: {
 				summary: "One's notices of the last 90 days, newest first",
 				description:
@@ -18,13 +19,14 @@ export default async function noticeRoutes(app, { ctx }) {
 
 	app.get(
 		"/notices/unread",
-		{ schema: { summary: "How many notices are unread, as `{ count, byKind }`" } },
+		{ cost: "read", schema: { summary: "How many notices are unread, as `{ count, byKind }`" } },
 		({ user }) => countUnreadNotices(ctx, user.id),
 	);
 
 	app.put(
 		"/notices/read",
 		{
+			cost: "write",
 			schema: {
 				summary: "Marks one notice, some kinds or all as read. Gives what is still unread",
 				body: noticeSelection,
@@ -39,6 +41,7 @@ export default async function noticeRoutes(app, { ctx }) {
 	app.put(
 		"/device-token",
 		{
+			cost: "write",
 			schema: {
 				summary: "Stores this device's push token until its session ends",
 				body: deviceTokenSchema,

@@ -14,6 +14,7 @@ export default async function offerRoutes(app, { ctx }) {
 	app.post(
 		"/posts/:id/offers",
 		{
+			cost: "write",
 			config: { role: "owner" },
 			schema: {
 				summary: "Offers one's own open post to a visible profile, once",
@@ -30,6 +31,7 @@ export default async function offerRoutes(app, { ctx }) {
 	app.get(
 		"/posts/:id/offers",
 		{
+			cost: "read",
 			schema: {
 				summary: "The offers sent for one's own post, newest first",
 				description: "Each carries the seeker's score and fit, as an applicant does.",
@@ -43,6 +45,7 @@ export default async function offerRoutes(app, { ctx }) {
 	app.get(
 		"/me/offers",
 		{
+			cost: "read",
 			schema: {
 				summary: "The offers that one has received, newest first",
 				description: "`post` and `postChanges` are as in `/me/applications`.",
@@ -55,6 +58,7 @@ export default async function offerRoutes(app, { ctx }) {
 	app.get(
 		"/offers/marks",
 		{
+			cost: "read",
 			config: { role: "owner" },
 			schema: {
 				summary: "Which of one's open posts these seekers have already been offered",
@@ -67,13 +71,17 @@ export default async function offerRoutes(app, { ctx }) {
 
 	app.get(
 		"/offers/:id",
-		{ schema: { summary: "An offer, for its seeker or its owner", params: idParams } },
+		{
+			cost: "read",
+			schema: { summary: "An offer, for its seeker or its owner", params: idParams },
+		},
 		(request) => readOffer(ctx, request.user.id, request.params.id),
 	);
 
 	app.put(
 		"/offers/:id",
 		{
+			cost: "write",
 			schema: {
 				summary: "The seeker accepts or declines; the owner takes it back, hires or turns down",
 				description:

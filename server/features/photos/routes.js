@@ -3,7 +3,7 @@ import { check, idParams, PHOTO_MAX_BYTES, photoUploadSchema } from "@local-part
 import { creatingFrom } from "../../platform/idempotency.js";
 import { spendQuota } from "../../platform/quotas.js";
 import { commonRefusals } from "../../platform/refusals.js";
-import { authenticate, bearerToken } from "../../platform/sessions.js";
+import { bearerToken, identify } from "../../platform/sessions.js";
 import { assertEntitled, findPhoto, storePhoto } from "./photos.js";
 import { reencode } from "./reencode.js";
 import { refusals } from "./refusals.js";
@@ -33,6 +33,7 @@ export default async function photoRoutes(app, { ctx }) {
 	app.post(
 		"/photos",
 		{
+			cost: "upload",
 			schema: {
 				summary: "Upload a photo",
 				description:
@@ -54,6 +55,7 @@ export default async function photoRoutes(app, { ctx }) {
 	app.get(
 		"/photos/:id",
 		{
+			cost: "read",
 			config: { public: true },
 			schema: {
 				summary: "A photo, as a JPEG",
@@ -66,7 +68,7 @@ export default async function photoRoutes(app, { ctx }) {
 			const photo = await findPhoto(ctx, request.params.id);
 			const isPrivate = photo.purpose === "resume";
 			if (isPrivate) {
-				const viewer = await authenticate(ctx, bearerToken(request.headers.authorization));
+				const viewer = await identify(ctx, bearerToken(request.headers.authorization), request.ip);
 				await assertEntitled(ctx, viewer.id, photo);
 			}
 			return reply

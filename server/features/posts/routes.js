@@ -5,6 +5,7 @@ export default async function postRoutes(app, { ctx }) {
 	app.get(
 		"/posts/:id",
 		{
+			cost: "read",
 			schema: {
 				summary: "A post; a draft only for its owner",
 				description:
@@ -18,6 +19,7 @@ export default async function postRoutes(app, { ctx }) {
 	app.get(
 		"/shops/:id/posts",
 		{
+			cost: "read",
 			schema: {
 				summary: "A shop's open posts, newest first",
 				params: idParams,

@@ -7,6 +7,7 @@ export default async function searchRoutes(app, { ctx }) {
 	app.get(
 		"/posts",
 		{
+			cost: "read",
 			schema: {
 				summary: "Open posts by distance",
 				querystring: nearbyQuery.extend(jobFilters.shape),
@@ -22,6 +23,7 @@ export default async function searchRoutes(app, { ctx }) {
 	app.get(
 		"/posts/counts",
 		{
+			cost: "search",
 			schema: {
 				summary: "How many open posts an area holds",
 				description: `\`{ total, byCategory }\`. \`byCategory\` ignores the category and specialty filters. A count of ${POST_COUNT_CAP} means that many or more.`,
@@ -34,6 +36,7 @@ export default async function searchRoutes(app, { ctx }) {
 	app.get(
 		"/posts/pins",
 		{
+			cost: "search",
 			schema: {
 				summary: "Open posts as map pins",
 				description:

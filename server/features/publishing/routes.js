@@ -24,6 +24,7 @@ export default async function publishingRoutes(app, { ctx }) {
 	app.post(
 		"/posts",
 		{
+			cost: "write",
 			config: { role: "owner" },
 			schema: {
 				summary: 'Saves a draft, or with `status: "open"` publishes a post',
@@ -38,6 +39,7 @@ export default async function publishingRoutes(app, { ctx }) {
 	app.put(
 		"/posts/:id",
 		{
+			cost: "write",
 			schema: {
 				summary: "Changes one's own post; `status` publishes, closes or reopens it",
 				description:
@@ -52,6 +54,7 @@ export default async function publishingRoutes(app, { ctx }) {
 	app.delete(
 		"/posts/:id",
 		{
+			cost: "write",
 			schema: {
 				summary: "Deletes one's own post; its applications stay readable as closed",
 				params: idParams,
@@ -69,6 +72,7 @@ export default async function publishingRoutes(app, { ctx }) {
 	app.get(
 		"/me/posts",
 		{
+			cost: "read",
 			schema: {
 				summary: "One's own posts, newest first",
 				description:
@@ -82,6 +86,7 @@ export default async function publishingRoutes(app, { ctx }) {
 	app.get(
 		"/me/posts/summary",
 		{
+			cost: "read",
 			schema: {
 				summary: "How many posts one has, at every shop or at one",
 				description:

@@ -6,6 +6,7 @@ export default async function shopChangeRoutes(app, { ctx }) {
 	app.put(
 		"/shops/:id",
 		{
+			cost: "heavy",
 			schema: {
 				summary: "Changes one's own shop; moving it moves its posts",
 				params: idParams,
@@ -17,7 +18,10 @@ export default async function shopChangeRoutes(app, { ctx }) {
 
 	app.delete(
 		"/shops/:id",
-		{ schema: { summary: "Deletes one's own shop and its posts", params: idParams } },
+		{
+			cost: "heavy",
+			schema: { summary: "Deletes one's own shop and its posts", params: idParams },
+		},
 		async (request, reply) => {
 			const shop = await ownShop(ctx, request.user.id, request.params.id);
 			await removeShop(ctx, shop.id);

@@ -4,14 +4,19 @@ import { sql } from "kysely";
 export default async function serviceRoutes(app, { ctx }) {
 	const config = { public: true };
 
-	app.get("/health", { config, schema: { summary: "200 once the database answers" } }, async () => {
-		await sql`select 1`.execute(ctx.db);
-		return { ok: true };
-	});
+	app.get(
+		"/health",
+		{ cost: "read", config, schema: { summary: "200 once the database answers" } },
+		async () => {
+			await sql`select 1`.execute(ctx.db);
+			return { ok: true };
+		},
+	);
 
 	app.get(
 		"/config",
 		{
+			cost: "read",
 			config,
 			schema: { summary: "Today's minimum wage, the dated rate table, and who runs this service" },
 		},

@@ -13,7 +13,7 @@ const eateriesFor = (viewerId) => ({
 export default async function eateryRoutes(app, { ctx }) {
 	app.get(
 		"/eateries",
-		{ schema: { summary: "Promoted shops by distance", querystring: nearbyQuery } },
+		{ cost: "read", schema: { summary: "Promoted shops by distance", querystring: nearbyQuery } },
 		(request) =>
 			findNearby(ctx, request.query, {
 				...eateriesFor(request.user.id),
@@ -23,7 +23,7 @@ export default async function eateryRoutes(app, { ctx }) {
 
 	app.get(
 		"/eateries/pins",
-		{ schema: { summary: "Promoted shops as map pins", querystring: areaQuery } },
+		{ cost: "search", schema: { summary: "Promoted shops as map pins", querystring: areaQuery } },
 		(request) => findPins(ctx, request.query, eateriesFor(request.user.id)),
 	);
 }

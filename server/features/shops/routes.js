@@ -7,19 +7,20 @@ export default async function shopRoutes(app, { ctx }) {
 
 	app.post(
 		"/shops",
-		{ config, schema: { summary: "Registers a shop", body: shopRecord.create } },
+		{ cost: "write", config, schema: { summary: "Registers a shop", body: shopRecord.create } },
 		creating(ctx, (ctx, request) => createShop(ctx, request.user.id, request.body)),
 	);
 
 	app.get(
 		"/shops",
-		{ schema: { summary: "One's own shops, newest first", querystring: pageQuery } },
+		{ cost: "read", schema: { summary: "One's own shops, newest first", querystring: pageQuery } },
 		(request) => listOwnShops(ctx, request.user.id, request.query),
 	);
 
 	app.get(
 		"/shops/:id",
 		{
+			cost: "read",
 			schema: {
 				summary: "Any shop; `businessChecked` says that an operator checked its business number",
 				params: idParams,

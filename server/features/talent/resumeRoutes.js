@@ -6,6 +6,7 @@ export default async function resumeRoutes(app, { ctx }) {
 	app.post(
 		"/resumes",
 		{
+			cost: "write",
 			config: { role: "seeker" },
 			schema: { summary: "Creates a resume", body: resumeRecord.create },
 		},
@@ -14,19 +15,23 @@ export default async function resumeRoutes(app, { ctx }) {
 
 	app.get(
 		"/resumes",
-		{ schema: { summary: "One's own resumes, the latest edited first", querystring: pageQuery } },
+		{
+			cost: "read",
+			schema: { summary: "One's own resumes, the latest edited first", querystring: pageQuery },
+		},
 		(request) => listResumes(ctx, request.user.id, request.query),
 	);
 
 	app.get(
 		"/resumes/:id",
-		{ schema: { summary: "One of one's own resumes", params: idParams } },
+		{ cost: "read", schema: { summary: "One of one's own resumes", params: idParams } },
 		(request) => ownResume(ctx, request.user.id, request.params.id),
 	);
 
 	app.put(
 		"/resumes/:id",
 		{
+			cost: "write",
 			schema: {
 				summary: "Changes a resume; copies already sent stay as they were",
 				params: idParams,
@@ -38,7 +43,10 @@ export default async function resumeRoutes(app, { ctx }) {
 
 	app.delete(
 		"/resumes/:id",
-		{ schema: { summary: "Deletes a resume; copies already sent remain", params: idParams } },
+		{
+			cost: "write",
+			schema: { summary: "Deletes a resume; copies already sent remain", params: idParams },
+		},
 		async (request, reply) => {
 			await deleteResume(ctx, request.user.id, request.params.id);
 			return reply.code(204).send();

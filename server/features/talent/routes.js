@@ -6,7 +6,7 @@ import { searchTalent } from "./search.js";
 export default async function talentRoutes(app, { ctx }) {
 	app.get(
 		"/me/profile",
-		{ schema: { summary: "One's own talent profile, or 404 if there is none yet" } },
+		{ cost: "read", schema: { summary: "One's own talent profile, or 404 if there is none yet" } },
 		async (request) => {
 			const profile = await findOwnProfile(ctx, request.user.id);
 			if (!profile) throw notFound();
@@ -17,6 +17,7 @@ export default async function talentRoutes(app, { ctx }) {
 	app.put(
 		"/me/profile",
 		{
+			cost: "write",
 			config: { role: "seeker" },
 			schema: {
 				summary: "Creates or changes one's talent profile",
@@ -31,6 +32,7 @@ export default async function talentRoutes(app, { ctx }) {
 	app.get(
 		"/talent",
 		{
+			cost: "search",
 			config: { role: "owner" },
 			schema: {
 				summary: "Visible profiles by distance from one's own shop",

@@ -1,16 +1,34 @@
 import { commonRefusals } from "../refusals.js";
-import { authenticate, bearerToken } from "../sessions.js";
+import { bearerToken, identify } from "../sessions.js";
+
+const callerOf = ({ user, ip }) => (user ? { userId: user.id } : { address: ip });
 
 /**
  * Every API route needs a session, which becomes `request.user`, unless its `config` says
- * `public: true`. With `role` in its config, the account must hold that role.
+ * `public: true`. With `guests: true` the session may be left out, but a bad one is refused. With
+ * `role`, the account must hold that role.
+ *
+ * A route's `cost` sets its limit: see limits.js. Each is noted in `costs`, by method and path.
  */
-export function guardRoutes(api, ctx) {
+export function guardRoutes(api, ctx, costs) {
 	api.decorateRequest("user", null);
-	api.addHook("onRequest", async (request) => {
-		const { public: isPublic, role } = request.routeOptions.config;
-		if (isPublic) return;
-		request.user = await authenticate(ctx, bearerToken(request.headers.authorization));
+
+	api.addHook("onRoute", (route) => {
+		const { cost, handler } = route;
+		if (route.method !== "HEAD") costs.set(`${route.method} ${route.url}`, cost);
+		route.config = { ...route.config, cost };
+		const inTurn = (request, reply) =>
+			ctx.limits.inTurn(cost, callerOf(request), () => handler(request, reply));
+		route.handler = Object.assign(inTurn, handler);
+	});
+
+	api.addHook("onRequest", async (request, reply) => {
+		const { public: isPublic, guests, role, cost } = request.routeOptions.config;
+		const { authorization } = request.headers;
+		if (!isPublic && !(guests && authorization === undefined))
+			request.user = await identify(ctx, bearerToken(authorization), request.ip);
+		ctx.limits.spend(cost, callerOf(request));
 		if (role && !request.user.roles.includes(role)) throw commonRefusals.role_required(role);
+		if (cost === "upload") reply.raw.once("close", ctx.limits.hold("uploads", request.user.id));
 	});
 }

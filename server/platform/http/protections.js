@@ -1,10 +1,6 @@
 import { OutgoingMessage } from "node:http";
 import cors from "@fastify/cors";
-import rateLimit from "@fastify/rate-limit";
 import helmet from "helmet";
-import { commonRefusals } from "../refusals.js";
-
-const REQUESTS_A_MINUTE = { byAccount: 1200, byAddress: 6000 };
 
 /** The browser app keeps its token in local storage, so no script but its own may run. */
 const CONTENT_POLICY = {
@@ -31,7 +27,7 @@ function securityHeaders() {
 	return sample.getHeaders();
 }
 
-export async function protect(app, settings) {
+export async function protect(app) {
 	const headers = securityHeaders();
 	app.addHook("onRequest", (request, reply, done) => {
 		reply.headers(headers);
@@ -39,10 +35,4 @@ export async function protect(app, settings) {
 	});
 	// Sessions travel as bearer tokens, never cookies, so another origin gains nothing by calling.
 	await app.register(cors, { methods: ["GET", "HEAD", "POST", "PUT", "DELETE"] });
-	if (!settings.rateLimits) return;
-	await app.register(rateLimit, {
-		keyGenerator: (request) => request.user?.id ?? request.ip,
-		max: (request) => (request.user ? REQUESTS_A_MINUTE.byAccount : REQUESTS_A_MINUTE.byAddress),
-		errorResponseBuilder: () => commonRefusals.rate_limited(),
-	});
 }

@@ -1,0 +1,93 @@
+// What keeps one caller from slowing the rest. It is counted in each node's memory, so a refusal
+// costs no query. Rates that must hold across nodes are in quotas.js.
+import { MINUTE_MS } from "@local-part-time-job/domain";
+import { commonRefusals } from "./refusals.js";
+
+/**
+ * Every route and socket event names its `cost`. These are the calls a minute of each, for an
+ * account and for an address that gives no session. Korean carriers put many people behind one.
+ */
+export const COSTS = {
+	/** One record, or one page of a list. */
+	read: { account: 1200, address: 6000 },
+	/** Counts, pins, scores or sums over many rows. */
+	search: { account: 300, address: 1200 },
+	write: { account: 600, address: 600 },
+	/** An export, a password's hash, or a change to many rows. */
+	heavy: { account: 30, address: 120 },
+	/** A file, which arrives at the sender's pace. */
+	upload: { account: 60, address: 60 },
+};
+
+/** What an account may hold open on one node. */
+export const MOST_OPEN = { sockets: 20, uploads: 12 };
+
+/** A caller's further calls wait behind these, so that a burst never stands in others' way. */
+const AT_ONCE = 3;
+
+/** Runs work under a key, `AT_ONCE` at a time and in order. */
+function createTurns() {
+	const lines = new Map();
+	return async (key, work) => {
+		if (!lines.has(key)) lines.set(key, { running: 0, waiting: [] });
+		const line = lines.get(key);
+		if (line.running < AT_ONCE) line.running += 1;
+		else await new Promise((proceed) => line.waiting.push(proceed));
+		try {
+			return await work();
+		} finally {
+			if (line.waiting.length > 0) line.waiting.shift()();
+			else if (--line.running === 0) lines.delete(key);
+		}
+	};
+}
+
+const NO_LIMITS = {
+	spend() {},
+	isSpent: () => false,
+	inTurn: (cost, caller, work) => work(),
+	hold: () => () => {},
+};
+
+/** A caller is `{ userId }`, or `{ address }` when it has no session. */
+export function createLimits({ clock, settings }) {
+	if (!settings.rateLimits) return NO_LIMITS;
+	const takeTurn = createTurns();
+	const held = new Map();
+	let minute = { from: 0, uses: new Map() };
+
+	/** A clock that steps back begins a new minute too, or the old one would last as long as the step. */
+	function usesThisMinute() {
+		const now = clock.now().getTime();
+		if (now < minute.from || now >= minute.from + MINUTE_MS)
+			minute = { from: now, uses: new Map() };
+		return minute.uses;
+	}
+	const keyOf = (name, { userId, address }) => `${name} ${userId ?? address}`;
+
+	const isSpent = (cost, caller) =>
+		usesThisMinute().get(keyOf(cost, caller)) >= COSTS[cost][caller.userId ? "account" : "address"];
+
+	return {
+		isSpent,
+
+		/** Counts one call, or refuses it with 429. */
+		spend(cost, caller) {
+			if (isSpent(cost, caller)) throw commonRefusals.rate_limited();
+			const key = keyOf(cost, caller);
+			minute.uses.set(key, (minute.uses.get(key) ?? 0) + 1);
+		},
+
+		/** Uploads stand in a line of their own, since a slow link would hold up the same person's chat. */
+		inTurn: (cost, caller, work) => takeTurn(keyOf(cost === "upload", caller), work),
+
+		/** Takes one of an account's `MOST_OPEN` or refuses with 429, and gives what releases it. */
+		hold(what, userId) {
+			const key = keyOf(what, { userId });
+			const count = held.get(key) ?? 0;
+			if (count >= MOST_OPEN[what]) throw commonRefusals.rate_limited();
+			held.set(key, count + 1);
+			return () => (held.get(key) > 1 ? held.set(key, held.get(key) - 1) : held.delete(key));
+		},
+	};
+}
