@@ -1,3 +1,4 @@
+export * from "./firstShift.js";
 export * from "./changes.js";
 export * from "./hire.js";
 export * from "./schemas.js";

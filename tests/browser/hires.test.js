@@ -44,6 +44,8 @@ surveyed("hire-owner", owner, `hires/${hireId}`, reportNote);
 surveyed("hire-terms", owner, `hires/${hireId}`, reportNote, "hires.change.action");
 surveyed("hire-worker", mina, `hires/${hireId}`, reportNote);
 surveyed("my-hire", mina, "applications", reportNote);
+surveyed("dashboard-applicants", owner, "dashboard", post.title);
+surveyed("held-post", mina, `jobs/${post.id}`, reportNote);
 surveyed("all-applicants", owner, "applicants", "이준호");
 
 test("a dialog's button is covered when it appears, so a double tap cannot reach it", async () => {

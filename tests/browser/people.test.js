@@ -109,6 +109,12 @@ surveyed("certificate", junho, "resume", (t) => t("people.resumes.name"), [
 surveyed("apply", mina, `apply/${night.id}`, resume.title);
 surveyed("my-applications", mina, "applications", evening.title);
 surveyed("my-offers", mina, "applications?list=offers", night.title);
+surveyed("accept", mina, "applications?list=offers", night.title, ["people.mine.accept"]);
+surveyed("score", owner, `applicants/${post.id}`, resume.title, [
+	"people.score.label",
+	"button",
+	{ score: 94, category: 40, period: 25, distance: "\\d+", days: 15 },
+]);
 surveyed("applicants", owner, `applicants/${post.id}`, resume.title);
 surveyed("sent-resume", owner, `applicants/${post.id}`, resume.title, [
 	"people.resume.open",

@@ -29,7 +29,9 @@ function actionsFor(card) {
 	return (
 		main && (
 			<>
-				{(isHeld(card) || !card.post.deleted) && <ChatButton compact {...chatOf(card)} />}
+				{(isHeld(card) || !card.post.deleted) && (
+					<ChatButton compact={isAnswerable(card)} {...chatOf(card)} />
+				)}
 				{main}
 			</>
 		)

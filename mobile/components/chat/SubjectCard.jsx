@@ -1,4 +1,5 @@
 import { lazy, Suspense } from "react";
+import { useApplication } from "../../hooks/applications/useApplications";
 import { useOffer } from "../../hooks/applications/useOffers";
 import { StatusBadge } from "../people/StatusBadges";
 import { Stack, useKeyboardState } from "../ui";
@@ -12,10 +13,21 @@ function OfferedPost({ thread }) {
 	return <PinnedPost thread={thread} badge={offer && <StatusBadge record={offer} />} />;
 }
 
+/** A post that has closed is not marked so for the person who got the job. */
+function AppliedPost({ thread }) {
+	const isHired = useApplication(thread.contextId).data?.status === "hired";
+	return (
+		<Stack gap="xxs">
+			<PinnedPost thread={thread} badge={isHired ? false : undefined} />
+			<PinnedResume applicationId={thread.contextId} />
+		</Stack>
+	);
+}
+
 /** What the chat is about. It gives its room to the messages while the keyboard is up. */
 export default function SubjectCard({ thread }) {
 	const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
-	const { contextType, contextId } = thread;
+	const { contextType } = thread;
 	if (isTyping) return null;
 	if (contextType === "premises")
 		return (
@@ -24,10 +36,6 @@ export default function SubjectCard({ thread }) {
 			</Suspense>
 		);
 	if (contextType === "offer") return <OfferedPost thread={thread} />;
-	return (
-		<Stack gap="xxs">
-			<PinnedPost thread={thread} />
-			{contextType === "application" && <PinnedResume applicationId={contextId} />}
-		</Stack>
-	);
+	if (contextType === "application") return <AppliedPost thread={thread} />;
+	return <PinnedPost thread={thread} />;
 }

@@ -1,8 +1,8 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { makeStyles } from "../../src/styles/theming";
-import { formatWhen } from "../../utils/text/format";
-import { listLabels, shownStanding, STATUS_HUES } from "../../utils/text/peopleText";
+import { formatWeekdays, formatWhen } from "../../utils/text/format";
+import { describeTrade, shownStanding, STATUS_HUES } from "../../utils/text/peopleText";
 import { formatHireDates } from "../../utils/text/termsText";
 import { Fact, Icon, Stack, Tappable, Text } from "../ui";
 import ApplicantActions, { hasActions } from "./ApplicantActions";
@@ -21,7 +21,11 @@ function Brief({ card, onPress }) {
 				application.resume.title,
 				[summariseResume(t, application.resume), application.note].filter(Boolean).join(" · "),
 			]
-		: [t("people.resume.profile"), listLabels("trade.category", profile.categories), profile.intro];
+		: [
+				t("people.resume.profile"),
+				profile.categories.map((category) => describeTrade(profile, category)).join(" · "),
+				profile.intro || formatWeekdays(profile.availableDays),
+			];
 	return (
 		<Tappable label={label} onPress={onPress} style={styles.brief}>
 			<Stack grow gap="xxs">

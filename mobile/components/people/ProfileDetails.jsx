@@ -1,13 +1,13 @@
 import { CATALOGUE } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { formatMonths, formatWeekdays } from "../../utils/text/format";
-import { listLabels } from "../../utils/text/peopleText";
+import { formatWeekdays } from "../../utils/text/format";
+import { describeTrade, listLabels } from "../../utils/text/peopleText";
 import { Badge, Fact, Stack, Text } from "../ui";
 import Qualifications from "./Qualifications";
 
-/** What a seeker has put on her visible profile. */
+/** What a seeker has put on a visible profile. */
 export default function ProfileDetails({ profile }) {
-	const { t } = useTranslation();
+	useTranslation();
 	const when = [listLabels("trade.period", profile.periods), formatWeekdays(profile.availableDays)];
 
 	return (
@@ -16,9 +16,7 @@ export default function ProfileDetails({ profile }) {
 			<Stack row wrap gap="xs">
 				{profile.categories.map((category) => {
 					const { hue, icon } = CATALOGUE[category];
-					const months = profile.experienceMonths[category];
-					const name = t(`trade.category.${category}`);
-					const label = months ? `${name} ${formatMonths(months)}` : name;
+					const label = describeTrade(profile, category);
 					return <Badge key={category} {...{ label, hue, icon }} />;
 				})}
 			</Stack>

@@ -7,8 +7,8 @@ import StatusBadge from "./StatusBadge";
 import { HeroFigure, Stack, Text } from "../ui";
 import PostBadges from "./PostBadges";
 
-/** The top of Job detail: what, how much, when and how far. */
-export default function PostHeading({ post, isMine }) {
+/** The top of Job detail: what, how much, when and how far. `isHeld` is for whoever got the job. */
+export default function PostHeading({ post, isMine, isHeld }) {
 	const { t } = useTranslation();
 	const { point } = useOrigin();
 	const cells = [
@@ -27,7 +27,7 @@ export default function PostHeading({ post, isMine }) {
 					{post.title}
 				</Text>
 				<PostBadges post={post}>
-					{(isMine || post.status !== "open") && <StatusBadge status={post.status} />}
+					{(isMine || (post.status !== "open" && !isHeld)) && <StatusBadge status={post.status} />}
 				</PostBadges>
 			</Stack>
 			<HeroFigure

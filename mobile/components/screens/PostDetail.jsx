@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { useMyStandingOn } from "../../hooks/applications/useApplications";
 import { usePost } from "../../hooks/posts/usePosts";
 import { useUser } from "../../src/stores/useSessionStore";
 import MyFit from "../applications/MyFit";
@@ -34,6 +35,7 @@ export default function PostDetail({ route }) {
 	// before LastUpdated first looks, which would then see it as fetching for ever.
 	const query = usePost(route.params.id, { notifyOnChangeProps: "all" });
 	const isMine = useUser()?.id === query.data?.ownerId;
+	const { data: card } = useMyStandingOn(route.params.id, { enabled: !isMine });
 
 	return (
 		<QueryScreen query={query} title={t("posts.detail")}>
@@ -51,7 +53,7 @@ export default function PostDetail({ route }) {
 					footer={isMine ? <PostFooter post={post} /> : <SeekerActions post={post} />}
 				>
 					<LastUpdated query={query} />
-					<PostHeading post={post} isMine={isMine} />
+					<PostHeading post={post} isMine={isMine} isHeld={card?.standing === "hired"} />
 					{!isMine && <MyStanding post={post} />}
 					{post.shop.photoUrls.length > 0 && <Gallery urls={post.shop.photoUrls} />}
 					<PostTerms post={post} />

@@ -1,4 +1,9 @@
-import { copyOfPost, hireDetails, proposedStretch } from "@local-part-time-job/domain";
+import {
+	copyOfPost,
+	firstShiftDay,
+	hireDetails,
+	proposedStretch,
+} from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -57,9 +62,14 @@ export function useHiringForm(card, terms, onDone) {
 			cancelLabel: t("people.applicants.keepOpen"),
 		},
 	});
-	const [days] = useState(
-		() => proposedStretch(terms, new Date(), card.hire) ?? { firstDay: today(), lastDay: today() },
-	);
+	const [days] = useState(() => {
+		const now = new Date();
+		const stretch = proposedStretch(terms, now, card.hire) ?? {
+			firstDay: today(),
+			lastDay: today(),
+		};
+		return { firstDay: firstShiftDay(terms, stretch, now), lastDay: stretch.lastDay };
+	});
 
 	async function hire(details) {
 		const decision = { ...details, status: "hired", seenTerms: copyOfPost(terms) };
@@ -78,7 +88,7 @@ export function useHiringForm(card, terms, onDone) {
 
 	const form = useSchemaForm({
 		schema: hireDetails,
-		defaultValues: { firstDay: days.firstDay, lastDay: days.lastDay, reportNote: "" },
+		defaultValues: { ...days, reportNote: "" },
 		save: hire,
 		changes: ["applications", "offers", "hires"],
 		success: t("hires.make.done", { name: card.displayName }),

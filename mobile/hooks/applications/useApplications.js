@@ -21,10 +21,11 @@ export const useMyStandings = (view) =>
 	);
 
 /** `data` is the seeker's card for a post, or null. */
-export const useMyStandingOn = (postId) =>
+export const useMyStandingOn = (postId, options) =>
 	useQuery({
 		queryKey: ["applications", "standing", postId],
 		queryFn: async () => (await fetchMyStandings({ postId })).items[0] ?? null,
+		...options,
 	});
 
 /** The seeker's standing on an open post, if any. One query serves every row. */

@@ -8,7 +8,7 @@ import {
 	koreanDate,
 } from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
-import { formatDate, formatWhen } from "./format";
+import { formatDate, formatMonths, formatWhen } from "./format";
 
 export const STATUS_HUES = {
 	submitted: "amber",
@@ -52,13 +52,19 @@ export function formatDateline({ application, offer }) {
 		: offer && i18n.t("people.mine.offeredOn", { when: formatWhen(offer.createdAt) });
 }
 
-/** How a job that the seeker has applied to is marked, whatever the owner has decided since. */
+/** How a job that the seeker has applied to is marked, unless that ended in a hire or a withdrawal. */
 export const appliedLook = (status) =>
-	status === "withdrawn"
-		? { label: i18n.t("people.status.withdrawn") }
+	status === "withdrawn" || status === "hired"
+		? { label: i18n.t(`people.status.${status}`) }
 		: { label: i18n.t("people.apply.applied"), icon: "checkmark-circle" };
 
 export const listLabels = (prefix, ids) => ids.map((id) => i18n.t(`${prefix}.${id}`)).join(" · ");
+
+/** One of a profile's categories, with its experience if any: "카페 1년 6개월". */
+export function describeTrade({ experienceMonths }, category) {
+	const name = i18n.t(`trade.category.${category}`);
+	return experienceMonths[category] ? `${name} ${formatMonths(experienceMonths[category])}` : name;
+}
 
 /** The official name for a catalogue id; anything else is the seeker's own words. */
 export const certificateName = (certificate) =>
