@@ -17,7 +17,8 @@ export async function makeAccessScene(server) {
 	for (const user of [stranger, blocked]) await user.put("/me", { activeRole: "owner" });
 
 	const today = koreanDate(server.clock.now());
-	const shop = await makeShop(owner);
+	const shopPhoto = await makePhoto(owner, "shop");
+	const shop = await makeShop(owner, { photoUrls: [shopPhoto] });
 	const newPost = async (fields) =>
 		(await makePost(owner, shop, { today, adultsOnly: false, ...fields })).id;
 	const post = await newPost();
@@ -63,7 +64,7 @@ export async function makeAccessScene(server) {
 		secretListing,
 		enquiry: await enquire(secretListing),
 		otherEnquiry: await enquire((await makeListing(owner, { confidential: true })).id),
-		shopPhoto: photoId(await makePhoto(owner, "shop")),
+		shopPhoto: photoId(shopPhoto),
 		resumePhoto: photoId(await makePhoto(seeker, "resume")),
 	};
 	const caller = (client, own) => ({ ...client, values: { ...values, ...own } });

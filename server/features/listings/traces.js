@@ -1,12 +1,9 @@
 // What a listing leaves outside its own row (chats, notices, photo URLs) must follow its changes,
 // or it would go on telling what the seller has since chosen to hide.
-import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import { notBlocked } from "../blocks/blocks.js";
 import { isAbout } from "../notices/notify.js";
-import { PHOTO_PATH } from "../photos/photos.js";
-
-const photoIds = (urls) => urls.map((url) => url.slice(PHOTO_PATH.length));
+import { copyPhotos, erasePhotos } from "../photos/photos.js";
 
 const threadsAbout = (ctx, { id }) => ctx.db.updateTable("threads").where("subjectId", "=", id);
 
@@ -31,23 +28,18 @@ async function revealToAll(ctx, listing) {
 
 /** A photo opens for whoever has its URL, so each gets a new one and those once shown stop working. */
 async function renamePhotos(ctx, before, { id, ownerId, photoUrls }) {
-	const newIds = photoUrls.map(() => randomUUID());
-	await sql`
-		insert into photos (id, owner_id, purpose, jpeg, created_at)
-		select new_id, owner_id, purpose, jpeg, created_at from photos
-		join unnest(${photoIds(photoUrls)}::uuid[], ${newIds}::uuid[]) renamed (id, new_id) using (id)`.execute(
-		ctx.db,
-	);
 	await ctx.db
 		.updateTable("listings")
-		.set({ photoUrls: newIds.map((photoId) => PHOTO_PATH + photoId) })
+		.set({ photoUrls: await copyPhotos(ctx, photoUrls) })
 		.where("id", "=", id)
 		.execute();
-	await sql`
-		delete from photos where id = any(${photoIds([...before.photoUrls, ...photoUrls])})
-			and not exists (
-				select from listings
-				where owner_id = ${ownerId} and ${PHOTO_PATH} || photos.id = any(photo_urls))`.execute(ctx.db);
+	const { rows } = await sql`
+		select unnest(${[...before.photoUrls, ...photoUrls]}::text[]) as url
+		except select unnest(photo_urls) from listings where owner_id = ${ownerId}`.execute(ctx.db);
+	await erasePhotos(
+		ctx,
+		rows.map(({ url }) => url),
+	);
 }
 
 /** Turning confidential leaves earlier chats as they are: those enquirers already know the seller. */

@@ -1,4 +1,4 @@
-import { sql } from "kysely";
+import { isAmong } from "./photos.js";
 import { refusals } from "./refusals.js";
 
 /** Refuses `field` unless each of `urls` is a photo that this user uploaded for this purpose. */
@@ -7,7 +7,7 @@ export async function assertOwnPhotos(ctx, { ownerId, purpose, urls, field }) {
 	const found = await ctx.db
 		.selectFrom("photos")
 		.select("id")
-		.where("id", "=", sql`any(${urls.map((url) => url.split("/").at(-1))})`)
+		.where(isAmong(urls))
 		.where("ownerId", "=", ownerId)
 		.where("purpose", "=", purpose)
 		.forKeyShare()

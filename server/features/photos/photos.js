@@ -4,36 +4,48 @@ import { reencode } from "./reencode.js";
 
 export const PHOTO_PATH = "/api/photos/";
 
+/** An SQL condition on `photos`. */
+export const isAmong = (urls) =>
+	sql`photos.id = any(${urls.map((url) => url.slice(PHOTO_PATH.length))})`;
+
 /** Stores a JPEG from `reencode`, and gives its URL. */
 export async function storePhoto(ctx, { ownerId, purpose, jpeg }) {
-	const { id } = await ctx.db
-		.insertInto("photos")
-		.values({ ownerId, purpose, jpeg, createdAt: ctx.clock.now() })
-		.returning("id")
-		.executeTakeFirstOrThrow();
-	return PHOTO_PATH + id;
+	const now = ctx.clock.now();
+	const { rows } = await sql`
+		with file as (insert into photo_files (jpeg) values (${jpeg}) returning id)
+		insert into photos (file_id, owner_id, purpose, created_at, checked_at)
+		select id, ${ownerId}, ${purpose}, ${now}, ${now} from file returning id`.execute(ctx.db);
+	return PHOTO_PATH + rows[0].id;
 }
 
 /** The same for any image. */
 export const savePhoto = async (ctx, { bytes, ...photo }) =>
 	storePhoto(ctx, { ...photo, jpeg: await reencode(bytes) });
 
-export const findPhoto = (ctx, id) =>
-	ctx.db
+/** A photo's JPEG, whoever may see it. */
+export async function readPhoto(ctx, url) {
+	const { jpeg } = await ctx.db
 		.selectFrom("photos")
-		.select(["id", "ownerId", "purpose", "jpeg"])
-		.where("id", "=", id)
+		.innerJoin("photoFiles", "photoFiles.id", "photos.fileId")
+		.select("jpeg")
+		.where(isAmong([url]))
 		.executeTakeFirstOrThrow(notFound);
+	return jpeg;
+}
 
-/** A resume's photo is for its seeker, and for the owners to whose posts she sent it. */
-export async function assertEntitled(ctx, viewerId, photo) {
-	if (viewerId === photo.ownerId) return;
-	await ctx.db
-		.selectFrom("applications")
-		.select("id")
-		.where("seekerId", "=", photo.ownerId)
-		.where("ownerId", "=", viewerId)
-		.where(sql`resume->>'photoUrl'`, "=", PHOTO_PATH + photo.id)
-		.limit(1)
-		.executeTakeFirstOrThrow(notFound);
+/** Nobody can open these once the transaction commits. Their bytes go within a minute. */
+export const erasePhotos = (ctx, urls) =>
+	ctx.db.deleteFrom("photos").where(isAmong(urls)).execute();
+
+/** Gives each photo a second URL, in the same order. */
+export async function copyPhotos(ctx, urls) {
+	const copies = [];
+	for (const url of urls) {
+		const { rows } = await sql`
+			insert into photos (file_id, owner_id, purpose, created_at, checked_at)
+			select file_id, owner_id, purpose, created_at, checked_at from photos where ${isAmong([url])}
+			returning id`.execute(ctx.db);
+		copies.push(...rows.map(({ id }) => PHOTO_PATH + id));
+	}
+	return copies;
 }

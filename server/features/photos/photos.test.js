@@ -27,7 +27,7 @@ const statusOf = async (client, url) => (await download(client, url)).status;
 
 async function stored(image) {
 	const url = await makePhoto(owner, "shop", await image.toBuffer());
-	return sharp((await download(server.nobody, url)).body);
+	return sharp((await download(owner, url)).body);
 }
 
 async function applyWithPhoto(seeker, photoUrl) {
@@ -119,6 +119,34 @@ test("a resume's photo shows only to its seeker and to the owner whom she sent i
 	assert.equal((await download(owner, sent)).headers.get("cache-control"), "no-store");
 });
 
+test("a photo is public only while a record holds it, and a kept copy must be asked about", async () => {
+	const stranger = await server.signUp("seeker");
+	for (const [purpose, path, make] of [
+		["shop", "/shops", makeShop],
+		["premises", "/premises", makeListing],
+	]) {
+		const url = await makePhoto(owner, purpose);
+		const statuses = (headers) =>
+			Promise.all(
+				[owner, stranger, server.nobody].map(
+					async (viewer) =>
+						(await viewer.send("GET", url.replace("/api", ""), undefined, headers)).status,
+				),
+			);
+		assert.deepEqual(await statuses(), [200, 404, 404]);
+
+		const record = await make(owner, { photoUrls: [url] });
+		assert.deepEqual(await statuses(), [200, 200, 200]);
+		const { headers } = await download(stranger, url);
+		assert.equal(headers.get("cache-control"), "private, no-cache");
+		const again = { "if-none-match": headers.get("etag") };
+		assert.deepEqual(await statuses(again), [304, 304, 304]);
+
+		await owner.delete(`${path}/${record.id}`);
+		assert.deepEqual(await statuses(again), [304, 404, 404]);
+	}
+});
+
 test("after a day the sweep takes the photos that no record holds, and no others", async () => {
 	const seeker = await server.signUp("seeker");
 	const photos = {};
@@ -145,4 +173,8 @@ test("after a day the sweep takes the photos that no record holds, and no others
 	}
 	assert.deepEqual(await sweptAfter(DAY_MS - HOUR_MS), []);
 	assert.deepEqual(await sweptAfter(HOUR_MS), ["replaced", "neverUsed"]);
+
+	const countOf = async (table) =>
+		(await server.ctx.db.selectFrom(table).select("id").execute()).length;
+	assert.equal(await countOf("photoFiles"), await countOf("photos"));
 });

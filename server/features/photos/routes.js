@@ -3,14 +3,16 @@ import { check, idParams, PHOTO_MAX_BYTES, photoUploadSchema } from "@local-part
 import { creatingFrom } from "../../platform/idempotency.js";
 import { spendQuota } from "../../platform/quotas.js";
 import { commonRefusals } from "../../platform/refusals.js";
-import { bearerToken, identify } from "../../platform/sessions.js";
-import { assertEntitled, findPhoto, storePhoto } from "./photos.js";
+import { storePhoto } from "./photos.js";
 import { reencode } from "./reencode.js";
 import { refusals } from "./refusals.js";
+import { openPhoto } from "./uses.js";
 
 const LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 4, fieldSize: 100 };
 
 async function readUpload(request) {
+	// A sender that left while waiting its turn would never finish the form.
+	if (request.raw.destroyed) throw commonRefusals.malformed();
 	const upload = { bytes: Buffer.alloc(0) };
 	try {
 		for await (const part of request.parts()) {
@@ -36,8 +38,7 @@ export default async function photoRoutes(app, { ctx }) {
 			cost: "upload",
 			schema: {
 				summary: "Upload a photo",
-				description:
-					"Multipart: `purpose` (shop, premises or resume), then `photo`, a JPEG, PNG or WebP of at most 5 MB. Answers `{url}`, a path from the server's root. A photo that no record holds is deleted after a day.",
+				description: `Multipart: \`purpose\` (${photoUploadSchema.shape.purpose.options.join(", ")}), then \`photo\`, a JPEG, PNG or WebP of at most 5 MB. Answers \`{url}\`, a path from the server's root. A photo that no record holds is deleted after a day.`,
 				consumes: ["multipart/form-data"],
 			},
 		},
@@ -56,26 +57,26 @@ export default async function photoRoutes(app, { ctx }) {
 		"/photos/:id",
 		{
 			cost: "read",
-			config: { public: true },
+			config: { guests: true },
 			schema: {
 				summary: "A photo, as a JPEG",
 				description:
-					"A resume's photo needs the bearer token of its seeker, or of an owner to whom she applied with it.",
+					"Anyone may open a photo that a shop or listing holds now. Any other needs the bearer token of its uploader, or of someone to whom it was sent.",
 				params: idParams,
 			},
 		},
-		async (request, reply) => {
-			const photo = await findPhoto(ctx, request.params.id);
-			const isPrivate = photo.purpose === "resume";
-			if (isPrivate) {
-				const viewer = await identify(ctx, bearerToken(request.headers.authorization), request.ip);
-				await assertEntitled(ctx, viewer.id, photo);
-			}
-			return reply
-				.type("image/jpeg")
-				.header("cache-control", isPrivate ? "no-store" : "public, max-age=604800, immutable")
-				.header("cross-origin-resource-policy", "cross-origin")
-				.send(photo.jpeg);
+		async ({ params, user, headers }, reply) => {
+			const { mayBeKept, read } = await openPhoto(ctx, params.id, user?.id);
+			// A copy that is kept must be asked about again, so a photo that was taken down stops showing.
+			const etag = `"${params.id}"`;
+			reply.headers({
+				etag,
+				"cache-control": mayBeKept ? "private, no-cache" : "no-store",
+				"cross-origin-resource-policy": "cross-origin",
+			});
+			if (headers["if-none-match"] === etag) return reply.code(304).send();
+			const jpeg = await read();
+			return reply.type("image/jpeg").send(jpeg);
 		},
 	);
 }

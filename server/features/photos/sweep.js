@@ -1,33 +1,37 @@
 import { UNUSED_PHOTO_KEPT_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { PHOTO_PATH } from "./photos.js";
+import { heldCondition } from "./uses.js";
 
-/** A new column that holds photos must be added here, or its photos will be swept away. */
-const isUnused = sql`not exists (
-	select from (
-		select unnest(photo_urls) from shops
-		union all select unnest(photo_urls) from listings
-		union all select photo_url from resumes
-		union all select resume->>'photoUrl' from applications
-	) as used (url)
-	where used.url = ${PHOTO_PATH} || photos.id
-)`;
+const PHOTOS_A_BATCH = 100;
+const FILES_A_BATCH = 10;
 
-/** Deletes the photos that no record holds: never attached, replaced, or left by a deletion. */
+/**
+ * Looks at each photo once a day, and deletes those that no record holds: never attached, replaced,
+ * or left by a deletion. Says whether there may be more.
+ */
 export async function sweepPhotos(ctx) {
-	const unused = await ctx.db
+	const now = ctx.clock.now();
+	// Locked first, since a save may be attaching one of them.
+	const due = await ctx.db
 		.selectFrom("photos")
 		.select("id")
-		.where("createdAt", "<=", new Date(ctx.clock.now() - UNUSED_PHOTO_KEPT_MS))
-		.where(isUnused)
+		.where("checkedAt", "<=", new Date(now - UNUSED_PHOTO_KEPT_MS))
+		.limit(PHOTOS_A_BATCH)
 		.forUpdate()
 		.skipLocked()
 		.execute();
-	if (unused.length === 0) return;
-	// Asked again under the lock, since a save may have attached one while the first query ran.
-	await ctx.db
-		.deleteFrom("photos")
-		.where("id", "=", sql`any(${unused.map(({ id }) => id)})`)
-		.where(isUnused)
-		.execute();
+	if (due.length === 0) return false;
+	const isDue = sql`id = any(${due.map(({ id }) => id)})`;
+	await sql`delete from photos where ${isDue} and not ${await heldCondition()}`.execute(ctx.db);
+	await ctx.db.updateTable("photos").set({ checkedAt: now }).where(isDue).execute();
+	return true;
+}
+
+/** Deletes a few of the files that no photo names any more, and says whether there were any. */
+export async function sweepFiles(ctx) {
+	const { numAffectedRows } = await sql`
+		delete from photo_files where id = any(array(
+			select id from photo_files where not exists (select from photos where file_id = photo_files.id)
+			limit ${FILES_A_BATCH} for update skip locked))`.execute(ctx.db);
+	return numAffectedRows > 0;
 }

@@ -1,6 +1,7 @@
-import { HOUR_MS } from "@local-part-time-job/domain";
-import { sweepPhotos } from "./sweep.js";
+import { HOUR_MS, MINUTE_MS } from "@local-part-time-job/domain";
+import { sweepFiles, sweepPhotos } from "./sweep.js";
 
 export default function photoTimers(timers) {
-	timers.every("sweep photos", HOUR_MS, sweepPhotos);
+	timers.inBatches("sweep photos", HOUR_MS, sweepPhotos);
+	timers.inBatches("sweep photo files", MINUTE_MS, sweepFiles);
 }

@@ -1,0 +1,12 @@
+import { sql } from "kysely";
+
+export default [
+	{
+		purpose: "premises",
+		from: sql`listings`,
+		holds: ({ url, ownerId }) =>
+			sql`listings.owner_id = ${ownerId} and ${url} = any(listings.photo_urls)`,
+		// A confidential listing gives its photos' URLs only to those who may see them.
+		isPublic: true,
+	},
+];
