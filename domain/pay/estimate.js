@@ -7,6 +7,7 @@ import {
 	standingOn,
 	totalOf,
 	unconfirmedPay,
+	unsettledPremiumFor,
 	wageOn,
 } from "./job.js";
 import { INSURANCE_ITEMS, percentNameOf, premiumsOf, unconfirmedPremiums } from "./jobInsurance.js";
@@ -94,12 +95,16 @@ function cautionsOf(job, months, rates) {
 	const raised = months.find(({ date }) => wageOn(job, date, rates) > job.hourlyWage);
 	const breakDue = breakDueFor(job.shift.paid);
 	const isOverLimit = job.shift.paid * job.weekdays.length > WEEKLY_LIMIT_MINUTES;
+	const unsettled = sum(
+		months.map(({ date, work }) => unsettledPremiumFor(job, work, wageOn(job, date, rates))),
+	);
 	return [
 		raised && {
 			kind: raised.date === job.startDate ? "belowMinimum" : "minimumRises",
 			date: raised.date,
 			wage: wageOn(job, raised.date, rates),
 		},
+		unsettled > 0 && { kind: "holidayUnsettled", amount: unsettled * job.headcount },
 		job.shift.unpaid < breakDue && { kind: "breakTooShort", minutes: breakDue },
 		job.fiveOrMoreStaff && isOverLimit && { kind: "over52Hours" },
 		job.weekdays.length === 7 && !job.exempt.weeklyHoliday && { kind: "noDayOff" },

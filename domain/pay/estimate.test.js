@@ -7,6 +7,7 @@ import {
 	check,
 	estimateCost,
 	expectedPay,
+	firstDayLeft,
 	firstMonthOverBudget,
 	insurancePremiums,
 	leastBreakMinutes,
@@ -51,7 +52,7 @@ test("a month is itemised, and multiplied by the headcount", () => {
 		severance: 2 * 130_357,
 	});
 	assert.equal(month.perHour, 17_213);
-	assert.deepEqual(month.estimated, ["employment", "accident"]);
+	assert.deepEqual(month.estimated, ["accident"]);
 	assert.deepEqual([week.pay, shift.pay], [2 * 360_000, 2 * 72_000]);
 });
 
@@ -129,7 +130,7 @@ test("public holidays are paid from five staff and 15 hours a week, and 1 May in
 		false,
 	]);
 
-	// A year with no list has only the fixed dates, until the operator gives one.
+	// A year with no list is worked out, as an estimate, until the operator gives one.
 	assert.deepEqual(holidayPay("2035-03-01"), [1, 0.5, true]);
 	const year = { from: "2035-01-01", value: ["03-01", "03-02"], confirmed: true, source: "test" };
 	const rates = changeRates({ publicHolidays: [year] });
@@ -192,16 +193,41 @@ test("a seeker who joins a job under way is shown only the days that are left", 
 
 test("after midnight on an overnight job's last night, one shift is left", () => {
 	const nights = planOf({ endDate: "2027-04-30", startTime: "22:00", endTime: "03:30" });
-	const pay = expectedPay(nights, "2027-05-01");
+	const pay = expectedPay(nights, firstDayLeft(nights, new Date("2027-05-01T03:29+09:00")));
 	assert.deepEqual([pay.span, pay.gross], ["shift", 60_000]);
+	assert.equal(firstDayLeft(nights, new Date("2027-05-01T03:30+09:00")), null);
+});
+
+test("a shift that has ended is not left, though the post runs on through the weekend", () => {
+	const leftAt = (moment) =>
+		firstDayLeft(planOf({ endDate: "2027-02-07" }), new Date(`${moment}+09:00`));
+	assert.deepEqual(
+		["2027-01-20T12:00", "2027-02-04T15:30", "2027-02-05T15:29", "2027-02-05T15:30"].map(leftAt),
+		["2027-02-01", "2027-02-05", "2027-02-05", null],
+	);
+});
+
+test("an agency rider's withholding falls from 3.3% to 2.2% in 2027", () => {
+	function taxOn(startDate) {
+		const oneDay = { period: "same_day", startDate, hourlyWage: 20_000, specialty: "agency_rider" };
+		const { deductions, estimated } = expectedPay(planOf(oneDay), startDate);
+		return [deductions.tax, estimated.includes("tax")];
+	}
+	assert.deepEqual(
+		[taxOn("2026-12-31"), taxOn("2027-01-01")],
+		[
+			[3300, false],
+			[2200, false],
+		],
+	);
 });
 
 test("a public holiday's pay is taxed as its own day, though the average day is too low", () => {
-	const march = { period: "short", startDate: "2027-03-01", endDate: "2027-03-05" };
+	const march = { period: "short", startDate: "2027-03-01", endDate: "2027-03-07" };
 	const hours = { startTime: "09:00", endTime: "18:00", hourlyWage: 10_700, fiveOrMoreStaff: true };
 	const { gross, deductions } = expectedPay(planOf({ ...march, ...hours }), "2027-02-01");
-	// 1 March pays 214,000: 2.7% of 64,000, and a tenth of that again.
-	assert.deepEqual([gross, deductions.tax], [214_000 + 4 * 85_600, 1720 + 170]);
+	// 1 March pays 214,000 and a fifth of the weekly holiday: 2.7% of 81,120, and a tenth of that again.
+	assert.deepEqual([gross, deductions.tax], [214_000 + 5 * 85_600, 2190 + 210]);
 });
 
 test("pay at the minimum wage is an estimate in a year whose minimum is not yet known", () => {

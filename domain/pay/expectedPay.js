@@ -1,10 +1,20 @@
-import { addDays } from "../time.js";
-import { levy, mapValues, sum } from "./arithmetic.js";
-import { describePost, HOLIDAY_ITEMS, payFor, standingOn, totalOf, unconfirmedPay } from "./job.js";
+import { shiftMinutes } from "../posts/schedule.js";
+import { addDays, koreanDate, koreanInstant, MINUTE_MS } from "../time.js";
+import { mapValues, sum } from "./arithmetic.js";
+import {
+	describePost,
+	HOLIDAY_ITEMS,
+	payFor,
+	standingOn,
+	totalOf,
+	unconfirmedPay,
+	unsettledPremiumFor,
+} from "./job.js";
 import { premiumsOf, unconfirmedPremiums } from "./jobInsurance.js";
-import { joinedOn } from "./plan.js";
+import { latest } from "./months.js";
+import { joinedOn, workingWeekdays } from "./plan.js";
 import { rateOn } from "./rates.js";
-import { taxOnDays } from "./tax.js";
+import { riderTax, taxOnDays } from "./tax.js";
 import { workByMonth } from "./workload.js";
 
 /** A public holiday pays far more than the other days, and each day is taxed by itself. */
@@ -20,21 +30,32 @@ function daysOf({ shifts, holidayShifts }, items) {
 
 /** What is withheld as tax, or null where that depends on the worker's household. */
 function taxOn(job, { date, work, items }, rates) {
-	if (job.isRider) return levy(totalOf(items), rateOn("riderTaxPercent", date, rates).value);
+	if (job.isRider) return totalOf(riderTax(totalOf(items), date, rates));
 	return job.lastsThreeMonths ? null : totalOf(taxOnDays(daysOf(work, items), date, rates));
 }
 
-/** The last shift of an overnight job, and so its post, runs into the day after its end. */
-const workdayOf = ({ startTime, endTime, endDate }, today) =>
-	endDate && endTime < startTime && today === addDays(endDate, 1) ? endDate : today;
+/**
+ * The first day on which someone taken on at the instant `now` could work a post: a shift that has
+ * ended does not count, and one that runs past midnight still does. It is null if no shift is left.
+ */
+export function firstDayLeft(post, now) {
+	const today = koreanDate(now);
+	const isToCome = (date) =>
+		koreanInstant(date, post.startTime).getTime() + shiftMinutes(post) * MINUTE_MS > now;
+	const soonest = [addDays(today, -1), today, addDays(today, 1)].find(isToCome);
+	const startDate = latest(post.startDate, soonest);
+	const endDate = post.period === "same_day" ? post.startDate : post.endDate;
+	if (endDate && startDate > endDate) return null;
+	return workingWeekdays({ ...post, startDate }).length > 0 ? startDate : null;
+}
 
 /**
- * What a worker taken on `today` can expect from a plan, by the same sums as its cost: for a `span`
+ * What a worker who starts on `firstDay` can expect from a plan, by the same sums as its cost: for a `span`
  * of an ordinary "month", or of the "whole" job or its one "shift" if less is left.
  * `deductions.tax` is null if unknown.
  */
-export function expectedPay(plan, today, rates) {
-	const job = describePost(joinedOn(plan, workdayOf(plan, today)));
+export function expectedPay(plan, firstDay, rates) {
+	const job = describePost(joinedOn(plan, firstDay));
 	const periods = job.lastsAMonth
 		? [{ date: job.startDate, work: job.month, isCalendarConfirmed: true }]
 		: workByMonth(job, rates);
@@ -48,6 +69,7 @@ export function expectedPay(plan, today, rates) {
 		return {
 			work,
 			items,
+			unsettledPremium: unsettledPremiumFor(job, work, standing.wage),
 			deductions: { ...premiums, tax: taxOn(job, { date, work, items }, rates) },
 			estimated: [
 				...unconfirmedPay(job, items, date, rates),
@@ -72,6 +94,7 @@ export function expectedPay(plan, today, rates) {
 		gross: totalOf(items),
 		net: totalOf(items) - totalOf(deductions),
 		estimated: [...new Set(slips.flatMap((slip) => slip.estimated))],
+		unsettledPremium: sum(slips.map((slip) => slip.unsettledPremium)),
 		isRider: job.isRider,
 		hasPublicHolidays: !job.exempt.paidHoliday,
 		lastDay: job.lastDay,

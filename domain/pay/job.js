@@ -9,7 +9,7 @@ import { premiumFor, splitShift } from "./shift.js";
 import { FIFTEEN_HOURS } from "./weeklyHoliday.js";
 import { contractedMinutes, monthOfWork } from "./workload.js";
 
-const SIXTY_HOURS = 60 * 60;
+export const SIXTY_HOURS = 60 * 60;
 
 export const HOLIDAY_ITEMS = ["holiday", "paidHoliday"];
 
@@ -29,29 +29,39 @@ function payExemptions({ isRider, fiveOrMoreStaff, lastsAWeek, weeklyMinutes }) 
 	};
 }
 
-/** The facts of a plan that every sum starts from. */
-export function describePost(plan) {
-	const [shift, weekdays, lastDay] = [splitShift(plan), workingWeekdays(plan), lastDayOf(plan)];
-	const lasts = (months) => lastDay >= endOfMonths(plan.startDate, months);
+export const isAgencyRider = ({ specialty }) => specialty === "agency_rider";
+
+/** The facts of a job that every sum starts from. Its `shift` is in minutes, as `splitShift` gives. */
+export function describeJob(facts) {
+	const { startDate, lastDay, shift, weekdays } = facts;
+	const lasts = (months) => lastDay >= endOfMonths(startDate, months);
 	const job = {
-		startDate: plan.startDate,
-		hourlyWage: plan.hourlyWage,
-		headcount: plan.headcount,
-		fiveOrMoreStaff: plan.fiveOrMoreStaff,
+		startDate,
+		hourlyWage: facts.hourlyWage,
+		headcount: facts.headcount,
+		fiveOrMoreStaff: facts.fiveOrMoreStaff,
+		isRider: facts.isRider,
 		shift,
 		weekdays,
 		lastDay,
 		month: monthOfWork(shift, weekdays.length),
 		weeklyMinutes: contractedMinutes(shift, weekdays.length),
-		isRider: plan.specialty === "agency_rider",
-		isOneDay: lastDay === plan.startDate,
-		lastsAWeek: daysBetween(plan.startDate, lastDay) >= 6,
+		lastsAWeek: daysBetween(startDate, lastDay) >= 6,
 		lastsAMonth: lasts(1),
 		lastsThreeMonths: lasts(3),
 		lastsAYear: lasts(12),
 	};
 	return Object.assign(job, { exempt: payExemptions(job) });
 }
+
+export const describePost = (plan) =>
+	describeJob({
+		...plan,
+		shift: splitShift(plan),
+		weekdays: workingWeekdays(plan),
+		lastDay: lastDayOf(plan),
+		isRider: isAgencyRider(plan),
+	});
 
 /** An employee's wage rises with the minimum wage. */
 export const wageOn = (job, date, rates) =>
@@ -71,6 +81,10 @@ export function payFor({ exempt }, work, wage) {
 		paidHoliday: wageFor(work.paidHoliday, wage),
 	};
 }
+
+/** The holiday premium that some work may or may not earn (see `paidHolidaysIn`). */
+export const unsettledPremiumFor = ({ exempt }, work, wage) =>
+	exempt.holiday ? 0 : premiumFor(work.unsettledHoliday, wage);
 
 /** The items of `pay` that a minimum wage not yet announced would raise. */
 export function unconfirmedPay(job, pay, date, rates) {
@@ -93,20 +107,23 @@ function employmentExemption(job, monthlyPay, rate) {
 
 /**
  * A job on one date: its `wage`, its usual `monthlyPay`, the `monthlyPremiums` on that if it were in
- * every insurance, and why each cost is `exempt`, if it is.
+ * every insurance, and why each cost is `exempt`, if it is. A month's `realPay` takes the place of
+ * the usual. It can bring a worker into an insurance, but nobody leaves one because pay drops.
  */
-export function standingOn(job, date, rates) {
+export function standingOn(job, date, rates, realPay) {
 	const rate = (name) => rateOn(name, date, rates).value;
 	const wage = wageOn(job, date, rates);
-	const monthlyPay = totalOf(payFor(job, job.month, wage));
+	const usualPay = totalOf(payFor(job, job.month, wage));
+	const monthlyPay = realPay ?? usualPay;
+	const higherPay = Math.max(usualPay, monthlyPay);
 	const rider = job.isRider && "rider";
 	const brief = rider || (!job.lastsAMonth && "underAMonth");
 	const fewHours = weeksToMonth(job.weeklyMinutes) < SIXTY_HOURS && "under60Hours";
 	const exempt = {
-		pension: brief || (monthlyPay < rate("pensionPayThreshold") && fewHours),
+		pension: brief || (higherPay < rate("pensionPayThreshold") && fewHours),
 		health: brief || fewHours,
 		longTermCare: brief || fewHours,
-		employment: employmentExemption(job, monthlyPay, rate),
+		employment: employmentExemption(job, higherPay, rate),
 		accident: job.isRider && "riderAccident",
 		severance:
 			rider ||

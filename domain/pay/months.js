@@ -1,5 +1,5 @@
 // Calendar months as "YYYY-MM". Estimates run on every keystroke, so this avoids dayjs.
-import { DAY_MS } from "../time.js";
+import { DAY_MS, daysBetween } from "../time.js";
 
 export const monthOf = (date) => date.slice(0, 7);
 
@@ -24,3 +24,9 @@ export const earliest = (...dates) => dates.filter(Boolean).sort()[0];
 export const latest = (...dates) => dates.sort().at(-1);
 
 export const endOfMonth = (month) => endOfMonths(`${month}-01`, 1);
+
+/** Every date from one to the other, both included. */
+export const datesFrom = (from, to) =>
+	Array.from({ length: daysBetween(from, to) + 1 }, (_, index) =>
+		new Date(Date.parse(from) + index * DAY_MS).toISOString().slice(0, 10),
+	);

@@ -65,16 +65,16 @@ export const RATES = {
 
 	workerEmploymentPercent: [
 		confirmed("2026-01-01", 0.9, "고용산재보험료징수법 시행령 제12조"),
-		unconfirmed("2027-01-01", 1, "고용산재보험료징수법 시행령 개정안 (2026-09-22)"),
+		confirmed("2027-01-01", 1, "고용산재보험료징수법 시행령 제12조"),
 	],
 	ownerEmploymentPercent: [
 		confirmed("2026-01-01", 1.15, "고용산재보험료징수법 시행령 제12조"),
-		unconfirmed("2027-01-01", 1.25, "고용산재보험료징수법 시행령 개정안 (2026-09-22)"),
+		confirmed("2027-01-01", 1.25, "고용산재보험료징수법 시행령 제12조"),
 	],
 	/** 0 stands for the older test, by hours. */
 	employmentPayThreshold: [
 		confirmed("2026-01-01", 0, "고용보험법 시행령 제3조"),
-		unconfirmed("2027-01-01", 800_000, "고용보험법 시행령 개정안"),
+		confirmed("2027-01-01", 800_000, "고용보험법 시행령 제3조"),
 	],
 	accidentPercent: carriedFrom("2027-01-01", [
 		confirmed("2026-01-01", 0.86, "고용노동부고시 제2025-91호"),
@@ -88,5 +88,25 @@ export const RATES = {
 		confirmed("2026-01-01", 0.8, "고용산재보험료징수법 시행령 (노무제공자)"),
 	]),
 	riderPayThreshold: [confirmed("2026-01-01", 800_000, "고용보험법 시행령 제104조의11")],
-	riderTaxPercent: carriedFrom("2027-01-01", [confirmed("2026-01-01", 3.3, "소득세법 제129조")]),
+	/** With the local tax. */
+	riderTaxPercent: [
+		confirmed("2026-01-01", 3.3, "소득세법 제129조"),
+		confirmed("2027-01-01", 2.2, "소득세법 제129조 (법률 제22151호)"),
+	],
+
+	durunuriPayLimit: [confirmed("2026-01-01", 2_700_000, "보건복지부고시 제2026-15호")],
+	durunuriPensionPercent: [confirmed("2026-01-01", 80, "보건복지부고시 제2026-15호")],
+	durunuriPensionCap: [confirmed("2026-01-01", 87_400, "보건복지부고시 제2026-15호")],
+	durunuriEmploymentPercent: [
+		confirmed("2026-01-01", 80, "두루누리 사회보험료 지원 (2026)"),
+		confirmed("2027-01-01", 60, "고용노동부고시 제2026-93호"),
+	],
+	workerDurunuriEmploymentCap: [
+		unconfirmed("2026-01-01", 16_560, "월 보수 230만원 기준으로 계산"),
+		confirmed("2027-01-01", 13_800, "고용노동부고시 제2026-93호"),
+	],
+	ownerDurunuriEmploymentCap: [
+		unconfirmed("2026-01-01", 21_160, "월 보수 230만원 기준으로 계산"),
+		confirmed("2027-01-01", 17_250, "고용노동부고시 제2026-93호"),
+	],
 };

@@ -52,7 +52,10 @@ export function splitShift(shift) {
 /** Every premium is half the wage; on a holiday it doubles past 8 hours, so those count twice. */
 export const holidayMinutes = ({ paid, overtime }) => paid + overtime;
 
-export const premiumFor = (minutes, hourlyWage) => wageFor(minutes / 2, hourlyWage);
+export const PREMIUM_PERCENT = 50;
+
+export const premiumFor = (minutes, hourlyWage) =>
+	wageFor((minutes * PREMIUM_PERCENT) / 100, hourlyWage);
 
 export const shiftFields = {
 	startTime: clockTime,

@@ -1,10 +1,18 @@
+import { z } from "zod";
+import { check } from "../input/check.js";
+import { wholeNumber, won } from "../input/fields.js";
 import { levy, sum } from "./arithmetic.js";
 import { rateOn } from "./rates.js";
+import { childCredit, tableTax } from "./withholdingTable.js";
 
 /** Income tax under this is not collected (소액부징수). */
 const LEAST_COLLECTED = 1000;
 const LOCAL_TAX_PERCENT = 10;
 const LATEST = "9999-12-31";
+
+const withLocalTax = (incomeTax) => ({ incomeTax, localTax: levy(incomeTax, LOCAL_TAX_PERCENT) });
+
+const collected = (due) => withLocalTax(due < LEAST_COLLECTED ? 0 : due);
 
 /** What is withheld from a day labourer for some `[{ dailyPay, days }]` paid together. */
 export function taxOnDays(stretches, date, rates) {
@@ -14,11 +22,31 @@ export function taxOnDays(stretches, date, rates) {
 			({ dailyPay, days }) => Math.max(0, dailyPay - rate("dayLabourDeduction")) * days,
 		),
 	);
-	const due = levy(taxable, rate("dayLabourTaxPercent"));
-	const incomeTax = due < LEAST_COLLECTED ? 0 : due;
-	return { incomeTax, localTax: levy(incomeTax, LOCAL_TAX_PERCENT) };
+	return collected(levy(taxable, rate("dayLabourTaxPercent")));
 }
 
 /** The same for `days` at one `dailyPay`. With no `date`, at the latest rates. */
 export const dayLabourTax = ({ date = LATEST, ...stretch }, rates) =>
 	taxOnDays([stretch], date, rates);
+
+/** What is withheld from an agency rider. The table's percentage includes the local tax. */
+export function riderTax(pay, date, rates) {
+	const percent = rateOn("riderTaxPercent", date, rates).value / (1 + LOCAL_TAX_PERCENT / 100);
+	return withLocalTax(levy(pay, percent));
+}
+
+const monthlyTaxSchema = z.object({
+	pay: won(0, 10_000_000_000),
+	family: wholeNumber(1, 50).default(1),
+	children: wholeNumber(0, 49).default(0),
+	percent: z.literal([80, 100, 120]).default(100),
+});
+
+/**
+ * What is withheld from a month's taxable `pay`, by the statutory table. `family` counts the worker,
+ * and `children` are those aged 8 to 20. A worker may ask for a `percent` of 80 or 120.
+ */
+export function monthlyIncomeTax(input) {
+	const { pay, family, children, percent } = check(monthlyTaxSchema, input);
+	return collected(levy(Math.max(0, tableTax(pay, family) - childCredit(children)), percent));
+}

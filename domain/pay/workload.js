@@ -1,5 +1,6 @@
 // One person's work in minutes, before any wage or rate applies:
-// `{ shifts, holidayShifts, paid, unpaid, night, overtime, holiday, paidHoliday, weeklyHoliday }`.
+// `{ shifts, holidayShifts, paid, unpaid, night, overtime, holiday, paidHoliday,
+// unsettledHoliday, weeklyHoliday }`.
 import { addDays, daysBetween, weekdayOf } from "../time.js";
 import { mapValues, weeksToMonth } from "./arithmetic.js";
 import { paidHolidaysIn } from "./holidays.js";
@@ -7,7 +8,7 @@ import { addMonths, earliest, monthOf } from "./months.js";
 import { holidayMinutes } from "./shift.js";
 import { weeklyHolidayMinutes } from "./weeklyHoliday.js";
 
-const STANDARD_WEEK_MINUTES = 40 * 60;
+export const STANDARD_WEEK_MINUTES = 40 * 60;
 
 /** Hours past 8 a day are overtime, so they are not contracted hours (소정근로시간). */
 export const contractedMinutes = (shift, shifts) => (shift.paid - shift.overtime) * shifts;
@@ -26,6 +27,7 @@ export const weekOfWork = (shift, shifts) => ({
 	overtime: overtimeIn(shift, shifts),
 	holiday: 0,
 	paidHoliday: 0,
+	unsettledHoliday: 0,
 	weeklyHoliday: weeklyHolidayMinutes(contractedMinutes(shift, shifts), shifts),
 });
 
@@ -83,6 +85,7 @@ export function workByMonth(job, rates, { from = job.startDate, to = job.lastDay
 				work.overtime +=
 					overtimeIn(shift, ordinaryThisWeek + 1) - overtimeIn(shift, ordinaryThisWeek);
 				ordinaryThisWeek++;
+				if (holidays.unsettled.includes(day + toDayOfMonth)) work.unsettledHoliday += shift.paid;
 			}
 		}
 		if (isWanted) months.push({ date, work, isCalendarConfirmed: holidays.confirmed });

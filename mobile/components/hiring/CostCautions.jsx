@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { formatDate, formatWon } from "../../utils/text/format";
 import { Banner } from "../ui";
 
-const HARMLESS = ["rider", "minimumRises"];
+const HARMLESS = ["rider", "minimumRises", "holidayUnsettled"];
 
 /** What the owner should know beside the sums. `overBudget` is from `useBudgetWarning`. */
 export default function CostCautions({ estimate, overBudget }) {
@@ -11,13 +11,14 @@ export default function CostCautions({ estimate, overBudget }) {
 	return (
 		<>
 			{overBudget ? <Banner {...warning} message={overBudget} /> : null}
-			{estimate?.cautions.map(({ kind, date, wage, minutes }) => (
+			{estimate?.cautions.map(({ kind, date, wage, minutes, amount }) => (
 				<Banner
 					key={kind}
 					{...(!HARMLESS.includes(kind) && warning)}
 					message={t(`hiring.caution.${kind}`, {
 						date: date && formatDate(date),
 						wage: wage && formatWon(wage),
+						amount: amount && formatWon(amount),
 						minutes,
 					})}
 				/>

@@ -1,17 +1,17 @@
-import { expectedPay } from "@local-part-time-job/domain";
+import { expectedPay, firstDayLeft } from "@local-part-time-job/domain";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useConfig } from "../../hooks/shared/useConfig";
 import { makeStyles } from "../../src/styles/theming";
-import { formatDate, formatWon, today } from "../../utils/text/format";
+import { formatDate, formatWon } from "../../utils/text/format";
 import { formatEstimate, formatWorkHours } from "../../utils/text/hiringText";
-import { LabelledValue, Panel, Stack, Text } from "../ui";
+import { Banner, LabelledValue, Panel, Stack, Text } from "../ui";
 
-/** What a post pays one worker, by the sums that its owner saw. */
-export default function ExpectedPay({ post }) {
+function Figures({ post, firstDay }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { rates } = useConfig();
-	const pay = expectedPay({ ...post, fiveOrMoreStaff: post.shop.fiveOrMoreStaff }, today(), rates);
+	const pay = expectedPay({ ...post, fiveOrMoreStaff: post.shop.fiveOrMoreStaff }, firstDay, rates);
 	const isEstimate = pay.estimated.length > 0;
 	const lines = (amounts) => (
 		<Stack gap="xxs" style={styles.parts}>
@@ -40,21 +40,41 @@ export default function ExpectedPay({ post }) {
 		<Panel title={t(`hiring.pay.title.${pay.span}`)} icon="wallet" gap="sm">
 			<LabelledValue label={t("hiring.cost.pay")} value={formatWon(pay.gross)} />
 			{lines(pay.items)}
-			<LabelledValue
-				label={t("hiring.pay.deductions")}
-				value={formatEstimate(pay.gross - pay.net, isEstimate)}
-			/>
-			{lines(pay.deductions)}
-			<LabelledValue
-				strong
-				label={t("hiring.pay.net")}
-				value={formatEstimate(pay.net, isEstimate)}
-			/>
+			{pay.net < pay.gross && (
+				<>
+					<LabelledValue
+						label={t("hiring.pay.deductions")}
+						value={formatEstimate(pay.gross - pay.net, isEstimate)}
+					/>
+					{lines(pay.deductions)}
+					<LabelledValue
+						strong
+						label={t("hiring.pay.net")}
+						value={formatEstimate(pay.net, isEstimate)}
+					/>
+				</>
+			)}
+			{pay.unsettledPremium > 0 && (
+				<LabelledValue
+					label={t("hiring.pay.unsettled")}
+					hint={t("hiring.pay.unsettledHint")}
+					value={`+${formatWon(pay.unsettledPremium)}`}
+				/>
+			)}
 			<Text variant="caption" tone="muted">
 				{notes.filter(Boolean).join(" ")}
 			</Text>
 		</Panel>
 	);
+}
+
+/** What a post still pays one worker, by the sums that its owner saw. */
+export default function ExpectedPay({ post }) {
+	const { t } = useTranslation();
+	const [openedAt] = useState(Date.now);
+	const firstDay = firstDayLeft(post, openedAt);
+	if (!firstDay) return <Banner icon="time" message={t("hiring.pay.noShiftLeft")} />;
+	return <Figures post={post} firstDay={firstDay} />;
 }
 
 const useStyles = makeStyles(({ colors, size, space }) => ({

@@ -1,0 +1,53 @@
+import { addDays, daysBetween } from "../../time.js";
+import { sum } from "../arithmetic.js";
+import { SIXTY_HOURS, standingOn } from "../job.js";
+import { endOfMonths, latest, monthOf } from "../months.js";
+import { rateOn } from "../rates.js";
+import { FIFTEEN_HOURS } from "../weeklyHoliday.js";
+import { readWork } from "./input.js";
+import { workingOf } from "./pay.js";
+
+const NEAR = 0.9;
+
+/**
+ * The thresholds that a worker's contract is below, but that the real work up to `to` has brought
+ * within a tenth or passed, as `{ kind, value, limit }`:
+ *
+ * - "weeklyHours": average minutes over four weeks, for weekly holiday pay and severance
+ * - "monthlyHours": minutes this month, for pension and health insurance
+ * - "monthlyPay": won this month, for employment insurance
+ * - "firstYear": days employed, for severance; only until the year is complete
+ */
+export function thresholdsNear(input, rates) {
+	const { to } = input;
+	const work = readWork({ ...input, from: to });
+	const { job } = work.termsOn(to);
+	if (to < job.startDate || to > job.lastDay) return [];
+	const { exempt } = standingOn(job, to, rates);
+	const since = (from) => workingOf({ ...work, from }, rates);
+	const minutesOf = ({ days }) => sum(days.map((day) => day.minutes));
+	const [month, weeksFrom] = [since(`${monthOf(to)}-01`), latest(addDays(to, -27), job.startDate)];
+	const weeks = Math.ceil((daysBetween(weeksFrom, to) + 1) / 7);
+	const daysTo = (date) => daysBetween(job.startDate, date) + 1;
+	const yearEnd = endOfMonths(job.startDate, 12);
+
+	return [
+		exempt.weeklyHoliday === "under15Hours" && {
+			kind: "weeklyHours",
+			value: Math.round(minutesOf(since(weeksFrom)) / weeks),
+			limit: FIFTEEN_HOURS,
+		},
+		exempt.health === "under60Hours" && {
+			kind: "monthlyHours",
+			value: minutesOf(month),
+			limit: SIXTY_HOURS,
+		},
+		exempt.employment === "underPay" && {
+			kind: "monthlyPay",
+			value: month.gross,
+			limit: rateOn("employmentPayThreshold", to, rates).value,
+		},
+		!exempt.severance &&
+			to <= yearEnd && { kind: "firstYear", value: daysTo(to), limit: daysTo(yearEnd) },
+	].filter((threshold) => threshold && threshold.value >= NEAR * threshold.limit);
+}
