@@ -46,6 +46,8 @@ export const shopRecord = defineRecord({
 	category: z.enum(SHOP_CATEGORIES),
 	cuisine: optional(z.enum(CUISINES)),
 	addressText: requiredText(200),
+	/** How to find the door, such as "2층, 약국 옆 계단". */
+	directions: freeText(200).default(""),
 	lat: latitude,
 	lng: longitude,
 	photoUrls: setOf(photoUrl, { max: MAX_SHOP_PHOTOS }).default([]),

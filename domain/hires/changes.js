@@ -1,6 +1,7 @@
 // Each of these takes a hire and gives it back changed. None of them touches a finished day,
 // apart from a last day that is set in the past, which is logged for both sides to see.
 import { changedTerms } from "../people/terms.js";
+import { settledPay, withPayType } from "../posts/pay.js";
 import { coveredWeekdays } from "../posts/schedule.js";
 import { addDays, koreanDate, koreanInstant } from "../time.js";
 import { mayCancel, termsOn } from "./hire.js";
@@ -43,13 +44,25 @@ export function withLastDay(hire, lastDay, by, now) {
 
 const areAlike = (a, b) => Object.keys(changedTerms(a, b)).length === 0;
 
-/** New terms from a date. They also hold through changes that were already set for later dates. */
-export function withTerms(hire, { from, ...changes }, now) {
+/** A daily or monthly amount holds another hourly wage once the amount or the hours change. */
+function changedBy(terms, changes, shop) {
+	const changed = { ...terms, ...withPayType(changes, terms) };
+	// The hire's own days count, and they may run past the dates of its post.
+	const schedule =
+		changed.period === "same_day" ? changed : { ...changed, period: "long", endDate: null };
+	return areAlike(changed, terms) ? terms : { ...changed, ...settledPay(schedule, shop) };
+}
+
+/**
+ * New terms from a date, at a `shop` of `{ fiveOrMoreStaff }`. They also hold through changes that
+ * were already set for later dates.
+ */
+export function withTerms(hire, { from, ...changes }, now, shop = {}) {
 	const at = now.toISOString();
 	const changed = [
 		{ from, terms: termsOn(hire, from) },
 		...hire.termsHistory.filter((entry) => entry.from > from),
-	].map((entry) => ({ from: entry.from, at, terms: { ...entry.terms, ...changes } }));
+	].map((entry) => ({ from: entry.from, at, terms: changedBy(entry.terms, changes, shop) }));
 	if (changed.every((entry) => areAlike(entry.terms, termsOn(hire, entry.from)))) return hire;
 
 	const { firstDay } = hire.stretches.at(-1);

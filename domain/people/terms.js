@@ -1,7 +1,14 @@
 import { z } from "zod";
 
 const PLACE_TERMS = ["shopName", "addressText", "lat", "lng"];
-const PAY_TERMS = ["hourlyWage", "perDeliveryFee", "monthlyPayNote"];
+const PAY_TERMS = [
+	"payType",
+	"payAmount",
+	"hourlyWage",
+	"paidSameDay",
+	"perDeliveryFee",
+	"monthlyPayNote",
+];
 const DATE_TERMS = ["period", "startDate", "endDate"];
 const HOUR_TERMS = ["weekdays", "startTime", "endTime", "breakMinutes"];
 
@@ -25,7 +32,13 @@ export const changedTerms = (copy, post) =>
 		).map((term) => [term, post[term]]),
 	);
 
-const termValue = z.union([z.string().max(1000), z.number(), z.array(z.number()).max(7), z.null()]);
+const termValue = z.union([
+	z.string().max(1000),
+	z.number(),
+	z.boolean(),
+	z.array(z.number()).max(7),
+	z.null(),
+]);
 
 /** The post as a screen showed it, so that nobody agrees to terms that have changed meanwhile. */
 export const seenTerms = z

@@ -2,3 +2,4 @@ export * from "./post.js";
 export * from "./schedule.js";
 export * from "./search.js";
 export * from "./prefill.js";
+export * from "./pay.js";

@@ -12,9 +12,17 @@ import {
 	wholeNumber,
 	won,
 } from "../input/fields.js";
-import { CATEGORIES, CERTIFICATES, LICENCES, SPECIALTIES, VEHICLES } from "../trade/catalogue.js";
+import {
+	CATEGORIES,
+	CERTIFICATES,
+	LICENCES,
+	licencesFor,
+	SPECIALTIES,
+	VEHICLES,
+} from "../trade/catalogue.js";
 import { tradeCorrections } from "../trade/tradeFields.js";
-import { PERIODS, shiftMinutes } from "./schedule.js";
+import { MAX_HOURLY_WAGE, MAX_PAY_AMOUNT, PAY_TYPES, payFieldOf } from "./pay.js";
+import { isOneDay, PERIODS, shiftMinutes } from "./schedule.js";
 
 export const POST_STATUSES = ["draft", "open", "closed"];
 
@@ -36,6 +44,21 @@ function checkPost(post, context) {
 		);
 	if (post.endDate && post.endDate < post.startDate)
 		refuse("endDate", "종료일이 시작일보다 빨라요.", "The end date is before the start date.");
+	if (post[payFieldOf(post)] === null)
+		refuse(payFieldOf(post), "꼭 입력해 주세요.", "This is required.");
+	if (post.payType === "monthly" && isOneDay(post))
+		refuse(
+			"payType",
+			"하루 근무는 시급이나 일급으로 올려 주세요.",
+			"One day's work is paid by the hour or by the day.",
+		);
+	// A post that was published before this rule can still be closed.
+	if (post.status !== "closed" && post.licence && !licencesFor(post.vehicle).includes(post.licence))
+		refuse(
+			"licence",
+			"이 면허로는 고른 배달 수단을 운전할 수 없어요.",
+			"This licence does not cover the chosen vehicle.",
+		);
 	for (const field of Object.keys(tradeCorrections(post)))
 		refuse(
 			field,
@@ -58,7 +81,14 @@ export const postRecord = defineRecord(
 		endTime: clockTime,
 		/** Unpaid. Null stands for the least that the law asks of such a shift. */
 		breakMinutes: optional(wholeNumber(0, 480)),
-		hourlyWage: won(1, 1_000_000),
+		payType: z.enum(PAY_TYPES).default("hourly"),
+		hourlyWage: optional(won(1, MAX_HOURLY_WAGE)).describe(
+			"Needed for hourly pay; otherwise worked out from `payAmount`",
+		),
+		payAmount: optional(won(1, MAX_PAY_AMOUNT)).describe(
+			"Won a day or a month; null for hourly pay",
+		),
+		paidSameDay: z.boolean().default(false),
 		headcount: wholeNumber(1, 100).default(1),
 		description: freeText(1000).default(""),
 		sharePhone: z.boolean().default(false),
@@ -85,3 +115,10 @@ export const postRecord = defineRecord(
 	},
 	checkPost,
 );
+
+/** A stored post's fields as its owner chose them, without what its dates or its shop filled in. */
+export const chosenFieldsOf = (post) => ({
+	...Object.fromEntries(Object.keys(postRecord.fields).map((name) => [name, post[name]])),
+	weekdays: post.weekdaysChosen ? post.weekdays : null,
+	adultsOnly: post.adultsOnly && !post.adultsOnlyByShop,
+});

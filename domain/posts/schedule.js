@@ -19,6 +19,9 @@ const DAY_MINUTES = 24 * 60;
 export const shiftMinutes = ({ startTime, endTime }) =>
 	(minutesOf(endTime) - minutesOf(startTime) + DAY_MINUTES) % DAY_MINUTES;
 
+export const isOneDay = ({ period, startDate, endDate }) =>
+	period === "same_day" || startDate === endDate;
+
 const shiftEnd = (post, date) =>
 	koreanInstant(date, post.startTime).getTime() + shiftMinutes(post) * MINUTE_MS;
 

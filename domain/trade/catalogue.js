@@ -102,6 +102,12 @@ export const VEHICLES = ["on_foot", "bicycle", "scooter", "motorcycle", "car"];
 /** 원동기장치자전거면허 (up to 125 cc), 2종 소형 (any motorcycle), and an ordinary car licence. */
 export const LICENCES = ["moped", "motorcycle", "car"];
 
+/** A car licence also covers a scooter of up to 125 cc, but not a larger motorcycle. */
+const LICENCES_BY_VEHICLE = { motorcycle: ["motorcycle"], car: ["car"] };
+
+/** The licences that a post may ask of someone who is to drive a `vehicle`. */
+export const licencesFor = (vehicle) => LICENCES_BY_VEHICLE[vehicle] ?? LICENCES;
+
 /** The trade-only post fields that apply to a category and specialty. */
 export const tradeFieldsOf = ({ category, specialty }) => [
 	...CATALOGUE[category].fields,

@@ -75,7 +75,7 @@ export async function addShopsAtPoints(ctx, ownerId, near, points) {
 	const kinds = lastingPosts(ctx, shops[0].id);
 	const posts = shops.map((shop, index) => ({
 		...kinds[index % kinds.length],
-		...columnsFromShop(shop),
+		...columnsFromShop(shop, kinds[index % kinds.length]),
 		id: randomUUID(),
 		shopId: shop.id,
 	}));

@@ -3,7 +3,9 @@ import {
 	addDays,
 	agreedLastDay,
 	check,
+	hasFiveStaffOn,
 	hireStatusAt,
+	isPaidHourly,
 	koreanDate,
 	mayCancel,
 	postRecord,
@@ -16,6 +18,7 @@ import {
 } from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
+import { sizesOf } from "../shops/sizes.js";
 import { lockOwnHire, storeHire } from "./hire.js";
 import { readHire } from "./reading.js";
 import { refusals } from "./refusals.js";
@@ -112,11 +115,16 @@ export const changeTerms = (ctx, ownerId, id, { from: chosen, ...changes }) =>
 
 		const from = chosen < firstDay ? firstDay : chosen;
 		const floor = wageFloor({ startDate: from }, koreanDate(now), ctx.settings.rates);
-		if (changes.hourlyWage < floor) throw refusals.wage_below_minimum(floor);
-		const changed = withTerms(hire, { from, ...changes }, now);
+		const shop = { fiveOrMoreStaff: hasFiveStaffOn(await sizesOf(ctx, hire.shopId), from) };
+		const changed = withTerms(hire, { from, ...changes }, now, shop);
 		if (changed === hire) return;
 		// The new terms must make sense as a post's would, through every later change as well.
-		for (const entry of changed.termsHistory)
-			if (entry.from >= from) check(postRecord.create, entry.terms);
+		for (const { terms } of changed.termsHistory.filter((entry) => entry.from >= from)) {
+			check(postRecord.create, terms);
+			// An hourly wage that a new minimum has overtaken is paid at that minimum, so it may stand.
+			const setsWage = changes.hourlyWage || !isPaidHourly(terms);
+			if (setsWage && terms.hourlyWage < floor)
+				throw refusals.wage_below_minimum(terms, shop, floor);
+		}
 		await storeAndTell(ctx, changed, "owner", "hire_terms_changed", { from });
 	});

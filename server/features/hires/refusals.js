@@ -1,4 +1,4 @@
-import { groupDigits } from "@local-part-time-job/domain";
+import { underpayment } from "@local-part-time-job/domain";
 import { defineRefusals } from "../../platform/refusals.js";
 
 export const refusals = defineRefusals({
@@ -69,10 +69,8 @@ export const refusals = defineRefusals({
 		ko: `마지막 근무일(${lastDay})보다 늦을 수 없어요.`,
 		en: `That is after the last day of work (${lastDay}).`,
 	}),
-	wage_below_minimum: (floor) => ({
+	wage_below_minimum: (terms, shop, floor) => ({
 		status: 422,
-		field: "hourlyWage",
-		ko: `최저시급 ${groupDigits(floor)}원 이상이어야 해요.`,
-		en: `The wage must be at least the minimum of ₩${groupDigits(floor)} an hour.`,
+		...underpayment(terms, shop, floor),
 	}),
 });

@@ -14,6 +14,7 @@ export const POST_COLUMNS = [
 	"id",
 	...Object.keys(postRecord.fields),
 	"weekdaysChosen",
+	"adultsOnlyByShop",
 	"ownerId",
 	"shopName",
 	"lat",
@@ -70,16 +71,29 @@ export async function closePosts(ctx, condition, changes) {
 export const removePost = (ctx, id) =>
 	closePosts(ctx, sql`id = ${id} and deleted_at is null`, { deletedAt: ctx.clock.now() });
 
-/** The columns of a post that its shop decides. */
-export const columnsFromShop = (shop) => ({
+const copiedFrom = (shop) => ({
 	shopId: shop.id,
 	ownerId: shop.ownerId,
 	shopName: shop.name,
 	lat: shop.lat,
 	lng: shop.lng,
-	...(VENUES[shop.category].drinkLed && { adultsOnly: true }),
 });
 
+/** The columns of a post that its shop decides. `adultsOnly` is the owner's own choice. */
+export function columnsFromShop(shop, { adultsOnly }) {
+	const adultsOnlyByShop = Boolean(VENUES[shop.category].drinkLed) && !adultsOnly;
+	return { ...copiedFrom(shop), adultsOnly: adultsOnly || adultsOnlyByShop, adultsOnlyByShop };
+}
+
 /** Brings a shop's posts in line with it after it has changed. */
-export const followShop = (ctx, shop) =>
-	ctx.db.updateTable("posts").set(columnsFromShop(shop)).where("shopId", "=", shop.id).execute();
+export function followShop(ctx, shop) {
+	const isChosen = sql`(adults_only and not adults_only_by_shop)`;
+	const age = VENUES[shop.category].drinkLed
+		? { adultsOnly: true, adultsOnlyByShop: sql`not ${isChosen}` }
+		: { adultsOnly: isChosen, adultsOnlyByShop: false };
+	return ctx.db
+		.updateTable("posts")
+		.set({ ...copiedFrom(shop), ...age })
+		.where("shopId", "=", shop.id)
+		.execute();
+}

@@ -9,7 +9,7 @@ export const BY_CREATION = { time: "posts.createdAt", key: "posts.id" };
 const jsonRow = (select) => sql`(select to_json(found) from (${select}) found)`;
 
 const shopOfPost = jsonRow(sql`
-	select id, name, category, cuisine, address_text as "addressText", lat, lng,
+	select id, name, category, cuisine, address_text as "addressText", directions, lat, lng,
 		photo_urls as "photoUrls", five_or_more_staff as "fiveOrMoreStaff"
 	from shops where shops.id = posts.shop_id`);
 

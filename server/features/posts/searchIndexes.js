@@ -1,8 +1,8 @@
-// Which of migration 006's indexes serves a job search. The choice never changes the answer.
+// Which of the posts' indexes serves a job search. The choice never changes the answer.
 import { CATEGORIES, PERIODS, SPECIALTIES, WEEKDAYS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { inLanes } from "../../platform/nearby.js";
-import { bitsOf } from "./searchTraits.js";
+import { bitsOf, KIND_BITS, WEEK_BITS } from "./searchTraits.js";
 
 /** Each lane costs a descent of the index, so past this many it is quicker to read every post. */
 const MOST_LANES = 32;
@@ -11,9 +11,8 @@ const WAGE_LANE = { width: 1000, lowest: 10, highest: 30 };
 const withEachPeriod = (lanes) =>
 	lanes.flatMap((lane) => PERIODS.map((period) => lane | bitsOf([period])));
 
-/** An index whose lanes are the values that some of the trait bits can take. */
-function byTraits(everyLane) {
-	const mask = everyLane.reduce((bits, lane) => bits | lane);
+/** An index whose lanes are the values that the trait bits of `mask` can take. */
+function byTraits(mask, everyLane) {
 	return {
 		key: sql`(traits & ${sql.lit(mask)})`,
 		type: "int[]",
@@ -31,8 +30,8 @@ const everyWeek = WEEKDAYS.reduce(
 
 /** `narrow(search)` gives the lanes that hold every match, and a guess at their share of posts. */
 const LANE_INDEXES = [
-	byTraits(withEachPeriod(CATEGORIES.map((category) => bitsOf([category])))),
-	byTraits(withEachPeriod(everyWeek)),
+	byTraits(KIND_BITS, withEachPeriod(CATEGORIES.map((category) => bitsOf([category])))),
+	byTraits(WEEK_BITS, withEachPeriod(everyWeek)),
 	{
 		key: sql`specialty`,
 		type: "text[]",

@@ -97,7 +97,7 @@ test("an overnight shift is open, and can be edited, until it ends the next day"
 	assert.equal(stored.status, "closed");
 });
 
-test("work that has ended, or takes no time, is refused beside its field", async () => {
+test("work that has ended, takes no time or cannot be done is refused beside its field", async () => {
 	const { publish } = await scene();
 	const cases = [
 		[{ period: "same_day", startTime: "09:00", endTime: "16:00" }, "already_ended", "endTime"],
@@ -105,6 +105,9 @@ test("work that has ended, or takes no time, is refused beside its field", async
 		[{ startTime: "09:00", endTime: "09:00" }, "invalid", "endTime"],
 		[{ endDate: "2027-01-05" }, "invalid", "endDate"],
 		[{ breakMinutes: 480 }, "invalid", "breakMinutes"],
+		[{ startDate: "2026-01-06" }, "started_long_ago", "startDate"],
+		[{ endDate: "2027-01-08", weekdays: [0, 6] }, "no_working_day", "weekdays"],
+		[{ category: "delivery", vehicle: "motorcycle", licence: "moped" }, "invalid", "licence"],
 	];
 	for (const [fields, code, field] of cases)
 		await assert.rejects(publish(fields), refusal(422, code, field));
@@ -226,7 +229,15 @@ test("posts follow their shop, and a drink-led shop's are always for adults", as
 	await owner.put(`/shops/${shop.id}`, { category: "pub" });
 	assert.equal((await read(anyone)).adultsOnly, true);
 	assert.equal((await change(anyone, { adultsOnly: false })).adultsOnly, true);
-	assert.equal((await publish()).adultsOnly, true);
+	const atThePub = await publish();
+	assert.equal((await change(atThePub, { headcount: 2 })).adultsOnly, true);
+
+	await owner.put(`/shops/${shop.id}`, { category: "cafe" });
+	const ages = await Promise.all([anyone, atThePub, adults].map(read));
+	assert.deepEqual(
+		ages.map((post) => post.adultsOnly),
+		[false, false, true],
+	);
 });
 
 test("the dashboard counts posts by status and shop, and finds those with new applicants", async () => {

@@ -1,4 +1,4 @@
-import { groupDigits, OPEN_ENDED_DAYS } from "@local-part-time-job/domain";
+import { OPEN_ENDED_DAYS, underpayment } from "@local-part-time-job/domain";
 import { defineRefusals } from "../../platform/refusals.js";
 
 /** Why a post has no time left, beside the field that would give it more. */
@@ -17,12 +17,19 @@ function outOfTime({ period, endDate }) {
 }
 
 export const refusals = defineRefusals({
-	wage_below_minimum: (floor) => ({
+	wage_below_minimum: (post, shop, floor) => ({ status: 422, ...underpayment(post, shop, floor) }),
+	started_long_ago: {
 		status: 422,
-		field: "hourlyWage",
-		ko: `최저시급 ${groupDigits(floor)}원 이상이어야 올릴 수 있어요.`,
-		en: `The wage must be at least the minimum of ₩${groupDigits(floor)} an hour.`,
-	}),
+		field: "startDate",
+		ko: "시작일이 한 달 넘게 지났어요. 연도와 날짜를 확인해 주세요.",
+		en: "The start date is over a month ago. Check the year and the day.",
+	},
+	no_working_day: {
+		status: 422,
+		field: "weekdays",
+		ko: "고른 요일이 근무 기간 안에 하루도 없어요.",
+		en: "None of these days falls between the dates.",
+	},
 	same_day_not_today: {
 		status: 422,
 		field: "startDate",

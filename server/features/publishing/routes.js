@@ -29,7 +29,7 @@ export default async function publishingRoutes(app, { ctx }) {
 			schema: {
 				summary: 'Saves a draft, or with `status: "open"` publishes a post',
 				description:
-					"Publishing checks the minimum wage, that a same-day post starts today, and that the work has not ended. Without `weekdays`, they follow the dates. A drink-led shop's post is always `adultsOnly`.",
+					"Publishing checks the minimum wage, that a same-day post starts today, and that the work has not ended or begun over 30 days ago. With a `payType` of `daily` or `monthly`, `hourlyWage` is the highest whole wage whose lawful pay is within `payAmount`. Without `weekdays`, they follow the dates. A drink-led shop's post is always `adultsOnly`.",
 				body: postRecord.create,
 			},
 		},
@@ -43,7 +43,7 @@ export default async function publishingRoutes(app, { ctx }) {
 			schema: {
 				summary: "Changes one's own post; `status` publishes, closes or reopens it",
 				description:
-					"An open post must still pass the checks of publishing. A published post cannot return to draft. `weekdays: null` makes them follow the dates again.",
+					"An open post must still pass the checks of publishing. A published post cannot return to draft. `weekdays: null` makes them follow the dates again. A new `hourlyWage` with no other pay field makes the pay hourly.",
 				params: idParams,
 				body: postRecord.change,
 			},

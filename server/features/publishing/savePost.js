@@ -1,9 +1,14 @@
 import {
+	addDays,
+	chosenFieldsOf,
 	closingTime,
 	coveredWeekdays,
 	koreanDate,
 	postRecord,
+	settledPay,
 	wageFloor,
+	withPayType,
+	workingWeekdays,
 } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
@@ -23,6 +28,9 @@ import { refusals } from "./refusals.js";
 
 const MAX_OPEN_POSTS = 200;
 
+/** Work may be under way when it is posted, but a start this long ago is a slip, such as last year. */
+const MOST_DAYS_UNDER_WAY = 30;
+
 /** A same-day post is its one date. Other posts follow their dates unless weekdays were chosen. */
 function scheduleColumns(post) {
 	const isSameDay = post.period === "same_day";
@@ -34,7 +42,7 @@ function scheduleColumns(post) {
 	};
 }
 
-function assertMayBeOpen(ctx, post, before) {
+function assertMayBeOpen(ctx, post, { shop, before }) {
 	const now = ctx.clock.now();
 	const today = koreanDate(now);
 	if (post.period === "same_day" && post.startDate !== today) {
@@ -44,9 +52,12 @@ function assertMayBeOpen(ctx, post, before) {
 		if (!isLastNights) throw refusals.same_day_not_today();
 	}
 	const floor = wageFloor(post, today, ctx.settings.rates);
-	if (post.hourlyWage < floor) throw refusals.wage_below_minimum(floor);
+	if (post.hourlyWage < floor) throw refusals.wage_below_minimum(post, shop, floor);
 	if (post.closesAt <= now)
 		throw refusals[before?.status === "closed" ? "invalid_transition" : "already_ended"](post);
+	const isNewStart = !before?.publishedAt || before.startDate !== post.startDate;
+	if (isNewStart && post.startDate < addDays(today, -MOST_DAYS_UNDER_WAY))
+		throw refusals.started_long_ago();
 }
 
 async function assertRoomToOpen(ctx, ownerId) {
@@ -67,14 +78,18 @@ async function storePost(ctx, { shop, fields, before }, write) {
 	const publishedAt = before?.publishedAt ?? (opens ? ctx.clock.now() : null);
 	if (publishedAt && fields.status === "draft") throw commonRefusals.invalid_transition();
 
+	if (fields.status !== "closed" && workingWeekdays(fields).length === 0)
+		throw refusals.no_working_day();
+
 	const columns = {
 		...fields,
 		...scheduleColumns(fields),
-		...columnsFromShop(shop),
+		...settledPay(fields, shop),
+		...columnsFromShop(shop, fields),
 		publishedAt,
 		closesAt: publishedAt && closingTime(fields, publishedAt),
 	};
-	if (opens) assertMayBeOpen(ctx, columns, before);
+	if (opens) assertMayBeOpen(ctx, columns, { shop, before });
 	if (opens && before?.status !== "open") await assertRoomToOpen(ctx, shop.ownerId);
 
 	const post = presentPost(ctx, await write(columns).returning(POST_COLUMNS).executeTakeFirst());
@@ -98,8 +113,7 @@ export const changePost = (ctx, ownerId, id, changes) =>
 		const { shopId } = await ownPost(ctx, ownerId, id);
 		const shop = await ownShop(ctx, ownerId, changes.shopId ?? shopId);
 		const before = await ownPost(ctx, ownerId, id, { lock: true });
-		const weekdays = before.weekdaysChosen ? before.weekdays : null;
-		const fields = postRecord.merge({ ...before, weekdays }, changes);
+		const fields = postRecord.merge(chosenFieldsOf(before), withPayType(changes, before));
 		return storePost(ctx, { shop, fields, before }, (columns) =>
 			ctx.db.updateTable("posts").set(columns).where("id", "=", id),
 		);

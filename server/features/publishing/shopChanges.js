@@ -1,10 +1,29 @@
 // Changing or deleting a shop carries over to its posts.
+import { settledPay } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { refreshCandidates } from "../posts/audience.js";
-import { followShop } from "../posts/post.js";
+import { followShop, POST_COLUMNS } from "../posts/post.js";
 import { assertShopPhotos, ownShop, SHOP_COLUMNS } from "../shops/shop.js";
 import { recordSizeChange } from "../shops/sizes.js";
+
+/** A larger shop owes premiums, so the same daily or monthly amount holds a lower hourly wage. */
+async function settleQuotedPay(ctx, shop) {
+	const posts = await ctx.db
+		.selectFrom("posts")
+		.select(POST_COLUMNS)
+		.where("shopId", "=", shop.id)
+		.where("payType", "<>", "hourly")
+		.where("deletedAt", "is", null)
+		.forNoKeyUpdate()
+		.execute();
+	for (const post of posts)
+		await ctx.db
+			.updateTable("posts")
+			.set(settledPay(post, shop))
+			.where("id", "=", post.id)
+			.execute();
+}
 
 export const changeShop = (ctx, ownerId, id, changes) =>
 	transact(ctx, async (ctx) => {
@@ -20,9 +39,12 @@ export const changeShop = (ctx, ownerId, id, changes) =>
 			.where("id", "=", id)
 			.returning(SHOP_COLUMNS)
 			.executeTakeFirst();
-		if (alters("fiveOrMoreStaff")) await recordSizeChange(ctx, shop);
+		if (alters("fiveOrMoreStaff")) {
+			await recordSizeChange(ctx, shop);
+			await settleQuotedPay(ctx, shop);
+		}
 		if (alters("name", "lat", "lng", "category")) await followShop(ctx, shop);
-		if (alters("name", "lat", "lng", "addressText"))
+		if (alters("name", "lat", "lng", "addressText", "fiveOrMoreStaff"))
 			await refreshCandidates(ctx, sql`shop_id = ${id}`);
 		return shop;
 	});

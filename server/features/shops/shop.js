@@ -34,6 +34,7 @@ export const ROW_COLUMNS = [
 
 export const SHOP_COLUMNS = [
 	...ROW_COLUMNS,
+	"directions",
 	"ownerId",
 	"promoted",
 	"fiveOrMoreStaff",
