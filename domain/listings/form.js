@@ -124,7 +124,7 @@ export const listingForm = translating(
 
 /** What the editor's `fields` change in a listing. It shows no sitting tenant's terms, so a sale keeps them. */
 export function listingChanges(listing, fields) {
-	if (listing.dealType !== "sale" || fields.dealType !== "sale") return fields;
+	if (listing.dealType !== "sale" || (fields.dealType ?? "sale") !== "sale") return fields;
 	return Object.fromEntries(Object.entries(fields).filter(([name]) => !(name in NO_LEASE)));
 }
 
@@ -153,6 +153,27 @@ export function listingAsTyped(listing = NEW_LISTING) {
 		keyMoney: keyMoney ? typedManwon(keyMoney) : "",
 		noKeyMoney: keyMoney === 0,
 		areaUnit: "m2",
+	};
+}
+
+/** The typed values that decide each field, where they are not just the one of its name. */
+const TYPED_AS = { price: ["price", "keyMoney", "noKeyMoney"] };
+
+/**
+ * Brings a draft, which began from the listing `base`, up to date with the `listing` as it is now.
+ * What the seller has not touched takes its present value. The new `base` keeps the old value of
+ * whatever was touched, so that a change to it on another device still shows as a conflict.
+ */
+export function rebaseListingDraft({ values, base }, listing) {
+	const [before, now] = [base, listing].map(listingAsTyped);
+	const isTouched = (name) => JSON.stringify(values[name]) !== JSON.stringify(before[name]);
+	const touchedFields = Object.keys(listingRecord.fields).filter(
+		(field) => field in before && (TYPED_AS[field] ?? [field]).some(isTouched),
+	);
+	const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
+	return {
+		values: { ...now, ...pick(values, Object.keys(values).filter(isTouched)) },
+		base: { ...listing, ...pick(base, touchedFields) },
 	};
 }
 

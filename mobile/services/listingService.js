@@ -9,7 +9,7 @@ export const fetchSurroundings = (id) => api.get(`/premises/${id}/surroundings`)
 export const fetchEnquirers = (id, cursor) => api.get(`/premises/${id}/enquirers`, { cursor });
 export const fetchMyListings = (cursor) => api.get("/me/premises", { cursor });
 export const fetchSavedListings = (cursor) => api.get("/me/saved-premises", { cursor });
-export const createListing = (fields) => api.post("/premises", fields);
+export const createListing = (fields, key) => api.post("/premises", fields, key);
 export const changeListing = (id, changes) => api.put(`/premises/${id}`, changes);
 export const deleteListing = (id) => api.delete(`/premises/${id}`);
 export const revealListing = (id, threadId) => api.put(`/premises/${id}/reveals/${threadId}`);

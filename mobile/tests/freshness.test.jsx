@@ -123,7 +123,7 @@ test("offline after travelling, the stored list says where it is from and how fa
 
 	setOnline(false);
 	await openApp({ at: pointFrom(here, 300_500) });
-	await see(/^This list is from your earlier location/);
+	await see(/From your earlier location/);
 	await see("300.0 km");
 });
 

@@ -3,6 +3,7 @@ import { apiClient, PASSWORD } from "../../tests/support/apiClient";
 import { sendOffers } from "../services/offerService";
 import {
 	freshPlace,
+	makeListing,
 	makePost,
 	makeProfile,
 	makeResume,
@@ -13,6 +14,7 @@ import {
 	signUp,
 	tap,
 	type,
+	quitAfterStoring,
 	waitFor,
 } from "./support/app";
 import { failRequests, holdAnswers, loseAnswers, requestsLike } from "./support/link";
@@ -83,6 +85,38 @@ test("an editor sends only what changed, and says so before it overwrites anothe
 		name: "My name",
 		intro: "Their intro",
 	});
+});
+
+test("an old listing draft keeps another device's price cut, and warns before undoing one", async () => {
+	const owner = await signUp("owner");
+	const { id } = await makeListing(owner, {
+		...freshPlace(),
+		title: "First title",
+		region: "seoul",
+	});
+	const path = `premises-editor/${id}`;
+	async function saveDraftAfterCut(price) {
+		await quitAfterStoring(id);
+		await owner.put(`/premises/${id}`, { price });
+		await openApp({ path });
+		await tap("Save");
+	}
+	await openApp({ as: owner, path });
+	await type("Title", "Draft title");
+	await saveDraftAfterCut(70e6);
+	await see("Saved.");
+	expect(requestsLike(/^PUT \/premises/).map(({ body }) => body)).toEqual([
+		{ title: "Draft title" },
+	]);
+
+	await openApp({ path });
+	await tap(/Price/);
+	await type(/^Key money/, "4500");
+	await saveDraftAfterCut(60e6);
+	await see(/^This was changed on another device\. Save again/);
+	expect((await owner.get(`/premises/${id}`)).price).toBe(60e6);
+	await tap("Save");
+	await waitFor(async () => expect((await owner.get(`/premises/${id}`)).price).toBe(75e6));
 });
 
 test("saving an untouched post, resume or profile sends no field", async () => {

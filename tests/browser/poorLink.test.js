@@ -30,7 +30,7 @@ test("Seoul's list, opened in Busan with no signal", async () => {
 		await page.route("**/api/**", (route) => route.abort());
 		await page.context().setGeolocation({ latitude: 35.1578, longitude: 129.0592 });
 		await page.reload();
-		await see(page, t("map.foundNear", { place: "|" }).split("|")[1]);
+		await see(page, t("map.foundNear", { place: "|" }).split("|")[0]);
 		await see(page, /^31\d\.\d km/);
 	});
 });

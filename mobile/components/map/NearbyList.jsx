@@ -1,8 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useOrigin } from "../../hooks/map/useOrigin";
-import { describePoint } from "../../utils/text/placeText";
 import { QueryList } from "../shared";
-import { Banner } from "../ui";
 import NearbyMap from "./NearbyMap";
 import NoOrigin from "./NoOrigin";
 
@@ -12,19 +9,9 @@ import NoOrigin from "./NoOrigin";
  * own route at another point, with the same filters and the smallest radius.
  */
 export default function NearbyList({ view, pins, radiusKm, ...list }) {
-	const { t } = useTranslation();
 	const { point, status, refresh } = useOrigin();
 	if (!point) return <NoOrigin status={status} header={list.header} />;
-	const { foundNear } = list.query;
-	const header = (
-		<>
-			{list.header}
-			{foundNear && (
-				<Banner icon="location" message={t("map.foundNear", { place: describePoint(foundNear) })} />
-			)}
-		</>
-	);
-	if (view !== "map") return <QueryList onRefresh={refresh} {...list} header={header} />;
+	if (view !== "map") return <QueryList onRefresh={refresh} {...list} />;
 	return (
 		<NearbyMap
 			origin={point}

@@ -20,10 +20,14 @@ function NoticeRow({ item: notice }) {
 			<Text variant="caption" tone="secondary" numberOfLines={2}>
 				{body}
 			</Text>
+			{isGone && (
+				<Text variant="caption" tone="muted">
+					{t("common.gone")}
+				</Text>
+			)}
 			<Stack row gap="sm" justify="space-between">
 				<Text variant="tiny" tone="muted">
 					{formatWhen(notice.createdAt)}
-					{isGone && ` · ${t("common.gone")}`}
 				</Text>
 				{!notice.readAt && <Badge hue="amber" label={t("notices.unread")} />}
 			</Stack>

@@ -4,13 +4,17 @@ import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { useHasLasted } from "../../hooks/shared/useHasLasted";
 import { formatDate, today } from "../../utils/text/format";
+import { describePoint } from "../../utils/text/placeText";
 import { Banner, Button } from "../ui";
 
 const SLOW_MS = 1500;
 
 const isOffline = () => !onlineManager.isOnline();
 
-/** Says how old a query's data is, whenever the server is slow, failing or out of reach. */
+/**
+ * Says how old a query's data is, whenever the server is slow, failing or out of reach. A nearby
+ * list that could not follow the phone also says where it is from.
+ */
 export default function LastUpdated({ query }) {
 	const { t } = useTranslation();
 	const isSlow = useHasLasted(query.isRefetching, SLOW_MS);
@@ -19,11 +23,13 @@ export default function LastUpdated({ query }) {
 
 	const date = koreanDate(query.dataUpdatedAt);
 	const when = `${date === today() ? t("common.date.today") : formatDate(date)} ${formatKorean(query.dataUpdatedAt, "HH:mm")}`;
+	const place = query.foundNear && describePoint(query.foundNear);
+	const where = place ? `\n${t("map.foundNear", { place })}` : "";
 	return (
 		<Banner
 			hue="slate"
 			icon={isSlow ? "time-outline" : "cloud-offline-outline"}
-			message={t("common.lastUpdated", { when })}
+			message={t("common.lastUpdated", { when }) + where}
 		>
 			{query.isError && !query.isFetching && !isCutOff && (
 				<Button kind="link" label={t("common.retry")} onPress={query.refetch} />

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { changeListing, createListing } from "../../services/listingService";
+import { changeListing, createListing, fetchListing } from "../../services/listingService";
 import {
 	dropListingDraft,
 	keepListingDraft,
@@ -11,7 +11,7 @@ import {
 } from "../../src/stores/useListingStore";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { useSecretsIn } from "./useListingSecrets";
-import { useSchemaForm } from "../shared/useSchemaForm";
+import { useEditorForm } from "../shared/useEditorForm";
 import { useSteps } from "../shared/useSteps";
 
 export const LISTING_STEPS = [
@@ -72,13 +72,22 @@ export function useListingEditor(listing) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const [draft, setDraft] = useState(() => readListingDraft(listing));
+	const [base, setBase] = useState(draft ? draft.base : listing);
 	const steps = useSteps(LISTING_STEPS);
-	const form = useSchemaForm({
+	const form = useEditorForm({
 		schema: listingForm,
 		defaultValues: draft?.values ?? listingAsTyped(listing),
 		changes: ["listings"],
-		save: (fields) =>
-			listing ? changeListing(listing.id, listingChanges(listing, fields)) : createListing(fields),
+		// With no base to compare with, every field that differs from the listing is pointed out.
+		record: listing && (base ?? { id: listing.id }),
+		read: () => fetchListing(listing.id),
+		create: createListing,
+		change: (id, fields) => changeListing(id, listing ? listingChanges(listing, fields) : fields),
+		onRefused({ fields }) {
+			// A transfer has no price field: its price is typed as key money.
+			if (fields?.price && form.getValues("dealType") !== "sale")
+				form.setError("keyMoney", { type: "server", message: fields.price });
+		},
 		success: t(listing ? "common.saved" : "listings.editor.published"),
 		onInvalid: steps.showFaults,
 		onDone({ id }) {
@@ -92,8 +101,8 @@ export function useListingEditor(listing) {
 	const { watch, trigger } = form;
 	useEffect(
 		// A reset names no field, and must not make a draft.
-		() => watch((values, { name }) => name && keepListingDraft(listing, values)).unsubscribe,
-		[watch, listing],
+		() => watch((values, { name }) => name && keepListingDraft(listing, values, base)).unsubscribe,
+		[watch, listing, base],
 	);
 
 	return {
@@ -107,6 +116,8 @@ export function useListingEditor(listing) {
 		},
 		discardDraft() {
 			form.reset(listingAsTyped(listing));
+			form.startFrom(listing);
+			setBase(listing);
 			dropListingDraft(listing);
 			setDraft(null);
 		},

@@ -75,9 +75,12 @@ export function useEditorForm({
 	changes,
 	...options
 }) {
-	const [saver] = useState(() =>
-		record ? changeSaver(record.id, fieldsOf(record)) : newRecordSaver(),
-	);
+	const saverFor = (start) => (start ? changeSaver(start.id, fieldsOf(start)) : newRecordSaver());
+	const [saver, setSaver] = useState(() => saverFor(record));
 	const save = (fields, extra) => saver(fields, extra, { read, create, change, fieldsOf });
-	return useSchemaForm({ ...options, changes, save });
+	return {
+		...useSchemaForm({ ...options, changes, save }),
+		/** Call it when the form is reset to another version of the record. */
+		startFrom: (start) => setSaver(() => saverFor(start)),
+	};
 }

@@ -1,4 +1,4 @@
-import { UNUSED_PHOTO_KEPT_MS } from "@local-part-time-job/domain";
+import { rebaseListingDraft, UNUSED_PHOTO_KEPT_MS } from "@local-part-time-job/domain";
 import { createPersonalStore } from "./personalStore";
 
 /** The market's radius and filters, and the editor's drafts by listing id. */
@@ -15,12 +15,13 @@ const storedDraft = (listing) => useListingStore.getState().drafts[keyOf(listing
 const storeDraft = (listing, draft) =>
 	useListingStore.setState(({ drafts }) => ({ drafts: { ...drafts, [keyOf(listing)]: draft } }));
 
-export function keepListingDraft(listing, values) {
+/** `base` is the listing that the values began from. */
+export function keepListingDraft(listing, values, base) {
 	const addedAt = storedDraft(listing)?.photosAddedAt;
 	const photosAddedAt = Object.fromEntries(
 		values.photoUrls.map((url) => [url, addedAt?.[url] ?? Date.now()]),
 	);
-	storeDraft(listing, { values, photosAddedAt });
+	storeDraft(listing, { values, base, photosAddedAt });
 }
 
 export const dropListingDraft = (listing) => storeDraft(listing, undefined);
@@ -28,17 +29,22 @@ export const dropListingDraft = (listing) => storeDraft(listing, undefined);
 export const useHasListingDraft = (listing) =>
 	useListingStore(({ drafts }) => Boolean(drafts[keyOf(listing)]));
 
-/** `{ values, lostPhotos }`, without the photos that the server has since swept away as unused. */
+/**
+ * `{ values, base, lostPhotos }`, with what has changed in the listing since, and without the photos
+ * that the server has swept away as unused. A draft from the first release has no `base`.
+ */
 export function readListingDraft(listing) {
 	const draft = storedDraft(listing);
 	if (!draft) return null;
-	const { values, photosAddedAt } = draft;
+	const { photosAddedAt } = draft;
+	const { values, base } = draft.base ? rebaseListingDraft(draft, listing) : draft;
 	const photoUrls = values.photoUrls.filter(
 		(url) =>
 			listing?.photoUrls.includes(url) || Date.now() - photosAddedAt[url] < UNUSED_PHOTO_KEPT_MS,
 	);
 	return {
 		values: { ...values, photoUrls },
+		base,
 		lostPhotos: photoUrls.length < values.photoUrls.length,
 	};
 }
