@@ -85,6 +85,18 @@ test("someone who applied and accepted an offer is one card, with one hire on bo
 	await see("Cancelled by the worker");
 });
 
+test("the terms of someone paid by the day are changed by the day", async () => {
+	const { owner, ...scene } = await hiringShop({ payType: "daily", payAmount: 200_000 });
+	const { hireId } = await hire(owner, await scene.apply(await scene.seeker("Mina")));
+	await openApp({ as: owner, path: `hires/${hireId}` });
+	await tap("Change the terms");
+	await type("Pay (₩/day)", "220,000");
+	await tap("Save");
+	await see("The terms are changed.");
+	const { termsHistory } = await owner.get(`/hires/${hireId}`);
+	expect(termsHistory.at(-1).terms).toMatchObject({ payType: "daily", payAmount: 220_000 });
+});
+
 test("an owner turns down an accepted offer, takes back a sent one, and is led to a declined one", async () => {
 	const { owner, post, ...scene } = await hiringShop();
 	const [mina, junho, sora] = await Promise.all(

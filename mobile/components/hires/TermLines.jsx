@@ -5,7 +5,7 @@ import { LabelledValue } from "../ui";
 /** The pay and hours of a hire, a line each. */
 export default function TermLines({ terms }) {
 	useTranslation();
-	return describeTerms(terms, ["pay", "fee", "payNote", "days", "hours", "break"]).map((line) => (
-		<LabelledValue key={line.label} {...line} />
-	));
+	return describeTerms(terms, ["pay", "fee", "payNote", "payDay", "days", "hours", "break"]).map(
+		(line) => <LabelledValue key={line.label} {...line} />,
+	);
 }

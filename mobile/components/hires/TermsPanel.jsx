@@ -1,3 +1,4 @@
+import { payFieldOf } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSide, useTermsForm } from "../../hooks/hires/useHires";
@@ -20,7 +21,7 @@ function TermsDialog({ hire, onClose }) {
 				label={t("hires.change.from")}
 				hint={t("hires.change.fromHint")}
 			/>
-			{number("hourlyWage", t("publishing.editor.hourlyWage"))}
+			{number(payFieldOf(hire.terms), t(`hires.change.pay.${hire.terms.payType}`))}
 			{hire.terms.category === "delivery" &&
 				number("perDeliveryFee", t("posts.field.perDeliveryFee"))}
 			{hire.firstDay !== hire.lastDay && (

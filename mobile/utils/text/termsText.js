@@ -17,6 +17,7 @@ const READINGS = {
 	pay: formatWage,
 	fee: (terms) => terms.perDeliveryFee > 0 && formatWon(terms.perDeliveryFee),
 	payNote: (terms) => terms.monthlyPayNote,
+	payDay: (terms) => terms.paidSameDay && i18n.t("hires.term.sameDay"),
 	period: (terms) => i18n.t(`trade.period.${terms.period}`),
 	dates: formatWorkDates,
 	days: formatWorkDays,
