@@ -12,6 +12,7 @@ export const LAYERS = {
 		["hiring"],
 		["hires"],
 		["talent"],
+		["saved", "sharing"],
 		["posts"],
 		["shops"],
 		["blocks", "notices", "photos", "service"],

@@ -15,6 +15,7 @@ export const TOPICS = [
 	"posts",
 	"profile",
 	"resumes",
+	"saved",
 	"shops",
 	"threads",
 ];

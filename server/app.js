@@ -6,6 +6,7 @@ import { loadFromFeatures } from "./platform/featureFiles.js";
 import { serveApiDocs } from "./platform/http/apiDocs.js";
 import { serveBrowserApp } from "./platform/http/browserApp.js";
 import { guardRoutes } from "./platform/http/guard.js";
+import { servePreviews } from "./platform/http/previews.js";
 import { protect } from "./platform/http/protections.js";
 import { createHttpServer } from "./platform/http/server.js";
 import { sweepIdempotencyKeys } from "./platform/idempotency.js";
@@ -41,6 +42,7 @@ export async function buildApp({ settings, database, clock, log, browserAppDir }
 	await protect(app);
 	await serveApiDocs(app);
 	await serveBrowserApp(app, browserAppDir);
+	if (browserAppDir) await servePreviews(app, ctx, browserAppDir);
 	const routeCosts = new Map();
 	app.register(
 		async (api) => {

@@ -9,3 +9,18 @@ export function cleanText(typed) {
 
 /** The length that limits apply to: code points of the clean text. */
 export const textLength = (typed) => [...cleanText(typed)].length;
+
+/** A Korean number however it is spaced. Its start is fixed, so that dates and sums are not taken for one. */
+const PHONE_NUMBER =
+	/(?<!\d)(?:(?:\+?82[\s.-]*0?|0)(?:1[016-9]|2|[3-6][1-5]|70|50\d)[\s.)-]*\d{3,4}[\s.-]*|1[568]\d\d-)\d{4}(?!\d)/g;
+
+const plainDigitsAndDashes = (text) =>
+	text.replace(/[０-９]/g, (digit) => digit.normalize("NFKC")).replace(/[\u2010-\u2015－ㅡ]/g, "-");
+
+/** Text with each phone number in it starred out. */
+export function withoutPhoneNumbers(text) {
+	let shown = text;
+	for (const { 0: number, index } of plainDigitsAndDashes(text).matchAll(PHONE_NUMBER))
+		shown = shown.slice(0, index) + number.replace(/\d/g, "*") + shown.slice(index + number.length);
+	return shown;
+}

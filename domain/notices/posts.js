@@ -8,5 +8,6 @@ export const aboutPost = (mutedBy, changes, data = []) => ({
 
 export default {
 	same_day_post: aboutPost("jobs", ["posts"]),
+	saved_search: aboutPost("jobs", ["posts"]),
 	post_closed_by_wage: aboutPost("reminders", ["posts"], ["minimumHourlyWage"]),
 };

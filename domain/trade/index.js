@@ -3,3 +3,4 @@ export * from "./venues.js";
 export * from "./tradeFields.js";
 export * from "./templates/index.js";
 export * from "./wording.js";
+export * from "./labels.js";

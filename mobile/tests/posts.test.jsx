@@ -2,7 +2,7 @@ import { CATEGORIES, PERIODS, pointFrom, TEMPLATES } from "@local-part-time-job/
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
-import trade from "../src/locales/en/trade.json";
+import en from "../src/locales/en";
 import { usePostFilterStore } from "../src/stores/usePostFilterStore";
 import {
 	agree,
@@ -290,7 +290,7 @@ test.each(CATEGORIES)(
 			category: CATEGORIES.find((other) => other !== category),
 		});
 		const title = TEMPLATES[category].find(({ period }) => period === "long").title.en;
-		const label = trade.category[category];
+		const label = en.trade.category[category];
 
 		await openApp({ as: owner, path: "post-editor" });
 		await tap(label);

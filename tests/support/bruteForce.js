@@ -1,25 +1,10 @@
 // What the searches must answer, worked out the slow way from the domain's rules alone.
 import {
-	DAY_PARTS,
 	distanceBetween,
 	LOWEST_SHOWN_SCORE,
 	RECOMMENDATION_COUNT,
 	scoreMatch,
 } from "@local-part-time-job/domain";
-
-const dayPartOf = (startTime) =>
-	Object.keys(DAY_PARTS).findLast((part) => DAY_PARTS[part] <= startTime) ?? "night";
-
-const among = (chosen, value) => !chosen?.length || chosen.includes(value);
-
-export const passesFilters = (post, filters) =>
-	among(filters.category, post.category) &&
-	among(filters.period, post.period) &&
-	among(filters.specialty, post.specialty) &&
-	post.weekdays.every((day) => among(filters.weekdays, day)) &&
-	among(filters.timeOfDay, dayPartOf(post.startTime)) &&
-	post.hourlyWage >= (filters.minWage ?? 0) &&
-	(!filters.beginnersWelcome || post.beginnersWelcome);
 
 export const byNearest = (a, b) =>
 	a.distanceM - b.distanceM || b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);

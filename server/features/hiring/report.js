@@ -6,7 +6,7 @@ import { budgetOf } from "./budget.js";
 import { hiresAt, hiresMadeIn, plannedCosts } from "./hires.js";
 import { staffAmong } from "./staff.js";
 
-const COUNTS = ["published", "views", "applications", "offers", "hires"];
+const COUNTS = ["published", "views", "linkViews", "applications", "offers", "hires"];
 
 const sumOf = (rows, field) => rows.reduce((total, row) => total + row[field], 0);
 
@@ -36,6 +36,7 @@ async function activityByPost(ctx, shop, month, alsoIds) {
 			select id, title, hourly_wage, published_at, deleted_at is not null as deleted,
 				coalesce(${inMonth("publishedAt")}, false)::int as published,
 				(select count(*) from post_views where post_id = posts.id and ${inMonth("createdAt")}) as views,
+				(select count(*) from post_link_views where post_id = posts.id and ${inMonth("createdAt")}) as link_views,
 				coalesce(applied.count, 0) as applications,
 				coalesce(offered.count, 0) as offers,
 				${minutesTo("applied.first")} as minutes_to_first_applicant,
@@ -46,7 +47,7 @@ async function activityByPost(ctx, shop, month, alsoIds) {
 			left join ${countAndFirst(standingHires, "createdAt")} hired using (id)
 			where shop_id = ${shop.id} offset 0
 		) activity
-		where published + views + applications + offers > 0 or id = any(${alsoIds})
+		where published + views + link_views + applications + offers > 0 or id = any(${alsoIds})
 		order by published_at desc, id`).execute(ctx.db);
 	return rows;
 }
@@ -56,6 +57,7 @@ const NO_ACTIVITY = {
 	publishedAt: null,
 	published: 0,
 	views: 0,
+	linkViews: 0,
 	applications: 0,
 	offers: 0,
 	minutesToFirstApplicant: null,

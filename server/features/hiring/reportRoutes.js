@@ -25,7 +25,7 @@ export default async function reportRoutes(app, { ctx }) {
 			config,
 			schema: {
 				summary: "A shop's hiring in one month",
-				description: `Counts of posts \`published\`, \`views\`, \`applications\`, \`offers\` and \`hires\`; median \`minutesToFirstApplicant\` and \`minutesToHire\`; \`plannedCost\` beside \`monthlyBudget\`; \`notSpent\`, which is null without an \`advertPrice\`; the \`staff\` on long and short jobs who make up that cost; and the ${POSTS_SHOWN} costliest of \`postCount\` \`posts\`.`,
+				description: `Counts of posts \`published\`, \`views\` by members, \`linkViews\` by devices that followed a shared link, \`applications\`, \`offers\` and \`hires\`; median \`minutesToFirstApplicant\` and \`minutesToHire\`; \`plannedCost\` beside \`monthlyBudget\`; \`notSpent\`, which is null without an \`advertPrice\`; the \`staff\` on long and short jobs who make up that cost; and the ${POSTS_SHOWN} costliest of \`postCount\` \`posts\`.`,
 				params: idParams,
 				querystring: reportQuery,
 			},

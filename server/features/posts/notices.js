@@ -15,5 +15,9 @@ const postIsNotOpen = (ctx) =>
 
 export default {
 	subjects: { post },
-	settled: { same_day_post: postIsNotOpen, post_closed_by_wage: postIsGone },
+	settled: {
+		same_day_post: postIsNotOpen,
+		saved_search: postIsNotOpen,
+		post_closed_by_wage: postIsGone,
+	},
 };

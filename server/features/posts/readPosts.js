@@ -26,9 +26,14 @@ const recordView = (ctx, postId, viewerId) =>
 		select id, ${viewerId}, ${ctx.clock.now()} from posts where id = ${postId} for key share
 		on conflict do nothing`.execute(ctx.db);
 
-/** A post as one user sees it. Until it has been published, only its owner does. */
+/** Until a post has been published, only its owner sees it. A guest, whose id is null, sees only open ones. */
+export const visiblePosts = (ctx, viewerId) =>
+	livePosts(ctx)
+		.where(viewerId ? sql`(owner_id = ${viewerId} or published_at is not null)` : isOpen(ctx))
+		.where(notBlocked(viewerId, "ownerId"));
+
 export async function viewPost(ctx, viewerId, id) {
-	const row = await livePosts(ctx)
+	const row = await visiblePosts(ctx, viewerId)
 		.select(POST_COLUMNS)
 		.select([
 			shopOfPost.as("shop"),
@@ -36,11 +41,10 @@ export async function viewPost(ctx, viewerId, id) {
 			sharedPhone.as("phone"),
 		])
 		.where("id", "=", id)
-		.where(sql`(owner_id = ${viewerId} or published_at is not null)`)
-		.where(notBlocked(viewerId, "ownerId"))
 		.executeTakeFirstOrThrow(notFound);
 	const { phone, ...post } = presentPost(ctx, row);
 	if (post.status !== "open") return post;
+	if (!viewerId) return { ...post, takesCalls: Boolean(phone) };
 	if (post.ownerId !== viewerId) await recordView(ctx, id, viewerId);
 	return { ...post, ...(phone && { phone }) };
 }

@@ -1,5 +1,5 @@
 // Home's searches. Each is compiled once for each index, since they are the server's busiest.
-import { CATEGORIES, POST_COUNT_CAP } from "@local-part-time-job/domain";
+import { CATEGORIES, keywordsOf, POST_COUNT_CAP, tradesWanted } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { defineStatement } from "../../platform/database/statement.js";
 import {
@@ -10,53 +10,115 @@ import {
 	PAGE_PARAMETERS,
 	pageValues,
 } from "../../platform/nearby.js";
-import { pinsOf } from "../../platform/pins.js";
+import { PIN_CAP, pinsOf } from "../../platform/pins.js";
 import { notBlocked } from "../blocks/blocks.js";
 import { isOpenAt } from "./post.js";
 import { chooseIndex, INDEXES } from "./searchIndexes.js";
-import { bitsRuledOut } from "./searchTraits.js";
+import {
+	amongMatches,
+	defineRarity,
+	KEYWORD_PARAMETERS,
+	keywordValues,
+	lookUpWords,
+} from "./searchKeywords.js";
+import { bitsOf, bitsRuledOut } from "./searchTraits.js";
 
 const FILTER_PARAMETERS = {
 	viewerId: "uuid",
 	now: "timestamptz",
 	ruledOut: "int",
 	minWage: "int",
+	narrowed: "int",
 	specialties: "text[]",
 };
 
-const passing = ({ viewerId, now, ruledOut, minWage, specialties }) => sql`
+/** The domain's `passesFilters` but for the keywords, among the posts that the viewer may see. */
+const passing = ({ viewerId, now, ruledOut, minWage, narrowed, specialties }) => sql`
 	traits & ${ruledOut} = 0 and hourly_wage >= ${minWage}
-	and (${specialties} is null or specialty = any(${specialties}))
+	and (traits & ${narrowed} = 0 or specialty = any(${specialties}))
 	and ${isOpenAt(now)} and ${notBlocked(viewerId, "posts.ownerId")}`;
 
-/** Gives `(ctx, viewerId, filters) => rows`, run on the index that suits the filters. */
-function defineSearch(parameters, valuesOf, build) {
-	const statementOn = (index) =>
-		defineStatement({ ...parameters, ...FILTER_PARAMETERS, lanes: index.type }, (given) =>
-			build(given, { table: "posts", where: passing(given), box: index.box(given.lanes) }),
-		);
-	const statements = new Map(INDEXES.map((index) => [index, statementOn(index)]));
+const judgeRarity = defineRarity(FILTER_PARAMETERS, passing);
 
-	return (ctx, viewerId, filters) => {
-		const search = {
-			ruledOut: bitsRuledOut(filters),
-			minWage: filters.minWage ?? 0,
-			specialties: filters.specialty?.length > 0 ? filters.specialty : null,
-		};
-		const { index, lanes, share } = chooseIndex(search);
-		const now = ctx.clock.now().toISOString();
-		return statements.get(index)(
-			ctx,
-			Object.assign(valuesOf(filters, share), search, { viewerId, now, lanes }),
+/** The values of FILTER_PARAMETERS, with the `index` by position that suits them and its `lanes`. */
+function planSearch(ctx, viewerId, filters) {
+	const { categories, narrowed, specialties } = tradesWanted(filters);
+	const ruledOut = bitsRuledOut({ ...filters, category: categories });
+	const minWage = filters.minWage ?? 0;
+	const isAllNarrowed = narrowed.length > 0 && narrowed.length === categories.length;
+	const { index, lanes, share } = chooseIndex({
+		ruledOut,
+		minWage,
+		specialties: isAllNarrowed ? specialties : null,
+	});
+	const now = ctx.clock.now().toISOString();
+	const values = {
+		viewerId,
+		now,
+		ruledOut,
+		minWage,
+		narrowed: bitsOf(narrowed),
+		specialties,
+		lanes,
+	};
+	return { index, share, categories, values };
+}
+
+/**
+ * Gives `(ctx, viewerId, filters) => rows`, run on the index that suits the filters. `wantedBy`
+ * says after how many matches the search stops.
+ */
+function defineSearch({ parameters, valuesOf, wantedBy }, build) {
+	const types = { ...parameters, ...FILTER_PARAMETERS };
+	const wordTypes = { ...types, ...KEYWORD_PARAMETERS };
+	const byPosition = (types, where) =>
+		new Map(
+			INDEXES.map((index) => [
+				index,
+				defineStatement({ ...types, lanes: index.type }, (given) =>
+					build(given, { table: "posts", where: where(given), box: index.box(given.lanes) }),
+				),
+			]),
 		);
+	const withNoWords = byPosition(types, passing);
+	const withCommonWords = byPosition(
+		wordTypes,
+		(given) => sql`${passing(given)} and ${lookUpWords(given)}`,
+	);
+	const withRareWords = defineStatement(wordTypes, (given) =>
+		amongMatches(given, passing(given), (source) => build(given, source)),
+	);
+
+	return async (ctx, viewerId, filters) => {
+		const { index, share, categories, values } = planSearch(ctx, viewerId, filters);
+		const run = (statement, share) =>
+			statement(ctx, Object.assign(valuesOf(filters, share), values));
+		if (!filters.q) return run(withNoWords.get(index), share);
+
+		Object.assign(values, keywordValues(keywordsOf(filters.q), categories));
+		const words = await judgeRarity(
+			ctx,
+			{ ...circleAround(filters), ...values },
+			wantedBy(filters),
+		);
+		// A share of nothing makes one ring of the whole circle.
+		if (words.isRare) return run(withRareWords, 0);
+		return run(withCommonWords.get(index), share * words.share);
 	};
 }
+
+const wholeArea = (most) => ({
+	parameters: AREA_PARAMETERS,
+	valuesOf: circleAround,
+	wantedBy: () => most,
+});
 
 // A post's row was written as JSON when it was saved, so only its distance is added here.
 const rowWithDistance = sql`(select '{"distanceM":' || near.distance || ',' || list_row from posts where id = near.key)`;
 
-const listRows = defineSearch(PAGE_PARAMETERS, pageValues, (given, source) =>
-	jsonPageOf(given, source, rowWithDistance),
+const listRows = defineSearch(
+	{ parameters: PAGE_PARAMETERS, valuesOf: pageValues, wantedBy: ({ limit }) => limit },
+	(given, source) => jsonPageOf(given, source, rowWithDistance),
 );
 
 /** One page of open posts by distance, as JSON bytes. */
@@ -65,17 +127,16 @@ export async function searchPosts(ctx, viewerId, query) {
 	return Buffer.from(page, "base64");
 }
 
-const pinRows = defineSearch(AREA_PARAMETERS, circleAround, pinsOf);
+const pinRows = defineSearch(wholeArea(PIN_CAP), pinsOf);
 
 export async function pinPosts(ctx, viewerId, query) {
 	return (await pinRows(ctx, viewerId, query))[0];
 }
 
 const countRows = defineSearch(
-	AREA_PARAMETERS,
-	circleAround,
+	wholeArea(POST_COUNT_CAP),
 	(given, source) => sql`select count(*) from (
-		select from posts where ${inCircle(given, source)} and ${source.where}
+		select from ${sql.table(source.table)} where ${inCircle(given, source)} and ${source.where}
 		limit (select ${sql.lit(POST_COUNT_CAP)})) counted`,
 );
 

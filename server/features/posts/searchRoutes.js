@@ -1,12 +1,12 @@
-import { areaQuery, POST_COUNT_CAP, jobFilters, nearbyQuery } from "@local-part-time-job/domain";
+import { areaSearch, POST_COUNT_CAP, jobFilters, nearbyQuery } from "@local-part-time-job/domain";
+import { OPEN_TO_GUESTS, viewerOf } from "../../platform/http/guests.js";
 import { countPosts, pinPosts, searchPosts } from "./search.js";
-
-const filteredArea = areaQuery.extend(jobFilters.shape);
 
 export default async function searchRoutes(app, { ctx }) {
 	app.get(
 		"/posts",
 		{
+			...OPEN_TO_GUESTS,
 			cost: "read",
 			schema: {
 				summary: "Open posts by distance",
@@ -14,7 +14,7 @@ export default async function searchRoutes(app, { ctx }) {
 			},
 		},
 		async (request, reply) => {
-			const page = await searchPosts(ctx, request.user.id, request.query);
+			const page = await searchPosts(ctx, viewerOf(request), request.query);
 			reply.type("application/json; charset=utf-8");
 			return page;
 		},
@@ -23,27 +23,29 @@ export default async function searchRoutes(app, { ctx }) {
 	app.get(
 		"/posts/counts",
 		{
+			...OPEN_TO_GUESTS,
 			cost: "search",
 			schema: {
 				summary: "How many open posts an area holds",
 				description: `\`{ total, byCategory }\`. \`byCategory\` ignores the category and specialty filters. A count of ${POST_COUNT_CAP} means that many or more.`,
-				querystring: filteredArea,
+				querystring: areaSearch,
 			},
 		},
-		(request) => countPosts(ctx, request.user.id, request.query),
+		(request) => countPosts(ctx, viewerOf(request), request.query),
 	);
 
 	app.get(
 		"/posts/pins",
 		{
+			...OPEN_TO_GUESTS,
 			cost: "search",
 			schema: {
 				summary: "Open posts as map pins",
 				description:
 					"`{ pins: [[lat, lng, count], …], truncated }`, nearest first. `truncated` says that more posts lie beyond the last pin.",
-				querystring: filteredArea,
+				querystring: areaSearch,
 			},
 		},
-		(request) => pinPosts(ctx, request.user.id, request.query),
+		(request) => pinPosts(ctx, viewerOf(request), request.query),
 	);
 }

@@ -2,6 +2,7 @@ import { RADII_KM, WEEKDAYS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { circleAround } from "../../platform/nearby.js";
 import { cancelNotices, queueForAudience } from "../notices/queue.js";
+import { tellSearchers } from "../saved/searches.js";
 import { seekersNear, sharesTrait, traitsOf } from "../talent/nearPost.js";
 import { isOpen } from "../posts/post.js";
 import { bitsOf } from "../posts/searchTraits.js";
@@ -38,6 +39,7 @@ const dayOnOffer = (post) =>
  * owner does not wait. Each seeker hears once for a day, however often the post is reopened.
  */
 export async function updateAnnouncement(ctx, before, post) {
+	if (post.publishedAt && !before?.publishedAt) await tellSearchers(ctx, post);
 	const day = dayOnOffer(post);
 	if (day === dayOnOffer(before)) return;
 	await cancelNotices(ctx, { subjectId: post.id, kind: "same_day_post" });

@@ -1,5 +1,6 @@
 import { areaQuery, nearbyQuery } from "@local-part-time-job/domain";
 import { sql } from "kysely";
+import { OPEN_TO_GUESTS, viewerOf } from "../../platform/http/guests.js";
 import { findNearby } from "../../platform/nearby.js";
 import { findPins } from "../../platform/pins.js";
 import { notBlocked } from "../blocks/blocks.js";
@@ -13,17 +14,25 @@ const eateriesFor = (viewerId) => ({
 export default async function eateryRoutes(app, { ctx }) {
 	app.get(
 		"/eateries",
-		{ cost: "read", schema: { summary: "Promoted shops by distance", querystring: nearbyQuery } },
+		{
+			...OPEN_TO_GUESTS,
+			cost: "read",
+			schema: { summary: "Promoted shops by distance", querystring: nearbyQuery },
+		},
 		(request) =>
 			findNearby(ctx, request.query, {
-				...eateriesFor(request.user.id),
+				...eateriesFor(viewerOf(request)),
 				rows: ctx.db.selectFrom("shops").select(ROW_COLUMNS),
 			}),
 	);
 
 	app.get(
 		"/eateries/pins",
-		{ cost: "search", schema: { summary: "Promoted shops as map pins", querystring: areaQuery } },
-		(request) => findPins(ctx, request.query, eateriesFor(request.user.id)),
+		{
+			...OPEN_TO_GUESTS,
+			cost: "search",
+			schema: { summary: "Promoted shops as map pins", querystring: areaQuery },
+		},
+		(request) => findPins(ctx, request.query, eateriesFor(viewerOf(request))),
 	);
 }

@@ -1,6 +1,6 @@
-import { idParams, pageQuery, shopRecord } from "@local-part-time-job/domain";
+import { pageQuery, shopRecord } from "@local-part-time-job/domain";
 import { creating } from "../../platform/idempotency.js";
-import { createShop, listOwnShops, readShop } from "./shop.js";
+import { createShop, listOwnShops } from "./shop.js";
 
 export default async function shopRoutes(app, { ctx }) {
 	const config = { role: "owner" };
@@ -15,17 +15,5 @@ export default async function shopRoutes(app, { ctx }) {
 		"/shops",
 		{ cost: "read", schema: { summary: "One's own shops, newest first", querystring: pageQuery } },
 		(request) => listOwnShops(ctx, request.user.id, request.query),
-	);
-
-	app.get(
-		"/shops/:id",
-		{
-			cost: "read",
-			schema: {
-				summary: "Any shop; `businessChecked` says that an operator checked its business number",
-				params: idParams,
-			},
-		},
-		(request) => readShop(ctx, request.user.id, request.params.id),
 	);
 }

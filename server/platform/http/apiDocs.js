@@ -10,10 +10,11 @@ function describeRoute(route) {
 		...route,
 		schema: { ...route.schema, ...headers },
 	});
-	const isPublic = route.route.config?.public;
+	const { public: isPublic, guests } = route.route.config ?? {};
+	const security = isPublic ? [] : guests && [{}, { session: [] }];
 	return {
 		url,
-		schema: { tags: [url.split("/")[2]], ...schema, ...(isPublic && { security: [] }) },
+		schema: { tags: [url.split("/")[2]], ...schema, ...(security && { security }) },
 	};
 }
 

@@ -3,6 +3,7 @@
 import assert from "node:assert/strict";
 import fs from "node:fs";
 import { AxeBuilder } from "@axe-core/playwright";
+import { TRADE_LABELS } from "@local-part-time-job/domain";
 import { createInstance } from "i18next";
 import sharp from "sharp";
 
@@ -25,6 +26,7 @@ export function textsIn(language) {
 			JSON.parse(fs.readFileSync(new URL(file, folder))),
 		]),
 	);
+	Object.assign(translation.trade, TRADE_LABELS[language]);
 	const i18n = createInstance();
 	i18n.init({
 		lng: language,

@@ -1,7 +1,9 @@
+import { TRADE_LABELS } from "@local-part-time-job/domain";
 import account from "./account.json";
 import chat from "./chat.json";
 import common from "./common.json";
 import hires from "./hires.json";
+import finding from "./finding.json";
 import hiring from "./hiring.json";
 import listings from "./listings.json";
 import map from "./map.json";
@@ -20,6 +22,7 @@ export default {
 	chat,
 	common,
 	hires,
+	finding,
 	hiring,
 	listings,
 	map,
@@ -31,5 +34,5 @@ export default {
 	safety,
 	settings,
 	shops,
-	trade,
+	trade: { ...trade, ...TRADE_LABELS.en },
 };

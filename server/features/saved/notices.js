@@ -1,0 +1,3 @@
+import { searchersOf } from "./searches.js";
+
+export default { audiences: { saved_search: searchersOf } };
