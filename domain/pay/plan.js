@@ -72,7 +72,18 @@ export const planSchema = z
 		{ when: ({ issues }) => issues.length === 0 },
 	);
 
-/** The fields of a post that a plan fills in. */
-export function postFieldsOf({ breakStart, fiveOrMoreStaff, ...fields }) {
-	return fields.period === "same_day" ? { ...fields, endDate: null, weekdays: null } : fields;
+/** A plan whose first day has passed starts today, and loses an end date that leaves it no shift. */
+export function planFromToday(plan, today) {
+	if (plan.startDate >= today) return plan;
+	const moved = { ...plan, startDate: today };
+	const isOver = plan.endDate && (plan.endDate < today || workingWeekdays(moved).length === 0);
+	return isOver ? { ...moved, endDate: null } : moved;
+}
+
+/** The fields of a post that a plan fills in. Only today's is a same-day post; a later day's is a short one. */
+export function postFieldsOf(plan, today) {
+	const { breakStart, fiveOrMoreStaff, ...fields } = planFromToday(plan, today);
+	if (fields.period !== "same_day") return fields;
+	if (fields.startDate === today) return { ...fields, endDate: null, weekdays: null };
+	return { ...fields, period: "short", endDate: fields.startDate, weekdays: null };
 }

@@ -1,10 +1,11 @@
-import { addMonths, koreanDate, monthOf } from "@local-part-time-job/domain";
+import { addDays, addMonths, koreanDate, monthOf, weekdayOf } from "@local-part-time-job/domain";
 import { hiringToolsScene } from "../../tests/support/hiringToolsScene";
 import { shareFile } from "../utils/device/shareFile";
 import {
 	agree,
 	freshPlace,
 	makePost,
+	makeShop,
 	openApp,
 	pick,
 	pickDateTime,
@@ -19,6 +20,8 @@ import {
 import { setOnline } from "./support/device";
 
 jest.mock("../utils/device/shareFile", () => ({ shareFile: jest.fn() }));
+
+const today = () => koreanDate(Date.now());
 
 let scene;
 beforeAll(async () => {
@@ -51,8 +54,9 @@ test("the calculator follows typing offline, explains a line, and names impossib
 
 	await pick("Work", "delivery");
 	await pick("Kind of delivery", "agency_rider");
-	await tap("Pension, Not due");
-	await see("An agency rider is usually not an employee, so this does not apply.");
+	await seeGone("Pension");
+	await tap("Why nothing else is due");
+	await see(/An agency rider is usually not an employee, so this does not apply/);
 
 	await type("Break in minutes", "300");
 	await see("The break must be shorter than the shift (270 minutes).");
@@ -67,12 +71,23 @@ test("a seeker sees the month's pay that the owner's sums give", async () => {
 });
 
 test("the going rate marks the wage, and with too few posts offers a wider radius", async () => {
-	await openTool("Going rate");
+	await openTool("True cost");
+	await pickDateTime("Last day", addDays(today(), 45));
+	await tap("Whole");
+	const until = (await see(/^Up to /)).props.children;
+	await tap("Going rate");
 	await type("Hourly wage", "20000");
 	await see("₩20,000 is in the highest quarter");
 	await see("₩13,000");
 	await see("6 people");
 
+	await tap("Cost");
+	await see(until);
+
+	await tap("Going rate");
+	await see("Wages nearby");
+	await type("Hourly wage", "");
+	await see("Enter a wage to see where it stands");
 	await pick("Work", "cook");
 	await see(/within 3 km: 0/);
 	expect(screen.queryByText("Median")).toBeNull();
@@ -81,18 +96,17 @@ test("the going rate marks the wage, and with too few posts offers a wider radiu
 });
 
 test("plans are compared by cost and reach, and one becomes a post", async () => {
-	await openTool("Compare");
-	await tap("Add a plan");
+	await openTool("True cost");
 	await type("Hourly wage", "15000");
-	await tap("Save");
+	await tap("Compare");
 	await tap("Add a plan");
 	await type("Hourly wage", "20000");
 	await type("People", "2");
 	await tap("Sat");
 	await pickDateTime("End time", "23:00");
-	await tap("Save");
-	await see("20 h");
-	await see("132 h");
+	await tap("Compare");
+	for (const text of ["20 h", "132 h", "₩15,000", "First day", "30 min", "60 min", "Under 5"])
+		await see(text);
 	await waitFor(() => expect(screen.queryAllByText("6 people").length).toBe(2));
 
 	await tap("Post B");
@@ -105,6 +119,49 @@ test("plans are compared by cost and reach, and one becomes a post", async () =>
 		endTime: "23:00",
 		adultsOnly: true,
 	});
+});
+
+test("a plan for one later day costs what its post does at either shop, and is posted for that day", async () => {
+	const owner = await signUp("owner");
+	const large = await makeShop(owner, { ...freshPlace(), name: "큰 가게", fiveOrMoreStaff: true });
+	await makeShop(owner, { ...freshPlace(), name: "작은 가게" });
+	const saturday = addDays(today(), 13 - weekdayOf(today()));
+	await openApp({ as: owner, path: "hiring/compare" });
+	await tap("Add a plan");
+	await type("Hourly wage", "20000");
+	await tap("Same-day");
+	await pickDateTime("First day", saturday);
+	await pickDateTime("Start time", "21:00");
+	await pickDateTime("End time", "23:00");
+	await see("₩40,000");
+	await pick("Shop", large.id);
+	await see("₩50,000");
+
+	await tap("Plan A");
+	await seeGone("₩50,000");
+	await tap("Delete plan A");
+	await agree();
+	await see("₩50,000");
+	await tap("Compare");
+	await see("5 or more");
+	await tap("Post A");
+	await see("₩50,000");
+	await tap("Publish");
+	const dates = { period: "short", startDate: saturday, endDate: saturday };
+	await waitFor(async () =>
+		expect(await owner.getAll("/me/posts")).toMatchObject([{ shopId: large.id, ...dates }]),
+	);
+});
+
+test("an open post whose last shift is over says so, in place of any pay", async () => {
+	const owner = await signUp("owner");
+	const shop = await makeShop(owner, freshPlace());
+	const [startDate, endDate] = [addDays(today(), -1), addDays(today(), 2)];
+	const hours = { startTime: "09:00", endTime: "12:00", weekdays: [weekdayOf(startDate)] };
+	const post = await makePost(owner, shop, { period: "short", startDate, endDate, ...hours });
+	await openApp({ as: scene.seekers[2], path: `jobs/${post.id}` });
+	await see(/No shift is left/);
+	expect(screen.queryByText("Gross pay")).toBeNull();
 });
 
 test("a past hire and a saved candidate get a note and one offer each", async () => {
@@ -150,13 +207,14 @@ test("the report claims a saving only once told a price, exports, and its budget
 	expect(Buffer.from(bytes).toString()).toMatch(/^\uFEFFMonth,Shop.*모퉁이 카페/s);
 
 	await tap("김민아");
-	await pickDateTime("Last day of work", `${addMonths(monthOf(koreanDate(Date.now())), 1)}-01`);
+	await pickDateTime("Last day of work", `${addMonths(monthOf(today()), 1)}-01`);
 	await tap("Save");
 	await see(/until 1 /);
 	await tap("Next month");
 	await tap("Next month");
 	await see(/Nothing happened this month/);
 	await seeGone("김민아");
+	await seeGone("From view to hire");
 
 	await tap("Back");
 	await tap("Hire again");

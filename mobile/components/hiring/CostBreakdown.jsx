@@ -1,5 +1,4 @@
-import { COST_GROUPS, HOLIDAY_ITEMS } from "@local-part-time-job/domain";
-import { Fragment } from "react";
+import { COST_GROUPS } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "../../src/styles/theming";
 import { formatWon } from "../../utils/text/format";
@@ -35,24 +34,19 @@ function CostRing({ span: { items, total } }) {
 	);
 }
 
-/** The span on show of a `cost`, as a chart and its items. */
+/** The span on show of a `cost`, as a chart and the items that cost something. */
 export default function CostBreakdown({ cost: { span, spanName, estimate } }) {
 	const { t } = useTranslation();
 	const { items, exempt, estimated, work } = span;
-	const why = (item) =>
-		exempt[item]
-			? t(`hiring.exempt.${exempt[item]}`)
-			: t(`hiring.why.${item}`, {
-					percent: estimate.percents[item],
-					hours: formatWorkHours(work.paid),
-				});
-	function valueOf(item) {
-		const isOnlyInWhole = HOLIDAY_ITEMS.includes(item) && estimate.spans.whole.items[item] > 0;
-		if (isOnlyInWhole && spanName !== "whole") return t("hiring.cost.inWhole");
-		return exempt[item]
-			? t("hiring.cost.notDue")
-			: formatEstimate(items[item], estimated.includes(item));
-	}
+	const whyOf = (item) =>
+		t(`hiring.why.${item}`, {
+			percent: estimate.percents[item],
+			hours: formatWorkHours(work.paid),
+		});
+	const due = Object.entries(COST_GROUPS)
+		.flatMap(([group, names]) => names.map((item) => ({ item, hue: HUES[group] })))
+		.filter(({ item }) => items[item] > 0);
+	const reasons = [...new Set(Object.values(exempt).filter(Boolean))];
 	const notes = [
 		spanName !== "whole" &&
 			estimate.holidayPay > 0 &&
@@ -68,28 +62,26 @@ export default function CostBreakdown({ cost: { span, spanName, estimate } }) {
 			gap="xxs"
 		>
 			<CostRing span={span} />
-			{Object.entries(COST_GROUPS).map(([group, names]) => (
-				<Fragment key={group}>
-					{names.map((item) => (
-						<CostLine
-							key={item}
-							label={t(`hiring.item.${item}`)}
-							value={valueOf(item)}
-							why={why(item)}
-							hue={HUES[group]}
-							muted={items[item] === 0}
-						/>
-					))}
-					{group === "base" && (
-						<CostLine
-							label={t("hiring.item.breaks", { hours: formatWorkHours(work.unpaid) })}
-							value={formatWon(0)}
-							why={t("hiring.why.breaks")}
-							muted
-						/>
-					)}
-				</Fragment>
+			{due.map(({ item, hue }) => (
+				<CostLine
+					key={item}
+					label={t(`hiring.item.${item}`)}
+					value={formatEstimate(items[item], estimated.includes(item))}
+					why={
+						item === "base" && work.unpaid > 0
+							? `${whyOf(item)} ${t("hiring.why.breaks")}`
+							: whyOf(item)
+					}
+					hue={hue}
+				/>
 			))}
+			{reasons.length > 0 && (
+				<CostLine
+					label={t("hiring.cost.whyNot")}
+					why={reasons.map((reason) => t(`hiring.exempt.${reason}`)).join("\n")}
+					muted
+				/>
+			)}
 			<Text variant="caption" tone="muted">
 				{notes.filter(Boolean).join(" ")}
 			</Text>

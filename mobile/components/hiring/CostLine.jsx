@@ -8,7 +8,7 @@ export default function CostLine({ label, value, why, hue, muted }) {
 	const [isOpen, setOpen] = useState(false);
 	return (
 		<Tappable
-			label={`${label}, ${value}`}
+			label={value ? `${label}, ${value}` : label}
 			aria-expanded={isOpen}
 			accessibilityHint={why}
 			onPress={() => setOpen(!isOpen)}

@@ -7,18 +7,20 @@ import { formatWon } from "../../utils/text/format";
 import { QueryView, WiderRadiusButton } from "../shared";
 import { Icon, LabelledValue, Panel, Stack, Text } from "../ui";
 
-/** The middle half of nearby wages as a band, with its median, and a pointer at `wage`. */
+/** The middle half of nearby wages as a band, with its median, and a pointer at `wage` if there is one. */
 function WageScale({ rate: { p25, median, p75 }, wage }) {
 	const styles = useStyles();
-	const [least, most] = [Math.min(p25, wage), Math.max(p75, wage)];
+	const [least, most] = [Math.min(p25, wage ?? p25), Math.max(p75, wage ?? p75)];
 	const margin = (most - least) / 5 || 1;
 	const percent = (amount) => ((amount - least + margin) / (most - least + 2 * margin)) * 100;
 	const at = (amount) => ({ left: `${percent(amount)}%` });
 	return (
 		<View aria-hidden style={styles.scale}>
-			<View style={[styles.pointer, at(wage)]}>
-				<Icon name="caret-down" size="lg" tone="accent" />
-			</View>
+			{wage ? (
+				<View style={[styles.pointer, at(wage)]}>
+					<Icon name="caret-down" size="lg" tone="accent" />
+				</View>
+			) : null}
 			<View style={styles.track}>
 				<View style={[styles.band, at(p25), { width: `${percent(p75) - percent(p25)}%` }]} />
 				<View style={[styles.median, at(median)]} />
@@ -42,9 +44,11 @@ export default function GoingRatePanel({ shop, plan, radiusKm, onWiden }) {
 	const quartiles = (rate) => (
 		<>
 			<Text variant="heading">
-				{t(`hiring.rate.standing.${wageStanding(plan.hourlyWage, rate)}`, {
-					wage: formatWon(plan.hourlyWage),
-				})}
+				{plan.hourlyWage
+					? t(`hiring.rate.standing.${wageStanding(plan.hourlyWage, rate)}`, {
+							wage: formatWon(plan.hourlyWage),
+						})
+					: t("hiring.rate.noWage")}
 			</Text>
 			<WageScale rate={rate} wage={plan.hourlyWage} />
 			<Stack gap="xs">

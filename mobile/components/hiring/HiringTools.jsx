@@ -5,8 +5,6 @@ import { Avatar, Panel, Stack, Tappable, Text } from "../ui";
 
 const TOOLS = {
 	CostCalculator: { icon: "calculator", hue: "amber" },
-	ComparePlans: { icon: "git-compare", hue: "violet" },
-	GoingRate: { icon: "stats-chart", hue: "sky" },
 	HireAgain: { icon: "repeat", hue: "green" },
 	HiringReport: { icon: "document-text", hue: "orange" },
 };
@@ -39,6 +37,6 @@ export default function HiringTools({ shopId }) {
 
 const useStyles = makeStyles(({ space, type }) => ({
 	tools: { marginHorizontal: -space.sm },
-	// Five share a line until the text is too large for their longest word.
+	// They share a line until the text is too large for their longest word.
 	tool: { flex: 1, minWidth: 4.4 * type.tiny.fontSize, alignItems: "center", gap: space.xs },
 }));

@@ -1,6 +1,8 @@
 import { CATALOGUE } from "@local-part-time-job/domain";
+import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { formatShopSize } from "../../utils/text/hiringText";
 import { categoryOptions, optionsOf, periodOptions } from "../../utils/text/options";
 import {
 	DateTimeField,
@@ -11,7 +13,7 @@ import {
 	TextField,
 	WeekdaysField,
 } from "../form";
-import { Stack } from "../ui";
+import { Panel, Row, Stack } from "../ui";
 
 /** The plan as typed, and the props that each of its fields takes. */
 function usePlanFields(form) {
@@ -24,59 +26,18 @@ function usePlanFields(form) {
 	};
 }
 
-function CategoryField({ form, ...props }) {
-	const onPick = () => form.setValue("specialty", null);
-	return <PickerField form={form} options={categoryOptions()} onPick={onPick} {...props} />;
-}
-
-/** What the going rate depends on. */
-export function WageFields({ form }) {
-	const { field, number } = usePlanFields(form);
-	return (
-		<Stack row align="flex-start">
-			<CategoryField {...field("category")} grow />
-			<TextField {...number("hourlyWage")} grow />
-		</Stack>
-	);
-}
-
-export function DaysFields({ form }) {
-	const { values, field } = usePlanFields(form);
-	return (
-		<>
-			<PillsField {...field("period")} options={periodOptions()} />
-			{values.period !== "same_day" && <WeekdaysField {...field("weekdays")} />}
-		</>
-	);
-}
-
 /** The terms that move a cost most. */
 export function MainFields({ form }) {
-	const { number } = usePlanFields(form);
+	const { t } = useTranslation();
+	const { values, field, number } = usePlanFields(form);
+	const clearSpecialty = () => form.setValue("specialty", null);
 	return (
-		<>
+		<Panel title={t("hiring.plan.title")} icon="options" gap="lg">
 			<Stack row align="flex-start">
 				<TextField {...number("hourlyWage")} grow />
 				<TextField {...number("headcount")} grow />
 			</Stack>
-			<ShiftFields form={form} />
-			<DaysFields form={form} />
-		</>
-	);
-}
-
-export function DetailFields({ form }) {
-	const { t } = useTranslation();
-	const { values, field, number } = usePlanFields(form);
-	return (
-		<>
-			<SwitchField {...field("fiveOrMoreStaff")} hint={t("hiring.plan.fiveHint")} />
-			<TextField {...number("breakMinutes")} optional hint={t("hiring.plan.breakHint")} />
-			<DateTimeField {...field("startDate")} mode="date" />
-			{values.period !== "same_day" && (
-				<DateTimeField {...field("endDate")} mode="date" optional hint={t("hiring.plan.endHint")} />
-			)}
-			<CategoryField {...field("category")} />
+			<PickerField {...field("category")} options={categoryOptions()} onPick={clearSpecialty} />
 			{values.category === "delivery" && (
 				<PickerField
 					{...field("specialty")}
@@ -84,6 +45,41 @@ export function DetailFields({ form }) {
 					options={optionsOf("trade.specialty", CATALOGUE.delivery.specialties)}
 				/>
 			)}
-		</>
+			<ShiftFields form={form} />
+			<PillsField {...field("period")} options={periodOptions()} />
+			{values.period !== "same_day" && <WeekdaysField {...field("weekdays")} />}
+		</Panel>
+	);
+}
+
+/** A shop's size is a fact of the shop, so that a plan and its post cost the same. */
+function ShopSize({ shop }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	return (
+		<Row
+			label={`${t("hiring.size.title")}: ${formatShopSize(shop)}`}
+			hint={t("hiring.size.hint")}
+			onPress={() => navigation.navigate("ShopEditor", { id: shop.id })}
+		/>
+	);
+}
+
+export function DetailFields({ form, shop }) {
+	const { t } = useTranslation();
+	const { values, field, number } = usePlanFields(form);
+	return (
+		<Panel title={t("hiring.plan.details")} icon="calendar" gap="lg">
+			<DateTimeField {...field("startDate")} mode="date" />
+			{values.period !== "same_day" && (
+				<DateTimeField {...field("endDate")} mode="date" optional hint={t("hiring.plan.endHint")} />
+			)}
+			<TextField {...number("breakMinutes")} optional hint={t("hiring.plan.breakHint")} />
+			{shop ? (
+				<ShopSize shop={shop} />
+			) : (
+				<SwitchField {...field("fiveOrMoreStaff")} hint={t("hiring.plan.fiveHint")} />
+			)}
+		</Panel>
 	);
 }

@@ -1,15 +1,22 @@
-import { DEFAULT_RADIUS_KM, estimateCost, workingWeekdays } from "@local-part-time-job/domain";
+import {
+	DEFAULT_RADIUS_KM,
+	estimateCost,
+	splitShift,
+	workingWeekdays,
+} from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { useConfig } from "../../hooks/shared/useConfig";
 import { useReach } from "../../hooks/hiring/useHiring";
+import { useConfig } from "../../hooks/shared/useConfig";
+import { PLAN_NAMES } from "../../src/stores/usePlansStore";
 import { formatDate, formatHours, formatWeekdays, formatWon } from "../../utils/text/format";
 import {
 	formatPerHour,
 	formatReach,
 	formatRoughly,
+	formatShopSize,
 	formatWorkHours,
 } from "../../utils/text/hiringText";
-import { Panel, Stack } from "../ui";
+import { Button, Columns, Panel, Stack, Text } from "../ui";
 import PlanRow from "./PlanRow";
 import PostPlanButton from "./PostPlanButton";
 
@@ -20,9 +27,10 @@ function ReachCell({ shop, plan }) {
 	return data ? formatReach(data.count) : "–";
 }
 
-export default function PlanTable({ shop, plans, names }) {
+export default function PlanTable({ shop, plans, onEdit }) {
 	const { t } = useTranslation();
 	const { rates } = useConfig();
+	const names = PLAN_NAMES.slice(0, plans.length);
 	const columns = plans.map((plan) => {
 		const estimate = estimateCost(plan, rates);
 		return { plan, estimate, ...estimate.spans };
@@ -30,46 +38,76 @@ export default function PlanTable({ shop, plans, names }) {
 	const row = (label, cell, strong) => (
 		<PlanRow key={label} {...{ label, names, strong }} cells={columns.map(cell)} />
 	);
+	const heads = (
+		<Columns>
+			{names.map((name) => (
+				<Text key={name} variant="heading">
+					{t("hiring.compare.plan", { name })}
+				</Text>
+			))}
+		</Columns>
+	);
+	const hasMonths = columns.some(({ month }) => month);
+	const duties = THRESHOLD_ITEMS.filter((item) => columns.some(({ whole }) => !whole.exempt[item]));
 
 	return (
 		<>
 			<Panel title={t("hiring.compare.result")} icon="wallet" gap="sm">
-				{columns.some(({ month }) => month) &&
+				{heads}
+				{hasMonths &&
 					row(t("hiring.compare.month"), ({ month }) => (month ? formatRoughly(month) : "–"), true)}
-				{row(t("hiring.compare.whole"), ({ whole }) => formatRoughly(whole))}
+				{row(t("hiring.compare.whole"), ({ whole }) => formatRoughly(whole), !hasMonths)}
 				{row(t("hiring.cost.perHour"), ({ month, whole }) => formatPerHour(month ?? whole))}
 				{row(t("hiring.compare.hours"), ({ week, whole }) =>
 					formatWorkHours((week ?? whole).work.paid),
 				)}
-				{row(t("hiring.compare.reach", { km: DEFAULT_RADIUS_KM }), ({ plan }) => (
-					<ReachCell shop={shop} plan={plan} />
-				))}
+				{shop &&
+					row(t("hiring.compare.reach", { km: DEFAULT_RADIUS_KM }), ({ plan }) => (
+						<ReachCell shop={shop} plan={plan} />
+					))}
+				{duties.map((item) =>
+					row(t(`hiring.item.${item}`), ({ whole }) =>
+						whole.exempt[item] ? "–" : t("hiring.compare.due"),
+					),
+				)}
 				<Stack row wrap gap="xs">
-					{plans.map((plan, index) => (
+					{names.map((name, index) => (
 						<PostPlanButton
-							key={names[index]}
-							{...{ shop, plan }}
-							label={t("hiring.compare.post", { name: names[index] })}
+							key={name}
+							kind="quiet"
+							shop={shop}
+							plan={plans[index]}
+							label={t("hiring.compare.post", { name })}
 						/>
 					))}
 				</Stack>
 			</Panel>
 			<Panel title={t("hiring.plan.title")} icon="options" gap="sm">
+				{heads}
 				{row(t("hiring.compare.wage"), ({ plan }) => formatWon(plan.hourlyWage))}
 				{row(t("hiring.plan.headcount"), ({ plan }) => plan.headcount)}
+				{row(t("hiring.plan.period"), ({ plan }) => t(`trade.period.${plan.period}`))}
+				{row(t("hiring.plan.startDate"), ({ plan }) => formatDate(plan.startDate))}
+				{row(t("hiring.compare.until"), ({ estimate }) => formatDate(estimate.lastDay))}
 				{row(t("hiring.plan.weekdays"), ({ plan }) =>
 					formatWeekdays(workingWeekdays(plan)).replaceAll("·", " "),
 				)}
 				{row(t("hiring.compare.shift"), ({ plan }) => formatHours(plan))}
-				{row(t("hiring.plan.period"), ({ plan }) => t(`trade.period.${plan.period}`))}
-				{row(t("hiring.compare.until"), ({ estimate }) => formatDate(estimate.lastDay))}
-			</Panel>
-			<Panel title={t("hiring.compare.duties")} icon="shield-checkmark" gap="sm">
-				{THRESHOLD_ITEMS.map((item) =>
-					row(t(`hiring.item.${item}`), ({ whole }) =>
-						whole.exempt[item] ? t("hiring.cost.notDue") : t("hiring.compare.due"),
-					),
+				{row(t("hiring.compare.break"), ({ plan }) =>
+					t("hiring.minutes", { minutes: splitShift(plan).unpaid }),
 				)}
+				{row(t("hiring.size.title"), ({ plan }) => formatShopSize(plan))}
+				<Stack row wrap gap="xs">
+					{names.map((name, index) => (
+						<Button
+							key={name}
+							grow
+							kind="quiet"
+							label={t("hiring.compare.edit", { name })}
+							onPress={() => onEdit(index)}
+						/>
+					))}
+				</Stack>
 			</Panel>
 		</>
 	);

@@ -1,20 +1,25 @@
-import { joinedOn, postFieldsOf } from "@local-part-time-job/domain";
+import { postFieldsOf } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { today } from "../../utils/text/format";
 import { Button } from "../ui";
 
-const fromToday = (plan) =>
-	plan.period === "same_day" ? { ...plan, startDate: today() } : joinedOn(plan, today());
-
 /** Opens the post editor, filled in from `plan`. One kept from an earlier day starts today. */
-export default function PostPlanButton({ shop, plan, label }) {
+export default function PostPlanButton({ shop, plan, label, kind }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const open = () =>
 		navigation.navigate("PostEditor", {
 			...(shop && { shopId: shop.id }),
-			plan: JSON.stringify(postFieldsOf(fromToday(plan))),
+			plan: JSON.stringify(postFieldsOf(plan, today())),
 		});
-	return <Button grow label={label ?? t("hiring.plan.post")} disabled={!plan} onPress={open} />;
+	return (
+		<Button
+			grow
+			kind={kind}
+			label={label ?? t("hiring.plan.post")}
+			disabled={!plan}
+			onPress={open}
+		/>
+	);
 }

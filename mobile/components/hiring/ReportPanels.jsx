@@ -1,17 +1,35 @@
 import { useTranslation } from "react-i18next";
 import { formatWon } from "../../utils/text/format";
 import { formatEstimate, formatWait } from "../../utils/text/hiringText";
-import { Bar, Button, HeroFigure, LabelledValue, Panel, Stack, StatTile, Text } from "../ui";
+import {
+	Bar,
+	Button,
+	EmptyState,
+	HeroFigure,
+	LabelledValue,
+	Panel,
+	Stack,
+	StatTile,
+	Text,
+} from "../ui";
 import StaffPanel from "./StaffPanel";
 
 const FUNNEL_HUES = { views: "slate", applications: "sky", offers: "violet", hires: "green" };
+const STAGES = Object.keys(FUNNEL_HUES);
+
+const WAITS = {
+	minutesToFirstApplicant: { name: "toApplicant", icon: "flash", hue: "sky" },
+	minutesToHire: { name: "toHire", icon: "checkmark-circle", hue: "green" },
+};
+
+const countedIn = (record, fields) => fields.filter((field) => record[field] > 0);
 
 function Budget({
 	report: { plannedCost, monthlyBudget, isEstimate, advertPrice, notSpent, published },
 	onEdit,
 }) {
 	const { t } = useTranslation();
-	if (!onEdit && !monthlyBudget && notSpent === null) return null;
+	if (!onEdit && !monthlyBudget && !notSpent) return null;
 	const isOver = plannedCost > monthlyBudget;
 	return (
 		<Panel title={t("hiring.budget.title")} icon="wallet">
@@ -31,7 +49,7 @@ function Budget({
 			) : (
 				onEdit && <Text tone="secondary">{t("hiring.budget.none")}</Text>
 			)}
-			{notSpent !== null && (
+			{notSpent > 0 && (
 				<LabelledValue
 					label={t("hiring.report.notSpent")}
 					value={formatWon(notSpent)}
@@ -45,13 +63,13 @@ function Budget({
 
 function Funnel({ report }) {
 	const { t } = useTranslation();
-	const most = Math.max(1, ...Object.keys(FUNNEL_HUES).map((stage) => report[stage]));
+	const most = Math.max(1, ...STAGES.map((stage) => report[stage]));
 	return (
 		<Panel title={t("hiring.report.funnel")} icon="funnel">
-			{Object.entries(FUNNEL_HUES).map(([stage, hue]) => (
+			{countedIn(report, STAGES).map((stage) => (
 				<Stack key={stage} gap="xs">
 					<LabelledValue label={t(`hiring.report.${stage}`)} value={report[stage]} />
-					<Bar share={report[stage] / most} hue={hue} />
+					<Bar share={report[stage] / most} hue={FUNNEL_HUES[stage]} />
 				</Stack>
 			))}
 		</Panel>
@@ -66,13 +84,12 @@ function Posts({ report: { posts, postCount, isEstimate } }) {
 				<LabelledValue
 					key={post.id}
 					label={post.deleted ? t("hiring.report.deleted", { title: post.title }) : post.title}
-					value={formatEstimate(post.plannedCost, isEstimate && post.plannedCost > 0)}
-					hint={Object.keys(FUNNEL_HUES)
+					value={post.plannedCost > 0 ? formatEstimate(post.plannedCost, isEstimate) : undefined}
+					hint={countedIn(post, STAGES)
 						.map((stage) => `${t(`hiring.report.${stage}`)} ${post[stage]}`)
 						.join(" · ")}
 				/>
 			))}
-			{postCount === 0 && <Text tone="secondary">{t("hiring.report.empty")}</Text>}
 			{postCount > posts.length && (
 				<Text tone="secondary">{t("hiring.report.more", { total: postCount })}</Text>
 			)}
@@ -80,35 +97,54 @@ function Posts({ report: { posts, postCount, isEstimate } }) {
 	);
 }
 
+function Waits({ report }) {
+	const { t } = useTranslation();
+	const known = Object.entries(WAITS).filter(([field]) => report[field] !== null);
+	if (known.length === 0) return null;
+	return (
+		<Stack row>
+			{known.map(([field, { name, ...look }]) => (
+				<StatTile
+					key={field}
+					{...look}
+					label={t(`hiring.report.${name}`)}
+					value={formatWait(report[field])}
+				/>
+			))}
+		</Stack>
+	);
+}
+
+/** A figure or panel with nothing to say is left out. Without `onEditBudget` the budget is only shown. */
 export default function ReportPanels({ report, onEditBudget }) {
 	const { t } = useTranslation();
+	const budget = <Budget report={report} onEdit={onEditBudget} />;
+	if (report.postCount === 0) {
+		return (
+			<>
+				<EmptyState
+					icon="document-text-outline"
+					title={t("hiring.report.empty")}
+					hint={onEditBudget && t("hiring.report.emptyHint")}
+				/>
+				{budget}
+			</>
+		);
+	}
 	return (
 		<>
 			<HeroFigure
 				label={t("hiring.report.planned")}
 				value={formatEstimate(report.plannedCost, report.isEstimate)}
-				cells={["published", "applications", "hires"].map((name) => ({
+				cells={countedIn(report, ["published", "applications", "hires"]).map((name) => ({
 					label: t(`hiring.report.${name}`),
 					value: report[name],
 				}))}
 			/>
-			<Budget report={report} onEdit={onEditBudget} />
+			{budget}
 			{report.staff.length > 0 && <StaffPanel staff={report.staff} />}
-			<Funnel report={report} />
-			<Stack row>
-				<StatTile
-					icon="flash"
-					hue="sky"
-					label={t("hiring.report.toApplicant")}
-					value={formatWait(report.minutesToFirstApplicant)}
-				/>
-				<StatTile
-					icon="checkmark-circle"
-					hue="green"
-					label={t("hiring.report.toHire")}
-					value={formatWait(report.minutesToHire)}
-				/>
-			</Stack>
+			{countedIn(report, STAGES).length > 0 && <Funnel report={report} />}
+			<Waits report={report} />
 			<Posts report={report} />
 		</>
 	);

@@ -1,46 +1,93 @@
-import { planSchema, tryCheck, VENUES, wageFloor } from "@local-part-time-job/domain";
+import {
+	groupDigits,
+	planFromToday,
+	planSchema,
+	tryCheck,
+	VENUES,
+	wageFloor,
+} from "@local-part-time-job/domain";
 import { useEffect, useMemo } from "react";
 import { useWatch } from "react-hook-form";
-import { usePlansStore } from "../../src/stores/usePlansStore";
+import {
+	addPlan,
+	keepCurrentPlan,
+	removeCurrentPlan,
+	selectPlan,
+	usePlansStore,
+} from "../../src/stores/usePlansStore";
 import { today } from "../../utils/text/format";
 import { useConfig } from "../shared/useConfig";
-import { useCost } from "./useCost";
 import { useSchemaForm } from "../shared/useSchemaForm";
+import { useCost } from "./useCost";
 
-/** Where a new plan starts: the last one worked on, or weekday lunches at the minimum wage. */
-export function useStartingPlan(shop) {
-	const { rates } = useConfig();
+const LUNCHES = { startTime: "11:00", endTime: "15:30", breakMinutes: null };
+
+/** What the form opens with: the current plan, or else weekday lunches at the minimum wage. */
+function startingValues(shop, rates) {
+	const { plans, current } = usePlansStore.getState();
 	const startDate = today();
-	const { recent } = usePlansStore.getState();
+	const plan = plans[current]
+		? planFromToday(plans[current], startDate)
+		: {
+				category: shop ? VENUES[shop.category].hires : "hall",
+				specialty: null,
+				period: "long",
+				startDate,
+				endDate: null,
+				weekdays: [1, 2, 3, 4, 5],
+				...LUNCHES,
+				hourlyWage: wageFloor({ startDate }, startDate, rates),
+				headcount: 1,
+				fiveOrMoreStaff: false,
+			};
+	return { ...plan, hourlyWage: groupDigits(plan.hourlyWage) };
+}
+
+/**
+ * What the going rate and the reach need of the terms as typed, so that a cleared wage or an
+ * impossible shift holds neither back. The reach needs possible `days`.
+ */
+function marketOf(values) {
+	const anyPay = { ...LUNCHES, hourlyWage: 1, headcount: 1 };
 	return {
-		category: shop ? VENUES[shop.category].hires : "hall",
-		specialty: null,
-		period: "long",
-		endDate: null,
-		weekdays: [1, 2, 3, 4, 5],
-		startTime: "11:00",
-		endTime: "15:30",
-		breakMinutes: null,
-		hourlyWage: wageFloor({ startDate }, startDate, rates),
-		headcount: 1,
-		...recent,
-		...(!(recent?.startDate >= startDate) && { startDate, endDate: null }),
-		...(shop && { fiveOrMoreStaff: shop.fiveOrMoreStaff }),
+		category: values.category,
+		hourlyWage: tryCheck(planSchema.shape.hourlyWage, values.hourlyWage).value,
+		days: tryCheck(planSchema, { ...values, ...anyPay }).value,
 	};
 }
 
-/** A plan's `form`, checked as it is typed, its `cost`, and the `lastPlan` that was a possible one. */
-export function usePlanForm(defaultValues) {
-	const form = useSchemaForm({ schema: planSchema, defaultValues });
+/**
+ * The calculator's one `form`, checked as it is typed, with its `cost` and its `market`. It holds
+ * the `current` one of the `plans`. A plan is costed at the shop's size, as its post will be.
+ */
+export function usePlans(shop) {
+	const { rates } = useConfig();
+	const form = useSchemaForm({ schema: planSchema, defaultValues: startingValues(shop, rates) });
 	const { trigger } = form;
 	const typed = JSON.stringify(useWatch({ control: form.control }));
 	const values = useMemo(() => JSON.parse(typed), [typed]);
 	useEffect(() => {
 		trigger();
-		const { value: recent } = tryCheck(planSchema, values);
-		if (recent) usePlansStore.setState({ recent });
+		const { value: plan } = tryCheck(planSchema, values);
+		if (plan) keepCurrentPlan(plan);
 	}, [trigger, values]);
-	const cost = useCost(values);
-	const recent = usePlansStore((state) => state.recent);
-	return { form, cost, lastPlan: cost.plan ?? recent };
+
+	const atShop = (plan) => (shop ? { ...plan, fiveOrMoreStaff: shop.fiveOrMoreStaff } : plan);
+	const { plans, current } = usePlansStore();
+	const thenShow = (change) => (index) => {
+		change(index);
+		form.reset(startingValues(shop, rates));
+	};
+	return {
+		form,
+		cost: useCost(atShop(values)),
+		market: marketOf(values),
+		plans: plans.map((plan, index) =>
+			atShop(index === current ? plan : planFromToday(plan, today())),
+		),
+		current,
+		select: thenShow(selectPlan),
+		add: thenShow(addPlan),
+		remove: thenShow(removeCurrentPlan),
+	};
 }

@@ -1,14 +1,37 @@
 import { createPersonalStore } from "./personalStore";
 
-export const MOST_PLANS = 3;
+export const PLAN_NAMES = ["A", "B", "C"];
 
-/** The `plans` being compared, and the `recent` one that each hiring tool opens with. */
-export const usePlansStore = createPersonalStore("plans", () => ({ plans: [], recent: null }));
+/** Version 1 kept the terms last worked on, `recent`, apart from the plans being compared. */
+function migrate({ plans, recent }) {
+	const index = plans.findIndex((plan) => JSON.stringify(plan) === JSON.stringify(recent));
+	if (index >= 0) return { plans, current: index };
+	const hasRoom = recent && plans.length < PLAN_NAMES.length;
+	return hasRoom ? { plans: [...plans, recent], current: plans.length } : { plans, current: 0 };
+}
 
-const changePlans = (change) => usePlansStore.setState(({ plans }) => ({ plans: change(plans) }));
+/** The calculator's `plans`, and the index of the `current` one, whose terms are in its form. */
+export const usePlansStore = createPersonalStore("plans", () => ({ plans: [], current: 0 }), {
+	version: 2,
+	migrate,
+});
 
-/** Replaces the plan at `index`, or adds one if that is past the end. */
-export const putPlan = (index, plan) =>
-	changePlans((plans) => [...plans.slice(0, index), plan, ...plans.slice(index + 1)]);
+export const keepCurrentPlan = (plan) =>
+	usePlansStore.setState(({ plans, current }) => ({
+		plans: [...plans.slice(0, current), plan, ...plans.slice(current + 1)],
+	}));
 
-export const removePlan = (index) => changePlans((plans) => plans.filter((_, at) => at !== index));
+export const selectPlan = (current) => usePlansStore.setState({ current });
+
+/** A new plan starts as a copy of the current one, and takes its place in the form. */
+export const addPlan = () =>
+	usePlansStore.setState(({ plans, current }) => ({
+		plans: [...plans, plans[current]],
+		current: plans.length,
+	}));
+
+export const removeCurrentPlan = () =>
+	usePlansStore.setState(({ plans, current }) => ({
+		plans: plans.filter((_, index) => index !== current),
+		current: Math.max(0, current - 1),
+	}));

@@ -13,7 +13,6 @@ export const formatWorkHours = (minutes) =>
 
 /** In minutes, hours or days, whichever reads best. */
 export function formatWait(minutes) {
-	if (minutes === null) return "–";
 	if (minutes < 60) return i18n.t("hiring.minutes", { minutes });
 	if (minutes < 48 * 60) return formatWorkHours(minutes);
 	return i18n.t("hiring.days", { days: Math.round(minutes / 144) / 10 });
@@ -22,6 +21,9 @@ export function formatWait(minutes) {
 /** The server gives null in place of a count under 5. */
 export const formatReach = (people) =>
 	people === null ? i18n.t("hiring.reach.few") : i18n.t("hiring.people", { people });
+
+export const formatShopSize = ({ fiveOrMoreStaff }) =>
+	fiveOrMoreStaff ? i18n.t("hiring.size.fiveOrMore") : i18n.t("hiring.size.underFive");
 
 export const formatEstimate = (amount, isEstimate) =>
 	isEstimate ? i18n.t("hiring.about", { amount: formatWon(amount) }) : formatWon(amount);

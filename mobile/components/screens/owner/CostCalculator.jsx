@@ -1,55 +1,77 @@
 import { useTranslation } from "react-i18next";
-import { useBudgetWarning } from "../../../hooks/hiring/useCost";
 import { useChosenShop } from "../../../hooks/hiring/useHiring";
-import { usePlanForm, useStartingPlan } from "../../../hooks/hiring/usePlan";
-import CostBreakdown from "../../hiring/CostBreakdown";
-import CostCautions from "../../hiring/CostCautions";
+import { usePlans } from "../../../hooks/hiring/usePlan";
+import { PLAN_NAMES } from "../../../src/stores/usePlansStore";
+import { optionsOf } from "../../../utils/text/options";
+import CompareView from "../../hiring/CompareView";
 import CostFooter from "../../hiring/CostFooter";
-import CostSummary from "../../hiring/CostSummary";
-import { DetailFields, MainFields } from "../../hiring/PlanFields";
+import CostView from "../../hiring/CostView";
+import GoingRateView from "../../hiring/GoingRateView";
+import PlanChoice from "../../hiring/PlanChoice";
 import PostPlanButton from "../../hiring/PostPlanButton";
 import ShopChoice from "../../shops/ShopChoice";
-import { Panel, Screen, Skeleton } from "../../ui";
+import { Button, Pills, Screen, Skeleton } from "../../ui";
 
-function Calculator({ chosen, title }) {
+const VIEWS = { cost: CostView, "going-rate": GoingRateView, compare: CompareView };
+
+function Calculator({ chosen, title, view, show }) {
 	const { t } = useTranslation();
 	const { shop } = chosen;
-	const { form, cost } = usePlanForm(useStartingPlan(shop));
-	const overBudget = useBudgetWarning(shop, cost);
+	const planner = usePlans(shop);
+	const { cost, plans } = planner;
+	const Body = VIEWS[view];
+	const isComparing = view === "compare";
+	const thenEdit = (change) => (index) => {
+		change(index);
+		show("cost");
+	};
+
+	const postFooter = (
+		<CostFooter cost={cost}>
+			<PostPlanButton shop={shop} plan={cost.plan} />
+		</CostFooter>
+	);
+	const addFooter = plans.length < PLAN_NAMES.length && (
+		<Button grow icon="add" label={t("hiring.compare.add")} onPress={thenEdit(planner.add)} />
+	);
+	const views = (
+		<Pills
+			label={title}
+			options={optionsOf("hiring.view", Object.keys(VIEWS))}
+			value={view}
+			onChange={show}
+		/>
+	);
 	return (
 		<Screen
 			scroll
+			scrollKey={view}
 			title={title}
-			footer={
-				<CostFooter cost={cost}>
-					<PostPlanButton shop={shop} plan={cost.plan} />
-				</CostFooter>
-			}
+			top={views}
+			footer={isComparing ? addFooter : postFooter}
 		>
 			<ShopChoice chosen={chosen} />
-			<CostSummary cost={cost} />
-			<Panel title={t("hiring.plan.title")} icon="options" gap="lg">
-				<MainFields form={form} />
-			</Panel>
-			<CostCautions estimate={cost.estimate} overBudget={overBudget} />
-			<Panel title={t("hiring.plan.details")} icon="calendar" gap="lg">
-				<DetailFields form={form} />
-			</Panel>
-			{cost.plan && <CostBreakdown cost={cost} />}
+			{!isComparing && <PlanChoice planner={planner} />}
+			<Body shop={shop} planner={planner} onEdit={thenEdit(planner.select)} />
 		</Screen>
 	);
 }
 
-/** It needs neither a shop nor a signal, but starts from the shop's size if there is one. */
-export default function CostCalculator() {
+/**
+ * One set of terms, with its cost, the going rate and the other plans as three views. The cost
+ * needs neither a shop nor a signal.
+ */
+export default function CostCalculator({ navigation, route }) {
 	const { t } = useTranslation();
 	const chosen = useChosenShop();
 	const title = t("hiring.tools.CostCalculator");
-	if (!chosen.query.isLoading)
-		return <Calculator key={chosen.shop?.id} chosen={chosen} title={title} />;
-	return (
-		<Screen scroll title={title}>
-			<Skeleton />
-		</Screen>
-	);
+	if (chosen.query.isLoading) {
+		return (
+			<Screen scroll title={title}>
+				<Skeleton />
+			</Screen>
+		);
+	}
+	const show = (view) => navigation.setParams({ view });
+	return <Calculator {...{ chosen, title, show }} view={route.params?.view ?? "cost"} />;
 }

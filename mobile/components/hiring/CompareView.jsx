@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { Banner, Panel, Text } from "../ui";
+import PlanTable from "./PlanTable";
+
+const THRESHOLDS = [
+	"under15Hours",
+	"under60Hours",
+	"underPay",
+	"underAYear",
+	"underFiveStaff",
+	"noPublicHolidays",
+];
+
+/** The calculator's plans side by side. `onEdit(index)` brings one into the form. */
+export default function CompareView({ shop, planner: { plans }, onEdit }) {
+	const { t } = useTranslation();
+	return (
+		<>
+			{plans.length === 1 && <Banner message={t("hiring.compare.hint")} />}
+			{plans.length > 0 && <PlanTable shop={shop} plans={plans} onEdit={onEdit} />}
+			<Panel title={t("hiring.compare.thresholds")} icon="information-circle" gap="sm">
+				{THRESHOLDS.map((rule) => (
+					<Text key={rule} variant="caption" tone="secondary">
+						{t(`hiring.exempt.${rule}`)}
+					</Text>
+				))}
+				<Text variant="caption">{t("hiring.compare.realHours")}</Text>
+			</Panel>
+		</>
+	);
+}
