@@ -17,6 +17,21 @@ export const payFieldOf = (terms) => (isPaidHourly(terms) ? "hourlyWage" : "payA
 export const quoteAt = (terms, { fiveOrMoreStaff }, wage) =>
 	isPaidHourly(terms) ? wage : lawfulPayAt({ ...terms, fiveOrMoreStaff }, wage);
 
+/** What one ordinary shift pays, before tax. */
+export const dayPayOf = (terms, shop) =>
+	terms.payType === "daily"
+		? terms.payAmount
+		: quoteAt({ ...terms, payType: "daily" }, shop, terms.hourlyWage);
+
+/** Owners name round amounts. */
+const ROUND_AMOUNT = { hourly: 100, daily: 1000, monthly: 10_000 };
+
+/** The pay field of some terms, at the first round amount that is worth an hourly `wage`. */
+export function roundPayAt(terms, shop, wage) {
+	const step = ROUND_AMOUNT[terms.payType ?? "hourly"];
+	return { [payFieldOf(terms)]: Math.ceil(quoteAt(terms, shop, wage) / step) * step };
+}
+
 /** The `hourlyWage` and `payAmount` to store for some terms at a shop of `{ fiveOrMoreStaff }`. */
 export function settledPay(terms, { fiveOrMoreStaff }) {
 	if (isPaidHourly(terms)) return { hourlyWage: terms.hourlyWage, payAmount: null };

@@ -21,7 +21,7 @@ import {
 	VEHICLES,
 } from "../trade/catalogue.js";
 import { tradeCorrections } from "../trade/tradeFields.js";
-import { MAX_HOURLY_WAGE, MAX_PAY_AMOUNT, PAY_TYPES, payFieldOf } from "./pay.js";
+import { isPaidHourly, MAX_HOURLY_WAGE, MAX_PAY_AMOUNT, PAY_TYPES, payFieldOf } from "./pay.js";
 import { isOneDay, PERIODS, shiftMinutes } from "./schedule.js";
 
 export const POST_STATUSES = ["draft", "open", "closed"];
@@ -120,5 +120,6 @@ export const postRecord = defineRecord(
 export const chosenFieldsOf = (post) => ({
 	...Object.fromEntries(Object.keys(postRecord.fields).map((name) => [name, post[name]])),
 	weekdays: post.weekdaysChosen ? post.weekdays : null,
+	hourlyWage: isPaidHourly(post) ? post.hourlyWage : null,
 	adultsOnly: post.adultsOnly && !post.adultsOnlyByShop,
 });

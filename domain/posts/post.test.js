@@ -12,6 +12,7 @@ import {
 	postFromTemplate,
 	postRecord,
 	repeatPost,
+	roundPayAt,
 	shiftTiming,
 	TEMPLATES,
 	touchesNight,
@@ -102,7 +103,9 @@ test("every category's templates are valid, fairly worded and publishable at any
 			for (const language of LANGUAGES)
 				for (const time of ["00:00", "12:10", "21:45", "23:59"]) {
 					const now = koreanInstant(WEDNESDAY, time);
-					const post = postWith({ ...postFromTemplate(template, { language, now }), category });
+					const fields = postFromTemplate(template, { language, now });
+					assert.equal(fields.hourlyWage, category === "kitchen_chef" ? null : 10_700);
+					const post = postWith({ ...fields, ...roundPayAt(fields, {}, 12_000), category });
 					assert.ok(closingTime(post, now) > now, `${post.title} at ${time}`);
 					assert.equal(post.startDate === koreanDate(now), post.period === "same_day");
 					assert.deepEqual(findUnfairWording(`${post.title}\n${post.description}`), []);

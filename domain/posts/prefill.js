@@ -1,4 +1,4 @@
-// Posts that the owner need not type: from a template, or from one of her earlier posts.
+// Posts that the owner need not type: from a template, or from one of their earlier posts.
 import { wageFloor } from "../pay/rates.js";
 import {
 	addDays,
@@ -10,6 +10,7 @@ import {
 	minutesOf,
 	weekdayOf,
 } from "../time.js";
+import { isPaidHourly } from "./pay.js";
 import { shiftMinutes, touchesNight } from "./schedule.js";
 
 const LAST_START_MINUTES = 23 * 60 + 30;
@@ -46,7 +47,10 @@ function upcomingDates({ weekdays, days }, now) {
 	return { startDate, endDate: addDays(startDate, days - 1) };
 }
 
-/** A template's post fields in a `language`, dated from `now` and at the minimum wage. */
+/**
+ * A template's post fields in a `language`, dated from `now`. Hourly pay starts at the minimum wage.
+ * A trade that is paid by the day or the month earns well above that, so its amount is left blank.
+ */
 export function postFromTemplate(template, { language, now, rates }) {
 	const { title, description, days, ...fields } = template;
 	const schedule =
@@ -56,7 +60,7 @@ export function postFromTemplate(template, { language, now, rates }) {
 		...schedule,
 		title: title[language],
 		description: description[language],
-		hourlyWage: wageFloor(schedule, koreanDate(now), rates),
+		hourlyWage: isPaidHourly(template) ? wageFloor(schedule, koreanDate(now), rates) : null,
 		adultsOnly: touchesNight({ ...template, ...schedule }),
 	};
 }
@@ -75,7 +79,7 @@ export function repeatPost(post, { now, rates }) {
 	const next = { ...post, ...schedule };
 	return {
 		...next,
-		hourlyWage: Math.max(post.hourlyWage, wageFloor(next, today, rates)),
+		hourlyWage: post.hourlyWage && Math.max(post.hourlyWage, wageFloor(next, today, rates)),
 		adultsOnly: post.adultsOnly || (touchesNight(next) && !touchesNight(post)),
 	};
 }

@@ -295,6 +295,7 @@ test.each(CATEGORIES)(
 		await openApp({ as: owner, path: "post-editor" });
 		await tap(label);
 		await tap(new RegExp(title));
+		if (category === "kitchen_chef") await type("Pay (₩/month)", "380만원");
 		await tap("Publish");
 		await see("Your post is live.");
 

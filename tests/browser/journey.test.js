@@ -80,6 +80,7 @@ for (const [trade, category, label, title] of [
 		const boss = await run.open({ as: owner, language: "en", path: "post-editor" });
 		await tap(boss, label, "radio");
 		await tap(boss, new RegExp(title));
+		if (category === "kitchen_chef") await type(boss, "Pay (₩/month)", "380만원");
 		await tap(boss, "Publish");
 		await see(boss, "Your post is live.");
 		const [post] = await owner.getAll("/me/posts");

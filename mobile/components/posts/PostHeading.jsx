@@ -1,11 +1,49 @@
-import { distanceBetween, formatDistance } from "@local-part-time-job/domain";
+import {
+	distanceBetween,
+	expectedPay,
+	formatDistance,
+	isOneDay,
+	isPaidHourly,
+} from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { useOrigin } from "../../hooks/map/useOrigin";
+import { useConfig } from "../../hooks/shared/useConfig";
 import { formatHours, formatWon } from "../../utils/text/format";
-import { formatWorkDays } from "../../utils/text/postText";
+import {
+	formatHourlyEquivalent,
+	formatPayAmount,
+	formatWage,
+	formatWorkDays,
+} from "../../utils/text/postText";
 import StatusBadge from "./StatusBadge";
 import { HeroFigure, Stack, Text } from "../ui";
 import PostBadges from "./PostBadges";
+import RiderEstimate from "./RiderEstimate";
+
+/** The pay as it is quoted. One day's work at an hourly wage leads with what the day comes to. */
+function Pay({ post, cells }) {
+	const { t } = useTranslation();
+	const { rates } = useConfig();
+	const plan = { ...post, fiveOrMoreStaff: post.shop.fiveOrMoreStaff };
+	const figure =
+		isOneDay(post) && isPaidHourly(post)
+			? {
+					label: t("posts.dayTotal"),
+					value: formatWon(expectedPay(plan, post.startDate, rates).gross),
+					note: formatWage(post),
+				}
+			: {
+					label: t(`posts.payType.${post.payType ?? "hourly"}`),
+					value: formatPayAmount(post),
+					note: formatHourlyEquivalent(post),
+				};
+	const notes = [
+		figure.note,
+		!isPaidHourly(post) && t(`posts.payCovers.${post.payType}`),
+		post.perDeliveryFee > 0 && t("posts.feeOnTop", { fee: formatWon(post.perDeliveryFee) }),
+	];
+	return <HeroFigure {...figure} note={notes.filter(Boolean).join("\n")} cells={cells} />;
+}
 
 /** The top of Job detail: what, how much, when and how far. `isHeld` is for whoever got the job. */
 export default function PostHeading({ post, isMine, isHeld }) {
@@ -30,14 +68,8 @@ export default function PostHeading({ post, isMine, isHeld }) {
 					{(isMine || (post.status !== "open" && !isHeld)) && <StatusBadge status={post.status} />}
 				</PostBadges>
 			</Stack>
-			<HeroFigure
-				label={t("posts.field.hourlyWage")}
-				value={formatWon(post.hourlyWage)}
-				note={
-					post.perDeliveryFee > 0 && t("posts.feeOnTop", { fee: formatWon(post.perDeliveryFee) })
-				}
-				cells={cells.filter(Boolean)}
-			/>
+			<Pay post={post} cells={cells.filter(Boolean)} />
+			{post.perDeliveryFee > 0 && <RiderEstimate post={post} />}
 		</>
 	);
 }

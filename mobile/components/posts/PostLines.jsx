@@ -2,13 +2,14 @@ import { formatDistance } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
-import { formatShift, formatWage } from "../../utils/text/postText";
+import { formatHourlyEquivalent, formatShift, formatWage } from "../../utils/text/postText";
 import { Fact, Stack, Text } from "../ui";
 
 /** The three lines that every card of a job has: where and how far, what, how much and when. */
 export default function PostLines({ post }) {
 	useTranslation();
 	const styles = useStyles();
+	const equivalent = formatHourlyEquivalent(post);
 	return (
 		<Stack gap="xxs">
 			<Stack row gap="sm" justify="space-between">
@@ -32,6 +33,11 @@ export default function PostLines({ post }) {
 					{formatShift(post)}
 				</Text>
 			</View>
+			{equivalent && (
+				<Text variant="tiny" tone="secondary">
+					{equivalent}
+				</Text>
+			)}
 		</Stack>
 	);
 }

@@ -1,7 +1,7 @@
 import { groupDigits, koreanDate, leastBreakMinutes } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { formatDate, formatMonths } from "../../utils/text/format";
-import { formatWorkDates } from "../../utils/text/postText";
+import { formatDate } from "../../utils/text/format";
+import { describeNeeds, formatWorkDates } from "../../utils/text/postText";
 import { LabelledValue, Panel, Text } from "../ui";
 
 /** A panel of the `lines` that have a value, each under its field's name. */
@@ -20,7 +20,6 @@ function Terms({ lines, ...panel }) {
 /** What the work is, what it offers and what it asks for. */
 export default function PostTerms({ post }) {
 	const { t } = useTranslation();
-	const named = (list, ids) => ids.map((id) => t(`trade.${list}.${id}`)).join("\n");
 	const people = (count) => count && t("posts.people", { count, number: groupDigits(count) });
 	const breakMinutes = post.breakMinutes ?? leastBreakMinutes(post);
 	// A post that closes at midnight is open through the day before.
@@ -41,17 +40,6 @@ export default function PostTerms({ post }) {
 			.join(", "),
 		openUntil: lastDay && post.period !== "same_day" && formatDate(lastDay),
 	};
-	const needs = {
-		experience: post.minExperienceMonths
-			? t("posts.atLeast", { time: formatMonths(post.minExperienceMonths) })
-			: t("posts.anyExperience"),
-		required: named("certificate", post.requiredCertificates),
-		preferred: named("certificate", post.preferredCertificates),
-		healthCertificate: post.healthCertificateRequired && t("posts.needed"),
-		licence: post.licence && t(`trade.licence.${post.licence}`),
-		insurance: post.insuranceRequired && t("posts.needed"),
-		age: post.adultsOnly && t("posts.field.adultsOnly"),
-	};
 
 	return (
 		<>
@@ -61,7 +49,7 @@ export default function PostTerms({ post }) {
 				</Panel>
 			) : null}
 			<Terms icon="calendar" title={t("posts.terms")} lines={work} />
-			<Terms icon="checkmark-circle" title={t("posts.needs")} lines={needs} />
+			<Terms icon="checkmark-circle" title={t("posts.needs")} lines={describeNeeds(post)} />
 		</>
 	);
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { formatHours, formatWon } from "../../utils/text/format";
-import { formatWorkDays } from "../../utils/text/postText";
+import { formatHours } from "../../utils/text/format";
+import { formatWage, formatWorkDays } from "../../utils/text/postText";
 import PeriodBadge from "../posts/PeriodBadge";
 import { Badge, Card, Fact, Stack, Text } from "../ui";
 import PostActions from "./PostActions";
@@ -35,7 +35,7 @@ function OwnPostCard({ item: post }) {
 					{post.title}
 				</Text>
 				<Text variant="caption" tone="secondary">
-					{post.shopName} · {t("posts.perHour", { wage: formatWon(post.hourlyWage) })}
+					{post.shopName} · {formatWage(post)}
 				</Text>
 				<Text variant="caption" tone="secondary">
 					{formatWorkDays(post)} {formatHours(post)}

@@ -1,42 +1,27 @@
 import {
-	coveredWeekdays,
-	groupDigits,
-	isRealDate,
+	chosenFieldsOf,
+	DEFAULT_RADIUS_KM,
+	isPaidHourly,
+	payFieldOf,
 	postFromTemplate,
-	postRecord,
+	roundPayAt,
 	touchesNight,
 	tradeCorrections,
-	WEEKDAYS,
 } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { fetchGoingRate } from "../../services/hiringService";
 import { changePost, createPost, fetchPost } from "../../services/postService";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { showToast } from "../../src/stores/useToastStore";
 import { today } from "../../utils/text/format";
 import { useConfig } from "../shared/useConfig";
-import { blankPost, valuesOf } from "./usePostStart";
+import { amountAt, asTyped, editorSchema, liveValues, typedWon } from "./postValues";
+import { blankPost } from "./usePostStart";
 import { useEditorForm } from "../shared/useEditorForm";
 import { useSteps } from "../shared/useSteps";
-
-/** The weekdays that can be worked between the dates in the form. */
-export const possibleWeekdays = (values) =>
-	isRealDate(values.startDate) && !(values.endDate && values.endDate < values.startDate)
-		? coveredWeekdays(values)
-		: WEEKDAYS;
-
-/** With no possible day ticked, the weekdays follow the dates. */
-function withPossibleWeekdays(values) {
-	const ticked = possibleWeekdays(values).filter((day) => values.weekdays?.includes(day));
-	return { ...values, weekdays: ticked.length > 0 ? ticked : null };
-}
-
-const asTyped = (values) => ({ ...values, hourlyWage: groupDigits(values.hourlyWage) });
-
-const schema = z.preprocess(withPossibleWeekdays, postRecord.create);
 
 /**
  * The post editor's `form`, its live `values` and `shop`, its place among the `steps`, and the
@@ -50,11 +35,11 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 	const place = useSteps(steps, indexOf(step));
 
 	const form = useEditorForm({
-		schema,
+		schema: editorSchema,
 		defaultValues: asTyped(defaultValues),
 		changes: ["posts"],
 		record: post,
-		fieldsOf: valuesOf,
+		fieldsOf: chosenFieldsOf,
 		read: () => fetchPost(post.id),
 		create: (fields, key, status) => createPost({ ...fields, status }, key),
 		change: (id, changes, status) => changePost(id, { ...changes, status }),
@@ -66,9 +51,10 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 			else navigation.goBack();
 		},
 	});
-	const values = useWatch({ control: form.control });
+	const typed = useWatch({ control: form.control });
 	const { errors, dirtyFields } = useFormState({ control: form.control });
-	const shop = shops.find(({ id }) => id === values.shopId) ?? shops[0];
+	const shop = shops.find(({ id }) => id === typed.shopId) ?? shops[0];
+	const values = liveValues(typed, shop);
 
 	function set(changes) {
 		for (const [name, value] of Object.entries(changes)) {
@@ -90,6 +76,16 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 		set({ adultsOnly: isNight || adultsOnlyByDay.current });
 	}
 
+	/** Fills a blank amount with the going rate. If that is unknown, the owner types one. */
+	async function suggestPay(fields) {
+		const area = { lat: shop.lat, lng: shop.lng, radiusKm: DEFAULT_RADIUS_KM };
+		const rate = await fetchGoingRate({ ...area, category: fields.category }).catch(() => null);
+		const { title, payType, payAmount } = form.getValues();
+		const isUntouched = title === fields.title && payType === fields.payType && !payAmount;
+		if (rate?.median && isUntouched)
+			form.setValue("payAmount", typedWon(roundPayAt(fields, shop, rate.median).payAmount));
+	}
+
 	async function applyTemplate(category, template) {
 		const question = {
 			title: t("publishing.templates.replace.title"),
@@ -103,6 +99,26 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 		wasNight.current = touchesNight(fields);
 		adultsOnlyByDay.current = false;
 		place.goTo(indexOf("pay"));
+		if (!isPaidHourly(fields)) await suggestPay({ ...fields, category });
+	}
+
+	/** Today is a same-day post, and any later day a short post of one day. */
+	function chooseDay(date) {
+		const dates =
+			date === today() ? { period: "same_day", endDate: null } : { period: "short", endDate: date };
+		set({ ...dates, startDate: date });
+		if (values.payType === "monthly") followPayType("daily");
+	}
+
+	/** The amount is converted, so that the job pays the same however it is quoted. */
+	function followPayType(payType) {
+		const next = { ...form.getValues(), payType };
+		const amount = values.hourlyWage && amountAt(next, shop, values.hourlyWage);
+		set({
+			payType,
+			[payFieldOf(next)]: typedWon(amount),
+			...(payType === "monthly" && { paidSameDay: false }),
+		});
 	}
 
 	return {
@@ -110,13 +126,14 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 		shops,
 		shop,
 		form,
-		values: withPossibleWeekdays(values),
+		values,
 		place,
 		faultySteps: place.stepsHolding(Object.keys(errors)),
 		set,
 		applyTemplate,
 		followHours,
 		followTrade: () => set(tradeCorrections(form.getValues())),
-		followPeriod: (period) => period === "same_day" && set({ startDate: today(), endDate: null }),
+		followPayType,
+		chooseDay,
 	};
 }

@@ -1,4 +1,5 @@
 import {
+	chosenFieldsOf,
 	postRecord,
 	repeatPost,
 	touchesNight,
@@ -33,11 +34,6 @@ export const blankPost = (shop, rates) => ({
 	hourlyWage: wageFloor({ startDate: today() }, today(), rates),
 });
 
-export const valuesOf = (post) => ({
-	...Object.fromEntries(Object.keys(DEFAULTS).map((name) => [name, post[name]])),
-	weekdays: post.weekdaysChosen ? post.weekdays : null,
-});
-
 /** A plan comes in a link, so it may hold anything. */
 function readPlan(plan) {
 	try {
@@ -48,9 +44,9 @@ function readPlan(plan) {
 }
 
 function startOf({ id, shopId, plan }, { shops, source, rates }) {
-	if (id) return { post: source, values: valuesOf(source), step: "job" };
+	if (id) return { post: source, values: chosenFieldsOf(source), step: "job" };
 	if (source)
-		return { values: repeatPost(valuesOf(source), { now: Date.now(), rates }), step: "pay" };
+		return { values: repeatPost(chosenFieldsOf(source), { now: Date.now(), rates }), step: "pay" };
 	const blank = blankPost(shops.find((shop) => shop.id === shopId) ?? shops[0], rates);
 	const planned = readPlan(plan);
 	if (!planned) return { values: blank, step: "template" };

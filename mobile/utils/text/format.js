@@ -25,6 +25,8 @@ export function formatWeekdays(days) {
 	const name = NAMED_WEEKS[ordered.join("")];
 	if (name) return i18n.t(`common.days.${name}`);
 	const labels = ordered.map(formatWeekday);
+	// Alone, "일" and "월" read as "day" and "month".
+	if (labels.length === 1) return i18n.t("common.days.one", { day: labels[0] });
 	const isLongRun = ordered.length > 3 && WEEK_ORDER.join("").includes(ordered.join(""));
 	return isLongRun
 		? i18n.t("common.range", { start: labels[0], end: labels.at(-1) })

@@ -1,7 +1,23 @@
 // A post's facts in words, for rows and the detail screen.
-import { groupDigits, POST_COUNT_CAP } from "@local-part-time-job/domain";
+import {
+	groupDigits,
+	isOneDay,
+	isPaidHourly,
+	MAN,
+	payFieldOf,
+	POST_COUNT_CAP,
+	spellWon,
+} from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
-import { formatDate, formatDay, formatHours, formatWeekdays, formatWon, today } from "./format";
+import {
+	formatDate,
+	formatDay,
+	formatHours,
+	formatMonths,
+	formatWeekdays,
+	formatWon,
+	today,
+} from "./format";
 
 /** The specialty, or failing that the category. */
 export const formatTrade = ({ category, specialty }) =>
@@ -9,17 +25,49 @@ export const formatTrade = ({ category, specialty }) =>
 
 /** The days that one would work: the date of a one-day job, otherwise the weekdays. */
 export function formatWorkDays({ period, startDate, endDate, weekdays }) {
-	if (period !== "same_day" && startDate !== endDate) return formatWeekdays(weekdays);
+	if (!isOneDay({ period, startDate, endDate })) return formatWeekdays(weekdays);
 	return startDate === today() ? i18n.t("common.date.today") : formatDay(startDate);
 }
 
 export const formatShift = (post) => `${formatWorkDays(post)} ${formatHours(post)}`;
 
-export const formatWage = ({ hourlyWage }) =>
-	i18n.t("posts.perHour", { wage: formatWon(hourlyWage) });
+/** The amount that the owner named. Koreans say a month's pay in 만: "380만원". */
+export function formatPayAmount(terms) {
+	const amount = terms[payFieldOf(terms)];
+	const isInMan = terms.payType === "monthly" && i18n.language === "ko" && amount % MAN === 0;
+	return isInMan ? spellWon(amount) : formatWon(amount);
+}
+
+/** The pay as it is quoted: "시급 12,000원", "일급 120,000원" or "월급 380만원". */
+export const formatWage = (terms) =>
+	terms[payFieldOf(terms)]
+		? i18n.t(`posts.per.${terms.payType ?? "hourly"}`, { wage: formatPayAmount(terms) })
+		: i18n.t("posts.noPayYet");
+
+/** What daily or monthly pay comes to an hour. Hourly pay needs no such line. */
+export const formatHourlyEquivalent = (terms) =>
+	!isPaidHourly(terms) && terms.hourlyWage
+		? i18n.t("posts.hourlyEquivalent", { wage: formatWon(terms.hourlyWage) })
+		: null;
+
+/** What a post asks of a seeker, by the name of each term. One that it does not ask for is falsy. */
+export function describeNeeds(post) {
+	const named = (ids) => ids.map((id) => i18n.t(`trade.certificate.${id}`)).join("\n");
+	return {
+		experience: post.minExperienceMonths
+			? i18n.t("posts.atLeast", { time: formatMonths(post.minExperienceMonths) })
+			: i18n.t("posts.anyExperience"),
+		required: named(post.requiredCertificates),
+		preferred: named(post.preferredCertificates),
+		healthCertificate: post.healthCertificateRequired && i18n.t("posts.needed"),
+		licence: post.licence && i18n.t(`trade.licence.${post.licence}`),
+		insurance: post.insuranceRequired && i18n.t("posts.needed"),
+		age: post.adultsOnly && i18n.t("posts.field.adultsOnly"),
+	};
+}
 
 export function formatWorkDates({ period, startDate, endDate }) {
-	if (period === "same_day" || startDate === endDate) return formatDay(startDate);
+	if (isOneDay({ period, startDate, endDate })) return formatDay(startDate);
 	const start = formatDate(startDate);
 	return endDate
 		? i18n.t("common.range", { start, end: formatDate(endDate) })

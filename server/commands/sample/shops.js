@@ -1,10 +1,14 @@
 import {
 	CATEGORIES,
 	check,
+	koreanDate,
 	postFromTemplate,
 	postRecord,
+	roundPayAt,
+	settledPay,
 	shopRecord,
 	TEMPLATES,
+	wageFloor,
 } from "@local-part-time-job/domain";
 import { createPost } from "../../features/publishing/savePost.js";
 import { createShop } from "../../features/shops/shop.js";
@@ -45,8 +49,17 @@ const AWNINGS = ["#B4532A", "#2F6B5A", "#34558B", "#8C3B5B", "#A8741A"];
 export function openPostFrom(ctx, { shopId, category, template, extraWage }) {
 	const { rates } = ctx.settings;
 	const post = postFromTemplate(template, { language: "ko", now: ctx.clock.now(), rates });
-	const hourlyWage = Math.ceil((post.hourlyWage + extraWage) / 100) * 100;
-	return check(postRecord.create, { ...post, shopId, category, hourlyWage, status: "open" });
+	const wage = wageFloor(post, koreanDate(ctx.clock.now()), rates) + extraWage;
+	const paidSameDay = post.period === "same_day";
+	const fields = check(postRecord.create, {
+		...post,
+		...roundPayAt(post, {}, wage),
+		paidSameDay,
+		shopId,
+		category,
+		status: "open",
+	});
+	return { ...fields, ...settledPay(fields, {}) };
 }
 
 /** Adds shops around `near`, the nearest of them `ownerId`'s, and gives their posts. */
@@ -61,6 +74,7 @@ export async function addShopsNear(ctx, ownerId, near) {
 			category: venue,
 			cuisine,
 			intro,
+			directions: index % 3 === 0 ? "샘플: 1층 약국 옆 계단으로 올라오세요." : "",
 			hours: "매일 06:00–23:00",
 			promoted: Boolean(intro),
 			photoUrls: intro ? await addPictures(ctx, look) : [],

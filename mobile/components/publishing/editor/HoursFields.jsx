@@ -15,15 +15,13 @@ function formatWait(t, total) {
 }
 
 /** Says how today's shift stands against the clock, since its hours alone can mislead at night. */
-function Timing({ editor: { values, set, followHours } }) {
+function Timing({ editor: { values, set, followHours, chooseDay } }) {
 	const { t } = useTranslation();
 	const [now] = useState(Date.now);
 	const { minutesToStart, hasEnded, startNow } = shiftTiming(values, now);
 
 	if (hasEnded) {
-		// A same-day post can be only for today, so tomorrow's one day is a short post.
-		const tomorrow = addDays(values.startDate, 1);
-		const postpone = () => set({ period: "short", startDate: tomorrow, endDate: tomorrow });
+		const postpone = () => chooseDay(addDays(values.startDate, 1));
 		return (
 			<Banner
 				hue="rose"

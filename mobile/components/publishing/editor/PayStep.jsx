@@ -1,15 +1,19 @@
-import { wageFloor } from "@local-part-time-job/domain";
+import { isOneDay, payFieldOf } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useConfig } from "../../../hooks/shared/useConfig";
 import { useUser } from "../../../src/stores/useSessionStore";
-import { formatWon, today } from "../../../utils/text/format";
-import { SwitchField, TextField } from "../../form";
+import { today } from "../../../utils/text/format";
+import { SwitchField } from "../../form";
 import PostCosts from "../../hiring/PostCosts";
-import { Button, Row, Stack } from "../../ui";
+import { Banner, Button, Row } from "../../ui";
 import HoursFields from "./HoursFields";
+import OneDayFields from "./OneDayFields";
+import PayFields from "./PayFields";
 import PostPreview from "./PostPreview";
 import WordingNote from "./WordingNote";
+
+/** Templates for one day are worded for today. */
+const SAYS_TODAY = /오늘|\b(today|tonight)\b/i;
 
 /** With no number to share, it leads to where one is added. The editor waits beneath. */
 function PhoneSharing({ form }) {
@@ -35,41 +39,40 @@ function PhoneSharing({ form }) {
 	);
 }
 
-/** The last step, which a template leads straight to. Today's hours are what most often differ. */
+/** The last step, which a template leads straight to. One day's date and hours most often differ. */
 export default function PayStep({ editor }) {
 	const { t } = useTranslation();
 	const { form, values, shop, place } = editor;
-	const { rates } = useConfig();
-	const toText = () => place.showFaults(["description"]);
+	const editText = (
+		<Button
+			kind="link"
+			label={t("publishing.wording.edit")}
+			onPress={() => place.showFaults(["description"])}
+		/>
+	);
+	const isMisdated =
+		isOneDay(values) &&
+		values.startDate !== today() &&
+		SAYS_TODAY.test(`${values.title}\n${values.description}`);
 
 	return (
 		<>
-			<WordingNote values={values}>
-				<Button kind="link" label={t("publishing.wording.edit")} onPress={toText} />
-			</WordingNote>
+			<WordingNote values={values}>{editText}</WordingNote>
 			<PostPreview values={values} shop={shop} />
-			{values.period === "same_day" && <HoursFields editor={editor} />}
-			<Stack row align="flex-start">
-				<TextField
-					grow
-					form={form}
-					name="hourlyWage"
-					label={t("publishing.editor.hourlyWage")}
-					hint={t("publishing.editor.wageHint", {
-						wage: formatWon(wageFloor(values, today(), rates)),
-					})}
-					inputMode="numeric"
-				/>
-				<TextField
-					grow
-					form={form}
-					name="headcount"
-					label={t("posts.field.headcount")}
-					inputMode="numeric"
-				/>
-			</Stack>
+			{isOneDay(values) && (
+				<>
+					<OneDayFields editor={editor} />
+					{isMisdated && (
+						<Banner icon="calendar" message={t("publishing.wording.saysToday")}>
+							{editText}
+						</Banner>
+					)}
+					<HoursFields editor={editor} />
+				</>
+			)}
+			<PayFields editor={editor} />
 			<PhoneSharing form={form} />
-			<PostCosts editor={editor} />
+			{values[payFieldOf(values)] && <PostCosts editor={editor} />}
 		</>
 	);
 }

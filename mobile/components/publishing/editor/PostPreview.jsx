@@ -1,7 +1,7 @@
 import { coveredWeekdays, isRealDate, parseWon, VENUES } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { PERIOD_HUES } from "../../../utils/text/options";
-import { formatWorkDates } from "../../../utils/text/postText";
+import { describeNeeds, formatWorkDates } from "../../../utils/text/postText";
 import PostSummary from "../../posts/PostSummary";
 import { Card, Fact, Text } from "../../ui";
 
@@ -14,14 +14,19 @@ export default function PostPreview({ values, shop }) {
 		shopName: shop.name,
 		title: values.title || t("publishing.editor.untitled"),
 		weekdays: values.weekdays ?? coveredWeekdays(values),
-		hourlyWage: parseWon(values.hourlyWage) ?? 0,
 		perDeliveryFee: parseWon(values.perDeliveryFee),
 		adultsOnly: values.adultsOnly || VENUES[shop.category].drinkLed,
 	};
+	// The summary above has already said the rest.
+	const { experience, age, ...unsaid } = describeNeeds(post);
+	const needs = Object.entries(unsaid).flatMap(([name, value]) =>
+		value ? `${t(`posts.term.${name}`)}: ${value.replaceAll("\n", ", ")}` : [],
+	);
 	return (
 		<Card hue={PERIOD_HUES[post.period]}>
 			<PostSummary post={post} />
 			<Fact icon="calendar-outline">{formatWorkDates(post)}</Fact>
+			{needs.length > 0 && <Fact icon="checkmark-circle-outline">{needs.join("\n")}</Fact>}
 			{post.description ? (
 				<Text variant="caption" tone="secondary" numberOfLines={2}>
 					{post.description}

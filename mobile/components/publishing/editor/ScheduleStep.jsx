@@ -1,34 +1,28 @@
-import { touchesNight, VENUES } from "@local-part-time-job/domain";
+import { isOneDay, touchesNight, VENUES } from "@local-part-time-job/domain";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { possibleWeekdays } from "../../../hooks/publishing/usePostEditor";
-import { periodOptions } from "../../../utils/text/options";
-import { DateTimeField, PickerField, SwitchField, TextField, WeekdaysField } from "../../form";
-import { Banner } from "../../ui";
+import { possibleWeekdays } from "../../../hooks/publishing/postValues";
+import { today } from "../../../utils/text/format";
+import { optionsOf } from "../../../utils/text/options";
+import { DateTimeField, FieldFrame, SwitchField, TextField, WeekdaysField } from "../../form";
+import { Banner, Pills } from "../../ui";
 import HoursFields from "./HoursFields";
+import OneDayFields from "./OneDayFields";
 
 function Days({ form, values }) {
 	const { t } = useTranslation();
-	const start = { form, name: "startDate", mode: "date" };
-	if (values.period === "same_day")
-		return (
-			<DateTimeField
-				{...start}
-				label={t("posts.field.date")}
-				hint={t("publishing.editor.sameDayHint")}
-			/>
-		);
-
+	const isShort = values.period === "short";
 	const possible = possibleWeekdays(values);
 	return (
 		<>
-			<DateTimeField {...start} label={t("posts.field.startDate")} />
+			<DateTimeField form={form} name="startDate" mode="date" label={t("posts.field.startDate")} />
 			<DateTimeField
-				optional
+				optional={!isShort}
 				form={form}
 				name="endDate"
 				mode="date"
 				label={t("posts.field.endDate")}
-				hint={values.endDate ? undefined : t("publishing.editor.noEndHint")}
+				hint={values.endDate || isShort ? undefined : t("publishing.editor.noEndHint")}
 			/>
 			<WeekdaysField
 				form={form}
@@ -41,21 +35,42 @@ function Days({ form, values }) {
 	);
 }
 
+function When({ editor }) {
+	const { t } = useTranslation();
+	const { values, set, chooseDay } = editor;
+	// A range's two dates may be equal for a moment while they are being typed, and it stays a range.
+	const [length, setLength] = useState(isOneDay(values) ? "oneDay" : values.period);
+	const label = t("posts.field.period");
+
+	function choose(next) {
+		setLength(next);
+		if (next === "oneDay") chooseDay(values.startDate > today() ? values.startDate : today());
+		else set({ period: next, ...(length === "oneDay" && { endDate: null }) });
+	}
+
+	return (
+		<>
+			<FieldFrame label={label}>
+				<Pills
+					label={label}
+					options={optionsOf("publishing.length", ["oneDay", "short", "long"])}
+					value={length}
+					onChange={choose}
+				/>
+			</FieldFrame>
+			{length === "oneDay" ? <OneDayFields editor={editor} /> : <Days {...editor} />}
+		</>
+	);
+}
+
 export default function ScheduleStep({ editor }) {
 	const { t } = useTranslation();
-	const { form, values, shop, followPeriod } = editor;
+	const { form, values, shop } = editor;
 	const hasHours = Boolean(values.startTime && values.endTime);
 
 	return (
 		<>
-			<PickerField
-				form={form}
-				name="period"
-				label={t("posts.field.period")}
-				options={periodOptions()}
-				onPick={followPeriod}
-			/>
-			<Days form={form} values={values} />
+			<When editor={editor} />
 			<HoursFields editor={editor} />
 			<TextField
 				optional

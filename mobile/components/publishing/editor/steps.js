@@ -26,7 +26,11 @@ const FORM_STEPS = [
 			...TRADE_FIELDS,
 		],
 	},
-	{ name: "pay", Body: PayStep, fields: ["hourlyWage", "headcount"] },
+	{
+		name: "pay",
+		Body: PayStep,
+		fields: ["payType", "hourlyWage", "payAmount", "paidSameDay", "headcount"],
+	},
 ];
 
 const WITH_TEMPLATES = [{ name: "template", Body: TemplateStep, fields: [] }, ...FORM_STEPS];
