@@ -12,6 +12,8 @@ const TEXTS = {
 		NSPhotoLibraryUsageDescription: "가게, 매물, 이력서에 넣을 사진을 고를 때 사용해요.",
 		NSCameraUsageDescription: "가게, 매물, 이력서에 넣을 사진을 찍을 때 사용해요.",
 		NSLocalNetworkUsageDescription: "같은 네트워크에 있는 서버에 연결할 때 사용해요.",
+		NSMotionUsageDescription:
+			"위치 기능에 동작 감지가 포함되어 있지만, 이 앱은 동작이나 운동 정보를 읽지 않아요.",
 	},
 	en: {
 		CFBundleDisplayName: "Local Part Time Job",
@@ -20,6 +22,8 @@ const TEXTS = {
 		NSPhotoLibraryUsageDescription: "Used to choose photos for a shop, a listing or a resume.",
 		NSCameraUsageDescription: "Used to take photos for a shop, a listing or a resume.",
 		NSLocalNetworkUsageDescription: "Used to reach a server on the same network.",
+		NSMotionUsageDescription:
+			"The location feature includes motion sensing, but this app does not read your motion or fitness data.",
 	},
 };
 
@@ -49,6 +53,7 @@ module.exports = {
 	scheme: "localparttimejob",
 	version: require("../package.json").version,
 	icon: "./assets/icon.png",
+	orientation: "portrait",
 	userInterfaceStyle: "automatic",
 	locales: Object.fromEntries(
 		Object.entries(TEXTS).map(([language, ios]) => [
@@ -87,6 +92,7 @@ module.exports = {
 		// It adds a build step that uploads source maps, which fails without a Sentry account.
 		...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
 		"expo-font",
+		"./plugins/withNotificationIcon",
 		[
 			"expo-build-properties",
 			{
@@ -94,6 +100,8 @@ module.exports = {
 					extraMavenRepos: [NOTIFEE_REPOSITORY],
 					usesCleartextTraffic: API_URL.startsWith("http:"),
 				},
+				// Built with Xcode 27, an app that has not adopted UIKit's scenes crashes at launch.
+				ios: { enableSceneSupport: true },
 			},
 		],
 		["expo-image-picker", { microphonePermission: false }],
@@ -103,7 +111,8 @@ module.exports = {
 			{
 				locationAlwaysPermission: false,
 				locationAlwaysAndWhenInUsePermission: false,
-				motionUsagePermission: false,
+				// The library always links CoreMotion, and the App Store refuses that with no text.
+				motionUsagePermission: TEXTS.ko.NSMotionUsageDescription,
 			},
 		],
 		["expo-secure-store", { faceIDPermission: false }],

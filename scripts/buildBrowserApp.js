@@ -4,7 +4,7 @@ import { createHash } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
-import { expo, MOBILE } from "./expo.js";
+import { expo, EXPORTED_API_URL, MOBILE } from "./expo.js";
 
 const DIST = path.join(MOBILE, "dist");
 const STAMP = path.join(DIST, ".sources");
@@ -54,7 +54,7 @@ function listLazyScripts() {
 const sources = sourcesHash();
 if (!fs.existsSync(STAMP) || fs.readFileSync(STAMP, "utf8") !== sources) {
 	console.error("Building the browser app (about a minute the first time)…");
-	expo(["export", "--platform", "web"]);
+	expo(["export", "--platform", "web"], { env: EXPORTED_API_URL });
 	filesUnder(DIST)
 		.filter((file) => /\.(js|ttf)$/.test(file))
 		.forEach(compress);

@@ -1,6 +1,6 @@
 // The API on the local network, beside Expo's development server, for a phone's development build.
 import { spawn } from "node:child_process";
-import { expo } from "./expo.js";
+import { expo, EXPORTED_API_URL } from "./expo.js";
 
 const server = spawn(process.execPath, ["server/commands/cli.js", "serve", "--api-only"], {
 	stdio: ["ignore", "inherit", "inherit"],
@@ -9,7 +9,7 @@ const server = spawn(process.execPath, ["server/commands/cli.js", "serve", "--ap
 try {
 	expo(["start", "--dev-client", ...process.argv.slice(2)], {
 		stdio: "inherit",
-		env: { DEV_API_PORT: process.env.PORT },
+		env: { ...EXPORTED_API_URL, DEV_API_PORT: process.env.PORT },
 	});
 } finally {
 	server.kill();

@@ -34,6 +34,7 @@ const PICTURES = {
 	// Android crops an adaptive icon to as little as the middle 61%.
 	"icon-foreground": [1024, pin("url(#amber)", 0.7)],
 	"icon-monochrome": [1024, pin("white", 0.7)],
+	"notification-icon": [96, pin("white", 1.3)],
 	splash: [512, pin("url(#amber)", 1.3)],
 	favicon: [96, pin("url(#amber)", 1.4)],
 };

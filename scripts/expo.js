@@ -4,6 +4,9 @@ import { fileURLToPath } from "node:url";
 
 export const MOBILE = fileURLToPath(new URL("../mobile", import.meta.url));
 
+/** The API_URL in mobile/.env is for store builds. Expo leaves a variable that is already set alone. */
+export const EXPORTED_API_URL = { API_URL: process.env.API_URL ?? "" };
+
 /** Runs an Expo command in the app's folder without touching the network. Throws if it fails. */
 export function expo(
 	args,

@@ -1,6 +1,7 @@
 // What can be known of the phone builds without Xcode or the Android SDK: that both bundles
 // compile, and what the generated native projects would ask of the user.
 import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
@@ -17,10 +18,20 @@ test("the iOS and Android bundles compile", () => {
 	const output = path.join(scratch, "bundles");
 	// Hermes ships no compiler for Linux on Arm.
 	const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
-	expo(["export", "-p", "ios", "-p", "android", "--output-dir", output, ...bytecode]);
+	expo(["export", "-p", "ios", "-p", "android", "--output-dir", output, ...bytecode], {
+		env: { API_URL: "https://jobs.example.com" },
+	});
 	const { fileMetadata } = JSON.parse(read(output, "metadata.json"));
 	for (const platform of ["ios", "android"])
 		assert.ok(fs.statSync(path.join(output, fileMetadata[platform].bundle)).size > 1_000_000);
+});
+
+test("a phone's release bundle is refused without API_URL", () => {
+	const log = path.join(scratch, "refusal.log");
+	const output = fs.openSync(log, "w");
+	const args = ["export", "-p", "ios", "--output-dir", path.join(scratch, "refused")];
+	assert.throws(() => expo(args, { env: { API_URL: "" }, stdio: ["ignore", output, output] }));
+	assert.match(read(log), /release build needs API_URL/);
 });
 
 describe("the native projects", () => {
@@ -30,7 +41,7 @@ describe("the native projects", () => {
 	const android = (...parts) => read(app, "android/app/src/main", ...parts);
 
 	before(() => {
-		for (const file of ["../package.json", "package.json", "app.config.js", "assets"])
+		for (const file of ["../package.json", "package.json", "app.config.js", "assets", "plugins"])
 			fs.cpSync(path.join(MOBILE, file), path.join(app, file), { recursive: true });
 		const modules = "../node_modules";
 		fs.symlinkSync(path.join(MOBILE, modules), path.join(app, modules), "junction");
@@ -73,6 +84,8 @@ describe("the native projects", () => {
 			"NSCameraUsageDescription",
 			"NSLocalNetworkUsageDescription",
 			"NSLocationWhenInUseUsageDescription",
+			// The app never asks for this one, but the App Store requires its text.
+			"NSMotionUsageDescription",
 			"NSPhotoLibraryUsageDescription",
 		]);
 		assert.doesNotMatch(ios("Info.plist"), /UIBackgroundModes/);
@@ -80,6 +93,21 @@ describe("the native projects", () => {
 			const texts = ios("Supporting", `${language}.lproj`, "InfoPlist.strings");
 			for (const key of asked) assert.match(texts, new RegExp(`${key}"? = "[${letters}]`));
 		}
+	});
+
+	test("iOS adopts scenes, phones stay upright, and Android has its notification icon", () => {
+		assert.match(ios("Info.plist"), /<key>UISceneDelegateClassName</);
+		const [, onPhones] = /UISupportedInterfaceOrientations<(.*?)<\/array>/s.exec(ios("Info.plist"));
+		assert.doesNotMatch(onPhones, /Landscape/);
+		assert.match(android("AndroidManifest.xml"), /screenOrientation="portrait"/);
+		assert.match(android("res/drawable-xxxhdpi/notification_icon.png"), /^.PNG/);
+	});
+
+	test("the build step of Xcode and Gradle takes API_URL from mobile/.env", () => {
+		fs.writeFileSync(path.join(app, ".env"), "API_URL=https://store.example.com\n");
+		const step = path.join(scratch, "node_modules/expo-constants/scripts/getAppConfig.js");
+		execFileSync(process.execPath, [step, app, scratch], { env: {}, stdio: "ignore" });
+		assert.equal(JSON.parse(read(scratch, "app.config")).extra.apiUrl, "https://store.example.com");
 	});
 
 	test("both carry the app's name in each language, and open its deep links", () => {
