@@ -57,12 +57,12 @@ export default [
 	},
 	{ ignores: ["mobile/**", "domain/**"], languageOptions: { globals: globals.node } },
 	{
-		files: ["domain/**/*.test.js", "mobile/*.js", "mobile/plugins/*.js", "mobile/tests/**"],
+		files: ["domain/**/*.test.js", "mobile/*.js", "mobile/tests/**"],
 		languageOptions: { globals: globals.node },
 	},
 	// Tool configuration and Jest's mock factories are CommonJS.
 	{
-		files: ["mobile/*.js", "mobile/plugins/*.js", "mobile/tests/**"],
+		files: ["mobile/*.js", "mobile/tests/**"],
 		rules: { "@typescript-eslint/no-require-imports": "off" },
 	},
 	{ files: ["tests/browser/**", "bench/**"], languageOptions: { globals: globals.browser } },

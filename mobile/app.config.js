@@ -92,7 +92,7 @@ module.exports = {
 		// It adds a build step that uploads source maps, which fails without a Sentry account.
 		...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
 		"expo-font",
-		"./plugins/withNotificationIcon",
+		"./withNotificationIcon",
 		[
 			"expo-build-properties",
 			{

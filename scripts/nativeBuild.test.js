@@ -41,7 +41,13 @@ describe("the native projects", () => {
 	const android = (...parts) => read(app, "android/app/src/main", ...parts);
 
 	before(() => {
-		for (const file of ["../package.json", "package.json", "app.config.js", "assets", "plugins"])
+		for (const file of [
+			"../package.json",
+			"package.json",
+			"app.config.js",
+			"assets",
+			"withNotificationIcon.js",
+		])
 			fs.cpSync(path.join(MOBILE, file), path.join(app, file), { recursive: true });
 		const modules = "../node_modules";
 		fs.symlinkSync(path.join(MOBILE, modules), path.join(app, modules), "junction");

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { useOpenTarget } from "../hooks/notices/useNotices";
+import { askForAlerts } from "../services/alertPermission";
 import { goLive } from "../services/liveService";
 import { PushService } from "../services/pushService";
 import { useSessionStore } from "../src/stores/useSessionStore";
@@ -21,6 +22,7 @@ export default function LiveUpdates() {
 			PushService.onMessage(async (alert) => {
 				if (await showAlert(alert)) return;
 				showToast("info", alert.body, { title: alert.title, onPress: () => open(alert.target) });
+				askForAlerts();
 			}),
 		[open],
 	);

@@ -9,6 +9,7 @@ import LiveUpdates from "./LiveUpdates";
 import { STACK_OPTIONS } from "./Offstage";
 import { SCREENS_BY_STAGE } from "./routes";
 import { screenLayout } from "./screenLayout";
+import { neverReordering } from "./stackRouter";
 
 const Stack = createNativeStackNavigator();
 
@@ -41,6 +42,7 @@ export default function RootNavigator() {
 			documentTitle={{ formatter: () => t("common.appName") }}
 		>
 			<Stack.Navigator
+				UNSTABLE_router={neverReordering}
 				UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
 				screenOptions={{ headerShown: false, ...STACK_OPTIONS }}
 				screenLayout={screenLayout}

@@ -6,6 +6,7 @@ import { config as configureZod } from "zod";
 import { refreshAccount } from "../services/accountService";
 import { keepCache, restoreCache } from "../services/queryCache";
 import { restoreSession } from "../services/sessionService";
+import { finishSignOuts } from "../services/signOutService";
 import "../src/locales/i18n";
 import { restoreStores } from "../src/stores";
 import { prefetchScreens } from "./prefetchScreens";
@@ -27,5 +28,6 @@ export function useLaunch() {
 		});
 		return keepCache();
 	}, []);
+	useEffect(finishSignOuts, []);
 	return isReady;
 }

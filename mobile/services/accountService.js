@@ -41,12 +41,6 @@ export const recoverAccount = ({ loginId, recoveryCode, newPassword }) =>
 		},
 	);
 
-/** Signing out must work with no signal, so the server is told but not waited for. */
-export async function signOut() {
-	api.post("/sign-out").catch(() => {});
-	await forgetSession();
-}
-
 function keepAccount(user) {
 	if (useSessionStore.getState().user?.id === user.id) useSessionStore.setState({ user });
 }
@@ -77,7 +71,9 @@ export const changePassword = ({ password, newPassword }) =>
 export const renewRecoveryCode = async (proof) =>
 	offerRecoveryCode(await api.put("/me/recovery-code", proof));
 
-export async function deleteAccount() {
+/** It takes the password, so that someone who borrows the phone cannot do it. */
+export async function deleteAccount({ password }) {
+	await api.put("/me/password-check", { password });
 	await api.delete("/me");
 	await forgetSession();
 }

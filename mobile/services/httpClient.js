@@ -36,6 +36,14 @@ export function requestHeaders() {
 	return { "accept-language": i18n.language, ...(token && { authorization: `Bearer ${token}` }) };
 }
 
+async function readAnswer(response) {
+	// As text, a file would lose its byte order mark.
+	if (response.headers.get("content-type")?.startsWith("text/csv"))
+		return new Uint8Array(await response.arrayBuffer());
+	const text = await response.text();
+	return text ? JSON.parse(text) : null;
+}
+
 async function exchange(method, path, body, headers) {
 	const timeout = new AbortController();
 	const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
@@ -50,11 +58,12 @@ async function exchange(method, path, body, headers) {
 			},
 			body: body && JSON.stringify(body),
 		});
-		// As text, a file would lose its byte order mark.
-		if (response.headers.get("content-type")?.startsWith("text/csv"))
-			return { status: response.status, answer: new Uint8Array(await response.arrayBuffer()) };
-		const text = await response.text();
-		return { status: response.status, answer: text ? JSON.parse(text) : null };
+		// On Android, Expo's fetch never finishes reading a body that was cut off (expo/expo#48124).
+		const answer = await new Promise((resolve, reject) => {
+			timeout.signal.addEventListener("abort", reject);
+			readAnswer(response).then(resolve, reject);
+		});
+		return { status: response.status, answer };
 	} catch {
 		// An answer that is not JSON came from a proxy or a captive portal, not from our server.
 		throw unreachable();
@@ -119,6 +128,13 @@ async function post(path, body, key) {
 		throw error;
 	}
 }
+
+/** Ends the session of `token`, which need not be the present one. Resolves to whether it is over. */
+export const endSessionOf = (token) =>
+	exchange("POST", "/sign-out", undefined, { authorization: `Bearer ${token}` }).then(
+		({ status, answer }) => status === 200 || answer?.error?.code === "unauthorized",
+		() => false,
+	);
 
 export const api = {
 	get: (path, query) => request("GET", path + queryString(query)),

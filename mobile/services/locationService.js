@@ -2,6 +2,7 @@ import { distanceBetween } from "@local-part-time-job/domain";
 import * as Location from "expo-location";
 import { useOriginStore } from "../src/stores/useOriginStore";
 import { useSessionStore } from "../src/stores/useSessionStore";
+import { askPermission } from "../utils/device/prompts";
 
 const FIX_TIMEOUT_MS = 8000;
 /** A phone lying on a table drifts this much, which should not reshuffle a list. */
@@ -23,7 +24,7 @@ async function permission(ask) {
 		// allowed it before is asked again, and only once, since a refusal erases the fix.
 		const hasLapsed = useOriginStore.getState().fix !== null;
 		if (status === "granted" || !(ask || hasLapsed)) return status;
-		return (await Location.requestForegroundPermissionsAsync()).status;
+		return (await askPermission("location", Location.requestForegroundPermissionsAsync)).status;
 	} catch {
 		// A page served over plain HTTP has no location at all.
 		return "denied";

@@ -6,7 +6,7 @@ import { useLiveStore } from "../src/stores/useLiveStore";
 import { onUserLeft, useSessionStore } from "../src/stores/useSessionStore";
 import { peerName } from "../utils/text/chatText";
 import { describeNotice } from "../utils/notices/looks";
-import { allowAlerts, dismissAlerts } from "../utils/device/systemAlerts";
+import { dismissAlerts } from "../utils/device/systemAlerts";
 import { onServerEvent } from "./liveService";
 import { saveDeviceToken } from "./noticeService";
 import { queryClient } from "./queryCache";
@@ -22,9 +22,8 @@ async function alertForMessage({ threadId, senderId, body }) {
 }
 
 export const PushService = {
-	/** Asks leave to show alerts, and stores this device's token on the server. */
+	/** Stores this device's token on the server. */
 	async register() {
-		allowAlerts();
 		const token = useDeviceTokenStore.getState().token ?? randomUUID();
 		useDeviceTokenStore.setState({ token });
 		// With no signal it is stored at the next launch. Alerts do not wait for it.

@@ -120,6 +120,12 @@ test("Settings mutes a topic, changes the password, lifts a block and deletes th
 	await tap("Back");
 
 	await tap("Delete account");
+	await type("Current password", PASSWORD);
+	await tap("Delete my account");
+	await agree();
+	await see("That password is not right.");
+	expect((await signInOnServer(as.loginId, NEW_PASSWORD)).status).toBe(200);
+	await type("Current password", NEW_PASSWORD);
 	await tap("Delete my account");
 	await agree();
 	await see("nearest first");

@@ -261,9 +261,11 @@ test("unsent messages wait through an expired session for the same user, and sig
 
 test("a message outside its room raises an alert that opens it, unless chat is muted", async () => {
 	const { seeker, thread, ownerSays } = await startChat();
+	useDeviceTokenStore.setState({ hasAskedForAlerts: false });
+	notifee.requestPermission.mockClear();
 	await openApp({ as: seeker, path: "profile" });
 	await connected();
-	expect(notifee.requestPermission).toHaveBeenCalled();
+	expect(notifee.requestPermission).not.toHaveBeenCalled();
 	expect(useDeviceTokenStore.getState().token).toEqual(expect.any(String));
 
 	await ownerSays("<b>급구</b>");
@@ -272,7 +274,11 @@ test("a message outside its room raises an alert that opens it, unless chat is m
 		id: thread.id,
 		title: "박사장",
 		body: Platform.OS === "android" ? "&lt;b>급구&lt;/b>" : "<b>급구</b>",
-		android: { channelId: "alerts", pressAction: { id: "default" } },
+		android: {
+			channelId: "alerts",
+			smallIcon: "notification_icon",
+			pressAction: { id: "default" },
+		},
 	});
 	tapAlert();
 	await screen.findByRole("heading", { name: "박사장" });
@@ -286,6 +292,7 @@ test("a message outside its room raises an alert that opens it, unless chat is m
 	});
 	await ownerSays("알림 권한이 없어도");
 	await see("알림 권한이 없어도");
+	await waitFor(() => expect(notifee.requestPermission).toHaveBeenCalledTimes(1));
 	await tap("Dismiss");
 	expect(useToastStore.getState().toast).toBeNull();
 

@@ -46,17 +46,18 @@ jest.mock("@sentry/react-native", () => ({
 }));
 jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
 
-// Both native modules have these events, which the library's own stand-in leaves out.
+// Both native modules have this event, which the library's own stand-in leaves out.
 Object.assign(NativeModules.RNMBXModule.EventTypes, {
 	CameraChanged: "CameraChanged",
-	MapLoadingError: "MapLoadingError",
 });
 
 /** Far from any landmark, so it is named by its coordinates. */
 const PARIS = { lat: 48.855, lng: 2.35 };
 
 const { extra } = Constants.expoConfig;
+const { setTimeout: realTimeout } = globalThis;
 afterEach(() => {
+	globalThis.setTimeout = realTimeout;
 	Object.assign(extra, { mapboxToken: "", sentryDsn: "" });
 	jest.restoreAllMocks();
 });
@@ -209,7 +210,7 @@ describe("the map", () => {
 		expect(screen.queryByText("Next door")).toBeNull();
 	});
 
-	test("with a token it is Mapbox's, until a load error hands the same pins to the plain map", async () => {
+	test("with a token it is Mapbox's, unless its style is late, when the plain map takes the pins", async () => {
 		extra.mapboxToken = "pk.test";
 		const { RNMBXModule } = NativeModules;
 		RNMBXModule.setAccessToken.mockResolvedValue(extra.mapboxToken);
@@ -223,9 +224,14 @@ describe("the map", () => {
 		}
 
 		await openApp({ as: seeker, at: here });
+		await see("Morning");
+		// The test decides when the map's 8 seconds are up.
+		const styleDeadlines = [];
+		globalThis.setTimeout = (work, ms, ...input) =>
+			ms === 8000 ? -styleDeadlines.push(work) : realTimeout(work, ms, ...input);
 		await tap("Show map");
 		await see("2 in range");
-		const { onMapLoadingError } = await mapbox();
+		await mapbox();
 		expect(RNMBXModule.setAccessToken).toHaveBeenCalledWith("pk.test");
 		expect(RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
 		expect(screen.UNSAFE_getByType(Camera.type).props.defaultSettings.centerCoordinate).toEqual([
@@ -239,13 +245,16 @@ describe("the map", () => {
 		await act(() => pins.onPress({ features: pins.shape.features }));
 		await see("Evening");
 
-		act(onMapLoadingError);
+		act(styleDeadlines.pop());
 		await screen.findByLabelText("2 here, 500 m away");
 		expect(screen.queryByTestId("mapbox")).toBeNull();
 
 		await tap("Show list");
 		await changeOrigin("Pick on the map");
-		const { onCameraChanged } = await mapbox();
+		const { onCameraChanged, onDidFinishLoadingStyle } = await mapbox();
+		const cleared = jest.spyOn(globalThis, "clearTimeout");
+		act(onDidFinishLoadingStyle);
+		expect(cleared).toHaveBeenCalledWith(-styleDeadlines.length);
 		const moveTo = ({ lat, lng }, isGestureActive) =>
 			act(() =>
 				onCameraChanged({
@@ -279,7 +288,7 @@ describe("photos", () => {
 		device.photos = [
 			{ width: 3024, height: 4032 },
 			{ name: "text.jpg" },
-			{ width: 640, height: 480 },
+			{ width: 640, height: 480, mimeType: "image/png" },
 		];
 		await tap("Add photo");
 		await see(/cannot be read as a photo.*still save/);
@@ -300,6 +309,8 @@ describe("photos", () => {
 			[640, 480],
 			[1280, 640],
 		]);
+		expect(device.uploaded.map(({ format }) => format)).toEqual(["jpeg", "png", "jpeg"]);
+		expect(device.bitmaps.size).toBe(0);
 	});
 
 	test("refused permission and a failed upload are explained; offline, the form keeps its text", async () => {

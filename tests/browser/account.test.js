@@ -112,6 +112,7 @@ test("the page's language follows the setting, also after a reload", async () =>
 test("an account can be deleted from a browser, leaving nothing on the device", async () => {
 	const as = await run.server.signUp("seeker", { displayName: "떠나는사람" });
 	const page = await run.open({ as, path: "delete-account" });
+	await type(page, ko("settings.password.current"), PASSWORD);
 	await tap(page, ko("settings.deletion.submit"));
 	await tap(page, ko("settings.deletion.confirm"));
 	await control(page, ko("account.signIn")).waitFor();

@@ -205,6 +205,7 @@ test("with a Mapbox token, its tiles lie beneath the pins, which outlast them", 
 	await openMap(page, ko);
 	await gangnamTile;
 	await control(page, /OpenStreetMap/, "link").waitFor();
+	await page.getByLabel("Mapbox", { exact: true }).waitFor();
 
 	tilesWork = false;
 	await tap(page, ko("map.zoomIn"));

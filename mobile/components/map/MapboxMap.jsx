@@ -1,5 +1,5 @@
 import Mapbox, { Camera, MapView } from "@rnmapbox/maps";
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { mapboxToken } from "../../src/config/keys";
@@ -13,17 +13,26 @@ import { positionOf } from "./pinFeatures";
 Mapbox.setAccessToken(mapboxToken()).then(() => Mapbox.setTelemetryEnabled(false));
 
 const GLIDE_MS = 250;
+const STYLE_TIMEOUT_MS = 8000;
 
 const stopAt = (camera) => ({ centerCoordinate: positionOf(camera), zoomLevel: camera.zoom });
 
 /** The same scene as PlainMap's, drawn by Mapbox, which also does the gestures and clustering. */
-export default function MapboxMap({ camera, still, onMove, onError, ...scene }) {
+export default function MapboxMap({ camera, still, onMove, onFailure, ...scene }) {
 	const { origin, radiusM, spot, pins, chosen, onPin } = scene;
 	const { i18n } = useTranslation();
 	const theme = useTheme();
 	const lens = useRef(null);
 	/** From a touch until the app next aims the camera, its moves are the user's, glide included. */
 	const isUserMoving = useRef(false);
+
+	// onMapLoadingError cannot tell this: Android never sends it, and iOS sends it for one lost tile.
+	const [hasStyle, setHasStyle] = useState(false);
+	useEffect(() => {
+		if (hasStyle) return;
+		const timer = setTimeout(onFailure, STYLE_TIMEOUT_MS);
+		return () => clearTimeout(timer);
+	}, [hasStyle, onFailure]);
 
 	const { lat, lng, zoom, byUser } = camera;
 	useEffect(() => {
@@ -57,7 +66,7 @@ export default function MapboxMap({ camera, still, onMove, onError, ...scene }) 
 			surfaceView={false}
 			requestDisallowInterceptTouchEvent={!still}
 			onCameraChanged={follow}
-			onMapLoadingError={onError}
+			onDidFinishLoadingStyle={() => setHasStyle(true)}
 		>
 			<Camera
 				ref={lens}

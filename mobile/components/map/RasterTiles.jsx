@@ -1,3 +1,4 @@
+import logo from "@iconify-icons/logos/mapbox";
 import { useTranslation } from "react-i18next";
 import { Image, View } from "react-native";
 import { mapboxToken } from "../../src/config/keys";
@@ -11,6 +12,10 @@ const CREDITS = {
 	osm: "https://www.openstreetmap.org/copyright",
 	improve: "https://apps.mapbox.com/feedback/",
 };
+
+const LOGO_URI = `data:image/svg+xml,${encodeURIComponent(
+	`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${logo.width} ${logo.height}">${logo.body}</svg>`,
+)}`;
 
 /** Mapbox's Static Tiles. One that fails stays clear, and the plain ground shows through. */
 export default function RasterTiles({ view }) {
@@ -27,12 +32,13 @@ export default function RasterTiles({ view }) {
 	));
 }
 
-/** The attribution that Mapbox's terms require. */
+/** The logo and the attribution that Mapbox's terms require. */
 export function TileCredits() {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	return (
 		<View style={styles.credits}>
+			<Image aria-label="Mapbox" source={{ uri: LOGO_URI }} style={styles.logo} />
 			<Text variant="tiny">
 				{Object.entries(CREDITS).map(([name, href]) => (
 					<Text key={name} variant="tiny" tone="secondary" href={href} hrefAttrs={NEW_TAB}>
@@ -52,8 +58,15 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
 		right: 0,
 		bottom: 0,
 		maxWidth: "100%",
+		alignItems: "flex-end",
 		paddingHorizontal: space.sm,
 		borderTopLeftRadius: radius.sm,
 		backgroundColor: colors.card,
+	},
+	logo: {
+		height: space.lg,
+		aspectRatio: logo.width / logo.height,
+		marginTop: space.xxs,
+		tintColor: colors.text,
 	},
 }));

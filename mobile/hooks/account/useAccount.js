@@ -65,9 +65,12 @@ export function useRecoveryCodeForm() {
 	});
 }
 
-export function useDeleteAccount() {
+export function useDeletionForm() {
 	const { t } = useTranslation();
-	return useAction(deleteAccount, {
+	return useSchemaForm({
+		schema: passwordProofSchema,
+		defaultValues: { password: "" },
+		save: deleteAccount,
 		changes: [],
 		ask: {
 			title: t("settings.deletion.ask"),

@@ -1,6 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { askForAlertsAfterWriting } from "../../services/alertPermission";
 import { ApiError } from "../../services/httpClient";
 import { refreshScreens, refreshTopics } from "../../services/queryCache";
 import { confirm } from "../../src/stores/useConfirmStore";
@@ -30,6 +31,7 @@ export function useAction(write, { changes, ask, success, onDone, onRefused }) {
 			if (success) showToast("success", success);
 			onDone?.(result);
 			refreshTopics(changes);
+			askForAlertsAfterWriting(changes);
 		} catch (error) {
 			if (!(error instanceof ApiError)) throw error;
 			// A conflict means that the screen is behind the server, in a way that is not known.

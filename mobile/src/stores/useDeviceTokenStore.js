@@ -1,3 +1,6 @@
 import { createPersonalStore } from "./personalStore";
 
-export const useDeviceTokenStore = createPersonalStore("deviceToken", () => ({ token: null }));
+export const useDeviceTokenStore = createPersonalStore("deviceToken", () => ({
+	token: null,
+	hasAskedForAlerts: false,
+}));

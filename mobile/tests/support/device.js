@@ -15,6 +15,8 @@ const freshDevice = () => ({
 	photos: [],
 	/** The images that were sent to the server, after resizing. */
 	uploaded: [],
+	/** What the image manipulator still holds in native memory. */
+	bitmaps: new Set(),
 	/** The deep link that the app is launched with. */
 	launchUrl: null,
 });

@@ -4,7 +4,10 @@ jest.mock("expo-image-picker", () => {
 	const { device } = require("./device");
 	async function launch() {
 		if (!device.photosAllowed) throw new Error("Missing permission");
-		const assets = device.photos.map((photo) => ({ uri: JSON.stringify(photo) }));
+		const assets = device.photos.map((photo) => ({
+			uri: JSON.stringify(photo),
+			mimeType: photo.mimeType,
+		}));
 		return assets.length > 0 ? { assets } : { canceled: true, assets: null };
 	}
 	return {
@@ -15,17 +18,27 @@ jest.mock("expo-image-picker", () => {
 });
 
 jest.mock("expo-image-manipulator", () => {
-	const contextFor = (image) => ({
-		resize({ width, height }) {
-			const scale = width ? width / image.width : height / image.height;
-			return contextFor({ ...image, width: image.width * scale, height: image.height * scale });
-		},
-		async renderAsync() {
-			if (!image.width) throw new Error("Could not load the image");
-			return { ...image, saveAsync: async () => ({ uri: JSON.stringify(image) }) };
-		},
-	});
-	return { SaveFormat: {}, ImageManipulator: { manipulate: (uri) => contextFor(JSON.parse(uri)) } };
+	const { device } = require("./device");
+	function inNativeMemory(object) {
+		device.bitmaps.add(object);
+		return Object.assign(object, { release: () => device.bitmaps.delete(object) });
+	}
+	function manipulate(uri) {
+		let image = JSON.parse(uri);
+		return inNativeMemory({
+			resize({ width, height }) {
+				const scale = width ? width / image.width : height / image.height;
+				image = { ...image, width: image.width * scale, height: image.height * scale };
+				return this;
+			},
+			async renderAsync() {
+				if (!image.width) throw new Error("Could not load the image");
+				const saveAsync = async ({ format }) => ({ uri: JSON.stringify({ ...image, format }) });
+				return inNativeMemory({ ...image, saveAsync });
+			},
+		});
+	}
+	return { SaveFormat: { JPEG: "jpeg", PNG: "png" }, ImageManipulator: { manipulate } };
 });
 
 // React Native's FormData takes a file by its `uri`, and its XMLHttpRequest sends it.

@@ -2,6 +2,7 @@ import { PHOTO_MAX_SIDE } from "@local-part-time-job/domain";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { fileAt } from "./localFile";
+import { askPermission } from "./prompts";
 
 const SOURCES = {
 	// The system's own picker hands over only what was picked, so it asks for no permission.
@@ -13,7 +14,7 @@ const SOURCES = {
 			orderedSelection: true,
 		}),
 	async camera() {
-		await ImagePicker.requestCameraPermissionsAsync();
+		await askPermission("camera", ImagePicker.requestCameraPermissionsAsync);
 		return ImagePicker.launchCameraAsync({ mediaTypes: ["images"] });
 	},
 };
@@ -30,15 +31,26 @@ export async function pick(source, most) {
 	}
 }
 
-/** A picked image as a JPEG no larger than the server keeps. Throws if it is not an image. */
-export async function shrink({ uri }) {
+/** A JPEG would turn the clear parts of these black. The server lays a PNG on white. */
+const MAY_BE_TRANSPARENT = /^image\/(png|webp|gif|avif)$/;
+
+/** A picked image, no larger than the server keeps. Throws if it is not an image. */
+export async function shrink({ uri, mimeType }) {
+	const format = MAY_BE_TRANSPARENT.test(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
 	const context = ImageManipulator.manipulate(uri);
-	// The picker's own width and height can be those from before the photo was turned upright.
-	let image = await context.renderAsync();
-	if (Math.max(image.width, image.height) > PHOTO_MAX_SIDE) {
-		const longSide = image.width > image.height ? "width" : "height";
-		image = await context.resize({ [longSide]: PHOTO_MAX_SIDE }).renderAsync();
+	const images = [];
+	try {
+		// The picker's own width and height can be those from before the photo was turned upright.
+		images.push(await context.renderAsync());
+		const [{ width, height }] = images;
+		if (Math.max(width, height) > PHOTO_MAX_SIDE) {
+			const longSide = width > height ? "width" : "height";
+			images.push(await context.resize({ [longSide]: PHOTO_MAX_SIDE }).renderAsync());
+		}
+		const saved = await images.at(-1).saveAsync({ format, compress: 0.85 });
+		return fileAt(saved.uri, format);
+	} finally {
+		// A bitmap can take 190 MB of native memory, which the garbage collector is slow to free.
+		for (const held of [...images, context]) held.release();
 	}
-	const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-	return fileAt(saved.uri);
 }

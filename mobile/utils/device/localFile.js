@@ -1,7 +1,7 @@
 import { File } from "expo-file-system";
 
-/** A JPEG on the device: its `size`, and itself as a `part` of a form. */
-export const fileAt = async (uri) => ({
+/** An image on the device: its `size`, and itself as a `part` of a form. */
+export const fileAt = async (uri, format) => ({
 	size: new File(uri).size,
-	part: { uri, name: "photo.jpg", type: "image/jpeg" },
+	part: { uri, name: `photo.${format}`, type: `image/${format}` },
 });

@@ -1,6 +1,7 @@
 // The phone's own notifications, through Notifee.
 import { Platform } from "react-native";
 import i18n from "../../src/locales/i18n";
+import { askPermission } from "./prompts";
 
 /** Notifee throws when its native half is missing or refuses. The app must work regardless. */
 async function withNotifee(work) {
@@ -12,7 +13,8 @@ async function withNotifee(work) {
 	}
 }
 
-export const allowAlerts = () => withNotifee((notifee) => notifee.requestPermission());
+export const allowAlerts = () =>
+	askPermission("alerts", () => withNotifee((notifee) => notifee.requestPermission()));
 
 /** Resolves to whether the alert was shown. It replaces any earlier one with the same `id`. */
 export const showAlert = ({ id, title, body, target }) =>
@@ -29,8 +31,13 @@ export const showAlert = ({ id, title, body, target }) =>
 			title: asPlainText(title),
 			body: asPlainText(body),
 			data: { target: JSON.stringify(target) },
-			// With no press action, a tap on Android would not open the app.
-			android: { channelId, pressAction: { id: "default" } },
+			android: {
+				channelId,
+				// withNotificationIcon.js adds it to the build.
+				smallIcon: "notification_icon",
+				// With no press action, a tap would not open the app.
+				pressAction: { id: "default" },
+			},
 			ios: { sound: "default" },
 		});
 		return true;

@@ -1,8 +1,6 @@
 import * as SecureStore from "expo-secure-store";
 
-const KEY = "token";
+export const loadToken = (key = "token") => SecureStore.getItemAsync(key);
 
-export const loadToken = () => SecureStore.getItemAsync(KEY);
-
-export const saveToken = (token) =>
-	token ? SecureStore.setItemAsync(KEY, token) : SecureStore.deleteItemAsync(KEY);
+export const saveToken = (token, key = "token") =>
+	token ? SecureStore.setItemAsync(key, token) : SecureStore.deleteItemAsync(key);

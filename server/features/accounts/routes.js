@@ -9,6 +9,7 @@ import {
 import { z } from "zod";
 import { endSessions } from "../../platform/sessions.js";
 import { changeAccount, readAccount, setTopicMuted } from "./account.js";
+import { checkPassword, findLogin } from "./credentials.js";
 import { deleteAccount } from "./deletion.js";
 import { changePassword, recoverAccount, renewRecoveryCode } from "./passwords.js";
 import { signIn } from "./signIn.js";
@@ -113,6 +114,21 @@ export default async function accountRoutes(app, { ctx }) {
 			},
 		},
 		(request) => renewRecoveryCode(ctx, request.user.id, request.body.password),
+	);
+
+	app.put(
+		"/me/password-check",
+		{
+			cost: "heavy",
+			schema: {
+				summary: "Checks the password, as the app does before it deletes the account",
+				body: passwordProofSchema,
+			},
+		},
+		async ({ user, body }) => {
+			await checkPassword(ctx, await findLogin(ctx, "id", user.id), body.password);
+			return {};
+		},
 	);
 
 	app.delete(

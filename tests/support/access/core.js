@@ -53,6 +53,7 @@ export const ROUTES = [
 	["DELETE /me/muted-topics/{topic}", signedIn(204)],
 	["PUT /me/password", signedIn(200), { body: passwords }],
 	["PUT /me/recovery-code", signedIn(200), { body: { password: "{password}" } }],
+	["PUT /me/password-check", signedIn(200), { body: { password: "{password}" } }],
 
 	["POST /photos", signedIn(201), { form: photoForm("shop") }],
 	["GET /photos/{shopPhoto}", everyone(200)],

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { useDeleteAccount } from "../../../hooks/account/useAccount";
+import { useDeletionForm } from "../../../hooks/account/useAccount";
+import { PasswordField } from "../../account/CredentialFields";
 import { Banner, Button, Panel, Screen, Text } from "../../ui";
 
 export default function DeleteAccount() {
 	const { t } = useTranslation();
-	const deletion = useDeleteAccount();
+	const form = useDeletionForm();
 	return (
 		<Screen
 			scroll
@@ -14,8 +15,8 @@ export default function DeleteAccount() {
 					grow
 					kind="danger"
 					label={t("settings.deletion.submit")}
-					busy={deletion.pending}
-					onPress={deletion.run}
+					busy={form.pending}
+					onPress={form.submit}
 				/>
 			}
 		>
@@ -26,6 +27,7 @@ export default function DeleteAccount() {
 			<Panel title={t("settings.deletion.stays")} icon="archive-outline">
 				<Text tone="secondary">{t("settings.deletion.staysList")}</Text>
 			</Panel>
+			<PasswordField form={form} label={t("settings.password.current")} />
 		</Screen>
 	);
 }

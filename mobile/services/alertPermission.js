@@ -1,0 +1,18 @@
+// The system's prompt for alerts waits for a moment at which its purpose is plain.
+import { focusManager } from "@tanstack/react-query";
+import { useDeviceTokenStore } from "../src/stores/useDeviceTokenStore";
+import { allowAlerts } from "../utils/device/systemAlerts";
+
+/** Someone who writes one of these then waits for other people to answer. */
+const AWAITED_TOPICS = ["applications", "offers", "posts", "listings"];
+
+/** Shows the prompt once on this device, and only while the app is in front. */
+export function askForAlerts() {
+	if (useDeviceTokenStore.getState().hasAskedForAlerts || !focusManager.isFocused()) return;
+	useDeviceTokenStore.setState({ hasAskedForAlerts: true });
+	allowAlerts();
+}
+
+export function askForAlertsAfterWriting(topics) {
+	if (topics.some((topic) => AWAITED_TOPICS.includes(topic))) askForAlerts();
+}
