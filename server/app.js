@@ -2,6 +2,8 @@ import { fileURLToPath } from "node:url";
 import autoload from "@fastify/autoload";
 import { HOUR_MS, MINUTE_MS } from "@local-part-time-job/domain";
 import { createContext } from "./platform/context.js";
+import { requireLivingAccounts } from "./platform/database/livingAccounts.js";
+import { keepUp, tidyAll } from "./platform/database/upkeep.js";
 import { loadFromFeatures } from "./platform/featureFiles.js";
 import { serveApiDocs } from "./platform/http/apiDocs.js";
 import { serveBrowserApp } from "./platform/http/browserApp.js";
@@ -24,6 +26,7 @@ const FEATURES = fileURLToPath(new URL("features", import.meta.url));
  * `timers.js` is given the timers.
  */
 export async function buildApp({ settings, database, clock, log, browserAppDir }) {
+	await requireLivingAccounts(database.db);
 	const ctx = createContext({ db: database.db, clock, settings, log });
 	const app = createHttpServer(ctx);
 	ctx.limits = createLimits(ctx);
@@ -33,9 +36,9 @@ export async function buildApp({ settings, database, clock, log, browserAppDir }
 	timers.every("end idle sessions", HOUR_MS, endIdleSessions);
 	timers.every("sweep quotas", HOUR_MS, sweepQuotas);
 	timers.every("sweep idempotency keys", HOUR_MS, sweepIdempotencyKeys);
-	if (database.maintain) {
-		timers.everyOutsideTransaction("vacuum", 10 * MINUTE_MS, () => database.maintain(ctx.db));
-		timers.everyOutsideTransaction("analyse", 5000, () => database.analyseGrown(ctx.db));
+	if (!database.shared) {
+		timers.everyOutsideTransaction("keep up", 1000, () => keepUp(ctx.db));
+		timers.everyOutsideTransaction("vacuum", 10 * MINUTE_MS, () => tidyAll(ctx.db));
 	}
 	for (const addTimers of await loadFromFeatures("timers.js")) addTimers(timers);
 

@@ -8,9 +8,20 @@ import { runOnDatabase } from "./control.js";
 
 const total = (counts) => Object.values(counts).reduce((sum, count) => sum + count, 0);
 
+const PERCENT_A_LINE = 5;
+
+/** Prints each step once, to standard error so that a script reads only the result. */
+function showProgress(doing) {
+	let shown = 0;
+	return (share) => {
+		const percent = Math.floor((share * 100) / PERCENT_A_LINE) * PERCENT_A_LINE;
+		if (percent > shown) console.error(`${doing}: ${(shown = percent)}%`);
+	};
+}
+
 export async function backup(settings, name) {
 	const file = path.resolve(name);
-	const counts = await runOnDatabase(settings, "backup", { file });
+	const counts = await runOnDatabase(settings, "backup", { file }, showProgress("Backing up"));
 	console.log(`Wrote ${total(counts)} records to ${file}`);
 }
 
@@ -18,9 +29,9 @@ export async function restore(settings, file, { overwrite }) {
 	if (!fs.existsSync(file)) throw new OperatorError(`There is no file ${file}.`);
 	const database = await openDatabase(settings, createLog("error"), { create: true });
 	try {
-		console.log(
-			`Restored ${total(await restoreBackup(database.db, file, { overwrite }))} records.`,
-		);
+		const onProgress = showProgress("Restoring");
+		const counts = await restoreBackup(database.db, file, { overwrite, onProgress });
+		console.log(`Restored ${total(counts)} records.`);
 	} finally {
 		await database.close();
 	}

@@ -3,6 +3,7 @@
 import { once } from "node:events";
 import fs from "node:fs";
 import net from "node:net";
+import { createInterface } from "node:readline";
 import { json } from "node:stream/consumers";
 import { buildApp } from "../app.js";
 import { systemClock } from "../platform/clock.js";
@@ -16,11 +17,25 @@ import { TASKS } from "./tasks.js";
 const FOLDER = "control";
 const SOCKET = `${FOLDER}/socket`;
 
+const lineOf = (message) => `${JSON.stringify(message)}\n`;
+
+/** The reply is lines of `{ progress }`, then one of `{ result }` or `{ failure }`. */
 async function answer(ctx, connection) {
+	// A command that was killed shows as a failed write, and its task then stops.
+	const abandoned = new AbortController();
+	connection.once("close", () => abandoned.abort());
+	const onProgress = (progress) =>
+		connection.writableNeedDrain || connection.write(lineOf({ progress }));
 	// Reading to the end would otherwise close the connection before the reply.
 	const { task, input } = await json(connection.iterator({ destroyOnReturn: false }));
 	try {
-		return { result: await TASKS[task](ctx, input) };
+		return {
+			result: await TASKS[task](ctx, input, {
+				onProgress,
+				signal: abandoned.signal,
+				isServing: true,
+			}),
+		};
 	} catch (error) {
 		return { failure: error instanceof OperatorError ? error.message : error.stack };
 	}
@@ -35,7 +50,7 @@ export async function listenForTasks(ctx) {
 	const server = net.createServer({ allowHalfOpen: true }, (connection) => {
 		connection.on("error", (err) => ctx.log.warn({ err }, "control socket"));
 		answer(ctx, connection).then(
-			(reply) => connection.end(JSON.stringify(reply)),
+			(reply) => connection.end(lineOf(reply)),
 			(error) => connection.destroy(error),
 		);
 	});
@@ -43,11 +58,19 @@ export async function listenForTasks(ctx) {
 	return () => once(server.close(), "close");
 }
 
-async function askServer(settings, task, input) {
+async function readReply(connection, onProgress) {
+	for await (const line of createInterface({ input: connection })) {
+		const { progress, ...reply } = JSON.parse(line);
+		if (progress === undefined) return reply;
+		onProgress(progress);
+	}
+	throw new Error("The server stopped before it answered.");
+}
+
+async function askServer(settings, task, input, onProgress) {
 	process.chdir(settings.dataDir);
-	const { result, failure } = await json(
-		net.connect(SOCKET).end(JSON.stringify({ task, input })),
-	).catch(() => ({
+	const connection = net.connect(SOCKET).end(JSON.stringify({ task, input }));
+	const { result, failure } = await readReply(connection, onProgress).catch(() => ({
 		failure: `Another process is using ${settings.dataDir} and did not answer. Try again shortly.`,
 	}));
 	if (failure) throw new OperatorError(failure);
@@ -69,11 +92,11 @@ export async function withContext(settings, { create }, work) {
 }
 
 /** Runs one of tasks.js's `TASKS`, whether or not the server is running, and gives its result. */
-export function runOnDatabase(settings, task, input) {
-	return withContext(settings, { create: false }, (ctx) => TASKS[task](ctx, input)).catch(
-		(error) => {
-			if (error instanceof FolderInUse) return askServer(settings, task, input);
-			throw error;
-		},
-	);
+export function runOnDatabase(settings, task, input, onProgress) {
+	return withContext(settings, { create: false }, (ctx) =>
+		TASKS[task](ctx, input, { onProgress }),
+	).catch((error) => {
+		if (error instanceof FolderInUse) return askServer(settings, task, input, onProgress);
+		throw error;
+	});
 }

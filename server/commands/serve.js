@@ -3,6 +3,7 @@ import { fileURLToPath } from "node:url";
 import { buildApp } from "../app.js";
 import { systemClock } from "../platform/clock.js";
 import { openDatabase } from "../platform/database/connect.js";
+import { catchUp } from "../platform/database/upkeep.js";
 import { createLog } from "../platform/log.js";
 import { OperatorError } from "../platform/operatorError.js";
 import { listenForTasks } from "./control.js";
@@ -25,6 +26,7 @@ export async function serve(settings, { apiOnly }) {
 	}
 	const log = createLog(settings.logLevel);
 	const database = await openDatabase(settings, log, { create: true });
+	if (!database.shared) await catchUp(database.db);
 	const { app, ctx, timers } = await buildApp({
 		settings,
 		database,

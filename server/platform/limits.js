@@ -22,16 +22,19 @@ export const COSTS = {
 /** What an account may hold open on one node. */
 export const MOST_OPEN = { sockets: 20, uploads: 12 };
 
+/** Each may hold 5 MB, so a node reads only so many uploads at once, whoever sends them. */
+const UPLOADS_AT_ONCE = 24;
+
 /** A caller's further calls wait behind these, so that a burst never stands in others' way. */
 const AT_ONCE = 3;
 
-/** Runs work under a key, `AT_ONCE` at a time and in order. */
-function createTurns() {
+/** Runs work under a key, `atOnce` at a time and in order. */
+function createTurns(atOnce) {
 	const lines = new Map();
 	return async (key, work) => {
 		if (!lines.has(key)) lines.set(key, { running: 0, waiting: [] });
 		const line = lines.get(key);
-		if (line.running < AT_ONCE) line.running += 1;
+		if (line.running < atOnce) line.running += 1;
 		else await new Promise((proceed) => line.waiting.push(proceed));
 		try {
 			return await work();
@@ -52,7 +55,8 @@ const NO_LIMITS = {
 /** A caller is `{ userId }`, or `{ address }` when it has no session. */
 export function createLimits({ clock, settings }) {
 	if (!settings.rateLimits) return NO_LIMITS;
-	const takeTurn = createTurns();
+	const takeTurn = createTurns(AT_ONCE);
+	const takeUploadTurn = createTurns(UPLOADS_AT_ONCE);
 	const held = new Map();
 	let minute = { from: 0, uses: new Map() };
 
@@ -79,7 +83,10 @@ export function createLimits({ clock, settings }) {
 		},
 
 		/** Uploads stand in a line of their own, since a slow link would hold up the same person's chat. */
-		inTurn: (cost, caller, work) => takeTurn(keyOf(cost === "upload", caller), work),
+		inTurn: (cost, caller, work) =>
+			cost === "upload"
+				? takeTurn(keyOf(cost, caller), () => takeUploadTurn("node", work))
+				: takeTurn(keyOf("call", caller), work),
 
 		/** Takes one of an account's `MOST_OPEN` or refuses with 429, and gives what releases it. */
 		hold(what, userId) {

@@ -91,8 +91,12 @@ const isDatabaseDown = ({ code, message }) =>
 	/^(08|53|57P0|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/.test(code) ||
 	/Connection terminated|not queryable|timeout exceeded when trying to connect/.test(message);
 
+/** Raised by the `require_living_account` trigger. */
+const NAMES_DELETED_ACCOUNT = "AC410";
+
 function asRefusal(error) {
 	if (error instanceof Refusal) return error;
+	if (error.code === NAMES_DELETED_ACCOUNT) return commonRefusals.not_found();
 	if (error.statusCode === 413) return commonRefusals.too_large();
 	if (error.statusCode === 404 || error.statusCode === 403) return commonRefusals.not_found();
 	if (error.statusCode >= 400 && error.statusCode < 500) return commonRefusals.malformed();

@@ -1,8 +1,8 @@
 import { createHash, randomInt } from "node:crypto";
-import { RECOVERY_ALPHABET, RECOVERY_CODE_LENGTH } from "@local-part-time-job/domain";
+import { DAY_MS, RECOVERY_ALPHABET, RECOVERY_CODE_LENGTH } from "@local-part-time-job/domain";
 import { verify } from "@node-rs/argon2";
 import { transact } from "../../platform/context.js";
-import { resetQuota, spendQuota } from "../../platform/quotas.js";
+import { remember, remembers, resetQuota, spendQuota } from "../../platform/quotas.js";
 import { refusals } from "./refusals.js";
 
 /** The secrets of the account whose `column` is `value`, or undefined. */
@@ -14,12 +14,27 @@ export const findLogin = (ctx, column, value) =>
 		.where("deletedAt", "is", null)
 		.executeTakeFirst();
 
-/** The try is counted before it is judged, so guesses sent all at once are limited too. */
-export async function checkPassword(ctx, login, password) {
+const PLACE_KNOWN_MS = 90 * DAY_MS;
+
+/** The account's holder has proved who they are from `place`: an address, or one of its sessions. */
+export async function trustPlace(ctx, userId, place) {
+	await resetQuota(ctx, "passwordTries", `${userId} ${place}`);
+	await remember(ctx, "knownPlace", `${userId} ${place}`, PLACE_KNOWN_MS);
+}
+
+/**
+ * Tries are counted by where they come from, `{ address }` or `{ session }`, so a stranger locks
+ * out nobody else. Guesses from many addresses meet a wider limit, which spares the holder's own.
+ * A try is counted before it is judged, so guesses sent all at once are limited too.
+ */
+export async function checkPassword(ctx, login, password, { address, session }) {
 	if (!login) throw refusals.unknown_account();
-	await spendQuota(ctx, "passwordTries", login.id);
+	const place = session ?? address;
+	await spendQuota(ctx, "passwordTries", `${login.id} ${place}`);
+	if (!session && !(await remembers(ctx, "knownPlace", `${login.id} ${place}`)))
+		await spendQuota(ctx, "passwordTriesFromNewPlaces", login.id);
 	if (!(await verify(login.passwordHash, password))) throw refusals.wrong_password();
-	await resetQuota(ctx, "passwordTries", login.id);
+	await trustPlace(ctx, login.id, place);
 }
 
 /**

@@ -1,4 +1,3 @@
-import { HOUR_MS } from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
 import { loadFromFeatures } from "../../platform/featureFiles.js";
 import { endSessions } from "../../platform/sessions.js";
@@ -20,6 +19,7 @@ const EMPTIED_USER = {
  *
  * - `prepare(ctx, userId)` runs first, while every feature's rows are still there
  * - `rows` maps a table to its columns that name a user. A row that names this one is deleted
+ *   and the database refuses a new one. With `skipsDeleted` it drops it quietly, as for notices
  * - `spared` lists the other such columns, whose rows stay or go by another way. A test checks that
  *   every reference to `users` is in one of the two
  */
@@ -36,6 +36,8 @@ async function eraseRecords(ctx, userId) {
 
 export const deleteAccount = (ctx, userId) =>
 	transact(ctx, async (ctx) => {
+		// Writes that name the account finish first, and later ones are refused: see livingAccounts.js.
+		await ctx.db.selectFrom("users").select("id").where("id", "=", userId).forUpdate().execute();
 		await ctx.db
 			.updateTable("users")
 			.set({ ...EMPTIED_USER, deletedAt: ctx.clock.now() })
@@ -44,13 +46,3 @@ export const deleteAccount = (ctx, userId) =>
 		await endSessions(ctx, (eb) => eb("userId", "=", userId));
 		await eraseRecords(ctx, userId);
 	});
-
-/** A request already past its session check, such as a slow upload, can write after a deletion. */
-export async function finishDeletions(ctx) {
-	const recent = await ctx.db
-		.selectFrom("users")
-		.select("id")
-		.where("deletedAt", ">", new Date(ctx.clock.now() - HOUR_MS))
-		.execute();
-	for (const { id } of recent) await eraseRecords(ctx, id);
-}

@@ -12,6 +12,8 @@ import {
 } from "../../../tests/support/fixtures.js";
 import { startTestServer } from "../../../tests/support/testServer.js";
 import { loadFromFeatures } from "../../platform/featureFiles.js";
+import { describeFailure } from "../../platform/refusals.js";
+import { queueNotice } from "../notices/queue.js";
 
 const server = await startTestServer();
 after(server.close);
@@ -117,11 +119,28 @@ test("every column that refers to a user is in its feature's erasure.js", async 
 	);
 });
 
-test("what a request in flight writes after a deletion is cleared too", async () => {
-	const user = await server.signUp("seeker");
-	await user.delete("/me");
-	const late = { userId: user.id, title: "늦은 이력서", updatedAt: server.clock.now() };
-	await server.ctx.db.insertInto("resumes").values(late).execute();
-	await server.runTimers();
-	assert.deepEqual(await tablesHolding(late.title), []);
+test("no write that races a deletion leaves anything, and nothing needs clearing later", async () => {
+	const { ctx } = server;
+	const user = await server.signUp("owner");
+	await user.put("/me", { activeRole: "seeker" });
+	const mark = "늦은쓰기";
+	const writes = () => [
+		makeProfile(user, { intro: mark }),
+		makeListing(user, { title: mark }),
+		makeResume(user, { title: mark }),
+		makeShop(user, { intro: mark }),
+	];
+	await Promise.allSettled([...writes(), user.delete("/me"), ...writes()]);
+	assert.deepEqual(await tablesHolding(mark), []);
+
+	// This is what a request does that passed its session check before the deletion.
+	const late = { userId: user.id, title: mark, updatedAt: server.clock.now() };
+	const failure = await ctx.db
+		.insertInto("resumes")
+		.values(late)
+		.execute()
+		.catch((error) => error);
+	assert.equal(describeFailure(failure, "en", ctx.log).status, 404);
+	await queueNotice(ctx, [user.id], "same_day_post", { postId: randomUUID() }, { key: "late" });
+	assert.deepEqual(await tablesHolding(user.id), ["users"]);
 });

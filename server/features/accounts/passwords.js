@@ -1,17 +1,18 @@
 import { hash } from "@node-rs/argon2";
-import { resetQuota, spendQuota } from "../../platform/quotas.js";
+import { spendQuota } from "../../platform/quotas.js";
 import { endSessions } from "../../platform/sessions.js";
 import {
 	checkPassword,
 	findLogin,
 	hashRecoveryCode,
 	issueRecoveryCode,
+	trustPlace,
 	whileLoginHolds,
 } from "./credentials.js";
 import { refusals } from "./refusals.js";
 import { openSession } from "./signIn.js";
 
-/** Shuts out whoever knew the old password: her sessions end, and so does any code she made. */
+/** Shuts out whoever knew the old password: their sessions end, and so does any code they made. */
 async function replacePassword(ctx, userId, passwordHash, keptSession = null) {
 	await ctx.db.updateTable("users").set({ passwordHash }).where("id", "=", userId).execute();
 	await endSessions(ctx, (eb) =>
@@ -22,7 +23,7 @@ async function replacePassword(ctx, userId, passwordHash, keptSession = null) {
 
 export async function changePassword(ctx, user, { password, newPassword }) {
 	const login = await findLogin(ctx, "id", user.id);
-	await checkPassword(ctx, login, password);
+	await checkPassword(ctx, login, password, user);
 	const passwordHash = await hash(newPassword);
 	return whileLoginHolds(ctx, login, (ctx) =>
 		replacePassword(ctx, user.id, passwordHash, user.session),
@@ -30,11 +31,11 @@ export async function changePassword(ctx, user, { password, newPassword }) {
 }
 
 /** It takes the password, so that a borrowed phone cannot be turned into a stolen account. */
-export async function renewRecoveryCode(ctx, userId, password) {
-	const login = await findLogin(ctx, "id", userId);
-	await checkPassword(ctx, login, password);
+export async function renewRecoveryCode(ctx, user, password) {
+	const login = await findLogin(ctx, "id", user.id);
+	await checkPassword(ctx, login, password, user);
 	return whileLoginHolds(ctx, login, async (ctx) => ({
-		recoveryCode: await issueRecoveryCode(ctx, userId),
+		recoveryCode: await issueRecoveryCode(ctx, user.id),
 	}));
 }
 
@@ -48,7 +49,7 @@ export async function recoverAccount(ctx, { loginId, recoveryCode, newPassword, 
 
 	const passwordHash = await hash(newPassword);
 	return whileLoginHolds(ctx, login, async (ctx) => {
-		await resetQuota(ctx, "passwordTries", login.id);
+		await trustPlace(ctx, login.id, address);
 		const nextCode = await replacePassword(ctx, login.id, passwordHash);
 		return { ...(await openSession(ctx, login.id)), ...nextCode };
 	});

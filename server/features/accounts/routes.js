@@ -113,7 +113,7 @@ export default async function accountRoutes(app, { ctx }) {
 				body: passwordProofSchema,
 			},
 		},
-		(request) => renewRecoveryCode(ctx, request.user.id, request.body.password),
+		(request) => renewRecoveryCode(ctx, request.user, request.body.password),
 	);
 
 	app.put(

@@ -2,7 +2,13 @@ import { hash } from "@node-rs/argon2";
 import { spendQuota } from "../../platform/quotas.js";
 import { startSession } from "../../platform/sessions.js";
 import { readAccount } from "./account.js";
-import { checkPassword, findLogin, issueRecoveryCode, whileLoginHolds } from "./credentials.js";
+import {
+	checkPassword,
+	findLogin,
+	issueRecoveryCode,
+	trustPlace,
+	whileLoginHolds,
+} from "./credentials.js";
 
 /** Undefined if a racing request took the ID first. The library's default is argon2id. */
 async function createLogin(ctx, { loginId, password, address }) {
@@ -29,7 +35,8 @@ export async function signIn(ctx, attempt) {
 	const find = () => findLogin(ctx, "authSubject", attempt.loginId);
 	const created = attempt.create && !(await find()) && (await createLogin(ctx, attempt));
 	const login = created || (await find());
-	if (!created) await checkPassword(ctx, login, attempt.password);
+	if (created) await trustPlace(ctx, login.id, attempt.address);
+	else await checkPassword(ctx, login, attempt.password, attempt);
 
 	return whileLoginHolds(ctx, login, async (ctx) => ({
 		...(await openSession(ctx, login.id)),

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { offerStatus } from "../offers/expiry.js";
 import { ownPost } from "../posts/post.js";
 import { presentMatch, presentProfile, visibleProfile } from "../talent/candidate.js";
+import { withinProfilesRead } from "../talent/profilesRead.js";
 import { topMatches } from "./topMatches.js";
 
 /** The best matches for a post, each with what has already passed between her and that post. */
@@ -37,5 +38,5 @@ export async function recommendTalent(ctx, ownerId, postId, { radiusKm }) {
 			...presentProfile(profile, today),
 			...presentMatch(post, { profile }, today),
 		}));
-	return { items, nextCursor: null };
+	return withinProfilesRead(ctx, ownerId, { items, nextCursor: null });
 }

@@ -11,6 +11,7 @@ async function forgetPerson(ctx, userId) {
 export default {
 	prepare: forgetPerson,
 	rows: { notices: ["userId"], queuedNotices: ["userId"] },
+	skipsDeleted: true,
 	// Device tokens go with the account's sessions.
 	spared: { notices: ["actorId"], queuedNotices: ["actorId"], deviceTokens: ["userId"] },
 };

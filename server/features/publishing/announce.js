@@ -1,6 +1,7 @@
 import { RADII_KM, WEEKDAYS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { circleAround } from "../../platform/nearby.js";
+import { withinAlertCaps } from "../notices/alertCaps.js";
 import { cancelNotices, queueForAudience } from "../notices/queue.js";
 import { tellSearchers } from "../saved/searches.js";
 import { seekersNear, sharesTrait, traitsOf } from "../talent/nearPost.js";
@@ -14,7 +15,7 @@ import { bitsOf } from "../posts/searchTraits.js";
 export async function sameDayAudience(ctx, { postId }) {
 	const post = await ctx.db
 		.selectFrom("posts")
-		.select(["ownerId", "category", "period", "weekdays", "lat", "lng"])
+		.select(["id", "ownerId", "category", "period", "weekdays", "lat", "lng"])
 		.where("id", "=", postId)
 		.where(isOpen(ctx))
 		.executeTakeFirst();
@@ -27,7 +28,11 @@ export async function sameDayAudience(ctx, { postId }) {
 		await sql`select user_id from ${seekersNear(widest, post.ownerId, wants)} seeker`.execute(
 			ctx.db,
 		);
-	return rows.map((seeker) => seeker.userId);
+	return withinAlertCaps(
+		ctx,
+		post,
+		rows.map((seeker) => seeker.userId),
+	);
 }
 
 /** The day for which a post is looking for same-day help, if it is. */

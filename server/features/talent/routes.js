@@ -1,6 +1,7 @@
 import { profileRecord, talentQuery } from "@local-part-time-job/domain";
 import { notFound } from "../../platform/refusals.js";
 import { findOwnProfile, saveProfile } from "./profile.js";
+import { withinProfilesRead } from "./profilesRead.js";
 import { searchTalent } from "./search.js";
 
 export default async function talentRoutes(app, { ctx }) {
@@ -41,6 +42,7 @@ export default async function talentRoutes(app, { ctx }) {
 				querystring: talentQuery,
 			},
 		},
-		(request) => searchTalent(ctx, request.user.id, request.query),
+		async ({ user, query }) =>
+			withinProfilesRead(ctx, user.id, await searchTalent(ctx, user.id, query)),
 	);
 }

@@ -1,72 +1,110 @@
 // A backup is gzipped lines of JSON, so it depends on no database's version. See docs/backups.md.
-import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import { pipeline } from "node:stream/promises";
 import { createGzip } from "node:zlib";
 import { sql } from "kysely";
 import { OperatorError } from "../operatorError.js";
-import { renameDurably } from "./durableFiles.js";
 import { MIGRATIONS } from "./migrate.js";
-import { columnList, dataTables } from "./tables.js";
+import { inTransaction } from "./snapshots.js";
+import { writeWhole } from "./unfinishedFile.js";
 
 export const BACKUP_FORMAT = "local-part-time-job backup 1";
 
-/** Few enough that a fetch of photos stays small. */
-const ROWS_A_FETCH = 200;
+/** These bound each query's time and memory, however many rows there are and however large. */
+const PAGES_A_LOOK = 16;
+const BYTES_A_FETCH = 256 * 1024;
+
+/** Harder tries take several times as long on photos, and gain little. */
+const COMPRESSION = { level: 1, chunkSize: 256 * 1024 };
+
+/** One large sync at the end would hold up the database's own, if they share a disk. */
+const BYTES_A_SYNC = 16 * 1024 * 1024;
 
 /** JSON lets U+2028 and U+2029 stand bare in text, but line readers may break at them. */
 const rowLine = (row) =>
 	`[${row.replaceAll("\u2028", "\\u2028").replaceAll("\u2029", "\\u2029")}]\n`;
 
+function* inFetches(rows) {
+	let [places, size] = [[], 0];
+	for (const { place, bytes } of rows) {
+		places.push(place);
+		size += bytes;
+		if (size < BYTES_A_FETCH) continue;
+		yield places;
+		[places, size] = [[], 0];
+	}
+	if (places.length > 0) yield places;
+}
+
+/** A table's rows a few at a time, as `{ rows, share }`: `share` of the table has then been read. */
+async function* readTable({ db, rowsOf }, table) {
+	for (let page = 0; page < table.pages; page += PAGES_A_LOOK) {
+		const end = Math.min(page + PAGES_A_LOOK, table.pages);
+		const inPages = (place) =>
+			sql`${place} >= ${`(${page},0)`}::tid and ${place} < ${`(${end},0)`}::tid`;
+		const found = await sql`select place, bytes from (${rowsOf(table, inPages)}) found`.execute(db);
+		const fetches = [...inFetches(found.rows)];
+		for (const [index, places] of fetches.entries()) {
+			const listed = (place) => sql`${place} = any(${places}::tid[])`;
+			const { rows } = await sql`select row from (${rowsOf(table, listed)}) found`.execute(db);
+			yield { rows, share: (page + ((end - page) * (index + 1)) / fetches.length) / table.pages };
+		}
+	}
+}
+
 /** Objects are headings, and each row is an object in a list of its own. */
-async function* backupLines(db, counts) {
+async function* backupLines(snapshot, counts, onProgress) {
+	const allBytes = snapshot.tables.reduce((sum, { bytes }) => sum + bytes, 0);
+	let doneBytes = 0;
 	yield `${JSON.stringify({ format: BACKUP_FORMAT, migration: MIGRATIONS.at(-1) })}\n`;
-	for (const table of await dataTables(db)) {
+	for (const table of snapshot.tables) {
 		yield `${JSON.stringify({ table: table.name })}\n`;
 		counts[table.name] = 0;
-		await sql`declare backup cursor for
-			select to_jsonb(stored)::text as row from (select ${columnList(table)} from ${sql.id(table.name)}) stored`.execute(
-			db,
-		);
-		for (;;) {
-			const { rows } = await sql`fetch ${sql.lit(ROWS_A_FETCH)} from backup`.execute(db);
-			if (rows.length === 0) break;
+		for await (const { rows, share } of readTable(snapshot, table)) {
 			counts[table.name] += rows.length;
 			yield rows.map(({ row }) => rowLine(row)).join("");
+			onProgress((doneBytes + share * table.bytes) / allBytes);
 		}
-		await sql`close backup`.execute(db);
+		doneBytes += table.bytes;
 	}
 	yield `${JSON.stringify({ counts })}\n`;
 }
 
-async function writeSnapshot(db, file) {
-	const counts = {};
-	const output = await fs.promises.open(file, "w", 0o600);
-	try {
-		await db
-			.withoutPlugins()
-			.transaction()
-			.setIsolationLevel("repeatable read")
-			.execute((snapshot) =>
-				pipeline(backupLines(snapshot, counts), createGzip(), (zipped) => output.writeFile(zipped)),
-			);
+async function writeSteadily(output, chunks) {
+	let unsynced = 0;
+	for await (const chunk of chunks) {
+		await output.writeFile(chunk);
+		unsynced += chunk.length;
+		if (unsynced < BYTES_A_SYNC) continue;
 		await output.sync();
-	} finally {
-		await output.close();
+		unsynced = 0;
 	}
-	return counts;
 }
 
-/** Writes one consistent snapshot to a new file, and gives the number of rows in each table. */
-export async function writeBackup(db, file) {
+/**
+ * Writes one consistent snapshot to a new file, and gives the number of rows in each table. `within`
+ * is one of snapshots.js's two ways. `onProgress` gets the share that is done, and `signal` stops it.
+ */
+export async function writeBackup(
+	db,
+	file,
+	{ within = inTransaction, onProgress = () => {}, signal } = {},
+) {
 	if (fs.existsSync(file)) throw new OperatorError(`${file} already exists. Name a new file.`);
-	const unfinished = `${file}.${randomUUID()}.unfinished`;
+	const counts = {};
 	try {
-		const counts = await writeSnapshot(db, unfinished);
-		renameDurably(unfinished, file);
+		await writeWhole(file, (output) =>
+			within(db.withoutPlugins(), (snapshot) =>
+				pipeline(
+					backupLines(snapshot, counts, onProgress),
+					createGzip(COMPRESSION),
+					(chunks) => writeSteadily(output, chunks),
+					{ signal },
+				),
+			),
+		);
 		return counts;
 	} catch (error) {
-		if (fs.existsSync(unfinished)) fs.rmSync(unfinished);
 		throw new OperatorError(`Cannot write the backup: ${error.message}`);
 	}
 }

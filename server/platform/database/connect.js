@@ -5,6 +5,7 @@ import { openEmbeddedStore } from "./embedded.js";
 import { migrate } from "./migrate.js";
 import { PreparingClient } from "./prepared.js";
 import { endIfSilent } from "./silence.js";
+import { forgetOldRows } from "./snapshots.js";
 
 const { DATE, INT8 } = pg.types.builtins;
 // A calendar date stays text, so no zone can shift it. Every bigint here is far below 2^53.
@@ -18,7 +19,13 @@ export const postgresStore = (connectionString) => ({
 		// A new connection must plan every prepared statement again.
 		idleTimeoutMillis: 0,
 		connectionTimeoutMillis: 5000,
-		options: "-c jit=off",
+	},
+	// PgBouncer refuses settings in the start-up message, and gives each client a made-up process id.
+	async onConnect(client) {
+		const { rows } = await client.query(
+			"select pg_backend_pid() as pid, set_config('jit', 'off', false)",
+		);
+		client.backendPid = rows[0].pid;
 	},
 	shared: true,
 	silenceMs: 5000,
@@ -45,19 +52,21 @@ async function assertSuitable(pool) {
 }
 
 /**
- * Connects to a store and migrates it. Gives `{ db, pool, shared, maintain?, analyseGrown?,
- * close }`, where `shared` says that other nodes may be using it too.
+ * Connects to a store and migrates it. Gives `{ db, pool, shared, close }`, where
+ * `shared` says that other nodes may be using it too.
  */
 export async function connectDatabase(store, log) {
-	const pool = new pg.Pool({ ...store.poolOptions, Client: PreparingClient });
-	// Without listeners, a dropped connection would end the process.
-	const logLoss = (err) => log.warn({ err }, "database connection lost");
-	pool.on("error", () => {}).on("connect", (client) => client.on("error", logLoss));
-	if (store.silenceMs)
-		pool.on("connect", (client) => endIfSilent(client, store.poolOptions, store.silenceMs));
+	async function onConnect(client) {
+		// Without listeners here and on the pool, a dropped connection would end the process.
+		client.on("error", (err) => log.warn({ err }, "database connection lost"));
+		if (store.silenceMs) endIfSilent(client, store.poolOptions, store.silenceMs);
+		await store.onConnect?.(client);
+	}
+	const pool = new pg.Pool({ ...store.poolOptions, Client: PreparingClient, onConnect });
+	pool.on("error", () => {});
 
 	const db = new Kysely({
-		dialect: new PostgresDialect({ pool }),
+		dialect: new PostgresDialect({ pool, onReserveConnection: store.beforeEachUse }),
 		plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
 	});
 	async function close() {
@@ -67,19 +76,13 @@ export async function connectDatabase(store, log) {
 
 	try {
 		await assertSuitable(pool);
+		if (!store.shared) await forgetOldRows(db);
 		await migrate(db);
 	} catch (error) {
 		await close();
 		throw error;
 	}
-	return {
-		db,
-		pool,
-		shared: store.shared,
-		maintain: store.maintain,
-		analyseGrown: store.analyseGrown,
-		close,
-	};
+	return { db, pool, shared: store.shared, close };
 }
 
 /** The database that the settings name. Only with `create` is a missing embedded one made. */

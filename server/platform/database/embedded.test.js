@@ -6,6 +6,7 @@ import { sql } from "kysely";
 import { scratchFolder } from "../../../tests/support/scratchFolder.js";
 import { createLog } from "../log.js";
 import { openDatabase } from "./connect.js";
+import { tidyAll } from "./upkeep.js";
 
 const dataDir = scratchFolder();
 
@@ -14,13 +15,13 @@ const open = (create = false) => openDatabase({ dataDir }, createLog("error"), {
 test("only some commands create a database", () => assert.rejects(open(), /There is no database/));
 
 test("every commit reaches fsync, and upkeep runs", async (t) => {
-	const { db, maintain, close } = await open(true);
+	const { db, close } = await open(true);
 	const fsync = t.mock.method(fs, "fsyncSync");
 	for (let commits = 1; commits <= 20; commits++) {
 		await db.insertInto("users").values({ createdAt: new Date() }).execute();
 		assert.ok(fsync.mock.callCount() >= commits);
 	}
-	await maintain(db);
+	await tidyAll(db);
 	await close();
 });
 

@@ -1,5 +1,4 @@
 import fs from "node:fs";
-import { createInterface } from "node:readline";
 import { pipeline } from "node:stream";
 import { createGunzip } from "node:zlib";
 import { sql } from "kysely";
@@ -14,13 +13,27 @@ const STILL_DEPENDED_ON = "2BP01";
 
 const damaged = (file) => new OperatorError(`${file} is not a whole backup. Nothing was changed.`);
 
+/** Node's own line reader runs a thousand lines ahead, which may be a thousand photos. */
+async function* linesOf(input) {
+	let rest = "";
+	for await (const chunk of input.setEncoding("utf8")) {
+		const [first, ...others] = chunk.split("\n");
+		const lines = [rest + first, ...others];
+		rest = lines.pop();
+		yield* lines;
+	}
+	if (rest) yield rest;
+}
+
 /** The file as headings, and as `{ rows }` batches of JSON text. */
-async function* readBackup(file) {
-	const input = pipeline(fs.createReadStream(file), createGunzip(), () => {});
+async function* readBackup(file, onProgress) {
 	let rows = [];
 	let size = 0;
 	try {
-		for await (const line of createInterface({ input })) {
+		const { size: allBytes } = fs.statSync(file);
+		const zipped = fs.createReadStream(file);
+		const input = pipeline(zipped, createGunzip(), () => {});
+		for await (const line of linesOf(input)) {
 			const isRow = line.startsWith("[");
 			if (isRow) {
 				rows.push(line.slice(1, -1));
@@ -28,6 +41,7 @@ async function* readBackup(file) {
 			}
 			if (rows.length > 0 && (!isRow || size > BATCH_CHARACTERS)) {
 				yield { rows };
+				onProgress(zipped.bytesRead / allBytes);
 				[rows, size] = [[], 0];
 			}
 			if (!isRow) yield JSON.parse(line);
@@ -46,8 +60,8 @@ async function assertEmpty(db) {
 }
 
 /** The rows are loaded into the schema that they were saved from, and then migrated. */
-async function load(db, file) {
-	const parts = readBackup(file);
+async function load(db, file, onProgress) {
+	const parts = readBackup(file, onProgress);
 	const { format, migration } = (await parts.next()).value ?? {};
 	if (!format) throw damaged(file);
 	if (format !== BACKUP_FORMAT || !MIGRATIONS.includes(migration)) {
@@ -77,7 +91,7 @@ async function load(db, file) {
 }
 
 /** Replaces the database's contents in one transaction, and gives each table's number of rows. */
-export async function restoreBackup(db, file, { overwrite }) {
+export async function restoreBackup(db, file, { overwrite, onProgress = () => {} }) {
 	if (!overwrite) await assertEmpty(db);
 	// Kysely's migrator cannot join one of its own transactions, so this one is begun by hand.
 	return db
@@ -86,7 +100,7 @@ export async function restoreBackup(db, file, { overwrite }) {
 		.execute(async (connection) => {
 			await sql`begin`.execute(connection);
 			try {
-				const counts = await load(connection, file);
+				const counts = await load(connection, file, onProgress);
 				await sql`analyze; commit`.execute(connection);
 				return counts;
 			} catch (error) {

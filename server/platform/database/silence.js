@@ -2,12 +2,12 @@
 // hour. A plain time limit would also end slow work, so PostgreSQL is asked which of the two it is.
 import pg from "pg";
 
-async function isAtWork({ processID }, options, ms) {
+async function isAtWork({ backendPid }, options, ms) {
 	const probe = new pg.Client({ ...options, query_timeout: ms }).on("error", () => {});
 	try {
 		await probe.connect();
 		const active = "select from pg_stat_activity where pid = $1 and state = 'active'";
-		return (await probe.query(active, [processID])).rowCount > 0;
+		return (await probe.query(active, [backendPid])).rowCount > 0;
 	} catch (error) {
 		// A refusal, as when there are too many connections, is an answer from a living server.
 		return Boolean(error.severity);

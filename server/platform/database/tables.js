@@ -4,10 +4,11 @@ import { isOwnTable } from "./ownObjects.js";
 /** Bookkeeping that a restored database makes afresh. */
 const NOT_DATA = ["quota_uses", "socket_io_attachments"];
 
-/** Each table of stored data as `{ name, columns }`, after the tables that it refers to. */
+/** Each table of stored data as `{ name, columns, pages, bytes }`, after the tables that it refers to. */
 export async function dataTables(db) {
 	const { rows } = await sql`
-		select relname::text as name,
+		select relname::text as name, pg_table_size(oid) as bytes,
+			pg_relation_size(oid) / current_setting('block_size')::int as pages,
 			array(select attname::text from pg_attribute
 				where attrelid = t.oid and attnum > 0 and not attisdropped and attgenerated = '' order by attnum) as columns,
 			array(select confrelid::regclass::text from pg_constraint
@@ -21,7 +22,7 @@ export async function dataTables(db) {
 		...table.parents.flatMap((parent) => withParents(rows.find(({ name }) => name === parent))),
 		table,
 	];
-	return [...new Set(rows.flatMap(withParents))].map(({ name, columns }) => ({ name, columns }));
+	return [...new Set(rows.flatMap(withParents))].map(({ parents, ...table }) => table);
 }
 
 export const columnList = (table) => sql.join(table.columns.map((column) => sql.id(column)));

@@ -5,9 +5,25 @@ import { describeFailure, languageOf } from "../refusals.js";
 
 const MAX_BODY_BYTES = 64 * 1024;
 
+/** A request that has not all arrived by now is dropped, with whatever it held. */
+const MS_TO_ARRIVE = { headers: 20_000, whole: 60_000 };
+
 /** A form sends the filters that were left empty too, as in `?minWage=&cursor=`. */
 const withoutBlanks = (query) =>
 	Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
+
+function warnOfUntrustedProxy(app, log) {
+	let hasWarned = false;
+	app.addHook("onRequest", (request, reply, done) => {
+		if (!hasWarned && request.headers["x-forwarded-for"]) {
+			hasWarned = true;
+			log.warn(
+				"A request came with X-Forwarded-For, but TRUSTED_PROXY is not set. If this server is behind a proxy, set it to the proxy's address, or everyone shares one address's limits.",
+			);
+		}
+		done();
+	});
+}
 
 /** A Fastify that checks input with the domain's schemas and refuses in the API's one shape. */
 export function createHttpServer({ settings, log }) {
@@ -22,6 +38,8 @@ export function createHttpServer({ settings, log }) {
 
 	const app = Fastify({
 		bodyLimit: MAX_BODY_BYTES,
+		requestTimeout: MS_TO_ARRIVE.whole,
+		http: { headersTimeout: MS_TO_ARRIVE.headers, connectionsCheckingInterval: 1000 },
 		trustProxy: settings.trustedProxy,
 		frameworkErrors: refuse,
 	});
@@ -40,6 +58,8 @@ export function createHttpServer({ settings, log }) {
 	app.addContentTypeParser("*", { parseAs: "string" }, (request, body, done) =>
 		done(body === "" ? null : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE()),
 	);
+
+	if (!settings.trustedProxy) warnOfUntrustedProxy(app, log);
 
 	// The route's pattern is logged, never its address: a query string can hold coordinates.
 	app.addHook("onResponse", (request, reply, done) => {

@@ -1,0 +1,57 @@
+// Half a backup holds personal data and is of no use, so none may outlive the process that wrote it.
+import { spawn } from "node:child_process";
+import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import fs from "node:fs";
+import path from "node:path";
+import locks from "fs-native-extensions";
+import { renameDurably } from "./durableFiles.js";
+
+const UNFINISHED = /\.[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}\.unfinished$/;
+
+/** Those left by a power cut. One that is still being written is locked. */
+function removeAbandoned(folder) {
+	for (const name of fs.readdirSync(folder).filter((name) => UNFINISHED.test(name))) {
+		const file = path.join(folder, name);
+		if (fs.statSync(file).uid !== process.getuid()) continue;
+		const descriptor = fs.openSync(file, "r+");
+		if (locks.tryLock(descriptor)) fs.rmSync(file);
+		fs.closeSync(descriptor);
+	}
+}
+
+/**
+ * Nothing in this process runs after a kill -9, so a shell waits on a pipe that closes with it. Gives
+ * a function that removes the file now.
+ */
+async function removeWhenThisEnds(file) {
+	const watcher = spawn("/bin/sh", ["-c", 'read -r line; rm -f -- "$0"', file], {
+		detached: true,
+		stdio: ["pipe", "ignore", "ignore"],
+	});
+	const exited = once(watcher, "exit");
+	await Promise.race([once(watcher, "spawn"), exited]);
+	return () => {
+		watcher.stdin.end();
+		return exited;
+	};
+}
+
+/** Gives `write` a handle on a private file, which takes the name `file` only once it is whole. */
+export async function writeWhole(file, write) {
+	removeAbandoned(path.dirname(file));
+	const unfinished = `${file}.${randomUUID()}.unfinished`;
+	const remove = await removeWhenThisEnds(unfinished);
+	let output;
+	try {
+		output = await fs.promises.open(unfinished, "wx", 0o600);
+		locks.tryLock(output.fd);
+		const result = await write(output);
+		await output.sync();
+		renameDurably(unfinished, file);
+		return result;
+	} finally {
+		await output?.close();
+		await remove();
+	}
+}
