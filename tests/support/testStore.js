@@ -19,6 +19,8 @@ async function inMemory() {
 	return pglite;
 }
 
+export const openStoreInMemory = async () => pgliteStore(await inMemory());
+
 /** Makes a database on a PostgreSQL server, empty or a copy of another, and gives its URL. */
 export async function createDatabaseOn(serverUrl, originalUrl) {
 	const original = originalUrl ? new URL(originalUrl).pathname.slice(1) : "template1";
@@ -33,7 +35,5 @@ export async function createDatabaseOn(serverUrl, originalUrl) {
 /** An empty store: in memory, or on the PostgreSQL that `npm run test:postgres` started. */
 export async function openTestStore() {
 	const serverUrl = process.env.TEST_POSTGRES_URL;
-	return serverUrl
-		? postgresStore(await createDatabaseOn(serverUrl))
-		: pgliteStore(await inMemory());
+	return serverUrl ? postgresStore(await createDatabaseOn(serverUrl)) : openStoreInMemory();
 }

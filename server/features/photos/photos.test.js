@@ -58,6 +58,18 @@ test("a small PNG or WebP named a.jpg is converted, not enlarged, and white wher
 	}
 });
 
+test("a PNG is white where it was clear, with a palette, in grey or at 16 bits too", async () => {
+	const clear = () => picture(2000, 40, "transparent");
+	for (const png of [
+		clear().png({ palette: true }),
+		clear().toColourspace("b-w").png(),
+		clear().toColourspace("rgb16").png(),
+	]) {
+		const { channels } = await (await stored(png)).stats();
+		assert.ok(channels.every(({ min }) => min >= 254));
+	}
+});
+
 test("what is no usable photo is refused by its content, beside the field", async () => {
 	const noise = { type: "gaussian", mean: 128, sigma: 30 };
 	const whole = await sharp({ create: { width: 400, height: 400, channels: 3, noise } })
