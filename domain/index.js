@@ -15,6 +15,7 @@ export * from "./people/index.js";
 export * from "./photos.js";
 export * from "./safety.js";
 export * from "./listings/index.js";
+export * from "./shifts/index.js";
 export * from "./shops.js";
 export * from "./time.js";
 export * from "./topics.js";

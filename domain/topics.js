@@ -16,6 +16,7 @@ export const TOPICS = [
 	"profile",
 	"resumes",
 	"saved",
+	"shifts",
 	"shops",
 	"threads",
 ];

@@ -82,7 +82,8 @@ export function undone(hire, by, now) {
 		return { ...hire, stretches, termsHistory, undoneBy: by, undoneAt: now };
 	}
 	const hasBegunToday = koreanInstant(today, termsOn(hire, today).startTime) <= now;
-	const latest = hasBegunToday ? today : addDays(today, -1);
+	const lastBegun = hasBegunToday ? today : addDays(today, -1);
+	const latest = hire.lastWorkedDay > lastBegun ? hire.lastWorkedDay : lastBegun;
 	const ended = lastDay && lastDay <= latest ? hire : withLastDay(hire, latest, by, now);
 	return { ...ended, undoneBy: by, undoneAt: now };
 }

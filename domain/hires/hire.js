@@ -60,11 +60,11 @@ function firstWorkingDay(hire, stretch) {
 
 /**
  * Whether the latest stretch may still be called off as if it had never been: until its first
- * working day is over, or on the day of a hire that was recorded late.
+ * working day is over, or on the day of a hire that was recorded late, unless work is on record.
  */
 export function mayCancel(hire, today) {
 	const stretch = hire.stretches.at(-1);
-	if (!stretch || hire.undoneBy) return false;
+	if (!stretch || hire.undoneBy || hire.lastWorkedDay >= stretch.firstDay) return false;
 	return today <= firstWorkingDay(hire, stretch) || today === koreanDate(stretch.hiredAt);
 }
 

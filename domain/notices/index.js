@@ -4,6 +4,7 @@ import hires from "./hires.js";
 import listings from "./listings.js";
 import people from "./people.js";
 import posts from "./posts.js";
+import shifts from "./shifts.js";
 
 /** What each notification switch covers. Chat alerts come from messages, not stored notices. */
 export const NOTICE_TOPICS = ["chat", "applications", "offers", "jobs", "premises", "reminders"];
@@ -22,6 +23,7 @@ export const NOTICE_KINDS = {
 	...listings,
 	...people,
 	...posts,
+	...shifts,
 };
 
 /** Which of one's notices to mark as read. With no field, all of them. */

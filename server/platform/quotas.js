@@ -13,6 +13,7 @@ export const QUOTAS = {
 	signUpsByAddress: { most: 60, windowMs: HOUR_MS },
 	messages: { most: 300, windowMs: MINUTE_MS },
 	offers: { most: 200, windowMs: DAY_MS },
+	clockCodeTries: { most: 10, windowMs: 15 * MINUTE_MS },
 	uploads: { most: 120, windowMs: HOUR_MS },
 	reports: { most: 30, windowMs: DAY_MS },
 	profilesRead: { most: 500, windowMs: DAY_MS },

@@ -19,8 +19,10 @@ async function stopWork(ctx, userId) {
 	for (const key of active) {
 		const { hire, side } = await lockOwnHire(ctx, userId, key);
 		if (hire.undoneBy) continue;
-		if (hire.stretches.at(-1).firstDay > today) await cancelHire(ctx, hire, side);
-		else if (!hire.lastDay || hire.lastDay > today) await moveLastDay(ctx, hire, side, today);
+		// A shift just after midnight can be clocked into on the day before.
+		const lastDay = hire.lastWorkedDay > today ? hire.lastWorkedDay : today;
+		if (hire.stretches.at(-1).firstDay > lastDay) await cancelHire(ctx, hire, side);
+		else if (!hire.lastDay || hire.lastDay > lastDay) await moveLastDay(ctx, hire, side, lastDay);
 	}
 }
 

@@ -1,6 +1,7 @@
 // Storing a hire, and the lock that every change to one takes.
 import { copyOfPost, hireEndsAt, proposedStretch, withStretch } from "@local-part-time-job/domain";
 import { sql } from "kysely";
+import { loadFromFeatures } from "../../platform/featureFiles.js";
 import { notFound } from "../../platform/refusals.js";
 
 export const lockNamed = (ctx, name) =>
@@ -52,12 +53,15 @@ export const hiredOn = (post, { seekerId, before, days, now }) => ({
 export const hireRow = ({ post, seekerId, now }) =>
 	columnsOf(hiredOn(post, { seekerId, days: proposedStretch(post, now), now }));
 
-export function storeHire(ctx, hire) {
+/** Stores a hire, and runs each feature's `hireChanges.js` on it, so that what depends on it follows. */
+export async function storeHire(ctx, hire) {
 	const columns = columnsOf(hire);
-	return ctx.db
+	const stored = await ctx.db
 		.insertInto("hires")
 		.values(columns)
 		.onConflict((conflict) => conflict.columns(["postId", "seekerId"]).doUpdateSet(columns))
 		.returningAll()
 		.executeTakeFirst();
+	for (const follow of await loadFromFeatures("hireChanges.js")) await follow(ctx, stored);
+	return stored;
 }

@@ -4,6 +4,7 @@ import { transact } from "../../platform/context.js";
 import { newestFirst } from "../../platform/paging.js";
 import { commonRefusals, defineRefusals, notFound } from "../../platform/refusals.js";
 import { assertNotBlocked, notBlocked } from "../blocks/blocks.js";
+import { isRegularOf } from "../hires/regulars.js";
 
 const refusals = defineRefusals({
 	too_many_saved: {
@@ -42,7 +43,7 @@ export const listSavedMarks = async (ctx, ownerId) => ({
 const hiresOf = (ownerId) =>
 	sql`(select * from hires where owner_id = ${ownerId} and first_day is not null)`;
 
-/** One row a person, with the latest hire. Only someone whose profile is visible can get an offer. */
+/** One row a person, with the latest hire. A worker can turn off being asked back. */
 export function listPastHires(ctx, ownerId, page) {
 	const latest = sql`(
 		select distinct on (seeker_id) seeker_id, post_id,
@@ -50,6 +51,7 @@ export function listPastHires(ctx, ownerId, page) {
 			terms_history -> -1 -> 'terms' ->> 'title' as title,
 			sum(jsonb_array_length(stretches)) over (partition by seeker_id) as times_hired
 		from ${hiresOf(ownerId)} hires order by seeker_id, hired_at desc)`;
+	const isRegular = isRegularOf(ownerId, "hire.seekerId");
 	const people = ctx.db
 		.selectFrom(latest.as("hire"))
 		.innerJoin("users", "users.id", "hire.seekerId")
@@ -64,7 +66,8 @@ export function listPastHires(ctx, ownerId, page) {
 		.select(["hire.title as postTitle", "posts.id as postId"])
 		.select([
 			sql`coalesce(saved.note, '')`.as("note"),
-			sql`profile.visible is true`.as("canBeOffered"),
+			sql`profile.visible is true or ${isRegular}`.as("canBeOffered"),
+			isRegular.as("canBeAskedBack"),
 		])
 		.where("users.deletedAt", "is", null)
 		.where(notBlocked(ownerId, "hire.seekerId"));

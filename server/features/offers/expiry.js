@@ -3,10 +3,14 @@ import { sql } from "kysely";
 import { tellChanged } from "../../platform/topics.js";
 import { isOpen } from "../posts/post.js";
 
-/** A condition on `offers`: still unanswered, and a week old or for a post that is not open. */
+/** A direct offer's post is never open, and stands until its shift is over. */
+const postStands = (ctx) => sql`case when offers.is_direct
+	then posts.deleted_at is null and posts.closes_at > ${ctx.clock.now()} else ${isOpen(ctx)} end`;
+
+/** A condition on `offers`: still unanswered, and a week old or for a post that no longer stands. */
 const hasLapsed = (ctx) => sql`(offers.status = 'sent' and (
 	offers.created_at <= ${new Date(ctx.clock.now() - OFFER_LIFETIME_MS)}
-	or not exists (select from posts where posts.id = offers.job_post_id and ${isOpen(ctx)})))`;
+	or not exists (select from posts where posts.id = offers.job_post_id and ${postStands(ctx)})))`;
 
 /** The status that a row of `offers` has now, whether or not the timer has written it. */
 export const offerStatus = (ctx) =>

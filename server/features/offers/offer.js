@@ -1,13 +1,16 @@
 import { acceptSchemaFor, check, copyOfPost } from "@local-part-time-job/domain";
+import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { spendQuota } from "../../platform/quotas.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { fillsHeadcount } from "../hires/hires.js";
 import { refusals } from "../applications/refusals.js";
 import { assertTermsAsSeen, holdPost } from "../hires/postTerms.js";
+import { isRegularOf } from "../hires/regulars.js";
 import { refreshPair, tellOtherSide, writeResult } from "../hires/result.js";
 import {
 	decide,
+	lockDealings,
 	lockDealingsOf,
 	openOfferChat,
 	resultOnEntering,
@@ -28,42 +31,45 @@ const threadContextOf = (offer) => ({
 
 const noticeDetailsOf = (offer) => ({ postId: offer.jobPostId, postTitle: offer.postCopy.title });
 
-const assertVisible = (ctx, seekerId) =>
-	ctx.db
-		.selectFrom("talentProfiles")
-		.select("userId")
-		.where("userId", "=", seekerId)
-		.where("visible", "=", true)
-		.forShare()
-		.executeTakeFirstOrThrow(notFound);
+async function assertReachable(ctx, ownerId, seekerId) {
+	const { rows } = await sql`
+		select from users where id = ${seekerId} and (${isRegularOf(ownerId, "users.id")}
+			or exists (select from talent_profiles where user_id = ${seekerId} and visible for share))
+		for key share`.execute(ctx.db);
+	if (rows.length === 0) throw notFound();
+}
 
-/** Offers an owner's open post to a visible profile, once. A refusal spends none of the quota. */
+/** Stores an offer and tells the seeker, whom the caller has found to be within the owner's reach. */
+export async function offerTo(ctx, { id: postId, ownerId }, fields) {
+	const offer = await ctx.db
+		.insertInto("offers")
+		.values({
+			...fields,
+			jobPostId: postId,
+			ownerId,
+			postCopy: copyOfPost(await holdPost(ctx, postId)),
+			status: "sent",
+			createdAt: ctx.clock.now(),
+		})
+		.onConflict((conflict) => conflict.columns(["jobPostId", "seekerId"]).doNothing())
+		.returningAll()
+		.executeTakeFirstOrThrow(() => refusals.already_offered());
+
+	await spendQuota(ctx, "offers", ownerId);
+	await moveThreadContext(ctx, threadContextOf(offer));
+	await notify(ctx, [offer.seekerId], "offer_received", noticeDetailsOf(offer));
+	return offer;
+}
+
+/** Offers an owner's open post to a visible profile or a regular, once. A refusal spends no quota. */
 export const sendOffer = (ctx, ownerId, postId, { seekerId, message }) =>
 	transact(ctx, async (ctx) => {
 		const post = await ownPost(ctx, ownerId, postId, { lock: true });
 		if (seekerId === ownerId) throw commonRefusals.self_dealing();
 		if (post.status !== "open") throw refusals.post_closed();
 		await assertNotBlocked(ctx, ownerId, seekerId);
-		await assertVisible(ctx, seekerId);
-
-		const offer = await ctx.db
-			.insertInto("offers")
-			.values({
-				jobPostId: postId,
-				ownerId,
-				seekerId,
-				postCopy: copyOfPost(await holdPost(ctx, postId)),
-				message,
-				status: "sent",
-				createdAt: ctx.clock.now(),
-			})
-			.onConflict((conflict) => conflict.columns(["jobPostId", "seekerId"]).doNothing())
-			.returningAll()
-			.executeTakeFirstOrThrow(() => refusals.already_offered());
-
-		await spendQuota(ctx, "offers", ownerId);
-		await moveThreadContext(ctx, threadContextOf(offer));
-		await notify(ctx, [seekerId], "offer_received", noticeDetailsOf(offer));
+		await assertReachable(ctx, ownerId, seekerId);
+		const offer = await offerTo(ctx, post, { seekerId, message });
 		return readOffer(ctx, ownerId, offer.id);
 	});
 
@@ -87,6 +93,9 @@ async function accept(ctx, dealings, post, input) {
 	await writeOffer(ctx, dealings.offer, { status: "accepted", confirmsAdult, sharesPhone });
 	await writeResult(ctx, dealings, resultOnEntering(dealings));
 	await openOfferChat(ctx, dealings.offer);
+	// The owner chose this one person already, so nothing is left to decide.
+	if (dealings.offer.isDirect)
+		await decide(ctx, await lockDealings(ctx, dealings), { status: "hired" });
 }
 
 /** Accepting opens the chat. Repeating an answer does nothing more. */

@@ -17,7 +17,7 @@ export default async function offerRoutes(app, { ctx }) {
 			cost: "write",
 			config: { role: "owner" },
 			schema: {
-				summary: "Offers one's own open post to a visible profile, once",
+				summary: "Offers one's own open post to a visible profile or a past hire, once",
 				description: "It expires after 7 days, or when the post closes.",
 				params: idParams,
 				body: offerSchema,

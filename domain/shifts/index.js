@@ -1,0 +1,4 @@
+export * from "./plan.js";
+export * from "./schemas.js";
+export * from "./shift.js";
+export * from "./worked.js";

@@ -1,0 +1,77 @@
+// The shifts that a hire's terms give, and what becomes of them when the hire changes.
+import { periodsOf } from "../hires/hire.js";
+import { addDays, daysBetween, weekdayOf } from "../time.js";
+import { hasBegun, haveSameHours, hoursOn, isExpected, remindersOf } from "./shift.js";
+
+export const isEmployedOn = ({ stretches }, date) =>
+	stretches.some(({ firstDay, lastDay }) => date >= firstDay && date <= (lastDay ?? date));
+
+const datesFrom = (first, last) =>
+	Array.from({ length: Math.max(0, daysBetween(first, last) + 1) }, (_, n) => addDays(first, n));
+
+/** The contracted shifts from `from` to `to`, inclusive. */
+export const plannedShifts = (hire, from, to) =>
+	periodsOf(hire).flatMap(({ terms, ...period }) =>
+		datesFrom(period.from > from ? period.from : from, period.to && period.to < to ? period.to : to)
+			.filter((date) => terms.period === "same_day" || terms.weekdays.includes(weekdayOf(date)))
+			.map((date) => ({ ...hoursOn(date, terms), plannedFor: date, shopId: terms.shopId ?? null })),
+	);
+
+/** What a shift goes back to whenever the worker must confirm it afresh. */
+export const unconfirmed = (hours, now) => ({
+	status: "scheduled",
+	cancelledBy: null,
+	excused: false,
+	lateMinutes: null,
+	reply: null,
+	...remindersOf(hours, now),
+});
+
+const noted = (shift, kind, now, details) => [
+	...shift.history,
+	{ at: now.toISOString(), by: "hire", kind, ...details },
+];
+
+const briefly = ({ date, startTime, endTime }) => ({ date, startTime, endTime });
+
+export const moveDetails = (before, after) => ({ before: briefly(before), after: briefly(after) });
+
+/** One stored shift as it should be, or null if it should go without trace. */
+function followed(hire, shift, planned, now) {
+	if (shift.cancelledBy === "hire") {
+		if (!planned) return shift;
+		const history = shift.history.length > 0 ? noted(shift, "restored", now) : [];
+		return { ...shift, ...planned, ...unconfirmed(planned, now), isMoved: false, history };
+	}
+	const isOffered = isExpected(shift) || shift.cancelledBy === "owner";
+	const followsTerms = shift.plannedFor && !shift.isMoved && !hasBegun(shift, now);
+	if (!isOffered) return shift;
+
+	if (!isEmployedOn(hire, shift.date) || (followsTerms && !planned)) {
+		const isUntouched = shift.history.length === 0;
+		if (isUntouched && !hire.undoneBy) return null;
+		const history = isUntouched ? [] : noted(shift, "cancelled", now);
+		const ended = { proposal: null, disputed: false, askAt: null, warnAt: null };
+		return { ...shift, ...ended, status: "cancelled", cancelledBy: "hire", history };
+	}
+	if (!followsTerms || !isExpected(shift) || haveSameHours(shift, planned)) return shift;
+	const history =
+		shift.history.length > 0 ? noted(shift, "moved", now, moveDetails(shift, planned)) : [];
+	return { ...shift, ...planned, ...unconfirmed(planned, now), history };
+}
+
+/**
+ * What brings a hire's `stored` shifts in line with it between `from` and `to`:
+ * `{ added, changed, removed }`. Work that was clocked, a no-show and a day that the worker called
+ * off never change. Nor does any other shift that has begun, unless its day is no longer employed.
+ */
+export function replan(hire, stored, { from, to }, now) {
+	const planned = new Map(plannedShifts(hire, from, to).map((shift) => [shift.plannedFor, shift]));
+	const after = stored.map((shift) => followed(hire, shift, planned.get(shift.plannedFor), now));
+	const taken = new Set(stored.map((shift) => shift.plannedFor));
+	return {
+		added: [...planned.values()].filter((shift) => !taken.has(shift.plannedFor)),
+		changed: after.filter((shift, index) => shift && shift !== stored[index]),
+		removed: stored.filter((_, index) => !after[index]),
+	};
+}

@@ -1,0 +1,97 @@
+// Reading one shift. Its moments may be Dates, as in a row, or text, as in the API's record.
+import { leastBreakMinutes } from "../pay/shift.js";
+import { shiftMinutes } from "../posts/schedule.js";
+import { addDays, HOUR_MS, koreanDate, koreanInstant, MINUTE_MS, weekdayOf } from "../time.js";
+
+export const SHIFT_STATUSES = ["scheduled", "confirmed", "working", "done", "cancelled", "no_show"];
+
+export const CLOCK_RADIUS_M = 200;
+export const CLOCK_CODE_DIGITS = 6;
+
+const CLOCK_IN_LEAD_MS = HOUR_MS;
+export const CLOCK_OUT_GRACE_MS = 6 * HOUR_MS;
+const LONGEST_WORK_MS = 24 * HOUR_MS;
+const ASKING_TIME = "18:00";
+const WARNING_LEAD_MS = 3 * HOUR_MS;
+const TIME_TO_ANSWER_MS = 30 * MINUTE_MS;
+
+const ms = (moment) => new Date(moment).getTime();
+
+export const wholeMinute = (moment) => new Date(Math.floor(ms(moment) / MINUTE_MS) * MINUTE_MS);
+
+/** The planned columns of a shift on `date`. A break that is not given is the least lawful one. */
+export function hoursOn(date, { startTime, endTime, breakMinutes }) {
+	const startsAt = koreanInstant(date, startTime);
+	return {
+		date,
+		startTime,
+		endTime,
+		breakMinutes: breakMinutes ?? leastBreakMinutes({ startTime, endTime }),
+		startsAt,
+		endsAt: new Date(ms(startsAt) + shiftMinutes({ startTime, endTime }) * MINUTE_MS),
+	};
+}
+
+export const haveSameHours = (a, b) =>
+	["date", "startTime", "endTime", "breakMinutes"].every((field) => a[field] === b[field]);
+
+/** Whether the worker is still expected: nothing has been clocked, cancelled or marked. */
+export const isExpected = ({ status }) => status === "scheduled" || status === "confirmed";
+
+export const hasBegun = (shift, now) => ms(shift.startsAt) <= ms(now);
+
+export const isOver = (shift, now) => ms(shift.endsAt) <= ms(now);
+
+export const clockInOpensAt = (shift) => new Date(ms(shift.startsAt) - CLOCK_IN_LEAD_MS);
+
+/** Past this, a clock-out counts as forgotten, and the hours must be agreed. */
+const clockOutClosesAt = (shift) =>
+	Math.min(ms(shift.endsAt) + CLOCK_OUT_GRACE_MS, ms(shift.clockIn) + LONGEST_WORK_MS);
+
+/**
+ * Where a shift stands at `now`: its status, or `late` (begun, or the worker said so),
+ * `unclocked` (over, and nobody clocked) or `unfinished` (the clock-out was forgotten).
+ */
+export function stageOf(shift, now) {
+	if (shift.status === "working")
+		return ms(now) < clockOutClosesAt(shift) ? "working" : "unfinished";
+	if (!isExpected(shift)) return shift.status;
+	if (isOver(shift, now)) return "unclocked";
+	return hasBegun(shift, now) || shift.lateMinutes ? "late" : shift.status;
+}
+
+/** Whether the worker called off, or did not come to, a shift that the shop still wanted. */
+export const isMissed = ({ status, cancelledBy }) =>
+	status === "no_show" || cancelledBy === "worker";
+
+/** Whether the shop is still short of someone for this shift. */
+export const isGap = (shift, now) =>
+	isMissed(shift) && !isOver(shift, now) && !shift.cover?.isFilled;
+
+/**
+ * When to ask the worker to confirm, which is the evening before or else now, and when to tell the
+ * owner that no answer came. Either is null if its time is past.
+ */
+export function remindersOf(shift, now) {
+	const askAt = Math.max(ms(koreanInstant(addDays(shift.date, -1), ASKING_TIME)), ms(now));
+	const warnAt = Math.max(ms(shift.startsAt) - WARNING_LEAD_MS, askAt + TIME_TO_ANSWER_MS);
+	return {
+		askAt: isOver(shift, now) ? null : new Date(askAt),
+		warnAt: hasBegun(shift, warnAt) ? null : new Date(warnAt),
+	};
+}
+
+export const overlap = (a, b) => ms(a.startsAt) < ms(b.endsAt) && ms(b.startsAt) < ms(a.endsAt);
+
+function worksOn({ period, startDate, endDate, weekdays }, date) {
+	if (period === "same_day") return date === startDate;
+	return date >= startDate && date <= (endDate ?? date) && weekdays.includes(weekdayOf(date));
+}
+
+/** Those of a worker's shifts that a post's hours would run into. */
+export const clashesWith = (post, shifts) =>
+	shifts.filter((shift) =>
+		[addDays(shift.date, -1), shift.date, koreanDate(shift.endsAt)].some(
+			(date) => worksOn(post, date) && overlap(shift, hoursOn(date, post)),
+		),
+	);

@@ -1,0 +1,83 @@
+// The hours that count for pay.
+import { shiftMinutes } from "../posts/schedule.js";
+import { DAY_MS, formatKorean, koreanDate, koreanInstant, MINUTE_MS } from "../time.js";
+import { stageOf } from "./shift.js";
+
+const minutesBetween = (from, until) => (new Date(until) - new Date(from)) / MINUTE_MS;
+
+const clockOf = (moment) => formatKorean(moment, "HH:mm");
+
+/** Minutes clocked before the planned start. Hours that were agreed leave none to decide. */
+export function earlyMinutesOf({ agreed, clockIn, clockOut, startsAt }) {
+	if (agreed || !clockIn) return 0;
+	const early = minutesBetween(clockIn, startsAt);
+	return Math.max(0, clockOut ? Math.min(early, minutesBetween(clockIn, clockOut)) : early);
+}
+
+function clockedSpan(shift) {
+	const uncounted = shift.earlyCounts ? 0 : earlyMinutesOf(shift);
+	const from = new Date(shift.clockIn).getTime() + uncounted * MINUTE_MS;
+	return { from, until: shift.clockOut, breakMinutes: shift.breakMinutes };
+}
+
+/** A span of `{ from, until, breakMinutes }` on the wall clock, with its paid `minutes`. */
+export function describeSpan({ from, until, breakMinutes }) {
+	const length = minutesBetween(from, until);
+	const unpaid = Math.min(breakMinutes, length);
+	return {
+		startTime: clockOf(from),
+		endTime: clockOf(until),
+		breakMinutes: unpaid,
+		minutes: length - unpaid,
+	};
+}
+
+/** What counts of a finished shift, or null. The work belongs to the shift's own date. */
+export function workedOf(shift) {
+	if (shift.status !== "done") return null;
+	const span = describeSpan(shift.agreed ?? clockedSpan(shift));
+	return { date: shift.date, ...span, deliveries: shift.deliveries ?? 0 };
+}
+
+/** Hours typed for a shift, as moments. "00:10" for a shift planned at 23:30 is the next day's. */
+export function spanNear(shift, { startTime, endTime }) {
+	const planned = new Date(shift.startsAt).getTime();
+	const sameDay = koreanInstant(koreanDate(planned), startTime).getTime();
+	const from = sameDay + Math.round((planned - sameDay) / DAY_MS) * DAY_MS;
+	const until = from + shiftMinutes({ startTime, endTime }) * MINUTE_MS;
+	return { from: new Date(from).toISOString(), until: new Date(until).toISOString() };
+}
+
+export const isDisputed = ({ proposal, disputed, status, reply, excused }) =>
+	Boolean(proposal || disputed || (status === "no_show" && reply && !excused));
+
+export const hasEarlyQuestion = (shift) => shift.earlyCounts === null && earlyMinutesOf(shift) > 0;
+
+/**
+ * One hire's shifts, as pay needs them. `shifts`, `excusedDays` and `cancelledShifts` are what
+ * `payForWork` takes. The other lists hold the ids of shifts whose hours are not yet certain.
+ */
+export function workRecord(all, now) {
+	const shifts = all.filter((shift) => shift.cancelledBy !== "hire");
+	const idsOf = (test) => shifts.filter(test).map((shift) => shift.id);
+	const isAt = (stages) => (shift) => stages.includes(stageOf(shift, now));
+	return {
+		shifts: shifts.filter(isAt(["done"])).map((shift) => ({ id: shift.id, ...workedOf(shift) })),
+		excusedDays: shifts
+			.filter(({ plannedFor, date, excused }) => plannedFor && (excused || plannedFor !== date))
+			.map((shift) => shift.plannedFor),
+		cancelledShifts: shifts
+			.filter((shift) => shift.cancelledBy === "owner")
+			.map(({ id, date, startTime, endTime, breakMinutes }) => ({
+				id,
+				date,
+				startTime,
+				endTime,
+				breakMinutes,
+			})),
+		unclocked: idsOf(isAt(["unclocked", "unfinished"])),
+		disputed: idsOf(isDisputed),
+		earlyUndecided: idsOf(hasEarlyQuestion),
+		upcoming: idsOf(isAt(["scheduled", "confirmed", "late", "working"])),
+	};
+}

@@ -1,0 +1,115 @@
+// A missed shift becomes a post, which says nothing of who missed it.
+import {
+	COVER_GROUPS,
+	DEFAULT_RADIUS_KM,
+	formatKorean,
+	hasBegun,
+	isMissed,
+	isOver,
+	koreanDate,
+	MINUTE_MS,
+	weekdayOf,
+} from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { transact } from "../../platform/context.js";
+import { notFound } from "../../platform/refusals.js";
+import { notBlocked } from "../blocks/blocks.js";
+import { isRegularOf } from "../hires/regulars.js";
+import { topMatches } from "../matching/topMatches.js";
+import { offerTo } from "../offers/offer.js";
+import { createPost } from "../publishing/savePost.js";
+import { applyMove, lockOwnShift } from "../shifts/changing.js";
+import { readShift } from "../shifts/reading.js";
+import { heldDuring } from "../shifts/records.js";
+import { postFor } from "./postFor.js";
+import { refusals } from "./refusals.js";
+
+const MOST_A_GROUP = 15;
+const START_STEP_MS = 10 * MINUTE_MS;
+
+/** A shift that is under way is offered from about now. */
+function hoursLeft(shift, now) {
+	const from = Math.floor(now / START_STEP_MS) * START_STEP_MS;
+	if (!hasBegun(shift, from - 1) && shift.date >= koreanDate(now)) return shift;
+	const startTime = formatKorean(from, "HH:mm");
+	return { date: koreanDate(now), startTime, endTime: shift.endTime, breakMinutes: null };
+}
+
+/** Those who worked for this shop come first, then the most recent. */
+const regularsFor = (ctx, { ownerId, shopId }) =>
+	ctx.db
+		.selectFrom("hires")
+		.select("seekerId")
+		.where("ownerId", "=", ownerId)
+		.where(isRegularOf(ownerId, "hires.seekerId"))
+		.groupBy("seekerId")
+		.orderBy(sql`coalesce(bool_or(shop_id = ${shopId}), false)`, "desc")
+		.orderBy(sql`max(hired_at)`, "desc");
+
+/** Those who applied to the same post, and neither withdrew nor were hired. */
+const applicantsFor = (ctx, { postId }) =>
+	ctx.db
+		.selectFrom("applications")
+		.select("seekerId")
+		.where("jobPostId", "=", postId)
+		.where("status", "in", ["submitted", "reviewed", "rejected"])
+		.orderBy("createdAt", "desc");
+
+/** Each group's people, each person once. Nobody is asked who works for this owner at that time. */
+async function peopleFor(ctx, shift, fields, groups) {
+	const { ownerId } = shift;
+	const busy = await heldDuring(ctx, ownerId, shift).execute();
+	const leftOut = [ownerId, shift.seekerId, ...busy.map(({ seekerId }) => seekerId)];
+	const among = (select) =>
+		select
+			.where(sql`seeker_id <> all(${leftOut})`)
+			.where(notBlocked(ownerId, "seekerId"))
+			.limit(MOST_A_GROUP)
+			.execute();
+	const post = { ...shift.terms, ...fields, weekdays: [weekdayOf(fields.startDate)], ownerId };
+	const finders = {
+		regulars: () => among(regularsFor(ctx, shift)),
+		applicants: () => among(applicantsFor(ctx, shift)),
+		matches: () => topMatches(ctx, post, { viewerId: ownerId, radiusKm: DEFAULT_RADIUS_KM }),
+	};
+	const people = {};
+	for (const group of COVER_GROUPS.filter((name) => groups.includes(name))) {
+		const found = (await finders[group]()).map(({ seekerId }) => seekerId);
+		people[group] = found.filter((id) => !leftOut.includes(id)).slice(0, MOST_A_GROUP);
+		leftOut.push(...people[group]);
+	}
+	return people;
+}
+
+function draftFor(ctx, shift) {
+	if (!isMissed(shift)) throw refusals.nothing_to_cover();
+	if (isOver(shift, ctx.clock.now())) throw refusals.too_late_to_cover();
+	return postFor(ctx, shift, hoursLeft(shift, ctx.clock.now()));
+}
+
+/** What opening cover now would post, and how many people each group would reach. */
+export async function previewCover(ctx, ownerId, id) {
+	const shift = await readShift(ctx, ownerId, id);
+	if (shift.ownerId !== ownerId) throw notFound();
+	const fields = await draftFor(ctx, shift);
+	const people = await peopleFor(ctx, shift, fields, COVER_GROUPS);
+	const { startDate: date, startTime, endTime, hourlyWage } = fields;
+	const counts = Object.fromEntries(COVER_GROUPS.map((group) => [group, people[group].length]));
+	return { date, startTime, endTime, hourlyWage, counts };
+}
+
+/** Gives the shift with its `cover`. While that is open or filled, a repeat makes no other. */
+export const openCover = (ctx, ownerId, id, { groups, message }) =>
+	transact(ctx, async (ctx) => {
+		const locked = await lockOwnShift(ctx, ownerId, id, "owner");
+		const shift = await readShift(ctx, ownerId, id);
+		if (shift.cover?.isOpen || shift.cover?.isFilled) return shift;
+
+		const fields = await draftFor(ctx, shift);
+		const post = await createPost(ctx, ownerId, { ...fields, status: "open" });
+		const people = await peopleFor(ctx, shift, fields, groups);
+		for (const seekerId of Object.values(people).flat())
+			await offerTo(ctx, post, { seekerId, message });
+		await applyMove(ctx, locked, { coverPostId: post.id, event: { kind: "cover_opened" } });
+		return readShift(ctx, ownerId, id);
+	});

@@ -1,0 +1,70 @@
+// The one path by which a person changes a shift.
+import { NOTICE_KINDS } from "@local-part-time-job/domain";
+import { transact } from "../../platform/context.js";
+import { notFound } from "../../platform/refusals.js";
+import { tellChanged } from "../../platform/topics.js";
+import { lockOwnHire } from "../hires/hire.js";
+import { tellOtherSide } from "../hires/result.js";
+import { readShift } from "./reading.js";
+import { refusals } from "./refusals.js";
+import { saveShifts } from "./store.js";
+
+const MOST_EVENTS = 100;
+/** These happen once each, and nothing may stand in their way. */
+const ALWAYS_ALLOWED = ["clocked_in", "clocked_out", "agreed"];
+
+/** A user's shift with its `hire`, both locked, and the user's `side`, which must be `only` if given. */
+export async function lockOwnShift(ctx, userId, id, only) {
+	const row = ctx.db.selectFrom("shifts").selectAll().where("id", "=", id);
+	const { hireId } = await row.executeTakeFirstOrThrow(notFound);
+	const { hire, side } = await lockOwnHire(ctx, userId, { id: hireId });
+	if (only && side !== only) throw notFound();
+	return { hire, side, shift: await row.forUpdate().executeTakeFirstOrThrow(notFound) };
+}
+
+/** Refreshes both sides' screens, and tells the other side if the event has a notice. */
+export async function announce(ctx, { hire, side, shift }, { kind, ...details }) {
+	tellChanged(ctx, [hire.ownerId, hire.seekerId], ["shifts"]);
+	if (`shift_${kind}` in NOTICE_KINDS)
+		await tellOtherSide(ctx, hire, side, `shift_${kind}`, { shiftId: shift.id, ...details });
+}
+
+/** From the first real work on, the hire can no longer be called off as if it had never been. */
+async function markWorked(ctx, hire, { date }) {
+	if (hire.lastWorkedDay >= date) return;
+	await ctx.db
+		.updateTable("hires")
+		.set({ lastWorkedDay: date })
+		.where("id", "=", hire.id)
+		.execute();
+	tellChanged(ctx, [hire.ownerId, hire.seekerId], ["hires"]);
+}
+
+/** Stores a move's `{ event, ...columns }`, with the event added to the history that both sides read. */
+export async function applyMove(ctx, locked, { event, ...columns }) {
+	const { shift, hire, side } = locked;
+	if (shift.history.length >= MOST_EVENTS && !ALWAYS_ALLOWED.includes(event.kind))
+		throw refusals.too_many_changes();
+	const entry = { at: ctx.clock.now().toISOString(), by: side, ...event };
+	const changed = { ...shift, ...columns, history: [...shift.history, entry] };
+	if (changed.status !== "scheduled") Object.assign(changed, { askAt: null, warnAt: null });
+	await saveShifts(ctx, [changed]);
+	if (["working", "done"].includes(changed.status)) await markWorked(ctx, hire, changed);
+	await announce(ctx, locked, event);
+	return changed;
+}
+
+/**
+ * Runs `moves` in order on a user's locked shift, and gives the shift as it then reads. Each gets
+ * `{ ctx, shift, hire, side, now }`, and gives nothing if it has been made already, so a double
+ * tap or a racing device makes one change.
+ */
+export const changeShift = (ctx, { userId, id, only }, ...moves) =>
+	transact(ctx, async (ctx) => {
+		const locked = await lockOwnShift(ctx, userId, id, only);
+		for (const move of moves) {
+			const result = await move({ ...locked, ctx, now: ctx.clock.now() });
+			if (result) locked.shift = await applyMove(ctx, locked, result);
+		}
+		return readShift(ctx, userId, id);
+	});

@@ -1,0 +1,50 @@
+// Times are the server's, cut down to the minute. A position is compared and dropped.
+import {
+	CLOCK_RADIUS_M,
+	clockInOpensAt,
+	distanceBetween,
+	isOver,
+	stageOf,
+	termsOn,
+	wholeMinute,
+} from "@local-part-time-job/domain";
+import { spendQuota } from "../../platform/quotas.js";
+import { changeShift } from "./changing.js";
+import { isClockCode } from "./clockCode.js";
+import { assertExpected, refusals } from "./refusals.js";
+
+/** The place that was agreed counts, and so does the shop's pin if that has been moved since. */
+async function isAtShop(ctx, hire, shift, point) {
+	const pins = await ctx.db
+		.selectFrom("shops")
+		.select(["lat", "lng"])
+		.where("id", "=", shift.shopId)
+		.execute();
+	return [termsOn(hire, shift.date), ...pins].some(
+		(place) => distanceBetween(place, point) <= CLOCK_RADIUS_M,
+	);
+}
+
+export async function clockIn(ctx, userId, id, { code, ...point }) {
+	// Spent outside the transaction, so that a wrong guess is counted though it is refused.
+	if (code) await spendQuota(ctx, "clockCodeTries", userId);
+	return changeShift(ctx, { userId, id, only: "worker" }, async ({ ctx, shift, hire, now }) => {
+		if (shift.clockIn) return;
+		assertExpected(shift);
+		if (now < clockInOpensAt(shift)) throw refusals.too_early_to_clock(clockInOpensAt(shift));
+		if (isOver(shift, now)) throw refusals.too_late_to_clock();
+		if (code && !(await isClockCode(ctx, shift.shopId, code))) throw refusals.wrong_code();
+		if (!code && !(await isAtShop(ctx, hire, shift, point))) throw refusals.too_far_to_clock();
+		const event = { kind: "clocked_in", method: code ? "code" : "position" };
+		return { status: "working", clockIn: wholeMinute(now), event };
+	});
+}
+
+export const clockOut = (ctx, userId, id, deliveries = null) =>
+	changeShift(ctx, { userId, id, only: "worker" }, ({ shift, now }) => {
+		if (shift.status === "done") return;
+		if (!shift.clockIn) throw refusals.not_clocked_in();
+		if (stageOf(shift, now) === "unfinished") throw refusals.too_late_to_clock();
+		const clockOut = new Date(Math.max(wholeMinute(now), shift.clockIn));
+		return { status: "done", clockOut, deliveries, event: { kind: "clocked_out" } };
+	});

@@ -1,0 +1,1 @@
+export { followHire as default } from "./planning.js";

@@ -1,0 +1,142 @@
+// Shifts are rows, written some weeks ahead. A hire's row in `shift_plans` is locked while they are.
+import { setImmediate } from "node:timers/promises";
+import {
+	addDays,
+	FURTHEST_SHIFT_DAYS,
+	isEmployedOn,
+	koreanDate,
+	plannedShifts,
+	remindersOf,
+	replan,
+} from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { transact } from "../../platform/context.js";
+import { tellChanged } from "../../platform/topics.js";
+import { refusals } from "./refusals.js";
+import { saveShifts } from "./store.js";
+
+/** Every hire has shifts at least this far ahead. It is topped up a week further each time. */
+const DAYS_AHEAD = 35;
+const DAYS_A_STEP = DAYS_AHEAD + 7;
+/** The embedded database has one connection, which requests get back between batches. */
+const HIRES_A_BATCH = 10;
+const ALWAYS = "2000-01-01";
+
+const latest = (...dates) => dates.filter(Boolean).sort().at(-1);
+const earliest = (...dates) => dates.filter(Boolean).sort()[0];
+const todayOf = (ctx) => koreanDate(ctx.clock.now());
+
+const runsPast = ({ firstDay, lastDay }, date) => Boolean(firstDay) && (!lastDay || lastDay > date);
+
+const rowsFor = (ctx, { id: hireId, ownerId, seekerId }, shifts) =>
+	shifts.map((shift) => ({
+		hireId,
+		ownerId,
+		seekerId,
+		...shift,
+		...remindersOf(shift, ctx.clock.now()),
+	}));
+
+async function insertShifts(ctx, rows) {
+	if (rows.length === 0) return;
+	await ctx.db
+		.insertInto("shifts")
+		.values(rows)
+		.onConflict((conflict) => conflict.columns(["hireId", "plannedFor"]).doNothing())
+		.execute();
+}
+
+const writePlan = (ctx, hire, { since, through }) =>
+	ctx.db
+		.updateTable("shiftPlans")
+		.set({ since, through, hasMore: runsPast(hire, through) })
+		.where("hireId", "=", hire.id)
+		.execute();
+
+function lockPlan(ctx, { id: hireId, ownerId, seekerId }) {
+	return ctx.db
+		.insertInto("shiftPlans")
+		.values({ hireId, ownerId, seekerId, since: ALWAYS, through: ALWAYS, hasMore: true })
+		.onConflict((conflict) => conflict.column("hireId").doUpdateSet({ hasMore: true }))
+		.returningAll()
+		.executeTakeFirst();
+}
+
+/** Brings a locked hire's shifts in line with it, as far as `reaching` if that is further than usual. */
+export async function followHire(ctx, hire, reaching) {
+	if (hire.lastWorkedDay && !isEmployedOn(hire, hire.lastWorkedDay))
+		throw refusals.worked_after_last_day(hire.lastWorkedDay);
+	const today = todayOf(ctx);
+	const plan = await lockPlan(ctx, hire);
+	const since = plan.since ?? today;
+	const usual = addDays(latest(today, hire.stretches.at(-1)?.firstDay), DAYS_A_STEP);
+	const through = latest(plan.through, usual, reaching);
+	const stored = await ctx.db
+		.selectFrom("shifts")
+		.selectAll()
+		.where("hireId", "=", hire.id)
+		.forUpdate()
+		.execute();
+
+	const range = { from: since, to: through };
+	const { added, changed, removed } = replan(hire, stored, range, ctx.clock.now());
+	await insertShifts(ctx, rowsFor(ctx, hire, added));
+	await saveShifts(ctx, changed);
+	const goneIds = removed.map((shift) => shift.id);
+	if (goneIds.length > 0)
+		await ctx.db
+			.deleteFrom("shifts")
+			.where(sql`id = any(${goneIds})`)
+			.execute();
+	await writePlan(ctx, hire, { since, through });
+	tellChanged(ctx, [hire.ownerId, hire.seekerId], ["shifts"]);
+}
+
+const plansShortOf = (ctx, date) =>
+	ctx.db
+		.selectFrom("shiftPlans")
+		.selectAll()
+		.where("hasMore", "=", sql.lit(true))
+		.where("through", "<", date)
+		.limit(HIRES_A_BATCH);
+
+/** Writes the next weeks, up to `goal`, of plans that the select locks. Says whether it found any. */
+async function extend(ctx, select, goal) {
+	const plans = await select.execute();
+	if (plans.length === 0) return false;
+	const hires = await ctx.db
+		.selectFrom("hires")
+		.selectAll()
+		.where(sql`id = any(${plans.map((plan) => plan.hireId)})`)
+		.execute();
+	const rows = [];
+	for (const hire of hires) {
+		const plan = plans.find(({ hireId }) => hireId === hire.id);
+		const since = plan.since ?? todayOf(ctx);
+		const from = latest(since, addDays(plan.through, 1));
+		const through = earliest(goal, addDays(from, DAYS_A_STEP));
+		rows.push(...rowsFor(ctx, hire, plannedShifts(hire, from, through)));
+		await writePlan(ctx, hire, { since, through });
+	}
+	await insertShifts(ctx, rows);
+	return true;
+}
+
+/** One batch of the timer's work. */
+export function rollForward(ctx) {
+	const today = todayOf(ctx);
+	const due = plansShortOf(ctx, addDays(today, DAYS_AHEAD)).forUpdate().skipLocked();
+	return extend(ctx, due, addDays(today, DAYS_A_STEP));
+}
+
+/** Makes sure that a user's shifts exist up to `date`, for a reader who looks ahead of the timer. */
+export async function planAhead(ctx, userId, date) {
+	const today = todayOf(ctx);
+	const goal = earliest(latest(date, today), addDays(today, FURTHEST_SHIFT_DAYS));
+	const due = (ctx) =>
+		plansShortOf(ctx, goal).where(sql`(owner_id = ${userId} or seeker_id = ${userId})`);
+	while (await due(ctx).executeTakeFirst()) {
+		await transact(ctx, (ctx) => extend(ctx, due(ctx).orderBy("hireId").forUpdate(), goal));
+		await setImmediate();
+	}
+}

@@ -1,0 +1,39 @@
+// What other features need of shifts.
+import { addDays, DAY_MS, koreanInstant } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+
+/** A condition on `shifts`, for dates `from` and `to`, inclusive. Either may be left out. */
+export const onDates = ({ from, to }) =>
+	sql`(${from ? sql`shifts.starts_at >= ${koreanInstant(from)}` : sql`true`}
+		and ${to ? sql`shifts.starts_at < ${koreanInstant(addDays(to, 1))}` : sql`true`})`;
+
+/** Selects an owner's shifts that somebody is to work, or did, at any moment of these hours. */
+export const heldDuring = (ctx, ownerId, { startsAt, endsAt }) =>
+	ctx.db
+		.selectFrom("shifts")
+		.select(["id", "seekerId"])
+		.where("ownerId", "=", ownerId)
+		.where("status", "not in", ["cancelled", "no_show"])
+		.where("startsAt", ">", new Date(startsAt - DAY_MS))
+		.where("startsAt", "<", endsAt)
+		.where("endsAt", ">", startsAt);
+
+/** The rows of these hires on these dates, by start, with those that were moved away from them. */
+export const shiftsOfHires = (ctx, hireIds, { from, to }) =>
+	ctx.db
+		.selectFrom("shifts")
+		.selectAll()
+		.where(sql`hire_id = any(${hireIds})`)
+		.where(sql`(date between ${from} and ${to} or planned_for between ${from} and ${to})`)
+		.orderBy("startsAt")
+		.execute();
+
+/** Each hire's first day with shifts. For one from before shifts were kept, earlier days are unknown. */
+export async function plannedSince(ctx, hireIds) {
+	const plans = await ctx.db
+		.selectFrom("shiftPlans")
+		.select(["hireId", "since"])
+		.where(sql`hire_id = any(${hireIds})`)
+		.execute();
+	return new Map(plans.map(({ hireId, since }) => [hireId, since]));
+}

@@ -1,0 +1,44 @@
+// A reminder's time is cleared in the transaction that sends it, so it goes once across restarts
+// and nodes. Any answer clears it too, so nothing is left to call off.
+import { hasBegun, isOver } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { deliver, draftOf } from "../notices/notify.js";
+
+const BATCH = 200;
+
+async function takeDue(ctx, column) {
+	const due = ctx.db
+		.selectFrom("shifts")
+		.select("id")
+		.where(column, "<=", ctx.clock.now())
+		.orderBy(column)
+		.limit(BATCH)
+		.forUpdate()
+		.skipLocked();
+	return ctx.db
+		.updateTable("shifts")
+		.set(column, null)
+		.where(sql`id = any(array${due})`)
+		.returning(["id", "ownerId", "seekerId", "startsAt", "endsAt"])
+		.execute();
+}
+
+/** Sends one batch, and says whether there was one. After downtime, what is too late is dropped. */
+export async function sendReminders(ctx) {
+	const now = ctx.clock.now();
+	const [toAsk, toWarn] = [await takeDue(ctx, "askAt"), await takeDue(ctx, "warnAt")];
+	const questions = toAsk
+		.filter((shift) => !isOver(shift, now))
+		.map(({ id, seekerId }) => ({
+			...draftOf("shift_to_confirm", { shiftId: id, by: "owner" }, {}),
+			userId: seekerId,
+		}));
+	const warnings = toWarn
+		.filter((shift) => !hasBegun(shift, now))
+		.map(({ id, ownerId, seekerId }) => ({
+			...draftOf("shift_unconfirmed", { shiftId: id, by: "worker" }, { actorId: seekerId }),
+			userId: ownerId,
+		}));
+	await deliver(ctx, [...questions, ...warnings]);
+	return toAsk.length + toWarn.length > 0;
+}

@@ -1,0 +1,87 @@
+// The owner adds or moves a shift. Either way the worker is told, and confirms afresh.
+import {
+	addDays,
+	check,
+	FURTHEST_SHIFT_DAYS,
+	haveSameHours,
+	hoursOn,
+	isEmployedOn,
+	isOver,
+	koreanDate,
+	moveDetails,
+	shiftSchema,
+	termsOn,
+	unconfirmed,
+} from "@local-part-time-job/domain";
+import { transact } from "../../platform/context.js";
+import { assertNotBlocked } from "../blocks/blocks.js";
+import { lockOwnHire } from "../hires/hire.js";
+import { announce } from "./changing.js";
+import { followHire } from "./planning.js";
+import { readShift } from "./reading.js";
+import { heldDuring } from "./records.js";
+import { assertExpected, refusals } from "./refusals.js";
+
+/** Only this owner's own shifts are looked at: what the worker does elsewhere is private. */
+export async function assertFree(ctx, { id, ownerId, seekerId, ...hours }) {
+	const others = await heldDuring(ctx, ownerId, hours).where("seekerId", "=", seekerId).execute();
+	if (others.some((other) => other.id !== id)) throw refusals.shift_overlaps();
+}
+
+export function assertWithinReach(date, now) {
+	if (date > addDays(koreanDate(now), FURTHEST_SHIFT_DAYS)) throw refusals.too_far_ahead();
+}
+
+/** The columns of a shift at these hours, once they are found possible for this hire. */
+async function place(ctx, hire, input, id) {
+	const now = ctx.clock.now();
+	const hours = hoursOn(input.date, input);
+	assertWithinReach(hours.date, now);
+	if (!isEmployedOn(hire, hours.date)) throw refusals.outside_the_hire();
+	await followHire(ctx, hire, addDays(hours.date, 1));
+	await assertFree(ctx, { ...hours, id, ownerId: hire.ownerId, seekerId: hire.seekerId });
+	const { askAt, ...state } = unconfirmed(hours, now);
+	const shopId = termsOn(hire, hours.date).shopId ?? null;
+	// The notice of the change is itself the question, if that is due already.
+	return { ...hours, ...state, shopId, askAt: askAt > now ? askAt : null };
+}
+
+export const moveTo =
+	(changes) =>
+	async ({ ctx, shift, hire, now }) => {
+		const hasNewLength = changes.startTime || changes.endTime;
+		const kept = { ...shift, breakMinutes: hasNewLength ? null : shift.breakMinutes };
+		const input = check(shiftSchema, { ...kept, ...changes });
+		const hours = hoursOn(input.date, input);
+		if (haveSameHours(shift, hours)) return;
+		assertExpected(shift);
+		if (isOver(shift, now)) throw refusals.shift_is_over();
+		if (isOver(hours, now)) throw refusals.hours_are_past();
+		if (shift.proposal) throw refusals.answer_proposal_first();
+		return {
+			...(await place(ctx, hire, input, shift.id)),
+			isMoved: true,
+			event: { kind: "moved", ...moveDetails(shift, hours) },
+		};
+	};
+
+/** A past day may be added too, for work that was done but never planned. */
+export const addShift = (ctx, ownerId, hireId, input) =>
+	transact(ctx, async (ctx) => {
+		const { hire, side } = await lockOwnHire(ctx, ownerId, { id: hireId, ownerId });
+		await assertNotBlocked(ctx, ownerId, hire.seekerId);
+		const event = { at: ctx.clock.now().toISOString(), by: side, kind: "added" };
+		const shift = await ctx.db
+			.insertInto("shifts")
+			.values({
+				hireId,
+				ownerId,
+				seekerId: hire.seekerId,
+				...(await place(ctx, hire, input)),
+				history: JSON.stringify([event]),
+			})
+			.returning("id")
+			.executeTakeFirst();
+		await announce(ctx, { hire, side, shift }, event);
+		return readShift(ctx, ownerId, shift.id);
+	});
