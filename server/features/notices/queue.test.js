@@ -128,6 +128,8 @@ test("an audience is told in batches, once each, through a failure and racing se
 	const told = async () =>
 		(await sql`select from notices where subject_id = ${post.id}`.execute(ctx.db)).rows.length;
 
+	// Publishing queues other kinds too, which would take turns with this one.
+	await ctx.db.deleteFrom("queuedNotices").where("kind", "<>", "same_day_post").execute();
 	await transact(ctx, sendQueuedBatch);
 	assert.equal(await told(), 200);
 
