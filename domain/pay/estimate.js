@@ -46,7 +46,7 @@ function costOf(job, work, standing, monthsBilled, rates) {
 
 /** Pension and health are billed for a month only if the job already runs on its first day. */
 export function costByMonth(job, months, rates) {
-	const changeDates = changeDatesOf(rates);
+	const changeDates = months.length > 1 && changeDatesOf(rates);
 	let standing;
 	return months.map(({ date, work, isCalendarConfirmed }) => {
 		if (!standing || changeDates.has(date)) standing = standingOn(job, date, rates);

@@ -9,9 +9,6 @@ export const fetchBudget = (shopId, query) => api.get(`/shops/${shopId}/budget`,
 
 export const changeBudget = (shopId, changes) => api.put(`/shops/${shopId}/budget`, changes);
 
-export const setLastDay = ({ postId, seekerId }, fields) =>
-	api.put(`/posts/${postId}/hires/${seekerId}`, fields);
-
 export const fetchReport = (shopId, month) => api.get(`/shops/${shopId}/hiring-report`, { month });
 
 export async function exportReport(shopId, month) {

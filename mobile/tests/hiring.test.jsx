@@ -56,7 +56,7 @@ test("the calculator follows typing offline, explains a line, and names impossib
 	await pick("Kind of delivery", "agency_rider");
 	await seeGone("Pension");
 	await tap("Why nothing else is due");
-	await see(/An agency rider is usually not an employee, so this does not apply/);
+	await see(/An agency rider is usually not an employee, so allowances/);
 
 	await type("Break in minutes", "300");
 	await see("The break must be shorter than the shift (270 minutes).");
@@ -207,8 +207,11 @@ test("the report claims a saving only once told a price, exports, and its budget
 	expect(Buffer.from(bytes).toString()).toMatch(/^\uFEFFMonth,Shop.*모퉁이 카페/s);
 
 	await tap("김민아");
-	await pickDateTime("Last day of work", `${addMonths(monthOf(today()), 1)}-01`);
+	await tap("Set the last day");
+	await pickDateTime("Last day", `${addMonths(monthOf(today()), 1)}-01`);
 	await tap("Save");
+	await seeGone(/The other side is told/);
+	await tap("Back");
 	await see(/until 1 /);
 	await tap("Next month");
 	await tap("Next month");

@@ -45,11 +45,13 @@ surveyTool("over-budget", "again", async (page, t) => {
 	await tap(page, t("hiring.candidates.postAgain"));
 	await see(page, t("hiring.rate.p75"));
 	await see(page, /over your budget|예산을 .* 넘어요/);
+	await tap(page, t("publishing.editor.publish"));
+	await see(page, t("hiring.budget.ask.publish"));
 });
 
-surveyTool("last-day", "report", async (page, t) => {
-	await tap(page, "김민아");
-	await see(page, t("hiring.staff.leftOnHint"));
+surveyTool("empty-month", "report", async (page, t) => {
+	await tap(page, t("hiring.report.earlier"));
+	await see(page, t("hiring.report.empty"));
 });
 
 surveyTool("report", "report", (page, t) => see(page, t("hiring.report.notSpent")));

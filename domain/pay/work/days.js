@@ -2,7 +2,7 @@
 import { addDays, weekdayOf } from "../../time.js";
 import { sum } from "../arithmetic.js";
 import { paidHolidaysIn } from "../holidays.js";
-import { datesFrom, monthOf } from "../months.js";
+import { datesFrom, latest, monthOf } from "../months.js";
 import { splitShift, STANDARD_DAY_MINUTES } from "../shift.js";
 import { weeklyHolidayMinutes } from "../weeklyHoliday.js";
 import { contractedMinutes, STANDARD_WEEK_MINUTES } from "../workload.js";
@@ -91,22 +91,25 @@ function weekEndingOn(day, dayOn) {
 	const weekStart = addDays(day.weekEnd, -6);
 	if (day.date > lastDay || weekStart < startDate) return [];
 	if (day.isRestDay) return datesFrom(weekStart, day.date);
-	if (day.date !== lastDay) return [];
 	const opening = datesFrom(startDate, dayOn(startDate).weekEnd);
 	const both = [...opening, ...datesFrom(weekStart, lastDay)];
 	return opening.length < 7 && both.length >= 7 ? both : [];
 }
 
 /** The 15-hour test takes the contract's average over the four weeks up to the holiday (LSA 18). */
+function averageWeek({ date, terms }, work) {
+	const from = latest(addDays(date, -27), terms.job.startDate);
+	if (work.termsOn(from) === terms) return terms.job.weeklyMinutes;
+	const weeks = datesFrom(from, date).map((day) => work.termsOn(day).job.weeklyMinutes);
+	return sum(weeks) / weeks.length;
+}
+
 function weeklyHolidayOn(day, dayOn, work) {
 	const { job } = day.terms;
-	const week = job.isRider ? [] : weekEndingOn(day, dayOn);
+	const mayBeDue = !job.isRider && (day.isRestDay || day.date === job.lastDay);
+	const week = mayBeDue ? weekEndingOn(day, dayOn) : [];
 	if (week.length === 0 || week.some((date) => dayOn(date).isAbsent)) return 0;
-	const recent = datesFrom(addDays(day.date, -27), day.date).filter(
-		(date) => date >= job.startDate,
-	);
-	const average = sum(recent.map((date) => work.termsOn(date).job.weeklyMinutes)) / recent.length;
-	return weeklyHolidayMinutes(average, job.weekdays.length);
+	return weeklyHolidayMinutes(averageWeek(day, work), job.weekdays.length);
 }
 
 /**

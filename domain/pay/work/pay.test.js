@@ -90,6 +90,17 @@ test("a part week earns no holiday, until the last part week makes 7 days with i
 	]);
 });
 
+test("after a cut in hours, the 15-hour test takes the average of four weeks", () => {
+	const work = asAgreed({ hours: 8, to: "2027-01-31", fiveOrMoreStaff: false });
+	const cut = {
+		hourlyWage: 12_000,
+		from: "2027-01-11",
+		contract: { ...work.contract, minutesPerDay: 60 },
+	};
+	const holidayOn = (day) => hoursOf({ ...work, changes: [cut], from: day, to: day }).weeklyHoliday;
+	assert.deepEqual(["2027-01-10", "2027-01-24", "2027-01-31"].map(holidayOn), [8, 4.5, undefined]);
+});
+
 test("a rider gets hours and fees, with no premium or holiday", () => {
 	const work = asAgreed({ isRider: true, perDeliveryFee: 3000, startTime: "20:00" });
 	const shifts = work.shifts.map((shift) => ({ ...shift, deliveries: 8 }));

@@ -78,7 +78,7 @@ export default function CostBreakdown({ cost: { span, spanName, estimate } }) {
 			{reasons.length > 0 && (
 				<CostLine
 					label={t("hiring.cost.whyNot")}
-					why={reasons.map((reason) => t(`hiring.exempt.${reason}`)).join("\n")}
+					why={reasons.map((reason) => t(`hiring.exempt.${reason}`)).join("\n\n")}
 					muted
 				/>
 			)}

@@ -42,13 +42,16 @@ export default function PlanTable({ shop, plans, onEdit }) {
 		<Columns>
 			{names.map((name) => (
 				<Text key={name} variant="heading">
-					{t("hiring.compare.plan", { name })}
+					{name}
 				</Text>
 			))}
 		</Columns>
 	);
 	const hasMonths = columns.some(({ month }) => month);
-	const duties = THRESHOLD_ITEMS.filter((item) => columns.some(({ whole }) => !whole.exempt[item]));
+	// A duty is worth a row only where the plans differ in it.
+	const duties = THRESHOLD_ITEMS.filter(
+		(item) => new Set(columns.map(({ whole }) => !whole.exempt[item])).size > 1,
+	);
 
 	return (
 		<>

@@ -1,10 +1,4 @@
-import {
-	budgetRecord,
-	groupDigits,
-	lastDaySchema,
-	monthOf,
-	workingWeekdays,
-} from "@local-part-time-job/domain";
+import { budgetRecord, groupDigits, monthOf, workingWeekdays } from "@local-part-time-job/domain";
 import { useRoute } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
@@ -15,7 +9,6 @@ import {
 	fetchGoingRate,
 	fetchReach,
 	fetchReport,
-	setLastDay,
 } from "../../services/hiringService";
 import { useAction } from "../shared/useAction";
 import { useSchemaForm } from "../shared/useSchemaForm";
@@ -62,15 +55,6 @@ export const useBudgetForm = (shopId, { monthlyBudget, advertPrice }, onDone) =>
 		},
 		changes: ["budgets"],
 		save: (changes) => changeBudget(shopId, changes),
-		onDone,
-	});
-
-export const useLastDayForm = (hire, onDone) =>
-	useSchemaForm({
-		schema: lastDaySchema,
-		defaultValues: { leftOn: hire.leftOn },
-		changes: ["hires"],
-		save: (fields) => setLastDay(hire, fields),
 		onDone,
 	});
 

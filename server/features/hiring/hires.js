@@ -12,23 +12,33 @@ export const hiresAt = (ctx, { id, ownerId }) =>
 			sql`(shop_id = ${id} or terms_history @> ${JSON.stringify([{ terms: { shopId: id } }])}::text::jsonb)`,
 		);
 
-/**
- * What each hire costs a shop (`{ id, ownerId }`, deleted or not) in each of `months`:
- * `{ hire, month, total, isEstimate, terms, stretch }`.
- */
-export async function plannedCosts(ctx, shop, months) {
-	const [first, after] = [`${months[0]}-01`, `${addMonths(months.at(-1), 1)}-01`];
-	const hires = await hiresAt(ctx, shop)
-		.selectAll()
+const startOf = (month) => koreanInstant(`${month}-01`);
+
+/** A shop's hires that were made, or have days of work, within `months`. */
+export function hiresDuring(ctx, shop, months) {
+	const [first, after] = [months[0], addMonths(months.at(-1), 1)];
+	return hiresAt(ctx, shop)
+		.select(["id", "postId", "seekerId", "stretches", "termsHistory", "hiredAt", "undoneAt"])
+		.where(
+			sql`(first_day < ${`${after}-01`} and coalesce(last_day >= ${`${first}-01`}, true)
+				or created_at < ${startOf(after)} and hired_at >= ${startOf(first)})`,
+		)
 		.orderBy("createdAt")
-		.where("firstDay", "<", after)
-		.where(sql`coalesce(last_day >= ${first}, true)`)
+		.orderBy("id")
 		.execute();
+}
+
+/** What each of some `hires` costs a shop in each of `months`: `{ hire, month, total, isEstimate, terms, stretch }`. */
+export async function costsOfHires(ctx, shop, hires, months) {
 	const place = { shopId: shop.id, sizes: await sizesOf(ctx, shop.id) };
 	return hires.flatMap((hire) =>
 		costOfHire(hire, place, months, ctx.settings.rates).map((cost) => ({ hire, ...cost })),
 	);
 }
+
+/** The same for everyone whom a shop (`{ id, ownerId }`, deleted or not) employs in those months. */
+export const plannedCosts = async (ctx, shop, months) =>
+	costsOfHires(ctx, shop, await hiresDuring(ctx, shop, months), months);
 
 /** Each decision to hire that still stood at the instant `end`, as `{ at, terms }`. */
 function decisionsOf(hire, end) {
@@ -41,14 +51,9 @@ function decisionsOf(hire, end) {
 	return wasCancelledLater ? [...standing, cancelled] : standing;
 }
 
-/** The hires that a shop made in a month and did not cancel within it, as `{ hire, terms }`. */
-export async function hiresMadeIn(ctx, shop, month) {
-	const [start, end] = [month, addMonths(month, 1)].map((name) => koreanInstant(`${name}-01`));
-	const hires = await hiresAt(ctx, shop)
-		.selectAll()
-		.where("createdAt", "<", end)
-		.where("hiredAt", ">=", start)
-		.execute();
+/** Those of some `hires` that a shop made in a month and did not cancel within it, as `{ hire, terms }`. */
+export function hiresMadeIn(month, shop, hires) {
+	const [start, end] = [month, addMonths(month, 1)].map(startOf);
 	return hires.flatMap((hire) =>
 		decisionsOf(hire, end)
 			.filter(({ at, terms }) => at >= start && at < end && terms.shopId === shop.id)

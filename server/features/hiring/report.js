@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { prepared } from "../../platform/database/prepared.js";
 import { notFound } from "../../platform/refusals.js";
 import { budgetOf } from "./budget.js";
-import { hiresAt, hiresMadeIn, plannedCosts } from "./hires.js";
+import { costsOfHires, hiresAt, hiresDuring, hiresMadeIn } from "./hires.js";
 import { staffAmong } from "./staff.js";
 
 const COUNTS = ["published", "views", "linkViews", "applications", "offers", "hires"];
@@ -65,8 +65,7 @@ const NO_ACTIVITY = {
 };
 
 /** A post with hires keeps the title and wage that they had in that month. */
-async function rowsByPost(ctx, shop, month, costs) {
-	const made = await hiresMadeIn(ctx, shop, month);
+async function rowsByPost(ctx, shop, month, { made, costs }) {
 	const withHires = [...made, ...costs];
 	const ids = withHires.map(({ hire }) => hire.postId);
 	const activity = await activityByPost(ctx, shop, month, ids);
@@ -108,8 +107,10 @@ async function reportedShop(ctx, ownerId, id) {
 /** One shop's hiring in one Korean calendar month, with a row for each post, costliest first. */
 export async function hiringReport(ctx, ownerId, shopId, month) {
 	const shop = await reportedShop(ctx, ownerId, shopId);
-	const costs = await plannedCosts(ctx, shop, [month]);
-	const posts = await rowsByPost(ctx, shop, month, costs);
+	const hires = await hiresDuring(ctx, shop, [month]);
+	const costs = await costsOfHires(ctx, shop, hires, [month]);
+	const made = hiresMadeIn(month, shop, hires);
+	const posts = await rowsByPost(ctx, shop, month, { made, costs });
 	const totals = Object.fromEntries(COUNTS.map((field) => [field, sumOf(posts, field)]));
 	const budget = await budgetOf(ctx, shopId, month);
 	return {

@@ -29,7 +29,6 @@ export async function staffAmong(ctx, ownerId, costs) {
 			period: terms.period,
 			endDate,
 			leftOn: stretch.lastDay === endDate ? null : stretch.lastDay,
-			canSetLastDay: !hire.undoneBy && stretch === hire.stretches.at(-1),
 			plannedCost: total,
 			isEstimate,
 		};
