@@ -40,7 +40,7 @@ export function useReach(shop, plan, radiusKm) {
 export function useBudget(shop, startDate, exceptPostId) {
 	const query = { month: monthOf(startDate), exceptPostId };
 	return useQuery({
-		queryKey: ["budget", shop?.id, query],
+		queryKey: ["budget", "commitments", shop?.id, query],
 		queryFn: () => fetchBudget(shop.id, query),
 		enabled: Boolean(shop),
 	});

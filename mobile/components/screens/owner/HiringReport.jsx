@@ -48,13 +48,15 @@ function Report({ chosen, title }) {
 				</>
 			}
 			footer={
-				<Button
-					grow
-					icon="share-outline"
-					label={t("hiring.report.export")}
-					busy={csv.pending}
-					onPress={csv.run}
-				/>
+				query.data?.postCount > 0 && (
+					<Button
+						grow
+						icon="share-outline"
+						label={t("hiring.report.export")}
+						busy={csv.pending}
+						onPress={csv.run}
+					/>
+				)
 			}
 		>
 			<QueryView query={query}>
