@@ -26,7 +26,9 @@ export async function serve(settings, { apiOnly }) {
 	}
 	const log = createLog(settings.logLevel);
 	const database = await openDatabase(settings, log, { create: true });
-	if (!database.shared) await catchUp(database.db);
+	// With too little room for this, the server can still answer reads.
+	if (!database.shared)
+		await catchUp(database.db).catch((err) => log.error({ err }, "upkeep failed"));
 	const { app, ctx, timers } = await buildApp({
 		settings,
 		database,

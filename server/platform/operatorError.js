@@ -6,5 +6,6 @@ export const runPlainly = (command) =>
 	command().catch((error) => {
 		if (!(error instanceof OperatorError)) throw error;
 		console.error(error.message);
-		process.exitCode = 1;
+		// A database that failed to open leaves a timer behind, which would keep the process alive.
+		process.exit(1);
 	});

@@ -17,7 +17,9 @@ const EMPTIED_USER = {
 /**
  * Each feature says in its `erasure.js` what becomes of its own rows:
  *
- * - `prepare(ctx, userId)` runs first, while every feature's rows are still there
+ * - `windUp` is for records that are ended one by one, with word to the other side:
+ *   `end(ctx, userId, record)` runs for each that `list(ctx, userId)` gives
+ * - `prepare(ctx, userId)` runs next, while every feature's rows are still there
  * - `rows` maps a table to its columns that name a user. A row that names this one is deleted
  *   and the database refuses a new one. With `skipsDeleted` it drops it quietly, as for notices
  * - `spared` lists the other such columns, whose rows stay or go by another way. A test checks that
@@ -34,8 +36,17 @@ async function eraseRecords(ctx, userId) {
 	}
 }
 
-export const deleteAccount = (ctx, userId) =>
-	transact(ctx, async (ctx) => {
+async function windUpRecords(ctx, userId) {
+	for (const { windUp } of await loadFromFeatures("erasure.js"))
+		for (const record of (await windUp?.list(ctx, userId)) ?? [])
+			await transact(ctx, (ctx) => windUp.end(ctx, userId, record));
+}
+
+export async function deleteAccount(ctx, userId) {
+	// Hundreds of these in the deletion's own transaction would hold up everyone else. That one then
+	// finds only what has begun meanwhile.
+	await windUpRecords(ctx, userId);
+	await transact(ctx, async (ctx) => {
 		// Writes that name the account finish first, and later ones are refused: see livingAccounts.js.
 		await ctx.db.selectFrom("users").select("id").where("id", "=", userId).forUpdate().execute();
 		await ctx.db
@@ -44,5 +55,7 @@ export const deleteAccount = (ctx, userId) =>
 			.where("id", "=", userId)
 			.execute();
 		await endSessions(ctx, (eb) => eb("userId", "=", userId));
+		await windUpRecords(ctx, userId);
 		await eraseRecords(ctx, userId);
 	});
+}

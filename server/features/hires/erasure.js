@@ -7,27 +7,27 @@ import { isActive } from "./hires.js";
 
 const isParty = (userId) => sql`(owner_id = ${userId} or seeker_id = ${userId})`;
 
-/** Work that has yet to begin is called off, and any other ends today. */
-async function stopWork(ctx, userId) {
-	const today = koreanDate(ctx.clock.now());
-	const active = await ctx.db
+const hiresPastToday = (ctx, userId) =>
+	ctx.db
 		.selectFrom("hires")
 		.select("id")
 		.where(isParty(userId))
 		.where(isActive(ctx))
+		.where(sql`(last_day is null or last_day > ${koreanDate(ctx.clock.now())})`)
 		.execute();
-	for (const key of active) {
-		const { hire, side } = await lockOwnHire(ctx, userId, key);
-		if (hire.undoneBy) continue;
-		// A shift just after midnight can be clocked into on the day before.
-		const lastDay = hire.lastWorkedDay > today ? hire.lastWorkedDay : today;
-		if (hire.stretches.at(-1).firstDay > lastDay) await cancelHire(ctx, hire, side);
-		else if (!hire.lastDay || hire.lastDay > lastDay) await moveLastDay(ctx, hire, side, lastDay);
-	}
+
+/** Work that has yet to begin is called off, and any other ends today. */
+async function stopWork(ctx, userId, key) {
+	const today = koreanDate(ctx.clock.now());
+	const { hire, side } = await lockOwnHire(ctx, userId, key);
+	if (hire.undoneBy) return;
+	// A shift just after midnight can be clocked into on the day before.
+	const lastDay = hire.lastWorkedDay > today ? hire.lastWorkedDay : today;
+	if (hire.stretches.at(-1).firstDay > lastDay) await cancelHire(ctx, hire, side);
+	else if (!hire.lastDay || hire.lastDay > lastDay) await moveLastDay(ctx, hire, side, lastDay);
 }
 
 async function prepare(ctx, userId) {
-	await stopWork(ctx, userId);
 	await ctx.db
 		.updateTable("hires")
 		.set({ reportNote: null, sharesPhone: false })
@@ -42,4 +42,8 @@ async function prepare(ctx, userId) {
 		.execute();
 }
 
-export default { prepare, spared: { hires: ["ownerId", "seekerId"] } };
+export default {
+	windUp: { list: hiresPastToday, end: stopWork },
+	prepare,
+	spared: { hires: ["ownerId", "seekerId"] },
+};

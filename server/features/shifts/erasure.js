@@ -3,23 +3,22 @@ import { sql } from "kysely";
 import { applyMove, lockOwnShift } from "./changing.js";
 
 /** The hire has ended today by now, so these are the last shifts that anyone could be waiting for. */
-async function callOffComingShifts(ctx, userId) {
-	const coming = await ctx.db
+const comingShifts = (ctx, userId) =>
+	ctx.db
 		.selectFrom("shifts")
 		.select("id")
 		.where(sql`(owner_id = ${userId} or seeker_id = ${userId})`)
 		.where("status", "in", ["scheduled", "confirmed"])
 		.where("startsAt", ">", ctx.clock.now())
 		.execute();
-	for (const { id } of coming) {
-		const locked = await lockOwnShift(ctx, userId, id);
-		const event = { kind: "cancelled" };
-		await applyMove(ctx, locked, { status: "cancelled", cancelledBy: locked.side, event });
-	}
+
+async function callOff(ctx, userId, { id }) {
+	const locked = await lockOwnShift(ctx, userId, id);
+	const event = { kind: "cancelled" };
+	await applyMove(ctx, locked, { status: "cancelled", cancelledBy: locked.side, event });
 }
 
 async function prepare(ctx, userId) {
-	await callOffComingShifts(ctx, userId);
 	await sql`update shifts set reply = null where seeker_id = ${userId} and reply is not null`.execute(
 		ctx.db,
 	);
@@ -31,4 +30,8 @@ async function prepare(ctx, userId) {
 
 const parties = ["ownerId", "seekerId"];
 
-export default { prepare, spared: { shifts: parties, shiftPlans: parties } };
+export default {
+	windUp: { list: comingShifts, end: callOff },
+	prepare,
+	spared: { shifts: parties, shiftPlans: parties },
+};
