@@ -29,16 +29,6 @@ export function pointFrom(origin, metres, bearing = 0) {
 	};
 }
 
-/** The bearing from `a` to `b`, in degrees clockwise from north. */
-export function bearingBetween(a, b) {
-	const [from, to, east] = [a.lat * RADIANS, b.lat * RADIANS, (b.lng - a.lng) * RADIANS];
-	const heading = Math.atan2(
-		Math.sin(east) * Math.cos(to),
-		Math.cos(from) * Math.sin(to) - Math.sin(from) * Math.cos(to) * Math.cos(east),
-	);
-	return (heading / RADIANS + 360) % 360;
-}
-
 /** Degrees of latitude and longitude either side of `origin` that hold a circle of `metres`. */
 export function spanInDegrees(origin, metres) {
 	const arc = metres / EARTH_RADIUS_M;

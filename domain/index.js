@@ -6,6 +6,7 @@ export * from "./input/check.js";
 export * from "./input/fields.js";
 export * from "./input/money.js";
 export * from "./input/paging.js";
+export * from "./input/point.js";
 export * from "./input/text.js";
 export * from "./posts/index.js";
 export * from "./landmarks.js";

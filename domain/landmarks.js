@@ -1,6 +1,6 @@
 // Places that give a map without tiles its bearings. The coordinates are model-written and good to
 // a few hundred metres, which is enough to find one's way and not enough to place a shop.
-import { bearingBetween, distanceBetween } from "./distance.js";
+import { distanceBetween } from "./distance.js";
 
 /** In each group the better known come first, and win when two labels would overlap. */
 const PLACES = {
@@ -136,9 +136,7 @@ export const HAN_RIVER = {
 	].map(([lat, lng]) => ({ lat, lng })),
 };
 
-const COMPASS = ["n", "ne", "e", "se", "s", "sw", "w", "nw"];
-
-/** The `landmark` nearest to `point`, and the `distanceM` and compass `direction` from it. */
+/** The `landmark` nearest to `point`, and the `distanceM` from it. */
 export function nearestLandmark(point) {
 	const landmark = LANDMARKS.reduce((best, other) =>
 		distanceBetween(other, point) < distanceBetween(best, point) ? other : best,
@@ -146,6 +144,5 @@ export function nearestLandmark(point) {
 	return {
 		landmark,
 		distanceM: distanceBetween(landmark, point),
-		direction: COMPASS[Math.round(bearingBetween(landmark, point) / 45) % COMPASS.length],
 	};
 }

@@ -1,5 +1,6 @@
 // The fit checklist informs both sides and bars nobody. A requirement is "missing" only if what
-// she has said falls short of it; where she has said nothing on the subject it is "unknown".
+// the seeker has said falls short of it; where nothing was said on the subject it is "unknown".
+import { recogniseCertificate } from "../trade/certificateNames.js";
 import { healthCertificateValid } from "./qualifications.js";
 import { totalMonths } from "./resume.js";
 
@@ -44,7 +45,9 @@ const hasDays = (weekdays, available = []) =>
  */
 export function fitChecklist(post, { profile, resume, confirmsAdult }, today) {
 	const experiences = resume?.experiences ?? [];
-	const certificates = both(profile?.certificates, resume?.certifications);
+	const certificates = both(profile?.certificates, resume?.certifications).map(
+		recogniseCertificate,
+	);
 	const items = [];
 	const add = (kind, value, isMet, more) =>
 		items.push({ kind, value, state: stateOf(isMet), ...more });

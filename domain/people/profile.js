@@ -8,11 +8,14 @@ import {
 	latitude,
 	longitude,
 	numeric,
+	optional,
 	setOf,
 	weekdaySet,
 	wholeNumber,
+	won,
 } from "../input/fields.js";
 import { pageQuery, radiusField } from "../input/paging.js";
+import { MAX_PAY_AMOUNT, PAY_TYPES } from "../posts/pay.js";
 import { PERIODS } from "../posts/schedule.js";
 import {
 	CATEGORIES,
@@ -48,6 +51,15 @@ export function detailsWithin(categories, profile) {
 	return { ...Object.fromEntries(lists), experienceMonths: Object.fromEntries(experience) };
 }
 
+/** "300" for a month is meant in 만, but an owner would read it as won. */
+const desiredPay = won(1, MAX_PAY_AMOUNT).refine(
+	(amount) => amount >= 1000,
+	problem(
+		"12,000원이나 300만원처럼 원 단위로 적어 주세요.",
+		"Enter the whole amount in won, such as 12,000.",
+	),
+);
+
 const sizeOf = (listOrRecord) => Object.keys(listOrRecord).length;
 
 export const profileRecord = defineRecord(
@@ -60,6 +72,8 @@ export const profileRecord = defineRecord(
 		radiusKm: numeric(z.literal(RADII_KM)),
 		intro: freeText(300).default(""),
 		visible: z.boolean().default(false),
+		desiredPayType: z.enum(PAY_TYPES).default("hourly"),
+		desiredPay: optional(desiredPay),
 
 		specialties: setOf(z.enum(SPECIALTIES)).default([]),
 		experienceMonths: z

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineRecord } from "../input/check.js";
-import { optional, requiredText, wholeNumber } from "../input/fields.js";
+import { optional, requiredText, setOf, wholeNumber } from "../input/fields.js";
 import { photoUrl } from "../photos.js";
 import { CATEGORIES } from "../trade/catalogue.js";
 import { certificateList, MAX_EXPERIENCE_MONTHS, qualificationFields } from "./qualifications.js";
@@ -17,6 +17,8 @@ const experience = z.object({
 
 export const resumeRecord = defineRecord({
 	title: requiredText(40),
+	/** The kinds of work that the seeker wants. */
+	categories: setOf(z.enum(CATEGORIES)).default([]),
 	experiences: z.array(experience).max(MAX_EXPERIENCES).default([]),
 	certifications: certificateList,
 	photoUrl: optional(photoUrl),

@@ -166,7 +166,7 @@ test("an open post whose last shift is over says so, in place of any pay", async
 
 test("a past hire and a saved candidate get a note and one offer each", async () => {
 	const { owner, shop, seekers } = scene;
-	await makePost(owner, shop, { title: "주말 마감" });
+	const post = await makePost(owner, shop, { title: "주말 마감" });
 	await openTool("Hire again");
 	await tap("Note");
 	await type("Private note", "손이 빨라요");
@@ -176,6 +176,7 @@ test("a past hire and a saved candidate get a note and one offer each", async ()
 	await tap("Saved");
 	await tap("이준호");
 	await tap("Offer to 2");
+	await pick("Job to offer", post.id);
 	await tap(/^Send/);
 	await see("Choose whom to offer work");
 	for (const seeker of seekers.slice(0, 2))

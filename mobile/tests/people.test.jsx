@@ -276,7 +276,7 @@ test("with no matches the owner goes on to Talent search, filters it, offers and
 		4000,
 	);
 	await scene.seeker("Junho", other);
-	const newer = await scene.anotherPost({ title: "Newer" });
+	const newer = await scene.anotherPost({ title: "Newer", category: "cook" });
 
 	await openApp({ as: owner, path: `recommended/${post.id}` });
 	await tap("Widen to 5 km");

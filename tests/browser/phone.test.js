@@ -81,12 +81,13 @@ test("with location refused, a seeker picks a point and sees the jobs around it"
 	await page.getByLabel(ko("map.picker.landmark")).selectOption(String(gangnam));
 	await page.getByTestId("map scale").waitFor();
 	await drag(page, page.getByTestId("map"), 0, 90);
-	await see(page, /강남역 북쪽/);
 	await tap(page, ko("map.picker.confirm"));
 	await see(page, "저녁 홀 서빙");
 
 	await page.reload();
-	await see(page, /강남역 북쪽/);
+	const { lat } = await page.evaluate(() => JSON.parse(localStorage.origin).state.picked);
+	assert.ok(lat > LANDMARKS[gangnam].lat + 0.004, "dragging the map down aims further north");
+	await see(page, /강남역/);
 	await see(page, "저녁 홀 서빙");
 });
 

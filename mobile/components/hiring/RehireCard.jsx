@@ -6,7 +6,7 @@ import { formatDate, formatWeekdays } from "../../utils/text/format";
 import { Avatar, Button, Card, CheckRow, Fact, Stack, Text } from "../ui";
 import SaveCandidateButton from "../people/SaveCandidateButton";
 
-/** A past hire, or a saved candidate. `picked` maps the ids of those chosen for an offer. */
+/** A past hire, or a saved candidate. `picked` lists the ids of those chosen for an offer. */
 export default memo(function RehireCard({ item, picked, onPick, onNote }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
@@ -43,7 +43,7 @@ export default memo(function RehireCard({ item, picked, onPick, onNote }) {
 						label={item.displayName}
 						hint={hint}
 						disabled={item.canBeOffered === false}
-						value={item.seekerId in picked}
+						value={item.canBeOffered !== false && picked.includes(item.seekerId)}
 						onChange={() => onPick(item)}
 					/>
 				</Stack>

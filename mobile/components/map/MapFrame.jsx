@@ -2,7 +2,7 @@ import { lazy, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { cameraAround, zoomed } from "../../utils/geometry/mercator";
+import { cameraAround, viewOf, zoomed } from "../../utils/geometry/mercator";
 import { Deferred, IconButton, Text } from "../ui";
 import Marker from "./Marker";
 
@@ -30,9 +30,19 @@ function useCamera(fitted, subject) {
  * - `pins` are `[lat, lng, count]`; `onPin` hears of a tap, and the `chosen` one stands out.
  * - `spot` is a single place, drawn as an area if it has a `radiusM`.
  * - With `onAim` a pin is fixed at the centre, and each move reports where it points.
+ *   `snap(centre)` moves that pin to the nearest point that can be stored.
  * - A `still` map takes no gestures, so the page scrolls over it.
  */
-export default function MapFrame({ centre, radiusM, resetKey, onAim, caption, style, ...scene }) {
+export default function MapFrame({
+	centre,
+	radiusM,
+	resetKey,
+	onAim,
+	snap,
+	caption,
+	style,
+	...scene
+}) {
 	const { t } = useTranslation();
 	const { size } = useTheme();
 	const styles = useStyles();
@@ -60,7 +70,7 @@ export default function MapFrame({ centre, radiusM, resetKey, onAim, caption, st
 				<MapCanvas {...scene} {...{ camera, frame, radiusM, onMove }} />
 			</Deferred>
 			<View style={[StyleSheet.absoluteFill, styles.overlay]}>
-				{onAim && <Marker x={frame.width / 2} y={frame.height / 2} />}
+				{onAim && <Marker {...viewOf(camera, frame).place(snap?.(camera) ?? camera)} />}
 				{caption ? (
 					<Text variant="caption" numberOfLines={2} style={styles.caption}>
 						{caption}

@@ -12,8 +12,11 @@ import PositionProblem from "./PositionProblem";
 
 const PREVIEW_M = 900;
 
-/** Sets the form's `lat` and `lng`. They stay empty until the user has chosen a point. */
-export default function PointField({ form, ...frame }) {
+/**
+ * Sets the form's `lat` and `lng`. They stay empty until the user has chosen a point. `near` and
+ * `snap` are as for PointPicker.
+ */
+export default function PointField({ form, near, snap, ...frame }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const lat = useController({ control: form.control, name: "lat" });
@@ -25,7 +28,8 @@ export default function PointField({ form, ...frame }) {
 		: null;
 	const isInvalid = lat.fieldState.invalid || lng.fieldState.invalid;
 
-	function choose(chosen) {
+	function choose(place) {
+		const chosen = snap?.(place) ?? place;
 		lat.field.onChange(chosen.lat);
 		lng.field.onChange(chosen.lng);
 		form.clearErrors(["lat", "lng"]);
@@ -69,6 +73,8 @@ export default function PointField({ form, ...frame }) {
 				<PointPicker
 					title={frame.label}
 					initial={point}
+					near={near}
+					snap={snap}
 					onPick={choose}
 					onClose={() => setPicking(false)}
 				/>

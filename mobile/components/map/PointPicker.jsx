@@ -1,40 +1,54 @@
 import { LANDMARKS } from "@local-part-time-job/domain";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
-import { useMyPosition } from "../../hooks/map/useMyPosition";
+import { useMyPosition, usePositionOnOpening } from "../../hooks/map/useMyPosition";
 import { useOriginStore } from "../../src/stores/useOriginStore";
 import { useTheme } from "../../src/styles/theming";
 import { describePoint, landmarkName } from "../../utils/text/placeText";
 import { FieldFrame, Select } from "../form";
 import { Button, Dialog, Stack } from "../ui";
 import MapFrame from "./MapFrame";
+import PastedPoint from "./PastedPoint";
 import PositionProblem from "./PositionProblem";
 
-const SPAN_M = { point: 1200, city: 9000 };
+const SPAN_M = 1200;
+
+/** With nothing to go on, the map shows the whole country rather than any one city. */
+const KOREA = { centre: { lat: 35.9, lng: 127.8 }, radiusM: 320_000 };
 
 /**
- * A map that moves beneath a fixed pin. It opens on `initial`, else on the last known point; with
- * neither it shows Seoul, which cannot be confirmed until the user has chosen something.
+ * A map that moves beneath a pin. It opens on `initial`, else on the user's position, else `near` a
+ * place of theirs. That place is only somewhere to start, so it cannot be confirmed as it is.
+ * `snap(point)` gives the point that will be stored, and the pin then stands there.
  */
-export default function PointPicker({ title, initial, onPick, onClose }) {
+export default function PointPicker({ title, initial, near, snap, onPick, onClose }) {
 	const { t } = useTranslation();
 	const { size } = useTheme();
 	const { height } = useWindowDimensions();
-	const lastKnown = useOriginStore(({ fix, picked }) => fix ?? picked);
-	const [start, setStart] = useState(initial ?? lastKnown);
-	const [point, setPoint] = useState(start);
+	const known = useOriginStore(({ fix, picked }) => initial ?? fix ?? (near ? null : picked));
+	const [start, setStart] = useState(known ?? near);
+	const [aim, setAim] = useState(known);
+	const point = aim && (snap?.(aim) ?? { lat: aim.lat, lng: aim.lng });
+	const hasChosen = useRef(false);
 	const [jumps, setJumps] = useState(0);
 	const position = useMyPosition(jumpTo);
 
+	usePositionOnOpening((here) => hasChosen.current || jumpTo(here), !initial);
+
+	function aimAt(place) {
+		hasChosen.current = true;
+		setAim(place);
+	}
+
 	function jumpTo(place) {
 		setStart(place);
-		setPoint(place);
+		aimAt(place);
 		setJumps((count) => count + 1);
 	}
 
 	function confirmPoint() {
-		onPick({ lat: point.lat, lng: point.lng });
+		onPick(point);
 		onClose();
 	}
 
@@ -62,10 +76,10 @@ export default function PointPicker({ title, initial, onPick, onClose }) {
 				/>
 				<PositionProblem problem={position.problem} />
 				<MapFrame
-					centre={start ?? LANDMARKS[0]}
-					radiusM={start ? SPAN_M.point : SPAN_M.city}
+					{...(start ? { centre: start, radiusM: SPAN_M } : KOREA)}
 					resetKey={jumps}
-					onAim={setPoint}
+					onAim={aimAt}
+					snap={snap}
 					caption={point ? describePoint(point) : t("map.picker.hint")}
 					style={{ height: Math.min(size.tallMap, height * 0.38) }}
 				/>
@@ -73,10 +87,11 @@ export default function PointPicker({ title, initial, onPick, onClose }) {
 					<Select
 						label={t("map.picker.landmark")}
 						options={landmarks}
-						value={LANDMARKS.indexOf(point)}
+						value={LANDMARKS.indexOf(aim)}
 						onChange={(index) => index !== null && jumpTo(LANDMARKS[index])}
 					/>
 				</FieldFrame>
+				<PastedPoint onFound={jumpTo} />
 			</Stack>
 		</Dialog>
 	);

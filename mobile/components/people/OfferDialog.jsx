@@ -8,6 +8,8 @@ import { useMyPosts } from "../../hooks/posts/usePosts";
 import { useSchemaForm } from "../../hooks/shared/useSchemaForm";
 import { sendOffers } from "../../services/offerService";
 import { showToast } from "../../src/stores/useToastStore";
+import { formatHours } from "../../utils/text/format";
+import { formatWage, formatWorkDates } from "../../utils/text/postText";
 import { FormDialog, PickerField, TextField } from "../form";
 import { QueryView } from "../shared";
 import { Banner, Button, Dialog, EmptyState, Fact, SharedWindow } from "../ui";
@@ -21,23 +23,32 @@ const titleFor = (t, seekers) =>
 
 const namesOf = (seekers) => seekers.map((seeker) => seeker.displayName).join(", ");
 
-const likeliestOf = (posts, [seeker]) =>
-	posts.find(({ category }) => seeker.categories?.includes(category)) ?? posts[0];
+/** Whether a post is of a seeker's trade or, for a past hire, is the work that was done before. */
+const suits = (post, { categories, postTitle }) =>
+	Boolean(categories?.includes(post.category)) || postTitle === post.title;
 
-/** Until the owner picks a post herself, it moves off one that can no longer be offered. */
-function PostChoice({ form, seekers, posts, isSpent }) {
+/** The id of a post that suits everyone. With none, the owner has to choose. */
+const likeliestOf = (posts, seekers) =>
+	posts.find((post) => seekers.every((seeker) => suits(post, seeker)))?.id ?? null;
+
+/** Until the owner picks a post, it moves off one that can no longer be offered. */
+function PostChoice({ form, seekers, posts, isSpent, chosenId }) {
 	const { t } = useTranslation();
+	const chosen = posts.find((post) => post.id === chosenId);
 	const { setValue } = form;
 	const hasPicked = useRef(false);
 	const isOneShop = posts.every(({ shopId }) => shopId === posts[0].shopId);
 	const unspent = posts.filter((post) => !isSpent(post.id));
-	const suggestedId = likeliestOf(unspent, seekers)?.id;
+	const suggestedId = likeliestOf(unspent, seekers);
 	useEffect(() => {
 		if (suggestedId && !hasPicked.current) setValue("postId", suggestedId);
 	}, [setValue, suggestedId]);
 
-	const options = posts.map(({ id: value, title, shopName }) => {
-		const name = isOneShop ? title : `${title} · ${shopName}`;
+	const options = posts.map((post) => {
+		const value = post.id;
+		const name = [post.title, formatWorkDates(post), formatHours(post), !isOneShop && post.shopName]
+			.filter(Boolean)
+			.join(" · ");
 		return { value, label: isSpent(value) ? t("people.offer.spentPost", { name }) : name };
 	});
 	return (
@@ -45,6 +56,9 @@ function PostChoice({ form, seekers, posts, isSpent }) {
 			form={form}
 			name="postId"
 			label={t("people.offer.post")}
+			hint={
+				chosen && [formatWorkDates(chosen), formatHours(chosen), formatWage(chosen)].join(" · ")
+			}
 			options={options}
 			onPick={() => (hasPicked.current = true)}
 		/>
@@ -82,7 +96,7 @@ function OfferForm({ seekers, postId, posts, onSent, onClose }) {
 			onClose={onClose}
 		>
 			{seekers.length > 1 && <Fact icon="people">{namesOf(seekers)}</Fact>}
-			{posts && <PostChoice {...{ form, seekers, posts, isSpent }} />}
+			{posts && <PostChoice {...{ form, seekers, posts, isSpent, chosenId }} />}
 			{offered.length > 0 && (
 				<Banner
 					message={t(`people.offer.already.${isSpent(chosenId) ? "all" : "some"}`, {
@@ -108,7 +122,7 @@ function OfferAnyPost({ seekers, shopId, onSent, onClose }) {
 	const query = useMyPosts({ status: "open", shopId, limit: 100 });
 	const posts = query.data;
 	if (posts?.length > 0) {
-		const postId = likeliestOf(posts, seekers).id;
+		const postId = likeliestOf(posts, seekers);
 		return <OfferForm {...{ seekers, postId, posts, onSent, onClose }} />;
 	}
 
@@ -135,7 +149,7 @@ function OfferAnyPost({ seekers, shopId, onSent, onClose }) {
 
 /**
  * Sends an offer to each of `seekers`, `{ seekerId, displayName }`. With no `postId` the owner
- * picks one of her open posts, or of those at `shopId`.
+ * picks one of their open posts, or of those at `shopId`.
  */
 export default function OfferDialog(props) {
 	if (props.postId) return <OfferForm {...props} />;

@@ -1,14 +1,17 @@
-import { CATALOGUE } from "@local-part-time-job/domain";
+import { CATALOGUE, payFieldOf } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { formatWeekdays } from "../../utils/text/format";
 import { describeTrade, listLabels } from "../../utils/text/peopleText";
+import { formatWage } from "../../utils/text/postText";
 import { Badge, Fact, Stack, Text } from "../ui";
 import Qualifications from "./Qualifications";
 
 /** What a seeker has put on a visible profile. */
 export default function ProfileDetails({ profile }) {
-	useTranslation();
+	const { t } = useTranslation();
 	const when = [listLabels("trade.period", profile.periods), formatWeekdays(profile.availableDays)];
+	const { desiredPayType: payType, desiredPay } = profile;
+	const pay = { payType, [payFieldOf({ payType })]: desiredPay };
 
 	return (
 		<Stack gap="sm">
@@ -22,6 +25,9 @@ export default function ProfileDetails({ profile }) {
 			</Stack>
 			<Stack gap="xs">
 				<Fact icon="calendar-outline">{when.filter(Boolean).join(" / ")}</Fact>
+				{desiredPay && (
+					<Fact icon="wallet-outline">{t("people.profile.wants", { pay: formatWage(pay) })}</Fact>
+				)}
 				{profile.specialties.length > 0 && (
 					<Fact icon="star-outline">{listLabels("trade.specialty", profile.specialties)}</Fact>
 				)}

@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { makeStyles } from "../../src/styles/theming";
+import { listLabels } from "../../utils/text/peopleText";
 import { Photo } from "../photos";
-import { Dialog, Panel, Stack } from "../ui";
+import { Dialog, Fact, Panel, Stack } from "../ui";
 import Experiences from "./Experiences";
 import ProfileDetails from "./ProfileDetails";
 import Qualifications from "./Qualifications";
@@ -21,6 +22,11 @@ export default function SentResume({ application, ...dialog }) {
 			<ResumeHeading resume={{ ...resume, photoUrl: null }} />
 			<Quote text={note} />
 			<Stack gap="xs">
+				{resume.categories?.length > 0 && (
+					<Fact icon="flag-outline">
+						{t("people.resumes.trades")}: {listLabels("trade.category", resume.categories)}
+					</Fact>
+				)}
 				<Experiences experiences={resume.experiences} />
 				<Qualifications record={resume} certificates={resume.certifications} />
 			</Stack>

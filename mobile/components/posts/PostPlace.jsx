@@ -1,9 +1,11 @@
 import { VENUES } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { PinMap } from "../map";
+import PinFix from "../shops/PinFix";
+import ShopAddress from "../shops/ShopAddress";
 import { Panel, Row } from "../ui";
 
-export default function PostPlace({ shop }) {
+export default function PostPlace({ shop, isMine }) {
 	const navigation = useNavigation();
 	return (
 		<Panel>
@@ -11,10 +13,11 @@ export default function PostPlace({ shop }) {
 				role="link"
 				icon={VENUES[shop.category].icon}
 				label={shop.name}
-				hint={shop.addressText}
 				onPress={() => navigation.navigate("ShopPage", { id: shop.id })}
 			/>
+			<ShopAddress shop={shop} />
 			<PinMap point={shop} />
+			{isMine && <PinFix shop={shop} />}
 		</Panel>
 	);
 }

@@ -1,21 +1,33 @@
-import { CERTIFICATES, tradeItems, typedCertificate } from "@local-part-time-job/domain";
+import {
+	CERTIFICATES,
+	recogniseCertificate,
+	tradeItems,
+	typedCertificate,
+} from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSchemaForm } from "../../hooks/shared/useSchemaForm";
-import { certificateFrom, certificateName } from "../../utils/text/peopleText";
+import { certificateName } from "../../utils/text/peopleText";
 import { FieldFrame, FormDialog, TextField } from "../form";
 import { Button, Chips } from "../ui";
 
 const optionsFor = (certificates) =>
 	certificates.map((value) => ({ value, label: certificateName(value) }));
 
+/** A known certificate is kept as its id, which searches find. A private one keeps its issuer and grade too. */
+function entriesFor(typed) {
+	const id = recogniseCertificate(typed);
+	if (!id) return [typed];
+	return id === "barista_private" && typed !== certificateName(id) ? [id, typed] : [id];
+}
+
 function OtherCertificate({ unlisted, onAdd, onClose }) {
 	const { t } = useTranslation();
 	const form = useSchemaForm({
 		schema: typedCertificate,
 		defaultValues: { name: "" },
-		onDone: ({ name }) => onAdd(certificateFrom(name)),
+		onDone: ({ name }) => onAdd(...entriesFor(name)),
 	});
 
 	return (
@@ -51,8 +63,8 @@ export default function CertificatesField({ form, name, categories }) {
 	const listed = [...new Set([...tradeItems("certificates", categories), ...field.value])];
 	const label = t("people.fields.certificates");
 
-	function add(certificate) {
-		field.onChange([...new Set([...field.value, certificate])]);
+	function add(...certificates) {
+		field.onChange([...new Set([...field.value, ...certificates])]);
 		setAdding(false);
 	}
 

@@ -13,8 +13,8 @@ function MonthsField(field) {
 	return <TextField {...field} inputMode="numeric" hint={hint} />;
 }
 
-/** A resume's past jobs. A new one starts in `category`. */
-export default function ExperienceFields({ form, category = null }) {
+/** A resume's past jobs. A job's trade is never preset, since the checklist takes it as experience. */
+export default function ExperienceFields({ form }) {
 	const { t } = useTranslation();
 	const { fields, append, remove } = useFieldArray({ control: form.control, name: "experiences" });
 	return (
@@ -48,7 +48,7 @@ export default function ExperienceFields({ form, category = null }) {
 					kind="dashed"
 					icon="add"
 					label={t("people.resumes.addJob")}
-					onPress={() => append({ shop: "", role: "", months: "", category })}
+					onPress={() => append({ shop: "", role: "", months: "", category: null })}
 				/>
 			)}
 		</>

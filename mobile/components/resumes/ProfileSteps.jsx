@@ -1,4 +1,4 @@
-import { detailsWithin, tradeItems } from "@local-part-time-job/domain";
+import { coarsePoint, PAY_TYPES, tradeItems } from "@local-part-time-job/domain";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { formatMonths } from "../../utils/text/format";
@@ -20,12 +20,7 @@ const EXPERIENCE_MONTHS = [0, 1, 3, 6, 12, 18, 24, 36, 60, 84, 120, 180, 240];
 
 function WorkStep({ form }) {
 	const { t } = useTranslation();
-
-	function keepDetailsWithin(categories) {
-		for (const [name, kept] of Object.entries(detailsWithin(categories, form.getValues())))
-			form.setValue(name, kept);
-	}
-
+	const payType = useWatch({ control: form.control, name: "desiredPayType" });
 	return (
 		<>
 			<ChipsField
@@ -34,7 +29,6 @@ function WorkStep({ form }) {
 				label={t("people.fields.categories")}
 				hint={t("people.profile.categoriesHint")}
 				options={categoryOptions()}
-				onPick={keepDetailsWithin}
 			/>
 			<ChipsField
 				form={form}
@@ -43,6 +37,19 @@ function WorkStep({ form }) {
 				options={periodOptions()}
 			/>
 			<WeekdaysField form={form} name="availableDays" label={t("people.profile.days")} />
+			<PillsField
+				form={form}
+				name="desiredPayType"
+				label={t("people.profile.desiredPay")}
+				options={optionsOf("posts.payType", PAY_TYPES)}
+			/>
+			<TextField
+				optional
+				form={form}
+				name="desiredPay"
+				label={t(`publishing.editor.pay.${payType}`)}
+				inputMode="numeric"
+			/>
 			<TextField
 				form={form}
 				name="intro"
@@ -91,7 +98,12 @@ function SkillsStep({ form }) {
 				label={t("people.fields.specialties")}
 				options={optionsOf("trade.specialty", tradeItems("specialties", categories))}
 			/>
-			<QualificationFields form={form} categories={categories} certificatesName="certificates" />
+			<QualificationFields
+				form={form}
+				categories={categories}
+				certificatesName="certificates"
+				onlyWithin
+			/>
 		</>
 	);
 }
@@ -112,6 +124,7 @@ function PlaceStep({ form }) {
 				form={form}
 				label={t("people.profile.home")}
 				hint={t("people.profile.homeHint")}
+				snap={coarsePoint}
 			/>
 			<PillsField
 				form={form}
@@ -124,7 +137,11 @@ function PlaceStep({ form }) {
 }
 
 export const PROFILE_STEPS = [
-	{ name: "work", Fields: WorkStep, fields: ["categories", "periods", "availableDays", "intro"] },
+	{
+		name: "work",
+		Fields: WorkStep,
+		fields: ["categories", "periods", "availableDays", "desiredPayType", "desiredPay", "intro"],
+	},
 	{
 		name: "skills",
 		Fields: SkillsStep,

@@ -7,25 +7,36 @@ import CertificatesField from "./CertificatesField";
 
 const LABELS = { skills: "trade.skill", licences: "trade.licence", vehicles: "trade.vehicle" };
 
-/** Whatever is already chosen stays on show, so that it can be taken off. */
-function TradeList({ form, name, choices }) {
+function TradeList({ form, name, choices, onlyWithin }) {
 	const { t } = useTranslation();
 	const chosen = useWatch({ control: form.control, name });
-	const options = optionsOf(LABELS[name], [...new Set([...choices, ...chosen])]);
+	const options = optionsOf(
+		LABELS[name],
+		onlyWithin ? choices : [...new Set([...choices, ...chosen])],
+	);
 	if (options.length === 0) return null;
 	return (
 		<ChipsField form={form} name={name} label={t(`people.fields.${name}`)} options={options} />
 	);
 }
 
-/** The fields that a profile and a resume share, offering what suits `categories`. */
-export default function QualificationFields({ form, categories, certificatesName }) {
+/**
+ * The fields that a profile and a resume share, offering what suits `categories`. Whatever else is
+ * chosen stays on show so that it can be taken off, unless the record keeps `onlyWithin` them.
+ */
+export default function QualificationFields({ form, categories, certificatesName, onlyWithin }) {
 	const { t } = useTranslation();
 	const choices = tradeChoicesOf(categories);
 	return (
 		<>
 			{Object.keys(LABELS).map((name) => (
-				<TradeList key={name} form={form} name={name} choices={choices[name]} />
+				<TradeList
+					key={name}
+					form={form}
+					name={name}
+					choices={choices[name]}
+					onlyWithin={onlyWithin}
+				/>
 			))}
 			<CertificatesField form={form} name={certificatesName} categories={categories} />
 			<DateTimeField

@@ -1,21 +1,24 @@
-import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { categoryOptions } from "../../utils/text/options";
-import { FieldFrame } from "../form";
-import { Chips, Panel } from "../ui";
+import { ChipsField } from "../form";
+import { Panel } from "../ui";
 import QualificationFields from "./QualificationFields";
 
-/** A resume has no category: those `suggested`, or her own choice, only decide what is offered. */
+/** The trades that a resume is for. Their skills and certificates are offered, with those of the `suggested`. */
 export default function ResumeQualifications({ form, suggested }) {
 	const { t } = useTranslation();
-	const [chosen, choose] = useState(null);
-	const categories = chosen ?? suggested;
-	const label = t("people.resumes.trades");
+	const wanted = useWatch({ control: form.control, name: "categories" }) ?? [];
+	const categories = [...new Set([...wanted, ...suggested])];
 	return (
 		<Panel title={t("people.resumes.qualifications")} icon="ribbon" gap="lg">
-			<FieldFrame label={label} hint={t("people.resumes.tradesHint")}>
-				<Chips label={label} options={categoryOptions()} value={categories} onChange={choose} />
-			</FieldFrame>
+			<ChipsField
+				form={form}
+				name="categories"
+				label={t("people.resumes.trades")}
+				hint={t("people.resumes.tradesHint")}
+				options={categoryOptions()}
+			/>
 			<QualificationFields form={form} categories={categories} certificatesName="certifications" />
 		</Panel>
 	);

@@ -60,7 +60,7 @@ export default function PostDetail({ route }) {
 					<BelowFold>
 						{!isMine && <MyFit post={post} />}
 						{!isMine && <ExpectedPay post={post} />}
-						<PostPlace shop={post.shop} />
+						<PostPlace shop={post.shop} isMine={isMine} />
 					</BelowFold>
 				</Screen>
 			)}

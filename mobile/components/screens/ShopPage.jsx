@@ -9,10 +9,12 @@ import { PinMap } from "../map";
 import { Gallery } from "../photos";
 import { SafetyMenu } from "../safety";
 import { QueryList, QueryScreen } from "../shared";
+import PinFix from "../shops/PinFix";
+import ShopAddress from "../shops/ShopAddress";
 import ShopBadges from "../shops/ShopBadges";
 import { Fact, IconButton, Panel, Screen, Text } from "../ui";
 
-function About({ shop }) {
+function About({ shop, isMine }) {
 	const { t } = useTranslation();
 	const { point } = useOrigin();
 	const distance = point && (
@@ -29,8 +31,9 @@ function About({ shop }) {
 				{shop.hours ? <Fact icon="time">{shop.hours}</Fact> : null}
 			</Panel>
 			<Panel title={t("shops.page.place")} icon="location" action={distance}>
-				<Text selectable>{shop.addressText}</Text>
+				<ShopAddress shop={shop} />
 				<PinMap point={shop} />
+				{isMine && <PinFix shop={shop} />}
 			</Panel>
 			<Text role="heading" variant="heading">
 				{t("shops.page.jobs")}
@@ -65,7 +68,7 @@ export default function ShopPage({ navigation, route }) {
 					<QueryList
 						query={posts}
 						row={PostCard}
-						header={<About shop={shop} />}
+						header={<About shop={shop} isMine={isMine} />}
 						empty={<Text tone="secondary">{t("shops.page.noPosts")}</Text>}
 						onRefresh={query.refetch}
 					/>

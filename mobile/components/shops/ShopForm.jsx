@@ -2,6 +2,7 @@ import { CUISINES, MAX_SHOP_PHOTOS, SHOP_CATEGORIES, VENUES } from "@local-part-
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useShopEditor } from "../../hooks/shops/useShopEditor";
+import { useMyShops } from "../../hooks/shops/useShops";
 import { optionsOf } from "../../utils/text/options";
 import { FormScreen, PickerField, SwitchField, TextField } from "../form";
 import { PointField } from "../map";
@@ -12,6 +13,7 @@ import { Panel, Row, Stack, Text } from "../ui";
 export default function ShopForm({ shop }) {
 	const { t } = useTranslation();
 	const { form, remove } = useShopEditor(shop);
+	const lastShop = useMyShops().data?.[0];
 	const category = useWatch({ control: form.control, name: "category" });
 
 	return (
@@ -43,6 +45,7 @@ export default function ShopForm({ shop }) {
 				icon="location"
 				label={t("shops.editor.pin")}
 				hint={t("shops.editor.pinHint")}
+				near={lastShop}
 			/>
 			<Stack gap="xxs">
 				<Text role="heading" variant="heading">
@@ -52,6 +55,15 @@ export default function ShopForm({ shop }) {
 					{t("shops.editor.moreHint")}
 				</Text>
 			</Stack>
+			<TextField
+				optional
+				form={form}
+				name="directions"
+				icon="walk"
+				label={t("shops.editor.directions")}
+				placeholder={t("shops.editor.directionsExample")}
+				max={200}
+			/>
 			<PickerField
 				optional
 				form={form}

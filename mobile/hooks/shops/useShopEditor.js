@@ -10,6 +10,7 @@ const BLANK = {
 	category: null,
 	cuisine: null,
 	addressText: "",
+	directions: "",
 	lat: null,
 	lng: null,
 	photoUrls: [],

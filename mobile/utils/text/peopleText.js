@@ -70,16 +70,6 @@ export function describeTrade({ experienceMonths }, category) {
 export const certificateName = (certificate) =>
 	CERTIFICATES.includes(certificate) ? i18n.t(`trade.certificate.${certificate}`) : certificate;
 
-const squeezed = (name) => name.replace(/\s/g, "").toLowerCase();
-
-/** An official name, typed in either language, becomes its id so that searches find it. */
-export const certificateFrom = (typed) =>
-	CERTIFICATES.find((id) =>
-		["ko", "en"].some(
-			(lng) => squeezed(i18n.t(`trade.certificate.${id}`, { lng })) === squeezed(typed),
-		),
-	) ?? typed;
-
 /** A home point is kept only to about 500 m, so its distance claims no more than tenths. */
 export const formatRoughDistance = (metres) =>
 	i18n.t("people.about", {

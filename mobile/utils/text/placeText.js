@@ -1,7 +1,7 @@
 import { formatDistance, nearestLandmark } from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
 
-const NEAR_M = 500;
+const NEAR_M = 1000;
 /** A landmark's own point is no surer than this. */
 const STEP_M = 100;
 const TOO_FAR_TO_HELP_M = 60_000;
@@ -14,15 +14,14 @@ export function helpfulLandmark(point) {
 	return nearest.distanceM < TOO_FAR_TO_HELP_M ? nearest : null;
 }
 
-/** A point in words, with no geocoder: "강남역 북동쪽 1.2 km". */
+/** A point in words, with no geocoder: "강남역 근처", or "강남역에서 1.2 km". */
 export function describePoint(point) {
-	const { landmark, distanceM, direction } = helpfulLandmark(point) ?? {};
+	const { landmark, distanceM } = helpfulLandmark(point) ?? {};
 	// Not `lng`, which i18next takes for the language.
 	const [latitude, longitude] = [point.lat.toFixed(3), point.lng.toFixed(3)];
 	if (!landmark) return i18n.t("map.coordinates", { latitude, longitude });
 	return i18n.t(distanceM < NEAR_M ? "map.near" : "map.from", {
 		landmark: landmarkName(landmark),
-		direction: i18n.t(`map.compass.${direction}`),
 		distance: formatDistance(Math.round(distanceM / STEP_M) * STEP_M),
 	});
 }

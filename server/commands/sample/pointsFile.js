@@ -1,6 +1,8 @@
 import fs from "node:fs";
 import { latitude, longitude, tryCheck } from "@local-part-time-job/domain";
+import chardet from "chardet";
 import { parse } from "csv-parse/sync";
+import iconv from "iconv-lite";
 import { OperatorError } from "../../platform/operatorError.js";
 
 const COLUMNS = {
@@ -12,11 +14,18 @@ const NAMES_LATITUDE = new RegExp(
 	"im",
 );
 
+/**
+ * Korean Excel saves Unicode or CP949. A file of numbers has too few letters for chardet to tell one
+ * older encoding from another, so it is asked only about Unicode.
+ */
+function decode(bytes) {
+	const unicode = chardet.analyse(bytes).find(({ name }) => name.startsWith("UTF-"));
+	return iconv.decode(bytes, unicode?.name ?? "cp949");
+}
+
 function readRows(file) {
 	try {
-		const bytes = fs.readFileSync(file);
-		// Excel's "Unicode text" is UTF-16. The decoder drops either byte order mark.
-		const text = new TextDecoder(bytes[0] === 0xff ? "utf-16le" : "utf-8").decode(bytes);
+		const text = decode(fs.readFileSync(file));
 		const header = NAMES_LATITUDE.exec(text)?.[0] ?? "";
 		return parse(text, {
 			delimiter: ["\t", ";"].find((mark) => header.includes(mark)) ?? ",",
@@ -42,7 +51,7 @@ export function readPoints(file) {
 	);
 	if (!header)
 		throw new OperatorError(
-			`${file} needs a line that names the columns lat and lng (or 위도 and 경도, in UTF-8).`,
+			`${file} needs a line that names the columns lat and lng (or 위도 and 경도).`,
 		);
 	const rows = all.slice(all.indexOf(header) + 1);
 	if (rows.length === 0) throw new OperatorError(`${file} has no rows under its column names.`);
@@ -58,5 +67,12 @@ export function readPoints(file) {
 			);
 		};
 	});
-	return rows.map((row) => ({ lat: readLat(row), lng: readLng(row) }));
+	return rows.map((row) => {
+		const point = { lat: readLat(row), lng: readLng(row) };
+		// A stray comma in a name moves every later value into the next column.
+		if (row.record.length === header.record.length) return point;
+		throw new OperatorError(
+			`${file}, line ${row.info.lines}: ${row.record.length} values under ${header.record.length} column names. Put quotes around a value that holds a separator.`,
+		);
+	});
 }

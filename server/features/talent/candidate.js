@@ -14,6 +14,8 @@ const SHOWN_FIELDS = [
 	"categories",
 	"periods",
 	"availableDays",
+	"desiredPayType",
+	"desiredPay",
 	"specialties",
 	"skills",
 	"experienceMonths",

@@ -10,22 +10,32 @@ import { Button, EmptyState, Pills, Screen } from "../../ui";
 
 const seekerIdOf = (item) => item.seekerId;
 
-function toggled(picked, item) {
-	const { [item.seekerId]: wasPicked, ...others } = picked;
-	return wasPicked ? others : { ...others, [item.seekerId]: item };
+const toggled = (ids, id) =>
+	ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
+
+/** Those who are ticked, as the lists have them now. Someone who has left both lists gets no offer. */
+function stillListed(pickedIds, lists) {
+	const rows = Object.values(lists).flatMap(({ data = [] }) => data);
+	return pickedIds
+		.map((id) => Object.assign({}, ...rows.filter((row) => row.seekerId === id)))
+		.filter((seeker) => seeker.seekerId && seeker.canBeOffered !== false);
 }
 
 export default function HireAgain({ navigation, route }) {
 	const { t } = useTranslation();
 	const lists = { hired: usePastHires(), saved: useSavedCandidates() };
 	const [list, showList] = useState("hired");
-	const [picked, setPicked] = useState({});
+	const [picked, setPicked] = useState([]);
 	const [noted, setNoted] = useState(null);
 	const [isOffering, setOffering] = useState(false);
-	const seekers = Object.values(picked);
+	const seekers = stillListed(picked, lists);
 	const hasAnyone = seekers.length > 0 || lists[list].data?.length > 0;
 	const rowProps = useMemo(
-		() => ({ picked, onPick: (item) => setPicked(toggled(picked, item)), onNote: setNoted }),
+		() => ({
+			picked,
+			onPick: (item) => setPicked(toggled(picked, item.seekerId)),
+			onNote: setNoted,
+		}),
 		[picked],
 	);
 
@@ -76,11 +86,11 @@ export default function HireAgain({ navigation, route }) {
 				}
 			/>
 			{noted && <NoteDialog candidate={noted} onClose={() => setNoted(null)} />}
-			{isOffering && (
+			{isOffering && seekers.length > 0 && (
 				<OfferDialog
 					seekers={seekers}
 					shopId={route.params?.shopId}
-					onSent={() => setPicked({})}
+					onSent={() => setPicked([])}
 					onClose={() => setOffering(false)}
 				/>
 			)}

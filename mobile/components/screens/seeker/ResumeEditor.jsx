@@ -14,10 +14,11 @@ import { PhotosField } from "../../photos";
 import { QueryScreen } from "../../shared";
 import { EmptyState, Screen } from "../../ui";
 
-/** A new resume starts from what her profile already says. */
+/** A new resume starts from what the seeker's profile already says. */
 const blankResume = (profile) => ({
 	title: "",
 	photoUrl: null,
+	categories: profile?.categories ?? [],
 	experiences: [],
 	certifications: profile?.certificates ?? [],
 	skills: profile?.skills ?? [],
@@ -41,7 +42,7 @@ function ResumeForm({ title, resume, profile, category }) {
 		onDone: navigation.goBack,
 	});
 	const experiences = useWatch({ control: form.control, name: "experiences" });
-	const trades = [category, profile?.categories, experiences.map((job) => job.category)];
+	const trades = [category, experiences.map((job) => job.category)];
 	const categories = [...new Set(trades.flat().filter(Boolean))];
 
 	return (
@@ -63,7 +64,7 @@ function ResumeForm({ title, resume, profile, category }) {
 				label={t("people.resumes.photo")}
 				hint={t("people.resumes.photoHint")}
 			/>
-			<ExperienceFields form={form} category={categories[0]} />
+			<ExperienceFields form={form} />
 			<ResumeQualifications form={form} suggested={categories} />
 		</FormScreen>
 	);

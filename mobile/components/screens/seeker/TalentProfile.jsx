@@ -1,7 +1,8 @@
-import { DEFAULT_RADIUS_KM, profileRecord } from "@local-part-time-job/domain";
+import { DEFAULT_RADIUS_KM, detailsWithin, profileRecord } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { z } from "zod";
 import { useFresh } from "../../../hooks/shared/useFresh";
 import { useEditorForm } from "../../../hooks/shared/useEditorForm";
 import { useSteps } from "../../../hooks/shared/useSteps";
@@ -18,6 +19,8 @@ const BLANK = {
 	categories: [],
 	periods: [],
 	availableDays: [],
+	desiredPayType: "hourly",
+	desiredPay: null,
 	intro: "",
 	experienceMonths: {},
 	specialties: [],
@@ -30,13 +33,19 @@ const BLANK = {
 	radiusKm: DEFAULT_RADIUS_KM,
 };
 
+/** The form keeps an unticked category's details until it is saved, so ticking it again restores them. */
+const schema = z.preprocess(
+	(values) => ({ ...values, ...detailsWithin(values.categories, values) }),
+	profileRecord.create,
+);
+
 function ProfileForm({ profile }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const steps = useSteps(PROFILE_STEPS);
 	const form = useEditorForm({
-		schema: profileRecord.create,
-		defaultValues: profile ?? BLANK,
+		schema,
+		defaultValues: { ...BLANK, ...profile },
 		changes: ["profile"],
 		record: profile,
 		read: fetchTalentProfile,

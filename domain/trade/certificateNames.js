@@ -1,0 +1,36 @@
+import { CERTIFICATES } from "./catalogue.js";
+
+const cookOf = (ko, en) =>
+	new RegExp(`${ko}(조리|요리|기능사|자격증|$)|${en}(food|cuisine)?(cook|$)|cook${en}`);
+
+/** How people write each certificate, without spaces or marks. The first that matches is taken. */
+const SPELLINGS = {
+	master_confectioner: /제과기능장|master(craftsman)?confectioner/,
+	master_cook: /조리기능장|master(craftsman)?cook/,
+	cooking_industrial_engineer: /(조리|[한양중일]식|복어)산업기사|industrialengineercook/,
+	cook_licence: /조리사?면허|cooks?licen[cs]e/,
+	korean_cook: cookOf("한식", "korean"),
+	western_cook: cookOf("양식", "western"),
+	chinese_cook: cookOf("중식", "chinese"),
+	japanese_cook: cookOf("일식", "japanese"),
+	pufferfish_cook: cookOf("복어", "pufferfish"),
+	bartender: /조주(기능사|사|자격증)|바텐더자격증|bartender/,
+	barista_private: /바리스타|barista/,
+	confectioner: /제과(제빵)?(기능사|사|자격증)|confectioner/,
+	baker: /제빵(기능사|사|자격증)|baker(?!y)/,
+	rice_cake_maker: /떡(제조|기능사)|ricecakemaker/,
+};
+
+/** Someone who is still studying, or has passed only the written test, does not hold it yet. */
+const NOT_YET_HELD = /준비|예정|공부|취득중|필기(?!.*실기)|없음|studying|preparing|inprogress/;
+
+/** The catalogue's id for a certificate that is given by its id or in a seeker's words, or null. */
+export function recogniseCertificate(typed) {
+	if (CERTIFICATES.includes(typed)) return typed;
+	const plain = typed
+		.normalize("NFKC")
+		.toLowerCase()
+		.replace(/[^\p{L}\p{N}]/gu, "");
+	if (NOT_YET_HELD.test(plain)) return null;
+	return Object.keys(SPELLINGS).find((id) => SPELLINGS[id].test(plain)) ?? null;
+}

@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import { usePinFix } from "../../hooks/shops/usePinFix";
+import PositionProblem from "../map/PositionProblem";
+import { Button } from "../ui";
+
+/** For an owner who set the pin from afar and is now at the shop. */
+export default function PinFix({ shop }) {
+	const { t } = useTranslation();
+	const { find, pending, problem } = usePinFix(shop);
+	return (
+		<>
+			<Button
+				kind="quiet"
+				icon="locate"
+				label={t("shops.pinFix.action")}
+				busy={pending}
+				onPress={find}
+			/>
+			<PositionProblem problem={problem} />
+		</>
+	);
+}

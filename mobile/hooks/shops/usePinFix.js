@@ -1,0 +1,30 @@
+import { distanceBetween, formatDistance } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { changeShop } from "../../services/shopService";
+import { confirm } from "../../src/stores/useConfirmStore";
+import { useMyPosition } from "../map/useMyPosition";
+import { useAction } from "../shared/useAction";
+
+/** Further from the pin than this, the owner is more likely at home than at the shop. */
+const SURELY_NEAR_M = 1000;
+
+/** Moves a shop's pin to where its owner is standing, as `{ find, pending, problem }`. */
+export function usePinFix(shop) {
+	const { t } = useTranslation();
+	const move = useAction((point) => changeShop(shop.id, point), {
+		changes: ["shops"],
+		success: t("shops.pinFix.done"),
+	});
+
+	async function moveTo(point) {
+		const metres = distanceBetween(shop, point);
+		const question = {
+			title: t("shops.pinFix.farTitle"),
+			message: t("shops.pinFix.farMessage", { distance: formatDistance(metres) }),
+			confirmLabel: t("shops.pinFix.confirm"),
+		};
+		if (metres <= SURELY_NEAR_M || (await confirm(question))) move.run(point);
+	}
+	const position = useMyPosition(moveTo, { freshOnly: true });
+	return { ...position, pending: position.pending || move.pending };
+}

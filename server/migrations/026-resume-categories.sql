@@ -1,0 +1,1 @@
+alter table resumes add categories text[] not null default '{}';
