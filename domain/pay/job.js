@@ -7,7 +7,7 @@ import { lastDayOf, workingWeekdays } from "./plan.js";
 import { rateOn } from "./rates.js";
 import { premiumFor, splitShift } from "./shift.js";
 import { FIFTEEN_HOURS } from "./weeklyHoliday.js";
-import { contractedMinutes, monthOfWork } from "./workload.js";
+import { contractedMinutes, monthOfWork, weekOfWork } from "./workload.js";
 
 export const SIXTY_HOURS = 60 * 60;
 
@@ -54,14 +54,36 @@ export function describeJob(facts) {
 	return Object.assign(job, { exempt: payExemptions(job) });
 }
 
-export const describePost = (plan) =>
-	describeJob({
+/**
+ * The work that a daily or a monthly amount pays for. A day's amount covers that shift with its
+ * night and overtime premiums, and weekly holiday pay comes on top. A month's covers an average
+ * month, weekly holiday pay included (최저임금법 시행령 제5조).
+ */
+export const WORK_PAID_BY = {
+	daily: (job) => weekOfWork(job.shift, 1),
+	monthly: (job) => job.month,
+};
+
+/**
+ * A whole hourly wage falls a few won short of the daily or monthly amount that it came from. This
+ * gives those won for each paid minute, so that an estimate adds up to the amount that was quoted.
+ */
+function leftOverOf(job, { payType, payAmount }) {
+	const work = payAmount && WORK_PAID_BY[payType]?.(job);
+	if (!work) return 0;
+	return Math.max(0, payAmount - totalOf(payFor(job, work, job.hourlyWage))) / work.paid;
+}
+
+export function describePost(plan) {
+	const job = describeJob({
 		...plan,
 		shift: splitShift(plan),
 		weekdays: workingWeekdays(plan),
 		lastDay: lastDayOf(plan),
 		isRider: isAgencyRider(plan),
 	});
+	return Object.assign(job, { leftOver: leftOverOf(job, plan) });
+}
 
 /** An employee's wage rises with the minimum wage. */
 export const wageOn = (job, date, rates) =>
@@ -70,10 +92,11 @@ export const wageOn = (job, date, rates) =>
 		: Math.max(job.hourlyWage, rateOn("minimumHourlyWage", date, rates).value);
 
 /** The PAY_ITEMS of some work, in won. */
-export function payFor({ exempt }, work, wage) {
+export function payFor({ exempt, hourlyWage, leftOver = 0 }, work, wage) {
+	const topUp = wage === hourlyWage ? Math.round(leftOver * work.paid) : 0;
 	const premium = (item) => (exempt[item] ? 0 : premiumFor(work[item], wage));
 	return {
-		base: wageFor(work.paid, wage),
+		base: wageFor(work.paid, wage) + topUp,
 		weeklyHoliday: exempt.weeklyHoliday ? 0 : wageFor(work.weeklyHoliday, wage),
 		night: premium("night"),
 		overtime: premium("overtime"),

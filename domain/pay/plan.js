@@ -62,6 +62,11 @@ export const planSchema = z
 		endDate: optional(calendarDate),
 		weekdays: optional(weekdaySet()),
 		...shiftFields,
+		payType: z.string().optional(),
+		payAmount: z
+			.number()
+			.nullish()
+			.describe("The daily or monthly amount that `hourlyWage` came from"),
 		headcount: wholeNumber(1, 100).default(1),
 	})
 	.superRefine(

@@ -1,18 +1,7 @@
-import { describePost, payFor, totalOf } from "./job.js";
-import { weekOfWork } from "./workload.js";
-
-/**
- * The work that a daily or a monthly amount pays for. A day's amount covers that shift with its
- * night and overtime premiums, and weekly holiday pay comes on top. A month's covers an average
- * month, weekly holiday pay included (최저임금법 시행령 제5조).
- */
-const WORK_PAID_BY = {
-	daily: (job) => weekOfWork(job.shift, 1),
-	monthly: (job) => job.month,
-};
+import { describePost, payFor, totalOf, WORK_PAID_BY } from "./job.js";
 
 function pricingOf(schedule) {
-	const job = describePost(schedule);
+	const job = describePost({ ...schedule, payAmount: null });
 	const work = WORK_PAID_BY[schedule.payType](job);
 	return { minutes: work.paid, payAt: (wage) => totalOf(payFor(job, work, wage)) };
 }

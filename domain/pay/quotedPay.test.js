@@ -1,7 +1,16 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { estimateCost, hourlyWageWithin, lawfulPayAt, shiftPay, WEEKDAYS } from "../index.js";
+import {
+	check,
+	estimateCost,
+	expectedPay,
+	hourlyWageWithin,
+	lawfulPayAt,
+	planSchema,
+	shiftPay,
+	WEEKDAYS,
+} from "../index.js";
 
 const FULL_TIME = {
 	period: "long",
@@ -45,4 +54,23 @@ test("the wage is the highest whose pay, as the estimates count it, is within th
 		assert.ok(payAt(wage) <= schedule.payAmount && payAt(wage + 1) > schedule.payAmount);
 	};
 	fc.assert(fc.property(schedules, isHighest), { seed: 15, numRuns: 150 });
+});
+
+test("an estimate adds up to the amount that was quoted, though the hourly wage is rounded down", () => {
+	const hours = {
+		startDate: "2027-01-11",
+		startTime: "10:00",
+		endTime: "19:00",
+		weekdays: [1, 2, 3, 4, 5],
+	};
+	for (const [quoted, span] of [
+		[{ period: "long", payType: "monthly", payAmount: 3_800_000 }, "month"],
+		[{ period: "same_day", payType: "daily", payAmount: 123_456, endTime: "17:30" }, "shift"],
+	]) {
+		const post = { ...hours, ...quoted };
+		const plan = check(planSchema, { ...post, hourlyWage: hourlyWageWithin(post) });
+		assert.ok(lawfulPayAt(plan, plan.hourlyWage) < plan.payAmount);
+		const pay = expectedPay(plan, plan.startDate);
+		assert.deepEqual([pay.span, pay.gross], [span, plan.payAmount]);
+	}
 });

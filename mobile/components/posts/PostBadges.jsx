@@ -24,7 +24,7 @@ export default function PostBadges({ post, children }) {
 			{children}
 			<PeriodBadge period={post.period} />
 			<Badge icon={icon} hue={hue} label={formatTrade(post)} />
-			{post.paidSameDay && <Badge icon="cash" hue="green" label={t("posts.field.paidSameDay")} />}
+			{post.paidSameDay && <Badge icon="cash" hue="amber" label={t("posts.field.paidSameDay")} />}
 			{notes.length > 0 && (
 				<Text variant="tiny" tone="secondary">
 					{notes.join(" · ")}

@@ -1,4 +1,4 @@
-import { groupDigits, koreanDate, leastBreakMinutes } from "@local-part-time-job/domain";
+import { groupDigits, isOneDay, koreanDate, leastBreakMinutes } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { formatDate } from "../../utils/text/format";
 import { describeNeeds, formatWorkDates } from "../../utils/text/postText";
@@ -38,7 +38,7 @@ export default function PostTerms({ post }) {
 			.filter((perk) => post[`${perk}Provided`])
 			.map((perk) => t(`posts.perk.${perk}`))
 			.join(", "),
-		openUntil: lastDay && post.period !== "same_day" && formatDate(lastDay),
+		openUntil: lastDay && !isOneDay(post) && formatDate(lastDay),
 	};
 
 	return (

@@ -25,7 +25,7 @@ export default function RiderEstimate({ post }) {
 			/>
 			<LabelledValue
 				strong
-				label={t("posts.dayTotal")}
+				label={t("posts.rider.total", { number: deliveries })}
 				value={formatWon(guaranteed + fees)}
 				hint={t("posts.rider.sum", { guaranteed: formatWon(guaranteed), fees: formatWon(fees) })}
 			/>

@@ -49,8 +49,7 @@ export const asTyped = (values) => ({
 
 /** The clean schedule with its `payType`, or undefined while it is half typed. */
 function scheduleOf(values) {
-	const { value } = tryCheck(planSchema, { ...asMeant(values), hourlyWage: 1 });
-	return value && { ...value, payType: values.payType };
+	return tryCheck(planSchema, { ...asMeant(values), hourlyWage: 1, payAmount: null }).value;
 }
 
 /** What the form's pay field would hold at an hourly `wage`, if the schedule is far enough along. */

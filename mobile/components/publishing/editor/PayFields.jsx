@@ -17,7 +17,7 @@ import { Stack } from "../../ui";
 export default function PayFields({ editor: { form, values, shop, followPayType } }) {
 	const { t } = useTranslation();
 	const { rates } = useConfig();
-	const { payType } = values;
+	const { payType = "hourly" } = values;
 	const types = PAY_TYPES.filter(
 		(type) => type === payType || type !== "monthly" || !isOneDay(values),
 	);

@@ -36,7 +36,7 @@ export default function HireAgain({ navigation, route }) {
 			onPick: (item) => setPicked(toggled(picked, item.seekerId)),
 			onNote: setNoted,
 		}),
-		[picked],
+		[picked, setPicked, setNoted],
 	);
 
 	return (
