@@ -57,6 +57,11 @@ export function buyerFigures(listing) {
 	};
 }
 
+/** Whether a sum is only a minimum, because the seller left out the rent or the maintenance fee. */
+export const isSumPartial = ({ dealType, monthlyRent, maintenanceFee }, name) =>
+	["cashOnDayOne", "monthlyFixedCost"].includes(name) &&
+	(maintenanceFee === null || (dealType !== "sale" && monthlyRent === null));
+
 const MEASURES = {
 	sale: ["pricePerPyeong"],
 	lease_transfer: ["pricePerPyeong", "rentPerPyeong", "keyMoneyPerPyeong"],

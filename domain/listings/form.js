@@ -2,18 +2,20 @@
 // into the API's values and back, and leave the judging of those values to the API's schemas.
 import { z } from "zod";
 import { problem, tryCheck } from "../input/check.js";
-import { groupDigits, MAN, parseWon } from "../input/money.js";
 import { cleanText } from "../input/text.js";
 import { M2_PER_PYEONG } from "./figures.js";
 import { listingRecord } from "./listing.js";
 import { regionOfAddress } from "./regions.js";
 import { LISTING_FILTERS, rangesAscend } from "./search.js";
-
-export const AREA_UNITS = ["m2", "pyeong"];
+import { readArea, readFloors, readManwon, readProfit, typedFloors, typedManwon } from "./typed.js";
 
 const UNREADABLE_MONEY = {
 	ko: "3,000이나 1억 2천처럼 입력해 주세요.",
 	en: "Enter it like 3,000 (in ₩10,000s) or 1억 2천.",
+};
+const UNREADABLE_FLOORS = {
+	ko: "1, B1, 1~2, B1~1처럼 적어 주세요.",
+	en: "Enter it like 1, B1, 1~2 or B1~1.",
 };
 const MISSING_MONEY = { ko: "없으면 0을 입력해 주세요.", en: "Enter 0 if there is none." };
 const NOTHING_TO_PAY = {
@@ -23,33 +25,6 @@ const NOTHING_TO_PAY = {
 
 const isBlank = (typed) => cleanText(String(typed ?? "")) === "";
 
-/** Won, or null. */
-export const readManwon = (typed) => parseWon(typed ?? "", MAN);
-
-function typedManwon(amount) {
-	if (amount == null) return "";
-	return amount % MAN === 0 ? groupDigits(amount / MAN) : `${groupDigits(amount)}원`;
-}
-
-/** Square metres to two decimals, or null. A unit typed after the number overrides `unit`. */
-export function readArea(typed, unit) {
-	const plain = String(typed ?? "")
-		.normalize("NFKC")
-		.trim();
-	const match = /^((?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d+)?) ?(평|m2)?$/i.exec(plain);
-	if (!match) return null;
-	const inPyeong = match[2] ? match[2] === "평" : unit === "pyeong";
-	return Math.round(match[1].replaceAll(",", "") * (inPyeong ? M2_PER_PYEONG : 1) * 100) / 100;
-}
-
-const readFloor = (typed) =>
-	String(typed ?? "")
-		.normalize("NFKC")
-		.trim()
-		.replace(/^지상 ?/, "")
-		.replace(/^(b|지하) ?/i, "-")
-		.replace(/(\d) ?[층f]$/i, "$1");
-
 /**
  * A schema that runs `translate(typed, moneyAt, faults)` and checks its result with `schema`.
  * `shown(problems, typed)` may move a problem to the field that caused it.
@@ -57,8 +32,8 @@ const readFloor = (typed) =>
 const translating = (schema, translate, shown = (problems) => problems) =>
 	z.any().transform((typed, issues) => {
 		const faults = {};
-		function moneyAt(field, ifBlank) {
-			const amount = readManwon(typed[field]);
+		function moneyAt(field, ifBlank, read = readManwon) {
+			const amount = read(typed[field]);
 			const fault = isBlank(typed[field]) ? ifBlank : amount === null && UNREADABLE_MONEY;
 			if (fault) faults[field] = fault;
 			return amount;
@@ -90,11 +65,19 @@ function transferTerms(typed, moneyAt, faults) {
 	};
 }
 
-/** A transfer has no price field, so a sum that is too large is shown beside its key money. */
-function besideVisibleFields(problems, { dealType }) {
+/** The editor has one field for both floors, and a transfer's price is made of two others. */
+export function besideVisibleFields({ topFloor, ...rest }, { dealType, noKeyMoney }) {
+	const problems = topFloor ? { floor: topFloor, ...rest } : rest;
 	if (dealType === "sale") return problems;
 	const { price, ...others } = problems;
-	return price && !others.deposit ? { keyMoney: price, ...others } : others;
+	if (!price || others.deposit) return others;
+	return { [noKeyMoney ? "deposit" : "keyMoney"]: price, ...others };
+}
+
+function floorsOf(typed, faults) {
+	const floors = readFloors(typed);
+	if (!floors) faults.floor = UNREADABLE_FLOORS;
+	return floors ?? { floor: null, topFloor: null };
 }
 
 const NO_LEASE = {
@@ -115,9 +98,9 @@ export const listingForm = translating(
 			: transferTerms(typed, moneyAt, faults)),
 		maintenanceFee: moneyAt("maintenanceFee"),
 		monthlySales: moneyAt("monthlySales"),
-		monthlyProfit: moneyAt("monthlyProfit"),
+		monthlyProfit: moneyAt("monthlyProfit", undefined, readProfit),
 		areaM2: readArea(typed.areaM2, typed.areaUnit) ?? typed.areaM2,
-		floor: readFloor(typed.floor),
+		...floorsOf(typed.floor, faults),
 	}),
 	besideVisibleFields,
 ).transform(({ status, ...fields }) => fields);
@@ -145,7 +128,7 @@ export function listingAsTyped(listing = NEW_LISTING) {
 	const { dealType, price, deposit } = listing;
 	const isSale = dealType === "sale";
 	const keyMoney = isSale || !price ? null : price - (deposit ?? 0);
-	const { status, ...fields } = listingRecord.fields;
+	const { status, topFloor, ...fields } = listingRecord.fields;
 	return {
 		...Object.fromEntries(Object.keys(fields).map((field) => [field, listing[field] ?? null])),
 		...Object.fromEntries(PLAIN_AMOUNTS.map((field) => [field, typedManwon(listing[field])])),
@@ -153,28 +136,32 @@ export function listingAsTyped(listing = NEW_LISTING) {
 		keyMoney: keyMoney ? typedManwon(keyMoney) : "",
 		noKeyMoney: keyMoney === 0,
 		areaUnit: "m2",
+		floor: typedFloors(listing),
 	};
 }
 
-/** The typed values that decide each field, where they are not just the one of its name. */
-const TYPED_AS = { price: ["price", "keyMoney", "noKeyMoney"] };
+/** The values of the editor that are read together, and the fields of a listing that they give. */
+const READ_TOGETHER = [
+	{ typed: ["keyMoney", "noKeyMoney", "price"], fields: ["price"] },
+	{ typed: ["areaM2", "areaUnit"], fields: ["areaM2"] },
+	{ typed: ["floor"], fields: ["floor", "topFloor"] },
+];
 
 /**
- * Brings a draft, which began from the listing `base`, up to date with the `listing` as it is now.
- * What the seller has not touched takes its present value. The new `base` keeps the old value of
- * whatever was touched, so that a change to it on another device still shows as a conflict.
+ * Carries a draft that began from `base` over to the `listing` as it is now. What the seller typed
+ * stays, and the rest is brought up to date. The new `base` keeps the old values of the typed
+ * fields, so that a save can still tell whether they were changed elsewhere.
  */
 export function rebaseListingDraft({ values, base }, listing) {
-	const [before, now] = [base, listing].map(listingAsTyped);
-	const isTouched = (name) => JSON.stringify(values[name]) !== JSON.stringify(before[name]);
-	const touchedFields = Object.keys(listingRecord.fields).filter(
-		(field) => field in before && (TYPED_AS[field] ?? [field]).some(isTouched),
-	);
-	const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
-	return {
-		values: { ...now, ...pick(values, Object.keys(values).filter(isTouched)) },
-		base: { ...listing, ...pick(base, touchedFields) },
-	};
+	const began = listingAsTyped(base);
+	const rebased = { values: listingAsTyped(listing), base: { ...listing } };
+	for (const name of Object.keys(began)) {
+		if (String(values[name] ?? "") === String(began[name] ?? "")) continue;
+		const group = READ_TOGETHER.find(({ typed }) => typed.includes(name));
+		for (const typed of group?.typed ?? [name]) rebased.values[typed] = values[typed];
+		for (const field of group?.fields ?? [name]) rebased.base[field] = base[field];
+	}
+	return rebased;
 }
 
 const filterSchema = z.object(LISTING_FILTERS).superRefine(rangesAscend);

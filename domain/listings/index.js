@@ -4,3 +4,5 @@ export * from "./form.js";
 export * from "./listing.js";
 export * from "./regions.js";
 export * from "./search.js";
+export * from "./terms.js";
+export * from "./typed.js";

@@ -46,7 +46,23 @@ export const LISTING_STATUSES = Object.keys(LISTING_MOVES);
 
 const monthlyAmount = optional(won(0, MAX_MONTHLY_AMOUNT));
 
-function amountsAgree({ dealType, price, deposit, monthlySales, monthlyProfit }, issues) {
+const floorNumber = optional(
+	wholeNumber(-9, 150).refine(
+		(floor) => floor !== 0,
+		problem("0층은 없어요. 1층은 1, 지하 1층은 -1이에요.", "The ground floor is 1, and B1 is -1."),
+	),
+);
+
+function fieldsAgree(listing, issues) {
+	const { dealType, price, deposit, monthlySales, monthlyProfit, floor, topFloor } = listing;
+	if (topFloor !== null && (floor === null || topFloor <= floor))
+		issues.addIssue(
+			problem(
+				"맨 위층은 맨 아래층보다 높아야 해요.",
+				"The top floor must be above the lowest.",
+				"topFloor",
+			),
+		);
 	if (dealType === "lease_transfer" && price > 0 && deposit > price)
 		issues.addIssue(
 			problem(
@@ -70,15 +86,9 @@ export const listingRecord = defineRecord(
 		monthlyRent: monthlyAmount,
 		maintenanceFee: monthlyAmount,
 		areaM2: numeric(z.number().min(0.1).max(MAX_AREA_M2)),
-		floor: optional(
-			wholeNumber(-9, 150).refine(
-				(floor) => floor !== 0,
-				problem(
-					"0층은 없어요. 1층은 1, 지하 1층은 -1이에요.",
-					"The ground floor is 1, and B1 is -1.",
-				),
-			),
-		),
+		floor: floorNumber,
+		// For premises on several floors, of which `floor` is then the lowest.
+		topFloor: floorNumber,
 		buildingUse: optional(z.enum(BUILDING_USES)),
 		region: optional(z.enum(LEASE_REGIONS)),
 		leaseEndsOn: optional(calendarDate),
@@ -88,7 +98,8 @@ export const listingRecord = defineRecord(
 		seats: optional(wholeNumber(0, 5000)),
 		fittings: setOf(z.enum(FITTINGS)).default([]),
 		monthlySales: monthlyAmount,
-		monthlyProfit: monthlyAmount,
+		// Below 0 it is a loss.
+		monthlyProfit: optional(won(-MAX_MONTHLY_AMOUNT, MAX_MONTHLY_AMOUNT)),
 		description: freeText(MAX_LISTING_DESCRIPTION).default(""),
 		addressText: requiredText(200),
 		lat: latitude,
@@ -97,7 +108,7 @@ export const listingRecord = defineRecord(
 		confidential: z.boolean().default(false),
 		status: z.enum(LISTING_STATUSES).default("open"),
 	},
-	amountsAgree,
+	fieldsAgree,
 );
 
 /** A change may also name the chat of the enquirer that the listing is reserved for. */

@@ -4,16 +4,21 @@ import fc from "fast-check";
 import {
 	buyerFigures,
 	check,
+	convertTypedArea,
 	isWithinThreshold,
 	listingAsTyped,
 	listingFilterForm,
 	listingForm,
 	parseWon,
 	premisesFigures,
+	readArea,
+	readFloors,
+	readProfit,
 	regionOfAddress,
 	secretsIn,
 	spellWon,
 	tryCheck,
+	unusualFigures,
 } from "../index.js";
 
 const lease = (deposit, monthlyRent, keyMoney = 0) =>
@@ -158,6 +163,11 @@ test("an address gives its region only where its name settles it", () => {
 		"대구 중구 동성로 1": "metropolitan",
 		"경기도 광주시 경안동": "metropolitan",
 		"경상북도 경주시 황남동": "elsewhere",
+		"경기도 평택시 중앙로 1": "elsewhere",
+		"전남 순천시 중앙로 1": "elsewhere",
+		"전남광주통합특별시 순천시 중앙로 1": "elsewhere",
+		"전남광주통합특별시 담양군 담양읍": "elsewhere",
+		"전남광주통합특별시 동구 충장로 1": null,
 		"대구 달성군 화원읍": null,
 		"경기 수원시 팔달구": null,
 		"광주 동구 충장로 1": null,
@@ -177,4 +187,61 @@ test("a secret is found without its spacing, branch or city", () => {
 	])
 		assert.deepEqual(secretsIn(text, [secret]), [secret]);
 	assert.deepEqual(secretsIn("역삼동 1층 코너", ["서울 강남구 역삼동 823-21"]), []);
+});
+
+test("floors are read as people write them, and an ambiguous range is not guessed", () => {
+	for (const [typed, floors] of Object.entries({
+		"1~2층": [1, 2],
+		"1층 ～ 3층": [1, 3],
+		"1-2F": [1, 2],
+		"1,2층": [1, 2],
+		"B1~2": [-1, 2],
+		"지하 1층~1층": [-1, 1],
+		"지하1층~지상2층": [-1, 2],
+		"B1~B2": [-2, -1],
+		"-1": [-1, null],
+	}))
+		assert.deepEqual(Object.values(readFloors(typed)), floors, typed);
+	for (const typed of ["지하 1~2층", "1, 3층", "1 2", "옥상"])
+		assert.equal(readFloors(typed), null, typed);
+});
+
+test("a loss is read with a minus or the word for it", () => {
+	assert.deepEqual(["-200", "적자 200", "200만원 적자", "200", "0", "-"].map(readProfit), [
+		-2e6,
+		-2e6,
+		-2e6,
+		2e6,
+		0,
+		null,
+	]);
+});
+
+test("changing the unit never changes the area", () => {
+	assert.equal(convertTypedArea("51.24", "m2", "pyeong"), "15.5");
+	fc.assert(
+		fc.property(fc.integer({ min: 10, max: 1e6 }), (hundredths) => {
+			const areaM2 = hundredths / 100;
+			const inPyeong = convertTypedArea(areaM2, "m2", "pyeong");
+			return (
+				readArea(inPyeong, "pyeong") === areaM2 &&
+				Number(convertTypedArea(inPyeong, "pyeong", "m2")) === areaM2
+			);
+		}),
+		{ seed: 6, numRuns: 500 },
+	);
+});
+
+test("an unusual figure is named until the listing has been saved with it", () => {
+	const usual = {
+		dealType: "lease_transfer",
+		price: 30e6,
+		deposit: 30e6,
+		monthlyRent: 2e6,
+		areaM2: 50,
+	};
+	const slipped = { ...usual, price: 300e9, areaM2: 15 };
+	assert.deepEqual(unusualFigures(usual), []);
+	assert.deepEqual(unusualFigures(slipped, usual), ["keyMoney", "areaM2"]);
+	assert.deepEqual(unusualFigures(slipped, slipped), []);
 });

@@ -14,15 +14,33 @@ export const LEASE_REGIONS = Object.keys(DEPOSIT_THRESHOLDS);
 export const isWithinThreshold = (convertedDeposit, region) =>
 	convertedDeposit <= DEPOSIT_THRESHOLDS[region];
 
-/** Incheon, Gwangju and most of Gyeonggi are left out: their names alone do not settle it. */
+/**
+ * An address that none of these matches needs its seller to pick. The overcrowded zone covers only
+ * parts of Incheon and Gyeonggi, and the band of Gwangju's districts is unknown since it merged.
+ */
 const ADDRESS_OPENINGS = {
-	seoul: /^서울(특별시|시)? /,
-	overcrowded: /^부산(광역시|시)? /,
-	metropolitan:
-		/^((대구|대전|울산)(광역시|시)? \S+구|세종(특별자치시|시)?|경기도? (파주|화성|안산|용인|김포|광주)시?) /,
-	elsewhere: /^((강원|제주|전북)(특별자치도|도)?|[충경][북남]|전남|(충청|경상|전라)[북남]도) /,
+	seoul: [/^서울(특별시|시)? /],
+	overcrowded: [/^부산(광역시|시)? /],
+	metropolitan: [
+		/^(대구|대전|울산)(광역시|시)? \S+구 /,
+		/^세종(특별자치시|시)? /,
+		/^경기도? (파주|화성|안산|용인|김포|광주)시? /,
+	],
+	elsewhere: [
+		/^((강원|제주|전북)(특별자치도|도)?|[충경][북남]|전남|(충청|경상|전라)[북남]도) /,
+		/^(전남광주(통합)?(특별시|시)?|광주특별시) \S+[시군] /,
+		/^(경기도? )?((평택|이천|안성|오산|여주|포천|양주|동두천)시?|(양평|가평|연천)군?) /,
+	],
 };
 
 /** The region that an address plainly lies in, or null. */
-export const regionOfAddress = (address) =>
-	LEASE_REGIONS.find((region) => ADDRESS_OPENINGS[region].test(cleanText(address))) ?? null;
+export function regionOfAddress(address) {
+	const opensIt = (opening) => opening.test(cleanText(address));
+	return LEASE_REGIONS.find((region) => ADDRESS_OPENINGS[region].some(opensIt)) ?? null;
+}
+
+const townOf = (address) => cleanText(address).split(" ", 2).join(" ");
+
+/** The region once an address has changed. One that was picked holds only within the same town. */
+export const regionAfterMove = (region, from, to) =>
+	regionOfAddress(to) ?? (townOf(from) === townOf(to) ? region : null);

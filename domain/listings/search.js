@@ -6,7 +6,9 @@ import { areaQuery, pageQuery, radiusField } from "../input/paging.js";
 import { SHOP_CATEGORIES } from "../trade/venues.js";
 import { DEAL_TYPES, LISTING_STATUSES } from "./listing.js";
 
-export const NATIONWIDE_KM = 500;
+/** It reaches from any point in the country to any other. */
+export const NATIONWIDE_KM = 1000;
+/** The app's choices. The API also takes 500. */
 export const LISTING_RADII_KM = [...RADII_KM, 30, NATIONWIDE_KM];
 
 const amount = optional(won(0, Number.MAX_SAFE_INTEGER));
@@ -38,7 +40,7 @@ export function rangesAscend(filters, issues) {
 }
 
 const filteredArea = areaQuery.extend({
-	radiusKm: radiusField(LISTING_RADII_KM),
+	radiusKm: radiusField([...RADII_KM, 30, 500, NATIONWIDE_KM]),
 	...LISTING_FILTERS,
 });
 

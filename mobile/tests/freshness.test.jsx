@@ -157,7 +157,7 @@ test("a notice of a deleted listing says so in place, and blocking a shop's owne
 	await makePost(owner, shop, { title: "Their job" });
 	await openApp({ as: seeker, at: here, path: "notices" });
 	const row = await see(/no longer available/);
-	await tap("Sold shop");
+	await tap(/no longer available/);
 	await waitFor(async () =>
 		expect((await seeker.getAll("/notices")).some(({ readAt }) => readAt)).toBe(true),
 	);

@@ -64,6 +64,7 @@ test("a buyer filters, saves, ticks her checklist and compares", async () => {
 		...pointFrom(place, 500, 0),
 		title: "Snug",
 		areaM2: 33,
+		maintenanceFee: 0,
 	});
 	const dear = await makeListing(seller, { ...place, title: "Dear", price: 150e6 });
 	await buyer.put(`/premises/${dear.id}/saved`);
@@ -100,7 +101,7 @@ test("a buyer filters, saves, ticks her checklist and compares", async () => {
 	await waitFor(() => expect(screen.queryAllByRole("checkbox").length).toBe(2));
 	for (const card of screen.getAllByTestId("listing")) await tap("Add to comparison", within(card));
 	await tap("Compare (2/3)");
-	await see("₩152M");
+	await see("₩152M or more");
 	await see("₩82M");
 	expect(screen.getAllByText("Lowest")).toHaveLength(2);
 });

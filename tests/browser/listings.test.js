@@ -1,4 +1,6 @@
+import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import sharp from "sharp";
 import { makeListing, makePhoto, makeShop } from "../support/fixtures.js";
 import { see, startBrowserRun, tap, type } from "./support/browser.js";
 import { survey, textsIn } from "./support/survey.js";
@@ -64,7 +66,7 @@ test("acceptance 12: a confidential listing goes from the editor to done", async
 });
 
 const SCREENS = [
-	["listing", buyer, `premises/${listings[0].id}`, "listings.nearby.wage"],
+	["listing", buyer, `premises/${listings[0].id}`, "listings.detail.notice"],
 	["saved-listings", buyer, "saved-premises", "listings.compare.hint"],
 	[
 		"compare-listings",
@@ -83,3 +85,60 @@ test("listing-filters", () =>
 		await tap(page, t("listings.filter.title"));
 		await see(page, t("listings.filter.apply"));
 	}));
+
+const STEP_TEXTS = {
+	money: "listings.editor.priceHint",
+	space: "listings.editor.floorHint",
+	story: "photos.add",
+};
+for (const step of Object.keys(STEP_TEXTS))
+	test(`listing-editor-${step}`, () =>
+		survey(
+			run,
+			`listing-editor-${step}`,
+			{ as: seller, path: `premises-editor/${listings[0].id}` },
+			async (page, t) => {
+				await page
+					.getByText(t(`listings.editor.step.${step}`), { exact: true })
+					.first()
+					.click();
+				await see(page, t(STEP_TEXTS[step]));
+			},
+		));
+
+for (const status of ["reserved", "done"])
+	test(`a listing that is ${status}`, async () => {
+		const { id } = await makeListing(seller, { floor: -1, topFloor: 1, monthlyProfit: -2e6 });
+		const path = `premises/${id}`;
+		const thread = await buyer.post("/threads", { contextType: "premises", contextId: id });
+		await seller.put(`/${path}`, { price: 70e6, status: "reserved", reservedThreadId: thread.id });
+		await seller.put(`/${path}`, { status });
+		const as = status === "done" ? buyer : seller;
+		await survey(run, `listing-${status}`, { as, path }, (page, t) =>
+			see(page, t("listings.detail.history")),
+		);
+	});
+
+test("a transparent picture is stored on white", async () => {
+	const t = textsIn("ko");
+	const clear = { width: 1400, height: 700, channels: 4, background: "#0000" };
+	const buffer = await sharp({ create: clear }).png().toBuffer();
+	const page = await run.open({ as: seller, path: `premises-editor/${listings[1].id}` });
+	await page.getByText(t("listings.editor.step.story")).click();
+	const [chooser, answer] = [
+		page.waitForEvent("filechooser"),
+		page.waitForResponse("**/api/photos"),
+	];
+	await tap(page, t("photos.add"));
+	await (await chooser).setFiles({ name: "logo.png", mimeType: "image/png", buffer });
+	const { url } = await (await answer).json();
+	const stored = await fetch(run.server.url + url, {
+		headers: { authorization: `Bearer ${seller.token}` },
+	});
+	const { channels } = await sharp(await stored.arrayBuffer()).stats();
+	assert.deepEqual(
+		channels.map(({ min }) => min),
+		[255, 255, 255],
+	);
+	await page.context().close();
+});

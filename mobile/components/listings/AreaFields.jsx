@@ -1,4 +1,4 @@
-import { AREA_UNITS, readArea } from "@local-part-time-job/domain";
+import { AREA_UNITS, convertTypedArea, readArea } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { optionsOf } from "../../utils/text/options";
@@ -14,6 +14,10 @@ export default function AreaFields({ form, fields }) {
 		name: ["areaUnit", ...fields.map(({ name }) => name)],
 	});
 	const areas = typed.map((text) => readArea(text, unit));
+	function convertTo(newUnit) {
+		for (const [index, { name }] of fields.entries())
+			form.setValue(name, convertTypedArea(typed[index], unit, newUnit));
+	}
 	return (
 		<>
 			<PillsField
@@ -21,6 +25,7 @@ export default function AreaFields({ form, fields }) {
 				name="areaUnit"
 				label={t("listings.field.areaUnit")}
 				options={optionsOf("listings.unit", AREA_UNITS)}
+				onPick={convertTo}
 			/>
 			<Stack row align="flex-start">
 				{fields.map((field, index) => (

@@ -1,3 +1,4 @@
+import { isSumPartial } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useOrigin } from "../../hooks/map/useOrigin";
@@ -54,15 +55,26 @@ function Line({ label, values, lowestAt }) {
 	);
 }
 
-/** Where the one lowest of several facts stands, if there is one. */
+/** Where the one lowest of several facts stands, if there is one and nothing is missing from it. */
 function indexOfLowest(facts) {
 	const stated = facts.filter(Boolean);
 	const lowest = stated.filter(({ raw }) => stated.every((other) => raw <= other.raw));
-	return stated.length > 1 && lowest.length === 1 ? facts.indexOf(lowest[0]) : undefined;
+	return stated.length > 1 && lowest.length === 1 && !lowest[0].isPartial
+		? facts.indexOf(lowest[0])
+		: undefined;
 }
 
 function FactLine({ name, listings }) {
-	const facts = listings.map((listing) => listingFacts(listing, [name])[0]);
+	const { t } = useTranslation();
+	const facts = listings.map((listing) => {
+		const [fact] = listingFacts(listing, [name]);
+		if (!fact || !isSumPartial(listing, name)) return fact;
+		return {
+			...fact,
+			isPartial: true,
+			value: t("listings.compare.atLeast", { value: fact.value }),
+		};
+	});
 	if (!facts.some(Boolean)) return null;
 	return (
 		<Line

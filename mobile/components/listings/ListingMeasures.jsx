@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { formatArea, formatFloor, formatListingDistance } from "../../utils/text/listingText";
+import { formatArea, formatFloors, formatListingDistance } from "../../utils/text/listingText";
 import { Fact, Stack } from "../ui";
 
 /** How far, how large and on which floor. */
@@ -14,7 +14,7 @@ export default function ListingMeasures({ listing, origin }) {
 				</Fact>
 			)}
 			<Fact icon="resize">{formatArea(listing.areaM2)}</Fact>
-			{listing.floor !== null && <Fact icon="layers">{formatFloor(listing.floor)}</Fact>}
+			{listing.floor !== null && <Fact icon="layers">{formatFloors(listing)}</Fact>}
 		</Stack>
 	);
 }

@@ -5,13 +5,13 @@ import { formatMoney } from "../../utils/text/listingText";
 import { TextField } from "../form";
 
 /** Money in 만원 or as "1억 2천", echoed as it is typed. It keeps the full keyboard, for 억 and 천. */
-export default function MoneyField(field) {
+export default function MoneyField({ read = readManwon, hint, ...field }) {
 	const { t } = useTranslation();
-	const amount = readManwon(useWatch({ control: field.form.control, name: field.name }));
+	const amount = read(useWatch({ control: field.form.control, name: field.name }));
 	return (
 		<TextField
 			placeholder={t("listings.moneyUnit")}
-			hint={amount !== null && `= ${formatMoney(amount)}`}
+			hint={amount === null ? hint : `= ${formatMoney(amount)}`}
 			autoCorrect={false}
 			{...field}
 		/>

@@ -43,8 +43,19 @@ function UploadTile({ progress }) {
 /**
  * Up to `max` photos as a list of URLs whose first is the cover, or with `single` one URL or null.
  * Each is uploaded as it is picked, so one that fails never keeps the form from saving.
+ * `onStart()` and `onUploaded(url)` follow the uploads, even once the screen has closed.
  */
-export default function PhotosField({ form, name, purpose, max, single, hint, ...frame }) {
+export default function PhotosField({
+	form,
+	name,
+	purpose,
+	max,
+	single,
+	hint,
+	onStart,
+	onUploaded,
+	...frame
+}) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { field, fieldState } = useController({ control: form.control, name });
@@ -58,8 +69,14 @@ export default function PhotosField({ form, name, purpose, max, single, hint, ..
 		purpose,
 		max,
 		used: urls.length,
-		onStart: form.waitFor,
-		onUploaded: (url) => setUrls([...listOf(form.getValues(name)), url]),
+		onStart(work) {
+			form.waitFor(work);
+			onStart?.();
+		},
+		onUploaded(url) {
+			setUrls([...listOf(form.getValues(name)), url]);
+			onUploaded?.(url);
+		},
 	});
 	const counter = !single && (
 		<Text variant="tiny" tone="muted">

@@ -1,18 +1,27 @@
-import { listingAsTyped, listingChanges, listingForm } from "@local-part-time-job/domain";
+import {
+	besideVisibleFields,
+	listingAsTyped,
+	listingChanges,
+	listingForm,
+	regionAfterMove,
+	tryCheck,
+} from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { changeListing, createListing, fetchListing } from "../../services/listingService";
+import { confirm } from "../../src/stores/useConfirmStore";
 import {
+	addPhotoToDraft,
 	dropListingDraft,
 	keepListingDraft,
 	readListingDraft,
+	storedListingDraft,
+	useListingStore,
 } from "../../src/stores/useListingStore";
-import { confirm } from "../../src/stores/useConfirmStore";
-import { useSecretsIn } from "./useListingSecrets";
 import { useEditorForm } from "../shared/useEditorForm";
 import { useSteps } from "../shared/useSteps";
+import { useListingQuestions } from "./useListingQuestions";
 
 export const LISTING_STEPS = [
 	{ name: "place", fields: ["confidential", "title", "addressText", "lat", "lng"] },
@@ -47,79 +56,87 @@ export const LISTING_STEPS = [
 	{ name: "story", fields: ["description", "photoUrls"] },
 ];
 
-/** The question to put before a save that would tell more than the seller may mean to, if any. */
-function useDisclosureQuestion(form, listing) {
-	const { t } = useTranslation();
-	const secrets = useSecretsIn(form, ["title", "description"]);
-	const isConfidential = useWatch({ control: form.control, name: "confidential" });
-	if (listing?.confidential && !isConfidential)
-		return {
-			title: t("listings.editor.publicTitle"),
-			message: t("listings.editor.publicMessage"),
-			confirmLabel: t("listings.editor.makePublic"),
-		};
-	return (
-		secrets && {
-			title: t("listings.editor.givenAwayTitle"),
-			message: t("listings.editor.givenAway", { secrets }),
-			confirmLabel: t("listings.editor.anyway"),
-		}
+/** Stores each change as a draft, and takes in photos that an earlier visit was still uploading. */
+function useDraftKeeping({ watch, getValues, setValue }, base) {
+	// A reset names no field, and must not make a draft.
+	useEffect(
+		() => watch((values, { name }) => name && keepListingDraft(base, values)).unsubscribe,
+		[watch, base],
 	);
+	useEffect(
+		() =>
+			useListingStore.subscribe(() => {
+				const stored = storedListingDraft(base)?.values.photoUrls ?? [];
+				if (stored.length > getValues("photoUrls").length) setValue("photoUrls", stored);
+			}),
+		[getValues, setValue, base],
+	);
+}
+
+/** The region that was picked for one town is dropped when the address moves to another. */
+function useRegionOfAddress({ watch, getValues, setValue }) {
+	useEffect(() => {
+		let from = getValues("addressText");
+		return watch(({ addressText, region }, { name }) => {
+			if (name !== "addressText") return;
+			const moved = regionAfterMove(region, from, addressText);
+			from = addressText;
+			if (moved !== region) setValue("region", moved);
+		}).unsubscribe;
+	}, [watch, getValues, setValue]);
 }
 
 /** The editor's form for a listing, or for a new one. Each change is kept on the device as a draft. */
 export function useListingEditor(listing) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const [draft, setDraft] = useState(() => readListingDraft(listing));
-	const [base, setBase] = useState(draft ? draft.base : listing);
+	const [draft] = useState(() => readListingDraft(listing));
+	const [base] = useState(draft?.base ?? listing);
 	const steps = useSteps(LISTING_STEPS);
+	const cleanFields = () => tryCheck(listingForm, form.getValues()).value;
 	const form = useEditorForm({
 		schema: listingForm,
 		defaultValues: draft?.values ?? listingAsTyped(listing),
+		record: base,
 		changes: ["listings"],
-		// With no base to compare with, every field that differs from the listing is pointed out.
-		record: listing && (base ?? { id: listing.id }),
 		read: () => fetchListing(listing.id),
 		create: createListing,
-		change: (id, fields) => changeListing(id, listing ? listingChanges(listing, fields) : fields),
-		onRefused({ fields }) {
-			// A transfer has no price field: its price is typed as key money.
-			if (fields?.price && form.getValues("dealType") !== "sale")
-				form.setError("keyMoney", { type: "server", message: fields.price });
+		change(id, changes) {
+			// The server drops the region of an address that moves, unless it is named again.
+			const fields = changes.addressText ? { region: cleanFields()?.region, ...changes } : changes;
+			return changeListing(id, listing ? listingChanges(listing, fields) : fields);
 		},
 		success: t(listing ? "common.saved" : "listings.editor.published"),
 		onInvalid: steps.showFaults,
+		onRefused(error) {
+			if (error.fields) error.fields = besideVisibleFields(error.fields, form.getValues());
+		},
 		onDone({ id }) {
 			dropListingDraft(listing);
 			if (listing) navigation.goBack();
 			else navigation.replace("ListingDetail", { id });
 		},
 	});
-	const question = useDisclosureQuestion(form, listing);
-
-	const { watch, trigger } = form;
-	useEffect(
-		// A reset names no field, and must not make a draft.
-		() => watch((values, { name }) => name && keepListingDraft(listing, values, base)).unsubscribe,
-		[watch, listing, base],
-	);
+	const questionsAbout = useListingQuestions(form, listing);
+	useDraftKeeping(form, base);
+	useRegionOfAddress(form);
 
 	return {
 		form,
 		steps,
 		draft,
+		/** For the PhotosField, whose uploads go on after the editor is left. */
+		uploads: {
+			onStart: () => keepListingDraft(base, form.getValues()),
+			onUploaded: (url) => addPhotoToDraft(listing, url),
+		},
 		async save() {
 			// With a faulty field there is nothing to ask yet: submitting only points it out.
-			if (question && (await trigger()) && !(await confirm(question))) return;
+			const clean = cleanFields();
+			for (const { fields = [], ...question } of clean ? questionsAbout(clean) : []) {
+				if (!(await confirm(question))) return steps.showFaults(fields);
+			}
 			form.submit();
-		},
-		discardDraft() {
-			form.reset(listingAsTyped(listing));
-			form.startFrom(listing);
-			setBase(listing);
-			dropListingDraft(listing);
-			setDraft(null);
 		},
 	};
 }

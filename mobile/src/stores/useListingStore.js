@@ -1,27 +1,45 @@
-import { rebaseListingDraft, UNUSED_PHOTO_KEPT_MS } from "@local-part-time-job/domain";
+import {
+	NATIONWIDE_KM,
+	rebaseListingDraft,
+	UNUSED_PHOTO_KEPT_MS,
+} from "@local-part-time-job/domain";
 import { createPersonalStore } from "./personalStore";
 
 /** The market's radius and filters, and the editor's drafts by listing id. */
-export const useListingStore = createPersonalStore("premises", () => ({
-	radiusKm: 10,
-	typedFilters: {},
-	drafts: {},
-}));
+export const useListingStore = createPersonalStore(
+	"premises",
+	() => ({ radiusKm: 10, typedFilters: {}, drafts: {} }),
+	{
+		version: 2,
+		// In version 1, "nationwide" was 500 km.
+		migrate: (stored) =>
+			stored.radiusKm === 500 ? { ...stored, radiusKm: NATIONWIDE_KM } : stored,
+	},
+);
 
 const keyOf = (listing) => listing?.id ?? "new";
 
-const storedDraft = (listing) => useListingStore.getState().drafts[keyOf(listing)];
+export const storedListingDraft = (listing) => useListingStore.getState().drafts[keyOf(listing)];
 
 const storeDraft = (listing, draft) =>
 	useListingStore.setState(({ drafts }) => ({ drafts: { ...drafts, [keyOf(listing)]: draft } }));
 
-/** `base` is the listing that the values began from. */
-export function keepListingDraft(listing, values, base) {
-	const addedAt = storedDraft(listing)?.photosAddedAt;
+/** `base` is the listing that the `values` began from, or undefined for a new one. */
+export function keepListingDraft(base, values) {
+	const addedAt = storedListingDraft(base)?.photosAddedAt;
 	const photosAddedAt = Object.fromEntries(
 		values.photoUrls.map((url) => [url, addedAt?.[url] ?? Date.now()]),
 	);
-	storeDraft(listing, { values, base, photosAddedAt });
+	storeDraft(base, { base, values, photosAddedAt });
+}
+
+/** For an upload that may end after its editor has closed. A draft that is gone stays gone. */
+export function addPhotoToDraft(listing, url) {
+	const draft = storedListingDraft(listing);
+	if (!draft || draft.values.photoUrls.includes(url)) return;
+	const values = { ...draft.values, photoUrls: [...draft.values.photoUrls, url] };
+	const photosAddedAt = { ...draft.photosAddedAt, [url]: Date.now() };
+	storeDraft(listing, { ...draft, values, photosAddedAt });
 }
 
 export const dropListingDraft = (listing) => storeDraft(listing, undefined);
@@ -29,22 +47,27 @@ export const dropListingDraft = (listing) => storeDraft(listing, undefined);
 export const useHasListingDraft = (listing) =>
 	useListingStore(({ drafts }) => Boolean(drafts[keyOf(listing)]));
 
-/**
- * `{ values, base, lostPhotos }`, with what has changed in the listing since, and without the photos
- * that the server has swept away as unused. A draft from the first release has no `base`.
- */
+/** A draft of the first release has no base, so a save queries every field that differs. */
+function upToDate(draft, listing) {
+	if (!listing) return draft;
+	return draft.base?.dealType
+		? rebaseListingDraft(draft, listing)
+		: { ...draft, base: { id: listing.id } };
+}
+
+/** `{ values, base, lostPhotos }`, without the photos that the server has since swept away as unused. */
 export function readListingDraft(listing) {
-	const draft = storedDraft(listing);
+	const draft = storedListingDraft(listing);
 	if (!draft) return null;
-	const { photosAddedAt } = draft;
-	const { values, base } = draft.base ? rebaseListingDraft(draft, listing) : draft;
+	const { values, base } = upToDate(draft, listing);
 	const photoUrls = values.photoUrls.filter(
 		(url) =>
-			listing?.photoUrls.includes(url) || Date.now() - photosAddedAt[url] < UNUSED_PHOTO_KEPT_MS,
+			listing?.photoUrls.includes(url) ||
+			Date.now() - draft.photosAddedAt[url] < UNUSED_PHOTO_KEPT_MS,
 	);
 	return {
-		values: { ...values, photoUrls },
 		base,
+		values: { ...values, photoUrls },
 		lostPhotos: photoUrls.length < values.photoUrls.length,
 	};
 }

@@ -15,6 +15,7 @@ const about = (value) => i18n.t("listings.about", { value });
 
 /** A large amount, short but never rounded: "1억 2,000만원" or "₩120M". */
 export function formatMoney(amount) {
+	if (amount < 0) return i18n.t("listings.loss", { amount: formatMoney(-amount) });
 	if (i18n.language === "ko") return spellWon(amount);
 	return amount >= 1e6 && amount % 1e4 === 0
 		? i18n.t("listings.millions", { amount: groupDigits(amount / 1e6) })
@@ -40,14 +41,24 @@ export const formatArea = (areaM2) =>
 		pyeong: groupDigits(toPyeong(areaM2)),
 	});
 
-export const formatFloor = (floor) =>
+const formatFloor = (floor) =>
 	i18n.t(floor > 0 ? "listings.floorAbove" : "listings.floorBelow", { floor: Math.abs(floor) });
+
+export function formatFloors({ floor, topFloor }) {
+	if (!topFloor) return formatFloor(floor);
+	if (floor > 0) return i18n.t("listings.floorsAbove", { floor, topFloor });
+	return i18n.t("listings.floorsFromBelow", {
+		from: formatFloor(floor),
+		to: formatFloor(topFloor),
+	});
+}
 
 const named = (prefix) => (id) => i18n.t(`${prefix}.${id}`);
 
 const FIELD_FORMATS = {
 	dealType: named("listings.deal"),
 	status: named("listings.status"),
+	price: formatMoney,
 	deposit: formatMoney,
 	keyMoney: (amount) => (amount === 0 ? i18n.t("listings.none") : formatMoney(amount)),
 	monthlyRent: formatMoney,
@@ -55,7 +66,6 @@ const FIELD_FORMATS = {
 	monthlySales: formatMoney,
 	monthlyProfit: formatMoney,
 	areaM2: formatArea,
-	floor: formatFloor,
 	buildingUse: named("listings.use"),
 	trade: named("trade.venue"),
 	seats: (seats) => i18n.t("listings.seats", { seats: groupDigits(seats) }),
@@ -86,7 +96,8 @@ export function listingFacts(listing, names) {
 		const raw = figures[name];
 		const isSum = name in SUM_FORMATS;
 		if (raw == null || (isSum && raw === 0 && name !== "paybackMonths")) return [];
-		const value = (isSum ? SUM_FORMATS : FIELD_FORMATS)[name](raw);
+		const value =
+			name === "floor" ? formatFloors(listing) : (isSum ? SUM_FORMATS : FIELD_FORMATS)[name](raw);
 		const label = i18n.t(`listings.${isSum ? "sum" : "field"}.${name}`);
 		return value ? { name, label, value, raw } : [];
 	});

@@ -1,3 +1,4 @@
+import { compareTerms } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { tellChanged } from "../../platform/topics.js";
 import { notify } from "../notices/notify.js";
@@ -15,11 +16,58 @@ async function followersOf(ctx, id) {
 	return rows.map((row) => row.id);
 }
 
-/** Sends a listing's followers a notice of each of `kinds`, or with none just refreshes them. */
-export async function tellFollowers(ctx, { id, title, price, status }, kinds = []) {
-	const followers = await followersOf(ctx, id);
+/** The buyer that a listing is reserved for, or undefined. */
+async function holderOf(ctx, { reservedThreadId }) {
+	if (!reservedThreadId) return undefined;
+	const thread = ctx.db.selectFrom("threads").select("guestId").where("id", "=", reservedThreadId);
+	return (await thread.executeTakeFirst())?.guestId;
+}
+
+const detailsOf = ({ id, title, price, status }) => ({
+	listingId: id,
+	listingTitle: title,
+	price,
+	status,
+});
+
+/** The buyer who holds the reservation, and one who has just lost it, get words of their own. */
+async function tellOfStatus(ctx, followers, before, after) {
+	const [was, is] = [await holderOf(ctx, before), await holderOf(ctx, after)];
+	const reservationOf = (id) => (id === is ? "yours" : id === was ? "cancelled" : undefined);
+	const concerned =
+		after.status !== before.status
+			? followers
+			: followers.filter((id) => was !== is && reservationOf(id));
+	for (const reservation of ["yours", "cancelled", undefined]) {
+		const readers = concerned.filter((id) => reservationOf(id) === reservation);
+		await notify(ctx, readers, "listing_status_changed", { ...detailsOf(after), reservation });
+	}
+}
+
+/** Refreshes the screens of a listing's followers, and tells them of new terms or a new status. */
+export async function tellOfChange(ctx, before, after) {
+	const followers = await followersOf(ctx, after.id);
 	if (followers.length === 0) return;
-	if (kinds.length === 0) tellChanged(ctx, followers, ["listings"]);
-	for (const kind of kinds)
-		await notify(ctx, followers, kind, { listingId: id, listingTitle: title, price, status });
+	tellChanged(ctx, followers, ["listings"]);
+	const { changes, isOnlyPriceCut } = compareTerms(before, after);
+	if (changes.length > 0 && after.status !== "done") {
+		const kind = isOnlyPriceCut ? "listing_price_cut" : "listing_terms_changed";
+		await notify(ctx, followers, kind, { ...detailsOf(after), changes });
+	}
+	await tellOfStatus(ctx, followers, before, after);
+}
+
+/** Call it before deleting the listing, while its followers can still be found. */
+export async function tellOfRemoval(ctx, listing) {
+	const followers = await followersOf(ctx, listing.id);
+	// They have already heard that a finished deal is over.
+	if (listing.status === "done") return tellChanged(ctx, followers, ["listings"]);
+	const holder = await holderOf(ctx, listing);
+	const tell = (readers, reservation) =>
+		notify(ctx, readers, "listing_removed", { ...detailsOf(listing), reservation });
+	await tell(
+		followers.filter((id) => id === holder),
+		"yours",
+	);
+	await tell(followers.filter((id) => id !== holder));
 }

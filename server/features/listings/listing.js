@@ -1,10 +1,17 @@
-import { check, coarsePoint, LISTING_MOVES, listingRecord } from "@local-part-time-job/domain";
+import {
+	check,
+	coarsePoint,
+	compareTerms,
+	LISTING_MOVES,
+	listingRecord,
+	regionAfterMove,
+} from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
 import { countOwned } from "../../platform/owned.js";
 import { spendQuota } from "../../platform/quotas.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { assertOwnPhotos } from "../photos/ownership.js";
-import { tellFollowers } from "./audience.js";
+import { tellOfChange, tellOfRemoval } from "./audience.js";
 import { readListing } from "./detail.js";
 import { refusals } from "./refusals.js";
 import { updateTraces } from "./traces.js";
@@ -16,7 +23,7 @@ const PRICES_KEPT = 20;
 const ownedBy = (ctx, ownerId, id) =>
 	ctx.db.selectFrom("listings").where("id", "=", id).where("ownerId", "=", ownerId);
 
-/** A seller's own listing as she entered it, locked for the present transaction. */
+/** A seller's own listing as it was entered, locked for the present transaction. */
 export async function ownListing(ctx, ownerId, id) {
 	const { exactLat, exactLng, ...row } = await ownedBy(ctx, ownerId, id)
 		.selectAll()
@@ -32,12 +39,18 @@ export const listingForEnquiry = (ctx, viewerId, id) =>
 		.forShare()
 		.executeTakeFirstOrThrow(notFound);
 
-/** The history starts again with the deal type, since a sale's price is not a transfer's. */
-function pricesAfter(stored, { dealType, price }, at) {
-	const earlier = stored?.dealType === dealType ? stored.priceHistory : [];
-	return earlier.at(-1)?.price === price
-		? earlier
-		: [...earlier, { price, at }].slice(-PRICES_KEPT);
+/**
+ * The history starts again with the deal type, since a sale's price is not a transfer's. A price
+ * that corrects a slip takes the slip's place.
+ */
+function pricesAfter(stored, listing, at) {
+	const { dealType, price } = listing;
+	if (stored?.dealType !== dealType) return [{ price, at }];
+	const { correctsPrice, costsRose } = compareTerms(stored, listing);
+	if (price === stored.price) return stored.priceHistory;
+	const earlier = correctsPrice ? stored.priceHistory.slice(0, -1) : stored.priceHistory;
+	if (earlier.at(-1)?.price === price) return earlier;
+	return [...earlier, { price, at, ...(costsRose && { costsRose }) }].slice(-PRICES_KEPT);
 }
 
 /** Any change by the seller also confirms that the listing still stands. */
@@ -91,34 +104,35 @@ async function reservationAfter(ctx, stored, status, threadId = stored.reservedT
 	return threadId;
 }
 
-function newsOf(before, after) {
-	const isCut = after.dealType === before.dealType && after.price < before.price;
-	return [
-		isCut && after.status !== "done" && "listing_price_cut",
-		after.status !== before.status && "listing_status_changed",
-	].filter(Boolean);
+/** A change of address that names no region must not leave the old address's region standing. */
+function withRegion(stored, changes) {
+	if (changes.addressText === undefined || changes.region !== undefined) return changes;
+	return {
+		...changes,
+		region: regionAfterMove(stored.region, stored.addressText, changes.addressText),
+	};
 }
 
 export async function changeListing(ctx, ownerId, id, { reservedThreadId, ...changes }) {
 	await spendQuota(ctx, "listingChanges", ownerId);
 	return transact(ctx, async (ctx) => {
 		const stored = await ownListing(ctx, ownerId, id);
-		const listing = listingRecord.merge(stored, changes);
+		const listing = listingRecord.merge(stored, withRegion(stored, changes));
 		const { status } = listing;
 		if (status !== stored.status && !LISTING_MOVES[stored.status].includes(status))
 			throw commonRefusals.invalid_transition();
 		await assertListingPhotos(ctx, ownerId, changes.photoUrls ?? []);
+		const held = {
+			reservedThreadId: await reservationAfter(ctx, stored, status, reservedThreadId),
+		};
 		await ctx.db
 			.updateTable("listings")
-			.set({
-				...columnsFor(ctx, listing, stored),
-				reservedThreadId: await reservationAfter(ctx, stored, status, reservedThreadId),
-			})
+			.set({ ...columnsFor(ctx, listing, stored), ...held })
 			.where("id", "=", id)
 			.execute();
-		const changed = { ...stored, ...listing };
+		const changed = { ...stored, ...listing, ...held };
 		await updateTraces(ctx, stored, changed);
-		await tellFollowers(ctx, changed, newsOf(stored, changed));
+		await tellOfChange(ctx, stored, changed);
 		return readListing(ctx, ownerId, id);
 	});
 }
@@ -126,6 +140,7 @@ export async function changeListing(ctx, ownerId, id, { reservedThreadId, ...cha
 /** Deletes a listing, whoever owns it. Its chats stay. */
 export const removeListing = (ctx, id) =>
 	transact(ctx, async (ctx) => {
-		await tellFollowers(ctx, { id });
+		const row = ctx.db.selectFrom("listings").selectAll().where("id", "=", id).forUpdate();
+		await tellOfRemoval(ctx, await row.executeTakeFirstOrThrow(notFound));
 		await ctx.db.deleteFrom("listings").where("id", "=", id).execute();
 	});

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import { findNearby } from "../../platform/nearby.js";
 import { findPins } from "../../platform/pins.js";
+import { candidatesFarAway } from "./farSearch.js";
 import { conceal, isVisibleTo, listingRows } from "./visibility.js";
 
 /** Matches the `band` column of the listings table. */
@@ -25,11 +26,17 @@ function matching(viewerId, filters) {
 		(maxRent !== null || noKeyMoney) && sql`listings.deal_type = 'lease_transfer'`,
 		maxRent !== null && sql`listings.monthly_rent <= ${maxRent}`,
 		noKeyMoney && sql`listings.price - listings.deposit = 0`,
-		groundFloor && sql`listings.floor = 1`,
+		groundFloor && sql`listings.floor <= 1 and coalesce(listings.top_floor, listings.floor) >= 1`,
 		isVisibleTo(viewerId),
 	];
 	return sql.join(conditions.filter(Boolean), sql` and `);
 }
+
+const amongIds = (ids) => ({
+	...LISTINGS_TABLE,
+	where: sql`true`,
+	box: () => sql`listings.id = any(${ids})`,
+});
 
 /**
  * Growing rings read the same rows again and again when too few match to fill a page. So a wide
@@ -40,20 +47,25 @@ async function sourceFor(ctx, viewerId, query) {
 	if (query.radiusKm < WIDE_FROM_KM) return source;
 	const { rows } =
 		await sql`select id from listings where ${source.where} limit ${FEW_MATCHES}`.execute(ctx.db);
-	if (rows.length === FEW_MATCHES) return source;
-	return {
-		...source,
-		where: sql`true`,
-		box: () => sql`listings.id = any(${rows.map((row) => row.id)})`,
-	};
+	return rows.length === FEW_MATCHES ? source : amongIds(rows.map((row) => row.id));
 }
 
-export const searchListings = async (ctx, viewerId, query) =>
-	findNearby(ctx, query, {
-		...(await sourceFor(ctx, viewerId, query)),
-		rows: listingRows(ctx, viewerId),
-		present: conceal,
-	});
+export async function searchListings(ctx, viewerId, query) {
+	const pageOf = (source, radiusKm = query.radiusKm) =>
+		findNearby(
+			ctx,
+			{ ...query, radiusKm },
+			{ ...source, rows: listingRows(ctx, viewerId), present: conceal },
+		);
+	const source = await sourceFor(ctx, viewerId, query);
+	if (source.box || query.radiusKm <= WIDE_FROM_KM) return pageOf(source);
+	// A page that has another after it is the same page whatever the radius.
+	const near = await pageOf(source, WIDE_FROM_KM);
+	if (near.nextCursor) return near;
+	return pageOf(
+		amongIds(await candidatesFarAway(ctx, query, { ...source, statuses: query.status })),
+	);
+}
 
 export const pinListings = async (ctx, viewerId, query) =>
 	findPins(ctx, query, await sourceFor(ctx, viewerId, query));

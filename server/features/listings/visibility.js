@@ -13,7 +13,7 @@ export const SELLER_IN_GOOD_STANDING = sql`not exists (
 	select from users where users.id = listings.owner_id and users.suspended_at is not null)`;
 
 /**
- * A block hides a listing only from those who know its seller, since vanishing would name her. A
+ * A block hides a listing only from those who know its seller, since vanishing would name the seller. A
  * suspension hides it from everyone.
  */
 export const isVisibleTo = (viewer) => sql`(
@@ -29,6 +29,7 @@ const ROW_FIELDS = [
 	"maintenanceFee",
 	"areaM2",
 	"floor",
+	"topFloor",
 	"trade",
 	"status",
 	"confidential",
@@ -50,7 +51,9 @@ export const listingRows = (ctx, viewerId) =>
 		)
 		.select(ROW_FIELDS.map((field) => `listings.${field}`))
 		.select([
-			sql`(listings.price_history -> -2 ->> 'price')::bigint`.as("previousPrice"),
+			// A lower price that came with a higher rent or key money is not shown as a cut.
+			sql`case when listings.price_history -> -1 -> 'costsRose' is null
+				then (listings.price_history -> -2 ->> 'price')::bigint end`.as("previousPrice"),
 			sql`marks.saved_at is not null`.as("saved"),
 			isConcealedFrom(viewerId).as("concealed"),
 		]);

@@ -4,7 +4,7 @@ import { useSurroundings } from "../../../hooks/listings/useListings";
 import { formatWon } from "../../../utils/text/format";
 import { formatRoughly } from "../../../utils/text/listingText";
 import { hasData, QueryFallback } from "../../shared";
-import { LabelledValue, Panel, Text } from "../../ui";
+import { LabelledValue, Panel } from "../../ui";
 
 function Comparison({ measure, value, median, count }) {
 	const { t } = useTranslation();
@@ -28,30 +28,23 @@ export default function Surroundings({ id }) {
 	const query = useSurroundings(id);
 	if (!hasData(query)) return <QueryFallback query={query} />;
 	const { radiusKm, comparison, wage, seekers } = query.data;
+	if (comparison.length === 0 && wage.median === null && seekers.count === null) return null;
 	return (
 		<Panel icon="stats-chart" title={t("listings.nearby.title", { km: radiusKm })}>
 			{comparison.map((line) => (
 				<Comparison key={line.measure} {...line} />
 			))}
-			{comparison.length === 0 && (
-				<Text variant="caption" tone="muted">
-					{t("listings.nearby.tooFew")}
-				</Text>
+			{wage.median !== null && (
+				<LabelledValue label={t("listings.nearby.wage")} value={formatWon(wage.median)} />
 			)}
-			<LabelledValue
-				label={t("listings.nearby.wage")}
-				value={wage.median ? formatWon(wage.median) : t("listings.nearby.noWage")}
-			/>
-			<LabelledValue
-				label={t("listings.nearby.seekers")}
-				value={
-					seekers.count
-						? t("listings.nearby.people", {
-								number: groupDigits(seekers.count) + (seekers.more ? "+" : ""),
-							})
-						: t("listings.nearby.few")
-				}
-			/>
+			{seekers.count !== null && (
+				<LabelledValue
+					label={t("listings.nearby.seekers")}
+					value={t("listings.nearby.people", {
+						number: groupDigits(seekers.count) + (seekers.more ? "+" : ""),
+					})}
+				/>
+			)}
 		</Panel>
 	);
 }

@@ -1,4 +1,4 @@
-import { DEAL_TYPES, typedTransferPrice } from "@local-part-time-job/domain";
+import { DEAL_TYPES, readProfit, typedTransferPrice } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { optionsOf } from "../../../utils/text/options";
@@ -48,7 +48,12 @@ export default function MoneyStep({ form }) {
 			{isSale ? <MoneyField {...field("price")} /> : <TransferFields form={form} />}
 			<MoneyField optional {...field("maintenanceFee")} />
 			<MoneyField optional {...field("monthlySales")} />
-			<MoneyField optional {...field("monthlyProfit")} />
+			<MoneyField
+				optional
+				{...field("monthlyProfit")}
+				read={readProfit}
+				hint={t("listings.editor.lossHint")}
+			/>
 			<Text variant="caption" tone="muted">
 				{t("listings.editor.ownFigures")}
 			</Text>

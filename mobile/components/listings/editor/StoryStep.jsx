@@ -6,7 +6,7 @@ import { Banner } from "../../ui";
 import SecretsWarning from "./SecretsWarning";
 import { useListingField } from "./useListingField";
 
-export default function StoryStep({ form }) {
+export default function StoryStep({ form, uploads }) {
 	const { t } = useTranslation();
 	const field = useListingField(form);
 	return (
@@ -16,7 +16,13 @@ export default function StoryStep({ form }) {
 			) : (
 				<Banner hue="sky" icon="eye" message={t("listings.editor.goesPublic")} />
 			)}
-			<PhotosField optional {...field("photoUrls")} purpose="premises" max={MAX_LISTING_PHOTOS} />
+			<PhotosField
+				optional
+				{...field("photoUrls")}
+				{...uploads}
+				purpose="premises"
+				max={MAX_LISTING_PHOTOS}
+			/>
 			<TextField
 				optional
 				multiline

@@ -1,8 +1,10 @@
+import { useState } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useFresh } from "../../../hooks/shared/useFresh";
 import { LISTING_STEPS, useListingEditor } from "../../../hooks/listings/useListingEditor";
 import { useListing } from "../../../hooks/listings/useListings";
+import { dropListingDraft } from "../../../src/stores/useListingStore";
 import { StepsFooter } from "../../form";
 import DraftBanner from "../../listings/editor/DraftBanner";
 import MoneyStep from "../../listings/editor/MoneyStep";
@@ -14,9 +16,9 @@ import { Screen, Stepper } from "../../ui";
 
 const STEP_VIEWS = { place: PlaceStep, money: MoneyStep, space: SpaceStep, story: StoryStep };
 
-function Editor({ listing, title }) {
+function Editor({ listing, title, onDiscard }) {
 	const { t } = useTranslation();
-	const { form, steps, draft, discardDraft, save } = useListingEditor(listing);
+	const { form, steps, draft, uploads, save } = useListingEditor(listing);
 	const { errors } = useFormState({ control: form.control });
 	const Step = STEP_VIEWS[LISTING_STEPS[steps.current].name];
 	return (
@@ -42,8 +44,8 @@ function Editor({ listing, title }) {
 				/>
 			}
 		>
-			{draft && steps.current === 0 && <DraftBanner draft={draft} onDiscard={discardDraft} />}
-			<Step form={form} />
+			{draft && steps.current === 0 && <DraftBanner draft={draft} onDiscard={onDiscard} />}
+			<Step form={form} uploads={uploads} />
 		</Screen>
 	);
 }
@@ -52,11 +54,20 @@ export default function ListingEditor({ route }) {
 	const { t } = useTranslation();
 	const id = route.params?.id;
 	const query = useFresh(useListing(id));
-	if (!id) return <Editor title={t("listings.add")} />;
-	const title = t("listings.editor.edit");
+	const title = t(id ? "listings.editor.edit" : "listings.add");
+	// Discarding a draft mounts a new editor, which begins from the listing as it is now.
+	const [discards, setDiscards] = useState(0);
+	function discard() {
+		dropListingDraft({ id });
+		setDiscards(discards + 1);
+	}
+	const editorOf = (listing) => (
+		<Editor key={discards} listing={listing} title={title} onDiscard={discard} />
+	);
+	if (!id) return editorOf();
 	return (
 		<QueryScreen query={query} title={title}>
-			{(listing) => <Editor listing={listing} title={title} />}
+			{editorOf}
 		</QueryScreen>
 	);
 }

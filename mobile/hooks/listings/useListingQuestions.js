@@ -1,0 +1,37 @@
+import { unusualFigures } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { listingFacts } from "../../utils/text/listingText";
+import { useSecretsIn } from "./useListingSecrets";
+
+/**
+ * Gives a function from the editor's clean fields to the questions for `confirm` that come before
+ * saving them: about a figure that looks like a slip, or telling more than the seller may mean to.
+ * A question's `fields` are those to turn to if the seller says no.
+ */
+export function useListingQuestions(form, listing) {
+	const { t } = useTranslation();
+	const secrets = useSecretsIn(form, ["title", "description"]);
+	return (fields) => {
+		const unusual = unusualFigures(fields, listing);
+		const lines = listingFacts(fields, unusual).map(({ label, value }) => `${label}: ${value}`);
+		return [
+			unusual.length > 0 && {
+				title: t("listings.editor.unusualTitle"),
+				message: [...lines, t("listings.editor.unusualMessage")].join("\n"),
+				confirmLabel: t("listings.editor.isRight"),
+				fields: unusual,
+			},
+			listing?.confidential &&
+				!fields.confidential && {
+					title: t("listings.editor.publicTitle"),
+					message: t("listings.editor.publicMessage"),
+					confirmLabel: t("listings.editor.makePublic"),
+				},
+			secrets && {
+				title: t("listings.editor.givenAwayTitle"),
+				message: t("listings.editor.givenAway", { secrets }),
+				confirmLabel: t("listings.editor.anyway"),
+			},
+		].filter(Boolean);
+	};
+}
