@@ -47,7 +47,7 @@ test("the wage is the highest whose pay, as the estimates count it, is within th
 		const payAt = (hourlyWage) =>
 			schedule.payType === "daily"
 				? shiftPay({ ...schedule, hourlyWage }).total
-				: estimateCost({ ...schedule, hourlyWage }).spans.month.pay;
+				: estimateCost({ ...schedule, hourlyWage, payType: "hourly" }).spans.month.pay;
 		const wage = hourlyWageWithin(schedule);
 		fc.pre(wage >= 10_700);
 		assert.equal(lawfulPayAt(schedule, wage), payAt(wage));
