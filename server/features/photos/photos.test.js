@@ -13,6 +13,7 @@ import {
 } from "../../../tests/support/fixtures.js";
 import { startTestServer } from "../../../tests/support/testServer.js";
 import { QUOTAS, spendQuota } from "../../platform/quotas.js";
+import { suspendAccount, takeDown } from "../moderation/operator.js";
 
 const server = await startTestServer({ env: { RATE_LIMITS: "on" } });
 after(() => server.close());
@@ -157,6 +158,18 @@ test("a photo is public only while a record holds it, and a kept copy must be as
 		await owner.delete(`${path}/${record.id}`);
 		assert.deepEqual(await statuses(again), [304, 404, 404]);
 	}
+});
+
+test("the photo of a shop that is taken down, or whose owner is suspended, stops opening", async () => {
+	const offender = await server.signUp("owner");
+	const urls = [await makePhoto(offender, "shop"), await makePhoto(offender, "shop")];
+	const { id } = await makeShop(offender, { photoUrls: [urls[0]] });
+	await makeShop(offender, { photoUrls: [urls[1]] });
+	const statuses = () => Promise.all(urls.map((url) => statusOf(server.nobody, url)));
+	await takeDown(server.ctx, { type: "shop", id });
+	assert.deepEqual(await statuses(), [404, 200]);
+	await suspendAccount(server.ctx, { account: offender.id });
+	assert.deepEqual(await statuses(), [404, 404]);
 });
 
 test("after a day the sweep takes the photos that no record holds, and no others", async () => {

@@ -11,6 +11,9 @@ import { isAmong, PHOTO_PATH, readPhoto } from "./photos.js";
 
 const PHOTO = { url: sql`(${PHOTO_PATH} || photos.id)`, ownerId: sql`photos.owner_id` };
 
+/** A suspension hides an account's public records, and so their photos. */
+const UPLOADER_IN_GOOD_STANDING = sql`(select suspended_at is null from users where users.id = photos.owner_id)`;
+
 const declaredUses = async () => (await loadFromFeatures("photoUses.js")).flat();
 
 /** An SQL condition on `photos`: a row of one of these uses holds it, and meets `further(use)`. */
@@ -32,7 +35,10 @@ export const heldCondition = async () => isHeldBy(await declaredUses());
 async function assertShown(ctx, url, viewerId) {
 	const uses = await declaredUses();
 	const open = uses.filter((use) => use.isPublic || (viewerId && use.shownTo));
-	const isShown = isHeldBy(open, (use) => use.shownTo?.(sql`${viewerId}::uuid`) ?? sql`true`);
+	const isShown = isHeldBy(
+		open,
+		(use) => use.shownTo?.(sql`${viewerId}::uuid`) ?? UPLOADER_IN_GOOD_STANDING,
+	);
 	const photo = await ctx.db
 		.selectFrom("photos")
 		.select(["ownerId", "purpose", isShown.as("isShown")])

@@ -3,6 +3,17 @@ import { bearerToken, identify } from "../sessions.js";
 
 const callerOf = ({ user, ip }) => (user ? { userId: user.id } : { address: ip });
 
+/** The turn ends once there is an answer. Sending it goes at the reader's pace, which may be slow. */
+const inTurn = (ctx, cost, handler) => async (request, reply) => {
+	let answer;
+	await ctx.limits.inTurn(cost, callerOf(request), () => {
+		const answered = new Promise((resolve) => (request.endTurn = resolve));
+		answer = handler(request, reply);
+		return Promise.race([answer, answered]);
+	});
+	return answer;
+};
+
 /**
  * Every API route needs a session, which becomes `request.user`, unless its `config` says
  * `public: true`. With `guests: true` the session may be left out, but a bad one is refused. With
@@ -17,9 +28,13 @@ export function guardRoutes(api, ctx, costs) {
 		const { cost, handler } = route;
 		if (route.method !== "HEAD") costs.set(`${route.method} ${route.url}`, cost);
 		route.config = { ...route.config, cost };
-		const inTurn = (request, reply) =>
-			ctx.limits.inTurn(cost, callerOf(request), () => handler(request, reply));
-		route.handler = Object.assign(inTurn, handler);
+		route.handler = Object.assign(inTurn(ctx, cost, handler), handler);
+	});
+
+	api.decorateRequest("endTurn", null);
+	api.addHook("onSend", (request, reply, payload, done) => {
+		request.endTurn?.();
+		done();
 	});
 
 	api.addHook("onRequest", async (request, reply) => {

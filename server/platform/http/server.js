@@ -8,6 +8,9 @@ const MAX_BODY_BYTES = 64 * 1024;
 /** A request that has not all arrived by now is dropped, with whatever it held. */
 const MS_TO_ARRIVE = { headers: 20_000, whole: 60_000 };
 
+/** So is an answer that nobody reads. */
+const MOST_MS_SILENT = 120_000;
+
 /** A form sends the filters that were left empty too, as in `?minWage=&cursor=`. */
 const withoutBlanks = (query) =>
 	Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
@@ -38,6 +41,7 @@ export function createHttpServer({ settings, log }) {
 
 	const app = Fastify({
 		bodyLimit: MAX_BODY_BYTES,
+		connectionTimeout: MOST_MS_SILENT,
 		requestTimeout: MS_TO_ARRIVE.whole,
 		http: { headersTimeout: MS_TO_ARRIVE.headers, connectionsCheckingInterval: 1000 },
 		trustProxy: settings.trustedProxy,

@@ -8,8 +8,9 @@ import { apiClient } from "../../tests/support/apiClient.js";
 import { makeChat, until } from "../../tests/support/chat.js";
 import { makeShop, photoForm } from "../../tests/support/fixtures.js";
 import { startTestServer } from "../../tests/support/testServer.js";
-import { COSTS, MOST_OPEN } from "./limits.js";
-import { QUOTAS, spendQuota } from "./quotas.js";
+import { storePhoto } from "./photos/photos.js";
+import { COSTS, MOST_OPEN } from "../platform/limits.js";
+import { QUOTAS, spendQuota } from "../platform/quotas.js";
 
 const server = await startTestServer({ env: { RATE_LIMITS: "on" } });
 after(server.close);
@@ -96,6 +97,20 @@ test("a caller's burst waits its turn, and another caller does not wait behind i
 	assert.deepEqual(order, ["other"]);
 	release();
 	await Promise.all([...burst, waiting]);
+});
+
+test("answers that nobody reads do not use up their caller's turns", { timeout }, async (t) => {
+	const owner = await server.signUp("owner");
+	// Larger than a connection's buffers, so the server cannot finish sending it.
+	const jpeg = Buffer.alloc(12 * 1024 * 1024);
+	const url = await storePhoto(server.ctx, { ownerId: owner.id, purpose: "shop", jpeg });
+	const headers = { authorization: `Bearer ${owner.token}` };
+	for (let opened = 0; opened < 3; opened++) {
+		const request = http.get(server.url + url, { headers }).on("error", () => {});
+		t.after(() => request.destroy());
+		await once(request, "response");
+	}
+	assert.equal(await statusOf(owner, "/me"), 200);
 });
 
 /** An upload that the server has begun on, and that never ends. */
