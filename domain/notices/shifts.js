@@ -3,7 +3,7 @@ const aboutShift = (data = [], mutedBy = "applications") => ({
 	mutedBy,
 	changes: ["shifts"],
 	subject: "shift",
-	data: ["shiftId", "by", ...data],
+	data: ["shiftId", "by", "date", "startTime", ...data],
 });
 
 export default {

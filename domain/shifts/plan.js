@@ -1,18 +1,16 @@
 // The shifts that a hire's terms give, and what becomes of them when the hire changes.
 import { periodsOf } from "../hires/hire.js";
-import { addDays, daysBetween, weekdayOf } from "../time.js";
+import { datesFrom, earliest, latest } from "../pay/months.js";
+import { weekdayOf } from "../time.js";
 import { hasBegun, haveSameHours, hoursOn, isExpected, remindersOf } from "./shift.js";
 
 export const isEmployedOn = ({ stretches }, date) =>
 	stretches.some(({ firstDay, lastDay }) => date >= firstDay && date <= (lastDay ?? date));
 
-const datesFrom = (first, last) =>
-	Array.from({ length: Math.max(0, daysBetween(first, last) + 1) }, (_, n) => addDays(first, n));
-
 /** The contracted shifts from `from` to `to`, inclusive. */
 export const plannedShifts = (hire, from, to) =>
 	periodsOf(hire).flatMap(({ terms, ...period }) =>
-		datesFrom(period.from > from ? period.from : from, period.to && period.to < to ? period.to : to)
+		datesFrom(latest(period.from, from), earliest(period.to, to))
 			.filter((date) => terms.period === "same_day" || terms.weekdays.includes(weekdayOf(date)))
 			.map((date) => ({ ...hoursOn(date, terms), plannedFor: date, shopId: terms.shopId ?? null })),
 	);

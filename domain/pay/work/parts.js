@@ -3,7 +3,7 @@ import { sum } from "../arithmetic.js";
 import { PREMIUM_PERCENT, STANDARD_DAY_MINUTES } from "../shift.js";
 
 /** For a shift that the shop cancels, from five staff (LSA 46). */
-const SHUTDOWN_PERCENT = 70;
+export const SHUTDOWN_PERCENT = 70;
 
 /** A day's parts of pay, by item. `day` is from `daysOfWork`. */
 export function partsOfDay(day) {

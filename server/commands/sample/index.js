@@ -4,6 +4,7 @@ import { addHiring } from "./hiring.js";
 import { addListings } from "./listings.js";
 import { GANGNAM_STATION } from "./places.js";
 import { addSeekers } from "./seekers.js";
+import { addShifts } from "./shifts.js";
 import { addShopsNear } from "./shops.js";
 import { addShopsAtPoints } from "./shopsAtPoints.js";
 
@@ -17,6 +18,7 @@ export async function addSampleData(ctx, { near = GANGNAM_STATION, points } = {}
 	await sql`analyze`.execute(ctx.db);
 	const ownPosts = posts.filter((post) => post.ownerId === ownerId);
 	await addHiring(ctx, ownerId, ownPosts, await addSeekers(ctx, near, ownPosts));
+	await addShifts(ctx, ownPosts[0]);
 	await addListings(ctx, ownerId, near);
 	return { shops: new Set(posts.map((post) => post.shopId)).size, posts: posts.length };
 }

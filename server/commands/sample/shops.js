@@ -45,21 +45,21 @@ const OWN_SHOPS = 2;
 const OWN_POST = { headcount: 2 };
 const AWNINGS = ["#B4532A", "#2F6B5A", "#34558B", "#8C3B5B", "#A8741A"];
 
-/** A template as an open post that pays `extraWage` above the minimum. */
-export function openPostFrom(ctx, { shopId, category, template, extraWage }) {
+/** A template as an open post that pays `extraWage` above the minimum, at a `shop` of that size. */
+export function openPostFrom(ctx, { shopId, category, template, extraWage, shop = {} }) {
 	const { rates } = ctx.settings;
 	const post = postFromTemplate(template, { language: "ko", now: ctx.clock.now(), rates });
 	const wage = wageFloor(post, koreanDate(ctx.clock.now()), rates) + extraWage;
 	const paidSameDay = post.period === "same_day";
 	const fields = check(postRecord.create, {
 		...post,
-		...roundPayAt(post, {}, wage),
+		...roundPayAt(post, shop, wage),
 		paidSameDay,
 		shopId,
 		category,
 		status: "open",
 	});
-	return { ...fields, ...settledPay(fields, {}) };
+	return { ...fields, ...settledPay(fields, shop) };
 }
 
 /** Adds shops around `near`, the nearest of them `ownerId`'s, and gives their posts. */
@@ -85,7 +85,7 @@ export async function addShopsNear(ctx, ownerId, near) {
 		const half = Math.floor(index / CATEGORIES.length) % 2;
 		for (const template of TEMPLATES[category].filter((_, place) => place % 2 === half)) {
 			const extraWage = (category === "kitchen_chef" ? 5000 : 0) + (posts.length % 6) * 500;
-			const post = openPostFrom(ctx, { shopId, category, template, extraWage });
+			const post = openPostFrom(ctx, { shopId, category, template, extraWage, shop: fields });
 			posts.push(await createPost(ctx, holder, { ...post, ...(holder === ownerId && OWN_POST) }));
 		}
 	}

@@ -54,3 +54,15 @@ test("each can be changed, even one whose shop had been deleted", async () => {
 		);
 	}
 });
+
+test("those still running get shifts from the day of the upgrade, and no attendance", async () => {
+	await server.runTimers();
+	const shifts = await owner.getAll("/me/shifts", { limit: 100 });
+	const running = await owner.getAll("/me/hires", { status: "active" });
+	assert.deepEqual(
+		new Set(shifts.map(({ hireId }) => hireId)),
+		new Set(running.map(({ id }) => id)),
+	);
+	assert.equal(shifts[0].date, "2027-05-10");
+	assert.ok(shifts.every(({ status, clockIn }) => status === "scheduled" && clockIn === null));
+});

@@ -10,8 +10,8 @@ import { refusals } from "./refusals.js";
 import { saveShifts } from "./store.js";
 
 const MOST_EVENTS = 100;
-/** These happen once each, and nothing may stand in their way. */
-const ALWAYS_ALLOWED = ["clocked_in", "clocked_out", "agreed"];
+/** These cannot repeat without some other event between, and nothing may stand in their way. */
+const ALWAYS_ALLOWED = ["clocked_in", "clocked_out", "agreed", "cancelled", "no_show"];
 
 /** A user's shift with its `hire`, both locked, and the user's `side`, which must be `only` if given. */
 export async function lockOwnShift(ctx, userId, id, only) {
@@ -23,10 +23,11 @@ export async function lockOwnShift(ctx, userId, id, only) {
 }
 
 /** Refreshes both sides' screens, and tells the other side if the event has a notice. */
-export async function announce(ctx, { hire, side, shift }, { kind, ...details }) {
+export async function announce(ctx, { hire, side, shift }, { kind, minutes }) {
 	tellChanged(ctx, [hire.ownerId, hire.seekerId], ["shifts"]);
+	const details = { ...shift, shiftId: shift.id, minutes };
 	if (`shift_${kind}` in NOTICE_KINDS)
-		await tellOtherSide(ctx, hire, side, `shift_${kind}`, { shiftId: shift.id, ...details });
+		await tellOtherSide(ctx, hire, side, `shift_${kind}`, details);
 }
 
 /** From the first real work on, the hire can no longer be called off as if it had never been. */
@@ -50,7 +51,7 @@ export async function applyMove(ctx, locked, { event, ...columns }) {
 	if (changed.status !== "scheduled") Object.assign(changed, { askAt: null, warnAt: null });
 	await saveShifts(ctx, [changed]);
 	if (["working", "done"].includes(changed.status)) await markWorked(ctx, hire, changed);
-	await announce(ctx, locked, event);
+	await announce(ctx, { ...locked, shift: changed }, event);
 	return changed;
 }
 

@@ -2,8 +2,7 @@ import { sql } from "kysely";
 import { termsOfShift } from "./reading.js";
 
 const shift = sql`
-	select terms ->> 'title' as title, terms ->> 'shopName' as place,
-		date, start_time as "startTime", end_time as "endTime"
+	select terms ->> 'title' as title, terms ->> 'shopName' as place
 	from shifts join hires on hires.id = hire_id, lateral (select ${termsOfShift} as terms) agreed
 	where shifts.id = notices.subject_id`;
 

@@ -24,6 +24,11 @@ const shiftsOf = (ctx, ownerId) => ctx.db.selectFrom("shifts").where("ownerId", 
 const countOf = async (select) =>
 	(await select.select(sql`count(*)`.as("count")).executeTakeFirst()).count;
 
+const hasHired = async (ctx, ownerId) =>
+	Boolean(
+		await shiftsOf(ctx, ownerId).select("id").where(VIEWS.standing()).limit(1).executeTakeFirst(),
+	);
+
 export async function readToday(ctx, ownerId) {
 	const now = ctx.clock.now();
 	const date = koreanDate(now);
@@ -45,6 +50,7 @@ export async function readToday(ctx, ownerId) {
 	const later = { from: addDays(date, 1), to: addDays(date, GAP_DAYS) };
 	return {
 		date,
+		hasStaff: shown.length > 0 || (await hasHired(ctx, ownerId)),
 		counts: Object.fromEntries(URGENCY.map((stage) => [stage, byStage[stage].length])),
 		items: shown.sort((a, b) => shownIds.indexOf(a.id) - shownIds.indexOf(b.id)),
 		unsettled: await countOf(shiftsOf(ctx, ownerId).where(VIEWS.unsettled(now))),

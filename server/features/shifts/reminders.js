@@ -19,7 +19,7 @@ async function takeDue(ctx, column) {
 		.updateTable("shifts")
 		.set(column, null)
 		.where(sql`id = any(array${due})`)
-		.returning(["id", "ownerId", "seekerId", "startsAt", "endsAt"])
+		.returning(["id as shiftId", "ownerId", "seekerId", "date", "startTime", "startsAt", "endsAt"])
 		.execute();
 }
 
@@ -29,14 +29,14 @@ export async function sendReminders(ctx) {
 	const [toAsk, toWarn] = [await takeDue(ctx, "askAt"), await takeDue(ctx, "warnAt")];
 	const questions = toAsk
 		.filter((shift) => !isOver(shift, now))
-		.map(({ id, seekerId }) => ({
-			...draftOf("shift_to_confirm", { shiftId: id, by: "owner" }, {}),
+		.map(({ seekerId, ...shift }) => ({
+			...draftOf("shift_to_confirm", { ...shift, by: "owner" }, {}),
 			userId: seekerId,
 		}));
 	const warnings = toWarn
 		.filter((shift) => !hasBegun(shift, now))
-		.map(({ id, ownerId, seekerId }) => ({
-			...draftOf("shift_unconfirmed", { shiftId: id, by: "worker" }, { actorId: seekerId }),
+		.map(({ ownerId, seekerId, ...shift }) => ({
+			...draftOf("shift_unconfirmed", { ...shift, by: "worker" }, { actorId: seekerId }),
 			userId: ownerId,
 		}));
 	await deliver(ctx, [...questions, ...warnings]);

@@ -80,7 +80,7 @@ export const addShift = (ctx, ownerId, hireId, input) =>
 				...(await place(ctx, hire, input)),
 				history: JSON.stringify([event]),
 			})
-			.returning("id")
+			.returningAll()
 			.executeTakeFirst();
 		await announce(ctx, { hire, side, shift }, event);
 		return readShift(ctx, ownerId, shift.id);

@@ -1,0 +1,80 @@
+import {
+	addDays,
+	check,
+	DAY_MS,
+	formatKorean,
+	HOUR_MS,
+	koreanDate,
+	koreanInstant,
+	MINUTE_MS,
+	postRecord,
+	wageFloor,
+} from "@local-part-time-job/domain";
+import { changeOffer, offerTo } from "../../features/offers/offer.js";
+import { changePost, createPost } from "../../features/publishing/savePost.js";
+import { updateShift } from "../../features/shifts/attendance.js";
+import { clockIn, clockOut } from "../../features/shifts/clock.js";
+import { listShifts } from "../../features/shifts/reading.js";
+import { addBystander } from "./accounts.js";
+
+const DAYS_WORKED = 2;
+const HALF_HOUR_MS = 30 * MINUTE_MS;
+const REPORT_NOTE = "샘플 안내: 뒷문으로 들어와 앞치마를 받아 주세요.";
+
+const at = (ctx, moment) => ({ ...ctx, clock: { now: () => new Date(moment) } });
+
+/** A week's job whose shift starts within the half hour, so that clocking in can be tried at once. */
+function weekOfWork(ctx, shopId) {
+	const now = ctx.clock.now();
+	const today = koreanDate(now);
+	const start = Math.min(
+		Math.ceil(now / HALF_HOUR_MS) * HALF_HOUR_MS,
+		koreanInstant(today, "23:30"),
+	);
+	return check(postRecord.create, {
+		shopId,
+		title: "샘플 이번 주 홀 서빙",
+		category: "hall",
+		period: "short",
+		startDate: addDays(today, -DAYS_WORKED),
+		endDate: addDays(today, 4),
+		startTime: formatKorean(start, "HH:mm"),
+		endTime: formatKorean(start + 5 * HOUR_MS, "HH:mm"),
+		hourlyWage: wageFloor({ startDate: today }, today, ctx.settings.rates) + 1300,
+		headcount: 2,
+		adultsOnly: true,
+		status: "open",
+	});
+}
+
+/** Hires someone, and gives their shifts from today on, with the earlier ones worked. */
+async function hireAndWork(ctx, post, seekerId) {
+	const offer = await offerTo(ctx, post, { seekerId, message: "샘플 제안: 이번 주에 도와주세요." });
+	await changeOffer(ctx, seekerId, offer.id, { status: "accepted", confirmsAdult: true });
+	const details = { hired: true, reportNote: REPORT_NOTE };
+	const { hireId } = await changeOffer(ctx, post.ownerId, offer.id, details);
+	const { items } = await listShifts(ctx, seekerId, { hireId, limit: 10 });
+	for (const { id, startsAt, endsAt } of items.slice(0, DAYS_WORKED)) {
+		await clockIn(at(ctx, startsAt), seekerId, id, { lat: post.lat, lng: post.lng });
+		await clockOut(at(ctx, endsAt), seekerId, id);
+	}
+	return items.slice(DAYS_WORKED);
+}
+
+/** Gives both sample logins a shift today, two worked days, and a gap tomorrow for the owner to cover. */
+export async function addShifts(ctx, { ownerId, shopId }) {
+	const earlier = at(ctx, ctx.clock.now() - (DAYS_WORKED + 1) * DAY_MS);
+	const post = await createPost(earlier, ownerId, weekOfWork(ctx, shopId));
+	const login = await ctx.db
+		.selectFrom("users")
+		.select("id")
+		.where("authSubject", "=", "sample-seeker")
+		.executeTakeFirstOrThrow();
+	await hireAndWork(earlier, post, login.id);
+
+	const colleagueId = await addBystander(ctx, "seeker", "문가람");
+	const [today, tomorrow] = await hireAndWork(earlier, post, colleagueId);
+	await updateShift(ctx, colleagueId, today.id, { status: "confirmed" });
+	await updateShift(ctx, colleagueId, tomorrow.id, { status: "cancelled" });
+	await changePost(earlier, ownerId, post.id, { status: "closed" });
+}
