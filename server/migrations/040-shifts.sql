@@ -43,6 +43,7 @@ create index on shifts (ask_at) where ask_at is not null;
 create index on shifts (warn_at) where warn_at is not null;
 create index on shifts (owner_id, starts_at)
 	where status in ('scheduled', 'confirmed', 'working') or proposal is not null or disputed;
+create index on shifts (owner_id, starts_at) where status = 'no_show' or cancelled_by = 'worker';
 
 -- How far each hire's shifts have been written. `has_more` says that it runs on past `through`.
 create table shift_plans (

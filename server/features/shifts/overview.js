@@ -29,10 +29,9 @@ const hasHired = async (ctx, ownerId) =>
 		await shiftsOf(ctx, ownerId).select("id").where(VIEWS.standing()).limit(1).executeTakeFirst(),
 	);
 
-export async function readToday(ctx, ownerId) {
+/** Today's shifts, and last night's that still run: how many are at each stage, and the most pressing. */
+async function stagesToday(ctx, ownerId, date) {
 	const now = ctx.clock.now();
-	const date = koreanDate(now);
-	await planAhead(ctx, ownerId, date);
 	const rows = await shiftsOf(ctx, ownerId)
 		.select(["id", "status", "startsAt", "endsAt", "clockIn", "lateMinutes", "cancelledBy"])
 		.select(isCovered.as("isFilled"))
@@ -47,15 +46,24 @@ export async function readToday(ctx, ownerId) {
 
 	const shownIds = Object.values(byStage).flat().slice(0, SHOWN);
 	const shown = await readShifts(ctx, ownerId, shownIds);
-	const later = { from: addDays(date, 1), to: addDays(date, GAP_DAYS) };
 	return {
-		date,
 		hasStaff: shown.length > 0 || (await hasHired(ctx, ownerId)),
 		counts: Object.fromEntries(URGENCY.map((stage) => [stage, byStage[stage].length])),
 		items: shown.sort((a, b) => shownIds.indexOf(a.id) - shownIds.indexOf(b.id)),
-		unsettled: await countOf(shiftsOf(ctx, ownerId).where(VIEWS.unsettled(now))),
-		laterGaps: await countOf(shiftsOf(ctx, ownerId).where(onDates(later)).where(VIEWS.gaps(now))),
 	};
+}
+
+export async function readToday(ctx, ownerId) {
+	const now = ctx.clock.now();
+	const date = koreanDate(now);
+	await planAhead(ctx, ownerId, date);
+	const later = { from: addDays(date, 1), to: addDays(date, GAP_DAYS) };
+	const [stages, unsettled, laterGaps] = await Promise.all([
+		stagesToday(ctx, ownerId, date),
+		countOf(shiftsOf(ctx, ownerId).where(VIEWS.unsettled(now))),
+		countOf(shiftsOf(ctx, ownerId).where(onDates(later)).where(VIEWS.gaps(now))),
+	]);
+	return { date, ...stages, unsettled, laterGaps };
 }
 
 export async function readRoster(ctx, ownerId, { from, shopId }) {
