@@ -8,6 +8,7 @@ export const LAYERS = {
 		["applicants", "matching", "publishing"],
 		["offers"],
 		["applications"],
+		["appointments"],
 		["chat"],
 		["listings"],
 		["hiring"],

@@ -1,6 +1,17 @@
 import { z } from "zod";
-import { id, requiredText, wholeNumber } from "./input/fields.js";
+import { problem } from "./input/check.js";
+import {
+	calendarDate,
+	clockTime,
+	freeText,
+	id,
+	optional,
+	requiredText,
+	wholeNumber,
+} from "./input/fields.js";
 import { pageQuery } from "./input/paging.js";
+import { photoUrl } from "./photos.js";
+import { HOUR_MS } from "./time.js";
 
 export const MAX_MESSAGE_LENGTH = 1000;
 
@@ -21,6 +32,48 @@ export const messagesQuery = pageQuery.extend({
 
 export const joinSchema = z.object({ threadId: id });
 
-export const sendSchema = joinSchema.extend({ body: messageBody, clientId: id });
+export const sendSchema = joinSchema
+	.extend({
+		body: freeText(MAX_MESSAGE_LENGTH).default(""),
+		photoUrl: optional(photoUrl),
+		clientId: id,
+	})
+	.refine(
+		(draft) => draft.body || draft.photoUrl,
+		problem("꼭 입력해 주세요.", "This is required.", "body"),
+	);
 
 export const readSchema = joinSchema.extend({ seq });
+
+export const APPOINTMENT_PLACE_MAX = 100;
+
+/** How long before an appointment or a shift its reminder comes. */
+export const REMINDER_LEAD_MS = HOUR_MS;
+
+const JOB_APPOINTMENTS = ["interview", "trial"];
+
+export const appointmentKindsIn = ({ contextType }) =>
+	contextType === "premises" ? ["viewing"] : JOB_APPOINTMENTS;
+
+export const appointmentSchema = z.object({
+	kind: z.enum([...JOB_APPOINTMENTS, "viewing"]),
+	date: calendarDate,
+	time: clockTime,
+	place: freeText(APPOINTMENT_PLACE_MAX).default(""),
+	replacesId: optional(id),
+});
+
+export const appointmentAnswer = z.object({
+	status: z.enum(["accepted", "declined", "cancelled"]),
+});
+
+/** Whether an appointment is still ahead, and has been neither turned down nor called off. */
+export const isStanding = (appointment, now) =>
+	["proposed", "accepted"].includes(appointment?.status) && new Date(appointment.startsAt) > now;
+
+/** The statuses that one side of a thread may give its appointment. */
+export function answersTo(appointment, isHost, now) {
+	if (!isStanding(appointment, now)) return [];
+	const isAsked = appointment.status === "proposed" && appointment.byHost !== isHost;
+	return isAsked ? ["accepted", "declined"] : ["cancelled"];
+}

@@ -5,6 +5,7 @@
 export const TOPICS = [
 	"account",
 	"applications",
+	"appointments",
 	"blocks",
 	"budgets",
 	"candidates",

@@ -34,7 +34,6 @@ const UNUSED_PERMISSIONS = [
 	"BROADCAST_CLOSE_SYSTEM_DIALOGS",
 	"FOREGROUND_SERVICE",
 	"FOREGROUND_SERVICE_DATA_SYNC",
-	"RECEIVE_BOOT_COMPLETED",
 	"SCHEDULE_EXACT_ALARM",
 	"SYSTEM_ALERT_WINDOW",
 	"USE_FULL_SCREEN_INTENT",
@@ -91,6 +90,7 @@ module.exports = {
 		"@rnmapbox/maps",
 		// It adds a build step that uploads source maps, which fails without a Sentry account.
 		...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
+		"expo-background-task",
 		"expo-font",
 		"./withNotificationIcon",
 		[

@@ -1,5 +1,7 @@
 import { registerRootComponent } from "expo";
 import App from "./app/App";
+// The background task must be defined as the bundle loads, since it may run with no screen.
+import "./services/pollingService";
 import { startCrashReports } from "./services/crashService";
 
 registerRootComponent(App);

@@ -14,6 +14,7 @@ const project = (platform) => ({
 		"react-native-gesture-handler/jestSetup",
 		"<rootDir>/tests/support/nativeModules.js",
 		"<rootDir>/tests/support/photoModules.js",
+		"<rootDir>/tests/support/backgroundModules.js",
 	],
 	setupFilesAfterEnv: ["<rootDir>/tests/support/eachTest.js"],
 	transformIgnorePatterns: [

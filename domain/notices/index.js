@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { id, requiredText, setOf } from "../input/fields.js";
+import chat from "./chat.js";
 import hires from "./hires.js";
 import listings from "./listings.js";
 import people from "./people.js";
@@ -19,6 +20,7 @@ export const NOTICE_TOPICS = ["chat", "applications", "offers", "jobs", "premise
  *   that person's account
  */
 export const NOTICE_KINDS = {
+	...chat,
 	...hires,
 	...listings,
 	...people,

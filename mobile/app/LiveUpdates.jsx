@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { useClosedAppAlerts } from "../hooks/notices/useClosedAppAlerts";
 import { useOpenTarget } from "../hooks/notices/useNotices";
 import { askForAlerts } from "../services/alertPermission";
 import { goLive } from "../services/liveService";
@@ -11,6 +12,7 @@ import { onAlertTapped, showAlert } from "../utils/device/systemAlerts";
 export default function LiveUpdates() {
 	const token = useSessionStore((session) => session.token);
 	const open = useOpenTarget();
+	useClosedAppAlerts();
 
 	useEffect(() => {
 		PushService.register();

@@ -11,7 +11,7 @@ import { createChatClient } from "./chat/chatClient";
 import { createConnection } from "./chat/connection";
 import { refreshTopics } from "./queryCache";
 import { expireSession } from "./sessionService";
-import { fetchMessages } from "./threadService";
+import { fetchMessages, uploadChatPhoto } from "./threadService";
 
 /** A burst of events costs one round of requests. */
 const GATHER_MS = 150;
@@ -63,6 +63,7 @@ export function goLive(token) {
 		outboxStore: useOutboxStore,
 		historyStore: useHistoryStore,
 		fetchMessages,
+		uploadPhoto: uploadChatPhoto,
 		onChange: refreshThreads,
 	});
 	keepScreensFresh(connection);

@@ -1,24 +1,24 @@
-// Push with no vendor: the running app raises its own alerts, so a closed app gets none.
+// Push with no vendor: the running app raises its own alerts. pollingService.js covers a closed one.
 import { focusManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useDeviceTokenStore } from "../src/stores/useDeviceTokenStore";
+import { markHeard } from "../src/stores/useHeardStore";
 import { useLiveStore } from "../src/stores/useLiveStore";
 import { onUserLeft, useSessionStore } from "../src/stores/useSessionStore";
-import { peerName } from "../utils/text/chatText";
-import { describeNotice } from "../utils/notices/looks";
+import { messageAlert, noticeAlert } from "../utils/notices/alerts";
 import { dismissAlerts } from "../utils/device/systemAlerts";
 import { onServerEvent } from "./liveService";
 import { saveDeviceToken } from "./noticeService";
 import { queryClient } from "./queryCache";
 import { threadQuery } from "./threadService";
 
-async function alertForMessage({ threadId, senderId, body }) {
+async function alertForMessage(message) {
+	const { threadId, senderId } = message;
 	const { user } = useSessionStore.getState();
 	const isInSight = focusManager.isFocused() && useLiveStore.getState().chat.isOpen(threadId);
 	if (senderId === user.id || isInSight || user.mutedTopics.includes("chat")) return null;
 	const thread = await queryClient.ensureQueryData(threadQuery(threadId)).catch(() => null);
-	const target = { screen: "ChatRoom", params: { id: threadId } };
-	return thread && { id: threadId, title: peerName(thread.peer), body, target };
+	return thread && messageAlert(thread, message);
 }
 
 export const PushService = {
@@ -33,8 +33,8 @@ export const PushService = {
 	/** Calls `handler({ id, title, body, target })` for each alert. Gives a function that stops. */
 	onMessage: (handler) =>
 		onServerEvent(async (event, payload) => {
-			const alert =
-				event === "notice:new" ? describeNotice(payload) : await alertForMessage(payload);
+			markHeard(event, payload.createdAt);
+			const alert = event === "notice:new" ? noticeAlert(payload) : await alertForMessage(payload);
 			if (alert) handler(alert);
 		}),
 };

@@ -22,6 +22,7 @@ const QUERY_TOPICS = {
 	"posts nearby": ["posts", "shops"],
 	reach: ["profile", "shops"],
 	recommendations: ["profile", "applications", "offers", "posts", "shops"],
+	reminders: ["shifts", "hires", "appointments"],
 	resumes: ["resumes"],
 	shops: ["shops", "posts", "account"],
 	talent: ["profile", "shops"],

@@ -1,4 +1,7 @@
-import { api } from "./httpClient";
+import i18n from "../src/locales/i18n";
+import { showToast } from "../src/stores/useToastStore";
+import { api, ApiError } from "./httpClient";
+import { uploadPhoto } from "./photoService";
 
 export const openThread = (context) => api.post("/threads", context);
 
@@ -14,3 +17,20 @@ export const fetchUnreadMessages = () => api.get("/threads/unread");
 export const fetchMessages = (id, query) => api.get(`/threads/${id}/messages`, query);
 
 export const endThread = (id) => api.post(`/threads/${id}/end`);
+
+/** Gives the photo's URL, or null if another try would be no use. */
+export async function uploadChatPhoto(asset) {
+	try {
+		return await uploadPhoto(asset, "chat", () => {});
+	} catch (error) {
+		const isRefusal = error instanceof ApiError;
+		if (isRefusal && ![413, 422].includes(error.status)) throw error;
+		showToast("error", isRefusal ? error.message : i18n.t("chat.attach.unreadable"));
+		return null;
+	}
+}
+
+export const proposeAppointment = (threadId, fields) =>
+	api.post(`/threads/${threadId}/appointments`, fields);
+
+export const answerAppointment = (id, status) => api.put(`/appointments/${id}`, { status });

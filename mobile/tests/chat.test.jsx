@@ -4,12 +4,10 @@ import { NOTICE_KINDS } from "@local-part-time-job/domain";
 import { fireEvent } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { PASSWORD } from "../../tests/support/apiClient";
-import { makeChat, say } from "../../tests/support/chat";
 import { SCREENS_BY_STAGE } from "../app/routes";
 import { Photo } from "../components/photos";
 import i18n from "../src/locales/i18n";
 import { useDeviceTokenStore } from "../src/stores/useDeviceTokenStore";
-import { useLiveStore } from "../src/stores/useLiveStore";
 import { useToastStore } from "../src/stores/useToastStore";
 import { describeNotice } from "../utils/notices/looks";
 import {
@@ -29,43 +27,10 @@ import {
 	waitFor,
 	within,
 } from "./support/app";
+import { connected, startChat, write } from "./support/chat";
 import { device, setOnline } from "./support/device";
 
-const sockets = [];
-afterEach(() => {
-	sockets.splice(0).forEach((socket) => socket.close());
-	notifee.displayNotification.mockClear();
-});
-
-/** A chat, with the owner's side of it on a socket of her own. */
-async function startChat() {
-	const place = freshPlace();
-	const chat = await makeChat(
-		await signUp("owner", { displayName: "박사장" }),
-		await signUp("seeker", { displayName: "김민아" }),
-		place,
-	);
-	const socket = await chat.owner.connect();
-	sockets.push(socket);
-	return {
-		...chat,
-		place,
-		socket,
-		path: `chats/${chat.thread.id}`,
-		ownerSays: (body) => say(socket, chat.thread, body),
-		stored: async () =>
-			(await chat.owner.get(`/threads/${chat.thread.id}/messages`, { limit: 100 })).items.map(
-				({ body }) => body,
-			),
-	};
-}
-
-async function write(text) {
-	await type("Message", text);
-	await tap("Send");
-}
-
-const connected = () => waitFor(() => expect(useLiveStore.getState().isConnected).toBe(true));
+afterEach(() => notifee.displayNotification.mockClear());
 
 /** The numbers on the screen, oldest first. The list is inverted. */
 const numbersShown = () =>
@@ -340,9 +305,16 @@ test.each(Object.keys(NOTICE_KINDS))("a %s notice has its own words and a screen
 		minimumHourlyWage: 10_700,
 		price: 90_000_000,
 		expiresOn: "2027-02-01",
+		kind: "interview",
+		startsAt: "2027-02-01T06:00:00.000Z",
 	};
 	const data = Object.fromEntries(NOTICE_KINDS[kind].data.map((field) => [field, sample[field]]));
-	const { title, body, target } = describeNotice({ id: "notice", kind, data });
+	const { title, body, target } = describeNotice({
+		id: "notice",
+		kind,
+		data,
+		subject: { title: "제목" },
+	});
 	expect(title).not.toMatch(/^Notices$|{{|undefined/);
 	expect(body).not.toBe("");
 	expect(target.screen).not.toBe("Notices");

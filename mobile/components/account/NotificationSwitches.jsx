@@ -1,7 +1,8 @@
 import { NOTICE_TOPICS } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { useMutedTopics } from "../../hooks/account/useMutedTopics";
-import { Panel, SwitchRow } from "../ui";
+import { Panel, SwitchRow, Text } from "../ui";
 
 export default function NotificationSwitches() {
 	const { t } = useTranslation();
@@ -17,6 +18,9 @@ export default function NotificationSwitches() {
 					onChange={(isOn) => setMuted(topic, !isOn)}
 				/>
 			))}
+			<Text variant="caption" tone="secondary">
+				{t(`chat.closedApp.${Platform.OS}`)}
+			</Text>
 		</Panel>
 	);
 }

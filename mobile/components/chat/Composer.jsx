@@ -1,14 +1,19 @@
 import { MAX_MESSAGE_LENGTH, messageBody, textLength, tryCheck } from "@local-part-time-job/domain";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { useSendMessage } from "../../hooks/chat/useRoom";
 import { saveDraft, useDraftStore } from "../../src/stores/useDraftStore";
 import { makeStyles } from "../../src/styles/theming";
 import { IconButton, Stack, Text } from "../ui";
+import AttachMenu from "./AttachMenu";
 import MessageInput from "./MessageInput";
+import QuickReplies from "./QuickReplies";
 
 const COUNTED_FROM = 0.9 * MAX_MESSAGE_LENGTH;
 
-export default function Composer({ threadId, onSend }) {
+export default function Composer({ thread }) {
+	const threadId = thread.id;
+	const queue = useSendMessage(threadId);
 	const { t, i18n } = useTranslation();
 	const styles = useStyles();
 	const input = useRef();
@@ -22,7 +27,7 @@ export default function Composer({ threadId, onSend }) {
 	function send() {
 		const { value: body } = tryCheck(messageBody, draftOf(useDraftStore.getState()));
 		if (!body) return;
-		onSend(body);
+		queue({ body });
 		saveDraft(threadId, "");
 		input.current.startAfresh();
 	}
@@ -34,7 +39,11 @@ export default function Composer({ threadId, onSend }) {
 					{t("chat.length", { length, most: MAX_MESSAGE_LENGTH })} {problem}
 				</Text>
 			)}
-			<Stack row gap="sm" align="flex-end">
+			{text === "" && (
+				<QuickReplies thread={thread} onPick={(reply) => saveDraft(threadId, reply)} />
+			)}
+			<Stack row gap="xs" align="flex-end">
+				<AttachMenu thread={thread} />
 				<MessageInput
 					ref={input}
 					label={t("chat.message")}

@@ -3,9 +3,34 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { makeStyles } from "../../src/styles/theming";
+import { previewOf } from "../../utils/text/chatText";
 import { formatDay } from "../../utils/text/format";
 import { ReportDialog } from "../safety";
 import { Button, IconButton, Stack, Tappable, Text } from "../ui";
+import AppointmentCard from "./AppointmentCard";
+import MessageLinks from "./MessageLinks";
+import MessagePhoto, { UnsentPhoto } from "./MessagePhoto";
+
+export function MissingMessages({ count }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	return (
+		<Text variant="caption" tone="secondary" center style={styles.gap}>
+			{t("chat.missing", { missing: count })}
+		</Text>
+	);
+}
+
+/** A message that was taken down, or an earlier step of an appointment. */
+function Note({ isMine, ...message }) {
+	useTranslation();
+	const styles = useStyles();
+	return (
+		<Text variant="caption" tone="secondary" style={[styles.note, isMine && styles.atEnd]}>
+			{previewOf(message)}
+		</Text>
+	);
+}
 
 function Sent({ body, state }) {
 	const styles = useStyles();
@@ -19,7 +44,7 @@ function Sent({ body, state }) {
 	);
 }
 
-function Failed({ body, clientId, onRetry, onDiscard }) {
+function Failed({ body, photo, clientId, onRetry, onDiscard }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	async function discard() {
@@ -39,7 +64,7 @@ function Failed({ body, clientId, onRetry, onDiscard }) {
 				onPress={discard}
 			/>
 			<Tappable onPress={onRetry} style={[styles.bubble, styles.mine, styles.failed]}>
-				<Text>{body}</Text>
+				{photo ? <UnsentPhoto photo={photo} /> : <Text>{body}</Text>}
 				<Text variant="tiny" hue="rose">
 					{t("chat.tapToRetry")}
 				</Text>
@@ -79,19 +104,42 @@ function Received({ id, body }) {
 	);
 }
 
-function MessageLine({ newDate, stamped, time, isMine, ...line }) {
+/** `cardOf` is the thread, on the one line that draws its appointment in full. */
+function Content({ cardOf, onChangeCard, ...line }) {
+	const styles = useStyles();
+	const { isMine, body, photo, photoUrl } = line;
+	if (line.state === "failed") return <Failed {...line} />;
+	if (cardOf)
+		return (
+			<View style={[styles.card, isMine && styles.atEnd]}>
+				<AppointmentCard thread={cardOf} onChange={onChangeCard} />
+			</View>
+		);
+	if (line.removed || line.appointment) return <Note {...line} />;
+	const Bubble = isMine ? Sent : Received;
+	return (
+		<Stack gap="xxs" align={isMine ? "flex-end" : "flex-start"}>
+			{photo && <UnsentPhoto photo={photo} />}
+			{photoUrl && <MessagePhoto url={photoUrl} reportId={isMine ? undefined : line.id} />}
+			{body ? <Bubble {...line} /> : null}
+			{body ? <MessageLinks body={body} /> : null}
+		</Stack>
+	);
+}
+
+function MessageLine({ newDate, missingBefore, stamped, time, ...line }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	const { state } = line;
-	const Bubble = state === "failed" ? Failed : isMine ? Sent : Received;
+	const { state, isMine } = line;
 	return (
 		<View testID="message" style={styles.line}>
+			{missingBefore > 0 && <MissingMessages count={missingBefore} />}
 			{newDate && (
 				<Text variant="tiny" tone="secondary" style={styles.date}>
 					{formatDay(newDate)}
 				</Text>
 			)}
-			<Bubble {...line} />
+			<Content {...line} />
 			{stamped && state !== "failed" && (
 				<Stack row gap="xs" justify={isMine ? "flex-end" : "flex-start"} style={styles.stamp}>
 					{isMine && (
@@ -122,6 +170,24 @@ const useStyles = makeStyles(({ colors, gradients, hues, radius, size, space }) 
 		borderRadius: radius.full,
 		backgroundColor: colors.raised,
 	},
+	gap: {
+		marginVertical: space.sm,
+		padding: space.sm,
+		borderRadius: radius.md,
+		borderWidth: size.hairline,
+		borderStyle: "dashed",
+		borderColor: colors.outline,
+	},
+	note: {
+		alignSelf: "flex-start",
+		paddingHorizontal: space.md,
+		paddingVertical: space.sm,
+		borderRadius: radius.xl,
+		borderWidth: size.hairline,
+		borderColor: colors.border,
+	},
+	card: { width: "90%", maxWidth: size.dialog },
+	atEnd: { alignSelf: "flex-end" },
 	bubble: {
 		maxWidth: "80%",
 		minHeight: size.touch,

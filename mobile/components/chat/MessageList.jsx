@@ -1,11 +1,12 @@
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, FlatList, View } from "react-native";
 import { useHasLasted } from "../../hooks/shared/useHasLasted";
 import { useRoom } from "../../hooks/chat/useRoom";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { Banner, Button, Text } from "../ui";
-import MessageLine from "./MessageLine";
+import AppointmentDialog from "./AppointmentDialog";
+import MessageLine, { MissingMessages } from "./MessageLine";
 
 /** A socket takes a moment to connect, which is not worth a banner. */
 const GRACE_MS = 1500;
@@ -30,22 +31,39 @@ export default function MessageList({ thread }) {
 	const room = useRoom(thread);
 	const { t } = useTranslation();
 	const styles = useStyles();
+	const { size } = useTheme();
 	const list = useRef();
 	const isCutOff = useHasLasted(!room.isConnected, GRACE_MS);
 
-	// Her own new message brings her back to the end; the other's does not move what she is reading.
+	// Writing a message brings the reader back to the end.
 	const [newest] = room.lines;
 	const justWritten = newest?.state === "sending" && newest.key;
 	useEffect(() => {
 		if (justWritten) list.current.scrollToOffset({ offset: 0 });
 	}, [justWritten]);
 
+	function showUnseen() {
+		room.setAtEnd(true);
+		list.current.scrollToOffset({ offset: 0, animated: false });
+	}
+
 	const { retry, discard } = room;
+	// The sheet is kept here, since the card moves to a new line when the other side answers.
+	const [isChanging, setChanging] = useState(false);
+	const changeCard = useCallback(() => setChanging(true), []);
+	const cardSeq = thread.appointment?.seq;
 	const renderLine = useCallback(
 		({ item: { key, ...line } }) => (
-			<MessageLine {...line} clientId={key} onRetry={retry} onDiscard={discard} />
+			<MessageLine
+				{...line}
+				cardOf={line.appointment && line.seq === cardSeq ? thread : undefined}
+				onChangeCard={changeCard}
+				clientId={key}
+				onRetry={retry}
+				onDiscard={discard}
+			/>
 		),
-		[retry, discard],
+		[retry, discard, cardSeq, thread, changeCard],
 	);
 
 	return (
@@ -67,11 +85,28 @@ export default function MessageList({ thread }) {
 				windowSize={5}
 				onEndReached={room.loadOlder}
 				onEndReachedThreshold={0.5}
+				scrollEventThrottle={100}
+				onScroll={({ nativeEvent }) => room.setAtEnd(nativeEvent.contentOffset.y < size.touch)}
+				ListHeaderComponent={
+					!room.isConnected && room.missingAtEnd > 0 ? (
+						<MissingMessages count={room.missingAtEnd} />
+					) : null
+				}
 				keyboardShouldPersistTaps="handled"
 				ListFooterComponent={<AboveOldest room={room} />}
 				ListFooterComponentStyle={styles.above}
 				contentContainerStyle={styles.content}
 			/>
+			{isChanging && <AppointmentDialog thread={thread} onClose={() => setChanging(false)} />}
+			{room.unseen > 0 && (
+				<View aria-live="polite" style={styles.unseen}>
+					<Button
+						icon="arrow-down"
+						label={t("chat.unseen", { unseen: room.unseen })}
+						onPress={showUnseen}
+					/>
+				</View>
+			)}
 		</>
 	);
 }
@@ -79,5 +114,6 @@ export default function MessageList({ thread }) {
 const useStyles = makeStyles(({ space }) => ({
 	notice: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 	content: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+	unseen: { position: "absolute", bottom: space.md, alignSelf: "center" },
 	above: { paddingVertical: space.sm },
 }));

@@ -1,8 +1,9 @@
 import { lazy, Suspense } from "react";
-import { useApplication } from "../../hooks/applications/useApplications";
 import { useOffer } from "../../hooks/applications/useOffers";
 import { StatusBadge } from "../people/StatusBadges";
 import { Stack, useKeyboardState } from "../ui";
+import PinnedAppointment from "./PinnedAppointment";
+import PinnedHire from "./PinnedHire";
 import PinnedPost from "./PinnedPost";
 import PinnedResume from "./PinnedResume";
 
@@ -13,29 +14,31 @@ function OfferedPost({ thread }) {
 	return <PinnedPost thread={thread} badge={offer && <StatusBadge record={offer} />} />;
 }
 
-/** A post that has closed is not marked so for the person who got the job. */
-function AppliedPost({ thread }) {
-	const isHired = useApplication(thread.contextId).data?.status === "hired";
-	return (
-		<Stack gap="xxs">
-			<PinnedPost thread={thread} badge={isHired ? false : undefined} />
-			<PinnedResume applicationId={thread.contextId} />
-		</Stack>
-	);
-}
-
-/** What the chat is about. It gives its room to the messages while the keyboard is up. */
-export default function SubjectCard({ thread }) {
-	const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
-	const { contextType } = thread;
-	if (isTyping) return null;
+function Subject({ thread }) {
+	const { contextType, contextId, hireId } = thread;
 	if (contextType === "premises")
 		return (
 			<Suspense>
 				<ListingChatCard thread={thread} />
 			</Suspense>
 		);
-	if (contextType === "offer") return <OfferedPost thread={thread} />;
-	if (contextType === "application") return <AppliedPost thread={thread} />;
-	return <PinnedPost thread={thread} />;
+	const Post = hireId ? PinnedHire : contextType === "offer" ? OfferedPost : PinnedPost;
+	return (
+		<>
+			<Post thread={thread} />
+			{contextType === "application" && !hireId && <PinnedResume applicationId={contextId} />}
+		</>
+	);
+}
+
+/** What the chat is about. It gives its room to the messages while the keyboard is up. */
+export default function SubjectCard({ thread }) {
+	const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+	if (isTyping) return null;
+	return (
+		<Stack gap="xxs">
+			<Subject thread={thread} />
+			<PinnedAppointment thread={thread} />
+		</Stack>
+	);
 }

@@ -2,9 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { isReadHere } from "../../hooks/chat/useThreads";
 import { hasFailed } from "../../services/chat/outbox";
 import { useOutboxStore } from "../../src/stores/useOutboxStore";
-import { peerName } from "../../utils/text/chatText";
+import { lastMessageOf, peerName, previewOf } from "../../utils/text/chatText";
 import { formatWhen } from "../../utils/text/format";
 import { InboxRow } from "../shared";
 import { Avatar, Badge, CountBadge, Icon, Stack, Text } from "../ui";
@@ -12,7 +13,10 @@ import { Avatar, Badge, CountBadge, Icon, Stack, Text } from "../ui";
 function ThreadRow({ item: thread }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const { id, peer, title, unreadCount, lastMessageBody } = thread;
+	const { id, peer, title } = thread;
+	const unreadCount = useOutboxStore(({ reads }) =>
+		isReadHere(thread, reads) ? 0 : thread.unreadCount,
+	);
 	const unsent = useOutboxStore((outbox) =>
 		outbox.unsent.filter((draft) => draft.threadId === id).at(-1),
 	);
@@ -47,7 +51,7 @@ function ThreadRow({ item: thread }) {
 			) : null}
 			<Stack row gap="sm">
 				<Text tone={unreadCount > 0 ? "text" : "secondary"} numberOfLines={1} grow>
-					{unsent?.body ?? lastMessageBody ?? t("chat.noMessages")}
+					{previewOf(unsent ?? lastMessageOf(thread))}
 				</Text>
 				{unsent && (
 					<Badge

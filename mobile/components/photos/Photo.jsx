@@ -6,7 +6,7 @@ import { makeStyles } from "../../src/styles/theming";
 import { Icon } from "../ui";
 
 /** A photo in a box that `style` sizes. Its `icon` shows if there is none, or until it loads. */
-export default function Photo({ url, label = "", icon = "image-outline", style }) {
+export default function Photo({ url, label = "", icon = "image-outline", fit = "cover", style }) {
 	const styles = useStyles();
 	const source = useMemo(() => url && photoSource(url), [url]);
 	return (
@@ -19,7 +19,7 @@ export default function Photo({ url, label = "", icon = "image-outline", style }
 					alt={label}
 					accessibilityLabel={label}
 					recyclingKey={url}
-					contentFit="cover"
+					contentFit={fit}
 					style={StyleSheet.absoluteFill}
 				/>
 			) : null}

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
-import { useSendMessage } from "../../hooks/chat/useRoom";
 import { useEndThread, useThread } from "../../hooks/chat/useThreads";
+import { useUnblock } from "../../hooks/safety/useSafety";
 import { peerName } from "../../utils/text/chatText";
 import Composer from "../chat/Composer";
 import MessageList from "../chat/MessageList";
 import SubjectCard from "../chat/SubjectCard";
 import { SafetyMenu } from "../safety";
 import { QueryScreen } from "../shared";
-import { Screen, Stack, Text } from "../ui";
+import { Button, Screen, Stack, Text } from "../ui";
 
 /** In a concealed chat the guest can name only the listing, and neither side can block by id. */
 function RoomMenu({ thread }) {
@@ -18,6 +18,7 @@ function RoomMenu({ thread }) {
 		? { type: "premises", id: subjectId }
 		: { type: "user", id: peer.id };
 	if (readOnlyReason === "ended" && hostConcealed) return <SafetyMenu target={target} />;
+	if (thread.blockedByMe) return <SafetyMenu target={target} />;
 	if (hostConcealed) return <SafetyMenu target={target} onBlock={end.run} />;
 	return <SafetyMenu target={target} userId={peer.id} />;
 }
@@ -38,22 +39,36 @@ function RoomHeading({ thread }) {
 	);
 }
 
-function Room({ thread }) {
+/** Stands in the composer's place. */
+function WhyReadOnly({ thread }) {
 	const { t } = useTranslation();
-	const send = useSendMessage(thread.id);
-	const footer = thread.readOnlyReason ? (
-		<Text variant="caption" tone="secondary" center grow>
-			{t(`chat.readOnly.${thread.readOnlyReason}`)}
-		</Text>
-	) : (
-		<Composer threadId={thread.id} onSend={send} />
+	const unblock = useUnblock(thread.peer.id);
+	const canUnblock = thread.readOnlyReason === "blocked" && thread.blockedByMe;
+	return (
+		<>
+			<Text variant="caption" tone="secondary" center={!canUnblock} grow>
+				{t(`chat.readOnly.${canUnblock ? "blockedByMe" : thread.readOnlyReason}`)}
+			</Text>
+			{canUnblock && (
+				<Button
+					kind="quiet"
+					label={t("safety.blocked.lift")}
+					busy={unblock.pending}
+					onPress={unblock.run}
+				/>
+			)}
+		</>
 	);
+}
+
+function Room({ thread }) {
+	const Footer = thread.readOnlyReason ? WhyReadOnly : Composer;
 	return (
 		<Screen
 			heading={<RoomHeading thread={thread} />}
 			actions={<RoomMenu thread={thread} />}
 			top={<SubjectCard thread={thread} />}
-			footer={footer}
+			footer={<Footer thread={thread} />}
 		>
 			<MessageList thread={thread} />
 		</Screen>

@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { focusManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useMemo, useState, useSyncExternalStore } from "react";
+import { lastBeforeGap } from "../../services/chat/history";
 import { hasFailed } from "../../services/chat/outbox";
 import { useHistoryStore } from "../../src/stores/useHistoryStore";
 import { useLiveStore } from "../../src/stores/useLiveStore";
@@ -14,40 +15,57 @@ const isAppInFront = () => focusManager.isFocused();
 
 /** While the room is on top it is kept complete, and what is on the screen counts as read. */
 function usePresence(threadId, unreadSeq) {
-	const { chat, isConnected } = useLiveStore();
+	const chat = useLiveStore((live) => live.chat);
 	const isOnTop = useIsFocused();
 	const isInSight = useSyncExternalStore(focusManager.subscribe, isAppInFront) && isOnTop;
 
 	useEffect(() => (isOnTop ? chat?.openRoom(threadId) : undefined), [chat, threadId, isOnTop]);
 
 	useEffect(() => {
-		if (!isInSight || !isConnected || !unreadSeq) return;
+		if (!isInSight || !unreadSeq) return;
 		chat?.markRead(threadId, unreadSeq);
 		dismissAlerts([threadId]);
-	}, [chat, threadId, unreadSeq, isInSight, isConnected]);
+	}, [chat, threadId, unreadSeq, isInSight]);
 }
 
+/** Gives a function that queues `{ body }` or `{ photo }`. */
 export function useSendMessage(threadId) {
 	const chat = useLiveStore((live) => live.chat);
-	return (body) => chat.send({ threadId, body, clientId: randomUUID() });
+	return (content) => chat.send({ threadId, ...content, clientId: randomUUID() });
 }
 
-/** A thread's lines, newest first, and what can be done with them. */
-export function useRoom({ id: threadId, peerReadSeq, lastSeq }) {
+/**
+ * A thread's lines, newest first, and what can be done with them. While the reader is away from the
+ * end, the other's new messages are held back: they stay unread, and do not move what is being read.
+ */
+export function useRoom({ id: threadId, peerReadSeq, lastSeq, removedSeqs }) {
 	const userId = useUser()?.id;
 	const { chat, isConnected } = useLiveStore();
 	const messages = useHistoryStore((history) => history.threads[threadId]);
 	const outbox = useOutboxStore((store) => store.unsent);
 	const [isLoadingOlder, setLoadingOlder] = useState(false);
 
-	const lines = useMemo(() => {
+	const [heldAfter, setHeldAfter] = useState(null);
+	const newestSeq = messages?.at(-1)?.seq ?? 0;
+	const setAtEnd = (isAtEnd) => setHeldAfter((held) => (isAtEnd ? null : (held ?? newestSeq)));
+	const shownUpTo = heldAfter ?? Infinity;
+
+	const allLines = useMemo(() => {
 		const unsent = outbox
 			.filter((draft) => draft.threadId === threadId)
 			.map((draft) => ({ ...draft, state: hasFailed(draft) ? "failed" : "sending" }));
-		return roomLines({ messages: messages ?? [], unsent, userId, peerReadSeq });
-	}, [messages, outbox, threadId, userId, peerReadSeq]);
+		return roomLines({ messages: messages ?? [], unsent, userId, peerReadSeq, removedSeqs });
+	}, [messages, outbox, threadId, userId, peerReadSeq, removedSeqs]);
+	const lines = useMemo(
+		() => allLines.filter(({ isMine, seq }) => isMine || seq <= shownUpTo),
+		[allLines, shownUpTo],
+	);
 
-	const unread = messages?.filter(({ senderId, readAt }) => senderId !== userId && !readAt);
+	// A read mark covers all before it, so it stops short of any message that has not arrived.
+	const readUpTo = Math.min(shownUpTo, lastBeforeGap(messages ?? [])?.seq ?? 0);
+	const unread = messages?.filter(
+		({ senderId, readAt, seq }) => senderId !== userId && !readAt && seq <= readUpTo,
+	);
 	usePresence(threadId, unread?.at(-1)?.seq);
 
 	const hasOlder = messages?.[0]?.seq > 1;
@@ -68,5 +86,16 @@ export function useRoom({ id: threadId, peerReadSeq, lastSeq }) {
 	);
 
 	const isLoaded = messages !== undefined || lastSeq === 0;
-	return { lines, isLoaded, isConnected, hasOlder, isLoadingOlder, loadOlder, ...actions };
+	return {
+		lines,
+		setAtEnd,
+		unseen: allLines.length - lines.length,
+		missingAtEnd: newestSeq > 0 ? lastSeq - newestSeq : 0,
+		isLoaded,
+		isConnected,
+		hasOlder,
+		isLoadingOlder,
+		loadOlder,
+		...actions,
+	};
 }

@@ -6,25 +6,42 @@ import {
 	fetchUnreadMessages,
 	threadQuery,
 } from "../../services/threadService";
+import { useOutboxStore } from "../../src/stores/useOutboxStore";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
 
 const LIST = ["threads", "list"];
 
+const rowsOf = (list) => list?.pages.flatMap((page) => page.items) ?? [];
+
 export const useThreads = () => usePagedQuery(LIST, fetchThreads);
 
-/** It starts from its row in the list, so the room opens at once and with no signal. */
+/**
+ * It starts from its row in the list, so the room opens at once and with no signal. That row also
+ * stands in for an older answer, until a new one comes.
+ */
 export function useThread(id) {
 	const list = useQueryClient().getQueryState(LIST);
-	return useQuery({
+	const row = rowsOf(list?.data).find((thread) => thread.id === id);
+	const query = useQuery({
 		...threadQuery(id),
-		initialData: () => list?.data?.pages.flatMap((page) => page.items).find((row) => row.id === id),
+		initialData: row,
 		initialDataUpdatedAt: list?.dataUpdatedAt,
 	});
+	return row?.lastSeq > query.data?.lastSeq ? { ...query, data: row } : query;
 }
 
-export const useUnreadMessages = () =>
-	useQuery({ queryKey: ["threads", "unread"], queryFn: fetchUnreadMessages }).data?.count ?? 0;
+/** Whether all of a thread has been read on this device, though the server may not have heard. */
+export const isReadHere = (thread, reads) => reads[thread.id] >= thread.lastSeq;
+
+export function useUnreadMessages() {
+	const { data } = useQuery({ queryKey: ["threads", "unread"], queryFn: fetchUnreadMessages });
+	const reads = useOutboxStore((outbox) => outbox.reads);
+	const readHere = rowsOf(useQueryClient().getQueryData(LIST))
+		.filter((thread) => isReadHere(thread, reads))
+		.reduce((sum, thread) => sum + thread.unreadCount, 0);
+	return Math.max(0, (data?.count ?? 0) - readHere);
+}
 
 export function useEndThread(id) {
 	const { t } = useTranslation();

@@ -1,6 +1,7 @@
 // This folder is free of React Native, so that Node can run it against a server that it kills.
 import { createHistory } from "./history.js";
 import { createOutbox } from "./outbox.js";
+import { createReadMarks } from "./readMarks.js";
 
 /**
  * One user's chat over a connection: what she sends waits in `outboxStore`, and what the server
@@ -12,6 +13,7 @@ export function createChatClient({
 	outboxStore,
 	historyStore,
 	fetchMessages,
+	uploadPhoto,
 	onChange,
 	pauseMs = 1000,
 }) {
@@ -23,10 +25,12 @@ export function createChatClient({
 	const outbox = createOutbox({
 		store: outboxStore,
 		connection,
+		uploadPhoto,
 		onSent: receive,
 		onRefused: onChange,
 		pauseMs,
 	});
+	const readMarks = createReadMarks({ store: outboxStore, connection });
 
 	/** One fetch at a time for a room, and another if there was news meanwhile or it failed. */
 	async function catchUp(threadId) {
@@ -67,7 +71,7 @@ export function createChatClient({
 		retry: outbox.retry,
 		discard: outbox.remove,
 		loadOlder: history.loadOlder,
-		markRead: (threadId, seq) => connection.ask("message:read", { threadId, seq }),
+		markRead: readMarks.add,
 		isOpen: (threadId) => openRooms.has(threadId),
 
 		/** Keeps a thread's history complete until the function that it returns is called. */
@@ -80,6 +84,7 @@ export function createChatClient({
 		/** After this nothing is written to the stores, which may by then be another user's. */
 		stop() {
 			outbox.stop();
+			readMarks.stop();
 			history.stop();
 			connection.close();
 		},

@@ -2,7 +2,7 @@ const PAGE = 30;
 const CATCH_UP_PAGE = 100;
 
 /** A thread counts 1, 2, 3, so a jump is a message that has not arrived. */
-const lastBeforeGap = (messages) =>
+export const lastBeforeGap = (messages) =>
 	messages.find((message, index) => messages[index + 1]?.seq !== message.seq + 1);
 
 /** Holds each message once and in order, however it arrives, and fetches what is missing. */

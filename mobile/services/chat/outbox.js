@@ -5,8 +5,17 @@ export const hasFailed = (draft) => draft.failures >= MOST_TRIES;
 /**
  * Sends the store's messages one at a time, in order, and keeps each until it is acknowledged.
  * Nothing overtakes: a failure takes the rest of its thread with it, and they are retried together.
+ * A draft's `photo` is first given to `uploadPhoto`, whose URL is kept for the later tries. It gives
+ * null for a photo that can never be sent.
  */
-export function createOutbox({ store, connection, onSent, onRefused, pauseMs = 1000 }) {
+export function createOutbox({
+	store,
+	connection,
+	uploadPhoto,
+	onSent,
+	onRefused,
+	pauseMs = 1000,
+}) {
 	let isSending = false;
 	let isStopped = false;
 
@@ -16,13 +25,35 @@ export function createOutbox({ store, connection, onSent, onRefused, pauseMs = 1
 	const setFailures = (picks, failures) =>
 		change((unsent) => unsent.map((draft) => (picks(draft) ? { ...draft, failures } : draft)));
 
-	async function attempt({ failures, ...draft }) {
-		const answer = await connection.ask("message:send", draft);
-		if (isStopped || answer.cut) return;
+	const setPhotoUrl = (clientId, photoUrl) =>
+		change((unsent) =>
+			unsent.map((draft) => (draft.clientId === clientId ? { ...draft, photoUrl } : draft)),
+		);
+
+	/** Gives an answer only if it failed. A photo that can never be sent must not hold up the rest. */
+	async function upload(clientId, photo) {
+		try {
+			const url = await uploadPhoto(photo);
+			if (isStopped) return;
+			if (url) setPhotoUrl(clientId, url);
+			else remove(clientId);
+		} catch {
+			return { ok: false, cut: !connection.isConnected() };
+		}
+	}
+
+	async function attempt({ failures, photo, ...draft }) {
+		const needsUpload = photo && !draft.photoUrl;
+		const answer = await (needsUpload
+			? upload(draft.clientId, photo)
+			: connection.ask("message:send", draft));
+		if (isStopped || !answer || answer.cut) return;
 		if (answer.ok) {
 			onSent(answer.message);
 			return remove(draft.clientId);
 		}
+		// The server keeps an unsent photo for only a day.
+		if (answer.error?.fields?.photoUrl) setPhotoUrl(draft.clientId, null);
 		if (answer.error) onRefused(draft.threadId);
 		if (failures + 1 === MOST_TRIES)
 			return setFailures(({ threadId }) => threadId === draft.threadId, MOST_TRIES);

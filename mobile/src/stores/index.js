@@ -2,6 +2,7 @@
 // emptied at sign-out even if no screen has used it. So each is listed here.
 import "./useDeviceTokenStore";
 import "./useDraftStore";
+import "./useHeardStore";
 import "./useHistoryStore";
 import "./useOutboxStore";
 import "./useOriginStore";

@@ -17,6 +17,8 @@ const freshDevice = () => ({
 	uploaded: [],
 	/** What the image manipulator still holds in native memory. */
 	bitmaps: new Set(),
+	/** The background tasks that the system keeps, with their options. */
+	tasks: new Map(),
 	/** The deep link that the app is launched with. */
 	launchUrl: null,
 });

@@ -16,31 +16,61 @@ async function withNotifee(work) {
 export const allowAlerts = () =>
 	askPermission("alerts", () => withNotifee((notifee) => notifee.requestPermission()));
 
+async function notificationOf({ id, title, body, target }, notifee, { AndroidImportance }) {
+	const channelId = await notifee.createChannel({
+		id: "alerts",
+		name: i18n.t("notices.channel"),
+		importance: AndroidImportance.HIGH,
+	});
+	return {
+		id,
+		title: asPlainText(title),
+		body: asPlainText(body),
+		data: { target: JSON.stringify(target) },
+		android: {
+			channelId,
+			// withNotificationIcon.js adds it to the build.
+			smallIcon: "notification_icon",
+			// With no press action, a tap would not open the app.
+			pressAction: { id: "default" },
+		},
+		ios: { sound: "default" },
+	};
+}
+
+async function isAllowed(notifee, { AuthorizationStatus }) {
+	const { authorizationStatus } = await notifee.getNotificationSettings();
+	return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
 /** Resolves to whether the alert was shown. It replaces any earlier one with the same `id`. */
-export const showAlert = ({ id, title, body, target }) =>
-	withNotifee(async (notifee, { AndroidImportance, AuthorizationStatus }) => {
-		const { authorizationStatus } = await notifee.getNotificationSettings();
-		if (authorizationStatus < AuthorizationStatus.AUTHORIZED) return false;
-		const channelId = await notifee.createChannel({
-			id: "alerts",
-			name: i18n.t("notices.channel"),
-			importance: AndroidImportance.HIGH,
-		});
-		await notifee.displayNotification({
-			id,
-			title: asPlainText(title),
-			body: asPlainText(body),
-			data: { target: JSON.stringify(target) },
-			android: {
-				channelId,
-				// withNotificationIcon.js adds it to the build.
-				smallIcon: "notification_icon",
-				// With no press action, a tap would not open the app.
-				pressAction: { id: "default" },
-			},
-			ios: { sound: "default" },
-		});
+export const showAlert = (alert) =>
+	withNotifee(async (notifee, constants) => {
+		if (!(await isAllowed(notifee, constants))) return false;
+		await notifee.displayNotification(await notificationOf(alert, notifee, constants));
 		return true;
+	});
+
+/**
+ * Has the system show each alert `at` its time, even with the app closed, and drops every other
+ * that was scheduled. One whose time has passed is left as it is, since Android may deliver late.
+ */
+export const scheduleAlerts = (alerts) =>
+	withNotifee(async (notifee, constants) => {
+		const scheduled = await notifee.getTriggerNotificationIds();
+		const unwanted = scheduled.filter((id) => !alerts.some((alert) => alert.id === id));
+		if (unwanted.length > 0) await notifee.cancelTriggerNotifications(unwanted);
+		// All are set afresh: a forced stop clears Android's alarms, but not Notifee's list of them.
+		for (const alert of alerts) {
+			const notification = await notificationOf(alert, notifee, constants);
+			if (alert.at <= Date.now()) continue;
+			await notifee.createTriggerNotification(notification, {
+				type: constants.TriggerType.TIMESTAMP,
+				timestamp: alert.at,
+				// It wakes a dozing phone. An exact alarm would need a permission that is off by default.
+				alarmManager: { type: constants.AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+			});
+		}
 	});
 
 /** On Android, Notifee reads a title and a body as HTML. */

@@ -3,6 +3,8 @@ export const allowAlerts = async () => false;
 
 export const showAlert = async () => false;
 
+export const scheduleAlerts = async () => false;
+
 export const dismissAlerts = async () => false;
 
 export const onAlertTapped = () => () => {};

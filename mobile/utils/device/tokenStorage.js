@@ -1,6 +1,9 @@
 import * as SecureStore from "expo-secure-store";
 
+// The background task runs while the phone is locked.
+const ACCESS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+
 export const loadToken = (key = "token") => SecureStore.getItemAsync(key);
 
 export const saveToken = (token, key = "token") =>
-	token ? SecureStore.setItemAsync(key, token) : SecureStore.deleteItemAsync(key);
+	token ? SecureStore.setItemAsync(key, token, ACCESS) : SecureStore.deleteItemAsync(key);

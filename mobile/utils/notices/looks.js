@@ -1,5 +1,6 @@
 import { NOTICE_KINDS } from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
+import chat from "./chat";
 import hires from "./hires";
 import listings from "./listings";
 import people from "./people";
@@ -15,6 +16,7 @@ import posts from "./posts";
  * - `body(data)`: in place of who, where and what
  */
 const LOOKS = {
+	...chat,
 	...hires,
 	...listings,
 	...people,

@@ -1,6 +1,21 @@
 import { transact } from "../../platform/context.js";
 import { newestFirst } from "../../platform/paging.js";
+import { emitTo } from "../../platform/realtime.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
+import { tellChanged } from "../../platform/topics.js";
+
+/** Both sides' open rooms follow a block. A concealed thread ignores blocks, so it hears nothing. */
+async function refreshThreadsBetween(ctx, userIds) {
+	const threads = await ctx.db
+		.selectFrom("threads")
+		.select("id")
+		.where("hostId", "in", userIds)
+		.where("guestId", "in", userIds)
+		.where("hostConcealed", "=", false)
+		.execute();
+	for (const { id } of threads) emitTo(ctx, userIds, "thread:changed", { threadId: id });
+	if (threads.length > 0) tellChanged(ctx, userIds, ["appointments"]);
+}
 
 export async function blockUser(ctx, blockerId, userId) {
 	if (userId === blockerId) throw commonRefusals.self_dealing();
@@ -18,16 +33,19 @@ export async function blockUser(ctx, blockerId, userId) {
 			.values({ blockerId, blockedId: userId, createdAt: ctx.clock.now() })
 			.onConflict((conflict) => conflict.doNothing())
 			.execute();
+		await refreshThreadsBetween(ctx, [blockerId, userId]);
 		return { userId };
 	});
 }
 
-export const unblockUser = (ctx, blockerId, userId) =>
-	ctx.db
+export async function unblockUser(ctx, blockerId, userId) {
+	await ctx.db
 		.deleteFrom("blocks")
 		.where("blockerId", "=", blockerId)
 		.where("blockedId", "=", userId)
 		.execute();
+	await refreshThreadsBetween(ctx, [blockerId, userId]);
+}
 
 /** Only the blocks that this user made: nobody is told who has blocked her. */
 export const listBlocks = (ctx, blockerId, page) =>

@@ -2,6 +2,8 @@
 import { sql } from "kysely";
 import { prepared } from "../../platform/database/prepared.js";
 import { notFound } from "../../platform/refusals.js";
+import { assertNotBlocked } from "../blocks/blocks.js";
+import { chatRefusals } from "./refusals.js";
 
 /** An SQL condition on `threads`. */
 export const takesPart = (userId) => sql`${userId}::uuid in (threads.host_id, threads.guest_id)`;
@@ -18,6 +20,9 @@ export const READ_ONLY_REASON = sql`case
 		select from users where id in (threads.host_id, threads.guest_id) and deleted_at is not null
 	) then 'deleted'
 	when threads.ended_at is not null then 'ended'
+	when exists (
+		select from users where id in (threads.host_id, threads.guest_id) and suspended_at is not null
+	) then 'suspended'
 	when not threads.host_concealed and exists (
 		select from blocks
 		where (blocker_id = threads.host_id and blocked_id = threads.guest_id)
@@ -37,8 +42,16 @@ export const idSeenBy = (thread, viewerId, userId) =>
 /** A thread that the user takes part in, or a 404. It names a concealed host, so never send it. */
 export async function joinedThread(ctx, userId, id) {
 	const { rows } = await prepared(sql`
-		select id, host_id, guest_id, host_concealed, last_seq, ${READ_ONLY_REASON} as read_only_reason
+		select id, host_id, guest_id, host_concealed, context_type, last_seq,
+			${READ_ONLY_REASON} as read_only_reason
 		from threads where id = ${id} and ${takesPart(userId)}`).execute(ctx.db);
 	if (rows.length === 0) throw notFound();
 	return rows[0];
+}
+
+/** Throws the refusal for a thread from `joinedThread` in which nothing could be written. */
+export async function refuseWriting(ctx, userId, thread) {
+	if (["blocked", "suspended"].includes(thread.readOnlyReason))
+		await assertNotBlocked(ctx, userId, peerIdIn(thread, userId));
+	throw chatRefusals.thread_closed();
 }

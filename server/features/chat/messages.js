@@ -1,12 +1,19 @@
 import { sql } from "kysely";
 import { z } from "zod";
+import { transact } from "../../platform/context.js";
 import { prepared } from "../../platform/database/prepared.js";
 import { readCursor, toPage } from "../../platform/paging.js";
 import { spendQuota } from "../../platform/quotas.js";
 import { emitTo } from "../../platform/realtime.js";
-import { assertNotBlocked } from "../blocks/blocks.js";
-import { idSeenBy, joinedThread, peerIdIn, READ_ONLY_REASON, takesPart } from "./access.js";
-import { chatRefusals } from "./refusals.js";
+import { assertOwnPhotos } from "../photos/ownership.js";
+import {
+	idSeenBy,
+	joinedThread,
+	peerIdIn,
+	READ_ONLY_REASON,
+	refuseWriting,
+	takesPart,
+} from "./access.js";
 
 const UNIQUE_VIOLATION = "23505";
 
@@ -19,7 +26,7 @@ const presentMessage = (thread, viewerId, message) => ({
  * One statement numbers and stores the message, so the thread's row is locked only briefly and a
  * failure leaves no gap. It gives nothing for a resend, or where the sender may not write.
  */
-async function append(ctx, senderId, { threadId, body, clientId }) {
+async function append(ctx, senderId, { threadId, body, clientId, photoUrl = null, appointment }) {
 	const now = ctx.clock.now();
 	const statement = prepared(sql`
 		with thread as (
@@ -28,35 +35,38 @@ async function append(ctx, senderId, { threadId, body, clientId }) {
 				and not exists (select from messages where sender_id = ${senderId} and client_id = ${clientId})
 			returning *
 		), message as (
-			insert into messages (thread_id, sender_id, seq, client_id, body, created_at)
-			select id, ${senderId}, last_seq, ${clientId}, ${body}, last_message_at from thread
+			insert into messages (thread_id, sender_id, seq, client_id, body, photo_url, appointment, created_at)
+			select id, ${senderId}, last_seq, ${clientId}, ${body}, ${photoUrl},
+				${appointment ? JSON.stringify(appointment) : null}, last_message_at
+			from thread
 			returning *
 		)
 		select message.*, host_id, guest_id, host_concealed from message, thread`);
-	try {
-		return (await statement.execute(ctx.db)).rows[0];
-	} catch (error) {
-		// A resend that raced its first copy.
-		if (error.code !== UNIQUE_VIOLATION) throw error;
-	}
+	return (await statement.execute(ctx.db)).rows[0];
 }
 
-async function firstCopyOrRefusal(ctx, senderId, { threadId, clientId }) {
-	const copy = await ctx.db
+const firstCopy = (ctx, senderId, { clientId }) =>
+	ctx.db
 		.selectFrom("messages")
 		.selectAll()
 		.where("senderId", "=", senderId)
 		.where("clientId", "=", clientId)
 		.executeTakeFirst();
-	const { id, hostId, guestId, readOnlyReason } = await joinedThread(
-		ctx,
-		senderId,
-		copy?.threadId ?? threadId,
-	);
-	if (!copy) {
-		if (readOnlyReason === "blocked") await assertNotBlocked(ctx, hostId, guestId);
-		throw chatRefusals.thread_closed();
-	}
+
+/** A resend is not checked, since its photo may have been taken down meanwhile. */
+const appendWithPhoto = (ctx, senderId, draft) =>
+	transact(ctx, async (ctx) => {
+		if (await firstCopy(ctx, senderId, draft)) return undefined;
+		const photo = { ownerId: senderId, purpose: "chat", urls: [draft.photoUrl], field: "photoUrl" };
+		await assertOwnPhotos(ctx, photo);
+		return append(ctx, senderId, draft);
+	});
+
+async function firstCopyOrRefusal(ctx, senderId, draft) {
+	const copy = await firstCopy(ctx, senderId, draft);
+	const thread = await joinedThread(ctx, senderId, (copy ?? draft).threadId);
+	if (!copy) return refuseWriting(ctx, senderId, thread);
+	const { id, hostId, guestId } = thread;
 	// The node that stored the first copy may have died before it told anyone.
 	emitTo(ctx, [hostId, guestId], "thread:changed", { threadId: id, seq: copy.seq });
 	return copy;
@@ -65,7 +75,11 @@ async function firstCopyOrRefusal(ctx, senderId, { threadId, clientId }) {
 /** Gives the message once it is committed. A resend gives the first copy. */
 export async function sendMessage(ctx, senderId, draft) {
 	await spendQuota(ctx, "messages", senderId);
-	const stored = await append(ctx, senderId, draft);
+	const store = draft.photoUrl ? appendWithPhoto : append;
+	const stored = await store(ctx, senderId, draft).catch((error) => {
+		// A resend that raced its first copy.
+		if (error.code !== UNIQUE_VIOLATION) throw error;
+	});
 	if (!stored) return firstCopyOrRefusal(ctx, senderId, draft);
 
 	const { hostId, guestId, hostConcealed, ...message } = stored;

@@ -16,7 +16,8 @@ const THREAD =
 	"A thread has `contextType`, `contextId`, `subjectId` (its post or listing), `title`, `isHost`, " +
 	"`hostConcealed`, `participantIds`, `peer: { id, displayName, deleted, concealed }`, `lastSeq`, " +
 	"`lastMessageAt`, `lastMessageBody`, `unreadCount`, `peerReadSeq` and `readOnlyReason` (null, " +
-	"`deleted`, `ended` or `blocked`). A concealed host goes by the thread's id, and has no name.";
+	"`deleted`, `ended`, `suspended` or `blocked`), `blockedByMe`, `removedSeqs` (the messages that " +
+	"were taken down), `hireId` and its latest `appointment`. A concealed host goes by the thread's id, and has no name.";
 
 export default async function chatRoutes(app, { ctx }) {
 	app.post(

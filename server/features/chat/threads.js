@@ -17,6 +17,18 @@ const unreadFrom = (senderId) =>
 
 const unreadCount = (userId) => sql`(select count(*) from ${unreadFrom(peerOf(userId))})`;
 
+const lastMessage = (column) =>
+	sql`(select ${sql.ref(column)} from messages where thread_id = threads.id and seq = threads.last_seq)`;
+
+const isBlockedBy = (userId) => sql`not host_concealed and exists (
+	select from blocks where blocker_id = ${userId} and blocked_id = ${peerOf(userId)})`;
+
+const LATEST_APPOINTMENT = sql`(
+	select json_build_object('id', id, 'threadId', thread_id, 'seq', seq, 'kind', kind,
+		'startsAt', to_char(starts_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+		'place', place, 'byHost', by_host, 'status', status)
+	from appointments where thread_id = threads.id order by seq desc limit 1)`;
+
 // All are subqueries, not joins, so that they run only for the rows of the page.
 const threadsOf = (ctx, userId) =>
 	ctx.db
@@ -25,9 +37,16 @@ const threadsOf = (ctx, userId) =>
 		.select([
 			sql`(select json_build_object('displayName', display_name, 'deleted', deleted_at is not null)
 				from users where id = ${peerOf(userId)})`.as("peer"),
-			sql`(select body from messages where thread_id = threads.id and seq = threads.last_seq)`.as(
-				"lastMessageBody",
+			lastMessage("body").as("lastMessageBody"),
+			lastMessage("photoUrl").as("lastMessagePhotoUrl"),
+			lastMessage("appointment").as("lastMessageAppointment"),
+			sql`array(select seq from messages where thread_id = threads.id and removed)`.as(
+				"removedSeqs",
 			),
+			LATEST_APPOINTMENT.as("appointment"),
+			sql`(select id from hires
+				where post_id = subject_id and seeker_id = guest_id and first_day is not null)`.as("hireId"),
+			isBlockedBy(userId).as("blockedByMe"),
 			sql`(select shop_name from posts where id = subject_id and deleted_at is null)`.as(
 				"shopName",
 			),

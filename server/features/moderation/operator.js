@@ -4,13 +4,11 @@ import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { OperatorError } from "../../platform/operatorError.js";
 import { endSessions } from "../../platform/sessions.js";
+import { refreshThreadsOf, removeMessage } from "../chat/oversight.js";
 import { removePost } from "../posts/post.js";
 import { removeListing } from "../listings/listing.js";
 import { removeShop } from "../publishing/shopChanges.js";
 import { findTarget } from "./targets.js";
-
-/** A thread's messages are numbered without gaps, so one that is taken down keeps its place. */
-const REMOVED_MESSAGE = "운영자가 삭제한 메시지예요. (Removed by the operator.)";
 
 const missing = (what) => () => new OperatorError(`There is no ${what}.`);
 
@@ -48,8 +46,7 @@ const REMOVALS = {
 	post: removePost,
 	shop: removeShop,
 	premises: removeListing,
-	message: (ctx, id) =>
-		ctx.db.updateTable("messages").set({ body: REMOVED_MESSAGE }).where("id", "=", id).execute(),
+	message: removeMessage,
 	user: (ctx, id) =>
 		ctx.db
 			.updateTable("talentProfiles")
@@ -82,7 +79,9 @@ async function setSuspension(ctx, account, suspendedAt) {
 				.where("deletedAt", "is", null)
 				.returning("id")
 				.executeTakeFirst());
-		if (user) return user.id;
+		if (!user) continue;
+		await refreshThreadsOf(ctx, user.id);
+		return user.id;
 	}
 	throw missing(`account ${account}`)();
 }

@@ -36,7 +36,7 @@ const TARGETS = {
 			.innerJoin("threads", "threads.id", "messages.threadId")
 			.select([
 				"senderId as authorId",
-				"body as excerpt",
+				joined("body", "photoUrl"),
 				sql`array[host_id, guest_id]`.as("readers"),
 			])
 			.where("messages.id", "=", id),

@@ -1,0 +1,46 @@
+import { isStanding } from "@local-part-time-job/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { appointmentWords } from "../../utils/text/chatText";
+import { Dialog, SharedWindow } from "../ui";
+import AppointmentCard, { AppointmentBadge } from "./AppointmentCard";
+import AppointmentDialog from "./AppointmentDialog";
+import PinnedRow from "./PinnedRow";
+
+function Opened({ thread, onClose }) {
+	const { t } = useTranslation();
+	const [isChanging, setChanging] = useState(false);
+	if (isChanging) return <AppointmentDialog thread={thread} onClose={onClose} />;
+	return (
+		<Dialog sheet title={t("chat.appointment.title")} onClose={onClose}>
+			<AppointmentCard thread={thread} onChange={() => setChanging(true)} />
+		</Dialog>
+	);
+}
+
+/** Keeps a standing appointment within reach once later messages have pushed its card up. */
+export default function PinnedAppointment({ thread }) {
+	const { t } = useTranslation();
+	const { appointment, lastSeq, readOnlyReason } = thread;
+	const [now] = useState(Date.now);
+	const [isOpen, setOpen] = useState(false);
+	const isPinned = isStanding(appointment, now) && appointment.seq < lastSeq && !readOnlyReason;
+	return (
+		<>
+			{isPinned && (
+				<PinnedRow
+					icon="calendar"
+					title={appointmentWords(appointment).when}
+					label={t("chat.appointment.open", appointmentWords(appointment))}
+					badge={<AppointmentBadge stage={appointment.status} />}
+					onPress={() => setOpen(true)}
+				/>
+			)}
+			{isOpen && (
+				<SharedWindow>
+					<Opened thread={thread} onClose={() => setOpen(false)} />
+				</SharedWindow>
+			)}
+		</>
+	);
+}

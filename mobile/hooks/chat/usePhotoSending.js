@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+import { pickPhotos } from "../../services/photoService";
+import { showToast } from "../../src/stores/useToastStore";
+import { useSendMessage } from "./useRoom";
+
+const MOST_AT_ONCE = 5;
+
+/** Gives a function that picks from the "library" or the "camera", and queues a message a photo. */
+export function usePhotoSending(threadId) {
+	const { t } = useTranslation();
+	const queue = useSendMessage(threadId);
+	return async (source) => {
+		const { assets = [], problem } = await pickPhotos(source, MOST_AT_ONCE);
+		if (problem) showToast("error", t(`chat.attach.${problem}`));
+		// A browser's file chooser knows no limit.
+		if (assets.length > MOST_AT_ONCE) showToast("info", t("photos.tooMany", { max: MOST_AT_ONCE }));
+		for (const { uri, mimeType } of assets.slice(0, MOST_AT_ONCE))
+			queue({ photo: { uri, mimeType } });
+	};
+}

@@ -1,0 +1,35 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { askForAlerts } from "../../services/alertPermission";
+import { startPolling } from "../../services/pollingService";
+import {
+	clearReminders,
+	fetchSchedule,
+	setReminders,
+	wantsReminders,
+} from "../../services/reminderService";
+import { useSessionStore } from "../../src/stores/useSessionStore";
+
+/** Keeps the phone ready for when the app is closed: its reminders set, and its poll registered. */
+export function useClosedAppAlerts() {
+	const { language } = useTranslation().i18n;
+	const isWanted = useSessionStore(({ user }) => Boolean(user) && wantsReminders(user));
+	// It is not stored, since an old copy would undo what a later poll has set.
+	const { data: schedule } = useQuery({
+		queryKey: ["reminders"],
+		queryFn: fetchSchedule,
+		enabled: isWanted && Platform.OS !== "web",
+		meta: { stored: false },
+	});
+
+	useEffect(() => void startPolling(), []);
+
+	useEffect(() => {
+		if (!isWanted) return void clearReminders();
+		if (!schedule) return;
+		const hasAny = schedule.shifts.length + schedule.appointments.length > 0;
+		setReminders(schedule).then(() => hasAny && askForAlerts());
+	}, [schedule, isWanted, language]);
+}

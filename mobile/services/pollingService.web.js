@@ -1,0 +1,2 @@
+// A closed page cannot run, so the browser defines no task.
+export const startPolling = async () => {};

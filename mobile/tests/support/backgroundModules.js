@@ -1,0 +1,32 @@
+// Stand-ins for the native halves of the task libraries. Their JavaScript is the real one.
+jest.mock("expo-task-manager/build/ExpoTaskManager", () => {
+	const { device } = require("./device");
+	return {
+		__esModule: true,
+		default: {
+			EVENT_NAME: "TaskManager.executeTask",
+			addListener() {},
+			removeListeners() {},
+			isTaskRegisteredAsync: async (name) => device.tasks.has(name),
+			notifyTaskFinishedAsync: async (name, { result }) => device.onTaskFinished(result),
+		},
+	};
+});
+
+jest.mock("expo-background-task/build/ExpoBackgroundTaskModule", () => {
+	const { device } = require("./device");
+	return {
+		__esModule: true,
+		default: {
+			getStatusAsync: async () => 2,
+			registerTaskAsync: async (name, options) => void device.tasks.set(name, options),
+			unregisterTaskAsync: async (name) => void device.tasks.delete(name),
+		},
+	};
+});
+
+// Expo's preset poses as Expo Go, which has no background tasks. The app is a build of its own.
+jest.mock("expo/src/environment/ExpoGo", () => ({
+	isRunningInExpoGo: () => false,
+	getExpoGoProjectConfig: () => null,
+}));

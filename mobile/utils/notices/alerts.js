@@ -1,0 +1,39 @@
+// What the phone's own notifications say, each as `{ id, title, body, target }`.
+import { REMINDER_LEAD_MS } from "@local-part-time-job/domain";
+import i18n from "../../src/locales/i18n";
+import { appointmentWords, peerName, previewOf } from "../text/chatText";
+import { describeNotice } from "./looks";
+
+const room = (id) => ({ screen: "ChatRoom", params: { id } });
+const remindAt = (startsAt) => Date.parse(startsAt) - REMINDER_LEAD_MS;
+const joined = (...parts) => parts.filter(Boolean).join(" · ");
+
+export const messageAlert = (thread, message) => ({
+	id: thread.id,
+	title: peerName(thread.peer),
+	body: previewOf(message),
+	target: room(thread.id),
+});
+
+/** The server's reminder of an appointment takes the id of the device's, so only one stays on show. */
+export const noticeAlert = (notice) => ({
+	...describeNotice(notice),
+	id: notice.data.appointmentId ?? notice.id,
+});
+
+export const appointmentReminder = (appointment) => ({
+	id: appointment.id,
+	at: remindAt(appointment.startsAt),
+	title: i18n.t("chat.appointment.soon", appointmentWords(appointment)),
+	body: joined(appointment.place, appointment.title),
+	target: room(appointment.threadId),
+});
+
+/** Its id holds its start, so a shift that moves loses its old reminder even if the new one is past. */
+export const shiftReminder = ({ id, startsAt, startTime, terms }) => ({
+	id: `${id} ${startsAt}`,
+	at: remindAt(startsAt),
+	title: i18n.t("chat.closedApp.shiftSoon", { time: startTime }),
+	body: joined(terms.shopName, terms.addressText),
+	target: { screen: "Shift", params: { id } },
+});
