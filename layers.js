@@ -30,7 +30,7 @@ export const LAYERS = {
 		["hires"],
 		["posts"],
 		["shops"],
-		["account", "map", "notices", "photos", "safety"],
+		["account", "map", "notices", "photos", "safety", "sharing"],
 		["form", "shared"],
 		["ui"],
 	],

@@ -28,7 +28,7 @@ export const consentFields = {
 };
 
 /** No birth date is kept, so on an adults-only post the seeker's word is what counts. */
-const askingAdult = (schema, post) =>
+export const askingAdult = (schema, post) =>
 	schema.refine(
 		({ confirmsAdult }) => confirmsAdult || !post.adultsOnly,
 		problem(

@@ -6,3 +6,4 @@ export * from "./profile.js";
 export * from "./qualifications.js";
 export * from "./resume.js";
 export * from "./terms.js";
+export * from "./quickResume.js";

@@ -7,6 +7,7 @@ import { useTheme } from "../src/styles/theming";
 import { linking } from "./linking";
 import LiveUpdates from "./LiveUpdates";
 import { STACK_OPTIONS } from "./Offstage";
+import ResumeIntent from "./ResumeIntent";
 import { SCREENS_BY_STAGE } from "./routes";
 import { screenLayout } from "./screenLayout";
 import { neverReordering } from "./stackRouter";
@@ -60,6 +61,7 @@ export default function RootNavigator() {
 			{stage === "signedIn" && (
 				<Deferred>
 					<LiveUpdates />
+					<ResumeIntent />
 				</Deferred>
 			)}
 		</NavigationContainer>

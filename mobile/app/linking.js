@@ -1,20 +1,22 @@
 import { getStateFromPath } from "@react-navigation/native";
 import { useSessionStore } from "../src/stores/useSessionStore";
-import { SCREENS_BY_STAGE, TAB_SCREENS } from "./routes";
+import { GUEST_TABS, SCREENS_BY_STAGE, TAB_SCREENS } from "./routes";
+import { WELCOME_SCREENS } from "./routes/account";
 
 const pathsOf = (screens) =>
 	Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
 
 /**
- * A link opens above the tabs, or with nobody signed in above Welcome, so there is always a way
- * back. One that needs an account is left as it is, and the navigator opens it after sign-in.
+ * A link opens above the tabs, or with nobody signed in above the guests' tabs or Welcome, so there is
+ * always a way back. One that needs an account is left as it is, and the navigator opens it after sign-in.
  */
 function stateFromPath(path, config) {
 	const state = getStateFromPath(path, config);
 	const linked = state?.routes.at(-1);
 	const isSignedOut = !useSessionStore.getState().token;
 	if (!isSignedOut || !SCREENS_BY_STAGE.signedOut[linked?.name]) return state;
-	return getStateFromPath(path, { ...config, initialRouteName: "Welcome" });
+	const initialRouteName = linked.name in WELCOME_SCREENS ? "Welcome" : "Browse";
+	return getStateFromPath(path, { ...config, initialRouteName });
 }
 
 /** Every screen has an address, which is its deep link on phones and its URL in browsers. */
@@ -25,6 +27,7 @@ export const linking = {
 		initialRouteName: "Tabs",
 		screens: {
 			...pathsOf(Object.assign({}, ...Object.values(SCREENS_BY_STAGE))),
+			Browse: { screens: pathsOf(GUEST_TABS) },
 			Tabs: { screens: pathsOf(TAB_SCREENS) },
 		},
 	},

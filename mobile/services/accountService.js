@@ -1,11 +1,20 @@
+import { useCodeReminderStore } from "../src/stores/useCodeReminderStore";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { api } from "./httpClient";
 import { beginSession, forgetSession } from "./sessionService";
 
-/** The server gives a code only once, so it is held until the user says that she has kept it. */
-const offerRecoveryCode = ({ recoveryCode = null }) => useSessionStore.setState({ recoveryCode });
+/** The server gives a code only once, so it is held until the user says that it is kept. */
+function offerRecoveryCode({ recoveryCode = null }) {
+	useSessionStore.setState({ recoveryCode });
+	if (recoveryCode) useCodeReminderStore.setState({ isDue: true });
+}
 
 export const dropRecoveryCode = () => offerRecoveryCode({});
+
+export function markCodeKept() {
+	dropRecoveryCode();
+	useCodeReminderStore.setState({ isDue: false });
+}
 
 async function enter(session) {
 	await beginSession(session);

@@ -24,6 +24,8 @@ const QUERY_TOPICS = {
 	recommendations: ["profile", "applications", "offers", "posts", "shops"],
 	reminders: ["shifts", "hires", "appointments"],
 	resumes: ["resumes"],
+	saved: ["saved"],
+	"saved posts": ["saved", "posts", "shops"],
 	shops: ["shops", "posts", "account"],
 	talent: ["profile", "shops"],
 	talentProfile: ["profile"],

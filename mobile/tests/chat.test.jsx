@@ -95,7 +95,7 @@ test("the card atop a room follows the job to an offer, and to an application wi
 	await see("Your offer");
 
 	await openApp({ as: seeker, path: `apply/${post.id}` });
-	await tap("Create a resume");
+	await tap("Write a full resume");
 	await type("Resume title", "주말 가능");
 	await tap("Latte art");
 	device.photos = [{ width: 640, height: 480 }];

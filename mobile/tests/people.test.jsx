@@ -79,7 +79,7 @@ test("with no resume she writes one, comes back, confirms her age and applies; t
 	const { post, ...scene } = await hiringShop({ adultsOnly: true });
 	const seeker = await scene.seeker("Mina");
 	await openApp({ as: seeker, path: `apply/${post.id}` });
-	await tap("Create a resume");
+	await tap("Write a full resume");
 	await type("Resume title", "Weekend barista");
 	await tap("Add experience");
 	await type("Shop", "Hill Roasters");

@@ -227,7 +227,7 @@ test("an owner who would apply elsewhere is offered the seeker's role first", as
 	const post = await makePost(owner, shop);
 	await openApp({ as: await signUp("owner"), path: `apply/${post.id}` });
 	await tap("Switch to job seeker");
-	await tap("Create a resume");
+	await tap("Write a full resume");
 	await type("Resume title", "Evenings");
 	await tap("Save");
 	await tap("Send application");

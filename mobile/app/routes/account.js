@@ -14,6 +14,7 @@ const LEGAL_SCREENS = {
 export const WELCOME_SCREENS = {
 	Welcome: { component: Welcome, path: "welcome" },
 	SignIn: { component: SignIn, path: "sign-in" },
+	SignUp: { component: SignIn, path: "sign-up" },
 	Recover: { component: lazy(() => import("../../components/screens/Recover")), path: "recover" },
 	...LEGAL_SCREENS,
 };

@@ -1,4 +1,5 @@
 // Each area lists its screens as `Name: { component, path }`.
+import GuestTabs from "../GuestTabs";
 import TabNavigator from "../TabNavigator";
 import { ACCOUNT_SCREENS, SETUP_SCREENS, WELCOME_SCREENS } from "./account";
 import { CHAT_SCREENS } from "./chat";
@@ -8,11 +9,16 @@ import { PEOPLE_SCREENS } from "./people";
 import { LISTING_SCREENS } from "./listings";
 import { SHOP_SCREENS } from "./shops";
 
-export { TAB_SCREENS } from "./tabs";
+export { GUEST_TABS, TAB_SCREENS } from "./tabs";
 
 /** The first screen of each stage is the one that it opens on. */
 export const SCREENS_BY_STAGE = {
-	signedOut: WELCOME_SCREENS,
+	signedOut: {
+		...WELCOME_SCREENS,
+		Browse: { component: GuestTabs },
+		PostDetail: POST_SCREENS.PostDetail,
+		ShopPage: SHOP_SCREENS.ShopPage,
+	},
 	settingUp: SETUP_SCREENS,
 	signedIn: {
 		Tabs: { component: TabNavigator },

@@ -5,6 +5,10 @@ export const SHOP_SCREENS = {
 		component: lazy(() => import("../../components/screens/ShopPage")),
 		path: "shops/:id",
 	},
+	Poster: {
+		component: lazy(() => import("../../components/screens/owner/Poster")),
+		path: "poster/:id",
+	},
 	ShopEditor: {
 		component: lazy(() => import("../../components/screens/owner/ShopEditor")),
 		path: "shop-editor",

@@ -1,3 +1,4 @@
+import { lazy } from "react";
 import Chats from "../../components/screens/Chats";
 import Neighbourhood from "../../components/screens/Neighbourhood";
 import Dashboard from "../../components/screens/owner/Dashboard";
@@ -5,6 +6,7 @@ import TalentSearch from "../../components/screens/owner/TalentSearch";
 import Profile from "../../components/screens/Profile";
 import Home from "../../components/screens/seeker/Home";
 import MyApplications from "../../components/screens/seeker/MyApplications";
+import Welcome from "../../components/screens/Welcome";
 
 /** In their order on the bar. A tab with no `role` is shown to both. */
 export const TAB_SCREENS = {
@@ -20,4 +22,16 @@ export const TAB_SCREENS = {
 	Neighbourhood: { component: Neighbourhood, path: "neighbourhood", icon: "map" },
 	Chats: { component: Chats, path: "chats", icon: "chatbubbles" },
 	Profile: { component: Profile, path: "profile", icon: "person" },
+};
+
+/** A guest's tabs have addresses of their own, so that a link to a member's tab still asks for sign-in. */
+export const GUEST_TABS = {
+	GuestHome: { component: Home, path: "browse", icon: "home", title: "common.tabs.Home" },
+	Eateries: {
+		component: lazy(() => import("../../components/shops/LocalEateries")),
+		path: "browse/eateries",
+		icon: "map",
+		title: "common.tabs.Neighbourhood",
+	},
+	Join: { component: Welcome, path: "browse/join", icon: "person", title: "finding.join.tab" },
 };

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { TextField } from "../form";
 import { Panel } from "../ui";
 
-export default function IdentityFields({ form }) {
+export default function IdentityFields({ form, autoFocus }) {
 	const { t } = useTranslation();
 	return (
 		<Panel gap="lg">
@@ -14,6 +14,7 @@ export default function IdentityFields({ form }) {
 				label={t("account.name")}
 				hint={t("account.nameHint")}
 				max={DISPLAY_NAME_MAX}
+				autoFocus={autoFocus}
 				autoComplete="name"
 			/>
 			<TextField

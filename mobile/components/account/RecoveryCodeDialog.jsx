@@ -1,7 +1,8 @@
 import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
-import { dropRecoveryCode } from "../../services/accountService";
+import { dropRecoveryCode, markCodeKept } from "../../services/accountService";
 import { confirm } from "../../src/stores/useConfirmStore";
+import { useJoinStore } from "../../src/stores/useJoinStore";
 import { useSessionStore, useUser } from "../../src/stores/useSessionStore";
 import { showToast } from "../../src/stores/useToastStore";
 import { makeStyles } from "../../src/styles/theming";
@@ -14,7 +15,9 @@ export default function RecoveryCodeDialog() {
 	const styles = useStyles();
 	const code = useSessionStore((session) => session.recoveryCode);
 	const loginId = useUser()?.authSubject;
-	if (!code) return null;
+	// Someone who signed up in order to do something does that first.
+	const isBusy = useJoinStore(({ intent }) => intent !== null);
+	if (!code || isBusy) return null;
 
 	async function copy() {
 		if (await setStringAsync(code)) showToast("success", t("account.code.copied"));
@@ -39,7 +42,7 @@ export default function RecoveryCodeDialog() {
 		<Dialog
 			title={t("account.code.title")}
 			onClose={dismiss}
-			footer={<Button grow label={t("account.code.kept")} onPress={dropRecoveryCode} />}
+			footer={<Button grow label={t("account.code.kept")} onPress={markCodeKept} />}
 		>
 			<Text selectable center variant="heading" hue="amber" style={styles.code}>
 				{code}

@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useSignUpForm } from "../../hooks/account/useSignIn";
+import { useJoinStore } from "../../src/stores/useJoinStore";
 import { FormScreen } from "../form";
-import { Button, Panel } from "../ui";
+import { Banner, Button, Panel } from "../ui";
 import ConsentField from "./ConsentField";
 import { LoginIdField, NewPasswordFields } from "./CredentialFields";
 
@@ -9,15 +10,18 @@ import { LoginIdField, NewPasswordFields } from "./CredentialFields";
 export default function SignUpForm({ typed, onCancel }) {
 	const { t } = useTranslation();
 	const form = useSignUpForm(typed);
+	const action = useJoinStore(({ intent }) => intent?.action);
 	return (
 		<FormScreen
 			form={form}
 			title={t("account.signUp.title")}
 			submitLabel={t("account.signUp.submit")}
 		>
+			{action && <Banner message={t(`finding.join.why.${action}`)} />}
 			<Panel>
 				<LoginIdField
 					form={form}
+					autoFocus={!typed.loginId}
 					hint={t("account.loginIdRule")}
 					onSubmitEditing={() => form.setFocus("password")}
 				/>

@@ -72,6 +72,9 @@ function Funnel({ report }) {
 					<Bar share={report[stage] / most} hue={FUNNEL_HUES[stage]} />
 				</Stack>
 			))}
+			{report.linkViews > 0 && (
+				<LabelledValue label={t("finding.share.views")} value={report.linkViews} />
+			)}
 		</Panel>
 	);
 }
@@ -143,7 +146,7 @@ export default function ReportPanels({ report, onEditBudget }) {
 			/>
 			{budget}
 			{report.staff.length > 0 && <StaffPanel staff={report.staff} />}
-			{countedIn(report, STAGES).length > 0 && <Funnel report={report} />}
+			{countedIn(report, [...STAGES, "linkViews"]).length > 0 && <Funnel report={report} />}
 			<Waits report={report} />
 			<Posts report={report} />
 		</>

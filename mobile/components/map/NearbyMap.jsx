@@ -9,7 +9,7 @@ import MapFrame from "./MapFrame";
 import PinSheet from "./PinSheet";
 
 /** Everything within `radiusKm` of `origin` as pins. Tapping one lists what is there. */
-export default function NearbyMap({ origin, radiusKm, source, query, row, rowProps }) {
+export default function NearbyMap({ origin, radiusKm, source, query, row, rowProps, empty }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { pins, truncated, isPending } = usePins(source, origin, query.data);
@@ -30,6 +30,7 @@ export default function NearbyMap({ origin, radiusKm, source, query, row, rowPro
 				caption={isPending ? null : t(truncated ? "map.truncated" : "map.total", { total })}
 				style={styles.map}
 			/>
+			{query.data?.length === 0 && empty}
 			{chosen && (
 				<PinSheet
 					{...{ source, origin, row, rowProps }}

@@ -1,6 +1,5 @@
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import {
 	countPostFilters,
 	setPostFilters,
@@ -12,8 +11,10 @@ import { IconButton, Pills, Stack } from "../ui";
 import CategoryChips from "./CategoryChips";
 import FilterSheet from "./FilterSheet";
 
-function FilterButton({ filters }) {
+/** Opens every filter, and counts those in force that the bar does not show by itself. */
+export function FilterButton() {
 	const { t } = useTranslation();
+	const filters = usePostFilterStore();
 	const [isOpen, setOpen] = useState(false);
 	return (
 		<>
@@ -21,7 +22,7 @@ function FilterButton({ filters }) {
 				filled
 				icon="options-outline"
 				label={t("posts.filter.title")}
-				count={countPostFilters({ ...filters, period: null })}
+				count={countPostFilters({ ...filters, period: null, q: null })}
 				onPress={() => setOpen(true)}
 			/>
 			{isOpen && <FilterSheet filters={filters} onClose={() => setOpen(false)} />}
@@ -29,7 +30,7 @@ function FilterButton({ filters }) {
 	);
 }
 
-/** What stays above Home's list and map: the period, the categories and the way to the rest. */
+/** What stays above Home's list and map: the period and the categories. */
 function FilterBar() {
 	const { t } = useTranslation();
 	const styles = useStyles();
@@ -48,12 +49,7 @@ function FilterBar() {
 				value={filters.period}
 				onChange={(period) => setPostFilters({ period })}
 			/>
-			<Stack row gap="sm">
-				<FilterButton filters={filters} />
-				<View style={styles.categories}>
-					<CategoryChips scroll filters={filters} />
-				</View>
-			</Stack>
+			<CategoryChips scroll filters={filters} />
 		</Stack>
 	);
 }
@@ -62,6 +58,4 @@ export default memo(FilterBar);
 
 const useStyles = makeStyles(({ space }) => ({
 	bar: { marginBottom: -space.xs },
-	// The chips run to the screen's right edge, and stop at the button on their left.
-	categories: { flex: 1, overflow: "hidden", marginRight: -space.lg, paddingRight: space.lg },
 }));

@@ -82,11 +82,14 @@ export default function FilterSheet({ filters, onClose }) {
 				})}
 				{choice("timeOfDay", Chips, { options: dayPartOptions(t) })}
 				{choice("minWage", Chips, { options: wageOptions(t, rates), single: true })}
-				<SwitchRow
-					label={t("posts.field.beginnersWelcome")}
-					value={filters.beginnersWelcome}
-					onChange={(isOn) => setPostFilters({ beginnersWelcome: isOn || null })}
-				/>
+				{["beginnersWelcome", "paidSameDay"].map((name) => (
+					<SwitchRow
+						key={name}
+						label={t(`posts.field.${name}`)}
+						value={filters[name]}
+						onChange={(isOn) => setPostFilters({ [name]: isOn || null })}
+					/>
+				))}
 			</BelowFold>
 		</Dialog>
 	);

@@ -1,18 +1,21 @@
 import { useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import { useNearbyPosts } from "../../hooks/posts/useNearbyPosts";
-import { usePostFilterStore } from "../../src/stores/usePostFilterStore";
+import { countPostFilters, usePostFilterStore } from "../../src/stores/usePostFilterStore";
 import { makeStyles } from "../../src/styles/theming";
 import { widerRadius } from "../../utils/text/options";
+import CodeReminder from "../account/CodeReminder";
 import { NearbyList } from "../map";
 import ActiveFilters from "./ActiveFilters";
+import AlertButton from "./AlertButton";
 import PostCard from "./PostCard";
-import NoPosts from "./NoPosts";
+import NoPosts, { NoPins } from "./NoPosts";
 import WidenRadius from "./WidenRadius";
 
 function Matches({ view, filters }) {
 	const { query, pins } = useNearbyPosts(filters);
 	const wider = widerRadius(filters.radiusKm);
+	const offersAlert = countPostFilters(filters) > 0 && query.data?.length > 0;
 	return (
 		<NearbyList
 			view={view}
@@ -20,8 +23,16 @@ function Matches({ view, filters }) {
 			pins={pins}
 			radiusKm={filters.radiusKm}
 			row={PostCard}
-			header={<ActiveFilters filters={filters} />}
+			header={
+				<>
+					<CodeReminder />
+					<ActiveFilters filters={filters}>
+						{offersAlert && <AlertButton filters={filters} />}
+					</ActiveFilters>
+				</>
+			}
 			footer={wider && <WidenRadius filters={filters} km={wider} shown={query.data?.length} />}
+			emptyMap={<NoPins filters={filters} />}
 			empty={<NoPosts filters={filters} />}
 		/>
 	);

@@ -1,32 +1,61 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { clearPostFilters, countPostFilters } from "../../src/stores/usePostFilterStore";
+import { useIsGuest } from "../../src/stores/useSessionStore";
 import { widerRadius } from "../../utils/text/options";
-import { Button, EmptyState } from "../ui";
+import { Button, EmptyState, Stack } from "../ui";
+import AlertButton from "./AlertButton";
 import WidenRadius from "./WidenRadius";
+
+function WaysToMore({ filters }) {
+	const { t } = useTranslation();
+	const wider = widerRadius(filters.radiusKm);
+	return (
+		<>
+			{wider && <WidenRadius filters={filters} km={wider} />}
+			{countPostFilters(filters) > 0 && (
+				<Button kind="quiet" label={t("posts.empty.clear")} onPress={clearPostFilters} />
+			)}
+		</>
+	);
+}
+
+/** Beneath a map with no pins. */
+export const NoPins = ({ filters }) => (
+	<Stack row wrap gap="sm" justify="center">
+		<WaysToMore filters={filters} />
+	</Stack>
+);
+
+function titleOf(filters) {
+	if (filters.q) return "finding.search.none";
+	return countPostFilters(filters) > 0 ? "posts.empty.filtered" : "posts.empty.title";
+}
 
 /** An empty Home, with each way to find more. */
 export default function NoPosts({ filters }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const wider = widerRadius(filters.radiusKm);
-	const isFiltered = countPostFilters(filters) > 0;
+	const isGuest = useIsGuest();
+	const isWidest = !widerRadius(filters.radiusKm);
 
 	return (
 		<EmptyState
 			icon="search-outline"
-			title={t(isFiltered ? "posts.empty.filtered" : "posts.empty.title", { km: filters.radiusKm })}
-			hint={wider ? undefined : t("posts.empty.profileHint")}
+			title={t(titleOf(filters), { km: filters.radiusKm, q: filters.q })}
+			hint={isWidest && !isGuest ? t("posts.empty.profileHint") : undefined}
 		>
-			{wider && <WidenRadius filters={filters} km={wider} />}
-			{isFiltered && (
-				<Button kind="quiet" label={t("posts.empty.clear")} onPress={clearPostFilters} />
-			)}
-			<Button
-				kind="link"
-				label={t("posts.empty.profile")}
-				onPress={() => navigation.navigate("TalentProfile")}
-			/>
+			<WaysToMore filters={filters} />
+			<Stack gap="xxs">
+				<AlertButton filters={filters} />
+				{!isGuest && (
+					<Button
+						kind="link"
+						label={t("posts.empty.profile")}
+						onPress={() => navigation.navigate("TalentProfile")}
+					/>
+				)}
+			</Stack>
 		</EmptyState>
 	);
 }

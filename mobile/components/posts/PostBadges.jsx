@@ -1,5 +1,6 @@
 import { CATALOGUE, groupDigits } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
+import { formatAge } from "../../utils/text/filterText";
 import { formatMonths, formatWon } from "../../utils/text/format";
 import { formatTrade } from "../../utils/text/postText";
 import { Badge, Stack, Text } from "../ui";
@@ -18,6 +19,7 @@ export default function PostBadges({ post, children }) {
 		post.beginnersWelcome && t("posts.badge.beginners"),
 		post.mealsProvided && t("posts.badge.meals"),
 		post.adultsOnly && t("posts.field.adultsOnly"),
+		post.status === "open" && post.publishedAt && formatAge(post.publishedAt),
 	].filter(Boolean);
 	return (
 		<Stack row wrap gap="xs">

@@ -1,11 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useAppliedMark } from "../../hooks/applications/useApplications";
+import { useIsGuest, useIsMine } from "../../src/stores/useSessionStore";
+import { makeStyles } from "../../src/styles/theming";
 import { PERIOD_HUES } from "../../utils/text/options";
 import { appliedLook } from "../../utils/text/peopleText";
 import { Badge, Card } from "../ui";
-import PostSummary from "./PostSummary";
+import PostBadges from "./PostBadges";
+import PostLines from "./PostLines";
+import SaveButton from "./SaveButton";
+import StatusBadge from "./StatusBadge";
 
 function AppliedBadge({ postId }) {
 	useTranslation();
@@ -14,19 +20,40 @@ function AppliedBadge({ postId }) {
 	return <Badge hue={status === "withdrawn" ? "slate" : "green"} {...appliedLook(status)} />;
 }
 
-function PostCard({ item: post }) {
+/** `via` is passed on to the post when its list was reached by a shared link. */
+function PostCard({ item: post, via }) {
 	const navigation = useNavigation();
+	const styles = useStyles();
+	const isGuest = useIsGuest();
+	const isMine = useIsMine(post);
 	return (
-		<Card
-			testID="job"
-			hue={PERIOD_HUES[post.period]}
-			onPress={() => navigation.navigate("PostDetail", { id: post.id })}
-		>
-			<PostSummary post={post}>
-				<AppliedBadge postId={post.id} />
-			</PostSummary>
-		</Card>
+		<View>
+			<Card
+				testID="job"
+				hue={post.status === "open" ? PERIOD_HUES[post.period] : "slate"}
+				onPress={() => navigation.navigate("PostDetail", { id: post.id, ...(via && { via }) })}
+			>
+				<PostLines post={post} />
+				<View style={styles.badges}>
+					<PostBadges post={post}>
+						{post.status !== "open" && <StatusBadge status={post.status} />}
+						{!isGuest && <AppliedBadge postId={post.id} />}
+					</PostBadges>
+				</View>
+			</Card>
+			{/* Over the card and not in it, since one button may not hold another. */}
+			{!isMine && (
+				<View style={styles.heart}>
+					<SaveButton postId={post.id} />
+				</View>
+			)}
+		</View>
 	);
 }
 
 export default memo(PostCard);
+
+const useStyles = makeStyles(({ size, space }) => ({
+	badges: { paddingRight: size.touch - space.md },
+	heart: { position: "absolute", right: space.xs, bottom: space.xs },
+}));

@@ -1,21 +1,28 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useMyStandingOn } from "../../hooks/applications/useApplications";
 import { usePost } from "../../hooks/posts/usePosts";
-import { useUser } from "../../src/stores/useSessionStore";
+import { countLinkView } from "../../services/sharingService";
+import { useIsGuest, useIsMine } from "../../src/stores/useSessionStore";
 import MyFit from "../applications/MyFit";
 import MyStanding from "../applications/MyStanding";
 import ExpectedPay from "../hiring/ExpectedPay";
+import DeadLink from "../posts/DeadLink";
+import GuestActions from "../posts/GuestActions";
 import PostHeading from "../posts/PostHeading";
 import PostPlace from "../posts/PostPlace";
 import PostTerms from "../posts/PostTerms";
+import SaveButton from "../posts/SaveButton";
 import SeekerActions from "../applications/SeekerActions";
 import { Gallery } from "../photos";
 import PostFooter from "../publishing/PostFooter";
 import PostMenu from "../publishing/PostMenu";
 import { SafetyMenu } from "../safety";
 import { LastUpdated, QueryScreen } from "../shared";
-import { BelowFold, IconButton, Screen } from "../ui";
+import ShareButton from "../sharing/ShareButton";
+import SharePrompt from "../sharing/SharePrompt";
+import { BelowFold, IconButton, Screen, Text } from "../ui";
 
 function OwnerTools({ post }) {
 	const { t } = useTranslation();
@@ -23,42 +30,61 @@ function OwnerTools({ post }) {
 	const edit = () => navigation.navigate("PostEditor", { id: post.id });
 	return (
 		<>
+			{post.status === "open" && <ShareButton isMine post={post} />}
 			<IconButton icon="create-outline" label={t("publishing.editor.edit")} onPress={edit} />
 			<PostMenu post={post} />
 		</>
 	);
 }
 
+function ReaderTools({ post }) {
+	const isGuest = useIsGuest();
+	return (
+		<>
+			<SaveButton postId={post.id} />
+			{post.status === "open" && <ShareButton post={post} />}
+			{!isGuest && <SafetyMenu target={{ type: "post", id: post.id }} userId={post.ownerId} />}
+		</>
+	);
+}
+
 export default function PostDetail({ route }) {
 	const { t } = useTranslation();
+	const { id, via } = route.params;
 	// By default a query reports changes only in what has been read of it. A quick refetch can end
 	// before LastUpdated first looks, which would then see it as fetching for ever.
-	const query = usePost(route.params.id, { notifyOnChangeProps: "all" });
-	const isMine = useUser()?.id === query.data?.ownerId;
-	const { data: card } = useMyStandingOn(route.params.id, { enabled: !isMine });
+	const query = usePost(id, { notifyOnChangeProps: "all" });
+	const isGuest = useIsGuest();
+	const isMine = useIsMine(query.data);
+	const isSeeker = !isGuest && !isMine;
+	const { data: card } = useMyStandingOn(id, { enabled: isSeeker });
+	useEffect(() => {
+		if (via === "link") countLinkView(id);
+	}, [id, via]);
 
+	if (isGuest && query.error?.status === 404) return <DeadLink title={t("posts.detail")} />;
+	const ReaderActions = isGuest ? GuestActions : SeekerActions;
 	return (
 		<QueryScreen query={query} title={t("posts.detail")}>
 			{(post) => (
 				<Screen
 					scroll
-					title={post.shopName}
-					actions={
-						isMine ? (
-							<OwnerTools post={post} />
-						) : (
-							<SafetyMenu target={{ type: "post", id: post.id }} userId={post.ownerId} />
-						)
+					heading={
+						<Text role="heading" variant="heading" numberOfLines={1} grow>
+							{post.shopName}
+						</Text>
 					}
-					footer={isMine ? <PostFooter post={post} /> : <SeekerActions post={post} />}
+					actions={isMine ? <OwnerTools post={post} /> : <ReaderTools post={post} />}
+					footer={isMine ? <PostFooter post={post} /> : <ReaderActions post={post} />}
 				>
 					<LastUpdated query={query} />
+					{isMine && <SharePrompt post={post} />}
 					<PostHeading post={post} isMine={isMine} isHeld={card?.standing === "hired"} />
-					{!isMine && <MyStanding post={post} />}
+					{isSeeker && <MyStanding post={post} />}
 					{post.shop.photoUrls.length > 0 && <Gallery urls={post.shop.photoUrls} />}
 					<PostTerms post={post} />
 					<BelowFold>
-						{!isMine && <MyFit post={post} />}
+						{isSeeker && <MyFit post={post} />}
 						{!isMine && <ExpectedPay post={post} />}
 						<PostPlace shop={post.shop} isMine={isMine} />
 					</BelowFold>

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useUser } from "../../src/stores/useSessionStore";
+import CodeReminder from "../account/CodeReminder";
 import LinkRows from "../account/LinkRows";
 import RoleToggle from "../account/RoleToggle";
 import { Avatar, Card, Fact, IconButton, Panel, Screen, Stack, Text } from "../ui";
@@ -46,6 +47,7 @@ export default function Profile({ navigation }) {
 					/>
 				</Stack>
 			</Card>
+			<CodeReminder />
 			<RoleToggle />
 			<Panel gap="lg">
 				<LinkRows links={LINKS_BY_ROLE[user.activeRole]} />

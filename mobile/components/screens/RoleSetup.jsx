@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useSignOut } from "../../hooks/account/useSignOut";
 import { useSetupForm } from "../../hooks/account/useSignIn";
+import { useJoinStore } from "../../src/stores/useJoinStore";
 import IdentityFields from "../account/IdentityFields";
 import LocationAsk from "../account/LocationAsk";
 import { roleOptions } from "../account/roleOptions";
@@ -11,6 +12,8 @@ export default function RoleSetup() {
 	const { t } = useTranslation();
 	const form = useSetupForm();
 	const signOut = useSignOut();
+	// Whoever came for a job is a seeker, and is asked for no more than that takes.
+	const isOnErrand = useJoinStore(({ intent }) => intent !== null);
 	const roles = roleOptions().map((role) => ({ ...role, hint: t(`account.setup.${role.value}`) }));
 
 	return (
@@ -29,15 +32,17 @@ export default function RoleSetup() {
 				<Button grow label={t("account.setup.submit")} busy={form.pending} onPress={form.submit} />
 			}
 		>
-			<TilesField
-				form={form}
-				name="activeRole"
-				label={t("account.setup.which")}
-				hint={t("account.setup.later")}
-				options={roles}
-			/>
-			<IdentityFields form={form} />
-			<LocationAsk />
+			{!isOnErrand && (
+				<TilesField
+					form={form}
+					name="activeRole"
+					label={t("account.setup.which")}
+					hint={t("account.setup.later")}
+					options={roles}
+				/>
+			)}
+			<IdentityFields form={form} autoFocus={isOnErrand} />
+			{!isOnErrand && <LocationAsk />}
 		</Screen>
 	);
 }

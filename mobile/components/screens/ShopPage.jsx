@@ -1,18 +1,21 @@
 import { distanceBetween, formatDistance, VENUES } from "@local-part-time-job/domain";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useOrigin } from "../../hooks/map/useOrigin";
 import { useShopPosts } from "../../hooks/posts/usePosts";
 import { useShop } from "../../hooks/shops/useShops";
-import { useUser } from "../../src/stores/useSessionStore";
+import { useIsGuest, useIsMine } from "../../src/stores/useSessionStore";
+import DeadLink from "../posts/DeadLink";
 import PostCard from "../posts/PostCard";
 import { PinMap } from "../map";
 import { Gallery } from "../photos";
 import { SafetyMenu } from "../safety";
 import { QueryList, QueryScreen } from "../shared";
+import ShareButton from "../sharing/ShareButton";
 import PinFix from "../shops/PinFix";
 import ShopAddress from "../shops/ShopAddress";
 import ShopBadges from "../shops/ShopBadges";
-import { Fact, IconButton, Panel, Screen, Text } from "../ui";
+import { Fact, IconButton, Panel, Screen, Stack, Text } from "../ui";
 
 function About({ shop, isMine }) {
 	const { t } = useTranslation();
@@ -35,19 +38,20 @@ function About({ shop, isMine }) {
 				<PinMap point={shop} />
 				{isMine && <PinFix shop={shop} />}
 			</Panel>
-			<Text role="heading" variant="heading">
-				{t("shops.page.jobs")}
-			</Text>
 		</>
 	);
 }
 
 export default function ShopPage({ navigation, route }) {
 	const { t } = useTranslation();
-	const { id } = route.params;
+	const { id, via } = route.params;
 	const query = useShop(id);
 	const posts = useShopPosts(id);
-	const isMine = useUser()?.id === query.data?.ownerId;
+	const isGuest = useIsGuest();
+	const isMine = useIsMine(query.data);
+	const rowProps = useMemo(() => ({ via }), [via]);
+	// Whoever scanned the poster on the door came for the jobs.
+	const leadsWithJobs = via === "link" && posts.data?.length > 0;
 	const edit = (
 		<IconButton
 			icon="create-outline"
@@ -56,19 +60,39 @@ export default function ShopPage({ navigation, route }) {
 		/>
 	);
 
+	if (isGuest && query.error?.status === 404) return <DeadLink title={t("shops.page.title")} />;
 	return (
 		<QueryScreen query={query} title={t("shops.page.title")}>
 			{(shop) => (
 				<Screen
 					title={shop.name}
 					actions={
-						isMine ? edit : <SafetyMenu target={{ type: "shop", id }} userId={shop.ownerId} />
+						<>
+							<ShareButton shop={shop} isMine={isMine} />
+							{isMine && edit}
+							{!isGuest && <SafetyMenu target={{ type: "shop", id }} userId={shop.ownerId} />}
+						</>
 					}
 				>
 					<QueryList
 						query={posts}
 						row={PostCard}
-						header={<About shop={shop} isMine={isMine} />}
+						rowProps={rowProps}
+						header={
+							<>
+								{!leadsWithJobs && <About shop={shop} isMine={isMine} />}
+								<Text role="heading" variant="heading">
+									{t("shops.page.jobs")}
+								</Text>
+							</>
+						}
+						footer={
+							leadsWithJobs && (
+								<Stack>
+									<About shop={shop} isMine={isMine} />
+								</Stack>
+							)
+						}
 						empty={<Text tone="secondary">{t("shops.page.noPosts")}</Text>}
 						onRefresh={query.refetch}
 					/>

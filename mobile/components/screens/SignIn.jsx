@@ -1,10 +1,18 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { dropIntent } from "../../src/stores/useJoinStore";
+import { useSessionStore } from "../../src/stores/useSessionStore";
 import SignInForm from "../account/SignInForm";
 import SignUpForm from "../account/SignUpForm";
 
+const BLANK = { loginId: "", password: "" };
+
+/** A guest who turns back must not be taken to the action on signing in another time. */
+const leave = () => void (useSessionStore.getState().token || dropIntent());
+
 /** Both forms share a screen so that a typed password never travels in a route's address. */
-export default function SignIn() {
-	const [typed, setTyped] = useState(null);
+export default function SignIn({ route }) {
+	const [typed, setTyped] = useState(route.name === "SignUp" ? BLANK : null);
+	useEffect(() => leave, []);
 	if (typed) return <SignUpForm typed={typed} onCancel={() => setTyped(null)} />;
 	return <SignInForm onCreate={setTyped} />;
 }

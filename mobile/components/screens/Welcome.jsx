@@ -11,7 +11,7 @@ const PROMISES = {
 	chat: { icon: "chatbubbles", hue: "sky" },
 };
 
-export default function Welcome({ navigation }) {
+export default function Welcome({ navigation, route }) {
 	const { t, i18n } = useTranslation();
 	const styles = useStyles();
 	const otherLanguage = i18n.language === "ko" ? "en" : "ko";
@@ -28,7 +28,28 @@ export default function Welcome({ navigation }) {
 				/>
 			}
 			footer={
-				<Button grow label={t("account.signIn")} onPress={() => navigation.navigate("SignIn")} />
+				<Stack grow gap="xs">
+					<Stack row wrap gap="sm">
+						<Button
+							grow
+							kind="quiet"
+							label={t("account.signIn")}
+							onPress={() => navigation.navigate("SignIn")}
+						/>
+						<Button
+							grow
+							label={t("account.signUp.title")}
+							onPress={() => navigation.navigate("SignUp")}
+						/>
+					</Stack>
+					{route.name === "Welcome" && (
+						<Button
+							kind="link"
+							label={t("finding.join.browse")}
+							onPress={() => navigation.navigate("Browse")}
+						/>
+					)}
+				</Stack>
 			}
 		>
 			<Stack gap="xl" justify="center" style={styles.column}>

@@ -41,7 +41,7 @@ export function useSignUpForm(typed) {
 	const form = useSchemaForm({
 		schema: signUpForm,
 		defaultValues: { ...typed, create: true, repeat: "", consents: [] },
-		changes: [],
+		changes: TOPICS,
 		save: signIn,
 		// Creating an ID that exists is a sign-in to it, and so fails on the password.
 		onRefused({ code }) {

@@ -1,4 +1,4 @@
-import { applySchemaFor, MINUTE_MS } from "@local-part-time-job/domain";
+import { applyFormFor, MINUTE_MS, quickResume } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +9,9 @@ import {
 	fetchMyStandings,
 	withdrawFrom,
 } from "../../services/applicationService";
+import { refreshTopics } from "../../services/queryCache";
+import { createResume } from "../../services/resumeService";
+import { useUser } from "../../src/stores/useSessionStore";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
 import { useSchemaForm } from "../shared/useSchemaForm";
@@ -47,11 +50,35 @@ export function useApplyForm(post, resumeId, onDone) {
 	const { t } = useTranslation();
 	const [seen] = useState(() => termsOfPost(post));
 	const asking = { postId: post.id, seen, confirmLabel: t("people.apply.anyway") };
+	const words = {
+		title: t("finding.resume.title", { name: useUser()?.displayName }),
+		shop: t("finding.resume.shop"),
+		role: t(`trade.category.${post.category}`),
+		healthCertificate: t("posts.term.healthCertificate"),
+	};
+
+	const send = (answers) =>
+		writeOnSeenTerms(asking, (seenTerms) => applyToPost(post.id, { ...answers, seenTerms }));
+
+	async function sendWithNewResume(answers) {
+		const { id } = await createResume(quickResume(answers, post.category, words));
+		// If applying fails, the next try must not make a second resume.
+		form.setValue("resumeId", id);
+		return send({ ...answers, resumeId: id }).finally(() => void refreshTopics(["resumes"]));
+	}
+
 	const form = useSchemaForm({
-		schema: applySchemaFor(post),
-		defaultValues: { resumeId, note: "", confirmsAdult: false, sharesPhone: false },
-		save: (answers) =>
-			writeOnSeenTerms(asking, (seenTerms) => applyToPost(post.id, { ...answers, seenTerms })),
+		schema: applyFormFor(post),
+		defaultValues: {
+			resumeId,
+			note: "",
+			confirmsAdult: false,
+			sharesPhone: false,
+			months: null,
+			hasHealthCertificate: null,
+			healthCertificateExpiresOn: null,
+		},
+		save: (answers) => (answers.resumeId ? send(answers) : sendWithNewResume(answers)),
 		changes: ["applications"],
 		success: t("people.apply.sent"),
 		onRefused: wasTurnedDown,

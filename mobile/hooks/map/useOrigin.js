@@ -2,6 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { locate } from "../../services/locationService";
 import { useOriginStore } from "../../src/stores/useOriginStore";
+import { useIsGuest } from "../../src/stores/useSessionStore";
 import { useTalentProfile } from "../talent/useTalent";
 
 let followers = 0;
@@ -24,8 +25,11 @@ async function refresh() {
 
 const pointOf = (profile) => profile && { lat: profile.lat, lng: profile.lng };
 
-/** The home area of the user's talent profile, if she has one. */
-export const useHomeArea = (options) => useTalentProfile({ select: pointOf, ...options }).data;
+/** The home area of the user's talent profile, if there is one. */
+export function useHomeArea({ enabled = true } = {}) {
+	const isGuest = useIsGuest();
+	return useTalentProfile({ select: pointOf, enabled: enabled && !isGuest }).data;
+}
 
 /**
  * The `point` that distances are measured from, or null; its `source` ("here", "home" or

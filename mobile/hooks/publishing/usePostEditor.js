@@ -47,7 +47,7 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 		onDone(saved) {
 			const isNowOpen = saved.status === "open" && post?.status !== "open";
 			showToast("success", isNowOpen ? t("publishing.editor.published") : t("common.saved"));
-			if (isNowOpen && !post) navigation.replace("PostDetail", { id: saved.id });
+			if (isNowOpen) navigation.popTo("PostDetail", { id: saved.id });
 			else navigation.goBack();
 		},
 	});

@@ -1,8 +1,14 @@
-import { DEFAULT_RADIUS_KM, tradeItems } from "@local-part-time-job/domain";
+import {
+	DEFAULT_RADIUS_KM,
+	filtersInUse,
+	tradeItems,
+	tradesWanted,
+} from "@local-part-time-job/domain";
 import { createPersonalStore } from "./personalStore";
 
 /** Every filter but the radius, turned off. */
 const NO_POST_FILTERS = {
+	q: "",
 	category: [],
 	period: null,
 	specialty: [],
@@ -10,6 +16,7 @@ const NO_POST_FILTERS = {
 	timeOfDay: [],
 	minWage: null,
 	beginnersWelcome: null,
+	paidSameDay: null,
 };
 
 /** Home's filters, under the names that `GET /posts` takes. */
@@ -18,7 +25,7 @@ export const usePostFilterStore = createPersonalStore("jobFilters", () => ({
 	radiusKm: DEFAULT_RADIUS_KM,
 }));
 
-/** A specialty goes with its category: left behind, it would hide every job. */
+/** A specialty goes with its category: left behind, it would choose that category again. */
 export const setPostFilters = (changes) =>
 	usePostFilterStore.setState((before) => {
 		const next = { ...before, ...changes };
@@ -27,6 +34,15 @@ export const setPostFilters = (changes) =>
 	});
 
 export const clearPostFilters = () => setPostFilters(NO_POST_FILTERS);
+
+/** A saved search as Home's filters, which take one period at a time. */
+export const filtersOfSearch = ({ radiusKm, period, ...search }) => ({
+	...NO_POST_FILTERS,
+	...filtersInUse(search),
+	category: tradesWanted(search).categories,
+	period: period?.length === 1 ? period[0] : null,
+	radiusKm,
+});
 
 export const countPostFilters = (filters) =>
 	Object.keys(NO_POST_FILTERS).filter((name) => String(filters[name] ?? "") !== "").length;

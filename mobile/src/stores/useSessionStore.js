@@ -15,6 +15,12 @@ export const useSessionStore = createPersistedStore(
 
 export const useUser = () => useSessionStore((session) => session.user);
 
+export const useIsGuest = () => useSessionStore((session) => !session.token);
+
+/** Whether the signed-in user is the owner of a `record`, which may not have loaded yet. */
+export const useIsMine = (record) =>
+	useSessionStore(({ token, user }) => Boolean(token) && user.id === record?.ownerId);
+
 /** Calls `forget` when the user signs out or another signs in. Anything personal must register. */
 export function onUserLeft(forget) {
 	useSessionStore.subscribe(({ user }, before) => {

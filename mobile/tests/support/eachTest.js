@@ -7,6 +7,7 @@ import { topicsShownBy } from "../../services/queryTopics";
 import { forgetSession } from "../../services/sessionService";
 import { useConfirmStore } from "../../src/stores/useConfirmStore";
 import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
+import { useSessionStore } from "../../src/stores/useSessionStore";
 import { useToastStore } from "../../src/stores/useToastStore";
 import { device, resetDevice } from "./device";
 import { resetLink } from "./link";
@@ -37,6 +38,8 @@ afterEach(async () => {
 		.getQueryCache()
 		.getAll()
 		.map(({ queryKey }) => queryKey);
+	// What a guest chose is kept for the account that they join, so it is cleared as a user's is.
+	useSessionStore.setState({ user: { id: "leaving" } });
 	await forgetSession();
 	useToastStore.setState({ toast: null });
 	useConfirmStore.setState({ question: null });

@@ -60,3 +60,5 @@ jest.mock("expo-location", () => {
 		}),
 	};
 });
+
+jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => {}) }));

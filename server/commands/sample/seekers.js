@@ -11,6 +11,8 @@ import { applyToPost } from "../../features/applications/application.js";
 import { sendMessage } from "../../features/chat/messages.js";
 import { openThread } from "../../features/chat/opening.js";
 import { viewPost } from "../../features/posts/readPosts.js";
+import { savePost } from "../../features/saved/posts.js";
+import { saveSearch } from "../../features/saved/searches.js";
 import { saveProfile } from "../../features/talent/profile.js";
 import { createResume } from "../../features/talent/resume.js";
 import { addBystander, addLogin } from "./accounts.js";
@@ -91,6 +93,8 @@ export async function addSeekers(ctx, near, ownPosts) {
 		place: near,
 	});
 	await viewPost(ctx, seeker.id, lasting[0].id);
+	await savePost(ctx, seeker.id, lasting.at(-1).id);
+	await saveSearch(ctx, seeker.id, { ...near, radiusKm: 3, q: "샘플", category: ["cafe"] });
 	await addChat(ctx, await apply(ctx, seeker, lasting[0]));
 	return others;
 }

@@ -3,8 +3,9 @@ import { sql } from "kysely";
 async function forgetPerson(ctx, userId) {
 	for (const table of ["notices", "queuedNotices"])
 		await ctx.db.updateTable(table).set({ actorId: null }).where("actorId", "=", userId).execute();
+	// The place stays, since the queue counts how far along the list it is.
 	await sql`
-		update queued_notices set waiting = array_remove(waiting, ${userId}::uuid)
+		update queued_notices set waiting = array_replace(waiting, ${userId}::uuid, null)
 		where user_id is null and ${userId} = any(waiting)`.execute(ctx.db);
 }
 

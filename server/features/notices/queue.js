@@ -6,7 +6,7 @@ import { deliver, draftOf } from "./notify.js";
 import { declared } from "./subjects.js";
 
 /** The embedded database has one connection, which requests get back between batches. */
-const BATCH = 200;
+const BATCH = 500;
 
 async function enqueue(ctx, userIds, kind, details, options) {
 	const { subjectId, actorId, key, data } = draftOf(kind, details, options);
@@ -61,18 +61,28 @@ async function takeAddressed(ctx) {
 }
 
 async function takeFromAudience(ctx) {
-	const due = dueNow(ctx).selectAll().where("userId", "is", null).limit(1);
-	const draft = await due.executeTakeFirst();
+	const draft = await dueNow(ctx)
+		.select(["id", "kind", "subjectId", "actorId", "key", "data", "expiresAt"])
+		.select([
+			sql`waiting[told + 1 : told + ${BATCH}]`.as("next"),
+			sql`cardinality(waiting) - told`.as("untold"),
+		])
+		.where("userId", "is", null)
+		.limit(1)
+		.executeTakeFirst();
 	if (!draft) return false;
-	const audienceOf = (await declared("audiences"))[draft.kind];
+	const store = (changes) =>
+		ctx.db.updateTable("queuedNotices").set(changes).where("id", "=", draft.id).execute();
+
 	const hasExpired = draft.expiresAt <= ctx.clock.now();
-	const waiting = hasExpired ? [] : (draft.waiting ?? (await audienceOf(ctx, draft.data)));
-	const remainder =
-		waiting.length > BATCH
-			? ctx.db.updateTable("queuedNotices").set({ waiting: waiting.slice(BATCH) })
-			: ctx.db.deleteFrom("queuedNotices");
-	await remainder.where("id", "=", draft.id).execute();
-	return waiting.slice(0, BATCH).map((userId) => ({ ...draft, userId }));
+	if (!draft.next && !hasExpired) {
+		const audienceOf = (await declared("audiences"))[draft.kind];
+		await store({ waiting: await audienceOf(ctx, draft.data), told: 0 });
+		return takeFromAudience(ctx);
+	}
+	if (draft.untold > BATCH && !hasExpired) await store({ told: sql`told + ${BATCH}` });
+	else await ctx.db.deleteFrom("queuedNotices").where("id", "=", draft.id).execute();
+	return (draft.next ?? []).filter(Boolean).map((userId) => ({ ...draft, userId }));
 }
 
 /** Sends one batch, and says whether there was one. A reminder never waits behind an audience. */

@@ -120,7 +120,7 @@ test("an audience is told in batches, once each, through a failure and racing se
 	const copied = sql.join(columns.map(({ columnName }) => sql.ref(columnName)));
 	await sql`
 		with others as (
-			insert into users (created_at) select ${clock.now()} from generate_series(1, 699) returning id)
+			insert into users (created_at) select ${clock.now()} from generate_series(1, 1699) returning id)
 		insert into talent_profiles (user_id, ${copied})
 		select others.id, ${copied} from others, talent_profiles where user_id = ${seeker.id}`.execute(
 		ctx.db,
@@ -131,21 +131,21 @@ test("an audience is told in batches, once each, through a failure and racing se
 	// Publishing queues other kinds too, which would take turns with this one.
 	await ctx.db.deleteFrom("queuedNotices").where("kind", "<>", "same_day_post").execute();
 	await transact(ctx, sendQueuedBatch);
-	assert.equal(await told(), 200);
+	assert.equal(await told(), 500);
 
 	const dyingNode = async (ctx) => {
 		await sendQueuedBatch(ctx);
 		throw new Error("killed");
 	};
 	await assert.rejects(transact(ctx, dyingNode), /killed/);
-	assert.equal(await told(), 200);
+	assert.equal(await told(), 500);
 
 	await owner.put(`/posts/${post.id}`, { status: "closed" });
 	await server.runTimers();
-	assert.equal(await told(), 200);
+	assert.equal(await told(), 500);
 
 	await owner.put(`/posts/${post.id}`, { status: "open" });
 	await Promise.all([1, 2, 3].map(() => transact(ctx, sendQueuedBatch)));
 	await server.runTimers();
-	assert.equal(await told(), 700);
+	assert.equal(await told(), 1700);
 });

@@ -8,7 +8,12 @@ const SAMPLE = 300;
 /** A post met by position costs a look-up of its text, which is about two reads through the index. */
 const LOOK_UP_COST = 2;
 
-export const KEYWORD_PARAMETERS = { words: "text[]", wordTrades: "text[]", keys: "tsquery" };
+export const KEYWORD_PARAMETERS = {
+	words: "text[]",
+	wordTrades: "text[]",
+	categories: "text[]",
+	keys: "tsquery",
+};
 
 const quoted = (key) => `'${key.replace(/['\\]/g, "\\$&")}'`;
 const tradeKey = (trade) => quoted(`trade ${trade}`);
@@ -27,6 +32,7 @@ function keysOfWord(word) {
 export const keywordValues = (keywords, categories) => ({
 	words: keywords.map(({ word }) => word),
 	wordTrades: keywords.map(({ trades }) => trades.join()),
+	categories: categories.length > 0 ? categories : null,
 	keys: [
 		...keywords.map(({ word, trades }) => anyOf([keysOfWord(word), ...trades.map(tradeKey)])),
 		...(categories.length > 0 ? [anyOf(categories.map(tradeKey))] : []),
@@ -71,7 +77,9 @@ export function defineRarity(filterParameters, passing) {
 				count(*) filter (where matches and near) as hits,
 				(select reltuples from pg_class where oid = 'posts'::regclass) as posts
 			from (
-				select status = 'open' and ${hasWords(given)} as matches, ${isNear(given)} and ${passing(given)} as near
+				select status = 'open' and (${given.categories} is null or category = any(${given.categories}))
+					and ${hasWords(given)} as matches,
+					${isNear(given)} and ${passing(given)} as near
 				from (select * from posts order by id limit ${sql.lit(SAMPLE)}) posts offset 0) sampled`,
 	);
 	return async (ctx, values, wanted) => {

@@ -13,6 +13,7 @@ import { newestFirst } from "../../platform/paging.js";
 import { defineRefusals, notFound } from "../../platform/refusals.js";
 import { tellChanged } from "../../platform/topics.js";
 import { notBlocked } from "../blocks/blocks.js";
+import { withinAlertCaps } from "../notices/alertCaps.js";
 import { queueForAudience } from "../notices/queue.js";
 import { isOpen, POST_COLUMNS } from "../posts/post.js";
 
@@ -92,5 +93,6 @@ export async function searchersOf(ctx, { postId }) {
 			and ${notBlocked(post.ownerId, "userId")}
 		group by filters`.execute(ctx.db);
 	const matched = rows.filter(({ filters }) => passesFilters(post, filters));
-	return [...new Set(matched.flatMap(({ userIds }) => userIds.split(",")))];
+	const seekerIds = new Set(matched.flatMap(({ userIds }) => userIds.split(",")));
+	return withinAlertCaps(ctx, post, [...seekerIds]);
 }

@@ -12,14 +12,15 @@ import SeekersOnly from "../../applications/SeekersOnly";
 import { FormScreen, TextField } from "../../form";
 import ChangedTerms from "../../hires/ChangedTerms";
 import PostLines from "../../posts/PostLines";
+import QuickResume from "../../resumes/QuickResume";
 import ResumeChoices from "../../resumes/ResumeChoices";
 import { QueryScreen } from "../../shared";
-import { Button, EmptyState, Fact, Panel, Screen, Text } from "../../ui";
+import { Button, Fact, Panel, Text } from "../../ui";
 
 function ApplyForm({ post, resumes, onCreateResume }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const latestId = resumes[0].id;
+	const latestId = resumes[0]?.id ?? null;
 	const { form, seen } = useApplyForm(post, latestId, navigation.goBack);
 	// A resume written from this screen is the one that the seeker means to send.
 	const { setValue } = form;
@@ -36,10 +37,19 @@ function ApplyForm({ post, resumes, onCreateResume }) {
 					after={termsOfPost(post)}
 				/>
 			</Panel>
+			{latestId ? (
+				<ResumeChoices form={form} resumes={resumes} />
+			) : (
+				<QuickResume form={form} category={post.category} />
+			)}
 			<ConsentFields form={form} post={post} />
-			<ResumeChoices form={form} resumes={resumes} />
 			{resumes.length < MAX_RESUMES && (
-				<Button kind="dashed" icon="add" label={t("people.resumes.new")} onPress={onCreateResume} />
+				<Button
+					kind="dashed"
+					icon="add"
+					label={t(latestId ? "people.resumes.new" : "finding.resume.write")}
+					onPress={onCreateResume}
+				/>
 			)}
 			<TextField
 				form={form}
@@ -66,29 +76,12 @@ export default function Apply({ navigation, route }) {
 	const createResume = () =>
 		navigation.navigate("ResumeEditor", { category: postQuery.data.category });
 
-	const noResume = (
-		<Screen scroll title={title}>
-			<EmptyState
-				icon="document-text-outline"
-				title={t("people.apply.needResume")}
-				hint={t("people.apply.needResumeHint")}
-			>
-				<Button label={t("people.resumes.create")} onPress={createResume} />
-			</EmptyState>
-		</Screen>
-	);
 	return (
 		<SeekersOnly title={title}>
 			<QueryScreen query={postQuery} title={title}>
 				{(post) => (
 					<QueryScreen query={resumesQuery} title={title}>
-						{(resumes) =>
-							resumes.length > 0 ? (
-								<ApplyForm post={post} resumes={resumes} onCreateResume={createResume} />
-							) : (
-								noResume
-							)
-						}
+						{(resumes) => <ApplyForm post={post} resumes={resumes} onCreateResume={createResume} />}
 					</QueryScreen>
 				)}
 			</QueryScreen>

@@ -1,15 +1,28 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { setPostFilters, usePostFilterStore } from "../../../src/stores/usePostFilterStore";
-import FilterBar from "../../posts/FilterBar";
+import { useIsGuest } from "../../../src/stores/useSessionStore";
+import FilterBar, { FilterButton } from "../../posts/FilterBar";
 import NearbyPosts from "../../posts/NearbyPosts";
+import SearchBar from "../../posts/SearchBar";
 import { LocationBanner, OriginButton, ViewToggle } from "../../map";
 import { NoticeBell } from "../../notices";
-import { Screen } from "../../ui";
+import { IconButton, Screen } from "../../ui";
 
-export default function Home() {
+export default function Home({ navigation }) {
+	const { t } = useTranslation();
+	const isGuest = useIsGuest();
 	const [view, setView] = useState("list");
 	const km = usePostFilterStore(({ radiusKm }) => radiusKm);
 	const radius = { km, onChange: (radiusKm) => setPostFilters({ radiusKm }) };
+	const saved = (
+		<IconButton
+			filled
+			icon="heart-outline"
+			label={t("finding.saved.title")}
+			onPress={() => navigation.navigate("SavedPosts")}
+		/>
+	);
 
 	return (
 		<Screen
@@ -17,12 +30,20 @@ export default function Home() {
 			actions={
 				<>
 					<ViewToggle view={view} onChange={setView} />
-					<NoticeBell />
+					{!isGuest && <NoticeBell />}
 				</>
 			}
 			top={
 				<>
 					<LocationBanner />
+					<SearchBar
+						end={
+							<>
+								<FilterButton />
+								{!isGuest && saved}
+							</>
+						}
+					/>
 					<FilterBar />
 				</>
 			}

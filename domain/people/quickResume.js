@@ -1,0 +1,33 @@
+import { z } from "zod";
+import { id, optional } from "../input/fields.js";
+import { applySchema, askingAdult } from "./application.js";
+import { qualificationFields } from "./qualifications.js";
+
+/** Each choice means "at least this long". */
+export const QUICK_EXPERIENCE_MONTHS = [0, 3, 6, 12, 36];
+
+/** The Apply form. With no `resumeId`, its other answers make the seeker's first resume. */
+export const applyFormFor = (post) =>
+	askingAdult(
+		applySchema.extend({
+			resumeId: optional(id),
+			months: optional(z.literal(QUICK_EXPERIENCE_MONTHS)),
+			hasHealthCertificate: optional(z.boolean()),
+			healthCertificateExpiresOn: qualificationFields.healthCertificateExpiresOn,
+		}),
+		post,
+	);
+
+/**
+ * The resume that those answers make, in the given `words`. It claims only what was answered: a
+ * health certificate with no date is listed by name, and no expiry is made up for it.
+ */
+export function quickResume(answers, category, words) {
+	const { months, hasHealthCertificate, healthCertificateExpiresOn: expiresOn } = answers;
+	return {
+		title: words.title,
+		experiences: months > 0 ? [{ shop: words.shop, role: words.role, months, category }] : [],
+		certifications: hasHealthCertificate && !expiresOn ? [words.healthCertificate] : [],
+		healthCertificateExpiresOn: hasHealthCertificate ? expiresOn : null,
+	};
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { useJoin } from "../../hooks/account/useJoin";
+import { useOrigin } from "../../hooks/map/useOrigin";
+import {
+	isSameSearch,
+	searchAt,
+	useSavedSearches,
+	useSaveSearch,
+} from "../../hooks/posts/useSaved";
+import { useIsGuest } from "../../src/stores/useSessionStore";
+import { Button } from "../ui";
+
+/** Asks to be told of new posts that pass `filters` around the present origin. */
+export default function AlertButton({ filters, kind = "link" }) {
+	const { t } = useTranslation();
+	const { point } = useOrigin();
+	const isGuest = useIsGuest();
+	const askToJoin = useJoin();
+	const kept = useSavedSearches({ enabled: !isGuest }).data;
+	const save = useSaveSearch();
+	if (!point) return null;
+
+	const search = searchAt(point, filters);
+	const isKept = !isGuest && kept?.some((other) => isSameSearch(other, search));
+	return (
+		<Button
+			kind={kind}
+			icon={isKept ? "notifications" : "notifications-outline"}
+			label={t(isKept ? "finding.alerts.on" : "finding.alerts.add")}
+			disabled={isKept}
+			busy={save.pending}
+			onPress={() => (isGuest ? askToJoin({ action: "alert", search }) : save.run(search))}
+		/>
+	);
+}

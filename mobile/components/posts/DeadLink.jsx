@@ -1,0 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button, EmptyState, Screen } from "../ui";
+
+/** What a guest gets from a link or poster that has outlived its jobs. */
+export default function DeadLink({ title }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	return (
+		<Screen scroll title={title}>
+			<EmptyState icon="time-outline" title={t("finding.gone.title")} hint={t("finding.gone.hint")}>
+				<Button label={t("finding.gone.action")} onPress={() => navigation.popTo("Browse")} />
+			</EmptyState>
+		</Screen>
+	);
+}

@@ -1,0 +1,113 @@
+import { jobFilters, tryCheck } from "@local-part-time-job/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, ScrollView, View } from "react-native";
+import { setPostFilters, usePostFilterStore } from "../../src/stores/usePostFilterStore";
+import {
+	forgetSearches,
+	rememberSearch,
+	useRecentSearchStore,
+} from "../../src/stores/useRecentSearchStore";
+import { makeStyles } from "../../src/styles/theming";
+import { FieldFrame } from "../form";
+import { Button, Chip, Icon, IconButton, Input, Stack } from "../ui";
+
+function RecentSearches({ searches, onPick }) {
+	const { t } = useTranslation();
+	return (
+		<ScrollView
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			keyboardShouldPersistTaps="handled"
+		>
+			<Stack row gap="sm" role="group" aria-label={t("finding.search.recent")}>
+				{searches.map((q) => (
+					<Chip key={q} role="button" icon="time-outline" label={q} onPress={() => onPick(q)} />
+				))}
+				<Button kind="link" label={t("finding.search.forget")} onPress={forgetSearches} />
+			</Stack>
+		</ScrollView>
+	);
+}
+
+/**
+ * Home's keywords. It searches on the keyboard's Search key and never while typing, since half a
+ * Hangul syllable ("캎", on the way to "카페") is another word. `end` shares its line.
+ */
+export default function SearchBar({ end }) {
+	const { t, i18n } = useTranslation();
+	const styles = useStyles();
+	const q = usePostFilterStore((filters) => filters.q);
+	const recent = useRecentSearchStore(({ searches }) => searches);
+	// Null unless the user is typing, so that the box follows a search that was set elsewhere.
+	const [typed, setTyped] = useState(null);
+	const isTyping = typed !== null;
+	const { value, error } = tryCheck(jobFilters, { q: typed ?? q });
+
+	function close() {
+		setTyped(null);
+		Keyboard.dismiss();
+	}
+
+	function search(words) {
+		if (words) rememberSearch(words);
+		setPostFilters({ q: words });
+		close();
+	}
+
+	// With recent searches on show, the box may have been left for one of them.
+	const onBlur = () => typed === q && recent.length === 0 && setTyped(null);
+
+	return (
+		<FieldFrame error={error && { message: error.fields(i18n.language).q }}>
+			<Stack row gap="xs">
+				<View style={styles.field}>
+					<Input
+						role="searchbox"
+						label={t("finding.search.label")}
+						placeholder={t("finding.search.placeholder")}
+						enterKeyHint="search"
+						submitBehavior="submit"
+						autoCapitalize="none"
+						autoCorrect={false}
+						invalid={Boolean(error)}
+						value={typed ?? q}
+						onFocus={() => setTyped(typed ?? q)}
+						onBlur={onBlur}
+						onChangeText={setTyped}
+						onSubmitEditing={() => value && search(value.q)}
+						style={[styles.input, (typed ?? q) !== "" && styles.filled]}
+					/>
+					<View style={styles.icon}>
+						<Icon name="search" />
+					</View>
+					{(typed ?? q) !== "" && (
+						<View style={styles.clear}>
+							<IconButton
+								icon="close-circle"
+								tone="secondary"
+								label={t("finding.search.clear")}
+								onPress={() => search("")}
+							/>
+						</View>
+					)}
+				</View>
+				{isTyping ? <Button kind="link" label={t("common.cancel")} onPress={close} /> : end}
+			</Stack>
+			{isTyping && recent.length > 0 && <RecentSearches searches={recent} onPick={search} />}
+		</FieldFrame>
+	);
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+	field: { flex: 1, minWidth: 0, justifyContent: "center" },
+	input: {
+		minHeight: size.touch,
+		paddingLeft: size.touch - space.xs,
+		borderRadius: radius.full,
+		backgroundColor: colors.card,
+	},
+	filled: { paddingRight: size.touch },
+	icon: { position: "absolute", left: space.md, pointerEvents: "none" },
+	clear: { position: "absolute", right: 0 },
+}));

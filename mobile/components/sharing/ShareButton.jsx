@@ -1,0 +1,21 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, IconButton } from "../ui";
+import ShareDialog from "./ShareDialog";
+
+/** An icon that shares a `post` or a `shop`; with a `label`, a whole button. */
+export default function ShareButton({ label, ...shared }) {
+	const { t } = useTranslation();
+	const [isOpen, setOpen] = useState(false);
+	const Control = label ? Button : IconButton;
+	return (
+		<>
+			<Control
+				icon="share-social-outline"
+				label={label ?? t("finding.share.title")}
+				onPress={() => setOpen(true)}
+			/>
+			{isOpen && <ShareDialog {...shared} onClose={() => setOpen(false)} />}
+		</>
+	);
+}

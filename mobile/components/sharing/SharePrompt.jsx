@@ -1,0 +1,20 @@
+import { HOUR_MS } from "@local-part-time-job/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Panel, Text } from "../ui";
+import ShareButton from "./ShareButton";
+
+/** Heads an owner's post for its first hour, when passing it on does the most good. */
+export default function SharePrompt({ post }) {
+	const { t } = useTranslation();
+	const [openedAt] = useState(Date.now);
+	if (post.status !== "open" || openedAt - new Date(post.publishedAt) > HOUR_MS) return null;
+	return (
+		<Panel title={t("finding.share.prompt")} icon="megaphone" gap="sm">
+			<Text variant="caption" tone="secondary">
+				{t("finding.share.promptHint")}
+			</Text>
+			<ShareButton isMine post={post} label={t("finding.share.action")} />
+		</Panel>
+	);
+}

@@ -1,0 +1,48 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@local-part-time-job/domain";
+import i18n from "../../src/locales/i18n";
+import { formatWeekdays, formatWon } from "./format";
+
+/** Each filter that Home's bar may not show, as its `label` and the change that `undo`es it. */
+export function filtersInForce(filters) {
+	const each = (name, prefix) =>
+		filters[name].map((id) => ({
+			label: i18n.t(`${prefix}.${id}`),
+			undo: { [name]: filters[name].filter((other) => other !== id) },
+		}));
+	const flag = (name) =>
+		filters[name] && { label: i18n.t(`posts.field.${name}`), undo: { [name]: null } };
+	const { weekdays, minWage } = filters;
+	return [
+		...each("category", "trade.category"),
+		...each("specialty", "trade.specialty"),
+		weekdays.length > 0 && { label: formatWeekdays(weekdays), undo: { weekdays: [] } },
+		...each("timeOfDay", "posts.dayPart"),
+		minWage && {
+			label: i18n.t("posts.filter.wageFrom", { wage: formatWon(minWage) }),
+			undo: { minWage: null },
+		},
+		flag("beginnersWelcome"),
+		flag("paidSameDay"),
+	].filter(Boolean);
+}
+
+/** All of Home's filters on one line. */
+export function formatFilters(filters) {
+	const parts = [
+		filters.q && `“${filters.q}”`,
+		filters.period && i18n.t(`trade.period.${filters.period}`),
+		...filtersInForce(filters).map(({ label }) => label),
+	];
+	return parts.filter(Boolean).join(" · ") || i18n.t("finding.alerts.everything");
+}
+
+const AGES = { days: DAY_MS, hours: HOUR_MS, minutes: MINUTE_MS };
+
+/** "3시간 전" */
+export function formatAge(instant) {
+	const age = Date.now() - new Date(instant);
+	const unit = Object.keys(AGES).find((name) => age >= AGES[name]);
+	return unit
+		? i18n.t(`finding.age.${unit}`, { number: Math.floor(age / AGES[unit]) })
+		: i18n.t("finding.age.now");
+}
