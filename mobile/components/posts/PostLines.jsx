@@ -28,16 +28,12 @@ export default function PostLines({ post }) {
 			<View style={styles.terms}>
 				<Text variant="label" tone="accent">
 					{formatWage(post)}
+					{equivalent && <Text variant="tiny" tone="secondary">{`\n${equivalent}`}</Text>}
 				</Text>
 				<Text variant="caption" tone="secondary">
 					{formatShift(post)}
 				</Text>
 			</View>
-			{equivalent && (
-				<Text variant="tiny" tone="secondary">
-					{equivalent}
-				</Text>
-			)}
 		</Stack>
 	);
 }
