@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { usePost } from "../../hooks/posts/usePosts";
-import { formatShift, formatWage } from "../../utils/text/postText";
+import { formatHourlyEquivalent, formatShift, formatWage } from "../../utils/text/postText";
 import { Badge } from "../ui";
 import PinnedRow from "./PinnedRow";
 
@@ -21,7 +21,12 @@ export default function PinnedPost({ thread, badge }) {
 		<PinnedRow
 			icon="briefcase"
 			title={title}
-			detail={post && `${formatWage(post)} · ${formatShift(post)}`}
+			detail={
+				post &&
+				[formatWage(post), formatHourlyEquivalent(post), formatShift(post)]
+					.filter(Boolean)
+					.join(" · ")
+			}
 			badge={badge ?? (isClosed && <Badge label={t("people.closed")} />)}
 			onPress={isGone ? undefined : open}
 		/>

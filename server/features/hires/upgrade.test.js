@@ -37,6 +37,17 @@ test("hires by application and by offer become records, with one result each", a
 	]);
 });
 
+test("their terms are hourly, so no post seems to have changed its pay", async () => {
+	for (const { post, postChanges, hire } of await owner.getAll("/applicants")) {
+		for (const terms of [post, ...(hire ? [hire.terms] : [])])
+			assert.deepEqual(
+				[terms.payType, terms.payAmount, terms.paidSameDay],
+				["hourly", null, false],
+			);
+		assert.equal(postChanges.payType, undefined);
+	}
+});
+
 test("they cost what they did before", async () => {
 	const [shop] = await owner.getAll("/shops");
 	for (const [month, cost] of Object.entries(COSTS)) {
