@@ -8,7 +8,7 @@ import { conceal, isVisibleTo, listingRows } from "./visibility.js";
 export const LISTINGS_TABLE = { table: "listings", bandsPerDegree: 200 };
 
 const WIDE_FROM_KM = 30;
-const FEW_MATCHES = 200;
+const FEW_MATCHES = 60;
 
 const range = (column, least, most) =>
 	(least !== null || most !== null) &&
