@@ -15,7 +15,7 @@ export async function beginSession({ token, user }) {
 	useSessionStore.setState({ token, user });
 }
 
-/** The server no longer knows `token`. The user stays, so that what she left unsent waits. */
+/** The server no longer knows `token`. The user stays, so that unsent messages can wait. */
 export async function expireSession(token) {
 	if (!token || token !== useSessionStore.getState().token) return;
 	useSessionStore.setState({ token: null });
@@ -23,7 +23,7 @@ export async function expireSession(token) {
 	await saveToken(null);
 }
 
-/** Forgets the user, and with her everything that registered through `onUserLeft`. */
+/** Forgets the user, and with that everything that registered through `onUserLeft`. */
 export async function forgetSession() {
 	useSessionStore.setState({ token: null, user: null, recoveryCode: null });
 	await saveToken(null);

@@ -3,10 +3,14 @@ import { useListingStore } from "../src/stores/useListingStore";
 import {
 	agree,
 	freshPlace,
+	listRows,
 	makeListing,
+	makePhoto,
 	makeShop,
 	openApp,
+	quitAfterStoring,
 	screen,
+	scrollToEnd,
 	see,
 	seeGone,
 	signUp,
@@ -16,6 +20,7 @@ import {
 	waitFor,
 	within,
 } from "./support/app";
+import { holdAnswers } from "./support/link";
 
 const enquire = (buyer, { id }) =>
 	buyer.post("/threads", { contextType: "premises", contextId: id });
@@ -189,4 +194,26 @@ test("a sale keeps its tenant's terms through an edit, and no key money pays bac
 	await openApp({ as: owner, path: `premises/${id}` });
 	await see("0 mo");
 	expect(screen.queryByText(/^Seoul: at or below/)).toBeNull();
+});
+
+test("on a second launch over a slow link, a sold listing goes and a confidential one loses its photo", async () => {
+	const [seller, buyer] = [await signUp("owner"), await signUp("owner")];
+	const place = freshPlace();
+	await Promise.all(Array.from({ length: 25 }, () => makeListing(seller, pointFrom(place, 900))));
+	const sold = await makeListing(seller, { ...place, title: "Soon sold" });
+	const photoUrls = [await makePhoto(seller, "premises")];
+	const secret = await makeListing(seller, { ...place, photoUrls });
+	await openApp({ as: buyer, at: place, path: "neighbourhood" });
+	await quitAfterStoring("Soon sold");
+
+	for (const status of ["reserved", "done"]) await seller.put(`/premises/${sold.id}`, { status });
+	await seller.put(`/premises/${secret.id}`, { confidential: true });
+	const release = holdAnswers(/^GET \/premises\?/);
+	await openApp({ at: place, path: "neighbourhood" });
+	await see("Soon sold");
+	await scrollToEnd();
+	release();
+	await seeGone("Soon sold");
+	await waitFor(() => expect(listRows()).toHaveLength(26));
+	expect(listRows().find(({ id }) => id === secret.id).photoUrls).toEqual([]);
 });

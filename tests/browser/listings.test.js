@@ -80,6 +80,11 @@ const SCREENS = [
 for (const [name, as, path, text] of SCREENS)
 	test(name, () => survey(run, name, { as, path }, (page, t) => see(page, t(text))));
 
+test("market", () =>
+	survey(run, "market", { as: seller, path: "neighbourhood" }, (page) =>
+		see(page, "먹자골목 고깃집"),
+	));
+
 test("listing-filters", () =>
 	survey(run, "listing-filters", { as: seller, path: "neighbourhood" }, async (page, t) => {
 		await tap(page, t("listings.filter.title"));

@@ -17,7 +17,7 @@ export default function ListingBadges({ listing }) {
 			{listing.confidential && (
 				<Badge hue="violet" icon="lock-closed" label={t("listings.confidential")} />
 			)}
-			{listing.previousPrice > price && (
+			{listing.previousPrice > price && listing.status !== "done" && (
 				<Badge hue="rose" icon="trending-down" label={t("listings.priceCut")} />
 			)}
 			{isMineAmongOthers && <Badge icon="person" label={t("listings.own")} />}

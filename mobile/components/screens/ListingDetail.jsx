@@ -77,7 +77,7 @@ function SellerView({ listing, query }) {
 	);
 }
 
-/** The seller's check of what her confidential listing shows to a stranger. */
+/** The seller's check of what a confidential listing shows to a stranger. */
 function Preview({ listing }) {
 	const { t } = useTranslation();
 	const shown = withoutSecrets(listing);

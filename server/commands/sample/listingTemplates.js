@@ -45,7 +45,13 @@ export const OTHERS_LISTINGS = [
 		floor: -1,
 		fittings: KITCHEN,
 		colour: "#3B6EA8",
-		amounts: { deposit: 1500, monthlyRent: 110, maintenanceFee: 8 },
+		amounts: {
+			deposit: 1500,
+			monthlyRent: 110,
+			maintenanceFee: 8,
+			monthlySales: 700,
+			monthlyProfit: -40,
+		},
 	},
 	{
 		title: "데크 오븐 갖춘 동네 빵집",
@@ -65,11 +71,12 @@ export const OTHERS_LISTINGS = [
 		},
 	},
 	{
-		title: "먹자골목 2층 호프",
+		title: "먹자골목 2~3층 호프",
 		about: "단체석이 있어 회식 예약이 꾸준해요. 작년에 내부를 새로 고쳤어요.",
 		trade: "pub",
 		areaM2: 115,
 		floor: 2,
+		topFloor: 3,
 		seats: 70,
 		fittings: KITCHEN,
 		colour: "#5B4B8A",

@@ -4,7 +4,7 @@ import { useOpenChat } from "../../../hooks/chat/useOpenChat";
 import { setListingSaved } from "../../../services/listingService";
 import { Button, IconButton } from "../../ui";
 
-export default function BuyerButtons({ listing: { id, saved } }) {
+export default function BuyerButtons({ listing: { id, saved, status } }) {
 	const { t } = useTranslation();
 	const save = useAction(() => setListingSaved(id, !saved), {
 		changes: ["listings"],
@@ -13,15 +13,18 @@ export default function BuyerButtons({ listing: { id, saved } }) {
 	const chat = useOpenChat();
 	return (
 		<>
-			<IconButton
-				filled
-				icon={saved ? "heart" : "heart-outline"}
-				tone="accent"
-				label={saved ? t("listings.saved.remove") : t("listings.saved.add")}
-				onPress={save.run}
-			/>
+			{(saved || status !== "done") && (
+				<IconButton
+					filled
+					icon={saved ? "heart" : "heart-outline"}
+					tone="accent"
+					label={saved ? t("listings.saved.remove") : t("listings.saved.add")}
+					onPress={save.run}
+				/>
+			)}
 			<Button
 				grow
+				kind={status === "done" ? "quiet" : "primary"}
 				icon="chatbubble"
 				label={t("listings.detail.contact")}
 				busy={chat.pending}

@@ -3,6 +3,7 @@ import {
 	isWithinThreshold,
 	LEASE_REGIONS,
 	premisesFigures,
+	regionOfAddress,
 } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -26,11 +27,13 @@ function Verdict({ listing, region }) {
 	);
 }
 
-/** The converted deposit against its region's threshold. If the seller named none, the buyer picks. */
+/** The converted deposit against its region's threshold. If that is unknown, the buyer picks. */
 export default function LeaseActRegion({ listing }) {
 	const { t } = useTranslation();
 	const [picked, setPicked] = useState(null);
-	if (listing.region) return <Verdict listing={listing} region={listing.region} />;
+	// A concealed listing has no address.
+	const region = regionOfAddress(listing.addressText ?? "") ?? listing.region;
+	if (region) return <Verdict listing={listing} region={region} />;
 	return (
 		<>
 			<FieldFrame label={t("listings.field.region")} hint={!picked && t("listings.regionHint")}>

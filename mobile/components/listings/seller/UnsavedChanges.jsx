@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useHasListingDraft } from "../../../src/stores/useListingStore";
 import { Banner, Button } from "../../ui";
 
-/** Leaving the editor asks nothing, so she might otherwise take a draft for what buyers now see. */
+/** Leaving the editor asks nothing, so the seller might otherwise take a draft for what buyers now see. */
 export default function UnsavedChanges({ listing }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
