@@ -38,7 +38,7 @@ export function requestHeaders() {
 
 async function readAnswer(response) {
 	// As text, a file would lose its byte order mark.
-	if (response.headers.get("content-type")?.startsWith("text/csv"))
+	if (/^text\/(csv|calendar)/.test(response.headers.get("content-type")))
 		return new Uint8Array(await response.arrayBuffer());
 	const text = await response.text();
 	return text ? JSON.parse(text) : null;

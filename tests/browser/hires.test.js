@@ -43,7 +43,7 @@ surveyed("hire-dialog", owner, `applicants/${post.id}`, "이준호", "people.app
 surveyed("hire-owner", owner, `hires/${hireId}`, reportNote);
 surveyed("hire-terms", owner, `hires/${hireId}`, reportNote, "hires.change.action");
 surveyed("hire-worker", mina, `hires/${hireId}`, reportNote);
-surveyed("my-hire", mina, "applications", reportNote);
+surveyed("my-hire", mina, "applications?list=applications", reportNote);
 surveyed("dashboard-applicants", owner, "dashboard", post.title);
 surveyed("held-post", mina, `jobs/${post.id}`, reportNote);
 surveyed("all-applicants", owner, "applicants", "이준호");

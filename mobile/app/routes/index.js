@@ -7,6 +7,7 @@ import { HIRING_SCREENS } from "./hiring";
 import { POST_SCREENS } from "./posts";
 import { PEOPLE_SCREENS } from "./people";
 import { LISTING_SCREENS } from "./listings";
+import { SHIFT_SCREENS } from "./shifts";
 import { SHOP_SCREENS } from "./shops";
 
 export { GUEST_TABS, TAB_SCREENS } from "./tabs";
@@ -28,6 +29,7 @@ export const SCREENS_BY_STAGE = {
 		...POST_SCREENS,
 		...PEOPLE_SCREENS,
 		...LISTING_SCREENS,
+		...SHIFT_SCREENS,
 		...SHOP_SCREENS,
 	},
 };

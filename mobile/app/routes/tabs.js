@@ -14,7 +14,7 @@ export const TAB_SCREENS = {
 	Applications: {
 		component: MyApplications,
 		path: "applications",
-		icon: "document-text",
+		icon: "briefcase",
 		role: "seeker",
 	},
 	Dashboard: { component: Dashboard, path: "dashboard", icon: "storefront", role: "owner" },

@@ -2,8 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { latestTermsOf } from "../../hooks/applications/seenTerms";
 import { useAcceptForm, useDeclining } from "../../hooks/applications/useOffers";
+import { useClashes } from "../../hooks/shifts/useShifts";
 import { FormDialog } from "../form";
 import PostLines from "../posts/PostLines";
+import ClashWarning from "../shifts/ClashWarning";
 import { Button } from "../ui";
 import ConsentFields, { useAsksConsent } from "./ConsentFields";
 
@@ -15,6 +17,7 @@ export default function OfferAnswers({ card }) {
 	const form = useAcceptForm(card, close);
 	const declining = useDeclining(card.offer);
 	const asksConsent = useAsksConsent(card.post);
+	const clashes = useClashes(latestTermsOf(card));
 	return (
 		<>
 			<Button
@@ -28,7 +31,7 @@ export default function OfferAnswers({ card }) {
 				grow
 				label={t("people.mine.accept")}
 				busy={form.pending}
-				onPress={asksConsent ? () => setAsking(true) : form.submit}
+				onPress={asksConsent || clashes.length > 0 ? () => setAsking(true) : form.submit}
 			/>
 			{isAsking && (
 				<FormDialog
@@ -38,6 +41,7 @@ export default function OfferAnswers({ card }) {
 					onClose={close}
 				>
 					<PostLines post={latestTermsOf(card)} />
+					<ClashWarning clashes={clashes} />
 					<ConsentFields form={form} post={card.post} />
 				</FormDialog>
 			)}

@@ -5,6 +5,8 @@ import { useTranslation } from "react-i18next";
 import { formatDate, formatWeekdays } from "../../utils/text/format";
 import { Avatar, Button, Card, CheckRow, Fact, Stack, Text } from "../ui";
 import SaveCandidateButton from "../people/SaveCandidateButton";
+import DialogButton from "../shifts/DialogButton";
+import { AskBackDialog } from "../shifts/OwnerDialogs";
 
 /** A past hire, or a saved candidate. `picked` lists the ids of those chosen for an offer. */
 export default memo(function RehireCard({ item, picked, onPick, onNote }) {
@@ -29,6 +31,17 @@ export default memo(function RehireCard({ item, picked, onPick, onNote }) {
 					kind="quiet"
 					label={t("hiring.candidates.postAgain")}
 					onPress={() => navigation.navigate("PostEditor", { from: item.postId })}
+				/>
+			)}
+			{item.canBeAskedBack && (
+				<DialogButton
+					grow
+					kind="quiet"
+					icon="repeat"
+					label={t("shifts.askBack.action")}
+					dialog={(close) => (
+						<AskBackDialog person={{ ...item, id: item.seekerId }} hours={item} onClose={close} />
+					)}
 				/>
 			)}
 			{!isHire && <SaveCandidateButton seekerId={item.seekerId} />}

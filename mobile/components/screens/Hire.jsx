@@ -8,6 +8,7 @@ import TermsPanel from "../hires/TermsPanel";
 import CallButton from "../people/CallButton";
 import ChatButton from "../people/ChatButton";
 import { LastUpdated, QueryScreen } from "../shared";
+import HireShifts from "../shifts/HireShifts";
 import { Panel, Screen, SwitchRow } from "../ui";
 
 function PhoneSharing({ hire }) {
@@ -43,6 +44,7 @@ function HireScreen({ hire, query }) {
 			<LastUpdated query={query} />
 			<HireHeading hire={hire} />
 			{hire.status !== "cancelled" && <ReportPanel hire={hire} />}
+			{hire.status !== "cancelled" && <HireShifts hire={hire} />}
 			<TermsPanel hire={hire} />
 			{!isOwner && hire.status === "active" && <PhoneSharing hire={hire} />}
 			<EndingPanel hire={hire} />

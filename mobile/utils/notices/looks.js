@@ -5,6 +5,7 @@ import hires from "./hires";
 import listings from "./listings";
 import people from "./people";
 import posts from "./posts";
+import shifts from "./shifts";
 
 /**
  * The look of each kind in the domain's NOTICE_KINDS, from one file an area:
@@ -21,6 +22,7 @@ const LOOKS = {
 	...listings,
 	...people,
 	...posts,
+	...shifts,
 };
 
 const INBOX = { screen: "Notices" };

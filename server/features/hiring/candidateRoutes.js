@@ -18,7 +18,7 @@ export default async function candidateRoutes(app, { ctx }) {
 			schema: {
 				summary: "Everyone the owner has hired, by latest hire",
 				description:
-					"Items are `{ seekerId, displayName, hiredAt, timesHired, postTitle, postId, note, canBeOffered, canBeAskedBack }`. `postId` is null once that post is deleted.",
+					"Items are `{ seekerId, displayName, hiredAt, timesHired, postTitle, postId, startTime, endTime, note, canBeOffered, canBeAskedBack }`. `postId` is null once that post is deleted.",
 				querystring: pageQuery,
 			},
 		},

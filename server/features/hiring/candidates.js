@@ -49,6 +49,8 @@ export function listPastHires(ctx, ownerId, page) {
 		select distinct on (seeker_id) seeker_id, post_id,
 			(stretches -> -1 ->> 'hiredAt')::timestamptz as hired_at,
 			terms_history -> -1 -> 'terms' ->> 'title' as title,
+			terms_history -> -1 -> 'terms' ->> 'startTime' as start_time,
+			terms_history -> -1 -> 'terms' ->> 'endTime' as end_time,
 			sum(jsonb_array_length(stretches)) over (partition by seeker_id) as times_hired
 		from ${hiresOf(ownerId)} hires order by seeker_id, hired_at desc)`;
 	const isRegular = isRegularOf(ownerId, "hire.seekerId");
@@ -63,7 +65,7 @@ export function listPastHires(ctx, ownerId, page) {
 			join.onRef("saved.seekerId", "=", "hire.seekerId").on("saved.ownerId", "=", ownerId),
 		)
 		.select(["hire.seekerId", "users.displayName", "hire.hiredAt", "hire.timesHired"])
-		.select(["hire.title as postTitle", "posts.id as postId"])
+		.select(["hire.title as postTitle", "posts.id as postId", "hire.startTime", "hire.endTime"])
 		.select([
 			sql`coalesce(saved.note, '')`.as("note"),
 			sql`profile.visible is true or ${isRegular}`.as("canBeOffered"),

@@ -11,6 +11,7 @@ import OwnPostCard from "../../publishing/OwnPostCard";
 import PostTiles, { POST_VIEWS } from "../../publishing/PostTiles";
 import ShopStrip from "../../publishing/ShopStrip";
 import { QueryList, QueryScreen } from "../../shared";
+import TodayPanel from "../../shifts/TodayPanel";
 import { EmptyState, Fab, Screen } from "../../ui";
 
 function Overview({ shops, onNewPost }) {
@@ -29,6 +30,7 @@ function Overview({ shops, onNewPost }) {
 				onRefresh={() => void refreshScreens()}
 				header={
 					<>
+						<TodayPanel />
 						<ShopStrip shops={shops} chosenId={shopId} onChoose={chooseShop} />
 						<ApplicantsLink shopId={shopId} />
 						<HiringTools shopId={shopId} />
@@ -59,6 +61,7 @@ export default function Dashboard({ navigation }) {
 				<Screen title={title} actions={<NoticeBell />} scroll={shops.length === 0}>
 					{shops.length === 0 ? (
 						<>
+							<TodayPanel />
 							<ApplicantsLink />
 							<FirstRun />
 						</>

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { termsOfPost } from "../../../hooks/applications/seenTerms";
 import { useApplyForm } from "../../../hooks/applications/useApplications";
 import { usePost } from "../../../hooks/posts/usePosts";
+import { useClashes } from "../../../hooks/shifts/useShifts";
 import { useResumes } from "../../../hooks/talent/useResumes";
 import { formatWorkDates } from "../../../utils/text/postText";
 import ConsentFields from "../../applications/ConsentFields";
@@ -15,11 +16,13 @@ import PostLines from "../../posts/PostLines";
 import QuickResume from "../../resumes/QuickResume";
 import ResumeChoices from "../../resumes/ResumeChoices";
 import { QueryScreen } from "../../shared";
+import ClashWarning from "../../shifts/ClashWarning";
 import { Button, Fact, Panel, Text } from "../../ui";
 
 function ApplyForm({ post, resumes, onCreateResume }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
+	const clashes = useClashes(post);
 	const latestId = resumes[0]?.id ?? null;
 	const { form, seen } = useApplyForm(post, latestId, navigation.goBack);
 	// A resume written from this screen is the one that the seeker means to send.
@@ -37,6 +40,7 @@ function ApplyForm({ post, resumes, onCreateResume }) {
 					after={termsOfPost(post)}
 				/>
 			</Panel>
+			<ClashWarning clashes={clashes} />
 			{latestId ? (
 				<ResumeChoices form={form} resumes={resumes} />
 			) : (

@@ -3,9 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useMyStandings } from "../../../hooks/applications/useApplications";
 import { useMyOffers } from "../../../hooks/applications/useOffers";
+import { useMyWork } from "../../../hooks/shifts/useShifts";
 import { useTalentProfile } from "../../../hooks/talent/useTalent";
 import MyPostCard from "../../applications/MyPostCard";
 import { QueryList } from "../../shared";
+import MyShifts from "../../shifts/MyShifts";
 import { Button, EmptyState, Pills, Screen } from "../../ui";
 
 function Applications() {
@@ -48,28 +50,33 @@ function Offers() {
 	return <QueryList query={useMyStandings({ via: "offer" })} row={MyPostCard} empty={empty} />;
 }
 
-/** The `list` param chooses the list, so that a notice can lead to the offers. */
+const LISTS = ["shifts", "applications", "offers"];
+
+/** It opens on the shifts of someone who has any. The `list` param lets a notice lead to another list. */
 export default function MyApplications({ navigation, route }) {
 	const { t } = useTranslation();
-	const list = route.params?.list === "offers" ? "offers" : "applications";
+	const work = useMyWork();
+	const isDeciding = work.isLoading && !route.params?.list;
+	const usual = isDeciding || work.data?.length > 0 ? "shifts" : "applications";
+	const list = LISTS.find((name) => name === route.params?.list) ?? usual;
 	const waiting = useMyOffers("sent").data?.length;
-	const offersLabel = waiting
-		? t("people.mine.offersWaiting", { waiting })
-		: t("people.mine.offers");
+	const labelOf = (name) =>
+		name === "offers" && waiting
+			? t("people.mine.offersWaiting", { waiting })
+			: t(`people.mine.${name}`);
 	const lists = (
 		<Pills
 			label={t("people.mine.title")}
-			options={[
-				{ value: "applications", label: t("people.mine.applications"), icon: "document-text" },
-				{ value: "offers", label: offersLabel, icon: "mail" },
-			]}
+			options={LISTS.map((value) => ({ value, label: labelOf(value) }))}
 			value={list}
 			onChange={(chosen) => navigation.setParams({ list: chosen })}
 		/>
 	);
 	return (
 		<Screen title={t("people.mine.title")} top={lists}>
-			{list === "offers" ? <Offers /> : <Applications />}
+			{list === "shifts" && <MyShifts query={work} />}
+			{list === "applications" && <Applications />}
+			{list === "offers" && <Offers />}
 		</Screen>
 	);
 }

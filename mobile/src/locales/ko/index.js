@@ -14,6 +14,7 @@ import posts from "./posts.json";
 import publishing from "./publishing.json";
 import safety from "./safety.json";
 import settings from "./settings.json";
+import shifts from "./shifts.json";
 import shops from "./shops.json";
 import trade from "./trade.json";
 
@@ -33,6 +34,7 @@ export default {
 	publishing,
 	safety,
 	settings,
+	shifts,
 	shops,
 	trade: { ...trade, ...TRADE_LABELS.ko },
 };

@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import { useSide } from "../../hooks/hires/useHires";
+import { useNow, useShift } from "../../hooks/shifts/useShifts";
+import { describeStage, workerNameOf } from "../../utils/text/shiftText";
+import { LastUpdated, QueryScreen } from "../shared";
+import { ownerActionFor } from "../shifts/OwnerActions";
+import { ProposalPanel } from "../shifts/Proposal";
+import ShiftFacts from "../shifts/ShiftFacts";
+import ShiftOptions from "../shifts/ShiftOptions";
+import { HistoryPanel, NoShowNote, WorkedPanel } from "../shifts/ShiftRecord";
+import WorkerActions, { isAhead, workerFollowUpFor } from "../shifts/WorkerActions";
+import { Card, Screen, Stack } from "../ui";
+
+function ShiftScreen({ shift, query }) {
+	const { t } = useTranslation();
+	const now = useNow();
+	const isOwner = useSide(shift) === "owner";
+	return (
+		<Screen
+			scroll
+			title={isOwner ? workerNameOf(shift) : t("shifts.title")}
+			footer={(isOwner ? ownerActionFor : workerFollowUpFor)(shift, now)}
+		>
+			<LastUpdated query={query} />
+			<Card hue={describeStage(shift, now).hue}>
+				<Stack>
+					<ShiftFacts shift={shift} now={now} />
+					{!isOwner && isAhead(shift, now) && <WorkerActions shift={shift} now={now} />}
+				</Stack>
+			</Card>
+			{shift.status === "no_show" && <NoShowNote shift={shift} />}
+			{shift.proposal && <ProposalPanel shift={shift} />}
+			{shift.worked && <WorkedPanel shift={shift} />}
+			<ShiftOptions shift={shift} now={now} />
+			{shift.history.length > 0 && <HistoryPanel history={shift.history} />}
+		</Screen>
+	);
+}
+
+/** One shift, as its owner or its worker sees it. */
+export default function Shift({ route }) {
+	const { t } = useTranslation();
+	const query = useShift(route.params.id);
+	return (
+		<QueryScreen query={query} title={t("shifts.title")}>
+			{(shift) => <ShiftScreen shift={shift} query={query} />}
+		</QueryScreen>
+	);
+}

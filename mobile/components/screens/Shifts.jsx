@@ -1,0 +1,47 @@
+import { addMonths, endOfMonth, monthOf } from "@local-part-time-job/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useShifts } from "../../hooks/shifts/useShifts";
+import { useUser } from "../../src/stores/useSessionStore";
+import { today } from "../../utils/text/format";
+import { formatMonth } from "../../utils/text/hiringText";
+import { QueryList } from "../shared";
+import ShiftCard from "../shifts/ShiftCard";
+import Stepping from "../shifts/Stepping";
+import { EmptyState, Screen } from "../ui";
+
+const VIEWS = ["gaps", "unsettled"];
+
+/** The shifts that a `view` keeps, or else one month's: the user's own, or those of `hireId`. */
+export default function Shifts({ route }) {
+	const { t } = useTranslation();
+	const { hireId } = route.params ?? {};
+	const view = VIEWS.find((name) => name === route.params?.view);
+	const [month, setMonth] = useState(() => monthOf(today()));
+	const side = useUser()?.activeRole === "owner" ? "owner" : "worker";
+	const dates = { from: `${month}-01`, to: endOfMonth(month) };
+	const query = useShifts({
+		...(hireId ? { hireId } : { as: side }),
+		...(view ? { view } : { view: "standing", ...dates }),
+	});
+	const months = (
+		<Stepping
+			title={formatMonth(month)}
+			backLabel={t("shifts.month.back")}
+			nextLabel={t("shifts.month.next")}
+			onStep={(step) => setMonth(addMonths(month, step))}
+		/>
+	);
+	return (
+		<Screen
+			title={view ? t(`shifts.view.${view}`) : t("shifts.byMonth")}
+			top={view ? null : months}
+		>
+			<QueryList
+				query={query}
+				row={ShiftCard}
+				empty={<EmptyState icon="calendar-outline" title={t(`shifts.empty.${view ?? "month"}`)} />}
+			/>
+		</Screen>
+	);
+}

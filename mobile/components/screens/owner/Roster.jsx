@@ -1,0 +1,59 @@
+import { addDays, daysBetween } from "@local-part-time-job/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useShifts, useStaff } from "../../../hooks/shifts/useShifts";
+import { useMyShops } from "../../../hooks/shops/useShops";
+import { formatDate, today } from "../../../utils/text/format";
+import { QueryList } from "../../shared";
+import DialogButton from "../../shifts/DialogButton";
+import { AddDialog } from "../../shifts/OwnerDialogs";
+import ShiftCard from "../../shifts/ShiftCard";
+import ShopFilter from "../../shifts/ShopFilter";
+import Stepping from "../../shifts/Stepping";
+import WeekStrip from "../../shifts/WeekStrip";
+import { EmptyState, Fab, Screen } from "../../ui";
+
+const WEEK = 7;
+
+/** Seven days from today, or any week before or after, with the chosen day's shifts beneath. */
+export default function Roster() {
+	const { t } = useTranslation();
+	const [date, setDate] = useState(today);
+	const [chosenShop, chooseShop] = useState(null);
+	const shopId = chosenShop ?? undefined;
+	const from = addDays(today(), Math.floor(daysBetween(today(), date) / WEEK) * WEEK);
+	const shifts = useShifts({ as: "owner", view: "standing", from: date, to: date, shopId });
+	const staff = useStaff(shopId).data ?? [];
+	const header = (
+		<>
+			<ShopFilter shops={useMyShops().data} value={chosenShop} onChange={chooseShop} />
+			<Stepping
+				title={t("common.range", {
+					start: formatDate(from),
+					end: formatDate(addDays(from, WEEK - 1)),
+				})}
+				backLabel={t("shifts.roster.back")}
+				nextLabel={t("shifts.roster.next")}
+				onStep={(step) => setDate(addDays(from, step * WEEK))}
+			/>
+			<WeekStrip {...{ from, shopId, date }} onChoose={setDate} />
+		</>
+	);
+	return (
+		<Screen title={t("shifts.roster.title")}>
+			<QueryList
+				query={shifts}
+				row={ShiftCard}
+				header={header}
+				empty={<EmptyState icon="calendar-outline" title={t("shifts.empty.day")} />}
+			/>
+			{staff.length > 0 && (
+				<DialogButton
+					as={Fab}
+					label={t("shifts.add.action")}
+					dialog={(close) => <AddDialog hires={staff} date={date} onClose={close} />}
+				/>
+			)}
+		</Screen>
+	);
+}

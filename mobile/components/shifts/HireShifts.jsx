@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useSide } from "../../hooks/hires/useHires";
+import { useAskBackChoice } from "../../hooks/shifts/useShifts";
+import { useAskBackChoosing } from "../../hooks/shifts/useWorkerActions";
+import { Panel, Row, SwitchRow } from "../ui";
+import DialogButton from "./DialogButton";
+import { AddDialog, AskBackDialog } from "./OwnerDialogs";
+
+function AskBackSwitch({ hire }) {
+	const { t } = useTranslation();
+	const { data } = useAskBackChoice(hire.id);
+	const choosing = useAskBackChoosing(hire.id);
+	if (!data) return null;
+	return (
+		<SwitchRow
+			icon="repeat"
+			label={t("shifts.askBack.allow")}
+			hint={t("shifts.askBack.allowHint")}
+			value={data.allowed}
+			onChange={choosing.run}
+		/>
+	);
+}
+
+function OwnerRow({ hire }) {
+	const { t } = useTranslation();
+	const { status, terms, worker } = hire;
+	if (status === "active" && hire.firstDay !== hire.lastDay)
+		return (
+			<DialogButton
+				as={Row}
+				icon="add-circle-outline"
+				label={t("shifts.add.action")}
+				dialog={(close) => <AddDialog hires={[hire]} onClose={close} />}
+			/>
+		);
+	return (
+		<DialogButton
+			as={Row}
+			icon="repeat"
+			label={t("shifts.askBack.action")}
+			dialog={(close) => <AskBackDialog person={worker} hours={terms} onClose={close} />}
+		/>
+	);
+}
+
+/** On a hire's screen: the way to its shifts, and to more of them. */
+export default function HireShifts({ hire }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const isOwner = useSide(hire) === "owner";
+	const areBothHere = !hire.owner.deleted && !hire.worker.deleted;
+	return (
+		<Panel>
+			<Row
+				icon="calendar-outline"
+				label={t("shifts.byMonth")}
+				onPress={() => navigation.navigate("Shifts", { hireId: hire.id })}
+			/>
+			{areBothHere && (isOwner ? <OwnerRow hire={hire} /> : <AskBackSwitch hire={hire} />)}
+		</Panel>
+	);
+}

@@ -1,0 +1,74 @@
+// Proposing a shift's hours, and answering the other side's.
+import { describeSpan } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { useSide } from "../../hooks/hires/useHires";
+import { useAnswering, useProposalForm } from "../../hooks/shifts/useProposals";
+import { formatClaim, formatMinutes } from "../../utils/text/shiftText";
+import { FormDialog, ShiftFields, TextField } from "../form";
+import Quote from "../people/Quote";
+import { Button, Panel, Stack, Text } from "../ui";
+import DialogButton from "./DialogButton";
+import { BreakField, DeliveriesField } from "./HourFields";
+
+export function ProposalDialog({ shift, onClose }) {
+	const { t } = useTranslation();
+	const form = useProposalForm(shift, onClose);
+	return (
+		<FormDialog
+			form={form}
+			title={t("shifts.propose.enter")}
+			submitLabel={t("shifts.propose.submit")}
+			onClose={onClose}
+		>
+			<Text tone="secondary">{t("shifts.propose.hint")}</Text>
+			<ShiftFields form={form} />
+			<BreakField form={form} />
+			<DeliveriesField form={form} shift={shift} />
+			<TextField form={form} name="note" label={t("shifts.field.note")} optional max={200} />
+		</FormDialog>
+	);
+}
+
+export function ProposeButton({ shift }) {
+	const { t } = useTranslation();
+	return (
+		<DialogButton
+			grow
+			label={t("shifts.propose.enter")}
+			dialog={(close) => <ProposalDialog shift={shift} onClose={close} />}
+		/>
+	);
+}
+
+function AnswerButton({ shift, answer, kind = "quiet" }) {
+	const { t } = useTranslation();
+	const { pending, run } = useAnswering(shift);
+	const label = t(`shifts.propose.${answer}`);
+	return <Button grow kind={kind} label={label} busy={pending} onPress={() => run(answer)} />;
+}
+
+export const AgreeButton = ({ shift }) => (
+	<AnswerButton shift={shift} answer="agreed" kind="primary" />
+);
+
+/** The proposal that waits, with the answers that are not the screen's main action. */
+export function ProposalPanel({ shift }) {
+	const { t } = useTranslation();
+	const { proposal } = shift;
+	const isMine = useSide(shift) === proposal.by;
+	const span = describeSpan(proposal);
+	return (
+		<Panel icon="create" title={t(isMine ? "shifts.propose.mine" : "shifts.propose.theirs")}>
+			<Stack gap="xxs">
+				<Text variant="heading">{formatClaim({ ...proposal, ...span })}</Text>
+				<Text tone="secondary">
+					{t("shifts.paidTime", { length: formatMinutes(span.minutes) })}
+				</Text>
+			</Stack>
+			<Quote text={proposal.note} />
+			<Stack row>
+				<AnswerButton shift={shift} answer={isMine ? "withdrawn" : "declined"} />
+			</Stack>
+		</Panel>
+	);
+}

@@ -1,0 +1,52 @@
+import { describeSpan } from "@local-part-time-job/domain";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { useSide } from "../../hooks/hires/useHires";
+import { useNow } from "../../hooks/shifts/useShifts";
+import {
+	describeStage,
+	formatClaim,
+	formatShiftTime,
+	workerNameOf,
+} from "../../utils/text/shiftText";
+import { Badge, Card, Fact, Stack, Text } from "../ui";
+import { ownerActionFor } from "./OwnerActions";
+import { workerFollowUpFor } from "./WorkerActions";
+
+/** One shift in a list, with its one next action if it waits for the user. */
+function ShiftCard({ item: shift }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const now = useNow();
+	const isOwner = useSide(shift) === "owner";
+	const stage = describeStage(shift, now);
+	const time = formatShiftTime({ ...shift, ...shift.worked });
+	const { proposal, terms } = shift;
+	return (
+		<Card
+			testID="shift"
+			hue={stage.hue}
+			onPress={() => navigation.navigate("Shift", { id: shift.id })}
+			actions={(isOwner ? ownerActionFor : workerFollowUpFor)(shift, now)}
+		>
+			<Stack row wrap gap="sm" justify="space-between">
+				<Text variant="heading">{isOwner ? workerNameOf(shift) : time}</Text>
+				<Badge {...stage} />
+			</Stack>
+			<Stack row wrap gap="sm">
+				{isOwner && <Fact icon="time-outline">{time}</Fact>}
+				<Fact icon="storefront-outline">{terms.shopName}</Fact>
+			</Stack>
+			{proposal && (
+				<Fact strong icon="create-outline">
+					{t("shifts.propose.asked", {
+						hours: formatClaim({ ...proposal, ...describeSpan(proposal) }),
+					})}
+				</Fact>
+			)}
+		</Card>
+	);
+}
+
+export default memo(ShiftCard);

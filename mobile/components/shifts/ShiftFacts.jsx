@@ -1,0 +1,64 @@
+import { payOfShift } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { useHire, useSide } from "../../hooks/hires/useHires";
+import { formatHours, formatWon } from "../../utils/text/format";
+import { formatWage } from "../../utils/text/postText";
+import { describeStage, formatClock, formatShiftDay } from "../../utils/text/shiftText";
+import CallButton from "../people/CallButton";
+import ChatButton from "../people/ChatButton";
+import Quote from "../people/Quote";
+import { Badge, Fact, Stack, Text } from "../ui";
+
+/** Chat and Call, for the other side of a shift. */
+function Contact({ shift }) {
+	const hire = useHire(shift.hireId).data;
+	const isOwner = useSide(shift) === "owner";
+	const other = isOwner ? hire?.worker : hire?.owner;
+	if (!other || other.deleted) return null;
+	return (
+		<Stack row gap="sm">
+			<CallButton phone={other.phone} />
+			{hire.chat && <ChatButton compact {...hire.chat} />}
+		</Stack>
+	);
+}
+
+/** When, where, how to get in, and what it pays. */
+export default function ShiftFacts({ shift, now }) {
+	const { t } = useTranslation();
+	const { terms, status } = shift;
+	const isWorker = useSide(shift) === "worker";
+	const pay = payOfShift(shift);
+	const isToCome = isWorker && (status === "scheduled" || status === "confirmed");
+	return (
+		<Stack gap="sm">
+			<Stack row wrap gap="sm" justify="space-between">
+				<Text variant="label" tone="secondary">
+					{formatShiftDay(shift.date)}
+				</Text>
+				<Badge {...describeStage(shift, now)} />
+			</Stack>
+			<Text variant="display">{formatHours(shift)}</Text>
+			<Stack row>
+				<Stack grow gap="xxs">
+					<Text variant="heading">{terms.shopName}</Text>
+					<Text variant="caption" tone="secondary">
+						{terms.title}
+					</Text>
+				</Stack>
+				<Contact shift={shift} />
+			</Stack>
+			{pay !== null && (
+				<Fact strong icon="cash-outline">
+					{t("shifts.pay", { pay: formatWon(pay), wage: formatWage(terms) })}
+				</Fact>
+			)}
+			{status === "working" && (
+				<Fact icon="time-outline">{t("shifts.since", { time: formatClock(shift.clockIn) })}</Fact>
+			)}
+			{isToCome && <Fact icon="location-outline">{terms.addressText}</Fact>}
+			{isToCome && shift.directions ? <Fact icon="walk-outline">{shift.directions}</Fact> : null}
+			{isToCome && <Quote text={shift.reportNote} />}
+		</Stack>
+	);
+}

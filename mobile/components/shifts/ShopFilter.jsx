@@ -1,0 +1,10 @@
+import { useTranslation } from "react-i18next";
+import { Chips } from "../ui";
+
+/** A choice of one of several shops. It is absent for an owner with one. */
+export default function ShopFilter({ shops = [], value, onChange }) {
+	const { t } = useTranslation();
+	if (shops.length < 2) return null;
+	const options = shops.map(({ id, name }) => ({ value: id, label: name }));
+	return <Chips single scroll label={t("shifts.field.shop")} {...{ options, value, onChange }} />;
+}

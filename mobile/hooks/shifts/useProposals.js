@@ -1,0 +1,30 @@
+import { describeSpan, proposalSchema } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { answerProposal, proposeHours } from "../../services/shiftService";
+import { formatClock } from "../../utils/text/shiftText";
+import { useAction } from "../shared/useAction";
+import { useSchemaForm } from "../shared/useSchemaForm";
+
+/** The best guess so far: the open proposal, the hours on record, or the plan from the clock-in on. */
+function startingHours(shift) {
+	if (shift.proposal) return { ...shift.proposal, ...describeSpan(shift.proposal) };
+	if (shift.worked) return { ...shift.worked, deliveries: shift.deliveries };
+	return { ...shift, startTime: shift.clockIn ? formatClock(shift.clockIn) : shift.startTime };
+}
+
+export function useProposalForm(shift, onDone) {
+	const { t } = useTranslation();
+	const { startTime, endTime, breakMinutes, deliveries } = startingHours(shift);
+	return useSchemaForm({
+		schema: proposalSchema,
+		defaultValues: { startTime, endTime, breakMinutes, deliveries, note: "" },
+		save: (hours) => proposeHours(shift.id, hours),
+		changes: ["shifts"],
+		success: t("shifts.propose.done"),
+		onDone,
+	});
+}
+
+/** `run(answer)` takes "agreed", "declined" or "withdrawn", for the proposal that is on show. */
+export const useAnswering = ({ id, proposal }) =>
+	useAction((answer) => answerProposal(id, { answer, at: proposal.at }), { changes: ["shifts"] });

@@ -1,0 +1,86 @@
+// A shift's facts in words.
+import { daysBetween, formatKorean, isGap, koreanDate, stageOf } from "@local-part-time-job/domain";
+import i18n from "../../src/locales/i18n";
+import { formatDate, formatDay, formatHours, today } from "./format";
+
+export const STAGE_HUES = {
+	scheduled: "amber",
+	confirmed: "green",
+	late: "orange",
+	working: "sky",
+	done: "slate",
+	unclocked: "amber",
+	unfinished: "amber",
+	proposed: "amber",
+	disputed: "rose",
+	cancelled: "slate",
+	calledOff: "rose",
+	no_show: "rose",
+	excused: "slate",
+	covered: "green",
+	gap: "rose",
+};
+
+const NEAR_DAYS = { "-1": "yesterday", 0: "today", 1: "tomorrow" };
+
+export const formatClock = (moment) => formatKorean(moment, "HH:mm");
+
+/** "오늘", or "1월 6일 (수)". */
+export function formatShiftDay(date) {
+	const name = NEAR_DAYS[daysBetween(today(), date)];
+	return name ? i18n.t(`shifts.day.${name}`) : formatDay(date);
+}
+
+export const formatShiftTime = (shift) => `${formatShiftDay(shift.date)} ${formatHours(shift)}`;
+
+export const workerNameOf = ({ worker }) =>
+	worker.deleted ? i18n.t("hires.deletedUser") : worker.displayName;
+
+/** "7시간 30분" */
+export function formatMinutes(total) {
+	const [hours, minutes] = [Math.floor(total / 60), total % 60];
+	const parts = [
+		hours > 0 && i18n.t("shifts.length.hours", { hours }),
+		(minutes > 0 || hours === 0) && i18n.t("shifts.length.minutes", { minutes }),
+	];
+	return parts.filter(Boolean).join(" ");
+}
+
+function shownStage(shift, now) {
+	if (shift.proposal) return "proposed";
+	if (shift.disputed) return "disputed";
+	if (shift.cover?.isFilled) return "covered";
+	if (shift.excused && !isGap(shift, now)) return "excused";
+	return shift.cancelledBy === "worker" ? "calledOff" : stageOf(shift, now);
+}
+
+/** Where a shift stands, as a badge's `{ label, hue }`. */
+export function describeStage(shift, now) {
+	const stage = shownStage(shift, now);
+	const context = stage === "late" && shift.lateMinutes ? "told" : "";
+	const label = i18n.t(`shifts.stage.${stage}`, { context, minutes: shift.lateMinutes });
+	return { label, hue: STAGE_HUES[stage] };
+}
+
+/** Hours with their break and deliveries, as a proposal or a finished shift has them. */
+export const formatClaim = (hours) =>
+	[
+		formatHours(hours),
+		hours.breakMinutes > 0 && i18n.t("shifts.breakOf", { minutes: hours.breakMinutes }),
+		hours.deliveries > 0 && i18n.t("shifts.deliveriesOf", { deliveries: hours.deliveries }),
+	]
+		.filter(Boolean)
+		.join(" · ");
+
+const dated = (hours) => `${formatDate(hours.date)} ${formatHours(hours)}`;
+
+/** One entry of a shift's history, as `{ what, detail, when }`. */
+export function describeEvent({ kind, by, at, before, after, ...details }) {
+	return {
+		what: i18n.t(`shifts.event.${kind}`, { minutes: details.minutes }),
+		detail: before
+			? `${dated(before)} → ${dated(after)}`
+			: details.startTime && formatClaim(details),
+		when: `${i18n.t(`shifts.by.${by}`)} · ${formatDate(koreanDate(at))} ${formatClock(at)}`,
+	};
+}
