@@ -126,7 +126,7 @@ export default async function accountRoutes(app, { ctx }) {
 			},
 		},
 		async ({ user, body }) => {
-			await checkPassword(ctx, await findLogin(ctx, "id", user.id), body.password);
+			await checkPassword(ctx, await findLogin(ctx, "id", user.id), body.password, user);
 			return {};
 		},
 	);

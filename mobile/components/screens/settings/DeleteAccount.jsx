@@ -21,13 +21,13 @@ export default function DeleteAccount() {
 			}
 		>
 			<Banner hue="rose" icon="warning" message={t("settings.deletion.final")} />
+			<PasswordField form={form} label={t("settings.password.current")} />
 			<Panel title={t("settings.deletion.goes")} icon="trash-outline">
 				<Text tone="secondary">{t("settings.deletion.goesList")}</Text>
 			</Panel>
 			<Panel title={t("settings.deletion.stays")} icon="archive-outline">
 				<Text tone="secondary">{t("settings.deletion.staysList")}</Text>
 			</Panel>
-			<PasswordField form={form} label={t("settings.password.current")} />
 		</Screen>
 	);
 }
