@@ -1,12 +1,20 @@
 import proxyAddress from "@fastify/proxy-addr";
 import { check } from "@local-part-time-job/domain";
 import { Server } from "socket.io";
+import { WebSocketServer } from "ws";
 import { describeFailure, languageOf } from "./refusals.js";
 import { joinNodes } from "./relay.js";
 import { bearerToken, endedAmong, identify } from "./sessions.js";
 
 const MAX_FRAME_BYTES = 16 * 1024;
 const HANDSHAKE_MS = 20_000;
+
+/** Takes one frame from each socket in a turn of the event loop, so a flood is no faster than anyone else. */
+class FairSockets extends WebSocketServer {
+	constructor(options) {
+		super({ ...options, allowSynchronousEvents: false });
+	}
+}
 
 const userRoom = (userId) => `user:${userId}`;
 const sessionRoom = (session) => `session:${session}`;
@@ -26,6 +34,7 @@ export function createRealtime(httpServer, ctx, database) {
 	let isClosing = false;
 	const io = new Server(httpServer, {
 		transports: ["websocket"],
+		wsEngine: FairSockets,
 		serveClient: false,
 		maxHttpBufferSize: MAX_FRAME_BYTES,
 		connectTimeout: HANDSHAKE_MS,

@@ -1,7 +1,7 @@
 // A backup is gzipped lines of JSON, so it depends on no database's version. See docs/backups.md.
 import fs from "node:fs";
-import { pipeline } from "node:stream/promises";
-import { createGzip } from "node:zlib";
+import { promisify } from "node:util";
+import zlib from "node:zlib";
 import { sql } from "kysely";
 import { OperatorError } from "../operatorError.js";
 import { MIGRATIONS } from "./migrate.js";
@@ -14,8 +14,19 @@ export const BACKUP_FORMAT = "local-part-time-job backup 1";
 const PAGES_A_LOOK = 16;
 const BYTES_A_FETCH = 256 * 1024;
 
-/** Harder tries take several times as long on photos, and gain little. */
-const COMPRESSION = { level: 1, chunkSize: 256 * 1024 };
+const gzip = promisify(zlib.gzip);
+
+/** A row this long is a photo in hex. Looking for repeats in it takes most of the time and finds none. */
+const PHOTO_CHARACTERS = 32 * 1024;
+
+/** Gzip members can follow one another in a file, so each batch is packed on its own. */
+function packed(lines) {
+	const isPhoto = lines[0].length > PHOTO_CHARACTERS;
+	const strategy = isPhoto ? zlib.constants.Z_HUFFMAN_ONLY : zlib.constants.Z_DEFAULT_STRATEGY;
+	return gzip(lines.join(""), { strategy, chunkSize: 64 * 1024 });
+}
+
+const heading = (fields) => packed([`${JSON.stringify(fields)}\n`]);
 
 /** One large sync at the end would hold up the database's own, if they share a disk. */
 const BYTES_A_SYNC = 16 * 1024 * 1024;
@@ -53,26 +64,27 @@ async function* readTable({ db, rowsOf }, table) {
 }
 
 /** Objects are headings, and each row is an object in a list of its own. */
-async function* backupLines(snapshot, counts, onProgress) {
+async function* backupChunks(snapshot, counts, onProgress) {
 	const allBytes = snapshot.tables.reduce((sum, { bytes }) => sum + bytes, 0);
 	let doneBytes = 0;
-	yield `${JSON.stringify({ format: BACKUP_FORMAT, migration: MIGRATIONS.at(-1) })}\n`;
+	yield heading({ format: BACKUP_FORMAT, migration: MIGRATIONS.at(-1) });
 	for (const table of snapshot.tables) {
-		yield `${JSON.stringify({ table: table.name })}\n`;
+		yield heading({ table: table.name });
 		counts[table.name] = 0;
 		for await (const { rows, share } of readTable(snapshot, table)) {
 			counts[table.name] += rows.length;
-			yield rows.map(({ row }) => rowLine(row)).join("");
+			yield packed(rows.map(({ row }) => rowLine(row)));
 			onProgress((doneBytes + share * table.bytes) / allBytes);
 		}
 		doneBytes += table.bytes;
 	}
-	yield `${JSON.stringify({ counts })}\n`;
+	yield heading({ counts });
 }
 
-async function writeSteadily(output, chunks) {
+async function writeSteadily(output, chunks, signal) {
 	let unsynced = 0;
 	for await (const chunk of chunks) {
+		signal?.throwIfAborted();
 		await output.writeFile(chunk);
 		unsynced += chunk.length;
 		if (unsynced < BYTES_A_SYNC) continue;
@@ -95,12 +107,7 @@ export async function writeBackup(
 	try {
 		await writeWhole(file, (output) =>
 			within(db.withoutPlugins(), (snapshot) =>
-				pipeline(
-					backupLines(snapshot, counts, onProgress),
-					createGzip(COMPRESSION),
-					(chunks) => writeSteadily(output, chunks),
-					{ signal },
-				),
+				writeSteadily(output, backupChunks(snapshot, counts, onProgress), signal),
 			),
 		);
 		return counts;
