@@ -37,8 +37,8 @@ export async function buildApp({ settings, database, clock, log, browserAppDir }
 	timers.every("sweep quotas", HOUR_MS, sweepQuotas);
 	timers.every("sweep idempotency keys", HOUR_MS, sweepIdempotencyKeys);
 	if (!database.shared) {
-		timers.everyOutsideTransaction("keep up", 1000, () => keepUp(ctx.db));
-		timers.everyOutsideTransaction("vacuum", 10 * MINUTE_MS, () => tidyAll(ctx.db));
+		timers.everyOutsideTransaction("keep up", 1000, (paced) => keepUp(ctx.db, paced));
+		timers.everyOutsideTransaction("vacuum", 10 * MINUTE_MS, (paced) => tidyAll(ctx.db, paced));
 	}
 	for (const addTimers of await loadFromFeatures("timers.js")) addTimers(timers);
 

@@ -1,6 +1,8 @@
-import { setImmediate } from "node:timers/promises";
+import { setTimeout as pause } from "node:timers/promises";
 import { sql } from "kysely";
 import { transact } from "./context.js";
+
+const LONGEST_REST_MS = 500;
 
 /** The server's periodic work. Every task also runs at start, which catches up after downtime. */
 export function createTimers(ctx) {
@@ -9,6 +11,25 @@ export function createTimers(ctx) {
 	const queues = [];
 	let intervals = [];
 	let isStopping = false;
+
+	let lastStep = Promise.resolve();
+
+	/**
+	 * Steps run one at a time, and while serving each is followed by a rest as long as itself. A
+	 * request makes several queries, and on one connection each of them would wait for another step.
+	 */
+	function paced(step) {
+		let restMs;
+		const done = lastStep.then(() => {
+			const start = performance.now();
+			return step().finally(() => (restMs = performance.now() - start));
+		});
+		const rest = () =>
+			intervals.length > 0 && !isStopping && pause(Math.min(restMs, LONGEST_REST_MS));
+		lastStep = done.then(rest, rest);
+		return done;
+	}
+	const inTransaction = (work) => paced(() => transact(ctx, work));
 
 	function run(task) {
 		if (!running.has(task))
@@ -22,15 +43,14 @@ export function createTimers(ctx) {
 		run(task).catch((err) => ctx.log.error({ err }, `timer failed: ${task.name}`));
 
 	const onOneNode = (name, work) => () =>
-		transact(ctx, async (ctx) => {
+		inTransaction(async (ctx) => {
 			const { rows } =
 				await sql`select pg_try_advisory_xact_lock(hashtext(${name})) as won`.execute(ctx.db);
 			if (rows[0].won) await work(ctx);
 		});
 
 	const drain = (step) => async () => {
-		// The embedded database answers without ever yielding to the sockets.
-		while (!isStopping && (await transact(ctx, step))) await setImmediate();
+		while (!isStopping && (await inTransaction(step)));
 	};
 
 	// Queues come last, so that one round also works off what the other tasks have queued.
@@ -46,8 +66,9 @@ export function createTimers(ctx) {
 		 */
 		inBatches: (name, periodMs, step) => queues.push({ name, periodMs, work: drain(step) }),
 
-		/** For upkeep that cannot run in a transaction. */
-		everyOutsideTransaction: (name, periodMs, work) => tasks.push({ name, periodMs, work }),
+		/** For upkeep that cannot run in a transaction. `work(paced)` passes each of its steps to `paced`. */
+		everyOutsideTransaction: (name, periodMs, work) =>
+			tasks.push({ name, periodMs, work: () => work(paced) }),
 
 		/** Runs every task now, and fails if one does. */
 		async runAll() {

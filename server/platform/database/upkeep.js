@@ -2,7 +2,7 @@
 // runs. So both are done early and often, a table at a time, while each is still a small job.
 import { sql } from "kysely";
 
-const MOST_LOG_BYTES = 16 * 1024 * 1024;
+const MOST_LOG_BYTES = 8 * 1024 * 1024;
 const MOST_CHANGED_ROWS = 2000;
 
 /** A table of long values, such as photos, has a second table that is vacuumed on its own. */
@@ -26,28 +26,29 @@ const runOn = (db, command, name) =>
 		});
 
 const vacuum = (db, name) => runOn(db, "vacuum (process_toast off)", name);
+const checkpoint = (db) => sql`checkpoint`.execute(db);
 
 /** Cheap when there is nothing to do, so it runs every second. */
-export async function keepUp(db) {
+export async function keepUp(db, paced = (step) => step()) {
 	for (const { name, changed, isMisjudged } of await describeTables(db)) {
-		if (changed > MOST_CHANGED_ROWS) await vacuum(db, name);
+		if (changed > MOST_CHANGED_ROWS) await paced(() => vacuum(db, name));
 		// Plans made for a small table stay in use until it is analysed, however large it grows.
-		if (isMisjudged) await runOn(db, "analyze", name);
+		if (isMisjudged) await paced(() => runOn(db, "analyze", name));
 	}
 	const { rows } = await sql`
 		select pg_current_wal_insert_lsn() - redo_lsn > ${MOST_LOG_BYTES} as is_due
 		from pg_control_checkpoint()`.execute(db);
-	if (rows[0].isDue) await sql`checkpoint`.execute(db);
+	if (rows[0].isDue) await paced(() => checkpoint(db));
 }
 
 /** Reaches the tables that change too slowly for `keepUp`, so that deleted rows do not linger. */
-export async function tidyAll(db) {
-	for (const { name } of await describeTables(db)) await vacuum(db, name);
-	await sql`checkpoint`.execute(db);
+export async function tidyAll(db, paced = (step) => step()) {
+	for (const { name } of await describeTables(db)) await paced(() => vacuum(db, name));
+	await paced(() => checkpoint(db));
 }
 
 /** Before serving, when nobody waits. A crash loses the counts of changes that `keepUp` goes by. */
 export async function catchUp(db) {
 	await sql`vacuum analyze`.execute(db);
-	await sql`checkpoint`.execute(db);
+	await checkpoint(db);
 }
