@@ -1,4 +1,6 @@
 import { addDays, koreanDate } from "@local-part-time-job/domain";
+import { act, fireEvent } from "@testing-library/react-native";
+import i18n from "../src/locales/i18n";
 import {
 	freshPlace,
 	makePost,
@@ -7,6 +9,7 @@ import {
 	pickDateTime,
 	screen,
 	see,
+	seeGone,
 	signUp,
 	tap,
 	type,
@@ -107,4 +110,35 @@ test("a one-day job leads with the day's total, and a rider can count deliveries
 	await see("₩120,000");
 	await tap("30");
 	await see("₩150,000");
+});
+
+test("Home can keep only the jobs that pay the same day", async () => {
+	const { place, owner, shop } = await ownerWithShop();
+	await makePost(owner, shop, { title: "Cash tonight", paidSameDay: true });
+	await makePost(owner, shop, { title: "Paid next month" });
+	await openApp({ as: await signUp("seeker"), at: place });
+	await see("Paid next month");
+	await tap("Filters");
+	// The job's card has these words too.
+	fireEvent.press(await screen.findByRole(/^(switch|checkbox)$/, { name: "Paid the same day" }));
+	await tap("Show 1 job");
+	await seeGone("Paid next month");
+	await see("Cash tonight");
+});
+
+test("in Korean, a month's pay is in 만, a lone weekday has its whole name, and nothing repeats", async () => {
+	const { owner, shop } = await ownerWithShop();
+	const { id } = await makePost(owner, shop, {
+		weekdays: [0],
+		payType: "monthly",
+		payAmount: 800_000,
+	});
+	await openApp({ as: owner, path: `jobs/${id}` });
+	await screen.findByTestId("figure");
+	await act(() => i18n.changeLanguage("ko"));
+	try {
+		for (const text of ["80만원", "일요일", "무관"]) await see(text);
+	} finally {
+		await act(() => i18n.changeLanguage("en"));
+	}
 });

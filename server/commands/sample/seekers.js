@@ -42,6 +42,7 @@ async function equip(ctx, id, { categories, months, place }) {
 		availableDays: WEEKDAYS,
 		radiusKm: 3,
 		visible: true,
+		desiredPay: 12_000 + 500 * Math.floor(months / 12),
 		intro: `${ROLES[category]} 경력이 ${months}개월 있어요. 시간 약속을 잘 지켜요.`,
 		specialties: specialties.slice(0, 2),
 		skills: skills.slice(0, 3),
@@ -49,6 +50,7 @@ async function equip(ctx, id, { categories, months, place }) {
 	});
 	const resume = check(resumeRecord.create, {
 		title: `샘플 ${ROLES[category]} 이력서`,
+		categories,
 		experiences: [{ shop: "샘플 옛 가게", role: ROLES[category], months, category }],
 		skills: skills.slice(0, 3),
 	});
