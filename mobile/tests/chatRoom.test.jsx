@@ -2,6 +2,8 @@ import { addDays, koreanDate } from "@local-part-time-job/domain";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { create } from "zustand";
 import { useHistoryStore } from "../src/stores/useHistoryStore";
 import { useOutboxStore } from "../src/stores/useOutboxStore";
 import { lastMessageOf, previewOf, roomLines } from "../utils/text/chatText";
@@ -25,6 +27,11 @@ jest.mock("expo-linking", () => ({
 	...jest.requireActual("expo-linking"),
 	openURL: jest.fn(async () => {}),
 }));
+
+const useKeyboard = create(() => ({ isVisible: false }));
+const setKeyboard = (isVisible) => useKeyboard.setState({ isVisible });
+useKeyboardState.mockImplementation(useKeyboard);
+afterEach(() => setKeyboard(false));
 
 const scrollTo = (y) =>
 	fireEvent.scroll(screen.getByTestId("messages"), {
@@ -154,6 +161,9 @@ test("an appointment is proposed, changed by the other, accepted and called off"
 
 	await ownerSays("그날 봬요");
 	await tap(/^Open appointment: Trial shift, .*18:00/);
+	setKeyboard(true);
+	await seeGone(/15,000/);
+	await screen.findByRole("heading", { name: "Appointment" });
 	await tap("Call off");
 	await agree();
 	await see("Cancelled");

@@ -81,6 +81,10 @@ test("a room with a photo, links and an appointment, then a hire", async () => {
 	await survey(run, "chat-photo", asSeeker, (page) =>
 		page.locator("img[src^='blob:']").first().waitFor(),
 	);
+	await survey(run, "chat-photo-opened", asSeeker, async (page, t) => {
+		await tap(page, new RegExp(`^${t("chat.photo")}$`));
+		await control(page, t("chat.reportMessage")).waitFor();
+	});
 	await survey(run, "chat-propose", { as: owner, path }, async (page, t) => {
 		await tap(page, t("chat.attach.title"));
 		await tap(page, t("chat.appointment.propose"));

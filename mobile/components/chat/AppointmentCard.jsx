@@ -24,11 +24,6 @@ function stageOf(appointment, now) {
 	return wasStanding && !isStanding(appointment, now) ? "past" : appointment.status;
 }
 
-export function AppointmentBadge({ stage }) {
-	const { t } = useTranslation();
-	return <Badge hue={HUES[stage]} label={t(`chat.appointment.status.${stage}`)} />;
-}
-
 function Answer({ appointment, status }) {
 	const { t } = useTranslation();
 	const answer = useAppointmentAnswer(appointment, status);
@@ -65,7 +60,7 @@ export default function AppointmentCard({ thread, onChange }) {
 		<Card hue={HUES[stage]} actions={actions}>
 			<Stack row wrap gap="xs" justify="space-between">
 				<Text variant="label">{kind}</Text>
-				<AppointmentBadge stage={stage} />
+				<Badge hue={HUES[stage]} label={t(`chat.appointment.status.${stage}`)} />
 			</Stack>
 			<Text variant="heading" tone={answers.length > 0 ? "accent" : "secondary"}>
 				{when}

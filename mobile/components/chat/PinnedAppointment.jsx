@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { appointmentWords } from "../../utils/text/chatText";
 import { Dialog, SharedWindow } from "../ui";
-import AppointmentCard, { AppointmentBadge } from "./AppointmentCard";
+import AppointmentCard from "./AppointmentCard";
 import AppointmentDialog from "./AppointmentDialog";
 import PinnedRow from "./PinnedRow";
 
@@ -18,8 +18,11 @@ function Opened({ thread, onClose }) {
 	);
 }
 
-/** Keeps a standing appointment within reach once later messages have pushed its card up. */
-export default function PinnedAppointment({ thread }) {
+/**
+ * Keeps a standing appointment within reach once later messages have pushed its card up. `isHidden`
+ * hides only the row, since its sheet has a field that brings up the keyboard.
+ */
+export default function PinnedAppointment({ thread, isHidden }) {
 	const { t } = useTranslation();
 	const { appointment, lastSeq, readOnlyReason } = thread;
 	const [now] = useState(Date.now);
@@ -27,12 +30,12 @@ export default function PinnedAppointment({ thread }) {
 	const isPinned = isStanding(appointment, now) && appointment.seq < lastSeq && !readOnlyReason;
 	return (
 		<>
-			{isPinned && (
+			{isPinned && !isHidden && (
 				<PinnedRow
 					icon="calendar"
 					title={appointmentWords(appointment).when}
 					label={t("chat.appointment.open", appointmentWords(appointment))}
-					badge={<AppointmentBadge stage={appointment.status} />}
+					detail={appointment.status === "proposed" && t("chat.appointment.status.proposed")}
 					onPress={() => setOpen(true)}
 				/>
 			)}

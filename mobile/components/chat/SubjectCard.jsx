@@ -34,11 +34,10 @@ function Subject({ thread }) {
 /** What the chat is about. It gives its room to the messages while the keyboard is up. */
 export default function SubjectCard({ thread }) {
 	const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
-	if (isTyping) return null;
 	return (
 		<Stack gap="xxs">
-			<Subject thread={thread} />
-			<PinnedAppointment thread={thread} />
+			{!isTyping && <Subject thread={thread} />}
+			<PinnedAppointment thread={thread} isHidden={isTyping} />
 		</Stack>
 	);
 }

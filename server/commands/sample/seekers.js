@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import {
+	addDays,
+	koreanDate,
 	CATALOGUE,
 	CATEGORIES,
 	check,
@@ -8,6 +10,7 @@ import {
 	WEEKDAYS,
 } from "@local-part-time-job/domain";
 import { applyToPost } from "../../features/applications/application.js";
+import { proposeAppointment } from "../../features/appointments/appointments.js";
 import { sendMessage } from "../../features/chat/messages.js";
 import { openThread } from "../../features/chat/opening.js";
 import { viewPost } from "../../features/posts/readPosts.js";
@@ -68,6 +71,13 @@ async function addChat(ctx, { id, ownerId, seekerId }) {
 		[ownerId, "좋아요. 보건증이 있으면 가져와 주세요."],
 	])
 		await sendMessage(ctx, senderId, { threadId: thread.id, clientId: randomUUID(), body });
+	const date = addDays(koreanDate(ctx.clock.now()), 1);
+	await proposeAppointment(ctx, ownerId, thread.id, {
+		kind: "interview",
+		date,
+		time: "15:00",
+		place: "가게 카운터 (샘플)",
+	});
 }
 
 /**

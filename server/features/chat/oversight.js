@@ -1,7 +1,8 @@
 // What the operator's decisions do to threads, and to the rooms that are open.
 import { emitTo } from "../../platform/realtime.js";
+import { tellChanged } from "../../platform/topics.js";
 import { erasePhotos } from "../photos/photos.js";
-import { takesPart } from "./access.js";
+import { peerIdIn, takesPart } from "./access.js";
 
 /** A thread's messages are numbered without gaps, so one that is taken down keeps its place. */
 const REMOVED_MESSAGE = "운영자가 삭제한 메시지예요. (Removed by the operator.)";
@@ -37,4 +38,9 @@ export async function refreshThreadsOf(ctx, userId) {
 		.execute();
 	for (const { id, hostId, guestId } of threads)
 		emitTo(ctx, [hostId, guestId], "thread:changed", { threadId: id });
+	tellChanged(
+		ctx,
+		threads.map((thread) => peerIdIn(thread, userId)),
+		["appointments"],
+	);
 }

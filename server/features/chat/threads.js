@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { newestFirst } from "../../platform/paging.js";
 import { emitTo } from "../../platform/realtime.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
+import { tellChanged } from "../../platform/topics.js";
 import {
 	idSeenBy,
 	isConcealedFrom,
@@ -102,5 +103,6 @@ export async function endThread(ctx, userId, id) {
 		.where("endedAt", "is", null)
 		.execute();
 	emitTo(ctx, [thread.hostId, thread.guestId], "thread:changed", { threadId: id });
+	tellChanged(ctx, [thread.hostId, thread.guestId], ["appointments"]);
 	return readThread(ctx, userId, id);
 }
