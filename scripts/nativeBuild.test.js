@@ -82,6 +82,8 @@ describe("the native projects", () => {
 		// Notifee's requests come from a prebuilt archive, so they are not among those above.
 		for (const name of ["SCHEDULE_EXACT_ALARM", "FOREGROUND_SERVICE", "USE_FULL_SCREEN_INTENT"])
 			assert.ok(blocked.includes(name), name);
+		// Without it, reminders and the poll would not come back after a reboot.
+		assert.ok(!blocked.includes("RECEIVE_BOOT_COMPLETED"));
 	});
 
 	test("iOS asks only for what the app uses, and explains each in both languages", () => {
