@@ -52,7 +52,7 @@ function WhyReadOnly({ thread }) {
 			{canUnblock && (
 				<Button
 					kind="quiet"
-					label={t("safety.blocked.lift")}
+					label={t("chat.unblock")}
 					busy={unblock.pending}
 					onPress={unblock.run}
 				/>

@@ -14,7 +14,7 @@ async function refreshThreadsBetween(ctx, userIds) {
 		.where("hostConcealed", "=", false)
 		.execute();
 	for (const { id } of threads) emitTo(ctx, userIds, "thread:changed", { threadId: id });
-	if (threads.length > 0) tellChanged(ctx, userIds, ["appointments"]);
+	if (threads.length > 0) tellChanged(ctx, userIds, ["appointments", "listings", "posts"]);
 }
 
 export async function blockUser(ctx, blockerId, userId) {
