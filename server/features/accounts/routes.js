@@ -77,13 +77,13 @@ export default async function accountRoutes(app, { ctx }) {
 
 	app.put(
 		"/me/muted-topics/:topic",
-		{ schema: { summary: "Mutes one group of notices. Gives the account", params } },
+		{ cost: "write", schema: { summary: "Mutes one group of notices. Gives the account", params } },
 		({ user, params }) => setTopicMuted(ctx, user.id, params.topic, true),
 	);
 
 	app.delete(
 		"/me/muted-topics/:topic",
-		{ schema: { summary: "Turns one group of notices back on", params } },
+		{ cost: "write", schema: { summary: "Turns one group of notices back on", params } },
 		async ({ user, params }, reply) => {
 			await setTopicMuted(ctx, user.id, params.topic, false);
 			return reply.code(204).send();
