@@ -21,3 +21,4 @@ export * from "./shops.js";
 export * from "./time.js";
 export * from "./topics.js";
 export * from "./trade/index.js";
+export * from "./trust/index.js";

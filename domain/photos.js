@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { DAY_MS } from "./time.js";
 
-const PHOTO_PURPOSES = ["shop", "premises", "resume", "chat"];
+const PHOTO_PURPOSES = ["shop", "premises", "resume", "proof", "chat"];
 export const PHOTO_MAX_SIDE = 1280;
 export const PHOTO_MAX_BYTES = 5 * 1024 * 1024;
 /** Time enough to finish the form that a photo was picked for. */

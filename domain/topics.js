@@ -11,6 +11,7 @@ export const TOPICS = [
 	"candidates",
 	"hires",
 	"listings",
+	"moderation",
 	"notices",
 	"offers",
 	"posts",

@@ -23,6 +23,7 @@ export const jobFilters = z.object({
 	minWage: won(0, 1_000_000).optional(),
 	beginnersWelcome: flag.optional(),
 	paidSameDay: flag.optional(),
+	shopChecked: flag.optional().describe("Only shops whose business an operator has checked"),
 });
 
 /**
@@ -57,6 +58,7 @@ export const passesFilters = (post, filters) =>
 	post.hourlyWage >= (filters.minWage ?? 0) &&
 	(!filters.beginnersWelcome || Boolean(post.beginnersWelcome)) &&
 	(!filters.paidSameDay || Boolean(post.paidSameDay)) &&
+	(!filters.shopChecked || Boolean(post.shopChecked)) &&
 	post.weekdays.every((day) => among(filters.weekdays, day)) &&
 	among(filters.timeOfDay, dayPartOf(post.startTime)) &&
 	isWantedTrade(post, filters) &&

@@ -13,13 +13,13 @@ import {
 	waitFor,
 } from "./support/app";
 
-/** A shop that can afford one such post, at about 690,000 won, but not two. */
+/** A shop that can afford one such post, at about 230,000 won, but not two. */
 async function shopWithBudget() {
 	const owner = await signUp("owner");
 	const shop = await makeShop(owner, freshPlace());
-	await owner.put(`/shops/${shop.id}/budget`, { monthlyBudget: 1_000_000 });
+	await owner.put(`/shops/${shop.id}/budget`, { monthlyBudget: 330_000 });
 	const day = addDays(koreanDate(Date.now()), 3);
-	const terms = { period: "short", startDate: day, endDate: day, hourlyWage: 90_000 };
+	const terms = { period: "short", startDate: day, endDate: day, hourlyWage: 30_000 };
 	const saved = (post, fields) =>
 		waitFor(async () => expect(await owner.get(`/posts/${post.id}`)).toMatchObject(fields));
 	return { owner, saved, post: (fields) => makePost(owner, shop, { ...terms, ...fields }) };
@@ -66,7 +66,7 @@ test("raising the headcount asks, and a later edit that adds no cost does not", 
 
 	await openApp({ as: owner, path: `post-editor?id=${open.id}` });
 	await tap(/Pay/);
-	await type(/^(Hourly wage|Wage)/, "80000");
+	await type(/^(Hourly wage|Wage)/, "27000");
 	await tap("Save");
-	await saved(open, { hourlyWage: 80_000 });
+	await saved(open, { hourlyWage: 27_000 });
 });

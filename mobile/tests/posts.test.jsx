@@ -177,7 +177,7 @@ test("filters are set in the sheet, outlast a restart, and come off one by one",
 		weekdays: [6, 0],
 		startTime: "08:00",
 		endTime: "14:00",
-		hourlyWage: 50_000,
+		hourlyWage: 30_000,
 		beginnersWelcome: true,
 	};
 	const misses = {

@@ -1,6 +1,9 @@
 import {
+	CASE_NOTE_MAX,
 	formatKorean,
+	freeText,
 	id as idField,
+	REPORT_REASONS,
 	REPORT_TARGETS,
 	shopRecord,
 	tryCheck,
@@ -19,6 +22,18 @@ const limitOption = () =>
 	new Option("--limit <count>", "how many to list")
 		.argParser(readAs(wholeNumber(1, 10_000)))
 		.default(50);
+
+const reasonOption = () =>
+	new Option("--reason <reason>", "what the author is told")
+		.choices(REPORT_REASONS)
+		.default("other");
+
+const noteOption = () =>
+	new Option("--note <text>", "your own words to the author").argParser(
+		readAs(freeText(CASE_NOTE_MAX)),
+	);
+
+const HIDEABLE = REPORT_TARGETS.filter((type) => type !== "message");
 
 /** What users wrote must not be able to move the cursor, reorder the text or fake a line. */
 const printable = (text) => text.replace(/[\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]+/gu, " ");
@@ -44,6 +59,18 @@ export function addModerationCommands(program, settings) {
 	const run = (task, input) => runOnDatabase(settings(), task, input);
 
 	program
+		.command("operator")
+		.description("let an account use the operator's console in the app")
+		.argument("<account>", "its id or login ID")
+		.option("--undo", "take that away")
+		.action(async (account, { undo }) => {
+			await run("setOperator", { account, undo });
+			console.log(
+				undo ? "No longer an operator." : "Now an operator. The console is under Profile.",
+			);
+		});
+
+	program
 		.command("reports")
 		.description("list the open reports, oldest first")
 		.addOption(limitOption())
@@ -65,20 +92,49 @@ export function addModerationCommands(program, settings) {
 	program
 		.command("take-down")
 		.description(
-			"remove a post, shop, listing or message for good, or hide a user's talent profile",
+			"remove a post, shop, listing or message for good, or hide a user's name and profile",
 		)
 		.addArgument(new Argument("<type>").choices(REPORT_TARGETS))
 		.argument("<id>", "", readAs(idField))
+		.addOption(reasonOption())
+		.addOption(noteOption())
+		.action(async (type, id, why) => {
+			console.log(`Taken down. Reports closed: ${await run("takeDown", { type, id, ...why })}.`);
+		});
+
+	program
+		.command("hide")
+		.description(
+			"keep a post, shop, listing or user's name and profile out of sight until restored",
+		)
+		.addArgument(new Argument("<type>").choices(HIDEABLE))
+		.argument("<id>", "", readAs(idField))
+		.addOption(reasonOption())
+		.addOption(noteOption())
+		.action(async (type, id, why) => {
+			console.log(`Hidden. Reports closed: ${await run("hideContent", { type, id, ...why })}.`);
+		});
+
+	program
+		.command("restore-content")
+		.description("show again what was hidden, or held as a likely scam")
+		.addArgument(new Argument("<type>").choices(HIDEABLE))
+		.argument("<id>", "", readAs(idField))
 		.action(async (type, id) => {
-			console.log(`Taken down. Reports closed: ${await run("takeDown", { type, id })}.`);
+			await run("restoreContent", { type, id });
+			console.log("Restored.");
 		});
 
 	program
 		.command("suspend")
 		.description("sign an account out everywhere, keep it out and hide its content")
 		.argument("<account>", "its id or login ID")
-		.action(async (account) => {
-			console.log(`Suspended. Reports closed: ${await run("suspendAccount", { account })}.`);
+		.addOption(reasonOption())
+		.addOption(noteOption())
+		.action(async (account, why) => {
+			console.log(
+				`Suspended. Reports closed: ${await run("suspendAccount", { account, ...why })}.`,
+			);
 		});
 
 	program

@@ -56,6 +56,26 @@ test("each kind of content can be taken down, which closes its reports", async (
 	assert.deepEqual([intro, visible], ["", false]);
 });
 
+test("content can be hidden with a reason and restored, and the console granted and taken away", async () => {
+	const { owner, seeker, post, listed } = await scene();
+	await command("hide", "post", post.id, "--reason", "scam", "--note", "선입금 요구");
+	const [{ reason, note }] = await owner.getAll("/me/holds");
+	assert.deepEqual([await listed("/posts"), reason, note], [[], "scam", "선입금 요구"]);
+	await Promise.all([
+		command("restore-content", "post", post.id),
+		command("operator", seeker.loginId),
+	]);
+	assert.deepEqual(await listed("/posts"), [post.id]);
+
+	const log = (await seeker.getAll("/console/log")).filter(({ targetId }) => targetId === post.id);
+	assert.deepEqual(
+		log.map(({ action }) => action),
+		["restore", "hide"],
+	);
+	await command("operator", seeker.id, "--undo");
+	assert.equal((await seeker.send("GET", "/console/log")).status, 403);
+});
+
 test("a suspended account is signed out, kept out and hidden, until it is reinstated", async () => {
 	const { owner, post, listed } = await scene();
 	const signIn = async () =>

@@ -90,6 +90,15 @@ async function emitOnce(caller, event, payload) {
 	return emit(socket, event, filled(payload, caller)).finally(() => socket.close());
 }
 
+/**
+ * A row's callers and their answers, with the operator's column before the last. Outside the
+ * console an operator is answered as a stranger is, unless the row names another answer.
+ */
+function columnsOf(answers, { as = "owner", operator = answers[OUTSIDERS.indexOf("stranger")] }) {
+	if (as === "operator") return [[...OUTSIDERS, as], answers];
+	return [[...OUTSIDERS, "operator", as], answers.toSpliced(-1, 0, operator)];
+}
+
 /** A line for each caller whose answer is not the one in its column. */
 async function surprises(name, callers, expected, ask) {
 	const lines = [];
@@ -125,12 +134,12 @@ test("each route and event answers each kind of caller as the table says", async
 		let scene = await makeScene(server);
 		for (const [event, codes, payload] of events) {
 			const ask = (who) => emitOnce(scene[who], event, payload);
-			wrong.push(...(await surprises(event, [...OUTSIDERS, "owner"], codes, ask)));
+			wrong.push(...(await surprises(event, ...columnsOf(codes, {}), ask)));
 		}
 		for (const [route, statuses, request = {}] of routes) {
 			scene ??= await makeScene(server);
 			const ask = (who) => call(scene[who], route, request);
-			wrong.push(...(await surprises(route, [...OUTSIDERS, request.as ?? "owner"], statuses, ask)));
+			wrong.push(...(await surprises(route, ...columnsOf(statuses, request), ask)));
 			if (request.endsScene) scene = undefined;
 		}
 	}

@@ -16,6 +16,7 @@ export const QUOTAS = {
 	clockCodeTries: { most: 10, windowMs: 15 * MINUTE_MS },
 	uploads: { most: 120, windowMs: HOUR_MS },
 	reports: { most: 30, windowMs: DAY_MS },
+	reviews: { most: 30, windowMs: DAY_MS },
 	profilesRead: { most: 500, windowMs: DAY_MS },
 	announcedPosts: { most: 10, windowMs: DAY_MS },
 	listingChanges: { most: 120, windowMs: HOUR_MS },

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { BUYER_CHECKS, koreanDate } from "@local-part-time-job/domain";
+import { setOperator } from "../../server/features/moderation/operator.js";
 import { PASSWORD } from "./apiClient.js";
 import { sayOnce } from "./chat.js";
 import { makeListing, makePhoto, makePost, makeProfile, makeResume, makeShop } from "./fixtures.js";
@@ -10,11 +11,12 @@ import { makeListing, makePhoto, makePost, makeProfile, makeResume, makeShop } f
  * the owner just as `seeker` did, until the owner blocked her.
  */
 export async function makeAccessScene(server) {
-	const roles = ["owner", "owner", "seeker", "seeker", "seeker", "seeker"];
-	const [owner, ownerOnly, seeker, seekerOnly, stranger, blocked] = await Promise.all(
+	const roles = ["owner", "owner", "seeker", "seeker", "seeker", "seeker", "seeker"];
+	const [owner, ownerOnly, seeker, seekerOnly, stranger, blocked, operator] = await Promise.all(
 		roles.map((role) => server.signUp(role)),
 	);
-	for (const user of [stranger, blocked]) await user.put("/me", { activeRole: "owner" });
+	for (const user of [stranger, blocked, operator]) await user.put("/me", { activeRole: "owner" });
+	await setOperator(server.ctx, { account: operator.id });
 
 	const today = koreanDate(server.clock.now());
 	const shopPhoto = await makePhoto(owner, "shop");
@@ -72,6 +74,7 @@ export async function makeAccessScene(server) {
 	return {
 		nobody: caller(server.nobody),
 		stranger: await withResume(stranger),
+		operator: await withResume(operator),
 		blocked: caller(blocked, blockedDealings),
 		seekerOnly: await withResume(seekerOnly),
 		ownerOnly: caller(ownerOnly),

@@ -8,6 +8,7 @@ import { POST_SCREENS } from "./posts";
 import { PEOPLE_SCREENS } from "./people";
 import { LISTING_SCREENS } from "./listings";
 import { SHIFT_SCREENS } from "./shifts";
+import { MODERATION_SCREENS } from "./moderation";
 import { SHOP_SCREENS } from "./shops";
 
 export { GUEST_TABS, TAB_SCREENS } from "./tabs";
@@ -30,6 +31,7 @@ export const SCREENS_BY_STAGE = {
 		...PEOPLE_SCREENS,
 		...LISTING_SCREENS,
 		...SHIFT_SCREENS,
+		...MODERATION_SCREENS,
 		...SHOP_SCREENS,
 	},
 };

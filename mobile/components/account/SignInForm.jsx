@@ -4,10 +4,10 @@ import { useSignInForm } from "../../hooks/account/useSignIn";
 import { Button, Panel, Screen, Stack, Text } from "../ui";
 import { LoginIdField, PasswordField } from "./CredentialFields";
 
-export default function SignInForm({ onCreate }) {
+export default function SignInForm({ onCreate, onSuspended }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const form = useSignInForm(onCreate);
+	const form = useSignInForm({ onCreate, onSuspended });
 	return (
 		<Screen
 			scroll

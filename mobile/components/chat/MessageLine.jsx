@@ -5,6 +5,7 @@ import { confirm } from "../../src/stores/useConfirmStore";
 import { makeStyles } from "../../src/styles/theming";
 import { previewOf } from "../../utils/text/chatText";
 import { formatDay } from "../../utils/text/format";
+import ScamCaution from "../moderation/ScamCaution";
 import { ReportDialog } from "../safety";
 import { Button, IconButton, Stack, Tappable, Text } from "../ui";
 import AppointmentCard from "./AppointmentCard";
@@ -140,6 +141,7 @@ function MessageLine({ newDate, missingBefore, stamped, time, ...line }) {
 				</Text>
 			)}
 			<Content {...line} />
+			{!isMine && <ScamCaution text={line.body} />}
 			{stamped && state !== "failed" && (
 				<Stack row gap="xs" justify={isMine ? "flex-end" : "flex-start"} style={styles.stamp}>
 					{isMine && (

@@ -14,6 +14,9 @@ export default function ListingBadges({ listing }) {
 			{dealType !== "sale" && price === deposit && (
 				<Badge hue="amber" icon="pricetag" label={t("listings.noKeyMoney")} />
 			)}
+			{listing.sellerChecked && (
+				<Badge hue="green" icon="shield-checkmark" label={t("moderation.check.seller")} />
+			)}
 			{listing.confidential && (
 				<Badge hue="violet" icon="lock-closed" label={t("listings.confidential")} />
 			)}

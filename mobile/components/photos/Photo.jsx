@@ -5,8 +5,18 @@ import { photoSource } from "../../services/photoService";
 import { makeStyles } from "../../src/styles/theming";
 import { Icon } from "../ui";
 
-/** A photo in a box that `style` sizes. Its `icon` shows if there is none, or until it loads. */
-export default function Photo({ url, label = "", icon = "image-outline", fit = "cover", style }) {
+/**
+ * A photo in a box that `style` sizes. Its `icon` shows if there is none, or until it loads. The
+ * phone keeps no copy of one that `isSecret`.
+ */
+export default function Photo({
+	url,
+	label = "",
+	icon = "image-outline",
+	fit = "cover",
+	isSecret,
+	style,
+}) {
 	const styles = useStyles();
 	const source = useMemo(() => url && photoSource(url), [url]);
 	return (
@@ -20,6 +30,7 @@ export default function Photo({ url, label = "", icon = "image-outline", fit = "
 					accessibilityLabel={label}
 					recyclingKey={url}
 					contentFit={fit}
+					cachePolicy={isSecret ? "none" : "disk"}
 					style={StyleSheet.absoluteFill}
 				/>
 			) : null}

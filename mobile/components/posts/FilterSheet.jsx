@@ -82,7 +82,7 @@ export default function FilterSheet({ filters, onClose }) {
 				})}
 				{choice("timeOfDay", Chips, { options: dayPartOptions(t) })}
 				{choice("minWage", Chips, { options: wageOptions(t, rates), single: true })}
-				{["beginnersWelcome", "paidSameDay"].map((name) => (
+				{["beginnersWelcome", "paidSameDay", "shopChecked"].map((name) => (
 					<SwitchRow
 						key={name}
 						label={t(`posts.field.${name}`)}

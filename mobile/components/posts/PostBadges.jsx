@@ -26,6 +26,7 @@ export default function PostBadges({ post, children }) {
 			{children}
 			<PeriodBadge period={post.period} />
 			<Badge icon={icon} hue={hue} label={formatTrade(post)} />
+			{post.shopChecked && <Badge icon="shield-checkmark" hue="green" label={t("shops.checked")} />}
 			{post.paidSameDay && <Badge icon="cash" hue="amber" label={t("posts.field.paidSameDay")} />}
 			{notes.length > 0 && (
 				<Text variant="tiny" tone="secondary">

@@ -65,7 +65,9 @@ export default function PostHeading({ post, isMine, isHeld }) {
 					{post.title}
 				</Text>
 				<PostBadges post={post}>
-					{(isMine || (post.status !== "open" && !isHeld)) && <StatusBadge status={post.status} />}
+					{(isMine || (post.status !== "open" && !isHeld)) && (
+						<StatusBadge status={post.status} held={post.held} />
+					)}
 				</PostBadges>
 			</Stack>
 			<Pay post={post} cells={cells.filter(Boolean)} />

@@ -15,12 +15,12 @@ function OwnPostCard({ item: post }) {
 	return (
 		<Card
 			testID="post"
-			hue={STATUS_HUES[post.status]}
+			hue={post.held ? "rose" : STATUS_HUES[post.status]}
 			onPress={() => navigation.navigate("PostDetail", { id: post.id })}
 			actions={<PostActions post={post} main={post.newApplicantCount > 0 ? "Applicants" : null} />}
 		>
 			<Stack row wrap gap="xs">
-				<StatusBadge status={post.status} />
+				<StatusBadge status={post.status} held={post.held} />
 				<PeriodBadge period={post.period} />
 				{post.newApplicantCount > 0 && (
 					<Badge

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../ui";
 
 /** An owner's next steps with a post, as a row of buttons. `main` names the screen to stress. */
-export default function PostActions({ post: { id, status }, main }) {
+export default function PostActions({ post: { id, status, held }, main }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const link = (label, screen, params) => (
@@ -16,6 +16,7 @@ export default function PostActions({ post: { id, status }, main }) {
 	);
 
 	if (status === "draft") return link(t("publishing.resumeDraft"), "PostEditor", { id });
+	if (held) return link(t("publishing.applicants"), "Applicants", { id });
 	return (
 		<>
 			{status === "open"

@@ -6,6 +6,7 @@ import PostActions from "./PostActions";
 export default function PostFooter({ post }) {
 	const byStanding = useApplicantCounts({ postId: post.id }).data?.byStanding ?? {};
 	const hasApplicants = APPLICANT_STANDINGS.some((standing) => byStanding[standing] > 0);
+	if (post.held) return <PostActions post={post} />;
 	const whileOpen = hasApplicants ? "Applicants" : "Recommended";
 	return <PostActions post={post} main={post.status === "open" ? whileOpen : "PostEditor"} />;
 }

@@ -13,12 +13,11 @@ import { Button, Screen, Stack, Text } from "../ui";
 function RoomMenu({ thread }) {
 	const { id, peer, subjectId, hostConcealed, readOnlyReason } = thread;
 	const end = useEndThread(id);
-	if (peer.deleted) return null;
 	const target = peer.concealed
 		? { type: "premises", id: subjectId }
 		: { type: "user", id: peer.id };
 	if (readOnlyReason === "ended" && hostConcealed) return <SafetyMenu target={target} />;
-	if (thread.blockedByMe) return <SafetyMenu target={target} />;
+	if (thread.blockedByMe || peer.deleted) return <SafetyMenu target={target} />;
 	if (hostConcealed) return <SafetyMenu target={target} onBlock={end.run} />;
 	return <SafetyMenu target={target} userId={peer.id} />;
 }

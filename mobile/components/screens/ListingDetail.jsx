@@ -16,6 +16,8 @@ import DealButtons from "../listings/seller/DealButtons";
 import SellerActions from "../listings/seller/SellerActions";
 import SellerPanel from "../listings/seller/SellerPanel";
 import UnsavedChanges from "../listings/seller/UnsavedChanges";
+import OwnHolds from "../moderation/OwnHolds";
+import ProofPanel from "../moderation/ProofPanel";
 import { SafetyMenu } from "../safety";
 import { LastUpdated, QueryScreen } from "../shared";
 import { BelowFold, Screen, Text } from "../ui";
@@ -66,10 +68,12 @@ function SellerView({ listing, query }) {
 			footer={listing.status !== "done" && <DealButtons listing={listing} />}
 		>
 			<LastUpdated query={query} />
+			<OwnHolds about={[listing.id]} />
 			<ConfirmPrompt listing={listing} />
 			<UnsavedChanges listing={listing} />
 			<ListingHeading listing={listing} />
 			<SellerPanel listing={listing} />
+			{listing.status !== "done" && <ProofPanel target={{ type: "premises", id: listing.id }} />}
 			<BelowFold>
 				<Particulars listing={listing} />
 			</BelowFold>

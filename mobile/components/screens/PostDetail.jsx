@@ -10,6 +10,7 @@ import MyStanding from "../applications/MyStanding";
 import ExpectedPay from "../hiring/ExpectedPay";
 import DeadLink from "../posts/DeadLink";
 import GuestActions from "../posts/GuestActions";
+import OwnHolds from "../moderation/OwnHolds";
 import PostHeading from "../posts/PostHeading";
 import PostPlace from "../posts/PostPlace";
 import PostTerms from "../posts/PostTerms";
@@ -30,7 +31,7 @@ function OwnerTools({ post }) {
 	const edit = () => navigation.navigate("PostEditor", { id: post.id });
 	return (
 		<>
-			{post.status === "open" && <ShareButton isMine post={post} />}
+			{post.status === "open" && !post.held && <ShareButton isMine post={post} />}
 			<IconButton icon="create-outline" label={t("publishing.editor.edit")} onPress={edit} />
 			<PostMenu post={post} />
 		</>
@@ -78,7 +79,8 @@ export default function PostDetail({ route }) {
 					footer={isMine ? <PostFooter post={post} /> : <ReaderActions post={post} />}
 				>
 					<LastUpdated query={query} />
-					{isMine && <SharePrompt post={post} />}
+					{post.held && <OwnHolds about={[post.id, post.shopId]} />}
+					{isMine && !post.held && <SharePrompt post={post} />}
 					<PostHeading post={post} isMine={isMine} isHeld={card?.standing === "hired"} />
 					{isSeeker && <MyStanding post={post} />}
 					{post.shop.photoUrls.length > 0 && <Gallery urls={post.shop.photoUrls} />}

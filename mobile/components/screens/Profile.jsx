@@ -3,6 +3,7 @@ import { useUser } from "../../src/stores/useSessionStore";
 import CodeReminder from "../account/CodeReminder";
 import LinkRows from "../account/LinkRows";
 import RoleToggle from "../account/RoleToggle";
+import StandingRows from "../moderation/StandingRows";
 import { Avatar, Card, Fact, IconButton, Panel, Screen, Stack, Text } from "../ui";
 
 const LINKS_BY_ROLE = {
@@ -49,6 +50,7 @@ export default function Profile({ navigation }) {
 			</Card>
 			<CodeReminder />
 			<RoleToggle />
+			<StandingRows />
 			<Panel gap="lg">
 				<LinkRows links={LINKS_BY_ROLE[user.activeRole]} />
 			</Panel>

@@ -8,6 +8,8 @@ import { useIsGuest, useIsMine } from "../../src/stores/useSessionStore";
 import DeadLink from "../posts/DeadLink";
 import PostCard from "../posts/PostCard";
 import { PinMap } from "../map";
+import OwnHolds from "../moderation/OwnHolds";
+import ProofPanel from "../moderation/ProofPanel";
 import { Gallery } from "../photos";
 import { SafetyMenu } from "../safety";
 import { QueryList, QueryScreen } from "../shared";
@@ -27,12 +29,14 @@ function About({ shop, isMine }) {
 	);
 	return (
 		<>
+			{isMine && <OwnHolds about={[shop.id]} />}
 			<Gallery urls={shop.photoUrls} icon={VENUES[shop.category].icon} />
 			<Panel title={t("shops.page.about")} icon="storefront">
 				<ShopBadges shop={shop} />
 				{shop.intro ? <Text>{shop.intro}</Text> : null}
 				{shop.hours ? <Fact icon="time">{shop.hours}</Fact> : null}
 			</Panel>
+			{isMine && <ProofPanel target={{ type: "shop", id: shop.id }} />}
 			<Panel title={t("shops.page.place")} icon="location" action={distance}>
 				<ShopAddress shop={shop} />
 				<PinMap point={shop} />

@@ -1,8 +1,10 @@
 import { useEffect, useState } from "react";
+import { useSuspension } from "../../hooks/moderation/useStanding";
 import { dropIntent } from "../../src/stores/useJoinStore";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import SignInForm from "../account/SignInForm";
 import SignUpForm from "../account/SignUpForm";
+import SuspensionDialog from "../moderation/SuspensionDialog";
 
 const BLANK = { loginId: "", password: "" };
 
@@ -12,7 +14,13 @@ const leave = () => void (useSessionStore.getState().token || dropIntent());
 /** Both forms share a screen so that a typed password never travels in a route's address. */
 export default function SignIn({ route }) {
 	const [typed, setTyped] = useState(route.name === "SignUp" ? BLANK : null);
+	const { suspension, look, close } = useSuspension();
 	useEffect(() => leave, []);
 	if (typed) return <SignUpForm typed={typed} onCancel={() => setTyped(null)} />;
-	return <SignInForm onCreate={setTyped} />;
+	return (
+		<>
+			<SignInForm onCreate={setTyped} onSuspended={look} />
+			{suspension && <SuspensionDialog suspension={suspension} onClose={close} />}
+		</>
+	);
 }

@@ -12,7 +12,7 @@ import { useUser } from "../../src/stores/useSessionStore";
 import { useSchemaForm } from "../shared/useSchemaForm";
 
 /** An unknown ID may be a slip of the finger, so `onCreate(typed)` runs only after a question. */
-export function useSignInForm(onCreate) {
+export function useSignInForm({ onCreate, onSuspended }) {
 	const { t } = useTranslation();
 
 	async function offerToCreate() {
@@ -31,7 +31,10 @@ export function useSignInForm(onCreate) {
 		defaultValues: { loginId: useUser()?.authSubject ?? "", password: "" },
 		changes: TOPICS,
 		save: signIn,
-		onRefused: ({ code }) => code === "unknown_account" && offerToCreate(),
+		onRefused({ code }) {
+			if (code === "suspended") return onSuspended(form.getValues());
+			return code === "unknown_account" && offerToCreate();
+		},
 	});
 	return form;
 }

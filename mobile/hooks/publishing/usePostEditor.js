@@ -45,7 +45,9 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 		change: (id, changes, status) => changePost(id, { ...changes, status }),
 		onInvalid: place.showFaults,
 		onDone(saved) {
-			const isNowOpen = saved.status === "open" && post?.status !== "open";
+			// The post's own screen says what holds it.
+			if (saved.held) return navigation.popTo("PostDetail", { id: saved.id });
+			const isNowOpen = saved.status === "open" && (post?.status !== "open" || post.held);
 			showToast("success", isNowOpen ? t("publishing.editor.published") : t("common.saved"));
 			if (isNowOpen) navigation.popTo("PostDetail", { id: saved.id });
 			else navigation.goBack();

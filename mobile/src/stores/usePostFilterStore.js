@@ -17,6 +17,7 @@ const NO_POST_FILTERS = {
 	minWage: null,
 	beginnersWelcome: null,
 	paidSameDay: null,
+	shopChecked: null,
 };
 
 /** Home's filters, under the names that `GET /posts` takes. */

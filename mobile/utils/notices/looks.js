@@ -3,6 +3,7 @@ import i18n from "../../src/locales/i18n";
 import chat from "./chat";
 import hires from "./hires";
 import listings from "./listings";
+import moderation from "./moderation";
 import people from "./people";
 import posts from "./posts";
 import shifts from "./shifts";
@@ -20,6 +21,7 @@ const LOOKS = {
 	...chat,
 	...hires,
 	...listings,
+	...moderation,
 	...people,
 	...posts,
 	...shifts,

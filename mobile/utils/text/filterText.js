@@ -23,6 +23,7 @@ export function filtersInForce(filters) {
 		},
 		flag("beginnersWelcome"),
 		flag("paidSameDay"),
+		flag("shopChecked"),
 	].filter(Boolean);
 }
 

@@ -3,11 +3,11 @@ import { signIn } from "../../features/accounts/signIn.js";
 
 const PASSWORD = "sample-password";
 
-export const SAMPLE_LOGINS = `Sample logins: sample-owner and sample-seeker. Password: ${PASSWORD}`;
+export const SAMPLE_LOGINS = `Sample logins: sample-owner, sample-seeker and sample-operator. Password: ${PASSWORD}`;
 
-/** The id of a new account that can sign in as sample-owner or sample-seeker. */
-export async function addLogin(ctx, role, name) {
-	const attempt = { loginId: `sample-${role}`, password: PASSWORD, create: true, address: "seed" };
+/** The id of a new account that can sign in as "sample-" and its `login`. */
+export async function addLogin(ctx, role, name, login = role) {
+	const attempt = { loginId: `sample-${login}`, password: PASSWORD, create: true, address: "seed" };
 	const { user } = await signIn(ctx, attempt);
 	await changeAccount(ctx, user.id, { activeRole: role, displayName: `샘플 ${name}` });
 	return user.id;

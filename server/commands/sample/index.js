@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { addLogin } from "./accounts.js";
 import { addHiring } from "./hiring.js";
 import { addListings } from "./listings.js";
+import { addModeration } from "./moderation.js";
 import { GANGNAM_STATION } from "./places.js";
 import { addSeekers } from "./seekers.js";
 import { addShifts } from "./shifts.js";
@@ -20,5 +21,6 @@ export async function addSampleData(ctx, { near = GANGNAM_STATION, points } = {}
 	await addHiring(ctx, ownerId, ownPosts, await addSeekers(ctx, near, ownPosts));
 	await addShifts(ctx, ownPosts[0]);
 	await addListings(ctx, ownerId, near);
+	await addModeration(ctx, near, posts);
 	return { shops: new Set(posts.map((post) => post.shopId)).size, posts: posts.length };
 }

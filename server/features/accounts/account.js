@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { commonRefusals } from "../../platform/refusals.js";
+import { assertNotTakenDown } from "../holds/holds.js";
 
 /** What an account's own holder sees of it. */
 const ACCOUNT_COLUMNS = [
@@ -30,7 +31,9 @@ export function setTopicMuted(ctx, userId, topic, isMuted) {
 /** Choosing a role also adds it to `roles`, which is what access follows. */
 export async function changeAccount(ctx, userId, changes) {
 	if (Object.keys(changes).length === 0) return readAccount(ctx, userId);
-	const { activeRole } = changes;
+	const { activeRole, displayName } = changes;
+	if (displayName !== undefined && displayName !== (await readAccount(ctx, userId)).displayName)
+		await assertNotTakenDown(ctx, userId, "displayName");
 	const roles =
 		activeRole &&
 		sql`case when ${activeRole} = any(roles) then roles else array_append(roles, ${activeRole}) end`;

@@ -13,6 +13,7 @@ import {
 import { startTestServer } from "../../../tests/support/testServer.js";
 import { loadFromFeatures } from "../../platform/featureFiles.js";
 import { describeFailure } from "../../platform/refusals.js";
+import { dismissReport, listOpenReports } from "../moderation/operator.js";
 import { queueNotice } from "../notices/queue.js";
 
 const server = await startTestServer();
@@ -88,11 +89,18 @@ test("after a deletion no table holds anything personal, and the messages remain
 
 	assert.equal((await leaver.send("DELETE", "/me")).status, 204);
 
+	// The open report against the account quotes its name, and goes once it is closed.
+	assert.deepEqual(await tablesHolding(leaver.mark), ["reports"]);
+	const [report] = (await listOpenReports(server.ctx, { limit: 10 })).filter(
+		({ authorId }) => authorId === leaver.id,
+	);
+	await dismissReport(server.ctx, report);
 	for (const secret of leaver.secrets) assert.deepEqual(await tablesHolding(secret), [], secret);
 	for (const secret of stayer.secrets) assert.notDeepEqual(await tablesHolding(secret), [], secret);
 	assert.deepEqual(await tablesHolding(leaver.id), [
 		"applications",
 		"messages",
+		"operator_log",
 		"reports",
 		"threads",
 		"users",

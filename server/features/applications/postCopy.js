@@ -27,7 +27,7 @@ export const presentWithPost = ({ postCopy, postNow, ...record }) => ({
 		status: postNow?.isOpen ? "open" : "closed",
 		deleted: !postNow,
 	},
-	postChanges: postNow ? changedTerms(postCopy, postNow) : {},
+	postChanges: postNow && !postNow.held ? changedTerms(postCopy, postNow) : {},
 });
 
 /** A condition: the user is the row's seeker or its owner. */

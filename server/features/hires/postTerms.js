@@ -7,10 +7,10 @@ import { refusals } from "./refusals.js";
 /** The address of a row of `posts`, which is a term though only its shop stores it. */
 export const addressOfPost = sql`(select address_text from shops where shops.id = posts.shop_id)`;
 
-/** The present terms of the post whose id is in `column`, with `isOpen`. Null once it is deleted. */
+/** The present terms of the post whose id is in `column`, with `isOpen` and `held`. Null once it is deleted. */
 export function postNow(ctx, column) {
 	const fields = Object.fromEntries(COPIED_FIELDS.map((name) => [name, sql.ref(`posts.${name}`)]));
-	return sql`(select ${jsonBuildObject({ ...fields, addressText: addressOfPost, isOpen: isOpen(ctx) })}
+	return sql`(select ${jsonBuildObject({ ...fields, addressText: addressOfPost, isOpen: isOpen(ctx), held: sql`posts.held` })}
 		from posts where posts.id = ${sql.ref(column)} and posts.deleted_at is null)`;
 }
 

@@ -16,6 +16,9 @@ async function followersOf(ctx, id) {
 	return rows.map((row) => row.id);
 }
 
+export const refreshFollowers = async (ctx, id) =>
+	tellChanged(ctx, await followersOf(ctx, id), ["listings"]);
+
 /** The buyer that a listing is reserved for, or undefined. */
 async function holderOf(ctx, { reservedThreadId }) {
 	if (!reservedThreadId) return undefined;

@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { isOperator, notHeld } from "../holds/holds.js";
 
 export default [
 	{
@@ -8,5 +9,6 @@ export default [
 			sql`listings.owner_id = ${ownerId} and ${url} = any(listings.photo_urls)`,
 		// A confidential listing gives its photos' URLs only to those who may see them.
 		isPublic: true,
+		shownTo: (viewerId) => sql`${notHeld("premises", "listings.id")} or ${isOperator(viewerId)}`,
 	},
 ];

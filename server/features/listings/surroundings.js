@@ -5,6 +5,7 @@ import { findNearby, withinRadius } from "../../platform/nearby.js";
 import { notFound } from "../../platform/refusals.js";
 import { wageBenchmark } from "../hiring/goingRate.js";
 import { LISTINGS_TABLE } from "./search.js";
+import { notHeld } from "../holds/holds.js";
 import { SELLER_IN_GOOD_STANDING, visibleListing } from "./visibility.js";
 
 const TERMS = ["dealType", "price", "deposit", "monthlyRent", "areaM2"];
@@ -34,7 +35,7 @@ export async function readSurroundings(ctx, viewerId, id) {
 			{
 				...LISTINGS_TABLE,
 				where: sql`status = 'open' and deal_type = ${terms.dealType} and listings.id <> ${id}
-					and ${SELLER_IN_GOOD_STANDING}`,
+					and ${SELLER_IN_GOOD_STANDING} and ${notHeld("premises", "listings.id")}`,
 				rows: ctx.db.selectFrom("listings").select(TERMS),
 			},
 		),

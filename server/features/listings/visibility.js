@@ -2,6 +2,7 @@
 import { withoutSecrets } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { notBlocked } from "../blocks/blocks.js";
+import { notHeld } from "../holds/holds.js";
 
 /** The viewer is an id, or a column that holds one. */
 const isConcealedFrom = (viewer) => sql`(
@@ -14,10 +15,11 @@ export const SELLER_IN_GOOD_STANDING = sql`not exists (
 
 /**
  * A block hides a listing only from those who know its seller, since vanishing would name the seller. A
- * suspension hides it from everyone.
+ * suspension hides it from everyone, and an operator's hold from all but the seller.
  */
 export const isVisibleTo = (viewer) => sql`(
-	${notBlocked(viewer, "listings.ownerId")} or ${isConcealedFrom(viewer)} and ${SELLER_IN_GOOD_STANDING})`;
+	(${notBlocked(viewer, "listings.ownerId")} or ${isConcealedFrom(viewer)} and ${SELLER_IN_GOOD_STANDING})
+	and (${notHeld("premises", "listings.id")} or listings.owner_id = ${viewer}))`;
 
 const ROW_FIELDS = [
 	"id",
@@ -55,6 +57,7 @@ export const listingRows = (ctx, viewerId) =>
 			sql`case when listings.price_history -> -1 -> 'costsRose' is null
 				then (listings.price_history -> -2 ->> 'price')::bigint end`.as("previousPrice"),
 			sql`marks.saved_at is not null`.as("saved"),
+			sql`listings.checked_at is not null`.as("sellerChecked"),
 			isConcealedFrom(viewerId).as("concealed"),
 		]);
 

@@ -1,20 +1,20 @@
-// What the operator can do about a report. Only the command line reaches these, never a route.
+// The command line's way to the operator's actions. Its entries in the log name no operator.
 import { id as idField, loginId, tryCheck } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { OperatorError } from "../../platform/operatorError.js";
-import { endSessions } from "../../platform/sessions.js";
-import { refreshThreadsOf, removeMessage } from "../chat/oversight.js";
-import { removePost } from "../posts/post.js";
-import { removeListing } from "../listings/listing.js";
-import { removeShop } from "../publishing/shopChanges.js";
+import { tellChanged } from "../../platform/topics.js";
+import { findHold } from "../holds/holds.js";
+import { accountOf, act } from "./actions.js";
+import { logAction, logLook } from "./log.js";
 import { findTarget } from "./targets.js";
 
 const missing = (what) => () => new OperatorError(`There is no ${what}.`);
 
 /** The oldest open reports, with the number of open reports against each one's author. */
-export const listOpenReports = (ctx, { limit }) =>
-	ctx.db
+export async function listOpenReports(ctx, { limit }) {
+	await logLook(ctx, null);
+	return ctx.db
 		.selectFrom("reports")
 		.selectAll()
 		.select([
@@ -26,45 +26,20 @@ export const listOpenReports = (ctx, { limit }) =>
 		.orderBy("id")
 		.limit(limit)
 		.execute();
-
-/** Closes the open reports that have all the values in `match`, and gives their number. */
-async function closeReports(ctx, match, outcome) {
-	const { numUpdatedRows } = await ctx.db
-		.updateTable("reports")
-		.set({ closedAt: ctx.clock.now(), outcome })
-		.where((eb) => eb.and(match))
-		.where("closedAt", "is", null)
-		.executeTakeFirst();
-	return Number(numUpdatedRows);
 }
 
 export async function dismissReport(ctx, { id }) {
-	if ((await closeReports(ctx, { id }, "dismissed")) === 0) throw missing(`open report ${id}`)();
+	const report = await ctx.db
+		.selectFrom("reports")
+		.select(["id as reportId", "targetType as type", "targetId as id", "authorId"])
+		.where("id", "=", id)
+		.where("closedAt", "is", null)
+		.executeTakeFirstOrThrow(missing(`open report ${id}`));
+	await act(ctx, null, report, { action: "dismiss" });
 }
 
-const REMOVALS = {
-	post: removePost,
-	shop: removeShop,
-	premises: removeListing,
-	message: removeMessage,
-	user: (ctx, id) =>
-		ctx.db
-			.updateTable("talentProfiles")
-			.set({ intro: "", visible: false })
-			.where("userId", "=", id)
-			.execute(),
-};
-
-/** Gives the number of reports that this closes. */
-export const takeDown = (ctx, { type, id }) =>
-	transact(ctx, async (ctx) => {
-		if (!(await findTarget(ctx, type, id))) throw missing(`${type} ${id}`)();
-		await REMOVALS[type](ctx, id);
-		return closeReports(ctx, { targetType: type, targetId: id }, "taken_down");
-	});
-
 /** A login ID can be shaped like an account's id, so the id is tried first. */
-async function setSuspension(ctx, account, suspendedAt) {
+async function findAccount(ctx, account) {
 	for (const [column, schema] of [
 		["id", idField],
 		["authSubject", loginId],
@@ -73,28 +48,54 @@ async function setSuspension(ctx, account, suspendedAt) {
 		const user =
 			value &&
 			(await ctx.db
-				.updateTable("users")
-				.set({ suspendedAt })
+				.selectFrom("users")
+				.select("id")
 				.where(column, "=", value)
 				.where("deletedAt", "is", null)
-				.returning("id")
 				.executeTakeFirst());
-		if (!user) continue;
-		await refreshThreadsOf(ctx, user.id);
-		return user.id;
+		if (user) return accountOf(user.id);
 	}
 	throw missing(`account ${account}`)();
 }
 
-/** Gives the number of reports that this closes. blocks.js hides the account's content. */
-export const suspendAccount = (ctx, { account }) =>
-	transact(ctx, async (ctx) => {
-		const userId = await setSuspension(ctx, account, ctx.clock.now());
-		await endSessions(ctx, (eb) => eb("userId", "=", userId));
-		return closeReports(ctx, { authorId: userId }, "suspended");
+async function requireTarget(ctx, type, id) {
+	if (type === "user") await findAccount(ctx, id);
+	const target = await findTarget(ctx, type, id);
+	if (!target) throw missing(`${type} ${id}`)();
+	return target;
+}
+
+export const hideContent = async (ctx, { type, id, ...why }) =>
+	act(ctx, null, await requireTarget(ctx, type, id), { action: "hide", ...why });
+
+/** Deletes content for good. A user is not content, and is hidden. */
+export const takeDown = async (ctx, { type, id, ...why }) =>
+	act(ctx, null, await requireTarget(ctx, type, id), {
+		action: type === "user" ? "hide" : "remove",
+		...why,
 	});
 
-export const reinstateAccount = (ctx, { account }) => setSuspension(ctx, account, null);
+export async function restoreContent(ctx, { type, id }) {
+	const hold = await findHold(ctx, type, id);
+	if (!hold) throw missing(`hold on ${type} ${id}`)();
+	const action = hold.reason ? "restore" : "release";
+	await act(ctx, null, await requireTarget(ctx, type, id), { action });
+}
+
+export const suspendAccount = async (ctx, { account, ...why }) =>
+	act(ctx, null, await findAccount(ctx, account), { action: "suspend", ...why });
+
+export const reinstateAccount = async (ctx, { account }) =>
+	act(ctx, null, await findAccount(ctx, account), { action: "reinstate" });
+
+export const setOperator = (ctx, { account, undo }) =>
+	transact(ctx, async (ctx) => {
+		const target = await findAccount(ctx, account);
+		await ctx.db.deleteFrom("operators").where("userId", "=", target.id).execute();
+		if (!undo) await ctx.db.insertInto("operators").values({ userId: target.id }).execute();
+		await logAction(ctx, null, undo ? "revoke" : "grant", target);
+		tellChanged(ctx, [target.id], ["moderation"]);
+	});
 
 export const listUncheckedShops = (ctx, { limit }) =>
 	ctx.db
@@ -109,10 +110,16 @@ export const listUncheckedShops = (ctx, { limit }) =>
 
 /** It names the number that was looked up, so one that the owner has since changed gets no badge. */
 export const markBusinessChecked = (ctx, { id, businessNumber, undo }) =>
-	ctx.db
-		.updateTable("shops")
-		.set({ businessCheckedAt: undo ? null : ctx.clock.now() })
-		.where("id", "=", id)
-		.where("businessNumber", "=", businessNumber)
-		.returning("name")
-		.executeTakeFirstOrThrow(missing(`shop ${id} with the number ${businessNumber}`));
+	transact(ctx, async (ctx) => {
+		const shop = await ctx.db
+			.selectFrom("shops")
+			.select("name")
+			.where("id", "=", id)
+			.where("businessNumber", "=", businessNumber)
+			.forNoKeyUpdate()
+			.executeTakeFirstOrThrow(missing(`shop ${id} with the number ${businessNumber}`));
+		await act(ctx, null, await findTarget(ctx, "shop", id), {
+			action: undo ? "reject" : "approve",
+		});
+		return shop;
+	});

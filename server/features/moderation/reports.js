@@ -1,19 +1,25 @@
+import { sql } from "kysely";
 import { spendQuota } from "../../platform/quotas.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
-import { findTarget } from "./targets.js";
+import { notify } from "../notices/notify.js";
+import { announceCase, refreshConsoles } from "../screening/reviews.js";
+import { findTarget, findTargetOfChat } from "./targets.js";
 
 /**
  * Files a report, or rewords the reporter's open one on the same target. Blocks are not consulted
  * and the author is not answered, since either would give away a confidential listing's seller.
  */
 export async function fileReport(ctx, reporterId, report) {
-	const target = await findTarget(ctx, report.targetType, report.targetId);
+	const { targetType, targetId } = report;
+	const target =
+		(await findTarget(ctx, targetType, targetId)) ??
+		(await findTargetOfChat(ctx, reporterId, targetType, targetId));
 	if (!target || target.readers?.includes(reporterId) === false) throw notFound();
 	const { authorId, excerpt } = target;
 	if (authorId === reporterId) throw commonRefusals.self_dealing();
 
 	await spendQuota(ctx, "reports", reporterId);
-	return ctx.db
+	const { isNew, ...filed } = await ctx.db
 		.insertInto("reports")
 		.values({ ...report, reporterId, authorId, excerpt, createdAt: ctx.clock.now() })
 		.onConflict((conflict) =>
@@ -23,5 +29,32 @@ export async function fileReport(ctx, reporterId, report) {
 				.doUpdateSet({ reason: report.reason, details: report.details }),
 		)
 		.returning(["id", "reporterId", "targetType", "targetId", "reason", "details", "createdAt"])
+		.returning(sql`xmax = 0`.as("isNew"))
 		.executeTakeFirstOrThrow();
+	if (isNew) await announceCase(ctx, "report");
+	return filed;
+}
+
+/**
+ * Closes the open reports that have all the values in `match`, and gives them. A reporter learns
+ * only whether the operator acted, since a suspension could link a concealed seller to a shop.
+ */
+export async function closeReports(ctx, match, outcome) {
+	const closed = await ctx.db
+		.updateTable("reports")
+		.set({ closedAt: ctx.clock.now(), outcome })
+		.where((eb) => eb.and(match))
+		.where("closedAt", "is", null)
+		.returning(["id", "reporterId", "targetType"])
+		.execute();
+	// A report outlives its author's account only while it is open.
+	await sql`delete from reports using users
+		where reports.id = any(${closed.map(({ id }) => id)}) and users.id = author_id and deleted_at is not null`.execute(
+		ctx.db,
+	);
+	const status = outcome === "dismissed" ? "dismissed" : "acted";
+	for (const { reporterId, targetType } of closed)
+		await notify(ctx, [reporterId], "report_closed", { status, targetType });
+	await refreshConsoles(ctx);
+	return closed;
 }

@@ -66,7 +66,7 @@ export const sendOffer = (ctx, ownerId, postId, { seekerId, message }) =>
 	transact(ctx, async (ctx) => {
 		const post = await ownPost(ctx, ownerId, postId, { lock: true });
 		if (seekerId === ownerId) throw commonRefusals.self_dealing();
-		if (post.status !== "open") throw refusals.post_closed();
+		if (post.status !== "open" || post.held) throw refusals.post_closed();
 		await assertNotBlocked(ctx, ownerId, seekerId);
 		await assertReachable(ctx, ownerId, seekerId);
 		const offer = await offerTo(ctx, post, { seekerId, message });

@@ -3,7 +3,7 @@
 // - `purpose`, as the upload named it
 // - `from`, the table or join whose rows may hold one
 // - `holds({ url, ownerId })`, an SQL condition on such a row. `ownerId` is the uploader
-// - `isPublic`, or `shownTo(viewerId)`: a further condition. With neither, only the uploader sees it
+// - `isPublic`, `shownTo(viewerId)` (a further condition), or both. With neither, only the uploader sees it
 import { sql } from "kysely";
 import { loadFromFeatures } from "../../platform/featureFiles.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
@@ -35,10 +35,10 @@ export const heldCondition = async () => isHeldBy(await declaredUses());
 async function assertShown(ctx, url, viewerId) {
 	const uses = await declaredUses();
 	const open = uses.filter((use) => use.isPublic || (viewerId && use.shownTo));
-	const isShown = isHeldBy(
-		open,
-		(use) => use.shownTo?.(sql`${viewerId}::uuid`) ?? UPLOADER_IN_GOOD_STANDING,
-	);
+	const isShown = isHeldBy(open, ({ isPublic, shownTo }) => {
+		const isForViewer = shownTo?.(sql`${viewerId ?? null}::uuid`) ?? sql`true`;
+		return isPublic ? sql`(${isForViewer}) and ${UPLOADER_IN_GOOD_STANDING}` : isForViewer;
+	});
 	const photo = await ctx.db
 		.selectFrom("photos")
 		.select(["ownerId", "purpose", isShown.as("isShown")])

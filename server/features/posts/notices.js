@@ -5,6 +5,7 @@ import { isOpen } from "./post.js";
 const post = sql`
 	select title, shop_name as place from posts
 	where posts.id = notices.subject_id and posts.deleted_at is null
+		and (not posts.held or posts.owner_id = notices.user_id)
 		and ${notBlocked(sql.ref("notices.userId"), "posts.ownerId")}`;
 
 /** A condition on `notices`: its post has been deleted, alone or with its shop. */

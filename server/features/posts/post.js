@@ -4,10 +4,17 @@ import { sql } from "kysely";
 import { notFound } from "../../platform/refusals.js";
 import { refreshCandidates } from "./audience.js";
 
-/** An SQL condition on `posts`. A post past its time is closed before any timer says so. */
+/**
+ * An SQL condition on `posts`. A post past its time is closed before any timer says so. While a post
+ * or its shop is under a hold, the database stores "held" in place of "open".
+ */
 export const isOpenAt = (now) => sql`(posts.status = 'open' and posts.closes_at > ${now})`;
 
 export const isOpen = (ctx) => isOpenAt(ctx.clock.now());
+
+/** The same as its owner sees it, for whom a held post is open too. */
+export const isOpenOrHeld = (ctx) =>
+	sql`(posts.status in ('open', 'held') and posts.closes_at > ${ctx.clock.now()})`;
 
 /** What the API gives of a post. The table's other columns serve its indexes. */
 export const POST_COLUMNS = [
@@ -22,13 +29,15 @@ export const POST_COLUMNS = [
 	"createdAt",
 	"publishedAt",
 	"closesAt",
+	"held",
+	"shopChecked",
 ];
 
 /** A post with the status that it has now. */
-export const presentPost = (ctx, post) => ({
-	...post,
-	status: postStatusAt(post, ctx.clock.now()),
-});
+export function presentPost(ctx, post) {
+	const status = post.status === "held" ? "open" : post.status;
+	return { ...post, status: postStatusAt({ ...post, status }, ctx.clock.now()) };
+}
 
 /** An owner's post, or a 404. With `lock`, nothing else changes it until the transaction ends. */
 export async function ownPost(ctx, ownerId, id, { lock = false } = {}) {

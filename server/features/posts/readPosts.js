@@ -26,10 +26,14 @@ const recordView = (ctx, postId, viewerId) =>
 		select id, ${viewerId}, ${ctx.clock.now()} from posts where id = ${postId} for key share
 		on conflict do nothing`.execute(ctx.db);
 
-/** Until a post has been published, only its owner sees it. A guest, whose id is null, sees only open ones. */
+/** Only its owner sees a draft or a held post. A guest, whose id is null, sees only open ones. */
 export const visiblePosts = (ctx, viewerId) =>
 	livePosts(ctx)
-		.where(viewerId ? sql`(owner_id = ${viewerId} or published_at is not null)` : isOpen(ctx))
+		.where(
+			viewerId
+				? sql`(owner_id = ${viewerId} or published_at is not null and not held)`
+				: isOpen(ctx),
+		)
 		.where(notBlocked(viewerId, "ownerId"));
 
 export async function viewPost(ctx, viewerId, id) {

@@ -60,6 +60,8 @@ const shops = many(250, () => ({
 	...shopRow(random, random.pick(owners).id, somewhere()),
 	name: `가게 ${someWords()}`,
 }));
+shops.forEach((shop, index) => (shop.businessCheckedAt = index % 2 ? now : null));
+const checkedShops = new Set(shops.filter((shop) => shop.businessCheckedAt).map(({ id }) => id));
 const posts = many(900, () => ({
 	...postRow(random, random.pick(shops)),
 	title: `구해요 ${someWords()}`,
@@ -104,7 +106,9 @@ const openPosts = posts.filter((post) => post.status === "open" && post.closesAt
 const listable = openPosts.filter((post) => otherOwners.some(({ id }) => id === post.ownerId));
 const expectedPosts = (query) =>
 	rowsNear(
-		listable.filter((post) => passesFilters(post, query)),
+		listable.filter((post) =>
+			passesFilters({ ...post, shopChecked: checkedShops.has(post.shopId) }, query),
+		),
 		query,
 	);
 const ids = (rows) => rows.map((row) => row.id);
@@ -126,6 +130,7 @@ const FILTER_VALUES = {
 	minWage: fc.constantFrom(0, 11_000, 12_000, 12_001, 14_000, 30_000, 40_000, 1_000_000),
 	beginnersWelcome: fc.boolean(),
 	paidSameDay: fc.boolean(),
+	shopChecked: fc.boolean(),
 };
 
 const anyKeywords = fc

@@ -9,8 +9,8 @@ const CHOICES = {
 	timeOfDay: { morning: 17, midday: 18, evening: 19, night: 20 },
 };
 
-/** The bit of a post that lacks what a yes-or-no filter asks for. Bits 23 to 26 are spare for these. */
-const LACKS = { beginnersWelcome: 21, paidSameDay: 22 };
+/** The bit of a post that lacks what a yes-or-no filter asks for. Bits 24 to 26 are spare for these. */
+const LACKS = { beginnersWelcome: 21, paidSameDay: 22, shopChecked: 23 };
 
 const SPARE_CATEGORY_BITS = [27, 28, 29, 30];
 

@@ -5,7 +5,7 @@ import { withinAlertCaps } from "../notices/alertCaps.js";
 import { cancelNotices, queueForAudience } from "../notices/queue.js";
 import { tellSearchers } from "../saved/searches.js";
 import { seekersNear, sharesTrait, traitsOf } from "../talent/nearPost.js";
-import { isOpen } from "../posts/post.js";
+import { isOpen, POST_COLUMNS } from "../posts/post.js";
 import { bitsOf } from "../posts/searchTraits.js";
 
 /**
@@ -35,20 +35,33 @@ export async function sameDayAudience(ctx, { postId }) {
 	);
 }
 
+const isOnShow = (post) => Boolean(post?.publishedAt) && !post.held;
+
 /** The day for which a post is looking for same-day help, if it is. */
 const dayOnOffer = (post) =>
-	post?.status === "open" && post.period === "same_day" ? post.startDate : null;
+	post?.status === "open" && !post.held && post.period === "same_day" ? post.startDate : null;
 
 /**
  * Follows a post that was just saved. Thousands may have to be told, so the queue does it and the
  * owner does not wait. Each seeker hears once for a day, however often the post is reopened.
  */
 export async function updateAnnouncement(ctx, before, post) {
-	if (post.publishedAt && !before?.publishedAt) await tellSearchers(ctx, post);
+	if (isOnShow(post) && !isOnShow(before)) await tellSearchers(ctx, post);
 	const day = dayOnOffer(post);
 	if (day === dayOnOffer(before)) return;
 	await cancelNotices(ctx, { subjectId: post.id, kind: "same_day_post" });
 	if (!day) return;
 	const details = { postId: post.id, postTitle: post.title };
 	await queueForAudience(ctx, "same_day_post", details, { key: day, expiresAt: post.closesAt });
+}
+
+/** Follows the posts that meet `condition`, once a hold on them has been lifted. */
+export async function announceReleased(ctx, condition) {
+	const posts = await ctx.db
+		.selectFrom("posts")
+		.select(POST_COLUMNS)
+		.where(condition)
+		.where(isOpen(ctx))
+		.execute();
+	for (const post of posts) await updateAnnouncement(ctx, undefined, post);
 }

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { newestFirst } from "../../platform/paging.js";
 import { hiredCount, isListedFor } from "../hires/hires.js";
 import { notBlocked } from "../blocks/blocks.js";
-import { isOpen, POST_COLUMNS, presentPost } from "../posts/post.js";
+import { isOpen, isOpenOrHeld, POST_COLUMNS, presentPost } from "../posts/post.js";
 import { BY_CREATION, livePosts } from "../posts/readPosts.js";
 
 /** Everyone who applied to a post or accepted an offer of it, once each, with the one `result`. */
@@ -22,7 +22,7 @@ const waitingCount = (ownerId) =>
 	sql`(select count(*) from ${candidates} where result = 'submitted' and ${notBlocked(ownerId, "seekerId")})`;
 
 const statusNow = (ctx) =>
-	sql`case when ${isOpen(ctx)} then 'open' when posts.status = 'draft' then 'draft' else 'closed' end`;
+	sql`case when ${isOpenOrHeld(ctx)} then 'open' when posts.status = 'draft' then 'draft' else 'closed' end`;
 
 export function listOwnPosts(ctx, ownerId, { status, shopId, toReview, ...page }) {
 	const waiting = waitingCount(ownerId);

@@ -13,13 +13,14 @@ import {
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { commonRefusals } from "../../platform/refusals.js";
+import { screenPost } from "../screening/screen.js";
 import { ownShop } from "../shops/shop.js";
 import { updateAnnouncement } from "./announce.js";
 import { refreshCandidates } from "../posts/audience.js";
 import {
 	columnsFromShop,
 	expireOffersOf,
-	isOpen,
+	isOpenOrHeld,
 	ownPost,
 	POST_COLUMNS,
 	presentPost,
@@ -67,7 +68,7 @@ async function assertRoomToOpen(ctx, ownerId) {
 		.selectFrom("posts")
 		.select(sql`count(*)`.as("open"))
 		.where("ownerId", "=", ownerId)
-		.where(isOpen(ctx))
+		.where(isOpenOrHeld(ctx))
 		.executeTakeFirst();
 	if (open >= MAX_OPEN_POSTS) throw refusals.too_many_open_posts(MAX_OPEN_POSTS);
 }
@@ -92,7 +93,9 @@ async function storePost(ctx, { shop, fields, before }, write) {
 	if (opens) assertMayBeOpen(ctx, columns, { shop, before });
 	if (opens && before?.status !== "open") await assertRoomToOpen(ctx, shop.ownerId);
 
-	const post = presentPost(ctx, await write(columns).returning(POST_COLUMNS).executeTakeFirst());
+	let post = presentPost(ctx, await write(columns).returning(POST_COLUMNS).executeTakeFirst());
+	if (publishedAt && (await screenPost(ctx, post)))
+		post = await ownPost(ctx, shop.ownerId, post.id);
 	if ([before?.status, post.status].includes("closed")) await expireOffersOf(ctx, [post.id]);
 	await updateAnnouncement(ctx, before, post);
 	if (before?.publishedAt) await refreshCandidates(ctx, sql`id = ${post.id}`);

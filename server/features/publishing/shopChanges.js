@@ -4,8 +4,10 @@ import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { refreshCandidates } from "../posts/audience.js";
 import { followShop, POST_COLUMNS } from "../posts/post.js";
-import { assertShopPhotos, ownShop, SHOP_COLUMNS } from "../shops/shop.js";
+import { screenShop } from "../screening/screen.js";
+import { assertShopPhotos, createShop, ownShop, SHOP_COLUMNS } from "../shops/shop.js";
 import { recordSizeChange } from "../shops/sizes.js";
+import { announceReleased } from "./announce.js";
 
 /** A larger shop owes premiums, so the same daily or monthly amount holds a lower hourly wage. */
 async function settleQuotedPay(ctx, shop) {
@@ -24,6 +26,13 @@ async function settleQuotedPay(ctx, shop) {
 			.where("id", "=", post.id)
 			.execute();
 }
+
+export const addShop = (ctx, ownerId, fields) =>
+	transact(ctx, async (ctx) => {
+		const shop = await createShop(ctx, ownerId, fields);
+		await screenShop(ctx, shop);
+		return shop;
+	});
 
 export const changeShop = (ctx, ownerId, id, changes) =>
 	transact(ctx, async (ctx) => {
@@ -46,6 +55,7 @@ export const changeShop = (ctx, ownerId, id, changes) =>
 		if (alters("name", "lat", "lng", "category")) await followShop(ctx, shop);
 		if (alters("name", "lat", "lng", "addressText", "fiveOrMoreStaff"))
 			await refreshCandidates(ctx, sql`shop_id = ${id}`);
+		if (await screenShop(ctx, shop)) await announceReleased(ctx, sql`shop_id = ${id}`);
 		return shop;
 	});
 

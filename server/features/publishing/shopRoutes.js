@@ -1,8 +1,17 @@
 import { idParams, shopRecord } from "@local-part-time-job/domain";
+import { creating } from "../../platform/idempotency.js";
 import { ownShop } from "../shops/shop.js";
-import { changeShop, removeShop } from "./shopChanges.js";
+import { addShop, changeShop, removeShop } from "./shopChanges.js";
 
 export default async function shopChangeRoutes(app, { ctx }) {
+	const config = { role: "owner" };
+
+	app.post(
+		"/shops",
+		{ cost: "write", config, schema: { summary: "Registers a shop", body: shopRecord.create } },
+		creating(ctx, (ctx, request) => addShop(ctx, request.user.id, request.body)),
+	);
+
 	app.put(
 		"/shops/:id",
 		{

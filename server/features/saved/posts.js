@@ -33,6 +33,7 @@ const savedBy = (ctx, userId) =>
 	livePosts(ctx)
 		.innerJoin("savedPosts", "savedPosts.postId", "posts.id")
 		.where("savedPosts.userId", "=", userId)
+		.where("posts.held", "=", false)
 		.where(notBlocked(userId, "posts.ownerId"));
 
 export const listSavedPosts = (ctx, userId, page) =>

@@ -4,11 +4,12 @@ import { OPEN_TO_GUESTS, viewerOf } from "../../platform/http/guests.js";
 import { findNearby } from "../../platform/nearby.js";
 import { findPins } from "../../platform/pins.js";
 import { notBlocked } from "../blocks/blocks.js";
+import { notHeld } from "../holds/holds.js";
 import { ROW_COLUMNS } from "./shop.js";
 
 const eateriesFor = (viewerId) => ({
 	table: "shops",
-	where: sql`shops.promoted and ${notBlocked(viewerId, "shops.ownerId")}`,
+	where: sql`shops.promoted and ${notHeld("shop", "shops.id")} and ${notBlocked(viewerId, "shops.ownerId")}`,
 });
 
 export default async function eateryRoutes(app, { ctx }) {

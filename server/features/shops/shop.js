@@ -5,6 +5,7 @@ import { countOwned } from "../../platform/owned.js";
 import { newestFirst } from "../../platform/paging.js";
 import { defineRefusals, notFound } from "../../platform/refusals.js";
 import { notBlocked } from "../blocks/blocks.js";
+import { notHeld } from "../holds/holds.js";
 import { assertOwnPhotos } from "../photos/ownership.js";
 import { recordFirstSize } from "./sizes.js";
 
@@ -61,6 +62,7 @@ export async function readShop(ctx, viewerId, id) {
 		.select(SHOP_COLUMNS)
 		.where("id", "=", id)
 		.where(notBlocked(viewerId, "shops.ownerId"))
+		.where(sql`(shops.owner_id = ${viewerId} or ${notHeld("shop", "shops.id")})`)
 		.executeTakeFirstOrThrow(notFound);
 	return shop.ownerId === viewerId ? { ...shop, businessNumber } : shop;
 }

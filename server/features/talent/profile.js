@@ -1,6 +1,7 @@
 import { coarsePoint, detailsWithin, profileRecord } from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
 import { lockAccount } from "../../platform/owned.js";
+import { assertNotTakenDown } from "../holds/holds.js";
 
 const OWN_COLUMNS = ["userId", ...Object.keys(profileRecord.fields), "updatedAt"];
 
@@ -19,6 +20,7 @@ export const saveProfile = (ctx, userId, changes) =>
 		const stored = await findOwnProfile(ctx, userId);
 		const kept = stored && changes.categories && detailsWithin(changes.categories, stored);
 		const profile = profileRecord.merge({ ...stored, ...kept }, changes);
+		if (profile.visible) await assertNotTakenDown(ctx, userId, "visible");
 		const row = { ...profile, ...coarsePoint(profile), updatedAt: ctx.clock.now() };
 		return ctx.db
 			.insertInto("talentProfiles")

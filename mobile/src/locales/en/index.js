@@ -7,6 +7,7 @@ import finding from "./finding.json";
 import hiring from "./hiring.json";
 import listings from "./listings.json";
 import map from "./map.json";
+import moderation from "./moderation.json";
 import notices from "./notices.json";
 import people from "./people.json";
 import photos from "./photos.json";
@@ -27,6 +28,7 @@ export default {
 	hiring,
 	listings,
 	map,
+	moderation,
 	notices,
 	people,
 	photos,

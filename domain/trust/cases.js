@@ -1,0 +1,67 @@
+// The operator's work: what can be decided, and what users send to be decided.
+import { z } from "zod";
+import { signInSchema } from "../accounts.js";
+import { problem } from "../input/check.js";
+import { freeText, id, requiredText, setOf } from "../input/fields.js";
+import { pageQuery } from "../input/paging.js";
+import { photoUrl } from "../photos.js";
+import { REPORT_REASONS } from "../safety.js";
+
+export const CASE_NOTE_MAX = 500;
+
+const ACTIONS = [
+	"hide",
+	"remove",
+	"restore",
+	"release",
+	"dismiss",
+	"approve",
+	"reject",
+	"suspend",
+	"reinstate",
+];
+
+/** Whoever these are done to is told why. */
+export const ACTIONS_WITH_REASON = ["hide", "remove", "suspend"];
+
+export const needsNote = ({ action, reason }) => action === "reject" || reason === "other";
+
+export const caseDecisionSchema = z
+	.object({
+		action: z.enum(ACTIONS),
+		reason: z.enum(REPORT_REASONS).nullish(),
+		note: freeText(CASE_NOTE_MAX).default(""),
+	})
+	.refine(
+		({ action, reason }) => reason || !ACTIONS_WITH_REASON.includes(action),
+		problem("사유를 골라 주세요.", "Please choose a reason.", "reason"),
+	)
+	.refine(
+		(decision) => decision.note !== "" || !needsNote(decision),
+		problem("상대가 알 수 있게 이유를 적어 주세요.", "Please tell them why.", "note"),
+	);
+
+export const caseQuery = pageQuery.extend({ status: z.enum(["open", "closed"]).default("open") });
+
+export const holdQuery = pageQuery.extend({
+	about: setOf(id).optional().describe("Only the holds on these records"),
+});
+
+export const appealSchema = z.object({ note: requiredText(CASE_NOTE_MAX) });
+
+/** A suspended account has no session, so it proves itself each time. */
+export const suspensionProof = z.object({
+	loginId: signInSchema.shape.loginId,
+	password: signInSchema.shape.password,
+});
+
+export const suspensionAppealSchema = suspensionProof.extend(appealSchema.shape);
+
+export const proofSchema = z.object({ photoUrl });
+
+export const proofForm = z
+	.object({ photoUrl: photoUrl.nullable() })
+	.refine(
+		(proof) => proof.photoUrl,
+		problem("서류 사진을 올려 주세요.", "Please add a photo of the document.", "photoUrl"),
+	);

@@ -1,0 +1,60 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import { HONEST, SCAMS } from "../../tests/support/adverts/index.js";
+import { findScamSigns, scamSignsOfPay } from "./scams.js";
+
+const isHeld = (text) => findScamSigns(text).length > 0;
+const whole = ({ working, heldOut }) => [...working, ...heldOut];
+
+test("the labelled scams are held, and the honest adverts are not", () => {
+	assert.deepEqual(
+		whole(SCAMS).filter((text) => !isHeld(text)),
+		[],
+	);
+	assert.deepEqual(whole(HONEST).filter(isHeld), []);
+});
+
+test("a sign names its rule, and the words as they were typed", () => {
+	assert.deepEqual(findScamSigns("홀 서빙", "먼저 선.입.금 5만원. 고수익은 Te1egram으로"), [
+		{ rule: "upfront_money", phrase: "선.입.금" },
+		{ rule: "messenger_lure", phrase: "고수익" },
+		{ rule: "messenger_lure", phrase: "Te1egram" },
+	]);
+});
+
+test("no padding between its letters hides a term", () => {
+	const padding = fc.array(fc.constantFrom(..." .·*_/-\n\u200b\u3164ㅡ★😀"), { maxLength: 3 });
+	const terms = fc.constantFrom("토킹바", "선입금", "통장대여", "현금수거", "moneymule");
+	const property = fc.property(terms, fc.infiniteStream(padding), (term, pads) =>
+		isHeld([...term].map((letter) => letter + pads.next().value.join("")).join("")),
+	);
+	fc.assert(property, { seed: 18 });
+});
+
+test("loose jamo, other alphabets and other widths read as the letters that they look like", () => {
+	for (const text of [
+		"ㅌㅗ킹ㅂㅏ",
+		"ㅅㅓㄴ입금",
+		"고수익 tеlеgrаm",
+		"ＯＴＰ",
+		"토킹바".normalize("NFD"),
+	])
+		assert.ok(isHeld(text), text);
+});
+
+test("any text can be read, and each phrase is a part of it", () => {
+	const pieces = fc.array(
+		fc.oneof(fc.string({ unit: "binary" }), fc.constantFrom("선입금", "요.", "ㅂㅏ")),
+	);
+	const property = fc.property(pieces, (parts) => {
+		const text = parts.join("").normalize("NFC");
+		return findScamSigns(text).every(({ phrase }) => text.includes(phrase));
+	});
+	fc.assert(property, { seed: 18 });
+});
+
+test("pay is a sign only above three times the usual wage", () => {
+	assert.deepEqual(scamSignsOfPay(36_000, 12_000), []);
+	assert.deepEqual(scamSignsOfPay(36_001, 12_000), [{ rule: "high_pay", phrase: "36001" }]);
+});

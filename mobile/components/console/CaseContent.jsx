@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+import { makeStyles } from "../../src/styles/theming";
+import { formatWon } from "../../utils/text/format";
+import { formatGrounds } from "../../utils/text/moderationText";
+import { Gallery, Photo } from "../photos";
+import { Banner, LabelledValue, Panel, Text } from "../ui";
+
+/** What a case is about, as it is now and, where that differs, as it was when reported. */
+export default function CaseContent({ record }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const { kind, excerpt, now, hold, photoUrl, earlierMessages } = record;
+	const words = kind === "check" || !now ? excerpt : now.excerpt;
+	const before = hold?.original && [hold.original.displayName, hold.original.intro];
+	const earlier = kind === "report" ? excerpt : before?.filter(Boolean).join(" / ");
+	return (
+		<Panel title={t("moderation.console.content")} icon="document-text">
+			{earlierMessages.map(({ id, body, byAuthor }) => (
+				<Text key={id} variant="caption" tone="secondary">
+					{t(`moderation.console.${byAuthor ? "authorSaid" : "reporterSaid"}`, { body })}
+				</Text>
+			))}
+			{words ? <Text selectable>{words}</Text> : null}
+			{earlier && earlier !== words ? (
+				<Text variant="caption" tone="secondary">
+					{t("moderation.console.wasWorded", { words: earlier })}
+				</Text>
+			) : null}
+			{now?.hourlyWage > 0 && (
+				<LabelledValue label={t("posts.payType.hourly")} value={formatWon(now.hourlyWage)} />
+			)}
+			{photoUrl && (
+				<Photo
+					isSecret
+					fit="contain"
+					url={photoUrl}
+					label={t("moderation.console.proof")}
+					style={styles.proof}
+				/>
+			)}
+			{kind !== "check" && now?.photoUrls.length > 0 && <Gallery urls={now.photoUrls} />}
+			{!now && <Banner hue="slate" message={t("moderation.console.gone")} />}
+			{record.isClaimChanged && !record.closedAt && (
+				<Banner icon="warning" message={t("moderation.console.claimChanged")} />
+			)}
+			{hold?.reason && (
+				<Banner
+					hue="rose"
+					icon="eye-off"
+					message={t("moderation.console.inForce", { grounds: formatGrounds(hold) })}
+				/>
+			)}
+		</Panel>
+	);
+}
+
+const useStyles = makeStyles(({ radius }) => ({
+	// The shape of an A4 sheet.
+	proof: { aspectRatio: 210 / 297, borderRadius: radius.md },
+}));

@@ -1,0 +1,31 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { formatWhen } from "../../utils/text/format";
+import { formatGrounds, formatTarget } from "../../utils/text/moderationText";
+import { Stack, Text } from "../ui";
+
+/** One thing that an operator saw or did. An account's own history leaves the names out. */
+export default memo(function LogEntry({ item: entry }) {
+	const { t } = useTranslation();
+	const { action, targetType, operatorId, operatorName, authorName } = entry;
+	const what = [
+		t(`moderation.console.action.${action}`),
+		targetType && formatTarget(targetType),
+		authorName,
+	];
+	const who = operatorId === null ? t("moderation.console.command") : operatorName;
+	const grounds = formatGrounds(entry);
+	return (
+		<Stack gap="xxs">
+			<Text variant="label">{what.filter(Boolean).join(" · ")}</Text>
+			{grounds ? (
+				<Text variant="caption" tone="secondary">
+					{grounds}
+				</Text>
+			) : null}
+			<Text variant="tiny" tone="muted">
+				{[who, formatWhen(entry.createdAt)].filter(Boolean).join(" · ")}
+			</Text>
+		</Stack>
+	);
+});

@@ -1,0 +1,50 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useCheck, useProofForm } from "../../hooks/moderation/useStanding";
+import { FormDialog } from "../form";
+import { PhotosField } from "../photos";
+import { Panel, Row, Text } from "../ui";
+
+function ProofDialog({ target, onClose }) {
+	const { t } = useTranslation();
+	const form = useProofForm(target, onClose);
+	return (
+		<FormDialog
+			form={form}
+			title={t(`moderation.check.${target.type}.title`)}
+			submitLabel={t("moderation.check.send")}
+			onClose={onClose}
+		>
+			<Text tone="secondary">{t(`moderation.check.${target.type}.how`)}</Text>
+			<PhotosField
+				form={form}
+				name="photoUrl"
+				purpose="proof"
+				label={t(`moderation.check.${target.type}.paper`)}
+				hint={t("moderation.check.private")}
+				max={1}
+				single
+			/>
+		</FormDialog>
+	);
+}
+
+/** How an owner earns the badge for `target`, a shop or listing as `{ type, id }`. It goes once earned. */
+export default function ProofPanel({ target }) {
+	const { t } = useTranslation();
+	const { data: check } = useCheck(target);
+	const [isSending, setSending] = useState(false);
+	if (!check || check.status === "approved") return null;
+	const isNew = check.status === "none";
+	return (
+		<Panel>
+			<Row
+				icon={check.status === "pending" ? "time-outline" : "shield-checkmark-outline"}
+				label={t(`moderation.check.${isNew ? `${target.type}.title` : check.status}`)}
+				hint={check.note || t(`moderation.check.${isNew ? `${target.type}.gain` : "again"}`)}
+				onPress={() => setSending(true)}
+			/>
+			{isSending && <ProofDialog target={target} onClose={() => setSending(false)} />}
+		</Panel>
+	);
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useStanding } from "../../hooks/moderation/useStanding";
+import { CountBadge, Panel, Row } from "../ui";
+
+/** The ways to the operator's console and to one's own holds, for those who have either. */
+export default function StandingRows() {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const { holds = 0, openCases = null } = useStanding().data ?? {};
+	if (holds === 0 && openCases === null) return null;
+	const row = (screen, name, icon, count) => (
+		<Row
+			icon={icon}
+			label={t(`moderation.${name}.title`)}
+			hint={t(`moderation.${name}.hint`)}
+			end={count > 0 ? <CountBadge count={count} /> : undefined}
+			onPress={() => navigation.navigate(screen)}
+		/>
+	);
+	return (
+		<Panel gap="lg">
+			{openCases !== null && row("Console", "console", "shield-outline", openCases)}
+			{holds > 0 && row("Holds", "hold", "eye-off-outline", holds)}
+		</Panel>
+	);
+}

@@ -1,0 +1,113 @@
+// One case, with what an operator needs to decide it. Nothing here reads a hire or its papers.
+import { sql } from "kysely";
+import { transact } from "../../platform/context.js";
+import { commonRefusals, notFound } from "../../platform/refusals.js";
+import { findHold } from "../holds/holds.js";
+import { accountOf, act } from "../moderation/actions.js";
+import { findClaim } from "../moderation/checks.js";
+import { logLook } from "../moderation/log.js";
+import { findTarget } from "../moderation/targets.js";
+import { cases } from "./queue.js";
+
+const EARLIER_MESSAGES = 4;
+const HISTORY_SHOWN = 10;
+
+const authorOf = (ctx, id) =>
+	ctx.db
+		.selectFrom("users")
+		.select(["id", "displayName", "createdAt", "suspendedAt", "deletedAt"])
+		.select(sql`(select count(*) from reports where author_id = users.id)`.as("reportCount"))
+		.where("id", "=", id)
+		.executeTakeFirst();
+
+const historyOf = (ctx, authorId) =>
+	ctx.db
+		.selectFrom("operatorLog")
+		.select(["id", "action", "targetType", "reason", "note", "createdAt"])
+		.where("authorId", "=", authorId)
+		.where("action", "<>", "view")
+		.orderBy("createdAt", "desc")
+		.limit(HISTORY_SHOWN)
+		.execute();
+
+/** What led up to a reported message. */
+async function messagesBefore(ctx, id) {
+	const { rows } = await sql`
+		select earlier.id, earlier.body, earlier.sender_id = reported.sender_id as by_author
+		from messages reported join messages earlier using (thread_id)
+		where reported.id = ${id} and earlier.seq between reported.seq - ${EARLIER_MESSAGES} and reported.seq - 1
+		order by earlier.seq`.execute(ctx.db);
+	return rows;
+}
+
+function actionsOnContent({ kind, targetType, closedAt, outcome }, { target, hold }) {
+	if (!target || kind === "check" || targetType === "account") return [];
+	if (targetType === "message") return outcome === "taken_down" ? [] : ["remove"];
+	if (!hold) return ["hide"];
+	if (!hold.reason) return closedAt ? [] : ["release", "hide"];
+	return targetType === "user" ? ["release", "restore"] : ["restore"];
+}
+
+/** What can be done now, the likeliest first. Proof of a claim that has since changed earns no badge. */
+function actionsFor(record, { author, operatorId, isClaimChanged, ...state }) {
+	const isOpen = !record.closedAt;
+	const onAccount = author.suspendedAt ? "reinstate" : "suspend";
+	return [
+		...actionsOnContent(record, state),
+		isOpen && record.kind === "check" && !isClaimChanged && "approve",
+		isOpen && record.kind === "check" && "reject",
+		!author.deletedAt && author.id !== operatorId && onAccount,
+		isOpen && ["report", "appeal"].includes(record.kind) && "dismiss",
+	].filter(Boolean);
+}
+
+async function openCase(ctx, operatorId, id) {
+	const record = await cases(ctx)
+		.selectAll()
+		.where("id", "=", id)
+		.executeTakeFirstOrThrow(notFound);
+	const { kind, targetType: type, targetId, authorId } = record;
+	const author = await authorOf(ctx, authorId);
+	const found = await findTarget(ctx, type, targetId);
+	const isGone = !found || found.deletedAt || (author.deletedAt && type !== "message");
+	const target = isGone ? null : found;
+	const isClaimChanged =
+		kind === "check" && !isGone && (await findClaim(ctx, target)).claim !== record.excerpt;
+	const state = { author, target, hold: await findHold(ctx, type, targetId), isClaimChanged };
+	const subject = { type, id: targetId, authorId, label: found?.label ?? "" };
+	return { record, subject, ...state, actions: actionsFor(record, { ...state, operatorId }) };
+}
+
+export async function readCase(ctx, operatorId, id) {
+	const { record, subject, target, hold, ...file } = await openCase(ctx, operatorId, id);
+	const { reporterId, ...shown } = record;
+	const isOpenChatReport = record.targetType === "message" && !record.closedAt;
+	await logLook(ctx, operatorId, subject);
+	return {
+		...shown,
+		...file,
+		reporterName: reporterId && (await authorOf(ctx, reporterId)).displayName,
+		now: target && {
+			excerpt: target.excerpt,
+			hourlyWage: target.hourlyWage,
+			photoUrls: target.photoUrls ?? [],
+		},
+		hold: hold ? { reason: hold.reason, note: hold.note, original: hold.original } : null,
+		earlierMessages: isOpenChatReport ? await messagesBefore(ctx, record.targetId) : [],
+		history: await historyOf(ctx, record.authorId),
+	};
+}
+
+/** Two operators, or two taps, take turns, and the second finds that its action has gone. */
+export const decideCase = (ctx, operatorId, id, decision) =>
+	transact(ctx, async (ctx) => {
+		await sql`select pg_advisory_xact_lock(hashtext('operator decisions'))`.execute(ctx.db);
+		const { record, subject, actions, author } = await openCase(ctx, operatorId, id);
+		if (!actions.includes(decision.action)) throw commonRefusals.invalid_transition();
+		const target = ["suspend", "reinstate"].includes(decision.action)
+			? accountOf(record.authorId)
+			: { ...subject, reportId: record.kind === "report" && id };
+		await act(ctx, operatorId, target, decision);
+		// Closing a report against a deleted account erases it.
+		return author.deletedAt ? { id, erased: true } : readCase(ctx, operatorId, id);
+	});

@@ -1,0 +1,1 @@
+export default { rows: { holds: ["authorId"], operators: ["userId"] } };

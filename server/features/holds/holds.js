@@ -1,0 +1,44 @@
+// A hold keeps a record from everyone but its author. Posts follow theirs through a trigger, which
+// takes them out of `isOpen`. Shops and listings are tested with `notHeld`.
+import { sql } from "kysely";
+import { defineRefusals } from "../../platform/refusals.js";
+
+const refusals = defineRefusals({
+	taken_down: (field) => ({
+		status: 409,
+		field,
+		ko: "운영자 조치로 지금은 바꿀 수 없어요. 내 정보의 '운영자 조치'에서 검토를 요청할 수 있어요.",
+		en: "The operator has locked this. You can ask for a review from your Profile.",
+	}),
+});
+
+/** A condition for lists. Holds are few, so they are read once and the list keeps to its index. */
+export const notHeld = (type, column) =>
+	sql`${sql.ref(column)} <> all(array(select target_id from holds where target_type = ${sql.lit(type)}))`;
+
+/** The viewer is an id, or a column that holds one. */
+export const isOperator = (viewer) => sql`exists (select from operators where user_id = ${viewer})`;
+
+const on = (type, id) => (eb) => eb.and({ targetType: type, targetId: id });
+
+export const findHold = (ctx, type, id) =>
+	ctx.db.selectFrom("holds").selectAll().where(on(type, id)).executeTakeFirst();
+
+/** A second hold on a record replaces the first one's grounds, and keeps its `original`. */
+export function placeHold(ctx, type, id, { authorId, original, findings = [], ...why }) {
+	const grounds = { ...why, findings: JSON.stringify(findings), createdAt: ctx.clock.now() };
+	return ctx.db
+		.insertInto("holds")
+		.values({ targetType: type, targetId: id, authorId, original, ...grounds })
+		.onConflict((conflict) => conflict.columns(["targetId", "targetType"]).doUpdateSet(grounds))
+		.execute();
+}
+
+/** Gives the hold, if there was one. */
+export const liftHold = (ctx, type, id) =>
+	ctx.db.deleteFrom("holds").where(on(type, id)).returningAll().executeTakeFirst();
+
+/** While a user is taken down, the name stays reset and the talent profile stays hidden. */
+export async function assertNotTakenDown(ctx, userId, field) {
+	if (await findHold(ctx, "user", userId)) throw refusals.taken_down(field);
+}

@@ -1,0 +1,64 @@
+// Taking content out of sight, and bringing it back. Neither touches a hire or a chat.
+import { sql } from "kysely";
+import { removeMessage } from "../chat/oversight.js";
+import { liftHold, placeHold } from "../holds/holds.js";
+import { refreshFollowers } from "../listings/audience.js";
+import { removeListing } from "../listings/listing.js";
+import { refreshCandidates } from "../posts/audience.js";
+import { removePost } from "../posts/post.js";
+import { announceReleased } from "../publishing/announce.js";
+import { removeShop } from "../publishing/shopChanges.js";
+
+const RESET_NAME = "이용자";
+
+/** These cannot be undone. */
+export const REMOVALS = {
+	post: removePost,
+	shop: removeShop,
+	premises: removeListing,
+	message: removeMessage,
+};
+
+const wordsOfUser = (ctx, id) =>
+	ctx.db
+		.selectFrom("users")
+		.leftJoin("talentProfiles", "talentProfiles.userId", "users.id")
+		.select(["displayName", "intro", "visible"])
+		.where("users.id", "=", id)
+		.forNoKeyUpdate("users")
+		.executeTakeFirst();
+
+async function rewriteUser(ctx, id, { displayName, intro, visible }) {
+	await ctx.db.updateTable("users").set({ displayName }).where("id", "=", id).execute();
+	await ctx.db
+		.updateTable("talentProfiles")
+		.set({ intro: intro ?? "", visible: visible ?? false })
+		.where("userId", "=", id)
+		.execute();
+}
+
+const postsOf = (id) => sql`(id = ${id} or shop_id = ${id})`;
+
+const refreshReaders = (ctx, { type, id }) =>
+	type === "premises" ? refreshFollowers(ctx, id) : refreshCandidates(ctx, postsOf(id));
+
+export async function hideTarget(ctx, target, { reason, note }) {
+	const { type, id, authorId } = target;
+	const original = type === "user" ? await wordsOfUser(ctx, id) : undefined;
+	await refreshReaders(ctx, target);
+	await placeHold(ctx, type, id, { authorId, reason, note, original });
+	if (original) await rewriteUser(ctx, id, { displayName: RESET_NAME });
+	// A job alert that has gone out quotes the post's title.
+	await sql`delete from notices where kind in ('same_day_post', 'saved_search')
+		and subject_id = any(array(select id from posts where ${postsOf(id)}))`.execute(ctx.db);
+}
+
+/** Gives whether there was a hold. With `restores`, a user also gets the old name and profile back. */
+export async function showTarget(ctx, target, { restores }) {
+	const hold = await liftHold(ctx, target.type, target.id);
+	if (!hold) return false;
+	if (restores && hold.original) await rewriteUser(ctx, target.id, hold.original);
+	await announceReleased(ctx, postsOf(target.id));
+	await refreshReaders(ctx, target);
+	return true;
+}
