@@ -11,13 +11,17 @@ export default function SignUpForm({ typed, onCancel }) {
 	const { t } = useTranslation();
 	const form = useSignUpForm(typed);
 	const action = useJoinStore(({ intent }) => intent?.action);
+	// A link often opens in a messenger's own browser, where a member is not signed in.
+	const toSignIn = (
+		<Button kind="link" label={t("account.signUp.haveAccount")} onPress={onCancel} />
+	);
 	return (
 		<FormScreen
 			form={form}
 			title={t("account.signUp.title")}
 			submitLabel={t("account.signUp.submit")}
 		>
-			{action && <Banner message={t(`finding.join.why.${action}`)} />}
+			{action && <Banner message={t(`finding.join.why.${action}`)}>{toSignIn}</Banner>}
 			<Panel>
 				<LoginIdField
 					form={form}
@@ -28,7 +32,7 @@ export default function SignUpForm({ typed, onCancel }) {
 				<NewPasswordFields form={form} name="password" label={t("account.password")} />
 			</Panel>
 			<ConsentField form={form} />
-			<Button kind="link" label={t("account.signUp.haveAccount")} onPress={onCancel} />
+			{!action && toSignIn}
 		</FormScreen>
 	);
 }
