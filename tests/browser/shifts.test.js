@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import fs from "node:fs";
 import { after, test } from "node:test";
 import { pointFrom } from "@local-part-time-job/domain";
 import { hiredScene } from "../support/shiftScene.js";
@@ -136,4 +137,32 @@ test("the screens of a busy evening", { timeout: 480_000 }, async (context) => {
 				if (then) await see(page.getByRole("dialog"), then);
 			}),
 		);
+});
+
+test("hours are corrected, an unclocked shift is settled, and the calendar downloads", async () => {
+	run.server.clock.set(moment("19", "12:00"));
+	const scene = await hiredScene(run.server);
+	const [first, second] = await scene.shifts();
+	run.server.clock.set(moment("21", "12:00"));
+	const open = (as, path) => timed.open({ as, path, language: "en" });
+	const worker = await open(scene.worker, `shifts/${first.id}`);
+	await tap(worker, "Enter the hours");
+	await type(worker, "End time", "02:40");
+	await tap(worker, "Propose");
+	await see(worker, "Waiting for the other side");
+
+	const owner = await open(scene.owner, "dashboard");
+	await tap(owner, "Hours to settle 2");
+	await tap(owner, "Worked as planned");
+	await owner.getByTestId("confirm").click();
+	await tap(owner, "Agree to the hours");
+	await see(owner, "All hours are settled");
+	await see(worker, "8 h 10 min");
+	assert.equal((await scene.owner.get(`/shifts/${second.id}`)).worked.minutes, 450);
+
+	await worker.goto("/applications");
+	await see(worker, "I'll be there");
+	const [file] = await Promise.all([worker.waitForEvent("download"), tap(worker, "Calendar file")]);
+	assert.match(fs.readFileSync(await file.path(), "utf8"), /DTSTART:20270421T090000Z/);
+	await Promise.all([owner, worker].map((page) => page.context().close()));
 });

@@ -15,7 +15,7 @@ import {
 	settleAsPlanned,
 } from "../../services/shiftService";
 import { formatWon } from "../../utils/text/format";
-import { formatShiftTime } from "../../utils/text/shiftText";
+import { formatShiftTime, workerNameOf } from "../../utils/text/shiftText";
 import { useAction } from "../shared/useAction";
 import { useSchemaForm } from "../shared/useSchemaForm";
 
@@ -42,10 +42,18 @@ export function useShiftCancelling(shift) {
 	});
 }
 
-export function useSettling({ id }) {
+export function useSettling(shift) {
 	const { t } = useTranslation();
-	return useAction(() => settleAsPlanned(id), {
+	return useAction(() => settleAsPlanned(shift.id), {
 		changes: ["shifts"],
+		ask: {
+			title: t("shifts.asPlanned.title", {
+				name: workerNameOf(shift),
+				when: formatShiftTime(shift),
+			}),
+			message: t("shifts.asPlanned.message"),
+			confirmLabel: t("shifts.asPlanned.action"),
+		},
 		success: t("shifts.asPlanned.done"),
 	});
 }

@@ -4,6 +4,7 @@ import i18n from "../../src/locales/i18n";
 import { formatDate, formatDay, formatHours, today } from "./format";
 
 export const STAGE_HUES = {
+	planned: "slate",
 	scheduled: "amber",
 	confirmed: "green",
 	late: "orange",
@@ -51,6 +52,8 @@ function shownStage(shift, now) {
 	if (shift.disputed) return "disputed";
 	if (shift.cover?.isFilled) return "covered";
 	if (shift.excused && !isGap(shift, now)) return "excused";
+	// Nobody is asked to confirm before the evening before, so nothing waits yet.
+	if (shift.status === "scheduled" && daysBetween(today(), shift.date) > 1) return "planned";
 	return shift.cancelledBy === "worker" ? "calledOff" : stageOf(shift, now);
 }
 
