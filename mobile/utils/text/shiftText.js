@@ -69,7 +69,7 @@ export function describeStage(shift, now) {
 export const formatClaim = (hours) =>
 	[
 		formatHours(hours),
-		hours.breakMinutes > 0 && i18n.t("shifts.breakOf", { minutes: hours.breakMinutes }),
+		i18n.t("shifts.breakOf", { minutes: hours.breakMinutes }),
 		hours.deliveries > 0 && i18n.t("shifts.deliveriesOf", { deliveries: hours.deliveries }),
 	]
 		.filter(Boolean)
