@@ -102,6 +102,7 @@ test("the card atop a room follows the job to an offer, and to an application wi
 	await tap("Add photo");
 	await screen.findByLabelText("Remove Photo 1");
 	await tap("Save");
+	await see("주말 가능");
 	await tap("Send application");
 	await see("Application sent.");
 
@@ -306,6 +307,10 @@ test.each(Object.keys(NOTICE_KINDS))("a %s notice has its own words and a screen
 		price: 90_000_000,
 		expiresOn: "2027-02-01",
 		kind: "interview",
+		date: "2027-02-01",
+		startTime: "18:00",
+		minutes: 10,
+		changes: [{ field: "monthlyRent", from: 2_000_000, to: 1_000_000 }],
 		startsAt: "2027-02-01T06:00:00.000Z",
 	};
 	const data = Object.fromEntries(NOTICE_KINDS[kind].data.map((field) => [field, sample[field]]));
