@@ -88,7 +88,7 @@ test("a caller's burst waits its turn, and another caller does not wait behind i
 	let release;
 	const held = new Promise((resolve) => (release = resolve));
 	const burst = Array.from({ length: 10 }, () =>
-		limits.inTurn("read", { userId: owner.id }, () => held),
+		limits.inTurn("write", { userId: owner.id }, () => held),
 	);
 	const order = [];
 	const waiting = makeShop(owner).then(() => order.push("owner"));

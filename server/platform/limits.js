@@ -28,6 +28,9 @@ const UPLOADS_AT_ONCE = 24;
 /** A caller's further calls wait behind these, so that a burst never stands in others' way. */
 const AT_ONCE = 3;
 
+/** A write is a transaction of many queries, and others wait for each whole. So these go singly. */
+const WRITES = ["write", "heavy"];
+
 /** Runs work under a key, `atOnce` at a time and in order. */
 function createTurns(atOnce) {
 	const lines = new Map();
@@ -56,6 +59,7 @@ const NO_LIMITS = {
 export function createLimits({ clock, settings }) {
 	if (!settings.rateLimits) return NO_LIMITS;
 	const takeTurn = createTurns(AT_ONCE);
+	const takeWriteTurn = createTurns(1);
 	const takeUploadTurn = createTurns(UPLOADS_AT_ONCE);
 	const held = new Map();
 	let minute = { from: 0, uses: new Map() };
@@ -86,7 +90,7 @@ export function createLimits({ clock, settings }) {
 		inTurn: (cost, caller, work) =>
 			cost === "upload"
 				? takeTurn(keyOf(cost, caller), () => takeUploadTurn("node", work))
-				: takeTurn(keyOf("call", caller), work),
+				: (WRITES.includes(cost) ? takeWriteTurn : takeTurn)(keyOf("call", caller), work),
 
 		/** Takes one of an account's `MOST_OPEN` or refuses with 429, and gives what releases it. */
 		hold(what, userId) {

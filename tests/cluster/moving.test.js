@@ -4,7 +4,7 @@ import path from "node:path";
 import { test } from "node:test";
 import { apiClient, signUp } from "../support/apiClient.js";
 import { makeChat, sayOnce } from "../support/chat.js";
-import { GANGNAM, makePhoto } from "../support/fixtures.js";
+import { GANGNAM, makePhoto, makeShop } from "../support/fixtures.js";
 import { queryOnce } from "../support/postgresCluster.js";
 import { scratchFolder } from "../support/scratchFolder.js";
 import { commandOutput, runCommand, startServerProcess } from "../support/serverProcess.js";
@@ -25,7 +25,9 @@ test("an embedded install moves to a PostgreSQL that holds another program's tab
 		await signUp(old.url, "seeker"),
 	);
 	await sayOnce(seeker, thread, "옮기기 전\u2028이에요");
-	const photo = (await makePhoto(owner, "shop")).replace("/api", "");
+	const photoUrl = await makePhoto(owner, "shop");
+	await makeShop(owner, { photoUrls: [photoUrl] });
+	const photo = photoUrl.replace("/api", "");
 	const seenBy = (user) =>
 		Promise.all([
 			...["/me", "/threads", `/threads/${thread.id}/messages`, photo].map((at) => user.get(at)),
