@@ -1,0 +1,185 @@
+// What a contract is made from: the facts of a hire, and the owner's answers to the rest.
+import { z } from "zod";
+import { periodsOf } from "../hires/hire.js";
+import { problem } from "../input/check.js";
+import {
+	freeText,
+	id,
+	optional,
+	phoneNumber,
+	requiredText,
+	wholeNumber,
+} from "../input/fields.js";
+import { groupDigits } from "../input/money.js";
+import { pageQuery } from "../input/paging.js";
+import { standingOn } from "../pay/job.js";
+import { earliest, latest } from "../pay/months.js";
+import { rateOn } from "../pay/rates.js";
+import { leastBreakMinutes, splitShift } from "../pay/shift.js";
+import { readWork } from "../pay/work/input.js";
+import { workOfHire } from "../pay/work/ofHire.js";
+import { TRADE_LABELS } from "../trade/labels.js";
+
+export const PAY_METHODS = ["transfer", "cash"];
+
+/** The payday that stands for the last day of any month. */
+export const MONTH_END = 31;
+
+/** Minutes for someone under 18 (LSA 69), and the most that an agreement can make them. */
+export const MINOR_LIMITS = { day: 7 * 60, week: 35 * 60, agreedDay: 8 * 60, agreedWeek: 40 * 60 };
+
+const shopFields = {
+	ownerName: requiredText(50),
+	ownerPhone: optional(phoneNumber),
+	payday: optional(wholeNumber(1, MONTH_END)),
+	payMethod: z.enum(PAY_METHODS).default("transfer"),
+	extraPay: freeText(300).default(""),
+	workRules: freeText(1000).default(""),
+};
+
+/** The answers that hold for everyone at a shop, and so are asked once. */
+export const SHOP_ANSWERS = Object.keys(shopFields);
+
+export const contractAnswers = z.object({
+	...shopFields,
+	duties: requiredText(200),
+	weeklyHoliday: wholeNumber(0, 6),
+	isUnder18: z.boolean().default(false),
+	guardianName: freeText(50).default(""),
+	hasGuardianPapers: z.boolean().default(false),
+	hasPermit: z.boolean().default(false),
+});
+
+/** Whatever is left out is taken from the draft. */
+export const contractOffer = z.object({
+	...Object.fromEntries(
+		Object.entries(contractAnswers.shape).map(([name, field]) => [
+			name,
+			(field instanceof z.ZodDefault ? field.unwrap() : field).optional(),
+		]),
+	),
+	basis: z.string().max(64).optional().describe("The draft's. If the hire has changed since, 409"),
+});
+
+export const signatureSchema = z.object({
+	name: requiredText(50),
+	address: freeText(200).default(""),
+	phone: optional(phoneNumber),
+	receivesInApp: z
+		.boolean()
+		.refine(
+			Boolean,
+			problem("앱으로 받는 데 동의해야 서명할 수 있어요.", "Agree to delivery in the app to sign."),
+		),
+});
+
+export const papersQuery = pageQuery.extend({
+	as: z.enum(["owner", "worker"]).optional(),
+	hireId: id.optional(),
+});
+
+/** What a contract made `today` says of a hire's latest stretch: its present terms, and any to come. */
+export function contractFacts(hire, { sizes, today }, rates) {
+	const stretch = hire.stretches.at(-1);
+	const { firstDay, lastDay } = stretch;
+	const on = latest(firstDay, earliest(today, lastDay));
+	const input = workOfHire(hire, { stretch, sizes }, rates);
+	const work = readWork({ ...input, from: on, to: on, shifts: [] });
+	const inForce = periodsOf(hire).filter(({ to }) => (to ?? on) >= on);
+	const periods = inForce.map(({ from, terms }) => {
+		const date = latest(from, on);
+		const { job } = work.termsOn(date);
+		const { startTime, endTime, payType, payAmount, hourlyWage, perDeliveryFee } = terms;
+		const { paid, night } = splitShift(terms);
+		return {
+			...{ from, startTime, endTime, payType, payAmount, hourlyWage, perDeliveryFee, paid, night },
+			weekdays: job.weekdays,
+			breakMinutes: terms.breakMinutes ?? leastBreakMinutes(terms),
+			minimumWage: rateOn("minimumHourlyWage", date, rates).value,
+		};
+	});
+	const { terms } = inForce.at(-1);
+	const { job, contract } = work.termsOn(latest(inForce.at(-1).from, on));
+	const labels = TRADE_LABELS.ko;
+	return {
+		firstDay,
+		lastDay,
+		periods,
+		shopName: terms.shopName,
+		addressText: terms.addressText,
+		adultsOnly: terms.adultsOnly,
+		isPaidDaily: Boolean(terms.paidSameDay) || firstDay === lastDay,
+		fiveOrMoreStaff: job.fiveOrMoreStaff,
+		exempt: standingOn(job, on, rates).exempt,
+		usual: {
+			duties: labels.specialty[terms.specialty] ?? labels.category[terms.category],
+			weeklyHoliday: contract.weeklyHoliday,
+		},
+	};
+}
+
+export const passesMinorLimits = ({ periods }, day, week) =>
+	periods.some(({ paid, weekdays }) => paid > day || paid * weekdays.length > week);
+
+export const hasNightWork = ({ periods }) => periods.some(({ night }) => night > 0);
+
+function checkMinor(facts, answers, refuse) {
+	if (facts.adultsOnly)
+		refuse("isUnder18", "청소년은 일할 수 없는 자리예요.", "This job is for adults only.");
+	if (passesMinorLimits(facts, MINOR_LIMITS.agreedDay, MINOR_LIMITS.agreedWeek))
+		refuse(
+			"isUnder18",
+			"18세 미만은 합의해도 하루 8시간, 주 40시간을 넘길 수 없어요. 근무 조건을 먼저 바꿔 주세요.",
+			"Under 18, the most is 8 hours a day and 40 a week, even by agreement. Change the terms first.",
+		);
+	if (!answers.guardianName) refuse("guardianName", "꼭 입력해 주세요.", "This is required.");
+	if (!answers.hasGuardianPapers)
+		refuse(
+			"hasGuardianPapers",
+			"보호자 동의서와 가족관계증명서를 가게에 갖춰야 해요.",
+			"The guardian's consent and the family certificate must be kept at the shop.",
+		);
+	if (hasNightWork(facts) && !answers.hasPermit)
+		refuse(
+			"hasPermit",
+			"18세 미만은 본인 동의와 고용노동부 인가 없이 22시~6시에 일할 수 없어요.",
+			"Under 18, work from 22:00 to 06:00 needs the worker's consent and the ministry's approval.",
+		);
+}
+
+/** The answers, held against the facts of one hire. */
+export const contractSchema = (facts) =>
+	contractAnswers.superRefine((answers, context) => {
+		const refuse = (field, ko, en) => context.addIssue(problem(ko, en, field));
+		if (!facts.isPaidDaily && !answers.payday)
+			refuse("payday", "매달 며칠에 주는지 입력해 주세요.", "Enter the day of the month.");
+		const { weekdays } = facts.periods.at(-1);
+		if (weekdays.length < 7 && weekdays.includes(answers.weeklyHoliday))
+			refuse("weeklyHoliday", "일하지 않는 요일을 골라 주세요.", "Choose a day with no work.");
+		if (answers.isUnder18) checkMinor(facts, answers, refuse);
+	});
+
+/** Why no contract may state these facts, as `{ ko, en }`, or undefined. */
+export function underpaymentIn({ periods }) {
+	const low = periods.find(({ hourlyWage, minimumWage }) => hourlyWage < minimumWage);
+	if (!low) return undefined;
+	const [wage, least] = [low.hourlyWage, low.minimumWage].map(groupDigits);
+	return {
+		ko: `시급 ${wage}원은 최저임금 ${least}원보다 적어요. 오늘부터 적용되게 근무 조건을 먼저 바꿔 주세요.`,
+		en: `₩${wage} an hour is below the minimum wage of ₩${least}. Change the terms first, from today.`,
+	};
+}
+
+/** The text of a signed contract, of which its `hash` is the SHA-256. */
+export const signedText = ({ clauses, ownerName, createdAt, signature, signedAt }) =>
+	[
+		...["ko", "en"].flatMap((language) =>
+			clauses.flatMap((clause) => [clause[language].heading, ...clause[language].lines]),
+		),
+		ownerName,
+		new Date(createdAt).toISOString(),
+		signature.name,
+		signature.address,
+		signature.phone ?? "",
+		new Date(signedAt).toISOString(),
+	].join("\n");

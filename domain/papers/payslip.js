@@ -1,0 +1,80 @@
+// A month of one hire's real pay: what its payslips say, and what the days on none would come to.
+import { InvalidInput } from "../input/check.js";
+import { sum } from "../pay/arithmetic.js";
+import { endOfMonth, monthOf } from "../pay/months.js";
+import { payslipFigures } from "../pay/work/payslip.js";
+import { STANDING_OPTIONS } from "./payslipInput.js";
+import { unpaidRuns, workIn } from "./periods.js";
+
+export const daysOfMonth = (month) => ({ from: `${month}-01`, to: endOfMonth(month) });
+
+export const sumOf = (rows, field) => sum(rows.map((row) => row[field]));
+
+/** The options of the worker's latest payslip that still hold. */
+export const standingOptions = ({ lastOptions }) =>
+	Object.fromEntries(
+		Object.entries(STANDING_OPTIONS).map(([name, usual]) => [name, lastOptions?.[name] ?? usual]),
+	);
+
+/** A premium left blank is worked out, as one that was left out is. */
+export function figuresWith(work, { billed = {}, reportedPay, ...options }, rates) {
+	const given = (side) => Object.entries(billed[side] ?? {}).filter(([, sum]) => sum !== null);
+	const [worker, owner] = ["worker", "owner"].map((side) => Object.fromEntries(given(side)));
+	const clean = { ...options, reportedPay: reportedPay ?? undefined, billed: { worker, owner } };
+	return payslipFigures(work, clean, rates);
+}
+
+/**
+ * Each unpaid run in `range` that has pay or a question, as `workIn` gives it, with its `figures`.
+ * Those are null where the hours on record are impossible, which the payslip's form then explains.
+ */
+export function unpaidWork(book, range, now, rates) {
+	return unpaidRuns(book, range, now).flatMap((run) => {
+		const found = { ...run, ...workIn(book, run, now, rates) };
+		try {
+			const figures = figuresWith(found.work, standingOptions(book), rates);
+			return figures.gross > 0 || found.questions.length > 0 ? { ...found, figures } : [];
+		} catch (error) {
+			if (!(error instanceof InvalidInput)) throw error;
+			return { ...found, figures: null };
+		}
+	});
+}
+
+/** The part of a payslip's `amount` that falls in a month, by its days' pay. The parts add up to it. */
+export function shareInMonth({ to, figures: { days } }, month, amount) {
+	const total = sumOf(days, "pay");
+	if (total === 0) return monthOf(to) === month ? amount : 0;
+	const upTo = (test) => Math.round((amount * sumOf(days.filter(test), "pay")) / total);
+	return upTo(({ date }) => monthOf(date) <= month) - upTo(({ date }) => monthOf(date) < month);
+}
+
+/**
+ * A hire's month so far, as a part for each payslip and each unpaid run:
+ * `{ from, isIssued, gross, ownerCost, durunuri, unsettled, days }`.
+ */
+export function partsOfMonth(book, month, now, rates) {
+	const range = daysOfMonth(month);
+	function partOf(slip, hasDurunuri) {
+		const share = (amount) => shareInMonth(slip, month, amount);
+		const { gross, ownerCost, durunuri, days } = slip.figures;
+		return {
+			from: slip.from,
+			gross: share(gross),
+			ownerCost: share(ownerCost),
+			durunuri: hasDurunuri ? share(durunuri.total) : 0,
+			days: days.filter(({ date }) => monthOf(date) === month),
+		};
+	}
+	const issued = book.payslips
+		.filter(({ from, to }) => from <= range.to && to >= range.from)
+		.map((slip) => ({ ...partOf(slip, slip.options.hasDurunuri), isIssued: true, unsettled: 0 }));
+	const unpaid = unpaidWork(book, range, now, rates).map((run) => ({
+		...(run.figures
+			? partOf(run, standingOptions(book).hasDurunuri)
+			: { from: run.from, gross: 0, ownerCost: 0, durunuri: 0, days: [] }),
+		isIssued: false,
+		unsettled: run.figures ? run.questions.filter(({ kind }) => kind === "unclocked").length : 1,
+	}));
+	return [...issued, ...unpaid];
+}

@@ -1,0 +1,75 @@
+// Which days of a hire are still to be paid. A `book` is what is on record of one hire:
+// `{ hire, shifts, sizes (by shop), since, payslips (those that stand), answers (its contract's) }`.
+import { termsOn } from "../hires/hire.js";
+import { addMonths, datesFrom, earliest, endOfMonth, latest, monthOf } from "../pay/months.js";
+import { workOfHire } from "../pay/work/ofHire.js";
+import { workRecord } from "../shifts/worked.js";
+import { addDays, koreanDate } from "../time.js";
+import { MONTH_END } from "./contract.js";
+
+/** Whatever is owed to someone who has left is due within this many days (LSA 36). */
+export const DAYS_TO_SETTLE = 14;
+
+export const stretchesWithin = ({ stretches }, { from, to }) =>
+	stretches.filter(({ firstDay, lastDay }) => firstDay <= to && (lastDay ?? from) >= from);
+
+/** The last day whose hours can be known: today, or the day before a shift that is not over. */
+export function settledThrough({ shifts }, now) {
+	const { upcoming } = workRecord(shifts, now);
+	const next = earliest(...shifts.filter(({ id }) => upcoming.includes(id)).map(({ date }) => date));
+	return earliest(koreanDate(now), next && addDays(next, -1));
+}
+
+/** The runs `{ from, to }` of employed days in `range` that no payslip covers, none across two months. */
+export function unpaidRuns(book, range, now) {
+	const [first, last] = [latest(range.from, book.since), earliest(range.to, settledThrough(book, now))];
+	const isPaid = (date) => book.payslips.some(({ from, to }) => from <= date && date <= to);
+	return stretchesWithin(book.hire, { from: first, to: last }).flatMap(({ firstDay, lastDay }) => {
+		const runs = [];
+		let run;
+		for (const date of datesFrom(latest(first, firstDay), earliest(last, lastDay))) {
+			if (isPaid(date)) run = undefined;
+			else if (run && monthOf(run.to) === monthOf(date)) run.to = date;
+			else runs.push((run = { from: date, to: date }));
+		}
+		return runs;
+	});
+}
+
+/**
+ * The `work` that `payslipFigures` takes, for days within one stretch. `questions` holds the shifts
+ * of those days whose hours are not certain, and `hasShifts` says whether any is on record.
+ */
+export function workIn({ hire, shifts, sizes, since, answers }, { from, to }, now, rates) {
+	const [stretch] = stretchesWithin(hire, { from, to });
+	const { shopId } = termsOn(hire, stretch.firstDay);
+	const record = workRecord(shifts, now);
+	const own = shifts.filter(({ date }) => date >= from && date <= to);
+	const ask = (kind) =>
+		own.filter(({ id }) => record[kind].includes(id)).map(({ id, date }) => ({ kind, id, date }));
+	// Days from before shifts were kept are unknown, so they must not read as absences.
+	const unknown = from < addDays(since, 7) ? datesFrom(addDays(since, -6), addDays(since, -1)) : [];
+	const place = { stretch, sizes: sizes[shopId], weeklyHoliday: answers?.weeklyHoliday };
+	return {
+		work: {
+			...workOfHire(hire, place, rates),
+			from,
+			to,
+			shifts: record.shifts.filter(({ minutes }) => minutes > 0),
+			excusedDays: [...record.excusedDays, ...unknown],
+			cancelledShifts: record.cancelledShifts,
+		},
+		questions: ["unclocked", "upcoming", "disputed", "earlyUndecided"].flatMap(ask),
+		hasShifts: own.some(({ status }) => status === "done"),
+	};
+}
+
+/** The contract's payday for work up to `to`, within 14 days of leaving, and never in the past. */
+export function usualPayDate({ hire, answers }, to, today) {
+	if (!answers?.payday || termsOn(hire, to).paidSameDay) return today;
+	const month = answers.payday === MONTH_END ? monthOf(to) : addMonths(monthOf(to), 1);
+	const payday = earliest(`${month}-${String(answers.payday).padStart(2, "0")}`, endOfMonth(month));
+	const [{ firstDay, lastDay }] = stretchesWithin(hire, { from: to, to });
+	if (firstDay === lastDay) return today;
+	return latest(today, earliest(payday, lastDay && addDays(lastDay, DAYS_TO_SETTLE)));
+}

@@ -1,0 +1,47 @@
+import { sql } from "kysely";
+import { newestFirst } from "../../platform/paging.js";
+import { notFound } from "../../platform/refusals.js";
+
+/** Selects the contracts or payslips of a user, on one side or both, and perhaps of one hire. */
+export const papersOf = (ctx, table, userId, { as, hireId } = {}) =>
+	ctx.db
+		.selectFrom(table)
+		.selectAll()
+		.where(sql`(owner_id = ${userId} or seeker_id = ${userId})`)
+		.$if(Boolean(as), (papers) => papers.where(as === "owner" ? "ownerId" : "seekerId", "=", userId))
+		.$if(Boolean(hireId), (papers) => papers.where("hireId", "=", hireId));
+
+/** The answers may name a number or a guardian that the owner then chose to leave out of the text. */
+export const presentContract = ({ answers, basis, ...contract }) => contract;
+
+export const ownContract = (ctx, userId, id) =>
+	papersOf(ctx, "contracts", userId).where("id", "=", id).executeTakeFirstOrThrow(notFound);
+
+/** The worker's first reading is kept, as the record of delivery. */
+export async function openContract(ctx, userId, id) {
+	await ctx.db
+		.updateTable("contracts")
+		.set({ openedAt: ctx.clock.now() })
+		.where((eb) => eb.and({ id, seekerId: userId }))
+		.where("openedAt", "is", null)
+		.execute();
+	return presentContract(await ownContract(ctx, userId, id));
+}
+
+export const listContracts = (ctx, userId, { as, hireId, ...page }) =>
+	newestFirst(
+		papersOf(ctx, "contracts", userId, { as, hireId }).where("status", "<>", "withdrawn"),
+		page,
+		{ time: "createdAt", key: "id", present: presentContract },
+	);
+
+/** Each hire's latest signed contract, as `{ hireId, answers, signature }`. */
+export const signedContracts = (ctx, hireIds) =>
+	ctx.db
+		.selectFrom("contracts")
+		.distinctOn("hireId")
+		.select(["hireId", "answers", "signature"])
+		.where(sql`hire_id = any(${hireIds}) and status = 'signed'`)
+		.orderBy("hireId")
+		.orderBy("version", "desc")
+		.execute();

@@ -1,0 +1,94 @@
+// Everything on record of some hires that pay depends on, in a few queries however many they are.
+import { setImmediate } from "node:timers/promises";
+import { addDays, koreanDate, stretchesWithin } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { signedContracts } from "../contracts/reading.js";
+import { plannedSince, shiftsOfHires } from "../shifts/records.js";
+import { sizesOf } from "../shops/sizes.js";
+
+/** A condition on `hires`: some day from the first to the last is in the range. */
+export const isEmployedIn = ({ from, to }) =>
+	sql`(hires.first_day <= ${to} and coalesce(hires.last_day >= ${from}, true))`;
+
+/** Selects hires with `workerName`, which is empty once that account is deleted. */
+export const selectHires = (ctx) =>
+	ctx.db
+		.selectFrom("hires")
+		.selectAll()
+		.select(sql`(select display_name from users where users.id = seeker_id)`.as("workerName"));
+
+function byHire(rows) {
+	const groups = new Map();
+	for (const row of rows) groups.get(row.hireId)?.push(row) ?? groups.set(row.hireId, [row]);
+	return (hire) => groups.get(hire.id) ?? [];
+}
+
+/** A stretch's first and last part weeks can earn one more weekly holiday together. */
+async function openingWeek(ctx, hire, range, known) {
+	const ending = stretchesWithin(hire, range).find(
+		({ firstDay, lastDay }) => firstDay < range.from && lastDay && lastDay <= range.to,
+	);
+	if (!ending) return [];
+	const week = { from: ending.firstDay, to: addDays(ending.firstDay, 6) };
+	const shifts = await shiftsOfHires(ctx, [hire.id], week);
+	return shifts.filter((shift) => !known.some(({ id }) => id === shift.id));
+}
+
+/** The books (see domain/papers/periods.js) of `hires`, good for any days within the range. */
+export async function booksOf(ctx, hires, { from, to }) {
+	if (hires.length === 0) return [];
+	const ids = hires.map(({ id }) => id);
+	const range = { from: addDays(from, -6), to: addDays(to, 6) };
+	const standing = ctx.db
+		.selectFrom("payslips")
+		.where(sql`hire_id = any(${ids}) and replaced_by is null`);
+	const shiftsOf = byHire(await shiftsOfHires(ctx, ids, range));
+	const payslipsOf = byHire(
+		await standing
+			.select(["id", "hireId", "firstDay as from", "lastDay as to", "options", "figures"])
+			.where(sql`first_day <= ${to} and last_day >= ${from}`)
+			.execute(),
+	);
+	const latestOf = byHire(
+		await standing
+			.distinctOn("hireId")
+			.select(["hireId", "options"])
+			.orderBy("hireId")
+			.orderBy("lastDay", "desc")
+			.execute(),
+	);
+	const contractOf = byHire(await signedContracts(ctx, ids));
+	const since = await plannedSince(ctx, ids);
+	const sizes = {};
+	for (const { terms } of hires.flatMap((hire) => hire.termsHistory))
+		sizes[terms.shopId] ??= await sizesOf(ctx, terms.shopId);
+
+	const books = [];
+	for (const hire of hires) {
+		const [contract] = contractOf(hire);
+		books.push({
+			hire,
+			sizes,
+			shifts: [...(await openingWeek(ctx, hire, range, shiftsOf(hire))), ...shiftsOf(hire)],
+			since: since.get(hire.id) ?? koreanDate(ctx.clock.now()),
+			payslips: payslipsOf(hire),
+			lastOptions: latestOf(hire)[0]?.options,
+			answers: contract?.answers,
+			workerName: contract?.signature.name ?? hire.workerName,
+		});
+	}
+	return books;
+}
+
+const BOOKS_A_STEP = 25;
+
+/** `read(book)` of each hire's book, a few at a time, so that other requests are served between. */
+export async function readBooks(ctx, hires, range, read) {
+	const results = [];
+	for (let start = 0; start < hires.length; start += BOOKS_A_STEP) {
+		const books = await booksOf(ctx, hires.slice(start, start + BOOKS_A_STEP), range);
+		results.push(...books.map(read));
+		await setImmediate();
+	}
+	return results;
+}

@@ -1,0 +1,57 @@
+// The contracts and payslips that somebody still has to see to.
+import { koreanDate, monthOf } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { isActive } from "../hires/hires.js";
+import { recentDays } from "./drafting.js";
+
+const MOST_LISTED = 200;
+
+/** A condition on `hires`: a finished shift that meets `when` is on no payslip that meets `how`. */
+export const hasWorkWithout = (when, how = sql`true`) => sql`exists (
+	select from shifts where shifts.hire_id = hires.id and shifts.status = 'done' and ${when}
+		and not exists (select from payslips where payslips.hire_id = hires.id and replaced_by is null
+			and shifts.date between payslips.first_day and payslips.last_day and ${how}))`;
+
+const latestTerm = (name) => sql`(terms_history -> -1 -> 'terms' ->> ${sql.lit(name)})`;
+
+const hiresOf = (ctx, ownerId) =>
+	ctx.db
+		.selectFrom("hires")
+		.select(["id as hireId", "shopId", sql`stretches -> -1 ->> 'firstDay'`.as("firstDay")])
+		.select(sql`(select display_name from users where users.id = seeker_id)`.as("workerName"))
+		.where("ownerId", "=", ownerId)
+		.orderBy("firstDay")
+		.orderBy("id")
+		.limit(MOST_LISTED);
+
+const contractThatIs = (status) => sql`(
+	select id from contracts where hire_id = hires.id and status = ${sql.lit(status)} and not is_outdated
+	order by version desc limit 1)`;
+
+export async function readDue(ctx, userId) {
+	const thisMonth = `${monthOf(koreanDate(ctx.clock.now()))}-01`;
+	const { from } = recentDays(ctx);
+	// Work falls due with the end of its month, of the job or, where that was agreed, of the day.
+	const isPayable = sql`shifts.date >= ${from} and (shifts.date < ${thisMonth}
+		or shifts.date >= hires.last_day or not ${isActive(ctx)} or ${latestTerm("paidSameDay")} = 'true')`;
+	return {
+		withoutContract: await hiresOf(ctx, userId)
+			.select(contractThatIs("offered").as("offeredId"))
+			.where(isActive(ctx))
+			.where(sql`${latestTerm("specialty")} is distinct from 'agency_rider'`)
+			.where(sql`(select deleted_at is null from users where users.id = seeker_id)`)
+			.where(sql`${contractThatIs("signed")} is null`)
+			.execute(),
+		withoutPayslip: await hiresOf(ctx, userId)
+			.where(sql`coalesce(last_day >= ${from}, true)`)
+			.where(hasWorkWithout(isPayable))
+			.execute(),
+		toSign: await ctx.db
+			.selectFrom("contracts")
+			.select(["id", "hireId", "shopName"])
+			.where((eb) => eb.and({ seekerId: userId, status: "offered" }))
+			.orderBy("createdAt")
+			.limit(MOST_LISTED)
+			.execute(),
+	};
+}

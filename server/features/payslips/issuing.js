@@ -1,0 +1,114 @@
+import { randomUUID } from "node:crypto";
+import {
+	addDays,
+	check,
+	daysBetween,
+	figuresWith,
+	payslipOptions,
+	standingOptions,
+	termsOn,
+	workIn,
+} from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { transact } from "../../platform/context.js";
+import { notFound } from "../../platform/refusals.js";
+import { tellChanged } from "../../platform/topics.js";
+import { lockNamed } from "../hires/hire.js";
+import { deliver, draftOf, notify } from "../notices/notify.js";
+import { planAhead } from "../shifts/planning.js";
+import { booksOf, selectHires } from "./books.js";
+import { headingOf, ownPayslipOf, payablePeriod } from "./drafting.js";
+import { ownPayslip, presentPayslip } from "./reading.js";
+import { refusals } from "./refusals.js";
+
+const lockPayslips = (ctx, ownerId) => lockNamed(ctx, `payslips ${ownerId}`);
+
+function assertCertain(questions, despiteDisputes) {
+	const first = (kind) => questions.find((question) => question.kind === kind)?.date;
+	if (first("unclocked")) throw refusals.shift_unclocked(first("unclocked"));
+	if (first("upcoming")) throw refusals.shift_to_come(first("upcoming"));
+	if (first("disputed") && !despiteDisputes) throw refusals.hours_in_dispute(first("disputed"));
+}
+
+function payslipFor(ctx, book, item) {
+	const [now, { rates }, { hire }] = [ctx.clock.now(), ctx.settings, book];
+	const period = payablePeriod(ctx, book, item);
+	const { work, questions, hasShifts } = workIn(book, period, now, rates);
+	assertCertain(questions, item.despiteDisputes);
+	const options = check(payslipOptions, { ...standingOptions(book), ...item });
+	const figures = figuresWith(work, options, rates);
+	// A correction may well come to nothing, as when the first payslip was a mistake.
+	if (figures.gross === 0 && !hasShifts && !item.replaces) throw refusals.nothing_to_pay();
+	if (figures.net < 0) throw refusals.deductions_exceed_pay();
+	if (item.seenNet !== undefined && item.seenNet !== figures.net) throw refusals.pay_changed();
+
+	const id = randomUUID();
+	book.payslips.push({ id, ...period });
+	const disputedDays = questions.filter(({ kind }) => kind === "disputed").map(({ date }) => date);
+	return {
+		...{ id, hireId: hire.id, ownerId: hire.ownerId, seekerId: hire.seekerId },
+		...{ firstDay: period.from, lastDay: period.to, payDate: item.payDate },
+		shopId: termsOn(hire, period.to).shopId,
+		heading: JSON.stringify({ ...headingOf(book, period), disputedDays }),
+		options: JSON.stringify(options),
+		figures: JSON.stringify(figures),
+		replaces: item.replaces ?? null,
+		createdAt: now,
+	};
+}
+
+async function booksFor(ctx, ownerId, items) {
+	const ids = items.map(({ hireId }) => hireId);
+	const hires = await selectHires(ctx)
+		.where(sql`owner_id = ${ownerId} and id = any(${ids})`)
+		.execute();
+	if (hires.length < new Set(ids).size) throw notFound();
+	const days = items.flatMap(({ from, to }) => [from, to]).sort();
+	if (daysBetween(days[0], days.at(-1)) > 366) throw refusals.too_far_apart();
+	await planAhead(ctx, ownerId, addDays(days.at(-1), 6));
+	return booksOf(ctx, hires, { from: days[0], to: days.at(-1) });
+}
+
+async function retire(ctx, { id, hireId, replaces }) {
+	if ((await ownPayslipOf(ctx, hireId, replaces)).replacedBy) throw refusals.already_replaced();
+	await ctx.db.updateTable("payslips").set({ replacedBy: id }).where("id", "=", replaces).execute();
+}
+
+/** Issues all of the `items`, each `{ hireId, from, to, payDate, … }`, or none. */
+export const issuePayslips = (ctx, ownerId, items) =>
+	transact(ctx, async (ctx) => {
+		await lockPayslips(ctx, ownerId);
+		const books = await booksFor(ctx, ownerId, items);
+		const bookOf = ({ hireId }) => books.find(({ hire }) => hire.id === hireId);
+		const rows = items.map((item) => payslipFor(ctx, bookOf(item), item));
+		for (const row of rows) if (row.replaces) await retire(ctx, row);
+		const issued = await ctx.db.insertInto("payslips").values(rows).returningAll().execute();
+		await deliver(
+			ctx,
+			issued.map(({ id, seekerId, replaces }) => ({
+				...draftOf(replaces ? "payslip_corrected" : "payslip_issued", { payslipId: id }, {}),
+				userId: seekerId,
+			})),
+		);
+		tellChanged(ctx, [ownerId], ["payslips"]);
+		return issued.map((row) => presentPayslip(row, ownerId));
+	});
+
+/** `paid` is the owner's mark, and `received` the worker's. Either can be taken back. */
+export const markPayslip = (ctx, userId, id, { paid, received }) =>
+	transact(ctx, async (ctx) => {
+		await lockPayslips(ctx, (await ownPayslip(ctx, userId, id)).ownerId);
+		const payslip = await ownPayslip(ctx, userId, id);
+		const isOwner = payslip.ownerId === userId;
+		if ((isOwner ? received : paid) !== undefined) throw notFound();
+		if (payslip.replacedBy) throw refusals.already_replaced();
+		const [column, isMarked] = isOwner ? ["paidAt", paid] : ["receivedAt", received];
+		if (isMarked === undefined || isMarked === Boolean(payslip[column]))
+			return presentPayslip(payslip, userId);
+
+		const mark = { [column]: isMarked ? ctx.clock.now() : null };
+		await ctx.db.updateTable("payslips").set(mark).where("id", "=", id).execute();
+		if (paid) await notify(ctx, [payslip.seekerId], "payslip_paid", { payslipId: id }, { key: "once" });
+		tellChanged(ctx, [payslip.ownerId, payslip.seekerId], ["payslips"]);
+		return presentPayslip({ ...payslip, ...mark }, userId);
+	});

@@ -1,0 +1,47 @@
+import { setImmediate } from "node:timers/promises";
+import { koreanDate } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { listContracts } from "../contracts/reading.js";
+import { listPayslips } from "./reading.js";
+
+const BATCH = 200;
+
+/**
+ * Papers that name a deleted account stay for the other side until 3 years after the job ended
+ * (LSA 42). This erases one batch of those past that, and says whether there was one.
+ */
+export async function sweepPapers(ctx) {
+	let erased = 0;
+	for (const table of ["contracts", "payslips"].map(sql.table)) {
+		const { rows } = await sql`
+			delete from ${table} where id = any(array(
+				select papers.id from users
+				join hires on users.id in (hires.owner_id, hires.seeker_id)
+				join ${table} papers on papers.hire_id = hires.id
+				where users.deleted_at is not null
+					and coalesce(hires.last_day, (hires.undone_at at time zone 'UTC' + interval '9 hours')::date)
+						+ interval '3 years' < ${koreanDate(ctx.clock.now())}::date
+				limit ${BATCH}))
+			returning id`.execute(ctx.db);
+		erased += rows.length;
+	}
+	return erased > 0;
+}
+
+async function everyPage(ctx, list, userId) {
+	const all = [];
+	let cursor;
+	do {
+		const page = await list(ctx, userId, { cursor, limit: BATCH });
+		all.push(...page.items);
+		cursor = page.nextCursor;
+		await setImmediate();
+	} while (cursor);
+	return all;
+}
+
+/** All of a user's contracts and payslips, on either side. */
+export const workRecordsOf = async (ctx, userId) => ({
+	contracts: await everyPage(ctx, listContracts, userId),
+	payslips: await everyPage(ctx, listPayslips, userId),
+});

@@ -1,0 +1,144 @@
+import {
+	idParams,
+	papersQuery,
+	payslipBatch,
+	payslipDraftQuery,
+	payslipMarks,
+	payslipSchema,
+	reportQuery,
+	shopsMonthQuery,
+} from "@local-part-time-job/domain";
+import { creating } from "../../platform/idempotency.js";
+import { readDraft, readPayroll } from "./drafting.js";
+import { readDue } from "./due.js";
+import { readEarnings } from "./earnings.js";
+import { issuePayslips, markPayslip } from "./issuing.js";
+import { workRecordsOf } from "./keeping.js";
+import { listPayslips, readPayslip } from "./reading.js";
+
+export default async function payslipRoutes(app, { ctx }) {
+	app.get(
+		"/hires/:id/payslip-draft",
+		{
+			cost: "search",
+			schema: {
+				summary: "For the owner: the `work` of a period, and the `questions` on its hours",
+				description:
+					"With no dates it is the oldest work of this month or the last that is on no payslip, and `work` is null if there is none.",
+				params: idParams,
+				querystring: payslipDraftQuery,
+			},
+		},
+		({ user, params, query }) => readDraft(ctx, user.id, params.id, query),
+	);
+
+	app.post(
+		"/hires/:id/payslips",
+		{
+			cost: "write",
+			schema: {
+				summary: "The owner issues a payslip, or with `replaces` corrects one",
+				description:
+					"409 if a day is on a payslip that stands, a shift is unclocked or not over, or hours are in dispute and `despiteDisputes` is not set. The household, `reportedPay` and `hasDurunuri` default to the worker's latest payslip's.",
+				params: idParams,
+				body: payslipSchema,
+			},
+		},
+		creating(ctx, async (ctx, { user, params, body }) => {
+			const [payslip] = await issuePayslips(ctx, user.id, [{ ...body, hireId: params.id }]);
+			return payslip;
+		}),
+	);
+
+	app.get(
+		"/me/payroll",
+		{
+			cost: "search",
+			schema: {
+				summary: "An owner's work of one month that is on no payslip, a row for each run of days",
+				querystring: shopsMonthQuery,
+			},
+		},
+		({ user, query }) => readPayroll(ctx, user.id, query),
+	);
+
+	app.post(
+		"/payslips",
+		{
+			cost: "heavy",
+			schema: { summary: "Issues several payslips, all or none", body: payslipBatch },
+		},
+		creating(ctx, async (ctx, { user, body }) => {
+			const issued = await issuePayslips(ctx, user.id, body.items);
+			return { items: issued.map(({ id, hireId, gross, net }) => ({ id, hireId, gross, net })) };
+		}),
+	);
+
+	app.get(
+		"/me/payslips",
+		{
+			cost: "read",
+			schema: {
+				summary: "One's payslips, newest first, with those that were replaced",
+				querystring: papersQuery,
+			},
+		},
+		({ user, query }) => listPayslips(ctx, user.id, query),
+	);
+
+	app.get(
+		"/payslips/:id",
+		{
+			cost: "search",
+			schema: {
+				summary: "A payslip, for its owner or its worker",
+				description:
+					"`lines` and `allowances` add up to `gross`; `deductions` come off it to give `net`. `replacedBy` names its correction, and `needsCorrection` says that the hours on record now give other pay.",
+				params: idParams,
+			},
+		},
+		({ user, params }) => readPayslip(ctx, user.id, params.id),
+	);
+
+	app.put(
+		"/payslips/:id",
+		{
+			cost: "write",
+			schema: {
+				summary: "The owner marks a payslip `paid`, and the worker `received`",
+				params: idParams,
+				body: payslipMarks,
+			},
+		},
+		({ user, params, body }) => markPayslip(ctx, user.id, params.id, body),
+	);
+
+	app.get(
+		"/me/earnings",
+		{
+			cost: "search",
+			schema: {
+				summary: "A worker's pay so far in one month, across shops and by day",
+				querystring: reportQuery,
+			},
+		},
+		({ user, query }) => readEarnings(ctx, user.id, query.month),
+	);
+
+	app.get(
+		"/me/papers-due",
+		{
+			cost: "search",
+			schema: {
+				summary: "One's hires `withoutContract` and `withoutPayslip`, and the contracts `toSign`",
+			},
+		},
+		({ user }) => readDue(ctx, user.id),
+	);
+
+	app.get(
+		"/me/work-records",
+		{ cost: "heavy", schema: { summary: "All of one's `contracts` and `payslips`, to keep" } },
+		({ user }) => workRecordsOf(ctx, user.id),
+	);
+}
