@@ -11,6 +11,7 @@ export * from "./input/text.js";
 export * from "./posts/index.js";
 export * from "./landmarks.js";
 export * from "./notices/index.js";
+export * from "./papers/index.js";
 export * from "./pay/index.js";
 export * from "./people/index.js";
 export * from "./photos.js";

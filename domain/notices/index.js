@@ -4,6 +4,7 @@ import chat from "./chat.js";
 import hires from "./hires.js";
 import listings from "./listings.js";
 import moderation from "./moderation.js";
+import papers from "./papers.js";
 import people from "./people.js";
 import posts from "./posts.js";
 import shifts from "./shifts.js";
@@ -27,6 +28,7 @@ export const NOTICE_KINDS = {
 	...hires,
 	...listings,
 	...moderation,
+	...papers,
 	...people,
 	...posts,
 	...shifts,

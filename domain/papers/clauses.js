@@ -23,7 +23,8 @@ const CLAUSES = [
 
 	({ say }, { firstDay, lastDay }) => [
 		say("계약 기간", "Term"),
-		!lastDay && say(`${firstDay}부터 (끝나는 날을 정하지 않음)`, `From ${firstDay}, with no end date`),
+		!lastDay &&
+			say(`${firstDay}부터 (끝나는 날을 정하지 않음)`, `From ${firstDay}, with no end date`),
 		lastDay === firstDay && say(`${firstDay} 하루`, `One day, ${firstDay}`),
 		lastDay > firstDay && say(`${firstDay}부터 ${lastDay}까지`, `From ${firstDay} to ${lastDay}`),
 	],
@@ -61,7 +62,10 @@ const CLAUSES = [
 					`${won(payAmount)} a month (at ${hourly}, with weekly holiday pay and the agreed hours' premiums)`,
 				),
 			};
-			const fee = say(`, 배달 1건에 ${won(perDeliveryFee)}`, `, and ${won(perDeliveryFee)} a delivery`);
+			const fee = say(
+				`, 배달 1건에 ${won(perDeliveryFee)}`,
+				`, and ${won(perDeliveryFee)} a delivery`,
+			);
 			return (quoted[payType] ?? hourly) + (perDeliveryFee ? fee : "");
 		}),
 		say(
@@ -77,7 +81,10 @@ const CLAUSES = [
 					"상시 근로자가 5명 미만인 동안에는 연장·야간·휴일근로도 시급대로 계산한다.",
 					"While the shop has under five staff, overtime, night and holiday work are paid at the hourly wage.",
 				),
-		say(`상여금과 그 밖의 수당: ${extraPay || "없음"}`, `Bonus and allowances: ${extraPay || "none"}`),
+		say(
+			`상여금과 그 밖의 수당: ${extraPay || "없음"}`,
+			`Bonus and allowances: ${extraPay || "none"}`,
+		),
 	],
 
 	({ say }, { isPaidDaily }, { payday, payMethod }) => [

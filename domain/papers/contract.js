@@ -2,14 +2,7 @@
 import { z } from "zod";
 import { periodsOf } from "../hires/hire.js";
 import { problem } from "../input/check.js";
-import {
-	freeText,
-	id,
-	optional,
-	phoneNumber,
-	requiredText,
-	wholeNumber,
-} from "../input/fields.js";
+import { freeText, id, optional, phoneNumber, requiredText, wholeNumber } from "../input/fields.js";
 import { groupDigits } from "../input/money.js";
 import { pageQuery } from "../input/paging.js";
 import { standingOn } from "../pay/job.js";

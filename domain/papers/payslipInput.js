@@ -1,6 +1,14 @@
 import { z } from "zod";
 import { problem } from "../input/check.js";
-import { calendarDate, id, numeric, optional, requiredText, wholeNumber, won } from "../input/fields.js";
+import {
+	calendarDate,
+	id,
+	numeric,
+	optional,
+	requiredText,
+	wholeNumber,
+	won,
+} from "../input/fields.js";
 import { reportQuery } from "../pay/budget.js";
 import { daysBetween } from "../time.js";
 

@@ -16,13 +16,18 @@ export const stretchesWithin = ({ stretches }, { from, to }) =>
 /** The last day whose hours can be known: today, or the day before a shift that is not over. */
 export function settledThrough({ shifts }, now) {
 	const { upcoming } = workRecord(shifts, now);
-	const next = earliest(...shifts.filter(({ id }) => upcoming.includes(id)).map(({ date }) => date));
+	const next = earliest(
+		...shifts.filter(({ id }) => upcoming.includes(id)).map(({ date }) => date),
+	);
 	return earliest(koreanDate(now), next && addDays(next, -1));
 }
 
 /** The runs `{ from, to }` of employed days in `range` that no payslip covers, none across two months. */
 export function unpaidRuns(book, range, now) {
-	const [first, last] = [latest(range.from, book.since), earliest(range.to, settledThrough(book, now))];
+	const [first, last] = [
+		latest(range.from, book.since),
+		earliest(range.to, settledThrough(book, now)),
+	];
 	const isPaid = (date) => book.payslips.some(({ from, to }) => from <= date && date <= to);
 	return stretchesWithin(book.hire, { from: first, to: last }).flatMap(({ firstDay, lastDay }) => {
 		const runs = [];

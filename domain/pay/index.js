@@ -5,6 +5,7 @@ export { COST_GROUPS, estimateCost } from "./estimate.js";
 export * from "./expectedPay.js";
 export * from "./hireCost.js";
 export * from "./insurance.js";
+export { isAgencyRider } from "./job.js";
 export * from "./market.js";
 export { addMonths, datesFrom, endOfMonth, monthOf } from "./months.js";
 export { joinedOn, planFromToday, planSchema, postFieldsOf, workingWeekdays } from "./plan.js";

@@ -15,3 +15,14 @@ export async function exportReport(shopId, month) {
 	const bytes = await api.get(`/shops/${shopId}/hiring-report.csv`, { month });
 	await shareFile(`hiring-${month}.csv`, bytes, "text/csv");
 }
+
+export const fetchCostReport = (month) => api.get("/me/cost-report", { month });
+
+/** `name` is "wage-ledger" or "work-hours". */
+export async function exportLedger(name, query) {
+	await shareFile(
+		`${name}-${query.month}.csv`,
+		await api.get(`/me/${name}.csv`, query),
+		"text/csv",
+	);
+}

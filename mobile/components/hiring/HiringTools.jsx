@@ -6,6 +6,7 @@ import { Avatar, Panel, Stack, Tappable, Text } from "../ui";
 const TOOLS = {
 	CostCalculator: { icon: "calculator", hue: "amber" },
 	HireAgain: { icon: "repeat", hue: "green" },
+	Payroll: { icon: "receipt", hue: "sky" },
 	HiringReport: { icon: "document-text", hue: "orange" },
 };
 

@@ -118,8 +118,11 @@ function Waits({ report }) {
 	);
 }
 
-/** A figure or panel with nothing to say is left out. Without `onEditBudget` the budget is only shown. */
-export default function ReportPanels({ report, onEditBudget }) {
+/**
+ * A figure or panel with nothing to say is left out. Without `onEditBudget` the budget is only shown.
+ * `figure` leads in place of the planned cost, and `children` follow it.
+ */
+export default function ReportPanels({ report, figure, children, onEditBudget }) {
 	const { t } = useTranslation();
 	const budget = <Budget report={report} onEdit={onEditBudget} />;
 	if (report.postCount === 0) {
@@ -136,14 +139,17 @@ export default function ReportPanels({ report, onEditBudget }) {
 	}
 	return (
 		<>
-			<HeroFigure
-				label={t("hiring.report.planned")}
-				value={formatEstimate(report.plannedCost, report.isEstimate)}
-				cells={countedIn(report, ["published", "applications", "hires"]).map((name) => ({
-					label: t(`hiring.report.${name}`),
-					value: report[name],
-				}))}
-			/>
+			{figure || (
+				<HeroFigure
+					label={t("hiring.report.planned")}
+					value={formatEstimate(report.plannedCost, report.isEstimate)}
+					cells={countedIn(report, ["published", "applications", "hires"]).map((name) => ({
+						label: t(`hiring.report.${name}`),
+						value: report[name],
+					}))}
+				/>
+			)}
+			{children}
 			{budget}
 			{report.staff.length > 0 && <StaffPanel staff={report.staff} />}
 			{countedIn(report, [...STAGES, "linkViews"]).length > 0 && <Funnel report={report} />}

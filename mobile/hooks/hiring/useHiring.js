@@ -4,8 +4,10 @@ import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import {
 	changeBudget,
+	exportLedger,
 	exportReport,
 	fetchBudget,
+	fetchCostReport,
 	fetchGoingRate,
 	fetchReach,
 	fetchReport,
@@ -66,3 +68,9 @@ export const useReport = (shopId, month) =>
 
 export const useReportExport = (shopId, month) =>
 	useAction(() => exportReport(shopId, month), { changes: [] });
+
+export const useCostReport = (month) =>
+	useQuery({ queryKey: ["costReport", month], queryFn: () => fetchCostReport(month) });
+
+export const useLedgerExport = (name, query) =>
+	useAction(() => exportLedger(name, query), { changes: [] });

@@ -4,6 +4,7 @@ import chat from "./chat";
 import hires from "./hires";
 import listings from "./listings";
 import moderation from "./moderation";
+import papers from "./papers";
 import people from "./people";
 import posts from "./posts";
 import shifts from "./shifts";
@@ -22,6 +23,7 @@ const LOOKS = {
 	...hires,
 	...listings,
 	...moderation,
+	...papers,
 	...people,
 	...posts,
 	...shifts,

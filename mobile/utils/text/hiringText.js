@@ -51,3 +51,6 @@ export function formatRoughly(span) {
 	const figure = i18n.language === "ko" ? groupDigits(manwon) : (manwon / 100).toFixed(2);
 	return i18n.t("hiring.roughly", { figure });
 }
+
+export const formatShopName = ({ name, deleted }) =>
+	deleted ? i18n.t("hiring.report.deleted", { title: name }) : name;

@@ -8,7 +8,9 @@ export const papersOf = (ctx, table, userId, { as, hireId } = {}) =>
 		.selectFrom(table)
 		.selectAll()
 		.where(sql`(owner_id = ${userId} or seeker_id = ${userId})`)
-		.$if(Boolean(as), (papers) => papers.where(as === "owner" ? "ownerId" : "seekerId", "=", userId))
+		.$if(Boolean(as), (papers) =>
+			papers.where(as === "owner" ? "ownerId" : "seekerId", "=", userId),
+		)
 		.$if(Boolean(hireId), (papers) => papers.where("hireId", "=", hireId));
 
 /** The answers may name a number or a guardian that the owner then chose to leave out of the text. */

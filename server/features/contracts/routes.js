@@ -35,7 +35,10 @@ export default async function contractRoutes(app, { ctx }) {
 		"/me/contracts",
 		{
 			cost: "read",
-			schema: { summary: "One's offered and signed contracts, newest first", querystring: papersQuery },
+			schema: {
+				summary: "One's offered and signed contracts, newest first",
+				querystring: papersQuery,
+			},
 		},
 		({ user, query }) => listContracts(ctx, user.id, query),
 	);

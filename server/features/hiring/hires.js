@@ -2,6 +2,7 @@
 import { addMonths, costOfHire, koreanInstant, termsOn } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { sizesOf } from "../shops/sizes.js";
+import { recall, remember, versionOf } from "./remembered.js";
 
 /** Everyone whom an owner ever hired at a shop. Someone hired again may since have changed shops. */
 export const hiresAt = (ctx, { id, ownerId }) =>
@@ -19,6 +20,7 @@ export function hiresDuring(ctx, shop, months) {
 	const [first, after] = [months[0], addMonths(months.at(-1), 1)];
 	return hiresAt(ctx, shop)
 		.select(["id", "postId", "seekerId", "stretches", "termsHistory", "hiredAt", "undoneAt"])
+		.select(versionOf("hires").as("version"))
 		.where(
 			sql`(first_day < ${`${after}-01`} and coalesce(last_day >= ${`${first}-01`}, true)
 				or created_at < ${startOf(after)} and hired_at >= ${startOf(first)})`,
@@ -31,9 +33,14 @@ export function hiresDuring(ctx, shop, months) {
 /** What each of some `hires` costs a shop in each of `months`: `{ hire, month, total, isEstimate, terms, stretch }`. */
 export async function costsOfHires(ctx, shop, hires, months) {
 	const place = { shopId: shop.id, sizes: await sizesOf(ctx, shop.id) };
-	return hires.flatMap((hire) =>
-		costOfHire(hire, place, months, ctx.settings.rates).map((cost) => ({ hire, ...cost })),
-	);
+	const asked = JSON.stringify([place, months]);
+	return hires.flatMap((hire) => {
+		const [key, version] = [`planned ${hire.id} ${asked}`, hire.version];
+		const costs =
+			recall(ctx, key, version) ??
+			remember(ctx, key, version, costOfHire(hire, place, months, ctx.settings.rates));
+		return costs.map((cost) => ({ hire, ...cost }));
+	});
 }
 
 /** The same for everyone whom a shop (`{ id, ownerId }`, deleted or not) employs in those months. */

@@ -1,5 +1,5 @@
 import { koreanDate } from "@local-part-time-job/domain";
-import { stringify } from "csv-stringify/sync";
+import { toCsv } from "./csv.js";
 
 const COLUMNS = {
 	month: { ko: "월", en: "Month" },
@@ -20,7 +20,7 @@ const COLUMNS = {
 
 const TOTAL = { ko: "합계 (시간은 중간값)", en: "Total (times are medians)" };
 
-/** A row for each post, then the totals. Without the byte order mark, Korean Excel garbles UTF-8. */
+/** A row for each post, then the totals. */
 export function reportAsCsv({ posts, ...report }, language) {
 	const rows = posts.map((post) => ({
 		...post,
@@ -28,13 +28,5 @@ export function reportAsCsv({ posts, ...report }, language) {
 		shopName: report.shopName,
 		publishedOn: post.publishedAt && koreanDate(post.publishedAt),
 	}));
-	return stringify([...rows, { ...report, title: TOTAL[language] }], {
-		bom: true,
-		header: true,
-		columns: Object.entries(COLUMNS).map(([key, name]) => ({ key, header: name[language] })),
-		record_delimiter: "windows",
-		// With these line ends, a bare line feed would otherwise go unquoted and start a row.
-		quoted_match: /[\r\n]/,
-		escape_formulas: true,
-	});
+	return toCsv([...rows, { ...report, title: TOTAL[language] }], COLUMNS, language);
 }

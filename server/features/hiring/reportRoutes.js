@@ -6,9 +6,9 @@ import {
 	lastDaySchema,
 	reportQuery,
 } from "@local-part-time-job/domain";
-import { languageOf } from "../../platform/refusals.js";
 import { setLastDay } from "../hires/changes.js";
 import { changeBudget, readCommitments } from "./budget.js";
+import { sendingCsv } from "./csv.js";
 import { hiringReport } from "./report.js";
 import { reportAsCsv } from "./reportCsv.js";
 
@@ -47,13 +47,9 @@ export default async function reportRoutes(app, { ctx }) {
 				querystring: reportQuery,
 			},
 		},
-		async (request, reply) => {
-			const report = await reportFor(request);
-			return reply
-				.type("text/csv; charset=utf-8")
-				.header("content-disposition", `attachment; filename="hiring-${report.month}.csv"`)
-				.send(reportAsCsv(report, languageOf(request.headers["accept-language"])));
-		},
+		sendingCsv("hiring", async (request, language) =>
+			reportAsCsv(await reportFor(request), language),
+		),
 	);
 
 	app.put(

@@ -45,14 +45,18 @@ export function payablePeriod(ctx, book, { from, to, replaces }) {
 	return period;
 }
 
-/** Who and what a payslip is for. The staff number stands in for a birth date, which is never kept. */
+/** It tells people of one name apart in place of a birth date, which is never kept. */
+export const staffNumberOf = ({ seekerId }) => seekerId.slice(0, 8).toUpperCase();
+
+/** Who and what a payslip is for. */
 export function headingOf({ hire, workerName, answers }, { to }) {
 	const { shopName, payType, payAmount, hourlyWage, specialty, category } = termsOn(hire, to);
 	return {
 		...{ shopName, workerName, payType, payAmount, hourlyWage },
-		staffNumber: hire.seekerId.slice(0, 8).toUpperCase(),
+		staffNumber: staffNumberOf(hire),
 		hiredOn: stretchesWithin(hire, { from: to, to })[0].firstDay,
-		duties: answers?.duties ?? TRADE_LABELS.ko.specialty[specialty] ?? TRADE_LABELS.ko.category[category],
+		duties:
+			answers?.duties ?? TRADE_LABELS.ko.specialty[specialty] ?? TRADE_LABELS.ko.category[category],
 	};
 }
 

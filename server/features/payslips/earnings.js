@@ -11,7 +11,10 @@ export async function readEarnings(ctx, seekerId, month) {
 		.where(isEmployedIn(range))
 		.execute();
 	const partsOf = (book) =>
-		partsOfMonth(book, month, now, ctx.settings.rates).map((part) => ({ ...part, hire: book.hire }));
+		partsOfMonth(book, month, now, ctx.settings.rates).map((part) => ({
+			...part,
+			hire: book.hire,
+		}));
 	const parts = (await readBooks(ctx, hires, range, partsOf)).flat();
 	const days = parts
 		.flatMap(({ hire, days }) =>
@@ -25,7 +28,10 @@ export async function readEarnings(ctx, seekerId, month) {
 	return {
 		month,
 		gross: sumOf(parts, "gross"),
-		issued: sumOf(parts.filter(({ isIssued }) => isIssued), "gross"),
+		issued: sumOf(
+			parts.filter(({ isIssued }) => isIssued),
+			"gross",
+		),
 		minutes: sumOf(days, "minutes"),
 		unsettled: sumOf(parts, "unsettled"),
 		days,

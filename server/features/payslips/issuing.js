@@ -108,7 +108,8 @@ export const markPayslip = (ctx, userId, id, { paid, received }) =>
 
 		const mark = { [column]: isMarked ? ctx.clock.now() : null };
 		await ctx.db.updateTable("payslips").set(mark).where("id", "=", id).execute();
-		if (paid) await notify(ctx, [payslip.seekerId], "payslip_paid", { payslipId: id }, { key: "once" });
+		if (paid)
+			await notify(ctx, [payslip.seekerId], "payslip_paid", { payslipId: id }, { key: "once" });
 		tellChanged(ctx, [payslip.ownerId, payslip.seekerId], ["payslips"]);
 		return presentPayslip({ ...payslip, ...mark }, userId);
 	});

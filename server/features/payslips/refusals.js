@@ -22,10 +22,7 @@ export const refusals = defineRefusals({
 		),
 	shift_to_come: (date) => ({
 		field: "to",
-		...conflict(
-			`${date} 근무가 아직 끝나지 않았어요.`,
-			`The shift on ${date} is not over yet.`,
-		),
+		...conflict(`${date} 근무가 아직 끝나지 않았어요.`, `The shift on ${date} is not over yet.`),
 	}),
 	hours_in_dispute: (date) => ({
 		field: "despiteDisputes",
@@ -38,7 +35,11 @@ export const refusals = defineRefusals({
 		"그사이 근무 기록이 바뀌었어요. 금액을 다시 확인해 주세요.",
 		"The hours have just changed. Please check the amount again.",
 	),
-	not_employed: invalid("from", "이 기간에는 근무하지 않았어요.", "No day of this hire is in that period."),
+	not_employed: invalid(
+		"from",
+		"이 기간에는 근무하지 않았어요.",
+		"No day of this hire is in that period.",
+	),
 	two_stretches: (firstDay) =>
 		invalid(
 			"to",
@@ -52,8 +53,16 @@ export const refusals = defineRefusals({
 		"한 달 넘게 남은 날짜는 넣을 수 없어요.",
 		"The period cannot end over a month from now.",
 	),
-	too_far_apart: invalid("items", "1년 안의 명세서만 함께 발급할 수 있어요.", "Payslips issued together must fall within one year."),
-	nothing_to_pay: invalid("from", "이 기간에는 지급할 임금이 없어요.", "Nothing is owed for that period."),
+	too_far_apart: invalid(
+		"items",
+		"1년 안의 명세서만 함께 발급할 수 있어요.",
+		"Payslips issued together must fall within one year.",
+	),
+	nothing_to_pay: invalid(
+		"from",
+		"이 기간에는 지급할 임금이 없어요.",
+		"Nothing is owed for that period.",
+	),
 	deductions_exceed_pay: invalid(
 		"to",
 		"공제액이 지급액보다 많아요. 기간을 늘리거나 보험료를 확인해 주세요.",

@@ -1,77 +1,109 @@
-import { addMonths, monthOf } from "@local-part-time-job/domain";
+import { monthOf } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useReport, useReportExport } from "../../../hooks/hiring/useHiring";
+import { useCostReport, useReport, useReportExport } from "../../../hooks/hiring/useHiring";
 import { today } from "../../../utils/text/format";
-import { formatMonth } from "../../../utils/text/hiringText";
+import { formatShopName } from "../../../utils/text/hiringText";
+import { Select } from "../../form";
+import ActualCost from "../../hiring/ActualCost";
 import BudgetDialog from "../../hiring/BudgetDialog";
+import CostNotes from "../../hiring/CostNotes";
+import Ledgers from "../../hiring/Ledgers";
 import ReportPanels from "../../hiring/ReportPanels";
-import ShopChoice from "../../shops/ShopChoice";
-import ShopTool from "../../hiring/ShopTool";
+import ShopCosts from "../../hiring/ShopCosts";
 import { QueryView } from "../../shared";
-import { Button, IconButton, Screen, Stack, Text } from "../../ui";
+import MonthStepper from "../../shared/MonthStepper";
+import NoShop from "../../shops/NoShop";
+import { Button, Screen } from "../../ui";
 
-function Report({ chosen, title }) {
+const ALL = "all";
+
+function OneShop({ costs, near, month, ...screen }) {
 	const { t } = useTranslation();
-	const { shop } = chosen;
-	const [month, setMonth] = useState(monthOf(today()));
+	const where = { month, shopId: costs.id };
 	const [budget, editBudget] = useState(null);
-	const query = useReport(shop.id, month);
-	const csv = useReportExport(shop.id, month);
-	const isFinished = month < monthOf(today());
-	const step = (months) => () => setMonth(addMonths(month, months));
-
+	const query = useReport(costs.id, month);
+	const csv = useReportExport(costs.id, month);
+	const isSettled = costs.deleted || month < monthOf(today());
+	const footer = query.data?.postCount > 0 && (
+		<Button
+			grow
+			icon="share-outline"
+			label={t("hiring.report.export")}
+			busy={csv.pending}
+			onPress={csv.run}
+		/>
+	);
 	return (
-		<Screen
-			scroll
-			title={title}
-			top={
-				<>
-					<ShopChoice chosen={chosen} />
-					<Stack row>
-						<IconButton
-							filled
-							icon="chevron-back"
-							label={t("hiring.report.earlier")}
-							onPress={step(-1)}
-						/>
-						<Text variant="heading" center grow>
-							{formatMonth(month)}
-						</Text>
-						<IconButton
-							filled
-							icon="chevron-forward"
-							label={t("hiring.report.later")}
-							onPress={step(1)}
-						/>
-					</Stack>
-				</>
-			}
-			footer={
-				query.data?.postCount > 0 && (
-					<Button
-						grow
-						icon="share-outline"
-						label={t("hiring.report.export")}
-						busy={csv.pending}
-						onPress={csv.run}
-					/>
-				)
-			}
-		>
+		<Screen scroll footer={footer} {...screen}>
 			<QueryView query={query}>
 				{(report) => (
 					<ReportPanels
 						report={report}
-						onEditBudget={isFinished ? undefined : () => editBudget(report)}
-					/>
+						figure={costs.actualCost > 0 && <ActualCost costs={costs} />}
+						onEditBudget={isSettled ? undefined : () => editBudget(report)}
+					>
+						<CostNotes costs={costs} near={near} where={where} />
+						<Ledgers costs={costs} where={where} />
+					</ReportPanels>
 				)}
 			</QueryView>
-			{budget && <BudgetDialog shopId={shop.id} budget={budget} onClose={() => editBudget(null)} />}
+			{budget && (
+				<BudgetDialog shopId={costs.id} budget={budget} onClose={() => editBudget(null)} />
+			)}
 		</Screen>
 	);
 }
 
-export default function HiringReport() {
-	return <ShopTool body={Report} />;
+function AllShops({ costs, onChoose }) {
+	const { t } = useTranslation();
+	const where = { month: costs.month };
+	if (costs.shops.length === 0) return <NoShop hint={t("hiring.noShopHint")} />;
+	return (
+		<>
+			<ActualCost costs={costs} />
+			<CostNotes costs={costs} near={costs.nearThresholds} where={where} />
+			<ShopCosts shops={costs.shops} onChoose={onChoose} />
+			<Ledgers costs={costs} where={where} />
+		</>
+	);
+}
+
+/** A month at one shop, or at all together. A deleted shop is listed for the months in which it had staff. */
+export default function HiringReport({ route }) {
+	const { t } = useTranslation();
+	const [month, setMonth] = useState(monthOf(today()));
+	const [chosenId, choose] = useState(route.params?.shopId ?? ALL);
+	const query = useCostReport(month);
+	const shops = query.data?.shops ?? [];
+	const shop = shops.length === 1 ? shops[0] : shops.find(({ id }) => id === chosenId);
+	const options = [
+		{ value: ALL, label: t("hiring.actual.allShops") },
+		...shops.map((each) => ({ value: each.id, label: formatShopName(each) })),
+	];
+	const screen = {
+		title: t("hiring.tools.HiringReport"),
+		top: (
+			<>
+				{shops.length > 1 && (
+					<Select
+						label={t("hiring.shop")}
+						options={options}
+						value={shop?.id ?? ALL}
+						onChange={choose}
+					/>
+				)}
+				<MonthStepper month={month} onChange={setMonth} />
+			</>
+		),
+	};
+	if (shop) {
+		const near = query.data.nearThresholds.filter(({ shopId }) => shopId === shop.id);
+		return <OneShop costs={shop} near={near} month={month} {...screen} />;
+	}
+	return (
+		<Screen scroll {...screen}>
+			<QueryView query={query}>{(costs) => <AllShops costs={costs} onChoose={choose} />}</QueryView>
+		</Screen>
+	);
 }

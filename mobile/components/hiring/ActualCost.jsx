@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import { formatWon } from "../../utils/text/format";
+import { formatEstimate, formatWorkHours } from "../../utils/text/hiringText";
+import { HeroFigure } from "../ui";
+
+/** What the work done so far has cost, beside the plan and the budget, at one shop or all. */
+export default function ActualCost({ costs }) {
+	const { t } = useTranslation();
+	const { actualCost, plannedCost, isEstimate, monthlyBudget, minutes, issuedCost } = costs;
+	const cells = [
+		{ label: t("hiring.actual.planned"), value: formatEstimate(plannedCost, isEstimate) },
+		monthlyBudget && { label: t("hiring.actual.budget"), value: formatWon(monthlyBudget) },
+		minutes && { label: t("papers.payslip.minutes"), value: formatWorkHours(minutes) },
+	];
+	return (
+		<HeroFigure
+			label={t("hiring.actual.title")}
+			value={formatWon(actualCost)}
+			note={issuedCost > 0 && t("hiring.actual.issued", { amount: formatWon(issuedCost) })}
+			cells={cells.filter(Boolean)}
+		/>
+	);
+}

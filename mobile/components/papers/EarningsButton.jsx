@@ -1,0 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button } from "../ui";
+
+export default function EarningsButton() {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	return (
+		<Button
+			kind="link"
+			icon="wallet-outline"
+			label={t("papers.earnings.title")}
+			onPress={() => navigation.navigate("Earnings")}
+		/>
+	);
+}

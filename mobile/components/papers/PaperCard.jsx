@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { useSide } from "../../hooks/hires/useHires";
+import { formatDate, formatWon } from "../../utils/text/format";
+import { contractStage, formatPeriod, nameOf, payslipStage } from "../../utils/text/paperText";
+import { Card, Fact, Stack, Text } from "../ui";
+import StageBadge, { STAGE_HUES } from "./StageBadge";
+
+/** A contract or a payslip in a list, under the other side's name. */
+function PaperCard({ item, kind }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const isOwner = useSide(item) === "owner";
+	const isPayslip = kind === "payslips";
+	const stage = isPayslip ? payslipStage(item) : contractStage(item);
+	const open = () => navigation.navigate(isPayslip ? "Payslip" : "Contract", { id: item.id });
+	return (
+		<Card hue={STAGE_HUES[stage]} onPress={open}>
+			<Text variant="heading">{isOwner ? nameOf(item.workerName) : item.shopName}</Text>
+			<Stack row wrap gap="sm">
+				<StageBadge stage={stage} />
+				{isPayslip && (
+					<Fact strong icon="cash-outline">
+						{formatWon(item.net)}
+					</Fact>
+				)}
+				<Fact icon="calendar-outline">
+					{isPayslip
+						? formatPeriod(item)
+						: `${t("posts.from", { start: formatDate(item.firstDay) })} · ${t("papers.contract.version", item)}`}
+				</Fact>
+			</Stack>
+		</Card>
+	);
+}
+
+export default memo(PaperCard);

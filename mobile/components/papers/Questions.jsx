@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { formatDay } from "../../utils/text/format";
+import { SwitchField } from "../form";
+import { Panel, Row } from "../ui";
+
+/** The shifts of a payslip's period whose hours are not certain. Each opens where it is settled. */
+export default function Questions({ form, questions }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	if (questions.length === 0) return null;
+	return (
+		<Panel title={t("papers.question.title")} icon="alert-circle">
+			{questions.map(({ kind, id, date }) => (
+				<Row
+					key={kind + id}
+					label={formatDay(date)}
+					hint={t(`papers.question.${kind}`)}
+					onPress={() => navigation.navigate("Shift", { id })}
+				/>
+			))}
+			{questions.some(({ kind }) => kind === "disputed") && (
+				<SwitchField
+					checkbox
+					form={form}
+					name="despiteDisputes"
+					label={t("papers.question.anyway")}
+				/>
+			)}
+		</Panel>
+	);
+}

@@ -1,0 +1,53 @@
+import { sumOf } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { makeStyles } from "../../src/styles/theming";
+import { formatWon } from "../../utils/text/format";
+import { deductionRows, formatMinutes, payRows } from "../../utils/text/paperText";
+import { HeroFigure, LabelledValue, Panel } from "../ui";
+import Lines from "./Lines";
+
+/** A payslip's figures: the net pay, then each part with its working, torn off like a till receipt. */
+export default function Receipt({ figures, household, note }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const total = (name) => ({ label: t(`papers.payslip.${name}`), value: formatWon(figures[name]) });
+	const hours = {
+		label: t("papers.payslip.minutes"),
+		value: formatMinutes(sumOf(figures.days, "minutes")),
+	};
+	const tear = (
+		<View style={styles.tear}>
+			<View style={styles.dashes} />
+		</View>
+	);
+	return (
+		<>
+			<HeroFigure
+				{...total("net")}
+				note={note}
+				cells={[hours, total("gross"), total("deducted")]}
+			/>
+			<Panel title={t("papers.payslip.working")} icon="receipt">
+				<Lines rows={payRows(figures)} />
+				<LabelledValue {...total("gross")} />
+				{tear}
+				<Lines rows={deductionRows(figures, household)} />
+				<LabelledValue {...total("deducted")} />
+				{tear}
+				<LabelledValue strong {...total("net")} />
+			</Panel>
+		</>
+	);
+}
+
+const useStyles = makeStyles(({ colors, size }) => ({
+	// iOS dashes a border only when all four sides have one, so three are cut away.
+	tear: { height: size.hairline, overflow: "hidden" },
+	dashes: {
+		height: size.strip,
+		borderWidth: size.hairline,
+		borderStyle: "dashed",
+		borderColor: colors.muted,
+	},
+}));

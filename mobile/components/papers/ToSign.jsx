@@ -1,0 +1,22 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useDue } from "../../hooks/papers/usePapers";
+import { Panel, Row } from "../ui";
+
+/** The contract that has waited longest for the worker's signature, if any does. */
+export default function ToSign() {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const [contract] = useDue().toSign;
+	if (!contract) return null;
+	return (
+		<Panel>
+			<Row
+				icon="create"
+				label={t("papers.due.toSign")}
+				hint={contract.shopName}
+				onPress={() => navigation.navigate("Contract", { id: contract.id })}
+			/>
+		</Panel>
+	);
+}

@@ -1,0 +1,86 @@
+import { monthOf } from "@local-part-time-job/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { usePapers } from "../../../hooks/papers/usePapers";
+import { useEarnings } from "../../../hooks/papers/usePayslips";
+import { formatDay, formatWon, today } from "../../../utils/text/format";
+import { formatMinutes } from "../../../utils/text/paperText";
+import { QueryView } from "../../shared";
+import MonthStepper from "../../shared/MonthStepper";
+import { Banner, EmptyState, HeroFigure, LabelledValue, Panel, Row, Screen } from "../../ui";
+
+const AS_WORKER = { as: "worker" };
+
+function Days({ days }) {
+	const { t } = useTranslation();
+	const hintOf = ({ shopName, minutes }) =>
+		`${shopName} · ${minutes > 0 ? formatMinutes(minutes) : t("papers.earnings.paidDayOff")}`;
+	return (
+		<Panel title={t("papers.earnings.byDay")} icon="calendar">
+			{days.map((day) => (
+				<LabelledValue
+					key={day.hireId + day.date}
+					label={formatDay(day.date)}
+					value={formatWon(day.pay)}
+					hint={hintOf(day)}
+				/>
+			))}
+		</Panel>
+	);
+}
+
+export default function Earnings({ navigation }) {
+	const { t } = useTranslation();
+	const [month, setMonth] = useState(monthOf(today()));
+	const query = useEarnings(month);
+	// Fetching both lists here also keeps them on the phone, for a day with no signal.
+	const lists = {
+		payslips: usePapers("payslips", AS_WORKER),
+		contracts: usePapers("contracts", AS_WORKER),
+	};
+	const kinds = Object.keys(lists).filter((kind) => lists[kind].data?.length > 0);
+	return (
+		<Screen
+			scroll
+			title={t("papers.earnings.title")}
+			top={<MonthStepper month={month} onChange={setMonth} />}
+		>
+			<QueryView query={query}>
+				{({ gross, issued, minutes, unsettled }) => (
+					<>
+						{gross > 0 ? (
+							<HeroFigure
+								label={t("papers.earnings.gross")}
+								value={formatWon(gross)}
+								cells={[
+									{ label: t("papers.payslip.minutes"), value: formatMinutes(minutes) },
+									{ label: t("papers.earnings.issued"), value: formatWon(issued) },
+								]}
+							/>
+						) : (
+							<EmptyState
+								icon="wallet-outline"
+								title={t("papers.earnings.empty")}
+								hint={t("papers.earnings.emptyHint")}
+							/>
+						)}
+						{unsettled > 0 && <Banner message={t("papers.unsettled", { total: unsettled })} />}
+					</>
+				)}
+			</QueryView>
+			{kinds.length > 0 && (
+				<Panel gap="xs">
+					{kinds.map((list) => (
+						<Row
+							key={list}
+							icon={list === "payslips" ? "receipt" : "document-text"}
+							label={t(`papers.kind.${list}`)}
+							onPress={() => navigation.navigate("Papers", { ...AS_WORKER, list })}
+						/>
+					))}
+				</Panel>
+			)}
+			{query.data?.days.length > 0 && <Days days={query.data.days} />}
+		</Screen>
+	);
+}

@@ -1,0 +1,37 @@
+import { contractSchema, signatureSchema } from "@local-part-time-job/domain";
+import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { fetchContractDraft, offerContract, signContract } from "../../services/paperService";
+import { useSchemaForm } from "../shared/useSchemaForm";
+
+export const useContractDraft = (hireId) =>
+	useQuery({
+		queryKey: ["contracts", "draft", hireId],
+		queryFn: () => fetchContractDraft(hireId),
+		// A form starts from it, so one from an earlier visit will not do.
+		gcTime: 0,
+		meta: { stored: false },
+	});
+
+export function useContractForm(hireId, { facts, answers, basis }, options) {
+	const { t } = useTranslation();
+	return useSchemaForm({
+		schema: contractSchema(facts),
+		defaultValues: answers,
+		save: (values) => offerContract(hireId, { ...values, basis }),
+		changes: ["contracts"],
+		success: t("papers.contract.sent"),
+		...options,
+	});
+}
+
+export function useSignatureForm(id) {
+	const { t } = useTranslation();
+	return useSchemaForm({
+		schema: signatureSchema,
+		defaultValues: { name: "", address: "", phone: "", receivesInApp: false },
+		save: (signature) => signContract(id, signature),
+		changes: ["contracts", "notices"],
+		success: t("papers.contract.signedNow"),
+	});
+}

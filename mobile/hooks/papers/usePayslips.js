@@ -1,0 +1,128 @@
+import {
+	figuresWith,
+	InvalidInput,
+	payslipOptions,
+	PAYSLIPS_AT_ONCE,
+	payslipSchema,
+	sumOf,
+	tryCheck,
+} from "@local-part-time-job/domain";
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import {
+	fetchEarnings,
+	fetchPayroll,
+	fetchPayslipDraft,
+	issuePayslip,
+	issuePayslips,
+	markPayslip,
+} from "../../services/paperService";
+import { formatWon, today } from "../../utils/text/format";
+import { useAction } from "../shared/useAction";
+import { useConfig } from "../shared/useConfig";
+import { useSchemaForm } from "../shared/useSchemaForm";
+
+/** `query` may hold `from` and `to`, and the payslip that it `replaces`. */
+export const usePayslipDraft = (hireId, query, options) =>
+	useQuery({
+		queryKey: ["payslips", "draft", hireId, query],
+		queryFn: () => fetchPayslipDraft(hireId, query),
+		// A form starts from it, so one from an earlier visit will not do.
+		gcTime: 0,
+		meta: { stored: false },
+		...options,
+	});
+
+/** `{ figures }`, or `{ problem }` if the hours or the options cannot be right. */
+function previewOf(work, values, rates, language) {
+	const describe = (error) => ({ problem: Object.values(error.fields(language))[0] });
+	const { value, error } = tryCheck(payslipOptions, values);
+	if (error) return describe(error);
+	try {
+		return { figures: figuresWith(work, value, rates) };
+	} catch (error) {
+		if (error instanceof InvalidInput) return describe(error);
+		throw error;
+	}
+}
+
+/**
+ * The payslip's form, which starts from the `opening` draft. `draft` follows the dates, and the
+ * `figures` are worked out here as the owner types.
+ */
+export function usePayslipForm({ hireId, replaces }, opening, options) {
+	const { t, i18n } = useTranslation();
+	const { rates } = useConfig();
+	const [start] = useState(opening.data);
+	const form = useSchemaForm({
+		schema: payslipSchema,
+		defaultValues: {
+			...start.options,
+			from: start.work?.from ?? null,
+			to: start.work?.to ?? null,
+			payDate: start.payDate ?? today(),
+			despiteDisputes: false,
+		},
+		save: (fields, { seenNet }) => issuePayslip(hireId, { ...fields, replaces, seenNet }),
+		changes: ["payslips"],
+		success: t("papers.payslip.issued"),
+		...options,
+	});
+	const values = useWatch({ control: form.control });
+	const { from, to } = values;
+	const isAsOpened = from === opening.data.work?.from && to === opening.data.work?.to;
+	const dated = usePayslipDraft(
+		hireId,
+		{ from, to, replaces },
+		{ enabled: Boolean(from && to) && !isAsOpened },
+	);
+	const draft = isAsOpened ? opening : dated;
+	const { work, questions = [] } = (!draft.isError && draft.data) || {};
+	const refusal =
+		draft.error && (Object.values(draft.error.fields ?? {})[0] ?? draft.error.message);
+	const { figures, problem } = work
+		? previewOf(work, values, rates, i18n.language)
+		: { problem: refusal };
+	return {
+		form: { ...form, submit: () => form.submit({ seenNet: figures?.net }) },
+		...{ values, figures, problem, questions },
+		isLoading: draft.isLoading,
+	};
+}
+
+/** `run({ paid })` for the owner, and `run({ received })` for the worker. */
+export const usePayslipMark = (id) =>
+	useAction((marks) => markPayslip(id, marks), { changes: ["payslips"] });
+
+export const usePayroll = (query) =>
+	useQuery({ queryKey: ["payslips", "payroll", query], queryFn: () => fetchPayroll(query) });
+
+/** Issues a payslip for each of the payroll's `rows`, after asking. */
+export function usePayrollIssuing(rows) {
+	const { t } = useTranslation();
+	const items = rows.map(({ hireId, from, to, payDate, net }) => ({
+		hireId,
+		from,
+		to,
+		payDate,
+		seenNet: net,
+	}));
+	async function issue() {
+		for (let start = 0; start < items.length; start += PAYSLIPS_AT_ONCE)
+			await issuePayslips(items.slice(start, start + PAYSLIPS_AT_ONCE));
+	}
+	return useAction(issue, {
+		changes: ["payslips"],
+		ask: {
+			title: t("papers.payroll.ask", { total: rows.length }),
+			message: t("papers.payroll.askHint", { net: formatWon(sumOf(rows, "net")) }),
+			confirmLabel: t("papers.payslip.issue"),
+		},
+		success: t("papers.payslip.issued"),
+	});
+}
+
+export const useEarnings = (month) =>
+	useQuery({ queryKey: ["payslips", "earnings", month], queryFn: () => fetchEarnings(month) });

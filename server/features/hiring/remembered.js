@@ -1,0 +1,28 @@
+// Costing a hire takes far longer than asking whether its rows have changed. So each result is kept
+// in memory with the version of the rows that it came from, and no write has to clear anything.
+import { sql } from "kysely";
+import { LruMap } from "toad-cache";
+
+const RESULTS_KEPT = 20_000;
+
+/** Results depend on the rates, so servers in one process share none. */
+const caches = new WeakMap();
+
+function cacheOf({ settings }) {
+	if (!caches.has(settings)) caches.set(settings, new LruMap(RESULTS_KEPT));
+	return caches.get(settings);
+}
+
+/** The transaction that last wrote a row. */
+export const versionOf = (table) => sql`${sql.table(table)}.xmin::text`;
+
+export function recall(ctx, key, version) {
+	const known = cacheOf(ctx).get(key);
+	return known?.version === version ? known.result : undefined;
+}
+
+/** A transaction may write a row twice under one version, so nothing read within one is kept. */
+export function remember(ctx, key, version, result) {
+	if (!ctx.db.isTransaction) cacheOf(ctx).set(key, { version, result });
+	return result;
+}

@@ -1,0 +1,214 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { datesFrom, shareInMonth, sumOf } from "@local-part-time-job/domain";
+import fc from "fast-check";
+import { noticeKinds, outcome } from "../../../tests/support/hireScene.js";
+import { paperScene } from "../../../tests/support/paperScene.js";
+import { startTestServer } from "../../../tests/support/testServer.js";
+
+const server = await startTestServer();
+after(server.close);
+
+/** 18 hours a week: 90,000 a day, and 54,000 of weekly holiday pay. */
+const THREE_DAYS = { startTime: "10:00", endTime: "16:30", weekdays: [1, 2, 3] };
+const april = (day) => `2027-04-${day}`;
+const APRIL = { month: "2027-04" };
+const setDay = (date, time = "09:30") => server.clock.set(`${date}T${time}+09:00`);
+const amounts = ({ lines }) => Object.fromEntries(lines.map(({ item, amount }) => [item, amount]));
+
+function sceneOn(date, fields) {
+	setDay(date);
+	return paperScene(server, { ...THREE_DAYS, ...fields });
+}
+
+test("a week is paid from its shifts, once, and only when every shift is accounted for", async () => {
+	const { owner, worker, hire, payslipsPath, ...scene } = await sceneOn(april("05"));
+	const week = { from: april("01"), to: april("11"), payDate: april("12") };
+	const issue = (more) => outcome(owner, "POST", payslipsPath, { ...week, ...more });
+	await scene.workAll(april("05"), april("06"));
+	assert.equal(await issue(), "409 shift_to_come");
+	setDay(april("11"));
+	assert.equal(await issue(), "409 shift_unclocked");
+	const { questions } = await owner.get(`/hires/${hire.id}/payslip-draft`);
+	assert.deepEqual(
+		questions.map(({ kind, date }) => [kind, date]),
+		[["unclocked", april("07")]],
+	);
+
+	const shiftPath = `/shifts/${questions[0].id}`;
+	await owner.post(`${shiftPath}/as-planned`);
+	await worker.put(`${shiftPath}/proposal`, { startTime: "10:00", endTime: "17:30" });
+	assert.equal(await issue(), "409 hours_in_dispute");
+	const anyway = { despiteDisputes: true };
+	assert.equal(await issue({ ...anyway, seenNet: 1 }), "409 pay_changed");
+	const overcharged = { ...anyway, billed: { worker: { pension: "100만" } } };
+	assert.equal(await issue(overcharged), "422 deductions_exceed_pay");
+	assert.equal(await outcome(worker, "POST", payslipsPath, week), "404 not_found");
+	assert.deepEqual((await Promise.all([issue(anyway), issue(anyway)])).sort(), [
+		"201",
+		"409 already_paid",
+	]);
+
+	const [first] = await worker.getAll("/me/payslips");
+	assert.deepEqual(amounts(first), { base: 270_000, weeklyHoliday: 54_000 });
+	assert.deepEqual([first.from, first.gross, first.net], [april("05"), 324_000, 320_760]);
+	assert.equal(first.ownerCost, undefined);
+
+	const { proposal } = await owner.get(shiftPath);
+	await owner.post(`${shiftPath}/proposal/answer`, { answer: "agreed", at: proposal.at });
+	assert.deepEqual(await worker.get(`/payslips/${first.id}`), { ...first, needsCorrection: true });
+	const allowances = [{ name: "식대", amount: "10,000원", taxFree: true }];
+	const second = await scene.issue(first.from, first.to, {
+		replaces: first.id,
+		allowances,
+		family: 3,
+	});
+	assert.equal(second.gross, 324_000 + 15_000 + 10_000);
+	assert.equal(await issue({ replaces: first.id }), "409 already_paid");
+	const replaced = { ...first, replacedBy: second.id, needsCorrection: false };
+	assert.deepEqual(await worker.get(`/payslips/${first.id}`), replaced);
+	assert.equal((await owner.get(`/hires/${hire.id}/payslip-draft`)).options.family, 3);
+
+	const mark = (user, marks) => outcome(user, "PUT", `/payslips/${second.id}`, marks);
+	assert.deepEqual(
+		[await mark(worker, { paid: true }), await mark(owner, { received: true })],
+		["404 not_found", "404 not_found"],
+	);
+	await mark(owner, { paid: true });
+	await mark(worker, { received: true });
+	const { paidAt, receivedAt } = await owner.get(`/payslips/${second.id}`);
+	assert.ok(paidAt && receivedAt);
+	assert.equal((await worker.get("/me/earnings", APRIL)).gross, second.gross);
+});
+
+test("the report follows each shift and payslip, exports both ledgers, and outlives the shop", async () => {
+	const { owner, worker, shop, hire, ...scene } = await sceneOn("2027-03-29");
+	const actual = async (month = "2027-04") =>
+		(await owner.get("/me/cost-report", { month })).actualCost;
+	await scene.signContract({}, { name: "=1+1" });
+	const other = await scene.hireSomeone("준호");
+	await scene.workAll("2027-03-29", april("05"));
+	const before = await actual();
+	await scene.workAll(april("06"), april("06"));
+	assert.ok((await actual()) - before > 90_000);
+	const earned = await worker.get("/me/earnings", APRIL);
+	assert.deepEqual([earned.gross, earned.minutes, earned.days.length], [234_000, 720, 3]);
+
+	const { items } = await owner.get("/me/payroll", APRIL);
+	assert.deepEqual(items.map(({ workerName, isReady }) => [workerName, isReady]).sort(), [
+		["=1+1", true],
+		["준호", false],
+	]);
+	const [ready, unready] = [hire, other.hire].map(({ id }) =>
+		items.find(({ hireId }) => hireId === id),
+	);
+	assert.equal(ready.payDate, "2027-05-10");
+	assert.equal(
+		await outcome(owner, "POST", "/payslips", { items: [ready, unready] }),
+		"409 shift_unclocked",
+	);
+	assert.deepEqual(await owner.getAll("/me/payslips"), []);
+
+	const across = { ...ready, from: "2027-03-29", hasDurunuri: true };
+	const [{ id }] = (await owner.post("/payslips", { items: [across] })).items;
+	assert.equal(
+		(await actual()) + (await actual("2027-03")),
+		(await owner.get(`/payslips/${id}`)).ownerCost,
+	);
+	const report = await owner.get("/me/cost-report", APRIL);
+	assert.deepEqual([report.issuedCost, report.unsettled], [report.actualCost, 2]);
+	assert.ok(report.durunuri > 0);
+	assert.equal(
+		report.plannedCost,
+		(await owner.get(`/shops/${shop.id}/hiring-report`, APRIL)).plannedCost,
+	);
+
+	const csv = async (name) =>
+		String((await owner.send("GET", `/me/${name}.csv?month=2027-04`)).body);
+	assert.match(await csv("wage-ledger"), /,'=1\+1,.*,5,1800,0,0,0,450000,54000,/);
+	const hours = await csv("work-hours");
+	assert.match(hours, /'=1\+1,.*2027-04-05,10:00,16:30,30,360/);
+	assert.match(hours, /준호.*2027-04-05.*출퇴근 기록 없음/);
+
+	await owner.delete(`/shops/${shop.id}`);
+	const [gone] = (await owner.get("/me/cost-report", APRIL)).shops;
+	assert.deepEqual(
+		[gone.name, gone.deleted, gone.actualCost],
+		[shop.name, true, report.actualCost],
+	);
+});
+
+test("real hours near 15 a week are pointed out", async () => {
+	const { owner, workAll } = await sceneOn(april("05"), { endTime: "15:00" });
+	await workAll(april("05"), april("07"));
+	const [{ thresholds }] = (await owner.get("/me/cost-report", APRIL)).nearThresholds;
+	assert.deepEqual(thresholds, [{ kind: "weeklyHours", value: 810, limit: 900 }]);
+});
+
+test("payday and the 14 days after leaving are each recalled once, unless the pay is marked paid", async () => {
+	const [late, prompt] = [await sceneOn(april("26")), await sceneOn(april("26"))];
+	for (const scene of [late, prompt]) {
+		await scene.signContract();
+		await scene.workAll(april("26"), april("26"));
+		await scene.owner.put(`/hires/${scene.hire.id}`, { lastDay: april("26") });
+	}
+	const { id } = await prompt.issue(april("26"), april("26"));
+	await prompt.owner.put(`/payslips/${id}`, { paid: true });
+	const due = async ({ owner }) => (await owner.get("/me/papers-due")).withoutPayslip.length;
+	assert.deepEqual([await due(late), await due(prompt)], [1, 0]);
+
+	async function remindersOn(date, { owner }) {
+		setDay(date);
+		await server.runTimers();
+		return (await noticeKinds(owner)).filter((kind) => /^(payday|final_pay_due)$/.test(kind));
+	}
+	assert.deepEqual(await remindersOn("2027-05-06", late), []);
+	assert.deepEqual(await remindersOn("2027-05-07", late), ["final_pay_due"]);
+	assert.deepEqual(await remindersOn("2027-05-10", late), ["final_pay_due", "payday"]);
+	assert.deepEqual(await remindersOn("2027-05-10", prompt), []);
+});
+
+test("papers outlast the other side's account by three years, or until both have left", async () => {
+	const scenes = [];
+	for (let made = 0; made < 3; made++) {
+		const scene = await sceneOn(april("05"));
+		await scene.signContract();
+		await scene.workAll(april("05"), april("05"));
+		await scene.issue(april("05"), april("05"));
+		await scene.owner.put(`/hires/${scene.hire.id}`, { lastDay: april("05") });
+		scenes.push(scene);
+	}
+	const [oneLeft, bothLeft] = scenes;
+	const before = await oneLeft.worker.get("/me/work-records");
+	for (const user of [oneLeft.owner, bothLeft.owner, bothLeft.worker]) await user.delete("/me");
+	assert.deepEqual(await oneLeft.worker.get("/me/work-records"), before);
+
+	async function keptOn(date) {
+		setDay(date);
+		await server.runTimers();
+		const count = async (table, { hire }) =>
+			(await server.ctx.db.selectFrom(table).select("id").where("hireId", "=", hire.id).execute())
+				.length;
+		return Promise.all(
+			scenes.map(
+				async (scene) => (await count("contracts", scene)) + (await count("payslips", scene)),
+			),
+		);
+	}
+	assert.deepEqual(await keptOn("2030-04-05"), [2, 0, 2]);
+	assert.deepEqual(await keptOn("2030-04-06"), [0, 0, 2]);
+});
+
+test("a payslip's shares of its months add up to the whole", () => {
+	const dates = datesFrom("2027-01-31", "2027-03-01");
+	const pays = fc.array(fc.nat(300_000), { minLength: dates.length, maxLength: dates.length });
+	const holds = fc.property(pays, fc.nat(10_000_000), (pay, amount) => {
+		const days = dates.map((date, index) => ({ date, pay: pay[index] }));
+		const slip = { to: dates.at(-1), figures: { days } };
+		const shares = ["01", "02", "03"].map((month) => ({
+			share: shareInMonth(slip, `2027-${month}`, amount),
+		}));
+		return sumOf(shares, "share") === amount && shares.every(({ share }) => share >= 0);
+	});
+	fc.assert(holds, { seed: 17 });
+});
