@@ -5,6 +5,7 @@ import { ACCOUNT_SCREENS, SETUP_SCREENS, WELCOME_SCREENS } from "./account";
 import { CHAT_SCREENS } from "./chat";
 import { HIRING_SCREENS } from "./hiring";
 import { POST_SCREENS } from "./posts";
+import { PAPER_SCREENS } from "./papers";
 import { PEOPLE_SCREENS } from "./people";
 import { LISTING_SCREENS } from "./listings";
 import { SHIFT_SCREENS } from "./shifts";
@@ -28,6 +29,7 @@ export const SCREENS_BY_STAGE = {
 		...CHAT_SCREENS,
 		...HIRING_SCREENS,
 		...POST_SCREENS,
+		...PAPER_SCREENS,
 		...PEOPLE_SCREENS,
 		...LISTING_SCREENS,
 		...SHIFT_SCREENS,

@@ -3,6 +3,7 @@ import { useRejecting, useReviewing } from "../../hooks/applications/useApplican
 import { useTakingBack } from "../../hooks/applications/useOffers";
 import { useHireCancelling } from "../../hooks/hires/useHires";
 import HireButton from "../hires/HireButton";
+import ContractButton from "../papers/ContractButton";
 import { Button } from "../ui";
 import ChatButton, { chatOf } from "./ChatButton";
 
@@ -27,6 +28,7 @@ function Hired({ card: { hire } }) {
 		<>
 			{hire.canCancel && <Quiet label={t("hires.cancel.owner.action")} action={cancelling} />}
 			<HireButton kind="quiet" hire={hire} />
+			<ContractButton hire={hire} />
 		</>
 	);
 }

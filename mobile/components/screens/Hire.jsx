@@ -5,6 +5,7 @@ import EndingPanel from "../hires/EndingPanel";
 import HireHeading from "../hires/HireHeading";
 import ReportPanel from "../hires/ReportPanel";
 import TermsPanel from "../hires/TermsPanel";
+import HirePapers from "../papers/HirePapers";
 import CallButton from "../people/CallButton";
 import ChatButton from "../people/ChatButton";
 import { LastUpdated, QueryScreen } from "../shared";
@@ -45,6 +46,7 @@ function HireScreen({ hire, query }) {
 			<HireHeading hire={hire} />
 			{hire.status !== "cancelled" && <ReportPanel hire={hire} />}
 			{hire.status !== "cancelled" && <HireShifts hire={hire} />}
+			<HirePapers hire={hire} />
 			<TermsPanel hire={hire} />
 			{!isOwner && hire.status === "active" && <PhoneSharing hire={hire} />}
 			<EndingPanel hire={hire} />

@@ -3,6 +3,7 @@ import { addLogin } from "./accounts.js";
 import { addHiring } from "./hiring.js";
 import { addListings } from "./listings.js";
 import { addModeration } from "./moderation.js";
+import { addPapers } from "./papers.js";
 import { GANGNAM_STATION } from "./places.js";
 import { addSeekers } from "./seekers.js";
 import { addShifts } from "./shifts.js";
@@ -20,6 +21,7 @@ export async function addSampleData(ctx, { near = GANGNAM_STATION, points } = {}
 	const ownPosts = posts.filter((post) => post.ownerId === ownerId);
 	await addHiring(ctx, ownerId, ownPosts, await addSeekers(ctx, near, ownPosts));
 	await addShifts(ctx, ownPosts[0]);
+	await addPapers(ctx, ownerId);
 	await addListings(ctx, ownerId, near);
 	await addModeration(ctx, near, posts);
 	return { shops: new Set(posts.map((post) => post.shopId)).size, posts: posts.length };

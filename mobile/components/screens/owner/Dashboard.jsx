@@ -5,6 +5,7 @@ import { useMyShops } from "../../../hooks/shops/useShops";
 import { refreshScreens } from "../../../services/queryCache";
 import HiringTools from "../../hiring/HiringTools";
 import { NoticeBell } from "../../notices";
+import PapersDue from "../../papers/PapersDue";
 import ApplicantsLink from "../../people/ApplicantsLink";
 import FirstRun from "../../publishing/FirstRun";
 import OwnPostCard from "../../publishing/OwnPostCard";
@@ -31,6 +32,7 @@ function Overview({ shops, onNewPost }) {
 				header={
 					<>
 						<TodayPanel />
+						<PapersDue shopId={shopId} />
 						<ShopStrip shops={shops} chosenId={shopId} onChoose={chooseShop} />
 						<ApplicantsLink shopId={shopId} />
 						<HiringTools shopId={shopId} />

@@ -6,6 +6,8 @@ import { useMyOffers } from "../../../hooks/applications/useOffers";
 import { useMyWork } from "../../../hooks/shifts/useShifts";
 import { useTalentProfile } from "../../../hooks/talent/useTalent";
 import MyPostCard from "../../applications/MyPostCard";
+import EarningsButton from "../../papers/EarningsButton";
+import ToSign from "../../papers/ToSign";
 import { QueryList } from "../../shared";
 import MyShifts from "../../shifts/MyShifts";
 import { Button, EmptyState, Pills, Screen } from "../../ui";
@@ -73,7 +75,16 @@ export default function MyApplications({ navigation, route }) {
 		/>
 	);
 	return (
-		<Screen title={t("people.mine.title")} top={lists}>
+		<Screen
+			title={t("people.mine.title")}
+			actions={<EarningsButton />}
+			top={
+				<>
+					<ToSign />
+					{lists}
+				</>
+			}
+		>
 			{list === "shifts" && <MyShifts query={work} />}
 			{list === "applications" && <Applications />}
 			{list === "offers" && <Offers />}

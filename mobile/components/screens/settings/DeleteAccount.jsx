@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useDeletionForm } from "../../../hooks/account/useAccount";
 import { PasswordField } from "../../account/CredentialFields";
+import KeepRecords from "../../papers/KeepRecords";
 import { Banner, Button, Panel, Screen, Text } from "../../ui";
 
 export default function DeleteAccount() {
@@ -21,6 +22,7 @@ export default function DeleteAccount() {
 			}
 		>
 			<Banner hue="rose" icon="warning" message={t("settings.deletion.final")} />
+import KeepRecords from "../../papers/KeepRecords";
 			<PasswordField form={form} label={t("settings.password.current")} />
 			<Panel title={t("settings.deletion.goes")} icon="trash-outline">
 				<Text tone="secondary">{t("settings.deletion.goesList")}</Text>

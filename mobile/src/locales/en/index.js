@@ -9,6 +9,7 @@ import listings from "./listings.json";
 import map from "./map.json";
 import moderation from "./moderation.json";
 import notices from "./notices.json";
+import papers from "./papers.json";
 import people from "./people.json";
 import photos from "./photos.json";
 import posts from "./posts.json";
@@ -30,6 +31,7 @@ export default {
 	map,
 	moderation,
 	notices,
+	papers,
 	people,
 	photos,
 	posts,

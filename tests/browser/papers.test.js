@@ -1,0 +1,131 @@
+import assert from "node:assert/strict";
+import fs from "node:fs";
+import { after, test } from "node:test";
+import { addDays, koreanDate } from "@local-part-time-job/domain";
+import { paperScene, SHOP_ANSWERS } from "../support/paperScene.js";
+import { control, see, startBrowserRun, tap } from "./support/browser.js";
+import { survey, textsIn } from "./support/survey.js";
+
+const run = await startBrowserRun();
+after(run.close);
+
+const { server } = run;
+const t = textsIn("ko");
+const inDays = (days) => addDays(koreanDate(Date.now()), days);
+const LONG_NAME = "응우옌 티 타인 흐엉 크리스티나 마리아 <b>막달레나</b>";
+
+/** A scene that began ten days ago, on the server's clock. */
+async function pastScene(fields) {
+	server.clock.set(`${inDays(-10)}T09:00+09:00`);
+	return paperScene(server, { startTime: "18:00", endTime: "23:30", ...fields });
+}
+
+const scene = await pastScene({ weekdays: [1, 2, 3, 4, 5], headcount: 5 });
+const { owner, worker, hire, shop } = scene;
+await owner.put(`/shops/${shop.id}`, { fiveOrMoreStaff: true });
+await owner.put(`/shops/${shop.id}/budget`, { monthlyBudget: 5_000_000 });
+await owner.post("/shops", { ...shop, name: "할머니 손칼국수 앤드 수제 왕만두 강남역 직영 2호점" });
+const contract = await scene.signContract(
+	{
+		extraPay: "근무일마다 식대 8,000원",
+		workRules: "앞치마는 가게에서 드려요.\n휴대전화는 사물함에 둬요.",
+	},
+	{ name: LONG_NAME, address: "서울특별시 관악구 남부순환로 1234번길 56, 행복빌라 가동 302호" },
+);
+await scene.workAll(inDays(-10), inDays(-1));
+const allowances = [{ name: "식대", amount: 48_000, taxFree: true }];
+const payslip = await scene.issue(inDays(-10), inDays(-4), { allowances });
+
+const night = await pastScene({ period: "same_day" });
+await night.workAll(inDays(-10), inDays(-10));
+server.clock.set(Date.now());
+const junho = await scene.hireSomeone("이준호");
+const offered = await owner.post(`/hires/${junho.hire.id}/contracts`, SHOP_ANSWERS);
+const fresh = await paperScene(server, { startTime: "13:00", endTime: "18:00" });
+
+function surveyed(name, as, path, key, then) {
+	test(name, () =>
+		survey(run, name, { as, path }, async (page, t) => {
+			await see(page, t(key));
+			if (then) await tap(page, t(then));
+		}),
+	);
+}
+
+surveyed(
+	"paper-contract-editor",
+	fresh.owner,
+	`hires/${fresh.hire.id}/contract`,
+	"papers.contract.more",
+);
+surveyed("paper-signing", junho.worker, `contracts/${offered.id}`, "papers.contract.readFirst");
+surveyed("paper-payslip", owner, `payslips/${payslip.id}`, "papers.payslip.net");
+surveyed(
+	"paper-payslip-editor",
+	owner,
+	`hires/${hire.id}/payslip`,
+	"papers.payslip.net",
+	"papers.option.open",
+);
+surveyed(
+	"paper-payroll",
+	night.owner,
+	`payroll?month=${inDays(-10).slice(0, 7)}`,
+	"papers.payroll.toPay",
+);
+surveyed("paper-earnings", worker, "earnings", "papers.kind.payslips");
+surveyed("paper-report", owner, "hiring/report", "hiring.actual.byShop");
+
+/** Counts every tap that reaches the page. */
+async function countingTaps(options) {
+	const page = await run.open(options);
+	await page.evaluate(() => {
+		window.taps = 0;
+		addEventListener("pointerdown", () => window.taps++, true);
+	});
+	return [page, () => page.evaluate(() => window.taps)];
+}
+
+test("hire to a signed contract takes four taps a side", async () => {
+	const seeker = await scene.seeker("서연");
+	await scene.apply(seeker);
+	await owner.put(`/shops/${shop.id}/budget`, { monthlyBudget: null });
+	const [page, ownerTaps] = await countingTaps({ as: owner, path: `applicants/${scene.post.id}` });
+	await tap(page, t("people.applicants.hire"));
+	await tap(page, t("hires.make.submit"));
+	await tap(page, t("papers.contract.write"));
+	await tap(page, t("papers.contract.send"));
+	await see(page, t("papers.stage.offered"));
+
+	const [phone, workerTaps] = await countingTaps({ as: seeker, path: "applications" });
+	await tap(phone, t("papers.due.toSign"));
+	await control(phone, t("papers.contract.name"), "textbox").click();
+	await phone.keyboard.insertText("최서연");
+	await tap(phone, t("papers.contract.receivesInApp"), "checkbox");
+	await tap(phone, t("papers.contract.sign"));
+	for (const side of [phone, page]) await see(side, t("papers.stage.signed"));
+	assert.deepEqual([await ownerTaps(), await workerTaps()], [4, 4]);
+});
+
+test("clock-out to an issued payslip takes two taps", async () => {
+	const [page, taps] = await countingTaps({ as: night.owner, path: "dashboard" });
+	await tap(page, t("papers.due.payslip", { name: "민아" }));
+	await see(page, "5시간 × 15,000원");
+	await tap(page, t("papers.payslip.issue"));
+	await control(page, t("papers.payslip.mark.paid")).waitFor();
+	assert.equal(await taps(), 2);
+	assert.equal((await night.worker.getAll("/me/payslips"))[0].gross, 75_000);
+});
+
+for (const [name, { id }] of Object.entries({ contract, payslip })) {
+	test(`a ${name} prints on one page, with a name that looks like markup kept as text`, async () => {
+		const page = await run.open({ as: worker, path: `${name}s/${id}` });
+		await tap(page, t("papers.print"));
+		const sheet = await page.context().newPage();
+		await sheet.setContent(await page.locator("iframe").getAttribute("srcdoc"));
+		await see(sheet, LONG_NAME);
+		const pdf = await sheet.pdf({ preferCSSPageSize: true });
+		if (process.env.SHOTS) fs.writeFileSync(new URL(`shots/${name}.pdf`, import.meta.url), pdf);
+		assert.equal(pdf.toString("latin1").match(/\/Type \/Page\b/g).length, 1);
+	});
+}
