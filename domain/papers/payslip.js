@@ -25,7 +25,7 @@ export function figuresWith(work, { billed = {}, reportedPay, ...options }, rate
 }
 
 /**
- * Each unpaid run in `range` that has pay or a question, as `workIn` gives it, with its `figures`.
+ * Each unpaid run in `range` that has pay, work or a question, as `workIn` gives it, with its `figures`.
  * Those are null where the hours on record are impossible, which the payslip's form then explains.
  */
 export function unpaidWork(book, range, now, rates) {
@@ -33,7 +33,8 @@ export function unpaidWork(book, range, now, rates) {
 		const found = { ...run, ...workIn(book, run, now, rates) };
 		try {
 			const figures = figuresWith(found.work, standingOptions(book), rates);
-			return figures.gross > 0 || found.questions.length > 0 ? { ...found, figures } : [];
+			const isOwed = figures.gross > 0 || found.hasShifts || found.questions.length > 0;
+			return isOwed ? { ...found, figures } : [];
 		} catch (error) {
 			if (!(error instanceof InvalidInput)) throw error;
 			return { ...found, figures: null };

@@ -2,7 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { formatDay } from "../../utils/text/format";
 import { SwitchField } from "../form";
-import { Panel, Row } from "../ui";
+import { Panel, Row, Text } from "../ui";
+
+/** Those that bar the payslip come first, and the rest move up as they are settled. */
+const SHOWN = 5;
 
 /** The shifts of a payslip's period whose hours are not certain. Each opens where it is settled. */
 export default function Questions({ form, questions }) {
@@ -11,7 +14,7 @@ export default function Questions({ form, questions }) {
 	if (questions.length === 0) return null;
 	return (
 		<Panel title={t("papers.question.title")} icon="alert-circle">
-			{questions.map(({ kind, id, date }) => (
+			{questions.slice(0, SHOWN).map(({ kind, id, date }) => (
 				<Row
 					key={kind + id}
 					label={formatDay(date)}
@@ -19,6 +22,11 @@ export default function Questions({ form, questions }) {
 					onPress={() => navigation.navigate("Shift", { id })}
 				/>
 			))}
+			{questions.length > SHOWN && (
+				<Text tone="secondary">
+					{t("papers.question.more", { total: questions.length - SHOWN })}
+				</Text>
+			)}
 			{questions.some(({ kind }) => kind === "disputed") && (
 				<SwitchField
 					checkbox

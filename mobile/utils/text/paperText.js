@@ -63,6 +63,10 @@ export const headingRows = (payslip) =>
 		{ label: t("payslip.period"), value: formatPeriod(payslip, String) },
 		{ label: t("payslip.payDate"), value: payslip.payDate },
 		{ label: t("payslip.issuedAt"), value: stamp(payslip.createdAt) },
+		{
+			label: t("payslip.replacedNet"),
+			value: payslip.replacedNet && formatWon(payslip.replacedNet),
+		},
 		{ label: t("payslip.disputedDays"), value: payslip.disputedDays.join(", ") },
 	]);
 

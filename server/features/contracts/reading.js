@@ -13,7 +13,7 @@ export const papersOf = (ctx, table, userId, { as, hireId } = {}) =>
 		)
 		.$if(Boolean(hireId), (papers) => papers.where("hireId", "=", hireId));
 
-/** The answers may name a number or a guardian that the owner then chose to leave out of the text. */
+/** The answers may name a guardian whom the owner then left out of the text. */
 export const presentContract = ({ answers, basis, ...contract }) => contract;
 
 export const ownContract = (ctx, userId, id) =>

@@ -87,6 +87,8 @@ export async function readDraft(ctx, ownerId, hireId, { from, to, replaces }) {
 	return { workerName: book.workerName, options, work, questions, payDate };
 }
 
+const isAboutEarlyMinutes = ({ kind }) => kind === "earlyUndecided";
+
 /** Each run of days in a month that an owner has yet to issue a payslip for. */
 export async function readPayroll(ctx, ownerId, { month, shopId }) {
 	const [now, range] = [ctx.clock.now(), daysOfMonth(month)];
@@ -106,7 +108,8 @@ export async function readPayroll(ctx, ownerId, { month, shopId }) {
 				payDate: usualPayDate(book, to, todayOf(ctx)),
 				gross: figures?.gross ?? null,
 				net: figures?.net ?? null,
-				isReady: Boolean(figures) && figures.net >= 0 && questions.length === 0,
+				isReady: Boolean(figures) && figures.net >= 0 && questions.every(isAboutEarlyMinutes),
+				hasEarlyMinutes: questions.some(isAboutEarlyMinutes),
 			}));
 	return { month, items: (await readBooks(ctx, hires, range, rowsOf)).flat() };
 }

@@ -43,13 +43,14 @@ function payslipFor(ctx, book, item) {
 	if (item.seenNet !== undefined && item.seenNet !== figures.net) throw refusals.pay_changed();
 
 	const id = randomUUID();
+	const replacedNet = book.payslips.find((slip) => slip.id === item.replaces)?.figures.net;
 	book.payslips.push({ id, ...period });
 	const disputedDays = questions.filter(({ kind }) => kind === "disputed").map(({ date }) => date);
 	return {
 		...{ id, hireId: hire.id, ownerId: hire.ownerId, seekerId: hire.seekerId },
 		...{ firstDay: period.from, lastDay: period.to, payDate: item.payDate },
 		shopId: termsOn(hire, period.to).shopId,
-		heading: JSON.stringify({ ...headingOf(book, period), disputedDays }),
+		heading: JSON.stringify({ ...headingOf(book, period), disputedDays, replacedNet }),
 		options: JSON.stringify(options),
 		figures: JSON.stringify(figures),
 		replaces: item.replaces ?? null,

@@ -42,6 +42,7 @@ const Unpaid = memo(function Unpaid({ item }) {
 					<Badge hue="amber" label={t("papers.question.title")} />
 				)}
 				<Fact icon="calendar-outline">{formatPeriod(item)}</Fact>
+				{item.hasEarlyMinutes && <Badge label={t("papers.payroll.early")} />}
 			</Stack>
 			<Fact icon="storefront-outline">
 				{item.shopName} · {t("papers.payroll.paidOn", { date: formatDate(item.payDate) })}
