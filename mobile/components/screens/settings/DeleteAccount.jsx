@@ -22,7 +22,7 @@ export default function DeleteAccount() {
 			}
 		>
 			<Banner hue="rose" icon="warning" message={t("settings.deletion.final")} />
-import KeepRecords from "../../papers/KeepRecords";
+			<KeepRecords />
 			<PasswordField form={form} label={t("settings.password.current")} />
 			<Panel title={t("settings.deletion.goes")} icon="trash-outline">
 				<Text tone="secondary">{t("settings.deletion.goesList")}</Text>
