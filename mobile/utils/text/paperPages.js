@@ -4,7 +4,7 @@ import { formatWon } from "./format";
 import { a4Page, html } from "./html";
 import { deductionRows, headingRows, hourRows, nameOf, payRows, signatureRows } from "./paperText";
 
-const t = (key, words) => i18n.t(`papers.${key}`, words);
+const t = (key, words) => i18n.t(key, words);
 
 const CSS = `
 	body { font-size: 9.5pt; line-height: 1.45 }
@@ -45,44 +45,49 @@ const clauseTable = (clauses, language) =>
 function contractArticle(contract) {
 	const { shopName, workerName, version, clauses, hash, status } = contract;
 	return html`<article>
-		<h1>${t("contract.title")}</h1>
-		<p>${shopName} · ${workerName} · ${t("contract.version", { version })}</p>
-		${status !== "signed" && html`<p class="mark">${t(`stage.${status}`)}</p>`}
+		<h1>${t("papers.contract.title")}</h1>
+		<p>${shopName} · ${workerName} · ${t("papers.contract.version", { version })}</p>
+		${status !== "signed" && html`<p class="mark">${t(`papers.stage.${status}`)}</p>`}
 		${clauseTable(clauses, "ko")}
 		<div class="together">
-			<h2>${t("contract.signatures")}</h2>
+			<h2>${t("papers.contract.signatures")}</h2>
 			${facts(signatureRows(contract))}
-			${hash && html`<small>${t("contract.hash")} ${hash}</small>`}
+			${hash && html`<small>${t("papers.contract.hash")} ${hash}</small>`}
 		</div>
-		${i18n.language === "en" && [html`<h2>${t("contract.translation")}</h2>`, clauseTable(clauses, "en")]}
+		${i18n.language === "en" && [html`<h2>${t("papers.contract.translation")}</h2>`, clauseTable(clauses, "en")]}
 	</article>`;
 }
 
 function payslipArticle(payslip) {
 	return html`<article>
-		<h1>${t(payslip.replaces ? "payslip.correctedTitle" : "payslip.title")}</h1>
+		<h1>${t(payslip.replaces ? "papers.payslip.correctedTitle" : "papers.payslip.title")}</h1>
 		<p>${payslip.shopName}</p>
-		${payslip.replacedBy && html`<p class="mark">${t("payslip.wasReplaced")}</p>`}
+		${payslip.replacedBy && html`<p class="mark">${t("papers.payslip.wasReplaced")}</p>`}
 		${facts([...headingRows(payslip), ...hourRows(payslip)])}
-		<h2>${t("payslip.pay")}</h2>
-		${amounts(payRows(payslip), t("payslip.gross"), payslip.gross)}
-		<h2>${t("payslip.deductions")}</h2>
-		${amounts(deductionRows(payslip, payslip.household), t("payslip.deducted"), payslip.deducted)}
-		<div class="net"><span>${t("payslip.net")}</span><span>${formatWon(payslip.net)}</span></div>
-		<small>${t("payslip.number")} ${payslip.id}</small>
+		<h2>${t("papers.payslip.pay")}</h2>
+		${amounts(payRows(payslip), t("papers.payslip.gross"), payslip.gross)}
+		<h2>${t("papers.payslip.deductions")}</h2>
+		${amounts(deductionRows(payslip, payslip.household), t("papers.payslip.deducted"), payslip.deducted)}
+		<div class="net">
+			<span>${t("papers.payslip.net")}</span><span>${formatWon(payslip.net)}</span>
+		</div>
+		<small>${t("papers.payslip.number")} ${payslip.id}</small>
 	</article>`;
 }
 
 const page = (title, body) => a4Page({ title, css: CSS, body });
 
 export const contractPage = (contract) =>
-	page(`${t("contract.title")} ${contract.workerName}`, contractArticle(contract));
+	page(`${t("papers.contract.title")} ${contract.workerName}`, contractArticle(contract));
 
 export const payslipPage = (payslip) =>
 	page(
-		`${t("payslip.title")} ${nameOf(payslip.workerName)} ${payslip.to}`,
+		`${t("papers.payslip.title")} ${nameOf(payslip.workerName)} ${payslip.to}`,
 		payslipArticle(payslip),
 	);
 
 export const recordsPage = ({ contracts, payslips }) =>
-	page(t("keep.title"), [...contracts.map(contractArticle), ...payslips.map(payslipArticle)]);
+	page(t("papers.keep.title"), [
+		...contracts.map(contractArticle),
+		...payslips.map(payslipArticle),
+	]);

@@ -6,26 +6,26 @@ import { formatDate, formatWon } from "./format";
 /** The database keeps an object's fields in an order of its own. */
 const DEDUCTIONS = [...WORKER_PREMIUMS, "incomeTax", "localTax"];
 
-const t = (key, words) => i18n.t(`papers.${key}`, words);
+const t = (key, words) => i18n.t(key, words);
 
 const stamp = (instant) => formatKorean(instant, "YYYY-MM-DD HH:mm");
 
 const filled = (rows) => rows.filter((row) => row && row.value);
 
-export const nameOf = (workerName) => workerName || i18n.t("hires.deletedUser");
+export const nameOf = (workerName) => workerName || t("hires.deletedUser");
 
 /** Pay is by the minute, so the minutes are never rounded into hours. */
 export function formatMinutes(total) {
 	const [hours, minutes] = [Math.floor(total / 60), Math.round((total % 60) * 100) / 100];
 	const parts = [
-		hours > 0 && t("hours", { hours }),
-		(minutes > 0 || hours === 0) && t("minutes", { minutes }),
+		hours > 0 && t("papers.hours", { hours }),
+		(minutes > 0 || hours === 0) && t("papers.minutes", { minutes }),
 	];
 	return parts.filter(Boolean).join(" ");
 }
 
 export const formatPeriod = ({ from, to }, format = formatDate) =>
-	from === to ? format(from) : i18n.t("common.range", { start: format(from), end: format(to) });
+	from === to ? format(from) : t("common.range", { start: format(from), end: format(to) });
 
 export const formatSigned = (amount) => (amount < 0 ? `−${formatWon(-amount)}` : formatWon(amount));
 
@@ -42,36 +42,36 @@ export function payslipStage({ replacedBy, receivedAt, paidAt }) {
 export const signatureRows = ({ ownerName, createdAt, openedAt, signature, signedAt }) =>
 	filled([
 		{
-			label: t("contract.employer"),
+			label: t("papers.contract.employer"),
 			value: ownerName,
-			hint: t("contract.signedAt", { when: stamp(createdAt) }),
+			hint: t("papers.contract.signedAt", { when: stamp(createdAt) }),
 		},
 		{
-			label: t("contract.worker"),
-			value: signature?.name ?? t("stage.offered"),
-			hint: signedAt && t("contract.signedAt", { when: stamp(signedAt) }),
+			label: t("papers.contract.worker"),
+			value: signature?.name ?? t("papers.stage.offered"),
+			hint: signedAt && t("papers.contract.signedAt", { when: stamp(signedAt) }),
 		},
-		{ label: t("contract.address"), value: signature?.address },
-		{ label: t("contract.phone"), value: signature?.phone },
-		{ label: t("contract.openedAt"), value: openedAt && stamp(openedAt) },
+		{ label: t("papers.contract.address"), value: signature?.address },
+		{ label: t("papers.contract.phone"), value: signature?.phone },
+		{ label: t("papers.contract.openedAt"), value: openedAt && stamp(openedAt) },
 	]);
 
 export const headingRows = (payslip) =>
 	filled([
-		{ label: t("payslip.name"), value: nameOf(payslip.workerName) },
-		{ label: t("payslip.staffNumber"), value: payslip.staffNumber },
-		{ label: t("payslip.period"), value: formatPeriod(payslip, String) },
-		{ label: t("payslip.payDate"), value: payslip.payDate },
-		{ label: t("payslip.issuedAt"), value: stamp(payslip.createdAt) },
+		{ label: t("papers.payslip.name"), value: nameOf(payslip.workerName) },
+		{ label: t("papers.payslip.staffNumber"), value: payslip.staffNumber },
+		{ label: t("papers.payslip.period"), value: formatPeriod(payslip, String) },
+		{ label: t("papers.payslip.payDate"), value: payslip.payDate },
+		{ label: t("papers.payslip.issuedAt"), value: stamp(payslip.createdAt) },
 		{
-			label: t("payslip.replacedNet"),
+			label: t("papers.payslip.replacedNet"),
 			value: payslip.replacedNet && formatWon(payslip.replacedNet),
 		},
-		{ label: t("payslip.disputedDays"), value: payslip.disputedDays.join(", ") },
+		{ label: t("papers.payslip.disputedDays"), value: payslip.disputedDays.join(", ") },
 	]);
 
 function workingOf({ minutes, hourlyWage, percent, count, fee }) {
-	if (count) return t("payslip.deliveries", { total: count, fee: formatWon(fee) });
+	if (count) return t("papers.payslip.deliveries", { total: count, fee: formatWon(fee) });
 	return [formatMinutes(minutes), formatWon(hourlyWage), percent !== 100 && `${percent}%`]
 		.filter(Boolean)
 		.join(" × ");
@@ -79,29 +79,29 @@ function workingOf({ minutes, hourlyWage, percent, count, fee }) {
 
 export const payRows = ({ lines, allowances }) => [
 	...lines.map(({ item, amount, parts }) => ({
-		label: t(`item.${item}`),
+		label: t(`papers.item.${item}`),
 		value: formatSigned(amount),
-		hint: item === "agreedPay" ? t("payslip.agreedPay") : parts.map(workingOf).join(" + "),
+		hint: item === "agreedPay" ? t("papers.payslip.agreedPay") : parts.map(workingOf).join(" + "),
 	})),
 	...allowances.map(({ name, amount, taxFree }) => ({
 		label: name,
 		value: formatWon(amount),
-		hint: taxFree ? t("payslip.taxFree") : undefined,
+		hint: taxFree ? t("papers.payslip.taxFree") : undefined,
 	})),
 ];
 
 export function deductionRows({ deductions, taxKind, estimated }, household) {
 	const hints = {
-		incomeTax: t(`payslip.tax.${taxKind}`, household),
-		localTax: t("payslip.tax.local"),
+		incomeTax: t(`papers.payslip.tax.${taxKind}`, household),
+		localTax: t("papers.payslip.tax.local"),
 	};
 	return Object.entries(deductions)
 		.filter(([, amount]) => amount > 0)
 		.sort(([a], [b]) => DEDUCTIONS.indexOf(a) - DEDUCTIONS.indexOf(b))
 		.map(([item, amount]) => ({
-			label: t(`item.${item}`),
+			label: t(`papers.item.${item}`),
 			value: formatWon(amount),
-			hint: estimated.worker.includes(item) ? t("payslip.estimated") : hints[item],
+			hint: estimated.worker.includes(item) ? t("papers.payslip.estimated") : hints[item],
 		}));
 }
 
@@ -109,11 +109,11 @@ export function hourRows({ days }) {
 	const worked = days.filter(({ minutes }) => minutes > 0).length;
 	const absent = days.filter(({ isAbsent }) => isAbsent).map(({ date }) => formatDate(date));
 	return filled([
-		{ label: t("payslip.daysWorked"), value: t("payslip.days", { total: worked }) },
+		{ label: t("papers.payslip.daysWorked"), value: t("papers.payslip.days", { total: worked }) },
 		...["minutes", "overtimeMinutes", "nightMinutes", "holidayMinutes"].map((field) => ({
-			label: t(`payslip.${field}`),
+			label: t(`papers.payslip.${field}`),
 			value: sumOf(days, field) > 0 && formatMinutes(sumOf(days, field)),
 		})),
-		{ label: t("payslip.absent"), value: absent.join(", ") },
+		{ label: t("papers.payslip.absent"), value: absent.join(", ") },
 	]);
 }
