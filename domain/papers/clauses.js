@@ -31,8 +31,8 @@ const CLAUSES = [
 
 	({ say }, { addressText }, { duties }) => [
 		say("근무 장소와 업무", "Place and duties"),
-		addressText,
-		duties,
+		say("장소: ", "Place: ") + addressText,
+		say("업무: ", "Duties: ") + duties,
 	],
 
 	({ say, dated, days, length }, facts) => [
