@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { HONEST, SCAMS } from "../../tests/support/adverts/index.js";
+import { TEMPLATES } from "../trade/index.js";
 import { findScamSigns, scamSignsOfPay } from "./scams.js";
 
 const isHeld = (text) => findScamSigns(text).length > 0;
@@ -13,6 +14,24 @@ test("the labelled scams are held, and the honest adverts are not", () => {
 		[],
 	);
 	assert.deepEqual(whole(HONEST).filter(isHeld), []);
+});
+
+test("honest words that run together into a term are not held", () => {
+	const honest = [
+		"급여는 우선 입금해 드려요",
+		"손님이 먼저 결제하시면 음료를 내요",
+		"금요일 밤 알바 구해요",
+		"주문 전달 책임자",
+		"세부 업무는 카톡으로 안내해요",
+		"주 5일 300만원, 문의는 카톡",
+	];
+	assert.deepEqual(honest.filter(isHeld), []);
+});
+
+test("no template of the post editor is held", () => {
+	const templates = Object.values(TEMPLATES).flat();
+	assert.ok(templates.length > 0);
+	assert.deepEqual(templates.map((template) => JSON.stringify(template)).filter(isHeld), []);
 });
 
 test("a sign names its rule, and the words as they were typed", () => {

@@ -44,7 +44,7 @@ function actionsOnContent({ kind, targetType, closedAt, outcome }, { target, hol
 	if (!target || kind === "check" || targetType === "account") return [];
 	if (targetType === "message") return outcome === "taken_down" ? [] : ["remove"];
 	if (!hold) return ["hide"];
-	if (!hold.reason) return closedAt ? [] : ["release", "hide"];
+	if (!hold.reason) return closedAt ? [] : ["hide", "release"];
 	return targetType === "user" ? ["release", "restore"] : ["restore"];
 }
 

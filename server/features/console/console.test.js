@@ -140,7 +140,7 @@ test("a released post is not held again for the same words, but is for new ones"
 	await owner.put(`/me/holds/${post.id}/appeal`, { note: "컵 보증금이에요" });
 	const id = await openCaseOn(post);
 	const { details, actions } = await operator.get(`/console/cases/${id}`);
-	assert.deepEqual([details, actions], ["컵 보증금이에요", ["release", "hide", "suspend"]]);
+	assert.deepEqual([details, actions], ["컵 보증금이에요", ["hide", "release", "suspend"]]);
 
 	await decide(id, "release");
 	assert.equal(await statusOf(operator, "PUT", `/console/cases/${id}`, { action: "release" }), 409);
