@@ -105,7 +105,7 @@ const CLAUSES = [
 				),
 	],
 
-	({ say, days }, { exempt }, { weeklyHoliday }) => [
+	({ say, days }, { exempt, periods }, { weeklyHoliday }) => [
 		say("휴일과 연차휴가", "Holidays and leave"),
 		exempt.weeklyHoliday
 			? say(
@@ -116,6 +116,12 @@ const CLAUSES = [
 					`주휴일은 ${days([weeklyHoliday])}요일이며, 그 주의 근로일에 모두 나오면 유급이다.`,
 					`The weekly holiday is ${days([weeklyHoliday])}, paid when no agreed day of that week was missed.`,
 				),
+		!exempt.weeklyHoliday &&
+			periods.at(-1).weekdays.length === 7 &&
+			say(
+				"주휴일에 하는 근무는 휴일근로로 계산한다.",
+				"Work on the weekly holiday counts as holiday work.",
+			),
 		exempt.paidHoliday
 			? say(
 					"노동절(5월 1일)은 유급휴일이다. 공휴일과 연차유급휴가는 상시 5명 이상, 주 15시간 이상일 때 법에 따라 준다.",

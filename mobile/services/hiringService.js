@@ -26,3 +26,6 @@ export async function exportLedger(name, query) {
 		"text/csv",
 	);
 }
+
+export const fetchHasHired = async () =>
+	(await api.get("/me/hires", { as: "owner", limit: 1 })).items.length > 0;

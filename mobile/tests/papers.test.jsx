@@ -41,7 +41,7 @@ test("a contract asks for what is missing, keeps a refused form, and is signed b
 	expect(sharePage.mock.calls[0][0]).toContain("Mina &lt;Kim&gt;");
 });
 
-test("a payslip takes an allowance, is corrected, and opens with no signal", async () => {
+test("a payslip takes an allowance, is corrected, outlives the shop and opens with no signal", async () => {
 	const [startTime, endTime] = [0, HOUR_MS].map((ms) => formatKorean(Date.now() + ms, "HH:mm"));
 	const scene = await paperScene({ signUp }, { period: "same_day", startTime, endTime });
 	const { owner, worker, place } = scene;
@@ -60,6 +60,11 @@ test("a payslip takes an allowance, is corrected, and opens with no signal", asy
 	await see("Take back the paid mark");
 	const [second] = await worker.getAll("/me/payslips");
 	expect(second).toMatchObject({ replaces: first.id, gross: first.gross + 20_000 });
+
+	await owner.delete(`/shops/${scene.shop.id}`);
+	await openApp({ as: owner, path: "dashboard" });
+	await tap("Report");
+	await see("Actual labour cost so far");
 
 	await openApp({ as: worker, path: "earnings" });
 	await quitAfterStoring("Taxi");

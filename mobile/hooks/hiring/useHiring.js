@@ -9,6 +9,7 @@ import {
 	fetchBudget,
 	fetchCostReport,
 	fetchGoingRate,
+	fetchHasHired,
 	fetchReach,
 	fetchReport,
 } from "../../services/hiringService";
@@ -74,3 +75,6 @@ export const useCostReport = (month) =>
 
 export const useLedgerExport = (name, query) =>
 	useAction(() => exportLedger(name, query), { changes: [] });
+
+export const useHasHired = () =>
+	useQuery({ queryKey: ["hires", "any"], queryFn: fetchHasHired }).data;

@@ -1,4 +1,5 @@
 import {
+	check,
 	figuresWith,
 	InvalidInput,
 	payslipOptions,
@@ -35,15 +36,21 @@ export const usePayslipDraft = (hireId, query, options) =>
 		...options,
 	});
 
-/** `{ figures }`, or `{ problem }` if the hours or the options cannot be right. */
+/** The options that can be read so far. The figures must not vanish while another is being typed. */
+function readableOptions({ allowances, ...values }) {
+	const isReadable = ([name, value]) => !tryCheck(payslipOptions, { [name]: value }).error;
+	return check(payslipOptions, {
+		...Object.fromEntries(Object.entries(values).filter(isReadable)),
+		allowances: allowances.filter((allowance) => isReadable(["allowances", [allowance]])),
+	});
+}
+
+/** `{ figures }`, or `{ problem }` if the hours or the household cannot be right. */
 function previewOf(work, values, rates, language) {
-	const describe = (error) => ({ problem: Object.values(error.fields(language))[0] });
-	const { value, error } = tryCheck(payslipOptions, values);
-	if (error) return describe(error);
 	try {
-		return { figures: figuresWith(work, value, rates) };
+		return { figures: figuresWith(work, readableOptions(values), rates) };
 	} catch (error) {
-		if (error instanceof InvalidInput) return describe(error);
+		if (error instanceof InvalidInput) return { problem: Object.values(error.fields(language))[0] };
 		throw error;
 	}
 }

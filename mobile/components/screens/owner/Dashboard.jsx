@@ -4,6 +4,7 @@ import { useMyPosts } from "../../../hooks/posts/usePosts";
 import { useMyShops } from "../../../hooks/shops/useShops";
 import { refreshScreens } from "../../../services/queryCache";
 import HiringTools from "../../hiring/HiringTools";
+import PastCosts from "../../hiring/PastCosts";
 import { NoticeBell } from "../../notices";
 import PapersDue from "../../papers/PapersDue";
 import ApplicantsLink from "../../people/ApplicantsLink";
@@ -65,6 +66,7 @@ export default function Dashboard({ navigation }) {
 						<>
 							<TodayPanel />
 							<ApplicantsLink />
+							<PastCosts />
 							<FirstRun />
 						</>
 					) : (

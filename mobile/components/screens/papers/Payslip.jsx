@@ -18,6 +18,7 @@ import Receipt from "../../papers/Receipt";
 import StageBadge from "../../papers/StageBadge";
 import { LastUpdated, QueryScreen } from "../../shared";
 import { Banner, Button, LabelledValue, Panel, Screen, Stack } from "../../ui";
+import DoubleTapShield from "../../ui/DoubleTapShield";
 
 function PayslipScreen({ payslip, query }) {
 	const { t } = useTranslation();
@@ -37,7 +38,12 @@ function PayslipScreen({ payslip, query }) {
 			actions={<PrintButtons page={() => payslipPage(payslip)} name={`payslip-${payslip.to}`} />}
 			footer={
 				!replacedBy &&
-				!isMarked && <Button grow label={t(`papers.payslip.mark.${mark}`)} {...toggle} />
+				!isMarked && (
+					<>
+						<Button grow label={t(`papers.payslip.mark.${mark}`)} {...toggle} />
+						<DoubleTapShield />
+					</>
+				)
 			}
 		>
 			<LastUpdated query={query} />

@@ -1,0 +1,25 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useHasHired } from "../../hooks/hiring/useHiring";
+import { Panel, Row } from "../ui";
+
+const ICONS = { Payroll: "receipt", HiringReport: "document-text" };
+
+/** For an owner whose shops are all deleted: their pay is still to be settled and accounted for. */
+export default function PastCosts() {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	if (!useHasHired()) return null;
+	return (
+		<Panel gap="xs">
+			{Object.entries(ICONS).map(([screen, icon]) => (
+				<Row
+					key={screen}
+					icon={icon}
+					label={t(`hiring.tools.${screen}`)}
+					onPress={() => navigation.navigate(screen)}
+				/>
+			))}
+		</Panel>
+	);
+}
