@@ -75,6 +75,9 @@ surveyed(
 );
 surveyed("paper-earnings", worker, "earnings", "papers.kind.payslips");
 surveyed("paper-report", owner, "hiring/report", "hiring.actual.byShop");
+surveyed("paper-dashboard", night.owner, "dashboard", "hiring.tools.Payroll");
+surveyed("paper-my-work", junho.worker, "applications", "papers.due.toSign");
+surveyed("paper-hire", owner, `hires/${hire.id}`, "papers.payslip.write");
 
 /** Counts every tap that reaches the page. */
 async function countingTaps(options) {

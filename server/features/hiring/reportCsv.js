@@ -16,6 +16,7 @@ const COLUMNS = {
 	plannedCost: { ko: "예정 인건비(원)", en: "Planned labour cost (won)" },
 	monthlyBudget: { ko: "월 예산(원)", en: "Monthly budget (won)" },
 	notSpent: { ko: "쓰지 않은 광고비(원)", en: "Advert fees not spent (won)" },
+	linkViews: { ko: "링크 조회", en: "Views from links" },
 };
 
 const TOTAL = { ko: "합계 (시간은 중간값)", en: "Total (times are medians)" };
