@@ -1,5 +1,6 @@
 export * from "./accounts.js";
 export * from "./chat.js";
+export * from "./consents.js";
 export * from "./distance.js";
 export * from "./hires/index.js";
 export * from "./input/check.js";
@@ -15,6 +16,7 @@ export * from "./papers/index.js";
 export * from "./pay/index.js";
 export * from "./people/index.js";
 export * from "./photos.js";
+export * from "./reputation.js";
 export * from "./safety.js";
 export * from "./listings/index.js";
 export * from "./shifts/index.js";

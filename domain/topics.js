@@ -9,6 +9,8 @@ export const TOPICS = [
 	"blocks",
 	"budgets",
 	"candidates",
+	"consents",
+	"feedback",
 	"contracts",
 	"hires",
 	"listings",

@@ -1,6 +1,7 @@
 import { fileURLToPath } from "node:url";
 import autoload from "@fastify/autoload";
 import { HOUR_MS, MINUTE_MS } from "@local-part-time-job/domain";
+import { logLocationUses } from "./features/locationLog/log.js";
 import { createContext } from "./platform/context.js";
 import { requireLivingAccounts } from "./platform/database/livingAccounts.js";
 import { keepUp, tidyAll } from "./platform/database/upkeep.js";
@@ -50,6 +51,7 @@ export async function buildApp({ settings, database, clock, log, browserAppDir }
 	app.register(
 		async (api) => {
 			guardRoutes(api, ctx, routeCosts);
+			logLocationUses(api, ctx, timers);
 			await api.register(autoload, {
 				dir: FEATURES,
 				matchFilter: /routes\.js$/i,

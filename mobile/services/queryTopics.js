@@ -10,15 +10,18 @@ const QUERY_TOPICS = {
 	candidates: ["candidates", "hires"],
 	clockCode: [],
 	config: [],
+	consents: ["consents"],
 	contracts: ["contracts", "hires"],
 	costReport: ["payslips", "shifts", "hires", "budgets", "shops"],
 	cover: [],
 	console: ["moderation"],
 	eateries: ["shops", "posts"],
+	feedback: ["feedback", "shifts"],
 	goingRate: ["posts", "shops"],
 	hires: ["hires"],
 	hiringReport: ["applications", "offers", "hires", "budgets", "posts", "shops"],
 	listings: ["listings"],
+	locationUses: [],
 	notices: ["notices", "shifts", "applications", "offers", "posts", "shops"],
 	"notices list": [
 		"notices",
@@ -39,6 +42,7 @@ const QUERY_TOPICS = {
 	reach: ["profile", "shops"],
 	recommendations: ["profile", "applications", "offers", "posts", "shops"],
 	reminders: ["shifts", "hires", "appointments"],
+	reputation: ["feedback"],
 	resumes: ["resumes"],
 	saved: ["saved"],
 	"saved posts": ["saved", "posts", "shops"],
@@ -48,6 +52,7 @@ const QUERY_TOPICS = {
 	talent: ["profile", "shops"],
 	talentProfile: ["profile"],
 	threads: ["threads", "applications", "offers", "hires", "listings", "posts", "shops"],
+	trackRecord: ["consents", "feedback", "shifts"],
 };
 
 /** Undefined for a key that has no row. */

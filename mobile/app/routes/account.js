@@ -42,6 +42,18 @@ export const ACCOUNT_SCREENS = {
 		component: lazy(() => import("../../components/screens/settings/BlockedUsers")),
 		path: "settings/blocked",
 	},
+	Consents: {
+		component: lazy(() => import("../../components/screens/settings/Consents")),
+		path: "settings/consents",
+	},
+	LocationLog: {
+		component: lazy(() => import("../../components/screens/settings/LocationLog")),
+		path: "settings/location-log",
+	},
+	TrackRecord: {
+		component: lazy(() => import("../../components/screens/seeker/TrackRecord")),
+		path: "track-record",
+	},
 	DeleteAccount: {
 		component: lazy(() => import("../../components/screens/settings/DeleteAccount")),
 		path: "delete-account",

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
 import { formatRoughDistance } from "../../utils/text/peopleText";
+import SharedTrackRecord from "../reputation/SharedTrackRecord";
 import { SafetyMenu } from "../safety";
 import { Card, Stack, Text } from "../ui";
 import SaveCandidateButton from "./SaveCandidateButton";
@@ -39,6 +40,7 @@ export default function CandidateCard({ candidate, hue, badges, note, actions, c
 					<SafetyMenu target={{ type: "user", id: seekerId }} userId={seekerId} />
 				</View>
 			</View>
+			<SharedTrackRecord seekerId={seekerId} />
 			{children}
 		</Card>
 	);

@@ -5,6 +5,7 @@ import { countPostFilters, usePostFilterStore } from "../../src/stores/usePostFi
 import { makeStyles } from "../../src/styles/theming";
 import { widerRadius } from "../../utils/text/options";
 import CodeReminder from "../account/CodeReminder";
+import ConsentBanner from "../account/ConsentBanner";
 import { NearbyList } from "../map";
 import ActiveFilters from "./ActiveFilters";
 import AlertButton from "./AlertButton";
@@ -26,6 +27,7 @@ function Matches({ view, filters }) {
 			header={
 				<>
 					<CodeReminder />
+					<ConsentBanner />
 					<ActiveFilters filters={filters}>
 						{offersAlert && <AlertButton filters={filters} />}
 					</ActiveFilters>

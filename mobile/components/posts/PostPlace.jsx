@@ -1,6 +1,7 @@
 import { VENUES } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { PinMap } from "../map";
+import ShopReputation from "../reputation/ShopReputation";
 import PinFix from "../shops/PinFix";
 import ShopAddress from "../shops/ShopAddress";
 import { Panel, Row } from "../ui";
@@ -15,6 +16,7 @@ export default function PostPlace({ shop, isMine }) {
 				label={shop.name}
 				onPress={() => navigation.navigate("ShopPage", { id: shop.id })}
 			/>
+			<ShopReputation brief shopId={shop.id} />
 			<ShopAddress shop={shop} />
 			<PinMap point={shop} />
 			{isMine && <PinFix shop={shop} />}

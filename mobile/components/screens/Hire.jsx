@@ -8,6 +8,7 @@ import TermsPanel from "../hires/TermsPanel";
 import HirePapers from "../papers/HirePapers";
 import CallButton from "../people/CallButton";
 import ChatButton from "../people/ChatButton";
+import FeedbackPanel from "../reputation/FeedbackPanel";
 import { LastUpdated, QueryScreen } from "../shared";
 import HireShifts from "../shifts/HireShifts";
 import { Panel, Screen, SwitchRow } from "../ui";
@@ -49,6 +50,7 @@ function HireScreen({ hire, query }) {
 			<HirePapers hire={hire} />
 			<TermsPanel hire={hire} />
 			{!isOwner && hire.status === "active" && <PhoneSharing hire={hire} />}
+			<FeedbackPanel hireId={hire.id} />
 			<EndingPanel hire={hire} />
 		</Screen>
 	);

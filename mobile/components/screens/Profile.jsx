@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useUser } from "../../src/stores/useSessionStore";
 import CodeReminder from "../account/CodeReminder";
+import ConsentBanner from "../account/ConsentBanner";
 import LinkRows from "../account/LinkRows";
 import RoleToggle from "../account/RoleToggle";
 import StandingRows from "../moderation/StandingRows";
@@ -10,6 +11,7 @@ const LINKS_BY_ROLE = {
 	seeker: [
 		{ to: "TalentProfile", icon: "id-card-outline" },
 		{ to: "Resumes", icon: "document-text-outline" },
+		{ to: "TrackRecord", icon: "thumbs-up-outline" },
 	],
 	owner: [
 		{ to: "Dashboard", icon: "storefront-outline" },
@@ -49,6 +51,7 @@ export default function Profile({ navigation }) {
 				</Stack>
 			</Card>
 			<CodeReminder />
+			<ConsentBanner />
 			<RoleToggle />
 			<StandingRows />
 			<Panel gap="lg">

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useSide } from "../../hooks/hires/useHires";
 import { useNow, useShift } from "../../hooks/shifts/useShifts";
 import { describeStage, workerNameOf } from "../../utils/text/shiftText";
+import FeedbackPanel from "../reputation/FeedbackPanel";
 import { LastUpdated, QueryScreen } from "../shared";
 import { ownerActionFor } from "../shifts/OwnerActions";
 import { ProposalPanel } from "../shifts/Proposal";
@@ -31,6 +32,7 @@ function ShiftScreen({ shift, query }) {
 			{shift.status === "no_show" && <NoShowNote shift={shift} />}
 			{shift.proposal && <ProposalPanel shift={shift} />}
 			{shift.worked && <WorkedPanel shift={shift} />}
+			{shift.worked && <FeedbackPanel hireId={shift.hireId} />}
 			<ShiftOptions shift={shift} now={now} />
 			{shift.history.length > 0 && <HistoryPanel history={shift.history} />}
 		</Screen>

@@ -11,6 +11,7 @@ import { PinMap } from "../map";
 import OwnHolds from "../moderation/OwnHolds";
 import ProofPanel from "../moderation/ProofPanel";
 import { Gallery } from "../photos";
+import ShopReputation from "../reputation/ShopReputation";
 import { SafetyMenu } from "../safety";
 import { QueryList, QueryScreen } from "../shared";
 import ShareButton from "../sharing/ShareButton";
@@ -37,6 +38,7 @@ function About({ shop, isMine }) {
 				{shop.hours ? <Fact icon="time">{shop.hours}</Fact> : null}
 			</Panel>
 			{isMine && <ProofPanel target={{ type: "shop", id: shop.id }} />}
+			<ShopReputation shopId={shop.id} />
 			<Panel title={t("shops.page.place")} icon="location" action={distance}>
 				<ShopAddress shop={shop} />
 				<PinMap point={shop} />

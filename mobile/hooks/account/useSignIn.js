@@ -7,6 +7,7 @@ import {
 } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { changeAccount, recoverAccount, signIn } from "../../services/accountService";
+import { signUp } from "../../services/privacyService";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { useUser } from "../../src/stores/useSessionStore";
 import { useSchemaForm } from "../shared/useSchemaForm";
@@ -45,7 +46,7 @@ export function useSignUpForm(typed) {
 		schema: signUpForm,
 		defaultValues: { ...typed, create: true, repeat: "", consents: [] },
 		changes: TOPICS,
-		save: signIn,
+		save: signUp,
 		// Creating an ID that exists is a sign-in to it, and so fails on the password.
 		onRefused({ code }) {
 			if (code !== "wrong_password") return false;

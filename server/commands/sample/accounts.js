@@ -1,5 +1,7 @@
+import { CONSENTS, consentTo } from "@local-part-time-job/domain";
 import { changeAccount } from "../../features/accounts/account.js";
 import { signIn } from "../../features/accounts/signIn.js";
+import { giveConsents } from "../../features/consents/consents.js";
 
 const PASSWORD = "sample-password";
 
@@ -10,6 +12,7 @@ export async function addLogin(ctx, role, name, login = role) {
 	const attempt = { loginId: `sample-${login}`, password: PASSWORD, create: true, address: "seed" };
 	const { user } = await signIn(ctx, attempt);
 	await changeAccount(ctx, user.id, { activeRole: role, displayName: `샘플 ${name}` });
+	await giveConsents(ctx, user.id, consentTo(CONSENTS));
 	return user.id;
 }
 

@@ -5,6 +5,7 @@ import { addListings } from "./listings.js";
 import { addModeration } from "./moderation.js";
 import { addPapers } from "./papers.js";
 import { GANGNAM_STATION } from "./places.js";
+import { addReputation } from "./reputation.js";
 import { addSeekers } from "./seekers.js";
 import { addShifts } from "./shifts.js";
 import { addShopsNear } from "./shops.js";
@@ -24,5 +25,6 @@ export async function addSampleData(ctx, { near = GANGNAM_STATION, points } = {}
 	await addPapers(ctx, ownerId);
 	await addListings(ctx, ownerId, near);
 	await addModeration(ctx, near, posts);
+	await addReputation(ctx, posts.find((post) => post.ownerId !== ownerId) ?? ownPosts[0]);
 	return { shops: new Set(posts.map((post) => post.shopId)).size, posts: posts.length };
 }

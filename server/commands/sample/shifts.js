@@ -21,10 +21,10 @@ const DAYS_WORKED = 2;
 const HALF_HOUR_MS = 30 * MINUTE_MS;
 const REPORT_NOTE = "샘플 안내: 뒷문으로 들어와 앞치마를 받아 주세요.";
 
-const at = (ctx, moment) => ({ ...ctx, clock: { now: () => new Date(moment) } });
+export const at = (ctx, moment) => ({ ...ctx, clock: { now: () => new Date(moment) } });
 
 /** A week's job whose shift starts within the half hour, so that clocking in can be tried at once. */
-function weekOfWork(ctx, shopId) {
+export function weekOfWork(ctx, shopId) {
 	const now = ctx.clock.now();
 	const today = koreanDate(now);
 	const start = Math.min(
@@ -48,7 +48,7 @@ function weekOfWork(ctx, shopId) {
 }
 
 /** Hires someone, and gives their shifts from today on, with the earlier ones worked. */
-async function hireAndWork(ctx, post, seekerId) {
+export async function hireAndWork(ctx, post, seekerId) {
 	const offer = await offerTo(ctx, post, { seekerId, message: "샘플 제안: 이번 주에 도와주세요." });
 	await changeOffer(ctx, seekerId, offer.id, { status: "accepted", confirmsAdult: true });
 	const details = { hired: true, reportNote: REPORT_NOTE };

@@ -1,6 +1,6 @@
-import { setImmediate } from "node:timers/promises";
 import { koreanDate } from "@local-part-time-job/domain";
 import { sql } from "kysely";
+import { everyPageOf } from "../../platform/ownData.js";
 import { listContracts } from "../contracts/reading.js";
 import { listPayslips } from "./reading.js";
 
@@ -28,20 +28,8 @@ export async function sweepPapers(ctx) {
 	return erased > 0;
 }
 
-async function everyPage(ctx, list, userId) {
-	const all = [];
-	let cursor;
-	do {
-		const page = await list(ctx, userId, { cursor, limit: BATCH });
-		all.push(...page.items);
-		cursor = page.nextCursor;
-		await setImmediate();
-	} while (cursor);
-	return all;
-}
-
 /** All of a user's contracts and payslips, on either side. */
 export const workRecordsOf = async (ctx, userId) => ({
-	contracts: await everyPage(ctx, listContracts, userId),
-	payslips: await everyPage(ctx, listPayslips, userId),
+	contracts: await everyPageOf(listContracts)(ctx, userId),
+	payslips: await everyPageOf(listPayslips)(ctx, userId),
 });

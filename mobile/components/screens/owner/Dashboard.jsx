@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useMyPosts } from "../../../hooks/posts/usePosts";
 import { useMyShops } from "../../../hooks/shops/useShops";
 import { refreshScreens } from "../../../services/queryCache";
+import ConsentBanner from "../../account/ConsentBanner";
 import HiringTools from "../../hiring/HiringTools";
 import PastCosts from "../../hiring/PastCosts";
 import { NoticeBell } from "../../notices";
@@ -37,6 +38,7 @@ function Overview({ shops, onNewPost }) {
 						<ShopStrip shops={shops} chosenId={shopId} onChoose={chooseShop} />
 						<ApplicantsLink shopId={shopId} />
 						<HiringTools shopId={shopId} />
+						<ConsentBanner />
 						<PostTiles shopId={shopId} view={view} onChoose={setView} />
 					</>
 				}

@@ -4,6 +4,7 @@ import AppearanceChoices from "../../account/AppearanceChoices";
 import LinkRows from "../../account/LinkRows";
 import NotificationSwitches from "../../account/NotificationSwitches";
 import OperatorDetails from "../../account/OperatorDetails";
+import PrivacyRows from "../../account/PrivacyRows";
 import RoleToggle from "../../account/RoleToggle";
 import { Panel, Row, Screen } from "../../ui";
 
@@ -25,18 +26,7 @@ export default function Settings({ navigation }) {
 			</Panel>
 			<NotificationSwitches />
 			<AppearanceChoices />
-			<Panel gap="xs">
-				<Row
-					icon="document-text-outline"
-					label={t("settings.terms.title")}
-					onPress={() => navigation.navigate("Terms")}
-				/>
-				<Row
-					icon="shield-checkmark-outline"
-					label={t("settings.privacy.title")}
-					onPress={() => navigation.navigate("Privacy")}
-				/>
-			</Panel>
+			<PrivacyRows />
 			<Panel gap="xs">
 				<Row icon="log-out-outline" label={t("settings.signOut")} end={null} onPress={signOut} />
 				<Row

@@ -13,7 +13,9 @@ import papers from "./papers.json";
 import people from "./people.json";
 import photos from "./photos.json";
 import posts from "./posts.json";
+import privacy from "./privacy.json";
 import publishing from "./publishing.json";
+import reputation from "./reputation.json";
 import safety from "./safety.json";
 import settings from "./settings.json";
 import shifts from "./shifts.json";
@@ -35,7 +37,9 @@ export default {
 	people,
 	photos,
 	posts,
+	privacy,
 	publishing,
+	reputation,
 	safety,
 	settings,
 	shifts,

@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button, CheckRow, Panel, Stack } from "../ui";
+
+const DOCUMENTS = { terms: "Terms", privacy: "Privacy" };
+
+/** Korean law wants each consent given apart, with its text at hand. `value` lists those ticked. */
+export default function ConsentChoices({ purposes, value, onChange }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const give = (purpose, isGiven) =>
+		onChange(purposes.filter((other) => (other === purpose ? isGiven : value.includes(other))));
+
+	return (
+		<Panel gap="xs">
+			{purposes.length > 1 && (
+				<CheckRow
+					icon="shield-checkmark-outline"
+					label={t("account.consent.all")}
+					value={purposes.every((purpose) => value.includes(purpose))}
+					onChange={(isGiven) => onChange(isGiven ? purposes : [])}
+				/>
+			)}
+			{purposes.map((purpose) => (
+				<CheckRow
+					key={purpose}
+					tone="secondary"
+					label={t(`account.consent.${purpose}`)}
+					value={value.includes(purpose)}
+					onChange={(isGiven) => give(purpose, isGiven)}
+				/>
+			))}
+			<Stack row wrap gap="xs" justify="center">
+				{Object.entries(DOCUMENTS).map(([name, screen]) => (
+					<Button
+						key={name}
+						kind="link"
+						icon="document-text-outline"
+						label={t(`settings.${name}.title`)}
+						onPress={() => navigation.navigate(screen)}
+					/>
+				))}
+			</Stack>
+		</Panel>
+	);
+}

@@ -1,0 +1,51 @@
+import { currentVersion, HOUR_MS } from "@local-part-time-job/domain";
+import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import {
+	downloadOwnData,
+	fetchConsents,
+	fetchLocationUses,
+	giveConsents,
+} from "../../services/privacyService";
+import { useIsGuest } from "../../src/stores/useSessionStore";
+import { useAction } from "../shared/useAction";
+import { usePagedQuery } from "../shared/usePagedQuery";
+
+/** An app that lacks the server's newest text cannot ask for consent to it. */
+const withAskable = (consents) => ({
+	...consents,
+	due: consents.due.filter((purpose) => consents.versions[purpose] === currentVersion(purpose)),
+});
+
+export const useConsents = () =>
+	useQuery({
+		queryKey: ["consents"],
+		queryFn: fetchConsents,
+		select: withAskable,
+		staleTime: HOUR_MS,
+		enabled: !useIsGuest(),
+	});
+
+/** `run(purposes)` */
+export function useGiveConsents(onDone) {
+	const { t } = useTranslation();
+	return useAction(giveConsents, {
+		changes: ["consents"],
+		success: t("privacy.consents.thanks"),
+		onDone,
+	});
+}
+
+export const useLocationUses = () => usePagedQuery(["locationUses"], fetchLocationUses);
+
+export function useDownload() {
+	const { t } = useTranslation();
+	return useAction(downloadOwnData, {
+		changes: [],
+		ask: {
+			title: t("privacy.download.title"),
+			message: t("privacy.download.caution"),
+			confirmLabel: t("privacy.download.action"),
+		},
+	});
+}

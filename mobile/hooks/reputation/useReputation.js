@@ -1,0 +1,49 @@
+import { MINUTE_MS } from "@local-part-time-job/domain";
+import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { giveConsents, withdrawConsent } from "../../services/privacyService";
+import {
+	fetchFeedback,
+	fetchOwnTrackRecord,
+	fetchReputation,
+	fetchTrackRecord,
+	giveFeedback,
+} from "../../services/reputationService";
+import { useAction } from "../shared/useAction";
+
+export const useFeedback = (hireId) =>
+	useQuery({ queryKey: ["feedback", hireId], queryFn: () => fetchFeedback(hireId) });
+
+/** `run(tags)` */
+export function useGiveFeedback(hireId, onDone) {
+	const { t } = useTranslation();
+	return useAction((tags) => giveFeedback(hireId, tags), {
+		changes: ["feedback"],
+		success: t("common.saved"),
+		onDone,
+	});
+}
+
+export const useReputation = (shopId) =>
+	useQuery({
+		queryKey: ["reputation", shopId],
+		queryFn: () => fetchReputation(shopId),
+		staleTime: MINUTE_MS,
+	});
+
+export const useTrackRecord = (seekerId) =>
+	useQuery({
+		queryKey: ["trackRecord", seekerId],
+		queryFn: () => fetchTrackRecord(seekerId),
+		staleTime: MINUTE_MS,
+	});
+
+export const useOwnTrackRecord = () =>
+	useQuery({ queryKey: ["trackRecord", "own"], queryFn: fetchOwnTrackRecord });
+
+/** `run(isShared)`. Sharing is a consent of its own. */
+export const useShareTrackRecord = () =>
+	useAction(
+		(isShared) => (isShared ? giveConsents(["trackRecord"]) : withdrawConsent("trackRecord")),
+		{ changes: ["consents"] },
+	);

@@ -1,0 +1,57 @@
+import {
+	CONSENT_VERSIONS,
+	CONSENTS,
+	consentTo,
+	currentVersion,
+	lackingConsent,
+} from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { tellChanged } from "../../platform/topics.js";
+
+/** A condition: the user in `column` has agreed to today's text for `purpose`, and not withdrawn. */
+export const hasConsented = (column, purpose) => sql`exists (
+	select from consents where consents.user_id = ${sql.ref(column)} and purpose = ${purpose}
+		and version = ${currentVersion(purpose)} and withdrawn_at is null)`;
+
+export async function readConsents(ctx, userId) {
+	const standing = await ctx.db
+		.selectFrom("consents")
+		.select(["purpose", "version", "givenAt"])
+		.where("userId", "=", userId)
+		.where("withdrawnAt", "is", null)
+		.orderBy("givenAt", "desc")
+		.execute();
+	const versions = consentTo(Object.keys(CONSENT_VERSIONS));
+	return { standing, due: lackingConsent(standing, CONSENTS), versions };
+}
+
+/** `given` maps a purpose to the version that was shown. A repeat keeps the first time. */
+export async function giveConsents(ctx, userId, given) {
+	const givenAt = ctx.clock.now();
+	const rows = Object.entries(given).map(([purpose, version]) => ({
+		userId,
+		purpose,
+		version,
+		givenAt,
+	}));
+	if (rows.length > 0)
+		await ctx.db
+			.insertInto("consents")
+			.values(rows)
+			.onConflict((conflict) => conflict.doNothing())
+			.execute();
+	tellChanged(ctx, [userId], ["consents"]);
+	return readConsents(ctx, userId);
+}
+
+/** The record stays, with the time at which it ended. */
+export async function withdrawConsent(ctx, userId, purpose) {
+	await ctx.db
+		.updateTable("consents")
+		.set({ withdrawnAt: ctx.clock.now() })
+		.where("userId", "=", userId)
+		.where("purpose", "=", purpose)
+		.where("withdrawnAt", "is", null)
+		.execute();
+	tellChanged(ctx, [userId], ["consents"]);
+}

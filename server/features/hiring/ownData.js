@@ -1,0 +1,8 @@
+import { rowsNaming } from "../../platform/ownData.js";
+
+export default {
+	read: {
+		savedCandidates: rowsNaming("savedCandidates", ["ownerId"]),
+		hiringBudgets: rowsNaming("hiringBudgets", ["ownerId"]),
+	},
+};

@@ -1,0 +1,8 @@
+import { rowsNaming } from "../../platform/ownData.js";
+
+export default {
+	read: {
+		holds: rowsNaming("holds", ["authorId"]),
+		operators: rowsNaming("operators", ["userId"]),
+	},
+};

@@ -1,0 +1,18 @@
+import { pageQuery } from "@local-part-time-job/domain";
+import { listLocationUses } from "./reading.js";
+
+export default async function locationLogRoutes(app, { ctx }) {
+	app.get(
+		"/me/location-uses",
+		{
+			cost: "search",
+			schema: {
+				summary: "When one's position was used, and what for, newest first",
+				description:
+					"`{ purpose, usedAt, uses, shopName }`, where `uses` counts up to half a minute's.",
+				querystring: pageQuery,
+			},
+		},
+		({ user, query }) => listLocationUses(ctx, user.id, query),
+	);
+}

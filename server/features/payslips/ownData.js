@@ -1,0 +1,4 @@
+import { everyPageOf } from "../../platform/ownData.js";
+import { listPayslips } from "./reading.js";
+
+export default { read: { payslips: everyPageOf(listPayslips) } };

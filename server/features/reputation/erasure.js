@@ -1,0 +1,1 @@
+export default { rows: { shopTags: ["seekerId"], praise: ["seekerId", "ownerId"] } };

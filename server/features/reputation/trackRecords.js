@@ -1,0 +1,41 @@
+// Nothing here reads a shift that was not finished, so a no-show or cancellation cannot show.
+import { countTags, PRAISE } from "@local-part-time-job/domain";
+import { sql } from "kysely";
+import { notBlocked } from "../blocks/blocks.js";
+import { hasConsented } from "../consents/consents.js";
+
+const selectRecords = (ctx) =>
+	ctx.db.selectFrom("users").select([
+		"id as seekerId",
+		sql`(select count(*)::int from shifts where seeker_id = users.id and status = 'done')`.as(
+			"finishedShifts",
+		),
+		sql`(select coalesce(json_agg(tags), '[]') from praise
+				where seeker_id = users.id and ${notBlocked(null, "praise.ownerId")})`.as("praise"),
+	]);
+
+const present = (row) => ({ ...row, praise: countTags(row.praise, PRAISE) });
+
+export const readOwnTrackRecord = async (ctx, userId) =>
+	present(
+		await selectRecords(ctx)
+			.select(hasConsented("users.id", "trackRecord").as("isShared"))
+			.where("id", "=", userId)
+			.executeTakeFirstOrThrow(),
+	);
+
+const isKnownTo = (ownerId) => sql`(
+	exists (select from talent_profiles where user_id = users.id and visible)
+	or exists (select from applications where seeker_id = users.id and owner_id = ${ownerId})
+	or exists (select from offers where seeker_id = users.id and owner_id = ${ownerId} and status = 'accepted'))`;
+
+/** A worker who does not share is left out, exactly as one who has yet to work. */
+export async function listTrackRecords(ctx, ownerId, seekerIds) {
+	const rows = await selectRecords(ctx)
+		.where(sql`id = any(${seekerIds})`)
+		.where(hasConsented("users.id", "trackRecord"))
+		.where(isKnownTo(ownerId))
+		.where(notBlocked(ownerId, "users.id"))
+		.execute();
+	return { records: rows.filter((row) => row.finishedShifts > 0).map(present) };
+}

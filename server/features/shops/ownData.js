@@ -1,0 +1,3 @@
+import { rowsNaming } from "../../platform/ownData.js";
+
+export default { read: { shops: rowsNaming("shops", ["ownerId"]) } };
