@@ -94,8 +94,8 @@ export function pageValues(query, share = 1) {
 	const circle = circleAround(query);
 	// Every ring reads the disc inside it again, so those of a late page start wider.
 	const first = Math.max(FIRST_RING_M / Math.sqrt(share), afterM / 8);
-	const rings = [-1];
-	for (let width = first; rings.at(-1) < circle.radiusM; width *= RING_GROWTH)
+	const rings = [];
+	for (let width = first; (rings.at(-1) ?? 0) < circle.radiusM; width *= RING_GROWTH)
 		rings.push(Math.min(circle.radiusM, Math.ceil(Math.max(0, afterM) + width)));
 	return Object.assign(circle, {
 		rings,
@@ -106,30 +106,39 @@ export function pageValues(query, share = 1) {
 	});
 }
 
-/** A subquery of the nearest rows by distance, then newest, then id: `key, time, distance`. */
+/**
+ * A subquery of the nearest rows by distance, then newest, then id: `key, time, distance`, and each
+ * row's `place` from 1.
+ *
+ * A ring is read together with everything inside it. So any ring that fills the page holds the
+ * right page, and so does the last, and the answer is the same whichever of them is found. Trying
+ * the small ones first only saves time.
+ */
 function nearest(values, source) {
 	const { table, key = "id", where } = source;
-	const { rings, afterM, afterTime, afterKey, count } = values;
+	const { rings, radiusM, afterM, afterTime, afterKey, count } = values;
 	// In subqueries, values are hidden from the planner, which then keeps one plan for all calls.
 	const wanted = sql`(select ${count}::int)`;
 
-	// The lateral join visits rings in order, and the outer limit stops it once the page is full.
+	// `offset 0` stops PostgreSQL from merging a subquery into its parent, which would work out the
+	// distance, or the whole of `hits`, again at each mention.
+	const hitsInRing = sql`array(
+		select (key, time, distance) from (
+			select ${sql.ref(`${table}.${key}`)} as key, ${sql.ref(`${table}.createdAt`)} as time,
+				${distanceSql(table, values)} as distance
+			from ${sql.table(table)}
+			where ${inBox(source, boxOf(values, sql`ring.metres`))} and (${where}) offset 0
+		) candidate
+		where distance <= ring.metres
+			and (distance, ${afterTime}::timestamptz, key) > (${afterM}::float8, time, ${afterKey}::uuid)
+		order by distance, time desc, key limit ${wanted})`;
 	return sql`(
-		select hit.* from (
-			select unnest(trim_array(edges, 1)) as inside, unnest(edges[2:]) as outside
-			from (select ${rings}::float8[] as edges offset 0) given offset 0
-		) ring
-		cross join lateral (
-			select * from (
-				select ${sql.ref(`${table}.${key}`)} as key, ${sql.ref(`${table}.createdAt`)} as time,
-					${distanceSql(table, values)} as distance
-				from ${sql.table(table)}
-				where ${inBox(source, boxOf(values, sql`ring.outside`))} and (${where}) offset 0
-			) candidate
-			where distance > ring.inside and distance <= ring.outside
-				and (distance, ${afterTime}::timestamptz, key) > (${afterM}::float8, time, ${afterKey}::uuid)
-			order by distance, time desc, key limit ${wanted}
-		) hit limit ${wanted})`;
+		select * from rows from (unnest((
+			select hits from (
+				select metres, ${hitsInRing} as hits from unnest((select ${rings}::float8[])) ring(metres) offset 0
+			) tried
+			where cardinality(hits) = ${wanted} or metres = ${radiusM}::float8 limit 1
+		)) as (key uuid, time timestamptz, distance float8)) with ordinality hit(key, time, distance, place))`;
 }
 
 /**
@@ -142,9 +151,7 @@ export async function findNearby(ctx, query, { rows, present = (row) => row, ...
 	const page = rows
 		.innerJoin(near.as("near"), "near.key", `${table}.${key}`)
 		.select(["near.distance as distanceM", "near.time as nearTime", "near.key as nearKey"])
-		.orderBy("near.distance")
-		.orderBy("near.time", "desc")
-		.orderBy("near.key");
+		.orderBy("near.place");
 	const found = await prepared(page).execute(ctx.db);
 	return toPage(
 		found.rows,
@@ -161,9 +168,9 @@ export async function findNearby(ctx, query, { rows, present = (row) => row, ...
 export function jsonPageOf(values, source, item) {
 	const position = sql`json_build_array(distance, (extract(epoch from time) * 1000)::bigint, key)`;
 	return sql`
-		select encode(textsend(concat('{"items":[', string_agg(${item}, ',') filter (where place < ${values.count}),
+		select encode(textsend(concat('{"items":[', string_agg(${item}, ',' order by place) filter (where place < ${values.count}),
 			'],"nextCursor":', case when count(*) < ${values.count} then 'null'
 				else '"' || min(${cursorSql(position)}) filter (where place = ${values.count} - 1) || '"' end,
 			'}')), 'base64') as page
-		from (select *, row_number() over () as place from ${nearest(values, source)} hit) near`;
+		from ${nearest(values, source)} near`;
 }

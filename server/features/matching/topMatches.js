@@ -11,16 +11,19 @@ import { AREA_PARAMETERS, circleAround } from "../../platform/nearby.js";
 import { nearnessPoints, seekersNear, traitPoints, traitsOf } from "../talent/nearPost.js";
 
 const BEST_SCORE = Object.values(SCORE_WEIGHTS).reduce((sum, weight) => sum + weight);
-/** Each pass finds the scores from its floor up to the floor of the pass before. */
+/**
+ * Each pass finds the best scores above its floor, and reads only as far out as such a score can
+ * live. The first three floors cover the top tier (80 to 100) within a twentieth, a tenth and a fifth
+ * of a seeker's radius, which is enough in a city. The next two add the middle tiers, and only the
+ * nearest of the crowded lowest one (40 to 60). The floors change the speed and never the answer.
+ */
 const FLOORS = [99, 98, 96, 58.5, 57, LOWEST_SHOWN_SCORE];
 
 const passes = sql.join(
-	FLOORS.map((floor, index) => {
+	FLOORS.map((floor) => {
 		// The margin keeps rounding from losing a score that lies on a floor.
 		const shareOfRadius = Math.min(1, (BEST_SCORE - floor) / SCORE_WEIGHTS.distance + 1e-9);
-		return sql.raw(
-			`(${floor}::float8, ${FLOORS[index - 1] ?? BEST_SCORE + 1}::float8, ${shareOfRadius}::float8)`,
-		);
+		return sql.raw(`(${floor}::float8, ${shareOfRadius}::float8)`);
 	}),
 );
 
@@ -35,16 +38,21 @@ const bestMatches = defineStatement(
 		const mayPass = sql`visible and ${tier} + ${sql.lit(SCORE_WEIGHTS.distance)} >= pass.floor
 			and ${tier} + ${nearnessPoints(leastM)} >= pass.floor`;
 
-		// The lateral join makes the passes in order, and the outer limit stops it once 20 are found.
+		const hitsOfPass = sql`array(
+			select (user_id, distance)
+			from ${seekersNear(given, given.viewerId, mayPass, sql`pass.share`)} seeker,
+				lateral (select ${tier} + ${nearnessPoints(sql`distance`)} as score) scored
+			where score >= pass.floor order by score desc, distance, user_id limit ${count})`;
+
+		// Any pass that fills every place holds the right answer, and so does the last, so the order of
+		// the passes only saves time. `offset 0` keeps `hits` from being worked out at each mention.
 		return sql`
-			select hit.* from (values ${passes}) pass(floor, ceiling, share)
-			cross join lateral (
-				select user_id as seeker_id, distance as distance_m
-				from ${seekersNear(given, given.viewerId, mayPass, sql`pass.share`)} seeker,
-					lateral (select ${tier} + ${nearnessPoints(sql`distance`)} as score) scored
-				where score >= pass.floor and score < pass.ceiling
-				order by score desc, distance, user_id limit ${count}
-			) hit limit ${count}`;
+			select seeker_id, distance_m from rows from (unnest((
+				select hits from (
+					select floor, ${hitsOfPass} as hits from (values ${passes}) pass(floor, share) offset 0
+				) tried
+				where cardinality(hits) = ${count} or floor = ${sql.lit(LOWEST_SHOWN_SCORE)} limit 1
+			)) as (seeker_id uuid, distance_m float8)) with ordinality order by ordinality`;
 	},
 );
 
