@@ -67,21 +67,21 @@ test("from a shared link with no account to a sent application takes 6 taps, and
 	await page.context().close();
 });
 
-test("nothing is searched for while a syllable is being composed", async () => {
+test("the search follows typing, but not while a syllable is being composed", async () => {
 	const page = await run.open({ path: "browse" });
 	const asked = new Set();
 	page.on("request", (request) => asked.add(new URL(request.url()).searchParams.get("q")));
 	await page.getByRole("searchbox").click();
 	const ime = await page.context().newCDPSession(page);
-	await page.keyboard.insertText("서");
-	await ime.send("Input.imeSetComposition", { text: "비", selectionStart: 1, selectionEnd: 1 });
+	await page.clock.install();
+	await ime.send("Input.imeSetComposition", { text: "서비", selectionStart: 2, selectionEnd: 2 });
+	await page.clock.runFor(2000);
 	await ime.send("Input.dispatchKeyEvent", {
 		type: "rawKeyDown",
 		key: "Enter",
 		windowsVirtualKeyCode: 229,
 	});
-	await ime.send("Input.insertText", { text: "빙" });
-	await page.keyboard.press("Enter");
+	await ime.send("Input.insertText", { text: "서빙" });
 	await page.getByText(post.title).waitFor({ state: "detached" });
 	await see(page, other.title);
 	assert.deepEqual([...asked].filter(Boolean), ["서빙"]);

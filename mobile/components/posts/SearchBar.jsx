@@ -1,5 +1,5 @@
 import { jobFilters, tryCheck } from "@local-part-time-job/domain";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, View } from "react-native";
 import { setPostFilters, usePostFilterStore } from "../../src/stores/usePostFilterStore";
@@ -10,7 +10,11 @@ import {
 } from "../../src/stores/useRecentSearchStore";
 import { makeStyles } from "../../src/styles/theming";
 import { FieldFrame } from "../form";
-import { Button, Chip, Icon, IconButton, Input, Stack } from "../ui";
+import { Button, Chip, Icon, IconButton, Input, Stack, useIsComposing } from "../ui";
+
+const PAUSE_MS = 500;
+/** A lone consonant or vowel, or the dots from which a 천지인 keypad makes its vowels. */
+const ENDS_IN_HALF_A_SYLLABLE = /[\u3131-\u318e\u119e\u11a2\u2025\u00b7]$/;
 
 function RecentSearches({ searches, onPick }) {
 	const { t } = useTranslation();
@@ -31,8 +35,8 @@ function RecentSearches({ searches, onPick }) {
 }
 
 /**
- * Home's keywords. It searches on the keyboard's Search key and never while typing, since half a
- * Hangul syllable ("캎", on the way to "카페") is another word. `end` shares its line.
+ * Home's keywords. The list follows once typing has paused and no syllable is being composed,
+ * since half of one ("캎", on the way to "카페") is another word. `end` shares its line.
  */
 export default function SearchBar({ end }) {
 	const { t, i18n } = useTranslation();
@@ -41,11 +45,28 @@ export default function SearchBar({ end }) {
 	const recent = useRecentSearchStore(({ searches }) => searches);
 	// Null unless the user is typing, so that the box follows a search that was set elsewhere.
 	const [typed, setTyped] = useState(null);
-	const isTyping = typed !== null;
+	const [isEdited, setEdited] = useState(false);
+	const offersRecent = typed !== null && recent.length > 0 && (!isEdited || typed === "");
 	const { value, error } = tryCheck(jobFilters, { q: typed ?? q });
+
+	const input = useRef(null);
+	const isComposing = useIsComposing(input);
+	const isSettled = isEdited && !isComposing && !ENDS_IN_HALF_A_SYLLABLE.test(typed);
+	const settled = isSettled ? value?.q : undefined;
+	useEffect(() => {
+		if (settled === undefined || settled === q) return;
+		const timer = setTimeout(() => setPostFilters({ q: settled }), PAUSE_MS);
+		return () => clearTimeout(timer);
+	}, [settled, q]);
+
+	function edit(text) {
+		setTyped(text);
+		setEdited(true);
+	}
 
 	function close() {
 		setTyped(null);
+		setEdited(false);
 		Keyboard.dismiss();
 	}
 
@@ -55,14 +76,19 @@ export default function SearchBar({ end }) {
 		close();
 	}
 
-	// With recent searches on show, the box may have been left for one of them.
-	const onBlur = () => typed === q && recent.length === 0 && setTyped(null);
+	function onBlur() {
+		// With recent searches on show, the box may have been left for one of them.
+		if (offersRecent || !value) return;
+		if (isEdited) search(value.q);
+		else setTyped(null);
+	}
 
 	return (
 		<FieldFrame error={error && { message: error.fields(i18n.language).q }}>
 			<Stack row gap="xs">
 				<View style={styles.field}>
 					<Input
+						ref={input}
 						role="searchbox"
 						label={t("finding.search.label")}
 						placeholder={t("finding.search.placeholder")}
@@ -74,7 +100,7 @@ export default function SearchBar({ end }) {
 						value={typed ?? q}
 						onFocus={() => setTyped(typed ?? q)}
 						onBlur={onBlur}
-						onChangeText={setTyped}
+						onChangeText={edit}
 						onSubmitEditing={() => value && search(value.q)}
 						style={[styles.input, (typed ?? q) !== "" && styles.filled]}
 					/>
@@ -92,9 +118,9 @@ export default function SearchBar({ end }) {
 						</View>
 					)}
 				</View>
-				{isTyping ? <Button kind="link" label={t("common.cancel")} onPress={close} /> : end}
+				{offersRecent ? <Button kind="link" label={t("common.cancel")} onPress={close} /> : end}
 			</Stack>
-			{isTyping && recent.length > 0 && <RecentSearches searches={recent} onPick={search} />}
+			{offersRecent && <RecentSearches searches={recent} onPick={search} />}
 		</FieldFrame>
 	);
 }

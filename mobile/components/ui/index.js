@@ -38,3 +38,4 @@ export { default as Tappable } from "./Tappable";
 export { default as Text } from "./Text";
 export { default as Tiles } from "./Tiles";
 export { default as ToastHost } from "./ToastHost";
+export { useIsComposing } from "./useIsComposing";
