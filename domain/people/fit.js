@@ -1,6 +1,6 @@
 // The fit checklist informs both sides and bars nobody. A requirement is "missing" only if what
 // the seeker has said falls short of it; where nothing was said on the subject it is "unknown".
-import { recogniseCertificate } from "../trade/certificateNames.js";
+import { namesHealthCertificate, recogniseCertificate } from "../trade/certificateNames.js";
 import { healthCertificateValid } from "./qualifications.js";
 import { totalMonths } from "./resume.js";
 
@@ -45,9 +45,10 @@ const hasDays = (weekdays, available = []) =>
  */
 export function fitChecklist(post, { profile, resume, confirmsAdult }, today) {
 	const experiences = resume?.experiences ?? [];
-	const certificates = both(profile?.certificates, resume?.certifications).map(
-		recogniseCertificate,
-	);
+	const named = both(profile?.certificates, resume?.certifications);
+	const certificates = named
+		.filter((name) => !namesHealthCertificate(name))
+		.map(recogniseCertificate);
 	const items = [];
 	const add = (kind, value, isMet, more) =>
 		items.push({ kind, value, state: stateOf(isMet), ...more });
@@ -62,7 +63,9 @@ export function fitChecklist(post, { profile, resume, confirmsAdult }, today) {
 		add("certificate", wanted, holdsAny(certificates, [wanted]));
 	if (post.healthCertificateRequired) {
 		const dates = [profile?.healthCertificateExpiresOn, resume?.healthCertificateExpiresOn];
-		add("health", undefined, healthCertificateValid(dates.filter(Boolean).sort().at(-1), today));
+		const isValid = healthCertificateValid(dates.filter(Boolean).sort().at(-1), today);
+		// With no date, the seeker's word that there is one is taken, as it is for any certificate.
+		add("health", undefined, isValid ?? (named.some(namesHealthCertificate) || null));
 	}
 	if (post.licence) {
 		const held = both(profile?.licences, resume?.licences);
@@ -84,7 +87,9 @@ export function fitChecklist(post, { profile, resume, confirmsAdult }, today) {
 
 /** The fields of a `profile` and of a `resume` that the checklist of this post reads. */
 export function fieldsChecked(post) {
-	const asksCertificates = post.requiredCertificates.length + post.preferredCertificates.length > 0;
+	const asksCertificates =
+		post.healthCertificateRequired ||
+		post.requiredCertificates.length + post.preferredCertificates.length > 0;
 	const inBoth = [
 		post.healthCertificateRequired && "healthCertificateExpiresOn",
 		post.licence && "licences",

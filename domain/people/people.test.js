@@ -135,6 +135,16 @@ test("a resume falls short only where it says enough to", () => {
 	assert.equal(stateOf("experience", { experiences: [{ months: 11 }] }), "missing");
 	assert.equal(stateOf("category", { experiences: [{ months: 14, category: "cafe" }] }), "missing");
 	assert.equal(stateOf("health", { healthCertificateExpiresOn: "2027-01-05" }), "missing");
+	for (const name of ["보건증", "Health certificate", "건강진단 결과서"])
+		assert.equal(stateOf("health", { certifications: [name] }), "met");
+	assert.equal(stateOf("health", { certifications: ["보건증 발급 예정"] }), "unknown");
+	const undated = { certifications: ["보건증"] };
+	assert.equal(
+		stateOf("health", { ...undated, healthCertificateExpiresOn: "2027-01-05" }),
+		"missing",
+	);
+	assert.equal(stateOf("certificate", undated, { requiredCertificates: ["baker"] }), "unknown");
+	assert.ok(fieldsChecked(post).resume.includes("certifications"));
 	assert.equal(stateOf("licence", { licences: ["car"] }), "met");
 	assert.equal(stateOf("licence", { licences: ["car"] }, { licence: "motorcycle" }), "missing");
 });

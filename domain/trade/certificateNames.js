@@ -22,15 +22,25 @@ const SPELLINGS = {
 };
 
 /** Someone who is still studying, or has passed only the written test, does not hold it yet. */
-const NOT_YET_HELD = /준비|예정|공부|취득중|필기(?!.*실기)|없음|studying|preparing|inprogress/;
+const NOT_YET_HELD =
+	/준비|예정|공부|취득중|필기(?!.*실기)|없음|만료(?!일)|expired|studying|preparing|inprogress/;
 
-/** The catalogue's id for a certificate that is given by its id or in a seeker's words, or null. */
-export function recogniseCertificate(typed) {
-	if (CERTIFICATES.includes(typed)) return typed;
+/** The words without case, spaces or marks, or "" if they say that it is not held. */
+function heldName(typed) {
 	const plain = typed
 		.normalize("NFKC")
 		.toLowerCase()
 		.replace(/[^\p{L}\p{N}]/gu, "");
-	if (NOT_YET_HELD.test(plain)) return null;
+	return NOT_YET_HELD.test(plain) ? "" : plain;
+}
+
+/** The catalogue's id for a certificate that is given by its id or in a seeker's words, or null. */
+export function recogniseCertificate(typed) {
+	if (CERTIFICATES.includes(typed)) return typed;
+	const plain = heldName(typed);
 	return Object.keys(SPELLINGS).find((id) => SPELLINGS[id].test(plain)) ?? null;
 }
+
+/** Whether a seeker's words name the health certificate, which is not in the catalogue. */
+export const namesHealthCertificate = (typed) =>
+	/보건증|건강진단결과서|health(certificate|card)/.test(heldName(typed));
