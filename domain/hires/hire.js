@@ -33,6 +33,20 @@ export function lastDayKnownOn(stretch, date) {
 	return later ? later.from : stretch.lastDay;
 }
 
+/**
+ * Every change to a last day, the latest first: `{ at, by, from, to, isCorrection }`. A correction
+ * adds or takes away days that were already over.
+ */
+export const lastDayChangesOf = ({ stretches }) =>
+	stretches
+		.flatMap(({ lastDayChanges }) => lastDayChanges)
+		.map((change) => {
+			const yesterday = addDays(koreanDate(change.at), -1);
+			const isCorrection = [change.from, change.to].some((day) => day && day < yesterday);
+			return { ...change, isCorrection };
+		})
+		.reverse();
+
 /** The Date at which `lastDay` is over, or its overnight shift is. */
 export const endOfLastDay = (terms, lastDay) =>
 	closingTime({ ...terms, period: "long", endDate: lastDay });

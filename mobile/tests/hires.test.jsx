@@ -65,6 +65,9 @@ test("someone who applied and accepted an offer is one card, with one hire on bo
 	await tap("Hire details");
 	await see(formatDay(inDays(5)));
 	await see("Upcoming");
+	await see(`Not set → ${formatDay(inDays(40))}`);
+	await see(/^By the owner, on/);
+	expect(screen.queryByText("Corrects past days")).toBeNull();
 	await tap("Share my phone number with the owner");
 	await waitFor(async () => expect((await owner.getAll("/me/hires"))[0].sharesPhone).toBe(true));
 	await tap("Chat");
@@ -119,6 +122,20 @@ test("an owner turns down an accepted offer, takes back a sent one, and is led t
 
 	await openApp({ as: mina, path: `jobs/${post.id}` });
 	await see("Rejected");
+});
+
+test("an offer to someone who also applied can be taken back, and the application stands", async () => {
+	const { owner, post, ...scene } = await hiringShop();
+	const mina = await scene.seeker("Mina", {});
+	await scene.offer(mina);
+	await scene.apply(mina);
+	await openApp({ as: owner, path: `applicants/${post.id}` });
+	await tap("Take back");
+	await agree();
+	await seeGone("Your offer has no answer yet");
+	expect(await mina.getAll("/me/standings")).toMatchObject([
+		{ standing: "submitted", offer: { status: "expired" } },
+	]);
 });
 
 test("hiring asks before it passes the budget, and again before it passes the headcount", async () => {

@@ -4,7 +4,7 @@ import { useTakingBack } from "../../hooks/applications/useOffers";
 import { useHireCancelling } from "../../hooks/hires/useHires";
 import HireButton from "../hires/HireButton";
 import ContractButton from "../papers/ContractButton";
-import { Button } from "../ui";
+import { Button, Fact, Stack } from "../ui";
 import ChatButton, { chatOf } from "./ChatButton";
 
 const Quiet = ({ label, action }) => (
@@ -56,6 +56,23 @@ function Rejected({ card }) {
 function Offered({ card }) {
 	const { t } = useTranslation();
 	return <Quiet label={t("people.offer.takeBack")} action={useTakingBack(card)} />;
+}
+
+/** An offer that still waits for its answer, on the card of someone who has applied as well. */
+export function WaitingOffer({ card }) {
+	const { t } = useTranslation();
+	const takingBack = useTakingBack(card);
+	return (
+		<Stack row wrap gap="xs" justify="space-between">
+			<Fact icon="paper-plane-outline">{t("people.offer.waiting")}</Fact>
+			<Button
+				kind="link"
+				label={t("people.offer.takeBack")}
+				disabled={takingBack.pending}
+				onPress={takingBack.run}
+			/>
+		</Stack>
+	);
 }
 
 const ACTIONS = {

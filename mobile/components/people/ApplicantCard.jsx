@@ -5,7 +5,7 @@ import { formatWeekdays, formatWhen } from "../../utils/text/format";
 import { describeTrade, shownStanding, STATUS_HUES } from "../../utils/text/peopleText";
 import { formatHireDates } from "../../utils/text/termsText";
 import { Fact, Icon, Stack, Tappable, Text } from "../ui";
-import ApplicantActions, { hasActions } from "./ApplicantActions";
+import ApplicantActions, { hasActions, WaitingOffer } from "./ApplicantActions";
 import CandidateCard from "./CandidateCard";
 import { summariseResume } from "./ResumeHeading";
 import StatusBadges, { isHeld } from "./StatusBadges";
@@ -62,6 +62,7 @@ function ApplicantCard({ item: card, showsPost, onOpen, onHire }) {
 					{post.title} · {post.shopName}
 				</Fact>
 			)}
+			{offer?.status === "sent" && card.standing !== "offered" && <WaitingOffer card={card} />}
 			{(application || profile) && <Brief card={card} onPress={() => onOpen(card)} />}
 		</CandidateCard>
 	);

@@ -3,6 +3,7 @@ import { useHire, usePhoneSharing, useSide } from "../../hooks/hires/useHires";
 import { useUser } from "../../src/stores/useSessionStore";
 import EndingPanel from "../hires/EndingPanel";
 import HireHeading from "../hires/HireHeading";
+import LastDayHistory from "../hires/LastDayHistory";
 import ReportPanel from "../hires/ReportPanel";
 import TermsPanel from "../hires/TermsPanel";
 import HirePapers from "../papers/HirePapers";
@@ -51,6 +52,7 @@ function HireScreen({ hire, query }) {
 			<TermsPanel hire={hire} />
 			{!isOwner && hire.status === "active" && <PhoneSharing hire={hire} />}
 			<FeedbackPanel hireId={hire.id} />
+			<LastDayHistory hire={hire} />
 			<EndingPanel hire={hire} />
 		</Screen>
 	);

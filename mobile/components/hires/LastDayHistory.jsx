@@ -1,0 +1,29 @@
+import { koreanDate, lastDayChangesOf } from "@local-part-time-job/domain";
+import { useTranslation } from "react-i18next";
+import { formatDate, formatDay } from "../../utils/text/format";
+import { Badge, Panel, Stack, Text } from "../ui";
+
+/** Who moved the last day, and when. Both sides see it, since it can change a finished month's pay. */
+export default function LastDayHistory({ hire }) {
+	const { t } = useTranslation();
+	const changes = lastDayChangesOf(hire);
+	if (changes.length === 0) return null;
+	const dayOf = (date) => (date ? formatDay(date) : t("hires.end.open"));
+	return (
+		<Panel icon="flag" title={t("hires.end.history")}>
+			{changes.map(({ at, by, from, to, isCorrection }) => (
+				<Stack key={`${at} ${to}`} gap="xxs">
+					<Text variant="label">
+						{dayOf(from)} → {dayOf(to)}
+					</Text>
+					<Stack row wrap gap="xs">
+						<Text variant="caption" tone="secondary">
+							{t(`hires.end.by.${by}`, { date: formatDate(koreanDate(at)) })}
+						</Text>
+						{isCorrection && <Badge hue="amber" label={t("hires.end.correction")} />}
+					</Stack>
+				</Stack>
+			))}
+		</Panel>
+	);
+}
