@@ -21,8 +21,15 @@ async function enter(session) {
 	offerRecoveryCode(session);
 }
 
-export const signIn = async ({ loginId, password, create }) =>
-	enter(await api.post("/sign-in", { loginId, password, create }));
+export async function signIn({ loginId, password, create }) {
+	const session = await api.post("/sign-in", { loginId, password, create });
+	await enter(session);
+	// An account that exists but was never set up may have lost its first code with a lost answer.
+	if (session.recoveryCode || session.user.roles.length > 0) return;
+	useCodeReminderStore.setState({ isDue: true });
+	// If this fails too, the reminder still leads to a new code.
+	if (create) await renewRecoveryCode({ password }).catch(() => {});
+}
 
 let isNewPasswordInDoubt = false;
 

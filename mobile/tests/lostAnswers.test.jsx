@@ -50,6 +50,38 @@ test.each([1, 2])("Apply succeeds though %i of its answers are lost", async (los
 	expect(await seeker.getAll("/me/applications")).toHaveLength(1);
 });
 
+test("a resume saved from Apply is the one that is sent, though its list is slow", async () => {
+	const [owner, seeker] = [await signUp("owner"), await signUp("seeker")];
+	const post = await makePost(owner, await makeShop(owner, freshPlace()), { endTime: "21:00" });
+	await openApp({ as: seeker, path: `apply/${post.id}` });
+	await tap("Write a full resume");
+	await type("Resume title", "My own words");
+	holdAnswers(/^GET \/resumes/);
+	await tap("Save");
+	await see("Saved.");
+	await tap("Send application");
+	await see(/^Application sent/);
+	expect(await seeker.getAll("/resumes")).toMatchObject([{ title: "My own words" }]);
+});
+
+test("a sign-up whose answer is lost still ends with a recovery code that works", async () => {
+	const loginId = `lost-${Math.random().toString(36).slice(2)}`;
+	await openApp();
+	await tap("Create an account");
+	await type("Login ID", loginId);
+	await type("Password", PASSWORD);
+	await type("Repeat the password", PASSWORD);
+	await tap("Agree to all");
+	loseAnswers(/^POST \/sign-in/, 1);
+	await tap("Agree and create");
+	await see(NO_ANSWER);
+	await tap("Agree and create");
+	const recoveryCode = (await see(/^(\w{5}-){3}\w{5}$/)).props.children;
+	const recovery = { loginId, recoveryCode, newPassword: "another-password" };
+	const { user } = await apiClient(process.env.TEST_SERVER_URL).post("/recover", recovery);
+	expect(user.authSubject).toBe(loginId);
+});
+
 test("a password change whose answer is lost still ends with a recovery code that works", async () => {
 	const seeker = await signUp("seeker");
 	await openApp({ as: seeker, path: "settings" });

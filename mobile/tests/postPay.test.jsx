@@ -36,6 +36,10 @@ test("a chef's template starts blank, shows what it asks for, and is listed by t
 	await see(/These hours need at least ₩[\d,]+ a month/);
 	await type("Pay (₩/month)", "380만원");
 	await see(/Works out at ₩18,181\/h/);
+	await tap("Daily pay");
+	await screen.findByDisplayValue("145,448");
+	await tap("Monthly pay");
+	await screen.findByDisplayValue("380만원");
 	await tap("Publish");
 	await see("Your post is live.");
 

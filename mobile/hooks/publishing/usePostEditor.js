@@ -9,6 +9,7 @@ import {
 	tradeCorrections,
 } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
+import { hashKey } from "@tanstack/react-query";
 import { useRef } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -112,15 +113,24 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 		if (values.payType === "monthly") followPayType("daily");
 	}
 
-	/** The amount is converted, so that the job pays the same however it is quoted. */
+	// The pay that the owner last named, and what the latest conversion made of it.
+	const conversion = useRef(null);
+
+	/**
+	 * The amount is converted, so that the job pays the same however it is quoted. Conversions round
+	 * down, so each starts from what the owner named and not from the one before.
+	 */
 	function followPayType(payType) {
-		const next = { ...form.getValues(), payType };
-		const amount = values.hourlyWage && amountAt(next, shop, values.hourlyWage);
-		set({
-			payType,
-			[payFieldOf(next)]: typedWon(amount),
-			...(payType === "monthly" && { paidSameDay: false }),
-		});
+		const held = form.getValues();
+		const shown = { payType: values.payType, [payFieldOf(values)]: held[payFieldOf(values)] };
+		const isUntouched = hashKey([shown]) === conversion.current?.shown;
+		const named = isUntouched ? conversion.current.named : shown;
+		const { hourlyWage } = liveValues({ ...held, ...named }, shop);
+		const next = { ...held, payType };
+		const amount = typedWon(hourlyWage && amountAt(next, shop, hourlyWage));
+		const pay = payType === named.payType ? named : { payType, [payFieldOf(next)]: amount };
+		conversion.current = { named, shown: hashKey([pay]) };
+		set({ ...pay, ...(payType === "monthly" && { paidSameDay: false }) });
 	}
 
 	return {

@@ -1,10 +1,18 @@
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { queryClient } from "../../services/queryCache";
 import { deleteResume, fetchResumes } from "../../services/resumeService";
 import { useAction } from "../shared/useAction";
 
 /** `data` is every resume of the user, the latest edited first. */
 export const useResumes = () => useQuery({ queryKey: ["resumes"], queryFn: fetchResumes });
+
+/** Puts a resume that was just saved first in the list, since Apply may be sent before the list is fetched again. */
+export const listResumeFirst = (resume) =>
+	queryClient.setQueryData(
+		["resumes"],
+		(held) => held && [resume, ...held.filter(({ id }) => id !== resume.id)],
+	);
 
 export function useDeleteResume({ id, title }) {
 	const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useFresh } from "../../../hooks/shared/useFresh";
-import { useResumes } from "../../../hooks/talent/useResumes";
+import { listResumeFirst, useResumes } from "../../../hooks/talent/useResumes";
 import { useEditorForm } from "../../../hooks/shared/useEditorForm";
 import { useTalentProfile } from "../../../hooks/talent/useTalent";
 import { changeResume, createResume, fetchResume } from "../../../services/resumeService";
@@ -39,7 +39,10 @@ function ResumeForm({ title, resume, profile, category }) {
 		create: createResume,
 		change: changeResume,
 		success: t("common.saved"),
-		onDone: navigation.goBack,
+		onDone(saved) {
+			listResumeFirst(saved);
+			navigation.goBack();
+		},
 	});
 	const experiences = useWatch({ control: form.control, name: "experiences" });
 	const trades = [category, experiences.map((job) => job.category)];
