@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { GUEST_TABS } from "./routes/tabs";
 import { screenLayout } from "./screenLayout";
-import { tabIcon, useTabBarOptions } from "./tabBar";
+import { tabBar } from "./TabBar";
 
 const Tabs = createBottomTabNavigator();
 
@@ -10,17 +10,17 @@ const Tabs = createBottomTabNavigator();
 export default function GuestTabs() {
 	const { t } = useTranslation();
 	return (
-		<Tabs.Navigator screenLayout={screenLayout} screenOptions={useTabBarOptions()}>
+		<Tabs.Navigator
+			screenLayout={screenLayout}
+			screenOptions={{ headerShown: false }}
+			tabBar={tabBar}
+		>
 			{Object.entries(GUEST_TABS).map(([name, { component, icon, title }]) => (
 				<Tabs.Screen
 					key={name}
 					name={name}
 					component={component}
-					options={{
-						title: t(title),
-						tabBarButtonTestID: `${name} tab`,
-						tabBarIcon: tabIcon(icon),
-					}}
+					options={{ title: t(title), icon }}
 				/>
 			))}
 		</Tabs.Navigator>

@@ -1,11 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
-import { cappedCount } from "../components/ui";
 import { useTabBadges } from "../hooks/notices/useTabBadges";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { TAB_SCREENS } from "./routes/tabs";
 import { screenLayout } from "./screenLayout";
-import { tabIcon, useTabBarOptions } from "./tabBar";
+import { tabBar } from "./TabBar";
 
 const Tabs = createBottomTabNavigator();
 
@@ -16,19 +15,18 @@ export default function TabNavigator() {
 	const tabs = Object.entries(TAB_SCREENS).filter(([, tab]) => (tab.role ?? role) === role);
 
 	return (
-		<Tabs.Navigator screenLayout={screenLayout} screenOptions={useTabBarOptions()}>
+		<Tabs.Navigator
+			screenLayout={screenLayout}
+			screenOptions={{ headerShown: false }}
+			tabBar={tabBar}
+		>
 			{tabs.map(([name, { component, icon }]) => (
 				<Tabs.Screen
 					key={name}
 					name={name}
 					component={component}
 					listeners={{ tabPress: () => badges.clear(name) }}
-					options={{
-						title: t(`common.tabs.${name}`),
-						tabBarButtonTestID: `${name} tab`,
-						tabBarBadge: cappedCount(badges.countOn(name)) || undefined,
-						tabBarIcon: tabIcon(icon),
-					}}
+					options={{ title: t(`common.tabs.${name}`), icon, count: badges.countOn(name) }}
 				/>
 			))}
 		</Tabs.Navigator>

@@ -7,7 +7,7 @@ import { Badge, Stack, Text } from "../ui";
 import PeriodBadge from "./PeriodBadge";
 
 /** What kind of job this is, at a glance. `children` are badges that go first. */
-export default function PostBadges({ post, children }) {
+export default function PostBadges({ post, style, children }) {
 	const { t } = useTranslation();
 	const { icon, hue } = CATALOGUE[post.category];
 	const notes = [
@@ -22,7 +22,7 @@ export default function PostBadges({ post, children }) {
 		post.status === "open" && post.publishedAt && formatAge(post.publishedAt),
 	].filter(Boolean);
 	return (
-		<Stack row wrap gap="xs">
+		<Stack row wrap gap="xs" style={style}>
 			{children}
 			<PeriodBadge period={post.period} />
 			<Badge icon={icon} hue={hue} label={formatTrade(post)} />

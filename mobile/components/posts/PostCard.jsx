@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useAppliedMark } from "../../hooks/applications/useApplications";
 import { useIsGuest, useIsMine } from "../../src/stores/useSessionStore";
 import { makeStyles } from "../../src/styles/theming";
@@ -27,27 +26,18 @@ function PostCard({ item: post, via }) {
 	const isGuest = useIsGuest();
 	const isMine = useIsMine(post);
 	return (
-		<View>
-			<Card
-				testID="job"
-				hue={post.status === "open" ? PERIOD_HUES[post.period] : "slate"}
-				onPress={() => navigation.navigate("PostDetail", { id: post.id, ...(via && { via }) })}
-			>
-				<PostLines post={post} />
-				<View style={styles.badges}>
-					<PostBadges post={post}>
-						{post.status !== "open" && <StatusBadge status={post.status} />}
-						{!isGuest && <AppliedBadge postId={post.id} />}
-					</PostBadges>
-				</View>
-			</Card>
-			{/* Over the card and not in it, since one button may not hold another. */}
-			{!isMine && (
-				<View style={styles.heart}>
-					<SaveButton postId={post.id} />
-				</View>
-			)}
-		</View>
+		<Card
+			testID="job"
+			hue={post.status === "open" ? PERIOD_HUES[post.period] : "slate"}
+			onPress={() => navigation.navigate("PostDetail", { id: post.id, ...(via && { via }) })}
+			corner={!isMine && <SaveButton postId={post.id} />}
+		>
+			<PostLines post={post} />
+			<PostBadges post={post} style={styles.badges}>
+				{post.status !== "open" && <StatusBadge status={post.status} />}
+				{!isGuest && <AppliedBadge postId={post.id} />}
+			</PostBadges>
+		</Card>
 	);
 }
 
@@ -55,5 +45,4 @@ export default memo(PostCard);
 
 const useStyles = makeStyles(({ size, space }) => ({
 	badges: { paddingRight: size.touch - space.md },
-	heart: { position: "absolute", right: space.xs, bottom: space.xs },
 }));

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useMyStandingOn } from "../../hooks/applications/useApplications";
-import { usePost } from "../../hooks/posts/usePosts";
+import { usePost, usePostRow } from "../../hooks/posts/usePosts";
 import { countLinkView } from "../../services/sharingService";
 import { useIsGuest, useIsMine } from "../../src/stores/useSessionStore";
 import MyFit from "../applications/MyFit";
@@ -12,6 +12,7 @@ import DeadLink from "../posts/DeadLink";
 import GuestActions from "../posts/GuestActions";
 import OwnHolds from "../moderation/OwnHolds";
 import PostHeading from "../posts/PostHeading";
+import PostLines from "../posts/PostLines";
 import PostPlace from "../posts/PostPlace";
 import PostTerms from "../posts/PostTerms";
 import SaveButton from "../posts/SaveButton";
@@ -55,6 +56,7 @@ export default function PostDetail({ route }) {
 	// By default a query reports changes only in what has been read of it. A quick refetch can end
 	// before LastUpdated first looks, which would then see it as fetching for ever.
 	const query = usePost(id, { notifyOnChangeProps: "all" });
+	const row = usePostRow(id);
 	const isGuest = useIsGuest();
 	const isMine = useIsMine(query.data);
 	const isSeeker = !isGuest && !isMine;
@@ -66,7 +68,7 @@ export default function PostDetail({ route }) {
 	if (isGuest && query.error?.status === 404) return <DeadLink title={t("posts.detail")} />;
 	const ReaderActions = isGuest ? GuestActions : SeekerActions;
 	return (
-		<QueryScreen query={query} title={t("posts.detail")}>
+		<QueryScreen query={query} title={t("posts.detail")} preview={row && <PostLines post={row} />}>
 			{(post) => (
 				<Screen
 					scroll

@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { memo, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
 	ActivityIndicator,
@@ -15,6 +15,15 @@ import LastUpdated from "./LastUpdated";
 import QueryFallback, { hasData } from "./QueryFallback";
 
 const idOf = (item) => item.id;
+
+/** The list redraws its cells on each scroll and refresh, and this keeps that from their rows. */
+const Cell = memo(function Cell({ row: Row, rowProps, item, style }) {
+	return (
+		<View style={style}>
+			<Row item={item} {...rowProps} />
+		</View>
+	);
+});
 
 /** After the last row: the list's own footer, or how the next page is getting on. */
 function End({ query, children }) {
@@ -36,7 +45,7 @@ function End({ query, children }) {
  */
 export default function QueryList({
 	query,
-	row: Row,
+	row,
 	rowProps,
 	keyOf = idOf,
 	header,
@@ -60,12 +69,8 @@ export default function QueryList({
 
 	const cell = columns > 1 ? styles.half : styles.cell;
 	const renderItem = useCallback(
-		({ item }) => (
-			<View style={cell}>
-				<Row item={item} {...rowProps} />
-			</View>
-		),
-		[Row, rowProps, cell],
+		({ item }) => <Cell row={row} rowProps={rowProps} item={item} style={cell} />,
+		[row, rowProps, cell],
 	);
 	// Rows are the costly part, so a tap is answered first and they follow.
 	const data = hasData(query) && query.data;

@@ -2,11 +2,7 @@ import { memo, useId } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
 import { useTheme } from "../../src/styles/theming";
-
-const GLOWS = [
-	{ hue: "amber", opacity: 0.12, cx: "10%", cy: "0%", r: 320 },
-	{ hue: "sky", opacity: 0.08, cx: "100%", cy: "100%", r: 260 },
-];
+import { GLOWS } from "./glows";
 
 /** Two soft glows on the page colour. */
 export default memo(function Backdrop() {

@@ -1,19 +1,14 @@
 import { View } from "react-native";
-import { makeStyles, useTheme } from "../../src/styles/theming";
+import { makeStyles } from "../../src/styles/theming";
 import Icon from "./Icon";
 import Text from "./Text";
 
 /** A status as a tinted pill, led by a dot or an icon. */
 export default function Badge({ label, hue = "slate", icon }) {
-	const { hues } = useTheme();
-	const styles = useStyles();
+	const styles = useStyles(hue);
 	return (
-		<View style={[styles.badge, { backgroundColor: hues[hue].tint }]}>
-			{icon ? (
-				<Icon name={icon} size="xs" hue={hue} />
-			) : (
-				<View style={[styles.dot, { backgroundColor: hues[hue].solid }]} />
-			)}
+		<View style={styles.badge}>
+			{icon ? <Icon name={icon} size="xs" hue={hue} /> : <View style={styles.dot} />}
 			<Text variant="tiny" hue={hue}>
 				{label}
 			</Text>
@@ -21,7 +16,7 @@ export default function Badge({ label, hue = "slate", icon }) {
 	);
 }
 
-const useStyles = makeStyles(({ radius, size, space }) => ({
+const useStyles = makeStyles(({ hues, radius, size, space }, hue) => ({
 	badge: {
 		flexDirection: "row",
 		alignItems: "center",
@@ -30,6 +25,12 @@ const useStyles = makeStyles(({ radius, size, space }) => ({
 		paddingHorizontal: space.sm,
 		paddingVertical: space.xs,
 		borderRadius: radius.full,
+		backgroundColor: hues[hue].tint,
 	},
-	dot: { width: size.dot, height: size.dot, borderRadius: radius.full },
+	dot: {
+		width: size.dot,
+		height: size.dot,
+		borderRadius: radius.full,
+		backgroundColor: hues[hue].solid,
+	},
 }));

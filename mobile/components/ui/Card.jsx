@@ -5,9 +5,9 @@ import Tappable from "./Tappable";
 
 /**
  * A list item, with its status as a strip of `hue` along the top. `actions` sit beneath the
- * tappable part, since one button may not hold another.
+ * tappable part, and `corner` over its lower right corner, since one button may not hold another.
  */
-export default function Card({ hue = "amber", onPress, actions, children, ...props }) {
+export default function Card({ hue = "amber", onPress, actions, corner, children, ...props }) {
 	const { hues } = useTheme();
 	const styles = useStyles();
 	const Body = onPress ? Tappable : View;
@@ -17,6 +17,7 @@ export default function Card({ hue = "amber", onPress, actions, children, ...pro
 			<Body onPress={onPress} style={styles.body}>
 				{children}
 			</Body>
+			{corner ? <View style={styles.corner}>{corner}</View> : null}
 			{actions ? <View style={styles.actions}>{actions}</View> : null}
 		</View>
 	);
@@ -33,6 +34,11 @@ const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
 	},
 	strip: { height: size.strip },
 	body: { gap: space.sm, padding: space.lg },
+	corner: {
+		position: "absolute",
+		right: space.xs - size.hairline,
+		bottom: space.xs - size.hairline,
+	},
 	actions: {
 		flexDirection: "row",
 		flexWrap: "wrap",

@@ -1,18 +1,32 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { memo } from "react";
-import { useTheme } from "../../src/styles/theming";
+import { Text } from "react-native";
+import { makeStyles } from "../../src/styles/theming";
 
-/** An Ionicon. It is decoration: whatever it stands for needs a label of its own. */
-function Icon({ name, size = "md", tone = "secondary", hue }) {
-	const { icon, colors, hues } = useTheme();
+/**
+ * An Ionicon. It is decoration: whatever it stands for needs a label of its own. `beside` names a
+ * step of the type scale, and centres the icon on the first line of such text.
+ *
+ * The font is loaded at launch, so this draws the glyph itself. The library's component would add
+ * two more components to every icon, only to check on the font.
+ */
+function Icon({ name, size = "md", tone = "secondary", hue, beside }) {
+	const styles = useStyles(size, tone, hue, beside);
 	return (
-		<Ionicons
-			aria-hidden
-			name={name}
-			size={icon[size]}
-			color={hue ? hues[hue].text : colors[tone]}
-		/>
+		<Text aria-hidden selectable={false} allowFontScaling={false} style={styles.icon}>
+			{String.fromCodePoint(Ionicons.glyphMap[name] ?? Ionicons.glyphMap.help)}
+		</Text>
 	);
 }
 
 export default memo(Icon);
+
+const useStyles = makeStyles(({ colors, hues, icon, type }, size, tone, hue, beside) => ({
+	icon: {
+		fontFamily: Ionicons.getFontFamily(),
+		fontSize: icon[size],
+		fontWeight: "normal",
+		color: hue ? hues[hue].text : colors[tone],
+		...(beside && { lineHeight: type[beside].lineHeight }),
+	},
+}));

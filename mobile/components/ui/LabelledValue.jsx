@@ -1,29 +1,35 @@
-import Stack from "./Stack";
+import { View } from "react-native";
+import { makeStyles } from "../../src/styles/theming";
 import Text from "./Text";
 
 /** One line of a panel: what it is on the left, its value on the right, or beneath if both are long. */
 export default function LabelledValue({ label, value, hint, strong, minor }) {
+	const styles = useStyles();
 	const quiet = minor && { variant: "caption", tone: "secondary" };
 	return (
-		<Stack gap="xxs">
-			<Stack row wrap align="baseline" style={{ rowGap: 0 }}>
-				<Text tone="secondary" {...quiet}>
-					{label}
-				</Text>
-				<Text
-					variant={strong ? "heading" : "label"}
-					tone={strong ? "accent" : "text"}
-					{...quiet}
-					style={{ flexGrow: 1, textAlign: "right" }}
-				>
-					{value}
-				</Text>
-			</Stack>
+		<View style={styles.line}>
+			<Text tone="secondary" {...quiet}>
+				{label}
+			</Text>
+			<Text
+				variant={strong ? "heading" : "label"}
+				tone={strong ? "accent" : "text"}
+				{...quiet}
+				style={styles.value}
+			>
+				{value}
+			</Text>
 			{hint ? (
-				<Text variant="caption" tone="muted">
+				<Text variant="caption" tone="muted" style={styles.hint}>
 					{hint}
 				</Text>
 			) : null}
-		</Stack>
+		</View>
 	);
 }
+
+const useStyles = makeStyles(({ space }) => ({
+	line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.md },
+	value: { flexGrow: 1, textAlign: "right" },
+	hint: { width: "100%", marginTop: space.xxs },
+}));

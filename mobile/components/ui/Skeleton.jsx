@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
 import { Pulsing } from "./motion";
 
-const CARD_OPACITIES = [1, 0.84, 0.68, 0.52];
-const BAR_WIDTHS = ["75%", "60%", "40%"];
+const CARD_OPACITIES = [1, 0.75, 0.5];
+const BAR_WIDTHS = ["75%", "45%"];
 
 /** The shapes of cards that are still loading. */
 function Skeleton() {
@@ -29,8 +29,9 @@ export default memo(Skeleton);
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 	cards: { gap: space.md },
 	card: {
-		gap: space.lg,
-		padding: space.xl,
+		gap: space.xl,
+		paddingHorizontal: space.xl,
+		paddingVertical: space.xxxl,
 		borderRadius: radius.card,
 		borderWidth: size.hairline,
 		borderColor: colors.border,

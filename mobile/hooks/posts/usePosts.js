@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import {
 	changePost,
@@ -14,6 +14,14 @@ import { usePagedQuery } from "../shared/usePagedQuery";
 
 export const usePost = (id, options) =>
 	useQuery({ queryKey: ["posts", id], queryFn: () => fetchPost(id), ...options });
+
+/** The post's row on Home's list, if it is there, to show until the whole post has loaded. */
+export const usePostRow = (id) =>
+	useQueryClient()
+		.getQueriesData({ queryKey: ["posts", "nearby"], type: "active" })
+		.flatMap(([, data]) => data?.pages ?? [])
+		.flatMap(({ items }) => items)
+		.find((row) => row.id === id);
 
 /** `filters` is `{ status?, shopId?, toReview?, limit? }`. */
 export const useMyPosts = (filters = {}) =>

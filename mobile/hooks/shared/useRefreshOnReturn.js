@@ -11,5 +11,9 @@ export function useRefreshOnReturn(queryKey) {
 	const refresh = useEffectEvent(() =>
 		queryClient.refetchQueries({ queryKey, exact: true, type: "active" }, { cancelRefetch: false }),
 	);
-	useEffect(() => navigation?.addListener("focus", () => refresh()), [navigation]);
+	useEffect(() => {
+		// The screen is shown first: starting the request, and redrawing for it, would hold up that frame.
+		const afterFrame = () => requestAnimationFrame(() => setTimeout(() => refresh()));
+		return navigation?.addListener("focus", afterFrame);
+	}, [navigation]);
 }
