@@ -41,7 +41,8 @@ test("acceptance 1: a fresh install signs up as a seeker and sees an empty Home 
 	await openApp({ at: freshPlace() });
 	await tap("Sign in");
 	await tap("New here? Create an account");
-	await type("Login ID", `mina-${Math.random()}`);
+	const loginId = `mina-${Math.random()}`;
+	await type("Login ID", loginId);
 	await type("Password", PASSWORD);
 	await type("Repeat the password", PASSWORD);
 	await tap("Agree and create");
@@ -56,6 +57,10 @@ test("acceptance 1: a fresh install signs up as a seeker and sees an empty Home 
 	await see("No jobs within 3 km");
 	await tap(/^Widen radius to 5 km/);
 	await see("No jobs within 5 km");
+
+	const url = process.env.TEST_SERVER_URL;
+	const { token } = await apiClient(url).post("/sign-in", { loginId, password: PASSWORD });
+	expect((await apiClient(url, token).get("/me/consents")).due).toEqual([]);
 });
 
 test("an unknown ID is created after a question, and its recovery code resets the password", async () => {

@@ -18,6 +18,11 @@ const reach = (key) => (page, t) => see(page, t(key));
 
 const SCREENS = {
 	"shop-reputation": [worker, `shops/${shop.id}`, reach("reputation.shop.title")],
+	"post-reputation": [
+		undefined,
+		`jobs/${post.id}`,
+		(page, t) => page.getByText(t("reputation.tags.paid_on_time")).scrollIntoViewIfNeeded(),
+	],
 	"shop-tags": [
 		worker,
 		`shifts/${staff[0].shift.id}`,

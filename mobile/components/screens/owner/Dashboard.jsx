@@ -34,11 +34,11 @@ function Overview({ shops, onNewPost }) {
 				header={
 					<>
 						<TodayPanel />
+						<ConsentBanner />
 						<PapersDue shopId={shopId} />
 						<ShopStrip shops={shops} chosenId={shopId} onChoose={chooseShop} />
 						<ApplicantsLink shopId={shopId} />
 						<HiringTools shopId={shopId} />
-						<ConsentBanner />
 						<PostTiles shopId={shopId} view={view} onChoose={setView} />
 					</>
 				}
@@ -67,6 +67,7 @@ export default function Dashboard({ navigation }) {
 					{shops.length === 0 ? (
 						<>
 							<TodayPanel />
+							<ConsentBanner />
 							<ApplicantsLink />
 							<PastCosts />
 							<FirstRun />
