@@ -57,8 +57,12 @@ export function underpayment(terms, shop, floor) {
 	};
 }
 
-/** A change that names a new hourly wage and no other pay makes the pay hourly, or it would be lost. */
+/**
+ * A change that names a new hourly wage and no other pay makes the pay hourly, or it would be lost.
+ * One that names another pay type needs an amount too, or a month's would be taken for a day's.
+ */
 export function withPayType(changes, before) {
+	if (changes.payType && changes.payType !== before.payType) return { payAmount: null, ...changes };
 	const namesWageAlone = changes.hourlyWage && !changes.payType && !changes.payAmount;
 	return namesWageAlone && changes.hourlyWage !== before.hourlyWage
 		? { ...changes, payType: "hourly" }

@@ -205,6 +205,7 @@ test("a heart keeps a job, which reads closed once it is", async () => {
 	await owner.put(`/posts/${post.id}`, { status: "closed" });
 	await tap("Saved jobs and alerts");
 	await see("Closed");
+	await see("0 m");
 	await tap("Remove from saved");
 	await see("No saved jobs yet");
 });

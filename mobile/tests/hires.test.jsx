@@ -138,6 +138,14 @@ test("an offer to someone who also applied can be taken back, and the applicatio
 	]);
 });
 
+test("the owner sees the checklist of an applicant who has no profile", async () => {
+	const { owner, post, ...scene } = await hiringShop({ healthCertificateRequired: true });
+	await scene.apply(await scene.seeker("Mina"), { certifications: ["보건증"] });
+	await openApp({ as: owner, path: `applicants/${post.id}` });
+	await tap("1/3 met");
+	await screen.findByLabelText("Health certificate: Met");
+});
+
 test("hiring asks before it passes the budget, and again before it passes the headcount", async () => {
 	const { owner, post, shop, ...scene } = await hiringShop();
 	await hire(owner, await scene.apply(await scene.seeker("Mina")));

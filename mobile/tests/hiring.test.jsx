@@ -155,11 +155,14 @@ test("a plan for one later day costs what its post does at either shop, and is p
 
 test("an open post whose last shift is over says so, in place of any pay", async () => {
 	const owner = await signUp("owner");
-	const shop = await makeShop(owner, freshPlace());
+	const at = freshPlace();
+	const shop = await makeShop(owner, at);
 	const [startDate, endDate] = [addDays(today(), -1), addDays(today(), 2)];
 	const hours = { startTime: "09:00", endTime: "12:00", weekdays: [weekdayOf(startDate)] };
 	const post = await makePost(owner, shop, { period: "short", startDate, endDate, ...hours });
-	await openApp({ as: scene.seekers[2], path: `jobs/${post.id}` });
+	await openApp({ as: scene.seekers[2], at });
+	await see("No shift left");
+	await tap(new RegExp(post.title));
 	await see(/No shift is left/);
 	expect(screen.queryByText("Gross pay")).toBeNull();
 });

@@ -48,21 +48,22 @@ surveyed("dashboard-applicants", owner, "dashboard", post.title);
 surveyed("held-post", mina, `jobs/${post.id}`, reportNote);
 surveyed("all-applicants", owner, "applicants", "이준호");
 
-test("a dialog's button is covered when it appears, so a double tap cannot reach it", async () => {
+test("a double tap can neither answer a dialog nor dismiss it as it appears", async () => {
 	const page = await run.open({ as: owner, language: "en", path: `applicants/${post.id}` });
 	await control(page, "Reject").waitFor();
-	// Runs in the page: what a tap on the question's button would reach as soon as it is drawn.
+	// Runs in the page: what a tap on the question's button, or beside it, would reach as soon as it is drawn.
 	const reached = page.evaluate(
 		() =>
 			new Promise((resolve) => {
 				new MutationObserver(() => {
 					const box = document.querySelector("[data-testid=confirm]")?.getBoundingClientRect();
-					if (box) resolve(document.elementFromPoint(box.x + 9, box.y + 9).dataset.testid);
+					const at = (x, y) => document.elementFromPoint(x, y).dataset.testid;
+					if (box) resolve([at(box.x + 9, box.y + 9), at(9, innerHeight - 9)]);
 				}).observe(document.body, { childList: true, subtree: true });
 			}),
 	);
 	await tap(page, "Reject");
-	assert.equal(await reached, "shield");
+	assert.deepEqual(await reached, ["shield", "scrim shield"]);
 	await tap(page, "Keep it");
 	assert.equal((await junho.getAll("/me/applications"))[0].status, "submitted");
 });

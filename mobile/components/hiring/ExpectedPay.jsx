@@ -5,7 +5,7 @@ import { useConfig } from "../../hooks/shared/useConfig";
 import { makeStyles } from "../../src/styles/theming";
 import { formatDate, formatWon } from "../../utils/text/format";
 import { formatEstimate, formatWorkHours } from "../../utils/text/hiringText";
-import { Banner, LabelledValue, Panel, Stack, Text } from "../ui";
+import { LabelledValue, Panel, Stack, Text } from "../ui";
 
 function Figures({ post, firstDay }) {
 	const { t } = useTranslation();
@@ -70,11 +70,9 @@ function Figures({ post, firstDay }) {
 
 /** What a post still pays one worker, by the sums that its owner saw. */
 export default function ExpectedPay({ post }) {
-	const { t } = useTranslation();
 	const [openedAt] = useState(Date.now);
 	const firstDay = firstDayLeft(post, openedAt);
-	if (!firstDay) return <Banner icon="time" message={t("hiring.pay.noShiftLeft")} />;
-	return <Figures post={post} firstDay={firstDay} />;
+	return firstDay && <Figures post={post} firstDay={firstDay} />;
 }
 
 const useStyles = makeStyles(({ colors, size, space }) => ({

@@ -15,7 +15,7 @@ import ScoreButton from "./ScoreButton";
 export default function CandidateCard({ candidate, hue, badges, note, actions, children }) {
 	useTranslation();
 	const styles = useStyles();
-	const { seekerId, displayName, distanceM, scoreParts } = candidate;
+	const { seekerId, displayName, distanceM, scoreParts, fit } = candidate;
 	const isVisible = distanceM !== null;
 	const caption = [isVisible && formatRoughDistance(distanceM), note].filter(Boolean).join(" · ");
 	return (
@@ -35,7 +35,7 @@ export default function CandidateCard({ candidate, hue, badges, note, actions, c
 					) : null}
 				</Stack>
 				<View style={styles.tools}>
-					{scoreParts && <ScoreButton candidate={candidate} />}
+					{(scoreParts || fit) && <ScoreButton candidate={candidate} />}
 					{isVisible && <SaveCandidateButton seekerId={seekerId} />}
 					<SafetyMenu target={{ type: "user", id: seekerId }} userId={seekerId} />
 				</View>

@@ -5,25 +5,31 @@ import { Dialog, Tappable, Text } from "../ui";
 import FitChecklist from "./FitChecklist";
 import MatchScore, { describeScore } from "./MatchScore";
 
-/** A candidate's score as one number. A tap shows its parts and the post's requirements. */
+/**
+ * A candidate's score as one number. A tap shows its parts and the post's requirements. Someone with
+ * no visible profile has no score, but the resume still meets some requirements.
+ */
 export default function ScoreButton({ candidate: { displayName, score, scoreParts, fit } }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const [isOpen, setOpen] = useState(false);
 	const met = fit?.filter(({ state }) => state === "met").length;
+	const share = fit && t("people.fit.share", { met, all: fit.length });
 	return (
 		<>
 			<Tappable
-				label={describeScore(t, score, scoreParts)}
+				label={scoreParts ? describeScore(t, score, scoreParts) : share}
 				onPress={() => setOpen(true)}
 				style={styles.button}
 			>
-				<Text variant="label" tone="accent">
-					{t("people.score.points", { score })}
-				</Text>
+				{scoreParts && (
+					<Text variant="label" tone="accent">
+						{t("people.score.points", { score })}
+					</Text>
+				)}
 				{fit && (
 					<Text variant="tiny" tone="secondary">
-						{t("people.fit.share", { met, all: fit.length })}
+						{share}
 					</Text>
 				)}
 			</Tappable>
@@ -33,7 +39,7 @@ export default function ScoreButton({ candidate: { displayName, score, scorePart
 					title={t("people.score.of", { name: displayName })}
 					onClose={() => setOpen(false)}
 				>
-					<MatchScore score={score} parts={scoreParts} />
+					{scoreParts && <MatchScore score={score} parts={scoreParts} />}
 					{fit && <FitChecklist fit={fit} />}
 				</Dialog>
 			)}

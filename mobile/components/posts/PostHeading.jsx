@@ -14,9 +14,10 @@ import {
 	formatPayAmount,
 	formatWage,
 	formatWorkDays,
+	isOpenWithNoShift,
 } from "../../utils/text/postText";
 import StatusBadge from "./StatusBadge";
-import { HeroFigure, Stack, Text } from "../ui";
+import { Banner, HeroFigure, Stack, Text } from "../ui";
 import PostBadges from "./PostBadges";
 import RiderEstimate from "./RiderEstimate";
 
@@ -70,6 +71,7 @@ export default function PostHeading({ post, isMine, isHeld }) {
 					)}
 				</PostBadges>
 			</Stack>
+			{isOpenWithNoShift(post) && <Banner icon="time" message={t("hiring.pay.noShiftLeft")} />}
 			<Pay post={post} cells={cells.filter(Boolean)} />
 			{post.perDeliveryFee > 0 && <RiderEstimate post={post} />}
 		</>

@@ -2,12 +2,17 @@ import { formatDistance } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
-import { formatHourlyEquivalent, formatShift, formatWage } from "../../utils/text/postText";
+import {
+	formatHourlyEquivalent,
+	formatShift,
+	formatWage,
+	isOpenWithNoShift,
+} from "../../utils/text/postText";
 import { Fact, Stack, Text } from "../ui";
 
 /** The three lines that every card of a job has: where and how far, what, how much and when. */
 export default function PostLines({ post }) {
-	useTranslation();
+	const { t } = useTranslation();
 	const styles = useStyles();
 	const equivalent = formatHourlyEquivalent(post);
 	return (
@@ -31,7 +36,7 @@ export default function PostLines({ post }) {
 					{equivalent && <Text variant="tiny" tone="secondary">{`\n${equivalent}`}</Text>}
 				</Text>
 				<Text variant="caption" tone="secondary">
-					{formatShift(post)}
+					{isOpenWithNoShift(post) ? t("posts.badge.noShiftLeft") : formatShift(post)}
 				</Text>
 			</View>
 		</Stack>

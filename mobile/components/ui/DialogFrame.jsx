@@ -24,6 +24,7 @@ export default function DialogFrame({ title, onClose, footer, sheet, overlay, ch
 				onPress={onClose}
 				style={[StyleSheet.absoluteFill, styles.scrim]}
 			/>
+			<DoubleTapShield testID="scrim shield" />
 			<KeyboardAvoidingView
 				behavior="padding"
 				style={[styles.stage, sheet && styles.sheetStage, { marginTop: top + space.xxl }]}

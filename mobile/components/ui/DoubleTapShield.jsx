@@ -7,11 +7,11 @@ const DOUBLE_TAP_MS = 400;
  * Covers the buttons before it for a moment after they appear. The second half of a double tap
  * was aimed at whatever stood there before, and must not land on them.
  */
-export default function DoubleTapShield() {
+export default function DoubleTapShield({ testID = "shield" }) {
 	const [isUp, setUp] = useState(true);
 	useEffect(() => {
 		const timer = setTimeout(setUp, DOUBLE_TAP_MS, false);
 		return () => clearTimeout(timer);
 	}, []);
-	return isUp ? <View testID="shield" collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+	return isUp ? <View testID={testID} collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }

@@ -1,5 +1,6 @@
 // A post's facts in words, for rows and the detail screen.
 import {
+	firstDayLeft,
 	groupDigits,
 	isOneDay,
 	isPaidHourly,
@@ -76,3 +77,7 @@ export function formatWorkDates({ period, startDate, endDate }) {
 
 /** The server stops counting at a cap. */
 export const formatPostCount = (count) => groupDigits(count) + (count >= POST_COUNT_CAP ? "+" : "");
+
+/** A post stays open through its end date, though its last shift may come before that. */
+export const isOpenWithNoShift = (post) =>
+	post.status === "open" && Boolean(post.endDate) && !firstDayLeft(post, Date.now());

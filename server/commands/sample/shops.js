@@ -40,6 +40,8 @@ const SHOPS = [
 	["큰상 연회장", "catering", "korean", "restaurant"],
 	["새벽 김밥", "takeaway", "snack", "other"],
 ];
+/** An hour, above the minimum wage. */
+const CHEFS_EXTRA = 7000;
 const OWN_SHOPS = 2;
 /** So that a place is still open after the sample hire. */
 const OWN_POST = { headcount: 2 };
@@ -49,7 +51,10 @@ const AWNINGS = ["#B4532A", "#2F6B5A", "#34558B", "#8C3B5B", "#A8741A"];
 export function openPostFrom(ctx, { shopId, category, template, extraWage, shop = {} }) {
 	const { rates } = ctx.settings;
 	const post = postFromTemplate(template, { language: "ko", now: ctx.clock.now(), rates });
-	const wage = wageFloor(post, koreanDate(ctx.clock.now()), rates) + extraWage;
+	const wage =
+		wageFloor(post, koreanDate(ctx.clock.now()), rates) +
+		extraWage +
+		(category === "kitchen_chef" ? CHEFS_EXTRA : 0);
 	const paidSameDay = post.period === "same_day";
 	const fields = check(postRecord.create, {
 		...post,

@@ -32,6 +32,7 @@ test("monthly pay is listed as quoted, with the hourly wage that it holds", asyn
 
 	const change = async (changes) => payOf(await owner.put(`/posts/${post.id}`, changes));
 	assert.deepEqual(await change({ title: "주방장" }), ["monthly", 3_800_000, 18_181]);
+	await assert.rejects(change({ payType: "daily" }), /422.*"payAmount"/);
 	assert.deepEqual(await change({ payType: "daily", payAmount: 120_000 }), [
 		"daily",
 		120_000,

@@ -1,6 +1,7 @@
-import { MAX_SAVED_SEARCHES } from "@local-part-time-job/domain";
+import { distanceBetween, MAX_SAVED_SEARCHES } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useOrigin } from "../../../hooks/map/useOrigin";
 import { useSavedPosts, useSavedSearches } from "../../../hooks/posts/useSaved";
 import { usePostFilterStore } from "../../../src/stores/usePostFilterStore";
 import { optionsOf } from "../../../utils/text/options";
@@ -9,6 +10,11 @@ import PostCard from "../../posts/PostCard";
 import SavedSearchCard from "../../posts/SavedSearchCard";
 import { QueryList } from "../../shared";
 import { EmptyState, Pills, Screen, Text } from "../../ui";
+
+function SavedPost({ item: post }) {
+	const { point } = useOrigin();
+	return <PostCard item={point ? { ...post, distanceM: distanceBetween(point, post) } : post} />;
+}
 
 function Posts() {
 	const { t } = useTranslation();
@@ -19,7 +25,7 @@ function Posts() {
 			hint={t("finding.saved.hint")}
 		/>
 	);
-	return <QueryList query={useSavedPosts()} row={PostCard} empty={empty} />;
+	return <QueryList query={useSavedPosts()} row={SavedPost} empty={empty} />;
 }
 
 function Searches() {
