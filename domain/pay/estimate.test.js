@@ -172,7 +172,7 @@ test("impossible input names its field and cause", () => {
 	assert.throws(() => shiftPay({ ...USUAL, breakMinutes: 400 }), /breakMinutes/);
 });
 
-test("a seeker's pay is the owner's, less her own premiums and any day labourer's tax", () => {
+test("a seeker's pay is the owner's, less the seeker's premiums and any day labourer's tax", () => {
 	const monthly = expectedPay(planOf(), "2027-02-01");
 	assert.equal(monthly.gross, estimate().spans.month.pay);
 	assert.deepEqual(monthly.deductions, {

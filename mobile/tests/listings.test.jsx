@@ -62,7 +62,7 @@ test("acceptance 12: an owner lists, reserves and finishes, and the listing leav
 	await see("Corner shop");
 });
 
-test("a buyer filters, saves, ticks her checklist and compares", async () => {
+test("a buyer filters, saves, ticks the checklist and compares", async () => {
 	const [seller, buyer] = [await signUp("owner"), await signUp("seeker")];
 	const place = freshPlace();
 	const near = await makeListing(seller, {

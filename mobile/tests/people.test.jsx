@@ -75,7 +75,7 @@ test("acceptance 4 and 5: an application reaches the owner with its resume, and 
 	await see("예전 카페 · 바리스타 · 1 yr 2 mo");
 });
 
-test("with no resume she writes one, comes back, confirms her age and applies; then edits and deletes it", async () => {
+test("a seeker with no resume writes one, comes back, confirms being an adult and applies; then edits and deletes it", async () => {
 	const { post, ...scene } = await hiringShop({ adultsOnly: true });
 	const seeker = await scene.seeker("Mina");
 	await openApp({ as: seeker, path: `apply/${post.id}` });

@@ -15,7 +15,7 @@ import { addSampleData } from "./sample/index.js";
 
 const FIRST_RELEASE = fileURLToPath(new URL("fixtures/release-0.1.backup.gz", import.meta.url));
 
-/** Later migrations have moved their rows into other tables. */
+/** These tables no longer exist, because later migrations moved their rows into other tables. */
 const REPLACED_TABLES = ["departures", "health_reminders", "unannounced_posts"];
 
 const [source, target] = [await startTestServer(), await startTestServer()];

@@ -41,6 +41,7 @@ program
 addSeedCommand(program, settings);
 addModerationCommands(program, settings);
 
-// With Commander's own default command, a mistyped one would be taken for an argument of serve.
+// Commander's own default command is not used, since it would take a mistyped command for an
+// argument of `serve`.
 const words = process.argv.length > 2 ? process.argv.slice(2) : ["serve"];
 await runPlainly(() => program.parseAsync(words, { from: "user" }));

@@ -1,5 +1,5 @@
-// How a command reaches the database. The embedded one has a single process, so while the server
-// holds it, the command hands its task to the server through a socket in DATA_DIR.
+// How a command gets to the database. Only one process can open the embedded database, so while the
+// server is running, the command hands its task to the server through a socket in DATA_DIR.
 import { once } from "node:events";
 import fs from "node:fs";
 import net from "node:net";
@@ -21,7 +21,7 @@ const lineOf = (message) => `${JSON.stringify(message)}\n`;
 
 /** The reply is lines of `{ progress }`, then one of `{ result }` or `{ failure }`. */
 async function answer(ctx, connection) {
-	// A command that was killed shows as a failed write, and its task then stops.
+	// If the command has been killed, writing to it fails, and its task is then stopped.
 	const abandoned = new AbortController();
 	connection.once("close", () => abandoned.abort());
 	const onProgress = (progress) =>

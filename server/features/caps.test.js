@@ -28,7 +28,8 @@ test("a stranger's wrong passwords lock out only the stranger", async () => {
 		assert.equal(await signIn(stranger, "not-the-password"), 401);
 	assert.deepEqual([await signIn(stranger, PASSWORD), await signIn(home, PASSWORD)], [429, 200]);
 
-	// Guesses from many addresses close new places, but not those where the holder has signed in.
+	// Guesses from many addresses stop sign-ins from new addresses, but not from those where the
+	// holder has signed in before.
 	const wider = "passwordTriesFromNewPlaces";
 	await spendQuota(server.ctx, wider, user.id, QUOTAS[wider].most).catch(() => {});
 	assert.deepEqual([await signIn(elsewhere, PASSWORD), await signIn(home, PASSWORD)], [429, 200]);

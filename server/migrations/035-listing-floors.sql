@@ -1,4 +1,4 @@
--- Premises on several floors reach from `floor` up to this one.
+-- A listing on several floors runs from `floor` up to this one.
 alter table listings add column top_floor int;
 
 -- The ground-floor filter reads the new column, and must still be answered by the index alone.

@@ -3,7 +3,7 @@ create table operators (user_id uuid primary key references users);
 -- What is out of sight, and why. Lifting a hold brings its record back unchanged.
 create table holds (
 	target_id uuid not null,
-	-- A post, shop or premises; a user's name and profile; or a suspended account.
+	-- A post, shop or listing; a user's name and profile; or a suspended account.
 	target_type text not null,
 	author_id uuid not null references users,
 	-- Null while only the scam rules hold it, on their `findings`.

@@ -1,4 +1,5 @@
--- Contracts and payslips hang on their hire, which outlives its post, its shop and either account.
+-- Contracts and payslips belong to their hire, which is kept after its post, its shop or either
+-- account is deleted.
 create table contracts (
 	id uuid primary key default gen_random_uuid(),
 	hire_id uuid not null references hires on delete cascade,

@@ -1,4 +1,5 @@
--- That a position was used, never where it was. A row stands for one batch's uses of one kind.
+-- Records that a position was used, but never the position itself. One row stands for all the uses
+-- of one kind in a batch.
 create table location_uses (
 	id uuid primary key default gen_random_uuid(),
 	user_id uuid not null references users,

@@ -11,7 +11,7 @@ const TRIES = 3;
  * Runs `work` in one transaction, or in the present one. Name its argument `ctx` too: the embedded
  * database has a single connection, so using the outer context inside would wait for ever.
  *
- * Work that loses a deadlock, as a hire can to the seeker deleting her account, runs again. So
+ * Work that loses a deadlock, as a hire can to the seeker deleting the account, runs again. So
  * whatever it does outside the database belongs in `afterCommit`.
  */
 export async function transact(ctx, work, triesLeft = TRIES) {

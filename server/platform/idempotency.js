@@ -1,4 +1,5 @@
-// A create whose answer is lost gets sent again. With an Idempotency-Key, that makes no second record.
+// When the answer to a create is lost, the client sends the request again. If it carries an
+// Idempotency-Key, the repeat makes no second record.
 import { check, DAY_MS, id } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { z } from "zod";
@@ -58,7 +59,10 @@ export function creatingFrom(ctx, prepare, create) {
 	return Object.assign(handler, { takesIdempotencyKey: true });
 }
 
-/** An answer that carries someone's id, as an offer does, may hold that person's details too. */
+/**
+ * Deletes the stored answers that carry a user's id, as an offer does, since they may hold that
+ * person's details too.
+ */
 export const forgetAnswersNaming = (ctx, userId) =>
 	ctx.db
 		.deleteFrom("idempotencyKeys")

@@ -5,7 +5,8 @@ import { commonRefusals } from "./refusals.js";
 
 /**
  * Every route and socket event names its `cost`. These are the calls a minute of each, for an
- * account and for an address that gives no session. Korean carriers put many people behind one.
+ * account and for an address that gives no session. Korean carriers put many people behind one
+ * address, so an address is allowed more.
  */
 export const COSTS = {
 	/** One record, or one page of a list. */
@@ -25,10 +26,16 @@ export const MOST_OPEN = { sockets: 20, uploads: 12 };
 /** Each may hold 5 MB, so a node reads only so many uploads at once, whoever sends them. */
 const UPLOADS_AT_ONCE = 24;
 
-/** A caller's further calls wait behind these, so that a burst never stands in others' way. */
+/**
+ * How many of one caller's reads run at once. The rest wait, so that one caller's burst never
+ * delays other people.
+ */
 const AT_ONCE = 3;
 
-/** A write is a transaction of many queries, and others wait for each whole. So these go singly. */
+/**
+ * A write is a transaction of many queries, and everyone else waits for the whole of it. So a
+ * caller's writes run one at a time.
+ */
 const WRITES = ["write", "heavy"];
 
 /** Runs work under a key, `atOnce` at a time and in order. */
@@ -86,7 +93,10 @@ export function createLimits({ clock, settings }) {
 			minute.uses.set(key, (minute.uses.get(key) ?? 0) + 1);
 		},
 
-		/** Uploads stand in a line of their own, since a slow link would hold up the same person's chat. */
+		/**
+		 * Uploads wait in a queue of their own, since one on a slow link would otherwise hold up the
+		 * same person's chat.
+		 */
 		inTurn: (cost, caller, work) =>
 			cost === "upload"
 				? takeTurn(keyOf(cost, caller), () => takeUploadTurn("node", work))

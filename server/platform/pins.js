@@ -4,13 +4,14 @@ import { prepared } from "./database/prepared.js";
 import { boxOf, circleAround, distanceSql, inBox } from "./nearby.js";
 
 export const PIN_CAP = 10_000;
-/** More than √2, so that the box around one reach lies within the circle of the next. */
+/** More than √2, so that the box around one span lies within the circle of the next. */
 const SPAN_GROWTH = 1.5;
 const SPAN_STEPS = 12;
 
 /**
- * The select whose one row `findPins` gives. Counting rows in a box is far cheaper than sorting them
- * by distance, so a crowded map is cut at the first of some growing reaches whose box is over the cap.
+ * The select whose one row `findPins` gives. Counting rows in a box is far cheaper than sorting
+ * them by distance, so a crowded map is cut at the first of some growing spans whose box is over
+ * the cap.
  */
 export function pinsOf(circle, source) {
 	const table = sql.table(source.table);

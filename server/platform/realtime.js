@@ -43,7 +43,10 @@ export function createRealtime(httpServer, ctx, database) {
 	const events = new Map();
 	const underWay = new Set();
 
-	/** What was missed may have been a message or a sign-out. */
+	/**
+	 * Runs after this node may have missed events from the others, any of which could have been a
+	 * message or a sign-out.
+	 */
 	async function recoverFromGap() {
 		const sockets = [...io.of("/").sockets.values()];
 		if (sockets.length === 0) return;
@@ -83,7 +86,8 @@ export function createRealtime(httpServer, ctx, database) {
 			const user = await identify(ctx, token, proxyAddress(socket.request, isProxy));
 			ctx.limits.spend("read", { userId: user.id });
 			socket.data.user = user;
-			// A link that closed meanwhile will never say so again, and would hold its place for good.
+			// If the connection closed during the check, no later event will say so, and it would count
+			// against the account's sockets for ever.
 			if (socket.conn.readyState === "open") {
 				const release = ctx.limits.hold("sockets", user.id);
 				socket.once("disconnect", release);
@@ -104,7 +108,7 @@ export function createRealtime(httpServer, ctx, database) {
 		const caller = { userId: user.id };
 		for (const [event, { cost, schema, handle }] of events) {
 			socket.on(event, (...sent) => {
-				// Left unacknowledged, it is sent again to another node.
+				// The event is left unacknowledged, so the client sends it again to another node.
 				if (isClosing) return;
 				const acknowledge = typeof sent.at(-1) === "function" ? sent.pop() : () => {};
 				const refuse = (error) => acknowledge({ ok: false, error: failureFor(socket, error) });

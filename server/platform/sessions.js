@@ -5,7 +5,7 @@ import { defineStatement } from "./database/statement.js";
 import { commonRefusals } from "./refusals.js";
 
 const LIFETIME_MS = 90 * DAY_MS;
-/** Use is recorded this coarsely so that reading does not write. */
+/** A session's last use is recorded only this precisely, so that most reads cause no write. */
 const USE_PRECISION_MS = HOUR_MS;
 
 const hashOf = (token) => hash("sha256", token);
@@ -48,8 +48,9 @@ async function authenticate(ctx, token) {
 }
 
 /**
- * The same for a caller at `address`, to which a bad token counts as a read. Once it has had too
- * many, its tokens are looked up in turn: the good ones behind the same carrier must still work.
+ * The same for a caller at `address`. Each bad token counts as one of that address's reads. Past
+ * the limit its tokens are looked up one at a time and are not refused outright, because other
+ * people behind the same address must still get in.
  */
 export async function identify(ctx, token, address) {
 	const lookUp = () => authenticate(ctx, token);

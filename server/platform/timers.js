@@ -15,8 +15,9 @@ export function createTimers(ctx) {
 	let lastStep = Promise.resolve();
 
 	/**
-	 * Steps run one at a time, and while serving each is followed by a rest as long as itself. A
-	 * request makes several queries, and on one connection each of them would wait for another step.
+	 * Steps run one at a time, and while the server is serving, each is followed by a rest as long as
+	 * the step itself. Without the rest, each of a request's several queries would wait behind
+	 * another step on the single connection.
 	 */
 	function paced(step) {
 		let restMs;

@@ -17,7 +17,7 @@ export async function addSampleData(ctx, { near = GANGNAM_STATION, points } = {}
 	const posts = points
 		? await addShopsAtPoints(ctx, ownerId, near, points)
 		: await addShopsNear(ctx, ownerId, near);
-	// Otherwise searches are planned for empty tables.
+	// The tables are analysed now, or searches would be planned as if they were still empty.
 	await sql`analyze`.execute(ctx.db);
 	const ownPosts = posts.filter((post) => post.ownerId === ownerId);
 	await addHiring(ctx, ownerId, ownPosts, await addSeekers(ctx, near, ownPosts));

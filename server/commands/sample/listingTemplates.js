@@ -1,4 +1,4 @@
-// Made-up premises. `amounts` and `cutBy` are in 만 원, and one with no deposit is for sale.
+// Made-up listings. `amounts` and `cutBy` are in 만 원, and a listing with no deposit is for sale.
 const KITCHEN = ["hood", "gas", "drainage"];
 
 export const OTHERS_LISTINGS = [

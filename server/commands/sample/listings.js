@@ -45,7 +45,7 @@ async function addListing(ctx, ownerId, template, near, index) {
 }
 
 /**
- * Adds premises around `near`. `ownerId` has saved two, ready to compare, and has a confidential
+ * Adds listings around `near`. `ownerId` has saved two, ready to compare, and has a confidential
  * one of their own whose enquirer is waiting for it to be revealed.
  */
 export async function addListings(ctx, ownerId, near) {

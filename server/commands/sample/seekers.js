@@ -34,7 +34,10 @@ const ROLES = {
 	other: "매장 보조",
 };
 
-/** Gives a seeker a visible profile and a resume. The first category is the one she has worked in. */
+/**
+ * Gives a seeker a visible profile and a resume. The first category is the one that the seeker has
+ * worked in.
+ */
 async function equip(ctx, id, { categories, months, place }) {
 	const [category] = categories;
 	const { specialties, skills } = CATALOGUE[category];
@@ -82,7 +85,7 @@ async function addChat(ctx, { id, ownerId, seekerId }) {
 
 /**
  * Adds seekers of every trade around `near`, who read the `ownPosts` of their trades. Some apply,
- * and sample-seeker chats. Gives the others, each with her `application` if she made one.
+ * and sample-seeker chats. Gives the others, each with an `application` if that seeker made one.
  */
 export async function addSeekers(ctx, near, ownPosts) {
 	const lasting = ownPosts.filter(({ period }) => period === "long");

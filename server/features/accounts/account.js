@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { commonRefusals } from "../../platform/refusals.js";
 import { assertNotTakenDown } from "../holds/holds.js";
 
-/** What an account's own holder sees of it. */
+/** The columns of an account that its own holder may see. */
 const ACCOUNT_COLUMNS = [
 	"id",
 	"authSubject",
@@ -21,14 +21,14 @@ export const readAccount = (ctx, userId) =>
 		.where("id", "=", userId)
 		.executeTakeFirstOrThrow();
 
-/** One switch at a time, so that two devices do not undo each other's choices. */
+/** Topics are muted one at a time, so that two devices do not undo each other's choices. */
 export function setTopicMuted(ctx, userId, topic, isMuted) {
 	const others = sql`array_remove(muted_topics, ${topic})`;
 	const mutedTopics = isMuted ? sql`array_append(${others}, ${topic})` : others;
 	return changeAccount(ctx, userId, { mutedTopics });
 }
 
-/** Choosing a role also adds it to `roles`, which is what access follows. */
+/** Choosing a role also adds it to `roles`, the list by which access is decided. */
 export async function changeAccount(ctx, userId, changes) {
 	if (Object.keys(changes).length === 0) return readAccount(ctx, userId);
 	const { activeRole, displayName } = changes;

@@ -16,16 +16,20 @@ export const findLogin = (ctx, column, value) =>
 
 const PLACE_KNOWN_MS = 90 * DAY_MS;
 
-/** The account's holder has proved who they are from `place`: an address, or one of its sessions. */
+/**
+ * Notes that the account's holder has proved who they are from `place`, which is an address or a
+ * session.
+ */
 export async function trustPlace(ctx, userId, place) {
 	await resetQuota(ctx, "passwordTries", `${userId} ${place}`);
 	await remember(ctx, "knownPlace", `${userId} ${place}`, PLACE_KNOWN_MS);
 }
 
 /**
- * Tries are counted by where they come from, `{ address }` or `{ session }`, so a stranger locks
- * out nobody else. Guesses from many addresses meet a wider limit, which spares the holder's own.
- * A try is counted before it is judged, so guesses sent all at once are limited too.
+ * Tries are counted by where they come from, `{ address }` or `{ session }`, so a stranger's wrong
+ * guesses lock nobody else out. Guesses spread over many addresses meet a second, wider limit, from
+ * which the holder's usual addresses are exempt. Each try is counted before the password is
+ * checked, so guesses that are sent all at once are limited too.
  */
 export async function checkPassword(ctx, login, password, { address, session }) {
 	if (!login) throw refusals.unknown_account();
@@ -38,8 +42,9 @@ export async function checkPassword(ctx, login, password, { address, session }) 
 }
 
 /**
- * Runs `work` with the account locked, unless it is suspended or its password has changed since
- * `login` was read. Hashing is too slow to do under the lock, so this closes the gap after it.
+ * Runs `work` with the account locked, unless the account has been suspended or its password
+ * changed since `login` was read. Checking a password is too slow to do under the lock, so this
+ * catches any change that was made during the check.
  */
 export const whileLoginHolds = (ctx, login, work) =>
 	transact(ctx, async (ctx) => {

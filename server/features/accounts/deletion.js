@@ -43,8 +43,9 @@ async function windUpRecords(ctx, userId) {
 }
 
 export async function deleteAccount(ctx, userId) {
-	// Hundreds of these in the deletion's own transaction would hold up everyone else. That one then
-	// finds only what has begun meanwhile.
+	// Each record is ended in a transaction of its own, since ending hundreds in one would hold up
+	// everyone else. The deletion's own transaction then has to end only the records that have begun
+	// meanwhile.
 	await windUpRecords(ctx, userId);
 	await transact(ctx, async (ctx) => {
 		// Writes that name the account finish first, and later ones are refused: see livingAccounts.js.

@@ -32,7 +32,7 @@ async function tablesHolding(text) {
 	return holding.sort();
 }
 
-/** Someone who both hires and looks for work, with `mark` in all that she writes. */
+/** Someone who both hires and looks for work, with `mark` in all that this member writes. */
 async function makeMember(mark, phone) {
 	const user = await server.signUp("owner", { displayName: mark, phone });
 	await user.put("/me", { activeRole: "seeker" });
@@ -141,7 +141,7 @@ test("no write that races a deletion leaves anything, and nothing needs clearing
 	await Promise.allSettled([...writes(), user.delete("/me"), ...writes()]);
 	assert.deepEqual(await tablesHolding(mark), []);
 
-	// This is what a request does that passed its session check before the deletion.
+	// This imitates a request that passed its session check just before the account was deleted.
 	const late = { userId: user.id, title: mark, updatedAt: server.clock.now() };
 	const failure = await ctx.db
 		.insertInto("resumes")

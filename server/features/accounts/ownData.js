@@ -6,6 +6,7 @@ export default {
 		users: async (ctx, userId) => [await readAccount(ctx, userId)],
 		sessions: rowsNaming("sessions", ["userId"], { without: ["tokenHash"] }),
 	},
-	// These are a day's copies of answers about records that are in the download.
+	// These rows are only copies, kept for a day, of answers about records that the download already
+	// holds.
 	leftOut: ["idempotencyKeys"],
 };

@@ -12,7 +12,10 @@ import {
 import { refusals } from "./refusals.js";
 import { openSession } from "./signIn.js";
 
-/** Shuts out whoever knew the old password: their sessions end, and so does any code they made. */
+/**
+ * Shuts out whoever knew the old password, by ending their sessions and any recovery code that they
+ * made.
+ */
 async function replacePassword(ctx, userId, passwordHash, keptSession = null) {
 	await ctx.db.updateTable("users").set({ passwordHash }).where("id", "=", userId).execute();
 	await endSessions(ctx, (eb) =>
@@ -30,7 +33,7 @@ export async function changePassword(ctx, user, { password, newPassword }) {
 	);
 }
 
-/** It takes the password, so that a borrowed phone cannot be turned into a stolen account. */
+/** The password is required, so that someone who borrows a phone cannot take the account over. */
 export async function renewRecoveryCode(ctx, user, password) {
 	const login = await findLogin(ctx, "id", user.id);
 	await checkPassword(ctx, login, password, user);
@@ -39,7 +42,10 @@ export async function renewRecoveryCode(ctx, user, password) {
 	}));
 }
 
-/** A code cannot be guessed, so it works even while wrong passwords have locked the account. */
+/**
+ * A recovery code cannot be guessed, so it is accepted even while wrong passwords have locked the
+ * account.
+ */
 export async function recoverAccount(ctx, { loginId, recoveryCode, newPassword, address }) {
 	await spendQuota(ctx, "signInsByAddress", address);
 	const login = await findLogin(ctx, "authSubject", loginId);

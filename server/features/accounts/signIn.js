@@ -10,7 +10,10 @@ import {
 	whileLoginHolds,
 } from "./credentials.js";
 
-/** Undefined if a racing request took the ID first. The library's default is argon2id. */
+/**
+ * Gives undefined if a simultaneous request took the login ID first. The hash is argon2id, the
+ * library's default.
+ */
 async function createLogin(ctx, { loginId, password, address }) {
 	await spendQuota(ctx, "signUpsByAddress", address);
 	return ctx.db

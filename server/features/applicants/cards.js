@@ -1,5 +1,5 @@
-// A card is one person on one post: the application, the offer and the hire, whichever exist,
-// with the one standing that they add up to.
+// A card stands for one person on one post. It joins that person's application, offer and hire,
+// whichever of them exist, and gives them a single standing.
 import { koreanDate, withoutHealthDate } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { presentWithPost } from "../applications/postCopy.js";
@@ -9,7 +9,7 @@ import { readHires } from "../hires/reading.js";
 import { offerStatus } from "../offers/expiry.js";
 import { offerExpiry } from "../offers/reading.js";
 
-/** One row a person and post. The application leads where there is one. */
+/** There is one row for each person and post. It is based on the application, if there is one. */
 const pairs = (ctx) => sql`(
 	select applications.id, applications.created_at, job_post_id, seeker_id, applications.owner_id,
 		applications.post_copy, applications.status as result, applications.id as application_id, resume, note,
@@ -24,7 +24,7 @@ const pairs = (ctx) => sql`(
 	from offers where not exists (select from applications
 		where job_post_id = offers.job_post_id and seeker_id = offers.seeker_id))`;
 
-/** Someone who worked, and was let go by undoing the hire, has ended and was not turned down. */
+/** If the owner undoes a hire after work has begun, the standing is "ended" and not "rejected". */
 const standing = (ctx) => sql`case
 	when result = 'hired' and ${isActive(ctx)} then 'hired'
 	when offer_status = 'sent' and coalesce(result in ('rejected', 'withdrawn'), true) then 'offered'

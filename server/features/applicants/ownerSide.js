@@ -54,7 +54,10 @@ export async function listApplicantCards(ctx, ownerId, query) {
 	return { ...page, items: await presentToOwner(ctx, ownerId, page.items) };
 }
 
-/** The post as a hire made now would copy it, with its places. */
+/**
+ * Describes the post's terms as a hire made now would copy them, and says how many places are
+ * taken.
+ */
 async function describePost(ctx, ownerId, postId) {
 	const exists = postId && (await postOfApplicants(ctx, ownerId, postId));
 	const post = exists && (await holdPost(ctx, postId));

@@ -9,7 +9,7 @@ import { BY_TIME, presentCards, selectCards, withDetails } from "./cards.js";
 
 const ownCards = (ctx, seekerId) => selectCards(ctx).where("seekerId", "=", seekerId);
 
-/** A hire outlasts a block, so that the worker can still see it and leave. */
+/** A hire is still listed after a block, so that the worker can see it and leave the job. */
 const listedCards = (ctx, seekerId) =>
 	ownCards(ctx, seekerId).where(sql`(result = 'hired' or ${notBlocked(seekerId, "ownerId")})`);
 

@@ -247,7 +247,7 @@ for (const blocker of ["owner", "seeker"]) {
 	});
 }
 
-test("a hire outlasts a block, without her profile, until the owner undoes it", async () => {
+test("a hire outlasts a block, without the worker's profile, until the owner undoes it", async () => {
 	const { owner, post, ...scene } = await hiringScene(server);
 	const [mina, junho] = [await scene.seeker("민아", {}), await scene.seeker("준호", {})];
 	const application = `/applications/${(await scene.apply(mina)).id}`;

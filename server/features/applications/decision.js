@@ -1,4 +1,5 @@
-// The owner's decision on one person, and the seeker's backing out, however the two met.
+// The owner's decision on a seeker, and the seeker's withdrawal. Both work the same way whether the
+// two met through an application or an offer.
 import { canMoveApplication, hireStatusAt } from "@local-part-time-job/domain";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { assertNotBlocked } from "../blocks/blocks.js";
@@ -9,8 +10,8 @@ import { findHire, lockPair } from "../hires/hire.js";
 import { ofPair, tellOtherSide, writeResult } from "../hires/result.js";
 
 /**
- * Locks, and gives, all that stands between a post and a seeker. `result` is undefined unless the
- * seeker has applied or accepted an offer.
+ * Locks and gives a seeker's dealings with a post: the application, the offer and the hire.
+ * `result` is undefined unless the seeker has applied or accepted an offer.
  */
 export async function lockDealings(ctx, { postId, seekerId }) {
 	const pair = { postId, seekerId };
@@ -44,7 +45,10 @@ export async function lockDealingsOf(ctx, table, id, party, userId) {
 	return dealings;
 }
 
-/** Someone who applies or accepts after being turned down, or after backing out, waits afresh. */
+/**
+ * A seeker who applies or accepts an offer after being rejected, or after withdrawing, waits for a
+ * new decision.
+ */
 export const resultOnEntering = ({ result }) =>
 	["reviewed", "hired"].includes(result) ? result : "submitted";
 
@@ -58,7 +62,10 @@ export const openOfferChat = (ctx, offer) =>
 		contextId: offer.id,
 	});
 
-/** An offer that still waits for an answer is overtaken by a decision on the application. */
+/**
+ * When the owner decides on an application, that decision also settles any offer that the seeker
+ * has not answered.
+ */
 async function settleOpenOffer(ctx, { offer }, result) {
 	const status = { hired: "accepted", rejected: "expired" }[result];
 	if (offer?.status !== "sent" || !status) return;
@@ -98,7 +105,7 @@ export async function decide(ctx, dealings, { status, ...details }, { again } = 
 	if (kind) await tellOtherSide(ctx, dealings, "owner", kind, { postTitle, status });
 }
 
-/** The seeker leaves the running, on an application and an accepted offer alike. */
+/** Withdraws the seeker from a post, on both the application and any accepted offer. */
 export async function withdraw(ctx, dealings) {
 	const { result } = dealings;
 	if (result === "withdrawn") return;
@@ -107,6 +114,6 @@ export async function withdraw(ctx, dealings) {
 	await writeResult(ctx, dealings, "withdrawn");
 }
 
-/** Withdraws, or calls off a hire before any work. */
+/** Withdraws the seeker or, if the seeker was hired and has not worked yet, cancels the hire. */
 export const backOut = (ctx, dealings) =>
 	dealings.result === "hired" ? cancelHire(ctx, dealings.hire, "worker") : withdraw(ctx, dealings);

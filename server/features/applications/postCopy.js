@@ -1,5 +1,5 @@
-// An application or offer outlives its post. It shows its own copy of the terms, beside the
-// post's present status and whatever has changed since.
+// An application or offer is kept after its post is deleted. So it shows its own copy of the terms,
+// along with the post's present status and any terms that have changed since.
 import { changedTerms } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { postNow } from "../hires/postTerms.js";

@@ -9,13 +9,16 @@ import { nearnessPoints, traitPoints, traitsOf } from "../talent/nearPost.js";
 
 const NO_SCORE = -1;
 
-/** Fit, score, time and id, each descending. */
+/** A card's place in the order is set by fit, then score, time and id, each descending. */
 const position = z.tuple([z.number(), z.number(), z.number(), id]);
 
 const compare = (a, b) =>
 	b[0] - a[0] || b[1] - a[1] || b[2] - a[2] || Number(a[3] < b[3]) - Number(a[3] > b[3]);
 
-/** A row's own columns are the profile's. Writing JSON is most of the time, so none is spare. */
+/**
+ * The row's own columns are those of the profile. Writing the JSON takes most of the query's time,
+ * so only the columns that are needed are selected.
+ */
 function checkedColumns(post) {
 	const { profile, resume } = fieldsChecked(post);
 	const ofProfile = profile.map(

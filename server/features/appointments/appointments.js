@@ -1,5 +1,5 @@
-// A thread has one standing appointment at most. Each step is also a message, so it reaches the
-// other side as any message does, and the thread keeps the history.
+// A thread has at most one appointment that is proposed or agreed. Each step is also stored as a
+// message, so it is delivered like any other and stays in the thread's history.
 import { randomUUID } from "node:crypto";
 import {
 	answersTo,
@@ -77,7 +77,10 @@ async function queueReminder(ctx, { hostId, guestId }, { id, threadId, kind, sta
 	await queueNotice(ctx, [hostId, guestId], "appointment_soon", details, timing);
 }
 
-/** A change is a new proposal that names the one that it replaces, so nobody replaces one unseen. */
+/**
+ * To change an appointment, a user makes a new proposal that names the one it replaces. So nobody
+ * can replace an appointment without having seen it.
+ */
 export const proposeAppointment = (
 	ctx,
 	userId,
@@ -102,7 +105,7 @@ export const proposeAppointment = (
 		return announce(ctx, userId, thread, { ...proposal, status: "proposed" });
 	});
 
-/** A repeat changes nothing. */
+/** Accepts, declines or cancels an appointment. Repeating an answer changes nothing. */
 export const answerAppointment = (ctx, userId, id, { status }) =>
 	transact(ctx, async (ctx) => {
 		const { threadId } = await ctx.db

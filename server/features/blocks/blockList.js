@@ -4,7 +4,10 @@ import { emitTo } from "../../platform/realtime.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { tellChanged } from "../../platform/topics.js";
 
-/** Both sides' open rooms follow a block. A concealed thread ignores blocks, so it hears nothing. */
+/**
+ * Tells both users' open chat rooms that a block has changed. A concealed thread ignores blocks, so
+ * it is not told.
+ */
 async function refreshThreadsBetween(ctx, userIds) {
 	const threads = await ctx.db
 		.selectFrom("threads")
@@ -20,7 +23,7 @@ async function refreshThreadsBetween(ctx, userIds) {
 export async function blockUser(ctx, blockerId, userId) {
 	if (userId === blockerId) throw commonRefusals.self_dealing();
 	return transact(ctx, async (ctx) => {
-		// The lock keeps a block from outliving an account that is being deleted.
+		// The lock stops a block from being stored against an account that is being deleted.
 		await ctx.db
 			.selectFrom("users")
 			.select("id")
@@ -47,7 +50,7 @@ export async function unblockUser(ctx, blockerId, userId) {
 	await refreshThreadsBetween(ctx, [blockerId, userId]);
 }
 
-/** Only the blocks that this user made: nobody is told who has blocked her. */
+/** Lists only the blocks that this user made, because users are never told who has blocked them. */
 export const listBlocks = (ctx, blockerId, page) =>
 	newestFirst(
 		ctx.db

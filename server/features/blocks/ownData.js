@@ -1,4 +1,4 @@
 import { rowsNaming } from "../../platform/ownData.js";
 
-// Who has blocked the user is the other person's secret.
+// Blocks made against the user are left out, because they are the other person's secret.
 export default { read: { blocks: rowsNaming("blocks", ["blockerId"]) } };

@@ -1,4 +1,4 @@
-// What a participant may do in a thread, and what she may know of the other.
+// What a participant may do in a thread, and what that participant may know of the other.
 import { sql } from "kysely";
 import { prepared } from "../../platform/database/prepared.js";
 import { notFound } from "../../platform/refusals.js";
@@ -12,8 +12,9 @@ export const peerOf = (userId) =>
 	sql`case threads.host_id when ${userId} then threads.guest_id else threads.host_id end`;
 
 /**
- * Why nobody can write in a row of `threads`, or null. A concealed thread ignores blocks: if
- * blocking someone silenced it, the guest would learn who its host is.
+ * The reason why nobody can write in a row of `threads`, or null. A concealed thread ignores
+ * blocks. Otherwise the guest could block a suspected seller, see the thread turn read-only, and so
+ * learn who its host is.
  */
 export const READ_ONLY_REASON = sql`case
 	when exists (
@@ -35,11 +36,14 @@ export const peerIdIn = ({ hostId, guestId }, userId) => (userId === hostId ? gu
 export const isConcealedFrom = (thread, viewerId) =>
 	thread.hostConcealed && viewerId !== thread.hostId;
 
-/** The id by which a viewer knows a participant. A concealed host goes by the thread's. */
+/** The id that a viewer is shown for a participant. For a concealed host it is the thread's id. */
 export const idSeenBy = (thread, viewerId, userId) =>
 	userId === thread.hostId && isConcealedFrom(thread, viewerId) ? thread.id : userId;
 
-/** A thread that the user takes part in, or a 404. It names a concealed host, so never send it. */
+/**
+ * A thread that the user takes part in, or a 404. The result holds a concealed host's real id, so
+ * never send it to a client.
+ */
 export async function joinedThread(ctx, userId, id) {
 	const { rows } = await prepared(sql`
 		select id, host_id, guest_id, host_concealed, context_type, last_seq,

@@ -268,7 +268,7 @@ test("only a concealed chat can be ended in place of a block", async (t) => {
 	assert.equal((await seeker.send("POST", `${path}/end`)).body.error.code, "invalid_transition");
 });
 
-test("a device token follows whoever signed in last, and goes with her session", async () => {
+test("a device token follows whoever signed in last, and goes with that user's session", async () => {
 	const [first, second] = [await server.signUp("seeker"), await server.signUp("seeker")];
 	const stored = () =>
 		server.ctx.db.selectFrom("deviceTokens").select(["userId", "token"]).execute();
@@ -304,7 +304,7 @@ test("notices arrive live, are read by id, by kind or all at once, and go after 
 	assert.equal((await seeker.put("/notices/read", { kinds: ["application_decided"] })).count, 1);
 	assert.equal((await seeker.put("/notices/read", {})).count, 0);
 
-	// Used halfway, her session lasts too.
+	// The seeker's session is used halfway through, so that it does not expire.
 	server.clock.advance(45 * DAY_MS);
 	await seeker.get("/me");
 	server.clock.advance(45 * DAY_MS - 1);

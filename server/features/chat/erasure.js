@@ -2,7 +2,10 @@ import { TOPICS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { tellChanged } from "../../platform/topics.js";
 
-/** Threads stay for the other side, without the account's titles or the cards that are going. */
+/**
+ * Threads are kept for the other participant, but lose the deleted account's titles and the cards
+ * of its deleted records.
+ */
 async function stripThreads(ctx, userId) {
 	const { rows } = await sql`
 		update threads set

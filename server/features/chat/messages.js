@@ -77,7 +77,7 @@ export async function sendMessage(ctx, senderId, draft) {
 	await spendQuota(ctx, "messages", senderId);
 	const store = draft.photoUrl ? appendWithPhoto : append;
 	const stored = await store(ctx, senderId, draft).catch((error) => {
-		// A resend that raced its first copy.
+		// This is a resend that arrived while its first copy was still being stored.
 		if (error.code !== UNIQUE_VIOLATION) throw error;
 	});
 	if (!stored) return firstCopyOrRefusal(ctx, senderId, draft);
@@ -116,7 +116,7 @@ export async function listMessages(ctx, userId, threadId, { cursor, limit, ...ra
 	return page;
 }
 
-/** Marks the other's messages up to `seq` as read, and tells her. */
+/** Marks the other participant's messages up to `seq` as read, and tells that participant. */
 export async function markRead(ctx, readerId, { threadId, seq }) {
 	const thread = await joinedThread(ctx, readerId, threadId);
 	const peerId = peerIdIn(thread, readerId);

@@ -1,4 +1,4 @@
-// From what a person is looking at to the thread about it.
+// Finds or starts the thread about a post, application, offer or listing.
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { emitTo } from "../../platform/realtime.js";
@@ -58,7 +58,10 @@ async function aboutListing(ctx, userId, id) {
 	return { subjectId: id, title, hostId: ownerId, guestId: userId, hostConcealed: confidential };
 }
 
-/** Each gives a thread's columns. With `whyNotNew`, a refusal, only an existing thread opens. */
+/**
+ * Each of these gives the columns of a thread. If it also gives a refusal as `whyNotNew`, an
+ * existing thread may be opened but no new one is made.
+ */
 const ABOUT = {
 	job: aboutPost,
 	application: aboutApplication,
@@ -80,10 +83,11 @@ async function findOrStart(ctx, userId, context) {
 	if (!(existing ?? about).hostConcealed) await assertNotBlocked(ctx, hostId, guestId);
 	if (!existing && whyNotNew) throw whyNotNew();
 
-	// Opened from the job, a new thread starts at her application, and an old one keeps its card.
+	// When a chat is opened from a post, a new thread shows the seeker's application, and an existing
+	// thread keeps the card that it has.
 	const thread = await ensureThread(ctx, { ...context, ...about, ...(existing && context) });
 	if (thread.created) emitTo(ctx, [hostId, guestId], "thread:changed", { threadId: thread.id });
-	// A listing shows its seller who has enquired.
+	// The seller's page of a listing shows who has enquired, so it has to be refreshed.
 	if (thread.created && context.contextType === "premises")
 		tellChanged(ctx, [hostId], ["threads", "listings"]);
 	return thread;

@@ -29,7 +29,7 @@ export async function removeMessage(ctx, id) {
 	emitTo(ctx, [hostId, guestId], "thread:changed", { threadId, seq });
 }
 
-/** For when an account is suspended or reinstated. */
+/** Refreshes the open chat rooms of an account that has been suspended or reinstated. */
 export async function refreshThreadsOf(ctx, userId) {
 	const threads = await ctx.db
 		.selectFrom("threads")

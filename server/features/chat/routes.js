@@ -85,7 +85,8 @@ export default async function chatRoutes(app, { ctx }) {
 		{
 			cost: "write",
 			schema: {
-				summary: "Ends a chat whose host is concealed, in place of a block that would name her",
+				summary:
+					"Ends a chat whose host is concealed, in place of a block that would reveal who the host is",
 				params: idParams,
 			},
 		},

@@ -35,7 +35,10 @@ export async function ensureThread(
 	return { id, created: false };
 }
 
-/** A thread's card follows the job on to its application or offer, and never back. */
+/**
+ * The card at the top of a thread moves from the post to its application or offer, and never moves
+ * back.
+ */
 export async function moveThreadContext(ctx, { subjectId, guestId, contextType, contextId }) {
 	if (contextType !== "application" && contextType !== "offer") return;
 	await ctx.db

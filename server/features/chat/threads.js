@@ -92,7 +92,10 @@ export const countUnreadMessages = (ctx, userId) =>
 		.where(takesPart(userId))
 		.executeTakeFirstOrThrow();
 
-/** What blocking means inside a concealed chat: it ends, and nothing else changes for either. */
+/**
+ * Ends a concealed chat. This takes the place of a block there, and changes nothing else between
+ * the two users.
+ */
 export async function endThread(ctx, userId, id) {
 	const thread = await joinedThread(ctx, userId, id);
 	if (!thread.hostConcealed) throw commonRefusals.invalid_transition();

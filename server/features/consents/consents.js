@@ -44,7 +44,7 @@ export async function giveConsents(ctx, userId, given) {
 	return readConsents(ctx, userId);
 }
 
-/** The record stays, with the time at which it ended. */
+/** Withdraws a consent. Its record is kept, with the time at which it ended. */
 export async function withdrawConsent(ctx, userId, purpose) {
 	await ctx.db
 		.updateTable("consents")

@@ -48,7 +48,10 @@ function actionsOnContent({ kind, targetType, closedAt, outcome }, { target, hol
 	return targetType === "user" ? ["release", "restore"] : ["restore"];
 }
 
-/** What can be done now, the likeliest first. Proof of a claim that has since changed earns no badge. */
+/**
+ * The actions that the operator can take now, the likeliest first. A proof cannot be approved if
+ * the details that it was sent to prove have since changed.
+ */
 function actionsFor(record, { author, operatorId, isClaimChanged, ...state }) {
 	const isOpen = !record.closedAt;
 	const onAccount = author.suspendedAt ? "reinstate" : "suspend";
@@ -98,7 +101,10 @@ export async function readCase(ctx, operatorId, id) {
 	};
 }
 
-/** Two operators, or two taps, take turns, and the second finds that its action has gone. */
+/**
+ * The case is locked, so if two operators (or two taps) decide at once, the second is told that the
+ * action is no longer possible.
+ */
 export const decideCase = (ctx, operatorId, id, decision) =>
 	transact(ctx, async (ctx) => {
 		await sql`select pg_advisory_xact_lock(hashtext('operator decisions'))`.execute(ctx.db);

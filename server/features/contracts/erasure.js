@@ -1,4 +1,5 @@
-// A signed contract stays for the other side. It goes with its hire, or by payslips/keeping.js.
+// A signed contract is kept for the other side. It is deleted with its hire, or when
+// payslips/keeping.js finds that it has been kept long enough.
 import { sql } from "kysely";
 
 const prepare = (ctx, userId) =>

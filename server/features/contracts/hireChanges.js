@@ -1,7 +1,10 @@
 import { sql } from "kysely";
 import { basisOf } from "./basis.js";
 
-/** New terms or a longer term outdate a signed contract, and withdraw one that was only offered. */
+/**
+ * When a hire gets new terms or a later last day, a signed contract becomes outdated and an
+ * unsigned one is withdrawn.
+ */
 export default async function followHire(ctx, hire) {
 	const isOutdated = sql`(basis <> ${basisOf(hire)}
 		or coalesce(${hire.lastDay}::date, 'infinity') > coalesce(last_day, 'infinity'))`;

@@ -58,7 +58,10 @@ async function draftOf(ctx, ownerId, hireId) {
 	return { hire, last, facts, answers, basis: basisOf(hire) };
 }
 
-/** What a contract made now would say, and the answers so far: this worker's, or else the shop's. */
+/**
+ * Gives what a contract made now would say. The form starts from the owner's last answers for this
+ * worker, or else for this shop.
+ */
 export async function readDraft(ctx, ownerId, hireId) {
 	const { hire, facts, answers, basis } = await draftOf(ctx, ownerId, hireId);
 	return { workerName: hire.worker.displayName, facts, answers, basis };
@@ -71,7 +74,10 @@ function rememberAnswers(ctx, shopId, answers) {
 		on conflict (shop_id) do update set answers = excluded.answers`.execute(ctx.db);
 }
 
-/** Sending is the owner's signature. Sending the same text again gives the contract that there is. */
+/**
+ * Sending a contract counts as the owner's signature. Sending the same text again gives the
+ * existing contract.
+ */
 export const offerContract = (ctx, ownerId, hireId, { basis: seen, ...given }) =>
 	transact(ctx, async (ctx) => {
 		await lockOwnHire(ctx, ownerId, { id: hireId, ownerId });

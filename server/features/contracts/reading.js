@@ -13,7 +13,10 @@ export const papersOf = (ctx, table, userId, { as, hireId } = {}) =>
 		)
 		.$if(Boolean(hireId), (papers) => papers.where("hireId", "=", hireId));
 
-/** The answers may name a guardian whom the owner then left out of the text. */
+/**
+ * The owner's answers are not sent, since they may name a guardian who was then left out of the
+ * text.
+ */
 export const presentContract = ({ answers, basis, ...contract }) => contract;
 
 export const ownContract = (ctx, userId, id) =>

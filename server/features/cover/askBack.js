@@ -1,4 +1,5 @@
-// A regular is asked back with a date and hours. The rest comes from the latest hire.
+// The owner asks a regular back by giving only a date and hours. The other terms come from that
+// worker's latest hire.
 import { closingTime, hoursOn, isOver, koreanDate } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
@@ -15,7 +16,7 @@ import { assertFree, assertWithinReach } from "../shifts/scheduling.js";
 import { postFor } from "./postFor.js";
 import { refusals } from "./refusals.js";
 
-/** The latest hire at a shop that still stands, or else the latest of all. */
+/** The worker's latest hire at a shop that still exists, or else the latest of all. */
 const latestHire = (ctx, ownerId, seekerId) =>
 	ctx.db
 		.selectFrom("hires")
@@ -70,7 +71,10 @@ export const askBack = (ctx, ownerId, seekerId, { message, ...input }) =>
 		return readOffer(ctx, ownerId, offer.id);
 	});
 
-/** Whether the owner of a worker's hire may ask that worker back. With `allowed`, it sets that. */
+/**
+ * Says whether the owner of a worker's hire may ask that worker back. If `allowed` is given, the
+ * choice is changed first.
+ */
 export const askBackChoiceOf = (ctx, seekerId, id, allowed) =>
 	transact(ctx, async (ctx) => {
 		const { hire } = await lockOwnHire(ctx, seekerId, { id, seekerId });

@@ -1,4 +1,4 @@
-// A missed shift becomes a post, which says nothing of who missed it.
+// Finding cover turns a missed shift into a post. The post does not say who missed the shift.
 import {
 	COVER_GROUPS,
 	DEFAULT_RADIUS_KM,
@@ -55,7 +55,10 @@ const applicantsFor = (ctx, { postId }) =>
 		.where("status", "in", ["submitted", "reviewed", "rejected"])
 		.orderBy("createdAt", "desc");
 
-/** Each group's people, each person once. Nobody is asked who works for this owner at that time. */
+/**
+ * The people in each group, with nobody listed twice. Anyone who is working for this owner at that
+ * time is left out.
+ */
 async function peopleFor(ctx, shift, fields, groups) {
 	const { ownerId } = shift;
 	const busy = await heldDuring(ctx, ownerId, shift).execute();
@@ -87,7 +90,10 @@ function draftFor(ctx, shift) {
 	return postFor(ctx, shift, hoursLeft(shift, ctx.clock.now()));
 }
 
-/** What opening cover now would post, and how many people each group would reach. */
+/**
+ * The post that finding cover now would make, and how many people in each group would be offered
+ * it.
+ */
 export async function previewCover(ctx, ownerId, id) {
 	const shift = await readShift(ctx, ownerId, id);
 	if (shift.ownerId !== ownerId) throw notFound();
@@ -98,7 +104,10 @@ export async function previewCover(ctx, ownerId, id) {
 	return { date, startTime, endTime, hourlyWage, counts };
 }
 
-/** Gives the shift with its `cover`. While that is open or filled, a repeat makes no other. */
+/**
+ * Opens a cover post, and gives the shift with its `cover`. While that post is open or filled,
+ * repeating the request makes no second one.
+ */
 export const openCover = (ctx, ownerId, id, { groups, message }) =>
 	transact(ctx, async (ctx) => {
 		const locked = await lockOwnShift(ctx, ownerId, id, "owner");

@@ -37,12 +37,12 @@ export async function beginHire(ctx, { postId, seekerId, sharesPhone }, before, 
 
 	const days = chooseDays(post, before, details, now);
 	if (!days) {
-		// With every day already worked, all that is left to restore is a decision that was undone.
+		// If every day has already been worked, hiring again only restores a decision that was undone.
 		if (!before?.firstDay || !before.undoneBy) throw refusals.work_is_over();
 		return storeHire(ctx, { ...before, undoneBy: null, undoneAt: null });
 	}
 
-	// Hires that race would otherwise each count the places without the other.
+	// Without this lock, two simultaneous hires would each count the taken places without the other.
 	await lockNamed(ctx, `places ${postId}`);
 	if (details.withinHeadcount) {
 		const { working, headcount } = await placesOf(ctx, postId);

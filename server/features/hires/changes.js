@@ -1,4 +1,5 @@
-// The one path each to change a hire's terms, to end it and to take it back.
+// Changing a hire's terms, ending it and cancelling it. Every route that does one of these comes
+// through here.
 import {
 	addDays,
 	agreedLastDay,
@@ -33,7 +34,7 @@ async function storeAndTell(ctx, hire, by, kind, details) {
 	await tellOtherSide(ctx, hire, by, kind, { hireId: hire.id, postTitle, ...details });
 }
 
-/** Cancels a hire or, once work has begun, ends it now. The pair must be locked. */
+/** Cancels a hire or, once work has begun, ends it now. The caller must hold `lockPair`. */
 export async function undoHire(ctx, hire, by) {
 	const changed = undone(hire, by, ctx.clock.now());
 	const { lastDay } = changed.stretches.at(-1) ?? {};
@@ -44,7 +45,7 @@ export async function undoHire(ctx, hire, by) {
 	else await storeHire(ctx, changed);
 }
 
-/** Calls a hire off before any work. The pair must be locked. */
+/** Cancels a hire before any work has been done. The caller must hold `lockPair`. */
 export async function cancelHire(ctx, hire, by) {
 	if (hire.undoneBy) return;
 	if (!mayCancel(hire, todayOf(ctx))) throw refusals.work_has_begun();
@@ -52,7 +53,7 @@ export async function cancelHire(ctx, hire, by) {
 	await writeResult(ctx, hire, by === "owner" ? "rejected" : "withdrawn");
 }
 
-/** The pair must be locked. */
+/** Gives a hire a new last day. The caller must hold `lockPair`. */
 export async function moveLastDay(ctx, hire, by, chosen, field) {
 	if (hire.undoneBy) throw refusals.hire_is_over();
 	const { firstDay } = hire.stretches.at(-1);
@@ -77,7 +78,10 @@ const changing = (ctx, userId, key, change) =>
 		return readHire(ctx, userId, hire.id);
 	});
 
-/** Ends a hire on `lastDay`, or with null when it was agreed to end. Refusals name `field`. */
+/**
+ * Ends a hire on `lastDay` or, if that is null, on the day that was first agreed. A refusal points
+ * at `field`.
+ */
 export const setLastDay = (ctx, userId, key, lastDay, field) =>
 	changing(ctx, userId, key, (ctx, hire, side) => moveLastDay(ctx, hire, side, lastDay, field));
 
@@ -93,7 +97,7 @@ async function changeDetails(ctx, hire, side, { reportNote, sharesPhone }) {
 	}
 }
 
-/** Repeating a change does nothing more. */
+/** Applies a user's changes to a hire. Repeating a change does nothing more. */
 export const changeHire = (ctx, userId, id, { status, lastDay, ...details }) =>
 	transact(ctx, async (ctx) => {
 		await changing(ctx, userId, { id }, (...locked) => changeDetails(...locked, details));
@@ -118,10 +122,12 @@ export const changeTerms = (ctx, ownerId, id, { from: chosen, ...changes }) =>
 		const shop = { fiveOrMoreStaff: hasFiveStaffOn(await sizesOf(ctx, hire.shopId), from) };
 		const changed = withTerms(hire, { from, ...changes }, now, shop);
 		if (changed === hire) return;
-		// The new terms must make sense as a post's would, through every later change as well.
+		// The new terms must pass the same checks as a post's, both now and combined with each change
+		// that is set for a later date.
 		for (const { terms } of changed.termsHistory.filter((entry) => entry.from >= from)) {
 			check(postRecord.create, terms);
-			// An hourly wage that a new minimum has overtaken is paid at that minimum, so it may stand.
+			// An hourly wage that has fallen below a new minimum is paid at that minimum, so it is
+			// refused only if this change sets it.
 			const setsWage = changes.hourlyWage || !isPaidHourly(terms);
 			if (setsWage && terms.hourlyWage < floor)
 				throw refusals.wage_below_minimum(terms, shop, floor);

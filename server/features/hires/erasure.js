@@ -1,4 +1,5 @@
-// A hire stays for the other side, under "deleted user", and goes once both have left.
+// A hire is kept for the other side, who sees "deleted user" on it. It is deleted once both
+// accounts are.
 import { koreanDate } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { cancelHire, moveLastDay } from "./changes.js";

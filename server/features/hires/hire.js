@@ -8,8 +8,9 @@ export const lockNamed = (ctx, name) =>
 	sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(ctx.db);
 
 /**
- * One person's application, offer and hire on a post change together, and any of the three may
- * not exist yet. So the pair is locked by name, not by row.
+ * One person's application, offer and hire on a post change together, and any of the three may not
+ * exist yet. So this takes an advisory lock on the pair of post and seeker, and not a lock on a
+ * row.
  */
 export const lockPair = (ctx, { postId, seekerId }) => lockNamed(ctx, `pair ${postId} ${seekerId}`);
 

@@ -3,18 +3,24 @@ import { sql } from "kysely";
 import { notBlocked } from "../blocks/blocks.js";
 import { isOpen } from "../posts/post.js";
 
-/** A condition on `hires`. One that is past its last day has ended, with no timer to say so. */
+/**
+ * A condition on `hires`. It compares the last day with the clock, so no timer is needed to end a
+ * hire.
+ */
 export const isActive = (ctx) =>
 	sql`(hires.undone_by is null and coalesce(hires.ends_at > ${ctx.clock.now()}, true))`;
 
-/** How many places on a row of `posts` are taken. While it is open, someone who has left frees one. */
+/**
+ * How many places on a row of `posts` are taken. While the post is open, a worker who has left no
+ * longer takes one.
+ */
 export const hiredCount = (ctx) => sql`(select count(*) from hires
 	where hires.post_id = posts.id and hires.first_day is not null
 		and (${isActive(ctx)} or not ${isOpen(ctx)}))`;
 
 /**
- * A condition on applications or offers, whose `resultColumn` says where each stands. A hire
- * outlasts a block, or the owner could not undo it.
+ * A condition on applications or offers, whose `resultColumn` says where each stands. Someone who
+ * was hired is still listed after a block, so that the owner can undo the hire.
  */
 export const isListedFor = (ownerId, resultColumn) =>
 	sql`(${sql.ref(resultColumn)} = 'hired' or ${notBlocked(ownerId, "seekerId")})`;

@@ -5,7 +5,10 @@ import { notFound } from "../../platform/refusals.js";
 import { notBlocked } from "../blocks/blocks.js";
 import { isActive } from "./hires.js";
 
-/** One side of a hire. Its number is given only while the hire is active, and across no block. */
+/**
+ * One side of a hire. That person's phone number is given only while the hire is active and neither
+ * has blocked the other.
+ */
 const person = (ctx, viewerId, column, isShared) => sql`(
 	select json_build_object('id', users.id, 'displayName', display_name, 'deleted', deleted_at is not null,
 		'phone', case when ${isShared} and ${isActive(ctx)} and ${notBlocked(viewerId, "users.id")} then phone end)

@@ -1,5 +1,5 @@
-// One person has one result on one post. It is written here alone, to the application and the
-// accepted offer together.
+// A person has one result on a post. Only this file writes it, and it writes the application and
+// the accepted offer together so that they cannot disagree.
 import { tellChanged } from "../../platform/topics.js";
 import { isBlocked } from "../blocks/blocks.js";
 import { notify } from "../notices/notify.js";
@@ -13,7 +13,7 @@ export const ofPair =
 export const refreshPair = (ctx, { ownerId, seekerId }) =>
 	tellChanged(ctx, [ownerId, seekerId], ["applications", "offers", "hires"]);
 
-/** The pair must be locked. */
+/** Writes a person's result on a post. The caller must hold `lockPair`. */
 export async function writeResult(ctx, pair, result) {
 	await ctx.db.updateTable("applications").set({ status: result }).where(ofPair(pair)).execute();
 	await ctx.db
@@ -25,7 +25,10 @@ export async function writeResult(ctx, pair, result) {
 	refreshPair(ctx, pair);
 }
 
-/** Tells the other side what `by`, "owner" or "worker", has done. No notice crosses a block. */
+/**
+ * Tells the other side what `by`, "owner" or "worker", has done. Nothing is sent if either has
+ * blocked the other.
+ */
 export async function tellOtherSide(ctx, { postId, ownerId, seekerId }, by, kind, details) {
 	const [actorId, otherId] = by === "owner" ? [ownerId, seekerId] : [seekerId, ownerId];
 	if (await isBlocked(ctx, actorId, otherId)) return;

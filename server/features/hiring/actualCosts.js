@@ -45,7 +45,10 @@ async function versionsOf(ctx, ownerId, range) {
 	return rows;
 }
 
-/** Thresholds are a matter of the present, so only the month in progress has any. */
+/**
+ * A warning about a threshold is useful only while the owner can still act, so only the present
+ * month has any.
+ */
 function thresholdsOf(ctx, book, range) {
 	const [now, { rates }] = [ctx.clock.now(), ctx.settings];
 	const [today, to] = [koreanDate(now), settledThrough(book, now)];

@@ -40,7 +40,7 @@ export const changeBudget = (ctx, ownerId, shopId, changes) =>
 			.executeTakeFirst();
 	});
 
-/** What the free places on a shop's open posts would cost if they were filled today. */
+/** What the unfilled places on a shop's open posts would cost if they were filled today. */
 async function unfilledCosts(ctx, shop, months, exceptPostId) {
 	const posts = await ctx.db
 		.selectFrom("posts")

@@ -14,7 +14,10 @@ const refusals = defineRefusals({
 	},
 });
 
-/** A seeker who hides the profile or blocks the owner drops out, and returns with the note on undoing that. */
+/**
+ * A saved seeker leaves the list on hiding the profile or blocking the owner, and comes back, with
+ * the owner's note, if that is undone.
+ */
 const shownSaved = (ctx, ownerId) =>
 	ctx.db
 		.selectFrom("savedCandidates as saved")
@@ -43,7 +46,10 @@ export const listSavedMarks = async (ctx, ownerId) => ({
 const hiresOf = (ownerId) =>
 	sql`(select * from hires where owner_id = ${ownerId} and first_day is not null)`;
 
-/** One row a person, with the latest hire. A worker can turn off being asked back. */
+/**
+ * Gives one row for each person, with the latest hire. A worker may have chosen not to be asked
+ * back.
+ */
 export function listPastHires(ctx, ownerId, page) {
 	const latest = sql`(
 		select distinct on (seeker_id) seeker_id, post_id,

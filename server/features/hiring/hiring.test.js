@@ -141,7 +141,7 @@ test("reach equals scoring every profile, and never gives a count under 5", asyn
 	assert.ok(counts.includes(null) && counts.some((count) => count > 20));
 });
 
-test("a saved candidate keeps her note, and drops out when she hides, blocks or leaves", async () => {
+test("a saved candidate keeps the note, and drops out on hiding, blocking or leaving", async () => {
 	const { owner, place } = await openShop();
 	const [hides, blocks, leaves] = [
 		await seekerAt(place),
@@ -268,7 +268,7 @@ test("the report counts a Korean month, with deleted posts, against the budget",
 	);
 });
 
-test("a hire with no end date counts until the owner gives her last day", async () => {
+test("a hire with no end date counts until the owner gives a last day", async () => {
 	const { owner, shop, place, post } = await openShop();
 	const [advert, seeker] = [await post(), await seekerAt(place, "민아")];
 	const application = await apply(seeker, advert);

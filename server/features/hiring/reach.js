@@ -39,8 +39,9 @@ async function countCandidates(ctx, shop, post, widestKm) {
 }
 
 /**
- * How many people a post would reach, and how many with the next radius or with one more weekday.
- * Each is a total, not a gain, so that no small number can be had by subtraction.
+ * How many seekers a post reaches, and how many it would with the next radius or with one more
+ * weekday. Each figure is a total and not a gain, so that a hidden small count cannot be found by
+ * subtraction.
  */
 export async function reachOf(ctx, ownerId, { shopId, ...post }) {
 	const shop = await ownShop(ctx, ownerId, shopId);

@@ -5,7 +5,10 @@ import { LruMap } from "toad-cache";
 
 const RESULTS_KEPT = 20_000;
 
-/** Results depend on the rates, so servers in one process share none. */
+/**
+ * Each server has its own cache, since results depend on its rates and tests run several servers in
+ * one process.
+ */
 const caches = new WeakMap();
 
 function cacheOf({ settings }) {

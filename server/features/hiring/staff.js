@@ -4,7 +4,10 @@ import { notBlocked } from "../blocks/blocks.js";
 
 const STAFF_SHOWN = 50;
 
-/** The costliest of a month's `costs` that can be ended early, named unless there is a block. */
+/**
+ * The costliest hires among a month's `costs` that could be ended early. A worker's name is left
+ * out if there is a block.
+ */
 export async function staffAmong(ctx, ownerId, costs) {
 	const shown = costs
 		.filter(({ terms }) => terms.period !== "same_day")

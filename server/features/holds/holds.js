@@ -38,7 +38,10 @@ export function placeHold(ctx, type, id, { authorId, original, findings = [], ..
 export const liftHold = (ctx, type, id) =>
 	ctx.db.deleteFrom("holds").where(on(type, id)).returningAll().executeTakeFirst();
 
-/** While a user is taken down, the name stays reset and the talent profile stays hidden. */
+/**
+ * While the operator has hidden a user, that user cannot change the reset name or show the talent
+ * profile again.
+ */
 export async function assertNotTakenDown(ctx, userId, field) {
 	if (await findHold(ctx, "user", userId)) throw refusals.taken_down(field);
 }

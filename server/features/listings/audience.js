@@ -33,7 +33,10 @@ const detailsOf = ({ id, title, price, status }) => ({
 	status,
 });
 
-/** The buyer who holds the reservation, and one who has just lost it, get words of their own. */
+/**
+ * The buyer who holds the reservation, and one who has just lost it, each get a different notice
+ * from the other followers.
+ */
 async function tellOfStatus(ctx, followers, before, after) {
 	const [was, is] = [await holderOf(ctx, before), await holderOf(ctx, after)];
 	const reservationOf = (id) => (id === is ? "yours" : id === was ? "cancelled" : undefined);
@@ -63,7 +66,7 @@ export async function tellOfChange(ctx, before, after) {
 /** Call it before deleting the listing, while its followers can still be found. */
 export async function tellOfRemoval(ctx, listing) {
 	const followers = await followersOf(ctx, listing.id);
-	// They have already heard that a finished deal is over.
+	// Nobody is told when a finished deal is deleted, since they have already heard that it is over.
 	if (listing.status === "done") return tellChanged(ctx, followers, ["listings"]);
 	const holder = await holderOf(ctx, listing);
 	const tell = (readers, reservation) =>

@@ -21,7 +21,7 @@ const DETAIL_FIELDS = [
 	"exactLng",
 ];
 
-/** Null for all but the seller. */
+/** How much interest a listing has had. It is null for everyone but the seller. */
 const interestFor = (viewerId) => sql`case when listings.owner_id = ${viewerId} then (
 	select json_build_object(
 		'views', count(*) filter (where viewed),

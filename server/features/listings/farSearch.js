@@ -1,5 +1,6 @@
-// Rings are slow for a market that lies far away: from Busan, the first ring to reach Seoul holds
-// all of it. This picks out the few listings that can be on the page, one latitude band at a time.
+// Searching in growing rings is slow when the listings are far away: from Busan, the first ring
+// that touches Seoul holds all of Seoul. This picks out the few listings that can be on the page,
+// one latitude band at a time.
 import { EARTH_RADIUS_M } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { prepared } from "../../platform/database/prepared.js";

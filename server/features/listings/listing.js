@@ -32,7 +32,10 @@ export async function ownListing(ctx, ownerId, id) {
 	return { ...row, lat: exactLat, lng: exactLng };
 }
 
-/** What a chat about a listing is opened from. The lock holds `confidential` still meanwhile. */
+/**
+ * The listing's details from which a chat about it is opened. The lock stops `confidential` from
+ * changing meanwhile.
+ */
 export const listingForEnquiry = (ctx, viewerId, id) =>
 	visibleListing(ctx, viewerId, id)
 		.select(["id", "ownerId", "title", "confidential"])
@@ -40,8 +43,8 @@ export const listingForEnquiry = (ctx, viewerId, id) =>
 		.executeTakeFirstOrThrow(notFound);
 
 /**
- * The history starts again with the deal type, since a sale's price is not a transfer's. A price
- * that corrects a slip takes the slip's place.
+ * The price history starts again when the deal type changes, since a sale's price cannot be
+ * compared with a transfer's. A price that corrects a typing slip replaces the mistaken entry.
  */
 function pricesAfter(stored, listing, at) {
 	const { dealType, price } = listing;
@@ -89,7 +92,7 @@ export function createListing(ctx, ownerId, fields) {
 	});
 }
 
-/** The chat of the enquirer that the listing is held for once changed, if any. */
+/** The thread of the enquirer for whom the listing is reserved after this change, if any. */
 async function reservationAfter(ctx, stored, status, threadId = stored.reservedThreadId) {
 	if (threadId === stored.reservedThreadId) return status === "open" ? null : threadId;
 	if (status !== "reserved" && threadId !== null) throw commonRefusals.invalid_transition();
@@ -104,7 +107,9 @@ async function reservationAfter(ctx, stored, status, threadId = stored.reservedT
 	return threadId;
 }
 
-/** A change of address that names no region must not leave the old address's region standing. */
+/**
+ * If the address changes and no region is given, the region of the old address must not be kept.
+ */
 function withRegion(stored, changes) {
 	if (changes.addressText === undefined || changes.region !== undefined) return changes;
 	return {

@@ -4,7 +4,7 @@ import { findPins } from "../../platform/pins.js";
 import { candidatesFarAway } from "./farSearch.js";
 import { conceal, isVisibleTo, listingRows } from "./visibility.js";
 
-/** Matches the `band` column of the listings table. */
+/** This must agree with the formula of the `band` column in the listings table. */
 export const LISTINGS_TABLE = { table: "listings", bandsPerDegree: 200 };
 
 const WIDE_FROM_KM = 30;

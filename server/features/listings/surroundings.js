@@ -1,4 +1,5 @@
-// Everything here is measured from the shown point, so it gives no confidential one away.
+// Everything here is measured from the point that viewers are shown, so it cannot reveal where a
+// confidential listing really is.
 import { compareWithOthers, DEFAULT_RADIUS_KM } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { findNearby, withinRadius } from "../../platform/nearby.js";

@@ -1,5 +1,5 @@
-// What a listing leaves outside its own row (chats, notices, photo URLs) must follow its changes,
-// or it would go on telling what the seller has since chosen to hide.
+// A listing leaves traces outside its own row: chats, notices and photo URLs. They must follow its
+// changes, or they would go on showing what the seller has since chosen to hide.
 import { sql } from "kysely";
 import { notBlocked } from "../blocks/blocks.js";
 import { isAbout } from "../notices/notify.js";
@@ -14,7 +14,10 @@ async function retitle(ctx, listing) {
 		where ${isAbout([listing.id])}`.execute(ctx.db);
 }
 
-/** A concealed chat outlasts a block. Such a one now ends, so that it never names the seller. */
+/**
+ * When a listing turns public, its chats show the seller. A concealed chat with someone who is
+ * blocked is ended instead, so that this person never learns who the seller is.
+ */
 async function revealToAll(ctx, listing) {
 	const concealed = threadsAbout(ctx, listing)
 		.where("hostConcealed", "=", true)

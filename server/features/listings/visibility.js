@@ -14,8 +14,9 @@ export const SELLER_IN_GOOD_STANDING = sql`not exists (
 	select from users where users.id = listings.owner_id and users.suspended_at is not null)`;
 
 /**
- * A block hides a listing only from those who know its seller, since vanishing would name the seller. A
- * suspension hides it from everyone, and an operator's hold from all but the seller.
+ * A block hides a listing only from viewers who already know its seller. If a confidential listing
+ * vanished when someone was blocked, the viewer would learn who is selling. A suspension hides a
+ * listing from everyone, and an operator's hold hides it from all but the seller.
  */
 export const isVisibleTo = (viewer) => sql`(
 	(${notBlocked(viewer, "listings.ownerId")} or ${isConcealedFrom(viewer)} and ${SELLER_IN_GOOD_STANDING})

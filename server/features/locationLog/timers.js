@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 
-/** The law asks for six months, and no six months are longer than this. */
+/** The law requires six months, and no run of six months is longer than this. */
 const KEPT_MS = 184 * DAY_MS;
 const BATCH = 2000;
 

@@ -6,7 +6,10 @@ import { presentMatch, presentProfile, visibleProfile } from "../talent/candidat
 import { withinProfilesRead } from "../talent/profilesRead.js";
 import { topMatches } from "./topMatches.js";
 
-/** The best matches for a post, each with what has already passed between her and that post. */
+/**
+ * The best matches for a post, each with the status of that seeker's application to it and offer of
+ * it.
+ */
 export async function recommendTalent(ctx, ownerId, postId, { radiusKm }) {
 	const post = await ownPost(ctx, ownerId, postId);
 	const matches = await topMatches(ctx, post, { viewerId: ownerId, radiusKm });
@@ -31,7 +34,7 @@ export async function recommendTalent(ctx, ownerId, postId, { radiusKm }) {
 
 	const today = koreanDate(ctx.clock.now());
 	const items = seekers
-		// She may have hidden her profile between the two queries.
+		// The seeker may have hidden the profile between the two queries.
 		.filter(({ profile }) => profile)
 		.map(({ profile, ...seeker }) => ({
 			...seeker,

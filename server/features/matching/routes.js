@@ -11,7 +11,7 @@ export default async function matchingRoutes(app, { ctx }) {
 			schema: {
 				summary: "The 20 visible profiles that best match one's own post",
 				description:
-					"Each is as in `/talent`, with `score`, `scoreParts`, the `fit` checklist, and her `applicationStatus` and `offerStatus` for this post.",
+					"Each is as in `/talent`, with `score`, `scoreParts`, the `fit` checklist, and the seeker's `applicationStatus` and `offerStatus` for this post.",
 				params: idParams,
 				querystring: z.object({ radiusKm: radiusField() }),
 			},

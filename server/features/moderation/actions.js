@@ -53,14 +53,17 @@ const ACTIONS = {
 	approve: checking("approved"),
 	reject: checking("rejected"),
 
-	/** The target of this one carries the `reportId`. Without one, it turns an appeal down. */
+	/**
+	 * For this action the target carries the `reportId` to close. With no `reportId`, it turns an
+	 * appeal down.
+	 */
 	async dismiss(ctx, target, why) {
 		if (target.reportId) return closeReports(ctx, { id: target.reportId }, "dismissed");
 		await closeReviews(ctx, target, ["appeal"], "upheld", why.note);
 		await tellAuthor(ctx, target, "upheld", why);
 	},
 
-	/** blocks.js hides the account's content. */
+	/** Nothing more is needed here, because blocks.js hides the content of a suspended account. */
 	async suspend(ctx, { id }, why) {
 		await setSuspension(ctx, id, ctx.clock.now());
 		await placeHold(ctx, "account", id, { authorId: id, ...why });
@@ -75,7 +78,10 @@ const ACTIONS = {
 	},
 };
 
-/** Does it, tells everyone concerned and logs it. Gives the number of reports that it closed. */
+/**
+ * Carries out an action, tells everyone concerned and logs it. Gives the number of reports that it
+ * closed.
+ */
 export const act = (ctx, operatorId, target, { action, reason, note = "" }) =>
 	transact(ctx, async (ctx) => {
 		const closed = await ACTIONS[action](ctx, target, { reason, note });

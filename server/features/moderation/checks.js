@@ -8,7 +8,7 @@ import { assertOwnPhotos } from "../photos/ownership.js";
 import { erasePhotos } from "../photos/photos.js";
 import { openReview, reviewsOf } from "../screening/reviews.js";
 
-/** `claim` is what the proof must bear out. */
+/** `claim` selects the details that the proof must confirm. */
 const CHECKED = {
 	shop: {
 		table: "shops",

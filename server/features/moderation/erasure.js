@@ -1,4 +1,5 @@
-// Open reports against an account outlive it, or leaving would wipe out a complaint.
+// Open reports against an account are kept after it is deleted, so that deleting it cannot wipe out
+// a complaint.
 async function forgetSettledMatters(ctx, userId) {
 	await ctx.db
 		.deleteFrom("reports")

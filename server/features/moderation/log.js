@@ -1,6 +1,9 @@
 import { MINUTE_MS } from "@local-part-time-job/domain";
 
-/** An open screen fetches again and again, which is still one look. */
+/**
+ * An open screen fetches its case again and again, so fetches within this time are logged as one
+ * look.
+ */
 const ONE_LOOK_MS = 10 * MINUTE_MS;
 
 /** `operatorId` is null for the command line. */

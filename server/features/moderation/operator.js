@@ -68,7 +68,7 @@ async function requireTarget(ctx, type, id) {
 export const hideContent = async (ctx, { type, id, ...why }) =>
 	act(ctx, null, await requireTarget(ctx, type, id), { action: "hide", ...why });
 
-/** Deletes content for good. A user is not content, and is hidden. */
+/** Deletes content for good. If the target is a user, the name and profile are hidden instead. */
 export const takeDown = async (ctx, { type, id, ...why }) =>
 	act(ctx, null, await requireTarget(ctx, type, id), {
 		action: type === "user" ? "hide" : "remove",
@@ -108,7 +108,10 @@ export const listUncheckedShops = (ctx, { limit }) =>
 		.limit(limit)
 		.execute();
 
-/** It names the number that was looked up, so one that the owner has since changed gets no badge. */
+/**
+ * The operator gives the number that was looked up, so a shop whose owner has changed its number
+ * since gets no badge.
+ */
 export const markBusinessChecked = (ctx, { id, businessNumber, undo }) =>
 	transact(ctx, async (ctx) => {
 		const shop = await ctx.db

@@ -51,7 +51,7 @@ export function listOwnHolds(ctx, userId, { about, ...page }) {
 	return newestFirst(select, page, { time: "createdAt", key: "targetId" });
 }
 
-/** An appeal that was turned down can be made again only about changed words. */
+/** An appeal that was turned down can be made again only after the content has changed. */
 async function appeal(ctx, kind, { type, id }, since, details) {
 	const target = await findTarget(ctx, type, id);
 	const upheld = await reviewsOf(ctx, target)
@@ -64,7 +64,10 @@ async function appeal(ctx, kind, { type, id }, since, details) {
 	await openReview(ctx, kind, target, { excerpt: target.excerpt, details });
 }
 
-/** What only the rules hold is in the queue already, and gains the author's words. */
+/**
+ * A record that only the scam rules hold is already in the operator's queue, so the author's words
+ * are added to that case.
+ */
 export const askForReview = (ctx, userId, id, note) =>
 	transact(ctx, async (ctx) => {
 		const hold = await ownHolds(ctx, userId)

@@ -56,7 +56,7 @@ export async function findTarget(ctx, type, id) {
 	return found && { ...found, type, id };
 }
 
-/** A post or listing that is gone lives on in its chats, from which its guest can still report it. */
+/** A deleted post or listing still has its chats, and a chat's guest can report it from there. */
 export const findTargetOfChat = (ctx, guestId, type, id) =>
 	ctx.db
 		.selectFrom("threads")

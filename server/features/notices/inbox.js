@@ -51,7 +51,10 @@ export const markNoticesRead = (ctx, userId, { id, kinds }) =>
 		.$if(kinds !== undefined, (update) => update.where("kind", "in", kinds))
 		.execute();
 
-/** Other people's notices quote the titles of the rows that an account owns in `table`. */
+/**
+ * Deletes other people's notices about the rows that an account owns in `table`, because they quote
+ * those rows' titles.
+ */
 export const eraseNoticesAbout = (ctx, table, ownerId) =>
 	ctx.db
 		.deleteFrom("notices")

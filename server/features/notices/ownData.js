@@ -6,6 +6,6 @@ export default {
 		notices: everyPageOf(listNotices),
 		deviceTokens: rowsNaming("deviceTokens", ["userId"], { without: ["session"] }),
 	},
-	// One that is sent becomes a notice.
+	// Queued notices are left out, since each one appears under `notices` once it is sent.
 	leftOut: ["queuedNotices"],
 };

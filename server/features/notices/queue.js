@@ -85,7 +85,10 @@ async function takeFromAudience(ctx) {
 	return (draft.next ?? []).filter(Boolean).map((userId) => ({ ...draft, userId }));
 }
 
-/** Sends one batch, and says whether there was one. A reminder never waits behind an audience. */
+/**
+ * Sends one batch, and says whether there was one. Notices for named users go before those for a
+ * large audience, so that a reminder is never delayed.
+ */
 export async function sendQueuedBatch(ctx) {
 	const drafts = (await takeAddressed(ctx)) || (await takeFromAudience(ctx));
 	if (!drafts) return false;

@@ -13,8 +13,9 @@ const kindsAbout = (type) =>
 	Object.keys(NOTICE_KINDS).filter((kind) => NOTICE_KINDS[kind].subject === type);
 
 /**
- * A condition on `notices`. A feature's `settled[kind](ctx)` holds once a notice asks nothing more
- * of its reader, as when its offer has been answered. It then counts as read, and badges nothing.
+ * A condition on `notices`. A feature's `settled[kind](ctx)` is true once a notice asks nothing
+ * more of its reader, as when its offer has been answered. The notice then counts as read, and adds
+ * to no badge.
  */
 export async function isUnread(ctx) {
 	const cases = Object.entries(await declared("settled")).map(

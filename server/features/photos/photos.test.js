@@ -119,7 +119,7 @@ test("uploads stop at the hourly quota", async () => {
 	assert.equal((await eager.send("POST", "/photos", photoForm("shop"))).status, 429);
 });
 
-test("a resume's photo shows only to its seeker and to the owner whom she sent it", async () => {
+test("a resume's photo shows only to its seeker and to the owner who was sent it", async () => {
 	const [seeker, otherOwner] = [await server.signUp("seeker"), await server.signUp("owner")];
 	const [sent, unsent] = [await makePhoto(seeker, "resume"), await makePhoto(seeker, "resume")];
 	assert.equal(await statusOf(owner, sent), 404);

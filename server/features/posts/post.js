@@ -52,7 +52,10 @@ export async function ownPost(ctx, ownerId, id, { lock = false } = {}) {
 	return presentPost(ctx, post);
 }
 
-/** Written down, so that reopening a post does not revive the offers that its closing ended. */
+/**
+ * The expiry is stored, so that reopening a post does not revive the offers that ended when it
+ * closed.
+ */
 export const expireOffersOf = (ctx, postIds) =>
 	ctx.db
 		.updateTable("offers")

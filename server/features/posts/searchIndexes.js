@@ -1,4 +1,4 @@
-// Which of the posts' indexes serves a job search. The choice never changes the answer.
+// Which of the posts' indexes serves a search for posts. The choice never changes the answer.
 import { CATEGORIES, PERIODS, SPECIALTIES, WEEKDAYS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { inLanes } from "../../platform/nearby.js";

@@ -37,13 +37,14 @@ export async function sameDayAudience(ctx, { postId }) {
 
 const isOnShow = (post) => Boolean(post?.publishedAt) && !post.held;
 
-/** The day for which a post is looking for same-day help, if it is. */
+/** The date for which a post is looking for same-day help, if there is one. */
 const dayOnOffer = (post) =>
 	post?.status === "open" && !post.held && post.period === "same_day" ? post.startDate : null;
 
 /**
- * Follows a post that was just saved. Thousands may have to be told, so the queue does it and the
- * owner does not wait. Each seeker hears once for a day, however often the post is reopened.
+ * Call this after saving a post, to announce it to seekers. Thousands may have to be told, so the
+ * queue sends the notices and the owner does not wait. Each seeker is told once for each date,
+ * however often the post is reopened.
  */
 export async function updateAnnouncement(ctx, before, post) {
 	if (isOnShow(post) && !isOnShow(before)) await tellSearchers(ctx, post);
@@ -55,7 +56,7 @@ export async function updateAnnouncement(ctx, before, post) {
 	await queueForAudience(ctx, "same_day_post", details, { key: day, expiresAt: post.closesAt });
 }
 
-/** Follows the posts that meet `condition`, once a hold on them has been lifted. */
+/** Announces the posts that meet `condition`, after a hold on them has been lifted. */
 export async function announceReleased(ctx, condition) {
 	const posts = await ctx.db
 		.selectFrom("posts")

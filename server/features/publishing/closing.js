@@ -1,4 +1,4 @@
-// The clock's work on posts.
+// The timed tasks that close posts.
 import { koreanDate, rateOn, wageFloor } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { notify } from "../notices/notify.js";

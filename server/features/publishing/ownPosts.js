@@ -17,7 +17,7 @@ const candidates = sql`(
 const applicantCount = (ownerId) =>
 	sql`(select count(*) from ${candidates} where result <> 'withdrawn' and ${isListedFor(ownerId, "result")})`;
 
-/** How many people wait for the owner's word. */
+/** How many people are waiting for the owner's decision. */
 const waitingCount = (ownerId) =>
 	sql`(select count(*) from ${candidates} where result = 'submitted' and ${notBlocked(ownerId, "seekerId")})`;
 

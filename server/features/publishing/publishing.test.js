@@ -186,7 +186,7 @@ test("a draft, a deleted post and a blocked owner's post are not there for other
 	assert.deepEqual([await statusFor(seeker, "GET", open), await shown()], [404, []]);
 });
 
-test("only an owner posts, and only at her own shop", async () => {
+test("only an owner posts, and only at a shop of that owner's", async () => {
 	const { seeker, shop } = await scene();
 	await assert.rejects(makePost(seeker, shop), refusal(403, "role_required"));
 	await assert.rejects(makePost(await server.signUp("owner"), shop), refusal(404, "not_found"));

@@ -1,7 +1,10 @@
 import { OPEN_ENDED_DAYS, underpayment } from "@local-part-time-job/domain";
 import { defineRefusals } from "../../platform/refusals.js";
 
-/** Why a post has no time left, beside the field that would give it more. */
+/**
+ * The refusal for a post whose time has run out. It points at the field that the owner should
+ * change.
+ */
 function outOfTime({ period, endDate }) {
 	if (period !== "same_day" && !endDate)
 		return {

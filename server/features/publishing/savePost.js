@@ -29,7 +29,10 @@ import { refusals } from "./refusals.js";
 
 const MAX_OPEN_POSTS = 200;
 
-/** Work may be under way when it is posted, but a start this long ago is a slip, such as last year. */
+/**
+ * Work may already be under way when it is posted, but a start this long ago is taken for a slip,
+ * such as typing last year.
+ */
 const MOST_DAYS_UNDER_WAY = 30;
 
 /** A same-day post is its one date. Other posts follow their dates unless weekdays were chosen. */
@@ -62,7 +65,7 @@ function assertMayBeOpen(ctx, post, { shop, before }) {
 }
 
 async function assertRoomToOpen(ctx, ownerId) {
-	// Racing requests would otherwise each see room for one more.
+	// Without the lock, simultaneous requests would each see room for one more post.
 	await sql`select pg_advisory_xact_lock(hashtext(${`open posts ${ownerId}`}))`.execute(ctx.db);
 	const { open } = await ctx.db
 		.selectFrom("posts")

@@ -59,7 +59,7 @@ export const changeShop = (ctx, ownerId, id, changes) =>
 		return shop;
 	});
 
-/** Its posts go with it. Their applications stay, and read as closed. */
+/** Deletes a shop and its posts. Applications to them are kept, and show the post as closed. */
 export const removeShop = (ctx, id) =>
 	transact(ctx, async (ctx) => {
 		await refreshCandidates(ctx, sql`shop_id = ${id}`);

@@ -66,7 +66,7 @@ export const giveFeedback = (ctx, userId, hireId, answer) =>
 						.values({ ...key, tags })
 						.onConflict((conflict) => conflict.columns(Object.keys(key)).doUpdateSet({ tags }));
 		await write.execute();
-		// The owner is not told of a worker's answer, since the moment would say whose it was.
+		// The owner is not told when a worker answers, since the timing would reveal who it was.
 		tellChanged(ctx, [...new Set([userId, key.seekerId])], ["feedback"]);
 		return { side, canGive, tags };
 	});

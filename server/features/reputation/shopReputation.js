@@ -20,7 +20,7 @@ async function countReturners(ctx, shopId) {
 	return rows[0].count;
 }
 
-/** Each seeker's latest chat that the seeker began, so that one person is one voice. */
+/** Each seeker's latest chat that the seeker began, so that nobody is counted twice. */
 async function recentEnquiries(ctx, { id, ownerId }) {
 	const { rows } = await sql`
 		select distinct on (guest_id) asked_at,

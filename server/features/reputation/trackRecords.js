@@ -29,7 +29,10 @@ const isKnownTo = (ownerId) => sql`(
 	or exists (select from applications where seeker_id = users.id and owner_id = ${ownerId})
 	or exists (select from offers where seeker_id = users.id and owner_id = ${ownerId} and status = 'accepted'))`;
 
-/** A worker who does not share is left out, exactly as one who has yet to work. */
+/**
+ * A worker who has chosen not to share a track record is left out, exactly like one who has yet to
+ * work.
+ */
 export async function listTrackRecords(ctx, ownerId, seekerIds) {
 	const rows = await selectRecords(ctx)
 		.where(sql`id = any(${seekerIds})`)

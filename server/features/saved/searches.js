@@ -32,7 +32,7 @@ const present = ({ filters, ...search }) => ({ ...search, ...filters });
 const searchesOf = (ctx, userId) =>
 	ctx.db.selectFrom("savedSearches").select(COLUMNS).where("userId", "=", userId);
 
-/** Saving the same search again gives the one that there is. */
+/** Saving the same search again gives the existing one. */
 export const saveSearch = (ctx, userId, given) =>
 	transact(ctx, async (ctx) => {
 		const count = await countOwned(ctx, "savedSearches", userId, "userId");
@@ -66,7 +66,10 @@ export async function deleteSearch(ctx, userId, id) {
 	tellChanged(ctx, [userId], ["saved"]);
 }
 
-/** For a post that was just published. The key has each seeker told once, however many searches match. */
+/**
+ * Queues the alerts for a post that was just published. The key ensures that each seeker is told
+ * once, however many saved searches match.
+ */
 export const tellSearchers = (ctx, post) =>
 	queueForAudience(
 		ctx,

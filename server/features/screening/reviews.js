@@ -44,7 +44,8 @@ export async function openReview(ctx, kind, target, { findings, ...given }) {
 				.where("closedAt", "is", null)
 				.doUpdateSet(fields),
 		)
-		// Only a row that was updated has been locked by a transaction.
+		// This tells an update from an insert: only an updated row carries the number of a locking
+		// transaction.
 		.returning(sql`xmax = 0`.as("isNew"))
 		.executeTakeFirst();
 	await (isNew ? announceCase(ctx, kind) : refreshConsoles(ctx));

@@ -34,7 +34,9 @@ function markNoShow({ shift, now }) {
 	return { status: "no_show", event: { kind: "no_show" } };
 }
 
-/** Takes back a no-show or a cancellation. A past day that the worker called off stays so. */
+/**
+ * Takes back a no-show or a cancellation. A past day that the worker called off cannot be restored.
+ */
 async function restore({ ctx, shift, hire, now }) {
 	if (shift.status === "confirmed") throw refusals.not_your_move();
 	if (!["no_show", "cancelled"].includes(shift.status)) assertExpected(shift);

@@ -1,4 +1,4 @@
-// The one path by which a person changes a shift.
+// Every change that a person makes to a shift goes through this file.
 import { NOTICE_KINDS } from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
 import { notFound } from "../../platform/refusals.js";
@@ -10,7 +10,10 @@ import { refusals } from "./refusals.js";
 import { saveShifts } from "./store.js";
 
 const MOST_EVENTS = 100;
-/** These cannot repeat without some other event between, and nothing may stand in their way. */
+/**
+ * These events are allowed even when the history is full. They cannot be repeated without some
+ * other event in between, and they are too important to refuse.
+ */
 const ALWAYS_ALLOWED = ["clocked_in", "clocked_out", "agreed", "cancelled", "no_show"];
 
 /** A user's shift with its `hire`, both locked, and the user's `side`, which must be `only` if given. */
@@ -56,9 +59,9 @@ export async function applyMove(ctx, locked, { event, ...columns }) {
 }
 
 /**
- * Runs `moves` in order on a user's locked shift, and gives the shift as it then reads. Each gets
- * `{ ctx, shift, hire, side, now }`, and gives nothing if it has been made already, so a double
- * tap or a racing device makes one change.
+ * Runs `moves` in order on a user's locked shift, and gives the shift as it then reads. Each move
+ * gets `{ ctx, shift, hire, side, now }`, and returns nothing if it has been made already. So a
+ * double tap, or two devices at once, make only one change.
  */
 export const changeShift = (ctx, { userId, id, only }, ...moves) =>
 	transact(ctx, async (ctx) => {

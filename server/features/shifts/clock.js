@@ -1,4 +1,5 @@
-// Times are the server's, cut down to the minute. A position is compared and dropped.
+// Clock times come from the server, rounded down to the minute. The worker's position is compared
+// with the shop's and is never stored.
 import {
 	CLOCK_RADIUS_M,
 	clockInOpensAt,
@@ -26,7 +27,8 @@ async function isAtShop(ctx, hire, shift, point) {
 }
 
 export async function clockIn(ctx, userId, id, { code, ...point }) {
-	// Spent outside the transaction, so that a wrong guess is counted though it is refused.
+	// The try is counted outside the transaction, so that a wrong guess still counts after its
+	// refusal rolls everything back.
 	if (code) await spendQuota(ctx, "clockCodeTries", userId);
 	return changeShift(ctx, { userId, id, only: "worker" }, async ({ ctx, shift, hire, now }) => {
 		if (shift.clockIn) return;

@@ -49,7 +49,8 @@ export const proposeHours = (ctx, userId, id, input) =>
 		if (isSameAs(shift.proposal))
 			return shift.proposal.by === side ? undefined : settled(claim, "agreed");
 		if (!shift.proposal && isSameAs({ ...shift.agreed, deliveries: shift.deliveries })) return;
-		// A worker who has deleted the account can agree to nothing, and must still be paid.
+		// A worker who has deleted the account can no longer agree but must still be paid, so the
+		// owner's proposal counts at once.
 		if (side === "owner" && (await hasLeft(ctx, shift.seekerId))) return settled(claim, "settled");
 		return {
 			proposal: { by: side, at: now.toISOString(), ...claim, note },

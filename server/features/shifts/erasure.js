@@ -1,4 +1,5 @@
-// Hours stay for the other side, and go with their hire. What the user wrote on them does not stay.
+// The hours are kept for the other side, and are deleted with their hire. The deleted user's notes
+// on them are erased.
 import { sql } from "kysely";
 import { applyMove, lockOwnShift } from "./changing.js";
 

@@ -16,7 +16,7 @@ import { isCovered, VIEWS } from "./views.js";
 const SHOWN = 4;
 const GAP_DAYS = 7;
 
-/** Today's stages, the most pressing first. A shift at any other is left to the roster. */
+/** Today's stages, the most pressing first. Shifts at any other stage appear only on the roster. */
 const URGENCY = ["gap", "late", "scheduled", "working", "confirmed", "unclocked", "done"];
 
 const shiftsOf = (ctx, ownerId) => ctx.db.selectFrom("shifts").where("ownerId", "=", ownerId);

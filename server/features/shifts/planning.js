@@ -1,4 +1,5 @@
-// Shifts are rows, written some weeks ahead. A hire's row in `shift_plans` is locked while they are.
+// Shifts are stored as rows, some weeks ahead. A hire's row in `shift_plans` is locked while its
+// shifts are being written.
 import { setImmediate } from "node:timers/promises";
 import {
 	addDays,
@@ -15,7 +16,9 @@ import { tellChanged } from "../../platform/topics.js";
 import { refusals } from "./refusals.js";
 import { saveShifts } from "./store.js";
 
-/** Every hire has shifts at least this far ahead. It is topped up a week further each time. */
+/**
+ * Every hire has shifts at least this many days ahead. Each top-up writes one week more than that.
+ */
 const DAYS_AHEAD = 35;
 const DAYS_A_STEP = DAYS_AHEAD + 7;
 /** The embedded database has one connection, which requests get back between batches. */

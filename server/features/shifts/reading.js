@@ -10,7 +10,7 @@ import { isCovered, VIEWS } from "./views.js";
 
 const position = z.tuple([cursorTime, id]);
 
-/** As the domain's `termsOn`. */
+/** The SQL form of the domain's `termsOn`. */
 export const termsOfShift = sql`coalesce(
 	(select entry -> 'terms' from jsonb_array_elements(hires.terms_history) entry
 		where entry ->> 'from' <= shifts.date::text order by entry ->> 'from' desc limit 1),
@@ -86,7 +86,8 @@ export async function listShifts(ctx, userId, query) {
 			.orderBy("startsAt")
 			.orderBy("id")
 			.limit(limit + 1);
-	// Each side is read in its own index's order, which one condition with "or" would not be.
+	// The user's shifts as worker and as owner are read separately, so that each can follow its own
+	// index. One condition with "or" could not.
 	const rows = as ? pageAs(as) : sql`(${pageAs("owner")} union all ${pageAs("worker")})`;
 	const shifts = await present(ctx, userId, rows);
 	return toPage(shifts, limit, (shift) => [shift.startsAt.getTime(), shift.id]);

@@ -89,7 +89,10 @@ export const refusals = defineRefusals({
 	),
 });
 
-/** Refuses, saying what has become of it, a shift whose worker is no longer expected. */
+/**
+ * Refuses a change to a shift whose worker is no longer expected, and says what has become of the
+ * shift.
+ */
 export function assertExpected(shift) {
 	if (isExpected(shift)) return;
 	if (shift.status === "cancelled") throw refusals.shift_cancelled();

@@ -1,5 +1,6 @@
-// A reminder's time is cleared in the transaction that sends it, so it goes once across restarts
-// and nodes. Any answer clears it too, so nothing is left to call off.
+// A reminder's due time is cleared in the transaction that sends it, so it is sent once, even
+// across restarts and nodes. The worker's answer clears that time too, so there is never a queued
+// reminder to cancel.
 import { hasBegun, isOver } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { deliver, draftOf } from "../notices/notify.js";

@@ -42,7 +42,8 @@ async function place(ctx, hire, input, id) {
 	await assertFree(ctx, { ...hours, id, ownerId: hire.ownerId, seekerId: hire.seekerId });
 	const { askAt, ...state } = unconfirmed(hours, now);
 	const shopId = termsOn(hire, hours.date).shopId ?? null;
-	// The notice of the change is itself the question, if that is due already.
+	// If it is already time to ask the worker to confirm, the notice of this change serves as that
+	// question.
 	return { ...hours, ...state, shopId, askAt: askAt > now ? askAt : null };
 }
 

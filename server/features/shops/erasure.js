@@ -1,2 +1,2 @@
-// A shop takes its posts with it.
+// Deleting a shop also deletes its posts.
 export default { rows: { shops: ["ownerId"] } };

@@ -42,7 +42,9 @@ export const presentProfile = (profile, today) =>
 		today,
 	);
 
-/** How a seeker suits a post. With no visible `profile` she has no score and no distance. */
+/**
+ * How well a seeker suits a post. Without a visible `profile` there is no score and no distance.
+ */
 export function presentMatch(post, candidate, today) {
 	const fit = fitChecklist(post, candidate, today);
 	if (!candidate.profile) return { fit, score: null, scoreParts: null, distanceM: null };
@@ -51,7 +53,9 @@ export function presentMatch(post, candidate, today) {
 	return { fit, score: Math.round(score), scoreParts: parts, distanceM };
 }
 
-/** Someone who applied or was sent an offer: her match, and her `profile` if she shows it. */
+/**
+ * Someone who applied or was sent an offer, with the match and, if it is visible, the `profile`.
+ */
 export const presentCandidate = (post, candidate, today) => ({
 	...presentMatch(post, candidate, today),
 	profile: candidate.profile && presentProfile(candidate.profile, today),

@@ -1,4 +1,5 @@
-// Seekers who have a place within their own radius, read from `profiles_near_by_radius` alone.
+// Finds the seekers whose own radius includes a given place, reading only the index
+// `profiles_near_by_radius`.
 import { RADII_KM, SCORE_WEIGHTS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { boxOf, distanceSql, inLanes } from "../../platform/nearby.js";

@@ -11,7 +11,10 @@ const refusals = defineRefusals({
 	},
 });
 
-/** Gives a page of seekers, unless the owner has seen enough different ones today to be copying them. */
+/**
+ * Gives a page of seekers, or refuses if the owner has seen so many different ones today that the
+ * profiles are probably being copied.
+ */
 export async function withinProfilesRead(ctx, ownerId, page) {
 	const seekerIds = page.items.map(({ seekerId }) => seekerId);
 	if (await allowsEach(ctx, "profilesRead", ownerId, seekerIds)) return page;

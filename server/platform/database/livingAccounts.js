@@ -1,5 +1,6 @@
-// A request that is past its session check can write after its account, or the one that it names,
-// has been deleted. So the database itself refuses any row that the deletion would have taken.
+// A request that has passed its session check could still write after its own account, or another
+// that it names, has been deleted. So the database itself refuses any new row that the deletion
+// would have removed.
 import { sql } from "kysely";
 import { loadFromFeatures } from "../featureFiles.js";
 

@@ -1,5 +1,6 @@
 // After a failover a connection can go quiet without closing, and TCP would wait a quarter of an
-// hour. A plain time limit would also end slow work, so PostgreSQL is asked which of the two it is.
+// hour. A plain time limit would also end queries that are merely slow, so a second connection asks
+// PostgreSQL whether the query is still running.
 import pg from "pg";
 
 async function isAtWork({ backendPid }, options, ms) {

@@ -9,7 +9,10 @@ import { renameDurably } from "./durableFiles.js";
 
 const UNFINISHED = /\.[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}\.unfinished$/;
 
-/** Those left by a power cut. One that is still being written is locked. */
+/**
+ * Removes unfinished files that a power cut left behind. A file that is still being written is
+ * locked, and is left alone.
+ */
 function removeAbandoned(folder) {
 	for (const name of fs.readdirSync(folder).filter((name) => UNFINISHED.test(name))) {
 		const file = path.join(folder, name);

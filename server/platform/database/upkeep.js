@@ -28,7 +28,10 @@ const runOn = (db, command, name) =>
 const vacuum = (db, name) => runOn(db, "vacuum (process_toast off)", name);
 const checkpoint = (db) => sql`checkpoint`.execute(db);
 
-/** Cheap when there is nothing to do, so it runs every second. */
+/**
+ * Vacuums and checkpoints whatever needs it. This is cheap when there is nothing to do, so it runs
+ * every second.
+ */
 export async function keepUp(db, paced = (step) => step()) {
 	for (const { name, changed, isMisjudged } of await describeTables(db)) {
 		if (changed > MOST_CHANGED_ROWS) await paced(() => vacuum(db, name));
@@ -41,13 +44,16 @@ export async function keepUp(db, paced = (step) => step()) {
 	if (rows[0].isDue) await paced(() => checkpoint(db));
 }
 
-/** Reaches the tables that change too slowly for `keepUp`, so that deleted rows do not linger. */
+/** Vacuums the tables that change too slowly for `keepUp`, so that deleted rows do not linger. */
 export async function tidyAll(db, paced = (step) => step()) {
 	for (const { name } of await describeTables(db)) await paced(() => vacuum(db, name));
 	await paced(() => checkpoint(db));
 }
 
-/** Before serving, when nobody waits. A crash loses the counts of changes that `keepUp` goes by. */
+/**
+ * Runs before the server starts answering. A crash loses the counts of changed rows that `keepUp`
+ * relies on, so this makes up for it.
+ */
 export async function catchUp(db) {
 	await sql`vacuum analyze`.execute(db);
 	await checkpoint(db);

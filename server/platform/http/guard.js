@@ -3,7 +3,10 @@ import { bearerToken, identify } from "../sessions.js";
 
 const callerOf = ({ user, ip }) => (user ? { userId: user.id } : { address: ip });
 
-/** The turn ends once there is an answer. Sending it goes at the reader's pace, which may be slow. */
+/**
+ * Runs a request in its caller's turn (see limits.js). The turn ends as soon as the answer is
+ * ready, because sending it goes at the client's pace, which may be slow.
+ */
 const inTurn = (ctx, cost, handler) => async (request, reply) => {
 	let answer;
 	await ctx.limits.inTurn(cost, callerOf(request), () => {

@@ -8,7 +8,7 @@ const MAX_BODY_BYTES = 64 * 1024;
 /** A request that has not all arrived by now is dropped, with whatever it held. */
 const MS_TO_ARRIVE = { headers: 20_000, whole: 60_000 };
 
-/** So is an answer that nobody reads. */
+/** An answer that the client has not read for this long is dropped too. */
 const MOST_MS_SILENT = 120_000;
 
 /** A form sends the filters that were left empty too, as in `?minWage=&cursor=`. */
