@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { HONEST, SCAMS } from "../../tests/support/adverts/index.js";
+import { HONEST, SCAMS, SECOND_SET } from "../../tests/support/adverts/index.js";
 import { TEMPLATES } from "../trade/index.js";
-import { findScamSigns, scamSignsOfPay } from "./scams.js";
+import { findScamSigns, scamSignsOfPay, scamSignsOfPost } from "./scams.js";
 
 const isHeld = (text) => findScamSigns(text).length > 0;
 const whole = ({ working, heldOut }) => [...working, ...heldOut];
@@ -16,6 +16,16 @@ test("the labelled scams are held, and the honest adverts are not", () => {
 	assert.deepEqual(whole(HONEST).filter(isHeld), []);
 });
 
+test("so it is with the second set, whose posts name their pay", () => {
+	const isPostHeld = (post) =>
+		[...scamSignsOfPost(post), ...scamSignsOfPay(post.hourlyWage, 10_700)].length > 0;
+	assert.deepEqual(
+		SECOND_SET.scams.filter((post) => !isPostHeld(post)),
+		[],
+	);
+	assert.deepEqual(SECOND_SET.honest.filter(isPostHeld), []);
+});
+
 test("honest words that run together into a term are not held", () => {
 	const honest = [
 		"급여는 우선 입금해 드려요",
@@ -24,6 +34,17 @@ test("honest words that run together into a term are not held", () => {
 		"주문 전달 책임자",
 		"세부 업무는 카톡으로 안내해요",
 		"주 5일 300만원, 문의는 카톡",
+		"단체 손님 예약금을 미리 받고 자리를 잡아 드려요",
+		"교육비는 미리 받고 시작하실 수 있어요",
+		"마감 후 현금을 가게 계좌로 입금해요",
+		"일당은 현금으로 받아 가시거나 계좌로 입금해 드려요",
+		"급여 명세와 돈 봉투는 퇴근할 때 드려요",
+		"일당 20만원 출장 뷔페, 집합 장소는 카톡으로 안내",
+		"월 300만원 벌 수 있는 주방 직원, 문의는 카톡",
+		"월급 받을 본인 계좌로 들어온 돈은 명세서와 같아요",
+		"We need your bank account number for wages",
+		"We pay a housing deposit for staff",
+		"Collect cash from customers at the till",
 	];
 	assert.deepEqual(honest.filter(isHeld), []);
 });

@@ -6,15 +6,27 @@ const SEED = "adverts 1";
 
 const rank = (text) => createHash("sha256").update(`${SEED} ${text}`).digest("hex");
 
-function split(label) {
-	const shuffled = fs
-		.readFileSync(new URL(`${label}.txt`, import.meta.url), "utf8")
+const linesOf = (name) =>
+	fs
+		.readFileSync(new URL(`${name}.txt`, import.meta.url), "utf8")
 		.trim()
-		.split("\n")
-		.sort((one, other) => (rank(one) < rank(other) ? -1 : 1));
+		.split("\n");
+
+function split(label) {
+	const shuffled = linesOf(label).sort((one, other) => (rank(one) < rank(other) ? -1 : 1));
 	const third = Math.round(shuffled.length / 3);
 	return { heldOut: shuffled.slice(0, third), working: shuffled.slice(third) };
 }
 
 export const SCAMS = split("scam");
 export const HONEST = split("honest");
+
+function postsIn(name) {
+	return linesOf(name).map((line) => {
+		const [title, description, wage] = line.split("\t");
+		return { title, description, hourlyWage: Number(wage) };
+	});
+}
+
+/** Whole posts, written without sight of the rules or of the first set. */
+export const SECOND_SET = { scams: postsIn("second-scam"), honest: postsIn("second-honest") };
