@@ -20,7 +20,10 @@ const isLongEnough = (typed) => hasLength(typed, 8);
 const wrongLength = (field) =>
 	problem("비밀번호는 8자에서 128자까지예요.", "A password has 8 to 128 characters.", field);
 
-/** A try at the present password, which is merely wrong if it is too short. */
+/**
+ * A password that is being checked and not chosen. One that is too short is simply wrong, so it has
+ * no minimum length.
+ */
 const password = z
 	.string()
 	.transform((typed) => typed.normalize("NFC"))

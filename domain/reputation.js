@@ -25,7 +25,7 @@ export const trackRecordsQuery = z.object({
 	seekerIds: setOf(id, { min: 1, max: TRACK_RECORDS_AT_ONCE }),
 });
 
-/** Fewer people than this would be neither telling nor anonymous. */
+/** With fewer people than this, a count would mean little and could identify who answered. */
 export const FEWEST_VOICES = 3;
 
 /** `[{ tag, count }]` of the tags that anyone chose, commonest first. */

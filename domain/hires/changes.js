@@ -1,5 +1,5 @@
-// Each of these takes a hire and gives it back changed. None of them touches a finished day,
-// apart from a last day that is set in the past, which is logged for both sides to see.
+// Each of these takes a hire and gives back a changed copy. None of them alters a day that is over,
+// except for setting a last day in the past, which is logged for both sides to see.
 import { changedTerms } from "../people/terms.js";
 import { settledPay, withPayType } from "../posts/pay.js";
 import { coveredWeekdays } from "../posts/schedule.js";
@@ -8,14 +8,14 @@ import { mayCancel, termsOn } from "./hire.js";
 
 const entriesBefore = (hire, date) => hire.termsHistory.filter(({ from }) => from < date);
 
-/** A same-day job that is agreed for another date moves there whole. */
+/** If a same-day job is agreed for another date, all of its dates move to that one. */
 function termsFrom(terms, firstDay) {
 	if (terms.period !== "same_day") return terms;
 	const moved = { ...terms, startDate: firstDay, endDate: terms.endDate && firstDay };
 	return { ...moved, weekdays: coveredWeekdays(moved) };
 }
 
-/** A first hire, or with an earlier `hire` one more stretch after it. */
+/** Makes a first hire or, given an earlier `hire`, adds one more stretch of employment to it. */
 export function withStretch(hire, { terms, firstDay, lastDay }, now) {
 	const at = now.toISOString();
 	const earlier = hire?.stretches ?? [];
@@ -44,10 +44,13 @@ export function withLastDay(hire, lastDay, by, now) {
 
 const areAlike = (a, b) => Object.keys(changedTerms(a, b)).length === 0;
 
-/** A daily or monthly amount holds another hourly wage once the amount or the hours change. */
+/**
+ * With daily or monthly pay, the hourly wage must be worked out again whenever the amount or the
+ * hours change.
+ */
 function changedBy(terms, changes, shop) {
 	const changed = { ...terms, ...withPayType(changes, terms) };
-	// The hire's own days count, and they may run past the dates of its post.
+	// The schedule uses the hire's own days, which may run past the dates of its post.
 	const schedule =
 		changed.period === "same_day" ? changed : { ...changed, period: "long", endDate: null };
 	return areAlike(changed, terms) ? terms : { ...changed, ...settledPay(schedule, shop) };
@@ -72,7 +75,10 @@ export function withTerms(hire, { from, ...changes }, now, shop = {}) {
 	return { ...hire, termsHistory };
 }
 
-/** Takes a hire back. Before any work its latest stretch goes; after that, the stretch ends now. */
+/**
+ * Undoes a hire. Before any work, its latest stretch is removed. After work has begun, that stretch
+ * ends now.
+ */
 export function undone(hire, by, now) {
 	const today = koreanDate(now);
 	const { firstDay, lastDay } = hire.stretches.at(-1);

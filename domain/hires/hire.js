@@ -88,7 +88,9 @@ export function agreedLastDay({ period, endDate }, firstDay) {
 	return endDate && endDate >= firstDay ? endDate : null;
 }
 
-/** The earliest first day that a new hire may have. A finished month takes no more work. */
+/**
+ * The earliest first day that a new hire may have. No work can be added to a month that is over.
+ */
 export function earliestFirstDay(today, hire) {
 	const monthStart = `${today.slice(0, 8)}01`;
 	const previous = hire?.stretches.at(-1)?.lastDay;

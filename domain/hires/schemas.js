@@ -63,7 +63,10 @@ export const hiresQuery = pageQuery.extend({
 /** Where someone who applied or accepted an offer stands. `submitted` waits for the owner. */
 export const APPLICANT_STANDINGS = [...APPLICATION_STATUSES, "ended"];
 
-/** The one result of one person on one post. The last three are an offer's that was not accepted. */
+/**
+ * The standings that one person can have on one post. The last three describe an offer that was not
+ * accepted.
+ */
 export const STANDINGS = [...APPLICANT_STANDINGS, "offered", "declined", "expired"];
 
 export const standingsQuery = pageQuery.extend({

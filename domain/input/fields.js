@@ -64,7 +64,10 @@ export const id = typed((text) => text.toLowerCase(), z.guid());
 
 export const idParams = z.object({ id });
 
-/** A hair's breadth from zero is zero: squaring it in a distance would underflow in PostgreSQL. */
+/**
+ * A coordinate that is extremely close to zero becomes zero, since squaring it in a distance would
+ * underflow in PostgreSQL.
+ */
 const degrees = (most) =>
 	numeric(
 		z

@@ -1,7 +1,7 @@
-// What a confidential listing keeps from those it has not been revealed to.
+// What a confidential listing hides from viewers to whom it has not been revealed.
 import { coarsePoint } from "../distance.js";
 
-/** A listing as they get it. */
+/** A listing as those viewers get it. */
 export const withoutSecrets = (listing) => ({
 	...listing,
 	...coarsePoint(listing),

@@ -87,7 +87,7 @@ export const listingRecord = defineRecord(
 		maintenanceFee: monthlyAmount,
 		areaM2: numeric(z.number().min(0.1).max(MAX_AREA_M2)),
 		floor: floorNumber,
-		// For premises on several floors, of which `floor` is then the lowest.
+		// For a listing on several floors, of which `floor` is then the lowest.
 		topFloor: floorNumber,
 		buildingUse: optional(z.enum(BUILDING_USES)),
 		region: optional(z.enum(LEASE_REGIONS)),

@@ -6,7 +6,7 @@ import { areaQuery, pageQuery, radiusField } from "../input/paging.js";
 import { SHOP_CATEGORIES } from "../trade/venues.js";
 import { DEAL_TYPES, LISTING_STATUSES } from "./listing.js";
 
-/** It reaches from any point in the country to any other. */
+/** This radius covers the whole country from any point in it. */
 export const NATIONWIDE_KM = 1000;
 /** The app's choices. The API also takes 500. */
 export const LISTING_RADII_KM = [...RADII_KM, 30, NATIONWIDE_KM];

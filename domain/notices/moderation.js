@@ -1,4 +1,4 @@
-/** What was decided about someone, or waits for an operator, has no switch. */
+/** Notices about a decision on a user, and those for an operator, cannot be muted. */
 export const NO_SWITCH = "none";
 
 export default {

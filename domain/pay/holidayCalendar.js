@@ -46,7 +46,7 @@ function workOut(year) {
 	return [...dates].sort().map((date) => date.slice(5));
 }
 
-// Estimates ask on every keystroke.
+// Each year is cached, since estimates ask for it on every keystroke.
 const years = new Map();
 
 /** A year's public holidays as "MM-DD", in order. */

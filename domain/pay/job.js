@@ -1,4 +1,5 @@
 // One person's job under a plan: what it pays, and which of the law's duties it triggers.
+// In the pay rules a "job" is a spell of employment, and never the post that advertises it.
 import { daysBetween } from "../time.js";
 import { sum, wageFor, weeksToMonth } from "./arithmetic.js";
 import { insurancePremiums } from "./insurance.js";
@@ -121,7 +122,7 @@ export const totalOf = (items) => sum(Object.values(items));
 function employmentExemption(job, monthlyPay, rate) {
 	if (job.isRider)
 		return job.lastsAMonth && monthlyPay < rate("riderPayThreshold") && "riderUnderPay";
-	// Day labourers, and anyone who stays three months, are always in.
+	// Day labourers, and anyone who stays three months, are always insured.
 	if (!job.lastsAMonth || job.lastsThreeMonths) return false;
 	const threshold = rate("employmentPayThreshold");
 	if (threshold > 0) return monthlyPay < threshold && "underPay";
@@ -154,6 +155,6 @@ export function standingOn(job, date, rates, realPay) {
 			(job.weeklyMinutes < FIFTEEN_HOURS && "under15Hours"),
 	};
 	const monthlyPremiums = insurancePremiums({ monthlyPay, date }, rates);
-	// A spread here took much of an estimate's time.
+	// The fields are written out, because an object spread here took much of an estimate's time.
 	return { date, wage, monthlyPay, monthlyPremiums, exempt: Object.assign(exempt, job.exempt) };
 }

@@ -4,10 +4,10 @@ import { areaQuery, radiusField } from "../input/paging.js";
 import { PERIODS } from "../posts/schedule.js";
 import { CATEGORIES } from "../trade/catalogue.js";
 
-/** Below either of these, quartiles would only repeat a neighbour's wage. */
+/** With fewer posts or shops than this, the quartiles would only reveal one neighbour's wage. */
 export const GOING_RATE_NEEDS = { posts: 5, shops: 3 };
 
-/** A count of people below this is never given. */
+/** A reach of fewer seekers than this is never shown as a number. */
 export const LEAST_SHOWN_REACH = 5;
 
 export const goingRateQuery = areaQuery.extend({ category: z.enum(CATEGORIES).optional() });

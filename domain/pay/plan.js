@@ -24,7 +24,10 @@ export function workingWeekdays(plan) {
 	return isChosen ? covered.filter((day) => plan.weekdays.includes(day)) : covered;
 }
 
-/** A plan for someone taken on on `date`: she starts then if it is under way, and otherwise with it. */
+/**
+ * The plan for someone who is hired on `date`. The worker starts on that date if the work is
+ * already under way, and otherwise on the plan's first day.
+ */
 export function joinedOn(plan, date) {
 	const isUnderWay =
 		plan.period !== "same_day" && date > plan.startDate && date <= (plan.endDate ?? date);

@@ -56,7 +56,7 @@ export const RATES = {
 	healthLeastPremium: carriedFrom("2027-01-01", [
 		confirmed("2026-01-01", 10_080, "월별 건강보험료액 하한 고시"),
 	]),
-	/** Of the health premium, not of pay. */
+	/** This is a percentage of the health premium, not of pay. */
 	longTermCarePercent: carriedFrom("2028-01-01", [
 		confirmed("2026-01-01", 13.1405, "노인장기요양보험법 제9조 (0.9448 ÷ 7.19)"),
 		confirmed("2026-11-01", 13.14, "노인장기요양보험법 시행령 제4조"),
@@ -71,7 +71,7 @@ export const RATES = {
 		confirmed("2026-01-01", 1.15, "고용산재보험료징수법 시행령 제12조"),
 		confirmed("2027-01-01", 1.25, "고용산재보험료징수법 시행령 제12조"),
 	],
-	/** 0 stands for the older test, by hours. */
+	/** A value of 0 means that the older test applies, which goes by hours and not by pay. */
 	employmentPayThreshold: [
 		confirmed("2026-01-01", 0, "고용보험법 시행령 제3조"),
 		confirmed("2027-01-01", 800_000, "고용보험법 시행령 제3조"),
@@ -81,14 +81,14 @@ export const RATES = {
 	]),
 
 	dayLabourDeduction: [confirmed("2026-01-01", 150_000, "소득세법 제47조")],
-	/** 6% less the 55% credit. */
+	/** This is the 6% rate less the 55% tax credit. */
 	dayLabourTaxPercent: [confirmed("2026-01-01", 2.7, "소득세법 제59조, 제129조")],
 
 	riderEmploymentPercent: carriedFrom("2027-01-01", [
 		confirmed("2026-01-01", 0.8, "고용산재보험료징수법 시행령 (노무제공자)"),
 	]),
 	riderPayThreshold: [confirmed("2026-01-01", 800_000, "고용보험법 시행령 제104조의11")],
-	/** With the local tax. */
+	/** This includes the local tax. */
 	riderTaxPercent: [
 		confirmed("2026-01-01", 3.3, "소득세법 제129조"),
 		confirmed("2027-01-01", 2.2, "소득세법 제129조 (법률 제22151호)"),

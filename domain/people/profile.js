@@ -51,7 +51,7 @@ export function detailsWithin(categories, profile) {
 	return { ...Object.fromEntries(lists), experienceMonths: Object.fromEntries(experience) };
 }
 
-/** "300" for a month is meant in 만, but an owner would read it as won. */
+/** Someone who types "300" for a month means 300만, but an owner would read it as 300 won. */
 const desiredPay = won(1, MAX_PAY_AMOUNT).refine(
 	(amount) => amount >= 1000,
 	problem(

@@ -12,7 +12,7 @@ export const typedCertificate = z.object({ name: certificateEntry });
 
 export const certificateList = setOf(certificateEntry, { max: 20 }).default([]);
 
-/** What a seeker may say of herself on a profile and on a resume alike. */
+/** What a seeker may state on both a profile and a resume. */
 export const qualificationFields = {
 	skills: setOf(z.enum(SKILLS)).default([]),
 	healthCertificateExpiresOn: optional(calendarDate),
@@ -21,8 +21,8 @@ export const qualificationFields = {
 };
 
 /**
- * Null if she gave no date. It is judged today and never at a post's start, since an owner could
- * move that start until she had found the expiry date.
+ * Null if the seeker gave no date. The certificate is judged as of today and never at a post's
+ * start, since an owner could otherwise keep moving that start to discover the expiry date.
  */
 export const healthCertificateValid = (expiresOn, today) => (expiresOn ? expiresOn >= today : null);
 

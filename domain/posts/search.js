@@ -83,5 +83,5 @@ export const MAX_SAVED_SEARCHES = 10;
 /** A device's random id, by which a view through a shared link is counted only once. */
 export const linkViewSchema = z.object({ visitorId: id });
 
-/** Counting jobs stops here, so a count this high means "this many or more". */
+/** Counting posts stops here, so a count this high means "this many or more". */
 export const POST_COUNT_CAP = 1000;

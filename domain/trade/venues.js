@@ -1,6 +1,6 @@
 /**
- * A shop's `category`: its venue type. `hires` is the job category that a new post starts in. No
- * youth may work where drink is the main trade.
+ * A shop's `category`: its venue type. `hires` is the category that a new post starts in. No youth
+ * may work where drink is the main trade.
  */
 export const VENUES = {
 	restaurant: { icon: "restaurant", hires: "hall" },

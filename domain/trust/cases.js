@@ -49,7 +49,7 @@ export const holdQuery = pageQuery.extend({
 
 export const appealSchema = z.object({ note: requiredText(CASE_NOTE_MAX) });
 
-/** A suspended account has no session, so it proves itself each time. */
+/** A suspended account has no session, so it sends its login ID and password with each request. */
 export const suspensionProof = z.object({
 	loginId: signInSchema.shape.loginId,
 	password: signInSchema.shape.password,

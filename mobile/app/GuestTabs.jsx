@@ -6,7 +6,7 @@ import { tabBar } from "./TabBar";
 
 const Tabs = createBottomTabNavigator();
 
-/** What can be looked at with no account, and the way to one. */
+/** The tabs that a guest can browse with no account, and the tab that leads to sign-up. */
 export default function GuestTabs() {
 	const { t } = useTranslation();
 	return (

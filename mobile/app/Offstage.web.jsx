@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-/** A screen behind the front one is neither painted nor reachable, but keeps its layout. */
+/** A screen behind the front one is not painted and cannot be focused, but it keeps its layout. */
 export default function Offstage({ children }) {
 	return <View style={[styles.screen, !useIsFocused() && styles.behind]}>{children}</View>;
 }

@@ -7,8 +7,9 @@ const pathsOf = (screens) =>
 	Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
 
 /**
- * A link opens above the tabs, or with nobody signed in above the guests' tabs or Welcome, so there is
- * always a way back. One that needs an account is left as it is, and the navigator opens it after sign-in.
+ * A deep link opens on top of the tabs, so there is always a way back. With nobody signed in, it
+ * opens on top of the guests' tabs or Welcome. A link that needs an account is left as it is, and
+ * the navigator opens it after sign-in.
  */
 function stateFromPath(path, config) {
 	const state = getStateFromPath(path, config);

@@ -1,2 +1,2 @@
-/** A phone's bundle already holds every screen. */
+/** There is nothing to fetch on a phone, whose bundle already holds every screen. */
 export function prefetchScreens() {}

@@ -1,4 +1,5 @@
-// The system's prompt for alerts waits for a moment at which its purpose is plain.
+// The system's permission prompt for notifications is put off until a moment when the user can see
+// why it is needed.
 import { focusManager } from "@tanstack/react-query";
 import { useDeviceTokenStore } from "../src/stores/useDeviceTokenStore";
 import { allowAlerts } from "../utils/device/systemAlerts";

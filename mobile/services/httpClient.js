@@ -112,7 +112,7 @@ onUserLeft(() => keysInDoubt.clear());
  */
 async function post(path, body, key) {
 	const { token } = useSessionStore.getState();
-	// A key belongs to an account.
+	// An idempotency key belongs to one account, so the keys are forgotten when the user leaves.
 	if (!token) return request("POST", path, body);
 	const call = JSON.stringify([path, body]);
 	const headers = { "idempotency-key": key ?? keysInDoubt.get(call) ?? randomUUID() };

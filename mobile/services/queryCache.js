@@ -26,7 +26,7 @@ export const queryClient = new QueryClient({
 	defaultOptions: {
 		queries: {
 			gcTime: KEPT_MS,
-			// A refusal would only be repeated.
+			// A request that the server refused is not retried, since it would only be refused again.
 			retry: (failures, error) => failures < 2 && (error.status === 0 || error.status >= 500),
 		},
 	},

@@ -29,7 +29,10 @@ const RELAYS = "from pg_stat_activity where query like 'LISTEN%'";
 
 let nodes;
 
-/** An owner on the first node and a seeker on the second. Each moves to the other if hers is down. */
+/**
+ * An owner on the first node and a seeker on the second. Each moves to the other node if its own is
+ * down.
+ */
 async function startChat(t) {
 	const chat = await makeChat(
 		await signUp(nodes[0].url, "owner"),

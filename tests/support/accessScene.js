@@ -8,7 +8,7 @@ import { makeListing, makePhoto, makePost, makeProfile, makeResume, makeShop } f
 /**
  * The records that the access table names, and who calls it. `stranger` and `blocked` hold both
  * roles, so that no role check can stand in for a missing check of ownership. `blocked` dealt with
- * the owner just as `seeker` did, until the owner blocked her.
+ * the owner just as `seeker` did, until the owner blocked that account.
  */
 export async function makeAccessScene(server) {
 	const roles = ["owner", "owner", "seeker", "seeker", "seeker", "seeker", "seeker"];

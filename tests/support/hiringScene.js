@@ -16,7 +16,7 @@ export async function hiringScene(server, fields) {
 		post,
 		anotherPost,
 
-		/** With a `profile`, she lives `metres` north of the shop. */
+		/** With a `profile`, the seeker lives `metres` north of the shop. */
 		async seeker(displayName, profile, metres = 1000) {
 			const seeker = await server.signUp("seeker", { displayName });
 			if (profile) await makeProfile(seeker, { ...pointFrom(place, metres), ...profile });

@@ -3,8 +3,8 @@ import { makePost, makeProfile, makeResume, makeShop } from "./fixtures.js";
 const NAMES = ["김민아", "이준호", "박서연", "최도윤", "정하은", "강지우"];
 
 /**
- * An owner with an open `post`, among 5 café posts from 3 shops and 6 visible seekers. She has hired
- * the first of them and saved the second. `signUp(role, account)` makes each account.
+ * An owner with an open `post`, among 5 café posts from 3 shops and 6 visible seekers. The owner
+ * has hired the first of them and saved the second. `signUp(role, account)` makes each account.
  */
 export async function hiringToolsScene(signUp, place) {
 	const owner = await signUp("owner");

@@ -26,7 +26,10 @@ function dailyShare(terms, date) {
 	return terms.payAmount - amountOfDay(plannedDays(oneDay, { from: date, to: date }, [date])[0]);
 }
 
-/** A long month's share is negative. Someone employed for only part of it does not bear that. */
+/**
+ * In a long month the share is negative. It is not taken from someone who was employed for only
+ * part of that month.
+ */
 function monthlyShare(terms, date) {
 	const month = { from: `${monthOf(date)}-01`, to: endOfMonth(monthOf(date)) };
 	const dates = datesFrom(addDays(month.from, -6), month.to).filter((day) =>

@@ -27,7 +27,8 @@ export function workOfHire(hire, { stretch, sizes, weeklyHoliday }, rates = RATE
 			fiveOrMoreStaff: hasFiveStaffOn(sizes, date),
 			isRider,
 			perDeliveryFee,
-			// An amount that the minimum wage has overtaken no longer holds.
+			// If the minimum wage has risen above what a daily or monthly amount pays, that amount no
+			// longer applies.
 			...(hourlyWage === terms.hourlyWage && { payType, payAmount }),
 			contract: {
 				weekdays,

@@ -15,7 +15,10 @@ const NOTHING = {
 	shutdown: 0,
 };
 
-/** Floating point can leave a whole amount a hair over. No true fraction of a won is this small. */
+/**
+ * Floating-point error can leave a whole amount very slightly too high. No real fraction of a won
+ * is this small.
+ */
 const HAIR = 1e-5;
 
 /** Real pay is rounded up, so that no fraction of a won goes unpaid. */

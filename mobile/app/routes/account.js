@@ -5,7 +5,10 @@ import Welcome from "../../components/screens/Welcome";
 
 const Legal = lazy(() => import("../../components/screens/settings/Legal"));
 
-/** Readable before there is an account, to consent to and for the app stores to link to. */
+/**
+ * These can be read with no account, since users must consent to them and the app stores link to
+ * them.
+ */
 const LEGAL_SCREENS = {
 	Terms: { component: Legal, path: "terms" },
 	Privacy: { component: Legal, path: "privacy" },

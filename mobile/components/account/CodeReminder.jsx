@@ -5,7 +5,10 @@ import { useCodeReminderStore } from "../../src/stores/useCodeReminderStore";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import { Banner, Button } from "../ui";
 
-/** Stays until a recovery code is kept. The last one can no longer be shown, so it offers a new one. */
+/**
+ * A banner that stays until the user has kept a recovery code. The last code cannot be shown again,
+ * so it offers a new one.
+ */
 export default function CodeReminder() {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useConsents } from "../../hooks/account/usePrivacy";
 import { Banner, Button } from "../ui";
 
-/** Stays while a required consent is due, and blocks nothing. */
+/** A banner that stays while a required consent is missing. It blocks nothing. */
 export default function ConsentBanner() {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

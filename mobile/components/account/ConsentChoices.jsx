@@ -4,7 +4,10 @@ import { Button, CheckRow, Panel, Stack } from "../ui";
 
 const DOCUMENTS = { terms: "Terms", privacy: "Privacy" };
 
-/** Korean law wants each consent given apart, with its text at hand. `value` lists those ticked. */
+/**
+ * Korean law requires each consent to be given separately, with its text at hand. `value` lists
+ * those that are ticked.
+ */
 export default function ConsentChoices({ purposes, value, onChange }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

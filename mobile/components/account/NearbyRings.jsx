@@ -78,6 +78,6 @@ const useStyles = makeStyles(({ colors, hues, radius, shadows, size, space }) =>
 		backgroundColor: colors.card,
 		boxShadow: shadows.card,
 	},
-	// Part of the drawing, so it keeps one size.
+	// This text is part of the drawing, so it ignores the text-size setting.
 	distance: { ...THEMES.dark.normal.type.caption, flexShrink: 0, fontWeight: "700" },
 }));

@@ -15,7 +15,8 @@ export default function RecoveryCodeDialog() {
 	const styles = useStyles();
 	const code = useSessionStore((session) => session.recoveryCode);
 	const loginId = useUser()?.authSubject;
-	// Someone who signed up in order to do something does that first.
+	// If the user signed up in order to do something, such as apply, the dialog waits until that is
+	// done.
 	const isBusy = useJoinStore(({ intent }) => intent !== null);
 	if (!code || isBusy) return null;
 

@@ -4,7 +4,10 @@ import { showToast } from "../../src/stores/useToastStore";
 import { appliedLook } from "../../utils/text/peopleText";
 import { Button } from "../ui";
 
-/** A job's main action: it opens the resume picker, or says why it will not. `standing` is that of an application already sent. */
+/**
+ * A post's main action: it opens the resume picker, or says why it will not. `standing` is that of
+ * an application already sent.
+ */
 export default function ApplyButton({ post, standing }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -3,7 +3,7 @@ import { useMyStandingOn } from "../../hooks/applications/useApplications";
 import { Panel } from "../ui";
 import StandingLines from "./StandingLines";
 
-/** On a post's own screen, how the seeker stands with it. */
+/** Shows the seeker's standing with a post, on that post's own screen. */
 export default function MyStanding({ post }) {
 	const { t } = useTranslation();
 	const { data: card } = useMyStandingOn(post.id);

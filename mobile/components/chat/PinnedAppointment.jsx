@@ -19,8 +19,8 @@ function Opened({ thread, onClose }) {
 }
 
 /**
- * Keeps a standing appointment within reach once later messages have pushed its card up. `isHidden`
- * hides only the row, since its sheet has a field that brings up the keyboard.
+ * Keeps the present appointment in sight after later messages have pushed its card up. `isHidden`
+ * hides only the row and not its sheet, since the sheet has a field that brings up the keyboard.
  */
 export default function PinnedAppointment({ thread, isHidden }) {
 	const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { formatHourlyEquivalent, formatShift, formatWage } from "../../utils/tex
 import { Badge } from "../ui";
 import PinnedRow from "./PinnedRow";
 
-/** The job that a chat is about. A chat outlives its post, and then only the title is left. */
+/** The post that a chat is about. If the post has been deleted, only its title is left to show. */
 export default function PinnedPost({ thread, badge }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

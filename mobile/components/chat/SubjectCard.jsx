@@ -31,7 +31,10 @@ function Subject({ thread }) {
 	);
 }
 
-/** What the chat is about. It gives its room to the messages while the keyboard is up. */
+/**
+ * The card that says what the chat is about. It is hidden while the keyboard is up, to leave room
+ * for the messages.
+ */
 export default function SubjectCard({ thread }) {
 	const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
 	return (

@@ -20,7 +20,7 @@ function ThreadRow({ item: thread }) {
 	const unsent = useOutboxStore((outbox) =>
 		outbox.unsent.filter((draft) => draft.threadId === id).at(-1),
 	);
-	// A seeker knows the shop by name, and its owner hardly at all.
+	// A seeker is more likely to know the shop's name than its owner's.
 	const subject = [!thread.isHost && thread.shopName, title].filter(Boolean).join(" · ");
 	const isListing = thread.contextType === "premises";
 	const hue = thread.readOnlyReason ? "slate" : isListing ? "violet" : "amber";

@@ -2,7 +2,10 @@ import { useTranslation } from "react-i18next";
 import { showToast } from "../../src/stores/useToastStore";
 import { Button } from "../ui";
 
-/** The foot of a form in `steps`. Something new is led through them all; a change saves from any. */
+/**
+ * The footer of a form that has `steps`. A new record is led through every step, and an edit can be
+ * saved from any of them.
+ */
 export default function StepsFooter({ form, steps, isNew, saveLabel, onSave = form.submit }) {
 	const { t } = useTranslation();
 	async function goOn() {

@@ -52,7 +52,10 @@ export function MainFields({ form }) {
 	);
 }
 
-/** A shop's size is a fact of the shop, so that a plan and its post cost the same. */
+/**
+ * The number of staff is stored on the shop and not on the plan, so that a plan and its post cost
+ * the same.
+ */
 function ShopSize({ shop }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

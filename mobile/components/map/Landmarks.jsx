@@ -54,7 +54,7 @@ export default function Landmarks({ view, origin, pointsOut }) {
 
 	const dot = origin && view.place(origin);
 	return shown.map(({ landmark, x, y }) => {
-		// The name steps out from under the origin's dot.
+		// If the origin's dot would cover the name, the name is moved aside.
 		const isCovered = dot && Math.hypot(x - dot.x, y + size.dot - dot.y) < size.count;
 		return (
 			<MapLabel

@@ -6,7 +6,10 @@ import { makeStyles } from "../../src/styles/theming";
 import { QueryList } from "../shared";
 import { EmptyState, IconButton, Text } from "../ui";
 
-/** What stands at one pin, over the foot of the map. It is no dialog, so a row can lead onward. */
+/**
+ * Lists what is at one pin, over the bottom of the map. It is not a dialog, so that a row can open
+ * another screen.
+ */
 export default function PinSheet({ source, pin, origin, knownRows, onClose, ...list }) {
 	const { t } = useTranslation();
 	const styles = useStyles();

@@ -8,7 +8,7 @@ import MapLabel from "./MapLabel";
 const WIDEST_GAP_PIXELS = 90;
 const DASHES = "3 5";
 
-/** How near to and far from `at` the frame reaches, in metres. */
+/** The least and greatest distances from `at` to the frame, in metres. */
 function spanOf({ width, height, metresPerPixel }, { x, y }) {
 	const near = Math.hypot(Math.max(0, -x, x - width), Math.max(0, -y, y - height));
 	const far = Math.hypot(Math.max(x, width - x), Math.max(y, height - y));

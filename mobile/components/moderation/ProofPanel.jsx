@@ -29,7 +29,10 @@ function ProofDialog({ target, onClose }) {
 	);
 }
 
-/** How an owner earns the badge for `target`, a shop or listing as `{ type, id }`. It goes once earned. */
+/**
+ * Lets an owner send proof to earn the checked badge for `target`, a shop or listing as
+ * `{ type, id }`. It is hidden once the badge is earned.
+ */
 export default function ProofPanel({ target }) {
 	const { t } = useTranslation();
 	const { data: check } = useCheck(target);

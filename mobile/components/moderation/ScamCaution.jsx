@@ -3,7 +3,10 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../ui";
 
-/** Beneath someone else's message that reads like a scam. It is judged on this phone alone. */
+/**
+ * A warning beneath someone else's message that reads like a scam. The check runs on this phone
+ * alone.
+ */
 export default function ScamCaution({ text }) {
 	const { t } = useTranslation();
 	const [sign] = useMemo(() => findScamSigns(text), [text]);

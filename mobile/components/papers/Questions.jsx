@@ -4,7 +4,10 @@ import { formatDay } from "../../utils/text/format";
 import { SwitchField } from "../form";
 import { Panel, Row, Text } from "../ui";
 
-/** Those that bar the payslip come first, and the rest move up as they are settled. */
+/**
+ * How many shifts are shown. Those that block the payslip come first, and the rest move up as these
+ * are settled.
+ */
 const SHOWN = 5;
 
 /** The shifts of a payslip's period whose hours are not certain. Each opens where it is settled. */

@@ -87,8 +87,8 @@ const ACTIONS = {
 export const hasActions = ({ standing }) => standing in ACTIONS;
 
 /**
- * What the owner can do about one person. Buttons change under the finger as the standing moves,
- * so every one that cannot be undone opens a question first.
+ * What the owner can do about one applicant. The buttons change as the standing does, so a double
+ * tap could land on a different one. That is why each action that cannot be undone asks first.
  */
 export default function ApplicantActions({ card, onHire }) {
 	const Actions = ACTIONS[card.standing];

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useOpenChat } from "../../hooks/chat/useOpenChat";
 import { Button, IconButton } from "../ui";
 
-/** Opens the chat about a job, application or offer. `compact` leaves room for other actions. */
+/** Opens the chat about a post, application or offer. `compact` leaves room for other actions. */
 export default function ChatButton({ contextType, contextId, compact, kind = "quiet" }) {
 	const { t } = useTranslation();
 	const chat = useOpenChat();

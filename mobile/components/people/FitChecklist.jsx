@@ -45,7 +45,7 @@ export default function FitChecklist({ fit }) {
 			<Stack row wrap gap="xs" role="list" aria-label={t("people.fit.title")}>
 				{fit.map((item) => {
 					const name = nameOf(t, item);
-					// A preference that is not met is no fault.
+					// A preference that is not met is not shown as a fault.
 					const hue = item.preferred && item.state !== "met" ? "slate" : LOOKS[item.state].hue;
 					return (
 						<View

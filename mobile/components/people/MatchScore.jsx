@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { Bar, Ring, Stack, Text } from "../ui";
 
-// No red: every score that is shown is a match of some kind.
+// None of these is red, because every score that is shown is a match of some kind.
 const PART_HUES = { category: "amber", period: "sky", distance: "green", days: "violet" };
 const PARTS = Object.keys(PART_HUES);
 

@@ -12,8 +12,8 @@ const isInTheRunning = ({ applicationStatus, offerStatus }) =>
 	offerStatus === "accepted" || ["submitted", "reviewed", "hired"].includes(applicationStatus);
 
 /**
- * A visible profile, from a search or a post's matches. Without `onOffer` it is only to read.
- * `onReview` leads to where someone who is already in the running is decided on.
+ * A visible profile, from a search or a post's matches. Without `onOffer` it has no action. For a
+ * seeker who has already applied or accepted, `onReview` opens the screen where the owner decides.
  */
 function TalentCard({ item: talent, onOffer, onReview }) {
 	const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { formatPostCount } from "../../utils/text/postText";
 import { Chips } from "../ui";
 
 /**
- * The categories, commonest first, each with how many jobs it holds under the other filters. On
+ * The categories, commonest first, each with how many posts it holds under the other filters. On
  * Home's bar, which `scroll`s, those with none are left out. The sheet keeps them, for alerts.
  */
 export default function CategoryChips({ filters, scroll }) {

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState, Screen } from "../ui";
 
-/** What a guest gets from a link or poster that has outlived its jobs. */
+/** What a guest sees on following a link or poster whose posts have all closed. */
 export default function DeadLink({ title }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

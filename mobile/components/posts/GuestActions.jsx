@@ -2,7 +2,10 @@ import { useTranslation } from "react-i18next";
 import { useJoin } from "../../hooks/account/useJoin";
 import { Button, IconButton } from "../ui";
 
-/** Job detail's footer for a guest. Each action leads through sign-up, and is then carried out. */
+/**
+ * The footer of a post's screen for a guest. Each action leads through sign-up, and is then carried
+ * out.
+ */
 export default function GuestActions({ post }) {
 	const { t } = useTranslation();
 	const askToJoin = useJoin();

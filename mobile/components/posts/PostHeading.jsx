@@ -46,7 +46,10 @@ function Pay({ post, cells }) {
 	return <HeroFigure {...figure} note={notes.filter(Boolean).join("\n")} cells={cells} />;
 }
 
-/** The top of Job detail: what, how much, when and how far. `isHeld` is for whoever got the job. */
+/**
+ * The top of a post's screen: what, how much, when and how far. `isHeld` is for whoever got the
+ * job.
+ */
 export default function PostHeading({ post, isMine, isHeld }) {
 	const { t } = useTranslation();
 	const { point } = useOrigin();

@@ -10,7 +10,7 @@ import {
 } from "../../utils/text/postText";
 import { Fact, Stack, Text } from "../ui";
 
-/** The three lines that every card of a job has: where and how far, what, how much and when. */
+/** The three lines that every card of a post has: where and how far, what, how much and when. */
 export default function PostLines({ post }) {
 	const { t } = useTranslation();
 	const styles = useStyles();

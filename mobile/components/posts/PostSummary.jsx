@@ -1,7 +1,7 @@
 import PostBadges from "./PostBadges";
 import PostLines from "./PostLines";
 
-/** A job as Home's card tells it. `children` are badges that go first. */
+/** A post as Home's card shows it. `children` are badges that go first. */
 export default function PostSummary({ post, children }) {
 	return (
 		<>

@@ -4,7 +4,10 @@ import { setPostFilters } from "../../src/stores/usePostFilterStore";
 import { formatPostCount } from "../../utils/text/postText";
 import { Button } from "../ui";
 
-/** Widens Home to `km`, and says how many jobs that holds. After `shown` jobs, only if it adds some. */
+/**
+ * Widens Home's radius to `km`, and says how many posts that holds. Beneath a list of `shown`
+ * posts, it appears only if widening would add some.
+ */
 export default function WidenRadius({ filters, km, shown = 0 }) {
 	const { t } = useTranslation();
 	const { data, isPlaceholderData } = usePostCounts({ ...filters, radiusKm: km });

@@ -2,7 +2,10 @@ import { APPLICANT_STANDINGS } from "@local-part-time-job/domain";
 import { useApplicantCounts } from "../../hooks/applications/useApplicants";
 import PostActions from "./PostActions";
 
-/** The foot of an owner's own post. Until someone applies, it points her to the matches. */
+/**
+ * The footer of an owner's own post. Until someone applies, it points the owner to the best
+ * matches.
+ */
 export default function PostFooter({ post }) {
 	const byStanding = useApplicantCounts({ postId: post.id }).data?.byStanding ?? {};
 	const hasApplicants = APPLICANT_STANDINGS.some((standing) => byStanding[standing] > 0);

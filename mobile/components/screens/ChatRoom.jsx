@@ -38,7 +38,7 @@ function RoomHeading({ thread }) {
 	);
 }
 
-/** Stands in the composer's place. */
+/** Takes the place of the message box, and says why nobody can write. */
 function WhyReadOnly({ thread }) {
 	const { t } = useTranslation();
 	const unblock = useUnblock(thread.peer.id);

@@ -12,7 +12,7 @@ export default function RoleSetup() {
 	const { t } = useTranslation();
 	const form = useSetupForm();
 	const signOut = useSignOut();
-	// Whoever came for a job is a seeker, and is asked for no more than that takes.
+	// A user who signed up to act on a post must be a seeker, so only what that needs is asked for.
 	const isOnErrand = useJoinStore(({ intent }) => intent !== null);
 	const roles = roleOptions().map((role) => ({ ...role, hint: t(`account.setup.${role.value}`) }));
 

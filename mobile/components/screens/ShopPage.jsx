@@ -56,7 +56,7 @@ export default function ShopPage({ navigation, route }) {
 	const isGuest = useIsGuest();
 	const isMine = useIsMine(query.data);
 	const rowProps = useMemo(() => ({ via }), [via]);
-	// Whoever scanned the poster on the door came for the jobs.
+	// Someone who scanned the poster on the door came for the open posts, so those are shown first.
 	const leadsWithJobs = via === "link" && posts.data?.length > 0;
 	const edit = (
 		<IconButton

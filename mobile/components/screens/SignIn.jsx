@@ -8,7 +8,10 @@ import SuspensionDialog from "../moderation/SuspensionDialog";
 
 const BLANK = { loginId: "", password: "" };
 
-/** A guest who turns back must not be taken to the action on signing in another time. */
+/**
+ * If a guest leaves without signing in, the pending action is forgotten, so that a later sign-in
+ * does not carry it out.
+ */
 const leave = () => void (useSessionStore.getState().token || dropIntent());
 
 /** Both forms share a screen so that a typed password never travels in a route's address. */

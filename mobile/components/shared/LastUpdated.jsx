@@ -12,8 +12,8 @@ const SLOW_MS = 1500;
 const isOffline = () => !onlineManager.isOnline();
 
 /**
- * Says how old a query's data is, whenever the server is slow, failing or out of reach. A nearby
- * list that could not follow the phone also says where it is from.
+ * Says how old a query's data is, whenever the server is slow, failing or offline. A nearby list
+ * that was fetched before the phone moved also says where it was fetched.
  */
 export default function LastUpdated({ query }) {
 	const { t } = useTranslation();

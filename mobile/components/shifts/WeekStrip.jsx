@@ -52,7 +52,7 @@ export default function WeekStrip({ from, shopId, date, onChoose }) {
 }
 
 const useStyles = makeStyles(({ colors, hues, radius, size, space }) => ({
-	// Seven targets of a thumb's width need nearly all of the smallest phone.
+	// Seven targets that are each a thumb wide need nearly the whole width of the smallest phone.
 	week: { flexDirection: "row", marginHorizontal: -space.md },
 	day: {
 		flex: 1,

@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 const DOUBLE_TAP_MS = 400;
 
 /**
- * Covers the buttons before it for a moment after they appear. The second half of a double tap
- * was aimed at whatever stood there before, and must not land on them.
+ * Covers the buttons that come before it for a moment after they appear. The second half of a
+ * double tap was aimed at whatever stood there earlier, and must not land on them.
  */
 export default function DoubleTapShield({ testID = "shield" }) {
 	const [isUp, setUp] = useState(true);

@@ -4,7 +4,7 @@ import i18n from "../../src/locales/i18n";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { describeChanges } from "../../utils/text/termsText";
 
-/** The terms of a post as Job detail has it. */
+/** The terms of a post as its own screen shows them. */
 export const termsOfPost = (post) => copyOfPost({ addressText: post.shop.addressText, ...post });
 
 /** The terms of a card's post as they are now. */

@@ -17,7 +17,10 @@ import { usePagedQuery } from "../shared/usePagedQuery";
 import { useSchemaForm } from "../shared/useSchemaForm";
 import { termsOfPost, wasTurnedDown, writeOnSeenTerms } from "./seenTerms";
 
-/** One card for each post that the seeker has to do with. `view` is `{ standing?, via? }`. */
+/**
+ * One card for each post that the seeker has applied to or been offered. `view` is
+ * `{ standing?, via? }`.
+ */
 export const useMyStandings = (view) =>
 	usePagedQuery(["applications", "standings", view], (cursor) =>
 		fetchMyStandings({ ...view, cursor }),
@@ -45,7 +48,10 @@ export const useAppliedMark = (postId) =>
 export const useApplication = (id) =>
 	useQuery({ queryKey: ["applications", id], queryFn: () => fetchApplication(id) });
 
-/** The Apply form. It holds the server to the terms that the screen opened with. */
+/**
+ * The Apply form. It sends the terms that the screen opened with, so that the server refuses if
+ * they have changed since.
+ */
 export function useApplyForm(post, resumeId, onDone) {
 	const { t } = useTranslation();
 	const [seen] = useState(() => termsOfPost(post));

@@ -12,7 +12,8 @@ export function usePhotoSending(threadId) {
 	return async (source) => {
 		const { assets = [], problem } = await pickPhotos(source, MOST_AT_ONCE);
 		if (problem) showToast("error", t(`chat.attach.${problem}`));
-		// A browser's file chooser knows no limit.
+		// A browser's file chooser cannot limit how many files are picked, so the limit is applied
+		// here.
 		if (assets.length > MOST_AT_ONCE) showToast("info", t("photos.tooMany", { max: MOST_AT_ONCE }));
 		for (const { uri, mimeType } of assets.slice(0, MOST_AT_ONCE))
 			queue({ photo: { uri, mimeType } });

@@ -17,7 +17,7 @@ export const usePastHires = () => usePagedQuery(["candidates", "hired"], fetchPa
 export const useSavedCandidates = () =>
 	usePagedQuery(["candidates", "saved"], fetchSavedCandidates);
 
-/** Whether a seeker is saved, and the action that turns that around. One query serves every row. */
+/** Whether a seeker is saved, and the action that toggles it. One query serves every row. */
 export function useSavedMark(seekerId) {
 	const { t } = useTranslation();
 	const { data: mark } = useQuery({

@@ -17,7 +17,10 @@ import { useAction } from "../shared/useAction";
 import { useSchemaForm } from "../shared/useSchemaForm";
 import { useMyShops } from "../shops/useShops";
 
-/** The owner's `shops` and the `shop` that a tool is working on, which is undefined if she has none. */
+/**
+ * The owner's `shops`, and the `shop` that a tool is working on, which is undefined if the owner
+ * has none.
+ */
 export function useChosenShop() {
 	const query = useMyShops();
 	const [id, choose] = useState(useRoute().params?.shopId);

@@ -15,10 +15,10 @@ const rowsSeenFrom = (point, { pages }) =>
 	);
 
 /**
- * A paged list by distance from the origin. `key` names the list and its filters, without the
- * point: the list "from here" has one place in the cache wherever here is, so that it still opens
- * when the phone has moved and the server is slow or out of reach. If it could not follow the
- * phone, its `foundNear` is the point that it is from.
+ * A paged list by distance from the origin. `key` names the list and its filters but not the point.
+ * So the list has a single entry in the cache wherever the phone is, and still opens when the phone
+ * has moved and the server is slow or offline. If the list could not be fetched again after a move,
+ * `foundNear` is the point at which it was fetched.
  */
 export function useNearbyQuery(key, fetchPage) {
 	const client = useQueryClient();

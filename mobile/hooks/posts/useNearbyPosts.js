@@ -5,7 +5,7 @@ import { useNearbyQuery } from "../map/useNearbyQuery";
 import { useOrigin } from "../map/useOrigin";
 import { useRefreshOnReturn } from "../shared/useRefreshOnReturn";
 
-/** The jobs near the origin that pass `filters`, as the `query` and `pins` of a NearbyList. */
+/** The posts near the origin that pass `filters`, as the `query` and `pins` of a NearbyList. */
 export function useNearbyPosts(filters) {
 	const origin = useOrigin().point;
 	const key = ["posts", "nearby", filters];

@@ -46,7 +46,7 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 		change: (id, changes, status) => changePost(id, { ...changes, status }),
 		onInvalid: place.showFaults,
 		onDone(saved) {
-			// The post's own screen says what holds it.
+			// If the post was held, its own screen explains why.
 			if (saved.held) return navigation.popTo("PostDetail", { id: saved.id });
 			const isNowOpen = saved.status === "open" && (post?.status !== "open" || post.held);
 			showToast("success", isNowOpen ? t("publishing.editor.published") : t("common.saved"));
@@ -67,7 +67,8 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 	}
 
 	const wasNight = useRef(touchesNight(defaultValues));
-	// What the box was before the night ticked it, so that an earlier end puts it back.
+	// The value of the adults-only box before night hours ticked it, so that it can be put back if
+	// the shift is changed to end earlier.
 	const adultsOnlyByDay = useRef(false);
 	function followHours() {
 		const hours = form.getValues();

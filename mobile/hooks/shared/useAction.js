@@ -34,7 +34,8 @@ export function useAction(write, { changes, ask, success, onDone, onRefused }) {
 			askForAlertsAfterWriting(changes);
 		} catch (error) {
 			if (!(error instanceof ApiError)) throw error;
-			// A conflict means that the screen is behind the server, in a way that is not known.
+			// A conflict means that the screen is out of date in some unknown way, so everything is
+			// fetched again.
 			if (error.status === 409) refreshScreens();
 			if (error.mayHaveWorked) refreshTopics(changes);
 			const isInDoubt = error.status === 0 && changes.length > 0;

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 /**
- * A query for an editor to open on. Its form would keep a cached record and save it over a newer
- * one, so there is no `data` until the server has answered or has proved out of reach.
+ * A query for an editor to open on. A form that started from a cached record could save it over a
+ * newer one, so there is no `data` until the server has answered or the request has failed.
  */
 export function useFresh(query) {
 	const [isSettled, setSettled] = useState(false);

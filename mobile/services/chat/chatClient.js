@@ -4,9 +4,9 @@ import { createOutbox } from "./outbox.js";
 import { createReadMarks } from "./readMarks.js";
 
 /**
- * One user's chat over a connection: what she sends waits in `outboxStore`, and what the server
- * has numbered gathers in `historyStore`. `onChange(threadId)` hears of whatever may have changed
- * a thread's unread count, read mark or state.
+ * One user's chat over a connection: what the user sends waits in `outboxStore`, and what the
+ * server has numbered gathers in `historyStore`. `onChange(threadId)` hears of whatever may have
+ * changed a thread's unread count, read mark or state.
  */
 export function createChatClient({
 	connection,

@@ -52,7 +52,8 @@ export function createConnection({ url, token, onSessionEnded, patience = PATIEN
 				return await socket.timeout(patience.ackMs).emitWithAck(event, payload);
 			} catch {
 				const cut = socket.id !== id;
-				// In a tunnel a link dies without a word. Only a new one proves that we are connected.
+				// In a tunnel a connection can die without closing, so the only way to be sure of it is to
+				// open a new one.
 				if (!cut) open();
 				return { ok: false, cut };
 			}

@@ -1,7 +1,10 @@
 const PAGE = 30;
 const CATCH_UP_PAGE = 100;
 
-/** A thread counts 1, 2, 3, so a jump is a message that has not arrived. */
+/**
+ * A thread's messages are numbered 1, 2, 3, so a gap in the numbers is a message that has not
+ * arrived.
+ */
 export const lastBeforeGap = (messages) =>
 	messages.find((message, index) => messages[index + 1]?.seq !== message.seq + 1);
 

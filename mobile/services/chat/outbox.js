@@ -3,10 +3,10 @@ const MOST_TRIES = 3;
 export const hasFailed = (draft) => draft.failures >= MOST_TRIES;
 
 /**
- * Sends the store's messages one at a time, in order, and keeps each until it is acknowledged.
- * Nothing overtakes: a failure takes the rest of its thread with it, and they are retried together.
- * A draft's `photo` is first given to `uploadPhoto`, whose URL is kept for the later tries. It gives
- * null for a photo that can never be sent.
+ * Sends the store's messages one at a time, in order, and keeps each until it is acknowledged. No
+ * message overtakes another: when one fails, the later ones in its thread fail too, and they are
+ * retried together. A draft's `photo` is first given to `uploadPhoto`, whose URL is kept for later
+ * tries. `uploadPhoto` gives null for a photo that can never be sent.
  */
 export function createOutbox({
 	store,

@@ -26,7 +26,10 @@ export const usePostFilterStore = createPersonalStore("jobFilters", () => ({
 	radiusKm: DEFAULT_RADIUS_KM,
 }));
 
-/** A specialty goes with its category: left behind, it would choose that category again. */
+/**
+ * A specialty is dropped together with its category, because on its own it would filter by that
+ * category again.
+ */
 export const setPostFilters = (changes) =>
 	usePostFilterStore.setState((before) => {
 		const next = { ...before, ...changes };

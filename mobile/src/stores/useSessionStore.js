@@ -1,9 +1,9 @@
 import { createPersistedStore } from "./persisted";
 
 /**
- * Who is signed in. When a session expires the `token` goes but the `user` stays, so that her
- * unsent messages can wait for her. The token is kept by secure storage, not with the rest. A
- * `recoveryCode` is here only while it is on show.
+ * Who is signed in. When a session expires, the `token` goes but the `user` stays, so that unsent
+ * messages can wait for the same user to sign in again. The token is kept in secure storage, not
+ * with the rest. A `recoveryCode` is here only while it is on show.
  */
 export const useSessionStore = createPersistedStore(
 	"session",

@@ -15,7 +15,10 @@ export const messageAlert = (thread, message) => ({
 	target: room(thread.id),
 });
 
-/** The server's reminder of an appointment takes the id of the device's, so only one stays on show. */
+/**
+ * The server's reminder of an appointment uses the same id as the device's own, so that only one of
+ * the two is shown.
+ */
 export const noticeAlert = (notice) => ({
 	...describeNotice(notice),
 	id: notice.data.appointmentId ?? notice.id,

@@ -1,4 +1,4 @@
-// A component that calls these must also call useTranslation, as for utils/format.
+// A component that calls these must also call useTranslation, as for format.js.
 import {
 	addDays,
 	CERTIFICATES,
@@ -28,7 +28,10 @@ export const STATUS_HUES = {
 export const shownStatus = ({ status, result }) =>
 	result && result !== "submitted" ? result : status;
 
-/** Someone who waits for the owner and never applied got there by accepting an offer. */
+/**
+ * A person who awaits the owner's decision without having applied must have accepted an offer, and
+ * is shown so.
+ */
 export const shownStanding = ({ standing, application }) =>
 	standing === "submitted" && !application ? "accepted" : standing;
 
@@ -52,7 +55,9 @@ export function formatDateline({ application, offer }) {
 		: offer && i18n.t("people.mine.offeredOn", { when: formatWhen(offer.createdAt) });
 }
 
-/** How a job that the seeker has applied to is marked, unless that ended in a hire or a withdrawal. */
+/**
+ * How a post that the seeker has applied to is marked, unless that ended in a hire or a withdrawal.
+ */
 export const appliedLook = (status) =>
 	status === "withdrawn" || status === "hired"
 		? { label: i18n.t(`people.status.${status}`) }

@@ -2,7 +2,7 @@ import { formatDistance, nearestLandmark } from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
 
 const NEAR_M = 1000;
-/** A landmark's own point is no surer than this. */
+/** Distances are rounded to this, since a landmark's own coordinates are no more exact. */
 const STEP_M = 100;
 const TOO_FAR_TO_HELP_M = 60_000;
 

@@ -43,7 +43,7 @@ const SHOPS = [
 /** An hour, above the minimum wage. */
 const CHEFS_EXTRA = 7000;
 const OWN_SHOPS = 2;
-/** So that a place is still open after the sample hire. */
+/** The post has an extra place, so that one is still open after the sample hire. */
 const OWN_POST = { headcount: 2 };
 const AWNINGS = ["#B4532A", "#2F6B5A", "#34558B", "#8C3B5B", "#A8741A"];
 
@@ -86,7 +86,8 @@ export async function addShopsNear(ctx, ownerId, near) {
 			fiveOrMoreStaff: index % 2 === 1,
 		});
 		const { id: shopId } = await createShop(ctx, holder, fields);
-		// A trade's shops take turns at each half of its templates. Three make a going rate.
+		// The shops of a trade use the two halves of its templates in turn. Three shops are enough to
+		// give a going rate.
 		const half = Math.floor(index / CATEGORIES.length) % 2;
 		for (const template of TEMPLATES[category].filter((_, place) => place % 2 === half)) {
 			const extraWage = (category === "kitchen_chef" ? 5000 : 0) + (posts.length % 6) * 500;

@@ -11,7 +11,7 @@ export default async function coverRoutes(app, { ctx }) {
 		{
 			cost: "search",
 			schema: {
-				summary: "What cover for a missed shift would post, and how many it would reach",
+				summary: "What cover for a missed shift would post, and how many people it would be offered to",
 				params,
 			},
 		},

@@ -39,7 +39,10 @@ async function assertReachable(ctx, ownerId, seekerId) {
 	if (rows.length === 0) throw notFound();
 }
 
-/** Stores an offer and tells the seeker, whom the caller has found to be within the owner's reach. */
+/**
+ * Stores an offer and tells the seeker. The caller has already checked that this owner may send
+ * that seeker one.
+ */
 export async function offerTo(ctx, { id: postId, ownerId }, fields) {
 	const offer = await ctx.db
 		.insertInto("offers")
@@ -93,7 +96,8 @@ async function accept(ctx, dealings, post, input) {
 	await writeOffer(ctx, dealings.offer, { status: "accepted", confirmsAdult, sharesPhone });
 	await writeResult(ctx, dealings, resultOnEntering(dealings));
 	await openOfferChat(ctx, dealings.offer);
-	// The owner chose this one person already, so nothing is left to decide.
+	// With a direct offer the owner has already chosen this one person, so accepting it hires at
+	// once.
 	if (dealings.offer.isDirect)
 		await decide(ctx, await lockDealings(ctx, dealings), { status: "hired" });
 }
@@ -125,7 +129,10 @@ async function takeBack(ctx, dealings) {
 	await tellOtherSide(ctx, dealings, "owner", "offer_taken_back", noticeDetailsOf(offer));
 }
 
-/** `hired: false` undoes a hire. Repeating it then must not go on to turn the person down. */
+/**
+ * `hired: false` undoes a hire. If that request is repeated, it must not go on to reject the person
+ * as well.
+ */
 async function hireOrNot(ctx, dealings, { hired, ...details }) {
 	if (dealings.offer.status !== "accepted") throw commonRefusals.invalid_transition();
 	if (hired) await decide(ctx, dealings, { ...details, status: "hired" });

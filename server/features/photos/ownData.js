@@ -1,6 +1,6 @@
 import { rowsNaming } from "../../platform/ownData.js";
 
-// The records that hold a photo give its address.
+// Photos are left out, because the downloaded records that hold them give their addresses.
 export default {
 	read: { photos: rowsNaming("photos", ["ownerId"], { without: ["fileId", "checkedAt"] }) },
 };

@@ -67,7 +67,8 @@ export default async function photoRoutes(app, { ctx }) {
 		},
 		async ({ params, user, headers }, reply) => {
 			const { mayBeKept, read } = await openPhoto(ctx, params.id, user?.id);
-			// A copy that is kept must be asked about again, so a photo that was taken down stops showing.
+			// A client must check its cached copy on each use, so that a photo which was taken down stops
+			// showing.
 			const etag = `"${params.id}"`;
 			reply.headers({
 				etag,

@@ -12,7 +12,7 @@ export const isOpenAt = (now) => sql`(posts.status = 'open' and posts.closes_at 
 
 export const isOpen = (ctx) => isOpenAt(ctx.clock.now());
 
-/** The same as its owner sees it, for whom a held post is open too. */
+/** The same condition from the owner's point of view, for whom a held post still counts as open. */
 export const isOpenOrHeld = (ctx) =>
 	sql`(posts.status in ('open', 'held') and posts.closes_at > ${ctx.clock.now()})`;
 

@@ -20,7 +20,7 @@ export default async function shiftRoutes(app, { ctx }) {
 			schema: {
 				summary: "One's own shifts, as owner or as worker, by start",
 				description:
-					"`from` and `to` are inclusive, and reach a year ahead at most. `view` keeps those that no change of the hire dropped (`standing`), that are still to be worked (`upcoming`), whose hours wait for somebody (`unsettled`), or that still need cover (`gaps`).",
+					"`from` and `to` are inclusive, and may be a year ahead at most. `view` keeps those that no change of the hire dropped (`standing`), that are still to be worked (`upcoming`), whose hours wait for somebody (`unsettled`), or that still need cover (`gaps`).",
 				querystring: shiftsQuery,
 			},
 		},

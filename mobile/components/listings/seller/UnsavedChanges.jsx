@@ -3,7 +3,10 @@ import { useTranslation } from "react-i18next";
 import { useHasListingDraft } from "../../../src/stores/useListingStore";
 import { Banner, Button } from "../../ui";
 
-/** Leaving the editor asks nothing, so the seller might otherwise take a draft for what buyers now see. */
+/**
+ * Tells the seller that a draft holds unsaved changes. The editor can be left without a question,
+ * so the seller might otherwise think that buyers already see them.
+ */
 export default function UnsavedChanges({ listing }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -39,7 +39,10 @@ function PhoneSharing({ form }) {
 	);
 }
 
-/** The last step, which a template leads straight to. One day's date and hours most often differ. */
+/**
+ * The last step, to which a template leads directly. For a one-day post it also shows the date and
+ * hours, since those most often differ from the template's.
+ */
 export default function PayStep({ editor }) {
 	const { t } = useTranslation();
 	const { form, values, shop, place } = editor;

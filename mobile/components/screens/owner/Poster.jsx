@@ -66,7 +66,7 @@ function Sheet({ shop, posts }) {
 	);
 }
 
-/** The A4 poster for a shop's door, whose QR code leads to the shop's open jobs. */
+/** The A4 poster for a shop's door, whose QR code leads to the shop's open posts. */
 export default function Poster({ route }) {
 	const { t } = useTranslation();
 	const title = t("finding.poster.title");

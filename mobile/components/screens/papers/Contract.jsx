@@ -14,7 +14,7 @@ import StageBadge from "../../papers/StageBadge";
 import { LastUpdated, QueryScreen } from "../../shared";
 import { Banner, Button, Panel, Screen, Stack, Text } from "../../ui";
 
-/** Hex has no spaces at which a line could break. */
+/** The hash is split into groups, since it has no spaces at which a line could break. */
 const inGroups = (hash) => hash.match(/.{8}/g).join(" ");
 
 function Signing({ contract, children, ...screen }) {

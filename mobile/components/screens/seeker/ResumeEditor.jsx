@@ -73,7 +73,7 @@ function ResumeForm({ title, resume, profile, category }) {
 	);
 }
 
-/** The `category` param is the trade of the job that a new resume is being written for. */
+/** The `category` param is the trade of the post that a new resume is being written for. */
 export default function ResumeEditor({ route }) {
 	const { t } = useTranslation();
 	const { id, category } = route.params ?? {};
