@@ -11,7 +11,8 @@ export default async function coverRoutes(app, { ctx }) {
 		{
 			cost: "search",
 			schema: {
-				summary: "What cover for a missed shift would post, and how many people it would be offered to",
+				summary:
+					"What cover for a missed shift would post, and how many people it would be offered to",
 				params,
 			},
 		},
