@@ -1,7 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { loadAsync } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { config as configureZod } from "zod";
 import { refreshAccount } from "../services/accountService";
 import { keepCache, restoreCache } from "../services/queryCache";
@@ -17,17 +17,24 @@ SplashScreen.preventAutoHideAsync();
 
 /** False, behind the splash screen, until what the device stored has been read. */
 export function useLaunch() {
-	const [isReady, setReady] = useState(false);
+	const [isRead, setRead] = useState(false);
 	useEffect(() => {
 		const font = loadAsync(Ionicons.font);
-		Promise.allSettled([font, restoreCache(), restoreStores().then(restoreSession)]).then(() => {
-			setReady(true);
-			SplashScreen.hide();
-			prefetchScreens();
-			refreshAccount();
-		});
+		Promise.allSettled([font, restoreCache(), restoreStores().then(restoreSession)]).then(() =>
+			setRead(true),
+		);
 		return keepCache();
 	}, []);
 	useEffect(finishSignOuts, []);
+
+	// Screens draw a frame first and their rows later, to answer a tap. Inside a deferred render they
+	// skip that first step, so the first screen is drawn once, whole.
+	const isReady = useDeferredValue(isRead);
+	useEffect(() => {
+		if (!isReady) return;
+		SplashScreen.hide();
+		prefetchScreens();
+		refreshAccount();
+	}, [isReady]);
 	return isReady;
 }

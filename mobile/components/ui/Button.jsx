@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import Gradient from "./Gradient";
 import Icon from "./Icon";
+import { memoControl } from "./memoControl";
 import Tappable from "./Tappable";
 import Text from "./Text";
 
@@ -14,7 +15,7 @@ const KINDS = {
 };
 
 /** `grow` shares a row with its neighbours; `busy` shows a spinner and ignores taps. */
-export default function Button({ label, icon, kind = "primary", grow, busy, disabled, ...props }) {
+function Button({ label, icon, kind = "primary", grow, busy, disabled, ...props }) {
 	const { gradients, colors } = useTheme();
 	const styles = useStyles();
 	const { gradient, tone } = KINDS[kind];
@@ -39,6 +40,8 @@ export default function Button({ label, icon, kind = "primary", grow, busy, disa
 		</Tappable>
 	);
 }
+
+export default memoControl(Button);
 
 const useStyles = makeStyles(({ colors, gradients, radius, size, space }) => ({
 	button: {

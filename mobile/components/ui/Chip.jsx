@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import Icon from "./Icon";
+import { memoControl } from "./memoControl";
 import Tappable from "./Tappable";
 import Text from "./Text";
 
@@ -8,7 +9,7 @@ import Text from "./Text";
  * A small pill inside a thumb-sized target. `name` replaces the label for screen readers, and
  * `even` chips share their row equally.
  */
-export default function Chip({
+function Chip({
 	label,
 	name = label,
 	icon,
@@ -46,6 +47,8 @@ export default function Chip({
 		</Tappable>
 	);
 }
+
+export default memoControl(Chip);
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 	target: { justifyContent: "center", maxWidth: "100%", paddingVertical: space.xs },

@@ -2,9 +2,10 @@ import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
 import CountBadge from "./CountBadge";
 import Icon from "./Icon";
+import { memoControl } from "./memoControl";
 import Tappable from "./Tappable";
 
-export default function IconButton({ icon, label, tone = "text", count, filled, ...props }) {
+function IconButton({ icon, label, tone = "text", count, filled, ...props }) {
 	const styles = useStyles();
 	return (
 		<Tappable label={label} style={[styles.button, filled && styles.filled]} {...props}>
@@ -17,6 +18,8 @@ export default function IconButton({ icon, label, tone = "text", count, filled, 
 		</Tappable>
 	);
 }
+
+export default memoControl(IconButton);
 
 const useStyles = makeStyles(({ colors, radius, size }) => ({
 	button: { alignItems: "center", justifyContent: "center", borderRadius: radius.full },

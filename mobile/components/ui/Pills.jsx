@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import Icon from "./Icon";
+import { memoControl } from "./memoControl";
 import { Sliding } from "./motion";
 import Tappable from "./Tappable";
 import Text from "./Text";
@@ -22,6 +23,28 @@ function Highlight({ frame, hue }) {
 	);
 }
 
+/** Only the chosen pill has a `hue`. */
+const Pill = memoControl(function Pill({ index, label, icon, hue, onPress, setFrames }) {
+	const styles = useStyles();
+	return (
+		<Tappable
+			role="radio"
+			label={label}
+			aria-checked={hue !== undefined}
+			onPress={onPress}
+			onLayout={({ nativeEvent: { layout } }) =>
+				setFrames((known) => ({ ...known, [index]: layout }))
+			}
+			style={styles.pill}
+		>
+			{icon && <Icon name={icon} size="sm" hue={hue} />}
+			<Text variant="caption" tone="secondary" hue={hue} style={styles.label}>
+				{label}
+			</Text>
+		</Tappable>
+	);
+});
+
 /** A choice of one of a few `options`, marked by a sliding highlight. They wrap, so none is hidden. */
 export default function Pills({ label, options, value, onChange }) {
 	const styles = useStyles();
@@ -34,27 +57,17 @@ export default function Pills({ label, options, value, onChange }) {
 				{frames[chosenIndex] && (
 					<Highlight frame={frames[chosenIndex]} hue={options[chosenIndex].hue ?? "amber"} />
 				)}
-				{options.map((option, index) => {
-					const hue = index === chosenIndex ? (option.hue ?? "amber") : undefined;
-					return (
-						<Tappable
-							key={String(option.value)}
-							role="radio"
-							label={option.label}
-							aria-checked={index === chosenIndex}
-							onPress={() => onChange(option.value)}
-							onLayout={({ nativeEvent: { layout } }) =>
-								setFrames((known) => ({ ...known, [index]: layout }))
-							}
-							style={styles.pill}
-						>
-							{option.icon && <Icon name={option.icon} size="sm" hue={hue} />}
-							<Text variant="caption" tone="secondary" hue={hue} style={styles.label}>
-								{option.label}
-							</Text>
-						</Tappable>
-					);
-				})}
+				{options.map((option, index) => (
+					<Pill
+						key={String(option.value)}
+						index={index}
+						label={option.label}
+						icon={option.icon}
+						hue={index === chosenIndex ? (option.hue ?? "amber") : undefined}
+						onPress={() => onChange(option.value)}
+						setFrames={setFrames}
+					/>
+				))}
 			</View>
 		</View>
 	);
