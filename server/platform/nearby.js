@@ -65,10 +65,23 @@ export const inLanes = (key, lanes) => (table, sides) =>
 export const inBox = ({ table, box, bandsPerDegree = BANDS_PER_DEGREE }, sides) =>
 	box?.(table, sides) ?? inBands(table, sql.ref(`${table}.band`), bandsPerDegree, sides);
 
+/**
+ * A test without trigonometry that passes most rows of a circle and none outside it. It measures on
+ * a flat map whose degrees of longitude are as long as the longest in the circle, so it can only
+ * overstate a distance. The subqueries are worked out once and not for each row.
+ */
+function isWellInside(table, { lat, lng, radiusM }) {
+	const reach = sql`degrees(${radiusM}::float8 / ${sql.lit(EARTH_RADIUS_M)})`;
+	const squeeze = sql`(select cos(radians(greatest(0, abs(${lat}::float8) - ${reach}))) ^ 2)`;
+	const north = sql`(${sql.ref(`${table}.lat`)} - ${lat}::float8)`;
+	const east = sql`(${sql.ref(`${table}.lng`)} - ${lng}::float8)`;
+	return sql`${north} * ${north} + ${east} * ${east} * ${squeeze} < (select 0.999999 * ${reach} ^ 2)`;
+}
+
 /** A condition, served by the source's index: the row lies in the circle, edge included. */
 export const inCircle = (circle, source) => sql`(
 	${inBox(source, boxOf(circle, circle.radiusM))}
-	and ${distanceSql(source.table, circle)} <= ${circle.radiusM})`;
+	and (${isWellInside(source.table, circle)} or ${distanceSql(source.table, circle)} <= ${circle.radiusM}))`;
 
 export const withinRadius = (table, area, bandsPerDegree) =>
 	inCircle(circleAround(area), { table, bandsPerDegree });

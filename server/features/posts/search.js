@@ -16,7 +16,8 @@ import { isOpenAt } from "./post.js";
 import { chooseIndex, INDEXES } from "./searchIndexes.js";
 import {
 	amongMatches,
-	defineRarity,
+	defineSample,
+	judgeRarity,
 	KEYWORD_PARAMETERS,
 	keywordValues,
 	lookUpWords,
@@ -38,9 +39,7 @@ const passing = ({ viewerId, now, ruledOut, minWage, narrowed, specialties }) =>
 	and (traits & ${narrowed} = 0 or specialty = any(${specialties}))
 	and ${isOpenAt(now)} and ${notBlocked(viewerId, "posts.ownerId")}`;
 
-const judgeRarity = defineRarity(FILTER_PARAMETERS, passing);
-
-/** The values of FILTER_PARAMETERS, with the `index` by position that suits them and its `lanes`. */
+/** The values of FILTER_PARAMETERS and any keywords, with the `index` by position that suits them and its `lanes`. */
 function planSearch(ctx, viewerId, filters) {
 	const { categories, narrowed, specialties } = tradesWanted(filters);
 	const ruledOut = bitsRuledOut({ ...filters, category: categories });
@@ -61,12 +60,17 @@ function planSearch(ctx, viewerId, filters) {
 		specialties,
 		lanes,
 	};
+	if (filters.q) Object.assign(values, keywordValues(keywordsOf(filters.q), categories));
 	return { index, share, categories, values };
 }
 
+const sampleRows = defineSample(FILTER_PARAMETERS, passing);
+const sampleFor = (ctx, viewerId, filters) =>
+	sampleRows(ctx, { ...circleAround(filters), ...planSearch(ctx, viewerId, filters).values });
+
 /**
- * Gives `(ctx, viewerId, filters) => rows`, run on the index that suits the filters. `wantedBy`
- * says after how many matches the search stops.
+ * Gives `(ctx, viewerId, filters, sample) => rows`, run on the index that suits the filters. `wantedBy`
+ * says after how many matches the search stops. A search by keyword takes its own sample if given none.
  */
 function defineSearch({ parameters, valuesOf, wantedBy }, build) {
 	const types = { ...parameters, ...FILTER_PARAMETERS };
@@ -89,18 +93,14 @@ function defineSearch({ parameters, valuesOf, wantedBy }, build) {
 		amongMatches(given, passing(given), (source) => build(given, source)),
 	);
 
-	return async (ctx, viewerId, filters) => {
+	return async (ctx, viewerId, filters, sample) => {
 		const { index, share, categories, values } = planSearch(ctx, viewerId, filters);
 		const run = (statement, share) =>
 			statement(ctx, Object.assign(valuesOf(filters, share), values));
 		if (!filters.q) return run(withNoWords.get(index), share);
 
-		Object.assign(values, keywordValues(keywordsOf(filters.q), categories));
-		const words = await judgeRarity(
-			ctx,
-			{ ...circleAround(filters), ...values },
-			wantedBy(filters),
-		);
+		sample ??= await sampleFor(ctx, viewerId, filters);
+		const words = judgeRarity(sample, categories, wantedBy(filters));
 		// A share of nothing makes one ring of the whole circle.
 		if (words.isRare) return run(withRareWords, 0);
 		return run(withCommonWords.get(index), share * words.share);
@@ -113,7 +113,8 @@ const wholeArea = (most) => ({
 	wantedBy: () => most,
 });
 
-// A post's row was written as JSON when it was saved, so only its distance is added here.
+// The trigger `write_list_row` wrote a post's row as JSON when the post was saved, so only its
+// distance is added here. Writing the JSON for each search took a third more CPU time.
 const rowWithDistance = sql`(select '{"distanceM":' || near.distance || ',' || list_row from posts where id = near.key)`;
 
 const listRows = defineSearch(
@@ -141,11 +142,21 @@ const countRows = defineSearch(
 );
 
 export async function countPosts(ctx, viewerId, query) {
-	const count = async (filters) => (await countRows(ctx, viewerId, filters))[0].count;
+	const count = async (filters, sample) =>
+		(await countRows(ctx, viewerId, filters, sample))[0].count;
+	const anyTrade = { ...query, category: [], specialty: [] };
+	const sample = query.q && (await sampleFor(ctx, viewerId, anyTrade));
 	const countOf = async (category) => [
 		category,
-		await count({ ...query, category: [category], specialty: [] }),
+		await count({ ...anyTrade, category: [category] }, sample),
 	];
-	const [total, ...byCategory] = await Promise.all([count(query), ...CATEGORIES.map(countOf)]);
-	return { total, byCategory: Object.fromEntries(byCategory) };
+	const byCategory = Object.fromEntries(await Promise.all(CATEGORIES.map(countOf)));
+
+	// Unless a specialty narrows them, the total is the sum of the chosen categories.
+	if (query.specialty?.length > 0) return { total: await count(query), byCategory };
+	const chosen = CATEGORIES.filter(
+		(category) => !query.category?.length || query.category.includes(category),
+	);
+	const sum = chosen.reduce((sum, category) => sum + byCategory[category], 0);
+	return { total: Math.min(sum, POST_COUNT_CAP), byCategory };
 }

@@ -9,9 +9,9 @@ const SAMPLE = 300;
 const LOOK_UP_COST = 2;
 
 export const KEYWORD_PARAMETERS = {
+	patterns: "text[]",
 	words: "text[]",
 	wordTrades: "text[]",
-	categories: "text[]",
 	keys: "tsquery",
 };
 
@@ -28,22 +28,32 @@ function keysOfWord(word) {
 		.join(" & ");
 }
 
-/** The values of KEYWORD_PARAMETERS, for the domain's `keywordsOf` within some `categories`. */
-export const keywordValues = (keywords, categories) => ({
-	words: keywords.map(({ word }) => word),
-	wordTrades: keywords.map(({ trades }) => trades.join()),
-	categories: categories.length > 0 ? categories : null,
-	keys: [
-		...keywords.map(({ word, trades }) => anyOf([keysOfWord(word), ...trades.map(tradeKey)])),
-		...(categories.length > 0 ? [anyOf(categories.map(tradeKey))] : []),
-	].join(" & "),
-});
+const patternOf = ({ word }) => `%${word.replace(/[%_\\]/g, "\\$&")}%`;
+
+/**
+ * The values of KEYWORD_PARAMETERS, for the domain's `keywordsOf` within some `categories`. A word
+ * that names a trade also matches that trade's posts, so it goes in `words`. The others need only be
+ * in the text, which `patterns` test far more cheaply.
+ */
+export function keywordValues(keywords, categories) {
+	const tradeWords = keywords.filter(({ trades }) => trades.length > 0);
+	return {
+		patterns: keywords.filter(({ trades }) => trades.length === 0).map(patternOf),
+		words: tradeWords.map(({ word }) => word),
+		wordTrades: tradeWords.map(({ trades }) => trades.join()),
+		keys: [
+			...keywords.map(({ word, trades }) => anyOf([keysOfWord(word), ...trades.map(tradeKey)])),
+			...(categories.length > 0 ? [anyOf(categories.map(tradeKey))] : []),
+		].join(" & "),
+	};
+}
 
 /** The domain's `hasKeywords`, for a row of `posts`. */
-const hasWords = ({ words, wordTrades }) => sql`not exists (
-	select from generate_subscripts(${words}, 1) place
-	where strpos(posts.search_text, (${words})[place]) = 0
-		and not string_to_array((${wordTrades})[place], ',') && array[posts.category, posts.specialty])`;
+const hasWords = ({ patterns, words, wordTrades }) => sql`(
+	posts.search_text like all(${patterns}) and (cardinality(${words}) = 0 or not exists (
+		select from generate_subscripts(${words}, 1) place
+		where strpos(posts.search_text, (${words})[place]) = 0
+			and not string_to_array((${wordTrades})[place], ',') && array[posts.category, posts.specialty])))`;
 
 const between = (table, { south, north, west, east }) => sql`
 	${sql.ref(`${table}.lat`)} between ${south} and ${north}
@@ -65,27 +75,34 @@ export const amongMatches = (given, where, build) => sql`
 	${build({ table: "matches", where: sql`true`, box: between })}`;
 
 /**
- * Gives `(ctx, values, wanted) => { isRare, share }`, judged from a sample: whether the index is the
- * quicker way to `wanted` matches, and the share of nearby posts that match. It never changes an answer.
+ * Gives `(ctx, values) => sample`: among a few hundred posts, how many of each category hold the
+ * words, how many are near and pass the other filters, and how many are both.
  */
-export function defineRarity(filterParameters, passing) {
-	// Ids are random, so the lowest ones are a fair sample.
-	const sample = defineStatement(
+export const defineSample = (filterParameters, passing) =>
+	defineStatement(
 		{ ...AREA_PARAMETERS, ...filterParameters, ...KEYWORD_PARAMETERS },
+		// Ids are random, so the lowest ones are a fair sample.
 		(given) => sql`
-			select count(*) filter (where matches) as matching, count(*) filter (where near) as near,
+			select category, count(*) filter (where matches) as matching, count(*) filter (where near) as near,
 				count(*) filter (where matches and near) as hits,
 				(select reltuples from pg_class where oid = 'posts'::regclass) as posts
 			from (
-				select status = 'open' and (${given.categories} is null or category = any(${given.categories}))
-					and ${hasWords(given)} as matches,
+				select category, status = 'open' and ${hasWords(given)} as matches,
 					${isNear(given)} and ${passing(given)} as near
-				from (select * from posts order by id limit ${sql.lit(SAMPLE)}) posts offset 0) sampled`,
+				from (select * from posts order by id limit ${sql.lit(SAMPLE)}) posts offset 0) sampled
+			group by category`,
 	);
-	return async (ctx, values, wanted) => {
-		const [{ matching, near, hits, posts }] = await sample(ctx, values);
-		const hitsInAll = (hits * Math.max(posts, SAMPLE)) / SAMPLE;
-		const readByPosition = near * Math.min(1, wanted / hitsInAll);
-		return { isRare: matching <= readByPosition * LOOK_UP_COST, share: (hits + 1) / (near + 1) };
-	};
+
+/**
+ * `{ isRare, share }` within some `categories`: whether the index of letter pairs is the quicker way
+ * to `wanted` matches, and the share of nearby posts that match. It never changes an answer.
+ */
+export function judgeRarity(sample, categories, wanted) {
+	const rows = sample.filter((row) => categories.length === 0 || categories.includes(row.category));
+	const [matching, near, hits] = ["matching", "near", "hits"].map((tally) =>
+		rows.reduce((sum, row) => sum + row[tally], 0),
+	);
+	const hitsInAll = (hits * Math.max(sample[0]?.posts ?? 0, SAMPLE)) / SAMPLE;
+	const readByPosition = near * Math.min(1, wanted / hitsInAll);
+	return { isRare: matching <= readByPosition * LOOK_UP_COST, share: (hits + 1) / (near + 1) };
 }
