@@ -33,7 +33,7 @@ export async function buildApp({ settings, database, clock, log, browserAppDir }
 	ctx.limits = createLimits(ctx);
 	ctx.realtime = createRealtime(app.server, ctx, database);
 
-	const timers = createTimers(ctx);
+	const timers = createTimers(ctx, database);
 	timers.every("end idle sessions", HOUR_MS, endIdleSessions);
 	timers.every("sweep quotas", HOUR_MS, sweepQuotas);
 	timers.every("sweep idempotency keys", HOUR_MS, sweepIdempotencyKeys);

@@ -66,7 +66,10 @@ export function createRealtime(httpServer, ctx, database) {
 		database.shared && joinNodes(io, { pool: database.pool, log: ctx.log, onGap: recoverFromGap });
 
 	function emitEachHere(event, payloads) {
-		for (const [userId, payload] of payloads) io.local.to(userRoom(userId)).emit(event, payload);
+		// Socket.IO encodes a payload even for an empty room, and most of an audience is not connected.
+		const { rooms } = io.of("/").adapter;
+		for (const [userId, payload] of payloads)
+			if (rooms.has(userRoom(userId))) io.local.to(userRoom(userId)).emit(event, payload);
 	}
 	io.on("each", emitEachHere);
 

@@ -5,7 +5,7 @@ import { transact } from "./context.js";
 const LONGEST_REST_MS = 500;
 
 /** The server's periodic work. Every task also runs at start, which catches up after downtime. */
-export function createTimers(ctx) {
+export function createTimers(ctx, database) {
 	const tasks = [];
 	const running = new Map();
 	const queues = [];
@@ -15,9 +15,9 @@ export function createTimers(ctx) {
 	let lastStep = Promise.resolve();
 
 	/**
-	 * Steps run one at a time, and while the server is serving, each is followed by a rest as long as
-	 * the step itself. Without the rest, each of a request's several queries would wait behind
-	 * another step on the single connection.
+	 * Steps run one at a time. While the server is serving from the embedded database, each is followed
+	 * by a rest as long as the step itself. Without the rest, each of a request's several queries would
+	 * wait behind another step on the single connection.
 	 */
 	function paced(step) {
 		let restMs;
@@ -26,7 +26,10 @@ export function createTimers(ctx) {
 			return step().finally(() => (restMs = performance.now() - start));
 		});
 		const rest = () =>
-			intervals.length > 0 && !isStopping && pause(Math.min(restMs, LONGEST_REST_MS));
+			!database.shared &&
+			intervals.length > 0 &&
+			!isStopping &&
+			pause(Math.min(restMs, LONGEST_REST_MS));
 		lastStep = done.then(rest, rest);
 		return done;
 	}

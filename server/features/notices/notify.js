@@ -19,6 +19,7 @@ export function draftOf(kind, details, { actorId = null, key = null }) {
 export async function deliver(ctx, drafts, { unlessGone = false } = {}) {
 	if (drafts.length === 0) return;
 	const { subject, who } = await liveParts();
+	const createdAt = ctx.clock.now();
 	const records = drafts.map(({ userId, kind, subjectId, actorId, key, data }) => ({
 		user_id: userId,
 		subject_id: subjectId,
@@ -28,24 +29,28 @@ export async function deliver(ctx, drafts, { unlessGone = false } = {}) {
 		key,
 		data,
 	}));
+	// Each reader's subject is looked up once. An audience's notices are all alike but for their ids,
+	// so they come back as one row. `is true` keeps the test a hash look-up, which no estimate can spoil.
 	const { rows } = await sql`
-		with stored as (
-			insert into notices (user_id, kind, subject_id, actor_id, key, data, created_at)
-			select user_id, kind, subject_id, actor_id, key, data, ${ctx.clock.now()}
+		with wanted as materialized (
+			select gen_random_uuid() as id, notices.*, ${subject} as subject, ${who} as who
 			from jsonb_to_recordset(${JSON.stringify(records)}) notices (
 				user_id uuid, kind text, subject_id uuid, actor_id uuid, key text, data jsonb, muted_by text)
 			where (select deleted_at is null and muted_by <> all(muted_topics) from users where id = user_id)
-				${unlessGone ? sql`and (subject_id is null or ${subject} is not null)` : sql``}
-			on conflict do nothing returning *)
-		select id, user_id, kind, data, created_at, read_at, ${subject} as subject, ${who} as who
-		from stored notices`.execute(ctx.db);
+		), stored as (
+			insert into notices (id, user_id, kind, subject_id, actor_id, key, data, created_at)
+			select id, user_id, kind, subject_id, actor_id, key, data, ${createdAt} from wanted
+			where not ${unlessGone} or subject_id is null or subject is not null
+			on conflict do nothing returning id)
+		select kind, data, subject, who, json_agg(array[id, user_id]) as copies
+		from wanted where (id in (select id from stored)) is true
+		group by kind, data, subject, who`.execute(ctx.db);
 
-	emitEach(
-		ctx,
-		"notice:new",
-		rows.map(({ userId, ...notice }) => [userId, notice]),
+	const sent = rows.flatMap(({ copies, ...notice }) =>
+		copies.map(([id, userId]) => [userId, { id, ...notice, createdAt, readAt: null }]),
 	);
-	const told = new Set(rows.map(({ userId, kind }) => userId + kind));
+	emitEach(ctx, "notice:new", sent);
+	const told = new Set(sent.map(([userId, { kind }]) => userId + kind));
 	const untold = drafts.filter(({ userId, kind }) => !told.has(userId + kind));
 	for (const kind of new Set(untold.map((draft) => draft.kind))) {
 		const userIds = untold.filter((draft) => draft.kind === kind).map(({ userId }) => userId);

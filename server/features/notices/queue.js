@@ -77,7 +77,8 @@ async function takeFromAudience(ctx) {
 	const hasExpired = draft.expiresAt <= ctx.clock.now();
 	if (!draft.next && !hasExpired) {
 		const audienceOf = (await declared("audiences"))[draft.kind];
-		await store({ waiting: await audienceOf(ctx, draft.data), told: 0 });
+		// In order of id, a batch writes to a few neighbouring pages of each index by user.
+		await store({ waiting: (await audienceOf(ctx, draft.data)).toSorted(), told: 0 });
 		return takeFromAudience(ctx);
 	}
 	if (draft.untold > BATCH && !hasExpired) await store({ told: sql`told + ${BATCH}` });

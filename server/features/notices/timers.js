@@ -4,5 +4,5 @@ import { sendQueuedBatch } from "./queue.js";
 
 export default function noticeTimers(timers) {
 	timers.every("sweep notices", DAY_MS, sweepNotices);
-	timers.inBatches("send queued notices", 2000, sendQueuedBatch);
+	timers.inBatches("send queued notices", 1000, sendQueuedBatch);
 }
