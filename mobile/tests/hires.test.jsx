@@ -146,6 +146,23 @@ test("the owner sees the checklist of an applicant who has no profile", async ()
 	await screen.findByLabelText("Health certificate: Met");
 });
 
+test("the hire sheet says so if the seeker withdraws, and Apply if the post closes", async () => {
+	const { owner, post, ...scene } = await hiringShop({ endTime: "21:00" });
+	const mina = await scene.seeker("Mina");
+	await scene.apply(mina);
+	await openApp({ as: owner, path: `applicants/${post.id}` });
+	await tap("Hire");
+	await mina.put(`/me/standings/${post.id}`, { status: "withdrawn" });
+	await tap("Confirm the hire");
+	await see("Mina has withdrawn, and cannot be hired.");
+	await seeGone("Confirm the hire");
+
+	await owner.put(`/posts/${post.id}`, { status: "closed" });
+	await openApp({ as: await scene.seeker("Junho"), path: `apply/${post.id}` });
+	await screen.findByRole("button", { name: "Closed", disabled: true });
+	expect(screen.queryByText("Send application")).toBeNull();
+});
+
 test("hiring asks before it passes the budget, and again before it passes the headcount", async () => {
 	const { owner, post, shop, ...scene } = await hiringShop();
 	await hire(owner, await scene.apply(await scene.seeker("Mina")));

@@ -67,3 +67,24 @@ test("a double tap can neither answer a dialog nor dismiss it as it appears", as
 	await tap(page, "Keep it");
 	assert.equal((await junho.getAll("/me/applications"))[0].status, "submitted");
 });
+
+test("a double tap on Apply does not reach Send application, which takes its place", async () => {
+	const as = await scene.seeker("박소라");
+	const page = await run.open({ as, language: "en", path: `jobs/${post.id}` });
+	const { x, y } = await control(page, "Apply").boundingBox();
+	// Runs in the page: what a second tap would reach as soon as the form is drawn.
+	const reached = page.evaluate(
+		([x, y]) =>
+			new Promise((resolve) => {
+				new MutationObserver(() => {
+					if (document.body.innerText.includes("Send application"))
+						resolve(document.elementFromPoint(x + 30, y + 20).dataset.testid);
+				}).observe(document.body, { childList: true, subtree: true });
+			}),
+		[x, y],
+	);
+	await tap(page, "Apply");
+	assert.equal(await reached, "shield");
+	await tap(page, "Send application");
+	await control(page, "Applied").waitFor();
+});

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useLeaveGuard } from "../../hooks/shared/useLeaveGuard";
 import { Button, Screen } from "../ui";
+import FooterShield from "./FooterShield";
 
 /** A screen that is one form. It asks before losing changes; its default `footer` is Save. */
 export default function FormScreen({ form, submitLabel, footer, ...screen }) {
@@ -14,5 +15,11 @@ export default function FormScreen({ form, submitLabel, footer, ...screen }) {
 			onPress={form.submit}
 		/>
 	);
-	return <Screen scroll footer={footer ?? save} {...screen} />;
+	const buttons = (
+		<>
+			{footer ?? save}
+			<FooterShield step={screen.scrollKey} />
+		</>
+	);
+	return <Screen scroll footer={buttons} {...screen} />;
 }

@@ -1,6 +1,7 @@
 export { default as ChipsField } from "./ChipsField";
 export { default as DateTimeField } from "./DateTimeField";
 export { default as FieldFrame } from "./FieldFrame";
+export { default as FooterShield } from "./FooterShield";
 export { default as FormDialog } from "./FormDialog";
 export { default as FormScreen } from "./FormScreen";
 export { default as PickerField } from "./PickerField";

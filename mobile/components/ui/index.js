@@ -14,6 +14,7 @@ export { default as CountBadge, cappedCount } from "./CountBadge";
 export { default as Deferred } from "./Deferred";
 export { default as Dialog } from "./Dialog";
 export { SharedWindow } from "./DialogWindow";
+export { default as DoubleTapShield } from "./DoubleTapShield";
 export { default as EmptyState } from "./EmptyState";
 export { default as Fab } from "./Fab";
 export { default as Fact } from "./Fact";

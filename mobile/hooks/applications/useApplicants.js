@@ -9,6 +9,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { decideOn, fetchApplicantCounts, fetchApplicants } from "../../services/applicationService";
 import { confirm } from "../../src/stores/useConfirmStore";
+import { showToast } from "../../src/stores/useToastStore";
 import { today } from "../../utils/text/format";
 import { useBudgetQuestion } from "../hiring/useBudgetQuestion";
 import { useClosePost } from "../posts/usePosts";
@@ -92,7 +93,13 @@ export function useHiringForm(card, terms, onDone) {
 		save: hire,
 		changes: ["applications", "offers", "hires"],
 		success: t("hires.make.done", { name: card.displayName }),
-		onRefused: ({ code }) => code === "headcount_full",
+		onRefused({ code }) {
+			if (code !== "invalid_transition") return code === "headcount_full";
+			// The owner can hire from every standing but this one.
+			showToast("error", t("hires.make.withdrew", { name: card.displayName }));
+			onDone();
+			return true;
+		},
 		async onDone({ fillsHeadcount }) {
 			if (fillsHeadcount) await close.run(card.postId);
 			onDone();

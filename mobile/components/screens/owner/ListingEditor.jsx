@@ -5,7 +5,7 @@ import { useFresh } from "../../../hooks/shared/useFresh";
 import { LISTING_STEPS, useListingEditor } from "../../../hooks/listings/useListingEditor";
 import { useListing } from "../../../hooks/listings/useListings";
 import { dropListingDraft } from "../../../src/stores/useListingStore";
-import { StepsFooter } from "../../form";
+import { FooterShield, StepsFooter } from "../../form";
 import DraftBanner from "../../listings/editor/DraftBanner";
 import MoneyStep from "../../listings/editor/MoneyStep";
 import PlaceStep from "../../listings/editor/PlaceStep";
@@ -35,13 +35,16 @@ function Editor({ listing, title, onDiscard }) {
 				/>
 			}
 			footer={
-				<StepsFooter
-					form={form}
-					steps={steps}
-					isNew={!listing}
-					saveLabel={listing ? undefined : t("listings.editor.publish")}
-					onSave={save}
-				/>
+				<>
+					<StepsFooter
+						form={form}
+						steps={steps}
+						isNew={!listing}
+						saveLabel={listing ? undefined : t("listings.editor.publish")}
+						onSave={save}
+					/>
+					<FooterShield step={steps.current} />
+				</>
 			}
 		>
 			{draft && steps.current === 0 && <DraftBanner draft={draft} onDiscard={onDiscard} />}

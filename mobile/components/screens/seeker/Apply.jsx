@@ -29,8 +29,16 @@ function ApplyForm({ post, resumes, onCreateResume }) {
 	const { setValue } = form;
 	useEffect(() => setValue("resumeId", latestId), [setValue, latestId]);
 
+	const closed =
+		post.status === "open" ? null : <Button grow disabled label={t("people.closed")} />;
+
 	return (
-		<FormScreen form={form} title={t("people.apply.title")} submitLabel={t("people.apply.submit")}>
+		<FormScreen
+			form={form}
+			footer={closed}
+			title={t("people.apply.title")}
+			submitLabel={t("people.apply.submit")}
+		>
 			<Panel>
 				<PostLines post={post} />
 				<Fact icon="calendar-outline">{formatWorkDates(post)}</Fact>
