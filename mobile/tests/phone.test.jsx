@@ -225,10 +225,10 @@ describe("the map", () => {
 
 		await openApp({ as: seeker, at: here });
 		await see("Morning");
-		// The test decides when the map's 8 seconds are up.
+		// The test decides when the map's 12 seconds are up.
 		const styleDeadlines = [];
 		globalThis.setTimeout = (work, ms, ...input) =>
-			ms === 8000 ? -styleDeadlines.push(work) : realTimeout(work, ms, ...input);
+			ms === 12_000 ? -styleDeadlines.push(work) : realTimeout(work, ms, ...input);
 		await tap("Show map");
 		await see("2 in range");
 		await mapbox();

@@ -13,7 +13,7 @@ import { positionOf } from "./pinFeatures";
 Mapbox.setAccessToken(mapboxToken()).then(() => Mapbox.setTelemetryEnabled(false));
 
 const GLIDE_MS = 250;
-const STYLE_TIMEOUT_MS = 8000;
+const STYLE_TIMEOUT_MS = 12_000;
 
 const stopAt = (camera) => ({ centerCoordinate: positionOf(camera), zoomLevel: camera.zoom });
 
