@@ -34,16 +34,16 @@ test("a distance is rounded to whole metres before its unit is chosen", () => {
 	]);
 });
 
-test("a point at some distance measures that far, and lies within the reach in degrees", () => {
+test("a point at some distance measures that far, and lies within the span in degrees", () => {
 	const between = (min, max) => fc.double({ min, max, noNaN: true });
 	const origins = fc.record({ lat: between(-80, 80), lng: between(-170, 170) });
 	fc.assert(
 		fc.property(origins, between(0, 10_000), between(0, 360), (origin, metres, bearing) => {
 			const point = pointFrom(origin, metres, bearing);
-			const reach = spanInDegrees(origin, metres);
+			const span = spanInDegrees(origin, metres);
 			assert.ok(Math.abs(distanceBetween(origin, point) - metres) < 0.001);
-			assert.ok(Math.abs(point.lat - origin.lat) <= reach.lat);
-			assert.ok(Math.abs(point.lng - origin.lng) <= reach.lng);
+			assert.ok(Math.abs(point.lat - origin.lat) <= span.lat);
+			assert.ok(Math.abs(point.lng - origin.lng) <= span.lng);
 		}),
 		{ seed: 1 },
 	);

@@ -9,7 +9,7 @@ import { PERIODS } from "./schedule.js";
 export const DAY_PARTS = { morning: "05:00", midday: "11:00", evening: "17:00", night: "22:00" };
 
 /** Home's filters. An empty list filters nothing. */
-export const jobFilters = z.object({
+export const postFilters = z.object({
 	q: freeText(KEYWORDS_MAX)
 		.optional()
 		.describe("Words that must all occur in the title, shop name, description or trade label"),
@@ -67,7 +67,7 @@ export const passesFilters = (post, filters) =>
 /** The filters that narrow anything, in one form, so that equal searches compare equal. */
 export const filtersInUse = (filters) =>
 	Object.fromEntries(
-		Object.keys(jobFilters.shape)
+		Object.keys(postFilters.shape)
 			.filter((name) => filters[name] && filters[name].length !== 0)
 			.map((name) => [
 				name,
@@ -76,7 +76,7 @@ export const filtersInUse = (filters) =>
 	);
 
 /** An area and Home's filters: what counts and pins are asked for, and what a saved search keeps. */
-export const areaSearch = areaQuery.extend(jobFilters.shape);
+export const areaSearch = areaQuery.extend(postFilters.shape);
 
 export const MAX_SAVED_SEARCHES = 10;
 

@@ -25,13 +25,16 @@ const startChat = async (owner, name, post) =>
 test("acceptance 9 and 10: two people chat, through a spell with no signal", async (t) => {
 	const { owner, seeker, thread } = await startChat(await signUp("owner"), "김민아");
 	const path = `chats/${thread.id}`;
-	const [hers, his] = [await run.open({ as: seeker, path }), await run.open({ as: owner, path })];
-	t.after(() => Promise.all([hers, his].map((page) => page.context().close())));
-	const box = hers.getByLabel(ko("chat.message"), { exact: true });
+	const [seekerPage, ownerPage] = [
+		await run.open({ as: seeker, path }),
+		await run.open({ as: owner, path }),
+	];
+	t.after(() => Promise.all([seekerPage, ownerPage].map((page) => page.context().close())));
+	const box = seekerPage.getByLabel(ko("chat.message"), { exact: true });
 
 	// Enter arrives while the last syllable is still being composed, and again once it is not.
 	await box.fill("지금 갈게");
-	const keyboard = await hers.context().newCDPSession(hers);
+	const keyboard = await seekerPage.context().newCDPSession(seekerPage);
 	await keyboard.send("Input.imeSetComposition", {
 		text: "요",
 		selectionStart: 1,
@@ -44,29 +47,29 @@ test("acceptance 9 and 10: two people chat, through a spell with no signal", asy
 	});
 	await keyboard.send("Input.insertText", { text: "요" });
 	await box.press("Enter");
-	await see(his, "지금 갈게요");
-	await see(hers, ko("chat.state.read"));
+	await see(ownerPage, "지금 갈게요");
+	await see(seekerPage, ko("chat.state.read"));
 	assert.equal(await box.inputValue(), "");
 
-	await hers.context().setOffline(true);
+	await seekerPage.context().setOffline(true);
 	await box.fill("지하철이에요");
-	await tap(hers, ko("chat.send"));
-	await see(hers, ko("chat.state.sending"));
-	await type(his, ko("chat.message"), "천천히 오세요");
-	await tap(his, ko("chat.send"));
-	await see(hers, ko("chat.waiting"));
+	await tap(seekerPage, ko("chat.send"));
+	await see(seekerPage, ko("chat.state.sending"));
+	await type(ownerPage, ko("chat.message"), "천천히 오세요");
+	await tap(ownerPage, ko("chat.send"));
+	await see(seekerPage, ko("chat.waiting"));
 
-	await hers.context().setOffline(false);
-	await Promise.all([see(his, "지하철이에요"), see(hers, "천천히 오세요")]);
+	await seekerPage.context().setOffline(false);
+	await Promise.all([see(ownerPage, "지하철이에요"), see(seekerPage, "천천히 오세요")]);
 	const { items } = await owner.get(`/threads/${thread.id}/messages`);
 	assert.deepEqual(
 		items.map(({ body }) => body),
 		["지금 갈게요", "천천히 오세요", "지하철이에요"],
 	);
 
-	await tap(hers, ko("common.back"));
+	await tap(seekerPage, ko("common.back"));
 	await converse(thread, [[owner, "뒷문으로 들어오세요"]]);
-	await tap(hers, /뒷문으로 들어오세요/);
+	await tap(seekerPage, /뒷문으로 들어오세요/);
 	await box.waitFor();
 });
 

@@ -14,10 +14,10 @@ for (const [index, { tag }] of staff.entries()) await tag(...SHOP_TAGS.slice(0, 
 await owner.put(`/hires/${hire.id}/feedback`, { tags: ["quick_learner", "hire_again"] });
 await worker.put("/me/consents", consentTo(["age", "trackRecord"]));
 
-const reach = (key) => (page, t) => see(page, t(key));
+const showing = (key) => (page, t) => see(page, t(key));
 
 const SCREENS = {
-	"shop-reputation": [worker, `shops/${shop.id}`, reach("reputation.shop.title")],
+	"shop-reputation": [worker, `shops/${shop.id}`, showing("reputation.shop.title")],
 	"post-reputation": [
 		undefined,
 		`jobs/${post.id}`,
@@ -31,11 +31,11 @@ const SCREENS = {
 			await see(page, t("reputation.ask.worker.seenBy"));
 		},
 	],
-	"track-record": [worker, "track-record", reach("reputation.sharing.label")],
-	"praised-applicant": [owner, `applicants/${post.id}`, reach("reputation.tags.quick_learner")],
-	"consent-banner": [worker, "", reach("privacy.consents.banner")],
-	consents: [worker, "settings/consents", reach("privacy.consents.why")],
-	"location-log": [worker, "settings/location-log", reach("privacy.location.purposes.clock_in")],
+	"track-record": [worker, "track-record", showing("reputation.sharing.label")],
+	"praised-applicant": [owner, `applicants/${post.id}`, showing("reputation.tags.quick_learner")],
+	"consent-banner": [worker, "", showing("privacy.consents.banner")],
+	consents: [worker, "settings/consents", showing("privacy.consents.why")],
+	"location-log": [worker, "settings/location-log", showing("privacy.location.purposes.clock_in")],
 };
 
 for (const [name, [as, path, arrive]] of Object.entries(SCREENS))

@@ -274,5 +274,5 @@ const SURVEYS = {
 	],
 };
 
-for (const [name, [options, reach]] of Object.entries(SURVEYS))
-	test(`survey: ${name}`, () => survey(run, name, options, reach));
+for (const [name, [options, arrive]] of Object.entries(SURVEYS))
+	test(`survey: ${name}`, () => survey(run, name, options, arrive));

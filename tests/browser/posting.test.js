@@ -55,8 +55,8 @@ const SCREENS = {
 	"shop-door": [owner, `shops/${shop.id}`, (page, t) => see(page, t("shops.pinFix.action"))],
 };
 
-for (const [name, [as, path, reach]] of Object.entries(SCREENS))
-	test(name, () => survey(run, name, { as, at, path }, reach));
+for (const [name, [as, path, arrive]] of Object.entries(SCREENS))
+	test(name, () => survey(run, name, { as, at, path }, arrive));
 
 test("the pin picker with no position to go on", async () => {
 	const newcomer = await run.server.signUp("owner");

@@ -1,4 +1,4 @@
-import { jobFilters, tryCheck } from "@local-part-time-job/domain";
+import { postFilters, tryCheck } from "@local-part-time-job/domain";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, View } from "react-native";
@@ -47,7 +47,7 @@ export default function SearchBar({ end }) {
 	const [typed, setTyped] = useState(null);
 	const [isEdited, setEdited] = useState(false);
 	const offersRecent = typed !== null && recent.length > 0 && (!isEdited || typed === "");
-	const { value, error } = tryCheck(jobFilters, { q: typed ?? q });
+	const { value, error } = tryCheck(postFilters, { q: typed ?? q });
 
 	const input = useRef(null);
 	const isComposing = useIsComposing(input);

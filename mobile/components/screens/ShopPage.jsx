@@ -57,7 +57,7 @@ export default function ShopPage({ navigation, route }) {
 	const isMine = useIsMine(query.data);
 	const rowProps = useMemo(() => ({ via }), [via]);
 	// Someone who scanned the poster on the door came for the open posts, so those are shown first.
-	const leadsWithJobs = via === "link" && posts.data?.length > 0;
+	const leadsWithPosts = via === "link" && posts.data?.length > 0;
 	const edit = (
 		<IconButton
 			icon="create-outline"
@@ -86,14 +86,14 @@ export default function ShopPage({ navigation, route }) {
 						rowProps={rowProps}
 						header={
 							<>
-								{!leadsWithJobs && <About shop={shop} isMine={isMine} />}
+								{!leadsWithPosts && <About shop={shop} isMine={isMine} />}
 								<Text role="heading" variant="heading">
 									{t("shops.page.jobs")}
 								</Text>
 							</>
 						}
 						footer={
-							leadsWithJobs && (
+							leadsWithPosts && (
 								<Stack>
 									<About shop={shop} isMine={isMine} />
 								</Stack>

@@ -6,7 +6,7 @@ import { sql } from "kysely";
 import { prepared } from "../../platform/database/prepared.js";
 import { distanceSql, pageValues } from "../../platform/nearby.js";
 
-const REACHES_M = [100_000, 300_000, Infinity];
+const SPANS_M = [100_000, 300_000, Infinity];
 /** Allows for rounding at the edge of a circle. */
 const SLACK_M = 1;
 
@@ -66,7 +66,7 @@ async function idsWithin(ctx, page, metres, source) {
 export async function candidatesFarAway(ctx, query, source) {
 	const page = pageValues(query);
 	let bound;
-	for (const reach of REACHES_M)
-		bound ??= await boundOfPage(ctx, page, Math.min(reach, page.radiusM), source);
+	for (const span of SPANS_M)
+		bound ??= await boundOfPage(ctx, page, Math.min(span, page.radiusM), source);
 	return idsWithin(ctx, page, Math.min(bound ?? Infinity, page.radiusM) + SLACK_M, source);
 }

@@ -31,7 +31,7 @@ const threadContextOf = (offer) => ({
 
 const noticeDetailsOf = (offer) => ({ postId: offer.jobPostId, postTitle: offer.postCopy.title });
 
-async function assertReachable(ctx, ownerId, seekerId) {
+async function assertMayOffer(ctx, ownerId, seekerId) {
 	const { rows } = await sql`
 		select from users where id = ${seekerId} and (${isRegularOf(ownerId, "users.id")}
 			or exists (select from talent_profiles where user_id = ${seekerId} and visible for share))
@@ -71,7 +71,7 @@ export const sendOffer = (ctx, ownerId, postId, { seekerId, message }) =>
 		if (seekerId === ownerId) throw commonRefusals.self_dealing();
 		if (post.status !== "open" || post.held) throw refusals.post_closed();
 		await assertNotBlocked(ctx, ownerId, seekerId);
-		await assertReachable(ctx, ownerId, seekerId);
+		await assertMayOffer(ctx, ownerId, seekerId);
 		const offer = await offerTo(ctx, post, { seekerId, message });
 		return readOffer(ctx, ownerId, offer.id);
 	});

@@ -1,4 +1,4 @@
-import { areaSearch, POST_COUNT_CAP, jobFilters, nearbyQuery } from "@local-part-time-job/domain";
+import { areaSearch, POST_COUNT_CAP, postFilters, nearbyQuery } from "@local-part-time-job/domain";
 import { OPEN_TO_GUESTS, viewerOf } from "../../platform/http/guests.js";
 import { countPosts, pinPosts, searchPosts } from "./search.js";
 
@@ -10,7 +10,7 @@ export default async function searchRoutes(app, { ctx }) {
 			cost: "read",
 			schema: {
 				summary: "Open posts by distance",
-				querystring: nearbyQuery.extend(jobFilters.shape),
+				querystring: nearbyQuery.extend(postFilters.shape),
 			},
 		},
 		async (request, reply) => {

@@ -275,9 +275,9 @@ test("the dashboard counts posts by status and shop, and finds those with new ap
 	assert.deepEqual(await waiting(), [1, 1]);
 	await owner.put(offer, { hired: false });
 	const { id } = await hiring.apply(junho);
-	assert.deepEqual(await waiting(), [2, 2], "he waits once, by offer and application");
+	assert.deepEqual(await waiting(), [2, 2], "the seeker waits once, by offer and application");
 	await owner.put(offer, { hired: true });
-	assert.deepEqual(await waiting(), [1, 1], "a hire by offer answers his application too");
+	assert.deepEqual(await waiting(), [1, 1], "a hire by offer answers the application too");
 	await owner.put(offer, { hired: false });
 	await owner.put(`/applications/${id}`, { status: "rejected" });
 	assert.deepEqual(await waiting(), [1, 1]);

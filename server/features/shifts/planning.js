@@ -65,15 +65,15 @@ function lockPlan(ctx, { id: hireId, ownerId, seekerId }) {
 		.executeTakeFirst();
 }
 
-/** Brings a locked hire's shifts in line with it, as far as `reaching` if that is further than usual. */
-export async function followHire(ctx, hire, reaching) {
+/** Brings a locked hire's shifts in line with it, as far as `upTo` if that is further than usual. */
+export async function followHire(ctx, hire, upTo) {
 	if (hire.lastWorkedDay && !isEmployedOn(hire, hire.lastWorkedDay))
 		throw refusals.worked_after_last_day(hire.lastWorkedDay);
 	const today = todayOf(ctx);
 	const plan = await lockPlan(ctx, hire);
 	const since = plan.since ?? today;
 	const usual = addDays(latest(today, hire.stretches.at(-1)?.firstDay), DAYS_A_STEP);
-	const through = latest(plan.through, usual, reaching);
+	const through = latest(plan.through, usual, upTo);
 	const stored = await ctx.db
 		.selectFrom("shifts")
 		.selectAll()
