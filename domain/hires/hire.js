@@ -48,7 +48,7 @@ export const lastDayChangesOf = ({ stretches }) =>
 		.reverse();
 
 /** The Date at which `lastDay` is over, or its overnight shift is. */
-export const endOfLastDay = (terms, lastDay) =>
+const endOfLastDay = (terms, lastDay) =>
 	closingTime({ ...terms, period: "long", endDate: lastDay });
 
 /** The Date at which a hire's latest stretch runs out, or null if it has no last day. */

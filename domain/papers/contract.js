@@ -33,7 +33,7 @@ const shopFields = {
 /** The answers that hold for everyone at a shop, and so are asked once. */
 export const SHOP_ANSWERS = Object.keys(shopFields);
 
-export const contractAnswers = z.object({
+const contractAnswers = z.object({
 	...shopFields,
 	duties: requiredText(200),
 	weeklyHoliday: wholeNumber(0, 6),

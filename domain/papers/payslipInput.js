@@ -12,7 +12,7 @@ import {
 import { reportQuery } from "../pay/budget.js";
 import { daysBetween } from "../time.js";
 
-export const LONGEST_PAYSLIP_DAYS = 62;
+const LONGEST_PAYSLIP_DAYS = 62;
 export const MOST_ALLOWANCES = 10;
 /** One transaction issues these, and the embedded database does nothing else meanwhile. */
 export const PAYSLIPS_AT_ONCE = 50;

@@ -2,7 +2,7 @@ import { readLetters } from "./letters.js";
 import { DENIAL_AFTER, DENIAL_WITHIN, LURES, MESSENGERS, PATTERNS } from "./scamPatterns.js";
 
 /** Pay above this many times the going rate is held. */
-export const PAY_MULTIPLE = 3;
+const PAY_MULTIPLE = 3;
 
 /** A pattern's own jamo are brought to the form that `readLetters` gives them. */
 const compile = (patterns) =>

@@ -5,7 +5,7 @@ import { isOpen } from "../posts/post.js";
 import { refusals } from "./refusals.js";
 
 /** The address of a row of `posts`, which is a term though only its shop stores it. */
-export const addressOfPost = sql`(select address_text from shops where shops.id = posts.shop_id)`;
+const addressOfPost = sql`(select address_text from shops where shops.id = posts.shop_id)`;
 
 /** The present terms of the post whose id is in `column`, with `isOpen` and `held`. Null once it is deleted. */
 export function postNow(ctx, column) {
