@@ -43,8 +43,12 @@ export default function ProofPanel({ target }) {
 		<Panel>
 			<Row
 				icon={check.status === "pending" ? "time-outline" : "shield-checkmark-outline"}
-				label={t(`moderation.check.${isNew ? `${target.type}.title` : check.status}`)}
-				hint={check.note || t(`moderation.check.${isNew ? `${target.type}.gain` : "again"}`)}
+				label={t(
+					isNew ? `moderation.check.${target.type}.title` : `moderation.check.${check.status}`,
+				)}
+				hint={
+					check.note || t(isNew ? `moderation.check.${target.type}.gain` : "moderation.check.again")
+				}
 				onPress={() => setSending(true)}
 			/>
 			{isSending && <ProofDialog target={target} onClose={() => setSending(false)} />}

@@ -18,7 +18,7 @@ export default function Neighbourhood() {
 	const switcher = (
 		<Pills
 			label={t("shops.section")}
-			options={optionsOf("shops", Object.keys(SECTIONS))}
+			options={optionsOf("shops.sections", Object.keys(SECTIONS))}
 			value={section}
 			onChange={choose}
 		/>
