@@ -4,7 +4,7 @@ import fc from "fast-check";
 import { sql } from "kysely";
 import { io } from "socket.io-client";
 import { OUTSIDERS } from "../../tests/support/accessColumns.js";
-import { AREAS, EVENTS, ROUTES } from "../../tests/support/accessTable.js";
+import { AREAS, BLANK, EVENTS, fill, filled, ROUTES } from "../../tests/support/accessTable.js";
 import { photoForm } from "../../tests/support/fixtures.js";
 import { inAddress, MALFORMED, malformedJson } from "../../tests/support/malformed.js";
 import { startTestServer } from "../../tests/support/testServer.js";
@@ -13,7 +13,6 @@ import { COSTS } from "../platform/limits.js";
 
 const SEED = 11;
 const RUNS_PER_FIELD = 8;
-const BLANK = /\{(\w+)\}/g;
 
 let server;
 before(async () => {
@@ -23,8 +22,6 @@ before(async () => {
 after(() => server.close());
 
 const shapeOf = (route) => route.replace(BLANK, "{}");
-const fill = (template, { values }) => template.replace(BLANK, (_, name) => values[name]);
-const filled = (fields, caller) => fields && JSON.parse(fill(JSON.stringify(fields), caller));
 
 /** The OpenAPI operation of every route that the server has, by its shape. */
 const servedRoutes = () =>

@@ -21,3 +21,10 @@ async function loadArea(file) {
 export const AREAS = await Promise.all(fs.readdirSync(FOLDER).map(loadArea));
 export const ROUTES = AREAS.flatMap((area) => area.routes);
 export const EVENTS = AREAS.flatMap((area) => area.events);
+
+export const BLANK = /\{(\w+)\}/g;
+
+/** A row's path, and its query or body, with a caller's values in place of each {name}. */
+export const fill = (template, { values }) => template.replace(BLANK, (_, name) => values[name]);
+export const filled = (fields, caller) =>
+	fields && JSON.parse(fill(JSON.stringify(fields), caller));

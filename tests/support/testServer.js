@@ -16,11 +16,14 @@ function testClock() {
 	};
 }
 
-/** The real server on an empty database and a free port. Its timers run only on `runTimers()`. */
-export async function startTestServer({ env, browserAppDir } = {}) {
+/**
+ * The real server on a free port, and on an empty database unless given a `store`. Its timers run
+ * only on `runTimers()`.
+ */
+export async function startTestServer({ env, browserAppDir, store } = {}) {
 	const settings = readSettings({ RATE_LIMITS: "off", LOG_LEVEL: "error", ...env });
 	const log = createLog(settings.logLevel);
-	const database = await connectDatabase(await openTestStore(), log);
+	const database = await connectDatabase(store ?? (await openTestStore()), log);
 	const clock = testClock();
 	const { app, ctx, timers, routeCosts } = await buildApp({
 		settings,
