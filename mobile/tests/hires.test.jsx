@@ -198,6 +198,8 @@ test("one list has the applicants of every shop, those of a deleted post include
 
 	await openApp({ as: owner, path: `applicants/${post.id}` });
 	await see("Deleted post");
+	await screen.findByTestId("candidate");
+	expect(screen.queryByText("0/0 met")).toBeNull();
 	await tap(/^Open resume/);
 	await see("Mina's resume");
 });

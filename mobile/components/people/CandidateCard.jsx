@@ -35,7 +35,7 @@ export default function CandidateCard({ candidate, hue, badges, note, actions, c
 					) : null}
 				</Stack>
 				<View style={styles.tools}>
-					{(scoreParts || fit) && <ScoreButton candidate={candidate} />}
+					{(scoreParts || fit?.length > 0) && <ScoreButton candidate={candidate} />}
 					{isVisible && <SaveCandidateButton seekerId={seekerId} />}
 					<SafetyMenu target={{ type: "user", id: seekerId }} userId={seekerId} />
 				</View>

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { periodsOf } from "@local-part-time-job/domain";
+import { lastDayChangesOf, periodsOf } from "@local-part-time-job/domain";
 import { makeResume, makeShop } from "../../../tests/support/fixtures.js";
 import { hireScene, noticeKinds, outcome } from "../../../tests/support/hireScene.js";
 import { startTestServer } from "../../../tests/support/testServer.js";
@@ -98,6 +98,24 @@ test("a last day, an undo and a later hire keep the first stretch and the gap", 
 	const calledOff = await owner.put(path, { status: "cancelled" });
 	assert.deepEqual([calledOff.status, runsOf(calledOff)], ["ended", [firstStretch]]);
 	assert.equal((await owner.getAll("/me/hires")).length, 1);
+});
+
+test("a last day that is set in a finished month reads as a correction to both sides", async () => {
+	const { owner, ...scene } = await hireScene(server, "2027-04-01");
+	const { worker, path } = await scene.hireSomeone();
+	scene.setDay("2027-05-10");
+	await worker.put(path, { lastDay: "2027-05-20" });
+	await owner.put(path, { lastDay: "2027-04-20" });
+	for (const side of [owner, worker]) {
+		const changes = lastDayChangesOf(await side.get(path));
+		assert.deepEqual(
+			changes.map(({ by, from, to, isCorrection }) => [by, from, to, isCorrection]),
+			[
+				["owner", "2027-05-20", "2027-04-20", true],
+				["worker", null, "2027-05-20", false],
+			],
+		);
+	}
 });
 
 test("either side cancels before any work, and after it an undo ends the hire", async () => {
