@@ -1,6 +1,6 @@
 import { CONFIRM_LISTING_AFTER_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { notify } from "../notices/notify.js";
+import { deliver, draftOf } from "../notices/notify.js";
 
 /** The embedded database has one connection, so a backlog is worked off over several runs. */
 const BATCH = 200;
@@ -13,6 +13,8 @@ export async function askForConfirmations(ctx) {
 			select id from listings where status <> 'done' and not reminded and confirmed_at <= ${due}
 			order by confirmed_at limit ${BATCH} for no key update skip locked))
 		returning id as listing_id, title as listing_title, owner_id`.execute(ctx.db);
-	for (const { ownerId, ...listing } of rows)
-		await notify(ctx, [ownerId], "listing_confirm_due", listing);
+	await deliver(
+		ctx,
+		rows.map((row) => ({ ...draftOf("listing_confirm_due", row, {}), userId: row.ownerId })),
+	);
 }

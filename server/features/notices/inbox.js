@@ -5,6 +5,7 @@ import { isAbout } from "./notify.js";
 import { isUnread, liveParts } from "./subjects.js";
 
 const KEPT_MS = 90 * DAY_MS;
+const SWEPT_A_BATCH = 2000;
 
 export async function listNotices(ctx, userId, page) {
 	const { subject, who } = await liveParts();
@@ -61,8 +62,10 @@ export const eraseNoticesAbout = (ctx, table, ownerId) =>
 		.where(isAbout(sql`array(select id from ${sql.table(table)} where owner_id = ${ownerId})`))
 		.execute();
 
-export const sweepNotices = (ctx) =>
-	ctx.db
-		.deleteFrom("notices")
-		.where("createdAt", "<=", new Date(ctx.clock.now() - KEPT_MS))
-		.execute();
+export async function sweepNotices(ctx) {
+	const { numAffectedRows } = await sql`
+		delete from notices where id = any(array(
+			select id from notices where created_at <= ${new Date(ctx.clock.now() - KEPT_MS)}
+			limit ${SWEPT_A_BATCH} for update skip locked))`.execute(ctx.db);
+	return Number(numAffectedRows) === SWEPT_A_BATCH;
+}

@@ -1,11 +1,24 @@
 // The timed tasks that close posts.
 import { koreanDate, rateOn, wageFloor } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { notify } from "../notices/notify.js";
+import { deliver, draftOf } from "../notices/notify.js";
 import { closePosts, isOpen } from "../posts/post.js";
 
-export const closeEndedPosts = (ctx) =>
-	closePosts(ctx, sql`status = 'open' and closes_at <= ${ctx.clock.now()}`);
+/** Midnight, a new minimum wage or a day's downtime can close thousands at once. */
+const BATCH = 100;
+
+const closeSome = (ctx, condition) =>
+	closePosts(
+		ctx,
+		sql`id = any(array(
+			select id from posts where ${condition} limit ${BATCH} for no key update skip locked))`,
+	);
+
+/** Closes one batch, and says whether there may be more. So does `closeUnderpaidPosts`. */
+export async function closeEndedPosts(ctx) {
+	const closed = await closeSome(ctx, sql`status = 'open' and closes_at <= ${ctx.clock.now()}`);
+	return closed.length === BATCH;
+}
 
 /** Closes the open posts that pay less than `wageFloor` now asks, and tells their owners. */
 export async function closeUnderpaidPosts(ctx) {
@@ -17,12 +30,12 @@ export async function closeUnderpaidPosts(ctx) {
 			.filter(({ from }) => from > today)
 			.map(({ from, value }) => sql`start_date >= ${from} and hourly_wage < ${value}`),
 	];
-	const closed = await closePosts(ctx, sql`${isOpen(ctx)} and (${sql.join(underpaid, sql` or `)})`);
-	for (const post of closed) {
-		await notify(ctx, [post.ownerId], "post_closed_by_wage", {
-			postId: post.id,
-			postTitle: post.title,
-			minimumHourlyWage: wageFloor(post, today, rates),
-		});
-	}
+	const closed = await closeSome(ctx, sql`${isOpen(ctx)} and (${sql.join(underpaid, sql` or `)})`);
+	const drafts = closed.map((post) => {
+		const minimumHourlyWage = wageFloor(post, today, rates);
+		const details = { postId: post.id, postTitle: post.title, minimumHourlyWage };
+		return { ...draftOf("post_closed_by_wage", details, {}), userId: post.ownerId };
+	});
+	await deliver(ctx, drafts);
+	return closed.length === BATCH;
 }
