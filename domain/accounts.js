@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineRecord, problem } from "./input/check.js";
-import { optional, phoneNumber, requiredText, setOf } from "./input/fields.js";
+import { id, optional, phoneNumber, requiredText, setOf } from "./input/fields.js";
 import { NOTICE_TOPICS } from "./notices/index.js";
 
 export const ROLES = ["seeker", "owner"];
@@ -31,8 +31,14 @@ const password = z
 
 const newPassword = password.refine(isLongEnough, wrongLength());
 
+const deviceKey = id
+	.optional()
+	.describe(
+		"A random UUID that the device keeps secret. Once it has signed in, others' wrong passwords cannot lock it out",
+	);
+
 export const signInSchema = z
-	.object({ loginId, password, create: z.boolean().default(false) })
+	.object({ loginId, password, deviceKey, create: z.boolean().default(false) })
 	.refine((given) => !given.create || isLongEnough(given.password), wrongLength("password"));
 
 /** Crockford's base 32, which leaves out the letters that are mistaken for digits. */
@@ -60,7 +66,7 @@ const recoveryCode = z
 		),
 	);
 
-export const recoverySchema = z.object({ loginId, recoveryCode, newPassword });
+export const recoverySchema = z.object({ loginId, recoveryCode, newPassword, deviceKey });
 
 export const passwordChangeSchema = z.object({ password, newPassword });
 

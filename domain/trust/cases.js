@@ -53,6 +53,7 @@ export const appealSchema = z.object({ note: requiredText(CASE_NOTE_MAX) });
 export const suspensionProof = z.object({
 	loginId: signInSchema.shape.loginId,
 	password: signInSchema.shape.password,
+	deviceKey: signInSchema.shape.deviceKey,
 });
 
 export const suspensionAppealSchema = suspensionProof.extend(appealSchema.shape);

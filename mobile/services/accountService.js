@@ -1,4 +1,5 @@
 import { useCodeReminderStore } from "../src/stores/useCodeReminderStore";
+import { withDeviceKey } from "../src/stores/useDeviceKeyStore";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { api } from "./httpClient";
 import { beginSession, forgetSession } from "./sessionService";
@@ -22,7 +23,7 @@ async function enter(session) {
 }
 
 export async function signIn({ loginId, password, create }) {
-	const session = await api.post("/sign-in", { loginId, password, create });
+	const session = await api.post("/sign-in", withDeviceKey({ loginId, password, create }));
 	await enter(session);
 	// An account that exists but was never set up may have lost its first code with a lost answer.
 	if (session.recoveryCode || session.user.roles.length > 0) return;
@@ -50,7 +51,8 @@ async function replacePassword(replace, tryNew) {
 
 export const recoverAccount = ({ loginId, recoveryCode, newPassword }) =>
 	replacePassword(
-		async () => enter(await api.post("/recover", { loginId, recoveryCode, newPassword })),
+		async () =>
+			enter(await api.post("/recover", withDeviceKey({ loginId, recoveryCode, newPassword }))),
 		async () => {
 			await signIn({ loginId, password: newPassword });
 			await renewRecoveryCode({ password: newPassword });

@@ -1,3 +1,4 @@
+import { withDeviceKey } from "../src/stores/useDeviceKeyStore";
 import { api } from "./httpClient";
 
 export const fetchStanding = () => api.get("/me/standing");
@@ -6,9 +7,9 @@ export const fetchHolds = (about, cursor) => api.get("/me/holds", { about, curso
 
 export const appealHold = (id, appeal) => api.put(`/me/holds/${id}/appeal`, appeal);
 
-export const fetchSuspension = (login) => api.post("/suspension", login);
+export const fetchSuspension = (login) => api.post("/suspension", withDeviceKey(login));
 
-export const appealSuspension = (appeal) => api.put("/suspension/appeal", appeal);
+export const appealSuspension = (appeal) => api.put("/suspension/appeal", withDeviceKey(appeal));
 
 const checkPath = ({ type, id }) => `/${type === "shop" ? "shops" : "premises"}/${id}/check`;
 

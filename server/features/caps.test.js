@@ -1,5 +1,6 @@
 // The caps that keep one account from hurting others, where they span features.
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { DAY_MS, koreanDate } from "@local-part-time-job/domain";
 import { PASSWORD } from "../../tests/support/apiClient.js";
@@ -34,6 +35,23 @@ test("a stranger's wrong passwords lock out only the stranger", async () => {
 	await spendQuota(server.ctx, wider, user.id, QUOTAS[wider].most).catch(() => {});
 	assert.deepEqual([await signIn(elsewhere, PASSWORD), await signIn(home, PASSWORD)], [429, 200]);
 	await user.put("/me/password", { password: PASSWORD, newPassword: "a-new-password" });
+});
+
+test("a stranger on the holder's own address does not lock out the holder's phone", async () => {
+	const { loginId } = await server.signUp("seeker");
+	const signIn = async (deviceKey, password) =>
+		(await server.nobody.send("POST", "/sign-in", { loginId, password, deviceKey })).status;
+	async function guessUntilLocked(keyOf) {
+		for (let tries = 0; tries < QUOTAS.passwordTries.most; tries++)
+			assert.equal(await signIn(keyOf(), "not-the-password"), 401);
+		assert.equal(await signIn(keyOf(), PASSWORD), 429);
+	}
+	const phone = randomUUID();
+	assert.equal(await signIn(phone, PASSWORD), 200);
+
+	await guessUntilLocked(randomUUID);
+	assert.deepEqual([await signIn(phone, PASSWORD), await signIn(undefined, PASSWORD)], [200, 429]);
+	await guessUntilLocked(() => phone);
 });
 
 test("an owner sees only so many different profiles in a day, and those again freely", async () => {

@@ -16,29 +16,37 @@ export const findLogin = (ctx, column, value) =>
 
 const PLACE_KNOWN_MS = 90 * DAY_MS;
 
-/**
- * Notes that the account's holder has proved who they are from `place`, which is an address or a
- * session.
- */
-export async function trustPlace(ctx, userId, place) {
-	await resetQuota(ctx, "passwordTries", `${userId} ${place}`);
-	await remember(ctx, "knownPlace", `${userId} ${place}`, PLACE_KNOWN_MS);
+/** A session lasts for as long as it is used, so a phone may go long between sign-ins. */
+const DEVICE_KNOWN_MS = 366 * DAY_MS;
+
+const isKnown = (ctx, userId, place) => remembers(ctx, "knownPlace", `${userId} ${place}`);
+
+/** The account's holder has proved who they are from this address, and on this device if it gave a key. */
+export async function trustOrigin(ctx, userId, { address, deviceKey }) {
+	await remember(ctx, "knownPlace", `${userId} ${address}`, PLACE_KNOWN_MS);
+	if (deviceKey) await remember(ctx, "knownPlace", `${userId} ${deviceKey}`, DEVICE_KNOWN_MS);
 }
 
+export const forgetTries = (ctx, userId, place) =>
+	resetQuota(ctx, "passwordTries", `${userId} ${place}`);
+
 /**
- * Tries are counted by where they come from, `{ address }` or `{ session }`, so a stranger's wrong
- * guesses lock nobody else out. Guesses spread over many addresses meet a second, wider limit, from
- * which the holder's usual addresses are exempt. Each try is counted before the password is
- * checked, so guesses that are sent all at once are limited too.
+ * Tries are counted by where they come from, so a stranger locks out nobody else. That is the
+ * session, a device that has signed in to this account before, or else the address, which a
+ * carrier may share among many. Guesses from many addresses meet a wider limit, which spares the
+ * holder's own. A try is counted before it is judged, so guesses sent all at once are limited too.
  */
-export async function checkPassword(ctx, login, password, { address, session }) {
+export async function checkPassword(ctx, login, password, { session, ...origin }) {
 	if (!login) throw refusals.unknown_account();
-	const place = session ?? address;
+	const { address, deviceKey } = origin;
+	const isOwnDevice = deviceKey && (await isKnown(ctx, login.id, deviceKey));
+	const place = session ?? (isOwnDevice ? deviceKey : address);
 	await spendQuota(ctx, "passwordTries", `${login.id} ${place}`);
-	if (!session && !(await remembers(ctx, "knownPlace", `${login.id} ${place}`)))
+	if (!session && !(await isKnown(ctx, login.id, place)))
 		await spendQuota(ctx, "passwordTriesFromNewPlaces", login.id);
 	if (!(await verify(login.passwordHash, password))) throw refusals.wrong_password();
-	await trustPlace(ctx, login.id, place);
+	await forgetTries(ctx, login.id, place);
+	if (!session) await trustOrigin(ctx, login.id, origin);
 }
 
 /**

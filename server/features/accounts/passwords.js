@@ -4,9 +4,10 @@ import { endSessions } from "../../platform/sessions.js";
 import {
 	checkPassword,
 	findLogin,
+	forgetTries,
 	hashRecoveryCode,
 	issueRecoveryCode,
-	trustPlace,
+	trustOrigin,
 	whileLoginHolds,
 } from "./credentials.js";
 import { refusals } from "./refusals.js";
@@ -46,8 +47,8 @@ export async function renewRecoveryCode(ctx, user, password) {
  * A recovery code cannot be guessed, so it is accepted even while wrong passwords have locked the
  * account.
  */
-export async function recoverAccount(ctx, { loginId, recoveryCode, newPassword, address }) {
-	await spendQuota(ctx, "signInsByAddress", address);
+export async function recoverAccount(ctx, { loginId, recoveryCode, newPassword, ...origin }) {
+	await spendQuota(ctx, "signInsByAddress", origin.address);
 	const login = await findLogin(ctx, "authSubject", loginId);
 	if (!login) throw refusals.unknown_account();
 	if (login.recoveryCodeHash !== hashRecoveryCode(recoveryCode))
@@ -55,7 +56,8 @@ export async function recoverAccount(ctx, { loginId, recoveryCode, newPassword, 
 
 	const passwordHash = await hash(newPassword);
 	return whileLoginHolds(ctx, login, async (ctx) => {
-		await trustPlace(ctx, login.id, address);
+		for (const place of Object.values(origin)) await forgetTries(ctx, login.id, place);
+		await trustOrigin(ctx, login.id, origin);
 		const nextCode = await replacePassword(ctx, login.id, passwordHash);
 		return { ...(await openSession(ctx, login.id)), ...nextCode };
 	});

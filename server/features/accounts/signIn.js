@@ -6,7 +6,7 @@ import {
 	checkPassword,
 	findLogin,
 	issueRecoveryCode,
-	trustPlace,
+	trustOrigin,
 	whileLoginHolds,
 } from "./credentials.js";
 
@@ -38,7 +38,7 @@ export async function signIn(ctx, attempt) {
 	const find = () => findLogin(ctx, "authSubject", attempt.loginId);
 	const created = attempt.create && !(await find()) && (await createLogin(ctx, attempt));
 	const login = created || (await find());
-	if (created) await trustPlace(ctx, login.id, attempt.address);
+	if (created) await trustOrigin(ctx, login.id, attempt);
 	else await checkPassword(ctx, login, attempt.password, attempt);
 
 	return whileLoginHolds(ctx, login, async (ctx) => ({

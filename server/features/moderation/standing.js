@@ -33,7 +33,8 @@ const appealOf = (type, id, since) => sql`(
 const LABEL = sql`coalesce(
 	(select title from posts where id = target_id),
 	(select name from shops where id = target_id),
-	(select title from listings where id = target_id), '')`;
+	(select title from listings where id = target_id),
+	original ->> 'body', '')`;
 
 export const ownHolds = (ctx, userId) =>
 	ctx.db
@@ -95,10 +96,10 @@ async function suspensionOf(ctx, userId) {
 	return suspension;
 }
 
-async function provenAccount(ctx, { loginId, password, address }) {
+async function provenAccount(ctx, { loginId, password, address, deviceKey }) {
 	await spendQuota(ctx, "signInsByAddress", address);
 	const login = await findLogin(ctx, "authSubject", loginId);
-	await checkPassword(ctx, login, password, { address });
+	await checkPassword(ctx, login, password, { address, deviceKey });
 	return login.id;
 }
 
