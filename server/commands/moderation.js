@@ -33,8 +33,6 @@ const noteOption = () =>
 		readAs(freeText(CASE_NOTE_MAX)),
 	);
 
-const HIDEABLE = REPORT_TARGETS.filter((type) => type !== "message");
-
 /** What users wrote must not be able to move the cursor, reorder the text or fake a line. */
 const printable = (text) => text.replace(/[\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]+/gu, " ");
 
@@ -105,9 +103,9 @@ export function addModerationCommands(program, settings) {
 	program
 		.command("hide")
 		.description(
-			"keep a post, shop, listing or user's name and profile out of sight until restored",
+			"keep a post, shop, listing, message or user's name and profile out of sight until restored",
 		)
-		.addArgument(new Argument("<type>").choices(HIDEABLE))
+		.addArgument(new Argument("<type>").choices(REPORT_TARGETS))
 		.argument("<id>", "", readAs(idField))
 		.addOption(reasonOption())
 		.addOption(noteOption())
@@ -118,7 +116,7 @@ export function addModerationCommands(program, settings) {
 	program
 		.command("restore-content")
 		.description("show again what was hidden, or held as a likely scam")
-		.addArgument(new Argument("<type>").choices(HIDEABLE))
+		.addArgument(new Argument("<type>").choices(REPORT_TARGETS))
 		.argument("<id>", "", readAs(idField))
 		.action(async (type, id) => {
 			await run("restoreContent", { type, id });

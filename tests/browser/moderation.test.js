@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import sharp from "sharp";
+import { setChecked } from "../../server/features/moderation/checks.js";
 import { setOperator, suspendAccount } from "../../server/features/moderation/operator.js";
 import { PASSWORD } from "../support/apiClient.js";
 import { sayOnce } from "../support/chat.js";
@@ -61,6 +62,8 @@ await owner.put(`/premises/${listing.id}/check`, {
 	photoUrl: await makePhoto(owner, "proof", paper),
 });
 const caseOf = async (match) => (await operator.getAll("/console/cases")).find(match).id;
+const checked = await makeListing(owner, { confidential: true });
+await setChecked(server.ctx, { type: "premises", id: checked.id }, true);
 const heldCase = await caseOf(({ excerpt }) => excerpt === scam.title);
 const checkCase = await caseOf(({ kind }) => kind === "check");
 
@@ -84,7 +87,17 @@ surveyed("chat-caution", seeker, `chats/${thread.id}`, message.body);
 surveyed("send-proof", owner, `shops/${shop.id}`, honest.title, "moderation.check.shop.title");
 surveyed("console", operator, "console", mistaken.title);
 surveyed("case-held", operator, `console/${heldCase}`, "최실장");
-surveyed("case-check", operator, `console/${checkCase}`, "박사장");
+test("case-check", () =>
+	survey(run, "case-check", { as: operator, path: `console/${checkCase}` }, async (page, t) => {
+		const photo = page.getByAltText(t("moderation.console.proof"));
+		const { width } = await photo.boundingBox();
+		await tap(page, t("photos.zoomIn"));
+		await see(page, "200%");
+		assert.equal(Math.round((await photo.boundingBox()).width / width), 2);
+	}));
+surveyed("holds", rogue, "holds", "“토킹바”");
+surveyed("seller-proof", owner, `premises/${listing.id}`, listing.title);
+surveyed("seller-badge", seeker, `premises/${checked.id}`, checked.title);
 surveyed(
 	"case-decision",
 	operator,
@@ -141,7 +154,9 @@ test("an operator's day", async () => {
 	await desk.goBack();
 	await open(message.body);
 	await see(desk, "Reporter: 내일부터 일할 수 있어요");
-	await decide("remove");
+	await decide("hide");
+	await decide("restore");
+	await decide("hide");
 	await decide("suspend", "카드를 요구했어요");
 	await control(desk, en("moderation.console.action.reinstate")).waitFor();
 

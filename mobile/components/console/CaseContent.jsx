@@ -1,16 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { makeStyles } from "../../src/styles/theming";
 import { formatWon } from "../../utils/text/format";
 import { formatGrounds } from "../../utils/text/moderationText";
-import { Gallery, Photo } from "../photos";
+import { Gallery, ZoomablePhoto } from "../photos";
 import { Banner, LabelledValue, Panel, Text } from "../ui";
 
 /** What a case is about, as it is now and, where that differs, as it was when reported. */
 export default function CaseContent({ record }) {
 	const { t } = useTranslation();
-	const styles = useStyles();
 	const { kind, excerpt, now, hold, photoUrl, earlierMessages } = record;
-	const words = kind === "check" || !now ? excerpt : now.excerpt;
+	const words = kind === "check" || !now ? excerpt : (hold?.original?.body ?? now.excerpt);
 	const before = hold?.original && [hold.original.displayName, hold.original.intro];
 	const earlier = kind === "report" ? excerpt : before?.filter(Boolean).join(" / ");
 	return (
@@ -30,12 +28,9 @@ export default function CaseContent({ record }) {
 				<LabelledValue label={t("posts.payType.hourly")} value={formatWon(now.hourlyWage)} />
 			)}
 			{photoUrl && (
-				<Photo
-					isSecret
-					fit="contain"
+				<ZoomablePhoto
 					url={photoUrl}
-					label={t("moderation.console.proof")}
-					style={styles.proof}
+					label={t(kind === "check" ? "moderation.console.proof" : "chat.photo")}
 				/>
 			)}
 			{kind !== "check" && now?.photoUrls.length > 0 && <Gallery urls={now.photoUrls} />}
@@ -53,8 +48,3 @@ export default function CaseContent({ record }) {
 		</Panel>
 	);
 }
-
-const useStyles = makeStyles(({ radius }) => ({
-	// The shape of an A4 sheet.
-	proof: { aspectRatio: 210 / 297, borderRadius: radius.md },
-}));

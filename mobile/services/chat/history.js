@@ -39,6 +39,9 @@ export function createHistory({ store, fetchMessages }) {
 			const afterSeq = Math.max(0, last.seq - PAGE);
 			let cursor = await load(threadId, { afterSeq, limit: CATCH_UP_PAGE });
 			while (cursor && !isStopped) cursor = await load(threadId, { cursor, limit: CATCH_UP_PAGE });
+			// An older message that came as removed may have been restored since.
+			for (const { seq, removed } of held(threadId) ?? [])
+				if (removed && seq <= afterSeq) await load(threadId, { afterSeq: seq - 1, limit: 1 });
 		},
 
 		loadOlder: (threadId) => load(threadId, { beforeSeq: held(threadId)[0].seq, limit: PAGE }),

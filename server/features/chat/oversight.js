@@ -1,32 +1,57 @@
 // What the operator's decisions do to threads, and to the rooms that are open.
+import { sql } from "kysely";
 import { emitTo } from "../../platform/realtime.js";
 import { tellChanged } from "../../platform/topics.js";
+import { liftHold } from "../holds/holds.js";
 import { erasePhotos } from "../photos/photos.js";
 import { peerIdIn, takesPart } from "./access.js";
 
 /** A thread's messages are numbered without gaps, so one that is taken down keeps its place. */
 const REMOVED_MESSAGE = "운영자가 삭제한 메시지예요. (Removed by the operator.)";
 
-export async function removeMessage(ctx, id) {
-	const { threadId, seq, photoUrl, appointment, hostId, guestId } = await ctx.db
+/** All that a take-down replaces in a message, in the form that `rewriteMessage` takes. */
+const contentOfMessage = (ctx, id) =>
+	ctx.db
 		.selectFrom("messages")
-		.innerJoin("threads", "threads.id", "messages.threadId")
-		.select(["threadId", "seq", "photoUrl", "appointment", "hostId", "guestId"])
-		.where("messages.id", "=", id)
-		.executeTakeFirstOrThrow();
-	await ctx.db
-		.updateTable("messages")
-		.set({ body: REMOVED_MESSAGE, photoUrl: null, appointment: null, removed: true })
+		.select(["body", "photoUrl", "appointment", "removed"])
+		.select(
+			sql`(select place from appointments where id = (appointment ->> 'id')::uuid)`.as("place"),
+		)
 		.where("id", "=", id)
-		.execute();
-	if (photoUrl) await erasePhotos(ctx, [photoUrl]);
-	if (appointment)
-		await ctx.db
-			.updateTable("appointments")
-			.set({ place: "" })
-			.where("id", "=", appointment.id)
-			.execute();
+		.forNoKeyUpdate()
+		.executeTakeFirstOrThrow();
+
+const setPlace = (ctx, { id }, place) =>
+	ctx.db.updateTable("appointments").set({ place }).where("id", "=", id).execute();
+
+export async function rewriteMessage(ctx, id, { place, ...content }) {
+	const { threadId, seq, hostId, guestId } = await ctx.db
+		.updateTable("messages")
+		.from("threads")
+		.set(content)
+		.whereRef("threads.id", "=", "messages.threadId")
+		.where("messages.id", "=", id)
+		.returning(["threadId", "seq", "hostId", "guestId"])
+		.executeTakeFirstOrThrow();
+	if (place) await setPlace(ctx, content.appointment, place);
 	emitTo(ctx, [hostId, guestId], "thread:changed", { threadId, seq });
+}
+
+/** Replaces a message on both sides, and gives what it held. */
+export async function blankMessage(ctx, id) {
+	const content = await contentOfMessage(ctx, id);
+	const blank = { body: REMOVED_MESSAGE, photoUrl: null, appointment: null, removed: true };
+	await rewriteMessage(ctx, id, blank);
+	if (content.appointment) await setPlace(ctx, content.appointment, "");
+	return content;
+}
+
+/** This is for good, even if the message was only hidden until now. */
+export async function removeMessage(ctx, id) {
+	const hold = await liftHold(ctx, "message", id);
+	const content = await blankMessage(ctx, id);
+	const { photoUrl } = hold?.original ?? content;
+	if (photoUrl) await erasePhotos(ctx, [photoUrl]);
 }
 
 /** Refreshes the open chat rooms of an account that has been suspended or reinstated. */

@@ -40,9 +40,16 @@ async function messagesBefore(ctx, id) {
 	return rows;
 }
 
-function actionsOnContent({ kind, targetType, closedAt, outcome }, { target, hold }) {
+/** A deleted account can have no hold, so its message can only be removed. */
+function actionsOnMessage({ target, hold, author }) {
+	if (hold) return ["restore", "remove"];
+	if (target.isRemoved) return [];
+	return author.deletedAt ? ["remove"] : ["hide", "remove"];
+}
+
+function actionsOnContent({ kind, targetType, closedAt }, { target, hold, author }) {
 	if (!target || kind === "check" || targetType === "account") return [];
-	if (targetType === "message") return outcome === "taken_down" ? [] : ["remove"];
+	if (targetType === "message") return actionsOnMessage({ target, hold, author });
 	if (!hold) return ["hide"];
 	if (!hold.reason) return closedAt ? [] : ["hide", "release"];
 	return targetType === "user" ? ["release", "restore"] : ["restore"];
@@ -56,7 +63,7 @@ function actionsFor(record, { author, operatorId, isClaimChanged, ...state }) {
 	const isOpen = !record.closedAt;
 	const onAccount = author.suspendedAt ? "reinstate" : "suspend";
 	return [
-		...actionsOnContent(record, state),
+		...actionsOnContent(record, { ...state, author }),
 		isOpen && record.kind === "check" && !isClaimChanged && "approve",
 		isOpen && record.kind === "check" && "reject",
 		!author.deletedAt && author.id !== operatorId && onAccount,
@@ -90,6 +97,9 @@ export async function readCase(ctx, operatorId, id) {
 		...shown,
 		...file,
 		reporterName: reporterId && (await authorOf(ctx, reporterId)).displayName,
+		// The document to check, or the photo of a message that is reported or hidden.
+		photoUrl:
+			record.photoUrl ?? hold?.original?.photoUrl ?? (isOpenChatReport ? target?.photoUrl : null),
 		now: target && {
 			excerpt: target.excerpt,
 			hourlyWage: target.hourlyWage,

@@ -8,4 +8,11 @@ export default [
 		holds: ({ url }) => sql`messages.photo_url = ${url}`,
 		shownTo: isOperator,
 	},
+	{
+		purpose: "chat",
+		from: sql`holds`,
+		holds: ({ url, ownerId }) =>
+			sql`holds.author_id = ${ownerId} and holds.original ->> 'photoUrl' = ${url}`,
+		shownTo: isOperator,
+	},
 ];

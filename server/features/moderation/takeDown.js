@@ -1,6 +1,6 @@
 // Taking content out of sight, and bringing it back. Neither touches a hire or a chat.
 import { sql } from "kysely";
-import { removeMessage } from "../chat/oversight.js";
+import { blankMessage, removeMessage, rewriteMessage } from "../chat/oversight.js";
 import { liftHold, placeHold } from "../holds/holds.js";
 import { refreshFollowers } from "../listings/audience.js";
 import { removeListing } from "../listings/listing.js";
@@ -44,6 +44,13 @@ const refreshReaders = (ctx, { type, id }) =>
 
 export async function hideTarget(ctx, target, { reason, note }) {
 	const { type, id, authorId } = target;
+	if (type === "message")
+		return placeHold(ctx, type, id, {
+			authorId,
+			reason,
+			note,
+			original: await blankMessage(ctx, id),
+		});
 	const original = type === "user" ? await wordsOfUser(ctx, id) : undefined;
 	await refreshReaders(ctx, target);
 	await placeHold(ctx, type, id, { authorId, reason, note, original });
@@ -57,7 +64,8 @@ export async function hideTarget(ctx, target, { reason, note }) {
 export async function showTarget(ctx, target, { restores }) {
 	const hold = await liftHold(ctx, target.type, target.id);
 	if (!hold) return false;
-	if (restores && hold.original) await rewriteUser(ctx, target.id, hold.original);
+	const rewrite = target.type === "message" ? rewriteMessage : rewriteUser;
+	if (restores && hold.original) await rewrite(ctx, target.id, hold.original);
 	await announceReleased(ctx, postsOf(target.id));
 	await refreshReaders(ctx, target);
 	return true;

@@ -42,11 +42,8 @@ const TARGETS = {
 		db
 			.selectFrom("messages")
 			.innerJoin("threads", "threads.id", "messages.threadId")
-			.select(["senderId as authorId", NO_LABEL, joined("body")])
-			.select([
-				sql`array_remove(array[photo_url], null)`.as("photoUrls"),
-				sql`array[host_id, guest_id]`.as("readers"),
-			])
+			.select(["senderId as authorId", NO_LABEL, "removed as isRemoved", joined("body")])
+			.select(["photoUrl", sql`array[host_id, guest_id]`.as("readers")])
 			.where("messages.id", "=", id),
 };
 

@@ -8,7 +8,9 @@ const LOG_KEPT_MS = 3 * 366 * DAY_MS;
 
 async function sweep(ctx) {
 	const yearAgo = new Date(ctx.clock.now() - CASES_KEPT_MS);
-	await sql`delete from holds where not ${TARGET_STANDS}`.execute(ctx.db);
+	await sql`
+		delete from holds
+		where not ${TARGET_STANDS} or target_type = 'message' and created_at <= ${yearAgo}`.execute(ctx.db);
 	const { rows } = await sql`
 		delete from reviews where closed_at <= ${yearAgo} or closed_at is null and not ${TARGET_STANDS}
 		returning photo_url`.execute(ctx.db);
