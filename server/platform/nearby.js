@@ -176,7 +176,7 @@ export async function findNearby(ctx, query, { rows, present = (row) => row, ...
 
 /**
  * A select of one whole `page` as JSON, where `item` is the JSON text of the row at `near`. It comes
- * in base64, which Node turns into bytes five times faster than it does text with Hangul in it.
+ * in base64, which spares Node decoding its Hangul into a string and encoding it again.
  */
 export function jsonPageOf(values, source, item) {
 	const position = sql`json_build_array(distance, (extract(epoch from time) * 1000)::bigint, key)`;

@@ -6,7 +6,7 @@ import { sql } from "kysely";
 import { rowsNear } from "../../tests/support/bruteForce.js";
 import { GANGNAM } from "../../tests/support/fixtures.js";
 import { startTestServer } from "../../tests/support/testServer.js";
-import { findNearby, withinRadius } from "./nearby.js";
+import { findNearby, jsonPageOf, pageValues, withinRadius } from "./nearby.js";
 import { findPins, PIN_CAP } from "./pins.js";
 
 const server = await startTestServer();
@@ -40,6 +40,8 @@ const shops = await ctx.db
 	)
 	.returningAll()
 	.execute();
+
+const readPins = async (area, source) => JSON.parse(await findPins(ctx, area, source));
 
 async function listAll(query) {
 	const items = [];
@@ -88,8 +90,7 @@ test("paging by distance equals brute force", () =>
 					.execute();
 				assert.equal(inCircle.length, expected.length);
 
-				const { pins } = await findPins(
-					ctx,
+				const { pins } = await readPins(
 					{ ...origin, radiusKm },
 					{ table: "shops", where: sql`shops.promoted` },
 				);
@@ -100,6 +101,29 @@ test("paging by distance equals brute force", () =>
 			},
 		),
 		{ seed: 2, numRuns: 30 },
+	));
+
+test("a page is the same in whatever order its rings are tried", () =>
+	fc.assert(
+		fc.asyncProperty(pointNear, fc.constantFrom(...RADII_KM), async (origin, radiusKm) => {
+			const area = { ...origin, radiusKm };
+			const values = pageValues({ ...area, limit: 20 });
+			const last = values.rings.pop();
+			const expected = rowsNear(shops, area).slice(0, 20);
+			for (const rings of [
+				[last, ...values.rings],
+				[...values.rings.toReversed(), last],
+			]) {
+				const source = { table: "shops", where: sql`true` };
+				const select = jsonPageOf({ ...values, rings }, source, sql`to_json(near.key)::text`);
+				const [{ page }] = (await select.execute(ctx.db)).rows;
+				assert.deepEqual(
+					JSON.parse(Buffer.from(page, "base64")).items,
+					expected.map((shop) => shop.id),
+				);
+			}
+		}),
+		{ seed: 3, numRuns: 10 },
 	));
 
 test("a search at a pole or the date line is answered", async () => {
@@ -129,7 +153,7 @@ test("pins are whole up to the cap, and past it stop short of the radius and say
 	};
 	async function counts() {
 		const area = { ...GANGNAM, radiusKm: 10 };
-		const { pins, truncated } = await findPins(ctx, area, { table: "spots", where: sql`true` });
+		const { pins, truncated } = await readPins(area, { table: "spots", where: sql`true` });
 		return [pins.map(([, , count]) => count), truncated];
 	}
 

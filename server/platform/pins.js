@@ -9,7 +9,7 @@ const SPAN_GROWTH = 1.5;
 const SPAN_STEPS = 12;
 
 /**
- * The select whose one row `findPins` gives. Counting rows in a box is far cheaper than sorting
+ * The select of the `map` that `findPins` gives. Counting rows in a box is far cheaper than sorting
  * them by distance, so a crowded map is cut at the first of some growing spans whose box is over
  * the cap.
  */
@@ -19,30 +19,31 @@ export function pinsOf(circle, source) {
 		sql`from ${table} where ${inBox(source, boxOf(circle, metres))} and (${source.where})`;
 	// In the order of the index by band, which spares a sort.
 	const point = source.box ? sql`lng, lat` : sql`band, lng, lat`;
+	// Each `offset 0` keeps a subquery apart from its parent, so that its values are worked out once.
 	return sql`
-		select cut.metres is not null as truncated, (
-			select coalesce(json_agg(array[lat, lng, count]), '[]') from (
-				select * from (
-					select *, ${distanceSql(source.table, circle)} as distance
-					from (select lat, lng, count(*) ${within(sql`span.metres`)} group by ${point}) ${table} offset 0
-				) point where distance <= span.metres order by distance
-			) pin) as pins
+		select concat('{"truncated":', to_json(cut.metres is not null), ',"pins":[', (
+			select string_agg(concat('[', lat, ',', lng, ',', count, ']'), ',' order by distance) from (
+				select *, ${distanceSql(source.table, circle)} as distance
+				from (select lat, lng, count(*) ${within(sql`span.metres`)} group by ${point}) ${table} offset 0
+			) point where distance <= span.metres), ']}') as map
 		from (
 			select (
 				select step.metres from (
-					select ${circle.radiusM}::float8 / ${sql.lit(SPAN_GROWTH)}::float8 ^ steps as metres
-					from generate_series(${sql.lit(SPAN_STEPS)}, 1, -1) steps offset 0
+					select ${circle.radiusM}::float8 / ${sql.lit(SPAN_GROWTH)}::float8 ^ steps as metres, turn
+					from generate_series(${sql.lit(SPAN_STEPS)}, 1, -1) with ordinality tried(steps, turn) offset 0
 				) step
-				where exists (select ${within(sql`step.metres`)} offset (select ${sql.lit(PIN_CAP)})) limit 1
+				where exists (select ${within(sql`step.metres`)} offset (select ${sql.lit(PIN_CAP)}))
+				order by turn limit 1
 			) as metres offset 0
 		) cut, lateral (select coalesce(cut.metres, ${circle.radiusM}) as metres offset 0) span`;
 }
 
 /**
- * `{ pins: [[lat, lng, count], …], truncated }`, one pin per distinct point, nearest first. With
- * over `PIN_CAP` rows in range they may stop short of the radius, and `truncated` then says so.
+ * The JSON text of `{ pins: [[lat, lng, count], …], truncated }`, one pin per distinct point, nearest
+ * first. With over `PIN_CAP` rows in range they may stop short of the radius, and `truncated` then
+ * says so. It stays text because Node would only parse thousands of pins to write them out again.
  */
 export async function findPins(ctx, area, source) {
 	const { rows } = await prepared(pinsOf(circleAround(area), source)).execute(ctx.db);
-	return rows[0];
+	return rows[0].map;
 }

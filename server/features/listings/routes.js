@@ -6,6 +6,7 @@ import {
 	listingSearchQuery,
 	pageQuery,
 } from "@local-part-time-job/domain";
+import { writtenJson } from "../../platform/http/writtenJson.js";
 import { creating } from "../../platform/idempotency.js";
 import { listOwnListings, viewListing } from "./detail.js";
 import { changeListing, createListing, ownListing, removeListing } from "./listing.js";
@@ -64,7 +65,7 @@ export default async function listingRoutes(app, { ctx }) {
 				querystring: listingPinsQuery,
 			},
 		},
-		({ user, query }) => pinListings(ctx, user.id, query),
+		writtenJson(({ user, query }) => pinListings(ctx, user.id, query)),
 	);
 
 	app.get(

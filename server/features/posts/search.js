@@ -131,7 +131,7 @@ export async function searchPosts(ctx, viewerId, query) {
 const pinRows = defineSearch(wholeArea(PIN_CAP), pinsOf);
 
 export async function pinPosts(ctx, viewerId, query) {
-	return (await pinRows(ctx, viewerId, query))[0];
+	return (await pinRows(ctx, viewerId, query))[0].map;
 }
 
 const countRows = defineSearch(

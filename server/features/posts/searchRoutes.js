@@ -1,5 +1,6 @@
 import { areaSearch, POST_COUNT_CAP, postFilters, nearbyQuery } from "@local-part-time-job/domain";
 import { OPEN_TO_GUESTS, viewerOf } from "../../platform/http/guests.js";
+import { writtenJson } from "../../platform/http/writtenJson.js";
 import { countPosts, pinPosts, searchPosts } from "./search.js";
 
 export default async function searchRoutes(app, { ctx }) {
@@ -13,11 +14,7 @@ export default async function searchRoutes(app, { ctx }) {
 				querystring: nearbyQuery.extend(postFilters.shape),
 			},
 		},
-		async (request, reply) => {
-			const page = await searchPosts(ctx, viewerOf(request), request.query);
-			reply.type("application/json; charset=utf-8");
-			return page;
-		},
+		writtenJson((request) => searchPosts(ctx, viewerOf(request), request.query)),
 	);
 
 	app.get(
@@ -46,6 +43,6 @@ export default async function searchRoutes(app, { ctx }) {
 				querystring: areaSearch,
 			},
 		},
-		(request) => pinPosts(ctx, viewerOf(request), request.query),
+		writtenJson((request) => pinPosts(ctx, viewerOf(request), request.query)),
 	);
 }

@@ -1,6 +1,7 @@
 import { areaQuery, nearbyQuery } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { OPEN_TO_GUESTS, viewerOf } from "../../platform/http/guests.js";
+import { writtenJson } from "../../platform/http/writtenJson.js";
 import { findNearby } from "../../platform/nearby.js";
 import { findPins } from "../../platform/pins.js";
 import { notBlocked } from "../blocks/blocks.js";
@@ -34,6 +35,6 @@ export default async function eateryRoutes(app, { ctx }) {
 			cost: "search",
 			schema: { summary: "Promoted shops as map pins", querystring: areaQuery },
 		},
-		(request) => findPins(ctx, request.query, eateriesFor(viewerOf(request))),
+		writtenJson((request) => findPins(ctx, request.query, eateriesFor(viewerOf(request)))),
 	);
 }

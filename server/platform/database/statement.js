@@ -11,6 +11,7 @@ function forEachCall(types, build) {
 	const given = Object.fromEntries(names.map((name) => [name, sql.raw(`call."${name}"`)]));
 	const list = (describe) => sql.raw(names.map(describe).join());
 	// In a subquery the array is hidden from the planner, which then keeps one plan for all calls.
+	// `offset 0` has the query run whole for each call, where the planner might make one join of them.
 	return prepared(sql`
 		select call.turn, answer.*
 		from rows from (json_to_recordset((select $1::json)) as (${list((name) => `"${name}" ${types[name]}`)}))
