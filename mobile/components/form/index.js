@@ -6,6 +6,7 @@ export { default as FormDialog } from "./FormDialog";
 export { default as FormScreen } from "./FormScreen";
 export { default as PickerField } from "./PickerField";
 export { default as PillsField } from "./PillsField";
+export { default as RemovablePanel } from "./RemovablePanel";
 export { default as Select } from "./Select";
 export { default as ShiftFields } from "./ShiftFields";
 export { default as StepsFooter } from "./StepsFooter";

@@ -2,8 +2,8 @@ import { MOST_ALLOWANCES } from "@local-part-time-job/domain";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { formatWon } from "../../utils/text/format";
-import { SwitchField, TextField } from "../form";
-import { Banner, Button, IconButton, Panel } from "../ui";
+import { RemovablePanel, SwitchField, TextField } from "../form";
+import { Banner, Button } from "../ui";
 
 /** `unsettled` is a holiday premium that the law leaves open, which is offered as an allowance. */
 export default function AllowanceFields({ form, unsettled }) {
@@ -31,20 +31,12 @@ export default function AllowanceFields({ form, unsettled }) {
 					name: `allowances.${index}.${name}`,
 					label: t(`papers.option.${name}`),
 				});
-				const removal = (
-					<IconButton
-						icon="trash-outline"
-						tone="secondary"
-						label={t("common.remove", { label: title })}
-						onPress={() => remove(index)}
-					/>
-				);
 				return (
-					<Panel key={id} title={title} icon="add-circle" action={removal}>
+					<RemovablePanel key={id} title={title} icon="add-circle" onRemove={() => remove(index)}>
 						<TextField {...field("name")} />
 						<TextField {...field("amount")} inputMode="numeric" />
 						<SwitchField {...field("taxFree")} hint={t("papers.option.taxFreeHint")} />
-					</Panel>
+					</RemovablePanel>
 				);
 			})}
 			{fields.length < MOST_ALLOWANCES && (

@@ -3,8 +3,8 @@ import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { formatMonths } from "../../utils/text/format";
 import { categoryOptions } from "../../utils/text/options";
-import { PickerField, TextField } from "../form";
-import { Button, IconButton, Panel } from "../ui";
+import { PickerField, RemovablePanel, TextField } from "../form";
+import { Button } from "../ui";
 
 /** Long service is counted in years, so the months are read back that way. */
 function MonthsField(field) {
@@ -26,21 +26,13 @@ export default function ExperienceFields({ form }) {
 					name: `experiences.${index}.${name}`,
 					label: t(`people.resumes.${name}`),
 				});
-				const removal = (
-					<IconButton
-						icon="trash-outline"
-						tone="secondary"
-						label={t("common.remove", { label: title })}
-						onPress={() => remove(index)}
-					/>
-				);
 				return (
-					<Panel key={id} title={title} icon="briefcase" action={removal}>
+					<RemovablePanel key={id} title={title} icon="briefcase" onRemove={() => remove(index)}>
 						<TextField {...field("shop")} />
 						<TextField {...field("role")} placeholder={t("people.resumes.rolePlaceholder")} />
 						<MonthsField {...field("months")} />
 						<PickerField {...field("category")} optional options={categoryOptions()} />
-					</Panel>
+					</RemovablePanel>
 				);
 			})}
 			{fields.length < MAX_EXPERIENCES && (
