@@ -67,7 +67,7 @@ export const appointmentAnswer = z.object({
 	status: z.enum(["accepted", "declined", "cancelled"]),
 });
 
-/** Whether an appointment is still ahead, and has been neither turned down nor called off. */
+/** Whether an appointment is still ahead, and has been neither declined nor cancelled. */
 export const isStanding = (appointment, now) =>
 	["proposed", "accepted"].includes(appointment?.status) && new Date(appointment.startsAt) > now;
 

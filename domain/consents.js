@@ -17,7 +17,7 @@ export const currentVersion = (purpose) => CONSENT_VERSIONS[purpose].at(-1);
 export const consentTo = (purposes) =>
 	Object.fromEntries(purposes.map((purpose) => [purpose, currentVersion(purpose)]));
 
-/** An older app shows an older text, and what it showed is what is recorded. */
+/** An older app shows an older text, so the version that it showed is the one that is recorded. */
 export const consentSchema = z.object(
 	Object.fromEntries(
 		Object.entries(CONSENT_VERSIONS).map(([purpose, versions]) => [

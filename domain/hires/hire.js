@@ -73,8 +73,9 @@ function firstWorkingDay(hire, stretch) {
 }
 
 /**
- * Whether the latest stretch may still be called off as if it had never been: until its first
- * working day is over, or on the day of a hire that was recorded late, unless work is on record.
+ * Whether the latest stretch may still be cancelled, which removes it. That is possible until its
+ * first working day is over, or on the day of a hire that was recorded late, unless work is on
+ * record.
  */
 export function mayCancel(hire, today) {
 	const stretch = hire.stretches.at(-1);

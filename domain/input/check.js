@@ -64,7 +64,10 @@ function explain(issue) {
 	}
 }
 
-/** A fault in one value of a list is the list's: "categories", but "experiences.0.months". */
+/**
+ * An error in one value of a plain list is reported on the list, as "categories". In a list of
+ * objects it is reported on the field, as "experiences.0.months".
+ */
 const fieldAt = (path) => path.join(".").replace(/\.\d+$/, "") || "body";
 
 /** `{ value }` if the input passes the schema, otherwise `{ error }`, an InvalidInput. */

@@ -1,4 +1,4 @@
-// A listing's sums. docs/premises.md names the law behind each.
+// The sums of a listing. docs/premises.md names the law behind each.
 export const M2_PER_PYEONG = 400 / 121;
 
 const FEWEST_COMPARABLES = 5;
@@ -41,7 +41,7 @@ export function premisesFigures({ dealType, price, deposit, monthlyRent, areaM2 
 export function buyerFigures(listing) {
 	const { dealType, price, areaM2, maintenanceFee, monthlyProfit } = listing;
 	const figures = premisesFigures(listing);
-	// A sale's rent, if it has one, is a sitting tenant's and no cost to the buyer.
+	// If a listing for sale has a rent, a sitting tenant pays it, so it is no cost to the buyer.
 	const rent = dealType === "sale" ? null : listing.monthlyRent;
 	const monthlyFixedCost = (rent ?? 0) + (maintenanceFee ?? 0);
 	// The deposit comes back, so only key money has to be earned again.

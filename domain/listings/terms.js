@@ -11,7 +11,10 @@ function amountsOf(listing) {
 
 const MONTHLY = ["monthlyRent", "maintenanceFee"];
 
-/** A zero too many or too few, or 만원 taken for won, is a slip and not a new offer. */
+/**
+ * A zero too many or too few, or 만원 mistaken for won, is treated as a typing mistake and not as a
+ * new price.
+ */
 const isSlip = (from, to) => from > 0 && to > 0 && Math.max(from / to, to / from) >= 10;
 
 /**

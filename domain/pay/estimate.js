@@ -78,7 +78,7 @@ function usualCosts(job, standing, rates) {
 	const days = job.weekdays.length;
 	const week = weekOfWork(job.shift, days);
 	const weekInMonths = 1 / weeksToMonth(1);
-	// A shift bears its share of whatever its week earns.
+	// The cost of a shift includes its share of whatever its week earns.
 	const shift = job.lastsAWeek
 		? mapValues(week, (minutes) => minutes / days)
 		: weekOfWork(job.shift, 1);

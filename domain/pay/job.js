@@ -67,7 +67,8 @@ export const WORK_PAID_BY = {
 
 /**
  * A whole hourly wage falls a few won short of the daily or monthly amount that it came from. This
- * gives those won for each paid minute, so that an estimate adds up to the amount that was quoted.
+ * gives the shortfall for each paid minute, so that an estimate adds up to the amount that was
+ * quoted.
  */
 function leftOverOf(job, { payType, payAmount }) {
 	const work = payAmount && WORK_PAID_BY[payType]?.(job);

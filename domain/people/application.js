@@ -27,7 +27,9 @@ export const consentFields = {
 	seenTerms,
 };
 
-/** No birth date is kept, so on an adults-only post the seeker's word is what counts. */
+/**
+ * No birth date is stored, so on an adults-only post the seeker's own confirmation is what counts.
+ */
 export const askingAdult = (schema, post) =>
 	schema.refine(
 		({ confirmsAdult }) => confirmsAdult || !post.adultsOnly,

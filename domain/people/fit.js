@@ -1,5 +1,6 @@
-// The fit checklist informs both sides and bars nobody. A requirement is "missing" only if what
-// the seeker has said falls short of it; where nothing was said on the subject it is "unknown".
+// The fit checklist is only information, and never stops anyone from applying. A requirement is
+// "missing" only if what the seeker has said falls short of it; where nothing was said on the
+// subject it is "unknown".
 import { namesHealthCertificate, recogniseCertificate } from "../trade/certificateNames.js";
 import { healthCertificateValid } from "./qualifications.js";
 import { totalMonths } from "./resume.js";

@@ -23,7 +23,7 @@ export const dayPayOf = (terms, shop) =>
 		? terms.payAmount
 		: quoteAt({ ...terms, payType: "daily" }, shop, terms.hourlyWage);
 
-/** Owners name round amounts. */
+/** Owners quote round amounts, so a suggested amount is a multiple of this. */
 const ROUND_AMOUNT = { hourly: 100, daily: 1000, monthly: 10_000 };
 
 /** The pay field of some terms, at the first round amount that is worth an hourly `wage`. */

@@ -34,7 +34,7 @@ const briefly = ({ date, startTime, endTime }) => ({ date, startTime, endTime })
 
 export const moveDetails = (before, after) => ({ before: briefly(before), after: briefly(after) });
 
-/** One stored shift as it should be, or null if it should go without trace. */
+/** One stored shift as it should now be, or null if it should be deleted. */
 function followed(hire, shift, planned, now) {
 	if (shift.cancelledBy === "hire") {
 		if (!planned) return shift;

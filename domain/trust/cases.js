@@ -21,7 +21,7 @@ const ACTIONS = [
 	"reinstate",
 ];
 
-/** Whoever these are done to is told why. */
+/** These actions need a reason, which is passed on to the user whom they affect. */
 export const ACTIONS_WITH_REASON = ["hide", "remove", "suspend"];
 
 export const needsNote = ({ action, reason }) => action === "reject" || reason === "other";

@@ -60,7 +60,7 @@ export const PATTERNS = {
 	],
 };
 
-/** Naming one of these holds nothing, unless the text also has a lure. */
+/** Naming one of these messengers holds a post only if its text also has a lure. */
 export const MESSENGERS = [
 	"텔레그[램렘]|카카오톡|카톡|오픈채팅|오픈톡|위챗|왓츠앱|라인(?:아이디|id|추가|으로연락)|시그널(?:로|앱|아이디)",
 	"^(?:텔레(?![비마파])|텔그|ㅌㄹㄱㄹ|ㅌㄹ|ㅋㅌ)",

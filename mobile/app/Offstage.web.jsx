@@ -10,7 +10,8 @@ export default function Offstage({ children }) {
 export const STACK_OPTIONS = { presentation: "transparentModal" };
 
 const styles = StyleSheet.create({
-	// The tabs switch pointer events off and on, which every element inside would inherit.
+	// The tabs would otherwise switch pointer events off and on, and every element inside would have
+	// to be restyled.
 	screen: { flex: 1, contain: "strict", pointerEvents: "auto" },
 	behind: { contentVisibility: "hidden" },
 });

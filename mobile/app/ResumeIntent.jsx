@@ -8,7 +8,7 @@ import { useAction } from "../hooks/shared/useAction";
 import { fetchPost } from "../services/postService";
 import { dropIntent, useJoinStore } from "../src/stores/useJoinStore";
 
-/** While one of these is open, the action is still being done. */
+/** While one of these screens is open, the user is still carrying out the action. */
 const BUSY_SCREENS = ["Apply", "ChatRoom"];
 
 function Resume({ action, postId, search }) {

@@ -65,14 +65,17 @@ function keepAccount(user) {
 
 export const changeAccount = async (changes) => keepAccount(await api.put("/me", changes));
 
-/** It names the one switch, so it leaves alone what another device has done to the others. */
+/** It sends only the one switch, so it does not undo what another device has done to the others. */
 export async function setTopicMuted({ topic, isMuted }) {
 	const path = `/me/muted-topics/${topic}`;
 	await (isMuted ? api.put(path) : api.delete(path));
 	keepAccount(await api.get("/me"));
 }
 
-/** Takes in what was changed on other devices. With no answer, the stored user serves. */
+/**
+ * Fetches the account, to take in changes from other devices. If the server does not answer, the
+ * stored user is kept.
+ */
 export async function refreshAccount() {
 	const { token, user: stored } = useSessionStore.getState();
 	const user = token && (await api.get("/me").catch(() => null));

@@ -14,7 +14,7 @@ export class ApiError extends Error {
 		Object.assign(this, { status, code, fields });
 	}
 
-	/** Unlike a refusal, it does not prove that the server did nothing. */
+	/** A request with no answer may still have been carried out, which a refused one never is. */
 	get mayHaveWorked() {
 		return this.status === 0 || this.status >= 500;
 	}

@@ -1,6 +1,9 @@
 import { api } from "./httpClient";
 
-/** Any other failure, such as a closed post or a fault on the server, is no fact about the person. */
+/**
+ * Whether a refusal concerns only this seeker. Any other failure, such as a closed post or a fault
+ * on the server, would affect every offer.
+ */
 const isAboutThePerson = ({ code }) =>
 	["already_offered", "already_applied", "blocked", "not_found"].includes(code);
 

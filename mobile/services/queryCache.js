@@ -19,7 +19,10 @@ const CACHE_VERSION = "1";
 const KEPT_MS = 14 * DAY_MS;
 /** Android cannot read back a stored value of more than 2 MB, and Hangul takes three bytes. */
 const KEPT_CHARACTERS = 650_000;
-/** Writing it takes several frames, which must not fall between a tap and its answer. */
+/**
+ * Saving the cache takes several frames, so it is put off, to keep it from falling between a tap
+ * and its answer.
+ */
 const SAVE_AFTER_MS = 1000;
 
 export const queryClient = new QueryClient({

@@ -15,7 +15,10 @@ export async function beginSession({ token, user }) {
 	useSessionStore.setState({ token, user });
 }
 
-/** The server no longer knows `token`. The user stays, so that unsent messages can wait. */
+/**
+ * Call this when the server no longer knows `token`. The user is kept, so that unsent messages can
+ * wait for the next sign-in.
+ */
 export async function expireSession(token) {
 	if (!token || token !== useSessionStore.getState().token) return;
 	useSessionStore.setState({ token: null });

@@ -8,7 +8,7 @@ export const linkToPost = (id) => `${SITE_URL}/jobs/${id}?via=link`;
 
 export const linkToShop = (id) => `${SITE_URL}/shops/${id}?via=link`;
 
-/** A view that cannot be counted, for want of a signal, is no concern of the reader's. */
+/** If the view cannot be counted because there is no signal, the reader need not be told. */
 export function countLinkView(postId) {
 	const visitorId = useVisitorStore.getState().visitorId ?? randomUUID();
 	useVisitorStore.setState({ visitorId });

@@ -13,7 +13,7 @@ import { createLog } from "../platform/log.js";
 import { OperatorError } from "../platform/operatorError.js";
 import { TASKS } from "./tasks.js";
 
-// Relative to DATA_DIR, because a socket's path may not pass about 100 bytes.
+// This path is relative to DATA_DIR, because a socket's path cannot be longer than about 100 bytes.
 const FOLDER = "control";
 const SOCKET = `${FOLDER}/socket`;
 
@@ -26,7 +26,8 @@ async function answer(ctx, connection) {
 	connection.once("close", () => abandoned.abort());
 	const onProgress = (progress) =>
 		connection.writableNeedDrain || connection.write(lineOf({ progress }));
-	// Reading to the end would otherwise close the connection before the reply.
+	// Without this option, reading the request to its end would close the connection before the reply
+	// is sent.
 	const { task, input } = await json(connection.iterator({ destroyOnReturn: false }));
 	try {
 		return {

@@ -17,7 +17,7 @@ after(() => server.stop());
 
 const command = (...words) => commandOutput(env, ...words);
 
-/** An owner and a seeker who chat about a post, in a place of their own. */
+/** Makes an owner and a seeker who chat about a post, far from every other test's. */
 async function scene() {
 	const place = freshPlace();
 	const [owner, seeker] = [await signUp(server.url, "owner"), await signUp(server.url, "seeker")];

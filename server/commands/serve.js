@@ -11,7 +11,10 @@ import { listenForTasks } from "./control.js";
 
 const BROWSER_APP = fileURLToPath(new URL("../../mobile/dist", import.meta.url));
 
-/** A phone that loses its signal in the middle of an upload would otherwise hold up the end. */
+/**
+ * How long shutdown waits for requests. Without a limit, a phone that loses its signal in the
+ * middle of an upload would hold it up.
+ */
 const DRAIN_MS = 10_000;
 
 const LISTEN_FAILURES = {

@@ -219,7 +219,8 @@ test("no malformed value makes a route fail", async () => {
 				failures.add(`POST /photos ${json.slice(0, 80)}`);
 	}
 	assert.deepEqual([...failures], []);
-	// With a lost session, every answer above would have been a harmless 401.
+	// This proves that the session is still valid. Had it been lost, every answer above would have
+	// been a 401, and the test would have shown nothing.
 	for (const caller of new Set(routes.map((row) => row.caller)))
 		assert.equal(await call(caller, "GET /me"), 200);
 });

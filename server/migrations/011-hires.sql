@@ -65,7 +65,8 @@ from (
 	) both_kinds order by job_post_id, seeker_id, hired_at
 ) hired
 left join departures using (job_post_id, seeker_id),
--- Where the post went with its shop, that shop's id is lost, and the post's stands in for it.
+-- If the post was deleted with its shop, the shop's id is lost, so the post's id is used in its
+-- place.
 lateral (select post_copy || coalesce(
 	(select terms from post_terms where id = job_post_id), jsonb_build_object('shopId', job_post_id)) as terms) agreed,
 lateral (select

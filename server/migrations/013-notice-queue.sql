@@ -9,7 +9,7 @@ drop index notices_coalesce_idx;
 create index on notices (subject_id);
 create index on notices (actor_id) where actor_id is not null;
 
--- What has been said already gets its key, so that it is not said again.
+-- Notices that were already sent get their keys, so that they are not sent again.
 update notices set key = said.key
 from (
 	select distinct on (user_id, subject_id) notices.id, posts.start_date::text as key

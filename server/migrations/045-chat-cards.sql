@@ -1,4 +1,5 @@
--- A meeting that one side of a thread proposed. It names no user, so it cannot name a concealed one.
+-- A meeting that one side of a thread proposed. It stores no user's id, so it cannot reveal a
+-- concealed seller.
 create table appointments (
 	id uuid primary key default gen_random_uuid(),
 	thread_id uuid not null references threads,

@@ -1,6 +1,7 @@
 create table operators (user_id uuid primary key references users);
 
--- What is out of sight, and why. Lifting a hold brings its record back unchanged.
+-- The records that are hidden from others, and why. Lifting a hold brings its record back
+-- unchanged.
 create table holds (
 	target_id uuid not null,
 	-- A post, shop or listing; a user's name and profile; or a suspended account.
@@ -57,7 +58,7 @@ create index on operator_log (author_id, created_at);
 
 alter table listings add checked_at timestamptz(3);
 
--- Proof is of one address and one kind of deal.
+-- A proof is for one address and one deal type, so changing either removes the badge.
 create function clear_listing_check() returns trigger language plpgsql as $$
 begin
 	new.checked_at := null;

@@ -8,7 +8,8 @@ create table contracts (
 	version int not null,
 	-- 'offered', 'signed', or 'withdrawn' where it was overtaken before the worker signed.
 	status text not null default 'offered',
-	-- Stands for the terms that it states. It is outdated once the hire's differ, or run longer.
+	-- A fingerprint of the terms that the contract states. The contract is outdated once the hire's
+	-- terms differ or run longer.
 	basis text not null,
 	first_day date not null,
 	last_day date,

@@ -1,4 +1,4 @@
--- One answer a person, however many shifts the two have shared.
+-- Each person has one answer, however many shifts the two sides have shared.
 create table shop_tags (
 	shop_id uuid not null references shops on delete cascade,
 	seeker_id uuid not null references users,

@@ -50,7 +50,10 @@ function createOnce(ctx, request, create) {
 /** The handler of a route that answers 201 with the record from `create(ctx, request)`. */
 export const creating = (ctx, create) => creatingFrom(ctx, (request) => request, create);
 
-/** The same when slow work comes first, outside the transaction: `create` gets `prepare(request)`. */
+/**
+ * The same as `creating`, for a route that must first do slow work outside the transaction.
+ * `create` gets the result of `prepare(request)`.
+ */
 export function creatingFrom(ctx, prepare, create) {
 	async function handler(request, reply) {
 		const input = await prepare(request);

@@ -71,7 +71,10 @@ export function createLimits({ clock, settings }) {
 	const held = new Map();
 	let minute = { from: 0, uses: new Map() };
 
-	/** A clock that steps back begins a new minute too, or the old one would last as long as the step. */
+	/**
+	 * A new minute also begins when the clock is set back. Otherwise the old minute would be extended
+	 * by as long as the step.
+	 */
 	function usesThisMinute() {
 		const now = clock.now().getTime();
 		if (now < minute.from || now >= minute.from + MINUTE_MS)

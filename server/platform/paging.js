@@ -23,7 +23,7 @@ export function readCursor(cursor, schema) {
 		const { value, error } = tryCheck(schema, JSON.parse(Buffer.from(cursor, "base64url")));
 		if (!error) return value;
 	} catch {
-		// Not JSON, which is refused like any other foreign cursor.
+		// Text that is not JSON is refused below, like any other cursor that we did not make.
 	}
 	throw commonRefusals.invalid_cursor();
 }

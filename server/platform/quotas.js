@@ -25,7 +25,10 @@ export const QUOTAS = {
 // Hashed, so the table holds no login or address.
 const keyOf = (quota, subject) => createHash("sha256").update(`${quota} ${subject}`).digest("hex");
 
-/** Nodes' clocks differ a little. A window that ends later still is from before the clock stepped back. */
+/**
+ * Nodes' clocks differ a little, so some slack is allowed. A window that ends later than that began
+ * before the clock was set back, and no longer counts.
+ */
 const isCurrent = (now) =>
 	sql`old.resets_at > ${now} and old.resets_at <= excluded.resets_at + interval '5 seconds'`;
 

@@ -58,7 +58,8 @@ export function createRealtime(httpServer, ctx, database) {
 			if (ended.length > 0) io.local.in(ended.map(sessionRoom)).disconnectSockets(true);
 			io.local.emit("sync:needed", {});
 		} catch {
-			// The sessions cannot be checked now, so each must prove itself by reconnecting.
+			// If the sessions cannot be checked now, every socket is closed, and is checked when it
+			// reconnects.
 			for (const socket of sockets) socket.conn.close();
 		}
 	}

@@ -78,7 +78,7 @@ export const commonRefusals = defineRefusals({
 	},
 });
 
-/** For Kysely's `executeTakeFirstOrThrow`. */
+/** The 404 refusal, in the form that Kysely's `executeTakeFirstOrThrow` takes. */
 export const notFound = () => commonRefusals.not_found();
 
 const INVALID = { ko: "입력한 내용을 확인해 주세요.", en: "Please check what you entered." };

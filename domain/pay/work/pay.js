@@ -33,7 +33,8 @@ function linesOf(days, shares) {
 		.filter(({ parts }) => parts.length > 0)
 		.map((line) => ({ ...line, amount: roundUp(amountOfParts(line.parts)) }));
 	if (Math.abs(sum(shares)) < HAIR) return lines;
-	// This line takes up the others' rounding, so that full attendance gives just the agreed amount.
+	// This line absorbs the rounding of the others, so that full attendance gives exactly the agreed
+	// amount.
 	const amount = roundUp(sum(days.map(amountOfDay)) + sum(shares)) - totalOfLines(lines);
 	return amount === 0 ? lines : [...lines, { item: "agreedPay", parts: [], amount }];
 }

@@ -11,7 +11,8 @@ export default function SignUpForm({ typed, onCancel }) {
 	const { t } = useTranslation();
 	const form = useSignUpForm(typed);
 	const action = useJoinStore(({ intent }) => intent?.action);
-	// A link often opens in a messenger's own browser, where a member is not signed in.
+	// Links often open in a messenger's own browser, where even a member is not signed in, so the
+	// form offers a way to sign in.
 	const toSignIn = (
 		<Button kind="link" label={t("account.signUp.haveAccount")} onPress={onCancel} />
 	);

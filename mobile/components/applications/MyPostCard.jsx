@@ -44,7 +44,8 @@ function MyPostCard({ item: card }) {
 	const navigation = useNavigation();
 	const { post, hire } = card;
 	const held = isHeld(card);
-	// An offer is accepted on the terms as they are now; an application was sent on those of its day.
+	// An offer is accepted on the post's present terms, while an application shows the terms of the
+	// day on which it was sent.
 	const offered = isAnswerable(card) ? latestTermsOf(card) : post;
 	const open = () =>
 		held

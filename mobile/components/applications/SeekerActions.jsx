@@ -10,7 +10,7 @@ import { isAnswerable } from "./StandingLines";
 function mainActionFor(post, card) {
 	if (card && isHeld(card)) return <HireButton hire={card.hire} />;
 	if (card && isAnswerable(card)) return <OfferAnswers card={card} />;
-	// Whoever has accepted an offer has no need to apply.
+	// A seeker who has accepted an offer does not need to apply.
 	if (card?.offer?.status === "accepted" && !card.application) return null;
 	return <ApplyButton post={post} standing={card?.application && card.standing} />;
 }

@@ -39,7 +39,7 @@ function Choices({ thread, onClose }) {
 	);
 }
 
-/** The button beside the message box, for what is not text. */
+/** The button beside the message box, for sending anything that is not text. */
 export default function AttachMenu({ thread }) {
 	const { t } = useTranslation();
 	const [isOpen, setOpen] = useState(false);

@@ -105,7 +105,9 @@ function Received({ id, body }) {
 	);
 }
 
-/** `cardOf` is the thread, on the one line that draws its appointment in full. */
+/**
+ * `cardOf` is the thread. It is given only to the one line that draws the appointment's full card.
+ */
 function Content({ cardOf, onChangeCard, ...line }) {
 	const styles = useStyles();
 	const { isMine, body, photo, photoUrl } = line;

@@ -5,7 +5,9 @@ import { formatShift, formatWage } from "../../utils/text/postText";
 import { Badge } from "../ui";
 import PinnedRow from "./PinnedRow";
 
-/** Once someone is hired, the chat is about the terms that were agreed, whatever the post now says. */
+/**
+ * Once the seeker is hired, the chat shows the terms that were agreed, whatever the post now says.
+ */
 export default function PinnedHire({ thread }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -15,7 +15,7 @@ function NoteDialog({ hire, onClose }) {
 	);
 }
 
-/** Where the worker is to report: the shop, its address and the owner's word on it. */
+/** Where the worker is to report: the shop, its address and the owner's note. */
 export default function ReportPanel({ hire }) {
 	const { t } = useTranslation();
 	const [isEditing, setEditing] = useState(false);

@@ -34,7 +34,7 @@ function CostRing({ span: { items, total } }) {
 	);
 }
 
-/** The span on show of a `cost`, as a chart and the items that cost something. */
+/** The chosen span of a `cost`, as a chart and a list of the items that are not zero. */
 export default function CostBreakdown({ cost: { span, spanName, estimate } }) {
 	const { t } = useTranslation();
 	const { items, exempt, estimated, work } = span;

@@ -12,7 +12,10 @@ const FORMATS = {
 	firstYear: String,
 };
 
-/** What qualifies a month's actual cost: shifts left out of it, a subsidy, and thresholds that are near. */
+/**
+ * Notes on a month's actual cost: the shifts that it leaves out, any subsidy, and the thresholds
+ * that are near.
+ */
 export default function CostNotes({ costs, near, where }) {
 	const { t } = useTranslation();
 	const { navigate } = useNavigation();

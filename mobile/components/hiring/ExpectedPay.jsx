@@ -68,7 +68,10 @@ function Figures({ post, firstDay }) {
 	);
 }
 
-/** What a post still pays one worker, by the sums that its owner saw. */
+/**
+ * What a worker who is hired now would earn from a post, worked out by the same sums that its owner
+ * saw.
+ */
 export default function ExpectedPay({ post }) {
 	const [openedAt] = useState(Date.now);
 	const firstDay = firstDayLeft(post, openedAt);

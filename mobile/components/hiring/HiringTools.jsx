@@ -10,7 +10,7 @@ const TOOLS = {
 	HiringReport: { icon: "document-text", hue: "orange" },
 };
 
-/** The dashboard's way into each hiring-cost tool, for the shop that it has chosen, if any. */
+/** The dashboard's links to the hiring-cost tools, for the chosen shop if there is one. */
 export default function HiringTools({ shopId }) {
 	const { t } = useTranslation();
 	const styles = useStyles();

@@ -5,7 +5,10 @@ import { Panel, Row } from "../ui";
 
 const ICONS = { Payroll: "receipt", HiringReport: "document-text" };
 
-/** For an owner whose shops are all deleted: their pay is still to be settled and accounted for. */
+/**
+ * Shown to an owner whose shops are all deleted, since the pay at those shops must still be settled
+ * and accounted for.
+ */
 export default function PastCosts() {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

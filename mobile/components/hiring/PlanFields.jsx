@@ -26,7 +26,7 @@ function usePlanFields(form) {
 	};
 }
 
-/** The terms that move a cost most. */
+/** The fields for the terms that affect the cost most. */
 export function MainFields({ form }) {
 	const { t } = useTranslation();
 	const { values, field, number } = usePlanFields(form);

@@ -48,7 +48,7 @@ export default function PlanTable({ shop, plans, onEdit }) {
 		</Columns>
 	);
 	const hasMonths = columns.some(({ month }) => month);
-	// A duty is worth a row only where the plans differ in it.
+	// A legal duty gets a row only if the plans differ in it.
 	const duties = THRESHOLD_ITEMS.filter(
 		(item) => new Set(columns.map(({ whole }) => !whole.exempt[item])).size > 1,
 	);

@@ -55,7 +55,10 @@ function Line({ label, values, lowestAt }) {
 	);
 }
 
-/** Where the one lowest of several facts stands, if there is one and nothing is missing from it. */
+/**
+ * The index of the lowest of several facts, provided that it is the only lowest and its sum is
+ * complete.
+ */
 function indexOfLowest(facts) {
 	const stated = facts.filter(Boolean);
 	const lowest = stated.filter(({ raw }) => stated.every((other) => raw <= other.raw));

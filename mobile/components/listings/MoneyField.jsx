@@ -4,7 +4,10 @@ import { useTranslation } from "react-i18next";
 import { formatMoney } from "../../utils/text/listingText";
 import { TextField } from "../form";
 
-/** Money in 만원 or as "1억 2천", echoed as it is typed. It keeps the full keyboard, for 억 and 천. */
+/**
+ * A field for money, typed in 만원 or as "1억 2천", and read back as it is typed. It keeps the full
+ * keyboard, so that 억 and 천 can be typed.
+ */
 export default function MoneyField({ read = readManwon, hint, ...field }) {
 	const { t } = useTranslation();
 	const amount = read(useWatch({ control: field.form.control, name: field.name }));

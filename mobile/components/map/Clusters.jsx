@@ -18,7 +18,7 @@ const indexOf = (pins) =>
 		reduce: (sum, { count }) => (sum.count += count),
 	}).load(pinFeatures(pins));
 
-/** A cluster wears a halo; a lone item is a plain dot. */
+/** A cluster is drawn with a halo, and a single item as a plain dot. */
 const Bubble = memo(function Bubble({ count, isCluster, isChosen }) {
 	const styles = useStyles();
 	return (

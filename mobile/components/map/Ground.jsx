@@ -31,7 +31,8 @@ function riverPath(view) {
 export default function Ground({ view }) {
 	const { colors, hues, size } = useTheme();
 	const riverWidth = HAN_RIVER.widthM / view.metresPerPixel;
-	// Its course is approximate, so close up it would flood real streets.
+	// The river's course is approximate, so it is hidden when zoomed in, where it would cover real
+	// streets.
 	const showsRiver = riverWidth < view.width / 3;
 	return (
 		<Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>

@@ -2,7 +2,9 @@ import { Stack } from "../ui";
 import LocationBanner from "./LocationBanner";
 import OriginButton from "./OriginButton";
 
-/** The origin on a line that `end` shares, above the banner if location is refused. */
+/**
+ * The origin button, on a line that it shares with `end`. A banner follows if location is refused.
+ */
 export default function OriginBar({ radius, end }) {
 	return (
 		<Stack gap="xs">

@@ -6,7 +6,7 @@ import { describePoint } from "../../utils/text/placeText";
 import MapFrame from "./MapFrame";
 
 const SPAN_M = { least: 900, most: 12_000 };
-/** Holds every place that rounds to one coarse point. */
+/** This radius covers every place that rounds to the same coarse point. */
 const APPROXIMATE_M = 400;
 
 /** A still map of one place, wide enough to show the origin too when that is near. */

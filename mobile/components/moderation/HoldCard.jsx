@@ -26,7 +26,10 @@ function AppealDialog({ id, onClose }) {
 	);
 }
 
-/** Why one's own record is out of sight, and the two ways back: to mend it, or to ask for review. */
+/**
+ * Says why the user's own record is hidden, and offers the two remedies: editing it, or asking for
+ * a review.
+ */
 export default memo(function HoldCard({ item: hold, isOnRecord }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

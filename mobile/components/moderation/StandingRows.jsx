@@ -3,7 +3,10 @@ import { useTranslation } from "react-i18next";
 import { useStanding } from "../../hooks/moderation/useStanding";
 import { CountBadge, Panel, Row } from "../ui";
 
-/** The ways to the operator's console and to one's own holds, for those who have either. */
+/**
+ * Links to the operator's console and to the user's own holds. Each shows only for a user who has
+ * it.
+ */
 export default function StandingRows() {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -4,7 +4,10 @@ import { useTranslation } from "react-i18next";
 import { formatWeekday, WEEK_ORDER } from "../../utils/text/format";
 import { PickerField, PillsField, SwitchField, TextField } from "../form";
 
-/** The owner's answers. Unless `isOpen`, only those that are `missing` and the question of age. */
+/**
+ * The fields for the owner's answers. Unless `isOpen`, it shows only those that are `missing`, and
+ * the question of age.
+ */
 export default function ContractFields({ form, facts, missing, isOpen }) {
 	const { t } = useTranslation();
 	const isUnder18 = useWatch({ control: form.control, name: "isUnder18" });

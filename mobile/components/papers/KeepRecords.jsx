@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useRecordsDownload } from "../../hooks/papers/usePapers";
 import { Button, Panel, Text } from "../ui";
 
-/** Offered before an account is deleted. */
+/** Offers a copy of all contracts and payslips before an account is deleted. */
 export default function KeepRecords() {
 	const { t } = useTranslation();
 	const download = useRecordsDownload();

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useDue } from "../../hooks/papers/usePapers";
 import { Panel, Row } from "../ui";
 
-/** The contract that has waited longest for the worker's signature, if any does. */
+/** Links to the contract that has waited longest for the worker's signature, if there is one. */
 export default function ToSign() {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useApplicantCounts } from "../../hooks/applications/useApplicants";
 import { Panel, Row } from "../ui";
 
-/** The dashboard's way to everyone who has applied, at `shopId` or at any shop. */
+/** The dashboard's link to everyone who has applied, at `shopId` or at any shop. */
 export default function ApplicantsLink({ shopId }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -31,7 +31,10 @@ const suits = (post, { categories, postTitle }) =>
 const likeliestOf = (posts, seekers) =>
 	posts.find((post) => seekers.every((seeker) => suits(post, seeker)))?.id ?? null;
 
-/** Until the owner picks a post, it moves off one that can no longer be offered. */
+/**
+ * Until the owner picks a post, the choice moves by itself off any post that can no longer be
+ * offered.
+ */
 function PostChoice({ form, seekers, posts, isSpent, chosenId }) {
 	const { t } = useTranslation();
 	const chosen = posts.find((post) => post.id === chosenId);

@@ -14,8 +14,9 @@ export const StatusBadge = ({ record }) => <Status status={shownStatus(record)} 
 export const isHeld = ({ standing }) => standing === "hired" || standing === "ended";
 
 /**
- * Where a card stands. That its post has closed matters only to someone who did not get the job.
- * An offer that asks a regular back can be answered though its post was never open.
+ * The badges that say where a card stands. A closed post is mentioned only to someone who was not
+ * hired. It is not mentioned for an offer that asks a regular back, which can be answered although
+ * its post was never open.
  */
 export default function StatusBadges({ card }) {
 	const { t } = useTranslation();

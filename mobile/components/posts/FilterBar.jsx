@@ -35,7 +35,7 @@ function FilterBar() {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const filters = usePostFilterStore();
-	// Brief, so that all four fit the narrowest phone at the largest text size.
+	// The labels are brief, so that all four fit the narrowest phone at the largest text size.
 	const periods = periodOptions().map((option) => ({
 		...option,
 		label: t(`posts.filter.period.${option.value}`),

@@ -33,7 +33,7 @@ function dayPartOptions(t) {
 	}));
 }
 
-/** Every filter of Home. A change applies at once, and the button says what it leaves. */
+/** Every filter of Home. A change applies at once, and the button says how many posts are left. */
 export default function FilterSheet({ filters, onClose }) {
 	const { t } = useTranslation();
 	const { rates } = useConfig();

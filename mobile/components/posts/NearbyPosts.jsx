@@ -40,7 +40,10 @@ function Matches({ view, filters }) {
 	);
 }
 
-/** Home's list or map. A tapped filter is answered first, and this is dimmed until it has followed. */
+/**
+ * Home's list or map. When a filter is tapped, the filter is redrawn first, and this is dimmed
+ * until it has caught up.
+ */
 export default function NearbyPosts({ view }) {
 	const styles = useStyles();
 	const chosen = usePostFilterStore();

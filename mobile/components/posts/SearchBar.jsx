@@ -77,7 +77,8 @@ export default function SearchBar({ end }) {
 	}
 
 	function onBlur() {
-		// With recent searches on show, the box may have been left for one of them.
+		// While recent searches are showing, the box may have lost focus because one of them is being
+		// tapped.
 		if (offersRecent || !value) return;
 		if (isEdited) search(value.q);
 		else setTyped(null);

@@ -5,7 +5,7 @@ import { ScrollView, View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
 import { Button, Icon, IconButton, Tappable, Text } from "../ui";
 
-/** An owner's shops in a line. Tapping one shows only its posts; tapping it again shows all. */
+/** An owner's shops in a line. Tapping one shows only its posts, and tapping it again shows all. */
 export default function ShopStrip({ shops, chosenId, onChoose }) {
 	const { t } = useTranslation();
 	const styles = useStyles();

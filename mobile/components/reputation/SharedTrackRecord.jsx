@@ -3,7 +3,10 @@ import TrackRecordBadges from "./TrackRecordBadges";
 
 const SHOWN_PRAISE = 2;
 
-/** What a seeker has chosen to show owners. Nothing marks one who has not. */
+/**
+ * The track record that a seeker has chosen to show owners. If the seeker has not, nothing is
+ * drawn, so that the choice cannot be noticed.
+ */
 export default function SharedTrackRecord({ seekerId }) {
 	const { data: record } = useTrackRecord(seekerId);
 	if (!record) return null;

@@ -5,7 +5,10 @@ import TagBadges from "./TagBadges";
 
 const BRIEF_TAGS = 2;
 
-/** Nothing, until there is something to say. `brief` is for the inside of another panel. */
+/**
+ * A shop's reputation, which is hidden until there is something to show. Use `brief` inside another
+ * panel.
+ */
 export default function ShopReputation({ shopId, brief }) {
 	const { t } = useTranslation();
 	const { workers, tags, cameBack, repliesWithinMinutes } = useReputation(shopId).data ?? {};

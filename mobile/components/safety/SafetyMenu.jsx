@@ -6,7 +6,10 @@ import { useUser } from "../../src/stores/useSessionStore";
 import { Dialog, IconButton, Row, SharedWindow } from "../ui";
 import ReportDialog from "./ReportDialog";
 
-/** A block hides these, and perhaps the screens beneath them, which may be the same person's. */
+/**
+ * A block hides the content of these screens. The screens beneath them may show the same person's
+ * content too.
+ */
 const HIDDEN_BY_A_BLOCK = ["shop", "post", "premises"];
 
 function Choices({ target, userId, onBlock, onClose }) {

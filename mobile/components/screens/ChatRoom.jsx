@@ -9,7 +9,10 @@ import { SafetyMenu } from "../safety";
 import { QueryScreen } from "../shared";
 import { Button, Screen, Stack, Text } from "../ui";
 
-/** In a concealed chat the guest can name only the listing, and neither side can block by id. */
+/**
+ * In a concealed chat, the enquirer can report only the listing, and neither side can block the
+ * other by id.
+ */
 function RoomMenu({ thread }) {
 	const { id, peer, subjectId, hostConcealed, readOnlyReason } = thread;
 	const end = useEndThread(id);

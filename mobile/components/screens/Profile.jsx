@@ -29,7 +29,7 @@ const SHARED_LINKS = [
 export default function Profile({ navigation }) {
 	const { t } = useTranslation();
 	const user = useUser();
-	// On signing out, the user goes a moment before the screen does.
+	// On signing out, the user is cleared a moment before this screen unmounts.
 	if (!user) return null;
 
 	return (

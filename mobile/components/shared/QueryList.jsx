@@ -72,7 +72,7 @@ export default function QueryList({
 		({ item }) => <Cell row={row} rowProps={rowProps} item={item} style={cell} />,
 		[row, rowProps, cell],
 	);
-	// Rows are the costly part, so a tap is answered first and they follow.
+	// Rows are costly to draw, so the screen responds to a tap first and they are drawn afterwards.
 	const data = hasData(query) && query.data;
 	const rows = useDeferredValue(
 		useMemo(() => data && { data, renderItem, keyExtractor: keyOf }, [data, renderItem, keyOf]),

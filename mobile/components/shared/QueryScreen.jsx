@@ -7,7 +7,8 @@ import QueryFallback, { hasData } from "./QueryFallback";
  * `preview` is what is already known of the record, and is shown while the rest loads.
  */
 export default function QueryScreen({ query, title, preview, children }) {
-	// The tap that opened it is answered with the frame, even when the record is at hand.
+	// The tap that opened the screen is answered by drawing its frame first, even when the record is
+	// already cached.
 	const isDue = useDeferredValue(true, false);
 	if (isDue && hasData(query)) return children(query.data);
 	return (

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Panel, Text } from "../ui";
 import ShareButton from "./ShareButton";
 
-/** Heads an owner's post for its first hour, when passing it on does the most good. */
+/** Invites the owner to share a post during its first hour, when sharing does the most good. */
 export default function SharePrompt({ post }) {
 	const { t } = useTranslation();
 	const [openedAt] = useState(Date.now);

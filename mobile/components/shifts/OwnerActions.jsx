@@ -61,7 +61,7 @@ function CountEarlyButton({ shift }) {
 	return <Button grow kind="quiet" label={label} busy={pending} onPress={count} />;
 }
 
-/** The button for the one thing that a shift needs from its owner now, or null. */
+/** The button for the one thing that the owner needs to do about a shift now, or null. */
 export function ownerActionFor(shift, now) {
 	if (shift.proposal) return shift.proposal.by === "worker" ? <AgreeButton shift={shift} /> : null;
 	if (isGap(shift, now)) return <CoverButton shift={shift} />;

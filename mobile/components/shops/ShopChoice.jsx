@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Select } from "../form";
 
-/** Shown only to an owner of several shops. */
+/** The choice of a shop. It is shown only to an owner who has several. */
 export default function ShopChoice({ chosen: { shops, shop, choose }, label }) {
 	const { t } = useTranslation();
 	if (shops.length < 2) return null;

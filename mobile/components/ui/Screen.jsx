@@ -38,7 +38,7 @@ export default function Screen({
 	// Not canGoBack(), which is also true for a first screen that mounts beneath a deep link.
 	const hasBack = !isTab && navigation.getState().routes[0].name !== name;
 	const bottom = isTab ? 0 : insets.bottom;
-	// A tap that turns the page is answered before the new page is drawn.
+	// When a tap changes the form's step, the tap is answered before the new step is drawn.
 	const isTurning = useDeferredValue(scrollKey) !== scrollKey;
 	// A focused field must clear the footer, which can run to several lines.
 	const oneLine = size.control + 2 * space.lg;

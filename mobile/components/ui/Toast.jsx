@@ -18,7 +18,10 @@ const TONES = {
 	info: { hue: "amber", icon: "notifications", stayMs: 5000 },
 };
 
-/** Taps pass through a toast with nothing to open, and one that takes them can be closed. */
+/**
+ * Taps pass through a toast that has nothing to open. A toast that does take taps has a close
+ * button.
+ */
 export default function Toast({ toast }) {
 	const { t } = useTranslation();
 	const { dark, hues, size, space } = useTheme();

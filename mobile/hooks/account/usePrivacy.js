@@ -11,7 +11,7 @@ import { useIsGuest } from "../../src/stores/useSessionStore";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
 
-/** An app that lacks the server's newest text cannot ask for consent to it. */
+/** An app that does not contain the server's newest text cannot ask for consent to it. */
 const withAskable = (consents) => ({
 	...consents,
 	due: consents.due.filter((purpose) => consents.versions[purpose] === currentVersion(purpose)),
@@ -26,7 +26,7 @@ export const useConsents = () =>
 		enabled: !useIsGuest(),
 	});
 
-/** `run(purposes)` */
+/** `run(purposes)` records the user's consent to each of those purposes. */
 export function useGiveConsents(onDone) {
 	const { t } = useTranslation();
 	return useAction(giveConsents, {

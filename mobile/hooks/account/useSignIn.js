@@ -12,7 +12,9 @@ import { confirm } from "../../src/stores/useConfirmStore";
 import { useUser } from "../../src/stores/useSessionStore";
 import { useSchemaForm } from "../shared/useSchemaForm";
 
-/** An unknown ID may be a slip of the finger, so `onCreate(typed)` runs only after a question. */
+/**
+ * An unknown login ID may be a typing mistake, so the user is asked before `onCreate(typed)` runs.
+ */
 export function useSignInForm({ onCreate, onSuspended }) {
 	const { t } = useTranslation();
 
@@ -47,7 +49,8 @@ export function useSignUpForm(typed) {
 		defaultValues: { ...typed, create: true, repeat: "", consents: [] },
 		changes: TOPICS,
 		save: signUp,
-		// Creating an ID that exists is a sign-in to it, and so fails on the password.
+		// Signing up with an ID that exists is treated as a sign-in to it, so the error is a wrong
+		// password.
 		onRefused({ code }) {
 			if (code !== "wrong_password") return false;
 			form.setError(

@@ -7,10 +7,13 @@ import { describeChanges } from "../../utils/text/termsText";
 /** The terms of a post as its own screen shows them. */
 export const termsOfPost = (post) => copyOfPost({ addressText: post.shop.addressText, ...post });
 
-/** The terms of a card's post as they are now. */
+/** The present terms of a card's post. */
 export const latestTermsOf = ({ post, postChanges }) => ({ ...post, ...postChanges });
 
-/** For `onRefused`: the seeker has already seen this refusal, as a question, and said no. */
+/**
+ * For `onRefused`. It is true if the seeker was already shown this refusal as a question, and said
+ * no.
+ */
 export const wasTurnedDown = ({ code }) => code === "terms_changed";
 
 /**

@@ -107,7 +107,7 @@ export function useHiringForm(card, terms, onDone) {
 	});
 
 	async function submit() {
-		// A deleted post may have lost its shop too, and with it the budget.
+		// A deleted post may have lost its shop too, and then there is no budget to check.
 		const isToAsk = !terms.deleted && (await form.trigger());
 		const post = { ...terms, id: card.postId, endDate: form.getValues("lastDay") };
 		if (!isToAsk || (await budget.allows("hire", post, { firstDay: form.getValues("firstDay") })))

@@ -61,7 +61,8 @@ export function useRoom({ id: threadId, peerReadSeq, lastSeq, removedSeqs }) {
 		[allLines, shownUpTo],
 	);
 
-	// A read mark covers all before it, so it stops short of any message that has not arrived.
+	// A read mark covers every earlier message, so it must stop short of any message that has not
+	// arrived.
 	const readUpTo = Math.min(shownUpTo, lastBeforeGap(messages ?? [])?.seq ?? 0);
 	const unread = messages?.filter(
 		({ senderId, readAt, seq }) => senderId !== userId && !readAt && seq <= readUpTo,

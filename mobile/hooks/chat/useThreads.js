@@ -17,8 +17,8 @@ const rowsOf = (list) => list?.pages.flatMap((page) => page.items) ?? [];
 export const useThreads = () => usePagedQuery(LIST, fetchThreads);
 
 /**
- * It starts from its row in the list, so the room opens at once and with no signal. That row also
- * stands in for an older answer, until a new one comes.
+ * A thread. It starts from its row in the list, so the room opens at once, even with no signal.
+ * That row is also used in place of an older cached answer, until a new answer comes.
  */
 export function useThread(id) {
 	const list = useQueryClient().getQueryState(LIST);

@@ -58,7 +58,7 @@ export const LISTING_STEPS = [
 
 /** Stores each change as a draft, and takes in photos that an earlier visit was still uploading. */
 function useDraftKeeping({ watch, getValues, setValue }, base) {
-	// A reset names no field, and must not make a draft.
+	// A reset of the form names no field, and must not create a draft.
 	useEffect(
 		() => watch((values, { name }) => name && keepListingDraft(base, values)).unsubscribe,
 		[watch, base],

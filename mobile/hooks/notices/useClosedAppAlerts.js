@@ -12,7 +12,10 @@ import {
 } from "../../services/reminderService";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 
-/** Keeps the phone ready for when the app is closed: its reminders set, and its poll registered. */
+/**
+ * Keeps the phone ready for when the app is closed, by setting its reminders and registering its
+ * background poll.
+ */
 export function useClosedAppAlerts() {
 	const { language } = useTranslation().i18n;
 	const isWanted = useSessionStore(({ user }) => Boolean(user) && wantsReminders(user));

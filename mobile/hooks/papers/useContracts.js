@@ -8,7 +8,7 @@ export const useContractDraft = (hireId) =>
 	useQuery({
 		queryKey: ["contracts", "draft", hireId],
 		queryFn: () => fetchContractDraft(hireId),
-		// A form starts from it, so one from an earlier visit will not do.
+		// A form starts from this answer, so a cached one from an earlier visit must not be used.
 		gcTime: 0,
 		meta: { stored: false },
 	});

@@ -30,7 +30,7 @@ export const usePayslipDraft = (hireId, query, options) =>
 	useQuery({
 		queryKey: ["payslips", "draft", hireId, query],
 		queryFn: () => fetchPayslipDraft(hireId, query),
-		// A form starts from it, so one from an earlier visit will not do.
+		// A form starts from this answer, so a cached one from an earlier visit must not be used.
 		gcTime: 0,
 		meta: { stored: false },
 		...options,

@@ -23,7 +23,10 @@ export const possibleWeekdays = (values) =>
 		? coveredWeekdays(values)
 		: WEEKDAYS;
 
-/** With no possible day ticked, the weekdays follow the dates. Only the pay that is on show counts. */
+/**
+ * If no possible weekday is ticked, the weekdays follow from the dates. Only the pay field that is
+ * showing is used.
+ */
 function asMeant(values) {
 	const ticked = possibleWeekdays(values).filter((day) => values.weekdays?.includes(day));
 	const hiddenPay = isPaidHourly(values) ? "payAmount" : "hourlyWage";

@@ -14,7 +14,7 @@ import { useAction } from "../shared/useAction";
 export const useFeedback = (hireId) =>
 	useQuery({ queryKey: ["feedback", hireId], queryFn: () => fetchFeedback(hireId) });
 
-/** `run(tags)` */
+/** `run(tags)` stores the user's tags for the other side of a hire. */
 export function useGiveFeedback(hireId, onDone) {
 	const { t } = useTranslation();
 	return useAction((tags) => giveFeedback(hireId, tags), {

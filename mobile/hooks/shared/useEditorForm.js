@@ -15,7 +15,10 @@ const changedElsewhere = (names) =>
 		fields: Object.fromEntries(names.map((name) => [name, i18n.t("common.conflict.field")])),
 	});
 
-/** Saves a new record. A try whose answer was lost may have made it, with the values of that time. */
+/**
+ * Saves a new record. An earlier try whose answer was lost may already have made it, with the
+ * values that the form had then.
+ */
 function newRecordSaver() {
 	const key = randomUUID();
 	const unanswered = [];

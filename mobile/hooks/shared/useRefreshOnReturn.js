@@ -3,8 +3,8 @@ import { use, useEffect, useEffectEvent } from "react";
 import { queryClient } from "../../services/queryCache";
 
 /**
- * Fetches a query again when the user comes back to its screen, which stayed mounted meanwhile.
- * No event tells of what strangers change, such as a nearby post that closes.
+ * Fetches a query again when the user comes back to its screen, which stayed mounted meanwhile. The
+ * server sends no event when a stranger changes something, such as closing a nearby post.
  */
 export function useRefreshOnReturn(queryKey) {
 	const navigation = use(NavigationContext);

@@ -35,7 +35,7 @@ export function createHistory({ store, fetchMessages }) {
 		async catchUp(threadId) {
 			const last = lastBeforeGap(held(threadId) ?? []);
 			if (!last) return void (await load(threadId, { limit: PAGE }));
-			// The last page comes again, since a moderator may have removed some of its text.
+			// The last page is fetched again, since an operator may have removed some of its messages.
 			const afterSeq = Math.max(0, last.seq - PAGE);
 			let cursor = await load(threadId, { afterSeq, limit: CATCH_UP_PAGE });
 			while (cursor && !isStopped) cursor = await load(threadId, { cursor, limit: CATCH_UP_PAGE });

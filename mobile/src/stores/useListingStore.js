@@ -33,7 +33,10 @@ export function keepListingDraft(base, values) {
 	storeDraft(base, { base, values, photosAddedAt });
 }
 
-/** For an upload that may end after its editor has closed. A draft that is gone stays gone. */
+/**
+ * Adds a photo whose upload may have ended after its editor closed. If the draft has been
+ * discarded, it is not brought back.
+ */
 export function addPhotoToDraft(listing, url) {
 	const draft = storedListingDraft(listing);
 	if (!draft || draft.values.photoUrls.includes(url)) return;
@@ -47,7 +50,7 @@ export const dropListingDraft = (listing) => storeDraft(listing, undefined);
 export const useHasListingDraft = (listing) =>
 	useListingStore(({ drafts }) => Boolean(drafts[keyOf(listing)]));
 
-/** A draft of the first release has no base, so a save queries every field that differs. */
+/** A draft from release 0.1 has no base, so saving it asks about every field that differs. */
 function upToDate(draft, listing) {
 	if (!listing) return draft;
 	return draft.base?.dealType

@@ -32,7 +32,10 @@ export const appointmentReminder = (appointment) => ({
 	target: room(appointment.threadId),
 });
 
-/** Its id holds its start, so a shift that moves loses its old reminder even if the new one is past. */
+/**
+ * The reminder's id includes the shift's start, so a shift that moves loses its old reminder even
+ * if the time for the new one has passed.
+ */
 export const shiftReminder = ({ id, startsAt, startTime, terms }) => ({
 	id: `${id} ${startsAt}`,
 	at: remindAt(startsAt),

@@ -24,7 +24,10 @@ export const STATUS_HUES = {
 	expired: "slate",
 };
 
-/** An accepted offer keeps its status for good, so it reads as the owner's decision once there is one. */
+/**
+ * An accepted offer keeps that status for good, so the owner's decision is shown in its place once
+ * there is one.
+ */
 export const shownStatus = ({ status, result }) =>
 	result && result !== "submitted" ? result : status;
 
@@ -35,7 +38,9 @@ export const shownStatus = ({ status, result }) =>
 export const shownStanding = ({ standing, application }) =>
 	standing === "submitted" && !application ? "accepted" : standing;
 
-/** An offer that lapses before this hour does so in the night of the day before. */
+/**
+ * An offer that expires before this hour is described as expiring on the night of the day before.
+ */
 const DAYBREAK = "06:00";
 
 function formatDeadline(expiresAt) {

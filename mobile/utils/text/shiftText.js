@@ -52,7 +52,7 @@ function shownStage(shift, now) {
 	if (shift.disputed) return "disputed";
 	if (shift.cover?.isFilled) return "covered";
 	if (shift.excused && !isGap(shift, now)) return "excused";
-	// Nobody is asked to confirm before the evening before, so nothing waits yet.
+	// A worker is not asked to confirm until the evening before, so no answer is awaited yet.
 	if (shift.status === "scheduled" && daysBetween(today(), shift.date) > 1) return "planned";
 	return shift.cancelledBy === "worker" ? "calledOff" : stageOf(shift, now);
 }

@@ -7,7 +7,10 @@ const ANSWERS = {
 	workRules: "샘플 계약서예요. 실제 효력은 없어요.",
 };
 
-/** Gives those who have worked a signed contract and a first day's payslip, and leaves the rest to issue. */
+/**
+ * Gives each worker who has worked a signed contract and a payslip for the first day. The other
+ * days are left for the user to issue.
+ */
 export async function addPapers(ctx, ownerId) {
 	const firstShifts = await ctx.db
 		.selectFrom("shifts")

@@ -61,7 +61,10 @@ export async function hireAndWork(ctx, post, seekerId) {
 	return items.slice(DAYS_WORKED);
 }
 
-/** Gives both sample logins a shift today, two worked days, and a gap tomorrow for the owner to cover. */
+/**
+ * Gives both sample logins a shift today and two days already worked. A shift tomorrow is called
+ * off, so that the owner can try finding cover.
+ */
 export async function addShifts(ctx, { ownerId, shopId }) {
 	const earlier = at(ctx, ctx.clock.now() - (DAYS_WORKED + 1) * DAY_MS);
 	const post = await createPost(earlier, ownerId, weekOfWork(ctx, shopId));

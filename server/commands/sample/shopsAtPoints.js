@@ -16,7 +16,10 @@ const OWN_SHOPS = 3;
 
 const columnOf = (field) => field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 
-/** Each batch travels as one JSON parameter, which is far faster than a parameter for each value. */
+/**
+ * Inserts rows in batches. Each batch travels as one JSON parameter, which is far faster than a
+ * parameter for each value.
+ */
 async function insertAll(ctx, table, rows) {
 	const fields = Object.keys(rows[0]);
 	const names = fields.map(columnOf);

@@ -67,7 +67,7 @@ export const whileLoginHolds = (ctx, login, work) =>
 		return work(ctx);
 	});
 
-/** A code holds 100 random bits, so a fast hash protects it. */
+/** A recovery code holds 100 random bits, so a fast hash is enough to protect it. */
 export const hashRecoveryCode = (code) => createHash("sha256").update(code).digest("hex");
 
 /** Replaces the account's recovery code, and gives the new one in groups of five. */

@@ -31,7 +31,7 @@ const standing = (ctx) => sql`case
 	when result = 'hired' or (result = 'rejected' and hires.first_day is not null) then 'ended'
 	else coalesce(result, offer_status) end`;
 
-/** Every card's bare row, with its `standing`. */
+/** Selects every card with its `standing`, and none of the details that `withDetails` adds. */
 export const selectCards = (ctx) =>
 	ctx.db.selectFrom(
 		sql`(select pairs.*, hires.id as hire_id, ${standing(ctx)} as standing from ${pairs(ctx)} pairs

@@ -18,7 +18,10 @@ export const ownPostsAmong = (ctx, ownerId, ids) =>
 		.where("ownerId", "=", ownerId)
 		.execute();
 
-/** The post whose applicants an owner asks for, or a 404. Undefined if it went with its shop. */
+/**
+ * The post whose applicants an owner asks for, or a 404. It is undefined if the post was deleted
+ * along with its shop.
+ */
 export async function postOfApplicants(ctx, ownerId, postId) {
 	const [post] = await ownPostsAmong(ctx, ownerId, [postId]);
 	if (post) return post;

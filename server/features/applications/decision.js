@@ -31,7 +31,10 @@ export async function lockDealings(ctx, { postId, seekerId }) {
 	};
 }
 
-/** The same, from the id of an application or offer that names the user in the column `party`. */
+/**
+ * The same as `lockDealings`, starting from the id of an application or offer that names the user
+ * in the column `party`.
+ */
 export async function lockDealingsOf(ctx, table, id, party, userId) {
 	const pair = await ctx.db
 		.selectFrom(table)

@@ -30,7 +30,10 @@ const inWords = ({ kind, status, startsAt, place }) =>
 		.filter(Boolean)
 		.join(" · ");
 
-/** The thread and its latest appointment, locked so that racing devices take turns. */
+/**
+ * Gives the thread and its latest appointment, locked so that requests from two devices run one
+ * after the other.
+ */
 async function lockThread(ctx, userId, threadId) {
 	await ctx.db
 		.selectFrom("threads")

@@ -6,7 +6,10 @@ import { READ_ONLY_REASON, takesPart } from "../chat/access.js";
 
 const position = z.tuple([cursorTime, id]);
 
-/** A condition on `appointments` joined to `threads`. Nobody is sent to meet someone who has been blocked. */
+/**
+ * A condition on `appointments` joined to `threads`: the appointment is agreed, and the chat is
+ * still open. So nobody is reminded to meet someone who has been blocked.
+ */
 export const IS_AGREED = sql`appointments.status = 'accepted' and ${READ_ONLY_REASON} is null`;
 
 export async function listUpcoming(ctx, userId, { cursor, limit }) {

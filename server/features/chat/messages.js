@@ -53,7 +53,9 @@ const firstCopy = (ctx, senderId, { clientId }) =>
 		.where("clientId", "=", clientId)
 		.executeTakeFirst();
 
-/** A resend is not checked, since its photo may have been taken down meanwhile. */
+/**
+ * The photo of a resent message is not checked again, since it may have been taken down meanwhile.
+ */
 const appendWithPhoto = (ctx, senderId, draft) =>
 	transact(ctx, async (ctx) => {
 		if (await firstCopy(ctx, senderId, draft)) return undefined;
@@ -67,12 +69,15 @@ async function firstCopyOrRefusal(ctx, senderId, draft) {
 	const thread = await joinedThread(ctx, senderId, (copy ?? draft).threadId);
 	if (!copy) return refuseWriting(ctx, senderId, thread);
 	const { id, hostId, guestId } = thread;
-	// The node that stored the first copy may have died before it told anyone.
+	// A resend is announced again, because the node that stored the first copy may have died before
+	// it told anyone.
 	emitTo(ctx, [hostId, guestId], "thread:changed", { threadId: id, seq: copy.seq });
 	return copy;
 }
 
-/** Gives the message once it is committed. A resend gives the first copy. */
+/**
+ * Gives the message once it is committed. For a resend, it gives the copy that was first stored.
+ */
 export async function sendMessage(ctx, senderId, draft) {
 	await spendQuota(ctx, "messages", senderId);
 	const store = draft.photoUrl ? appendWithPhoto : append;

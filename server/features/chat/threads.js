@@ -30,7 +30,7 @@ const LATEST_APPOINTMENT = sql`(
 		'place', place, 'byHost', by_host, 'status', status)
 	from appointments where thread_id = threads.id order by seq desc limit 1)`;
 
-// All are subqueries, not joins, so that they run only for the rows of the page.
+// Each detail is a subquery and not a join, so that it runs only for the rows of the page.
 const threadsOf = (ctx, userId) =>
 	ctx.db
 		.selectFrom("threads")

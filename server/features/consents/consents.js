@@ -25,7 +25,10 @@ export async function readConsents(ctx, userId) {
 	return { standing, due: lackingConsent(standing, CONSENTS), versions };
 }
 
-/** `given` maps a purpose to the version that was shown. A repeat keeps the first time. */
+/**
+ * Records consents. `given` maps a purpose to the version that was shown. Agreeing to the same
+ * version again keeps the original time.
+ */
 export async function giveConsents(ctx, userId, given) {
 	const givenAt = ctx.clock.now();
 	const rows = Object.entries(given).map(([purpose, version]) => ({

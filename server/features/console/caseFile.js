@@ -1,4 +1,5 @@
-// One case, with what an operator needs to decide it. Nothing here reads a hire or its papers.
+// One case, with what an operator needs to decide it. Nothing here reads a hire, contract or
+// payslip.
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
@@ -30,7 +31,7 @@ const historyOf = (ctx, authorId) =>
 		.limit(HISTORY_SHOWN)
 		.execute();
 
-/** What led up to a reported message. */
+/** The messages that came just before a reported one. */
 async function messagesBefore(ctx, id) {
 	const { rows } = await sql`
 		select earlier.id, earlier.body, earlier.sender_id = reported.sender_id as by_author

@@ -10,7 +10,10 @@ import { TARGET_STANDS } from "../moderation/targets.js";
 
 const SHARED = sql`id, target_type, target_id, author_id, excerpt, details, created_at, closed_at, outcome`;
 
-/** A report stays when its target is deleted, but there is then nothing left to review. */
+/**
+ * A report stays in the queue after its target is deleted, but a review does not, since there is
+ * nothing left to review.
+ */
 export const cases = (ctx) =>
 	ctx.db.selectFrom(
 		sql`(

@@ -22,7 +22,10 @@ export const presentContract = ({ answers, basis, ...contract }) => contract;
 export const ownContract = (ctx, userId, id) =>
 	papersOf(ctx, "contracts", userId).where("id", "=", id).executeTakeFirstOrThrow(notFound);
 
-/** The worker's first reading is kept, as the record of delivery. */
+/**
+ * Opens a contract. The time at which the worker first opens it is stored, as the record of its
+ * delivery.
+ */
 export async function openContract(ctx, userId, id) {
 	await ctx.db
 		.updateTable("contracts")

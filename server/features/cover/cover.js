@@ -27,7 +27,7 @@ import { refusals } from "./refusals.js";
 const MOST_A_GROUP = 15;
 const START_STEP_MS = 10 * MINUTE_MS;
 
-/** A shift that is under way is offered from about now. */
+/** If the shift is already under way, the cover starts at about the present time. */
 function hoursLeft(shift, now) {
 	const from = Math.floor(now / START_STEP_MS) * START_STEP_MS;
 	if (!hasBegun(shift, from - 1) && shift.date >= koreanDate(now)) return shift;
@@ -35,7 +35,10 @@ function hoursLeft(shift, now) {
 	return { date: koreanDate(now), startTime, endTime: shift.endTime, breakMinutes: null };
 }
 
-/** Those who worked for this shop come first, then the most recent. */
+/**
+ * The owner's regulars. Those who worked at this shop come first, and then those who were hired
+ * most recently.
+ */
 const regularsFor = (ctx, { ownerId, shopId }) =>
 	ctx.db
 		.selectFrom("hires")

@@ -17,7 +17,10 @@ const hiresPastToday = (ctx, userId) =>
 		.where(sql`(last_day is null or last_day > ${koreanDate(ctx.clock.now())})`)
 		.execute();
 
-/** Work that has yet to begin is called off, and any other ends today. */
+/**
+ * Ends a departing user's hire. Work that has yet to begin is cancelled, and any other work ends
+ * today.
+ */
 async function stopWork(ctx, userId, key) {
 	const today = koreanDate(ctx.clock.now());
 	const { hire, side } = await lockOwnHire(ctx, userId, key);

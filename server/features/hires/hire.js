@@ -40,7 +40,10 @@ const columnsOf = (hire) => ({
 	endsAt: hireEndsAt(hire),
 });
 
-/** A hire on a post's present terms. `before` is the person's earlier record on it, if any. */
+/**
+ * Builds a hire on a post's present terms. `before` is the person's earlier hire on that post, if
+ * any.
+ */
 export const hiredOn = (post, { seekerId, before, days, now }) => ({
 	postId: post.id,
 	ownerId: post.ownerId,

@@ -25,7 +25,10 @@ export const hiredCount = (ctx) => sql`(select count(*) from hires
 export const isListedFor = (ownerId, resultColumn) =>
 	sql`(${sql.ref(resultColumn)} = 'hired' or ${notBlocked(ownerId, "seekerId")})`;
 
-/** `{ hired, working, headcount, isOpen }` of a post, or undefined if it went with its shop. */
+/**
+ * The `{ hired, working, headcount, isOpen }` of a post, or undefined if the post was deleted along
+ * with its shop.
+ */
 export const placesOf = (ctx, postId) =>
 	ctx.db
 		.selectFrom("posts")

@@ -4,7 +4,9 @@ import { jsonBuildObject } from "kysely/helpers/postgres";
 import { isOpen } from "../posts/post.js";
 import { refusals } from "./refusals.js";
 
-/** The address of a row of `posts`, which is a term though only its shop stores it. */
+/**
+ * The address of a row of `posts`. It is one of the terms, although only the shop's row stores it.
+ */
 const addressOfPost = sql`(select address_text from shops where shops.id = posts.shop_id)`;
 
 /** The present terms of the post whose id is in `column`, with `isOpen` and `held`. Null once it is deleted. */
@@ -14,7 +16,7 @@ export function postNow(ctx, column) {
 		from posts where posts.id = ${sql.ref(column)} and posts.deleted_at is null)`;
 }
 
-/** A published post with its address, held so that it cannot close or change until the commit. */
+/** A published post with its address, locked so that it cannot close or change until the commit. */
 export const holdPost = (ctx, id) =>
 	ctx.db
 		.selectFrom("posts")

@@ -15,7 +15,7 @@ const COLUMNS = ["monthlyBudget", "advertPrice"];
 
 const thisMonth = (ctx) => monthOf(koreanDate(ctx.clock.now()));
 
-/** The budget that held, or will hold, in a month. */
+/** The budget that applied, or will apply, in a month. */
 export const budgetOf = async (ctx, shopId, month) =>
 	(await ctx.db
 		.selectFrom("hiringBudgets")

@@ -43,7 +43,10 @@ export async function costsOfHires(ctx, shop, hires, months) {
 	});
 }
 
-/** The same for everyone whom a shop (`{ id, ownerId }`, deleted or not) employs in those months. */
+/**
+ * The same as `costsOfHires`, for everyone whom a shop employs in those months. The shop is
+ * `{ id, ownerId }`, and may have been deleted.
+ */
 export const plannedCosts = async (ctx, shop, months) =>
 	costsOfHires(ctx, shop, await hiresDuring(ctx, shop, months), months);
 

@@ -16,7 +16,7 @@ function cacheOf({ settings }) {
 	return caches.get(settings);
 }
 
-/** The transaction that last wrote a row. */
+/** A row's version is the number of the transaction that last wrote it. */
 export const versionOf = (table) => sql`${sql.table(table)}.xmin::text`;
 
 export function recall(ctx, key, version) {

@@ -52,7 +52,9 @@ async function activityByPost(ctx, shop, month, alsoIds) {
 	return rows;
 }
 
-/** The row of a post that has since gone with its shop, or moved to another. */
+/**
+ * The report's row for a post that has since been deleted with its shop, or moved to another shop.
+ */
 const NO_ACTIVITY = {
 	publishedAt: null,
 	published: 0,
@@ -86,7 +88,7 @@ async function rowsByPost(ctx, shop, month, { made, costs }) {
 	return [...rows.values()].sort((a, b) => b.plannedCost - a.plannedCost);
 }
 
-/** An owner's shop, or a 404. A deleted one is still known by its hires. */
+/** An owner's shop, or a 404. A deleted shop is still found through its hires. */
 async function reportedShop(ctx, ownerId, id) {
 	const shop = await ctx.db
 		.selectFrom("shops")

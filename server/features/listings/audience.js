@@ -19,7 +19,7 @@ async function followersOf(ctx, id) {
 export const refreshFollowers = async (ctx, id) =>
 	tellChanged(ctx, await followersOf(ctx, id), ["listings"]);
 
-/** The buyer that a listing is reserved for, or undefined. */
+/** The buyer for whom a listing is reserved, or undefined. */
 async function holderOf(ctx, { reservedThreadId }) {
 	if (!reservedThreadId) return undefined;
 	const thread = ctx.db.selectFrom("threads").select("guestId").where("id", "=", reservedThreadId);

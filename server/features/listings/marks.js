@@ -1,4 +1,4 @@
-// What a browsing user keeps about a listing: whether it was seen or saved, and the checklist.
+// What is stored for each viewer of a listing: whether it was seen or saved, and the checklist.
 import { sql } from "kysely";
 import { prepared } from "../../platform/database/prepared.js";
 import { newestFirst } from "../../platform/paging.js";

@@ -14,7 +14,7 @@ const range = (column, least, most) =>
 	(least !== null || most !== null) &&
 	sql`${sql.ref(column)} between ${least ?? 0} and ${most ?? Number.MAX_SAFE_INTEGER}`;
 
-/** Rent and key money belong to transfers, so filtering by either leaves sales out. */
+/** Only a lease transfer has rent and key money, so filtering by either leaves sales out. */
 function matching(viewerId, filters) {
 	const { status, dealType, trade, maxRent, groundFloor, noKeyMoney } = filters;
 	const conditions = [
@@ -59,7 +59,7 @@ export async function searchListings(ctx, viewerId, query) {
 		);
 	const source = await sourceFor(ctx, viewerId, query);
 	if (source.box || query.radiusKm <= WIDE_FROM_KM) return pageOf(source);
-	// A page that has another after it is the same page whatever the radius.
+	// If a page has another page after it, a wider radius would not change it.
 	const near = await pageOf(source, WIDE_FROM_KM);
 	if (near.nextCursor) return near;
 	return pageOf(

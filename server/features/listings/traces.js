@@ -29,7 +29,10 @@ async function revealToAll(ctx, listing) {
 	await concealed.set({ endedAt: ctx.clock.now() }).execute();
 }
 
-/** A photo opens for whoever has its URL, so each gets a new one and those once shown stop working. */
+/**
+ * A photo opens for whoever has its URL. So each photo gets a new URL, and those that were shown
+ * before stop working.
+ */
 async function renamePhotos(ctx, before, { id, ownerId, photoUrls }) {
 	await ctx.db
 		.updateTable("listings")

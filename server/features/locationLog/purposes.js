@@ -1,6 +1,7 @@
 /**
- * Each route that takes a point, and what the log calls that use. Null is for the pin of a shop or
- * listing, which is not where a person is. A test checks that no such route is missing.
+ * Each route that takes a point, and what the log calls that use. Null marks a route whose point is
+ * the pin of a shop or listing, and so is not a person's position. A test checks that no such route
+ * is missing.
  */
 export const PURPOSE_BY_ROUTE = {
 	"GET /api/posts": "posts",

@@ -44,8 +44,8 @@ const bestMatches = defineStatement(
 				lateral (select ${tier} + ${nearnessPoints(sql`distance`)} as score) scored
 			where score >= pass.floor order by score desc, distance, user_id limit ${count})`;
 
-		// Any pass that fills every place holds the right answer, and so does the last, so the order of
-		// the passes only saves time. `offset 0` keeps `hits` from being worked out at each mention.
+		// A pass that finds a full list has the right answer, and so does the last, so the order of the
+		// passes only saves time. `offset 0` keeps `hits` from being worked out at each mention.
 		return sql`
 			select seeker_id, distance_m from rows from (unnest((
 				select hits from (

@@ -1,4 +1,4 @@
-// The command line's way to the operator's actions. Its entries in the log name no operator.
+// How the command line calls the operator's actions. Its entries in the log name no operator.
 import { id as idField, loginId, tryCheck } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";

@@ -5,7 +5,10 @@ const joined = (...columns) =>
 		"excerpt",
 	);
 
-/** A label is stored in notices, which never name a person or quote a chat. */
+/**
+ * A label is stored in notices, which must never name a person or quote a chat, so these targets
+ * have none.
+ */
 const NO_LABEL = sql`''`.as("label");
 
 const person = (db, id) =>

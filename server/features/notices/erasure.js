@@ -14,6 +14,6 @@ export default {
 	prepare: forgetPerson,
 	rows: { notices: ["userId"], queuedNotices: ["userId"] },
 	skipsDeleted: true,
-	// Device tokens go with the account's sessions.
+	// Device tokens are not listed, because they are deleted with the account's sessions.
 	spared: { notices: ["actorId"], queuedNotices: ["actorId"], deviceTokens: ["userId"] },
 };

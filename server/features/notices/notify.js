@@ -4,7 +4,9 @@ import { emitEach } from "../../platform/realtime.js";
 import { tellChanged } from "../../platform/topics.js";
 import { liveParts } from "./subjects.js";
 
-/** The columns that a notice has whoever reads it, in the inbox and in the queue alike. */
+/**
+ * The columns of a notice that are the same for every reader, in the inbox and in the queue alike.
+ */
 export function draftOf(kind, details, { actorId = null, key = null }) {
 	const { subject, data: fields } = NOTICE_KINDS[kind];
 	const data = Object.fromEntries(fields.map((field) => [field, details[field]]));

@@ -5,7 +5,10 @@ import { sql } from "kysely";
 import { deliver, draftOf } from "./notify.js";
 import { declared } from "./subjects.js";
 
-/** The embedded database has one connection, which requests get back between batches. */
+/**
+ * Notices are sent in batches, so that requests can use the embedded database's one connection in
+ * between.
+ */
 const BATCH = 500;
 
 async function enqueue(ctx, userIds, kind, details, options) {
@@ -28,7 +31,10 @@ async function enqueue(ctx, userIds, kind, details, options) {
 export const queueNotice = (ctx, userIds, kind, details, options) =>
 	enqueue(ctx, [...new Set(userIds)], kind, details, options);
 
-/** The same for whoever `audiences[kind](ctx, data)`, in a feature's `notices.js`, names when it is due. */
+/**
+ * The same as `queueNotice`, for an audience. When the notice falls due,
+ * `audiences[kind](ctx, data)` in a feature's `notices.js` says who is in it.
+ */
 export const queueForAudience = (ctx, kind, details, options) =>
 	enqueue(ctx, [null], kind, details, options);
 

@@ -3,7 +3,10 @@ import { sql } from "kysely";
 import { tellChanged } from "../../platform/topics.js";
 import { isOpen } from "../posts/post.js";
 
-/** A direct offer's post is never open, and stands until its shift is over. */
+/**
+ * Whether an offer's post can still be accepted. The post of a direct offer is never open, and
+ * counts until its shift is over.
+ */
 const postStands = (ctx) => sql`case when offers.is_direct
 	then posts.deleted_at is null and posts.closes_at > ${ctx.clock.now()} else ${isOpen(ctx)} end`;
 

@@ -76,7 +76,10 @@ export const sendOffer = (ctx, ownerId, postId, { seekerId, message }) =>
 		return readOffer(ctx, ownerId, offer.id);
 	});
 
-/** The offer's status now. Its row is locked too, since closing the post expires it without the pair's lock. */
+/**
+ * The offer's present status. Its row is locked too, since closing the post expires the offer
+ * without taking `lockPair`.
+ */
 async function lockStatus(ctx, { id }) {
 	const { status } = await ctx.db
 		.selectFrom("offers")

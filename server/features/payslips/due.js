@@ -1,4 +1,4 @@
-// The contracts and payslips that somebody still has to see to.
+// The contracts and payslips that are still to be written, signed or paid.
 import { koreanDate, monthOf } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { isActive } from "../hires/hires.js";
@@ -31,7 +31,8 @@ const contractThatIs = (status) => sql`(
 export async function readDue(ctx, userId) {
 	const thisMonth = `${monthOf(koreanDate(ctx.clock.now()))}-01`;
 	const { from } = recentDays(ctx);
-	// Work falls due with the end of its month, of the job or, where that was agreed, of the day.
+	// A payslip is due once the month or the job has ended or, where same-day pay was agreed, once
+	// the shift has.
 	const isPayable = sql`shifts.date >= ${from} and (shifts.date < ${thisMonth}
 		or shifts.date >= hires.last_day or not ${isActive(ctx)} or ${latestTerm("paidSameDay")} = 'true')`;
 	return {

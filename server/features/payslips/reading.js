@@ -10,7 +10,7 @@ import { notFound } from "../../platform/refusals.js";
 import { papersOf } from "../contracts/reading.js";
 import { booksOf, selectHires } from "./books.js";
 
-/** What the shop itself pays the insurers is no part of the worker's copy. */
+/** The worker's copy leaves out what the shop itself pays the insurers. */
 export function presentPayslip({ firstDay, lastDay, heading, figures, options, ...row }, userId) {
 	const { ownerPremiums, ownerCost, durunuri, unsettledPremium, ...shared } = figures;
 	return {

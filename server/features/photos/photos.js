@@ -18,7 +18,7 @@ export async function storePhoto(ctx, { ownerId, purpose, jpeg }) {
 	return PHOTO_PATH + rows[0].id;
 }
 
-/** The same for any image. */
+/** The same as `storePhoto`, for an image that has not been re-encoded yet. */
 export const savePhoto = async (ctx, { bytes, ...photo }) =>
 	storePhoto(ctx, { ...photo, jpeg: await reencode(bytes) });
 

@@ -11,7 +11,7 @@ import { openPhoto } from "./uses.js";
 const LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 4, fieldSize: 100 };
 
 async function readUpload(request) {
-	// A sender that left while waiting its turn would never finish the form.
+	// If the sender disconnected while waiting its turn, the form would never finish arriving.
 	if (request.raw.destroyed) throw commonRefusals.malformed();
 	const upload = { bytes: Buffer.alloc(0) };
 	try {

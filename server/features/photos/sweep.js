@@ -11,7 +11,7 @@ const FILES_A_BATCH = 10;
  */
 export async function sweepPhotos(ctx) {
 	const now = ctx.clock.now();
-	// Locked first, since a save may be attaching one of them.
+	// The photos are locked before they are checked, since a save may be attaching one of them.
 	const due = await ctx.db
 		.selectFrom("photos")
 		.select("id")

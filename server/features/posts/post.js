@@ -5,8 +5,9 @@ import { notFound } from "../../platform/refusals.js";
 import { refreshCandidates } from "./audience.js";
 
 /**
- * An SQL condition on `posts`. A post past its time is closed before any timer says so. While a post
- * or its shop is under a hold, the database stores "held" in place of "open".
+ * An SQL condition on `posts`. A post whose time has passed counts as closed at once, before a
+ * timer has stored that. While a post or its shop is under a hold, the database stores "held" in
+ * place of "open".
  */
 export const isOpenAt = (now) => sql`(posts.status = 'open' and posts.closes_at > ${now})`;
 

@@ -1,5 +1,5 @@
-// The keywords of a job search. A rare word is quickest to find through migration 030's index of
-// letter pairs, and a common one by reading outward from the origin until the page is full.
+// The keywords of a search for posts. A rare word is quickest to find through migration 030's index
+// of letter pairs, and a common one by reading outward from the origin until the page is full.
 import { sql } from "kysely";
 import { defineStatement } from "../../platform/database/statement.js";
 import { AREA_PARAMETERS, boxOf } from "../../platform/nearby.js";
@@ -61,7 +61,10 @@ const between = (table, { south, north, west, east }) => sql`
 
 const isNear = (circle) => between("posts", boxOf(circle, circle.radiusM));
 
-/** The same for a post met in an index by position, whose text is read only if all else passes. */
+/**
+ * The same as `hasWords`, for a post that was found through an index by position. Its text is read
+ * only if it passes every other filter.
+ */
 export const lookUpWords = (given) => sql`(
 	select (select ${hasWords(given)} from posts where posts.id = met.id) from (select posts.id) met)`;
 

@@ -9,7 +9,10 @@ import { assertShopPhotos, createShop, ownShop, SHOP_COLUMNS } from "../shops/sh
 import { recordSizeChange } from "../shops/sizes.js";
 import { announceReleased } from "./announce.js";
 
-/** A larger shop owes premiums, so the same daily or monthly amount holds a lower hourly wage. */
+/**
+ * A shop with five or more staff owes night and overtime premiums, so the same daily or monthly
+ * amount comes to a lower hourly wage.
+ */
 async function settleQuotedPay(ctx, shop) {
 	const posts = await ctx.db
 		.selectFrom("posts")

@@ -12,7 +12,7 @@ const refusals = defineRefusals({
 	},
 });
 
-/** Which side the user is on, and the one row that holds that side's answer. */
+/** Says which side of the hire the user is on, and which row holds that side's feedback. */
 async function placeOfAnswer(ctx, userId, hireId) {
 	const { shopId, ownerId, seekerId, ...hire } = await ctx.db
 		.selectFrom("hires")

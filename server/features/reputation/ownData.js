@@ -1,6 +1,7 @@
 import { rowsNaming } from "../../platform/ownData.js";
 
-// A shop's owner never learns who gave which tag.
+// Tags that others gave to the user's shops are left out, because an owner must never learn who
+// gave which.
 export default {
 	read: {
 		shopTags: rowsNaming("shopTags", ["seekerId"]),

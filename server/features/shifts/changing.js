@@ -33,7 +33,7 @@ export async function announce(ctx, { hire, side, shift }, { kind, minutes }) {
 		await tellOtherSide(ctx, hire, side, `shift_${kind}`, details);
 }
 
-/** From the first real work on, the hire can no longer be called off as if it had never been. */
+/** Notes on the hire that work has been done, after which it can no longer be cancelled. */
 async function markWorked(ctx, hire, { date }) {
 	if (hire.lastWorkedDay >= date) return;
 	await ctx.db

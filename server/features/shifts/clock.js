@@ -14,7 +14,10 @@ import { changeShift } from "./changing.js";
 import { isClockCode } from "./clockCode.js";
 import { assertExpected, refusals } from "./refusals.js";
 
-/** The place that was agreed counts, and so does the shop's pin if that has been moved since. */
+/**
+ * The worker may clock in at the place that was agreed, or at the shop's pin if that has been moved
+ * since.
+ */
 async function isAtShop(ctx, hire, shift, point) {
 	const pins = await ctx.db
 		.selectFrom("shops")

@@ -3,7 +3,10 @@
 import { sql } from "kysely";
 import { applyMove, lockOwnShift } from "./changing.js";
 
-/** The hire has ended today by now, so these are the last shifts that anyone could be waiting for. */
+/**
+ * By this point the hire has been ended as of today, so these are the last shifts that anyone could
+ * be waiting for.
+ */
 const comingShifts = (ctx, userId) =>
 	ctx.db
 		.selectFrom("shifts")

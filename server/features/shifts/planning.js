@@ -21,7 +21,10 @@ import { saveShifts } from "./store.js";
  */
 const DAYS_AHEAD = 35;
 const DAYS_A_STEP = DAYS_AHEAD + 7;
-/** The embedded database has one connection, which requests get back between batches. */
+/**
+ * Shifts are written in batches, so that requests can use the embedded database's one connection in
+ * between.
+ */
 const HIRES_A_BATCH = 10;
 const ALWAYS = "2000-01-01";
 

@@ -28,7 +28,10 @@ export const shiftsOfHires = (ctx, hireIds, { from, to }) =>
 		.orderBy("startsAt")
 		.execute();
 
-/** Each hire's first day with shifts. For one from before shifts were kept, earlier days are unknown. */
+/**
+ * Each hire's first day with shifts. For a hire that was made before the server kept shifts,
+ * nothing is known of earlier days.
+ */
 export async function plannedSince(ctx, hireIds) {
 	const plans = await ctx.db
 		.selectFrom("shiftPlans")

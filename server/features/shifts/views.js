@@ -2,7 +2,10 @@
 import { CLOCK_OUT_GRACE_MS, DAY_MS, HOUR_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 
-/** Older hours that nobody settled are left to the payslip, which lists them all. */
+/**
+ * How long unsettled shifts stay on the dashboard. Older ones come up when the payslip is written,
+ * which lists them all.
+ */
 const UNSETTLED_DAYS = 45;
 
 export const isCovered = sql`(shifts.cover_post_id is not null and exists (

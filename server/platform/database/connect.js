@@ -16,7 +16,7 @@ export const postgresStore = (connectionString) => ({
 	poolOptions: {
 		connectionString,
 		max: 10,
-		// A new connection must plan every prepared statement again.
+		// Idle connections are kept, because a new one must plan every prepared statement again.
 		idleTimeoutMillis: 0,
 		connectionTimeoutMillis: 5000,
 	},

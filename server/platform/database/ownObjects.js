@@ -32,7 +32,10 @@ export async function markingWhatIsMade(db, make) {
 /** An SQL condition on a row of `pg_class`. */
 export const isOwnTable = sql`relkind = 'r' and obj_description(oid, 'pg_class') = ${MARK}`;
 
-/** With no `cascade`, another program's view or foreign key stops this and is not lost. */
+/**
+ * Drops everything that the migrations made. There is no `cascade`, so a view or foreign key of
+ * another program stops the drop and is not lost.
+ */
 export async function dropOwnObjects(db) {
 	const ours = (await objectsInSchema(db)).filter((object) => object.ours);
 	for (const kind of KINDS) {

@@ -22,7 +22,10 @@ export const inTransaction = (db, read) =>
 
 const DUPLICATE_SCHEMA = "42P06";
 
-/** Rows carry only the low half of their transaction's number. */
+/**
+ * Rows store only the low 32 bits of their transaction's number, so numbers above this cannot be
+ * compared directly.
+ */
 const LAST_PLAIN_TRANSACTION = 2 ** 32 - 2 ** 24;
 
 const isFromBefore = (writer, moment) => sql`${writer}::text::bigint < ${sql.lit(moment)}`;

@@ -1,4 +1,5 @@
-// Half a backup holds personal data and is of no use, so none may outlive the process that wrote it.
+// An unfinished backup holds personal data and is of no use, so it must be removed even if the
+// process that wrote it is killed.
 import { spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";

@@ -15,7 +15,10 @@ import WordingNote from "./WordingNote";
 /** Templates for one day are worded for today. */
 const SAYS_TODAY = /오늘|\b(today|tonight)\b/i;
 
-/** With no number to share, it leads to where one is added. The editor waits beneath. */
+/**
+ * The switch that shares the owner's phone number. If the owner has none, it opens the screen where
+ * one is added, and the editor stays open beneath.
+ */
 function PhoneSharing({ form }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { PickerField } from "../../form";
 
-/** An owner of one shop has nothing to choose. */
+/** The choice of shop. It is hidden for an owner who has only one. */
 export default function ShopField({ editor: { form, shops } }) {
 	const { t } = useTranslation();
 	if (shops.length === 1) return null;

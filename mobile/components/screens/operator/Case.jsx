@@ -36,7 +36,10 @@ function Grounds({ record: { reason, findings, details, reporterName, createdAt 
 	);
 }
 
-/** The footer settles an open case one way or the other. Anything further is a row beneath it. */
+/**
+ * The footer holds the actions that settle an open case one way or the other. Any further action is
+ * a row beneath it.
+ */
 function splitActions({ actions, closedAt }) {
 	const settling = closedAt ? [] : actions.filter((action) => action !== "suspend");
 	const footer = [...new Set([settling.at(-1), settling[0]].filter(Boolean))];

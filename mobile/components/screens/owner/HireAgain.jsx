@@ -13,7 +13,10 @@ const seekerIdOf = (item) => item.seekerId;
 const toggled = (ids, id) =>
 	ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
 
-/** Those who are ticked, as the lists have them now. Someone who has left both lists gets no offer. */
+/**
+ * The people who are ticked, as the lists now have them. Someone who is no longer on either list
+ * gets no offer.
+ */
 function stillListed(pickedIds, lists) {
 	const rows = Object.values(lists).flatMap(({ data = [] }) => data);
 	return pickedIds

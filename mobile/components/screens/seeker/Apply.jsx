@@ -81,7 +81,7 @@ function ApplyForm({ post, resumes, onCreateResume }) {
 
 export default function Apply({ navigation, route }) {
 	const { t } = useTranslation();
-	// Job detail, beneath this screen, has just fetched it.
+	// The post's own screen, beneath this one, has just fetched it.
 	const postQuery = usePost(route.params.id, { staleTime: MINUTE_MS });
 	const resumesQuery = useResumes();
 	const title = t("people.apply.title");
