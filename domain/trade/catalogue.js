@@ -1,11 +1,11 @@
 const COOKING_CERTIFICATES = ["korean_cook", "western_cook", "chinese_cook", "japanese_cook"];
 
 /**
- * Every trade that the product knows. Forms, filters and validation all read this; the labels
- * are in the app's `trade` translations, under the same ids.
+ * Every trade that the product knows. Forms, filters and validation all read this; their labels are
+ * in labels.js and the app's `trade` translations, under the same ids.
  *
- * `fields` are the post fields that only this category has, and `specialtyFields` those that
- * only one of its specialties has.
+ * `fields` are the post fields that only this category has, and `specialtyFields` those that only
+ * one of its specialties has.
  */
 export const CATALOGUE = {
 	restaurant: {

@@ -33,8 +33,9 @@ export const forgetTries = (ctx, userId, place) =>
 /**
  * Tries are counted by where they come from, so a stranger locks out nobody else. That is the
  * session, a device that has signed in to this account before, or else the address, which a
- * carrier may share among many. Guesses from many addresses meet a wider limit, which spares the
- * holder's own. A try is counted before it is judged, so guesses sent all at once are limited too.
+ * carrier may share among many. Guesses spread over many addresses meet a second, wider limit,
+ * from which the holder's usual addresses are exempt. Each try is counted before the password is
+ * checked, so guesses that are sent all at once are limited too.
  */
 export async function checkPassword(ctx, login, password, { session, ...origin }) {
 	if (!login) throw refusals.unknown_account();

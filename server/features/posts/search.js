@@ -33,7 +33,10 @@ const FILTER_PARAMETERS = {
 	specialties: "text[]",
 };
 
-/** The domain's `passesFilters` but for the keywords, among the posts that the viewer may see. */
+/**
+ * The SQL form of the domain's `passesFilters`, without the keywords, limited to the posts that the
+ * viewer may see.
+ */
 const passing = ({ viewerId, now, ruledOut, minWage, narrowed, specialties }) => sql`
 	traits & ${ruledOut} = 0 and hourly_wage >= ${minWage}
 	and (traits & ${narrowed} = 0 or specialty = any(${specialties}))
@@ -101,7 +104,7 @@ function defineSearch({ parameters, valuesOf, wantedBy }, build) {
 
 		sample ??= await sampleFor(ctx, viewerId, filters);
 		const words = judgeRarity(sample, categories, wantedBy(filters));
-		// A share of nothing makes one ring of the whole circle.
+		// With a share of zero, the search reads the whole circle as a single ring.
 		if (words.isRare) return run(withRareWords, 0);
 		return run(withCommonWords.get(index), share * words.share);
 	};
