@@ -7,7 +7,7 @@ import { z } from "zod";
 export const CONSENT_VERSIONS = {
 	age: ["2027-01-10.8125daaa"],
 	terms: ["2027-01-10.dd556796"],
-	privacy: ["2027-01-10.d4a914ce"],
+	privacy: ["2027-01-10.54e37303"],
 	trackRecord: ["2027-01-10.10cac972"],
 };
 
