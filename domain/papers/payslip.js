@@ -1,14 +1,12 @@
 // A month of one hire's real pay: what its payslips say, and what the days on none would come to.
 import { InvalidInput } from "../input/check.js";
-import { sum } from "../pay/arithmetic.js";
 import { endOfMonth, monthOf } from "../pay/months.js";
 import { payslipFigures } from "../pay/work/payslip.js";
+import { shareInMonth } from "../pay/work/withholding.js";
 import { STANDING_OPTIONS } from "./payslipInput.js";
 import { unpaidRuns, workIn } from "./periods.js";
 
 export const daysOfMonth = (month) => ({ from: `${month}-01`, to: endOfMonth(month) });
-
-export const sumOf = (rows, field) => sum(rows.map((row) => row[field]));
 
 /** The options of the worker's latest payslip that still hold. */
 export const standingOptions = ({ lastOptions }) =>
@@ -24,30 +22,28 @@ export function figuresWith(work, { billed = {}, reportedPay, ...options }, rate
 	return payslipFigures(work, clean, rates);
 }
 
+export const isAboutEarlyMinutes = ({ kind }) => kind === "earlyUndecided";
+
 /**
  * Each unpaid run in `range` that has pay, work or a question, as `workIn` gives it, with its `figures`.
  * Those are null where the hours on record are impossible, which the payslip's form then explains.
+ * Runs that are ready (`isReady`) are taxed as if they were issued in order.
  */
 export function unpaidWork(book, range, now, rates) {
+	const payslips = [...book.payslips];
 	return unpaidRuns(book, range, now).flatMap((run) => {
-		const found = { ...run, ...workIn(book, run, now, rates) };
+		const found = { ...run, ...workIn({ ...book, payslips }, run, now, rates) };
 		try {
 			const figures = figuresWith(found.work, standingOptions(book), rates);
 			const isOwed = figures.gross > 0 || found.hasShifts || found.questions.length > 0;
-			return isOwed ? { ...found, figures } : [];
+			const isReady = figures.net >= 0 && found.questions.every(isAboutEarlyMinutes);
+			if (isReady) payslips.push({ ...run, figures });
+			return isOwed ? { ...found, figures, isReady } : [];
 		} catch (error) {
 			if (!(error instanceof InvalidInput)) throw error;
-			return { ...found, figures: null };
+			return { ...found, figures: null, isReady: false };
 		}
 	});
-}
-
-/** The part of a payslip's `amount` that falls in a month, by its days' pay. The parts add up to it. */
-export function shareInMonth({ to, figures: { days } }, month, amount) {
-	const total = sumOf(days, "pay");
-	if (total === 0) return monthOf(to) === month ? amount : 0;
-	const upTo = (test) => Math.round((amount * sumOf(days.filter(test), "pay")) / total);
-	return upTo(({ date }) => monthOf(date) <= month) - upTo(({ date }) => monthOf(date) < month);
 }
 
 /**

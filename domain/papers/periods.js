@@ -3,7 +3,7 @@
 import { termsOn } from "../hires/hire.js";
 import { addMonths, datesFrom, earliest, endOfMonth, latest, monthOf } from "../pay/months.js";
 import { workOfHire } from "../pay/work/ofHire.js";
-import { workRecord } from "../shifts/worked.js";
+import { isUpcoming, workRecord } from "../shifts/worked.js";
 import { addDays, koreanDate } from "../time.js";
 import { MONTH_END } from "./contract.js";
 
@@ -15,9 +15,8 @@ export const stretchesWithin = ({ stretches }, { from, to }) =>
 
 /** The last day whose hours can be known: today, or the day before a shift that is not over. */
 export function settledThrough({ shifts }, now) {
-	const { upcoming } = workRecord(shifts, now);
 	const next = earliest(
-		...shifts.filter(({ id }) => upcoming.includes(id)).map(({ date }) => date),
+		...shifts.filter((shift) => isUpcoming(shift, now)).map(({ date }) => date),
 	);
 	return earliest(koreanDate(now), next && addDays(next, -1));
 }
@@ -43,9 +42,12 @@ export function unpaidRuns(book, range, now) {
 
 /**
  * The `work` that `payslipFigures` takes, for days within one stretch. `questions` holds the shifts
- * of those days whose hours are not certain, and `hasShifts` says whether any is on record.
+ * of those days whose hours are not certain, and `hasShifts` says whether any is on record. The
+ * payslip that it `replaces` no longer counts toward the month's tax.
  */
-export function workIn({ hire, shifts, sizes, since, answers }, { from, to }, now, rates) {
+export function workIn(book, { from, to, replaces }, now, rates) {
+	const { hire, shifts, sizes, since, answers } = book;
+	const others = book.payslips.filter(({ id }) => !replaces || id !== replaces);
 	const [stretch] = stretchesWithin(hire, { from, to });
 	const { shopId } = termsOn(hire, stretch.firstDay);
 	const record = workRecord(shifts, now);
@@ -63,6 +65,7 @@ export function workIn({ hire, shifts, sizes, since, answers }, { from, to }, no
 			shifts: record.shifts.filter(({ minutes }) => minutes > 0),
 			excusedDays: [...record.excusedDays, ...unknown],
 			cancelledShifts: record.cancelledShifts,
+			taxedBefore: others.flatMap(({ figures }) => figures.taxMonths),
 		},
 		questions: ["unclocked", "upcoming", "disputed", "earlyUndecided"].flatMap(ask),
 		hasShifts: own.some(({ status }) => status === "done"),

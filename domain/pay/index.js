@@ -19,3 +19,4 @@ export * from "./work/ofHire.js";
 export { payForWork, workingOfPay } from "./work/pay.js";
 export * from "./work/payslip.js";
 export * from "./work/thresholds.js";
+export { shareInMonth, sumOf } from "./work/withholding.js";

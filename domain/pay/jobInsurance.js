@@ -1,4 +1,5 @@
 import { levy, mapValues } from "./arithmetic.js";
+import { pensionBase } from "./insurance.js";
 import { rateOn } from "./rates.js";
 
 const BILLED_MONTHLY = ["pension", "health", "longTermCare"];
@@ -21,6 +22,22 @@ export function premiumsOf(side, job, standing, { pay, monthsBilled }, rates) {
 		if (exempt[item]) return 0;
 		if (BILLED_MONTHLY.includes(item)) return Math.round(monthly * monthsBilled);
 		return levy(pay, rateOn(percentNameOf(item, side, job), date, rates).value);
+	});
+}
+
+/** How `premiumsOf` came to each premium: `{ base, percent, months }`, and whether the least applied. */
+export function premiumWorking(side, job, standing, { pay, monthsBilled }, rates) {
+	const { date, monthlyPay, monthlyPremiums } = standing;
+	const rate = (name) => rateOn(name, date, rates).value;
+	const monthlyBases = {
+		pension: pensionBase(monthlyPay, rate),
+		health: monthlyPay,
+		longTermCare: monthlyPremiums[side].health,
+	};
+	return mapValues(monthlyPremiums[side], (monthly, item) => {
+		const [base, percent] = [monthlyBases[item], rate(percentNameOf(item, side, job))];
+		if (!BILLED_MONTHLY.includes(item)) return { base: pay, percent, months: 1, isLeast: false };
+		return { base, percent, months: monthsBilled, isLeast: monthly > levy(base, percent) };
 	});
 }
 

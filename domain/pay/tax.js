@@ -42,6 +42,12 @@ const monthlyTaxSchema = z.object({
 	percent: z.literal([80, 100, 120]).default(100),
 });
 
+/** What is left to withhold when some of the month's pay was taxed `before`: `{ pay, incomeTax }`. */
+export function restOfMonthlyTax({ pay, ...household }, before) {
+	const { incomeTax } = monthlyIncomeTax({ ...household, pay: pay + before.pay });
+	return collected(incomeTax - before.incomeTax);
+}
+
 /**
  * What is withheld from a month's taxable `pay`, by the statutory table. `family` counts the worker,
  * and `children` are those aged 8 to 20. A worker may ask for a `percent` of 80 or 120.

@@ -1,4 +1,5 @@
 // Reading one shift. Its moments may be Dates, as in a row, or text, as in the API's record.
+import { earliest, latest } from "../pay/months.js";
 import { leastBreakMinutes } from "../pay/shift.js";
 import { shiftMinutes } from "../posts/schedule.js";
 import { addDays, HOUR_MS, koreanDate, koreanInstant, MINUTE_MS, weekdayOf } from "../time.js";
@@ -11,6 +12,7 @@ export const CLOCK_CODE_DIGITS = 6;
 const CLOCK_IN_LEAD_MS = HOUR_MS;
 export const CLOCK_OUT_GRACE_MS = 6 * HOUR_MS;
 const LONGEST_WORK_MS = 24 * HOUR_MS;
+const CLASH_DAYS = 35;
 const ASKING_TIME = "18:00";
 const WARNING_LEAD_MS = 3 * HOUR_MS;
 const TIME_TO_ANSWER_MS = 30 * MINUTE_MS;
@@ -86,6 +88,13 @@ export const overlap = (a, b) => ms(a.startsAt) < ms(b.endsAt) && ms(b.startsAt)
 function worksOn({ period, startDate, endDate, weekdays }, date) {
 	if (period === "same_day") return date === startDate;
 	return date >= startDate && date <= (endDate ?? date) && weekdays.includes(weekdayOf(date));
+}
+
+/** The dates whose shifts could clash with a post: its first five weeks from `today`, and a night either side. */
+export function datesToCompare({ period, startDate, endDate }, today) {
+	const first = latest(startDate, today);
+	const last = period === "same_day" ? first : earliest(endDate, addDays(first, CLASH_DAYS));
+	return { from: addDays(first, -1), to: addDays(latest(first, last), 1) };
 }
 
 /** Those of a worker's shifts that a post's hours would run into. */

@@ -5,7 +5,7 @@ import { undone, withLastDay, withStretch, withTerms } from "../hires/changes.js
 import { addDays, koreanDate, koreanInstant, MINUTE_MS } from "../time.js";
 import { payOfShift, shutdownPayOf } from "./pay.js";
 import { isEmployedOn, plannedShifts, replan } from "./plan.js";
-import { clashesWith, hasBegun, hoursOn } from "./shift.js";
+import { clashesWith, datesToCompare, hasBegun, hoursOn } from "./shift.js";
 import { spanNear, workedOf } from "./worked.js";
 
 const MONDAY = "2027-04-05";
@@ -114,9 +114,25 @@ test("a clash is an overlap in hours, across midnight too", () => {
 	assert.equal(clashesWith(TERMS, held).length, 1);
 });
 
+test("a post is held against the shifts of its own first weeks, however far ahead they are", () => {
+	const dates = (post) => Object.values(datesToCompare({ ...TERMS, ...post }, MONDAY));
+	assert.deepEqual(dates({ startDate: "2027-01-01" }), ["2027-04-04", "2027-05-11"]);
+	const august = { period: "short", startDate: "2027-08-02", endDate: "2027-08-04" };
+	assert.deepEqual(dates(august), ["2027-08-01", "2027-08-05"]);
+	assert.deepEqual(dates({ period: "same_day" }), ["2027-04-04", "2027-04-06"]);
+});
+
 test("a shift's worth has its night premium, and cancelling it may cost 70% from five staff", () => {
-	const shift = { ...hoursOn(MONDAY, NIGHT), status: "scheduled", terms: TERMS };
+	const shift = {
+		...hoursOn(MONDAY, NIGHT),
+		status: "scheduled",
+		terms: TERMS,
+		plannedFor: MONDAY,
+		stretch: { firstDay: MONDAY, lastDay: null },
+	};
 	const large = { ...shift, fiveOrMoreStaff: true };
 	assert.deepEqual([payOfShift(shift), shutdownPayOf(shift)], [90_000, 0]);
 	assert.deepEqual([payOfShift(large), shutdownPayOf(large)], [112_500, 63_000]);
+	const rider = { ...large, terms: { ...TERMS, specialty: "agency_rider" } };
+	assert.deepEqual([payOfShift(rider), shutdownPayOf(rider)], [90_000, 0]);
 });

@@ -51,6 +51,9 @@ export function spanNear(shift, { startTime, endTime }) {
 export const isDisputed = ({ proposal, disputed, status, reply, excused }) =>
 	Boolean(proposal || disputed || (status === "no_show" && reply && !excused));
 
+export const isUpcoming = (shift, now) =>
+	["scheduled", "confirmed", "late", "working"].includes(stageOf(shift, now));
+
 export const hasEarlyQuestion = (shift) => shift.earlyCounts === null && earlyMinutesOf(shift) > 0;
 
 /**
@@ -78,6 +81,6 @@ export function workRecord(all, now) {
 		unclocked: idsOf(isAt(["unclocked", "unfinished"])),
 		disputed: idsOf(isDisputed),
 		earlyUndecided: idsOf(hasEarlyQuestion),
-		upcoming: idsOf(isAt(["scheduled", "confirmed", "late", "working"])),
+		upcoming: idsOf((shift) => isUpcoming(shift, now)),
 	};
 }

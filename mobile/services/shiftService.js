@@ -2,6 +2,20 @@ import { shareFile } from "../utils/device/shareFile";
 import { SITE_URL } from "../utils/device/shareLink";
 import { api } from "./httpClient";
 
+async function everyPage(path, query) {
+	const all = [];
+	let cursor;
+	do {
+		const page = await api.get(path, { ...query, limit: 100, cursor });
+		all.push(...page.items);
+		cursor = page.nextCursor;
+	} while (cursor);
+	return all;
+}
+
+export const fetchShiftsToCome = (dates) =>
+	everyPage("/me/shifts", { as: "worker", view: "upcoming", ...dates });
+
 export const fetchShifts = (query) => api.get("/me/shifts", query);
 
 export const fetchShift = (id) => api.get(`/shifts/${id}`);
@@ -11,7 +25,7 @@ export const fetchToday = () => api.get("/me/today");
 export const fetchRoster = (query) => api.get("/me/roster", query);
 
 export const fetchStaff = (shopId) =>
-	api.get("/me/hires", { as: "owner", status: "active", shopId, limit: 100 });
+	everyPage("/me/hires", { as: "owner", status: "active", shopId });
 
 export const changeShift = (id, change) => api.put(`/shifts/${id}`, change);
 

@@ -87,6 +87,10 @@ const workSchema = z
 		shifts: z.array(datedShift),
 		excusedDays: z.array(calendarDate).default([]),
 		cancelledShifts: z.array(datedShift).default([]),
+		/** What other payslips have paid and withheld, by month. */
+		taxedBefore: z
+			.array(z.object({ month: z.string(), pay: z.number(), incomeTax: z.number() }))
+			.default([]),
 	})
 	.superRefine(checkWork, { when: ({ issues }) => issues.length === 0 });
 

@@ -3,25 +3,11 @@ import { daysBetween } from "../../time.js";
 import { mapValues, sum } from "../arithmetic.js";
 import { durunuriSaving } from "../durunuri.js";
 import { standingOn, totalOf } from "../job.js";
-import { premiumsOf, unconfirmedPremiums } from "../jobInsurance.js";
+import { premiumsOf, premiumWorking, unconfirmedPremiums } from "../jobInsurance.js";
 import { datesFrom, earliest, latest } from "../months.js";
-import { monthlyIncomeTax, riderTax, taxOnDays } from "../tax.js";
 import { readWork } from "./input.js";
 import { workingOf } from "./pay.js";
-
-/** A day labourer's days are taxed one by one, each with an equal share of any pay for no day's work. */
-function dayLabourTaxOn(days, pay, date, rates) {
-	const worked = days.filter((day) => day.minutes > 0);
-	const rest = Math.max(0, pay - sum(worked.map((day) => day.pay)));
-	const dailyPays = worked.map((day) => ({ dailyPay: day.pay + rest / worked.length, days: 1 }));
-	return taxOnDays(dailyPays, date, rates);
-}
-
-function taxOf(job, { pay, days, date }, household, rates) {
-	if (job.isRider) return { kind: "rider", ...riderTax(pay, date, rates) };
-	if (job.lastsThreeMonths) return { kind: "table", ...monthlyIncomeTax({ pay, ...household }) };
-	return { kind: "dayLabour", ...dayLabourTaxOn(days, pay, date, rates) };
-}
+import { withholdingOf } from "./withholding.js";
 
 /**
  * Pension and health are billed for each 1st of a month on which the worker is employed. Their base
@@ -33,13 +19,15 @@ function insuranceOf(work, { job, pay, date, reportedPay }, rates) {
 	const isAMonth = monthsBilled === 1 && daysBetween(from, to) >= 27 && daysBetween(from, to) <= 30;
 	const standing = standingOn(job, date, rates, reportedPay ?? (isAMonth ? pay : undefined));
 	const of = (side) => premiumsOf(side, job, standing, { pay, monthsBilled }, rates);
-	return { standing, premiums: { worker: of("worker"), owner: of("owner") } };
+	const working = premiumWorking("worker", job, standing, { pay, monthsBilled }, rates);
+	return { standing, working, premiums: { worker: of("worker"), owner: of("owner") } };
 }
 
 /**
  * Every figure of a payslip for the work that `payForWork` takes: `workingOfPay`'s, and then
  * `allowances`, `deductions`, `deducted`, `net`, `taxKind`, `ownerPremiums`, `ownerCost`, why each
- * insurance is `exempt`, the `durunuri` saving, and which premiums are `estimated`.
+ * insurance is `exempt`, the `durunuri` saving, and which premiums are `estimated`. `premiumWorking`
+ * and `taxMonths` show how the deductions came about, and a later payslip's `taxedBefore` takes the latter.
  *
  * - `allowances`: `[{ name, amount, taxFree? }]`, added to `gross`
  * - `family`, `children`, `percent`: as for `monthlyIncomeTax`
@@ -57,7 +45,8 @@ export function payslipFigures(input, options, rates) {
 	const date = earliest(work.to, work.contract.lastDay);
 	const { job } = work.termsOn(date);
 
-	const { standing, premiums } = insuranceOf(work, { job, pay, date, reportedPay }, rates);
+	const insurance = insuranceOf(work, { job, pay, date, reportedPay }, rates);
+	const { standing, premiums } = insurance;
 	const durunuri = durunuriSaving({ monthlyPay: standing.monthlyPay, date, premiums }, rates);
 	const due = mapValues(premiums, (own, side) =>
 		mapValues(own, (premium, item) => {
@@ -65,7 +54,8 @@ export function payslipFigures(input, options, rates) {
 			return billed?.[side]?.[item] ?? premium - subsidy;
 		}),
 	);
-	const { kind, ...tax } = taxOf(job, { pay, days: working.days, date }, household, rates);
+	const taxable = { job, pay, days: working.days, date };
+	const { kind, months, ...tax } = withholdingOf(work, taxable, household, rates);
 	const deductions = { ...due.worker, ...tax };
 	const estimated = mapValues(premiums, (own, side) =>
 		unconfirmedPremiums(side, job, standing, own, rates).filter(
@@ -80,6 +70,12 @@ export function payslipFigures(input, options, rates) {
 		deducted: totalOf(deductions),
 		net: gross - totalOf(deductions),
 		taxKind: kind,
+		taxMonths: months,
+		premiumWorking: mapValues(insurance.working, (own, item) =>
+			billed?.worker?.[item] === undefined
+				? { ...own, subsidy: premiums.worker[item] - due.worker[item] }
+				: { isBilled: true },
+		),
 		ownerPremiums: due.owner,
 		ownerCost: gross + totalOf(due.owner),
 		exempt: mapValues(premiums.owner, (_, item) => standing.exempt[item]),

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { durunuriSaving, payslipFigures, thresholdsNear } from "../../index.js";
+import { durunuriSaving, monthlyIncomeTax, payslipFigures, thresholdsNear } from "../../index.js";
+import { levy } from "../arithmetic.js";
 import { asAgreed, except } from "../../../tests/support/workFixtures.js";
 
 /** 22 shifts and 4 weekly holidays of 8 hours make 2,496,000 won. */
@@ -42,6 +43,27 @@ test("a month paid in two halves is billed for pension and health once", () => {
 	);
 	// The usual month is 209 hours.
 	assert.deepEqual(pensions, [125_400, 0]);
+});
+
+test("two months on one payslip are taxed as two, and a pay month across two as one", () => {
+	const taxOf = (from, to) => payslipFigures(asAgreed({ hours: 8, from, to })).deductions.incomeTax;
+	const both = asAgreed({ hours: 8, from: "2027-03-01", to: "2027-04-30" });
+	const [whole, march, april] = [{}, { to: "2027-03-31" }, { from: "2027-04-01" }].map(
+		(part) => payslipFigures({ ...both, ...part }).deductions.incomeTax,
+	);
+	assert.equal(whole, march + april);
+	const { gross } = payslipFigures(asAgreed({ hours: 8, from: "2027-03-25", to: "2027-04-24" }));
+	assert.equal(taxOf("2027-03-25", "2027-04-24"), monthlyIncomeTax({ pay: gross }).incomeTax);
+});
+
+test("each premium comes with the base and the rate that give it", () => {
+	const { premiumWorking, deductions } = payslipFigures(APRIL, { hasDurunuri: true });
+	for (const item of ["pension", "health", "longTermCare", "employment"]) {
+		const { base, percent, subsidy } = premiumWorking[item];
+		assert.equal(levy(base, percent) - subsidy, deductions[item], item);
+	}
+	const billed = payslipFigures(APRIL, { billed: { worker: { health: 70_000 } } });
+	assert.deepEqual(billed.premiumWorking.health, { isBilled: true });
 });
 
 test("allowances add to the pay, and billed or reported figures replace those worked out", () => {

@@ -1,6 +1,7 @@
 import { payOfShift } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { useHire, useSide } from "../../hooks/hires/useHires";
+import { useConfig } from "../../hooks/shared/useConfig";
 import { formatHours, formatWon } from "../../utils/text/format";
 import { formatWage } from "../../utils/text/postText";
 import { describeStage, formatClock, formatShiftDay } from "../../utils/text/shiftText";
@@ -28,7 +29,7 @@ export default function ShiftFacts({ shift, now }) {
 	const { t } = useTranslation();
 	const { terms, status } = shift;
 	const isWorker = useSide(shift) === "worker";
-	const pay = payOfShift(shift);
+	const pay = payOfShift(shift, useConfig().rates);
 	const isToCome = isWorker && (status === "scheduled" || status === "confirmed");
 	return (
 		<Stack gap="sm">

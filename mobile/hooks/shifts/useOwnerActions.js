@@ -17,6 +17,7 @@ import {
 import { formatWon } from "../../utils/text/format";
 import { formatShiftTime, workerNameOf } from "../../utils/text/shiftText";
 import { useAction } from "../shared/useAction";
+import { useConfig } from "../shared/useConfig";
 import { useSchemaForm } from "../shared/useSchemaForm";
 
 /** `run(change)` makes one of the owner's changes that need no question, since each can be seen and undone. */
@@ -26,7 +27,7 @@ export const useShiftChange = ({ id }) =>
 /** A shop of five or more is told first what it may owe. */
 export function useShiftCancelling(shift) {
 	const { t } = useTranslation();
-	const owed = shutdownPayOf(shift);
+	const owed = shutdownPayOf(shift, useConfig().rates);
 	return useAction(() => changeShift(shift.id, { status: "cancelled" }), {
 		changes: ["shifts"],
 		ask: {

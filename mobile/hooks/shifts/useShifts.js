@@ -1,4 +1,4 @@
-import { addDays, clashesWith, MINUTE_MS } from "@local-part-time-job/domain";
+import { addDays, clashesWith, datesToCompare, MINUTE_MS } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import {
@@ -8,6 +8,7 @@ import {
 	fetchRoster,
 	fetchShift,
 	fetchShifts,
+	fetchShiftsToCome,
 	fetchStaff,
 	fetchToday,
 } from "../../services/shiftService";
@@ -49,7 +50,15 @@ export const useUpcomingShifts = () =>
 	});
 
 /** The user's shifts that a post's hours would run into. */
-export const useClashes = (post) => clashesWith(post, useUpcomingShifts().data ?? []);
+export function useClashes(post) {
+	const dates = datesToCompare(post, today());
+	const { data = [] } = useQuery({
+		queryKey: ["shifts", "toCome", dates],
+		queryFn: () => fetchShiftsToCome(dates),
+		meta: { stored: false },
+	});
+	return clashesWith(post, data);
+}
 
 export function useToday() {
 	const queryKey = ["shifts", "today"];
@@ -63,7 +72,7 @@ export const useRoster = (query) =>
 export const useStaff = (shopId) =>
 	useQuery({
 		queryKey: ["hires", "staff", shopId],
-		queryFn: async () => (await fetchStaff(shopId)).items,
+		queryFn: () => fetchStaff(shopId),
 		meta: { stored: false },
 	});
 

@@ -90,9 +90,30 @@ export const payRows = ({ lines, allowances }) => [
 	})),
 ];
 
-export function deductionRows({ deductions, taxKind, estimated }, household) {
+const joined = (parts, separator) => parts.filter(Boolean).join(separator);
+
+function describePremium({ isBilled, isLeast, base, percent, months, subsidy }, isEstimate) {
+	if (isBilled) return t("papers.payslip.billed");
+	const monthly = isLeast ? t("papers.payslip.leastPremium") : `${formatWon(base)} × ${percent}%`;
+	const premium = joined([monthly, months > 1 && t("papers.payslip.months", { months })], " × ");
+	const help = subsidy > 0 && t("papers.payslip.subsidy", { amount: formatWon(subsidy) });
+	const caution = isEstimate && t("papers.payslip.estimated");
+	return joined([joined([premium, help], " − "), caution], " · ");
+}
+
+const describeTaxMonth = ({ month, pay, before }) =>
+	t(before.incomeTax > 0 ? "papers.payslip.tax.restOfMonth" : "papers.payslip.tax.month", {
+		month,
+		pay: formatWon(pay + before.pay),
+		withheld: formatWon(before.incomeTax),
+	});
+
+export function deductionRows(figures, household) {
+	const { deductions, taxKind, taxMonths, premiumWorking, estimated } = figures;
+	const isOwnMonth = taxMonths.length === 1 && taxMonths[0].before.pay === 0;
+	const months = isOwnMonth ? [] : taxMonths.map(describeTaxMonth);
 	const hints = {
-		incomeTax: t(`papers.payslip.tax.${taxKind}`, household),
+		incomeTax: joined([t(`papers.payslip.tax.${taxKind}`, household), ...months], " · "),
 		localTax: t("papers.payslip.tax.local"),
 	};
 	return Object.entries(deductions)
@@ -101,7 +122,7 @@ export function deductionRows({ deductions, taxKind, estimated }, household) {
 		.map(([item, amount]) => ({
 			label: t(`papers.item.${item}`),
 			value: formatWon(amount),
-			hint: estimated.worker.includes(item) ? t("papers.payslip.estimated") : hints[item],
+			hint: hints[item] ?? describePremium(premiumWorking[item], estimated.worker.includes(item)),
 		}));
 }
 

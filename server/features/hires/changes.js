@@ -11,16 +11,19 @@ import {
 	mayCancel,
 	postRecord,
 	presentTerms,
+	splitShift,
 	termsOn,
 	undone,
 	wageFloor,
 	withLastDay,
 	withTerms,
 } from "@local-part-time-job/domain";
+import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { sizesOf } from "../shops/sizes.js";
 import { lockOwnHire, storeHire } from "./hire.js";
+import { assertFitForMinor } from "./minors.js";
 import { readHire } from "./reading.js";
 import { refusals } from "./refusals.js";
 import { refreshPair, tellOtherSide, writeResult } from "./result.js";
@@ -53,7 +56,7 @@ export async function cancelHire(ctx, hire, by) {
 	await writeResult(ctx, hire, by === "owner" ? "rejected" : "withdrawn");
 }
 
-/** Gives a hire a new last day. The caller must hold `lockPair`. */
+/** Moves a hire's last day, and returns it if it changed. The caller must hold `lockPair`. */
 export async function moveLastDay(ctx, hire, by, chosen, field) {
 	if (hire.undoneBy) throw refusals.hire_is_over();
 	const { firstDay } = hire.stretches.at(-1);
@@ -68,6 +71,7 @@ export async function moveLastDay(ctx, hire, by, chosen, field) {
 	}
 	const changed = withLastDay(hire, lastDay, by, ctx.clock.now());
 	await storeAndTell(ctx, changed, by, "hire_last_day", { lastDay });
+	return lastDay;
 }
 
 /** Runs `change(ctx, hire, side)` on a user's locked hire, and gives the hire as it then reads. */
@@ -78,12 +82,26 @@ const changing = (ctx, userId, key, change) =>
 		return readHire(ctx, userId, hire.id);
 	});
 
+/** A payslip that was corrected to nothing holds no day. */
+const latestPayslip = (ctx, hire) =>
+	ctx.db
+		.selectFrom("payslips")
+		.select("lastDay")
+		.where(sql`hire_id = ${hire.id} and replaced_by is null and (figures ->> 'gross')::bigint > 0`)
+		.orderBy("lastDay", "desc")
+		.executeTakeFirst();
+
 /**
  * Ends a hire on `lastDay` or, if that is null, on the day that was first agreed. A refusal points
  * at `field`.
  */
 export const setLastDay = (ctx, userId, key, lastDay, field) =>
-	changing(ctx, userId, key, (ctx, hire, side) => moveLastDay(ctx, hire, side, lastDay, field));
+	changing(ctx, userId, key, async (ctx, hire, side) => {
+		const movedTo = await moveLastDay(ctx, hire, side, lastDay, field);
+		// This is checked here alone, because deleting an account must end a hire whatever was paid.
+		const paid = movedTo && (await latestPayslip(ctx, hire));
+		if (paid?.lastDay > movedTo) throw refusals.days_already_paid(paid.lastDay, field);
+	});
 
 async function changeDetails(ctx, hire, side, { reportNote, sharesPhone }) {
 	if (side === "owner" ? sharesPhone !== undefined : reportNote !== undefined) throw notFound();
@@ -126,6 +144,8 @@ export const changeTerms = (ctx, ownerId, id, { from: chosen, ...changes }) =>
 		// that is set for a later date.
 		for (const { terms } of changed.termsHistory.filter((entry) => entry.from >= from)) {
 			check(postRecord.create, terms);
+			const { paid, night } = splitShift(terms);
+			await assertFitForMinor(ctx, hire, { day: paid, week: paid * terms.weekdays.length, night });
 			// An hourly wage that has fallen below a new minimum is paid at that minimum, so it is
 			// refused only if this change sets it.
 			const setsWage = changes.hourlyWage || !isPaidHourly(terms);

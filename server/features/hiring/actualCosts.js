@@ -29,8 +29,14 @@ async function versionsOf(ctx, ownerId, range) {
 	const now = ctx.clock.now();
 	const [from, until] = [addDays(range.from, -THRESHOLD_DAYS - 6), addDays(range.to, 7)];
 	const written = (table) => sql`count(*) || ' ' || sum(${versionOf(table)}::bigint)`;
+	// The month in which a stretch ends also rests on its first week, however long ago that was.
+	const openingWeeks = sql`(select ${written("shifts")} from jsonb_array_elements(hires.stretches) stretch
+		join shifts on shifts.hire_id = hires.id
+			and coalesce(planned_for, date) - (stretch ->> 'firstDay')::date between 0 and 6
+		where stretch ->> 'lastDay' between ${range.from} and ${range.to})`;
 	const { rows } = await prepared(sql`
 		select hires.id, concat_ws(',', ${koreanDate(now)}::text, ${versionOf("hires")}, worked.version,
+			case when hires.last_day <= ${range.to} or jsonb_array_length(hires.stretches) > 1 then ${openingWeeks} end,
 			(select ${written("payslips")} from payslips where hire_id = hires.id),
 			(select ${written("contracts")} from contracts where hire_id = hires.id),
 			(select ${written("shopSizes")} from shop_sizes where shop_id = hires.shop_id)) as version

@@ -1,6 +1,12 @@
 // Everything on record of some hires that pay depends on, in a few queries however many they are.
 import { setImmediate } from "node:timers/promises";
-import { addDays, koreanDate, stretchesWithin } from "@local-part-time-job/domain";
+import {
+	addDays,
+	endOfMonth,
+	koreanDate,
+	monthOf,
+	stretchesWithin,
+} from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { signedContracts } from "../contracts/reading.js";
 import { plannedSince, shiftsOfHires } from "../shifts/records.js";
@@ -46,7 +52,8 @@ export async function booksOf(ctx, hires, { from, to }) {
 	const payslipsOf = byHire(
 		await standing
 			.select(["id", "hireId", "firstDay as from", "lastDay as to", "options", "figures"])
-			.where(sql`first_day <= ${to} and last_day >= ${from}`)
+			// Every payslip of these months counts toward their tax.
+			.where(sql`first_day <= ${endOfMonth(monthOf(to))} and last_day >= ${`${monthOf(from)}-01`}`)
 			.execute(),
 	);
 	const latestOf = byHire(
@@ -80,7 +87,7 @@ export async function booksOf(ctx, hires, { from, to }) {
 	return books;
 }
 
-const BOOKS_A_STEP = 25;
+const BOOKS_A_STEP = 10;
 
 /** `read(book)` of each hire's book, a few at a time, so that other requests are served between. */
 export async function readBooks(ctx, hires, range, read) {

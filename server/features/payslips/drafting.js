@@ -2,6 +2,7 @@ import {
 	addDays,
 	addMonths,
 	daysOfMonth,
+	isAboutEarlyMinutes,
 	koreanDate,
 	monthOf,
 	standingOptions,
@@ -82,12 +83,10 @@ export async function readDraft(ctx, ownerId, hireId, { from, to, replaces }) {
 		: unpaidWork(book, recentDays(ctx), now, rates)[0];
 	const options = old ? old.options : { ...standingOptions(book), allowances: [] };
 	if (!period) return { workerName: book.workerName, options, work: null };
-	const { work, questions } = workIn(book, period, now, rates);
+	const { work, questions } = workIn(book, { ...period, replaces }, now, rates);
 	const payDate = old ? old.payDate : usualPayDate(book, period.to, todayOf(ctx));
 	return { workerName: book.workerName, options, work, questions, payDate };
 }
-
-const isAboutEarlyMinutes = ({ kind }) => kind === "earlyUndecided";
 
 /** Each run of days in a month that an owner has yet to issue a payslip for. */
 export async function readPayroll(ctx, ownerId, { month, shopId }) {
@@ -102,13 +101,13 @@ export async function readPayroll(ctx, ownerId, { month, shopId }) {
 	const rowsOf = (book) =>
 		unpaidWork(book, range, now, ctx.settings.rates)
 			.filter(({ to }) => !shopId || termsOn(book.hire, to).shopId === shopId)
-			.map(({ from, to, figures, questions }) => ({
+			.map(({ from, to, figures, questions, isReady }) => ({
 				...{ hireId: book.hire.id, workerName: book.workerName, from, to },
 				shopName: termsOn(book.hire, to).shopName,
 				payDate: usualPayDate(book, to, todayOf(ctx)),
 				gross: figures?.gross ?? null,
 				net: figures?.net ?? null,
-				isReady: Boolean(figures) && figures.net >= 0 && questions.every(isAboutEarlyMinutes),
+				isReady,
 				hasEarlyMinutes: questions.some(isAboutEarlyMinutes),
 			}));
 	return { month, items: (await readBooks(ctx, hires, range, rowsOf)).flat() };

@@ -33,7 +33,7 @@ function assertCertain(questions, despiteDisputes) {
 function payslipFor(ctx, book, item) {
 	const [now, { rates }, { hire }] = [ctx.clock.now(), ctx.settings, book];
 	const period = payablePeriod(ctx, book, item);
-	const { work, questions, hasShifts } = workIn(book, period, now, rates);
+	const { work, questions, hasShifts } = workIn(book, { ...item, ...period }, now, rates);
 	assertCertain(questions, item.despiteDisputes);
 	const options = check(payslipOptions, { ...standingOptions(book), ...item });
 	const figures = figuresWith(work, options, rates);
@@ -44,7 +44,10 @@ function payslipFor(ctx, book, item) {
 
 	const id = randomUUID();
 	const replacedNet = book.payslips.find((slip) => slip.id === item.replaces)?.figures.net;
-	book.payslips.push({ id, ...period });
+	book.payslips = [
+		...book.payslips.filter((slip) => slip.id !== item.replaces),
+		{ id, ...period, figures },
+	];
 	const disputedDays = questions.filter(({ kind }) => kind === "disputed").map(({ date }) => date);
 	return {
 		...{ id, hireId: hire.id, ownerId: hire.ownerId, seekerId: hire.seekerId },

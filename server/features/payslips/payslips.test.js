@@ -1,6 +1,13 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { datesFrom, shareInMonth, sumOf } from "@local-part-time-job/domain";
+import {
+	datesFrom,
+	monthlyIncomeTax,
+	payOfShift,
+	shareInMonth,
+	shutdownPayOf,
+	sumOf,
+} from "@local-part-time-job/domain";
 import fc from "fast-check";
 import { noticeKinds, outcome } from "../../../tests/support/hireScene.js";
 import { paperScene } from "../../../tests/support/paperScene.js";
@@ -136,6 +143,75 @@ test("the report follows each shift and payslip, exports both ledgers, and outli
 		[gone.name, gone.deleted, gone.actualCost],
 		[shop.name, true, report.actualCost],
 	);
+});
+
+test("a month's payslips withhold the month's tax between them, however they are issued", async () => {
+	const fullTime = { endTime: "19:00", weekdays: [1, 2, 3, 4, 5] };
+	const { owner, hire, issue, workAll } = await sceneOn(april("05"), fullTime);
+	await workAll(april("05"), april("30"));
+	async function assertWithheld(pay) {
+		const standing = (await owner.getAll("/me/payslips")).filter(({ replacedBy }) => !replacedBy);
+		const deductions = standing.map((payslip) => payslip.deductions);
+		assert.equal(sumOf(standing, "gross"), pay);
+		assert.equal(sumOf(deductions, "incomeTax"), monthlyIncomeTax({ pay }).incomeTax);
+	}
+	const second = await issue(april("12"), april("18"));
+	const { items } = await owner.get("/me/payroll", APRIL);
+	await owner.post("/payslips", { items: items.map((item) => ({ ...item, seenNet: item.net })) });
+	await assertWithheld(2_760_000);
+
+	const correction = { replaces: second.id, allowances: [{ name: "상여", amount: 300_000 }] };
+	const { work } = await owner.get(`/hires/${hire.id}/payslip-draft`, { replaces: second.id });
+	assert.equal(sumOf(work.taxedBefore, "pay"), 2_760_000 - second.gross);
+	await issue(second.from, second.to, correction);
+	await assertWithheld(3_060_000);
+});
+
+test("a shift's card and its payslip agree on a week of nights with two public holidays", async () => {
+	const nights = { startTime: "18:00", endTime: "02:00", weekdays: [1, 2, 3, 4, 5] };
+	const { owner, shop, issue, workAll } = await sceneOn("2027-05-03", nights);
+	await owner.put(`/shops/${shop.id}`, { fiveOrMoreStaff: true });
+	const [holiday, ordinary] = await workAll("2027-05-03", "2027-05-07");
+	assert.deepEqual([payOfShift(holiday), shutdownPayOf(holiday)], [309_375, 0]);
+	assert.deepEqual([payOfShift(ordinary), shutdownPayOf(ordinary)], [140_625, 78_750]);
+	const payslip = await issue("2027-05-03", "2027-05-09");
+	assert.deepEqual(amounts(payslip), {
+		base: 562_500,
+		weeklyHoliday: 112_500,
+		night: 140_625,
+		holiday: 112_500,
+		publicHoliday: 225_000,
+	});
+	assert.equal(payslip.deductions.employment, 11_530);
+});
+
+test("a last day cannot fall within a payslip until that is corrected, but an account can go", async () => {
+	const { owner, hire, issue, workAll } = await sceneOn(april("05"));
+	const endOn = (lastDay) => outcome(owner, "PUT", `/hires/${hire.id}`, { lastDay });
+	await workAll(april("05"), april("07"));
+	const { id } = await issue(april("05"), april("11"));
+	assert.equal(await endOn(april("07")), "409 days_already_paid");
+	assert.equal((await owner.get(`/hires/${hire.id}`)).lastDay, null);
+	await issue(april("05"), april("07"), { replaces: id });
+	assert.equal(await endOn(april("07")), "200");
+
+	const other = await sceneOn(april("05"));
+	await other.workAll(april("05"), april("07"));
+	await other.issue(april("05"), april("11"));
+	await other.worker.delete("/me");
+	assert.equal((await other.owner.get(`/hires/${other.hire.id}`)).lastDay, april("07"));
+});
+
+test("the report of a job's last month follows a correction to its first week", async () => {
+	const { owner, hire, shifts } = await sceneOn("2027-02-10");
+	await owner.put(`/hires/${hire.id}`, { lastDay: april("06") });
+	const [first, ...rest] = await shifts({ from: "2027-02-10", to: april("06") });
+	setDay(april("08"));
+	for (const { id } of rest.slice(-2)) await owner.post(`/shifts/${id}/as-planned`);
+	const actual = async () => (await owner.get("/me/cost-report", APRIL)).actualCost;
+	const before = await actual();
+	await owner.post(`/shifts/${first.id}/as-planned`);
+	assert.ok((await actual()) - before >= 54_000, "the two part weeks earn a weekly holiday");
 });
 
 test("real hours near 15 a week are pointed out", async () => {

@@ -24,6 +24,13 @@ const directions = sql`(select directions from shops where shops.id = shifts.sho
 const fiveOrMoreStaff = sql`coalesce((select five_or_more_staff from shop_sizes
 	where shop_sizes.shop_id = shifts.shop_id and since <= shifts.date order by since desc limit 1), false)`;
 
+const stretch = sql`(select jsonb_build_object('firstDay', entry -> 'firstDay', 'lastDay', entry -> 'lastDay')
+	from jsonb_array_elements(hires.stretches) entry
+	where shifts.date::text between entry ->> 'firstDay' and coalesce(entry ->> 'lastDay', shifts.date::text))`;
+
+const weeklyHoliday = sql`(select (answers ->> 'weeklyHoliday')::int from contracts
+	where contracts.hire_id = hires.id and contracts.status = 'signed' order by version desc limit 1)`;
+
 const cover = (
 	ctx,
 	userId,
@@ -49,7 +56,7 @@ async function present(ctx, userId, rows) {
 		.selectAll("shifts")
 		.select(["hires.postId", "hires.reportNote", termsOfShift.as("terms"), worker.as("worker")])
 		.select([fiveOrMoreStaff.as("fiveOrMoreStaff"), cover(ctx, userId).as("cover")])
-		.select(directions.as("directions"))
+		.select([directions.as("directions"), stretch.as("stretch"), weeklyHoliday.as("weeklyHoliday")])
 		.orderBy("shifts.startsAt")
 		.orderBy("shifts.id")
 		.execute();

@@ -10,16 +10,20 @@ import {
 	koreanDate,
 	moveDetails,
 	shiftSchema,
+	splitShift,
+	sumOf,
 	termsOn,
 	unconfirmed,
+	weekdayOf,
 } from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
 import { assertNotBlocked } from "../blocks/blocks.js";
 import { lockOwnHire } from "../hires/hire.js";
+import { assertFitForMinor } from "../hires/minors.js";
 import { announce } from "./changing.js";
 import { followHire } from "./planning.js";
 import { readShift } from "./reading.js";
-import { heldDuring } from "./records.js";
+import { heldDuring, shiftsOfHires } from "./records.js";
 import { assertExpected, refusals } from "./refusals.js";
 
 /** Only this owner's own shifts are looked at: what the worker does elsewhere is private. */
@@ -32,14 +36,28 @@ export function assertWithinReach(date, now) {
 	if (date > addDays(koreanDate(now), FURTHEST_SHIFT_DAYS)) throw refusals.too_far_ahead();
 }
 
+/** The planned minutes of a day, and of its week from Monday, once shift `id` has these hours. */
+async function loadWith(ctx, hire, hours, id) {
+	const from = addDays(hours.date, -((weekdayOf(hours.date) + 6) % 7));
+	const to = addDays(from, 6);
+	const others = (await shiftsOfHires(ctx, [hire.id], { from, to }))
+		.filter((shift) => shift.id !== id && shift.date >= from && shift.date <= to)
+		.filter(({ status }) => status !== "cancelled" && status !== "no_show");
+	const week = [hours, ...others].map((shift) => ({ date: shift.date, ...splitShift(shift) }));
+	const day = week.filter(({ date }) => date === hours.date);
+	return { day: sumOf(day, "paid"), week: sumOf(week, "paid"), night: week[0].night };
+}
+
 /** The columns of a shift at these hours, once they are found possible for this hire. */
 async function place(ctx, hire, input, id) {
 	const now = ctx.clock.now();
 	const hours = hoursOn(input.date, input);
 	assertWithinReach(hours.date, now);
 	if (!isEmployedOn(hire, hours.date)) throw refusals.outside_the_hire();
-	await followHire(ctx, hire, addDays(hours.date, 1));
+	await followHire(ctx, hire, addDays(hours.date, 6));
 	await assertFree(ctx, { ...hours, id, ownerId: hire.ownerId, seekerId: hire.seekerId });
+	// Work that is already done goes on record whatever its hours, so that it is paid.
+	if (!isOver(hours, now)) await assertFitForMinor(ctx, hire, await loadWith(ctx, hire, hours, id));
 	const { askAt, ...state } = unconfirmed(hours, now);
 	const shopId = termsOn(hire, hours.date).shopId ?? null;
 	// If it is already time to ask the worker to confirm, the notice of this change serves as that
