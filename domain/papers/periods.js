@@ -2,9 +2,10 @@
 // `{ hire, shifts, sizes (by shop), since, payslips (those that stand), answers (its contract's) }`.
 import { termsOn } from "../hires/hire.js";
 import { addMonths, datesFrom, earliest, endOfMonth, latest, monthOf } from "../pay/months.js";
+import { FIFTEEN_HOURS } from "../pay/weeklyHoliday.js";
 import { workOfHire } from "../pay/work/ofHire.js";
 import { isUpcoming, workRecord } from "../shifts/worked.js";
-import { addDays, koreanDate } from "../time.js";
+import { addDays, koreanDate, weekdayOf } from "../time.js";
 import { MONTH_END } from "./contract.js";
 
 /** Whatever is owed to someone who has left is due within this many days (LSA 36). */
@@ -40,6 +41,14 @@ export function unpaidRuns(book, range, now) {
 	});
 }
 
+/** The first day of the week that `work` begins in, if that week's holiday pay falls in its period. */
+function weekPaidFrom({ from, to, changes, ...first }) {
+	const { contract } = changes.findLast((change) => change.from <= from) ?? first;
+	const restDay = addDays(from, (contract.weeklyHoliday - weekdayOf(from) + 7) % 7);
+	const isEarned = contract.minutesPerDay * contract.weekdays.length >= FIFTEEN_HOURS;
+	return isEarned && restDay <= to ? addDays(restDay, -6) : from;
+}
+
 /**
  * The `work` that `payslipFigures` takes, for days within one stretch. `questions` holds the shifts
  * of those days whose hours are not certain, and `hasShifts` says whether any is on record. The
@@ -57,17 +66,24 @@ export function workIn(book, { from, to, replaces }, now, rates) {
 	// Days from before shifts were kept are unknown, so they must not read as absences.
 	const unknown = from < addDays(since, 7) ? datesFrom(addDays(since, -6), addDays(since, -1)) : [];
 	const place = { stretch, sizes: sizes[shopId], weeklyHoliday: answers?.weeklyHoliday };
+	const agreed = { ...workOfHire(hire, place, rates), from, to };
+	// An unclocked day just before the period reads as an absence, and so costs it a weekly holiday.
+	const weekStart = weekPaidFrom(agreed);
+	const earlier = shifts
+		.filter(({ id, date }) => date >= weekStart && date < from && record.unclocked.includes(id))
+		.map(({ id, date }) => ({ kind: "unclockedBefore", id, date }));
 	return {
 		work: {
-			...workOfHire(hire, place, rates),
-			from,
-			to,
+			...agreed,
 			shifts: record.shifts.filter(({ minutes }) => minutes > 0),
 			excusedDays: [...record.excusedDays, ...unknown],
 			cancelledShifts: record.cancelledShifts,
 			taxedBefore: others.flatMap(({ figures }) => figures.taxMonths),
 		},
-		questions: ["unclocked", "upcoming", "disputed", "earlyUndecided"].flatMap(ask),
+		questions: [
+			...["unclocked", "upcoming", "disputed", "earlyUndecided"].flatMap(ask),
+			...earlier,
+		],
 		hasShifts: own.some(({ status }) => status === "done"),
 	};
 }

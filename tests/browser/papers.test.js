@@ -78,6 +78,15 @@ surveyed("paper-report", owner, "hiring/report", "hiring.actual.byShop");
 surveyed("paper-dashboard", night.owner, "dashboard", "hiring.tools.Payroll");
 surveyed("paper-my-work", junho.worker, "applications", "papers.due.toSign");
 surveyed("paper-hire", owner, `hires/${hire.id}`, "papers.payslip.write");
+surveyed("paper-list", owner, "papers?as=owner", "papers.stage.issued");
+surveyed("paper-signed", worker, `contracts/${contract.id}`, "papers.contract.signatures");
+surveyed(
+	"paper-shop-report",
+	owner,
+	`hiring/report?shopId=${shop.id}`,
+	"hiring.tools.HiringReport",
+);
+surveyed("paper-deletion", worker, "delete-account", "papers.keep.title");
 
 /** Counts every tap that reaches the page. */
 async function countingTaps(options) {
@@ -118,6 +127,32 @@ test("clock-out to an issued payslip takes two taps", async () => {
 	await control(page, t("papers.payslip.mark.paid")).waitFor();
 	assert.equal(await taps(), 2);
 	assert.equal((await night.worker.getAll("/me/payslips"))[0].gross, 75_000);
+});
+
+test("Issue all issues each payslip once, though its answer is lost, and prints the rates", async () => {
+	const crew = await pastScene({ period: "same_day", headcount: 2 });
+	await crew.hireSomeone("이준호");
+	server.clock.set(Date.now());
+	for (const { id } of await crew.owner.getAll("/me/shifts"))
+		await crew.owner.post(`/shifts/${id}/as-planned`);
+	const options = { as: crew.owner, path: `payroll?month=${inDays(-10).slice(0, 7)}` };
+	const [page, tablet] = [await run.open(options), await run.open(options)];
+	const issueAll = t("papers.payroll.issueAll", { total: 2 });
+	await control(tablet, issueAll).waitFor();
+	await page.route("**/api/payslips", (route) => route.fetch().then(() => route.abort()), {
+		times: 1,
+	});
+	await tap(page, issueAll);
+	await page.getByTestId("confirm").click();
+	for (const device of [page, tablet]) await see(device, t("papers.payroll.empty"));
+	const issued = await crew.owner.getAll("/me/payslips");
+	assert.deepEqual(
+		issued.map(({ gross }) => gross),
+		[75_000, 75_000],
+	);
+	await tablet.goto(`/payslips/${issued[0].id}`);
+	await see(tablet, /75,000원 × [\d.]+%/);
+	await Promise.all([page, tablet].map((device) => device.context().close()));
 });
 
 for (const [name, { id }] of Object.entries({ contract, payslip })) {

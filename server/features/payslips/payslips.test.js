@@ -214,6 +214,19 @@ test("the report of a job's last month follows a correction to its first week", 
 	assert.ok((await actual()) - before >= 54_000, "the two part weeks earn a weekly holiday");
 });
 
+test("last month's unclocked shift is put to the owner before it costs this month's holiday pay", async () => {
+	const { owner, hire, workAll, shiftOn } = await sceneOn("2027-03-29");
+	await workAll("2027-03-30", april("07"));
+	const payroll = async () => (await owner.get("/me/payroll", APRIL)).items[0];
+	const { from, to, isReady, gross } = await payroll();
+	const { id } = await shiftOn("2027-03-29");
+	const { questions } = await owner.get(`/hires/${hire.id}/payslip-draft`, { from, to });
+	assert.deepEqual(questions, [{ kind: "unclockedBefore", id, date: "2027-03-29" }]);
+	await owner.post(`/shifts/${id}/as-planned`);
+	const settled = await payroll();
+	assert.deepEqual([isReady, settled.isReady, settled.gross - gross], [false, true, 54_000]);
+});
+
 test("real hours near 15 a week are pointed out", async () => {
 	const { owner, workAll } = await sceneOn(april("05"), { endTime: "15:00" });
 	await workAll(april("05"), april("07"));
