@@ -47,12 +47,11 @@ const TEXTS_BY_LIST = {
 	VEHICLES: ["trade.vehicle.*"],
 };
 
-/** These computed keys name a whole group of texts. */
-const GROUPS = [
-	"chat.quick.${partIn(thread)}",
-	"settings.${route.name.toLowerCase()}",
-	"trade.${name}",
-];
+/** The app reads each of these groups of texts as one object, and never names its members. */
+const READ_WHOLE = ["chat.quick.${partIn(thread)}", "settings.${route.name.toLowerCase()}"];
+
+/** These computed keys name a group of texts and not a single one. */
+const GROUPS = [...READ_WHOLE, "trade.${name}"];
 
 /** These are shaped like keys, but are a file's name and an example in a comment. */
 const NOT_KEYS = ["shifts.ics", "notices.kind.KIND"];
@@ -64,13 +63,16 @@ const flatten = (tree, prefix = "") =>
 
 const [korean, english] = [ko, en].map((tree) => new Map(flatten(tree)));
 
-const sources = ["app", "components", "hooks", "services", "utils"].flatMap((folder) => {
-	const root = path.join(__dirname, "..", folder);
-	return fs
-		.readdirSync(root, { recursive: true })
-		.filter((file) => /\.jsx?$/.test(file))
-		.map((file) => fs.readFileSync(path.join(root, file), "utf8"));
-});
+const readSources = (...folders) =>
+	folders.flatMap((folder) => {
+		const root = path.join(__dirname, "..", folder);
+		return fs
+			.readdirSync(root, { recursive: true })
+			.filter((file) => /(?<!\.test)\.jsx?$/.test(file))
+			.map((file) => fs.readFileSync(path.join(root, file), "utf8"));
+	});
+
+const sources = readSources("app", "components", "hooks", "services", "utils");
 
 test("both languages have the same texts, with the same blanks to fill", () => {
 	const blanksByKey = (texts) =>
@@ -123,6 +125,17 @@ test("every value in the domain's lists has the texts that are computed from it"
 test("every text is used", () => {
 	const used = new Set([...spelt, ...computed].flatMap(keysFor));
 	expect([...korean.keys()].filter((key) => !used.has(key))).toEqual([]);
+});
+
+// A blank matches any word, so the test above passes every text beside one that is computed.
+test("every part of a computed key is a word that the product's code knows", () => {
+	const code = [...sources, ...readSources("src", "../domain", "../server")].join("\n");
+	const words = new Set(code.match(/[A-Za-z0-9]+/g));
+	const isKnown = (key) => key.split(/[._-]/).every((part) => words.has(part));
+	const keys = computed.filter((name) => !READ_WHOLE.includes(name)).flatMap(keysFor);
+	expect(
+		[...new Set(keys)].filter((key) => !isKnown(key) && !isKnown(key.replace(/Hint$/, ""))),
+	).toEqual([]);
 });
 
 test("no text uses a word that the law bars a job-information service from", () => {
