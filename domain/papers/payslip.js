@@ -1,4 +1,5 @@
-// A month of one hire's real pay: what its payslips say, and what the days on none would come to.
+// One hire's real pay for a month: what its payslips say, plus what the days that have no payslip
+// yet would come to.
 import { InvalidInput } from "../input/check.js";
 import { endOfMonth, monthOf } from "../pay/months.js";
 import { payslipFigures } from "../pay/work/payslip.js";
@@ -8,7 +9,7 @@ import { unpaidRuns, workIn } from "./periods.js";
 
 export const daysOfMonth = (month) => ({ from: `${month}-01`, to: endOfMonth(month) });
 
-/** The options of the worker's latest payslip that still hold. */
+/** The options from the worker's latest payslip that carry over to the next. */
 export const standingOptions = ({ lastOptions }) =>
 	Object.fromEntries(
 		Object.entries(STANDING_OPTIONS).map(([name, usual]) => [name, lastOptions?.[name] ?? usual]),

@@ -14,7 +14,10 @@ export const DAYS_TO_SETTLE = 14;
 export const stretchesWithin = ({ stretches }, { from, to }) =>
 	stretches.filter(({ firstDay, lastDay }) => firstDay <= to && (lastDay ?? from) >= from);
 
-/** The last day whose hours can be known: today, or the day before a shift that is not over. */
+/**
+ * The last day whose hours can be known. That is today, or the day before a shift that is not over
+ * yet.
+ */
 export function settledThrough({ shifts }, now) {
 	const next = earliest(
 		...shifts.filter((shift) => isUpcoming(shift, now)).map(({ date }) => date),

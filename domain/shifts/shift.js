@@ -62,7 +62,7 @@ export function stageOf(shift, now) {
 	return hasBegun(shift, now) || shift.lateMinutes ? "late" : shift.status;
 }
 
-/** Whether the worker called off, or did not come to, a shift that the shop still wanted. */
+/** Whether the worker called off, or did not come to, a shift that the shop had not cancelled. */
 export const isMissed = ({ status, cancelledBy }) =>
 	status === "no_show" || cancelledBy === "worker";
 

@@ -20,11 +20,17 @@ import { useAction } from "../shared/useAction";
 import { useConfig } from "../shared/useConfig";
 import { useSchemaForm } from "../shared/useSchemaForm";
 
-/** `run(change)` makes one of the owner's changes that need no question, since each can be seen and undone. */
+/**
+ * `run(change)` makes one of the owner's changes to a shift. These ask no question first, since
+ * each is visible and can be undone.
+ */
 export const useShiftChange = ({ id }) =>
 	useAction((change) => changeShift(id, change), { changes: ["shifts"] });
 
-/** A shop of five or more is told first what it may owe. */
+/**
+ * Cancels a shift. The owner of a shop with five or more staff is first told what shutdown pay may
+ * be owed.
+ */
 export function useShiftCancelling(shift) {
 	const { t } = useTranslation();
 	const owed = shutdownPayOf(shift, useConfig().rates);

@@ -76,7 +76,10 @@ export const useStaff = (shopId) =>
 		meta: { stored: false },
 	});
 
-/** Asked for on a beat of its own, so that a phone whose clock is wrong still shows a good code. */
+/**
+ * The code is fetched at a fixed interval and not by its expiry time, so that a phone whose clock
+ * is wrong still shows a valid code.
+ */
 export const useClockCode = (shopId) =>
 	useQuery({
 		queryKey: ["clockCode", shopId],

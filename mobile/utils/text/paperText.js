@@ -3,7 +3,7 @@ import { formatKorean, sumOf, WORKER_PREMIUMS } from "@local-part-time-job/domai
 import i18n from "../../src/locales/i18n";
 import { formatDate, formatWon } from "./format";
 
-/** The database keeps an object's fields in an order of its own. */
+/** The order is fixed here, because the database does not keep the order of an object's fields. */
 const DEDUCTIONS = [...WORKER_PREMIUMS, "incomeTax", "localTax"];
 
 const t = (key, words) => i18n.t(key, words);
@@ -27,7 +27,7 @@ export function formatMinutes(total) {
 export const formatPeriod = ({ from, to }, format = formatDate) =>
 	from === to ? format(from) : t("common.range", { start: format(from), end: format(to) });
 
-export const formatSigned = (amount) => (amount < 0 ? `−${formatWon(-amount)}` : formatWon(amount));
+const formatSigned = (amount) => (amount < 0 ? `−${formatWon(-amount)}` : formatWon(amount));
 
 export function contractStage({ status, isOutdated }) {
 	return status === "signed" && isOutdated ? "outdated" : status;

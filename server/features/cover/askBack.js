@@ -12,7 +12,7 @@ import { offerTo } from "../offers/offer.js";
 import { readOffer } from "../offers/reading.js";
 import { createPost } from "../publishing/savePost.js";
 import { refusals as shiftRefusals } from "../shifts/refusals.js";
-import { assertFree, assertWithinReach } from "../shifts/scheduling.js";
+import { assertFree, assertNotTooFarAhead } from "../shifts/scheduling.js";
 import { postFor } from "./postFor.js";
 import { refusals } from "./refusals.js";
 
@@ -61,7 +61,7 @@ export const askBack = (ctx, ownerId, seekerId, { message, ...input }) =>
 		if (!hire.hasShop) throw refusals.no_shop_left();
 		const hours = hoursOn(input.date, input);
 		if (hours.date < koreanDate(now) || isOver(hours, now)) throw shiftRefusals.hours_are_past();
-		assertWithinReach(hours.date, now);
+		assertNotTooFarAhead(hours.date, now);
 		await assertFree(ctx, { ...hours, ownerId, seekerId });
 
 		const waiting = await waitingOffer(ctx, ownerId, seekerId, hours);

@@ -63,7 +63,8 @@ function thresholdsOf(ctx, book, range) {
 	try {
 		return thresholdsNear(workIn(book, { from: to, to }, now, rates).work, rates);
 	} catch (error) {
-		// Impossible hours are already counted among the unsettled.
+		// A hire with impossible hours gives no thresholds, and those hours are already counted as
+		// unsettled.
 		if (error instanceof InvalidInput) return [];
 		throw error;
 	}

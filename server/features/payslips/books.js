@@ -29,7 +29,10 @@ function byHire(rows) {
 	return (hire) => groups.get(hire.id) ?? [];
 }
 
-/** A stretch's first and last part weeks can earn one more weekly holiday together. */
+/**
+ * A stretch's first week is read as well, because its first and last part weeks can together earn
+ * one more weekly holiday.
+ */
 async function openingWeek(ctx, hire, range, known) {
 	const ending = stretchesWithin(hire, range).find(
 		({ firstDay, lastDay }) => firstDay < range.from && lastDay && lastDay <= range.to,

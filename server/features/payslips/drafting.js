@@ -46,7 +46,10 @@ export function payablePeriod(ctx, book, { from, to, replaces }) {
 	return period;
 }
 
-/** It tells people of one name apart in place of a birth date, which is never kept. */
+/**
+ * The staff number tells apart workers who share a name. It takes the place of a birth date, which
+ * is never stored.
+ */
 export const staffNumberOf = ({ seekerId }) => seekerId.slice(0, 8).toUpperCase();
 
 /** Who and what a payslip is for. */
@@ -68,7 +71,10 @@ export const ownPayslipOf = (ctx, hireId, id) =>
 		.where((eb) => eb.and({ id, hireId }))
 		.executeTakeFirstOrThrow(notFound);
 
-/** What the payslip's form starts from. With no dates it is the oldest recent work that is on none. */
+/**
+ * What the payslip's form starts from. With no dates, it covers the oldest recent work that has no
+ * payslip yet.
+ */
 export async function readDraft(ctx, ownerId, hireId, { from, to, replaces }) {
 	const [now, { rates }] = [ctx.clock.now(), ctx.settings];
 	const hire = await selectHires(ctx)

@@ -37,7 +37,7 @@ function payslipFor(ctx, book, item) {
 	assertCertain(questions, item.despiteDisputes);
 	const options = check(payslipOptions, { ...standingOptions(book), ...item });
 	const figures = figuresWith(work, options, rates);
-	// A correction may well come to nothing, as when the first payslip was a mistake.
+	// A correction may come to zero, as when the first payslip was issued by mistake.
 	if (figures.gross === 0 && !hasShifts && !item.replaces) throw refusals.nothing_to_pay();
 	if (figures.net < 0) throw refusals.deductions_exceed_pay();
 	if (item.seenNet !== undefined && item.seenNet !== figures.net) throw refusals.pay_changed();

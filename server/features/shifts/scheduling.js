@@ -32,7 +32,7 @@ export async function assertFree(ctx, { id, ownerId, seekerId, ...hours }) {
 	if (others.some((other) => other.id !== id)) throw refusals.shift_overlaps();
 }
 
-export function assertWithinReach(date, now) {
+export function assertNotTooFarAhead(date, now) {
 	if (date > addDays(koreanDate(now), FURTHEST_SHIFT_DAYS)) throw refusals.too_far_ahead();
 }
 
@@ -52,7 +52,7 @@ async function loadWith(ctx, hire, hours, id) {
 async function place(ctx, hire, input, id) {
 	const now = ctx.clock.now();
 	const hours = hoursOn(input.date, input);
-	assertWithinReach(hours.date, now);
+	assertNotTooFarAhead(hours.date, now);
 	if (!isEmployedOn(hire, hours.date)) throw refusals.outside_the_hire();
 	await followHire(ctx, hire, addDays(hours.date, 6));
 	await assertFree(ctx, { ...hours, id, ownerId: hire.ownerId, seekerId: hire.seekerId });
