@@ -55,7 +55,7 @@ export async function hideTarget(ctx, target, { reason, note }) {
 	await refreshReaders(ctx, target);
 	await placeHold(ctx, type, id, { authorId, reason, note, original });
 	if (original) await rewriteUser(ctx, id, { displayName: RESET_NAME });
-	// A job alert that has gone out quotes the post's title.
+	// The alerts that were sent about a post quote its title.
 	await sql`delete from notices where kind in ('same_day_post', 'saved_search')
 		and subject_id = any(array(select id from posts where ${postsOf(id)}))`.execute(ctx.db);
 }
