@@ -72,7 +72,7 @@ export function createRealtime(httpServer, ctx, database) {
 		for (const [userId, payload] of payloads)
 			if (rooms.has(userRoom(userId))) io.local.to(userRoom(userId)).emit(event, payload);
 	}
-	io.on("each", emitEachHere);
+	io.on("each", (event, json) => emitEachHere(event, JSON.parse(json)));
 
 	const failureFor = ({ handshake }, error) =>
 		describeFailure(
@@ -144,7 +144,9 @@ export function createRealtime(httpServer, ctx, database) {
 
 		emitEach(event, payloads) {
 			emitEachHere(event, payloads);
-			if (database.shared && payloads.length > 0) io.serverSideEmit("each", event, payloads);
+			// The adapter packs one string far faster than hundreds of objects.
+			if (database.shared && payloads.length > 0)
+				io.serverSideEmit("each", event, JSON.stringify(payloads));
 		},
 
 		disconnectSessions(sessions) {
