@@ -6,6 +6,7 @@ import { QUOTAS } from "../../server/platform/quotas.js";
 import { apiClient, PASSWORD, signUp } from "../support/apiClient.js";
 import { makeChat, nextEvent, say, until } from "../support/chat.js";
 import { assertNothingLost, startPhone } from "../support/chatPhone.js";
+import { makePost, makeResume, makeShop } from "../support/fixtures.js";
 import { queryOnce, startPostgres } from "../support/postgresCluster.js";
 import { startServerProcess } from "../support/serverProcess.js";
 
@@ -55,6 +56,18 @@ async function talk(phones, rounds) {
 test("nodes that start together on an empty database all come up", { timeout }, async () => {
 	nodes = await Promise.all([startNode(), startNode()]);
 	for (const { url } of nodes) assert.deepEqual(await apiClient(url).get("/health"), { ok: true });
+});
+
+test("a notice made on one node reaches a socket on the other", { timeout }, async (t) => {
+	const owner = await signUp(nodes[0].url, "owner");
+	const seeker = await signUp(nodes[1].url, "seeker");
+	const post = await makePost(owner, await makeShop(owner));
+	const resume = await makeResume(seeker);
+	const socket = await owner.connect();
+	t.after(() => socket.close());
+	const heard = nextEvent(socket, "notice:new");
+	await seeker.post(`/posts/${post.id}/applications`, { resumeId: resume.id, confirmsAdult: true });
+	assert.deepEqual([await heard], (await owner.get("/notices")).items);
 });
 
 test("killing a node in the middle of a chat loses nothing", { timeout }, async (t) => {
