@@ -205,7 +205,7 @@ test("the report claims a saving only once told a price, exports, and its budget
 	await tap("Save");
 	await see("Not spent on adverts");
 
-	await tap("Export as CSV");
+	await tap("Figures by post (CSV)");
 	await waitFor(() => expect(shareFile).toHaveBeenCalled());
 	const [, bytes] = shareFile.mock.calls[0];
 	expect(Buffer.from(bytes).toString()).toMatch(/^\uFEFFMonth,Shop.*모퉁이 카페/s);

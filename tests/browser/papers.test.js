@@ -3,7 +3,7 @@ import fs from "node:fs";
 import { after, test } from "node:test";
 import { addDays, koreanDate } from "@local-part-time-job/domain";
 import { paperScene, SHOP_ANSWERS } from "../support/paperScene.js";
-import { control, see, startBrowserRun, tap } from "./support/browser.js";
+import { control, see, startBrowserRun, tap, type } from "./support/browser.js";
 import { survey, textsIn } from "./support/survey.js";
 
 const run = await startBrowserRun();
@@ -153,6 +153,32 @@ test("Issue all issues each payslip once, though its answer is lost, and prints 
 	await tablet.goto(`/payslips/${issued[0].id}`);
 	await see(tablet, /75,000원 × [\d.]+%/);
 	await Promise.all([page, tablet].map((device) => device.context().close()));
+});
+
+test("hours corrected after a worker has been paid and left lead to one corrected payslip", async () => {
+	const gone = await pastScene({ period: "same_day" });
+	const [shift] = await gone.workAll(inDays(-10), inDays(-10));
+	const { id } = await gone.issue(shift.date, shift.date);
+	await gone.owner.put(`/payslips/${id}`, { paid: true });
+	server.clock.set(Date.now());
+	await gone.worker.delete("/me");
+
+	const page = await run.open({ as: gone.owner, path: `shifts/${shift.id}`, language: "en" });
+	await tap(page, "Propose other hours");
+	await type(page, "End time", "00:30");
+	await tap(page, "Propose");
+	await see(page, /^6 h$/);
+	await page.goto(`/payslips/${id}`);
+	await see(page, "The hours on record have changed");
+	await tap(page, "Correct the payslip");
+	await see(page, "6 h × ₩15,000");
+	await control(page, "Issue").dblclick();
+	await see(page, /Net pay changed by ₩14,8\d0/);
+	const [corrected, ...earlier] = await gone.owner.getAll("/me/payslips");
+	assert.deepEqual([corrected.gross, corrected.paidAt, earlier.length], [90_000, null, 1]);
+	if (process.env.SHOTS)
+		await page.screenshot({ path: new URL("shots/corrected.png", import.meta.url).pathname });
+	await page.context().close();
 });
 
 for (const [name, { id }] of Object.entries({ contract, payslip })) {

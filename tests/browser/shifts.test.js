@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
 import fs from "node:fs";
 import { after, test } from "node:test";
-import { pointFrom } from "@local-part-time-job/domain";
+import { pointFrom, TEMPLATES } from "@local-part-time-job/domain";
 import { hiredScene } from "../support/shiftScene.js";
-import { hiringScene } from "../support/hiringScene.js";
+import { freshPlace, makeResume, makeShop } from "../support/fixtures.js";
 import { control, see, startBrowserRun, tap, type } from "./support/browser.js";
-import { survey } from "./support/survey.js";
+import { survey, textsIn } from "./support/survey.js";
 
 const run = await startBrowserRun();
 after(run.close);
@@ -25,14 +25,39 @@ const timed = {
 
 test("from a post for tonight to asking back, on two phones", { timeout: 240_000 }, async () => {
 	run.server.clock.set(moment("05", "14:00"));
-	const scene = await hiringScene(run.server, { period: "same_day", title: "오늘 저녁 홀 서빙" });
-	const [mina, junho] = [await scene.seeker("김민아"), await scene.seeker("이준호")];
-	await scene.apply(junho);
-	const { id: applicationId } = await scene.apply(mina);
-	await scene.owner.put(`/applications/${applicationId}`, { status: "hired" });
+	const place = freshPlace();
+	const boss = await run.server.signUp("owner");
+	await makeShop(boss, place);
 	const open = (as, path, at) => timed.open({ as, path, at, language: "en" });
-	const phones = [await open(scene.owner, "dashboard"), await open(mina, "applications")];
-	const [owner] = phones;
+	const owner = await open(boss, "post-editor");
+	await tap(owner, new RegExp(TEMPLATES.cafe.find(({ period }) => period === "same_day").title.en));
+	const t = textsIn("en");
+	await tap(owner, t("common.step", { number: 3, label: t("publishing.steps.schedule") }), "tab");
+	await type(owner, "Start time", "18:00");
+	await type(owner, "End time", "02:00");
+	await tap(owner, t("common.step", { number: 5, label: t("publishing.steps.pay") }), "tab");
+	await tap(owner, "Publish");
+	await see(owner, "Your post is live.");
+	const [post] = await boss.getAll("/me/posts");
+
+	async function applicant(displayName) {
+		const seeker = await run.server.signUp("seeker", { displayName });
+		await makeResume(seeker);
+		const page = await open(seeker, `apply/${post.id}`);
+		await tap(page, "I am an adult", "checkbox");
+		await tap(page, "Send application");
+		await page.getByTestId("toast").waitFor();
+		await page.context().close();
+		return seeker;
+	}
+	const mina = await applicant("김민아");
+	await owner.goto(`/applicants/${post.id}`);
+	await tap(owner, "Hire");
+	const junho = await applicant("이준호");
+	await tap(owner, "Confirm the hire");
+	await see(owner, "Every place is filled");
+	await owner.goto("/dashboard");
+	const phones = [owner, await open(mina, "applications")];
 	async function passTimeTo(day, time) {
 		run.server.clock.set(moment(day, time));
 		for (const page of phones) await page.clock.setSystemTime(moment(day, time));
@@ -55,9 +80,15 @@ test("from a post for tonight to asking back, on two phones", { timeout: 240_000
 	await see(phones[1], "The owner has been told.");
 	await phones.pop().context().close();
 
-	const cover = await open(junho, "applications?list=offers", pointFrom(scene.place, 50));
+	const cover = await open(junho, "applications?list=offers", pointFrom(place, 50));
 	phones.push(cover);
-	await tap(cover, "Accept");
+	// A post that runs into the night is for adults only, so accepting asks about age.
+	async function accept() {
+		await tap(cover, "Accept");
+		await tap(cover, "I am an adult", "checkbox");
+		await tap(cover, t("people.mine.acceptOffer"));
+	}
+	await accept();
 	await tap(owner, "Choose cover (1)");
 	await tap(owner, "Hire");
 	await tap(owner, "Confirm the hire");
@@ -79,7 +110,7 @@ test("from a post for tonight to asking back, on two phones", { timeout: 240_000
 	await tap(owner, "Ask back");
 	await tap(owner, "Send the offer");
 	await tap(cover, /^Offers/, "radio");
-	await tap(cover, "Accept");
+	await accept();
 	await cover.waitForURL(/chat/);
 	await cover.goto("/applications");
 	await control(cover, "I'll be there").waitFor();
@@ -127,6 +158,9 @@ test("the screens of a busy evening", { timeout: 480_000 }, async (context) => {
 		["shifts-roster", owner, "roster", "이준호"],
 		["shifts-add", owner, "roster", "이준호", "shifts.add.action"],
 		["shifts-proposal", owner, `shifts/${worked.id}`, "바빠서"],
+		["shifts-month", worker, "shifts", "18:00"],
+		["shifts-code-link", worker, `clock/${shop.id}/123456`, "2번 출구"],
+		["shifts-hire-again", owner, "hiring/again", "이준호"],
 		["shifts-code", owner, "clock-code", /^\d{3} \d{3}$/],
 	];
 	for (const [name, as, path, text, key, then] of screens)

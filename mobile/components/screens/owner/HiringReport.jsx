@@ -28,6 +28,7 @@ function OneShop({ costs, near, month, ...screen }) {
 	const footer = query.data?.postCount > 0 && (
 		<Button
 			grow
+			kind="quiet"
 			icon="share-outline"
 			label={t("hiring.report.export")}
 			busy={csv.pending}

@@ -7,6 +7,7 @@ import { formatWon } from "../../../utils/text/format";
 import { payslipPage } from "../../../utils/text/paperPages";
 import {
 	formatPeriod,
+	formatSigned,
 	headingRows,
 	hourRows,
 	nameOf,
@@ -28,6 +29,7 @@ function PayslipScreen({ payslip, query }) {
 	const marking = usePayslipMark(id);
 	const mark = isOwner ? "paid" : "received";
 	const isMarked = Boolean(payslip[`${mark}At`]);
+	const mustCorrect = isOwner && payslip.needsCorrection;
 	const toggle = { busy: marking.pending, onPress: () => marking.run({ [mark]: !isMarked }) };
 	const open = (other) => () => navigation.setParams({ id: other });
 	const correct = () => navigation.navigate("PayslipEditor", { hireId, replaces: id });
@@ -38,9 +40,13 @@ function PayslipScreen({ payslip, query }) {
 			actions={<PrintButtons page={() => payslipPage(payslip)} name={`payslip-${payslip.to}`} />}
 			footer={
 				!replacedBy &&
-				!isMarked && (
+				(mustCorrect || !isMarked) && (
 					<>
-						<Button grow label={t(`papers.payslip.mark.${mark}`)} {...toggle} />
+						{mustCorrect ? (
+							<Button grow label={t("papers.payslip.correct")} onPress={correct} />
+						) : (
+							<Button grow label={t(`papers.payslip.mark.${mark}`)} {...toggle} />
+						)}
 						<DoubleTapShield />
 					</>
 				)
@@ -62,6 +68,13 @@ function PayslipScreen({ payslip, query }) {
 			{payslip.needsCorrection && (
 				<Banner icon="warning" message={t("papers.payslip.needsCorrection")} />
 			)}
+			{replaces && !replacedBy && !isMarked && (
+				<Banner
+					message={t("papers.payslip.difference", {
+						amount: formatSigned(payslip.net - payslip.replacedNet),
+					})}
+				/>
+			)}
 			<Receipt
 				figures={payslip}
 				household={payslip.household}
@@ -79,7 +92,10 @@ function PayslipScreen({ payslip, query }) {
 			{replaces && (
 				<Button kind="quiet" label={t("papers.payslip.openReplaced")} onPress={open(replaces)} />
 			)}
-			{!replacedBy && isOwner && (
+			{mustCorrect && !isMarked && (
+				<Button kind="quiet" label={t("papers.payslip.mark.paid")} {...toggle} />
+			)}
+			{!replacedBy && isOwner && !mustCorrect && (
 				<Button kind="quiet" label={t("papers.payslip.correct")} onPress={correct} />
 			)}
 			{!replacedBy && isMarked && (
