@@ -107,3 +107,12 @@ test("applying and accepting both warn of a shift already held", async () => {
 	await tap("Accept");
 	await see(/This clashes with your shift/);
 });
+
+test("a clash is found with a shift that is more than a hundred shifts away", async () => {
+	const { worker, anotherPost } = await hiredScene({ signUp });
+	const day = inDays(120);
+	const post = await anotherPost({ period: "short", startDate: day, endDate: day });
+	await makeResume(worker);
+	await openApp({ as: worker, path: `apply/${post.id}` });
+	await see(/This clashes with your shift/);
+});

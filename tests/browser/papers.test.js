@@ -176,8 +176,6 @@ test("hours corrected after a worker has been paid and left lead to one correcte
 	await see(page, /Net pay changed by ₩14,8\d0/);
 	const [corrected, ...earlier] = await gone.owner.getAll("/me/payslips");
 	assert.deepEqual([corrected.gross, corrected.paidAt, earlier.length], [90_000, null, 1]);
-	if (process.env.SHOTS)
-		await page.screenshot({ path: new URL("shots/corrected.png", import.meta.url).pathname });
 	await page.context().close();
 });
 

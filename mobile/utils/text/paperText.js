@@ -27,7 +27,7 @@ export function formatMinutes(total) {
 export const formatPeriod = ({ from, to }, format = formatDate) =>
 	from === to ? format(from) : t("common.range", { start: format(from), end: format(to) });
 
-const formatSigned = (amount) => (amount < 0 ? `−${formatWon(-amount)}` : formatWon(amount));
+export const formatSigned = (amount) => (amount < 0 ? `−${formatWon(-amount)}` : formatWon(amount));
 
 export function contractStage({ status, isOutdated }) {
 	return status === "signed" && isOutdated ? "outdated" : status;

@@ -62,7 +62,7 @@ export async function booksOf(ctx, hires, { from, to }) {
 	const latestOf = byHire(
 		await standing
 			.distinctOn("hireId")
-			.select(["hireId", "options"])
+			.select(["hireId", "options", "heading"])
 			.orderBy("hireId")
 			.orderBy("lastDay", "desc")
 			.execute(),
@@ -75,16 +75,17 @@ export async function booksOf(ctx, hires, { from, to }) {
 
 	const books = [];
 	for (const hire of hires) {
-		const [contract] = contractOf(hire);
+		const [[contract], [latest]] = [contractOf(hire), latestOf(hire)];
 		books.push({
 			hire,
 			sizes,
 			shifts: [...(await openingWeek(ctx, hire, range, shiftsOf(hire))), ...shiftsOf(hire)],
 			since: since.get(hire.id) ?? koreanDate(ctx.clock.now()),
 			payslips: payslipsOf(hire),
-			lastOptions: latestOf(hire)[0]?.options,
+			lastOptions: latest?.options,
 			answers: contract?.answers,
-			workerName: contract?.signature.name ?? hire.workerName,
+			// A payslip must name the worker, so it keeps the last one's name once the account is gone.
+			workerName: contract?.signature.name ?? (hire.workerName || latest?.heading.workerName || ""),
 		});
 	}
 	return books;

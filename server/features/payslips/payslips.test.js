@@ -197,8 +197,10 @@ test("a last day cannot fall within a payslip until that is corrected, but an ac
 
 	const other = await sceneOn(april("05"));
 	await other.workAll(april("05"), april("07"));
-	await other.issue(april("05"), april("11"));
+	const paid = await other.issue(april("05"), april("11"));
 	await other.worker.delete("/me");
+	const corrected = await other.issue(april("05"), april("07"), { replaces: paid.id });
+	assert.equal(corrected.workerName, "민아");
 	assert.equal((await other.owner.get(`/hires/${other.hire.id}`)).lastDay, april("07"));
 });
 
