@@ -67,6 +67,7 @@ test("a payslip takes an allowance, is corrected, outlives the shop and opens wi
 	await see("Actual labour cost so far");
 
 	await openApp({ as: worker, path: "earnings" });
+	await see("Allowances on payslips");
 	await quitAfterStoring("Taxi");
 	setOnline(false);
 	await openApp({ path: `payslips/${second.id}` });

@@ -186,7 +186,7 @@ test("hours are corrected, an unclocked shift is settled, and the calendar downl
 	await see(worker, "Waiting for the other side");
 
 	const owner = await open(scene.owner, "dashboard");
-	await tap(owner, "Hours to settle 2");
+	await tap(owner, "2 shifts have hours to settle");
 	await tap(owner, "Worked as planned");
 	await owner.getByTestId("confirm").click();
 	await tap(owner, "Agree to the hours");

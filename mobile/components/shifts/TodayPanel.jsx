@@ -66,7 +66,7 @@ export default function TodayPanel() {
 						<Row
 							key={view}
 							icon={icon}
-							label={`${t(`shifts.view.${view}`)} ${count}`}
+							label={t(`shifts.waiting.${view}`, { count })}
 							onPress={() => navigation.navigate("Shifts", { view })}
 						/>
 					))}

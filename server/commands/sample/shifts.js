@@ -23,13 +23,16 @@ const REPORT_NOTE = "샘플 안내: 뒷문으로 들어와 앞치마를 받아 �
 
 export const at = (ctx, moment) => ({ ...ctx, clock: { now: () => new Date(moment) } });
 
-/** A week's job whose shift starts within the half hour, so that clocking in can be tried at once. */
+/**
+ * A week's job whose shift starts in 30 to 60 minutes, so that nobody is late yet and clocking in can
+ * be tried at once. Near midnight it starts sooner, so that it is still today's.
+ */
 export function weekOfWork(ctx, shopId) {
 	const now = ctx.clock.now();
 	const today = koreanDate(now);
 	const start = Math.min(
-		Math.ceil(now / HALF_HOUR_MS) * HALF_HOUR_MS,
-		koreanInstant(today, "23:30"),
+		(Math.ceil(now / HALF_HOUR_MS) + 1) * HALF_HOUR_MS,
+		koreanInstant(today, "23:59"),
 	);
 	return check(postRecord.create, {
 		shopId,

@@ -17,8 +17,11 @@ test("both sample logins have a shift today, even late on the first of a month",
 			password: "sample-password",
 		});
 		const shifts = await apiClient(server.url, token).getAll("/me/shifts", { to: today });
+		const isAhead = ({ startsAt }) => new Date(startsAt) - server.clock.now() >= 30 * 60_000;
 		assert.ok(
-			shifts.some(({ date, status }) => date === today && status === "scheduled"),
+			shifts.some(
+				(shift) => shift.date === today && shift.status === "scheduled" && isAhead(shift),
+			),
 			loginId,
 		);
 		assert.ok(

@@ -1,18 +1,20 @@
-import { monthOf } from "@local-part-time-job/domain";
+import { monthOf, sumOf } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { usePapers } from "../../../hooks/papers/usePapers";
 import { useEarnings } from "../../../hooks/papers/usePayslips";
 import { formatDay, formatWon, today } from "../../../utils/text/format";
-import { formatMinutes } from "../../../utils/text/paperText";
+import { formatMinutes, formatSigned } from "../../../utils/text/paperText";
 import { QueryView } from "../../shared";
 import MonthStepper from "../../shared/MonthStepper";
 import { Banner, EmptyState, HeroFigure, LabelledValue, Panel, Row, Screen } from "../../ui";
 
 const AS_WORKER = { as: "worker" };
 
-function Days({ days }) {
+function Days({ days, gross }) {
 	const { t } = useTranslation();
+	// Allowances belong to no day, and each day is rounded by itself.
+	const rest = gross - sumOf(days, "pay");
 	const hintOf = ({ shopName, minutes }) =>
 		`${shopName} · ${minutes > 0 ? formatMinutes(minutes) : t("papers.earnings.paidDayOff")}`;
 	return (
@@ -25,6 +27,12 @@ function Days({ days }) {
 					hint={hintOf(day)}
 				/>
 			))}
+			{rest !== 0 && (
+				<LabelledValue
+					label={t(rest > 0 ? "papers.earnings.allowances" : "papers.earnings.rounding")}
+					value={formatSigned(rest)}
+				/>
+			)}
 		</Panel>
 	);
 }
@@ -80,7 +88,7 @@ export default function Earnings({ navigation }) {
 					))}
 				</Panel>
 			)}
-			{query.data?.days.length > 0 && <Days days={query.data.days} />}
+			{query.data?.gross > 0 && <Days days={query.data.days} gross={query.data.gross} />}
 		</Screen>
 	);
 }
