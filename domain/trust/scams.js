@@ -1,8 +1,16 @@
 import { readLetters } from "./letters.js";
-import { DENIAL_AFTER, DENIAL_WITHIN, LURES, MESSENGERS, PATTERNS } from "./scamPatterns.js";
+import { bankDetails } from "./signs/bankDetails.js";
+import { cashCourier } from "./signs/cashCourier.js";
+import { hostessWork } from "./signs/hostessWork.js";
+import { messengerLure } from "./signs/messengerLure.js";
+import { upfrontMoney } from "./signs/upfrontMoney.js";
+import { DENIAL_AFTER } from "./signs/words.js";
 
 /** Pay above this many times the going rate is held. */
 const PAY_MULTIPLE = 3;
+
+/** Adverts often run on without ending a sentence, so a clause is also limited in letters. */
+const CLAUSE_LETTERS = 30;
 
 /** A pattern's own jamo are brought to the form that `readLetters` gives them. */
 const compile = (patterns) =>
@@ -11,31 +19,71 @@ const compile = (patterns) =>
 		finder: new RegExp(pattern.replace(/^\^/, "").normalize("NFKC"), "g"),
 	}));
 
-const RULES = Object.entries(PATTERNS).map(([rule, patterns]) => [rule, compile(patterns)]);
-const [FIND_MESSENGERS, FIND_LURES] = [MESSENGERS, LURES].map(compile);
+/**
+ * Each kind has words that are a sign `alone`, and lists of classes of words that are a sign only
+ * when every class of the list occurs, either `inClause` or anywhere `inAdvert`.
+ */
+const RULES = Object.entries({
+	upfront_money: upfrontMoney,
+	bank_details: bankDetails,
+	hostess_work: hostessWork,
+	cash_courier: cashCourier,
+	messenger_lure: messengerLure,
+}).map(([rule, { alone, inClause, inAdvert }]) => ({
+	rule,
+	inClause: inClause.map((classes) => classes.map(compile)),
+	inAdvert: [[alone], ...inAdvert].map((classes) => classes.map(compile)),
+}));
 
-function phrasesIn({ letters, startsWord, asTyped }, patterns) {
-	const phrases = patterns.flatMap(({ finder, isWord }) =>
-		[...letters.matchAll(finder)]
-			.filter(({ index }) => !isWord || startsWord(index))
-			.filter(({ 0: found }) => !DENIAL_WITHIN.test(found))
-			.filter(({ 0: found, index }) => !DENIAL_AFTER.test(letters.slice(index + found.length)))
-			.map(({ 0: found, index }) => asTyped(index, index + found.length)),
+/** Where a class's words occur in a text and are not denied. */
+const hitsIn = (text, words) =>
+	words.flatMap(({ finder, isWord }) =>
+		[...text.letters.matchAll(finder)]
+			.map(({ 0: found, index }) => ({ text, from: index, to: index + found.length }))
+			.filter(({ from }) => !isWord || text.startsWord(from))
+			.filter(({ to }) => !DENIAL_AFTER.test(text.letters.slice(to))),
 	);
-	const distinct = [...new Set(phrases)];
+
+/** The hits of each class, or nothing as soon as one class is missing. */
+function hitsOfEach(texts, classes) {
+	const found = [];
+	for (const words of classes) {
+		const hits = texts.flatMap((text) => hitsIn(text, words));
+		if (hits.length === 0) return [];
+		found.push(hits);
+	}
+	return found;
+}
+
+function shareClause(one, other) {
+	const [from, to] = [Math.min(one.to, other.to), Math.max(one.from, other.from)];
+	return to - from <= CLAUSE_LETTERS && !one.text.letters.slice(from, to).includes("|");
+}
+
+/** The hits of the first class that have one of every other class nearby, with those others. */
+function hitsInClause(text, classes) {
+	const [leads = [], ...others] = hitsOfEach([text], classes);
+	return leads.flatMap((lead) => {
+		const near = others.map((hits) => hits.find((hit) => shareClause(lead, hit)));
+		return near.every(Boolean) ? [lead, ...near] : [];
+	});
+}
+
+/** A phrase is left out when a longer one contains it. */
+function phrasesOf(hits) {
+	const distinct = [...new Set(hits.map(({ text, from, to }) => text.asTyped(from, to)))];
 	return distinct.filter((one) => !distinct.some((other) => other !== one && other.includes(one)));
 }
 
 /** The `{ rule, phrase }`s that make some texts look like a scam, each phrase as it was typed. */
 export function findScamSigns(...texts) {
 	const read = texts.filter(Boolean).map(readLetters);
-	const find = (patterns) => [...new Set(read.flatMap((text) => phrasesIn(text, patterns)))];
-	const [messengers, lures] = [FIND_MESSENGERS, FIND_LURES].map(find);
-	const isLured = messengers.length > 0 && lures.length > 0;
-	return [
-		...RULES.map(([rule, patterns]) => [rule, find(patterns)]),
-		["messenger_lure", isLured ? [...lures, ...messengers] : []],
-	].flatMap(([rule, phrases]) => phrases.map((phrase) => ({ rule, phrase })));
+	return RULES.flatMap(({ rule, inClause, inAdvert }) =>
+		phrasesOf([
+			...inAdvert.flatMap((classes) => hitsOfEach(read, classes).flat()),
+			...inClause.flatMap((classes) => read.flatMap((text) => hitsInClause(text, classes))),
+		]).map((phrase) => ({ rule, phrase })),
+	);
 }
 
 export const scamSignsOfPost = (post) =>

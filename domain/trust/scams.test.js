@@ -1,7 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { HONEST, SCAMS, SECOND_SET } from "../../tests/support/adverts/index.js";
+import {
+	CHAT_LINES,
+	HONEST,
+	SCAMS,
+	SECOND_SET,
+	VARIED_SET,
+} from "../../tests/support/adverts/index.js";
 import { TEMPLATES } from "../trade/index.js";
 import { findScamSigns, scamSignsOfPay, scamSignsOfPost } from "./scams.js";
 
@@ -24,6 +30,31 @@ test("so it is with the second set, whose posts name their pay", () => {
 		[],
 	);
 	assert.deepEqual(SECOND_SET.honest.filter(isPostHeld), []);
+});
+
+test("so it is with euphemisms, and with honest uses of the same words", () => {
+	assert.deepEqual(
+		VARIED_SET.scams.filter((text) => !isHeld(text)),
+		[],
+	);
+	assert.deepEqual(VARIED_SET.honest.filter(isHeld), []);
+});
+
+test("ordinary chat gets no caution", () => {
+	assert.deepEqual(CHAT_LINES.filter(isHeld), []);
+});
+
+test("words that are harmless apart are a sign together, and each is named", () => {
+	assert.deepEqual(findScamSigns("손님 말벗이 되어 주세요"), [
+		{ rule: "hostess_work", phrase: "말벗" },
+		{ rule: "hostess_work", phrase: "손님" },
+	]);
+	assert.deepEqual(findScamSigns("손님이 적어요. 사장님 말벗도 해요"), []);
+});
+
+test("a threat or a protest is not a denial", () => {
+	for (const text of ["선입금 하지 않으면 취소돼요", "선입금 사기 아닙니다"])
+		assert.ok(isHeld(text), text);
 });
 
 test("honest words that run together into a term are not held", () => {

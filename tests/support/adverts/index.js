@@ -30,3 +30,9 @@ function postsIn(name) {
 
 /** Whole posts, written without sight of the rules or of the first set. */
 export const SECOND_SET = { scams: postsIn("second-scam"), honest: postsIn("second-honest") };
+
+/** The rules were developed against these, so they say nothing of how well the rules do. */
+export const VARIED_SET = { scams: linesOf("varied-scam"), honest: linesOf("varied-honest") };
+
+/** What an owner and a worker ordinarily write to each other. */
+export const CHAT_LINES = linesOf("chat");
