@@ -1,5 +1,5 @@
 import { offerContract, signContract } from "../../features/contracts/offering.js";
-import { issuePayslips } from "../../features/payslips/issuing.js";
+import { issuePayslips, preparePayslips } from "../../features/payslips/issuing.js";
 
 const ANSWERS = {
 	ownerName: "박사장",
@@ -24,8 +24,7 @@ export async function addPapers(ctx, ownerId) {
 		const { id, workerName } = await offerContract(ctx, ownerId, hireId, ANSWERS);
 		await signContract(ctx, seekerId, id, { name: workerName, address: "", phone: null });
 		const allowances = [{ name: "샘플 식대", amount: 8000, taxFree: true }];
-		await issuePayslips(ctx, ownerId, [
-			{ hireId, from: date, to: date, payDate: date, allowances },
-		]);
+		const item = { hireId, from: date, to: date, payDate: date, allowances };
+		await issuePayslips(ctx, await preparePayslips(ctx, ownerId, [item]));
 	}
 }

@@ -3,7 +3,9 @@ import { readAccount } from "./account.js";
 
 export default {
 	read: {
-		users: async (ctx, userId) => [await readAccount(ctx, userId)],
+		async *users(ctx, userId) {
+			yield [await readAccount(ctx, userId)];
+		},
 		sessions: rowsNaming("sessions", ["userId"], { without: ["tokenHash"] }),
 	},
 	// These rows are only copies, kept for a day, of answers about records that the download already

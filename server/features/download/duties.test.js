@@ -8,6 +8,7 @@ import { makeListing, makeProfile } from "../../../tests/support/fixtures.js";
 import { workedScene } from "../../../tests/support/reputationScene.js";
 import { startTestServer } from "../../../tests/support/testServer.js";
 import { loadFromFeatures } from "../../platform/featureFiles.js";
+import { collect, rowsNaming } from "../../platform/ownData.js";
 import { PURPOSE_BY_ROUTE } from "../locationLog/purposes.js";
 
 const server = await startTestServer();
@@ -117,6 +118,20 @@ test("every table that refers to a user is in its feature's ownData.js", async (
 		rows.filter(({ name }) => !declared.includes(name)),
 		[],
 	);
+});
+
+test("a download holds each of several pages of rows once, while writes go on", async () => {
+	const user = await server.signUp("seeker");
+	await sql`insert into consents (user_id, purpose, version, given_at)
+		select ${user.id}, 'terms', n::text, now() from generate_series(1, 250) n`.execute(db);
+	const pages = rowsNaming("consents", ["userId"])(server.ctx, user.id);
+	const { value: first } = await pages.next();
+	await sql`update consents set withdrawn_at = now() where user_id = ${user.id}`.execute(db);
+	const rest = await collect(pages);
+	assert.deepEqual([first.length, rest.length], [100, 150]);
+	const { consents } = await user.get("/me/data");
+	assert.equal(consents.length, 250);
+	assert.equal(new Set(consents.map(({ version }) => version)).size, 250);
 });
 
 test("a download holds all of one's own, and none of other people's secrets", async () => {

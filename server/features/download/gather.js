@@ -1,14 +1,23 @@
 import { loadFromFeatures } from "../../platform/featureFiles.js";
 
 /**
- * Each feature says in its `ownData.js` what a user's download holds of its tables:
+ * Yields a user's download as pieces of one JSON text, a page of rows in each. Each feature says in
+ * its `ownData.js` what the download holds of its tables:
  *
- * - `read` maps a table to `(ctx, userId) => rows`
+ * - `read` maps a table to `(ctx, userId)`, which yields lists of rows
  * - `leftOut` lists its other tables that name a user. A test checks that each is in one of the two
  */
-export async function gatherOwnData(ctx, userId) {
-	const data = { madeAt: ctx.clock.now() };
+export async function* gatherOwnData(ctx, userId) {
+	yield `{"madeAt":${JSON.stringify(ctx.clock.now())}`;
 	for (const { read } of await loadFromFeatures("ownData.js"))
-		for (const [table, readRows] of Object.entries(read)) data[table] = await readRows(ctx, userId);
-	return data;
+		for (const [table, readPages] of Object.entries(read)) {
+			yield `,${JSON.stringify(table)}:[`;
+			let comma = "";
+			for await (const rows of readPages(ctx, userId)) {
+				yield rows.length > 0 ? comma + rows.map((row) => JSON.stringify(row)).join() : "";
+				if (rows.length > 0) comma = ",";
+			}
+			yield "]";
+		}
+	yield "}";
 }

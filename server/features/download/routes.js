@@ -1,4 +1,24 @@
+import { Readable } from "node:stream";
+import { writtenJson } from "../../platform/http/writtenJson.js";
 import { gatherOwnData } from "./gather.js";
+
+/**
+ * A request's turn ends when its answer begins, so each piece takes a turn of its own. Several
+ * downloads by one account then weigh on the server no more than one does.
+ */
+async function* inTurns(ctx, userId, pieces) {
+	try {
+		for (;;) {
+			const { done, value } = await ctx.limits.inTurn("heavy", { userId }, () => pieces.next());
+			if (done) return;
+			yield value;
+		}
+	} catch (err) {
+		// The answer has begun, so all that the client can be told is that it broke off.
+		ctx.log.warn({ err }, "a download broke off");
+		throw err;
+	}
+}
 
 export default async function downloadRoutes(app, { ctx }) {
 	app.get(
@@ -10,6 +30,6 @@ export default async function downloadRoutes(app, { ctx }) {
 				description: "Of other people it holds only what the app already shows the user.",
 			},
 		},
-		({ user }) => gatherOwnData(ctx, user.id),
+		writtenJson(({ user }) => Readable.from(inTurns(ctx, user.id, gatherOwnData(ctx, user.id)))),
 	);
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 import {
 	addDays,
 	check,
@@ -16,12 +17,14 @@ import { tellChanged } from "../../platform/topics.js";
 import { lockNamed } from "../hires/hire.js";
 import { deliver, draftOf, notify } from "../notices/notify.js";
 import { planAhead } from "../shifts/planning.js";
-import { booksOf, selectHires } from "./books.js";
+import { readBooks, selectHires } from "./books.js";
 import { headingOf, ownPayslipOf, payablePeriod } from "./drafting.js";
 import { ownPayslip, presentPayslip } from "./reading.js";
 import { refusals } from "./refusals.js";
 
 const lockPayslips = (ctx, ownerId) => lockNamed(ctx, `payslips ${ownerId}`);
+
+const hireIdsOf = (items) => items.map(({ hireId }) => hireId);
 
 function assertCertain(questions, despiteDisputes) {
 	const first = (kind) => questions.find((question) => question.kind === kind)?.date;
@@ -61,8 +64,9 @@ function payslipFor(ctx, book, item) {
 	};
 }
 
-async function booksFor(ctx, ownerId, items) {
-	const ids = items.map(({ hireId }) => hireId);
+/** The rows to store for `items`, in their order. A few workers' are worked out at a time. */
+async function rowsFor(ctx, ownerId, items) {
+	const ids = hireIdsOf(items);
 	const hires = await selectHires(ctx)
 		.where(sql`owner_id = ${ownerId} and id = any(${ids})`)
 		.execute();
@@ -70,7 +74,38 @@ async function booksFor(ctx, ownerId, items) {
 	const days = items.flatMap(({ from, to }) => [from, to]).sort();
 	if (daysBetween(days[0], days.at(-1)) > 366) throw refusals.too_far_apart();
 	await planAhead(ctx, ownerId, addDays(days.at(-1), 6));
-	return booksOf(ctx, hires, { from: days[0], to: days.at(-1) });
+	const books = await readBooks(ctx, hires, { from: days[0], to: days.at(-1) }, (book) => book);
+	const bookOf = ({ hireId }) => books.find(({ hire }) => hire.id === hireId);
+	const rows = [];
+	for (const item of items) {
+		rows.push(payslipFor(ctx, bookOf(item), item));
+		await setImmediate();
+	}
+	return rows;
+}
+
+/**
+ * A text that changes when one of the hires does, or gets another payslip. A change of hours is
+ * left out, since that can as well come just after issuing, and then asks for a correction.
+ */
+async function stampOf(ctx, ownerId, items) {
+	const { rows } = await sql`
+		select xmin::text, (select count(*) from payslips where hire_id = hires.id)
+		from hires where id = any(${hireIdsOf(items)}) and owner_id = ${ownerId}
+		order by id`.execute(ctx.db);
+	return JSON.stringify(rows);
+}
+
+/**
+ * The slow part of issuing `items`, each `{ hireId, from, to, payDate, … }`, which needs no
+ * transaction. A refusal is kept for `issuePayslips` to throw, because a repeated request must get
+ * its first answer rather than be told that the days are paid.
+ */
+export async function preparePayslips(ctx, ownerId, items) {
+	const stamp = await stampOf(ctx, ownerId, items);
+	const outcome = rowsFor(ctx, ownerId, items);
+	await Promise.allSettled([outcome]);
+	return { ownerId, items, stamp, outcome };
 }
 
 async function retire(ctx, { id, hireId, replaces }) {
@@ -78,13 +113,12 @@ async function retire(ctx, { id, hireId, replaces }) {
 	await ctx.db.updateTable("payslips").set({ replacedBy: id }).where("id", "=", replaces).execute();
 }
 
-/** Issues all of the `items`, each `{ hireId, from, to, payDate, … }`, or none. */
-export const issuePayslips = (ctx, ownerId, items) =>
+/** Issues all that `preparePayslips` worked out, or none. */
+export const issuePayslips = (ctx, { ownerId, items, stamp, outcome }) =>
 	transact(ctx, async (ctx) => {
 		await lockPayslips(ctx, ownerId);
-		const books = await booksFor(ctx, ownerId, items);
-		const bookOf = ({ hireId }) => books.find(({ hire }) => hire.id === hireId);
-		const rows = items.map((item) => payslipFor(ctx, bookOf(item), item));
+		const isCurrent = (await stampOf(ctx, ownerId, items)) === stamp;
+		const rows = await (isCurrent ? outcome : rowsFor(ctx, ownerId, items));
 		for (const row of rows) if (row.replaces) await retire(ctx, row);
 		const issued = await ctx.db.insertInto("payslips").values(rows).returningAll().execute();
 		await deliver(

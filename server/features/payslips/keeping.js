@@ -1,6 +1,6 @@
 import { koreanDate } from "@local-part-time-job/domain";
 import { sql } from "kysely";
-import { everyPageOf } from "../../platform/ownData.js";
+import { collect, everyPageOf } from "../../platform/ownData.js";
 import { listContracts } from "../contracts/reading.js";
 import { listPayslips } from "./reading.js";
 
@@ -30,6 +30,6 @@ export async function sweepPapers(ctx) {
 
 /** All of a user's contracts and payslips, on either side. */
 export const workRecordsOf = async (ctx, userId) => ({
-	contracts: await everyPageOf(listContracts)(ctx, userId),
-	payslips: await everyPageOf(listPayslips)(ctx, userId),
+	contracts: await collect(everyPageOf(listContracts)(ctx, userId)),
+	payslips: await collect(everyPageOf(listPayslips)(ctx, userId)),
 });

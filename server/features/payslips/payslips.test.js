@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import {
 	datesFrom,
@@ -12,6 +13,7 @@ import fc from "fast-check";
 import { noticeKinds, outcome } from "../../../tests/support/hireScene.js";
 import { paperScene } from "../../../tests/support/paperScene.js";
 import { startTestServer } from "../../../tests/support/testServer.js";
+import { issuePayslips, preparePayslips } from "./issuing.js";
 
 const server = await startTestServer();
 after(server.close);
@@ -165,6 +167,19 @@ test("a month's payslips withhold the month's tax between them, however they are
 	assert.equal(sumOf(work.taxedBefore, "pay"), 2_760_000 - second.gross);
 	await issue(second.from, second.to, correction);
 	await assertWithheld(3_060_000);
+});
+
+test("days that are paid while a batch is worked out are refused, and a repeat gets its first answer", async () => {
+	const { owner, hire, workAll } = await sceneOn(april("05"));
+	await workAll(april("05"), april("11"));
+	const items = [{ hireId: hire.id, from: april("05"), to: april("11"), payDate: april("12") }];
+	const overtaken = await preparePayslips(server.ctx, owner.id, items);
+	const headers = { "idempotency-key": randomUUID() };
+	const send = () => owner.send("POST", "/payslips", { items }, headers);
+	const [first, repeat] = [await send(), await send()];
+	assert.deepEqual([repeat.status, repeat.body], [201, first.body]);
+	await assert.rejects(issuePayslips(server.ctx, overtaken), { code: "already_paid" });
+	assert.equal((await owner.getAll("/me/payslips")).length, 1);
 });
 
 test("a shift's card and its payslip agree on a week of nights with two public holidays", async () => {

@@ -8,11 +8,11 @@ import {
 	reportQuery,
 	shopsMonthQuery,
 } from "@local-part-time-job/domain";
-import { creating } from "../../platform/idempotency.js";
+import { creatingFrom } from "../../platform/idempotency.js";
 import { readDraft, readPayroll } from "./drafting.js";
 import { readDue } from "./due.js";
 import { readEarnings } from "./earnings.js";
-import { issuePayslips, markPayslip } from "./issuing.js";
+import { issuePayslips, markPayslip, preparePayslips } from "./issuing.js";
 import { workRecordsOf } from "./keeping.js";
 import { listPayslips, readPayslip } from "./reading.js";
 
@@ -44,10 +44,11 @@ export default async function payslipRoutes(app, { ctx }) {
 				body: payslipSchema,
 			},
 		},
-		creating(ctx, async (ctx, { user, params, body }) => {
-			const [payslip] = await issuePayslips(ctx, user.id, [{ ...body, hireId: params.id }]);
-			return payslip;
-		}),
+		creatingFrom(
+			ctx,
+			({ user, params, body }) => preparePayslips(ctx, user.id, [{ ...body, hireId: params.id }]),
+			async (ctx, prepared) => (await issuePayslips(ctx, prepared))[0],
+		),
 	);
 
 	app.get(
@@ -68,10 +69,14 @@ export default async function payslipRoutes(app, { ctx }) {
 			cost: "heavy",
 			schema: { summary: "Issues several payslips, all or none", body: payslipBatch },
 		},
-		creating(ctx, async (ctx, { user, body }) => {
-			const issued = await issuePayslips(ctx, user.id, body.items);
-			return { items: issued.map(({ id, hireId, gross, net }) => ({ id, hireId, gross, net })) };
-		}),
+		creatingFrom(
+			ctx,
+			({ user, body }) => preparePayslips(ctx, user.id, body.items),
+			async (ctx, prepared) => {
+				const issued = await issuePayslips(ctx, prepared);
+				return { items: issued.map(({ id, hireId, gross, net }) => ({ id, hireId, gross, net })) };
+			},
+		),
 	);
 
 	app.get(
