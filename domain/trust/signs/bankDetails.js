@@ -6,7 +6,7 @@ const ACCOUNT =
 const BANK_CARD =
 	"(?:체크카드|쳌카|현금카드|신용카드|직불카드|은행카드|(?:급여|본인|입출금|연결된)카드|유심)";
 const HANDS_OVER =
-	"(?:보내[주세시셔]|맡[겨기아]|넘[겨기]|제출|퀵으?로|퀵기사|택배로|등기로|우편으로|전달해|건네|보관(?:합|해요|하겠)|수거|발송|(?:두고|놓고)가시)";
+	"(?:보내[주세시셔]|맡[겨기아]|넘[겨기]|제출|퀵으?로|퀵기사|택배로|등기로|우편으로|전달해|건네|보관(?:합|해요|하겠)|수거|발송|(?:두고|놓고)가시|(?:우편함|보관함)에|빼서주)";
 /** A copy of the bank book, or its number, is how wages get paid. */
 const NOT_FOR_WAGES = "(?!사본|번호|사진|앞면|정보|내역|이체|입금|으?로)";
 
@@ -16,8 +16,8 @@ const OWN_ACCOUNT = [
 /** A shop's own doors have passwords too, and "비번" is also a day off. */
 const PASSWORD =
 	"(?<!(?:도어락|출입|현관|와이파이|wifi|포스기?|금고|사물함|문|창고|매장|가게|화장실|태블릿|\\d[회일]|[내요]일|오늘)의?)(?:비밀번호|비번(?!날|일|인|이[라에]))";
-const SECRET = [`${PASSWORD}|패스워드|로그인정보|암호(?!화)|핀번호`];
-const ASKS = ["알려주|알려줘|불러주|적어|보내|제출|필요|입력해|기재|공유해|지참|함께"];
+const SECRET = [`${PASSWORD}|패스워드|(?:로그인|접속)정보|암호(?!화)|핀번호`];
+const ASKS = ["알려주|알려줘|불러주|적어|보내|제출|필요|남겨|입력해|기재|공유해|지참|함께"];
 const NEW_LINE = [
 	"(?:휴대폰|핸드폰|스마트폰|폰|유심|회선|아이폰)[을를만]?(?:\\d대|한대|하나|몇대)?만?(?:새로)?개통",
 	"(?:통장|계좌|법인|사업자)[을를만]?(?:하나|\\d개)?만?(?:새로)?(?:개설|설립|만들어|내주)",
@@ -47,6 +47,7 @@ export const bankDetails = {
 		`(?<!never|not)(?:need|require)your${gap(8)}(?:bankcard|debitcard|creditcard|atmcard|bankbook|password)`,
 		`(?<!never|not)(?:send|give|lend|rent|sell|mail|share|handover|provide|tell|leave)(?:us|me)?(?:your|the)${gap(14)}(?:(?:bank|debit|credit|atm|sim)card|bankbook|bankaccount(?!number|detail|info)|bankinglogin|(?<!door|wifi|till|pos)password|pin(?:code|number)|verificationcode)`,
 		"(?<!never|not)(?:send|give|lend)(?:us|me)?your(?:card|pin)",
+		"we(?:will)?(?:keep|hold|use|borrow)your(?:bankbook|bankcard|debitcard|atmcard|passport)",
 	],
 	inClause: [
 		[SECRET, OWN_ACCOUNT, ASKS],
@@ -55,8 +56,8 @@ export const bankDetails = {
 	inAdvert: [
 		[NEW_LINE, RICH_CUT],
 		[
-			["(?:안쓰는|쓰지않는|사용하지않는|사용안하는|남는|노는|휴면)(?:통장|계좌|체크카드|유심)"],
-			["사용료|대여료|드[려립]|지급"],
+			["(?:안쓰시?는|쓰지않는|사용하지않는|사용안하는|남는|노는|휴면)(?:통장|계좌|체크카드|유심)"],
+			["사용료|대여료|쓰게|드[려립]|지급"],
 		],
 	],
 };

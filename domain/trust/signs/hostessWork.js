@@ -1,11 +1,12 @@
 // The work is to keep guests company. Adverts seldom say so, and hint at it by the trade's slang.
 import { RICH_PAY, gap } from "./words.js";
 
-const GUESTS = ["손님|고객|사장님들|회원님|vip|남성분|신사분"];
+const GUESTS = ["손님|고객|사장님들|회장님|오빠|회원님|vip|남성분|신사분"];
 const KEEPS_COMPANY = [
 	"말동무|말벗|술친구|술상대|(?:대화|이야기|얘기|말)상대",
 	"(?:대화|이야기|얘기|토크|수다|리액션)만(?!가능|되|통)|분위기만?(?:맞춰|맞추)|(?<!(?:아이|어린이|강아지)[^|]{0,6})놀아(?:주|드리)",
 	"(?:옆|옆자리|곁)에서?만?(?:앉|착석)|(?:같이|함께)(?:앉아(?![^|]{0,10}상담)|술|한잔|노래|놀|(?:와인|위스키|양주|맥주|칵테일)[을를]?마[시셔])|앉아서?(?:손님|고객)|(?:술|한잔)[을도]?(?:같이|함께|마셔주|마시며|마시면서)",
+	"(?:웃어주기|앉아있기|앉아계시기|들어주기|잔|술)만(?:하|채워|따라)|시간[을]?(?:함께|같이)?보내(?:주실|주시면|주는|드)|테이블에?들어가",
 	"(?:동석|합석)(?:해주|하여|해서|근무|하는일|하시면)|술자리(?:에)?(?:동행|동석|함께)|술시중",
 ];
 
@@ -36,17 +37,19 @@ const WOMEN = [
 export const hostessWork = {
 	alone: [
 		"토[킹킨]바|토크바|텐카페|텐프로|쩜오|셔츠룸|레깅스룸|풀[살싸]롱|룸[살싸]롱|호스트바|키스방|대화(?:카페|방알바)|단란주점|마이킹|만근비|[갯개]수보장|스킨[십쉽]",
-		"보도(?:사무실|실장)|노래[방빠]도우미|유흥(?:알바|업소)|(?:애인|여친|데이트)(?:대행|알바)|조건만남|착석(?:바(?![랍라])|근무|알바)|접대부|접객원|애프터(?:없|가능|강요)|(?:룸|술|테이블)접대(?:가능|하실|업무)",
+		"보도(?:사무실|실장)|(?:노래[방빠]|(?:가요|노래|유흥)주점|가라오케|룸)도우미|유흥(?:알바|업소)|(?:애인|여친|데이트)(?:대행|알바)|조건만남|착석(?:바(?![랍라])|근무|알바)|접대부|접객원|애프터(?:없|가능|강요)|(?:룸|술|테이블)접대(?:가능|하실|업무)",
 		"^(?:ㅌㅋ바|호빠|룸알바|티씨\\d|스폰(?![지서]))",
 		"(?<!\\d)2차(?:는|절대){0,2}(?:없|강요|가능|선택|자유|안나)|술강요|술(?:을|만)?따라",
 		`손님(?:옆|테이블)에서?${gap(3)}(?:앉|대화|말동무)|(?:손님|고객|회원)님?[과이랑]{1,2}(?:식사)?데이트`,
 		"hostess(?:bar|club)|talkingbar|roomsalon|karaokehelper|(?:drink|sit|flirt)(?:and[a-z]{3,5})?with(?:our|the)?(?:male|vip)?(?:customers|guests|clients|gentlemen)",
+		"(?:ladies|girls|women)(?:wanted|needed)?to(?:accompany|entertain|sit|drink)",
 		"entertain(?:ing)?(?:our)?(?:male|vip)(?:customers|guests|clients)",
 		"keep(?:our)?(?:male|vip)?(?:customers|guests|clients|gentlemen)company",
 	],
 	inClause: [[KEEPS_COMPANY, GUESTS]],
 	inAdvert: [
 		[KEEPS_COMPANY, WOMEN],
+		[KEEPS_COMPANY, FEMALE],
 		[ENTERTAINS, FEMALE, VENUE],
 		[RICH_PAY, FEMALE, VENUE],
 		[KEEPS_COMPANY, SLANG],

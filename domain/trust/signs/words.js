@@ -35,7 +35,7 @@ export const NO_EFFORT = [
 
 /** A day's pay that a chef may earn, but a beginner does not. */
 export const GOOD_DAY = [
-	"^(?:하루|일당|일급|일)에?(?:평균|최소|최대|기본)?(?:[2-9]\\d|\\d{3})만(?!원?(?:이상)?의?매출)",
+	"^(?:하루|일당|일급|당일|일)에?(?:평균|최소|최대|기본)?(?:[2-9]\\d|\\d{3})만(?!원?(?:이상)?의?매출)",
 ];
 
 const ALSO_DENIED =
