@@ -13,9 +13,9 @@ const { items } = await apiClient(url, seeker.token).get("/posts", GANGNAM);
 const [nearest] = items;
 const screens = [
 	{ as: seeker, shows: nearest.title },
-	{ as: seeker, path: `jobs/${nearest.id}`, scheme: "light", shows: nearest.title },
-	{ as: owner, shows: nearest.title },
-	{ as: owner, path: "hiring/cost", scheme: "light", shows: "근무 조건" },
+	{ as: seeker, path: "applications", scheme: "light", shows: "캘린더에 담기" },
+	{ as: owner, shows: "오늘 근무" },
+	{ as: owner, path: "hiring/report", scheme: "light", shows: "가게별" },
 ];
 
 const browser = await launchChromium();
