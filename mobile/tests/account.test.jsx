@@ -3,7 +3,8 @@ import { pointFrom } from "@local-part-time-job/domain";
 import { apiClient, PASSWORD } from "../../tests/support/apiClient";
 import { makeChat, sayOnce } from "../../tests/support/chat";
 import { saveToken } from "../utils/device/tokenStorage";
-import FIRST_RELEASE from "./fixtures/release-0.1.storage.json";
+import RELEASE_0_1 from "./fixtures/release-0.1.storage.json";
+import RELEASE_0_2 from "./fixtures/release-0.2.storage.json";
 import {
 	agree,
 	freshPlace,
@@ -175,15 +176,18 @@ test("a report needs a reason, and words if that is 'other', which are not lost 
 	await seeGone("What is wrong?");
 });
 
-test("what release 0.1 stored on a phone still opens", async () => {
-	const sixKmAway = pointFrom(FIRST_RELEASE.origin.state.picked, 6000);
+test.each([
+	["0.1", RELEASE_0_1],
+	["0.2", RELEASE_0_2],
+])("what release %s stored on a phone still opens", async (_, stores) => {
+	const sixKmAway = pointFrom(stores.origin.state.picked, 6000);
 	const { seeker, thread } = await makeChat(
 		await signUp("owner"),
 		await signUp("seeker"),
 		sixKmAway,
 	);
 	await sayOnce(seeker, thread, "보낸 메시지");
-	for (const [key, stored] of Object.entries(FIRST_RELEASE)) {
+	for (const [key, stored] of Object.entries(stores)) {
 		const text = JSON.stringify(stored).replaceAll("USER_ID", seeker.id);
 		await AsyncStorage.setItem(key, text.replaceAll("THREAD_ID", thread.id));
 	}

@@ -13,8 +13,6 @@ import { writeBackup } from "../platform/database/backup.js";
 import { restoreBackup } from "../platform/database/restore.js";
 import { addSampleData } from "./sample/index.js";
 
-const FIRST_RELEASE = fileURLToPath(new URL("fixtures/release-0.1.backup.gz", import.meta.url));
-
 /** These tables no longer exist, because later migrations moved their rows into other tables. */
 const REPLACED_TABLES = ["departures", "health_reminders", "unannounced_posts"];
 
@@ -100,13 +98,28 @@ test("a backup that cannot be written says so, and leaves no file", async (t) =>
 	await assert.rejects(writeBackup(source.ctx.db, file), /already exists/);
 });
 
-test("a backup from release 0.1 restores over other data", async () => {
-	const counts = await restoreBackup(target.ctx.db, FIRST_RELEASE, { overwrite: true });
+/** Restores a release's backup over other data, checks its rows, and signs in as its sample owner. */
+async function restoreRelease(release) {
+	const backup = fileURLToPath(new URL(`fixtures/release-${release}.backup.gz`, import.meta.url));
+	const counts = await restoreBackup(target.ctx.db, backup, { overwrite: true });
 	const restored = await contentsOf(target);
 	for (const [table, count] of Object.entries(counts))
 		if (!REPLACED_TABLES.includes(table)) assert.equal(restored[table].length, count, table);
+	return signInAs(target, "sample-owner");
+}
 
-	const owner = await signInAs(target, "sample-owner");
+test("a backup from release 0.2 restores with its hires and payslips", async () => {
+	const owner = await restoreRelease("0.2");
+	assert.ok((await owner.getAll("/me/hires")).some(({ terms }) => terms.hourlyWage === 12_000));
+	const payslips = await owner.getAll("/me/payslips");
+	assert.deepEqual(
+		payslips.map(({ gross }) => gross),
+		[62_000, 62_000],
+	);
+});
+
+test("a backup from release 0.1 restores over other data", async () => {
+	const owner = await restoreRelease("0.1");
 	const [{ data, subject }] = await owner.getAll("/notices");
 	assert.equal(subject.title, data.postTitle);
 	const shops = await owner.getAll("/shops");
