@@ -6,6 +6,7 @@ import { expireSession } from "./sessionService";
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
+const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 /** A call that failed, with a `message` fit to show. `status` is 0 if no answer came. */
 export class ApiError extends Error {
@@ -44,9 +45,9 @@ async function readAnswer(response) {
 	return text ? JSON.parse(text) : null;
 }
 
-async function exchange(method, path, body, headers) {
+async function exchange(method, path, body, headers, timeoutMs = TIMEOUT_MS) {
 	const timeout = new AbortController();
-	const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+	const timer = setTimeout(() => timeout.abort(), timeoutMs);
 	try {
 		const response = await fetch(`${SERVER_URL}/api${path}`, {
 			method,
@@ -141,5 +142,7 @@ export const api = {
 	post,
 	put: (path, body) => request("PUT", path, body),
 	delete: (path) => request("DELETE", path),
+	/** For an answer that grows with the account, and may run to many megabytes. */
+	download: (path) => request("GET", path, undefined, undefined, DOWNLOAD_TIMEOUT_MS),
 	upload: (path, form, onProgress) => answerOf(exchangeForm(path, form, onProgress)),
 };

@@ -2,7 +2,7 @@ import { api } from "./httpClient";
 
 export const fetchDue = () => api.get("/me/papers-due");
 
-export const fetchWorkRecords = () => api.get("/me/work-records");
+export const fetchWorkRecords = () => api.download("/me/work-records");
 
 export const fetchContractDraft = (hireId) => api.get(`/hires/${hireId}/contract-draft`);
 

@@ -19,6 +19,6 @@ export async function signUp(values) {
 export const fetchLocationUses = (cursor) => api.get("/me/location-uses", { cursor });
 
 export async function downloadOwnData() {
-	const text = JSON.stringify(await api.get("/me/data"), null, "\t");
+	const text = JSON.stringify(await api.download("/me/data"), null, "\t");
 	await shareFile(`my-data-${today()}.json`, text, "application/json");
 }
