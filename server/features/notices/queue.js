@@ -6,10 +6,10 @@ import { deliver, draftOf } from "./notify.js";
 import { declared } from "./subjects.js";
 
 /**
- * Notices are sent in batches, so that requests can use the embedded database's one connection in
- * between.
+ * Large batches reach a large audience soonest. The embedded database gets small ones, because every
+ * request waits for its one connection while a batch is stored.
  */
-const BATCH = 500;
+export const batchSize = (ctx) => (ctx.settings.databaseUrl ? 500 : 150);
 
 async function enqueue(ctx, userIds, kind, details, options) {
 	const { subjectId, actorId, key, data } = draftOf(kind, details, options);
@@ -57,7 +57,7 @@ const dueNow = (ctx) =>
 		.skipLocked();
 
 async function takeAddressed(ctx) {
-	const due = dueNow(ctx).select("id").where("userId", "is not", null).limit(BATCH);
+	const due = dueNow(ctx).select("id").where("userId", "is not", null).limit(batchSize(ctx));
 	const drafts = await ctx.db
 		.deleteFrom("queuedNotices")
 		.where(sql`id = any(array${due})`)
@@ -67,10 +67,11 @@ async function takeAddressed(ctx) {
 }
 
 async function takeFromAudience(ctx) {
+	const size = batchSize(ctx);
 	const draft = await dueNow(ctx)
 		.select(["id", "kind", "subjectId", "actorId", "key", "data", "expiresAt"])
 		.select([
-			sql`waiting[told + 1 : told + ${BATCH}]`.as("next"),
+			sql`waiting[told + 1 : told + ${size}]`.as("next"),
 			sql`cardinality(waiting) - told`.as("untold"),
 		])
 		.where("userId", "is", null)
@@ -87,7 +88,7 @@ async function takeFromAudience(ctx) {
 		await store({ waiting: (await audienceOf(ctx, draft.data)).toSorted(), told: 0 });
 		return takeFromAudience(ctx);
 	}
-	if (draft.untold > BATCH && !hasExpired) await store({ told: sql`told + ${BATCH}` });
+	if (draft.untold > size && !hasExpired) await store({ told: sql`told + ${size}` });
 	else await ctx.db.deleteFrom("queuedNotices").where("id", "=", draft.id).execute();
 	return (draft.next ?? []).filter(Boolean).map((userId) => ({ ...draft, userId }));
 }

@@ -13,7 +13,7 @@ import { hiringScene } from "../../../tests/support/hiringScene.js";
 import { startTestServer } from "../../../tests/support/testServer.js";
 import { transact } from "../../platform/context.js";
 import { notify } from "./notify.js";
-import { cancelNotices, queueNotice, sendQueuedBatch } from "./queue.js";
+import { batchSize, cancelNotices, queueNotice, sendQueuedBatch } from "./queue.js";
 import { declared } from "./subjects.js";
 
 const server = await startTestServer();
@@ -138,18 +138,18 @@ test("an audience is told in batches, once each, through a failure and racing se
 	// Publishing queues other kinds too, which would take turns with this one.
 	await ctx.db.deleteFrom("queuedNotices").where("kind", "<>", "same_day_post").execute();
 	await transact(ctx, sendQueuedBatch);
-	assert.equal(await told(), 500);
+	assert.equal(await told(), batchSize(ctx));
 
 	const dyingNode = async (ctx) => {
 		await sendQueuedBatch(ctx);
 		throw new Error("killed");
 	};
 	await assert.rejects(transact(ctx, dyingNode), /killed/);
-	assert.equal(await told(), 500);
+	assert.equal(await told(), batchSize(ctx));
 
 	await owner.put(`/posts/${post.id}`, { status: "closed" });
 	await server.runTimers();
-	assert.equal(await told(), 500);
+	assert.equal(await told(), batchSize(ctx));
 
 	await owner.put(`/posts/${post.id}`, { status: "open" });
 	await Promise.all([1, 2, 3].map(() => transact(ctx, sendQueuedBatch)));

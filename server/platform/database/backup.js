@@ -29,7 +29,7 @@ function packed(lines) {
 const heading = (fields) => packed([`${JSON.stringify(fields)}\n`]);
 
 /** One large sync at the end would hold up the database's own, if they share a disk. */
-const BYTES_A_SYNC = 16 * 1024 * 1024;
+const BYTES_A_SYNC = 4 * 1024 * 1024;
 
 /** JSON lets U+2028 and U+2029 stand bare in text, but line readers may break at them. */
 const rowLine = (row) =>
