@@ -6,20 +6,20 @@ import {
 	HONEST,
 	SCAMS,
 	SECOND_SET,
+	UNSEEN_SET,
 	VARIED_SET,
 } from "../../tests/support/adverts/index.js";
 import { TEMPLATES } from "../trade/index.js";
 import { findScamSigns, scamSignsOfPay, scamSignsOfPost } from "./scams.js";
 
 const isHeld = (text) => findScamSigns(text).length > 0;
-const whole = ({ working, heldOut }) => [...working, ...heldOut];
 
 test("the labelled scams are held, and the honest adverts are not", () => {
 	assert.deepEqual(
-		whole(SCAMS).filter((text) => !isHeld(text)),
+		SCAMS.filter((text) => !isHeld(text)),
 		[],
 	);
-	assert.deepEqual(whole(HONEST).filter(isHeld), []);
+	assert.deepEqual(HONEST.filter(isHeld), []);
 });
 
 test("so it is with the second set, whose posts name their pay", () => {
@@ -38,6 +38,11 @@ test("so it is with euphemisms, and with honest uses of the same words", () => {
 		[],
 	);
 	assert.deepEqual(VARIED_SET.honest.filter(isHeld), []);
+});
+
+test("the error rates on the unseen set are those in the docs", () => {
+	assert.equal(UNSEEN_SET.scams.filter(isHeld).length, 35);
+	assert.deepEqual(UNSEEN_SET.honest.filter(isHeld), []);
 });
 
 test("ordinary chat gets no caution", () => {

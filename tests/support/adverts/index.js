@@ -1,10 +1,5 @@
-// Model-written and model-labelled adverts, one a line. A seeded shuffle sets a third aside.
+// Model-written and model-labelled adverts, one a line.
 import fs from "node:fs";
-import { createHash } from "node:crypto";
-
-const SEED = "adverts 1";
-
-const rank = (text) => createHash("sha256").update(`${SEED} ${text}`).digest("hex");
 
 const linesOf = (name) =>
 	fs
@@ -12,14 +7,8 @@ const linesOf = (name) =>
 		.trim()
 		.split("\n");
 
-function split(label) {
-	const shuffled = linesOf(label).sort((one, other) => (rank(one) < rank(other) ? -1 : 1));
-	const third = Math.round(shuffled.length / 3);
-	return { heldOut: shuffled.slice(0, third), working: shuffled.slice(third) };
-}
-
-export const SCAMS = split("scam");
-export const HONEST = split("honest");
+export const SCAMS = linesOf("scam");
+export const HONEST = linesOf("honest");
 
 function postsIn(name) {
 	return linesOf(name).map((line) => {
@@ -36,3 +25,6 @@ export const VARIED_SET = { scams: linesOf("varied-scam"), honest: linesOf("vari
 
 /** What an owner and a worker ordinarily write to each other. */
 export const CHAT_LINES = linesOf("chat");
+
+/** These give the error rates in docs/moderation.md, so no rule may be fitted to them. */
+export const UNSEEN_SET = { scams: linesOf("unseen-scam"), honest: linesOf("unseen-honest") };
