@@ -52,12 +52,13 @@ export const creating = (ctx, create) => creatingFrom(ctx, (request) => request,
 
 /**
  * The same as `creating`, for a route that must first do slow work outside the transaction.
- * `create` gets the result of `prepare(request)`.
+ * `create` gets the result of `prepare(request)`, and `inTurn(work)` may make its transaction wait.
  */
-export function creatingFrom(ctx, prepare, create) {
+export function creatingFrom(ctx, prepare, create, inTurn = (work) => work()) {
 	async function handler(request, reply) {
 		const input = await prepare(request);
-		return reply.code(201).send(await createOnce(ctx, request, (ctx) => create(ctx, input)));
+		const record = await inTurn(() => createOnce(ctx, request, (ctx) => create(ctx, input)));
+		return reply.code(201).send(record);
 	}
 	return Object.assign(handler, { takesIdempotencyKey: true });
 }

@@ -59,6 +59,7 @@ const NO_LIMITS = {
 	spend() {},
 	isSpent: () => false,
 	inTurn: (cost, caller, work) => work(),
+	inStoringTurn: (work) => work(),
 	hold: () => () => {},
 };
 
@@ -68,6 +69,7 @@ export function createLimits({ clock, settings }) {
 	const takeTurn = createTurns(AT_ONCE);
 	const takeWriteTurn = createTurns(1);
 	const takeUploadTurn = createTurns(UPLOADS_AT_ONCE);
+	const takeStoringTurn = createTurns(1);
 	const held = new Map();
 	let minute = { from: 0, uses: new Map() };
 
@@ -104,6 +106,12 @@ export function createLimits({ clock, settings }) {
 			cost === "upload"
 				? takeTurn(keyOf(cost, caller), () => takeUploadTurn("node", work))
 				: (WRITES.includes(cost) ? takeWriteTurn : takeTurn)(keyOf("call", caller), work),
+
+		/**
+		 * A node stores one uploaded file at a time. Otherwise each of a bystander's queries would wait
+		 * for the embedded database behind every file that has arrived.
+		 */
+		inStoringTurn: (work) => takeStoringTurn("node", work),
 
 		/** Takes one of an account's `MOST_OPEN` or refuses with 429, and gives what releases it. */
 		hold(what, userId) {

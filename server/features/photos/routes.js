@@ -50,6 +50,7 @@ export default async function photoRoutes(app, { ctx }) {
 				return { ownerId: request.user.id, purpose, jpeg: await reencode(bytes) };
 			},
 			async (ctx, photo) => ({ url: await storePhoto(ctx, photo) }),
+			ctx.limits.inStoringTurn,
 		),
 	);
 
