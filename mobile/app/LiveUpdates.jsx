@@ -8,7 +8,7 @@ import { useSessionStore } from "../src/stores/useSessionStore";
 import { showToast } from "../src/stores/useToastStore";
 import { onAlertTapped, showAlert } from "../utils/device/systemAlerts";
 
-/** Holds the socket and raises alerts, for as long as someone is signed in. */
+/** Keeps the socket open and raises alerts for as long as someone is signed in. */
 export default function LiveUpdates() {
 	const token = useSessionStore((session) => session.token);
 	const open = useOpenTarget();

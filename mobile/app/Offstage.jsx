@@ -1,4 +1,4 @@
 export { Fragment as default } from "react";
 
-/** Phones take the screens behind the front one out of view by themselves. */
+/** Phones hide the screens behind the front one by themselves, so the stack needs no options. */
 export const STACK_OPTIONS = {};

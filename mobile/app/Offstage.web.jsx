@@ -6,7 +6,10 @@ export default function Offstage({ children }) {
 	return <View style={[styles.screen, !useIsFocused() && styles.behind]}>{children}</View>;
 }
 
-/** The stack would otherwise hide it with `display: none`, and going back would lay it out anew. */
+/**
+ * Without this option the stack hides a covered screen with `display: none`, and going back would
+ * have to lay that screen out again.
+ */
 export const STACK_OPTIONS = { presentation: "transparentModal" };
 
 const styles = StyleSheet.create({

@@ -37,8 +37,9 @@ const Tab = memo(function Tab({ navigation, routeKey, name, title, icon, count, 
 });
 
 /**
- * The members' and the guests' tab bar. Each screen's options give its `title`, `icon` and `count`.
- * The navigator's own bar redraws every tab on each change of screen; this redraws those that change.
+ * Draws the tab bar for members and guests from each screen's `title`, `icon` and `count` options.
+ * React Navigation's own bar redraws every tab when the screen changes. This one redraws only the
+ * tabs that look different.
  */
 function TabBar({ state, descriptors, navigation }) {
 	const styles = useStyles();
@@ -61,7 +62,7 @@ function TabBar({ state, descriptors, navigation }) {
 	);
 }
 
-/** What both tab navigators take as their `tabBar`. */
+/** Both tab navigators take this as their `tabBar`. */
 export const tabBar = (props) => <TabBar {...props} />;
 
 const useStyles = makeStyles(({ colors, gradients, radius, size, space }) => ({

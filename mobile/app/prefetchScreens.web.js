@@ -1,6 +1,9 @@
 const IDLE_AFTER_MS = 1500;
 
-/** A script only defines its modules, so `import()` later finds them with no network or work now. */
+/**
+ * Running one of these scripts only defines its modules. That costs little now, and lets a later
+ * `import()` find them without the network.
+ */
 const define = (src) =>
 	new Promise((onload, onerror) =>
 		document.head.append(Object.assign(document.createElement("script"), { src, onload, onerror })),
@@ -11,7 +14,10 @@ async function defineAll() {
 	await Promise.all(scripts.map(define));
 }
 
-/** Fetches the screens that load on demand once the first is up, so that they open offline too. */
+/**
+ * Fetches the code of the screens that load on demand, shortly after the first screen is drawn, so
+ * that they can be opened offline too.
+ */
 export function prefetchScreens() {
 	const tryAgainWhenOnline = () =>
 		window.addEventListener("online", prefetchScreens, { once: true });

@@ -4,7 +4,10 @@ import Offstage from "./Offstage";
 
 const opened = new Set();
 
-/** A screen's first opening also loads its code, so the tap is answered before that starts. */
+/**
+ * Opening a screen for the first time also loads its code, which is slow. A skeleton is drawn
+ * first, so that the tap gets an immediate response.
+ */
 function ScreenLayout({ route: { name }, navigation, options, children }) {
 	useEffect(() => void opened.add(name), [name]);
 	const isFirstScreen = name === navigation.getState().routeNames[0];
@@ -22,5 +25,5 @@ function ScreenLayout({ route: { name }, navigation, options, children }) {
 	);
 }
 
-/** What both navigators put around each screen. */
+/** The stack and the tab navigators take this as their `screenLayout`. */
 export const screenLayout = (props) => <ScreenLayout {...props} />;

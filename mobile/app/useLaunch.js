@@ -15,7 +15,10 @@ import { prefetchScreens } from "./prefetchScreens";
 configureZod({ jitless: true });
 SplashScreen.preventAutoHideAsync();
 
-/** False, behind the splash screen, until what the device stored has been read. */
+/**
+ * Starts the app and returns whether it is ready to be drawn. The splash screen stays up until the
+ * icon font, the cached data and the stored session have been read.
+ */
 export function useLaunch() {
 	const [isRead, setRead] = useState(false);
 	useEffect(() => {
@@ -27,8 +30,8 @@ export function useLaunch() {
 	}, []);
 	useEffect(finishSignOuts, []);
 
-	// Screens draw a frame first and their rows later, to answer a tap. Inside a deferred render they
-	// skip that first step, so the first screen is drawn once, whole.
+	// A screen normally draws its frame first and its rows later, to respond quickly to a tap. It
+	// skips that first step inside a deferred render, so the app's first screen is drawn only once.
 	const isReady = useDeferredValue(isRead);
 	useEffect(() => {
 		if (!isReady) return;

@@ -6,8 +6,8 @@ import Welcome from "../../components/screens/Welcome";
 const Legal = lazy(() => import("../../components/screens/settings/Legal"));
 
 /**
- * These can be read with no account, since users must consent to them and the app stores link to
- * them.
+ * These screens need no account, because users consent to them at sign-up and the app stores link
+ * to them.
  */
 const LEGAL_SCREENS = {
 	Terms: { component: Legal, path: "terms" },

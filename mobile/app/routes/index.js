@@ -14,7 +14,7 @@ import { SHOP_SCREENS } from "./shops";
 
 export { GUEST_TABS, TAB_SCREENS } from "./tabs";
 
-/** The first screen of each stage is the one that it opens on. */
+/** Lists the screens available at each stage of signing in. A stage opens on its first screen. */
 export const SCREENS_BY_STAGE = {
 	signedOut: {
 		...WELCOME_SCREENS,

@@ -8,7 +8,9 @@ import Home from "../../components/screens/seeker/Home";
 import MyApplications from "../../components/screens/seeker/MyApplications";
 import Welcome from "../../components/screens/Welcome";
 
-/** In their order on the bar. A tab with no `role` is shown to both. */
+/**
+ * The tabs appear on the bar in this order. A tab with no `role` is shown to owners and seekers.
+ */
 export const TAB_SCREENS = {
 	Home: { component: Home, path: "home", icon: "home", role: "seeker" },
 	Applications: {

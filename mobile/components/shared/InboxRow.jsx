@@ -1,7 +1,7 @@
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { Stack, Tappable } from "../ui";
 
-/** A mail-style row: an `avatar`, then the children. Its rim is amber while unread. */
+/** A row of the chat list or the inbox. It has an amber border while it is unread. */
 export default function InboxRow({ avatar, isUnread, onPress, children }) {
 	const { hues } = useTheme();
 	const styles = useStyles();

@@ -1,7 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState, Skeleton } from "../ui";
 
-/** Whether a query has data to show. What the server now refuses is not shown from the cache. */
+/**
+ * Says whether a query has data to show. Cached data does not count once the server has answered
+ * that the record is gone or forbidden.
+ */
 export const hasData = ({ data, error }) =>
 	data !== undefined && error?.status !== 404 && error?.status !== 403;
 

@@ -16,7 +16,7 @@ import QueryFallback, { hasData } from "./QueryFallback";
 
 const idOf = (item) => item.id;
 
-/** The list redraws its cells on each scroll and refresh, and this keeps that from their rows. */
+/** FlatList redraws its cells on every scroll and refresh. This memo spares the rows inside. */
 const Cell = memo(function Cell({ row: Row, rowProps, item, style }) {
 	return (
 		<View style={style}>
@@ -25,7 +25,10 @@ const Cell = memo(function Cell({ row: Row, rowProps, item, style }) {
 	);
 });
 
-/** After the last row: the list's own footer, or how the next page is getting on. */
+/**
+ * Follows the last row. It shows the list's footer once every page has loaded, and until then a
+ * spinner or a retry button for the next page.
+ */
 function End({ query, children }) {
 	const { t } = useTranslation();
 	const { colors } = useTheme();
@@ -39,9 +42,9 @@ function End({ query, children }) {
 }
 
 /**
- * A query whose `data` is a list, with its loading, failed and `empty` states, pull-to-refresh and
- * endless scroll. `row` is a memoised component that takes `item` and whatever is in `rowProps`.
- * `footer` follows the last row.
+ * Draws a query whose `data` is a list, with its loading, failed and `empty` states,
+ * pull-to-refresh and endless scroll. `row` is a component that takes `item` and whatever is in
+ * `rowProps`. `footer` follows the last row.
  */
 export default function QueryList({
 	query,
@@ -62,7 +65,7 @@ export default function QueryList({
 
 	async function refresh() {
 		setPulling(true);
-		// Offline a refetch waits for the network, which the spinner should not.
+		// While offline, a refetch would wait for the network and keep the spinner turning.
 		await Promise.all([onRefresh?.(), onlineManager.isOnline() && query.refetch()]);
 		setPulling(false);
 	}
@@ -113,10 +116,11 @@ export default function QueryList({
 }
 
 const useStyles = makeStyles(({ size, space }) => ({
-	// The foot stays clear of a floating button.
+	// The bottom padding keeps the last row clear of a floating button.
 	content: { paddingHorizontal: space.lg, paddingBottom: size.fab + space.xl },
 	header: { gap: space.md, paddingBottom: space.md },
-	// Not a `gap`, which the list leaves out when it works out where its undrawn rows are.
+	// Rows are spaced with padding, because FlatList ignores `gap` when it works out where its undrawn
+	// rows are.
 	cell: { paddingBottom: space.md },
 	pair: { justifyContent: "space-between" },
 	half: { width: "49%", paddingBottom: space.md },

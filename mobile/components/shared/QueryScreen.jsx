@@ -3,12 +3,12 @@ import { Screen } from "../ui";
 import QueryFallback, { hasData } from "./QueryFallback";
 
 /**
- * For a screen that cannot be drawn without its record: `children(data)` gives that Screen.
- * `preview` is what is already known of the record, and is shown while the rest loads.
+ * Wraps a screen that cannot be drawn until its record has loaded. `children(data)` returns that
+ * screen. `preview` shows what is already known of the record in the meantime.
  */
 export default function QueryScreen({ query, title, preview, children }) {
-	// The tap that opened the screen is answered by drawing its frame first, even when the record is
-	// already cached.
+	// The frame is drawn first even when the record is cached, so that the tap which opened the screen
+	// gets an immediate response.
 	const isDue = useDeferredValue(true, false);
 	if (isDue && hasData(query)) return children(query.data);
 	return (

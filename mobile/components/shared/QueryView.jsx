@@ -1,7 +1,7 @@
 import LastUpdated from "./LastUpdated";
 import QueryFallback, { hasData } from "./QueryFallback";
 
-/** Part of a screen that shows one query: `children(data)` once there is data. */
+/** Shows one query within a screen: a fallback at first, and `children(data)` once it has data. */
 export default function QueryView({ query, children }) {
 	if (!hasData(query)) return <QueryFallback query={query} />;
 	return (

@@ -4,7 +4,7 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
 import { useTheme } from "../../src/styles/theming";
 import { GLOWS } from "./glows";
 
-/** Two soft glows on the page colour. */
+/** Paints the two soft glows that lie behind every screen. */
 export default memo(function Backdrop() {
 	const { hues } = useTheme();
 	const id = useId();

@@ -4,7 +4,7 @@ import { fade } from "../../src/styles/themes";
 import { makeStyles } from "../../src/styles/theming";
 import { GLOWS } from "./glows";
 
-/** CSS draws both glows on one view, where SVG takes a dozen components on every screen. */
+/** In browsers, CSS draws both glows on one view. SVG would add a dozen components to a screen. */
 export default memo(function Backdrop() {
 	return <View style={[StyleSheet.absoluteFill, useStyles().glows]} />;
 });

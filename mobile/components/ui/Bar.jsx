@@ -1,7 +1,9 @@
 import { View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 
-/** A share from 0 to 1 as a thin bar. Put its figure beside it in text. */
+/**
+ * Draws a share from 0 to 1 as a thin bar. Screen readers skip it, so show the figure as text too.
+ */
 export default function Bar({ share, hue = "amber" }) {
 	const { hues } = useTheme();
 	const styles = useStyles();

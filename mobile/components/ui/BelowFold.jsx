@@ -1,6 +1,8 @@
 import { useDeferredValue } from "react";
 
-/** A costly part that is out of sight at first. It is drawn, and redrawn, after the rest. */
+/**
+ * Wraps a costly part that starts out of sight, so that it is drawn after the rest of the screen.
+ */
 export default function BelowFold({ children }) {
 	return useDeferredValue(children, null);
 }

@@ -14,7 +14,10 @@ const KINDS = {
 	dashed: { tone: "accent" },
 };
 
-/** `grow` shares a row with its neighbours; `busy` shows a spinner and ignores taps. */
+/**
+ * With `grow` the button stretches to share its row. With `busy` it shows a spinner and ignores
+ * taps.
+ */
 function Button({ label, icon, kind = "primary", grow, busy, disabled, ...props }) {
 	const { gradients, colors } = useTheme();
 	const styles = useStyles();

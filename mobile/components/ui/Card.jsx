@@ -4,8 +4,9 @@ import Gradient from "./Gradient";
 import Tappable from "./Tappable";
 
 /**
- * A list item, with its status as a strip of `hue` along the top. `actions` sit beneath the
- * tappable part, and `corner` over its lower right corner, since one button may not hold another.
+ * A list item whose status shows as a strip of `hue` along the top. `actions` go beneath the
+ * tappable body and `corner` over its lower right corner. Both are kept outside the body, because a
+ * button may not contain another button.
  */
 export default function Card({ hue = "amber", onPress, actions, corner, children, ...props }) {
 	const { hues } = useTheme();

@@ -6,8 +6,8 @@ const toggled = (list, item) =>
 	list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
 
 /**
- * A choice of several `options`, with a list as its `value`; with `single`, of one or none. The
- * chips wrap, or with `scroll` stay on one line that runs to the screen's edges.
+ * Lets the user choose several `options`, and takes a list as its `value`. With `single` the user
+ * chooses one option or none. The chips wrap, or with `scroll` stay on one line that scrolls.
  */
 export default function Chips({ label, options, value, onChange, single, scroll }) {
 	const styles = useStyles();

@@ -1,7 +1,7 @@
 import { Children } from "react";
 import Stack from "./Stack";
 
-/** Children side by side in equal widths, so that the rows of a table line up. */
+/** Lays its children side by side in equal widths, so that the rows of a table line up. */
 export default function Columns({ children, ...props }) {
 	return (
 		<Stack row gap="sm" align="flex-start" {...props}>

@@ -1,8 +1,8 @@
 import { startTransition, Suspense, useEffect, useState } from "react";
 
 /**
- * Shows `placeholder` first, then draws its children in slices that let taps and frames through.
- * Lazy children appear as soon as they load, where a bare Suspense would hold them for 300 ms.
+ * Shows `placeholder` first, then draws its children in a transition, which taps can interrupt.
+ * Lazy children appear as soon as they load, whereas a bare Suspense would delay them by 300 ms.
  */
 export default function Deferred({ placeholder, atOnce = false, children }) {
 	const [isDue, setDue] = useState(atOnce);

@@ -24,7 +24,7 @@ export default function DialogWindow({ overlay, children }) {
 	return (
 		<SharedWindow>
 			<Animated.View aria-modal style={[StyleSheet.absoluteFill, fade]}>
-				{/* A field's wheel opens from deep in the scrolling body, so it needs a modal of its own. */}
+				{/* A field's picker opens from inside the scrolling body, so it needs its own modal. */}
 				<HasWindow value={false}>{children}</HasWindow>
 				{overlay}
 			</Animated.View>

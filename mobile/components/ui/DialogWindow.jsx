@@ -1,6 +1,6 @@
 import { Modal } from "react-native";
 
-/** Goes around dialogs that replace one another. Only iOS needs it. */
+/** Wraps dialogs that replace one another. It does nothing here, since only iOS needs it. */
 export const SharedWindow = ({ children }) => children;
 
 /**

@@ -3,7 +3,9 @@ import { makeStyles } from "../../src/styles/theming";
 import Icon from "./Icon";
 import Text from "./Text";
 
-/** Says why there is nothing here. `children` are what to do next. */
+/**
+ * Says why a list or screen has nothing to show. `children` are the buttons for what to do next.
+ */
 export default function EmptyState({ icon, title, hint, children }) {
 	const styles = useStyles();
 	return (

@@ -4,10 +4,10 @@ import Panel from "./Panel";
 import Stack from "./Stack";
 import Text from "./Text";
 
-/** The width of a bold digit in the widest usual typefaces. */
+/** This is the width of a bold digit, in ems, in the widest of the common system typefaces. */
 const DIGIT_EMS = 0.72;
 
-/** A figure must never break across lines, so a long one shrinks to the room in its panel. */
+/** A figure must not break across lines, so this shrinks a long one until it fits its panel. */
 function useFittedSize(figure) {
 	const { size, space, type } = useTheme();
 	const { width, fontScale } = useWindowDimensions();
@@ -18,7 +18,7 @@ function useFittedSize(figure) {
 	);
 }
 
-/** A screen's key figure over `cells`, each `{ label, value }`, on as many lines as they need. */
+/** Shows a screen's key figure in large type, above smaller `cells` of `{ label, value }`. */
 export default function HeroFigure({ label, value, note, cells = [] }) {
 	const styles = useStyles();
 	const fontSize = useFittedSize(value);
@@ -64,7 +64,7 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
 		borderTopWidth: size.hairline,
 		borderTopColor: colors.border,
 	},
-	// Pulled left so that the strip hides the rule before the first cell of each line.
+	// The cells are pulled left, so that the strip clips the border of the first cell on each line.
 	cells: { flexDirection: "row", flexWrap: "wrap", rowGap: space.md, marginLeft: -size.hairline },
 	cell: {
 		flexGrow: 1,

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
 import Text from "./Text";
 
-/** One line of a panel: what it is on the left, its value on the right, or beneath if both are long. */
+/** Shows a label on the left and its value on the right, or beneath it when both do not fit. */
 export default function LabelledValue({ label, value, hint, strong, minor }) {
 	const styles = useStyles();
 	const quiet = minor && { variant: "caption", tone: "secondary" };

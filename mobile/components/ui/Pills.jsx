@@ -23,7 +23,7 @@ function Highlight({ frame, hue }) {
 	);
 }
 
-/** Only the chosen pill has a `hue`. */
+/** `hue` is given only to the chosen pill, so it also says whether this pill is chosen. */
 const Pill = memoControl(function Pill({ index, label, icon, hue, onPress, setFrames }) {
 	const styles = useStyles();
 	return (
@@ -45,7 +45,10 @@ const Pill = memoControl(function Pill({ index, label, icon, hue, onPress, setFr
 	);
 });
 
-/** A choice of one of a few `options`, marked by a sliding highlight. They wrap, so none is hidden. */
+/**
+ * Lets the user choose one of a few `options`, and marks it with a sliding highlight. The pills
+ * wrap onto more lines, so that none is hidden.
+ */
 export default function Pills({ label, options, value, onChange }) {
 	const styles = useStyles();
 	const [frames, setFrames] = useState({});

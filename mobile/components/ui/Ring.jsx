@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { useTheme } from "../../src/styles/theming";
 
-/** `slices` of `{ share, hue }` clockwise from twelve o'clock, around whatever is put inside. */
+/** Draws `slices` of `{ share, hue }` clockwise from twelve o'clock, around its children. */
 export default function Ring({ slices, size, children }) {
 	const { colors, hues } = useTheme();
 	const strokeWidth = size / 8;

@@ -35,12 +35,14 @@ export default function Screen({
 	const insets = useSafeAreaInsets();
 	const isTab = use(BottomTabBarHeightContext) !== undefined;
 	const { name } = useRoute();
-	// Not canGoBack(), which is also true for a first screen that mounts beneath a deep link.
+	// canGoBack() cannot be used here, because it is also true for a first screen that mounts beneath
+	// a deep link.
 	const hasBack = !isTab && navigation.getState().routes[0].name !== name;
 	const bottom = isTab ? 0 : insets.bottom;
-	// When a tap changes the form's step, the tap is answered before the new step is drawn.
+	// When a tap moves a form to another step, the frame is updated first and the step's fields are
+	// drawn afterwards, so that the tap gets an immediate response.
 	const isTurning = useDeferredValue(scrollKey) !== scrollKey;
-	// A focused field must clear the footer, which can run to several lines.
+	// The footer is measured because it can wrap, and a focused field must be scrolled clear of it.
 	const oneLine = size.control + 2 * space.lg;
 	const [footerHeight, setFooterHeight] = useState(oneLine);
 	const measure = ({ nativeEvent }) =>

@@ -7,7 +7,7 @@ import { Pulsing } from "./motion";
 const CARD_OPACITIES = [1, 0.75, 0.5];
 const BAR_WIDTHS = ["75%", "45%"];
 
-/** The shapes of cards that are still loading. */
+/** Shows pulsing outlines of cards while the real content loads. */
 function Skeleton() {
 	const { t } = useTranslation();
 	const styles = useStyles();

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
 
-/** Children in a column, or with `row` in a line, a step of the spacing scale apart. */
+/** Lays its children out in a column, or with `row` in a line. `gap` names a spacing step. */
 export default function Stack({
 	row,
 	gap = "md",

@@ -3,7 +3,7 @@ import { makeStyles, useTheme } from "../../src/styles/theming";
 import Icon from "./Icon";
 import Text from "./Text";
 
-/** A count or total on a dashboard. Tiles share a row. */
+/** Shows one count or total on a dashboard. Tiles in the same row share its width equally. */
 export default function StatTile({ icon, label, value, hue = "amber" }) {
 	const { hues, colors } = useTheme();
 	const styles = useStyles();

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
 import Row from "./Row";
 
-/** The whole row is the switch, so its label is part of the target. */
+/** The whole row acts as the switch, so tapping the label also toggles it. */
 export default function SwitchRow({ value, onChange, ...props }) {
 	const styles = useStyles();
 	const toggle = (

@@ -5,12 +5,12 @@ import Tappable from "./Tappable";
 import Text from "./Text";
 
 /**
- * A choice of exactly one of `options`, as a grid. An option is `{ value, label, hint? }` with an
- * `icon`, or a `preview` of what choosing it does.
+ * Lets the user choose exactly one of `options` from a grid. An option is `{ value, label, hint? }`
+ * with an `icon`, or with a `preview` of what choosing it does.
  */
 export default function Tiles({ label, options, value, onChange, columns = 2 }) {
 	const styles = useStyles();
-	// Wide enough that one more never fits in a row; growing then shares out the rest.
+	// Each tile starts just too wide for an extra one to fit in the row, and then grows to fill it.
 	const flexBasis = `${100 / (columns + 1)}%`;
 	return (
 		<View role="radiogroup" aria-label={label} style={styles.grid}>

@@ -11,8 +11,8 @@ import { useIsFrontHost } from "./useIsFrontHost";
 const Passthrough = ({ children }) => children;
 
 /**
- * Holds a toast beneath the header. gluestack keeps clear of the status bar except on Android, and
- * in a browser its own frame catches taps, so there the frame is given no height.
+ * Positions a toast beneath the header. gluestack avoids the status bar by itself, except on
+ * Android. In a browser its frame would catch taps, so the frame is given no height there.
  */
 function BelowHeader({ headerHeight, takesTaps, children }) {
 	const { top } = useSafeAreaInsets();
@@ -33,7 +33,8 @@ function Presenter({ headerHeight }) {
 
 	useEffect(() => {
 		if (!toast) return;
-		// Each gets an id of its own: gluestack removes a closed id late, even if it is in use again.
+		// Each toast gets a new id, because gluestack removes a closed id after a delay, even if that id
+		// is in use again by then.
 		const id = show({
 			placement: "top",
 			duration: null,
@@ -45,7 +46,7 @@ function Presenter({ headerHeight }) {
 	return null;
 }
 
-/** Shows the present toast, clear of a header that starts `inset` beneath the status bar. */
+/** Shows the current toast beneath the header. `inset` is the header's gap from the status bar. */
 export default function ToastHost({ inset = 0 }) {
 	const { size } = useTheme();
 	return (

@@ -1,5 +1,6 @@
-// A browser keeps the focused field in sight by itself and reports no keyboard. The phones'
-// library would do nothing here but load Reanimated. Views ignore the props that only it knows.
+// A browser keeps the focused field in sight by itself and reports no keyboard, so the phones'
+// keyboard library would only add Reanimated to the bundle. Plain views stand in for its
+// components, and ignore the props that are meant for them.
 import { Fragment } from "react";
 import { ScrollView, View } from "react-native";
 

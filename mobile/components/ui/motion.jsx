@@ -1,4 +1,5 @@
-// Reanimated runs these off the JavaScript thread, and stills them for reduced motion.
+// Reanimated runs these animations off the JavaScript thread, and skips them when the user has
+// asked for reduced motion.
 import { useEffect } from "react";
 import Animated, {
 	useAnimatedStyle,
