@@ -39,7 +39,7 @@ function Answer({ appointment, status }) {
 	);
 }
 
-/** A thread's latest appointment, with what this side can do about it. */
+/** Shows a thread's latest appointment, with the answers that this user can give to it. */
 export default function AppointmentCard({ thread, onChange }) {
 	const { t } = useTranslation();
 	const { appointment } = thread;

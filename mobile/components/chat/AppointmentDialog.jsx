@@ -8,7 +8,7 @@ import { optionsOf } from "../../utils/text/options";
 import { DateTimeField, FormDialog, PillsField, TextField } from "../form";
 import { Banner } from "../ui";
 
-/** Proposes an appointment, or a change to the one that stands. */
+/** Proposes a new appointment, or a change to one that is still proposed or accepted. */
 export default function AppointmentDialog({ thread, onClose }) {
 	const { t } = useTranslation();
 	const [openedAt] = useState(Date.now);

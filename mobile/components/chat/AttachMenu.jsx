@@ -11,7 +11,8 @@ function Choices({ thread, onClose }) {
 	const sendPhotos = usePhotoSending(thread.id);
 	const [isProposing, setProposing] = useState(false);
 	const [isChange] = useState(() => isStanding(thread.appointment, Date.now()));
-	// The sheet stays until the picker is done: iOS cannot present one from a sheet that is closing.
+	// The sheet stays open until the photo picker is done, because iOS cannot present a picker from a
+	// sheet that is closing.
 	const pickFrom = (source) => sendPhotos(source).then(onClose);
 
 	if (isProposing) return <AppointmentDialog thread={thread} onClose={onClose} />;

@@ -23,7 +23,8 @@ export default function Composer({ thread }) {
 	const { error } = tryCheck(messageBody, text);
 	const problem = length > 0 && error?.fields(i18n.language).body;
 
-	// It reads the store, not this render's text, so a double tap finds the box already empty.
+	// The text is read from the store and not from this render, so that the second half of a double
+	// tap finds the box empty and sends nothing.
 	function send() {
 		const { value: body } = tryCheck(messageBody, draftOf(useDraftStore.getState()));
 		if (!body) return;

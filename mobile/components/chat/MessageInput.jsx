@@ -8,8 +8,9 @@ export default function MessageInput({ ref, onEnter, ...props }) {
 	const spare = useRef();
 
 	useImperativeHandle(ref, () => ({
-		// A Korean keyboard holds on to its last syllable when the box is emptied, and puts it at
-		// the start of the next message. Moving the focus ends that, and keeps the keyboard up.
+		// A Korean keyboard keeps its last syllable when the box is emptied, and would put it at the
+		// start of the next message. Moving the focus to a hidden input and back clears the syllable
+		// without closing the keyboard.
 		startAfresh() {
 			const isTyping = box.current.isFocused();
 			if (isTyping) spare.current.focus();

@@ -10,7 +10,7 @@ export default function MessageInput({ ref, onEnter, style, ...props }) {
 		const { key, shiftKey, isComposing } = event.nativeEvent;
 		if (key !== "Enter" || shiftKey) return;
 		event.preventDefault();
-		// Sent now, the syllable being composed would land in the emptied box.
+		// If the message were sent now, the syllable being composed would appear in the emptied box.
 		if (isComposing)
 			box.current.addEventListener("compositionend", () => setTimeout(onEnter), { once: true });
 		else onEnter();

@@ -22,7 +22,7 @@ export function MissingMessages({ count }) {
 	);
 }
 
-/** A message that was taken down, or an earlier step of an appointment. */
+/** Draws a message that was taken down, or an earlier step of an appointment, as a short note. */
 function Note({ isMine, ...message }) {
 	useTranslation();
 	const styles = useStyles();
@@ -74,7 +74,7 @@ function Failed({ body, photo, clientId, onRetry, onDiscard }) {
 	);
 }
 
-/** A tap on the other's message offers to report it. */
+/** Draws a message from the other person. Tapping it reveals a button for reporting it. */
 function Received({ id, body }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
@@ -106,7 +106,8 @@ function Received({ id, body }) {
 }
 
 /**
- * `cardOf` is the thread. It is given only to the one line that draws the appointment's full card.
+ * `cardOf` is the thread, and is passed only to the line that holds the latest appointment. That
+ * line draws the appointment's full card.
  */
 function Content({ cardOf, onChangeCard, ...line }) {
 	const styles = useStyles();

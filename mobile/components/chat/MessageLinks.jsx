@@ -6,7 +6,7 @@ import { Chip } from "../ui";
 
 const ICONS = { call: "call-outline", open: "open-outline" };
 
-/** A message's phone numbers and web addresses, each as a button that a thumb can hit. */
+/** Shows each phone number and web address in a message as a button large enough to tap. */
 export default function MessageLinks({ body }) {
 	const { t } = useTranslation();
 	return linksIn(body).map(({ kind, label, href }) => (
@@ -15,7 +15,7 @@ export default function MessageLinks({ body }) {
 			role="button"
 			icon={ICONS[kind]}
 			label={t(`chat.link.${kind}`, { label })}
-			// A tablet has no dialler, so the number is shown instead.
+			// A device that cannot open the link, such as a tablet with no dialler, shows it instead.
 			onPress={() => openURL(href).catch(() => showToast("info", label))}
 		/>
 	));

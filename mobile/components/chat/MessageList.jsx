@@ -8,7 +8,7 @@ import { Banner, Button, Text } from "../ui";
 import AppointmentDialog from "./AppointmentDialog";
 import MessageLine, { MissingMessages } from "./MessageLine";
 
-/** A socket takes a moment to connect, which is not worth a banner. */
+/** The socket always takes a moment to connect, so the offline banner waits this long. */
 const GRACE_MS = 1500;
 
 function AboveOldest({ room }) {
@@ -35,7 +35,7 @@ export default function MessageList({ thread }) {
 	const list = useRef();
 	const isCutOff = useHasLasted(!room.isConnected, GRACE_MS);
 
-	// Writing a message brings the reader back to the end.
+	// Sending a message scrolls the list back to the newest line.
 	const [newest] = room.lines;
 	const justWritten = newest?.state === "sending" && newest.key;
 	useEffect(() => {
@@ -48,7 +48,8 @@ export default function MessageList({ thread }) {
 	}
 
 	const { retry, discard } = room;
-	// The sheet is kept here, since the card moves to a new line when the other side answers.
+	// The sheet's state lives here and not in the card, because the card moves to a new line when the
+	// other person answers, which would close the sheet.
 	const [isChanging, setChanging] = useState(false);
 	const changeCard = useCallback(() => setChanging(true), []);
 	const cardSeq = thread.appointment?.seq;

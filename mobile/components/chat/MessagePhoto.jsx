@@ -45,7 +45,10 @@ function Opened({ url, reportId, onClose }) {
 	);
 }
 
-/** A tap shows it whole. `reportId` is its message's id, if the other side sent it. */
+/**
+ * Shows a photo's thumbnail, which opens to full size when tapped. `reportId` is the message's id,
+ * and is given only when the other person sent it, so that it can be reported.
+ */
 export default function MessagePhoto({ url, reportId }) {
 	const { t } = useTranslation();
 	const styles = useStyles();

@@ -5,7 +5,7 @@ import SentResume from "../people/SentResume";
 import { StatusBadge } from "../people/StatusBadges";
 import PinnedRow from "./PinnedRow";
 
-/** The resume of the application that a chat is about, and how that stands. */
+/** Shows the resume and the status of the application that a chat is about. */
 export default function PinnedResume({ applicationId }) {
 	const { t } = useTranslation();
 	const { data: application } = useApplication(applicationId);

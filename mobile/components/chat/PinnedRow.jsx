@@ -1,7 +1,7 @@
 import { makeStyles } from "../../src/styles/theming";
 import { Icon, Stack, Tappable, Text } from "../ui";
 
-/** A line of the card at the top of a room. Without `onPress` it leads nowhere. */
+/** One row of the card pinned to the top of a room. It is disabled when it has no `onPress`. */
 export default function PinnedRow({ icon, title, detail, badge, label, onPress }) {
 	const styles = useStyles();
 	return (

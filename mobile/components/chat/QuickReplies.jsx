@@ -11,7 +11,10 @@ function partIn({ contextType, hireId, isHost }) {
 	return isHost ? "owner" : "seeker";
 }
 
-/** A few usual answers, while it is the user's turn to speak. A tap fills the box and sends nothing. */
+/**
+ * Offers a few common replies while it is the user's turn to write. Tapping one puts it in the
+ * message box without sending it.
+ */
 export default function QuickReplies({ thread, onPick }) {
 	const { t } = useTranslation();
 	const styles = useStyles();

@@ -27,7 +27,7 @@ const MODES = {
 export default function DateTimeInput({ mode, label, value, onChange, invalid }) {
 	const { t, i18n } = useTranslation();
 	const { dark } = useTheme();
-	// The moment that iOS's wheel shows; null while it is closed.
+	// This holds the moment that the iOS picker is showing, or null while the picker is closed.
 	const [shown, setShown] = useState(null);
 	const { icon, format, show, instant } = MODES[mode];
 	const picker = { testID: `${label} picker`, mode, timeZoneName: "Asia/Seoul" };
@@ -40,7 +40,8 @@ export default function DateTimeInput({ mode, label, value, onChange, invalid })
 
 	function open() {
 		if (Platform.OS === "ios") return setShown(instant(value));
-		// As a component, Android's dialog would go back to its opening value at every render.
+		// Android's dialog is opened by a call. Drawn as a component, it would jump back to its opening
+		// value on every render.
 		DateTimePickerAndroid.open({
 			...picker,
 			value: instant(value),

@@ -2,7 +2,7 @@ import { unstable_createElement as createElement } from "react-native-web";
 import { useTheme } from "../../src/styles/theming";
 import { useFieldBox } from "../ui";
 
-/** The browser's own date or time input, since the native picker draws nothing here. */
+/** Browsers use their own date or time input, because the native picker draws nothing in them. */
 export default function DateTimeInput({ mode, label, value, onChange, invalid }) {
 	const { dark } = useTheme();
 	const field = useFieldBox();

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Icon, Stack, Text } from "../ui";
 
-/** What surrounds every field: its label, then its error or hint, and a `counter`. */
+/** Surrounds a field with its label above, and its error or hint and any `counter` beneath. */
 export default function FieldFrame({
 	label,
 	icon,
@@ -45,5 +45,5 @@ export default function FieldFrame({
 	);
 }
 
-/** A list field's problem may belong to one of its items. */
+/** The error of a list field can be an array with one entry for each item. */
 const firstMessage = (error) => (Array.isArray(error) ? error.find(Boolean) : error)?.message;

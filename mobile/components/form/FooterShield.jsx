@@ -2,8 +2,9 @@ import { useIsFocused } from "@react-navigation/native";
 import { DoubleTapShield } from "../ui";
 
 /**
- * Goes last in a form's footer. Send or Publish stands just where the button that led to it stood,
- * so it is covered when the screen comes to the front and when the `step` turns.
+ * Put this last in a form's footer. The Send or Publish button appears just where the button that
+ * led to it was, so a double tap could submit the form. This covers the footer for a moment
+ * whenever the screen comes to the front or the `step` changes.
  */
 export default function FooterShield({ step }) {
 	return useIsFocused() && <DoubleTapShield key={step} />;

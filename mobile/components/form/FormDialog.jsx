@@ -4,8 +4,9 @@ import { confirmDiscard } from "../../hooks/shared/useLeaveGuard";
 import { Button, Dialog } from "../ui";
 
 /**
- * A sheet that is one form. It asks before losing changes, or only those to the `precious` field.
- * `secondary` is a quiet button beside the one that submits.
+ * Shows a form in a sheet, and asks before closing with unsaved changes. If `precious` names a
+ * field, it asks only when that field has changed. `secondary` is an extra button that goes beside
+ * the one that submits.
  */
 export default function FormDialog({
 	form,

@@ -3,7 +3,10 @@ import { useLeaveGuard } from "../../hooks/shared/useLeaveGuard";
 import { Button, Screen } from "../ui";
 import FooterShield from "./FooterShield";
 
-/** A screen that is one form. It asks before losing changes; its default `footer` is Save. */
+/**
+ * Shows a form as a whole screen, and asks before leaving with unsaved changes. The footer is a
+ * Save button unless `footer` replaces it.
+ */
 export default function FormScreen({ form, submitLabel, footer, ...screen }) {
 	const { t } = useTranslation();
 	useLeaveGuard(form);

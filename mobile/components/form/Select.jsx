@@ -6,10 +6,13 @@ import { makeStyles, useTheme } from "../../src/styles/theming";
 import { Button, Dialog, Icon, useFieldBox } from "../ui";
 import FieldButton from "./FieldButton";
 
-/** Pickers carry only text reliably, so this stands for null. */
+/** The native pickers handle only string values reliably, so the empty string stands for null. */
 const NONE = "";
 
-/** The platform's Picker: a drop-down, or on iOS a wheel in a sheet. `optional` allows none. */
+/**
+ * Shows the platform's picker, which is a drop-down, or on iOS a wheel in a sheet. With `optional`
+ * the user may also choose nothing.
+ */
 export default function Select({ label, options, value, onChange, optional, invalid }) {
 	const { t } = useTranslation();
 	const { colors, size } = useTheme();
@@ -82,7 +85,7 @@ export default function Select({ label, options, value, onChange, optional, inva
 	);
 }
 
-// A browser draws its own arrow hard against the edge, so that one is hidden.
+// A browser draws its own arrow right against the edge, so `bare` hides it and an icon replaces it.
 const useStyles = makeStyles(({ size, space }) => ({
 	withArrow: { justifyContent: "center" },
 	bare: { appearance: "none", paddingRight: size.touch },

@@ -28,6 +28,6 @@ export default function ShiftFields({ form, onPick }) {
 }
 
 const useStyles = makeStyles(({ type }) => ({
-	// Side by side while each has room for "06:00 PM" and the picker's icon.
+	// The two fields sit side by side as long as each has room for "06:00 PM" and the picker's icon.
 	time: { flex: 1, minWidth: 8 * type.input.fontSize },
 }));

@@ -5,8 +5,9 @@ import { Input, Text } from "../ui";
 import FieldFrame from "./FieldFrame";
 
 /**
- * Text or a number, kept as typed; the schema reads it. `max` shows a counter, since a native
- * maxLength would break Hangul composition. Other props go to the TextInput.
+ * A field for text or a number. The value is kept as typed, and the form's schema parses it. `max`
+ * shows a counter and does not stop typing, because a native maxLength would break Hangul
+ * composition. Other props go to the TextInput.
  */
 export default function TextField({
 	form,

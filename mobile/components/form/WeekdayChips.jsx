@@ -6,7 +6,10 @@ import { Chip } from "../ui";
 const WORKING_DAYS = 5;
 const RUNS = [WEEK_ORDER.slice(0, WORKING_DAYS), WEEK_ORDER.slice(WORKING_DAYS)];
 
-/** Any of `days`, in one row. Where seven thumbs do not fit, the weekend takes the next. */
+/**
+ * Lets the user choose any of `days`. They share one row, unless the screen is too narrow for seven
+ * touch targets, in which case the weekend moves to a second row.
+ */
 export default function WeekdayChips({ label, days = WEEK_ORDER, value, onChange }) {
 	const { size } = useTheme();
 	const styles = useStyles();

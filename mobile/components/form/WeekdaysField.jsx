@@ -2,7 +2,7 @@ import FieldFrame from "./FieldFrame";
 import { useField } from "./useField";
 import WeekdayChips from "./WeekdayChips";
 
-/** `days` narrows the choice, as a short job's dates do. */
+/** `days` limits the weekdays on offer, for example to those within a short job's dates. */
 export default function WeekdaysField({ form, name, days, ...frame }) {
 	const { value, onChange, error } = useField(form, name);
 	return (

@@ -34,7 +34,7 @@ const Bubble = memo(function Bubble({ count, isCluster, isChosen }) {
 	);
 });
 
-/** The pins in view, merged where they crowd. Only those few dozen are ever drawn. */
+/** Draws the pins that are in view, merging those that are close together into clusters. */
 export default function Clusters({ view, pins, origin, chosen, onPin, onMove, isDragging }) {
 	const { t } = useTranslation();
 	const { size } = useTheme();

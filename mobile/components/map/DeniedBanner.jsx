@@ -5,7 +5,7 @@ import { Banner, Tappable } from "../ui";
 
 export default function DeniedBanner() {
 	const { t } = useTranslation();
-	// A page cannot open its browser's settings.
+	// A web page cannot open the browser's settings, so this banner is not a link.
 	if (Platform.OS === "web")
 		return <Banner icon="location-outline" message={t("map.origin.deniedInBrowser")} />;
 	return (

@@ -5,7 +5,7 @@ import { useTheme } from "../../src/styles/theming";
 
 const GRID_PIXELS = 48;
 
-/** Lines fixed to the earth, so that a drag shows even where nothing else is in view. */
+/** The grid moves with the map, so that a drag is visible even where nothing else is in view. */
 function gridPath({ camera, corner, width, height }) {
 	const gap = GRID_PIXELS * 2 ** (camera.zoom % 1);
 	const lines = (start, length, draw) =>

@@ -9,7 +9,7 @@ import MapLabel, { LABEL_BOX } from "./MapLabel";
 const overlap = (a, b) =>
 	Math.abs(a.x - b.x) < LABEL_BOX.width * 0.8 && Math.abs(a.y - b.y) < LABEL_BOX.height;
 
-/** The landmarks in view whose names have room, the better known first. */
+/** Picks the landmarks in view whose names do not overlap. Those listed earlier take priority. */
 function labelled(view) {
 	const shown = [];
 	for (const landmark of LANDMARKS) {
@@ -44,7 +44,10 @@ function Signpost({ view }) {
 	);
 }
 
-/** Named places. With `pointsOut`, a view that holds none points to the nearest. */
+/**
+ * Draws the names of the landmarks in view. If there are none and `pointsOut` is set, it draws an
+ * arrow towards the nearest one instead.
+ */
 export default function Landmarks({ view, origin, pointsOut }) {
 	useTranslation();
 	const { size } = useTheme();

@@ -1,7 +1,7 @@
 import { useOriginStore } from "../../src/stores/useOriginStore";
 import DeniedBanner from "./DeniedBanner";
 
-/** Stays above a list by distance for as long as location is refused. */
+/** Shows a banner above a nearby list for as long as the location permission is denied. */
 export default function LocationBanner() {
 	const isDenied = useOriginStore(({ status }) => status === "denied");
 	return isDenied ? <DeniedBanner /> : null;

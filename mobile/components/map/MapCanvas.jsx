@@ -5,7 +5,10 @@ import PlainMap from "./PlainMap";
 // Mounting Mapbox's view with no token crashes Android, so without one it is not even loaded.
 const MapboxMap = lazy(() => import("./MapboxMap"));
 
-/** On a phone: Mapbox if the build has a token and the style loads in time, else the plain map. */
+/**
+ * Phones draw the map with Mapbox. They fall back to the plain map if the build has no token or
+ * Mapbox's style does not load in time.
+ */
 export default function MapCanvas(props) {
 	const [hasFailed, fail] = useReducer(() => true, false);
 	if (!mapboxToken() || hasFailed) return <PlainMap {...props} />;

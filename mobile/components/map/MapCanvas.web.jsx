@@ -2,7 +2,10 @@ import { mapboxToken } from "../../src/config/keys";
 import PlainMap from "./PlainMap";
 import RasterTiles, { TileCredits } from "./RasterTiles";
 
-/** In a browser, where @rnmapbox/maps cannot draw: the plain map, on tiles if there is a token. */
+/**
+ * @rnmapbox/maps cannot draw in a browser, so browsers use the plain map. It is laid over Mapbox's
+ * tiles if the build has a token.
+ */
 export default function MapCanvas(props) {
 	if (!mapboxToken()) return <PlainMap {...props} />;
 	return (

@@ -8,10 +8,12 @@ import Marker from "./Marker";
 
 const MapCanvas = lazy(() => import("./MapCanvas"));
 
-/** Leaves a margin between the radius and the frame. */
+/** The radius fills this share of the frame, which leaves a margin around it. */
 const FILL = 0.88;
 
-/** The camera fits the radius until the user moves it, and again when what it should fit changes. */
+/**
+ * Keeps the camera at `fitted` until the user moves it. It returns there when `subject` changes.
+ */
 function useCamera(fitted, subject) {
 	const [moved, setMoved] = useState(null);
 	const isMoved = moved?.subject === subject;
@@ -24,13 +26,14 @@ function useCamera(fitted, subject) {
 }
 
 /**
- * Every map in the app. It opens on `radiusM` around `centre`, and again when `resetKey` changes.
+ * Draws every map in the app. The map opens on `radiusM` around `centre`, and returns to that view
+ * when `resetKey` changes.
  *
  * - `origin` is drawn as a dot, with distance rings.
- * - `pins` are `[lat, lng, count]`; `onPin` hears of a tap, and the `chosen` one stands out.
+ * - `pins` are `[lat, lng, count]`. A tap on one calls `onPin`, and `chosen` is highlighted.
  * - `spot` is a single place, drawn as an area if it has a `radiusM`.
  * - With `onAim` a pin is fixed at the centre, and each move reports where it points.
- *   `snap(centre)` moves that pin to the nearest point that can be stored.
+ * - `snap(centre)` moves that pin to the nearest point that can be stored.
  * - A `still` map takes no gestures, so the page scrolls over it.
  */
 export default function MapFrame({

@@ -3,9 +3,13 @@ import { StyleSheet } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { panned, zoomed } from "../../utils/geometry/mercator";
 
-/** Drag and pinch. The root view is here, not around the app: on Android a dialog would be outside it. */
+/**
+ * Lets the user drag and pinch the plain map. The gesture root view is here and not around the app,
+ * because on Android a map inside a dialog would fall outside the app's root view.
+ */
 export default function MapGestures({ view, onMove, onDragging, children }) {
-	// Renders lag behind events, so during a gesture each event builds on the last, not on `view`.
+	// Renders lag behind gesture events, so `view` can be out of date during a gesture. Each event
+	// therefore builds on the camera that the previous event left in `latest`.
 	const [latest] = useState({});
 	const hold = (camera) => Object.assign(latest, { camera }).camera;
 	const moveTo = (camera) => onMove(hold(camera));
@@ -17,7 +21,8 @@ export default function MapGestures({ view, onMove, onDragging, children }) {
 		.averageTouches(true)
 		.onBegin(() => hold(view.camera))
 		.onStart(() => onDragging(true))
-		// A mouse that drags the map by a pin still clicks that pin, just after it lets go.
+		// A mouse drag that began on a pin also clicks that pin on release. The drag is reported as over
+		// only after that click, so that the click can be ignored.
 		.onEnd(() => setTimeout(onDragging, 0, false))
 		.onChange(({ changeX, changeY }) => moveTo(panned(latest.camera, -changeX, -changeY)));
 	const pinch = Gesture.Pinch()

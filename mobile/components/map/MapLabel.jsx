@@ -6,7 +6,7 @@ import { Text } from "../ui";
 /** The room that a label may take. */
 export const LABEL_BOX = { width: 100, height: 36 };
 
-/** Small `text` beneath `children`, which stand at `x`, `y`. */
+/** Places `children` at `x`, `y` on the map, with small `text` beneath them. */
 export default function MapLabel({ x, y, text, hue, children }) {
 	const styles = useStyles();
 	return (

@@ -66,7 +66,7 @@ export function SpotLayers({ spot }) {
 	return <Area id="area" centre={spot} radiusM={spot.radiusM} hue="amber" />;
 }
 
-/** Memoised, since each render turns every pin into JSON for the native side. */
+/** This is memoised, because each render serialises every pin to JSON for the native side. */
 export const PinLayers = memo(function PinLayers({ pins, chosen, onPin, onCluster }) {
 	const { colors, hues, opacity, size } = useTheme();
 	const source = useRef(null);
@@ -74,7 +74,7 @@ export const PinLayers = memo(function PinLayers({ pins, chosen, onPin, onCluste
 	const isChosen = ["==", ["get", "pin"], pins.indexOf(chosen)];
 
 	async function open({ features: [feature] }) {
-		// A feature's own coordinates come back rounded to its tile's grid.
+		// The pin is looked up by its index, because Mapbox rounds a feature's own coordinates.
 		if (!feature.properties.cluster) return onPin(pins[feature.properties.pin]);
 		const zoom = await source.current.getClusterExpansionZoom(feature);
 		onCluster({ ...pointOf(feature), zoom });

@@ -17,16 +17,20 @@ const STYLE_TIMEOUT_MS = 12_000;
 
 const stopAt = (camera) => ({ centerCoordinate: positionOf(camera), zoomLevel: camera.zoom });
 
-/** The same scene as PlainMap's, drawn by Mapbox, which also does the gestures and clustering. */
+/** Draws the same scene as PlainMap with Mapbox, which also handles the gestures and clustering. */
 export default function MapboxMap({ camera, still, onMove, onFailure, ...scene }) {
 	const { origin, radiusM, spot, pins, chosen, onPin } = scene;
 	const { i18n } = useTranslation();
 	const theme = useTheme();
 	const lens = useRef(null);
-	/** From a touch until the app next aims the camera, its moves are the user's, glide included. */
+	/**
+	 * This is true from a touch until the app next moves the camera itself. Every camera change in
+	 * that time, including the glide after a flick, counts as the user's.
+	 */
 	const isUserMoving = useRef(false);
 
-	// onMapLoadingError cannot tell this: Android never sends it, and iOS sends it for one lost tile.
+	// A failed style is detected with a timeout. onMapLoadingError is no help, because Android never
+	// sends it and iOS sends it even for a single lost tile.
 	const [hasStyle, setHasStyle] = useState(false);
 	useEffect(() => {
 		if (hasStyle) return;
@@ -62,7 +66,8 @@ export default function MapboxMap({ camera, still, onMove, onFailure, ...scene }
 			rotateEnabled={false}
 			pitchEnabled={false}
 			scaleBarPosition={{ left: theme.space.sm, bottom: theme.space.xxxl }}
-			// On Android a surface view ignores the frame's round corners, and a scroller steals drags.
+			// On Android the default surface view would ignore the frame's rounded corners, and without the
+			// second prop an enclosing scroll view would take over the map's drags.
 			surfaceView={false}
 			requestDisallowInterceptTouchEvent={!still}
 			onCameraChanged={follow}

@@ -4,10 +4,10 @@ import NearbyMap from "./NearbyMap";
 import NoOrigin from "./NoOrigin";
 
 /**
- * Things near the origin, as a QueryList or, when `view` is "map", as pins within `radiusKm`.
- * `pins` is `{ key, fetchPins(), fetchPage(point, cursor) }`, where `fetchPage` asks the list's
- * own route at another point, with the same filters and the smallest radius. `emptyMap` goes
- * beneath a map with nothing on it.
+ * Shows what is near the origin as a QueryList or, when `view` is "map", as pins within `radiusKm`.
+ * `pins` is `{ key, fetchPins(), fetchPage(point, cursor) }`. `fetchPage` loads the rows at a
+ * tapped pin, by calling the list's own route at that point with the same filters and the smallest
+ * radius. `emptyMap` is shown beneath a map that has no pins.
  */
 export default function NearbyList({ view, pins, radiusKm, emptyMap, ...list }) {
 	const { point, status, refresh } = useOrigin();

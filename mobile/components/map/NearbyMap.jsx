@@ -8,7 +8,7 @@ import { LastUpdated } from "../shared";
 import MapFrame from "./MapFrame";
 import PinSheet from "./PinSheet";
 
-/** Everything within `radiusKm` of `origin` as pins. Tapping one lists what is there. */
+/** Shows everything within `radiusKm` of `origin` as pins. Tapping a pin lists what is there. */
 export default function NearbyMap({ origin, radiusKm, source, query, row, rowProps, empty }) {
 	const { t } = useTranslation();
 	const styles = useStyles();

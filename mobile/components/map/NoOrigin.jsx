@@ -6,7 +6,7 @@ import { makeStyles } from "../../src/styles/theming";
 import { Button, EmptyState, Skeleton, Stack } from "../ui";
 import OriginPicker from "./OriginPicker";
 
-/** Takes the place of a list by distance until there is a point to measure from. */
+/** Takes the place of a nearby list until there is an origin to measure distances from. */
 export default function NoOrigin({ status, header }) {
 	const { t } = useTranslation();
 	const styles = useStyles();

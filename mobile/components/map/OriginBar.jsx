@@ -2,9 +2,7 @@ import { Stack } from "../ui";
 import LocationBanner from "./LocationBanner";
 import OriginButton from "./OriginButton";
 
-/**
- * The origin button, on a line that it shares with `end`. A banner follows if location is refused.
- */
+/** Shows the origin button on one line with `end`, above a banner if location access is denied. */
 export default function OriginBar({ radius, end }) {
 	return (
 		<Stack gap="xs">

@@ -14,8 +14,9 @@ function nameOf({ source, status }) {
 }
 
 /**
- * Says where distances are measured from, and changes it; given a `radius` of
- * `{ km, onChange, choices? }`, how far too. With `isHeading` it is the screen's title.
+ * Shows where distances are measured from, and opens a dialog to change it. Given a `radius` of `{
+ * km, onChange, choices? }`, it shows and changes that too. With `isHeading` it serves as the
+ * screen's title.
  */
 export default function OriginButton({ radius, isHeading }) {
 	const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { pickOrigin, useOriginStore } from "../../src/stores/useOriginStore";
 import PointPicker from "./PointPicker";
 
-/** Picks the point on the map that the lists then start from. */
+/** Lets the user pick, on a map, the origin from which the lists measure distances. */
 export default function OriginPicker({ onClose }) {
 	const { t } = useTranslation();
 	const picked = useOriginStore((origin) => origin.picked);

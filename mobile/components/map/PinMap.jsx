@@ -9,7 +9,9 @@ const SPAN_M = { least: 900, most: 12_000 };
 /** This radius covers every place that rounds to the same coarse point. */
 const APPROXIMATE_M = 400;
 
-/** A still map of one place, wide enough to show the origin too when that is near. */
+/**
+ * Shows one place on a still map, zoomed out far enough to include the origin when that is near.
+ */
 export default function PinMap({ point, approximate }) {
 	useTranslation();
 	const { size } = useTheme();

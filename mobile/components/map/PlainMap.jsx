@@ -9,7 +9,10 @@ import Marker from "./Marker";
 import Rings from "./Rings";
 import ScaleBar from "./ScaleBar";
 
-/** The map that needs no tiles: rings, landmarks and a scale bar give the bearings. */
+/**
+ * Draws a map that needs no tiles. Distance rings, landmarks and a scale bar help the user to get
+ * their bearings.
+ */
 export default function PlainMap({ camera, frame, still, onMove, tiles: Tiles, ...scene }) {
 	const { origin, radiusM, spot, pins, chosen, onPin } = scene;
 	const [isDragging, onDragging] = useState(false);

@@ -14,13 +14,14 @@ import PositionProblem from "./PositionProblem";
 
 const SPAN_M = 1200;
 
-/** With nothing to go on, the map shows the whole country rather than any one city. */
+/** When no starting point is known, the map shows the whole country and not any one city. */
 const KOREA = { centre: { lat: 35.9, lng: 127.8 }, radiusM: 320_000 };
 
 /**
- * A map that moves beneath a pin. It opens on `initial`, else on the user's position, else `near` a
- * place of theirs. That place is only somewhere to start, so it cannot be confirmed as it is.
- * `snap(point)` gives the point that will be stored, and the pin then stands there.
+ * Lets the user pick a point by moving a map beneath a fixed pin. The map opens on `initial`, or
+ * failing that on the user's position, or failing that on `near`. `near` is only somewhere to
+ * start, so the user has to move the map before confirming. `snap(point)` returns the point that
+ * will be stored, and the pin is drawn there.
  */
 export default function PointPicker({ title, initial, near, snap, onPick, onClose }) {
 	const { t } = useTranslation();

@@ -17,7 +17,10 @@ const LOGO_URI = `data:image/svg+xml,${encodeURIComponent(
 	`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${logo.width} ${logo.height}">${logo.body}</svg>`,
 )}`;
 
-/** Mapbox's Static Tiles. One that fails stays clear, and the plain ground shows through. */
+/**
+ * Draws Mapbox's Static Tiles. A tile that fails to load stays transparent, so the plain map shows
+ * through.
+ */
 export default function RasterTiles({ view }) {
 	const style = mapboxStyle(useTheme());
 	return tilesIn(view).map(({ path, ...box }) => (

@@ -15,14 +15,17 @@ function spanOf({ width, height, metresPerPixel }, { x, y }) {
 	return { nearM: near * metresPerPixel, farM: far * metresPerPixel };
 }
 
-/** Round distances, up to `limitM`, whose rings cross the frame. */
+/** Lists the multiples of `stepM` between `nearM` and `limitM`, which are the rings in view. */
 function ringsBetween(nearM, limitM, stepM) {
 	const first = Math.floor(nearM / stepM) + 1;
 	const count = Math.ceil(limitM / stepM) - first;
 	return Array.from({ length: Math.max(0, count) }, (_, index) => (first + index) * stepM);
 }
 
-/** The `origin` with its distance rings, all within `edgeM` tinted, and an approximate `spot`. */
+/**
+ * Draws the `origin` with its distance rings, and tints the area within `edgeM`. A `spot` that has
+ * a radius is drawn as a tinted circle.
+ */
 export default function Rings({ view, origin, edgeM = Infinity, spot }) {
 	const { colors, hues, opacity, size } = useTheme();
 	const pixels = (metres) => metres / view.metresPerPixel;

@@ -1,6 +1,9 @@
 import { ZOOMS } from "../../utils/geometry/mercator";
 
-/** Both maps merge pins alike. At the closest zoom nothing is merged, so every pin can be reached. */
+/**
+ * The plain map and Mapbox cluster pins with the same settings. Nothing is clustered at the closest
+ * zoom, so that every pin can be reached.
+ */
 export const CLUSTERING = { radius: 56, maxZoom: ZOOMS.max - 1 };
 
 export const positionOf = ({ lat, lng }) => [lng, lat];
@@ -10,7 +13,7 @@ export const pointOf = ({ geometry: { coordinates } }) => ({
 	lng: coordinates[0],
 });
 
-/** GeoJSON whose `pin` property is each one's place in `pins`. */
+/** Turns `pins` into GeoJSON features. Each feature's `pin` property is its index in `pins`. */
 export const pinFeatures = (pins) =>
 	pins.map(([lat, lng, count], pin) => ({
 		type: "Feature",

@@ -58,7 +58,7 @@ function Offered({ card }) {
 	return <Quiet label={t("people.offer.takeBack")} action={useTakingBack(card)} />;
 }
 
-/** An offer that still waits for its answer, on the card of someone who has applied as well. */
+/** Shows an unanswered offer on the card of a seeker who has also applied to the post. */
 export function WaitingOffer({ card }) {
 	const { t } = useTranslation();
 	const takingBack = useTakingBack(card);

@@ -10,7 +10,9 @@ import CandidateCard from "./CandidateCard";
 import { summariseResume } from "./ResumeHeading";
 import StatusBadges, { isHeld } from "./StatusBadges";
 
-/** The resume, or failing that the profile, in two lines. A tap opens all of it. */
+/**
+ * Sums up the resume in two lines, or the profile if there is no resume. A tap opens it in full.
+ */
 function Brief({ card, onPress }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
@@ -43,7 +45,10 @@ function Brief({ card, onPress }) {
 	);
 }
 
-/** One person on one post, however the two met. `showsPost` is for a list that spans posts. */
+/**
+ * Shows one seeker on one post, whether they applied or were sent an offer. `showsPost` adds the
+ * post's title, for a list that covers several posts.
+ */
 function ApplicantCard({ item: card, showsPost, onOpen, onHire }) {
 	const { t } = useTranslation();
 	const { application, offer, profile, post, hire } = card;

@@ -4,7 +4,7 @@ import { optionsOf } from "../../utils/text/options";
 import { STATUS_HUES } from "../../utils/text/peopleText";
 import { Chips, Stack } from "../ui";
 
-/** How applicants are sorted and filtered. A choice that would change nothing is left out. */
+/** Lets the owner sort and filter applicants. A choice that would change nothing is left out. */
 export default function ApplicantChoices({ byStanding, canSort, view, onChange }) {
 	const { t } = useTranslation();
 	const total = APPLICANT_STANDINGS.reduce((sum, standing) => sum + byStanding[standing], 0);

@@ -4,7 +4,10 @@ import { Button, Dialog } from "../ui";
 import ProfileDetails from "./ProfileDetails";
 import SentResume from "./SentResume";
 
-/** All that an applicant has shown the owner: the resume, or for an offer the profile. */
+/**
+ * Shows all that a seeker has shared with the owner: the resume of an application, or the profile
+ * if there is only an offer.
+ */
 export default function ApplicantSheet({ card, onClose }) {
 	const { t } = useTranslation();
 	const { application, profile, displayName, standing } = card;

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { showToast } from "../../src/stores/useToastStore";
 import { IconButton } from "../ui";
 
-/** A tablet has no dialler, so the number is shown instead. */
+/** Opens the phone's dialler. A device without one, such as a tablet, shows the number instead. */
 export const dial = (phone) => openURL(`tel:${phone}`).catch(() => showToast("info", phone));
 
-/** Dials `phone`. It is absent when no number was shared. */
+/** A button that dials `phone`. Nothing is drawn if no number was shared. */
 export default function CallButton({ phone }) {
 	const { t } = useTranslation();
 	if (!phone) return null;

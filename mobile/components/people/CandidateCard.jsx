@@ -9,8 +9,8 @@ import SaveCandidateButton from "./SaveCandidateButton";
 import ScoreButton from "./ScoreButton";
 
 /**
- * A seeker as an owner sees them: who, how far and how well matched, above `children`. `badges`
- * stand beside the name, and `note` follows the distance.
+ * Shows the owner a seeker's name, distance and score, above `children`. `badges` go beside the
+ * name, and `note` follows the distance.
  */
 export default function CandidateCard({ candidate, hue, badges, note, actions, children }) {
 	useTranslation();

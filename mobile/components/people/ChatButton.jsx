@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useOpenChat } from "../../hooks/chat/useOpenChat";
 import { Button, IconButton } from "../ui";
 
-/** Opens the chat about a post, application or offer. `compact` leaves room for other actions. */
+/** Opens the chat about a post, application or offer. With `compact` it is only an icon. */
 export default function ChatButton({ contextType, contextId, compact, kind = "quiet" }) {
 	const { t } = useTranslation();
 	const chat = useOpenChat();
@@ -18,7 +18,7 @@ export default function ChatButton({ contextType, contextId, compact, kind = "qu
 	);
 }
 
-/** What the chat between the two people on a card is about. */
+/** Returns the context of a card's chat, which is its application or, failing that, its offer. */
 export const chatOf = ({ application, offer }) =>
 	application
 		? { contextType: "application", contextId: application.id }

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { formatMonths } from "../../utils/text/format";
 import { Fact, Stack } from "../ui";
 
-/** A resume's past jobs, or with `most` the first few and a count of the rest. */
+/** Lists a resume's past jobs. With `most` it lists only that many, and counts the rest. */
 export default function Experiences({ experiences, most = experiences.length }) {
 	const { t } = useTranslation();
 	if (experiences.length === 0) return null;

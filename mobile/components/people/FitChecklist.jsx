@@ -28,7 +28,7 @@ function nameOf(t, { kind, value, state, preferred }) {
 	}
 }
 
-/** A post's requirements, each marked met, missing or unknown, under a count of each. */
+/** Lists a post's requirements, each marked as met, missing or unknown, beneath a tally of them. */
 export default function FitChecklist({ fit }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
@@ -45,7 +45,7 @@ export default function FitChecklist({ fit }) {
 			<Stack row wrap gap="xs" role="list" aria-label={t("people.fit.title")}>
 				{fit.map((item) => {
 					const name = nameOf(t, item);
-					// A preference that is not met is not shown as a fault.
+					// A requirement that is only preferred is shown in grey, not red, when it is not met.
 					const hue = item.preferred && item.state !== "met" ? "slate" : LOOKS[item.state].hue;
 					return (
 						<View

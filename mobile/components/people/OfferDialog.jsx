@@ -23,17 +23,22 @@ const titleFor = (t, seekers) =>
 
 const namesOf = (seekers) => seekers.map((seeker) => seeker.displayName).join(", ");
 
-/** Whether a post is of a seeker's trade or, for a past hire, is the work that was done before. */
+/**
+ * A post suits a seeker if it is in one of the seeker's categories, or if it has the same title as
+ * the post on which the seeker was hired before.
+ */
 const suits = (post, { categories, postTitle }) =>
 	Boolean(categories?.includes(post.category)) || postTitle === post.title;
 
-/** The id of a post that suits everyone. With none, the owner has to choose. */
+/**
+ * Returns the id of the first post that suits all the seekers, or null if the owner must choose.
+ */
 const likeliestOf = (posts, seekers) =>
 	posts.find((post) => seekers.every((seeker) => suits(post, seeker)))?.id ?? null;
 
 /**
- * Until the owner picks a post, the choice moves by itself off any post that can no longer be
- * offered.
+ * Lets the owner choose which post to offer. Until the owner picks one, it suggests a post that
+ * suits the seekers and has not already been offered to all of them.
  */
 function PostChoice({ form, seekers, posts, isSpent, chosenId }) {
 	const { t } = useTranslation();
@@ -151,8 +156,8 @@ function OfferAnyPost({ seekers, shopId, onSent, onClose }) {
 }
 
 /**
- * Sends an offer to each of `seekers`, `{ seekerId, displayName }`. With no `postId` the owner
- * picks one of their open posts, or of those at `shopId`.
+ * Sends an offer to each of `seekers`, which are `{ seekerId, displayName }`. Without a `postId`,
+ * the owner picks one of their open posts, limited to the shop `shopId` if that is given.
  */
 export default function OfferDialog(props) {
 	if (props.postId) return <OfferForm {...props} />;

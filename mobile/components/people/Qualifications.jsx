@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { certificateName, listLabels } from "../../utils/text/peopleText";
 import { Fact } from "../ui";
 
-/** The skills, certificates and rider's details of a profile or resume, as an owner gets them. */
+/** Lists the skills, certificates, licences and vehicles of a profile or resume for the owner. */
 export default function Qualifications({ record, certificates }) {
 	const { t } = useTranslation();
 	const { skills, licences, vehicles, healthCertificateValid: isValid } = record;

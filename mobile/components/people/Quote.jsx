@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
 import { Text } from "../ui";
 
-/** Someone's own words: an applicant's note or an owner's offer. */
+/** Sets apart text that a user wrote, such as a seeker's note or the message of an offer. */
 export default function Quote({ text }) {
 	const styles = useStyles();
 	if (!text) return null;

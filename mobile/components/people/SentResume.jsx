@@ -9,7 +9,7 @@ import Qualifications from "./Qualifications";
 import Quote from "./Quote";
 import ResumeHeading from "./ResumeHeading";
 
-/** The resume that an application carries, whole. The other props go to its Dialog. */
+/** Shows the whole resume that was sent with an application. Other props go to the Dialog. */
 export default function SentResume({ application, ...dialog }) {
 	const { t } = useTranslation();
 	const styles = useStyles();

@@ -7,16 +7,16 @@ function Status({ status }) {
 	return <Badge label={t(`people.status.${status}`)} hue={STATUS_HUES[status]} />;
 }
 
-/** Where one application or offer stands. */
+/** Shows the status of one application or offer. */
 export const StatusBadge = ({ record }) => <Status status={shownStatus(record)} />;
 
-/** Whether the person on a card holds the job, or once did. */
+/** Says whether the seeker on a card is hired now, or was hired and has finished. */
 export const isHeld = ({ standing }) => standing === "hired" || standing === "ended";
 
 /**
- * The badges that say where a card stands. A closed post is mentioned only to someone who was not
- * hired. It is not mentioned for an offer that asks a regular back, which can be answered although
- * its post was never open.
+ * Shows a card's standing, and adds a badge if its post is closed. That badge is left out for
+ * someone who was hired. It is also left out while an offer is unanswered, because an offer that
+ * asks a regular back can be answered even though its post was never open.
  */
 export default function StatusBadges({ card }) {
 	const { t } = useTranslation();

@@ -12,8 +12,9 @@ const isInTheRunning = ({ applicationStatus, offerStatus }) =>
 	offerStatus === "accepted" || ["submitted", "reviewed", "hired"].includes(applicationStatus);
 
 /**
- * A visible profile, from a search or a post's matches. Without `onOffer` it has no action. For a
- * seeker who has already applied or accepted, `onReview` opens the screen where the owner decides.
+ * Shows a visible profile in Talent search or among a post's recommendations. `onOffer` adds a
+ * button that sends an offer. If the seeker has already applied or accepted, a button calls
+ * `onReview` to open the screen where the owner decides.
  */
 function TalentCard({ item: talent, onOffer, onReview }) {
 	const { t } = useTranslation();

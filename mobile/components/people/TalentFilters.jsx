@@ -7,7 +7,7 @@ import { Button, Chips, Dialog, SwitchRow } from "../ui";
 
 const LEAST_MONTHS = [3, 6, 12, 24, 36, 60];
 
-/** The finer filters of Talent search. The list behind it follows each change. */
+/** Shows all the filters of Talent search in a sheet. The list behind it updates on each change. */
 export default function TalentFilters({ filters, onClose }) {
 	const { t } = useTranslation();
 	const { values, change, clear } = filters;

@@ -5,7 +5,7 @@ import { makeStyles } from "../../src/styles/theming";
 import { filtersInForce } from "../../utils/text/filterText";
 import { Chip } from "../ui";
 
-/** The head of Home's list: what it is narrowed by, each removable, and then `children`. */
+/** Shows the filters in force above Home's list as removable chips, followed by `children`. */
 export default function ActiveFilters({ filters, children }) {
 	const { t } = useTranslation();
 	const styles = useStyles();

@@ -10,7 +10,7 @@ import {
 import { useIsGuest } from "../../src/stores/useSessionStore";
 import { Button } from "../ui";
 
-/** Asks to be told of new posts that pass `filters` around the present origin. */
+/** Saves the current `filters` and origin as a search, so that the user is told of new matches. */
 export default function AlertButton({ filters, kind = "link" }) {
 	const { t } = useTranslation();
 	const { point } = useOrigin();

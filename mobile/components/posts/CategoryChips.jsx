@@ -7,8 +7,9 @@ import { formatPostCount } from "../../utils/text/postText";
 import { Chips } from "../ui";
 
 /**
- * The categories, commonest first, each with how many posts it holds under the other filters. On
- * Home's bar, which `scroll`s, those with none are left out. The sheet keeps them, for alerts.
+ * Shows the categories, each with the number of posts that it holds under the other filters,
+ * largest first. Home's bar, which passes `scroll`, leaves out the empty ones. The filter sheet
+ * keeps them, so that a seeker can save a search for a category that has no posts yet.
  */
 export default function CategoryChips({ filters, scroll }) {
 	const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState, Screen } from "../ui";
 
-/** What a guest sees on following a link or poster whose posts have all closed. */
+/** A guest sees this screen after following a link to a post or shop that is no longer public. */
 export default function DeadLink({ title }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -11,7 +11,10 @@ import { IconButton, Pills, Stack } from "../ui";
 import CategoryChips from "./CategoryChips";
 import FilterSheet from "./FilterSheet";
 
-/** Opens every filter, and counts those in force that the bar does not show by itself. */
+/**
+ * Opens the filter sheet. Its badge counts the filters in force, apart from the period and the
+ * keywords, which Home already shows.
+ */
 export function FilterButton() {
 	const { t } = useTranslation();
 	const filters = usePostFilterStore();
@@ -30,7 +33,7 @@ export function FilterButton() {
 	);
 }
 
-/** What stays above Home's list and map: the period and the categories. */
+/** Shows the period and category filters, which stay above Home's list and map. */
 function FilterBar() {
 	const { t } = useTranslation();
 	const styles = useStyles();

@@ -10,7 +10,10 @@ import { FieldFrame, WeekdayChips } from "../form";
 import { BelowFold, Button, Chips, Dialog, Pills, SwitchRow } from "../ui";
 import CategoryChips from "./CategoryChips";
 
-/** Thousands of won above the minimum wage, rounded down. */
+/**
+ * The wage filter offers the minimum wage, rounded down to a thousand won, plus each of these
+ * numbers of thousands.
+ */
 const WAGE_STEPS = [1, 2, 3, 5, 10];
 
 function wageOptions(t, rates) {
@@ -33,7 +36,9 @@ function dayPartOptions(t) {
 	}));
 }
 
-/** Every filter of Home. A change applies at once, and the button says how many posts are left. */
+/**
+ * Shows all of Home's filters. A change applies at once, and the button says how many posts match.
+ */
 export default function FilterSheet({ filters, onClose }) {
 	const { t } = useTranslation();
 	const { rates } = useConfig();

@@ -20,7 +20,7 @@ function WaysToMore({ filters }) {
 	);
 }
 
-/** Beneath a map with no pins. */
+/** This goes beneath a map that has no pins, and offers ways to find more posts. */
 export const NoPins = ({ filters }) => (
 	<Stack row wrap gap="sm" justify="center">
 		<WaysToMore filters={filters} />
@@ -32,7 +32,7 @@ function titleOf(filters) {
 	return countPostFilters(filters) > 0 ? "posts.empty.filtered" : "posts.empty.title";
 }
 
-/** An empty Home, with each way to find more. */
+/** Tells the seeker that Home has no posts to show, and offers each way to find more. */
 export default function NoPosts({ filters }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { formatTrade } from "../../utils/text/postText";
 import { Badge, Stack, Text } from "../ui";
 import PeriodBadge from "./PeriodBadge";
 
-/** What kind of post this is, at a glance. `children` are badges that go first. */
+/** Shows a post's period, trade and perks as badges. `children` are extra badges that go first. */
 export default function PostBadges({ post, style, children }) {
 	const { t } = useTranslation();
 	const { icon, hue } = CATALOGUE[post.category];

@@ -19,7 +19,9 @@ function AppliedBadge({ postId }) {
 	return <Badge hue={status === "withdrawn" ? "slate" : "green"} {...appliedLook(status)} />;
 }
 
-/** `via` is passed on to the post when its list was reached by a shared link. */
+/**
+ * `via` says that this list was reached by a shared link, and is passed on to the post's screen.
+ */
 function PostCard({ item: post, via }) {
 	const navigation = useNavigation();
 	const styles = useStyles();

@@ -21,7 +21,9 @@ import { Banner, HeroFigure, Stack, Text } from "../ui";
 import PostBadges from "./PostBadges";
 import RiderEstimate from "./RiderEstimate";
 
-/** The pay as it is quoted. One day's work at an hourly wage leads with what the day comes to. */
+/**
+ * Shows the pay as the post quotes it. A one-day job at an hourly wage shows the day's total first.
+ */
 function Pay({ post, cells }) {
 	const { t } = useTranslation();
 	const { rates } = useConfig();
@@ -47,8 +49,8 @@ function Pay({ post, cells }) {
 }
 
 /**
- * The top of a post's screen: what, how much, when and how far. `isHeld` is for whoever got the
- * job.
+ * Draws the top of a post's screen: its title, pay, days, hours and distance. `isHeld` means that
+ * the viewer was hired on this post, and hides the badge that says it is closed.
  */
 export default function PostHeading({ post, isMine, isHeld }) {
 	const { t } = useTranslation();

@@ -10,7 +10,10 @@ import {
 } from "../../utils/text/postText";
 import { Fact, Stack, Text } from "../ui";
 
-/** The three lines that every card of a post has: where and how far, what, how much and when. */
+/**
+ * Draws the three lines that every post card has: the shop and its distance, the title, and the pay
+ * and hours.
+ */
 export default function PostLines({ post }) {
 	const { t } = useTranslation();
 	const styles = useStyles();

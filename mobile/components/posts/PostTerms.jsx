@@ -4,7 +4,7 @@ import { formatDate } from "../../utils/text/format";
 import { describeNeeds, formatWorkDates } from "../../utils/text/postText";
 import { LabelledValue, Panel, Text } from "../ui";
 
-/** A panel of the `lines` that have a value, each under its field's name. */
+/** Draws a panel of labelled `lines`, leaving out those that have no value. */
 function Terms({ lines, ...panel }) {
 	const { t } = useTranslation();
 	const shown = Object.entries(lines).filter(([, value]) => value);
@@ -17,7 +17,7 @@ function Terms({ lines, ...panel }) {
 	);
 }
 
-/** What the work is, what it offers and what it asks for. */
+/** Shows a post's description, its terms and its requirements, each in a panel. */
 export default function PostTerms({ post }) {
 	const { t } = useTranslation();
 	const people = (count) => count && t("posts.people", { count, number: groupDigits(count) });

@@ -6,7 +6,10 @@ import { LabelledValue, Panel, Pills } from "../ui";
 
 const DELIVERY_COUNTS = [5, 10, 20, 30, 40];
 
-/** What one shift pays with the fees, at a number of deliveries that the seeker chooses. */
+/**
+ * Shows what one shift pays, delivery fees included, for a number of deliveries that the seeker
+ * picks.
+ */
 export default function RiderEstimate({ post }) {
 	const { t } = useTranslation();
 	const [deliveries, setDeliveries] = useState(DELIVERY_COUNTS[1]);

@@ -34,7 +34,7 @@ function MemberHeart({ postId }) {
 	return <Heart isSaved={pending ? wanted : isSaved} onPress={toggle} />;
 }
 
-/** The heart that keeps a post for later. */
+/** The heart button that saves a post for later. A guest is asked to sign up first. */
 export default function SaveButton({ postId }) {
 	return useIsGuest() ? <GuestHeart postId={postId} /> : <MemberHeart postId={postId} />;
 }

@@ -13,7 +13,10 @@ import { FieldFrame } from "../form";
 import { Button, Chip, Icon, IconButton, Input, Stack, useIsComposing } from "../ui";
 
 const PAUSE_MS = 500;
-/** A lone consonant or vowel, or the dots from which a 천지인 keypad makes its vowels. */
+/**
+ * Matches text that ends in a lone consonant or vowel, or in the dots from which a 천지인 keypad
+ * builds its vowels.
+ */
 const ENDS_IN_HALF_A_SYLLABLE = /[\u3131-\u318e\u119e\u11a2\u2025\u00b7]$/;
 
 function RecentSearches({ searches, onPick }) {
@@ -35,15 +38,17 @@ function RecentSearches({ searches, onPick }) {
 }
 
 /**
- * Home's keywords. The list follows once typing has paused and no syllable is being composed,
- * since half of one ("캎", on the way to "카페") is another word. `end` shares its line.
+ * The keyword box on Home. The search runs once typing has paused and no syllable is being
+ * composed, because a half-typed word ("캎", on the way to "카페") is a different word. `end` is
+ * drawn on the same line as the box.
  */
 export default function SearchBar({ end }) {
 	const { t, i18n } = useTranslation();
 	const styles = useStyles();
 	const q = usePostFilterStore((filters) => filters.q);
 	const recent = useRecentSearchStore(({ searches }) => searches);
-	// Null unless the user is typing, so that the box follows a search that was set elsewhere.
+	// `typed` is null unless the user is typing, so that the box shows a search that was set
+	// elsewhere.
 	const [typed, setTyped] = useState(null);
 	const [isEdited, setEdited] = useState(false);
 	const offersRecent = typed !== null && recent.length > 0 && (!isEdited || typed === "");

@@ -10,8 +10,8 @@ import { QueryScreen } from "../shared";
 import { Button, Screen, Stack, Text } from "../ui";
 
 /**
- * In a concealed chat, the enquirer can report only the listing, and neither side can block the
- * other by id.
+ * While a seller is concealed, the enquirer can report the listing but not the seller. Neither side
+ * can block the other by id, so blocking ends the thread instead.
  */
 function RoomMenu({ thread }) {
 	const { id, peer, subjectId, hostConcealed, readOnlyReason } = thread;

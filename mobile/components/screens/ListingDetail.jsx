@@ -81,7 +81,7 @@ function SellerView({ listing, query }) {
 	);
 }
 
-/** The seller's check of what a confidential listing shows to a stranger. */
+/** Lets the seller check what a confidential listing shows to someone it is concealed from. */
 function Preview({ listing }) {
 	const { t } = useTranslation();
 	const shown = withoutSecrets(listing);
@@ -96,7 +96,8 @@ function Preview({ listing }) {
 export default function ListingDetail({ route }) {
 	const { t } = useTranslation();
 	const { id, preview } = route.params;
-	// LastUpdated first reads the query a frame later, and must not miss a refetch that ends sooner.
+	// By default a query reports changes only to the properties that have been read. LastUpdated first
+	// reads them a frame later, and would miss the end of a refetch that finishes before then.
 	const query = useListing(id, { notifyOnChangeProps: "all" });
 	const isMine = useUser()?.id === query.data?.ownerId;
 	const OwnView = preview ? Preview : SellerView;

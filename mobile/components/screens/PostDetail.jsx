@@ -53,8 +53,8 @@ function ReaderTools({ post }) {
 export default function PostDetail({ route }) {
 	const { t } = useTranslation();
 	const { id, via } = route.params;
-	// By default a query reports changes only in what has been read of it. A quick refetch can end
-	// before LastUpdated first looks, which would then see it as fetching for ever.
+	// By default a query reports changes only to the properties that have been read. A quick refetch
+	// can finish before LastUpdated first reads them, and it would then show as fetching for ever.
 	const query = usePost(id, { notifyOnChangeProps: "all" });
 	const row = usePostRow(id);
 	const isGuest = useIsGuest();

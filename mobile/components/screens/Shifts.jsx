@@ -12,7 +12,10 @@ import { EmptyState, Screen } from "../ui";
 
 const VIEWS = ["gaps", "unsettled"];
 
-/** The shifts that a `view` keeps, or else one month's: the user's own, or those of `hireId`. */
+/**
+ * Lists the shifts of the `view` param ("gaps" or "unsettled"), or without it one month's shifts.
+ * They are the user's own, or those of one hire if `hireId` is given.
+ */
 export default function Shifts({ route }) {
 	const { t } = useTranslation();
 	const { hireId } = route.params ?? {};

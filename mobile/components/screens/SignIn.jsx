@@ -14,7 +14,10 @@ const BLANK = { loginId: "", password: "" };
  */
 const leave = () => void (useSessionStore.getState().token || dropIntent());
 
-/** Both forms share a screen so that a typed password never travels in a route's address. */
+/**
+ * Sign-in and sign-up share this screen, so that a password typed into one can be carried to the
+ * other without passing through a route's address.
+ */
 export default function SignIn({ route }) {
 	const [typed, setTyped] = useState(route.name === "SignUp" ? BLANK : null);
 	const { suspension, look, close } = useSuspension();

@@ -1,4 +1,5 @@
-// CSS does Reanimated's work here with no script. index.html stills it for reduced motion.
+// In browsers CSS runs these animations, so Reanimated is not needed. index.html turns them off
+// when the user has asked for reduced motion.
 import { StyleSheet, View } from "react-native";
 import { MOTION } from "../../src/styles/themes";
 

@@ -1,2 +1,5 @@
-/** Whether the keyboard is still putting a syllable together. React Native does not report it. */
+/**
+ * React Native does not report whether the keyboard is still composing a Korean syllable, so on a
+ * phone the answer is always no.
+ */
 export const useIsComposing = () => false;

@@ -1,8 +1,9 @@
 import { useEffect, useId } from "react";
 
 /**
- * Whether this is the last mounted of the hosts listed in `store`. A modal covers whatever the
- * root shows, and iOS will not open a second one beside it, so each dialog has hosts of its own.
+ * Says whether this toast or confirm host is the most recently mounted of those in `store`. Each
+ * dialog has its own hosts, because a modal covers whatever the root draws and iOS will not open a
+ * second modal beside it. Only the front host should draw anything.
  */
 export function useIsFrontHost(useStore) {
 	const id = useId();

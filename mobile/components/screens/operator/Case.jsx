@@ -37,8 +37,8 @@ function Grounds({ record: { reason, findings, details, reporterName, createdAt 
 }
 
 /**
- * The footer holds the actions that settle an open case one way or the other. Any further action is
- * a row beneath it.
+ * Puts the first and last of the actions that settle an open case in the footer. The other actions
+ * become rows at the end of the screen.
  */
 function splitActions({ actions, closedAt }) {
 	const settling = closedAt ? [] : actions.filter((action) => action !== "suspend");
@@ -57,7 +57,7 @@ function CaseFile({ record, navigation }) {
 
 	function finish(decided) {
 		setAction(null);
-		// After a take-down the operator may still want to suspend its author.
+		// The case stays on screen after a take-down, so that the operator can also suspend the author.
 		const isSettled = decided.closedAt && !record.closedAt && !["hide", "remove"].includes(action);
 		if (isSettled || decided.erased) navigation.popTo("Console");
 	}

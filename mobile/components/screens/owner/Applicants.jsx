@@ -42,7 +42,10 @@ function Nobody({ title, openPostId }) {
 	);
 }
 
-/** The dialogs live here, since a decision can take its card out of a filtered list. */
+/**
+ * The dialogs are kept here and not in the cards, because a decision can remove its card from a
+ * filtered list.
+ */
 function People({ postId, shopId, isOffers }) {
 	const { t } = useTranslation();
 	const [view, setView] = useState({ sort: "time", standing: null });
@@ -90,8 +93,8 @@ function People({ postId, shopId, isOffers }) {
 }
 
 /**
- * The applicants of the post `id`, of the shop `shopId`, or with neither of all the owner's shops.
- * The `list` param chooses the list, so that a notice can lead to the offers.
+ * Lists the applicants of the post `id`, of the shop `shopId`, or with neither param of all the
+ * owner's shops. The `list` param lets a notice open the list of offers.
  */
 export default function Applicants({ navigation, route }) {
 	const { t } = useTranslation();

@@ -38,7 +38,7 @@ function Code({ shop }) {
 	);
 }
 
-/** The code that workers clock in with, for the owner to show or to leave at the counter. */
+/** Shows the code that workers clock in with. The owner holds it up or leaves it at the counter. */
 export default function ClockCode({ route }) {
 	const { t } = useTranslation();
 	const [chosenId, choose] = useState(route.params?.shopId);

@@ -58,8 +58,8 @@ function Calculator({ chosen, title, view, show }) {
 }
 
 /**
- * One set of terms, with its cost, the going rate and the other plans as three views. The cost
- * needs neither a shop nor a signal.
+ * Lets the owner try out a plan, in three views: its cost, the going rate, and a comparison with
+ * other plans. The cost view works without a shop and without a network.
  */
 export default function CostCalculator({ navigation, route }) {
 	const { t } = useTranslation();

@@ -14,8 +14,8 @@ const toggled = (ids, id) =>
 	ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
 
 /**
- * The people who are ticked, as the lists now have them. Someone who is no longer on either list
- * gets no offer.
+ * Returns the current rows of the people whom the owner has ticked. Anyone who has since left both
+ * lists, or can no longer be sent an offer, is dropped.
  */
 function stillListed(pickedIds, lists) {
 	const rows = Object.values(lists).flatMap(({ data = [] }) => data);

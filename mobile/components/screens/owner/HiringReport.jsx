@@ -70,7 +70,10 @@ function AllShops({ costs, onChoose }) {
 	);
 }
 
-/** A month at one shop, or at all together. A deleted shop is listed for the months in which it had staff. */
+/**
+ * Reports one month's hiring at one shop, or at all shops together. A deleted shop is still listed
+ * for the months in which it had staff.
+ */
 export default function HiringReport({ route }) {
 	const { t } = useTranslation();
 	const [month, setMonth] = useState(monthOf(today()));

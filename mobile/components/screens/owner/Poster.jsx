@@ -10,7 +10,7 @@ import { formatWage } from "../../../utils/text/postText";
 import { QueryScreen } from "../../shared";
 import { Banner, Button, Panel, Screen, Stack, Text } from "../../ui";
 
-/** No more fit on one sheet above the code. */
+/** No more posts than this fit on the sheet above the QR code. */
 const POSTS_SHOWN = 3;
 
 function Sheet({ shop, posts }) {

@@ -15,7 +15,7 @@ import { EmptyState, Fab, Screen } from "../../ui";
 
 const WEEK = 7;
 
-/** Seven days from today, or any week before or after, with the chosen day's shifts beneath. */
+/** Shows the owner one week at a time, counted from today, with the chosen day's shifts beneath. */
 export default function Roster() {
 	const { t } = useTranslation();
 	const [date, setDate] = useState(today);

@@ -13,7 +13,8 @@ const AS_WORKER = { as: "worker" };
 
 function Days({ days, gross }) {
 	const { t } = useTranslation();
-	// Allowances belong to no day, and each day is rounded by itself.
+	// The days may not add up to the total, because allowances belong to no single day and each day's
+	// pay is rounded separately.
 	const rest = gross - sumOf(days, "pay");
 	const hintOf = ({ shopName, minutes }) =>
 		`${shopName} · ${minutes > 0 ? formatMinutes(minutes) : t("papers.earnings.paidDayOff")}`;
@@ -41,7 +42,7 @@ export default function Earnings({ navigation }) {
 	const { t } = useTranslation();
 	const [month, setMonth] = useState(monthOf(today()));
 	const query = useEarnings(month);
-	// Fetching both lists here also keeps them on the phone, for a day with no signal.
+	// Fetching both lists here also caches them on the phone, so that they can be opened offline.
 	const lists = {
 		payslips: usePapers("payslips", AS_WORKER),
 		contracts: usePapers("contracts", AS_WORKER),

@@ -4,7 +4,10 @@ import { Pills, Screen } from "../../ui";
 
 const KINDS = ["payslips", "contracts"];
 
-/** Every contract and payslip: of one `hireId`, or on one side (`as`). */
+/**
+ * Lists the contracts and payslips of one `hireId`, or all that the user has `as` an owner or a
+ * worker.
+ */
 export default function Papers({ navigation, route }) {
 	const { t } = useTranslation();
 	const { hireId, as, list } = route.params ?? {};

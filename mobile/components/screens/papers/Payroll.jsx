@@ -51,7 +51,10 @@ const Unpaid = memo(function Unpaid({ item }) {
 	);
 });
 
-/** A month's work that is on no payslip yet, to be issued one by one or all at once. */
+/**
+ * Lists a month's work that is not on a payslip yet. The owner can issue the payslips one by one or
+ * all at once.
+ */
 export default function Payroll({ navigation, route }) {
 	const { t } = useTranslation();
 	const [month, setMonth] = useState(route.params?.month ?? monthOf(today()));

@@ -53,7 +53,10 @@ function Editor({ params, opening, title }) {
 	);
 }
 
-/** Takes `hireId`, and perhaps the dates `from` and `to`, or the payslip that it `replaces`. */
+/**
+ * The route's params are `hireId` and, optionally, either the dates `from` and `to` or the id of
+ * the payslip that this one `replaces`.
+ */
 export default function PayslipEditor({ route: { params } }) {
 	const { t } = useTranslation();
 	const { hireId, from, to, replaces } = params;

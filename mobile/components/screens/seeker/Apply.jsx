@@ -81,7 +81,7 @@ function ApplyForm({ post, resumes, onCreateResume }) {
 
 export default function Apply({ navigation, route }) {
 	const { t } = useTranslation();
-	// The post's own screen, beneath this one, has just fetched it.
+	// The post's own screen has just fetched the post, so there is no need to fetch it again.
 	const postQuery = usePost(route.params.id, { staleTime: MINUTE_MS });
 	const resumesQuery = useResumes();
 	const title = t("people.apply.title");

@@ -31,7 +31,10 @@ function ClockIn({ shift, code, onDone }) {
 	);
 }
 
-/** Where a shop's QR code leads: the worker's next shift there, with the code filled in. */
+/**
+ * A shop's QR code opens this screen. It shows the worker's next shift at that shop, with the
+ * clock-in code filled in.
+ */
 export default function ClockLink({ navigation, route }) {
 	const { t } = useTranslation();
 	const { shopId, code } = route.params;

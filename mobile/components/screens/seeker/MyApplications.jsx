@@ -54,7 +54,10 @@ function Offers() {
 
 const LISTS = ["shifts", "applications", "offers"];
 
-/** It opens on the shifts of someone who has any. The `list` param lets a notice lead to another list. */
+/**
+ * Opens on the shifts if the seeker has any, and otherwise on the applications. The `list` param
+ * lets a notice open a particular list.
+ */
 export default function MyApplications({ navigation, route }) {
 	const { t } = useTranslation();
 	const work = useMyWork();

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import OperatorDetails from "../../account/OperatorDetails";
 import { Screen, Stack, Text } from "../../ui";
 
-/** The terms or the privacy policy, whichever the route is named for. */
+/** Shows the terms of service or the privacy policy, depending on the route's name. */
 export default function Legal({ route }) {
 	const { t } = useTranslation();
 	const { title, sections } = t(`settings.${route.name.toLowerCase()}`, { returnObjects: true });
