@@ -6,8 +6,8 @@ import { useSessionStore } from "../../src/stores/useSessionStore";
 import { Banner, Button } from "../ui";
 
 /**
- * A banner that stays until the user has kept a recovery code. The last code cannot be shown again,
- * so it offers a new one.
+ * This banner stays until the user confirms having kept a recovery code. A code is shown only once,
+ * so the banner offers to make a new one.
  */
 export default function CodeReminder() {
 	const { t } = useTranslation();

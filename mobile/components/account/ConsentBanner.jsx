@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useConsents } from "../../hooks/account/usePrivacy";
 import { Banner, Button } from "../ui";
 
-/** A banner that stays while a required consent is missing. It blocks nothing. */
+/** This banner stays while a required consent is missing. The rest of the app still works. */
 export default function ConsentBanner() {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

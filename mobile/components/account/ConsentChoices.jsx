@@ -5,8 +5,8 @@ import { Button, CheckRow, Panel, Stack } from "../ui";
 const DOCUMENTS = { terms: "Terms", privacy: "Privacy" };
 
 /**
- * Korean law requires each consent to be given separately, with its text at hand. `value` lists
- * those that are ticked.
+ * Korean law requires each consent to be given separately, with its text available to read. `value`
+ * lists the purposes that are ticked.
  */
 export default function ConsentChoices({ purposes, value, onChange }) {
 	const { t } = useTranslation();

@@ -39,7 +39,7 @@ export function PasswordField({ form, ...props }) {
 	);
 }
 
-/** A password being chosen, and its repeat. */
+/** Asks for a new password twice, with a checkbox that makes both fields readable. */
 export function NewPasswordFields({ form, name, label }) {
 	const { t } = useTranslation();
 	const [isShown, setShown] = useState(false);

@@ -2,7 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Row } from "../ui";
 
-/** A row for each `{ to, params?, icon }`, named by `account.links.<to>`. */
+/**
+ * Draws a row for each link, which is `{ to, params?, icon }`. Its texts are under
+ * `account.links.<to>`.
+ */
 export default function LinkRows({ links }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { requestLocationPermission } from "../../services/locationService";
 import { Banner, Button, Panel, Text } from "../ui";
 
-/** Says why the app wants the position before the system asks for it. */
+/** Explains why the app wants the user's location before the system's own prompt appears. */
 export default function LocationAsk() {
 	const { t } = useTranslation();
 	const [isGranted, setGranted] = useState(null);

@@ -14,7 +14,9 @@ const PINS = [
 	{ category: "delivery", metres: 1200, place: { left: "-10%", top: "68%" } },
 ];
 
-/** A drawing of what the app is for: trades at walking distance around the user. */
+/**
+ * The welcome screen's illustration, which shows kinds of work within walking distance of the user.
+ */
 export default function NearbyRings() {
 	const { gradients, hues } = useTheme();
 	const styles = useStyles();

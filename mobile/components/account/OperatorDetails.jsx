@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useConfig } from "../../hooks/shared/useConfig";
 import { Stack, Text } from "../ui";
 
-/** Who runs this server, which Korean law requires a job-information service to show. */
+/** Shows who runs this server, as Korean law requires of a job-information service. */
 export default function OperatorDetails() {
 	const { t } = useTranslation();
 	const given = Object.entries(useConfig().operator).filter(([, value]) => value);

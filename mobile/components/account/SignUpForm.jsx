@@ -6,7 +6,7 @@ import { Banner, Button, Panel } from "../ui";
 import ConsentField from "./ConsentField";
 import { LoginIdField, NewPasswordFields } from "./CredentialFields";
 
-/** Starts from what was `typed` on the sign-in form. */
+/** The sign-up form starts with the login id and password that were `typed` on the sign-in form. */
 export default function SignUpForm({ typed, onCancel }) {
 	const { t } = useTranslation();
 	const form = useSignUpForm(typed);

@@ -5,8 +5,8 @@ import { appliedLook } from "../../utils/text/peopleText";
 import { Button } from "../ui";
 
 /**
- * A post's main action: it opens the resume picker, or says why it will not. `standing` is that of
- * an application already sent.
+ * The main button on a post's screen, which opens the application form unless the post is closed.
+ * If the seeker has already applied, it shows that application's `standing` instead.
  */
 export default function ApplyButton({ post, standing }) {
 	const { t } = useTranslation();

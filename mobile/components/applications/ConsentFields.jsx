@@ -3,7 +3,7 @@ import { useUser } from "../../src/stores/useSessionStore";
 import { SwitchField } from "../form";
 import { Panel } from "../ui";
 
-/** Whether applying to `post`, or accepting it, has anything to ask the seeker. */
+/** Says whether the seeker has any box to tick before applying to `post` or accepting its offer. */
 export const useAsksConsent = (post) => Boolean(useUser()?.phone) || post.adultsOnly;
 
 /** The boxes that a seeker ticks to apply or accept: being an adult, and sharing the phone number. */

@@ -13,7 +13,9 @@ function hintFor(profile) {
 	return profile.visible ? "people.myFit.hint" : "people.myFit.hidden";
 }
 
-/** How the seeker suits a post, by the profile and the latest resume. */
+/**
+ * Shows the seeker their own score and fit for a post, based on their profile and latest resume.
+ */
 export default function MyFit({ post }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -38,7 +38,10 @@ function actionsFor(card) {
 	);
 }
 
-/** One post in the seeker's lists. It opens the hire if there is one, or else the post while that exists. */
+/**
+ * Shows one post that the seeker applied to or was offered. A tap opens the hire if there is one,
+ * and otherwise the post, unless it has been deleted.
+ */
 function MyPostCard({ item: card }) {
 	useTranslation();
 	const navigation = useNavigation();

@@ -9,7 +9,10 @@ import ClashWarning from "../shifts/ClashWarning";
 import { Button } from "../ui";
 import ConsentFields, { useAsksConsent } from "./ConsentFields";
 
-/** Decline and Accept, for the offer on a seeker's card. With nothing to ask, Accept is one tap. */
+/**
+ * The Decline and Accept buttons for an offer. Accept takes one tap, unless there is a box to tick
+ * or a clashing shift to warn about, in which case it opens a dialog first.
+ */
 export default function OfferAnswers({ card }) {
 	const { t } = useTranslation();
 	const [isAsking, setAsking] = useState(false);

@@ -15,7 +15,7 @@ function mainActionFor(post, card) {
 	return <ApplyButton post={post} standing={card?.application && card.standing} />;
 }
 
-/** The footer of a post's screen, for anyone but its owner. */
+/** The footer of a post's screen for any signed-in user other than its owner. */
 export default function SeekerActions({ post }) {
 	const main = mainActionFor(post, useMyStandingOn(post.id).data);
 	return (

@@ -4,7 +4,7 @@ import { changeAccount } from "../../services/accountService";
 import { useUser } from "../../src/stores/useSessionStore";
 import { Button, EmptyState, Screen } from "../ui";
 
-/** Offers an owner the seeker's role first, since the form would be refused without that role. */
+/** Wraps a form that only seekers may send. A user without that role is first offered it. */
 export default function SeekersOnly({ title, children }) {
 	const { t } = useTranslation();
 	const roles = useUser()?.roles;

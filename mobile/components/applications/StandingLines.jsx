@@ -21,7 +21,10 @@ function HireLines({ hire }) {
 	);
 }
 
-/** How a seeker stands with one post, around `children`: where to go once hired, or what has changed. */
+/**
+ * Shows a seeker's standing on one post above `children`. Beneath them it shows where to report if
+ * the seeker is hired, or which terms have changed if the decision is still to come.
+ */
 export default function StandingLines({ card, children }) {
 	const { t } = useTranslation();
 	const { application, offer, post } = card;

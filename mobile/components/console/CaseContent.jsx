@@ -4,7 +4,7 @@ import { formatGrounds } from "../../utils/text/moderationText";
 import { Gallery, ZoomablePhoto } from "../photos";
 import { Banner, LabelledValue, Panel, Text } from "../ui";
 
-/** What a case is about, as it is now and, where that differs, as it was when reported. */
+/** Shows the content that a case is about, and its earlier wording if it has changed since. */
 export default function CaseContent({ record }) {
 	const { t } = useTranslation();
 	const { kind, excerpt, now, hold, photoUrl, earlierMessages } = record;

@@ -14,7 +14,10 @@ import { Text } from "../ui";
 const likelyReason = ({ kind, reason }) =>
 	kind === "hold" ? "scam" : (REPORT_REASONS.find((known) => known === reason) ?? null);
 
-/** Says what an action will do, and takes the reason and words that its author will be given. */
+/**
+ * Tells the operator what an action will do, and asks for the reason and note that the content's
+ * author will be sent.
+ */
 export default function DecisionDialog({ record, action, onDone, onClose }) {
 	const { t } = useTranslation();
 	const hasReason = ACTIONS_WITH_REASON.includes(action);

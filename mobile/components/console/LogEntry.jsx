@@ -4,7 +4,10 @@ import { formatWhen } from "../../utils/text/format";
 import { formatGrounds, formatTarget } from "../../utils/text/moderationText";
 import { Stack, Text } from "../ui";
 
-/** One thing that an operator saw or did. An account's own history leaves the names out. */
+/**
+ * Shows one thing that an operator viewed or did. The entries in an account's own history come
+ * without names.
+ */
 export default memo(function LogEntry({ item: entry }) {
 	const { t } = useTranslation();
 	const { action, targetType, operatorId, operatorName, authorName } = entry;

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { describeChanges } from "../../utils/text/termsText";
 import { Banner } from "../ui";
 
-/** Each term that differs between `before` and `after`, under `title`. With none it is absent. */
+/** Lists under `title` each term that differs between `before` and `after`, if there are any. */
 export default function ChangedTerms({ title, before, after }) {
 	useTranslation();
 	const lines = describeChanges(before, after);

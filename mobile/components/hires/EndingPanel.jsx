@@ -16,13 +16,13 @@ function EndDialog({ hire, onClose }) {
 	);
 }
 
-/** The two ways out of a hire: a last day, or calling it off before the work begins. */
+/** Offers the two ways to end a hire: setting a last day, or cancelling before the work begins. */
 export default function EndingPanel({ hire }) {
 	const { t } = useTranslation();
 	const [isEnding, setEnding] = useState(false);
 	const side = useSide(hire);
 	const cancelling = useHireCancelling(hire);
-	// The owner can still correct the last day of work that is over.
+	// After a hire has ended, the owner keeps this panel in order to correct the last day.
 	if (hire.status === "cancelled" || (hire.status === "ended" && side === "worker")) return null;
 	return (
 		<Panel>

@@ -7,10 +7,14 @@ import ChangedTerms from "./ChangedTerms";
 import { LastDayField, ReportNoteField } from "./HireFields";
 import TermLines from "./TermLines";
 
-/** Hires the person on an applicant's `card`: the terms, the first day and where to report. */
+/**
+ * Shows the terms on which the seeker on `card` will be hired, and asks for the first day and where
+ * to report.
+ */
 export default function HireDialog({ card, onClose }) {
 	const { t } = useTranslation();
-	// The counts follow an edit made on another device while this is open; the card does not.
+	// The terms come from the counts query, because it is fetched again if the post is edited on
+	// another device while this dialog is open. The `card` prop would not change.
 	const terms = useApplicantCounts({ postId: card.postId }).data?.post ?? latestTermsOf(card);
 	const form = useHiringForm(card, terms, onClose);
 	return (

@@ -6,7 +6,9 @@ import { Badge, HeroFigure, Stack, Text } from "../ui";
 
 const HUES = { upcoming: "green", active: "green", ended: "slate", cancelled: "rose" };
 
-/** The top of a hire's screen. Until the work begins it leads with the first day. */
+/**
+ * Draws the top of a hire's screen. Until the work begins, the first day is shown in large type.
+ */
 export default function HireHeading({ hire }) {
 	const { t } = useTranslation();
 	const { status, firstDay, undoneBy } = hire;

@@ -3,7 +3,10 @@ import { useTranslation } from "react-i18next";
 import { formatDate, formatDay } from "../../utils/text/format";
 import { Badge, Panel, Stack, Text } from "../ui";
 
-/** Who moved the last day, and when. Both sides see it, since it can change a finished month's pay. */
+/**
+ * Lists who changed the hire's last day, and when. Both sides see this, because such a change can
+ * alter the pay for a month that is already over.
+ */
 export default function LastDayHistory({ hire }) {
 	const { t } = useTranslation();
 	const changes = lastDayChangesOf(hire);

@@ -40,7 +40,7 @@ function TermsDialog({ hire, onClose }) {
 	);
 }
 
-/** Each change since the first terms, the latest first. */
+/** Lists each change to the hire's terms, the latest first. */
 function History({ history }) {
 	const { t } = useTranslation();
 	const changes = history
@@ -69,7 +69,7 @@ function History({ history }) {
 	);
 }
 
-/** A hire's terms as they stand, and their dated changes. The owner can add one. */
+/** Shows a hire's current terms and their history. The owner can change them from a chosen date. */
 export default function TermsPanel({ hire }) {
 	const { t } = useTranslation();
 	const [isChanging, setChanging] = useState(false);

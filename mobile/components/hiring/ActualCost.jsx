@@ -3,7 +3,7 @@ import { formatWon } from "../../utils/text/format";
 import { formatEstimate, formatWorkHours } from "../../utils/text/hiringText";
 import { HeroFigure } from "../ui";
 
-/** What the work done so far has cost, beside the plan and the budget, at one shop or all. */
+/** Shows what the month's work has cost so far, beside the planned cost and the budget. */
 export default function ActualCost({ costs }) {
 	const { t } = useTranslation();
 	const { actualCost, plannedCost, isEstimate, monthlyBudget, minutes, issuedCost } = costs;

@@ -9,7 +9,7 @@ export default function BudgetDialog({ shopId, budget, onClose }) {
 	const { t } = useTranslation();
 	const form = useBudgetForm(shopId, budget, onClose);
 	const typed = useWatch({ control: form.control });
-	// The amount is read back in words, since an owner who types 400 may mean 400만.
+	// The hint repeats the amount in won, because an owner who types 400 may have meant 400만.
 	function hintOf(name) {
 		const amount = parseWon(typed[name] ?? "");
 		return amount ? `= ${formatWon(amount)}` : t(`hiring.budget.${name}Hint`);

@@ -11,7 +11,7 @@ const THRESHOLDS = [
 	"noPublicHolidays",
 ];
 
-/** The calculator's plans side by side. `onEdit(index)` brings one into the form. */
+/** Shows the calculator's plans side by side. `onEdit(index)` loads one of them into the form. */
 export default function CompareView({ shop, planner: { plans }, onEdit }) {
 	const { t } = useTranslation();
 	return (

@@ -34,7 +34,9 @@ function CostRing({ span: { items, total } }) {
 	);
 }
 
-/** The chosen span of a `cost`, as a chart and a list of the items that are not zero. */
+/**
+ * Breaks down the cost over the chosen span, as a ring chart and a list of the items that are due.
+ */
 export default function CostBreakdown({ cost: { span, spanName, estimate } }) {
 	const { t } = useTranslation();
 	const { items, exempt, estimated, work } = span;

@@ -4,7 +4,9 @@ import { Banner } from "../ui";
 
 const HARMLESS = ["rider", "minimumRises", "holidayUnsettled"];
 
-/** What the owner should know beside the sums. `overBudget` is from `useBudgetWarning`. */
+/**
+ * Shows the warnings and notes about a cost estimate. `overBudget` comes from `useBudgetWarning`.
+ */
 export default function CostCautions({ estimate, overBudget }) {
 	const { t } = useTranslation();
 	const warning = { hue: "rose", icon: "warning" };

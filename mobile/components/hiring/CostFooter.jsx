@@ -2,7 +2,10 @@ import { useTranslation } from "react-i18next";
 import { formatTotal } from "../../utils/text/hiringText";
 import { LabelledValue, Stack, Text } from "../ui";
 
-/** Keeps the total, or why there is none, in sight while a long form scrolls. `children` are buttons. */
+/**
+ * Keeps the total cost in sight while the form scrolls, or says why it cannot be worked out.
+ * `children` are the footer's buttons.
+ */
 export default function CostFooter({ cost: { span, spanName, problem }, children }) {
 	const { t } = useTranslation();
 	return (

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTheme } from "../../src/styles/theming";
 import { Icon, LabelledValue, Stack, Tappable, Text } from "../ui";
 
-/** One item of a sum, which opens to say `why`. */
+/** Shows one item of a cost. Tapping it reveals the explanation in `why`. */
 export default function CostLine({ label, value, why, hue, muted }) {
 	const { space } = useTheme();
 	const [isOpen, setOpen] = useState(false);

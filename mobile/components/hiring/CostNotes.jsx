@@ -13,8 +13,8 @@ const FORMATS = {
 };
 
 /**
- * Notes on a month's actual cost: the shifts that it leaves out, any subsidy, and the thresholds
- * that are near.
+ * Adds notes to a month's actual cost: the unsettled shifts that it leaves out, any Durunuri
+ * subsidy, and the workers who are close to a legal threshold.
  */
 export default function CostNotes({ costs, near, where }) {
 	const { t } = useTranslation();

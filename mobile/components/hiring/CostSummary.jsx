@@ -10,7 +10,10 @@ const CELLS = {
 	hours: (span) => formatWorkHours(span.work.paid),
 };
 
-/** A plan's cost over the span picked. With no estimate it keeps its height, so fields stay put. */
+/**
+ * Shows a plan's total cost over the chosen span. When there is no estimate it shows dashes, so
+ * that the fields beneath do not jump while the owner types.
+ */
 export default function CostSummary({ cost: { plan, estimate, span, spanName, spanNames, pick } }) {
 	const { t } = useTranslation();
 	function note() {

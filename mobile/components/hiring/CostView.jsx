@@ -4,7 +4,7 @@ import CostCautions from "./CostCautions";
 import CostSummary from "./CostSummary";
 import { DetailFields, MainFields } from "./PlanFields";
 
-/** The calculator's view of what its terms cost. `planner` is from `usePlans`. */
+/** The calculator's cost view, with the plan's fields. `planner` comes from `usePlans`. */
 export default function CostView({ shop, planner: { form, cost } }) {
 	const overBudget = useBudgetWarning(shop, cost);
 	return (

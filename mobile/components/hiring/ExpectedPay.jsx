@@ -69,8 +69,8 @@ function Figures({ post, firstDay }) {
 }
 
 /**
- * What a worker who is hired now would earn from a post, worked out by the same sums that its owner
- * saw.
+ * Shows what a worker hired now would earn from a post, using the same calculation as the owner's
+ * cost estimate.
  */
 export default function ExpectedPay({ post }) {
 	const [openedAt] = useState(Date.now);

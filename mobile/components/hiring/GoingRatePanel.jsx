@@ -7,7 +7,9 @@ import { formatWon } from "../../utils/text/format";
 import { QueryView, WiderRadiusButton } from "../shared";
 import { Icon, LabelledValue, Panel, Stack, Text } from "../ui";
 
-/** The middle half of nearby wages as a band, with its median, and a pointer at `wage` if there is one. */
+/**
+ * Draws the middle half of nearby wages as a band, marks the median, and points to `wage` if given.
+ */
 function WageScale({ rate: { p25, median, p75 }, wage }) {
 	const styles = useStyles();
 	const [least, most] = [Math.min(p25, wage ?? p25), Math.max(p75, wage ?? p75)];

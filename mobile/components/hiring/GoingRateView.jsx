@@ -7,7 +7,7 @@ import GoingRatePanel from "./GoingRatePanel";
 import { DetailFields, MainFields } from "./PlanFields";
 import ReachPanel from "./ReachPanel";
 
-/** The calculator's view of the wages and the people nearby. `planner` is from `usePlans`. */
+/** The calculator's view of the going rate and the reach. `planner` comes from `usePlans`. */
 export default function GoingRateView({ shop, planner: { form, market } }) {
 	const { t } = useTranslation();
 	const [radiusKm, setRadius] = useState(DEFAULT_RADIUS_KM);

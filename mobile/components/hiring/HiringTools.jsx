@@ -38,6 +38,6 @@ export default function HiringTools({ shopId }) {
 
 const useStyles = makeStyles(({ space, type }) => ({
 	tools: { marginHorizontal: -space.sm },
-	// They share a line until the text is too large for their longest word.
+	// The tools share one line, and wrap only when the text is too large for their longest word.
 	tool: { flex: 1, minWidth: 4.4 * type.tiny.fontSize, alignItems: "center", gap: space.xs },
 }));

@@ -15,7 +15,7 @@ function Ledger({ name, where }) {
 	);
 }
 
-/** The spreadsheets for an accountant. `where` is `{ month, shopId? }`. */
+/** Offers the month's spreadsheets for an accountant. `where` is `{ month, shopId? }`. */
 export default function Ledgers({ costs, where }) {
 	const { t } = useTranslation();
 	if (costs.actualCost === 0) return null;

@@ -3,7 +3,7 @@ import { confirm } from "../../src/stores/useConfirmStore";
 import { PLAN_NAMES } from "../../src/stores/usePlansStore";
 import { IconButton, Pills, Stack } from "../ui";
 
-/** Which of several plans the form holds. */
+/** Lets the owner choose which plan the form is editing, or remove that plan. */
 export default function PlanChoice({ planner: { plans, current, select, remove } }) {
 	const { t } = useTranslation();
 	if (plans.length < 2) return null;

@@ -15,7 +15,7 @@ import {
 } from "../form";
 import { Panel, Row, Stack } from "../ui";
 
-/** The plan as typed, and the props that each of its fields takes. */
+/** Returns the form's current values, and two helpers that build the props of its fields. */
 function usePlanFields(form) {
 	const { t } = useTranslation();
 	const field = (name) => ({ form, name, label: t(`hiring.plan.${name}`) });

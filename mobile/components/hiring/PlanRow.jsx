@@ -2,10 +2,13 @@ import { useWindowDimensions } from "react-native";
 import { useTheme } from "../../src/styles/theming";
 import { Columns, LabelledValue, TableRow, Text } from "../ui";
 
-/** A column narrower than this many letters would break a sum or a word. */
+/** In a column narrower than this many ems, an amount or a word would break across lines. */
 const LEAST_COLUMN_EMS = 6.4;
 
-/** One figure of each plan, side by side, or one under another where the text is too large for that. */
+/**
+ * Shows one figure for each plan. The figures are side by side, or stacked if the text is too large
+ * for that.
+ */
 export default function PlanRow({ label, names, cells, strong }) {
 	const { space, type } = useTheme();
 	const { width, fontScale } = useWindowDimensions();

@@ -8,7 +8,7 @@ import CostSummary from "./CostSummary";
 import GoingRatePanel from "./GoingRatePanel";
 import ReachPanel from "./ReachPanel";
 
-/** The post editor's live cost, going rate and reach. */
+/** Shows the cost, going rate and reach in the post editor, and updates them as the owner types. */
 export default function PostCosts({ editor }) {
 	const { cost, overBudget } = usePostCost(editor);
 	const [radiusKm, setRadius] = useState(DEFAULT_RADIUS_KM);

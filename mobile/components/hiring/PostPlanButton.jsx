@@ -4,7 +4,10 @@ import { useTranslation } from "react-i18next";
 import { today } from "../../utils/text/format";
 import { Button } from "../ui";
 
-/** Opens the post editor, filled in from `plan`. One kept from an earlier day starts today. */
+/**
+ * Opens the post editor, filled in from `plan`. If the plan's start date has passed, the post
+ * starts today.
+ */
 export default function PostPlanButton({ shop, plan, label, kind }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -8,7 +8,7 @@ import SaveCandidateButton from "../people/SaveCandidateButton";
 import DialogButton from "../shifts/DialogButton";
 import { AskBackDialog } from "../shifts/OwnerDialogs";
 
-/** A past hire, or a saved candidate. `picked` lists the ids of those chosen for an offer. */
+/** Shows a past hire or a saved candidate. `picked` lists the ids of those ticked for an offer. */
 export default memo(function RehireCard({ item, picked, onPick, onNote }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

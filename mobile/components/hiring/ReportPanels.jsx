@@ -119,8 +119,8 @@ function Waits({ report }) {
 }
 
 /**
- * A figure or panel with nothing to say is left out. Without `onEditBudget` the budget is only shown.
- * `figure` leads in place of the planned cost, and `children` follow it.
+ * Draws one shop's report, leaving out any panel that has nothing to show. The budget is read-only
+ * without `onEditBudget`. `figure` replaces the planned cost at the top, and `children` follow it.
  */
 export default function ReportPanels({ report, figure, children, onEditBudget }) {
 	const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { formatWon } from "../../utils/text/format";
 import { formatEstimate, formatShopName } from "../../utils/text/hiringText";
 import { Panel, Row } from "../ui";
 
-/** Each shop's part of a month. A row opens that shop's own report. */
+/** Lists each shop's costs for the month. Tapping a row opens that shop's own report. */
 export default function ShopCosts({ shops, onChoose }) {
 	const { t } = useTranslation();
 	const hintOf = ({ actualCost, plannedCost, isEstimate, monthlyBudget }) =>

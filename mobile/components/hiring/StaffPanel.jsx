@@ -4,7 +4,10 @@ import { formatDate } from "../../utils/text/format";
 import { formatEstimate } from "../../utils/text/hiringText";
 import { Panel, Row, Text } from "../ui";
 
-/** Those who count toward a month's planned cost. Each opens its hire, which takes a last day. */
+/**
+ * Lists the workers who count towards a month's planned cost. Tapping one opens the hire, where the
+ * owner can set a last day.
+ */
 export default function StaffPanel({ staff }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -6,7 +6,10 @@ import { formatArea } from "../../utils/text/listingText";
 import { PillsField, TextField } from "../form";
 import { Stack } from "../ui";
 
-/** Area `fields`, each `{ form, name, label }`, under one choice of unit. Each is echoed in both units. */
+/**
+ * Draws area `fields`, each `{ form, name, label }`, beneath one shared choice of unit. The hint
+ * under each field repeats its value in both ㎡ and pyeong.
+ */
 export default function AreaFields({ form, fields }) {
 	const { t } = useTranslation();
 	const [unit, ...typed] = useWatch({

@@ -7,7 +7,7 @@ import { formatListingDistance, formatMoney, listingFacts } from "../../utils/te
 import { Columns, Stack, TableRow, Tappable, Text } from "../ui";
 import ListingPhoto from "./ListingPhoto";
 
-/** On these lines the lowest is marked. */
+/** On these lines of the table, the listing with the lowest value is marked. */
 const COSTS = ["cashOnDayOne", "monthlyFixedCost", "rentPerPyeong", "paybackMonths"];
 const FACTS = [
 	"dealType",
@@ -56,8 +56,8 @@ function Line({ label, values, lowestAt }) {
 }
 
 /**
- * The index of the lowest of several facts, provided that it is the only lowest and its sum is
- * complete.
+ * Returns the index of the lowest of several facts. It returns nothing if there is a tie, or if the
+ * lowest is only a partial sum.
  */
 function indexOfLowest(facts) {
 	const stated = facts.filter(Boolean);

@@ -10,8 +10,8 @@ import ListingMeasures from "./ListingMeasures";
 import ListingPhoto from "./ListingPhoto";
 
 /**
- * A listing in a list. `children` and `actions` are what that list adds; one that is not by
- * distance may give the `origin` to measure from.
+ * Shows one listing in a list, which can add its own `children` and `actions`. A list whose rows
+ * carry no distance can pass the `origin` to measure from.
  */
 function ListingCard({ item: listing, origin, actions, children }) {
 	useTranslation();

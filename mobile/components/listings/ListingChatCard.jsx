@@ -6,7 +6,10 @@ import { hasData } from "../shared";
 import { Badge, Banner, Card, Fact, Stack, Text } from "../ui";
 import { ReserveButton, RevealButton } from "./seller/ChatActions";
 
-/** The listing at the top of its chat, where its seller reveals it or reserves it for this enquirer. */
+/**
+ * Shows the listing at the top of its chat. From here the seller can reveal it to this enquirer, or
+ * reserve it for them.
+ */
 export default function ListingChatCard({ thread }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { formatArea, formatFloors, formatListingDistance } from "../../utils/text/listingText";
 import { Fact, Stack } from "../ui";
 
-/** How far, how large and on which floor. */
+/** Shows a listing's distance, area and floor. */
 export default function ListingMeasures({ listing, origin }) {
 	useTranslation();
 	const distance = formatListingDistance(listing, origin);

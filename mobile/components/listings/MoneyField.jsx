@@ -5,8 +5,8 @@ import { formatMoney } from "../../utils/text/listingText";
 import { TextField } from "../form";
 
 /**
- * A field for money, typed in 만원 or as "1억 2천", and read back as it is typed. It keeps the full
- * keyboard, so that 억 and 천 can be typed.
+ * A field for an amount that is typed in 만원 or as "1억 2천". Its hint shows how the text was
+ * understood. It uses the full keyboard, so that 억 and 천 can be typed.
  */
 export default function MoneyField({ read = readManwon, hint, ...field }) {
 	const { t } = useTranslation();

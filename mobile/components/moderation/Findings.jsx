@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { groupFindings } from "../../utils/text/moderationText";
 import { Stack, Text } from "../ui";
 
-/** Which words the scam rules found, and what each looks like. */
+/** Lists the words that the scam rules found, grouped by the rule that they matched. */
 export default function Findings({ findings }) {
 	useTranslation();
 	return groupFindings(findings).map(({ rule, label, words }) => (

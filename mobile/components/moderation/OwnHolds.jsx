@@ -1,7 +1,10 @@
 import { useHolds } from "../../hooks/moderation/useStanding";
 import HoldCard from "./HoldCard";
 
-/** On the screen of one's own record: any hold on it, whose id is first in `about`, or on its shop. */
+/**
+ * Shows the holds on the user's own record, on that record's screen. `about` lists the record's id
+ * first, and may add the id of its shop.
+ */
 export default function OwnHolds({ about }) {
 	const { data: holds = [] } = useHolds(about);
 	return holds.map((hold) => (

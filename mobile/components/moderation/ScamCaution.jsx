@@ -3,10 +3,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../ui";
 
-/**
- * A warning beneath someone else's message that reads like a scam. The check runs on this phone
- * alone.
- */
+/** Warns beneath a received message that reads like a scam. The check runs only on this device. */
 export default function ScamCaution({ text }) {
 	const { t } = useTranslation();
 	const [sign] = useMemo(() => findScamSigns(text), [text]);

@@ -3,10 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useStanding } from "../../hooks/moderation/useStanding";
 import { CountBadge, Panel, Row } from "../ui";
 
-/**
- * Links to the operator's console and to the user's own holds. Each shows only for a user who has
- * it.
- */
+/** Links to the console if the user is an operator, and to the user's holds if there are any. */
 export default function StandingRows() {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -8,7 +8,7 @@ import { Dialog, Text } from "../ui";
 import AppealField from "./AppealField";
 import AppealStatus from "./AppealStatus";
 
-/** What someone sees on signing in to a suspended account: why, and the way to appeal. */
+/** Tells someone who signs in to a suspended account why it is suspended, and lets them appeal. */
 export default function SuspensionDialog({ suspension, onClose }) {
 	const { t } = useTranslation();
 	const { login, appeal, suspendedAt } = suspension;

@@ -5,7 +5,10 @@ import { formatWon } from "../../utils/text/format";
 import { RemovablePanel, SwitchField, TextField } from "../form";
 import { Banner, Button } from "../ui";
 
-/** `unsettled` is a holiday premium that the law leaves open, which is offered as an allowance. */
+/**
+ * Edits a payslip's allowances. `unsettled` is a holiday premium that the law does not clearly
+ * require, and the owner is offered it as an allowance to add.
+ */
 export default function AllowanceFields({ form, unsettled }) {
 	const { t } = useTranslation();
 	const { fields, append, remove } = useFieldArray({ control: form.control, name: "allowances" });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useDue } from "../../hooks/papers/usePapers";
 import { Button } from "../ui";
 
-/** Offers a contract for someone who is hired and has been sent none. */
+/** Prompts the owner to write a contract for a worker who has not been sent one yet. */
 export default function ContractButton({ hire }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

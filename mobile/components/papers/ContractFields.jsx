@@ -5,8 +5,8 @@ import { formatWeekday, WEEK_ORDER } from "../../utils/text/format";
 import { PickerField, PillsField, SwitchField, TextField } from "../form";
 
 /**
- * The fields for the owner's answers. Unless `isOpen`, it shows only those that are `missing`, and
- * the question of age.
+ * Draws the fields that the owner fills in for a contract. Unless `isOpen`, it shows only the
+ * `missing` ones and the questions about age.
  */
 export default function ContractFields({ form, facts, missing, isOpen }) {
 	const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { Panel, Text } from "../ui";
 
 const PREMIUMS = { worker: WORKER_PREMIUMS, owner: OWNER_PREMIUMS };
 
-/** The worker's household, and the premiums as the insurers really bill them. */
+/** Asks for the worker's household, which affects the tax, and the premiums actually billed. */
 export default function DeductionFields({ form, saving }) {
 	const { t } = useTranslation();
 	const field = (name) => ({ form, name, label: t(`papers.option.${name}`) });

@@ -7,7 +7,7 @@ import { formatWon, today } from "../../utils/text/format";
 import { contractStage, formatPeriod, payslipStage } from "../../utils/text/paperText";
 import { Button, Panel, Row } from "../ui";
 
-/** On a hire's screen: its latest contract and payslip, and for the owner the way to write the next. */
+/** Shows a hire's latest contract and payslip, and gives the owner buttons to write new ones. */
 export default function HirePapers({ hire }) {
 	const { t } = useTranslation();
 	const { navigate } = useNavigation();

@@ -1,6 +1,6 @@
 import { LabelledValue } from "../ui";
 
-/** Rows of `{ label, value, hint }`, as utils/text/paperText.js gives them. */
+/** Draws rows of `{ label, value, hint }`, such as those from utils/text/paperText.js. */
 export default function Lines({ rows, minor }) {
 	return rows.map((row, index) => <LabelledValue key={index} {...row} minor={minor} />);
 }

@@ -7,7 +7,7 @@ import { contractStage, formatPeriod, nameOf, payslipStage } from "../../utils/t
 import { Card, Fact, Stack, Text } from "../ui";
 import StageBadge, { STAGE_HUES } from "./StageBadge";
 
-/** A contract or a payslip in a list, under the other side's name. */
+/** Shows a contract or payslip in a list, headed by the worker's name or the shop's. */
 function PaperCard({ item, kind }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

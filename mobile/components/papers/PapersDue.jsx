@@ -8,7 +8,7 @@ import { Button, Panel, Row } from "../ui";
 
 const ROWS_AT_FIRST = 3;
 
-/** On the dashboard: who is owed a payslip, and who starts without a signed contract. */
+/** Lists on the dashboard the workers who are owed a payslip or have no signed contract. */
 export default function PapersDue({ shopId }) {
 	const { t } = useTranslation();
 	const { navigate } = useNavigation();

@@ -2,7 +2,10 @@ import { useTranslation } from "react-i18next";
 import { printPage, sharePage } from "../../utils/device/printPage";
 import { IconButton } from "../ui";
 
-/** For a screen's title. `page()` gives the HTML, and `name` is the PDF's. */
+/**
+ * The print and share buttons for a screen's header. `page()` returns the HTML, and `name` is the
+ * PDF's file name.
+ */
 export default function PrintButtons({ page, name }) {
 	const { t } = useTranslation();
 	return (

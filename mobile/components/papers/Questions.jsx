@@ -5,12 +5,15 @@ import { SwitchField } from "../form";
 import { Panel, Row, Text } from "../ui";
 
 /**
- * How many shifts are shown. Those that block the payslip come first, and the rest move up as these
- * are settled.
+ * Only this many shifts are listed at once. Those that block the payslip come first, and the rest
+ * move up as those are settled.
  */
 const SHOWN = 5;
 
-/** The shifts of a payslip's period whose hours are not certain. Each opens where it is settled. */
+/**
+ * Lists the shifts in a payslip's period whose hours are uncertain. Tapping one opens the shift,
+ * where it can be settled.
+ */
 export default function Questions({ form, questions }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

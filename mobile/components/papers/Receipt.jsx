@@ -7,7 +7,9 @@ import { deductionRows, formatMinutes, payRows } from "../../utils/text/paperTex
 import { HeroFigure, LabelledValue, Panel } from "../ui";
 import Lines from "./Lines";
 
-/** A payslip's figures: the net pay, then each part with its working, torn off like a till receipt. */
+/**
+ * Shows a payslip's net pay, and then how each part was worked out, in the style of a till receipt.
+ */
 export default function Receipt({ figures, household, note }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
@@ -42,7 +44,7 @@ export default function Receipt({ figures, household, note }) {
 }
 
 const useStyles = makeStyles(({ colors, size }) => ({
-	// iOS dashes a border only when all four sides have one, so three are cut away.
+	// iOS draws a dashed border only when all four sides have one, so this clips away all but the top.
 	tear: { height: size.hairline, overflow: "hidden" },
 	dashes: {
 		height: size.strip,

@@ -5,7 +5,10 @@ import { makeStyles } from "../../src/styles/theming";
 import { IconButton, Text } from "../ui";
 import Photo from "./Photo";
 
-/** A record's photos, to swipe or step through. With none, a placeholder showing `icon`. */
+/**
+ * Shows a record's photos, which can be swiped or stepped through. If there are none, it shows a
+ * placeholder with `icon`.
+ */
 export default function Gallery({ urls, icon }) {
 	const { t } = useTranslation();
 	const styles = useStyles();

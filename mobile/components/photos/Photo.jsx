@@ -6,8 +6,8 @@ import { makeStyles } from "../../src/styles/theming";
 import { Icon } from "../ui";
 
 /**
- * A photo in a box that `style` sizes. Its `icon` shows if there is none, or until it loads. The
- * phone keeps no copy of one that `isSecret`.
+ * Shows a photo in a box whose size comes from `style`. `icon` is shown until the photo loads, or
+ * if there is none. With `isSecret` the photo is not cached on the device.
  */
 export default function Photo({
 	url,

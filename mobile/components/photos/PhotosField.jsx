@@ -41,9 +41,10 @@ function UploadTile({ progress }) {
 }
 
 /**
- * Up to `max` photos as a list of URLs whose first is the cover, or with `single` one URL or null.
- * Each is uploaded as it is picked, so one that fails never keeps the form from saving.
- * `onStart()` and `onUploaded(url)` follow the uploads, even once the screen has closed.
+ * A field for up to `max` photos. Its value is a list of URLs with the cover first, or with
+ * `single` one URL or null. Each photo is uploaded as soon as it is picked, so a failed upload
+ * never stops the form from saving. `onStart()` and `onUploaded(url)` are called even if the screen
+ * has closed in the meantime.
  */
 export default function PhotosField({
 	form,

@@ -8,7 +8,9 @@ import Photo from "./Photo";
 /** Beyond this, a stored photo has no more detail to show. */
 const MOST_ZOOM = 4;
 
-/** A private photo to be read closely, such as a document. It is shown whole until it is enlarged. */
+/**
+ * Shows a private photo that has to be read closely, such as a document, with buttons to zoom in.
+ */
 export default function ZoomablePhoto({ url, label }) {
 	const { t } = useTranslation();
 	const styles = useStyles();

@@ -8,7 +8,7 @@ import { Badge, Card, Fact, Stack, Text } from "../ui";
 import PostActions from "./PostActions";
 import StatusBadge, { STATUS_HUES } from "../posts/StatusBadge";
 
-/** One of an owner's posts, and how its hiring stands. */
+/** Shows one of the owner's posts on the dashboard, with its counts of applicants and hires. */
 function OwnPostCard({ item: post }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

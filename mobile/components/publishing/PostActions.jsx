@@ -2,7 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "../ui";
 
-/** An owner's next steps with a post, as a row of buttons. `main` names the screen to stress. */
+/**
+ * Shows the owner's next steps with a post as buttons. The one that opens the screen named by
+ * `main` is the primary button.
+ */
 export default function PostActions({ post: { id, status, held }, main }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

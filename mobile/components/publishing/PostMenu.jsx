@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { canReopen, useClosePost, useDeletePost, useReopenPost } from "../../hooks/posts/usePosts";
 import { Dialog, IconButton, Row } from "../ui";
 
-/** What an owner can do with a post besides editing it. */
+/** The menu in which an owner closes, reopens, copies or deletes a post. */
 export default function PostMenu({ post, onDeleted }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -4,7 +4,10 @@ import { usePostSummary } from "../../hooks/posts/usePosts";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { Tappable, Text } from "../ui";
 
-/** Each view of an owner's posts: the `filter` that lists it, and its `figure` in the summary. */
+/**
+ * Each view of an owner's posts has a `filter` that lists it, and a `figure` that names its count
+ * in the summary.
+ */
 export const POST_VIEWS = {
 	open: { filter: { status: "open" }, figure: "openCount", hue: "green" },
 	toReview: { filter: { toReview: true }, figure: "newApplicantCount", hue: "amber" },
@@ -12,7 +15,10 @@ export const POST_VIEWS = {
 	closed: { filter: { status: "closed" }, figure: "closedCount", hue: "slate" },
 };
 
-/** The dashboard's figures. Tapping one lists only its posts; tapping it again lists all. */
+/**
+ * Shows the dashboard's counts of posts. Tapping one filters the list, and tapping it again clears
+ * the filter.
+ */
 export default function PostTiles({ shopId, view, onChoose }) {
 	const { t } = useTranslation();
 	const { hues } = useTheme();

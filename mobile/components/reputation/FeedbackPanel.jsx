@@ -26,7 +26,10 @@ function FeedbackDialog({ hireId, feedback: { side, tags }, onClose }) {
 	);
 }
 
-/** Once a hire has a finished shift, what one side has said of the other, and the way to say it. */
+/**
+ * Shows the feedback that this user has given on a hire, and lets them give or change it. It
+ * appears once the hire has a finished shift.
+ */
 export default function FeedbackPanel({ hireId }) {
 	const { t } = useTranslation();
 	const [isOpen, setOpen] = useState(false);

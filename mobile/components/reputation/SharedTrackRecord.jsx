@@ -4,8 +4,8 @@ import TrackRecordBadges from "./TrackRecordBadges";
 const SHOWN_PRAISE = 2;
 
 /**
- * The track record that a seeker has chosen to show owners. If the seeker has not, nothing is
- * drawn, so that the choice cannot be noticed.
+ * Shows the track record that a seeker has chosen to share with owners. Otherwise it draws nothing,
+ * so that an owner cannot tell that the seeker chose not to share.
  */
 export default function SharedTrackRecord({ seekerId }) {
 	const { data: record } = useTrackRecord(seekerId);

@@ -6,7 +6,7 @@ import TagBadges from "./TagBadges";
 const BRIEF_TAGS = 2;
 
 /**
- * A shop's reputation, which is hidden until there is something to show. Use `brief` inside another
+ * Shows a shop's reputation once there is any. `brief` is a short form for use inside another
  * panel.
  */
 export default function ShopReputation({ shopId, brief }) {

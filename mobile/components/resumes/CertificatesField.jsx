@@ -15,7 +15,10 @@ import { Button, Chips } from "../ui";
 const optionsFor = (certificates) =>
 	certificates.map((value) => ({ value, label: certificateName(value) }));
 
-/** A known certificate is kept as its id, which searches find. A private one keeps its issuer and grade too. */
+/**
+ * A recognised certificate is stored as its id, so that searches find it. A private barista
+ * certificate also keeps the typed text, which names its issuer and grade.
+ */
 function entriesFor(typed) {
 	const id = recogniseCertificate(typed);
 	if (!id) return [typed];
@@ -55,7 +58,9 @@ function OtherCertificate({ unlisted, onAdd, onClose }) {
 	);
 }
 
-/** The official certificates of `categories` to tick, and any other by its name. */
+/**
+ * Offers the official certificates of `categories` as chips, and lets the seeker type in any other.
+ */
 export default function CertificatesField({ form, name, categories }) {
 	const { t } = useTranslation();
 	const { field, fieldState } = useController({ control: form.control, name });

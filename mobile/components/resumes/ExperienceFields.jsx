@@ -6,14 +6,17 @@ import { categoryOptions } from "../../utils/text/options";
 import { PickerField, RemovablePanel, TextField } from "../form";
 import { Button } from "../ui";
 
-/** Long service is counted in years, so the months are read back that way. */
+/** From 12 months upwards, the hint repeats the number in years and months. */
 function MonthsField(field) {
 	const months = Number(useWatch({ control: field.form.control, name: field.name }));
 	const hint = Number.isInteger(months) && months >= 12 ? formatMonths(months) : undefined;
 	return <TextField {...field} inputMode="numeric" hint={hint} />;
 }
 
-/** A resume's past jobs. A job's trade is never preset, since the checklist takes it as experience. */
+/**
+ * Edits a resume's past jobs. A job's category is never filled in by default, because the fit
+ * checklist would count it as experience in that category.
+ */
 export default function ExperienceFields({ form }) {
 	const { t } = useTranslation();
 	const { fields, append, remove } = useFieldArray({ control: form.control, name: "experiences" });

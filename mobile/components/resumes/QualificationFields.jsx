@@ -21,8 +21,9 @@ function TradeList({ form, name, choices, onlyWithin }) {
 }
 
 /**
- * The fields that a profile and a resume share, offering what suits `categories`. Whatever else is
- * chosen stays on show so that it can be taken off, unless the record keeps `onlyWithin` them.
+ * Draws the fields that a profile and a resume share, offering the options that suit `categories`.
+ * Options chosen earlier from other categories stay visible so that they can be removed. With
+ * `onlyWithin` they are hidden, for a record that drops them when it is saved.
  */
 export default function QualificationFields({ form, categories, certificatesName, onlyWithin }) {
 	const { t } = useTranslation();

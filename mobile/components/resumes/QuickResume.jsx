@@ -5,7 +5,7 @@ import { formatMonths } from "../../utils/text/format";
 import { ChipsField, DateTimeField } from "../form";
 import { Panel, Text } from "../ui";
 
-/** The few questions from which an applicant's first resume is made. */
+/** Asks a seeker who has no resume a few questions, from which the first one is made. */
 export default function QuickResume({ form, category }) {
 	const { t } = useTranslation();
 	const hasCertificate = useWatch({ control: form.control, name: "hasHealthCertificate" });

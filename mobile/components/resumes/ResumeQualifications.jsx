@@ -5,7 +5,10 @@ import { ChipsField } from "../form";
 import { Panel } from "../ui";
 import QualificationFields from "./QualificationFields";
 
-/** The trades that a resume is for. Their skills and certificates are offered, with those of the `suggested`. */
+/**
+ * Asks which categories a resume is for, and offers the skills and certificates of those and of the
+ * `suggested` categories.
+ */
 export default function ResumeQualifications({ form, suggested }) {
 	const { t } = useTranslation();
 	const wanted = useWatch({ control: form.control, name: "categories" }) ?? [];

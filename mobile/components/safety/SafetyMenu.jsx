@@ -7,8 +7,8 @@ import { Dialog, IconButton, Row, SharedWindow } from "../ui";
 import ReportDialog from "./ReportDialog";
 
 /**
- * A block hides the content of these screens. The screens beneath them may show the same person's
- * content too.
+ * Blocking a user hides their records of these types, so the app goes back to the tabs afterwards.
+ * Going back only one screen could land on another of that user's records.
  */
 const HIDDEN_BY_A_BLOCK = ["shop", "post", "premises"];
 
@@ -48,9 +48,9 @@ function Choices({ target, userId, onBlock, onClose }) {
 }
 
 /**
- * An icon button that reports `target`, a `{ type, id }`, and blocks its author, `userId`. It is
- * absent from one's own content. `onBlock` replaces the plain block, question and all; with neither
- * prop the button only reports.
+ * An icon button for reporting `target`, a `{ type, id }`, and blocking its author, `userId`. It is
+ * not drawn on the user's own content. `onBlock` replaces the usual block, including its
+ * confirmation. With neither `userId` nor `onBlock`, the button only reports.
  */
 export default function SafetyMenu({ target, userId, onBlock }) {
 	const { t } = useTranslation();

@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 import { Button, IconButton } from "../ui";
 import ShareDialog from "./ShareDialog";
 
-/** An icon that shares a `post` or a `shop`; with a `label`, a whole button. */
+/**
+ * Opens the dialog for sharing a `post` or a `shop`. It is only an icon unless it has a `label`.
+ */
 export default function ShareButton({ label, ...shared }) {
 	const { t } = useTranslation();
 	const [isOpen, setOpen] = useState(false);

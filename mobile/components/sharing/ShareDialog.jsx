@@ -8,7 +8,7 @@ import { CAN_SHARE_LINKS, shareLink } from "../../utils/device/shareLink";
 import { formatWage } from "../../utils/text/postText";
 import { Dialog, Row, Text } from "../ui";
 
-/** The ways to pass on a `post` or a `shop`. Its owner can also print a poster. */
+/** Lists the ways to share a `post` or a `shop`. Its owner can also print a poster. */
 export default function ShareDialog({ post, shop = post.shop, isMine, onClose }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

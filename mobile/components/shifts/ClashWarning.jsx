@@ -2,7 +2,9 @@ import { useTranslation } from "react-i18next";
 import { formatShiftTime } from "../../utils/text/shiftText";
 import { Banner } from "../ui";
 
-/** Says which of the user's own shifts a post would run into. `clashes` come from `useClashes`. */
+/**
+ * Warns that a post overlaps shifts that the user already has. `clashes` come from `useClashes`.
+ */
 export default function ClashWarning({ clashes }) {
 	const { t } = useTranslation();
 	const [first, ...others] = clashes;

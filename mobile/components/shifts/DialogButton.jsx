@@ -1,7 +1,10 @@
 import { useState } from "react";
 import { Button } from "../ui";
 
-/** A button, or a control given `as`, that opens `dialog(close)`. */
+/**
+ * A button that opens the dialog returned by `dialog(close)`. `as` replaces the button with another
+ * control, such as a Row.
+ */
 export default function DialogButton({ as: Control = Button, dialog, ...control }) {
 	const [isOpen, setOpen] = useState(false);
 	return (

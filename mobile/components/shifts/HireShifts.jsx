@@ -45,7 +45,10 @@ function OwnerRow({ hire }) {
 	);
 }
 
-/** On a hire's screen: the way to its shifts, and to more of them. */
+/**
+ * Links a hire's screen to its shifts. The owner can also add a shift or ask the worker back, and
+ * the worker can choose whether to be asked.
+ */
 export default function HireShifts({ hire }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

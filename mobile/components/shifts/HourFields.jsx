@@ -12,7 +12,7 @@ export function BreakField({ form, hint }) {
 	return <TextField {...{ form, label, hint }} name="breakMinutes" inputMode="numeric" />;
 }
 
-/** Shown only to those paid by the delivery. */
+/** Asks for the number of deliveries, but only if the shift pays a fee for each one. */
 export function DeliveriesField({ form, shift }) {
 	const { t } = useTranslation();
 	if (!shift.terms.perDeliveryFee) return null;

@@ -48,7 +48,7 @@ function Links({ hasNext }) {
 	);
 }
 
-/** The worker's day: the next shift in full, then the others from `query`. */
+/** Shows the worker's next shift in full, followed by the other shifts from `query`. */
 export default function MyShifts({ query }) {
 	const { t } = useTranslation();
 	const now = useNow();

@@ -7,7 +7,7 @@ import { FormDialog, PickerField, ShiftFields } from "../form";
 import { Text } from "../ui";
 import { BreakField, DateField } from "./HourFields";
 
-/** These hours on the first day on which they are still ahead. */
+/** Returns these hours with today's date, or with tomorrow's if they have already begun today. */
 function nextTime({ startTime, endTime }, now) {
 	const isPast = hasBegun(hoursOn(today(), { startTime, endTime }), now);
 	return { date: addDays(today(), isPast ? 1 : 0), startTime, endTime };
@@ -36,7 +36,7 @@ export function MoveDialog({ shift, onClose }) {
 	);
 }
 
-/** A shift for one of `hires`, on `date` if that is chosen already. */
+/** Adds a shift to one of `hires`. `date` sets the day if the owner has already chosen one. */
 export function AddDialog({ hires, date, onClose }) {
 	const { t } = useTranslation();
 	const hours = nextTime(hires[0].terms, useNow());
@@ -55,7 +55,10 @@ export function AddDialog({ hires, date, onClose }) {
 	);
 }
 
-/** `person` is `{ id, displayName }`, and `hours` those that were last worked. */
+/**
+ * Asks a regular back for a day. `person` is `{ id, displayName }`, and the form starts with
+ * `hours`, which are those that the person last worked.
+ */
 export function AskBackDialog({ person, hours, onClose }) {
 	const { t } = useTranslation();
 	const form = useAskBackForm(person.id, nextTime(hours, useNow()), onClose);

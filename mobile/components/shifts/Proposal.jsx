@@ -1,4 +1,4 @@
-// Proposing a shift's hours, and answering the other side's.
+// Either side can propose the hours that a shift really took, and the other side answers.
 import { describeSpan } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { useSide } from "../../hooks/hires/useHires";
@@ -51,7 +51,10 @@ export const AgreeButton = ({ shift }) => (
 	<AnswerButton shift={shift} answer="agreed" kind="primary" />
 );
 
-/** The proposal that waits, with the answers that are not the screen's main action. */
+/**
+ * Shows an unanswered proposal, with a button to withdraw or decline it. The button that agrees to
+ * it is in the screen's footer.
+ */
 export function ProposalPanel({ shift }) {
 	const { t } = useTranslation();
 	const { proposal } = shift;

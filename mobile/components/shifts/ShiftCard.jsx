@@ -14,7 +14,7 @@ import { Badge, Card, Fact, Stack, Text } from "../ui";
 import { ownerActionFor } from "./OwnerActions";
 import { workerFollowUpFor } from "./WorkerActions";
 
-/** One shift in a list, with its one next action if it waits for the user. */
+/** Shows one shift in a list, with a button if the shift is waiting for this user to act. */
 function ShiftCard({ item: shift }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

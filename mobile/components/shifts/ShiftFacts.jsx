@@ -10,7 +10,7 @@ import ChatButton from "../people/ChatButton";
 import Quote from "../people/Quote";
 import { Badge, Fact, Stack, Text } from "../ui";
 
-/** Chat and Call, for the other side of a shift. */
+/** Shows the buttons for calling and chatting with the other person on a shift. */
 function Contact({ shift }) {
 	const hire = useHire(shift.hireId).data;
 	const isOwner = useSide(shift) === "owner";
@@ -24,7 +24,7 @@ function Contact({ shift }) {
 	);
 }
 
-/** When, where, how to get in, and what it pays. */
+/** Shows a shift's time, shop and pay. Before it starts, the worker also sees how to get there. */
 export default function ShiftFacts({ shift, now }) {
 	const { t } = useTranslation();
 	const { terms, status } = shift;

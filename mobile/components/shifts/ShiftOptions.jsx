@@ -73,7 +73,7 @@ function OwnerRows({ shift, now }) {
 	);
 }
 
-/** Whatever else can be done with a shift, beneath its main action. */
+/** Lists the less common actions on a shift, apart from its main one. */
 export default function ShiftOptions({ shift, now }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -1,4 +1,4 @@
-// What is on record of a shift, which both sides read alike.
+// These panels show what is on record about a shift. The owner and the worker see the same.
 import { earlyMinutesOf } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { describeEvent, formatClaim, formatClock, formatMinutes } from "../../utils/text/shiftText";

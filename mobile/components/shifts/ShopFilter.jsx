@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Chips } from "../ui";
 
-/** A choice of one of several shops. It is absent for an owner with one. */
+/** Lets the owner filter by shop. It is not drawn for an owner who has only one. */
 export default function ShopFilter({ shops = [], value, onChange }) {
 	const { t } = useTranslation();
 	if (shops.length < 2) return null;

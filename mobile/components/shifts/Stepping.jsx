@@ -1,6 +1,6 @@
 import { IconButton, Stack, Text } from "../ui";
 
-/** A period's name between two arrows. `onStep` gets -1 or 1. */
+/** Shows the name of a week or month between two arrows. `onStep` is called with -1 or 1. */
 export default function Stepping({ title, backLabel, nextLabel, onStep }) {
 	return (
 		<Stack row gap="xs">

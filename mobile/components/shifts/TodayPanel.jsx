@@ -31,7 +31,10 @@ function Heading({ total, shopId }) {
 	);
 }
 
-/** The top of the dashboard: today at every shop. An owner who has hired nobody sees none of it. */
+/**
+ * Shows today's shifts at all shops, at the top of the dashboard. It is not drawn for an owner who
+ * has hired nobody.
+ */
 export default function TodayPanel() {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

@@ -35,7 +35,7 @@ function Day({ day: { date, planned = 0, gaps = 0 }, isChosen, onChoose }) {
 	);
 }
 
-/** Seven days, each with how many are to work it or, in rose, how many are missing. */
+/** Shows seven days, each with its number of planned shifts or, in red, its number of gaps. */
 export default function WeekStrip({ from, shopId, date, onChoose }) {
 	const { t } = useTranslation();
 	const styles = useStyles();

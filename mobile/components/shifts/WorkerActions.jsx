@@ -47,7 +47,10 @@ function MainButton({ shift, now }) {
 	return <Button disabled kind="quiet" icon="log-in" label={t("shifts.clockIn.from", { when })} />;
 }
 
-/** For a shift that `isAhead`: one main button, from "I'll be there" to clocking out. */
+/**
+ * Shows the worker's buttons for a shift that `isAhead`. The main one goes from confirming to
+ * clocking in and then to clocking out.
+ */
 export default function WorkerActions({ shift, now }) {
 	const { t } = useTranslation();
 	const callingOff = useCallingOff(shift);

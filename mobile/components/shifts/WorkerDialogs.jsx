@@ -46,7 +46,10 @@ export function CodeField({ form }) {
 	);
 }
 
-/** `reason` says why the position was of no use, if it was tried. */
+/**
+ * Asks for the shop's clock-in code. If clocking in by location was tried first, `reason` says why
+ * it failed.
+ */
 export function CodeDialog({ shift, reason, onClose }) {
 	const { t } = useTranslation();
 	const form = useClockCodeForm(shift, onClose);

@@ -3,7 +3,7 @@ import { usePinFix } from "../../hooks/shops/usePinFix";
 import PositionProblem from "../map/PositionProblem";
 import { Button } from "../ui";
 
-/** For an owner who set the pin from afar and is now at the shop. */
+/** Moves a shop's pin to the phone's position, for an owner who first placed it from elsewhere. */
 export default function PinFix({ shop }) {
 	const { t } = useTranslation();
 	const { find, pending, problem } = usePinFix(shop);

@@ -27,7 +27,10 @@ function Verdict({ listing, region }) {
 	);
 }
 
-/** The converted deposit against its region's threshold. If that is unknown, the buyer picks. */
+/**
+ * Compares the converted deposit with the Commercial Building Lease Protection Act's threshold for
+ * the listing's region. If the region is unknown, the buyer picks it.
+ */
 export default function LeaseActRegion({ listing }) {
 	const { t } = useTranslation();
 	const [picked, setPicked] = useState(null);

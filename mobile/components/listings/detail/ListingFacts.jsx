@@ -15,7 +15,7 @@ const FACTS = [
 	"monthlyProfit",
 ];
 
-/** What the seller says of the place. */
+/** Shows the seller's description and the facts that the seller has given about the premises. */
 export default function ListingFacts({ listing }) {
 	const { t } = useTranslation();
 	const facts = listingFacts(listing, FACTS);

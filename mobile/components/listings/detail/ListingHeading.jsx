@@ -8,7 +8,7 @@ import { Banner, Fact, HeroFigure, Stack, Text } from "../../ui";
 import ListingBadges from "../ListingBadges";
 import ListingMeasures from "../ListingMeasures";
 
-/** The top of a listing: what it is, where, whose and for how much. */
+/** Draws the top of a listing's screen: its photos, title, place, seller and price. */
 export default function ListingHeading({ listing }) {
 	const { t } = useTranslation();
 	const { point } = useOrigin();

@@ -7,7 +7,7 @@ export default function StatusBanner({ listing: { status, reservedThreadId } }) 
 	if (status === "open") return null;
 	if (status === "done")
 		return <Banner hue="slate" icon="checkmark-circle" message={t("listings.detail.done")} />;
-	// The server names the reserved chat only to the two who are in it.
+	// The server sends `reservedThreadId` only to the seller and the buyer who holds the reservation.
 	return reservedThreadId ? (
 		<Banner hue="green" icon="bookmark" message={t("listings.detail.reservedForMe")} />
 	) : (

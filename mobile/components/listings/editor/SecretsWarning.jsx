@@ -2,7 +2,9 @@ import { useTranslation } from "react-i18next";
 import { useSecretsIn } from "../../../hooks/listings/useListingSecrets";
 import { Banner } from "../../ui";
 
-/** Shows while one field of a confidential listing holds something that names the seller. */
+/**
+ * Warns the seller while a field of a confidential listing contains text that could identify them.
+ */
 export default function SecretsWarning({ form, name }) {
 	const { t } = useTranslation();
 	const secrets = useSecretsIn(form, [name]);

@@ -4,7 +4,10 @@ import { useMyShops } from "../../../hooks/shops/useShops";
 import { FieldFrame } from "../../form";
 import { Chip, Stack } from "../../ui";
 
-/** Fills in the place from one of the seller's shops. Its name is left out, as it may be a secret. */
+/**
+ * Fills in the address, position and trade from one of the seller's shops. The shop's name is not
+ * copied, because the listing may be confidential.
+ */
 export default function ShopChips({ form }) {
 	const { t } = useTranslation();
 	const shops = useMyShops().data ?? [];

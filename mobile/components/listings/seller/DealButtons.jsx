@@ -4,7 +4,7 @@ import { useChangeListing } from "../../../hooks/listings/useListings";
 import { Button } from "../../ui";
 import ReserveDialog from "./ReserveDialog";
 
-/** The moves that a seller can make from a listing's status. */
+/** Shows the buttons that move a listing on from its status: reserve, reopen or finish. */
 export default function DealButtons({ listing: { id, status }, kind }) {
 	const { t } = useTranslation();
 	const [isReserving, setReserving] = useState(false);

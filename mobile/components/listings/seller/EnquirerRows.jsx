@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useEnquirers } from "../../../hooks/listings/useListings";
 import { Button, Row } from "../../ui";
 
-/** A listing's enquirers, each with the `rowFor(enquirer)` props of a Row. */
+/** Lists a listing's enquirers. `rowFor(enquirer)` returns the props of each one's Row. */
 export default function EnquirerRows({ id, rowFor }) {
 	const { t } = useTranslation();
 	const query = useEnquirers(id);

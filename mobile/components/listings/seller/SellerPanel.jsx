@@ -4,7 +4,7 @@ import { Panel, Row } from "../../ui";
 import EnquirerRows from "./EnquirerRows";
 import Interest from "./Interest";
 
-/** What only its seller sees of a listing: who is interested, and how much each of them knows. */
+/** Shows the seller how much interest a listing has had, and to which enquirers it is revealed. */
 export default function SellerPanel({ listing }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

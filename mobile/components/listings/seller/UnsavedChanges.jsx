@@ -4,8 +4,8 @@ import { useHasListingDraft } from "../../../src/stores/useListingStore";
 import { Banner, Button } from "../../ui";
 
 /**
- * Tells the seller that a draft holds unsaved changes. The editor can be left without a question,
- * so the seller might otherwise think that buyers already see them.
+ * Tells the seller that a draft holds unsaved changes. The editor does not warn when it is left, so
+ * the seller might otherwise think that buyers can already see them.
  */
 export default function UnsavedChanges({ listing }) {
 	const { t } = useTranslation();

@@ -2,7 +2,10 @@ import { useTranslation } from "react-i18next";
 import { useEditorBudgetQuestion } from "../../../hooks/hiring/useCost";
 import { Button } from "../../ui";
 
-/** A post that is still private is saved as a draft or published; a closed one can be reopened. */
+/**
+ * Shows the editor's buttons, which depend on the post's status. An unpublished post can be saved
+ * as a draft or published, an open one saved, and a closed one saved or reopened.
+ */
 export default function EditorFooter({ editor, step }) {
 	const { t } = useTranslation();
 	const { form, post, place } = editor;

@@ -14,7 +14,10 @@ function formatWait(t, total) {
 	return parts.filter(Boolean).join(" ");
 }
 
-/** Says how today's shift stands against the clock, since its hours alone can mislead at night. */
+/**
+ * Says whether today's shift is still ahead, has begun or has ended, because the hours alone can
+ * mislead when a post is written at night.
+ */
 function Timing({ editor: { values, set, followHours, chooseDay } }) {
 	const { t } = useTranslation();
 	const [now] = useState(Date.now);

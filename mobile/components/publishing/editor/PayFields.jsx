@@ -13,7 +13,7 @@ import { optionsOf } from "../../../utils/text/options";
 import { PillsField, SwitchField, TextField } from "../../form";
 import { Stack } from "../../ui";
 
-/** How the pay is quoted, its amount beside the least that the law allows, and how many are wanted. */
+/** Asks for the pay type, the amount and the headcount, and shows the legal minimum as a hint. */
 export default function PayFields({ editor: { form, values, shop, followPayType } }) {
 	const { t } = useTranslation();
 	const { rates } = useConfig();

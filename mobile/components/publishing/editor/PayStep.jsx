@@ -12,7 +12,9 @@ import PayFields from "./PayFields";
 import PostPreview from "./PostPreview";
 import WordingNote from "./WordingNote";
 
-/** Templates for one day are worded for today. */
+/**
+ * One-day templates say "today" in their text, which is wrong once the owner picks another date.
+ */
 const SAYS_TODAY = /오늘|\b(today|tonight)\b/i;
 
 /**

@@ -5,7 +5,7 @@ import { describeNeeds, formatWorkDates } from "../../../utils/text/postText";
 import PostSummary from "../../posts/PostSummary";
 import { Card, Fact, Text } from "../../ui";
 
-/** The post as seekers will see it, from values that may still be half typed. */
+/** Previews the post as seekers will see it. The form's values may still be incomplete. */
 export default function PostPreview({ values, shop }) {
 	const { t } = useTranslation();
 	if (!isRealDate(values.startDate) || !values.startTime || !values.endTime) return null;
@@ -17,7 +17,7 @@ export default function PostPreview({ values, shop }) {
 		perDeliveryFee: parseWon(values.perDeliveryFee),
 		adultsOnly: values.adultsOnly || VENUES[shop.category].drinkLed,
 	};
-	// The summary above has already said the rest.
+	// Experience and age are left out, because PostSummary already shows them as badges.
 	const { experience, age, ...unsaid } = describeNeeds(post);
 	const needs = Object.entries(unsaid).flatMap(([name, value]) =>
 		value ? `${t(`posts.term.${name}`)}: ${value.replaceAll("\n", ", ")}` : [],

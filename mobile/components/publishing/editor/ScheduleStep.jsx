@@ -38,7 +38,8 @@ function Days({ form, values }) {
 function When({ editor }) {
 	const { t } = useTranslation();
 	const { values, set, chooseDay } = editor;
-	// A range's two dates may be equal for a moment while they are being typed, and it stays a range.
+	// The choice is kept in state and not derived from the dates, because a range's two dates can be
+	// equal for a moment while they are being entered.
 	const [length, setLength] = useState(isOneDay(values) ? "oneDay" : values.period);
 	const label = t("posts.field.period");
 

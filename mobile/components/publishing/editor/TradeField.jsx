@@ -19,7 +19,7 @@ const INPUTS = {
 	perDeliveryFee: number,
 };
 
-/** The input for one of the post fields that only some trade has. */
+/** Draws the input for a post field that only some categories have, such as a rider's vehicle. */
 export default function TradeField({ form, name }) {
 	const { t } = useTranslation();
 	const { Field, ids, ...props } = INPUTS[name];

@@ -2,7 +2,7 @@ import { findUnfairWording } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../ui";
 
-/** Points out words that choose people by sex, age or looks. It never stops a post. */
+/** Warns about wording that selects people by sex, age or looks. It never blocks publishing. */
 export default function WordingNote({ values: { title, description }, children }) {
 	const { t } = useTranslation();
 	const findings = findUnfairWording(`${title}\n${description}`);

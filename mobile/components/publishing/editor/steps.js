@@ -35,5 +35,5 @@ const FORM_STEPS = [
 
 const WITH_TEMPLATES = [{ name: "template", Body: TemplateStep, fields: [] }, ...FORM_STEPS];
 
-/** Only a post that starts from nothing is offered templates. */
+/** The template step is added only when the owner starts a new post from scratch. */
 export const stepsFrom = (firstStep) => (firstStep === "template" ? WITH_TEMPLATES : FORM_STEPS);
