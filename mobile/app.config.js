@@ -27,7 +27,7 @@ const TEXTS = {
 	},
 };
 
-/** Requested by the template or a library (most by Notifee) for things that this app never does. */
+/** Expo's template and the libraries, chiefly Notifee, request these. The app uses none of them. */
 const UNUSED_PERMISSIONS = [
 	"ACCESS_NOTIFICATION_POLICY",
 	"ACCESS_WIFI_STATE",
@@ -39,14 +39,15 @@ const UNUSED_PERMISSIONS = [
 	"USE_FULL_SCREEN_INTENT",
 ];
 
-/** Notifee ships its Android core as a local Maven repository, and has no plugin to say so. */
+/** Notifee ships its Android core as a local Maven repository, but has no plugin that adds it. */
 const NOTIFEE_REPOSITORY = path.join(
 	path.dirname(require.resolve("@notifee/react-native/package.json")),
 	"android/libs",
 );
 
 module.exports = {
-	// This names the native projects too, which need Latin letters; `locales` has what users see.
+	// This also names the native projects, so it must be in Latin letters. The names that users see
+	// are in `locales`.
 	name: TEXTS.en.CFBundleDisplayName,
 	slug: "local-part-time-job",
 	scheme: "localparttimejob",
@@ -88,7 +89,7 @@ module.exports = {
 	plugins: [
 		"@react-native-community/datetimepicker",
 		"@rnmapbox/maps",
-		// It adds a build step that uploads source maps, which fails without a Sentry account.
+		// Sentry's plugin adds a build step that uploads source maps, which fails without an account.
 		...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
 		"expo-background-task",
 		"expo-font",
@@ -111,7 +112,8 @@ module.exports = {
 			{
 				locationAlwaysPermission: false,
 				locationAlwaysAndWhenInUsePermission: false,
-				// The library always links CoreMotion, and the App Store refuses that with no text.
+				// The library always links CoreMotion, and the App Store rejects an app that does so without
+				// this usage text.
 				motionUsagePermission: TEXTS.ko.NSMotionUsageDescription,
 			},
 		],

@@ -5,6 +5,6 @@ import "./services/pollingService";
 import { startCrashReports } from "./services/crashService";
 
 registerRootComponent(App);
-// This comes second, because import() works only once Expo has been loaded. Nothing has been drawn
-// yet.
+// This comes second, because import() works only once Expo has loaded. It still runs before
+// anything is drawn.
 startCrashReports();

@@ -1,4 +1,4 @@
-// Expo's own fetch is a stub under Jest; this keeps Node's, which reaches the real server.
+// Expo's own fetch is a stub under Jest. This keeps Node's fetch, which can reach the test server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 
 const UNCOMPILED =

@@ -10,17 +10,19 @@ config.maxWorkers = Math.max(2, config.maxWorkers);
 config.transformer.getTransformOptions = async (entryFiles, { dev, platform }) => {
 	if (!dev && platform !== "web" && !extra.apiUrl)
 		throw new Error("A phone's release build needs API_URL. Put it in mobile/.env.");
-	// A module is evaluated when first used, not at launch.
+	// Inline requires make each module run when it is first used, and not at launch.
 	return { transform: { experimentalImportSupport: true, inlineRequires: true } };
 };
 
-// The web build inlines app.config.js, which Metro's cache does not otherwise notice changing.
+// The web build inlines app.config.js, and Metro's cache would not otherwise notice a change to it.
 config.cacheVersion = JSON.stringify({ version, extra });
 
-// The domain words every problem itself, so zod's own translations (40 KB gzipped) are left out.
+// The domain has its own text for every problem, so zod's translations (40 KB gzipped) are left
+// out.
 const isZodLocales = ({ originModulePath }, name) =>
 	/^\.\.\/locales\/index\.c?js$/.test(name) && originModulePath.includes("/zod/");
-// Browsers animate with CSS, and gestures work without Reanimated (130 KB gzipped).
+// Reanimated (130 KB gzipped) is left out of the web build, where CSS does the animations and the
+// gestures work without it.
 const isReanimatedOnWeb = (name, platform) =>
 	platform === "web" && name === "react-native-reanimated";
 

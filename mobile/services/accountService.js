@@ -4,7 +4,10 @@ import { useSessionStore } from "../src/stores/useSessionStore";
 import { api } from "./httpClient";
 import { beginSession, forgetSession } from "./sessionService";
 
-/** The server gives a code only once, so it is held until the user says that it is kept. */
+/**
+ * The server sends a recovery code only once, so it is shown until the user confirms having kept
+ * it.
+ */
 function offerRecoveryCode({ recoveryCode = null }) {
 	useSessionStore.setState({ recoveryCode });
 	if (recoveryCode) useCodeReminderStore.setState({ isDue: true });
@@ -25,7 +28,8 @@ async function enter(session) {
 export async function signIn({ loginId, password, create }) {
 	const session = await api.post("/sign-in", withDeviceKey({ loginId, password, create }));
 	await enter(session);
-	// An account that exists but was never set up may have lost its first code with a lost answer.
+	// If an account exists but was never set up, the answer to its sign-up may have been lost, and its
+	// first recovery code with it. The user is then given a new code, or reminded to get one.
 	if (session.recoveryCode || session.user.roles.length > 0) return;
 	useCodeReminderStore.setState({ isDue: true });
 	// If this fails too, the reminder still leads to a new code.
@@ -35,8 +39,8 @@ export async function signIn({ loginId, password, create }) {
 let isNewPasswordInDoubt = false;
 
 /**
- * If the answer to `replace()` is lost, the password may have changed all the same, and the new
- * recovery code is lost with it. `tryNew()` finds out, by getting a code with the new password.
+ * If the answer to `replace()` is lost, the password may have changed anyway, and the new recovery
+ * code is lost too. `tryNew()` finds out, by using the new password to get another code.
  */
 async function replacePassword(replace, tryNew) {
 	try {
@@ -65,7 +69,7 @@ function keepAccount(user) {
 
 export const changeAccount = async (changes) => keepAccount(await api.put("/me", changes));
 
-/** It sends only the one switch, so it does not undo what another device has done to the others. */
+/** Sends only the one switch, so that it cannot undo another device's changes to the others. */
 export async function setTopicMuted({ topic, isMuted }) {
 	const path = `/me/muted-topics/${topic}`;
 	await (isMuted ? api.put(path) : api.delete(path));
@@ -79,7 +83,7 @@ export async function setTopicMuted({ topic, isMuted }) {
 export async function refreshAccount() {
 	const { token, user: stored } = useSessionStore.getState();
 	const user = token && (await api.get("/me").catch(() => null));
-	// A change or sign-out made meanwhile is newer than this answer.
+	// If the user changed the account or signed out in the meantime, this answer is out of date.
 	if (user && useSessionStore.getState().user === stored) useSessionStore.setState({ user });
 }
 
@@ -92,7 +96,7 @@ export const changePassword = ({ password, newPassword }) =>
 export const renewRecoveryCode = async (proof) =>
 	offerRecoveryCode(await api.put("/me/recovery-code", proof));
 
-/** It takes the password, so that someone who borrows the phone cannot do it. */
+/** Checks the password first, so that someone who borrows the phone cannot delete the account. */
 export async function deleteAccount({ password }) {
 	await api.put("/me/password-check", { password });
 	await api.delete("/me");

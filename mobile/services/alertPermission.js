@@ -4,7 +4,9 @@ import { focusManager } from "@tanstack/react-query";
 import { useDeviceTokenStore } from "../src/stores/useDeviceTokenStore";
 import { allowAlerts } from "../utils/device/systemAlerts";
 
-/** After writing a record of one of these kinds, the user waits for other people to answer. */
+/**
+ * After writing a record of one of these topics, the user is waiting for someone else to answer.
+ */
 const AWAITED_TOPICS = ["applications", "offers", "posts", "listings"];
 
 /** Shows the prompt once on this device, and only while the app is in front. */

@@ -2,7 +2,7 @@ import { sentryDsn } from "../src/config/keys";
 
 let loading = null;
 
-/** Starts Sentry, if the build has a DSN. The app is the same whether or not that works. */
+/** Starts Sentry if the build has a DSN. The app works the same if Sentry fails to load. */
 export function startCrashReports() {
 	if (!sentryDsn()) return;
 	loading = import("./sentry")
@@ -10,5 +10,5 @@ export function startCrashReports() {
 		.catch(() => null);
 }
 
-/** For an error that was caught to keep the app alive. Sentry hears of unhandled ones by itself. */
+/** Reports an error that the app has caught. Sentry picks up unhandled errors by itself. */
 export const reportCrash = async (error) => (await loading)?.(error);

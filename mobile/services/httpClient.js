@@ -8,14 +8,17 @@ const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
-/** A call that failed, with a `message` fit to show. `status` is 0 if no answer came. */
+/**
+ * The error for a failed call. Its `message` can be shown to users. `status` is 0 if no answer
+ * came.
+ */
 export class ApiError extends Error {
 	constructor(status, { code, message, fields }) {
 		super(message);
 		Object.assign(this, { status, code, fields });
 	}
 
-	/** A request with no answer may still have been carried out, which a refused one never is. */
+	/** After a lost answer or a server fault, the request may still have been carried out. */
 	get mayHaveWorked() {
 		return this.status === 0 || this.status >= 500;
 	}
@@ -38,7 +41,7 @@ export function requestHeaders() {
 }
 
 async function readAnswer(response) {
-	// As text, a file would lose its byte order mark.
+	// Files are read as bytes, because reading them as text would drop the byte order mark.
 	if (/^text\/(csv|calendar)/.test(response.headers.get("content-type")))
 		return new Uint8Array(await response.arrayBuffer());
 	const text = await response.text();
@@ -103,17 +106,18 @@ async function answerOf(exchanging) {
 
 const request = (...call) => answerOf(exchange(...call));
 
-/** The keys of the creates whose outcome is not known, by path and body. */
+/** Holds the idempotency keys of POSTs whose outcome is unknown, looked up by path and body. */
 const keysInDoubt = new Map();
 onUserLeft(() => keysInDoubt.clear());
 
 /**
- * Sends an Idempotency-Key, so that a lost answer can be asked for again, here and then by the
- * user, with no second record. A caller whose body may change between tries gives its own `key`.
+ * Sends a POST with an Idempotency-Key, so that repeating it cannot create a second record. If no
+ * answer comes it retries once, and a later retry by the user reuses the same key. A caller whose
+ * body may change between attempts passes its own `key`.
  */
 async function post(path, body, key) {
 	const { token } = useSessionStore.getState();
-	// An idempotency key belongs to one account, so the keys are forgotten when the user leaves.
+	// An idempotency key belongs to an account, so none is sent when nobody is signed in.
 	if (!token) return request("POST", path, body);
 	const call = JSON.stringify([path, body]);
 	const headers = { "idempotency-key": key ?? keysInDoubt.get(call) ?? randomUUID() };
@@ -130,7 +134,9 @@ async function post(path, body, key) {
 	}
 }
 
-/** Ends the session of `token`, which need not be the present one. Resolves to whether it is over. */
+/**
+ * Ends the session of `token`, which need not be the current one, and resolves to whether it ended.
+ */
 export const endSessionOf = (token) =>
 	exchange("POST", "/sign-out", undefined, { authorization: `Bearer ${token}` }).then(
 		({ status, answer }) => status === 200 || answer?.error?.code === "unauthorized",
@@ -142,7 +148,7 @@ export const api = {
 	post,
 	put: (path, body) => request("PUT", path, body),
 	delete: (path) => request("DELETE", path),
-	/** For an answer that grows with the account, and may run to many megabytes. */
+	/** Allows a longer timeout, for an answer that may run to many megabytes. */
 	download: (path) => request("GET", path, undefined, undefined, DOWNLOAD_TIMEOUT_MS),
 	upload: (path, form, onProgress) => answerOf(exchangeForm(path, form, onProgress)),
 };

@@ -1,4 +1,4 @@
-// The one socket of the whole app, and what its events do to the open screens.
+// This module owns the app's only socket, and refreshes the open screens when its events arrive.
 import { NOTICE_KINDS, TOPICS } from "@local-part-time-job/domain";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { SERVER_URL } from "../src/config/server";
@@ -13,12 +13,15 @@ import { refreshTopics } from "./queryCache";
 import { expireSession } from "./sessionService";
 import { fetchMessages, uploadChatPhoto } from "./threadService";
 
-/** A burst of events costs one round of requests. */
+/** Events are gathered for this long, so that a burst of them causes only one round of requests. */
 const GATHER_MS = 150;
 
 const listeners = new Set();
 
-/** Calls `handler(event, payload)` for each event from the server. Gives a function that stops. */
+/**
+ * Calls `handler(event, payload)` for each new message or notice. It returns a function that
+ * unsubscribes.
+ */
 export function onServerEvent(handler) {
 	listeners.add(handler);
 	return () => listeners.delete(handler);
@@ -39,7 +42,8 @@ const refreshAll = () => refreshSoon(TOPICS);
 const refreshThreads = () => refreshSoon(["threads"]);
 
 function keepScreensFresh(connection) {
-	// At launch the screens have only just loaded. After any break they may have missed events.
+	// On the first connection the screens have only just loaded, so only the threads are refreshed.
+	// After a break, any screen may have missed events.
 	let hadBreak = false;
 	for (const event of ["disconnect", "connect_error"])
 		connection.on(event, () => (hadBreak = true));
@@ -90,5 +94,6 @@ export function goLive(token) {
 	};
 }
 
-// React unmounts a moment later, and in that moment a message could reach the emptied stores.
+// The chat is stopped at once, because React unmounts a moment later, and in that moment a message
+// could be written to the emptied stores.
 onUserLeft(() => useLiveStore.getState().chat?.stop());

@@ -5,7 +5,7 @@ import { useSessionStore } from "../src/stores/useSessionStore";
 import { askPermission } from "../utils/device/prompts";
 
 const FIX_TIMEOUT_MS = 8000;
-/** A phone lying on a table drifts this much, which should not reshuffle a list. */
+/** The position of a phone at rest drifts by up to this much, which should not reorder a list. */
 const JITTER_M = 30;
 
 let awaitedFix = null;
@@ -13,15 +13,20 @@ let awaitedFix = null;
 const pointOf = (position) =>
 	position && { lat: position.coords.latitude, lng: position.coords.longitude };
 
-/** Shows the system's prompt if it still may, and resolves to whether location is allowed. */
+/**
+ * Shows the system's prompt if it is still allowed to, and resolves to whether location is granted.
+ */
 export const requestLocationPermission = async () => (await permission(true)) === "granted";
 
-/** "granted", "denied" or "undetermined". */
+/**
+ * Resolves to "granted", "denied" or "undetermined". With `ask` it may show the system's prompt.
+ */
 async function permission(ask) {
 	try {
 		const { status } = await Location.getForegroundPermissionsAsync();
-		// "Allow once" and Safari forget the answer, which Android then calls "denied". So someone who
-		// allowed it before is asked again, and only once, since a refusal erases the fix.
+		// The permission lapses after "Allow once" and in Safari, and Android then reports "denied". A
+		// stored position shows that the user allowed it before, so they are asked again. This happens
+		// only once, because a refusal erases that position.
 		const hasLapsed = useOriginStore.getState().fix !== null;
 		if (status === "granted" || !(ask || hasLapsed)) return status;
 		return (await askPermission("location", Location.requestForegroundPermissionsAsync)).status;
@@ -31,15 +36,18 @@ async function permission(ask) {
 	}
 }
 
-/** A fresh point, or null in time. Everyone who asks meanwhile shares the one request. */
+/**
+ * Resolves to a fresh position, or to null after a timeout. Concurrent callers share one request.
+ */
 function freshPoint(ask) {
 	awaitedFix ??= new Promise((resolve) => {
 		const timer = setTimeout(resolve, FIX_TIMEOUT_MS, null);
 		Location.getCurrentPositionAsync({
 			accuracy: Location.Accuracy.High,
-			// Without this a browser repeats its first fix for ever.
+			// Without this, a browser would keep returning its first position.
 			maximumAge: 0,
-			// Closing Android's "turn on location" dialog is a return to the app, which would open it again.
+			// Android's "turn on location" dialog is shown only on request. Closing it counts as a return to
+			// the app, which looks for the position again and would reopen the dialog.
 			mayShowUserSettingsDialog: ask,
 		})
 			.then(pointOf, () => null)
@@ -50,8 +58,9 @@ function freshPoint(ask) {
 }
 
 /**
- * Where the phone is, as `{ status, point }`: "found", "noFix" with the last known point if there
- * is one, "unasked" or "denied". With `ask` it may show the system's prompts.
+ * Finds the phone's position, as `{ status, point }`. `status` is "found", "noFix", "unasked" or
+ * "denied". With "noFix", `point` is the last known position, if there is one. `ask` allows the
+ * system's prompts to be shown.
  */
 export async function findPosition({ ask }) {
 	const answer = await permission(ask);
@@ -63,7 +72,7 @@ export async function findPosition({ ask }) {
 	return { status: "noFix", point: lastKnown ?? useOriginStore.getState().fix };
 }
 
-/** Brings the origin's fix up to date, and resolves to `findPosition`'s answer. */
+/** Updates the position in the origin store, and resolves to the answer of `findPosition`. */
 export async function locate({ ask = false } = {}) {
 	const userId = useSessionStore.getState().user?.id;
 	const found = await findPosition({ ask });

@@ -8,8 +8,8 @@ const isAboutThePerson = ({ code }) =>
 	["already_offered", "already_applied", "blocked", "not_found"].includes(code);
 
 /**
- * Offers a post to each seeker, and gives how many offers went. One who cannot be offered it does
- * not hold up the rest; if none can, the first refusal is thrown.
+ * Offers a post to each seeker, and returns how many offers were sent. A seeker who cannot be
+ * offered it is skipped. If all of them are skipped, the first refusal is thrown.
  */
 export async function sendOffers(postId, seekerIds, message) {
 	const refusals = [];

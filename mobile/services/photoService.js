@@ -5,7 +5,9 @@ import { api, ApiError, requestHeaders } from "./httpClient";
 
 const imageTools = () => import("../utils/device/imageTools");
 
-/** An image source for a photo's URL. It carries the session, which a resume's photo needs. */
+/**
+ * Returns the image source for a photo's URL. It carries the session, which private photos need.
+ */
 export const photoSource = (url) => ({ uri: SERVER_URL + url, headers: requestHeaders() });
 
 export const pickPhotos = async (source, most) => (await imageTools()).pick(source, most);

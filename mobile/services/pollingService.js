@@ -15,12 +15,17 @@ import { restoreSession } from "./sessionService";
 import { fetchThreads } from "./threadService";
 
 const TASK = "poll";
-/** The least that Android allows. iOS takes it as a hint. */
+/** This is the shortest interval that Android allows. iOS treats it only as a hint. */
 const INTERVAL_MINUTES = 15;
-/** Of messages and of notices, in one poll. The rest wait behind the app's badges. */
+/**
+ * One poll raises at most this many alerts for messages, and as many for notices. The rest show
+ * only in the app's badges.
+ */
 const MOST_ALERTS = 5;
 
-/** Alerts for the records, newest first, that this device has not heard of. */
+/**
+ * Raises an alert for each record that this device has not heard of. `records` come newest first.
+ */
 async function raise(event, records, timeOf, alertOf) {
 	const news = records.filter((record) => isNews(event, timeOf(record)));
 	for (const record of news.slice(0, MOST_ALERTS).reverse()) {
@@ -69,11 +74,13 @@ defineTask(TASK, async () => {
 	}
 });
 
-/** The system keeps the task through restarts, until its user signs out. */
+/**
+ * Registers the background task. The system keeps it through restarts, until the user signs out.
+ */
 export async function startPolling() {
 	if (await isTaskRegisteredAsync(TASK)) return;
-	// A token from the first release cannot be read while an iPhone is locked, and saving over it
-	// would keep that rule.
+	// A token stored by the first release cannot be read while an iPhone is locked. Overwriting it
+	// would keep that restriction, so it is deleted and saved again.
 	await saveToken(null);
 	await saveToken(useSessionStore.getState().token);
 	await registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES });

@@ -10,7 +10,10 @@ export const giveConsents = (purposes) => api.put("/me/consents", consentTo(purp
 
 export const withdrawConsent = (purpose) => api.delete(`/me/consents/${purpose}`);
 
-/** The account exists even if its consents are lost on the way, and then the banner asks again. */
+/**
+ * Creates the account and then records its consents. If that second call fails, the account still
+ * exists, and the consent banner asks again.
+ */
 export async function signUp(values) {
 	await signIn(values);
 	await giveConsents(values.consents).catch(() => {});

@@ -1,4 +1,5 @@
-// Push with no vendor: the running app raises its own alerts. pollingService.js covers a closed one.
+// There is no push vendor, so the running app raises its own alerts from the socket's events.
+// pollingService.js does the same while the app is closed.
 import { focusManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useDeviceTokenStore } from "../src/stores/useDeviceTokenStore";
@@ -26,11 +27,14 @@ export const PushService = {
 	async register() {
 		const token = useDeviceTokenStore.getState().token ?? randomUUID();
 		useDeviceTokenStore.setState({ token });
-		// With no signal it is stored at the next launch. Alerts do not wait for it.
+		// If this fails, it is tried again at the next launch. Alerts work without it.
 		await saveDeviceToken(token).catch(() => {});
 	},
 
-	/** Calls `handler({ id, title, body, target })` for each alert. Gives a function that stops. */
+	/**
+	 * Calls `handler({ id, title, body, target })` for each alert. It returns a function that
+	 * unsubscribes.
+	 */
 	onMessage: (handler) =>
 		onServerEvent(async (event, payload) => {
 			markHeard(event, payload.createdAt);

@@ -1,4 +1,4 @@
-// What the server last said, kept on the device so that every list opens with no signal.
+// The server's latest answers are kept on the device, so that every list opens offline.
 import { DAY_MS, knownTopics } from "@local-part-time-job/domain";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
@@ -14,14 +14,14 @@ import { onUserLeft } from "../src/stores/useSessionStore";
 import { gathered } from "../utils/timing/gathered";
 import { topicsShownBy } from "./queryTopics";
 
-/** Raise it when an answer's shape changes: the cache is then dropped and fetched again. */
+/** Raise this when the shape of an answer changes. The cache is then dropped and fetched again. */
 const CACHE_VERSION = "1";
 const KEPT_MS = 14 * DAY_MS;
-/** Android cannot read back a stored value of more than 2 MB, and Hangul takes three bytes. */
+/** Android cannot read back a stored value over 2 MB, and a Hangul character takes three bytes. */
 const KEPT_CHARACTERS = 650_000;
 /**
- * Saving the cache takes several frames, so it is put off, to keep it from falling between a tap
- * and its answer.
+ * Saving the cache blocks several frames, so it is delayed until the screen has responded to the
+ * tap that caused it.
  */
 const SAVE_AFTER_MS = 1000;
 
@@ -48,7 +48,7 @@ function firstPageOnly(query) {
 	};
 }
 
-/** The most recently fetched answers that fit. */
+/** Serialises as many answers as fit, starting with the most recently fetched. */
 function serialize(stored) {
 	let room = KEPT_CHARACTERS;
 	const queries = stored.clientState.queries
@@ -74,7 +74,7 @@ const persistOptions = {
 	buster: CACHE_VERSION,
 	maxAge: KEPT_MS,
 	dehydrateOptions: {
-		// A list whose last refresh failed is kept too: that is just when it is needed.
+		// A list whose last refresh failed is stored too, since that is when the cache is needed most.
 		shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.stored !== false,
 	},
 };
@@ -100,10 +100,10 @@ export function keepCache() {
 /** Marks everything stale, so that the open screens fetch again. */
 export const refreshScreens = () => queryClient.invalidateQueries();
 
-/** The same for only the queries that show one of `topics`. */
+/** Marks as stale only the queries that show one of `topics`. */
 export function refreshTopics(topics) {
 	const changed = new Set(knownTopics(topics));
-	// A stored answer may be under a key that only an earlier release used.
+	// A restored query may have a key that only an earlier release used, and so no topics.
 	const predicate = ({ queryKey }) => topicsShownBy(queryKey)?.some((topic) => changed.has(topic));
 	return queryClient.invalidateQueries({ predicate });
 }
@@ -111,7 +111,7 @@ export function refreshTopics(topics) {
 onUserLeft(() => {
 	queryClient.clear();
 	persistOptions.persister.removeClient();
-	// It may hold applicants' photos.
+	// The image cache may hold applicants' photos.
 	Image.clearDiskCache();
 });
 

@@ -1,6 +1,6 @@
 /**
- * For the first word of each query key, the topics whose changes alter its answer. The topics are
- * listed in domain/topics.js. A row for a key's first two words takes the place of that one.
+ * Maps the first word of each query key to the topics whose changes alter that query's answer. A
+ * row for a key's first two words takes priority. The topics are listed in domain/topics.js.
  */
 const QUERY_TOPICS = {
 	applicants: ["applications", "offers", "hires", "posts", "shops"],
@@ -55,6 +55,6 @@ const QUERY_TOPICS = {
 	trackRecord: ["consents", "feedback", "shifts"],
 };
 
-/** Undefined for a key that has no row. */
+/** Returns the topics of a query key, or undefined if it has no row. */
 export const topicsShownBy = ([first, second]) =>
 	QUERY_TOPICS[`${first} ${second}`] ?? QUERY_TOPICS[first];

@@ -1,4 +1,5 @@
-// Reminders that the phone itself holds, so that they come with the app closed and with no signal.
+// Reminders are scheduled on the phone itself, so that they appear when the app is closed or
+// offline.
 import { onUserLeft } from "../src/stores/useSessionStore";
 import { scheduleAlerts } from "../utils/device/systemAlerts";
 import { appointmentReminder, shiftReminder } from "../utils/notices/alerts";
@@ -30,10 +31,11 @@ export async function fetchSchedule() {
 	};
 }
 
-// One change runs at a time, or an older list could put back what a newer one has dropped.
+// Changes run one at a time, because an older list could otherwise restore what a newer one
+// dropped.
 const scheduleInTurn = inTurn(scheduleAlerts);
 
-/** Leaves the phone holding the nearest reminders of this schedule, and no others. */
+/** Replaces the phone's reminders with the soonest ones in this schedule. */
 export function setReminders({ shifts, appointments }) {
 	const reminders = [...shifts.map(shiftReminder), ...appointments.map(appointmentReminder)]
 		.sort((a, b) => a.at - b.at)

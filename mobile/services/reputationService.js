@@ -22,7 +22,10 @@ function gather() {
 	return batch;
 }
 
-/** Null if the seeker shares none. Cards that are drawn together share one request. */
+/**
+ * Resolves to a seeker's track record, or to null if it is not shared. Calls made within a moment
+ * of each other, such as by a list's cards, share one request.
+ */
 export async function fetchTrackRecord(seekerId) {
 	if (!gathering || gathering.seekerIds.length === TRACK_RECORDS_AT_ONCE) gathering = gather();
 	gathering.seekerIds.push(seekerId);

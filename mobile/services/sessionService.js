@@ -1,4 +1,5 @@
-// The session as this device holds it. The calls that start and end one are in accountService.
+// This module keeps the session on the device. The calls to the server that start and end one are
+// in accountService.js and signOutService.js.
 import i18n from "../src/locales/i18n";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { showToast } from "../src/stores/useToastStore";
@@ -6,7 +7,7 @@ import { loadToken, saveToken } from "../utils/device/tokenStorage";
 
 export async function restoreSession() {
 	const token = await loadToken();
-	// The iOS keychain outlives an uninstall, so a token with no user is a leftover.
+	// The iOS keychain survives an uninstall, so a token without a stored user is ignored.
 	if (useSessionStore.getState().user) useSessionStore.setState({ token });
 }
 
@@ -26,7 +27,7 @@ export async function expireSession(token) {
 	await saveToken(null);
 }
 
-/** Forgets the user, and with that everything that registered through `onUserLeft`. */
+/** Forgets the user, which also runs every clean-up that was registered with `onUserLeft`. */
 export async function forgetSession() {
 	useSessionStore.setState({ token: null, user: null, recoveryCode: null });
 	await saveToken(null);

@@ -8,7 +8,9 @@ export const linkToPost = (id) => `${SITE_URL}/jobs/${id}?via=link`;
 
 export const linkToShop = (id) => `${SITE_URL}/shops/${id}?via=link`;
 
-/** If the view cannot be counted because there is no signal, the reader need not be told. */
+/**
+ * Counts a view that came from a shared link. A failure is ignored, since the reader loses nothing.
+ */
 export function countLinkView(postId) {
 	const visitorId = useVisitorStore.getState().visitorId ?? randomUUID();
 	useVisitorStore.setState({ visitorId });

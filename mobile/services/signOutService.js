@@ -1,5 +1,5 @@
-// Signing out must work with no signal. The token then waits in the keychain, where it is used for
-// nothing else, until the server has heard that its session is over.
+// Signing out must work offline. The old token is kept in the keychain only so that its session can
+// be ended once the server can be reached.
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { loadToken, saveToken } from "../utils/device/tokenStorage";
@@ -30,7 +30,7 @@ export async function signOut() {
 	endWaitingSessions();
 }
 
-/** Tells the server of earlier sign-outs: now, and on each return of the network or the user. */
+/** Reports earlier sign-outs to the server now, and whenever the network or the user comes back. */
 export function finishSignOuts() {
 	endWaitingSessions();
 	const stops = [onlineManager, focusManager].map((source) => source.subscribe(endWaitingSessions));

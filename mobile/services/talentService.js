@@ -1,6 +1,6 @@
 import { api } from "./httpClient";
 
-/** Null for a seeker who has not made one yet. */
+/** Resolves to null for a seeker who has not made a profile yet. */
 export const fetchTalentProfile = () =>
 	api.get("/me/profile").catch((error) => {
 		if (error.status === 404) return null;

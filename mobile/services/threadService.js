@@ -18,7 +18,7 @@ export const fetchMessages = (id, query) => api.get(`/threads/${id}/messages`, q
 
 export const endThread = (id) => api.post(`/threads/${id}/end`);
 
-/** Gives the photo's URL, or null if another try would be no use. */
+/** Resolves to the uploaded photo's URL, or to null if the photo can never be uploaded. */
 export async function uploadChatPhoto(asset) {
 	try {
 		return await uploadPhoto(asset, "chat", () => {});

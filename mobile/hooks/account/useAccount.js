@@ -16,7 +16,10 @@ import { useUser } from "../../src/stores/useSessionStore";
 import { useAction } from "../shared/useAction";
 import { useSchemaForm } from "../shared/useSchemaForm";
 
-/** One field of the account as `[value, change]`. It shows the new value while that is saved. */
+/**
+ * Returns one field of the account as `[value, change]`. While a change is being saved, `value` is
+ * already the new value.
+ */
 export function useAccountField(field) {
 	const stored = useUser()?.[field];
 	const [wanted, setWanted] = useState(stored);

@@ -1,7 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useJoinStore } from "../../src/stores/useJoinStore";
 
-/** Gives `askToJoin(intent)`, which leads a guest through sign-up. app/ResumeIntent then does the action. */
+/**
+ * Returns `askToJoin(intent)`, which sends a guest to sign up. Once that is done, app/ResumeIntent
+ * carries out what the guest had set out to do.
+ */
 export function useJoin() {
 	const navigation = useNavigation();
 	return (intent) => {

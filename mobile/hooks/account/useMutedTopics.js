@@ -7,7 +7,9 @@ import { showToast } from "../../src/stores/useToastStore";
 
 const mutationKey = ["muted topics"];
 
-/** The notification switches. A tap shows at once, and taps made during a save follow it in order. */
+/**
+ * Backs the notification switches. A tap shows at once, and taps are saved one at a time, in order.
+ */
 export function useMutedTopics() {
 	const { t } = useTranslation();
 	const stored = useUser()?.mutedTopics ?? [];

@@ -11,7 +11,10 @@ import { useIsGuest } from "../../src/stores/useSessionStore";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
 
-/** An app that does not contain the server's newest text cannot ask for consent to it. */
+/**
+ * Leaves out any consent whose text on the server is not the version built into this app, since the
+ * user could not read what they were agreeing to.
+ */
 const withAskable = (consents) => ({
 	...consents,
 	due: consents.due.filter((purpose) => consents.versions[purpose] === currentVersion(purpose)),

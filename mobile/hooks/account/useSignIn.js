@@ -30,7 +30,7 @@ export function useSignInForm({ onCreate, onSuspended }) {
 
 	const form = useSchemaForm({
 		schema: signInSchema,
-		// After a session expires its user is still known.
+		// After a session expires, the device still knows its user, so the login ID is filled in.
 		defaultValues: { loginId: useUser()?.authSubject ?? "", password: "" },
 		changes: TOPICS,
 		save: signIn,
@@ -49,8 +49,8 @@ export function useSignUpForm(typed) {
 		defaultValues: { ...typed, create: true, repeat: "", consents: [] },
 		changes: TOPICS,
 		save: signUp,
-		// Signing up with an ID that exists is treated as a sign-in to it, so the error is a wrong
-		// password.
+		// The server treats a sign-up with an existing ID as a sign-in to that account, so "wrong
+		// password" here means that the ID is taken.
 		onRefused({ code }) {
 			if (code !== "wrong_password") return false;
 			form.setError(

@@ -3,7 +3,10 @@ import { signOut } from "../../services/signOutService";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { useOutboxStore } from "../../src/stores/useOutboxStore";
 
-/** Gives a function that signs out. That drops any unsent messages, so it then asks first. */
+/**
+ * Returns a function that signs out. It asks first if there are unsent messages, which would be
+ * lost.
+ */
 export function useSignOut() {
 	const { t } = useTranslation();
 	return async () => {

@@ -4,15 +4,15 @@ import i18n from "../../src/locales/i18n";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { describeChanges } from "../../utils/text/termsText";
 
-/** The terms of a post as its own screen shows them. */
+/** Returns the terms of a post, as the post's own screen shows them. */
 export const termsOfPost = (post) => copyOfPost({ addressText: post.shop.addressText, ...post });
 
-/** The present terms of a card's post. */
+/** Returns the current terms of a card's post: the stored copy, with any later changes applied. */
 export const latestTermsOf = ({ post, postChanges }) => ({ ...post, ...postChanges });
 
 /**
- * For `onRefused`. It is true if the seeker was already shown this refusal as a question, and said
- * no.
+ * Pass this as `onRefused` after `writeOnSeenTerms`. A "terms changed" refusal gets that far only
+ * when the seeker has seen the changes and said no, so it needs no error toast.
  */
 export const wasTurnedDown = ({ code }) => code === "terms_changed";
 

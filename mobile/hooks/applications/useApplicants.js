@@ -17,7 +17,10 @@ import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
 import { useSchemaForm } from "../shared/useSchemaForm";
 
-/** One card for each person on each post. `view` is `{ postId?, shopId?, sort?, standing?, via? }`. */
+/**
+ * Lists one card for each person on each post. `view` is `{ postId?, shopId?, sort?, standing?,
+ * via? }`.
+ */
 export const useApplicants = (view) =>
 	usePagedQuery(["applicants", "cards", view], (cursor) => fetchApplicants({ ...view, cursor }));
 
@@ -49,8 +52,9 @@ export function useRejecting(card) {
 }
 
 /**
- * The form that hires the person on `card` on `terms`. It asks before passing the budget or the
- * headcount, and the hire that fills the last place goes on to offer closing the post.
+ * Builds the form that hires the person on `card` on the given `terms`. It asks the owner before
+ * going over the budget or the headcount. When a hire fills the last place, it offers to close the
+ * post.
  */
 export function useHiringForm(card, terms, onDone) {
 	const { t } = useTranslation();
@@ -95,7 +99,7 @@ export function useHiringForm(card, terms, onDone) {
 		success: t("hires.make.done", { name: card.displayName }),
 		onRefused({ code }) {
 			if (code !== "invalid_transition") return code === "headcount_full";
-			// The owner can hire from every standing but this one.
+			// Only a withdrawal makes hiring an invalid transition, so the seeker must have withdrawn.
 			showToast("error", t("hires.make.withdrew", { name: card.displayName }));
 			onDone();
 			return true;

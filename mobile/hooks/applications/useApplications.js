@@ -18,8 +18,8 @@ import { useSchemaForm } from "../shared/useSchemaForm";
 import { termsOfPost, wasTurnedDown, writeOnSeenTerms } from "./seenTerms";
 
 /**
- * One card for each post that the seeker has applied to or been offered. `view` is
- * `{ standing?, via? }`.
+ * Lists one card for each post that the seeker has applied to or been offered. `view` is `{
+ * standing?, via? }`.
  */
 export const useMyStandings = (view) =>
 	usePagedQuery(["applications", "standings", view], (cursor) =>
@@ -34,13 +34,16 @@ export const useMyStandingOn = (postId, options) =>
 		...options,
 	});
 
-/** The seeker's standing on an open post, if any. One query serves every row. */
+/**
+ * Returns the seeker's standing on an open post, if they have applied. All rows share one query.
+ */
 export const useAppliedMark = (postId) =>
 	useQuery({
 		queryKey: ["applications", "marks"],
 		queryFn: fetchAppliedMarks,
 		select: (marks) => marks.find((mark) => mark.postId === postId)?.status,
-		// Rows mount as a list scrolls, and a change to an application refreshes this anyway.
+		// Without this, every row that scrolls into view would refetch. Any change to an application
+		// refreshes the query anyway.
 		staleTime: MINUTE_MS,
 		retryOnMount: false,
 	}).data;

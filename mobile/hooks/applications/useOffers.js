@@ -19,7 +19,7 @@ export const useMyOffers = (status) =>
 export const useOffer = (id) =>
 	useQuery({ queryKey: ["offers", "one", id], queryFn: () => fetchOffer(id) });
 
-/** A function that gives those of `seekers` who have already been offered a post. */
+/** Returns a function that takes a post's id and lists the `seekers` who have been offered it. */
 export function useAlreadyOffered(seekers) {
 	const seekerIds = seekers.map((seeker) => seeker.seekerId);
 	const { data: marks = [] } = useQuery({
@@ -69,7 +69,7 @@ export function useDeclining(offer) {
 	});
 }
 
-/** The owner takes back the unanswered offer on `card`. */
+/** Lets the owner take back the unanswered offer on a card, after asking. */
 export function useTakingBack({ offer, displayName: name }) {
 	const { t } = useTranslation();
 	return useAction(() => changeOffer(offer.id, { status: "expired" }), {

@@ -36,7 +36,7 @@ export function useAppointmentForm(thread, replaced, onDone) {
 	});
 }
 
-/** Gives an appointment this status. Anything but accepting asks first. */
+/** Sets an appointment's status. Declining or cancelling asks for confirmation first. */
 export function useAppointmentAnswer({ id }, status) {
 	const { t } = useTranslation();
 	return useAction(() => answerAppointment(id, status), {

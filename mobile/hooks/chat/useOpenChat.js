@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { openThread } from "../../services/threadService";
 import { useAction } from "../shared/useAction";
 
-/** `run({ contextType, contextId })` goes to the chat about that, which it starts if need be. */
+/** `run({ contextType, contextId })` opens the chat about that record, starting one if needed. */
 export function useOpenChat() {
 	const navigation = useNavigation();
 	return useAction(openThread, {

@@ -5,7 +5,10 @@ import { useSendMessage } from "./useRoom";
 
 const MOST_AT_ONCE = 5;
 
-/** Gives a function that picks from the "library" or the "camera", and queues a message a photo. */
+/**
+ * Returns a function that picks photos from the "library" or the "camera", and queues one message
+ * for each.
+ */
 export function usePhotoSending(threadId) {
 	const { t } = useTranslation();
 	const queue = useSendMessage(threadId);

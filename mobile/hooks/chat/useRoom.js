@@ -13,7 +13,10 @@ import { dismissAlerts } from "../../utils/device/systemAlerts";
 
 const isAppInFront = () => focusManager.isFocused();
 
-/** While the room is on top it is kept complete, and what is on the screen counts as read. */
+/**
+ * While the room is the front screen, this keeps its history complete. While the app is in front
+ * too, it marks the messages up to `unreadSeq` as read.
+ */
 function usePresence(threadId, unreadSeq) {
 	const chat = useLiveStore((live) => live.chat);
 	const isOnTop = useIsFocused();
@@ -28,15 +31,16 @@ function usePresence(threadId, unreadSeq) {
 	}, [chat, threadId, unreadSeq, isInSight]);
 }
 
-/** Gives a function that queues `{ body }` or `{ photo }`. */
+/** Returns a function that puts a message, `{ body }` or `{ photo }`, in the outbox. */
 export function useSendMessage(threadId) {
 	const chat = useLiveStore((live) => live.chat);
 	return (content) => chat.send({ threadId, ...content, clientId: randomUUID() });
 }
 
 /**
- * A thread's lines, newest first, and what can be done with them. While the reader is away from the
- * end, the other's new messages are held back: they stay unread, and do not move what is being read.
+ * Returns a thread's lines, newest first, and the actions on them. While the user has scrolled away
+ * from the end, new messages from the other person are held back. They stay unread, and do not
+ * shift the lines that are being read.
  */
 export function useRoom({ id: threadId, peerReadSeq, lastSeq, removedSeqs }) {
 	const userId = useUser()?.id;
@@ -73,7 +77,7 @@ export function useRoom({ id: threadId, peerReadSeq, lastSeq, removedSeqs }) {
 	async function loadOlder() {
 		if (!hasOlder || isLoadingOlder || !isConnected) return;
 		setLoadingOlder(true);
-		// If it fails, the button for earlier messages is still there.
+		// A failure needs no message, because the button for earlier messages stays for another try.
 		await chat.loadOlder(threadId).catch(() => {});
 		setLoadingOlder(false);
 	}

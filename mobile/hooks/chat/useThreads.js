@@ -17,8 +17,8 @@ const rowsOf = (list) => list?.pages.flatMap((page) => page.items) ?? [];
 export const useThreads = () => usePagedQuery(LIST, fetchThreads);
 
 /**
- * A thread. It starts from its row in the list, so the room opens at once, even with no signal.
- * That row is also used in place of an older cached answer, until a new answer comes.
+ * Fetches a thread. Its row in the chat list is the initial data, so the room opens at once, even
+ * offline. That row is also used whenever it has a later message than the cached thread.
  */
 export function useThread(id) {
 	const list = useQueryClient().getQueryState(LIST);
@@ -31,7 +31,9 @@ export function useThread(id) {
 	return row?.lastSeq > query.data?.lastSeq ? { ...query, data: row } : query;
 }
 
-/** Whether all of a thread has been read on this device, though the server may not have heard. */
+/**
+ * Says whether a whole thread has been read on this device, even if the server does not know yet.
+ */
 export const isReadHere = (thread, reads) => reads[thread.id] >= thread.lastSeq;
 
 export function useUnreadMessages() {

@@ -19,7 +19,9 @@ export const useHire = (id) => useQuery({ queryKey: ["hires", id], queryFn: () =
 /** Which side of a hire the user is on: "owner" or "worker". */
 export const useSide = (hire) => (useUser()?.id === hire.ownerId ? "owner" : "worker");
 
-/** Calls off a hire before its work begins, after asking. Either side may. */
+/**
+ * Cancels a hire before its work begins, after asking. Either the owner or the worker can do so.
+ */
 export function useHireCancelling(hire) {
 	const { t } = useTranslation();
 	const side = useSide(hire);
@@ -53,7 +55,10 @@ export function useHireFieldForm(hire, name, onDone) {
 	});
 }
 
-/** New terms from a date. Only what the owner changed is sent, so other dated changes stand. */
+/**
+ * Builds the form that changes a hire's terms from a date. It sends only the terms that the owner
+ * edited, so that changes dated for other days are not undone.
+ */
 export function useTermsForm(hire, onDone) {
 	const { t } = useTranslation();
 	const [defaultValues] = useState(() => {

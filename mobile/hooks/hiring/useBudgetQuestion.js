@@ -10,11 +10,11 @@ import { useConfig } from "../shared/useConfig";
 
 /**
  * `allows(step, post, options)` resolves to whether to go on with a step that adds cost: "publish",
- * "save", "reopen" or "hire". It asks the owner first if the shop's budget would be passed, or if
- * the budget could not be checked.
+ * "save", "reopen" or "hire". It asks the owner first if the step would exceed the shop's budget,
+ * or if the budget could not be checked.
  *
- * - `options.firstDay`: the day on which the person being hired starts
- * - `options.before`: the post as it was, so that an edit which adds no cost asks nothing
+ * - `options.firstDay` is the day on which the person being hired starts.
+ * - `options.before` is the post before an edit, so that an edit which adds no cost asks nothing.
  */
 export function useBudgetQuestion() {
 	const { t } = useTranslation();
@@ -45,7 +45,7 @@ export function useBudgetQuestion() {
 	}
 
 	async function allows(...request) {
-		// Offline, the write itself is blocked and says why.
+		// While offline there is nothing to ask, because the write itself is blocked with a message.
 		if (!onlineManager.isOnline()) return true;
 		if (running.current) return false;
 		running.current = true;

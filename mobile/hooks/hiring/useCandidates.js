@@ -17,14 +17,17 @@ export const usePastHires = () => usePagedQuery(["candidates", "hired"], fetchPa
 export const useSavedCandidates = () =>
 	usePagedQuery(["candidates", "saved"], fetchSavedCandidates);
 
-/** Whether a seeker is saved, and the action that toggles it. One query serves every row. */
+/**
+ * Returns whether a seeker is saved, and the action that toggles that. All rows share one query.
+ */
 export function useSavedMark(seekerId) {
 	const { t } = useTranslation();
 	const { data: mark } = useQuery({
 		queryKey: ["candidates", "marks"],
 		queryFn: fetchSavedMarks,
 		select: (marks) => marks.find((saved) => saved.seekerId === seekerId),
-		// Rows mount as a list scrolls, and a change to any mark refreshes this anyway.
+		// Without this, every row that scrolls into view would refetch. Saving or forgetting a candidate
+		// refreshes the query anyway.
 		staleTime: 60_000,
 	});
 	const save = useAction(() => saveCandidate(seekerId), {

@@ -9,8 +9,9 @@ import { useBudget } from "./useHiring";
 const EVERY_SPAN = ["shift", "week", "month", "whole"];
 
 /**
- * For values as typed: the clean `plan`, its `estimate` and the `span` of it on show, or else the
- * `problem` that prevents one. `pick` takes one of `spanNames`.
+ * Estimates the cost of a form's values as typed. It returns the parsed `plan`, its `estimate` and
+ * the `span` being shown, or else the `problem` that prevents an estimate. `pick` switches to
+ * another of `spanNames`.
  */
 export function useCost(values) {
 	const { t, i18n } = useTranslation();
@@ -33,7 +34,10 @@ export function useCost(values) {
 	return { plan, estimate, pick, spanName, spanNames, span: estimate.spans[spanName] };
 }
 
-/** A sentence, if filling a plan would pass the shop's budget. `postId` is the post being edited. */
+/**
+ * Returns a warning if hiring everyone in the plan would exceed the shop's budget. `postId` is the
+ * post being edited, whose stored cost must not be counted twice.
+ */
 export function useBudgetWarning(shop, { plan }, postId) {
 	const { rates } = useConfig();
 	const from = notBeforeToday(plan?.startDate);
@@ -44,19 +48,21 @@ export function useBudgetWarning(shop, { plan }, postId) {
 
 const planOfPost = ({ values, shop }) => ({ ...values, fiveOrMoreStaff: shop.fiveOrMoreStaff });
 
-/** The post editor's live `cost`, and a sentence if it is `overBudget`. */
+/**
+ * Returns the `cost` of the post in the editor, and a warning as `overBudget` if it is too high.
+ */
 export function usePostCost(editor) {
 	const cost = useCost(planOfPost(editor));
 	return { cost, overBudget: useBudgetWarning(editor.shop, cost, editor.post?.id) };
 }
 
-/** `useBudgetQuestion` for the post in the editor, as `allows(step)`. */
+/** Adapts `useBudgetQuestion` to the post in the editor, so that `allows` takes only the step. */
 export function useEditorBudgetQuestion(editor) {
 	const { shop, post } = editor;
 	const question = useBudgetQuestion();
 	function allows(step) {
 		const { value: plan } = tryCheck(planSchema, planOfPost(editor));
-		// Terms that make no plan are refused by the form, which names the field.
+		// Invalid terms cannot be costed. The form will refuse them and point to the faulty field.
 		if (!plan) return true;
 		const edited = { ...plan, id: post?.id, shopId: shop.id };
 		return question.allows(step, edited, { before: step === "save" && post });

@@ -22,7 +22,10 @@ import { useCost } from "./useCost";
 
 const LUNCHES = { startTime: "11:00", endTime: "15:30", breakMinutes: null };
 
-/** What the form opens with: the current plan, or else weekday lunches at the minimum wage. */
+/**
+ * Returns the values that the form opens with: the current plan, or if there is none, weekday lunch
+ * shifts at the minimum wage.
+ */
 function startingValues(shop, rates) {
 	const { plans, current } = usePlansStore.getState();
 	const startDate = today();
@@ -44,8 +47,9 @@ function startingValues(shop, rates) {
 }
 
 /**
- * What the going rate and the reach need of the terms as typed, so that a cleared wage or an
- * impossible shift holds neither back. The reach needs possible `days`.
+ * Picks out what the going rate and the reach need from the typed terms, so that both still work
+ * while the wage is blank or the hours are invalid. `days` is undefined if the dates or weekdays
+ * are invalid.
  */
 function marketOf(values) {
 	const anyPay = { ...LUNCHES, hourlyWage: 1, headcount: 1 };
@@ -57,8 +61,9 @@ function marketOf(values) {
 }
 
 /**
- * The calculator's one `form`, checked as it is typed, with its `cost` and its `market`. It holds
- * the `current` one of the `plans`. A plan is costed at the shop's size, as its post will be.
+ * Runs the cost calculator. Its one `form` edits the `current` one of the `plans` and is checked as
+ * it is typed. `cost` and `market` follow the form. Every plan is costed with the shop's number of
+ * staff, as its post will be.
  */
 export function usePlans(shop) {
 	const { rates } = useConfig();

@@ -56,9 +56,9 @@ export const LISTING_STEPS = [
 	{ name: "story", fields: ["description", "photoUrls"] },
 ];
 
-/** Stores each change as a draft, and takes in photos that an earlier visit was still uploading. */
+/** Stores each change as a draft, and picks up photos whose uploads began on an earlier visit. */
 function useDraftKeeping({ watch, getValues, setValue }, base) {
-	// A reset of the form names no field, and must not create a draft.
+	// When the whole form is reset, `name` is undefined, and that must not create a draft.
 	useEffect(
 		() => watch((values, { name }) => name && keepListingDraft(base, values)).unsubscribe,
 		[watch, base],
@@ -86,7 +86,10 @@ function useRegionOfAddress({ watch, getValues, setValue }) {
 	}, [watch, getValues, setValue]);
 }
 
-/** The editor's form for a listing, or for a new one. Each change is kept on the device as a draft. */
+/**
+ * Builds the form that edits `listing` or creates one. Each change is kept on the device as a
+ * draft.
+ */
 export function useListingEditor(listing) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
@@ -102,7 +105,7 @@ export function useListingEditor(listing) {
 		read: () => fetchListing(listing.id),
 		create: createListing,
 		change(id, changes) {
-			// The server drops the region of an address that moves, unless it is named again.
+			// The server clears the region when the address moves, unless the region is sent again.
 			const fields = changes.addressText ? { region: cleanFields()?.region, ...changes } : changes;
 			return changeListing(id, listing ? listingChanges(listing, fields) : fields);
 		},
@@ -125,13 +128,13 @@ export function useListingEditor(listing) {
 		form,
 		steps,
 		draft,
-		/** For the PhotosField, whose uploads go on after the editor is left. */
+		/** These props go to the PhotosField, whose uploads continue after the editor is left. */
 		uploads: {
 			onStart: () => keepListingDraft(base, form.getValues()),
 			onUploaded: (url) => addPhotoToDraft(listing, url),
 		},
 		async save() {
-			// With a faulty field there is nothing to ask yet: submitting only points it out.
+			// If any field is invalid, no questions are asked, and submitting points out the field.
 			const clean = cleanFields();
 			for (const { fields = [], ...question } of clean ? questionsAbout(clean) : []) {
 				if (!(await confirm(question))) return steps.showFaults(fields);

@@ -7,7 +7,7 @@ const NO_FILTERS = check(listingFilterForm, {});
 const setRadius = (radiusKm) => useListingStore.setState({ radiusKm });
 const apply = (typedFilters) => useListingStore.setState({ typedFilters });
 
-/** The market's radius and filters: as `typed` in the sheet, and as the `values` to search by. */
+/** Returns the market's radius and filters, both as `typed` in the sheet and as parsed `values`. */
 export function useListingFilters() {
 	const radiusKm = useListingStore((store) => store.radiusKm);
 	const typed = useListingStore((store) => store.typedFilters);

@@ -4,9 +4,9 @@ import { listingFacts } from "../../utils/text/listingText";
 import { useSecretsIn } from "./useListingSecrets";
 
 /**
- * Gives a function from the editor's clean fields to the questions for `confirm` that come before
- * saving them: about a figure that looks like a slip, or telling more than the seller may mean to.
- * A question's `fields` are those to turn to if the seller says no.
+ * Returns a function that takes the editor's parsed fields and lists the questions to `confirm`
+ * before saving. They are about a figure that looks like a typing mistake, or about revealing more
+ * than the seller may intend. A question's `fields` are shown if the seller says no.
  */
 export function useListingQuestions(form, listing) {
 	const { t } = useTranslation();

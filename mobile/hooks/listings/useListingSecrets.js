@@ -3,7 +3,10 @@ import { useWatch } from "react-hook-form";
 import { useUser } from "../../src/stores/useSessionStore";
 import { useMyShops } from "../shops/useShops";
 
-/** What the editor's fields of these `names` give away of a confidential listing, as a list in words. */
+/**
+ * Looks in the named fields of a confidential listing for the seller's name, phone number, address
+ * or shop names. It returns those that it finds as one comma-separated string.
+ */
 export function useSecretsIn(form, names) {
 	const user = useUser();
 	const shops = useMyShops().data ?? [];

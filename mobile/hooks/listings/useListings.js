@@ -40,7 +40,7 @@ export const useMyListings = () => usePagedQuery(["listings", "mine"], fetchMyLi
 
 export const useSavedListings = () => usePagedQuery(["listings", "saved"], fetchSavedListings);
 
-/** The `query` and `pins` of a NearbyList. */
+/** Returns the listings near the origin, as the `query` and `pins` that a NearbyList takes. */
 export function useNearbyListings(radiusKm, filters) {
 	const { point } = useOrigin();
 	const search = (from, radius, cursor) =>

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { findPosition } from "../../services/locationService";
 
 /**
- * "Use my location" in a form: `find` gives a point to `onFound`, and `problem` says what failed.
- * The last known point stands in for a fix that does not come, unless it must be `freshOnly`.
+ * Backs the "Use my location" button. `find` passes the position to `onFound`, and `problem` says
+ * what went wrong. If no fresh position comes, the last known one is used, unless `freshOnly` is
+ * set.
  */
 export function useMyPosition(onFound, { freshOnly = false } = {}) {
 	const { t } = useTranslation();
@@ -24,7 +25,9 @@ export function useMyPosition(onFound, { freshOnly = false } = {}) {
 	return { find, pending, problem };
 }
 
-/** Gives `onFound` the position once, if it is `wanted` and location is already allowed. */
+/**
+ * If `wanted`, passes the position to `onFound` once, provided that location is already allowed.
+ */
 export function usePositionOnOpening(onFound, wanted) {
 	const report = useEffectEvent(onFound);
 	useEffect(() => {

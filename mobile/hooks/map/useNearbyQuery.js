@@ -6,7 +6,9 @@ import { usePagedQuery } from "../shared/usePagedQuery";
 
 const ELSEWHERE_M = 500;
 
-/** Rows that were fetched somewhere else, before the phone moved, get their distance from here. */
+/**
+ * Rows that were fetched before the phone moved have their distances measured again from `point`.
+ */
 const rowsSeenFrom = (point, { pages }) =>
 	pages.flatMap(({ items, from }) =>
 		!point || (from && distanceBetween(from, point) === 0)
@@ -15,10 +17,10 @@ const rowsSeenFrom = (point, { pages }) =>
 	);
 
 /**
- * A paged list by distance from the origin. `key` names the list and its filters but not the point.
- * So the list has a single entry in the cache wherever the phone is, and still opens when the phone
- * has moved and the server is slow or offline. If the list could not be fetched again after a move,
- * `foundNear` is the point at which it was fetched.
+ * Fetches a paged list ordered by distance from the origin. `key` names the list and its filters,
+ * but the phone's position is not part of it. The list therefore has one entry in the cache
+ * wherever the phone is, and still opens after a move when the server is slow or unreachable. If it
+ * could not be fetched again after a move, `foundNear` is the point at which it was last fetched.
  */
 export function useNearbyQuery(key, fetchPage) {
 	const client = useQueryClient();
@@ -28,7 +30,7 @@ export function useNearbyQuery(key, fetchPage) {
 	const query = usePagedQuery(
 		queryKey,
 		async (next) => {
-			// A cursor means something only at the point that it came from.
+			// A cursor is valid only for the point at which the first page was fetched.
 			const from = next?.from ?? point;
 			const { nextCursor: cursor, ...page } = await fetchPage(from, next?.cursor);
 			return { ...page, from, nextCursor: cursor && { cursor, from } };

@@ -8,7 +8,10 @@ import { useTalentProfile } from "../talent/useTalent";
 let followers = 0;
 let stopFollowing;
 
-/** Looks for a fix when the first screen needs one and on each return to the app, not otherwise. */
+/**
+ * Looks up the position when the first screen needs it, and each time the app returns to the front.
+ * The position is never tracked continuously.
+ */
 function followPosition() {
 	if (followers++ === 0) {
 		locate();
@@ -32,8 +35,12 @@ export function useHomeArea({ enabled = true } = {}) {
 }
 
 /**
- * The `point` that distances are measured from, or null; its `source` ("here", "home" or
- * "picked"); the `status` of the last try for a fix; and `refresh`, for pull-to-refresh.
+ * Returns the origin:
+ *
+ * - `point` is where distances are measured from, or null.
+ * - `source` is "here", "home" or "picked".
+ * - `status` says how the last attempt to find the phone's position went.
+ * - `refresh` makes another attempt, for pull-to-refresh.
  */
 export function useOrigin() {
 	const { choice, fix, picked, status } = useOriginStore();

@@ -17,7 +17,10 @@ function pinsOf(rows) {
 	return [...byPoint.values()];
 }
 
-/** Every pin in range; until they come, or with no signal, those of the list's `rows`. */
+/**
+ * Returns every pin within the radius. Until those arrive, or when offline, it makes pins from the
+ * list's `rows`.
+ */
 export function usePins(source, origin, rows) {
 	const queryKey = [...source.key, "pins", origin];
 	useRefreshOnReturn(queryKey);
@@ -32,7 +35,9 @@ export function usePins(source, origin, rows) {
 	);
 }
 
-/** The query for the rows at one pin, at their distance from the origin. */
+/**
+ * Fetches the rows at one pin, and measures their distances from the origin and not from the pin.
+ */
 export function useRowsAtPin(source, pin, origin, knownRows) {
 	const rowsHere = (rows) =>
 		rows

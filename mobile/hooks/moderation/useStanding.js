@@ -17,7 +17,7 @@ import { useSchemaForm } from "../shared/useSchemaForm";
 
 export const useStanding = () => useQuery({ queryKey: ["standing"], queryFn: fetchStanding });
 
-/** One's own records that others cannot see: all of them, or those whose ids are in `about`. */
+/** Lists the holds on the user's own records: all of them, or only those on the ids in `about`. */
 export const useHolds = (about) =>
 	usePagedQuery(["standing", "holds", about], (cursor) => fetchHolds(about, cursor));
 
@@ -39,7 +39,10 @@ export const useHoldAppealForm = (id, onDone) =>
 export const useSuspensionAppealForm = (login, onDone) =>
 	useAppealForm((appeal) => appealSuspension({ ...login, ...appeal }), onDone);
 
-/** `look(login)` fetches why an account is suspended, which is `suspension` until `close()`. */
+/**
+ * `look(login)` fetches the reason for an account's suspension into `suspension`, and `close()`
+ * clears it.
+ */
 export function useSuspension() {
 	const [suspension, setSuspension] = useState(null);
 	const { run } = useAction(async (login) => ({ ...(await fetchSuspension(login)), login }), {

@@ -19,7 +19,8 @@ import { useSessionStore } from "../../src/stores/useSessionStore";
 export function useClosedAppAlerts() {
 	const { language } = useTranslation().i18n;
 	const isWanted = useSessionStore(({ user }) => Boolean(user) && wantsReminders(user));
-	// It is not stored, since an old copy would undo what a later poll has set.
+	// The schedule is not stored on the device, because an old copy would undo the reminders that a
+	// background poll has set since.
 	const { data: schedule } = useQuery({
 		queryKey: ["reminders"],
 		queryFn: fetchSchedule,

@@ -15,14 +15,19 @@ export const useNotices = () => usePagedQuery(["notices", "list"], fetchNotices)
 export const useUnreadNotices = () =>
 	useQuery({ queryKey: ["notices", "unread"], queryFn: fetchUnreadNotices }).data ?? NONE;
 
-/** For notices that were read in passing. With no signal they simply stay unread. */
+/**
+ * Marks notices as read as a side effect of opening something. If that fails, they stay unread and
+ * no error is shown.
+ */
 export const markSeen = (selection) =>
 	markNoticesRead(selection).then(
 		() => refreshTopics(["notices"]),
 		() => {},
 	);
 
-/** Gives a function that opens an alert's or a notice's `target`, in the role that it needs. */
+/**
+ * Returns a function that opens the `target` of an alert or notice, switching role first if needed.
+ */
 export function useOpenTarget() {
 	const navigation = useNavigation();
 	return useCallback(

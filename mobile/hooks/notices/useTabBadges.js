@@ -2,7 +2,7 @@ import { kindsOnTab } from "../../utils/notices/looks";
 import { markSeen, useUnreadNotices } from "./useNotices";
 import { useUnreadMessages } from "../chat/useThreads";
 
-/** `countOn(tab)` is a tab's badge, and `clear(tab)` reads the notices that it counts. */
+/** `countOn(tab)` is the number on a tab's badge, and `clear(tab)` marks those notices as read. */
 export function useTabBadges() {
 	const unreadMessages = useUnreadMessages();
 	const { byKind } = useUnreadNotices();

@@ -16,7 +16,10 @@ export const useDue = () =>
 export const usePapers = (kind, filter) =>
 	usePagedQuery([kind, "list", filter], (cursor) => fetchPapers(kind, { ...filter, cursor }));
 
-/** Lists carry whole papers, so any that has been listed opens with no signal. */
+/**
+ * Fetches one contract or payslip. Lists contain whole papers, so one that has appeared in a list
+ * can be opened offline.
+ */
 export function usePaper(kind, id) {
 	const findIn = ({ state }) =>
 		state.data?.pages.flatMap(({ items }) => items).find((paper) => paper.id === id);
@@ -32,7 +35,7 @@ export function usePaper(kind, id) {
 	});
 }
 
-/** Hands over all of one's contracts and payslips as one PDF. */
+/** Shares all of the user's contracts and payslips as one PDF. */
 export function useRecordsDownload() {
 	const { t } = useTranslation();
 	async function download() {

@@ -25,7 +25,9 @@ import { useAction } from "../shared/useAction";
 import { useConfig } from "../shared/useConfig";
 import { useSchemaForm } from "../shared/useSchemaForm";
 
-/** `query` may hold `from` and `to`, and the payslip that it `replaces`. */
+/**
+ * `query` may hold the dates `from` and `to`, and the id of the payslip that the draft `replaces`.
+ */
 export const usePayslipDraft = (hireId, query, options) =>
 	useQuery({
 		queryKey: ["payslips", "draft", hireId, query],
@@ -36,7 +38,10 @@ export const usePayslipDraft = (hireId, query, options) =>
 		...options,
 	});
 
-/** The options that can be read so far. The figures must not vanish while another is being typed. */
+/**
+ * Keeps only the options that are valid so far, so that the preview does not vanish while one of
+ * them is half typed.
+ */
 function readableOptions({ allowances, ...values }) {
 	const isReadable = ([name, value]) => !tryCheck(payslipOptions, { [name]: value }).error;
 	return check(payslipOptions, {
@@ -45,7 +50,7 @@ function readableOptions({ allowances, ...values }) {
 	});
 }
 
-/** `{ figures }`, or `{ problem }` if the hours or the household cannot be right. */
+/** Returns `{ figures }`, or `{ problem }` if the hours or the household are invalid. */
 function previewOf(work, values, rates, language) {
 	try {
 		return { figures: figuresWith(work, readableOptions(values), rates) };
@@ -56,8 +61,8 @@ function previewOf(work, values, rates, language) {
 }
 
 /**
- * The payslip's form, which starts from the `opening` draft. `draft` follows the dates, and the
- * `figures` are worked out here as the owner types.
+ * Builds the payslip's form from the `opening` draft. A new draft is fetched when the dates change,
+ * and the `figures` are worked out on the device as the owner types.
  */
 export function usePayslipForm({ hireId, replaces }, opening, options) {
 	const { t, i18n } = useTranslation();
@@ -99,7 +104,7 @@ export function usePayslipForm({ hireId, replaces }, opening, options) {
 	};
 }
 
-/** `run({ paid })` for the owner, and `run({ received })` for the worker. */
+/** The owner calls `run({ paid })`, and the worker calls `run({ received })`. */
 export const usePayslipMark = (id) =>
 	useAction((marks) => markPayslip(id, marks), { changes: ["payslips"] });
 

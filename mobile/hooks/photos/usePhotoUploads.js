@@ -6,8 +6,9 @@ import { pickPhotos, uploadPhoto } from "../../services/photoService";
 import { showToast } from "../../src/stores/useToastStore";
 
 /**
- * Picks photos and uploads them in the order picked. `progress` has a fraction for each one still
- * to go, and `problem` explains the last that failed. `onStart` is given the work's promise.
+ * Picks photos and uploads them in the order in which they were picked. `progress` holds a fraction
+ * for each unfinished upload, and `problem` explains the last failure. `onStart` is given a promise
+ * that settles when the uploads end.
  */
 export function usePhotoUploads({ purpose, max, used, onStart, onUploaded }) {
 	const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function usePhotoUploads({ purpose, max, used, onStart, onUploaded }) {
 				const reason = error instanceof ApiError ? error.message : t("photos.unreadable");
 				if (error.status === 0 || error.status >= 500) unsent.push(asset);
 				setProblem({ message: t("photos.failed", { reason }), unsent });
-				// The form may be on another step by now, or saving.
+				// The field may be out of sight by now, so the failure is also shown as a toast.
 				showToast("error", t("photos.notAdded"));
 			}
 		}

@@ -22,7 +22,10 @@ export function useNearbyPosts(filters) {
 	};
 }
 
-/** `{ total, byCategory }` near the origin. The last figures stay while new ones load. */
+/**
+ * Counts the posts near the origin, as `{ total, byCategory }`. The previous counts stay on show
+ * while new ones load.
+ */
 export function usePostCounts(filters) {
 	const { point } = useOrigin();
 	const queryKey = ["posts", "counts", filters, point];
@@ -32,7 +35,7 @@ export function usePostCounts(filters) {
 		queryFn: () => fetchPostCounts({ ...filters, ...point }),
 		enabled: point !== null,
 		placeholderData: keepPreviousData,
-		// Each GPS fix is a new key, and these must not crowd the lists out of the stored cache.
+		// Every new position makes a new key, so storing these would crowd the lists out of the cache.
 		meta: { stored: false },
 	});
 }

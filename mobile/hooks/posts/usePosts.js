@@ -33,7 +33,9 @@ export const usePostSummary = (shopId) =>
 export const useShopPosts = (shopId) =>
 	usePagedQuery(["posts", "ofShop", shopId], (cursor) => fetchShopPosts(shopId, { cursor }));
 
-/** `run(id)` asks, then closes. `options` are `useAction`'s, and may put another question. */
+/**
+ * `run(id)` closes a post after asking. `options` go to `useAction`, and can replace the question.
+ */
 export function useClosePost(options) {
 	const { t } = useTranslation();
 	return useAction((id) => changePost(id, { status: "closed" }), {
@@ -51,7 +53,7 @@ export function useClosePost(options) {
 export const canReopen = (post) =>
 	post.status === "closed" && new Date(post.closesAt).getTime() > Date.now();
 
-/** `run(post)` reopens it, after asking if that would pass the budget. */
+/** `run(post)` reopens a post, asking first if that would exceed the budget. */
 export function useReopenPost(options) {
 	const { t } = useTranslation();
 	const budget = useBudgetQuestion();

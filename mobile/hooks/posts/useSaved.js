@@ -15,7 +15,7 @@ import { usePagedQuery } from "../shared/usePagedQuery";
 
 const IDS = ["saved", "ids"];
 
-/** One query serves every row, and a change to any mark refreshes it. */
+/** Says whether a post is saved. All rows share one query, which any save refreshes. */
 export const useIsSaved = (postId) =>
 	useQuery({
 		queryKey: IDS,
@@ -25,7 +25,10 @@ export const useIsSaved = (postId) =>
 		retryOnMount: false,
 	}).data ?? false;
 
-/** `run({ id, isSaved })`. Hearts show the result as soon as the server has agreed. */
+/**
+ * `run({ id, isSaved })` saves or unsaves a post. The hearts change as soon as the server answers,
+ * without waiting for a refetch.
+ */
 export const useSavePost = (options) =>
 	useAction(
 		async ({ id, isSaved }) => {
@@ -42,7 +45,10 @@ export const useSavedPosts = () => usePagedQuery(["saved", "posts"], fetchSavedP
 export const useSavedSearches = (options) =>
 	usePagedQuery(["saved", "searches"], fetchSavedSearches, options);
 
-/** Home's filters at a point, as the server keeps them. The point is rounded before it leaves the phone. */
+/**
+ * Turns Home's filters and a point into a saved search. The point is rounded here, so that the
+ * exact position is not sent with it.
+ */
 export const searchAt = (point, { period, ...filters }) => ({
 	...coarsePoint(point),
 	radiusKm: filters.radiusKm,

@@ -1,4 +1,4 @@
-// The post editor's values as they are typed, and what follows from them.
+// These helpers convert between the post editor's values as typed and what the owner means by them.
 import {
 	coveredWeekdays,
 	groupDigits,
@@ -24,8 +24,8 @@ export const possibleWeekdays = (values) =>
 		: WEEKDAYS;
 
 /**
- * If no possible weekday is ticked, the weekdays follow from the dates. Only the pay field that is
- * showing is used.
+ * Drops the ticked weekdays that fall outside the dates, and the pay field that is hidden. If no
+ * weekday is left, they become null, which means every day between the dates.
  */
 function asMeant(values) {
 	const ticked = possibleWeekdays(values).filter((day) => values.weekdays?.includes(day));
@@ -50,19 +50,25 @@ export const asTyped = (values) => ({
 	payAmount: typedWon(values.payAmount),
 });
 
-/** The clean schedule with its `payType`, or undefined while it is half typed. */
+/** Returns the parsed schedule with its `payType`, or undefined while it is incomplete. */
 function scheduleOf(values) {
 	return tryCheck(planSchema, { ...asMeant(values), hourlyWage: 1, payAmount: null }).value;
 }
 
-/** What the form's pay field would hold at an hourly `wage`, if the schedule is far enough along. */
+/**
+ * Converts an hourly `wage` into the form's pay type. A daily or monthly amount is undefined until
+ * the schedule is complete.
+ */
 export function amountAt(values, shop, wage) {
 	if (isPaidHourly(values)) return wage;
 	const schedule = scheduleOf(values);
 	return schedule && quoteAt(schedule, shop, wage);
 }
 
-/** The values with their pay as numbers, or null: `hourlyWage` is worked out if it is not typed. */
+/**
+ * Returns the values with the pay parsed into numbers, or null where it is blank. For daily or
+ * monthly pay, `hourlyWage` is worked out from the amount.
+ */
 export function liveValues(values, shop) {
 	const amount = parseWon(values[payFieldOf(values)] ?? "") || null;
 	if (isPaidHourly(values)) return { ...asMeant(values), hourlyWage: amount };

@@ -25,8 +25,9 @@ import { useEditorForm } from "../shared/useEditorForm";
 import { useSteps } from "../shared/useSteps";
 
 /**
- * The post editor's `form`, its live `values` and `shop`, its place among the `steps`, and the
- * changes that one field brings about in others. `form.submit(status?)` saves.
+ * Runs the post editor. It returns the `form`, its live `values` and `shop`, the current `place`
+ * among the `steps`, and the functions that update other fields when one changes.
+ * `form.submit(status?)` saves the post.
  */
 export function usePostEditor({ post, shops, values: defaultValues, step }, steps) {
 	const { t, i18n } = useTranslation();
@@ -67,8 +68,8 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 	}
 
 	const wasNight = useRef(touchesNight(defaultValues));
-	// The value of the adults-only box before night hours ticked it, so that it can be put back if
-	// the shift is changed to end earlier.
+	// Night hours tick the adults-only box. This remembers its earlier value, so that it can be put
+	// back if the shift no longer touches the night.
 	const adultsOnlyByDay = useRef(false);
 	function followHours() {
 		const hours = form.getValues();
@@ -106,7 +107,9 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 		if (!isPaidHourly(fields)) await suggestPay({ ...fields, category });
 	}
 
-	/** Today is a same-day post, and any later day a short post of one day. */
+	/**
+	 * A one-day job today has the period `same_day`. On a later day it is a `short` post of one day.
+	 */
 	function chooseDay(date) {
 		const dates =
 			date === today() ? { period: "same_day", endDate: null } : { period: "short", endDate: date };
@@ -114,12 +117,12 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 		if (values.payType === "monthly") followPayType("daily");
 	}
 
-	// The pay that the owner last named, and what the latest conversion made of it.
+	// This remembers the pay that the owner last typed, and what the latest conversion turned it into.
 	const conversion = useRef(null);
 
 	/**
-	 * The amount is converted, so that the job pays the same however it is quoted. Conversions round
-	 * down, so each starts from what the owner named and not from the one before.
+	 * Converts the amount when the pay type changes, so that the job still pays the same. Conversions
+	 * round down, so each one starts from what the owner typed and not from the previous conversion.
 	 */
 	function followPayType(payType) {
 		const held = form.getValues();

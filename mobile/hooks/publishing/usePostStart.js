@@ -34,7 +34,7 @@ export const blankPost = (shop, rates) => ({
 	hourlyWage: wageFloor({ startDate: today() }, today(), rates),
 });
 
-/** A plan comes in a link, so it may hold anything. */
+/** The plan is a route parameter, which a link can set to anything, so it is checked before use. */
 function readPlan(plan) {
 	try {
 		return tryCheck(postRecord.change, JSON.parse(plan)).value;
@@ -57,8 +57,9 @@ function startOf({ id, shopId, plan }, { shops, source, rates }) {
 }
 
 /**
- * What the editor opens with, as a query whose `data` is `{ shops, values, step, post? }`: a post
- * to change (`id`), one to repeat (`from`), a `plan`, or nothing but perhaps a `shopId`.
+ * Works out what the editor opens with, as a query whose `data` is `{ shops, values, step, post?
+ * }`. The params name a post to edit (`id`), a post to copy (`from`), a `plan` from the calculator,
+ * or at most a `shopId` for a blank post.
  */
 export function usePostStart(params) {
 	const { rates } = useConfig();

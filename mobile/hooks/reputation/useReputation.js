@@ -41,7 +41,7 @@ export const useTrackRecord = (seekerId) =>
 export const useOwnTrackRecord = () =>
 	useQuery({ queryKey: ["trackRecord", "own"], queryFn: fetchOwnTrackRecord });
 
-/** `run(isShared)`. Sharing is a consent of its own. */
+/** `run(isShared)` gives or withdraws the seeker's consent to showing owners their track record. */
 export const useShareTrackRecord = () =>
 	useAction(
 		(isShared) => (isShared ? giveConsents(["trackRecord"]) : withdrawConsent("trackRecord")),

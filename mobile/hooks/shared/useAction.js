@@ -8,14 +8,14 @@ import { confirm } from "../../src/stores/useConfirmStore";
 import { showToast } from "../../src/stores/useToastStore";
 
 /**
- * A write to the server, as `{ run, pending }`. Offline it is blocked with a toast, a second tap
- * while it runs is ignored, a refusal is shown, and afterwards the open screens refresh.
+ * Wraps a write to the server as `{ run, pending }`. While offline it shows a toast and writes
+ * nothing. It ignores a second tap, shows any refusal, and refreshes the open screens afterwards.
  *
- * - `changes`: the topics that it changes, from domain/topics.js. ESLint requires it
- * - `ask`: a question for `confirm`, put first
- * - `success`: a toast's text
- * - `onDone(result)`: runs on success
- * - `onRefused(error)`: return true if it showed the refusal itself
+ * - `changes` lists the topics that it changes, from domain/topics.js. ESLint requires it.
+ * - `ask` is a question for `confirm`, which is asked before writing.
+ * - `success` is the text of a toast to show afterwards.
+ * - `onDone(result)` runs on success.
+ * - `onRefused(error)` returns true if it has shown the refusal itself.
  */
 export function useAction(write, { changes, ask, success, onDone, onRefused }) {
 	const { t } = useTranslation();

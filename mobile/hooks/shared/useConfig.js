@@ -4,7 +4,9 @@ import { fetchConfig } from "../../services/configService";
 
 const BUILT_IN = { rates: RATES, operator: {} };
 
-/** The server's `{ rates, operator }`, or the rates built into the app until it has answered. */
+/**
+ * Returns the server's `{ rates, operator }`. Until it answers, the app's built-in rates are used.
+ */
 export function useConfig() {
 	return (
 		useQuery({ queryKey: ["config"], queryFn: fetchConfig, staleTime: HOUR_MS }).data ?? BUILT_IN

@@ -7,7 +7,10 @@ import { useSchemaForm } from "./useSchemaForm";
 
 const isSame = (a, b) => hashKey([a]) === hashKey([b]);
 
-/** The form shows this beside each of the fields, and turns to the step that holds the first. */
+/**
+ * Builds the error for fields that were also changed on another device. It has the shape of a
+ * server's refusal, so that the form shows it beside each of those fields.
+ */
 const changedElsewhere = (names) =>
 	new ApiError(409, {
 		code: "changed_elsewhere",
@@ -16,8 +19,8 @@ const changedElsewhere = (names) =>
 	});
 
 /**
- * Saves a new record. An earlier try whose answer was lost may already have made it, with the
- * values that the form had then.
+ * Saves a new record. An earlier attempt whose answer was lost may already have created it with
+ * older values. The idempotency key then returns that record, and it is updated to the new values.
  */
 function newRecordSaver() {
 	const key = randomUUID();
@@ -36,7 +39,8 @@ function newRecordSaver() {
 
 /** Saves the fields that differ from `start`, unless one of them was changed elsewhere too. */
 function changeSaver(id, start) {
-	// What the user has been shown or warned of, and what tries with no answer may have written.
+	// `known` holds the stored values that the user has seen or been warned about. `sent` holds what
+	// earlier attempts may have written, if their answers were lost.
 	let known = start;
 	const sent = {};
 	return async (fields, extra, { read, change, fieldsOf }) => {
@@ -61,13 +65,14 @@ function changeSaver(id, start) {
 }
 
 /**
- * A `useSchemaForm` that edits a `record`, or with none makes one. It sends only what the user
- * changed. If such a field has changed on another device too, it says so, and a second Save wins.
+ * Extends `useSchemaForm` to edit a `record`, or to create one if there is none. It sends only the
+ * fields that the user changed. If one of those was also changed on another device, it says so, and
+ * saving again overwrites that change.
  *
- * - `record`: what the form's values started from
- * - `read()`: fetches the record as it is now
- * - `create(fields, idempotencyKey, extra)` and `change(id, changes, extra)`
- * - `fieldsOf(record)`: the record as the form's clean values, where the two differ
+ * - `record` is what the form's values started from.
+ * - `read()` fetches the record as it is now.
+ * - `create(fields, idempotencyKey, extra)` and `change(id, changes, extra)` do the writing.
+ * - `fieldsOf(record)` converts a record to the form's parsed values, if their shapes differ.
  */
 export function useEditorForm({
 	record,

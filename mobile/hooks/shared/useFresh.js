@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 /**
- * A query for an editor to open on. A form that started from a cached record could save it over a
- * newer one, so there is no `data` until the server has answered or the request has failed.
+ * Wraps the query that an editor opens on. A form that started from a cached record could save it
+ * over a newer one, so `data` is withheld until the server has answered or the request has failed.
  */
 export function useFresh(query) {
 	const [isSettled, setSettled] = useState(false);

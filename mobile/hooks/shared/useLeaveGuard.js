@@ -3,7 +3,7 @@ import { useFormState } from "react-hook-form";
 import i18n from "../../src/locales/i18n";
 import { confirm } from "../../src/stores/useConfirmStore";
 
-/** Resolves to whether what was typed may be thrown away. */
+/** Asks whether to throw away what was typed, and resolves to the answer. */
 export const confirmDiscard = () =>
 	confirm({
 		title: i18n.t("common.discard.title"),

@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 
 /**
- * Gives a function that asks for a paged query's next page. The page waits for a refresh that is
- * under way or has failed: fetching it sooner would throw that refresh away, and pass the old
- * first page off as new.
+ * Returns a function that asks for a paged query's next page. The request waits while a refresh is
+ * under way or has failed. Fetching sooner would discard that refresh, and mark the old first page
+ * as fresh.
  */
 export function useLoadMore({ data, hasNextPage, fetchStatus, isError, fetchNextPage }) {
 	const [wantedAfter, setWantedAfter] = useState(null);

@@ -12,7 +12,7 @@ export function useRefreshOnReturn(queryKey) {
 		queryClient.refetchQueries({ queryKey, exact: true, type: "active" }, { cancelRefetch: false }),
 	);
 	useEffect(() => {
-		// The screen is shown first: starting the request, and redrawing for it, would hold up that frame.
+		// The refetch waits until the screen has been drawn, because starting it would delay that frame.
 		const afterFrame = () => requestAnimationFrame(() => setTimeout(() => refresh()));
 		return navigation?.addListener("focus", afterFrame);
 	}, [navigation]);

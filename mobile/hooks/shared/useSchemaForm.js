@@ -15,12 +15,12 @@ const resolverFor = (schema) => (values) => {
 };
 
 /**
- * A react-hook-form checked by the same domain schema as the route that it calls. Problems found
- * by either appear beside their fields, and the form keeps its contents.
+ * Builds a react-hook-form that is checked by the same domain schema as the route that it calls.
+ * Problems found on either side appear beside their fields, and the form keeps its contents.
  *
- * `save(values, extra)` gets the clean values and whatever was passed to `form.submit(extra)`.
- * A form with no `save` writes nothing, so it works offline, and `onDone` gets the clean values.
- * `onInvalid(fields)` hears which fields are at fault. The other options are `useAction`'s.
+ * `save(values, extra)` gets the parsed values and whatever was passed to `form.submit(extra)`. A
+ * form without `save` writes nothing, so it works offline, and `onDone` gets the parsed values.
+ * `onInvalid(fields)` is told which fields are at fault. The other options go to `useAction`.
  */
 export function useSchemaForm({
 	schema,
@@ -37,7 +37,8 @@ export function useSchemaForm({
 	const unfinished = useRef(null);
 	const [isWaiting, setWaiting] = useState(false);
 
-	// A problem found by a "Next" button would otherwise stay until the form is submitted.
+	// A faulty field is checked again on each change. Otherwise an error found by a "Next" button
+	// would stay until the form is submitted.
 	const { subscribe, getFieldState, trigger } = form;
 	useEffect(() => {
 		const callback = ({ name }) => name && getFieldState(name).invalid && trigger(name);
@@ -82,7 +83,7 @@ export function useSchemaForm({
 		waitFor: (work) => (unfinished.current = Promise.allSettled([unfinished.current, work])),
 		pending: action.pending || isWaiting,
 		wasSaved: () => saved.current,
-		/** Lets the screen be left with no question, as when its record has been deleted. */
+		/** Lets the user leave without being asked about changes, such as after a deletion. */
 		release: () => (saved.current = true),
 	};
 }

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 /**
- * The place in a form of several `steps`, each `{ fields }`. Give `showFaults` to `useSchemaForm`
- * as `onInvalid`: it turns to the first step that holds a faulty field.
+ * Tracks the current step of a form whose `steps` are each `{ fields }`. Pass `showFaults` to
+ * `useSchemaForm` as `onInvalid`, and it turns to the first step that has a faulty field.
  */
 export function useSteps(steps, first = 0) {
 	const [current, setCurrent] = useState(first);

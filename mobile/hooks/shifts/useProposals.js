@@ -5,7 +5,10 @@ import { formatClock } from "../../utils/text/shiftText";
 import { useAction } from "../shared/useAction";
 import { useSchemaForm } from "../shared/useSchemaForm";
 
-/** The best guess so far: the open proposal, the hours on record, or the plan from the clock-in on. */
+/**
+ * Picks the hours that the form opens with: those of the open proposal, or else those on record, or
+ * else the planned hours, starting from the clock-in if there was one.
+ */
 function startingHours(shift) {
 	if (shift.proposal) return { ...shift.proposal, ...describeSpan(shift.proposal) };
 	if (shift.worked) return { ...shift.worked, deliveries: shift.deliveries };
@@ -25,6 +28,6 @@ export function useProposalForm(shift, onDone) {
 	});
 }
 
-/** `run(answer)` takes "agreed", "declined" or "withdrawn", for the proposal that is on show. */
+/** `run(answer)` answers the shift's proposal with "agreed", "declined" or "withdrawn". */
 export const useAnswering = ({ id, proposal }) =>
 	useAction((answer) => answerProposal(id, { answer, at: proposal.at }), { changes: ["shifts"] });

@@ -19,7 +19,10 @@ import { useRefreshOnReturn } from "../shared/useRefreshOnReturn";
 const TICK_MS = 15_000;
 const CODE_REFRESH_MS = 20_000;
 
-/** The time, kept fresh: a shift becomes late or over with no word from the server. */
+/**
+ * Returns the time and updates it regularly, because a shift becomes late or over without any event
+ * from the server.
+ */
 export function useNow() {
 	const [now, setNow] = useState(Date.now);
 	useEffect(() => {
@@ -35,7 +38,10 @@ export const useShift = (id) =>
 export const useShifts = (query) =>
 	usePagedQuery(["shifts", "list", query], (cursor) => fetchShifts({ ...query, cursor }));
 
-/** The worker's shifts from yesterday on. The date is not in the key, so they show offline next day. */
+/**
+ * Lists the worker's shifts from yesterday on. The date is left out of the key, so that the cached
+ * list still opens offline the next day.
+ */
 export const useMyWork = () =>
 	usePagedQuery(["shifts", "mine"], (cursor) =>
 		fetchShifts({ as: "worker", view: "standing", from: addDays(today(), -1), cursor }),
@@ -49,7 +55,7 @@ export const useUpcomingShifts = () =>
 		meta: { stored: false },
 	});
 
-/** The user's shifts that a post's hours would run into. */
+/** Lists the user's own shifts that overlap a post's hours. */
 export function useClashes(post) {
 	const dates = datesToCompare(post, today());
 	const { data = [] } = useQuery({

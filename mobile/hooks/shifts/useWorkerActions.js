@@ -51,7 +51,7 @@ export function useClockingIn({ id }, askForCode) {
 	const { t } = useTranslation();
 	async function byPosition() {
 		const { status, point } = await findPosition({ ask: true });
-		// A last known point says nothing of where the worker is now.
+		// A last known position is not enough, because it does not prove where the worker is now.
 		if (status !== "found") return askForCode(t("shifts.clockIn.noPosition"));
 		await clockIn(id, point);
 		showToast("success", t("shifts.clockIn.done"));

@@ -5,10 +5,12 @@ import { confirm } from "../../src/stores/useConfirmStore";
 import { useMyPosition } from "../map/useMyPosition";
 import { useAction } from "../shared/useAction";
 
-/** Further from the pin than this, the owner is more likely at home than at the shop. */
+/**
+ * An owner who is further than this from the pin is probably not at the shop, so is asked first.
+ */
 const SURELY_NEAR_M = 1000;
 
-/** Moves a shop's pin to where its owner is standing, as `{ find, pending, problem }`. */
+/** Moves a shop's pin to where its owner is standing. It returns `{ find, pending, problem }`. */
 export function usePinFix(shop) {
 	const { t } = useTranslation();
 	const move = useAction((point) => changeShop(shop.id, point), {

@@ -21,7 +21,7 @@ const BLANK = {
 	businessNumber: "",
 };
 
-/** The `form` for `shop`, or for a new one, and the action that will `remove` it. */
+/** Returns the `form` that edits `shop` or registers a new one, and the action to `remove` it. */
 export function useShopEditor(shop) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();

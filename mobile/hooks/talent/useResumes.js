@@ -7,7 +7,10 @@ import { useAction } from "../shared/useAction";
 /** `data` is every resume of the user, the latest edited first. */
 export const useResumes = () => useQuery({ queryKey: ["resumes"], queryFn: fetchResumes });
 
-/** Puts a resume that was just saved first in the list, since Apply may be sent before the list is fetched again. */
+/**
+ * Moves a resume that was just saved to the top of the cached list, because the seeker may send an
+ * application before the list has been fetched again.
+ */
 export const listResumeFirst = (resume) =>
 	queryClient.setQueryData(
 		["resumes"],

@@ -10,7 +10,10 @@ const NONE = {
 	healthCertificate: null,
 };
 
-/** A filter that the chosen categories no longer offer would go on filtering unseen. */
+/**
+ * Drops the specialties and certificates that the chosen categories do not offer. They would
+ * otherwise keep filtering with no chip to turn them off.
+ */
 function stillOffered(values) {
 	const specialties = tradeItems("specialties", values.category);
 	const certificates = tradeItems(
@@ -24,7 +27,7 @@ function stillOffered(values) {
 	};
 }
 
-/** Talent search's filters. `count` is how many values are chosen. */
+/** Holds the filters of Talent search. `count` is the number of values that are chosen. */
 export function useTalentFilters() {
 	const [values, setValues] = useState(NONE);
 	return {

@@ -1,12 +1,13 @@
-// This folder is free of React Native, so that Node can run it against a server that it kills.
+// Nothing in this folder imports React Native, so the reliability tests can run it in Node against
+// a server that they kill.
 import { createHistory } from "./history.js";
 import { createOutbox } from "./outbox.js";
 import { createReadMarks } from "./readMarks.js";
 
 /**
- * One user's chat over a connection: what the user sends waits in `outboxStore`, and what the
- * server has numbered gathers in `historyStore`. `onChange(threadId)` hears of whatever may have
- * changed a thread's unread count, read mark or state.
+ * Runs one user's chat over a connection. Unsent messages wait in `outboxStore`, and those that the
+ * server has stored are kept in `historyStore`. `onChange(threadId)` is called whenever a thread's
+ * unread count, read mark or state may have changed.
  */
 export function createChatClient({
 	connection,
@@ -32,7 +33,10 @@ export function createChatClient({
 	});
 	const readMarks = createReadMarks({ store: outboxStore, connection });
 
-	/** One fetch at a time for a room, and another if there was news meanwhile or it failed. */
+	/**
+	 * Fetches what an open room is missing. Only one fetch runs for a room at a time, and it is
+	 * repeated if it failed or if more news arrived in the meantime.
+	 */
 	async function catchUp(threadId) {
 		behind.add(threadId);
 		if (catchingUp.has(threadId)) return;
@@ -81,7 +85,7 @@ export function createChatClient({
 			return () => openRooms.delete(threadId);
 		},
 
-		/** After this nothing is written to the stores, which may by then be another user's. */
+		/** Stops all writing to the stores, which may soon belong to another user. */
 		stop() {
 			outbox.stop();
 			readMarks.stop();

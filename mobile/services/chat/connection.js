@@ -3,15 +3,15 @@ import { io } from "socket.io-client";
 const PATIENCE = { ackMs: 10_000, retryMs: 1000, longestRetryMs: 10_000 };
 
 /**
- * A socket that never gives up, until the server says that its session has ended. It starts
- * closed: `open()` connects now, without waiting out a back-off.
+ * Creates a socket that keeps reconnecting until the server says that its session has ended. It
+ * starts closed. `open()` connects at once, without waiting for any back-off.
  */
 export function createConnection({ url, token, onSessionEnded, patience = PATIENCE }) {
 	const socket = io(url, {
 		transports: ["websocket"],
 		forceNew: true,
 		autoConnect: false,
-		// A browser cannot set a header on a WebSocket, so the token goes both ways.
+		// Browsers cannot set headers on a WebSocket, so the token is sent as `auth` too.
 		extraHeaders: { authorization: `Bearer ${token}` },
 		auth: { token },
 		reconnectionDelay: patience.retryMs,
@@ -44,7 +44,10 @@ export function createConnection({ url, token, onSessionEnded, patience = PATIEN
 		isConnected: () => socket.connected,
 		on: (event, handler) => socket.on(event, handler),
 
-		/** Resolves to the server's acknowledgement, or to `{ ok: false, cut }` if none came. */
+		/**
+		 * Resolves to the server's acknowledgement, or to `{ ok: false, cut }` if none came. `cut` means
+		 * that the connection was down or had dropped, and not that the server was slow.
+		 */
 		async ask(event, payload) {
 			if (!socket.connected) return { ok: false, cut: true };
 			const { id } = socket;
@@ -52,8 +55,8 @@ export function createConnection({ url, token, onSessionEnded, patience = PATIEN
 				return await socket.timeout(patience.ackMs).emitWithAck(event, payload);
 			} catch {
 				const cut = socket.id !== id;
-				// In a tunnel a connection can die without closing, so the only way to be sure of it is to
-				// open a new one.
+				// A connection can die without closing, for example when the train enters a tunnel. After a
+				// timeout it is therefore replaced with a new one.
 				if (!cut) open();
 				return { ok: false, cut };
 			}

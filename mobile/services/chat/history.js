@@ -2,13 +2,15 @@ const PAGE = 30;
 const CATCH_UP_PAGE = 100;
 
 /**
- * A thread's messages are numbered 1, 2, 3, so a gap in the numbers is a message that has not
- * arrived.
+ * Returns the last message before the first gap. A thread's messages are numbered 1, 2, 3 and so
+ * on, so a gap means that a message has not arrived.
  */
 export const lastBeforeGap = (messages) =>
 	messages.find((message, index) => messages[index + 1]?.seq !== message.seq + 1);
 
-/** Holds each message once and in order, however it arrives, and fetches what is missing. */
+/**
+ * Stores each message once and in order, however it arrives, and fetches those that are missing.
+ */
 export function createHistory({ store, fetchMessages }) {
 	let isStopped = false;
 	const held = (threadId) => store.getState().threads[threadId];
@@ -39,7 +41,7 @@ export function createHistory({ store, fetchMessages }) {
 			const afterSeq = Math.max(0, last.seq - PAGE);
 			let cursor = await load(threadId, { afterSeq, limit: CATCH_UP_PAGE });
 			while (cursor && !isStopped) cursor = await load(threadId, { cursor, limit: CATCH_UP_PAGE });
-			// An older message that came as removed may have been restored since.
+			// An older message that is held as removed is fetched again, in case it has been restored.
 			for (const { seq, removed } of held(threadId) ?? [])
 				if (removed && seq <= afterSeq) await load(threadId, { afterSeq: seq - 1, limit: 1 });
 		},

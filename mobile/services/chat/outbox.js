@@ -3,10 +3,10 @@ const MOST_TRIES = 3;
 export const hasFailed = (draft) => draft.failures >= MOST_TRIES;
 
 /**
- * Sends the store's messages one at a time, in order, and keeps each until it is acknowledged. No
- * message overtakes another: when one fails, the later ones in its thread fail too, and they are
- * retried together. A draft's `photo` is first given to `uploadPhoto`, whose URL is kept for later
- * tries. `uploadPhoto` gives null for a photo that can never be sent.
+ * Sends the store's messages one at a time, in order, and keeps each until it is acknowledged. When
+ * one fails, the later ones in its thread fail too and all are retried together, so that no message
+ * overtakes another. A draft's `photo` goes to `uploadPhoto` first, and the URL is kept for later
+ * attempts. `uploadPhoto` returns null for a photo that can never be sent.
  */
 export function createOutbox({
 	store,
@@ -30,7 +30,10 @@ export function createOutbox({
 			unsent.map((draft) => (draft.clientId === clientId ? { ...draft, photoUrl } : draft)),
 		);
 
-	/** Gives an answer only if it failed. A photo that can never be sent must not hold up the rest. */
+	/**
+	 * Uploads a draft's photo, and returns an answer only on failure. A photo that can never be sent
+	 * is dropped, so that it does not hold up the messages behind it.
+	 */
 	async function upload(clientId, photo) {
 		try {
 			const url = await uploadPhoto(photo);
@@ -52,7 +55,8 @@ export function createOutbox({
 			onSent(answer.message);
 			return remove(draft.clientId);
 		}
-		// The server keeps an unsent photo for only a day.
+		// The server deletes an unused photo after a day, so a refused URL is forgotten and the photo is
+		// uploaded again.
 		if (answer.error?.fields?.photoUrl) setPhotoUrl(draft.clientId, null);
 		if (answer.error) onRefused(draft.threadId);
 		if (failures + 1 === MOST_TRIES)

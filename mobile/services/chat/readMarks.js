@@ -1,4 +1,7 @@
-/** Keeps how far each thread has been read in the store's `reads`, until the server has heard. */
+/**
+ * Records how far each thread has been read in the store's `reads`, and keeps each mark there until
+ * the server has acknowledged it.
+ */
 export function createReadMarks({ store, connection }) {
 	let isStopped = false;
 	const waiting = () => ({ ...store.getState().reads });

@@ -1,5 +1,5 @@
-// The hosted services' keys, as app.config.js took them at build time. Without one, its service is
-// never loaded or called.
+// These are the keys of the hosted services, which app.config.js reads at build time. A service
+// whose key is empty is never loaded or called.
 import Constants from "expo-constants";
 
 export const mapboxToken = () => Constants.expoConfig.extra.mapboxToken;

@@ -1,7 +1,10 @@
 import { randomUUID } from "expo-crypto";
 import { createPersistedStore } from "./persisted";
 
-/** It outlives a sign-out, so that the server can tell this device from a stranger on its address. */
+/**
+ * The device key survives a sign-out, so that the server's sign-in limits can tell this device from
+ * a stranger at the same network address.
+ */
 const useDeviceKeyStore = createPersistedStore("deviceKey", () => ({ deviceKey: null }));
 
 export function withDeviceKey(login) {

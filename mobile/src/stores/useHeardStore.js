@@ -1,6 +1,9 @@
 import { createPersonalStore } from "./personalStore";
 
-/** The server's time of the newest message and notice that this device knows of, by socket event. */
+/**
+ * Holds the server's timestamps of the newest message and the newest notice that this device has
+ * heard of, so that the background poll does not announce them again.
+ */
 export const useHeardStore = createPersonalStore("heard", () => ({
 	"message:new": "",
 	"notice:new": "",

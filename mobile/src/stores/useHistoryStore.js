@@ -1,6 +1,6 @@
 import { createPersonalStore } from "./personalStore";
 
-// Android cannot read back a stored value of more than about 2 MB.
+// Only this much is stored, because Android cannot read back a value of more than about 2 MB.
 const KEPT = { threads: 20, messages: 30 };
 
 const recentPart = ({ threads }) => ({
@@ -11,7 +11,7 @@ const recentPart = ({ threads }) => ({
 	),
 });
 
-/** Each thread's messages, ascending by `seq`. The thread used last comes last. */
+/** Holds each thread's messages in order of `seq`. The most recently updated thread comes last. */
 export const useHistoryStore = createPersonalStore("history", () => ({ threads: {} }), {
 	partialize: recentPart,
 });

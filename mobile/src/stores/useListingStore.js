@@ -50,7 +50,10 @@ export const dropListingDraft = (listing) => storeDraft(listing, undefined);
 export const useHasListingDraft = (listing) =>
 	useListingStore(({ drafts }) => Boolean(drafts[keyOf(listing)]));
 
-/** A draft from release 0.1 has no base, so saving it asks about every field that differs. */
+/**
+ * Brings a draft up to date with its listing. A draft from release 0.1 has no `base`, so saving it
+ * warns about every field that differs from the stored listing.
+ */
 function upToDate(draft, listing) {
 	if (!listing) return draft;
 	return draft.base?.dealType
@@ -58,7 +61,10 @@ function upToDate(draft, listing) {
 		: { ...draft, base: { id: listing.id } };
 }
 
-/** `{ values, base, lostPhotos }`, without the photos that the server has since swept away as unused. */
+/**
+ * Returns a listing's draft as `{ values, base, lostPhotos }`, or null. Photos that the server will
+ * have deleted as unused are left out.
+ */
 export function readListingDraft(listing) {
 	const draft = storedListingDraft(listing);
 	if (!draft) return null;

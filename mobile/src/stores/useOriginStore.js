@@ -1,15 +1,15 @@
 import { createPersonalStore } from "./personalStore";
 
-/** Where the lists by distance start from. */
+/** Holds the origin, which is the point from which the nearby lists measure their distances. */
 export const useOriginStore = createPersonalStore(
 	"origin",
 	() => ({
-		/** "here", "home" or "picked" */
+		/** The user's choice of origin is "here", "home" or "picked". */
 		choice: "here",
-		/** The last known position, kept so that the lists open before the next fix. */
+		/** The last known position is kept, so that the lists can open before a new one is found. */
 		fix: null,
 		picked: null,
-		/** How the last try for a fix went: "locating", "found", "noFix", "unasked" or "denied". */
+		/** The last attempt to find the position: "locating", "found", "noFix", "unasked" or "denied". */
 		status: "locating",
 	}),
 	{ partialize: ({ status, ...kept }) => kept },

@@ -1,8 +1,8 @@
 import { createPersonalStore } from "./personalStore";
 
 /**
- * What the server has yet to acknowledge. `unsent` holds messages, oldest first, as `{ threadId,
- * clientId, failures }` with a `body`, or with a `photo` and later its `photoUrl`. `reads` holds
- * the last `seq` read in each thread.
+ * Holds what the server has not acknowledged yet. `unsent` lists messages, oldest first. Each is `{
+ * threadId, clientId, failures }` with either a `body`, or a `photo` and later its `photoUrl`.
+ * `reads` holds the last `seq` that was read in each thread.
  */
 export const useOutboxStore = createPersonalStore("outbox", () => ({ unsent: [], reads: {} }));

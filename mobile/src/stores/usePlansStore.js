@@ -2,7 +2,7 @@ import { createPersonalStore } from "./personalStore";
 
 export const PLAN_NAMES = ["A", "B", "C"];
 
-/** Version 1 kept the terms last worked on, `recent`, apart from the plans being compared. */
+/** Version 1 kept the terms last edited in `recent`, separately from the plans being compared. */
 function migrate({ plans, recent }) {
 	const index = plans.findIndex((plan) => JSON.stringify(plan) === JSON.stringify(recent));
 	if (index >= 0) return { plans, current: index };

@@ -27,8 +27,8 @@ export const usePostFilterStore = createPersonalStore("jobFilters", () => ({
 }));
 
 /**
- * A specialty is dropped together with its category, because on its own it would filter by that
- * category again.
+ * Changes Home's filters. Removing a category also removes its specialties, which would otherwise
+ * keep the list limited to that category.
  */
 export const setPostFilters = (changes) =>
 	usePostFilterStore.setState((before) => {
@@ -39,7 +39,7 @@ export const setPostFilters = (changes) =>
 
 export const clearPostFilters = () => setPostFilters(NO_POST_FILTERS);
 
-/** A saved search as Home's filters, which take one period at a time. */
+/** Turns a saved search into Home's filters, which allow only one period at a time. */
 export const filtersOfSearch = ({ radiusKm, period, ...search }) => ({
 	...NO_POST_FILTERS,
 	...filtersInUse(search),

@@ -1,10 +1,10 @@
 import { getLocales } from "expo-localization";
 import { createPersistedStore } from "./persisted";
 
-/** Choices that belong to the device, so they stay through sign-out. */
+/** These choices belong to the device and not to the user, so they survive a sign-out. */
 export const usePreferencesStore = createPersistedStore("preferences", () => ({
 	language: getLocales()[0].languageCode === "en" ? "en" : "ko",
-	/** "dark", "light" or "system" */
+	/** The colour scheme is "dark", "light" or "system". */
 	scheme: "dark",
 	textSize: "normal",
 }));

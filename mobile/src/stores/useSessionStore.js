@@ -1,9 +1,9 @@
 import { createPersistedStore } from "./persisted";
 
 /**
- * Who is signed in. When a session expires, the `token` goes but the `user` stays, so that unsent
- * messages can wait for the same user to sign in again. The token is kept in secure storage, not
- * with the rest. A `recoveryCode` is here only while it is on show.
+ * Holds who is signed in. When a session expires, the `token` is cleared but the `user` stays, so
+ * that unsent messages can wait for the same user to sign in again. The token is persisted in
+ * secure storage and not with this store. A `recoveryCode` is held only while it is on screen.
  */
 export const useSessionStore = createPersistedStore(
 	"session",
@@ -21,7 +21,10 @@ export const useIsGuest = () => useSessionStore((session) => !session.token);
 export const useIsMine = (record) =>
 	useSessionStore(({ token, user }) => Boolean(token) && user.id === record?.ownerId);
 
-/** Calls `forget` when the user signs out or another signs in. Anything personal must register. */
+/**
+ * Calls `forget` when the user signs out or a different user signs in. Any module that keeps
+ * personal data must register here.
+ */
 export function onUserLeft(forget) {
 	useSessionStore.subscribe(({ user }, before) => {
 		if (before.user && before.user.id !== user?.id) forget();

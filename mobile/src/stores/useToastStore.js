@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-/** The one toast on show, and the mounted hosts, of which the last is in front. */
+/** Holds the current toast and the ids of the mounted toast hosts. The last host is in front. */
 export const useToastStore = create(() => ({ toast: null, hosts: [] }));
 
 /** `tone` is "success", "error" or "info". `options` may give a `title` and an `onPress`. */

@@ -1,4 +1,7 @@
 import { createPersistedStore } from "./persisted";
 
-/** A random id, made when this device first follows a shared link, so that it is counted once. */
+/**
+ * Holds a random id, made when this device first follows a shared link, so that its repeated views
+ * of a post are counted only once.
+ */
 export const useVisitorStore = createPersistedStore("visitor", () => ({ visitorId: null }));

@@ -1,4 +1,4 @@
-// Every colour and size in the app. LOOK.md says how they are used.
+// This file defines every colour and size in the app. LOOK.md says how they are used.
 
 /** A six-digit colour at some opacity. */
 export const fade = (colour, opacity) =>
@@ -17,7 +17,9 @@ const SOLID_HUES = {
 	orange: "#F97316",
 };
 
-/** Each hue is `solid` for strips and dots, `tint` and `rim` for fills, and `text` on either. */
+/**
+ * A hue has `solid` for strips and dots, `tint` for fills, `rim` for borders and `text` for words.
+ */
 const huesWith = (text) =>
 	Object.fromEntries(
 		Object.entries(SOLID_HUES).map(([name, solid]) => [
@@ -123,7 +125,7 @@ const MEASURES = {
 	opacity: { wash: 0.07, pressed: 0.7, disabled: 0.5 },
 };
 
-/** Size, weight and line height. */
+/** Each step of the type scale is a font size, a weight and a line height. */
 const TYPE = {
 	tiny: [11, "600", 1.35],
 	caption: [13, "500", 1.4],
@@ -138,7 +140,10 @@ const TYPE = {
 
 export const TEXT_SCALES = { normal: 1, large: 1.15, largest: 1.35 };
 
-/** Headings grow by as many points as body text does, or a long figure would not fit a phone. */
+/**
+ * Headings grow by the same number of points as body text and not in proportion, because a long
+ * figure would otherwise not fit on a phone.
+ */
 const typeAt = (scale) =>
 	Object.fromEntries(
 		Object.entries(TYPE).map(([name, [size, fontWeight, leading]]) => {
@@ -149,10 +154,12 @@ const typeAt = (scale) =>
 
 export const MOTION = { slideMs: 250, pulseMs: 1200, dimmed: 0.5 };
 
-/** Five labels share the bar's width, so they keep one size, as the platforms' own tab bars do. */
+/**
+ * Tab labels ignore the text-size setting, as in the platforms' own tab bars, so that five can fit.
+ */
 export const TAB_LABEL = typeAt(1).tiny;
 
-/** Words on a map keep one size too: larger ones would cover what they name. */
+/** Map labels ignore the text-size setting too, because larger ones would cover what they name. */
 export const MAP_LABEL = TAB_LABEL;
 
 const atEveryScale = (palette) =>
@@ -163,5 +170,5 @@ const atEveryScale = (palette) =>
 		]),
 	);
 
-/** By colour scheme, then text size. */
+/** The themes are indexed by colour scheme and then by text size. */
 export const THEMES = { dark: atEveryScale(PALETTES.dark), light: atEveryScale(PALETTES.light) };

@@ -7,8 +7,8 @@ export const ThemeContext = createContext(THEMES.dark.normal);
 export const useTheme = () => use(ThemeContext);
 
 /**
- * A hook for a file's styles. They are built once for each theme and each set of plain values
- * passed to the hook, however many rows use them.
+ * Makes the hook for a file's styles. The styles are built once for each theme and each set of
+ * plain values passed to the hook, however many components use them.
  */
 export function makeStyles(build) {
 	const sheets = new Map();

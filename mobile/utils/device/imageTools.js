@@ -19,7 +19,7 @@ const SOURCES = {
 	},
 };
 
-/** `{ assets }`, which is empty if the user cancelled, or the name of a `problem`. */
+/** Resolves to `{ assets }`, which is empty if the user cancelled, or to `{ problem }`. */
 export async function pick(source, most) {
 	try {
 		return { assets: (await SOURCES[source](most)).assets ?? [] };
@@ -31,10 +31,13 @@ export async function pick(source, most) {
 	}
 }
 
-/** A JPEG would turn the clear parts of these black. The server lays a PNG on white. */
+/**
+ * These formats are saved as PNG, because JPEG would turn their transparent parts black. The server
+ * then flattens the PNG onto white.
+ */
 const MAY_BE_TRANSPARENT = /^image\/(png|webp|gif|avif)$/;
 
-/** A picked image, no larger than the server keeps. Throws if it is not an image. */
+/** Shrinks a picked image to the largest size that the server keeps. It throws on a non-image. */
 export async function shrink({ uri, mimeType }) {
 	const format = MAY_BE_TRANSPARENT.test(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
 	const context = ImageManipulator.manipulate(uri);

@@ -1,6 +1,6 @@
 import { File } from "expo-file-system";
 
-/** An image on the device: its `size`, and itself as a `part` of a form. */
+/** Returns the `size` of an image on the device, and the `part` that uploads it in a form. */
 export const fileAt = async (uri, format) => ({
 	size: new File(uri).size,
 	part: { uri, name: `photo.${format}`, type: `image/${format}` },

@@ -2,10 +2,12 @@ import { File, Paths } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
-/** In points. The library's own default is US Letter. */
+/** This is the size of A4 in points. The library's default is US Letter. */
 const A4 = { width: 595, height: 842 };
 
-/** Opens the print dialog on a page of HTML. On iOS, closing the dialog rejects, and is no fault. */
+/**
+ * Opens the print dialog for a page of HTML. iOS rejects when the user closes it, which is ignored.
+ */
 export const printPage = (html) =>
 	printAsync({ html, ...A4 }).catch((error) => {
 		if (error.code !== "ERR_PRINT_INCOMPLETE") throw error;

@@ -1,6 +1,9 @@
 let frame;
 
-/** Opens the print dialog on a page of HTML. The frame stays until the next, as some browsers print it late. */
+/**
+ * Opens the print dialog for a page of HTML. The hidden frame is kept until the next call, because
+ * some browsers read it only after `print()` has returned.
+ */
 export async function printPage(html) {
 	frame?.remove();
 	frame = Object.assign(document.createElement("iframe"), { srcdoc: html, inert: true });

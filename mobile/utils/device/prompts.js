@@ -4,8 +4,9 @@ const show = inTurn((request) => request());
 const waiting = new Map();
 
 /**
- * Runs a `request` for a permission once every earlier one has been answered, since two at once on
- * Android 13 leave all later ones unanswered. Those who ask for the same one meanwhile share it.
+ * Runs a `request` for a permission after every earlier one has been answered. On Android 13, two
+ * prompts at once leave all later ones unanswered. Callers that ask for the same permission in the
+ * meantime share one prompt.
  */
 export function askPermission(name, request) {
 	if (!waiting.has(name))

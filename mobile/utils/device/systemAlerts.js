@@ -1,9 +1,12 @@
-// The phone's own notifications, through Notifee.
+// This module shows and schedules the phone's own notifications, through Notifee.
 import { Platform } from "react-native";
 import i18n from "../../src/locales/i18n";
 import { askPermission } from "./prompts";
 
-/** Notifee throws when its native half is missing or refuses. The app must work regardless. */
+/**
+ * Runs `work` with Notifee, and resolves to false if its native module is missing or throws, so
+ * that the app keeps working without alerts.
+ */
 async function withNotifee(work) {
 	try {
 		const { default: notifee, ...constants } = await import("@notifee/react-native");
@@ -52,28 +55,31 @@ export const showAlert = (alert) =>
 	});
 
 /**
- * Has the system show each alert `at` its time, even with the app closed, and drops every other
- * that was scheduled. One whose time has passed is left as it is, since Android may deliver late.
+ * Schedules each alert for the time in its `at`, and cancels all other scheduled alerts. They
+ * appear even when the app is closed. An alert whose time has passed is left alone, because Android
+ * may still deliver it late.
  */
 export const scheduleAlerts = (alerts) =>
 	withNotifee(async (notifee, constants) => {
 		const scheduled = await notifee.getTriggerNotificationIds();
 		const unwanted = scheduled.filter((id) => !alerts.some((alert) => alert.id === id));
 		if (unwanted.length > 0) await notifee.cancelTriggerNotifications(unwanted);
-		// All are set afresh: a forced stop clears Android's alarms, but not Notifee's list of them.
+		// Every alert is scheduled again, because a forced stop clears Android's alarms but not Notifee's
+		// list of them.
 		for (const alert of alerts) {
 			const notification = await notificationOf(alert, notifee, constants);
 			if (alert.at <= Date.now()) continue;
 			await notifee.createTriggerNotification(notification, {
 				type: constants.TriggerType.TIMESTAMP,
 				timestamp: alert.at,
-				// It wakes a dozing phone. An exact alarm would need a permission that is off by default.
+				// This type of alarm wakes a dozing phone. An exact one needs a permission that is off by
+				// default.
 				alarmManager: { type: constants.AlarmType.SET_AND_ALLOW_WHILE_IDLE },
 			});
 		}
 	});
 
-/** On Android, Notifee reads a title and a body as HTML. */
+/** Escapes a title or body on Android, where Notifee would read it as HTML. */
 const asPlainText = (text) =>
 	Platform.OS === "android" ? text.replace(/&/g, "&amp;").replace(/</g, "&lt;") : text;
 
@@ -81,7 +87,7 @@ const asPlainText = (text) =>
 export const dismissAlerts = (ids) =>
 	withNotifee((notifee) => notifee.cancelDisplayedNotifications(ids));
 
-/** Calls `open(target)` when an alert is tapped. Gives a function that stops. */
+/** Calls `open(target)` when an alert is tapped. It returns a function that unsubscribes. */
 export function onAlertTapped(open) {
 	let isListening = true;
 	function openFrom({ notification }) {
@@ -94,7 +100,7 @@ export function onAlertTapped(open) {
 		notifee.onBackgroundEvent(hear);
 		return notifee.onForegroundEvent(hear);
 	});
-	// iOS reports the tap that launched the app as a foreground event.
+	// Only Android has to be asked for the tap that launched the app. iOS sends it as an event.
 	if (Platform.OS === "android")
 		withNotifee((notifee) => notifee.getInitialNotification()).then((tap) => tap && openFrom(tap));
 

@@ -1,4 +1,4 @@
-// Notifee has no browser half. Declining every alert makes the app show it as a toast.
+// Notifee does not run in browsers. Reporting that no alert was shown makes the app use a toast.
 export const allowAlerts = async () => false;
 
 export const showAlert = async () => false;

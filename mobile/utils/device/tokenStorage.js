@@ -1,6 +1,6 @@
 import * as SecureStore from "expo-secure-store";
 
-// The background task runs while the phone is locked.
+// The token must be readable while the phone is locked, because the background task runs then.
 const ACCESS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
 
 export const loadToken = (key = "token") => SecureStore.getItemAsync(key);

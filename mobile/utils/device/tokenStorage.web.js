@@ -1,4 +1,5 @@
-// Browsers have no keychain. The server's content security policy keeps other scripts out.
+// Browsers have no keychain, so the token is kept in localStorage. The server's content security
+// policy stops other scripts from running on the page and reading it.
 export const loadToken = async (key = "token") => localStorage.getItem(key);
 
 export const saveToken = async (token, key = "token") =>

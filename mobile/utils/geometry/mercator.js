@@ -1,4 +1,5 @@
-// Web Mercator as Mapbox has it: at zoom 0 the world is one tile. A camera is `{ lat, lng, zoom }`.
+// This is the Web Mercator projection as Mapbox uses it, in which the world is one tile at zoom 0.
+// A camera is `{ lat, lng, zoom }`.
 import { EARTH_RADIUS_M } from "@local-part-time-job/domain";
 
 const TILE = 512;
@@ -31,7 +32,9 @@ export function panned(camera, east, south) {
 	};
 }
 
-/** The camera zoomed by `steps`, holding still whatever lies `east` and `south` of its centre. */
+/**
+ * Zooms the camera by `steps`, around the point that is `east` and `south` pixels from its centre.
+ */
 export function zoomed(camera, steps, east = 0, south = 0) {
 	const zoom = clamp(camera.zoom + steps, ZOOMS.min, ZOOMS.max);
 	return panned({ ...panned(camera, east, south), zoom }, -east, -south);
@@ -40,13 +43,16 @@ export function zoomed(camera, steps, east = 0, south = 0) {
 const metresPerPixel = ({ lat, zoom }) =>
 	(2 * Math.PI * EARTH_RADIUS_M * Math.cos(drawableLat(lat))) / (TILE * 2 ** zoom);
 
-/** The camera that shows `radiusM` around `point` across `pixels`. */
+/** Returns the camera at which a circle of `radiusM` around a point is `pixels` wide. */
 export function cameraAround({ lat, lng }, radiusM, pixels) {
 	const zoom = Math.log2((metresPerPixel({ lat, zoom: 0 }) * pixels) / (2 * radiusM));
 	return { lat, lng, zoom: clamp(zoom, ZOOMS.min, ZOOMS.max) };
 }
 
-/** What a camera sees in a frame: `place` gives a point's pixels, and `holds` says if they show. */
+/**
+ * Describes what a camera sees in a frame. `place` converts a point to pixels in the frame, and
+ * `holds` says whether such a position is inside it.
+ */
 export function viewOf(camera, { width, height }) {
 	const centre = project(camera, camera.zoom);
 	const corner = { x: centre.x - width / 2, y: centre.y - height / 2 };
@@ -71,7 +77,7 @@ export function roundLength(limit) {
 	return magnitude * ([5, 2].find((step) => step * magnitude <= limit) ?? 1);
 }
 
-/** The tiles that cover a view: each one's "z/x/y" `path`, and its box in the frame. */
+/** Lists the tiles that cover a view, each with its "z/x/y" `path` and its box in the frame. */
 export function tilesIn({ camera, corner, width, height }) {
 	const level = Math.round(camera.zoom);
 	const side = TILE * 2 ** (camera.zoom - level);

@@ -1,4 +1,4 @@
-// What the phone's own notifications say, each as `{ id, title, body, target }`.
+// These functions word the phone's own notifications, each as `{ id, title, body, target }`.
 import { REMINDER_LEAD_MS } from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
 import { appointmentWords, peerName, previewOf } from "../text/chatText";

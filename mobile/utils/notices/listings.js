@@ -3,7 +3,10 @@ import { formatMoney } from "../text/listingText";
 
 const target = (data) => ({ screen: "ListingDetail", params: { id: data.listingId } });
 
-/** "월세 200만원 → 100만원". A corrected slip, or an amount that is new, has only its present value. */
+/**
+ * Words one change, such as "월세 200만원 → 100만원". Only the current amount is shown if it is
+ * new, or if it corrects a typing mistake.
+ */
 function describeChange({ field, from, to }) {
 	const amounts = [from, to].filter((amount) => amount !== null).map(formatMoney);
 	return `${i18n.t(`listings.field.${field}`)} ${amounts.join(" → ")}`;

@@ -10,13 +10,14 @@ import posts from "./posts";
 import shifts from "./shifts";
 
 /**
- * The look of each kind in the domain's NOTICE_KINDS, from one file an area:
+ * Describes how each of the domain's NOTICE_KINDS is shown. Each area has its own file.
  *
- * - `icon`, `hue`, and the `tab` whose badge counts it
- * - `target(data)`: the screen that it opens, unless its subject is gone. With `outlivesSubject`,
- *   that screen still has something to show
- * - `title`: its text's key, if not `notices.kind.KIND`, and `words(data)` to fill that text
- * - `body(data)`: in place of who, where and what
+ * - `icon` and `hue` draw it, and `tab` is the tab whose badge counts it.
+ * - `target(data)` is the screen that it opens while its subject exists.
+ * - `outlivesSubject` means that the target can still be opened after the subject is gone.
+ * - `title` is the key of its text, if that is not `notices.kind.KIND`.
+ * - `words(data)` gives the values that fill that text.
+ * - `body(data)` replaces the usual second line, which names the person, place and subject.
  */
 const LOOKS = {
 	...chat,
@@ -36,7 +37,7 @@ const UNKNOWN = { icon: "notifications", hue: "slate", target: () => INBOX };
 
 export const kindsOnTab = (tab) => Object.keys(LOOKS).filter((kind) => LOOKS[kind].tab === tab);
 
-/** A stored notice as `{ id, title, body, icon, hue, target, isGone }`. */
+/** Turns a stored notice into `{ id, title, body, icon, hue, target, isGone }`. */
 export function describeNotice({ id, kind, data, subject, who }) {
 	const look = LOOKS[kind] ?? UNKNOWN;
 	const type = NOTICE_KINDS[kind]?.subject;

@@ -3,7 +3,10 @@ import { formatGrounds, formatTarget } from "../text/moderationText";
 
 const RECORD_SCREENS = { shop: "ShopPage", premises: "ListingDetail" };
 
-/** A check is answered on its record's screen. Anything else is explained with the user's holds. */
+/**
+ * A decision on a proof opens the shop or listing, and a hold opens the user's holds. Any other
+ * decision is explained by the notice itself, so it opens the inbox.
+ */
 const whereToRead = ({ status, targetType, targetId }) =>
 	["approved", "rejected"].includes(status)
 		? { screen: RECORD_SCREENS[targetType], params: { id: targetId } }

@@ -1,4 +1,4 @@
-// Where notices lead. Each gives a function from a notice's data to `{ screen, params, role? }`.
+// These helpers build a notice's `target`, a function from its data to `{ screen, params, role? }`.
 export const ofPost = (screen) => (data) => ({ screen, params: { id: data.postId } });
 
 export const seekerTab = (list) => () => ({

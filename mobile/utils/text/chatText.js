@@ -13,7 +13,7 @@ export const appointmentWords = ({ kind, startsAt }) => ({
 	when: `${formatDay(koreanDate(startsAt))} ${formatKorean(startsAt, "HH:mm")}`,
 });
 
-/** A message, sent or not, as one line of text. */
+/** Sums up a message, whether sent or still in the outbox, in one line of text. */
 export function previewOf({ body, photo, photoUrl, appointment, removed }) {
 	if (removed) return i18n.t("chat.removed");
 	if (appointment)
@@ -21,7 +21,9 @@ export function previewOf({ body, photo, photoUrl, appointment, removed }) {
 	return body || (photo || photoUrl ? i18n.t("chat.photo") : i18n.t("chat.noMessages"));
 }
 
-/** A thread that the first release stored has only `lastMessageBody`. */
+/**
+ * Returns a thread's last message. A thread cached by the first release has only `lastMessageBody`.
+ */
 export const lastMessageOf = (thread) => ({
 	body: thread.lastMessageBody,
 	photoUrl: thread.lastMessagePhotoUrl,
@@ -30,9 +32,9 @@ export const lastMessageOf = (thread) => ({
 });
 
 /**
- * A room's lines, newest first. The first of each day has a `newDate`. Of several from one person
- * in one minute and one state, only the last is `stamped` with them. `missingBefore` counts the
- * messages that the device lacks between a line and the one before it.
+ * Builds a room's lines, newest first. The first line of each day has a `newDate`. When one person
+ * sends several messages in the same minute and state, only the last is `stamped` with the time.
+ * `missingBefore` counts the messages that the device lacks just before a line.
  */
 export function roomLines({ messages, unsent, userId, peerReadSeq, removedSeqs = [] }) {
 	const stored = messages.map((message, index) => {
@@ -52,7 +54,8 @@ export function roomLines({ messages, unsent, userId, peerReadSeq, removedSeqs =
 			state: isMine ? (seq <= peerReadSeq ? "read" : "sent") : null,
 		};
 	});
-	// A message's own broadcast can arrive before its acknowledgement.
+	// A sent message can come back as a broadcast before it is acknowledged. It is then in both the
+	// history and the outbox, and must be shown only once.
 	const arrived = new Set(stored.map((line) => line.key));
 	const waiting = unsent
 		.filter(({ clientId }) => !arrived.has(clientId))

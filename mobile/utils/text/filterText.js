@@ -2,7 +2,10 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
 import { formatWeekdays, formatWon } from "./format";
 
-/** Each filter that Home's bar may not show, as its `label` and the change that `undo`es it. */
+/**
+ * Lists the filters in force, other than the keywords and period. Each has a `label`, and the
+ * change that removes it as `undo`.
+ */
 export function filtersInForce(filters) {
 	const each = (name, prefix) =>
 		filters[name].map((id) => ({
@@ -39,7 +42,7 @@ export function formatFilters(filters) {
 
 const AGES = { days: DAY_MS, hours: HOUR_MS, minutes: MINUTE_MS };
 
-/** "3시간 전" */
+/** Says how long ago a moment was, such as "3시간 전". */
 export function formatAge(instant) {
 	const age = Date.now() - new Date(instant);
 	const unit = Object.keys(AGES).find((name) => age >= AGES[name]);

@@ -1,5 +1,5 @@
-// Values as people read them, in the present language. A component that calls these must also
-// call useTranslation, so that it is drawn again when the language changes.
+// These functions format values in the current language. A component that calls them must also call
+// useTranslation, so that it is drawn again when the language changes.
 import {
 	formatKorean,
 	groupDigits,
@@ -9,7 +9,7 @@ import {
 } from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
 
-/** Monday first, as shops write their weeks. */
+/** The week starts on Monday, as it does on shops' rotas. */
 export const WEEK_ORDER = [1, 2, 3, 4, 5, 6, 0];
 
 const NAMED_WEEKS = { 1234560: "every", 12345: "weekdays", 60: "weekend" };
@@ -25,7 +25,7 @@ export function formatWeekdays(days) {
 	const name = NAMED_WEEKS[ordered.join("")];
 	if (name) return i18n.t(`common.days.${name}`);
 	const labels = ordered.map(formatWeekday);
-	// Alone, "일" and "월" read as "day" and "month".
+	// A single day is written in full, because "일" and "월" alone would read as "day" and "month".
 	if (labels.length === 1) return i18n.t("common.days.one", { day: labels[0] });
 	const isLongRun = ordered.length > 3 && WEEK_ORDER.join("").includes(ordered.join(""));
 	return isLongRun
@@ -33,7 +33,7 @@ export function formatWeekdays(days) {
 		: labels.join("·");
 }
 
-/** "1월 6일", with the year if it is not this one. */
+/** Formats a date as "1월 6일", adding the year if it is not the current one. */
 export function formatDate(date) {
 	const isThisYear = date.slice(0, 4) === today().slice(0, 4);
 	return formatKorean(
@@ -42,10 +42,10 @@ export function formatDate(date) {
 	);
 }
 
-/** "1월 6일 (수)" */
+/** Formats a date with its weekday, as "1월 6일 (수)". */
 export const formatDay = (date) => `${formatDate(date)} (${formatWeekday(weekdayOf(date))})`;
 
-/** The time for a moment today, otherwise the date. */
+/** Formats a moment as its time if it is today, and otherwise as its date. */
 export const formatWhen = (instant) =>
 	koreanDate(instant) === today()
 		? formatKorean(instant, "HH:mm")
@@ -57,7 +57,7 @@ export const formatHours = ({ startTime: start, endTime: end }) =>
 		end: end.replace("00:00", "24:00"),
 	});
 
-/** 14 is "1년 2개월". */
+/** Formats a number of months, so that 14 becomes "1년 2개월". */
 export function formatMonths(total) {
 	const [years, months] = [Math.floor(total / 12), total % 12];
 	const parts = [

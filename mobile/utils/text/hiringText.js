@@ -7,11 +7,11 @@ export const notBeforeToday = (date) => (date > today() ? date : today());
 export const formatMonth = (month) =>
 	formatKorean(koreanInstant(`${month}-01`), i18n.t("hiring.month"));
 
-/** 450 minutes are "7.5 h". */
+/** Formats minutes as hours to one decimal place, so that 450 becomes "7.5 h". */
 export const formatWorkHours = (minutes) =>
 	i18n.t("hiring.hours", { hours: groupDigits(Math.round(minutes / 6) / 10) });
 
-/** In minutes, hours or days, whichever reads best. */
+/** Formats a wait in minutes, hours or days, depending on its length. */
 export function formatWait(minutes) {
 	if (minutes < 60) return i18n.t("hiring.minutes", { minutes });
 	if (minutes < 48 * 60) return formatWorkHours(minutes);
@@ -44,7 +44,10 @@ export const formatTotal = (span) => formatEstimate(span.total, span.estimated.l
 
 export const formatPerHour = (span) => formatEstimate(span.perHour, span.estimated.length > 0);
 
-/** A span's total for a narrow column: from a million, Korean counts in 만 and English in millions. */
+/**
+ * Shortens a span's total for a narrow column. From a million won, Korean uses 만 and English uses
+ * millions.
+ */
 export function formatRoughly(span) {
 	if (span.total < 1_000_000) return formatTotal(span);
 	const manwon = Math.round(span.total / 10_000);

@@ -3,11 +3,16 @@ import { find } from "linkifyjs";
 
 const MOST_LINKS = 3;
 
-/** Digits that are part of a longer run, as in a bank account, are no phone number. */
+/**
+ * Digits that are part of a longer run, such as a bank account, are not taken for a phone number.
+ */
 const PHONE_LIKE =
 	/(?<![\d-])(?:(?:\+82[ -]?|0)\d{1,3}[ .)-]{0,2}\d{3,4}[ .-]?\d{4}|1[568]\d\d-\d{4})(?!-?\d)/g;
 
-/** Korean joins a particle straight on to an address, as in "naver.com에서". */
+/**
+ * Korean attaches a particle directly to an address, as in "naver.com에서", so a space is added
+ * there.
+ */
 const BEFORE_PARTICLE = /(\.[a-z]{2,}|[/=][\w-]+)(?=[가-힣])/gi;
 
 /**

@@ -13,7 +13,7 @@ export const LISTING_HUES = { open: "green", reserved: "amber", done: "slate" };
 
 const about = (value) => i18n.t("listings.about", { value });
 
-/** A large amount, short but never rounded: "1억 2,000만원" or "₩120M". */
+/** Formats a large amount briefly but without rounding, such as "1억 2,000만원" or "₩120M". */
 export function formatMoney(amount) {
 	if (amount < 0) return i18n.t("listings.loss", { amount: formatMoney(-amount) });
 	if (i18n.language === "ko") return spellWon(amount);
@@ -22,13 +22,15 @@ export function formatMoney(amount) {
 		: formatWon(amount);
 }
 
-/** A figure that came of a division, to three digits: "약 501만원". */
+/** Rounds the result of a division to three significant digits, such as "약 501만원". */
 export const formatRoughly = (amount) => {
 	const rounded = Number(amount.toPrecision(3));
 	return rounded === amount ? formatMoney(amount) : about(formatMoney(rounded));
 };
 
-/** A row's own distance, or else that from `origin`, if there is one. */
+/**
+ * Formats the distance that a listing's row carries, or failing that its distance from `origin`.
+ */
 export function formatListingDistance(listing, origin) {
 	const distanceM = listing.distanceM ?? (origin && distanceBetween(origin, listing));
 	if (distanceM == null) return null;
@@ -87,8 +89,9 @@ const SUM_FORMATS = {
 };
 
 /**
- * A listing's fields and sums as `{ name, label, value, raw }`. Fields that it lacks are left out,
- * and so are sums of ₩0, which come of what the seller left blank or does not ask.
+ * Returns a listing's named fields and sums as `{ name, label, value, raw }`. Missing fields are
+ * left out. So are sums of ₩0, which only mean that the seller left something blank or asks for
+ * none.
  */
 export function listingFacts(listing, names) {
 	const figures = { ...listing, ...buyerFigures(listing) };

@@ -2,7 +2,7 @@ import { REPORT_REASONS } from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
 import { formatWon } from "./format";
 
-/** Another client may have given a reason in its own words. */
+/** A report made through the API may give its reason as free text, which is shown as it is. */
 export const formatReason = (reason) =>
 	REPORT_REASONS.includes(reason) ? i18n.t(`safety.report.reasons.${reason}`) : reason;
 
@@ -14,7 +14,7 @@ export const formatTarget = (type) => i18n.t(`moderation.target.${type}`);
 const quote = ({ rule, phrase }) =>
 	rule === "high_pay" ? formatWon(Number(phrase)) : `“${phrase}”`;
 
-/** The scam rules' findings as one `{ rule, label, words }` a rule. */
+/** Groups the scam rules' findings into one `{ rule, label, words }` for each rule. */
 export const groupFindings = (findings) =>
 	[...new Set(findings.map(({ rule }) => rule))].map((rule) => ({
 		rule,

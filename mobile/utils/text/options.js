@@ -1,4 +1,4 @@
-// Choices for Pills, Chips and PickerField: `{ value, label, icon?, hue? }`.
+// These build the options of Pills, Chips and PickerField, each as `{ value, label, icon?, hue? }`.
 import {
 	CATALOGUE,
 	CATEGORIES,
@@ -10,7 +10,7 @@ import i18n from "../../src/locales/i18n";
 
 export const PERIOD_HUES = { long: "sky", short: "green", same_day: "rose" };
 
-/** Ids labelled by the translations under `prefix`, such as "trade.specialty". */
+/** Labels each id with its translation under `prefix`, such as "trade.specialty". */
 export const optionsOf = (prefix, ids) =>
 	ids.map((value) => ({ value, label: i18n.t(`${prefix}.${value}`) }));
 

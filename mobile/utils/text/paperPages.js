@@ -1,4 +1,4 @@
-// Contracts and payslips as A4 pages.
+// This module lays out contracts and payslips as A4 pages.
 import i18n from "../../src/locales/i18n";
 import { formatWon } from "./format";
 import { a4Page, html } from "./html";

@@ -1,4 +1,5 @@
-// Contracts and payslips in words, the same on the screen and on paper. A row is `{ label, value, hint? }`.
+// This module words contracts and payslips, for both the screen and the printed page. A row is `{
+// label, value, hint? }`.
 import { formatKorean, sumOf, WORKER_PREMIUMS } from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
 import { formatDate, formatWon } from "./format";

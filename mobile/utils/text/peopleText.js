@@ -1,4 +1,4 @@
-// A component that calls these must also call useTranslation, as for format.js.
+// A component that calls these functions must also call useTranslation, as format.js explains.
 import {
 	addDays,
 	CERTIFICATES,
@@ -32,8 +32,8 @@ export const shownStatus = ({ status, result }) =>
 	result && result !== "submitted" ? result : status;
 
 /**
- * A person who awaits the owner's decision without having applied must have accepted an offer, and
- * is shown so.
+ * A seeker who is waiting for the owner's decision but never applied must have accepted an offer,
+ * so their standing is shown as "accepted".
  */
 export const shownStanding = ({ standing, application }) =>
 	standing === "submitted" && !application ? "accepted" : standing;
@@ -51,7 +51,7 @@ function formatDeadline(expiresAt) {
 	return time === "00:00" ? `${dayBefore} 24:00` : `${formatDate(date)} ${time}`;
 }
 
-/** When the two met, or by when the offer must be answered, to stand beside the status. */
+/** Says by when an offer must be answered, or otherwise when the application or offer was sent. */
 export function formatDateline({ application, offer }) {
 	if (offer?.status === "sent")
 		return i18n.t("people.mine.answerBy", { when: formatDeadline(offer.expiresAt) });
@@ -61,7 +61,8 @@ export function formatDateline({ application, offer }) {
 }
 
 /**
- * How a post that the seeker has applied to is marked, unless that ended in a hire or a withdrawal.
+ * Returns the badge for a post that the seeker has applied to. It says "applied", unless the seeker
+ * was hired or withdrew.
  */
 export const appliedLook = (status) =>
 	status === "withdrawn" || status === "hired"
@@ -76,11 +77,15 @@ export function describeTrade({ experienceMonths }, category) {
 	return experienceMonths[category] ? `${name} ${formatMonths(experienceMonths[category])}` : name;
 }
 
-/** The official name for a catalogue id; anything else is the seeker's own words. */
+/**
+ * Returns the official name of a catalogue id. Anything else was typed by the seeker, and is kept.
+ */
 export const certificateName = (certificate) =>
 	CERTIFICATES.includes(certificate) ? i18n.t(`trade.certificate.${certificate}`) : certificate;
 
-/** A home point is kept only to about 500 m, so its distance claims no more than tenths. */
+/**
+ * A seeker's home is stored only to about 500 m, so its distance is rounded and marked as rough.
+ */
 export const formatRoughDistance = (metres) =>
 	i18n.t("people.about", {
 		distance: formatDistance(Math.max(100, Math.round(metres / 100) * 100)),

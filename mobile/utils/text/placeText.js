@@ -2,22 +2,26 @@ import { formatDistance, nearestLandmark } from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
 
 const NEAR_M = 1000;
-/** Distances are rounded to this, since a landmark's own coordinates are no more exact. */
+/**
+ * Distances are rounded to this many metres, since the landmarks' coordinates are no more exact.
+ */
 const STEP_M = 100;
 const TOO_FAR_TO_HELP_M = 60_000;
 
 export const landmarkName = ({ name }) => name[i18n.language];
 
-/** `nearestLandmark`, or null if that is too far away to give any bearings. */
+/**
+ * Returns the nearest landmark, or null if it is too far away to help anyone get their bearings.
+ */
 export function helpfulLandmark(point) {
 	const nearest = nearestLandmark(point);
 	return nearest.distanceM < TOO_FAR_TO_HELP_M ? nearest : null;
 }
 
-/** A point in words, with no geocoder: "강남역 근처", or "강남역에서 1.2 km". */
+/** Describes a point by its nearest landmark, such as "강남역 근처" or "강남역에서 1.2 km". */
 export function describePoint(point) {
 	const { landmark, distanceM } = helpfulLandmark(point) ?? {};
-	// Not `lng`, which i18next takes for the language.
+	// The value cannot be called `lng`, because i18next would take that for the language.
 	const [latitude, longitude] = [point.lat.toFixed(3), point.lng.toFixed(3)];
 	if (!landmark) return i18n.t("map.coordinates", { latitude, longitude });
 	return i18n.t(distanceM < NEAR_M ? "map.near" : "map.from", {

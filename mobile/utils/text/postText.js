@@ -1,4 +1,4 @@
-// A post's facts in words, for rows and the detail screen.
+// These functions word a post's facts, for list rows and the detail screen.
 import {
 	firstDayLeft,
 	groupDigits,
@@ -32,7 +32,9 @@ export function formatWorkDays({ period, startDate, endDate, weekdays }) {
 
 export const formatShift = (post) => `${formatWorkDays(post)} ${formatHours(post)}`;
 
-/** The amount that the owner named. Koreans say a month's pay in 만: "380만원". */
+/**
+ * Formats the amount that the owner typed. In Korean, a month's pay is given in 만, as "380만원".
+ */
 export function formatPayAmount(terms) {
 	const amount = terms[payFieldOf(terms)];
 	const isInMan = terms.payType === "monthly" && i18n.language === "ko" && amount % MAN === 0;
@@ -45,13 +47,15 @@ export const formatWage = (terms) =>
 		? i18n.t(`posts.per.${terms.payType ?? "hourly"}`, { wage: formatPayAmount(terms) })
 		: i18n.t("posts.noPayYet");
 
-/** What daily or monthly pay comes to an hour. Hourly pay needs no such line. */
+/** Says what daily or monthly pay comes to per hour. It returns null for hourly pay. */
 export const formatHourlyEquivalent = (terms) =>
 	!isPaidHourly(terms) && terms.hourlyWage
 		? i18n.t("posts.hourlyEquivalent", { wage: formatWon(terms.hourlyWage) })
 		: null;
 
-/** What a post asks of a seeker, by the name of each term. One that it does not ask for is falsy. */
+/**
+ * Words each requirement of a post, by name. A requirement that the post does not have is falsy.
+ */
 export function describeNeeds(post) {
 	const named = (ids) => ids.map((id) => i18n.t(`trade.certificate.${id}`)).join("\n");
 	return {
@@ -75,9 +79,12 @@ export function formatWorkDates({ period, startDate, endDate }) {
 		: i18n.t("posts.from", { start });
 }
 
-/** The server stops counting at a cap. */
+/** The server stops counting at a cap, so a count that reaches it is shown with a plus sign. */
 export const formatPostCount = (count) => groupDigits(count) + (count >= POST_COUNT_CAP ? "+" : "");
 
-/** A post stays open through its end date, though its last shift may come before that. */
+/**
+ * Says whether an open post has no shift left. A post stays open through its end date, although its
+ * last shift may come earlier.
+ */
 export const isOpenWithNoShift = (post) =>
 	post.status === "open" && Boolean(post.endDate) && !firstDayLeft(post, Date.now());

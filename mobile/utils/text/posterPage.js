@@ -3,7 +3,7 @@ import i18n from "../../src/locales/i18n";
 import { a4Page, html } from "./html";
 import { formatWage } from "./postText";
 
-/** The blank squares that a scanner needs around a code. */
+/** A scanner needs a margin of this many blank squares around a QR code. */
 const QUIET_ZONE = 4;
 
 const CSS = `

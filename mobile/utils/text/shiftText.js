@@ -1,4 +1,4 @@
-// A shift's facts in words.
+// These functions word a shift's facts.
 import { daysBetween, formatKorean, isGap, koreanDate, stageOf } from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
 import { formatDate, formatDay, formatHours, today } from "./format";
@@ -26,7 +26,7 @@ const NEAR_DAYS = { "-1": "yesterday", 0: "today", 1: "tomorrow" };
 
 export const formatClock = (moment) => formatKorean(moment, "HH:mm");
 
-/** "오늘", or "1월 6일 (수)". */
+/** Names yesterday, today and tomorrow, and formats any other day as "1월 6일 (수)". */
 export function formatShiftDay(date) {
 	const name = NEAR_DAYS[daysBetween(today(), date)];
 	return name ? i18n.t(`shifts.day.${name}`) : formatDay(date);
@@ -37,7 +37,7 @@ export const formatShiftTime = (shift) => `${formatShiftDay(shift.date)} ${forma
 export const workerNameOf = ({ worker }) =>
 	worker.deleted ? i18n.t("hires.deletedUser") : worker.displayName;
 
-/** "7시간 30분" */
+/** Formats a length of time, such as "7시간 30분". */
 export function formatMinutes(total) {
 	const [hours, minutes] = [Math.floor(total / 60), total % 60];
 	const parts = [

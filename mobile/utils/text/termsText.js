@@ -1,5 +1,5 @@
-// The terms of a post or a hire in words. A component that calls these must also call
-// useTranslation, as for format.js.
+// These functions word the terms of a post or a hire. A component that calls them must also call
+// useTranslation, as format.js explains.
 import { distanceBetween, formatDistance, leastBreakMinutes } from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
 import { formatDay, formatHours, formatWon } from "./format";

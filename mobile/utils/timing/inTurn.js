@@ -1,4 +1,4 @@
-/** Gives a version of `work` whose calls run one after another, whether or not they fail. */
+/** Returns a version of `work` whose calls run one after another, even if an earlier one fails. */
 export function inTurn(work) {
 	let last = Promise.resolve();
 	return (...input) => {
