@@ -45,7 +45,10 @@ export const signInSchema = z
 export const RECOVERY_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
 export const RECOVERY_CODE_LENGTH = 20;
 
-/** As copied from paper: in any case and grouping, and with O for 0 or I and L for 1. */
+/**
+ * A recovery code is copied from paper, so it is accepted in any case and grouping, and with O
+ * typed for 0, or I or L for 1.
+ */
 const recoveryCode = z
 	.string()
 	.transform((typed) =>

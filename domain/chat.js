@@ -15,7 +15,7 @@ import { HOUR_MS } from "./time.js";
 
 export const MAX_MESSAGE_LENGTH = 1000;
 
-/** A message's place in its thread. The bound is PostgreSQL's `int`. */
+/** A message's number within its thread. The upper limit is that of PostgreSQL's `int`. */
 const seq = wholeNumber(0, 2 ** 31 - 1);
 
 export const messageBody = requiredText(MAX_MESSAGE_LENGTH);
@@ -71,7 +71,10 @@ export const appointmentAnswer = z.object({
 export const isStanding = (appointment, now) =>
 	["proposed", "accepted"].includes(appointment?.status) && new Date(appointment.startsAt) > now;
 
-/** The statuses that one side of a thread may give its appointment. */
+/**
+ * Gives the statuses to which one side of a thread may set its appointment. Only the side that was
+ * asked may accept or decline.
+ */
 export function answersTo(appointment, isHost, now) {
 	if (!isStanding(appointment, now)) return [];
 	const isAsked = appointment.status === "proposed" && appointment.byHost !== isHost;

@@ -1,8 +1,9 @@
 import { z } from "zod";
 
 /**
- * Every published version of each text that a user can agree to, oldest first. A version is its
- * date and a fingerprint of its words, so mobile/tests/consentVersions.test.js can hold the two together.
+ * Lists every published version of each text that a user can agree to, oldest first. A version is a
+ * date and a fingerprint of the words, so mobile/tests/consentVersions.test.js fails if a text
+ * changes without a new version.
  */
 export const CONSENT_VERSIONS = {
 	age: ["2027-01-10.8125daaa"],
@@ -13,7 +14,7 @@ export const CONSENT_VERSIONS = {
 
 export const currentVersion = (purpose) => CONSENT_VERSIONS[purpose].at(-1);
 
-/** What a client that has shown today's texts for `purposes` sends. */
+/** Gives the body that a client sends once the user has agreed to today's texts for `purposes`. */
 export const consentTo = (purposes) =>
 	Object.fromEntries(purposes.map((purpose) => [purpose, currentVersion(purpose)]));
 
@@ -27,7 +28,9 @@ export const consentSchema = z.object(
 	),
 );
 
-/** Those of `purposes` whose current text has no standing consent among `records`. */
+/**
+ * Gives those of `purposes` for which `records` hold no unwithdrawn consent to the current text.
+ */
 export const lackingConsent = (records, purposes) =>
 	purposes.filter(
 		(wanted) =>

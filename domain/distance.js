@@ -4,7 +4,7 @@ export const DEFAULT_RADIUS_KM = 3;
 
 const RADIANS = Math.PI / 180;
 
-/** Haversine distance in metres between two `{ lat, lng }`. */
+/** Gives the distance in metres between two `{ lat, lng }` points, by the haversine formula. */
 export function distanceBetween(a, b) {
 	const h =
 		Math.sin(((b.lat - a.lat) * RADIANS) / 2) ** 2 +
@@ -29,7 +29,10 @@ export function pointFrom(origin, metres, bearing = 0) {
 	};
 }
 
-/** Degrees of latitude and longitude either side of `origin` that hold a circle of `metres`. */
+/**
+ * Gives half the height and half the width, in degrees, of a box that holds the circle of `metres`
+ * around `origin`.
+ */
 export function spanInDegrees(origin, metres) {
 	const arc = metres / EARTH_RADIUS_M;
 	const spread = Math.sin(arc) / Math.cos(origin.lat * RADIANS);
@@ -41,15 +44,15 @@ export function spanInDegrees(origin, metres) {
 	};
 }
 
-/** "850 m" below a kilometre and "2.4 km" from there, after rounding to whole metres. */
+/** Rounds to whole metres, and then writes "850 m" below a kilometre and "2.4 km" from there on. */
 export function formatDistance(metres) {
 	const whole = Math.round(metres);
 	return whole < 1000 ? `${whole} m` : `${(Math.round(whole / 100) / 10).toFixed(1)} km`;
 }
 
 /**
- * The nearest point on a 0.005° grid (about 500 m). Private places are kept only in this form,
- * since distances from three pins would give away whatever is stored.
+ * Moves a point to the nearest one on a 0.005° grid (about 500 m). Private places are only ever
+ * searched in this form, because the distances from three positions would give an exact point away.
  */
 export const coarsePoint = ({ lat, lng }) => ({
 	lat: Math.round(lat * 200) / 200,

@@ -1,5 +1,5 @@
-// Places that give a map without tiles its bearings. The coordinates are model-written and good to
-// a few hundred metres, which is enough to find one's way and not enough to place a shop.
+// A map with no tiles shows these places, so that users can tell where they are. The coordinates
+// are model-written and good to a few hundred metres, which is not enough to place a shop.
 import { distanceBetween } from "./distance.js";
 
 /** In each group the better known come first, and win when two labels would overlap. */
@@ -98,12 +98,12 @@ const PLACES = {
 	],
 };
 
-/** `{ name: { ko, en }, region, lat, lng }` */
+/** Each landmark is `{ name: { ko, en }, region, lat, lng }`. */
 export const LANDMARKS = Object.entries(PLACES).flatMap(([region, places]) =>
 	places.map(([ko, en, lat, lng]) => ({ name: { ko, en }, region, lat, lng })),
 );
 
-/** The Han through Seoul, bridge by bridge from Paldang to Ilsan. */
+/** The course of the Han river through Seoul, with a point at each bridge from Paldang to Ilsan. */
 export const HAN_RIVER = {
 	widthM: 600,
 	course: [

@@ -1,4 +1,5 @@
-// Only good things can be said, and only from these lists: the law forbids a blacklist of workers.
+// Feedback can only be positive, and only from these lists, because the law forbids keeping a
+// blacklist of workers.
 import { z } from "zod";
 import { id, setOf } from "./input/fields.js";
 import { DAY_MS, MINUTE_MS } from "./time.js";
@@ -28,7 +29,7 @@ export const trackRecordsQuery = z.object({
 /** With fewer people than this, a count would mean little and could identify who answered. */
 export const FEWEST_VOICES = 3;
 
-/** `[{ tag, count }]` of the tags that anyone chose, commonest first. */
+/** Gives `[{ tag, count }]` for the tags that anyone chose, with the commonest first. */
 export const countTags = (answers, tags) =>
 	tags
 		.map((tag) => ({ tag, count: answers.filter((answer) => answer.includes(tag)).length }))
@@ -38,8 +39,9 @@ export const countTags = (answers, tags) =>
 const REPLY_BANDS_MINUTES = [10, 60, 180, 1440];
 
 /**
- * The first band of minutes within which most `{ askedAt, answeredAt }` were answered, or null.
- * One with no answer counts against the shop once it has waited a day.
+ * Gives the shortest of REPLY_BANDS_MINUTES within which the shop answered most of its enquiries,
+ * each `{ askedAt, answeredAt }`, or null. An unanswered enquiry counts against the shop once it
+ * has waited a day.
  */
 export function repliesWithin(enquiries, now) {
 	const waits = enquiries

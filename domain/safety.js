@@ -23,7 +23,9 @@ export const reportSchema = z.object({
 	details: freeText(REPORT_TEXT_MAX).default(""),
 });
 
-/** The app's form. "Other" alone would give the operator nothing to act on. */
+/**
+ * The app's form asks for details with "other", since the operator would have nothing to act on.
+ */
 export const reportForm = reportSchema
 	.extend({ reason: z.enum(REPORT_REASONS) })
 	.refine(

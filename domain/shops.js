@@ -20,7 +20,7 @@ function hasRightCheckDigit(number) {
 	return (sum + digits[9]) % 10 === 0;
 }
 
-/** Stored as "123-45-67891". */
+/** Accepts a business registration number however it is spaced, and stores it as "123-45-67891". */
 const businessNumber = z
 	.string()
 	.transform((typed) =>

@@ -1,5 +1,6 @@
-// Korean time, whatever zone the machine is in. Korea keeps UTC+9 all year, so a fixed offset
-// is exact; dayjs's timezone plugin gives wrong answers on Hermes.
+// These functions work in Korean time, whatever zone the machine is in. Korea keeps UTC+9 all year,
+// so a fixed offset is exact. dayjs's timezone plugin is avoided because it gives wrong answers on
+// Hermes.
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
 
@@ -13,13 +14,13 @@ export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const OFFSET_MS = 9 * HOUR_MS;
 const DATE = "YYYY-MM-DD";
 
-/** An instant (Date, milliseconds or ISO text) on the Korean wall clock, in a dayjs format. */
+/** Writes an instant (a Date, milliseconds or ISO text) in Korean time, in a dayjs format. */
 export const formatKorean = (instant, format) =>
 	dayjs.utc(new Date(instant).getTime() + OFFSET_MS).format(format);
 
 export const koreanDate = (instant) => formatKorean(instant, DATE);
 
-/** "18:30" is 1110. */
+/** Gives the minutes since midnight, so that "18:30" becomes 1110. */
 export const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 /** The Date at which Korean clocks show `date` and `time`. */
@@ -33,5 +34,5 @@ export const addDays = (date, days) => dayjs.utc(date).add(days, "day").format(D
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
-/** 0 is Sunday. */
+/** Gives a date's day of the week, where 0 is Sunday. */
 export const weekdayOf = (date) => new Date(date).getUTCDay();

@@ -27,7 +27,10 @@ export const TOPICS = [
 	"threads",
 ];
 
-/** Gives `topics` back, or throws: a misspelt one would leave screens stale in silence. */
+/**
+ * Gives `topics` back, or throws if one is unknown. A misspelt topic would otherwise leave screens
+ * out of date with no error.
+ */
 export function knownTopics(topics) {
 	const unknown = topics.find((topic) => !TOPICS.includes(topic));
 	if (unknown) throw new Error(`Add "${unknown}" to domain/topics.js, or correct it.`);

@@ -50,15 +50,15 @@ const areAlike = (a, b) => Object.keys(changedTerms(a, b)).length === 0;
  */
 function changedBy(terms, changes, shop) {
 	const changed = { ...terms, ...withPayType(changes, terms) };
-	// The schedule uses the hire's own days, which may run past the dates of its post.
+	// The wage is worked out without the post's end date, because a hire may run past that date.
 	const schedule =
 		changed.period === "same_day" ? changed : { ...changed, period: "long", endDate: null };
 	return areAlike(changed, terms) ? terms : { ...changed, ...settledPay(schedule, shop) };
 }
 
 /**
- * New terms from a date, at a `shop` of `{ fiveOrMoreStaff }`. They also hold through changes that
- * were already set for later dates.
+ * Gives the hire with `changes` made to its terms from the date `from`. They also apply on top of
+ * any change already set for a later date. `shop` is `{ fiveOrMoreStaff }`.
  */
 export function withTerms(hire, { from, ...changes }, now, shop = {}) {
 	const at = now.toISOString();

@@ -1,15 +1,19 @@
-// Reading a hire. Its `stretches` say on which days the worker is employed, and its
-// `termsHistory` on what terms. The dates within the terms are only the post's, as agreed.
+// These functions read a hire. Its `stretches` say on which days the worker is employed, and its
+// `termsHistory` says on what terms. The dates inside the terms are only a copy of the post's
+// dates.
 import { closingTime } from "../posts/schedule.js";
 import { addDays, koreanDate, WEEKDAYS, weekdayOf } from "../time.js";
 
 export const HIRE_STATUSES = ["active", "ended", "cancelled"];
 
-/** The terms in force on a date; before the first day, the first ones. */
+/** Gives the terms in force on a date. A date before the first day gets the first terms. */
 export const termsOn = ({ termsHistory }, date) =>
 	(termsHistory.findLast(({ from }) => from <= date) ?? termsHistory[0]).terms;
 
-/** Each run of days under one set of terms, in order: `{ from, to, terms, stretch }`. `to` may be null. */
+/**
+ * Splits a hire into runs of days that share one set of terms, each as
+ * `{ from, to, terms, stretch }`, in date order. `to` is null if the run has no end.
+ */
 export const periodsOf = ({ stretches, termsHistory }) =>
 	stretches.flatMap((stretch) =>
 		termsHistory.flatMap((entry, index) => {
@@ -20,7 +24,10 @@ export const periodsOf = ({ stretches, termsHistory }) =>
 		}),
 	);
 
-/** The terms to show: today's, or those of the nearest day of the latest stretch. */
+/**
+ * Gives the terms to show. They are today's, unless the latest stretch is still ahead or already
+ * over, in which case they are those of its first or last day.
+ */
 export function presentTerms(hire, today) {
 	const { firstDay = today, lastDay } = hire.stretches.at(-1) ?? {};
 	if (today < firstDay) return termsOn(hire, firstDay);
@@ -34,8 +41,8 @@ export function lastDayKnownOn(stretch, date) {
 }
 
 /**
- * Every change to a last day, the latest first: `{ at, by, from, to, isCorrection }`. A correction
- * adds or takes away days that were already over.
+ * Lists every change to a last day as `{ at, by, from, to, isCorrection }`, the latest first. A
+ * change is a correction if it adds or takes away days that were already over.
  */
 export const lastDayChangesOf = ({ stretches }) =>
 	stretches
@@ -47,7 +54,7 @@ export const lastDayChangesOf = ({ stretches }) =>
 		})
 		.reverse();
 
-/** The Date at which `lastDay` is over, or its overnight shift is. */
+/** Gives the Date at which `lastDay` is over: midnight, or the end of a shift that runs past it. */
 const endOfLastDay = (terms, lastDay) =>
 	closingTime({ ...terms, period: "long", endDate: lastDay });
 
@@ -83,7 +90,7 @@ export function mayCancel(hire, today) {
 	return today <= firstWorkingDay(hire, stretch) || today === koreanDate(stretch.hiredAt);
 }
 
-/** The last day that the terms themselves give to work that begins on `firstDay`. */
+/** Gives the last day that the terms set for work that begins on `firstDay`, or null if none. */
 export function agreedLastDay({ period, endDate }, firstDay) {
 	if (period === "same_day") return firstDay;
 	return endDate && endDate >= firstDay ? endDate : null;
@@ -99,9 +106,10 @@ export function earliestFirstDay(today, hire) {
 }
 
 /**
- * The `{ firstDay, lastDay }` of someone hired now on these terms, or null if no day is left.
- * Work that is under way begins today. Work that is over can be recorded within its own month.
- * `hire` is the person's earlier record on the post, if there is one.
+ * Gives the `{ firstDay, lastDay }` of someone hired now on these terms, or null if no day is left.
+ * If the work is under way, the worker begins today. Work that is already over can still be
+ * recorded in the month in which it began. `hire` is the worker's earlier hire on the post, if
+ * there is one.
  */
 export function proposedStretch(terms, now, hire) {
 	const today = koreanDate(now);

@@ -60,7 +60,10 @@ export const hiresQuery = pageQuery.extend({
 	shopId: id.optional(),
 });
 
-/** Where someone who applied or accepted an offer stands. `submitted` waits for the owner. */
+/**
+ * The standings of someone who applied or accepted an offer. `submitted` means that the owner has
+ * not yet decided.
+ */
 export const APPLICANT_STANDINGS = [...APPLICATION_STATUSES, "ended"];
 
 /**

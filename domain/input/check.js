@@ -10,7 +10,7 @@ export class InvalidInput extends Error {
 		this.problems = problems;
 	}
 
-	/** Each field's message in one language. */
+	/** Gives each field's message in one language. */
 	fields(language) {
 		return Object.fromEntries(
 			Object.entries(this.problems).map(([field, text]) => [field, text[language]]),
@@ -18,7 +18,7 @@ export class InvalidInput extends Error {
 	}
 }
 
-/** The options of a zod refinement or issue that is explained in both languages. */
+/** Builds the options of a zod refinement or issue whose message is given in both languages. */
 export const problem = (ko, en, field) => ({
 	code: "custom",
 	params: { ko, en },
@@ -70,7 +70,7 @@ function explain(issue) {
  */
 const fieldAt = (path) => path.join(".").replace(/\.\d+$/, "") || "body";
 
-/** `{ value }` if the input passes the schema, otherwise `{ error }`, an InvalidInput. */
+/** Gives `{ value }` if the input passes the schema, and otherwise `{ error }`, an InvalidInput. */
 export function tryCheck(schema, input) {
 	const result = schema.safeParse(input, { reportInput: true });
 	if (result.success) return { value: result.data };
@@ -79,7 +79,7 @@ export function tryCheck(schema, input) {
 	return { error: new InvalidInput(problems) };
 }
 
-/** The clean value, or throws InvalidInput. */
+/** Gives the cleaned value, or throws InvalidInput if the input fails the schema. */
 export function check(schema, input) {
 	const { value, error } = tryCheck(schema, input);
 	if (error) throw error;
@@ -87,8 +87,8 @@ export function check(schema, input) {
 }
 
 /**
- * The schemas of one kind of record, from its fields and the rule that spans them.
- * - `create` fills defaults and applies the rule.
+ * Builds the schemas of one kind of record, from its fields and a `rule` that checks them together.
+ * - `create` fills in defaults and applies the rule.
  * - `change` takes any subset of the fields and fills nothing in.
  * - `merge(stored, changes)` gives the whole changed record, or throws InvalidInput.
  */

@@ -10,7 +10,7 @@ import { cleanText } from "./text.js";
 const typed = (read, schema) =>
 	z.preprocess((value) => (typeof value === "string" ? read(value) : value), schema);
 
-/** Full-width digits and signs become plain ones. */
+/** Turns full-width digits and signs into plain ones. */
 const narrow = (text) => text.normalize("NFKC").trim();
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
@@ -39,7 +39,7 @@ export const freeText = (max) =>
 export const requiredText = (max) =>
 	freeText(max).refine((text) => text !== "", problem("꼭 입력해 주세요.", "This is required."));
 
-/** A field that may be left out, null or blank, all of which give null. */
+/** Makes a field optional. A value that is left out, null or blank becomes null. */
 export const optional = (schema) =>
 	typed((text) => (cleanText(text) === "" ? null : text), schema.nullable()).default(null);
 
@@ -49,12 +49,12 @@ function readNumber(text) {
 	return isNumber ? Number(plain.replaceAll(",", "")) : plain;
 }
 
-/** Any zod number schema, also accepting its value as text. */
+/** Lets a zod number schema also accept its number as text. */
 export const numeric = (schema) => typed(readNumber, schema);
 
 export const wholeNumber = (min, max) => numeric(z.number().int().min(min).max(max));
 
-/** Whole won, also as "10,700원" or "1억 2천". */
+/** Accepts a whole number of won, as a number or as text such as "10,700원" or "1억 2천". */
 export const won = (min, max) =>
 	typed((text) => parseWon(text) ?? readNumber(text), z.number().int().min(min).max(max));
 
@@ -81,14 +81,14 @@ export const latitude = degrees(90);
 
 export const longitude = degrees(180);
 
-/** A list without repeats, also as "a,b". */
+/** Accepts a list, or text such as "a,b", and drops any repeats. */
 export const setOf = (item, { min = 0, max = 50 } = {}) =>
 	typed(
 		(text) => text.split(",").flatMap((part) => part.trim() || []),
 		z.array(item).min(min).max(max),
 	).transform((items) => [...new Set(items)]);
 
-/** Days of the week in ascending order; 0 is Sunday. */
+/** Accepts days of the week, where 0 is Sunday, and sorts them. */
 export const weekdaySet = (options) =>
 	setOf(wholeNumber(0, 6), options).transform((days) => days.sort());
 
@@ -130,7 +130,10 @@ export const clockTime = typed(
 		.meta({ examples: ["18:30"] }),
 );
 
-/** Each kind of number, in its groups. 010 has no short form, so a dropped digit is caught. */
+/**
+ * These patterns split each kind of Korean number into its groups. A 010 number always has eleven
+ * digits, so a dropped digit is caught.
+ */
 const PHONE_FORMS = [
 	/^(010|070)(\d{4})(\d{4})$/,
 	/^(02|050\d|01[16-9]|0[3-68]\d)(\d{3,4})(\d{4})$/,
@@ -149,7 +152,7 @@ function readPhone(text) {
 	return phoneGroups(digits)?.join("-") ?? digits;
 }
 
-/** A Korean number, stored as "010-1234-5678". */
+/** Accepts a Korean phone number however it is spaced, and stores it as "010-1234-5678". */
 export const phoneNumber = typed(
 	readPhone,
 	z

@@ -9,14 +9,14 @@ const AMOUNT = /^([₩\\])?([^억만원]*억)?([^억만원]*만)?([^억만원]+)
 const digitsValue = (digits) => Number(digits.replaceAll(",", ""));
 
 /**
- * Adds up `[text, scale]` terms, largest first, skipping absent ones. NaN if a term reaches the
- * scale before it, as in "1억 20000만", or follows a fraction, as in "1.5억 2천".
+ * Adds up `[text, scale]` terms, which come largest first, and skips the absent ones. It gives NaN
+ * if a term is as large as the unit before it ("1억 20000만") or follows a fraction ("1.5억 2천").
  */
 function sumOfTerms(terms, valueOf) {
 	let [sum, room] = [0, Infinity];
 	for (const [text, scale] of terms) {
 		if (text === undefined) continue;
-		// A unit alone, as in "천만원", counts once.
+		// A unit with no figure before it, such as the 천 of "천만원", means one of that unit.
 		const count = text === "" ? 1 : valueOf(text);
 		if (count * scale >= room) return NaN;
 		sum += count * scale;
@@ -27,7 +27,9 @@ function sumOfTerms(terms, valueOf) {
 
 const withoutUnit = (term) => term?.slice(0, -1);
 
-/** "2천5백" is 2500. NaN if it is not such a group. */
+/**
+ * Reads a figure written with 천, 백 and 십, so that "2천5백" gives 2500. Anything else gives NaN.
+ */
 function groupValue(group) {
 	const match = GROUP.exec(group);
 	if (!match) return NaN;
@@ -51,13 +53,14 @@ export function parseWon(typed, unit = 1) {
 	const spaced = String(typed)
 		.normalize("NFKC")
 		.replace(new RegExp(`[${NUMERALS}]`, "g"), (numeral) => ` ${NUMERALS.indexOf(numeral) + 1} `);
-	// "10 700" could be one number or two.
+	// Digits with a space between them, as in "10 700", could be one number or two, so they are
+	// refused.
 	if (spaced.length > 80 || /\d\s+\d/.test(spaced)) return null;
 	const [, sign, eok, man, last, won] = AMOUNT.exec(spaced.replace(/\s/g, "")) ?? [];
-	// "1억만" is no amount: it is "1억 2천만" with its figure left out.
+	// "1억만" is refused, since it is most likely "1억 2천만" with a figure left out.
 	if (!(eok || man || last) || (eok && man === "만")) return null;
 
-	// After 만, only won are left to count: "12만 5천" is 125,000 whatever the unit.
+	// Whatever follows 만 counts in won, so "12만 5천" is 125,000 whatever `unit` is.
 	const lastScale = sign || won || man ? 1 : eok ? MAN : unit;
 	const amount = sumOfTerms(
 		[
@@ -71,11 +74,11 @@ export function parseWon(typed, unit = 1) {
 	return Number.isSafeInteger(whole) && Math.abs(whole - amount) < 1e-3 ? whole : null;
 }
 
-/** 10700 is "10,700". */
+/** Adds thousands separators, so that 10700 becomes "10,700". */
 export const groupDigits = (number) =>
 	String(number).replace(/\B(?<!\.\d*)(?=(\d{3})+(?!\d))/g, ",");
 
-/** 120,000,000 is "1억 2,000만원". */
+/** Writes an amount in Korean units, so that 120,000,000 becomes "1억 2,000만원". */
 export function spellWon(amount) {
 	const groups = [
 		[Math.floor(amount / EOK), "억"],

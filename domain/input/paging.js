@@ -10,8 +10,8 @@ export const pageQuery = z.object({
 export const radiusField = (choices = RADII_KM) =>
 	numeric(z.literal(choices)).default(DEFAULT_RADIUS_KM);
 
-/** A circle on the map. */
+/** The query of a search within a circle on the map. */
 export const areaQuery = z.object({ lat: latitude, lng: longitude, radiusKm: radiusField() });
 
-/** One page of a list by distance. */
+/** The query for one page of a list that is ordered by distance. */
 export const nearbyQuery = areaQuery.extend(pageQuery.shape);

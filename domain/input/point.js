@@ -1,10 +1,15 @@
 import { tryCheck } from "./check.js";
 import { latitude, longitude } from "./fields.js";
 
-/** A place's own pin in a Google Maps link. The "@" part of that link is only where the map stood. */
+/**
+ * This finds a place's own pin in a Google Maps link. The link's "@" part is only the map's centre.
+ */
 const PIN_IN_LINK = /!3d(-?[\d.]+)!4d(-?[\d.]+)/;
 const SEXAGESIMAL = /(\d+)\s*[°도]\s*(\d+)\s*['′’분]\s*([\d.]+)\s*(?:["”초]|′′|'')?\s*([NSEW])?/g;
-/** Fewer decimals than three could be a kilometre out, and are more often a zoom or a house number. */
+/**
+ * A number needs three decimals to count as a coordinate. With fewer it could be a kilometre out,
+ * and is more likely to be a zoom level or a house number.
+ */
 const DECIMAL = /(-?\d+\.\d{3,})(?:°?\s*([NSEW])\b)?/g;
 
 const signed = (angle, side) => (side === "S" || side === "W" ? -angle : angle);
@@ -20,9 +25,9 @@ function anglesIn(text) {
 }
 
 /**
- * The `{ lat, lng }` in text copied from a map app, or null: "37.4979, 127.0276", degrees with
- * minutes and seconds, or a link that holds them. Korean map services often put the longitude first,
- * which is plain wherever it is over 90.
+ * Finds the `{ lat, lng }` in text copied from a map app, or gives null. It reads "37.4979,
+ * 127.0276", degrees with minutes and seconds, and links that hold either. Korean map services
+ * often put the longitude first, so a first number over 90 is taken to be the longitude.
  */
 export function parsePoint(typed) {
 	const angles = anglesIn(typed.slice(0, 2000).normalize("NFKC").replaceAll("−", "-"));

@@ -1,11 +1,11 @@
-// The sums of a listing. docs/premises.md names the law behind each.
+// These functions work out a listing's figures. docs/premises.md names the law behind each.
 export const M2_PER_PYEONG = 400 / 121;
 
 const FEWEST_COMPARABLES = 5;
 
 const SMALL_LEASE_BELOW = 50_000_000;
 
-// Whole-number arithmetic: multiplying by 0.009 or 0.088 can come out a won short.
+// This keeps to whole numbers, because multiplying by 0.009 or 0.088 can come out a won short.
 const perThousand = (amount, parts) => Math.floor((amount * parts) / 1000);
 
 export const toPyeong = (areaM2) => Math.round((areaM2 * 121) / 40) / 10;
@@ -24,7 +24,7 @@ function leaseFigures(price, deposit, monthlyRent) {
 	};
 }
 
-/** The figures that the law defines. What a sale lacks is null. */
+/** Gives the figures that the law defines. Those that apply only to a lease are null for a sale. */
 export function premisesFigures({ dealType, price, deposit, monthlyRent, areaM2 }) {
 	const figures =
 		dealType === "sale"
@@ -37,7 +37,7 @@ export function premisesFigures({ dealType, price, deposit, monthlyRent, areaM2 
 	};
 }
 
-/** `premisesFigures`, with what taking the place over would cost and earn its buyer. */
+/** Gives `premisesFigures`, together with what the premises would cost and earn a buyer. */
 export function buyerFigures(listing) {
 	const { dealType, price, areaM2, maintenanceFee, monthlyProfit } = listing;
 	const figures = premisesFigures(listing);
@@ -74,8 +74,8 @@ function median(values) {
 }
 
 /**
- * A listing beside `others` of its deal type, as `{ measure, value, median, count }` for each
- * per-pyeong figure that it and enough of them state.
+ * Compares a listing with `others` of its deal type. It gives `{ measure, value, median, count }`
+ * for each per-pyeong figure that both the listing and at least five of the others have.
  */
 export function compareWithOthers(listing, others) {
 	const own = buyerFigures(listing);

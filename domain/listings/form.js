@@ -1,5 +1,5 @@
-// The editor and the filter sheet take money in 만원 and area in ㎡ or 평. These turn what is typed
-// into the API's values and back, and leave the judging of those values to the API's schemas.
+// The editor and the filter sheet take money in 만원, and area in ㎡ or pyeong. These functions
+// turn what is typed into the API's values and back. The API's own schemas then check those values.
 import { z } from "zod";
 import { problem, tryCheck } from "../input/check.js";
 import { cleanText } from "../input/text.js";
@@ -46,7 +46,10 @@ const translating = (schema, translate, shown = (problems) => problems) =>
 		return value;
 	});
 
-/** What a transfer's buyer pays, from the editor's values; null until both parts can be read. */
+/**
+ * Gives the price of a lease transfer, which is the deposit plus the key money, from the editor's
+ * values. It is null until both can be read.
+ */
 export function typedTransferPrice({ deposit, keyMoney, noKeyMoney }) {
 	const parts = [readManwon(deposit), noKeyMoney ? 0 : readManwon(keyMoney)];
 	return parts.includes(null) ? null : parts[0] + parts[1];
@@ -65,7 +68,10 @@ function transferTerms(typed, moneyAt, faults) {
 	};
 }
 
-/** The editor has one field for both floors, and a transfer's price is made of two others. */
+/**
+ * Moves each problem to a field that the editor shows. The editor has one field for both floors,
+ * and none for a transfer's price, which is the deposit plus the key money.
+ */
 export function besideVisibleFields({ topFloor, ...rest }, { dealType, noKeyMoney }) {
 	const problems = topFloor ? { floor: topFloor, ...rest } : rest;
 	if (dealType === "sale") return problems;
@@ -88,7 +94,7 @@ const NO_LEASE = {
 	landlordConsent: null,
 };
 
-/** The editor's values, as the fields of a listing. It never sets the status. */
+/** Turns the editor's values into the fields of a listing. It never sets the status. */
 export const listingForm = translating(
 	listingRecord.create,
 	(typed, moneyAt, faults) => ({
@@ -105,7 +111,10 @@ export const listingForm = translating(
 	besideVisibleFields,
 ).transform(({ status, ...fields }) => fields);
 
-/** What the editor's `fields` change in a listing. It shows no sitting tenant's terms, so a sale keeps them. */
+/**
+ * Gives the changes that the editor's `fields` make to a listing. The editor shows no lease terms
+ * for a sale, so a sale keeps any that it has for a sitting tenant.
+ */
 export function listingChanges(listing, fields) {
 	if (listing.dealType !== "sale" || (fields.dealType ?? "sale") !== "sale") return fields;
 	return Object.fromEntries(Object.entries(fields).filter(([name]) => !(name in NO_LEASE)));
@@ -140,7 +149,7 @@ export function listingAsTyped(listing = NEW_LISTING) {
 	};
 }
 
-/** The values of the editor that are read together, and the fields of a listing that they give. */
+/** Each group names editor values that are read together, and the listing fields that they give. */
 const READ_TOGETHER = [
 	{ typed: ["keyMoney", "noKeyMoney", "price"], fields: ["price"] },
 	{ typed: ["areaM2", "areaUnit"], fields: ["areaM2"] },
@@ -148,8 +157,8 @@ const READ_TOGETHER = [
 ];
 
 /**
- * Carries a draft that began from `base` over to the `listing` as it is now. What the seller typed
- * stays, and the rest is brought up to date. The new `base` keeps the old values of the typed
+ * Brings a draft that began from `base` up to date with the `listing` as it is now. What the seller
+ * typed stays, and every other value is replaced. The new `base` keeps the old values of the typed
  * fields, so that a save can still tell whether they were changed elsewhere.
  */
 export function rebaseListingDraft({ values, base }, listing) {
@@ -166,14 +175,17 @@ export function rebaseListingDraft({ values, base }, listing) {
 
 const filterSchema = z.object(LISTING_FILTERS).superRefine(rangesAscend);
 
-/** Pyeong are shown to one decimal, so "from 10평" must take in 33㎡, which is 9.98. */
+/**
+ * Pyeong are shown to one decimal, so a bound is widened by 0.05. "From 10평" then includes 33㎡,
+ * which is 9.98 pyeong and is shown as 10.
+ */
 function areaBound(typed, unit, direction) {
 	const areaM2 = readArea(typed, unit);
 	if (areaM2 === null) return typed;
 	return unit === "pyeong" ? Math.max(0, areaM2 + direction * 0.05 * M2_PER_PYEONG) : areaM2;
 }
 
-/** The filter sheet's values, as the filters of `GET /premises`. */
+/** Turns the filter sheet's values into the filters of `GET /premises`. */
 export const listingFilterForm = translating(filterSchema, (typed, moneyAt) => ({
 	...typed,
 	minPrice: moneyAt("minPrice"),

@@ -40,7 +40,7 @@ const MAX_MONTHLY_AMOUNT = 1e10;
 const MAX_AREA_M2 = 100_000;
 export const CONFIRM_LISTING_AFTER_MS = 30 * DAY_MS;
 
-/** The statuses that each may move to. */
+/** For each status, this lists the statuses that a listing may move to next. */
 export const LISTING_MOVES = { open: ["reserved"], reserved: ["open", "done"], done: [] };
 export const LISTING_STATUSES = Object.keys(LISTING_MOVES);
 
@@ -87,7 +87,7 @@ export const listingRecord = defineRecord(
 		maintenanceFee: monthlyAmount,
 		areaM2: numeric(z.number().min(0.1).max(MAX_AREA_M2)),
 		floor: floorNumber,
-		// For a listing on several floors, of which `floor` is then the lowest.
+		// This is set only for a listing on several floors, and `floor` is then the lowest of them.
 		topFloor: floorNumber,
 		buildingUse: optional(z.enum(BUILDING_USES)),
 		region: optional(z.enum(LEASE_REGIONS)),
@@ -98,7 +98,7 @@ export const listingRecord = defineRecord(
 		seats: optional(wholeNumber(0, 5000)),
 		fittings: setOf(z.enum(FITTINGS)).default([]),
 		monthlySales: monthlyAmount,
-		// Below 0 it is a loss.
+		// A negative profit is a loss.
 		monthlyProfit: optional(won(-MAX_MONTHLY_AMOUNT, MAX_MONTHLY_AMOUNT)),
 		description: freeText(MAX_LISTING_DESCRIPTION).default(""),
 		addressText: requiredText(200),
@@ -111,7 +111,7 @@ export const listingRecord = defineRecord(
 	fieldsAgree,
 );
 
-/** A change may also name the chat of the enquirer that the listing is reserved for. */
+/** A change may also name the thread of the enquirer for whom the listing is reserved. */
 export const listingChange = listingRecord.change.extend({
 	reservedThreadId: id.nullable().optional(),
 });

@@ -1,7 +1,7 @@
-// The Commercial Lease Act's four regions.
+// The Commercial Lease Act divides the country into four regions, each with its own threshold.
 import { cleanText } from "../input/text.js";
 
-/** The converted deposit at or below which the whole Act applies. */
+/** The whole Act applies to a lease whose converted deposit is at or below these amounts. */
 export const DEPOSIT_THRESHOLDS = {
 	seoul: 900_000_000,
 	overcrowded: 690_000_000,
@@ -15,8 +15,9 @@ export const isWithinThreshold = (convertedDeposit, region) =>
 	convertedDeposit <= DEPOSIT_THRESHOLDS[region];
 
 /**
- * An address that none of these matches needs its seller to pick. The overcrowded zone covers only
- * parts of Incheon and Gyeonggi, and the band of Gwangju's districts is unknown since it merged.
+ * If an address matches none of these, the seller has to pick the region. The overcrowded zone
+ * covers only parts of Incheon and Gyeonggi, and the region of Gwangju's districts is not known
+ * since the city merged with Jeonnam.
  */
 const ADDRESS_OPENINGS = {
 	seoul: [/^서울(특별시|시)? /],
@@ -33,7 +34,7 @@ const ADDRESS_OPENINGS = {
 	],
 };
 
-/** The region that an address plainly lies in, or null. */
+/** Gives the region that an address lies in, or null if the address alone does not settle it. */
 export function regionOfAddress(address) {
 	const opensIt = (opening) => opening.test(cleanText(address));
 	return LEASE_REGIONS.find((region) => ADDRESS_OPENINGS[region].some(opensIt)) ?? null;
@@ -41,6 +42,9 @@ export function regionOfAddress(address) {
 
 const townOf = (address) => cleanText(address).split(" ", 2).join(" ");
 
-/** The region once an address has changed. One that was picked holds only within the same town. */
+/**
+ * Gives the region after an address changes `from` one text `to` another. A region that the seller
+ * picked is kept only if the town is the same.
+ */
 export const regionAfterMove = (region, from, to) =>
 	regionOfAddress(to) ?? (townOf(from) === townOf(to) ? region : null);

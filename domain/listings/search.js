@@ -8,7 +8,7 @@ import { DEAL_TYPES, LISTING_STATUSES } from "./listing.js";
 
 /** This radius covers the whole country from any point in it. */
 export const NATIONWIDE_KM = 1000;
-/** The app's choices. The API also takes 500. */
+/** These are the radii that the app offers. The API also accepts 500. */
 export const LISTING_RADII_KM = [...RADII_KM, 30, NATIONWIDE_KM];
 
 const amount = optional(won(0, Number.MAX_SAFE_INTEGER));

@@ -1,4 +1,5 @@
-// What a change of terms means to buyers, and which figures look like slips of the finger.
+// These functions say how a listing's terms have changed, and which figures look like typing
+// mistakes.
 import { premisesFigures } from "./figures.js";
 
 /** The amounts that a buyer would pay, by name. */
@@ -18,8 +19,10 @@ const MONTHLY = ["monthlyRent", "maintenanceFee"];
 const isSlip = (from, to) => from > 0 && to > 0 && Math.max(from / to, to / from) >= 10;
 
 /**
- * How the terms moved. `changes` are `{ field, from, to }`, with no `from` for a corrected slip.
- * `correctsPrice` says that the old price was a slip, and `costsRose` that some amount went up.
+ * Compares a listing's terms before and after an edit. Each of the `changes` is
+ * `{ field, from, to }`, where `from` is null if the old amount was missing or a typing mistake.
+ * `correctsPrice` says that the old price was such a mistake, and `costsRose` that some amount went
+ * up.
  */
 export function compareTerms(before, after) {
 	const was = before.dealType === after.dealType ? amountsOf(before) : {};
@@ -41,18 +44,23 @@ export function compareTerms(before, after) {
 	return { changes, correctsPrice, costsRose, isOnlyPriceCut };
 }
 
-/** What nearly every real shop falls within, in won and ㎡. These are a judgement, not statistics. */
+/**
+ * Nearly every real shop falls within these ranges of won and ㎡. They are a judgement, and do not
+ * come from statistics.
+ */
 const USUAL_RANGES = {
 	price: [10e6, 30e9],
 	deposit: [500_000, 1e9],
 	keyMoney: [500_000, 1e9],
 	monthlyRent: [100_000, 50e6],
 	maintenanceFee: [5000, 10e6],
-	// The lower end also catches up to 22 pyeong typed as ㎡.
+	// The lower end also catches an area of up to 22 pyeong that was typed as ㎡.
 	areaM2: [23, 1500],
 };
 
-/** The names of a listing's unusual figures, apart from those that it already had `before`. */
+/**
+ * Names the figures of a listing that are outside the usual ranges, unless it had them `before`.
+ */
 export function unusualFigures(listing, before) {
 	const figuresOf = (terms) => ({ ...amountsOf(terms), areaM2: terms.areaM2 });
 	const known = before ? figuresOf(before) : {};

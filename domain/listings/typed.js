@@ -1,4 +1,4 @@
-// Amounts, areas and floors as sellers type them, and back.
+// These functions read amounts, areas and floors as sellers type them, and write them back as text.
 import { groupDigits, MAN, parseWon } from "../input/money.js";
 import { M2_PER_PYEONG } from "./figures.js";
 
@@ -9,12 +9,15 @@ const plainly = (typed) =>
 		.normalize("NFKC")
 		.trim();
 
-/** Won, or null. */
+/** Reads an amount in which a bare number means 만원. It gives won, or null if it is unreadable. */
 export const readManwon = (typed) => parseWon(typed ?? "", MAN);
 
 const LOSS_MARK = /^([-−–]|적자|마이너스)|적자$/;
 
-/** Won, or null. "-200" and "적자 200" are a loss, which is below 0. */
+/**
+ * Reads a profit as `readManwon` does. "-200" and "적자 200" mean a loss, and give a negative
+ * amount.
+ */
 export function readProfit(typed) {
 	const amount = readManwon(plainly(typed).replace(LOSS_MARK, ""));
 	return amount && LOSS_MARK.test(plainly(typed)) ? -amount : amount;
@@ -25,7 +28,10 @@ export function typedManwon(amount) {
 	return amount % MAN === 0 ? groupDigits(amount / MAN) : `${groupDigits(amount)}원`;
 }
 
-/** Square metres to two decimals, or null. A unit typed after the number overrides `unit`. */
+/**
+ * Reads an area as square metres, to two decimals, or gives null. A unit that is typed after the
+ * number overrides `unit`.
+ */
 export function readArea(typed, unit) {
 	const match = /^((?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d+)?) ?(평|m2)?$/i.exec(plainly(typed));
 	if (!match) return null;
@@ -33,7 +39,7 @@ export function readArea(typed, unit) {
 	return Math.round(match[1].replaceAll(",", "") * (inPyeong ? M2_PER_PYEONG : 1) * 100) / 100;
 }
 
-/** An area typed in the unit `from`, as the shortest text that is the same area in the unit `to`. */
+/** Converts an area typed in the unit `from` to the shortest text that means the same in `to`. */
 export function convertTypedArea(typed, from, to) {
 	const areaM2 = readArea(typed, from);
 	if (areaM2 === null) return typed;
@@ -47,7 +53,9 @@ const FLOORS = new RegExp(`^${ONE_FLOOR}(?:([~∼〜–,·-])${ONE_FLOOR})?$`, "
 
 const levelOf = (mark, digits) => (mark && mark !== "지상" ? -digits : Number(digits));
 
-/** "2층", "B1" or "1~2층" as `{ floor, topFloor }`, or null if it is unreadable or ambiguous. */
+/**
+ * Reads "2층", "B1" or "1~2층" as `{ floor, topFloor }`. Unreadable or ambiguous text gives null.
+ */
 export function readFloors(typed) {
 	if (plainly(typed) === "") return { floor: null, topFloor: null };
 	const match = !/\d\s+\d/.test(plainly(typed)) && FLOORS.exec(plainly(typed).replace(/\s/g, ""));
@@ -56,7 +64,8 @@ export function readFloors(typed) {
 	const first = levelOf(mark, digits);
 	if (!joint) return { floor: first, topFloor: null };
 	const last = levelOf(lastMark, lastDigits);
-	// "지하 1~2층" may end two floors below ground or above it, and "1, 3층" skips a floor.
+	// Two forms are refused: "지하 1~2층" could end above or below ground, and "1, 3층" skips a
+	// floor.
 	if (mark === "지하" && !lastMark && last > -first) return null;
 	if (/[,·]/.test(joint) && Math.abs(last - first) > 1 && first * last !== -1) return null;
 	const [floor, topFloor] = [Math.min(first, last), Math.max(first, last)];

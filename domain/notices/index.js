@@ -11,17 +11,18 @@ import shifts from "./shifts.js";
 
 export { NO_SWITCH } from "./moderation.js";
 
-/** What each notification switch covers. Chat alerts come from messages, not stored notices. */
+/**
+ * Each of these is a notification switch that a user can turn off. The chat switch covers the
+ * alerts for messages, which are not stored as notices.
+ */
 export const NOTICE_TOPICS = ["chat", "applications", "offers", "jobs", "premises", "reminders"];
 
 /**
- * Every kind of stored notice, from one file an area:
- *
- * - `mutedBy`: the switch that turns it off, or NO_SWITCH
- * - `changes`: the topics that its reader's screens must fetch again
- * - `subject`: the type of record that it is about, if any. A "post" is named by `postId`
- * - `data`: the fields that are stored with it. They never name a person, since they would outlive
- *   that person's account
+ * Every kind of stored notice, gathered from one file for each area.
+ * - `mutedBy` is the switch that turns it off, or NO_SWITCH.
+ * - `changes` lists the topics that the reader's screens must fetch again.
+ * - `subject` is the type of record that it is about, if any. A "post" is named by `postId`.
+ * - `data` lists the stored fields. None names a person, since it would outlive that account.
  */
 export const NOTICE_KINDS = {
 	...chat,
@@ -34,7 +35,9 @@ export const NOTICE_KINDS = {
 	...shifts,
 };
 
-/** Which of one's notices to mark as read. With no field, all of them. */
+/**
+ * Selects the notices to mark as read. With neither field, it selects all of the user's notices.
+ */
 export const noticeSelection = z.object({
 	id: id.optional(),
 	kinds: setOf(z.enum(Object.keys(NOTICE_KINDS)), { min: 1 }).optional(),

@@ -1,4 +1,6 @@
-/** `by` is the side that did it, "owner" or "worker". The other side is told. */
+/**
+ * `by` is the side that made the change, "owner" or "worker". The notice goes to the other side.
+ */
 const aboutShift = (data = [], mutedBy = "applications") => ({
 	mutedBy,
 	changes: ["shifts"],

@@ -1,4 +1,5 @@
-// A contract's wording. It is stored with each contract, so a change here reaches only new ones.
+// This file holds a contract's wording. The text is stored with each contract, so a change here
+// affects only new ones.
 import { groupDigits } from "../input/money.js";
 import { hasNightWork, MINOR_LIMITS, MONTH_END, passesMinorLimits } from "./contract.js";
 
@@ -14,7 +15,10 @@ const INSURANCES = {
 	health: ["건강보험(장기요양 포함)", "health with long-term care"],
 };
 
-/** Each takes `say(ko, en)`, the facts and the answers, and gives a heading and its lines. */
+/**
+ * Each clause takes the helpers of `wordsIn`, the facts and the answers. It gives a heading
+ * followed by its lines, or false if the clause does not apply.
+ */
 const CLAUSES = [
 	({ say }, { shopName }, { ownerName, ownerPhone }) => [
 		say("사업주", "Employer"),
@@ -205,7 +209,10 @@ function wordsIn(language) {
 			Math.floor(minutes / 60) +
 			say("시간", " h") +
 			(minutes % 60 ? ` ${minutes % 60}${say("분", " min")}` : ""),
-		/** A line for each set of terms, with its date unless it has held all along. */
+		/**
+		 * Writes a line for each set of terms, with its date unless the terms have held from the first
+		 * day.
+		 */
 		dated: ({ periods, firstDay }, line) =>
 			periods.map((period) =>
 				periods.length === 1 && period.from === firstDay
@@ -215,7 +222,7 @@ function wordsIn(language) {
 	};
 }
 
-/** A contract's clauses, each `{ ko, en }` of `{ heading, lines }`. */
+/** Gives a contract's clauses, each as `{ ko, en }` with `{ heading, lines }` in both languages. */
 export const clausesOf = (facts, answers) =>
 	CLAUSES.flatMap((write) => {
 		const [ko, en] = ["ko", "en"].map((language) => write(wordsIn(language), facts, answers));

@@ -1,4 +1,4 @@
-// What a contract is made from: the facts of a hire, and the owner's answers to the rest.
+// A contract is made from the facts of a hire, and from the owner's answers about everything else.
 import { z } from "zod";
 import { periodsOf } from "../hires/hire.js";
 import { problem } from "../input/check.js";
@@ -15,10 +15,13 @@ import { TRADE_LABELS } from "../trade/labels.js";
 
 export const PAY_METHODS = ["transfer", "cash"];
 
-/** The payday that stands for the last day of any month. */
+/** A payday of 31 means the last day of the month, however long the month is. */
 export const MONTH_END = 31;
 
-/** Minutes for someone under 18 (LSA 69), and the most that an agreement can make them. */
+/**
+ * The minutes that someone under 18 may work (LSA 69), and the most to which both sides may agree
+ * to extend them.
+ */
 export const MINOR_LIMITS = { day: 7 * 60, week: 35 * 60, agreedDay: 8 * 60, agreedWeek: 40 * 60 };
 
 const shopFields = {
@@ -43,7 +46,9 @@ const contractAnswers = z.object({
 	hasPermit: z.boolean().default(false),
 });
 
-/** Whatever is left out is taken from the draft. */
+/**
+ * The body of a request to offer a contract. Any answer that is left out is taken from the draft.
+ */
 export const contractOffer = z.object({
 	...Object.fromEntries(
 		Object.entries(contractAnswers.shape).map(([name, field]) => [
@@ -71,7 +76,10 @@ export const papersQuery = pageQuery.extend({
 	hireId: id.optional(),
 });
 
-/** What a contract made `today` says of a hire's latest stretch: its present terms, and any to come. */
+/**
+ * Gives the facts that a contract made `today` states about a hire's latest stretch. They include
+ * the present terms and any that are set for a later date.
+ */
 export function contractFacts(hire, { sizes, today }, rates) {
 	const stretch = hire.stretches.at(-1);
 	const { firstDay, lastDay } = stretch;
@@ -140,7 +148,7 @@ function checkMinor(facts, answers, refuse) {
 		);
 }
 
-/** The answers, held against the facts of one hire. */
+/** Builds the schema that checks the owner's answers against the facts of one hire. */
 export const contractSchema = (facts) =>
 	contractAnswers.superRefine((answers, context) => {
 		const refuse = (field, ko, en) => context.addIssue(problem(ko, en, field));
@@ -152,7 +160,10 @@ export const contractSchema = (facts) =>
 		if (answers.isUnder18) checkMinor(facts, answers, refuse);
 	});
 
-/** Why no contract may state these facts, as `{ ko, en }`, or undefined. */
+/**
+ * Gives a `{ ko, en }` message if a wage in the facts is below the minimum, since no contract may
+ * state such a wage.
+ */
 export function underpaymentIn({ periods }) {
 	const low = periods.find(({ hourlyWage, minimumWage }) => hourlyWage < minimumWage);
 	if (!low) return undefined;
@@ -163,7 +174,7 @@ export function underpaymentIn({ periods }) {
 	};
 }
 
-/** The text of a signed contract, of which its `hash` is the SHA-256. */
+/** Gives the full text of a signed contract. The contract's `hash` is the SHA-256 of this text. */
 export const signedText = ({ clauses, ownerName, createdAt, signature, signedAt }) =>
 	[
 		...["ko", "en"].flatMap((language) =>

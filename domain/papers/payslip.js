@@ -15,7 +15,10 @@ export const standingOptions = ({ lastOptions }) =>
 		Object.entries(STANDING_OPTIONS).map(([name, usual]) => [name, lastOptions?.[name] ?? usual]),
 	);
 
-/** A premium left blank is worked out, as one that was left out is. */
+/**
+ * Calls `payslipFigures` with a form's options. A premium that the owner left blank is worked out,
+ * just as if it had been left out.
+ */
 export function figuresWith(work, { billed = {}, reportedPay, ...options }, rates) {
 	const given = (side) => Object.entries(billed[side] ?? {}).filter(([, sum]) => sum !== null);
 	const [worker, owner] = ["worker", "owner"].map((side) => Object.fromEntries(given(side)));
@@ -26,9 +29,10 @@ export function figuresWith(work, { billed = {}, reportedPay, ...options }, rate
 export const isAboutEarlyMinutes = ({ kind }) => kind === "earlyUndecided";
 
 /**
- * Each unpaid run in `range` that has pay, work or a question, as `workIn` gives it, with its `figures`.
- * Those are null where the hours on record are impossible, which the payslip's form then explains.
- * Runs that are ready (`isReady`) are taxed as if they were issued in order.
+ * Lists the unpaid runs of days in `range` that have pay, shifts or open questions. Each has what
+ * `workIn` gives, and its `figures`. The figures are null if the recorded hours are impossible, and
+ * the payslip's form then explains why. Runs that are ready to issue (`isReady`) are taxed as if
+ * they were issued in order.
  */
 export function unpaidWork(book, range, now, rates) {
 	const payslips = [...book.payslips];
@@ -48,8 +52,8 @@ export function unpaidWork(book, range, now, rates) {
 }
 
 /**
- * A hire's month so far, as a part for each payslip and each unpaid run:
- * `{ from, isIssued, gross, ownerCost, durunuri, unsettled, days }`.
+ * Splits a hire's month so far into one part for each payslip and one for each unpaid run of days.
+ * A part is `{ from, isIssued, gross, ownerCost, durunuri, unsettled, days }`.
  */
 export function partsOfMonth(book, month, now, rates) {
 	const range = daysOfMonth(month);

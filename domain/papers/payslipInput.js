@@ -14,14 +14,20 @@ import { daysBetween } from "../time.js";
 
 const LONGEST_PAYSLIP_DAYS = 62;
 export const MOST_ALLOWANCES = 10;
-/** One transaction issues these, and the embedded database does nothing else meanwhile. */
+/**
+ * A batch of payslips is issued in one transaction. It is kept this small because the embedded
+ * database can do nothing else meanwhile.
+ */
 export const PAYSLIPS_AT_ONCE = 50;
 
 export const WORKER_PREMIUMS = ["pension", "health", "longTermCare", "employment"];
 export const OWNER_PREMIUMS = [...WORKER_PREMIUMS, "accident"];
 export const TAX_PERCENTS = [80, 100, 120];
 
-/** What is true of the worker from month to month, so that the next payslip starts from it. */
+/**
+ * These options stay the same from month to month, so each payslip starts from the last one's. The
+ * values here are the defaults for a worker's first payslip.
+ */
 export const STANDING_OPTIONS = {
 	family: 1,
 	children: 0,
@@ -100,5 +106,5 @@ export const payslipMarks = z.object({
 	received: z.boolean().optional(),
 });
 
-/** A month, at one shop or all of them. */
+/** Asks for one month, at one shop or, with no `shopId`, at all of the owner's shops. */
 export const shopsMonthQuery = reportQuery.extend({ shopId: id.optional() });

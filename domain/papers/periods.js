@@ -1,5 +1,7 @@
-// Which days of a hire are still to be paid. A `book` is what is on record of one hire:
-// `{ hire, shifts, sizes (by shop), since, payslips (those that stand), answers (its contract's) }`.
+// These functions find the days of a hire that are still to be paid. A `book` is everything on
+// record about one hire: `{ hire, shifts, sizes, since, payslips, answers }`. `sizes` are keyed by
+// shop, `since` is the first day for which shifts were kept, `payslips` leaves out those that were
+// replaced, and `answers` are the contract's.
 import { termsOn } from "../hires/hire.js";
 import { addMonths, datesFrom, earliest, endOfMonth, latest, monthOf } from "../pay/months.js";
 import { FIFTEEN_HOURS } from "../pay/weeklyHoliday.js";
@@ -25,7 +27,10 @@ export function settledThrough({ shifts }, now) {
 	return earliest(koreanDate(now), next && addDays(next, -1));
 }
 
-/** The runs `{ from, to }` of employed days in `range` that no payslip covers, none across two months. */
+/**
+ * Gives the runs `{ from, to }` of employed days in `range` that no payslip covers. A run never
+ * crosses into another month.
+ */
 export function unpaidRuns(book, range, now) {
 	const [first, last] = [
 		latest(range.from, book.since),
@@ -44,7 +49,10 @@ export function unpaidRuns(book, range, now) {
 	});
 }
 
-/** The first day of the week that `work` begins in, if that week's holiday pay falls in its period. */
+/**
+ * Gives the first day whose attendance affects the pay for a period. That is the start of the
+ * period's first week if that week's holiday pay falls within the period, and otherwise `from`.
+ */
 function weekPaidFrom({ from, to, changes, ...first }) {
 	const { contract } = changes.findLast((change) => change.from <= from) ?? first;
 	const restDay = addDays(from, (contract.weeklyHoliday - weekdayOf(from) + 7) % 7);
@@ -53,9 +61,9 @@ function weekPaidFrom({ from, to, changes, ...first }) {
 }
 
 /**
- * The `work` that `payslipFigures` takes, for days within one stretch. `questions` holds the shifts
- * of those days whose hours are not certain, and `hasShifts` says whether any is on record. The
- * payslip that it `replaces` no longer counts toward the month's tax.
+ * Gathers the `work` that `payslipFigures` takes, for some days within one stretch. `questions`
+ * lists the shifts whose hours are not certain, and `hasShifts` says whether any shift was worked.
+ * A payslip that this one `replaces` no longer counts toward the month's tax.
  */
 export function workIn(book, { from, to, replaces }, now, rates) {
 	const { hire, shifts, sizes, since, answers } = book;
@@ -70,7 +78,8 @@ export function workIn(book, { from, to, replaces }, now, rates) {
 	const unknown = from < addDays(since, 7) ? datesFrom(addDays(since, -6), addDays(since, -1)) : [];
 	const place = { stretch, sizes: sizes[shopId], weeklyHoliday: answers?.weeklyHoliday };
 	const agreed = { ...workOfHire(hire, place, rates), from, to };
-	// An unclocked day just before the period reads as an absence, and so costs it a weekly holiday.
+	// An unclocked day just before the period would count as an absence, and would cost the worker
+	// the period's first weekly holiday pay. So the owner is asked about those days too.
 	const weekStart = weekPaidFrom(agreed);
 	const earlier = shifts
 		.filter(({ id, date }) => date >= weekStart && date < from && record.unclocked.includes(id))
@@ -91,7 +100,10 @@ export function workIn(book, { from, to, replaces }, now, rates) {
 	};
 }
 
-/** The contract's payday for work up to `to`, within 14 days of leaving, and never in the past. */
+/**
+ * Suggests the date on which to pay for work up to `to`. It is the contract's payday, but no later
+ * than 14 days after the worker leaves, and never in the past.
+ */
 export function usualPayDate({ hire, answers }, to, today) {
 	if (!answers?.payday || termsOn(hire, to).paidSameDay) return today;
 	const month = answers.payday === MONTH_END ? monthOf(to) : addMonths(monthOf(to), 1);

@@ -4,15 +4,15 @@ export const wageFor = (minutes, hourlyWage) => Math.round((minutes * hourlyWage
 export const cutTo = (unit, amount) => Math.floor(amount / unit) * unit;
 
 /**
- * A premium or tax: `percent` of `amount`, cut down to 10 won. The percent becomes whole
- * millionths first, since 3,000,000 × 0.009 is 26,999.999… in floating point.
+ * Works out a premium or tax as `percent` of `amount`, rounded down to 10 won. The percentage is
+ * turned into whole millionths first, since 3,000,000 × 0.009 is 26,999.999… in floating point.
  */
 export const levy = (amount, percent) =>
 	Math.floor((amount * Math.round(percent * 10_000)) / 10_000_000) * 10;
 
 export const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
 
-/** A plain loop, since Object.fromEntries took much of an estimate's time. */
+/** This is a plain loop because Object.fromEntries took much of an estimate's time. */
 export function mapValues(object, change) {
 	const changed = {};
 	for (const key in object) changed[key] = change(object[key], key);

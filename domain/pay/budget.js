@@ -5,7 +5,7 @@ import { isRealDate } from "../time.js";
 import { mapValues } from "./arithmetic.js";
 import { costOfPlaces } from "./hireCost.js";
 
-/** How many months ahead a post is held against its shop's budget. */
+/** A post's cost is checked against its shop's budget for this many months ahead. */
 export const BUDGET_MONTHS = 12;
 
 const month = z
@@ -36,8 +36,8 @@ export const commitmentsQuery = z.object({
 });
 
 /**
- * The first month in which a plan's cost `byMonth`, on top of what is `planned` already, passes
- * the budget: `{ month, total, excess }`, or undefined.
+ * Finds the first month in which a plan's cost `byMonth`, added to what is `planned` already,
+ * exceeds the budget. It gives `{ month, total, excess }`, or undefined if no month does.
  */
 export function firstMonthOverBudget(byMonth, { monthlyBudget, planned }) {
 	if (monthlyBudget === null) return undefined;
@@ -49,10 +49,10 @@ export function firstMonthOverBudget(byMonth, { monthlyBudget, planned }) {
 }
 
 /**
- * The first month in which filling a `post` would pass its shop's `budget` (the answer of
- * `GET /shops/:id/budget`), as `{ month, total, excess, unfilled, isEstimate }`, or undefined.
- * `people` defaults to the post's free places. With the post as it was `before` an edit, only the
- * months that the edit makes dearer count.
+ * Finds the first month in which filling a `post` would exceed its shop's `budget`, which is the
+ * answer of `GET /shops/:id/budget`. It gives `{ month, total, excess, unfilled, isEstimate }`, or
+ * undefined. `people` defaults to the post's free places. If the post is also given as it was
+ * `before` an edit, only the months that the edit makes dearer count.
  */
 export function budgetOverrun({ post, from, people, before }, budget, rates) {
 	const { monthlyBudget, fiveOrMoreStaff, planned, unfilled, excepted } = budget;

@@ -4,5 +4,5 @@ import { freeText } from "../input/fields.js";
 export const CANDIDATE_NOTE_LENGTH = 300;
 export const MAX_SAVED_CANDIDATES = 500;
 
-/** Saving without a `note` keeps the one there is. */
+/** Saving a candidate again without a `note` keeps the earlier note. */
 export const savedCandidateSchema = z.object({ note: freeText(CANDIDATE_NOTE_LENGTH).optional() });

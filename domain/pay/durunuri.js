@@ -3,9 +3,10 @@ import { insurancePremiums } from "./insurance.js";
 import { rateOn } from "./rates.js";
 
 /**
- * What the Durunuri subsidy (두루누리) takes off a month's premiums, as `{ worker, owner, total }`,
- * each side with `{ pension, employment }`. Whether the shop and the worker qualify is for the owner
- * to say; only the limit on pay is checked here. `premiums` defaults to those of someone in both.
+ * Gives what the Durunuri subsidy (두루누리) takes off a month's premiums, as
+ * `{ worker, owner, total }`, where each side is `{ pension, employment }`. Only the limit on pay
+ * is checked here; the owner says whether the shop and the worker qualify. `premiums` defaults to
+ * those of a worker who is in both insurances.
  */
 export function durunuriSaving({ monthlyPay, date, premiums }, rates) {
 	const rate = (name) => rateOn(name, date, rates).value;

@@ -44,7 +44,10 @@ function costOf(job, work, standing, monthsBilled, rates) {
 	};
 }
 
-/** Pension and health are billed for a month only if the job already runs on its first day. */
+/**
+ * Gives one person's cost for each of the `months` from `workByMonth`. Pension and health are
+ * billed for a month only if the job is already running on its first day.
+ */
 export function costByMonth(job, months, rates) {
 	const changeDates = months.length > 1 && changeDatesOf(rates);
 	let standing;
@@ -56,7 +59,7 @@ export function costByMonth(job, months, rates) {
 	});
 }
 
-/** Adds up `costs` of one person, for everyone hired. */
+/** Adds up one person's `costs`, and multiplies them by the number of people hired. */
 function summarise(costs, headcount) {
 	const add = (part) =>
 		mapValues(costs[0][part], (_, key) => sum(costs.map((cost) => cost[part][key])) * headcount);
@@ -73,7 +76,10 @@ function summarise(costs, headcount) {
 	};
 }
 
-/** An ordinary shift, week and month, with no public holiday, as far as the job lasts that long. */
+/**
+ * Gives the cost of an ordinary shift, week and month, with no public holiday. The week and the
+ * month are left out if the job does not last that long.
+ */
 function usualCosts(job, standing, rates) {
 	const days = job.weekdays.length;
 	const week = weekOfWork(job.shift, days);
@@ -89,7 +95,7 @@ function usualCosts(job, standing, rates) {
 	};
 }
 
-/** What the owner should know beside the sums, each as `{ kind, …its figures }`. */
+/** Lists the warnings that are shown beside an estimate. Each has a `kind` and its own figures. */
 function cautionsOf(job, months, rates) {
 	if (job.isRider) return [{ kind: "rider" }];
 	const raised = months.find(({ date }) => wageOn(job, date, rates) > job.hourlyWage);
@@ -112,14 +118,13 @@ function cautionsOf(job, months, rates) {
 }
 
 /**
- * The true cost of a plan (see `planSchema`), for its whole headcount.
- *
- * - `spans`: `shift`, `week` and `month` where the job has more than one, and `whole`. Each is
- *   `{ items, total, pay, perHour, work, estimated, exempt }`.
- * - `usualSpan`: the one to lead with
- * - `byMonth`: each calendar month's total
- * - `holidayPay`: what public holidays add to the pay of the whole
- * - `percents`: the owner's rate for each insurance on the first day
+ * Estimates the full cost of a plan (see `planSchema`), for its whole headcount.
+ * - `spans` holds `whole` and, if the job has several shifts and lasts long enough, `shift`, `week`
+ *   and `month`. Each is `{ items, total, pay, perHour, work, estimated, exempt }`.
+ * - `usualSpan` names the span that a screen should show first.
+ * - `byMonth` holds each calendar month's total.
+ * - `holidayPay` is what public holidays add to the pay for the whole job.
+ * - `percents` holds the owner's rate for each insurance on the first day.
  */
 export function estimateCost(plan, rates) {
 	const job = describePost(plan);

@@ -17,7 +17,10 @@ import { rateOn } from "./rates.js";
 import { riderTax, taxOnDays } from "./tax.js";
 import { workByMonth } from "./workload.js";
 
-/** A public holiday pays far more than the other days, and each day is taxed by itself. */
+/**
+ * Splits the pay into ordinary days and public holidays. A day labourer's days are taxed one by
+ * one, and a holiday pays far more than the rest.
+ */
 function daysOf({ shifts, holidayShifts }, items) {
 	const share = (amount, days) => (days > 0 ? Math.round(amount / days) : 0);
 	const holidayExtra = sum(HOLIDAY_ITEMS.map((item) => items[item]));
@@ -50,9 +53,9 @@ export function firstDayLeft(post, now) {
 }
 
 /**
- * What a worker who starts on `firstDay` can expect from a plan, by the same sums as its cost: for a `span`
- * of an ordinary "month", or of the "whole" job or its one "shift" if less is left.
- * `deductions.tax` is null if unknown.
+ * Gives the pay that a worker who starts on `firstDay` can expect from a plan, by the same rules as
+ * its cost. The `span` is an ordinary "month" or, if less than a month is left, the "whole" job or
+ * its one "shift". `deductions.tax` is null if the tax depends on the worker's household.
  */
 export function expectedPay(plan, firstDay, rates) {
 	const job = describePost(joinedOn(plan, firstDay));

@@ -1,5 +1,5 @@
-// The planned cost of people by calendar month. Each month is costed on what held and what was
-// known while it lasted, so nothing that is decided later changes it.
+// These functions give the planned cost of hires by calendar month. Each month is costed on what
+// was true and known at the time, so a later decision does not change it.
 import { lastDayKnownOn, periodsOf } from "../hires/hire.js";
 import { addDays } from "../time.js";
 import { sum } from "./arithmetic.js";
@@ -13,7 +13,10 @@ import { workByMonth } from "./workload.js";
 export const hasFiveStaffOn = (sizes, date) =>
 	sizes.findLast(({ from }) => from <= date)?.fiveOrMoreStaff ?? false;
 
-/** With no last day, a long job lasts a year at least and past `date`, and a short one 30 days. */
+/**
+ * Gives the last day to assume for a job. If it has no `lastDay`, a short job lasts 30 days, and a
+ * long one lasts for a year or until `date`, whichever is later.
+ */
 function endOfJob({ period, startDate }, lastDay, date) {
 	if (lastDay) return lastDay;
 	const usual = lastDayOf({ period, startDate });
@@ -31,7 +34,10 @@ function costOfDays(plan, days, rates) {
 	}));
 }
 
-/** What so many `people`, taken on for a post on the day `from`, would cost: `{ month, total, isEstimate }`. */
+/**
+ * Gives the cost of taking on a number of `people` for a post on the day `from`, as
+ * `{ month, total, isEstimate }` for each of the `months` in which they would work.
+ */
 export function costOfPlaces(post, { people, from }, months, rates) {
 	const plan = joinedOn(post, from);
 	const days = { from: `${months[0]}-01`, to: endOfMonth(months.at(-1)) };
@@ -43,8 +49,9 @@ export function costOfPlaces(post, { people, from }, months, rates) {
 }
 
 /**
- * The last day by which a month's insurance and severance are judged: the one known at its end.
- * Only a correction that adds or removes days within the month takes its place.
+ * Gives the last day by which a month's insurance and severance are judged, which is the one that
+ * was known when the month ended. It gives way only to a later correction that adds or removes days
+ * within that month.
  */
 function lastDayFor(plan, stretch, monthEnd) {
 	const known = endOfJob(plan, lastDayKnownOn(stretch, monthEnd), monthEnd);
@@ -77,8 +84,9 @@ function costsInMonth({ from, to, terms, stretch }, month, sizes, rates) {
 }
 
 /**
- * What a hire costs one shop in each of the `months` ("YYYY-MM") in which the worker is employed
- * there, as `{ month, total, isEstimate, terms, stretch }`. The last two are the month's latest.
+ * Gives what a hire costs one shop in each of the `months` ("YYYY-MM") in which the worker is
+ * employed there, as `{ month, total, isEstimate, terms, stretch }`. `terms` and `stretch` are the
+ * latest ones in that month.
  */
 export function costOfHire(hire, { shopId, sizes }, months, rates) {
 	const periods = periodsOf(hire).filter(({ terms }) => terms.shopId === shopId);

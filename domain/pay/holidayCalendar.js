@@ -9,7 +9,10 @@ const WEEKEND = [SATURDAY, SUNDAY];
 const NEVER_SUBSTITUTED = ["01-01", "06-06"];
 const SUBSTITUTED = "03-01 05-01 05-05 07-17 08-15 10-03 10-09 12-25".split(" ");
 
-/** The library's tables end with 2050, after which this gives no dates. */
+/**
+ * Gives the dates at some `offsets` from a lunar date. The library's tables end with 2050, so later
+ * years give no dates.
+ */
 function aroundLunarDate(year, month, day, offsets) {
 	const calendar = new KoreanLunarCalendar();
 	if (!calendar.setLunarDate(year, month, day, false)) return [];
@@ -18,7 +21,9 @@ function aroundLunarDate(year, month, day, offsets) {
 	return offsets.map((offset) => addDays(date.slice(0, 10), offset));
 }
 
-/** Each holiday's `date`, and the weekdays on which it would be `lostOn` and so be made up. */
+/**
+ * Lists each holiday's `date`. If that falls on a weekday in `lostOn`, a substitute day is given.
+ */
 function holidaysBeforeSubstitutes(year) {
 	const group = (dates, lostOn) => dates.map((date) => ({ date, lostOn }));
 	const inYear = (days) => days.map((day) => `${year}-${day}`);

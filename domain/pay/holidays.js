@@ -6,7 +6,9 @@ import { RATES } from "./rateTable.js";
 /** 노동절 is paid in every shop, by its own Act. */
 const LABOUR_DAY = "05-01";
 
-/** The days of a month that count as holidays in a job of this kind, however long it lasts. */
+/**
+ * Gives the days of a month that would be paid holidays in this job, ignoring how long it lasts.
+ */
 function holidaysIn(month, job, rates) {
 	const [yearName, monthName] = month.split("-");
 	const daysOf = (dates) =>
@@ -27,10 +29,10 @@ function ordinaryWorkingDays(job, rates) {
 }
 
 /**
- * The `days` of a month ("YYYY-MM") that are paid holidays for a job, and whether that list is
- * `confirmed`. A paid holiday presumes continuing work (대법원 2007다73277), so in a job of under
- * 7 days it must fall between two ordinary working days. The month's other holidays are
- * `unsettled`: the law does not say whether work on them earns the premium.
+ * Gives the `days` of a month ("YYYY-MM") that are paid holidays for a job, and whether that list
+ * is `confirmed`. A paid holiday presumes continuing work (대법원 2007다73277), so in a job of
+ * under 7 days it must fall between two ordinary working days. The month's other holidays are
+ * `unsettled`, which means that the law does not say whether work on them earns the premium.
  */
 export function paidHolidaysIn(month, job, rates = RATES) {
 	const { days, confirmed } = holidaysIn(month, job, rates);

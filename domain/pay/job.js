@@ -1,5 +1,5 @@
-// One person's job under a plan: what it pays, and which of the law's duties it triggers.
-// In the pay rules a "job" is a spell of employment, and never the post that advertises it.
+// These functions say what one person's job pays, and which legal duties it brings. In the pay
+// rules a "job" is a spell of employment, and never the post that advertises it.
 import { daysBetween } from "../time.js";
 import { sum, wageFor, weeksToMonth } from "./arithmetic.js";
 import { insurancePremiums } from "./insurance.js";
@@ -32,7 +32,10 @@ function payExemptions({ isRider, fiveOrMoreStaff, lastsAWeek, weeklyMinutes }) 
 
 export const isAgencyRider = ({ specialty }) => specialty === "agency_rider";
 
-/** The facts of a job that every sum starts from. Its `shift` is in minutes, as `splitShift` gives. */
+/**
+ * Derives the facts of a job that every calculation starts from. Its `shift` is in minutes, as
+ * `splitShift` gives it.
+ */
 export function describeJob(facts) {
 	const { startDate, lastDay, shift, weekdays } = facts;
 	const lasts = (months) => lastDay >= endOfMonths(startDate, months);
@@ -56,9 +59,9 @@ export function describeJob(facts) {
 }
 
 /**
- * The work that a daily or a monthly amount pays for. A day's amount covers that shift with its
- * night and overtime premiums, and weekly holiday pay comes on top. A month's covers an average
- * month, weekly holiday pay included (최저임금법 시행령 제5조).
+ * Gives the work that a daily or a monthly amount pays for. A daily amount covers one shift with
+ * its night and overtime premiums, and weekly holiday pay comes on top. A monthly amount covers an
+ * average month, including weekly holiday pay (최저임금법 시행령 제5조).
  */
 export const WORK_PAID_BY = {
 	daily: (job) => weekOfWork(job.shift, 1),
@@ -87,13 +90,13 @@ export function describePost(plan) {
 	return Object.assign(job, { leftOver: leftOverOf(job, plan) });
 }
 
-/** An employee's wage rises with the minimum wage. */
+/** Gives the hourly wage on a date. It rises with the minimum wage, except for an agency rider. */
 export const wageOn = (job, date, rates) =>
 	job.isRider
 		? job.hourlyWage
 		: Math.max(job.hourlyWage, rateOn("minimumHourlyWage", date, rates).value);
 
-/** The PAY_ITEMS of some work, in won. */
+/** Gives the amount of each of the PAY_ITEMS for some work, in won. */
 export function payFor({ exempt, hourlyWage, leftOver = 0 }, work, wage) {
 	const topUp = wage === hourlyWage ? Math.round(leftOver * work.paid) : 0;
 	const premium = (item) => (exempt[item] ? 0 : premiumFor(work[item], wage));
@@ -107,11 +110,11 @@ export function payFor({ exempt, hourlyWage, leftOver = 0 }, work, wage) {
 	};
 }
 
-/** The holiday premium that some work may or may not earn (see `paidHolidaysIn`). */
+/** Gives the premium for work on holidays where the law is unsettled: see `paidHolidaysIn`. */
 export const unsettledPremiumFor = ({ exempt }, work, wage) =>
 	exempt.holiday ? 0 : premiumFor(work.unsettledHoliday, wage);
 
-/** The items of `pay` that a minimum wage not yet announced would raise. */
+/** Names the items of `pay` that would rise with a minimum wage that has not been announced yet. */
 export function unconfirmedPay(job, pay, date, rates) {
 	const { value, confirmed } = rateOn("minimumHourlyWage", date, rates);
 	if (confirmed || job.isRider || job.hourlyWage > value) return [];
@@ -131,9 +134,10 @@ function employmentExemption(job, monthlyPay, rate) {
 }
 
 /**
- * A job on one date: its `wage`, its usual `monthlyPay`, the `monthlyPremiums` on that if it were in
- * every insurance, and why each cost is `exempt`, if it is. A month's `realPay` takes the place of
- * the usual. It can bring a worker into an insurance, but nobody leaves one because pay drops.
+ * Describes a job on one date: its `wage`, its usual `monthlyPay`, the `monthlyPremiums` if it were
+ * in every insurance, and the reason why any cost is `exempt`. A month's `realPay`, if given,
+ * replaces the usual pay. Higher real pay can bring a worker into an insurance, but lower real pay
+ * never takes a worker out of one.
  */
 export function standingOn(job, date, rates, realPay) {
 	const rate = (name) => rateOn(name, date, rates).value;

@@ -13,8 +13,9 @@ export function percentNameOf(item, side, job) {
 }
 
 /**
- * What the "owner" or "worker" `side` pays into the insurances that a job triggers. Pension and
- * health are billed on the usual monthly pay, for `monthsBilled`; the others follow `pay` itself.
+ * Gives what one `side`, "owner" or "worker", pays into the insurances that apply to a job.
+ * Pension, health and long-term care are billed on the monthly pay, for `monthsBilled` months. The
+ * others are a percentage of `pay` itself.
  */
 export function premiumsOf(side, job, standing, { pay, monthsBilled }, rates) {
 	const { date, monthlyPremiums, exempt } = standing;
@@ -25,7 +26,10 @@ export function premiumsOf(side, job, standing, { pay, monthsBilled }, rates) {
 	});
 }
 
-/** How `premiumsOf` came to each premium: `{ base, percent, months }`, and whether the least applied. */
+/**
+ * Shows how `premiumsOf` reached each premium, as `{ base, percent, months, isLeast }`. `isLeast`
+ * says that the legal minimum premium applied.
+ */
 export function premiumWorking(side, job, standing, { pay, monthsBilled }, rates) {
 	const { date, monthlyPay, monthlyPremiums } = standing;
 	const rate = (name) => rateOn(name, date, rates).value;

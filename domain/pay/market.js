@@ -20,7 +20,7 @@ export const reachQuery = z.object({
 	radiusKm: radiusField(),
 });
 
-/** Where a wage stands among the going rate's quartiles. */
+/** Says where a wage falls among the going rate's quartiles. */
 export function wageStanding(wage, { p25, median, p75 }) {
 	if (wage === median) return "median";
 	if (wage < median) return wage < p25 ? "low" : "belowMedian";

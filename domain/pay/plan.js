@@ -9,7 +9,10 @@ import { shiftFields, shiftProblem } from "./shift.js";
 
 const MOST_MONTHS_COSTED = 60;
 
-/** The last day that is costed. With no end date, that is a long job's first year or a short one's 30 days. */
+/**
+ * Gives the last day that an estimate covers. With no end date, it covers a long job's first year
+ * or a short job's first 30 days. It never covers more than five years.
+ */
 export function lastDayOf({ period, startDate, endDate }) {
 	if (period === "same_day") return startDate;
 	if (!endDate) return period === "long" ? endOfMonths(startDate, 12) : addDays(startDate, 29);
@@ -17,7 +20,10 @@ export function lastDayOf({ period, startDate, endDate }) {
 	return endDate < horizon ? endDate : horizon;
 }
 
-/** The chosen weekdays that fall within the dates; if none were chosen, all that do. */
+/**
+ * Gives the chosen weekdays that occur between a plan's dates, or all that occur if none were
+ * chosen.
+ */
 export function workingWeekdays(plan) {
 	const covered = coveredWeekdays(plan);
 	const isChosen = plan.weekdays && plan.period !== "same_day";
@@ -55,7 +61,10 @@ function datesProblem(plan) {
 			);
 }
 
-/** What a hire's cost depends on. A post, with its shop's `fiveOrMoreStaff`, is such a plan. */
+/**
+ * A plan holds everything that a hire's cost depends on. A post is also a valid plan, once its
+ * shop's `fiveOrMoreStaff` is added.
+ */
 export const planSchema = z
 	.object({
 		category: optional(z.enum(CATEGORIES)),
@@ -80,7 +89,10 @@ export const planSchema = z
 		{ when: ({ issues }) => issues.length === 0 },
 	);
 
-/** A plan whose first day has passed starts today, and loses an end date that leaves it no shift. */
+/**
+ * Moves a plan whose first day has passed so that it starts today. Its end date is dropped if that
+ * would leave it no shift.
+ */
 export function planFromToday(plan, today) {
 	if (plan.startDate >= today) return plan;
 	const moved = { ...plan, startDate: today };
@@ -88,7 +100,10 @@ export function planFromToday(plan, today) {
 	return isOver ? { ...moved, endDate: null } : moved;
 }
 
-/** The fields of a post that a plan fills in. Only today's is a same-day post; a later day's is a short one. */
+/**
+ * Gives the fields of a post that a plan fills in. A same-day post must be for today, so a one-day
+ * plan for a later date becomes a short post.
+ */
 export function postFieldsOf(plan, today) {
 	const { breakStart, fiveOrMoreStaff, ...fields } = planFromToday(plan, today);
 	if (fields.period !== "same_day") return fields;

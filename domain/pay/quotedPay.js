@@ -7,16 +7,20 @@ function pricingOf(schedule) {
 }
 
 /**
- * The lawful "daily" or "monthly" pay (`payType`) for a schedule at an `hourlyWage`. A schedule is
- * a post with its shop's `fiveOrMoreStaff`.
+ * Gives the "daily" or "monthly" pay (by its `payType`) that the law requires for a schedule at an
+ * `hourlyWage`. A schedule is a post with its shop's `fiveOrMoreStaff`.
  */
 export const lawfulPayAt = (schedule, hourlyWage) => pricingOf(schedule).payAt(hourlyWage);
 
-/** The highest whole hourly wage whose lawful pay for a schedule is within its `payAmount`; 0 if none is. */
+/**
+ * Finds the highest whole hourly wage at which a schedule's lawful pay does not exceed its
+ * `payAmount`. It gives 0 if there is none.
+ */
 export function hourlyWageWithin(schedule) {
 	const { minutes, payAt } = pricingOf(schedule);
 	if (!(minutes > 0)) return 0;
-	// Pay never falls as the wage rises, and base pay alone passes the amount at `tooHigh`.
+	// A binary search works because pay never falls as the wage rises. At `tooHigh`, the base pay
+	// alone exceeds the amount.
 	let [within, tooHigh] = [0, Math.ceil(((schedule.payAmount + 1) * 60) / minutes)];
 	while (tooHigh - within > 1) {
 		const wage = Math.floor((within + tooHigh) / 2);

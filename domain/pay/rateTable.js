@@ -14,7 +14,9 @@ const holidaysOf = (year, dates) =>
 		"관보 (@hyunbinseo/holidays-kr 5.2027.1에서 확인)",
 	);
 
-/** Each rate is a list of values in date order; one holds from its date until the next. */
+/**
+ * Each rate is a list of entries in date order. An entry applies from its date until the next one.
+ */
 export const RATES = {
 	minimumHourlyWage: carriedFrom("2028-01-01", [
 		confirmed("2025-01-01", 10_030, "고용노동부 2025년 최저임금 고시"),
@@ -22,7 +24,7 @@ export const RATES = {
 		confirmed("2027-01-01", 10_700, "고용노동부고시 제2026-60호"),
 	]),
 
-	/** Unlike the rest, an entry holds for its own year only. */
+	/** Unlike those of the other rates, each of these entries applies to its own year only. */
 	publicHolidays: [
 		holidaysOf(
 			2026,

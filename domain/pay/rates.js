@@ -4,7 +4,9 @@ import { calendarDate, requiredText } from "../input/fields.js";
 import { isRealDate } from "../time.js";
 import { RATES } from "./rateTable.js";
 
-/** The entry of a rate that holds on a date. Dates before the table take its first entry. */
+/**
+ * Gives the entry of a rate that applies on a date. A date before the first entry gets that entry.
+ */
 export function rateOn(name, date, rates = RATES) {
 	const entries = rates[name];
 	let index = entries.length - 1;
@@ -62,7 +64,9 @@ const entriesOf = (name) =>
 			problem("같은 날짜가 두 번 있어요.", "Two entries have the same date."),
 		);
 
-/** An operator's changes to the table: entries for any of its rates. */
+/**
+ * The schema of an operator's changes to the table, which may hold entries for any of its rates.
+ */
 export const rateChanges = z
 	.looseObject(
 		Object.fromEntries(Object.keys(RATES).map((name) => [name, entriesOf(name).optional()])),
@@ -73,8 +77,8 @@ export const rateChanges = z
 	});
 
 /**
- * The built-in table with `changes`. A changed entry replaces the one of its date, and also any
- * later unconfirmed one, which was only a guess from the old figure.
+ * Gives the built-in table with `changes` applied. A new entry replaces the one with the same date.
+ * It also replaces any later unconfirmed entry, which was only a guess from the old figure.
  */
 export function changeRates(changes) {
 	const changed = Object.entries(changes).map(([name, entries]) => {

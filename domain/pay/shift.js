@@ -8,7 +8,10 @@ import { wageFor } from "./arithmetic.js";
 /** Past this much work in a day, overtime begins. */
 export const STANDARD_DAY_MINUTES = 8 * 60;
 
-/** 22:00 to 06:00, in minutes from the midnight before a shift, for each night that it can touch. */
+/**
+ * Night runs from 22:00 to 06:00. These are the three nights that a shift can touch, in minutes
+ * from the midnight before it starts.
+ */
 const NIGHTS = [0, 24, 48].map((midnight) => [(midnight - 2) * 60, (midnight + 6) * 60]);
 
 /** The break that the law asks for so many minutes of work. */
@@ -23,7 +26,10 @@ export const leastBreakMinutes = (shift) =>
 
 const breakOf = (shift) => shift.breakMinutes ?? leastBreakMinutes(shift);
 
-/** Minutes from the start of the shift to its break, which is centred unless it has a time. */
+/**
+ * Gives the minutes from the start of a shift to its break. A break with no time is placed in the
+ * middle.
+ */
 const breakOffset = (shift) =>
 	shift.breakStart
 		? shiftMinutes({ startTime: shift.startTime, endTime: shift.breakStart })
@@ -36,7 +42,7 @@ const nightWithin = (from, length) =>
 		0,
 	);
 
-/** A shift's minutes: `paid`, `unpaid`, and of the paid ones, those at `night` and `overtime`. */
+/** Splits a shift into `paid` and `unpaid` minutes. `night` and `overtime` count within `paid`. */
 export function splitShift(shift) {
 	const [start, length] = [minutesOf(shift.startTime), shiftMinutes(shift)];
 	const unpaid = breakOf(shift);
@@ -49,7 +55,10 @@ export function splitShift(shift) {
 	};
 }
 
-/** Every premium is half the wage; on a holiday it doubles past 8 hours, so those count twice. */
+/**
+ * Gives the minutes on which the 50% holiday premium is paid. The premium doubles after 8 hours, so
+ * those minutes count twice.
+ */
 export const holidayMinutes = ({ paid, overtime }) => paid + overtime;
 
 export const PREMIUM_PERCENT = 50;
@@ -66,7 +75,7 @@ export const shiftFields = {
 	fiveOrMoreStaff: z.boolean().default(false),
 };
 
-/** What makes a shift impossible, as a zod issue, if anything does. */
+/** Gives a zod issue if a shift's hours are impossible, and otherwise undefined. */
 export function shiftProblem(shift) {
 	const length = shiftMinutes(shift);
 	if (length === 0) {
@@ -100,8 +109,8 @@ const shiftSchema = z
 	});
 
 /**
- * One shift's pay; `overtime`, `night` and `holiday` are the premiums alone. An impossible shift
- * throws InvalidInput.
+ * Works out one shift's pay. `overtime`, `night` and `holiday` hold only the premiums, on top of
+ * `base`. An impossible shift throws InvalidInput.
  */
 export function shiftPay(input) {
 	const shift = check(shiftSchema, input);

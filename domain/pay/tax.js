@@ -14,7 +14,10 @@ const withLocalTax = (incomeTax) => ({ incomeTax, localTax: levy(incomeTax, LOCA
 
 const collected = (due) => withLocalTax(due < LEAST_COLLECTED ? 0 : due);
 
-/** What is withheld from a day labourer for some `[{ dailyPay, days }]` paid together. */
+/**
+ * Gives the tax withheld from a day labourer for days that are paid together, which are given as
+ * `[{ dailyPay, days }]`.
+ */
 export function taxOnDays(stretches, date, rates) {
 	const rate = (name) => rateOn(name, date, rates).value;
 	const taxable = sum(
@@ -25,7 +28,10 @@ export function taxOnDays(stretches, date, rates) {
 	return collected(levy(taxable, rate("dayLabourTaxPercent")));
 }
 
-/** The same for `days` at one `dailyPay`. With no `date`, at the latest rates. */
+/**
+ * Gives a day labourer's tax for some `days` at one `dailyPay`. With no `date`, it uses the latest
+ * rates.
+ */
 export const dayLabourTax = ({ date = LATEST, ...stretch }, rates) =>
 	taxOnDays([stretch], date, rates);
 
@@ -42,7 +48,10 @@ const monthlyTaxSchema = z.object({
 	percent: z.literal([80, 100, 120]).default(100),
 });
 
-/** What is left to withhold when some of the month's pay was taxed `before`: `{ pay, incomeTax }`. */
+/**
+ * Gives the tax still to withhold when part of the month's pay has already been taxed. `before` is
+ * that part, as `{ pay, incomeTax }`.
+ */
 export function restOfMonthlyTax({ pay, ...household }, before) {
 	const { incomeTax } = monthlyIncomeTax({ ...household, pay: pay + before.pay });
 	return collected(incomeTax - before.incomeTax);

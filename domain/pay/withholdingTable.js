@@ -1,8 +1,9 @@
-// The withholding table (근로소득 간이세액표; 소득세법 시행령 별표 2, edition of 2026-03-01), stated as
-// the sum that gives its figures: a year's tax on the middle of each band of pay, divided by 12.
+// This file reproduces the withholding table (근로소득 간이세액표; 소득세법 시행령 별표 2, edition
+// of 2026-03-01) by the formula behind its figures: a year's tax on the middle of each band of pay,
+// divided by 12.
 import { cutTo, levy } from "./arithmetic.js";
 
-/** From this monthly pay the table has no bands. */
+/** The table's bands of pay end at this monthly amount. */
 const TOP = 10_000_000;
 const LARGEST_FAMILY = 11;
 
@@ -41,14 +42,20 @@ const CREDIT_LIMIT = [
 ];
 const PENSION = { percent: 4.5, ceiling: 4_490_000 };
 
-/** For families of 1, 2 and 3 or more: a fixed sum, and a percent of pay in each of four ranges. */
+/**
+ * The rows are for families of 1, 2, and 3 or more. Each has a fixed sum, and a percentage for each
+ * of four ranges of pay.
+ */
 const SPECIAL_DEDUCTION = [
 	[3_100_000, [4, 4, 1.5, 0.5]],
 	[3_600_000, [4, 4, 2, 1]],
 	[5_000_000, [7, 7, 5, 3]],
 ];
 
-/** What pay above the table adds to the tax at its top. Up to 30 million, 98% of the excess counts. */
+/**
+ * This scale gives the extra tax on pay above TOP. Up to 30 million won, only 98% of the excess
+ * counts.
+ */
 const ABOVE_TOP = [
 	[TOP, 25_000, 0.98 * 35],
 	[14_000_000, 1_397_000, 0.98 * 38],
@@ -66,7 +73,7 @@ function specialDeduction(yearly, family) {
 	return fixed + (yearly * percents[range] - taper + largeFamily) / 100;
 }
 
-/** Floating point can leave an exact ten a hair short. */
+/** Floating point can leave a multiple of ten very slightly short, so a little is added first. */
 const cutToTen = (amount) => cutTo(10, amount + 1e-6);
 
 function taxAt(monthly, family) {
@@ -87,7 +94,7 @@ function middleOfBand(pay) {
 	return cutTo(width, pay) + width / 2;
 }
 
-/** The table's figure for a month's taxable pay and a `family` that counts the worker. */
+/** Gives the table's tax for a month's taxable pay. `family` includes the worker. */
 export function tableTax(pay, family) {
 	if (family > LARGEST_FAMILY) {
 		const [ten, eleven] = [10, 11].map((size) => tableTax(pay, size));
@@ -97,6 +104,6 @@ export function tableTax(pay, family) {
 	return taxAt(TOP, family) + (pay > TOP ? cutToTen(byScale(ABOVE_TOP, pay)) : 0);
 }
 
-/** What children aged 8 to 20 take off it. */
+/** Gives the amount that children aged 8 to 20 take off the table's tax. */
 export const childCredit = (children) =>
 	children < 2 ? 20_830 * children : 45_830 + 33_330 * (children - 2);

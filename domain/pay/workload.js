@@ -1,6 +1,6 @@
-// One person's work in minutes, before any wage or rate applies:
-// `{ shifts, holidayShifts, paid, unpaid, night, overtime, holiday, paidHoliday,
-// unsettledHoliday, weeklyHoliday }`.
+// This file measures one person's planned work, before any wage or rate is applied. The result is
+// `{ shifts, holidayShifts, paid, unpaid, night, overtime, holiday, paidHoliday, unsettledHoliday,
+// weeklyHoliday }`, in which all but the first two are minutes.
 import { addDays, daysBetween, weekdayOf } from "../time.js";
 import { mapValues, weeksToMonth } from "./arithmetic.js";
 import { paidHolidaysIn } from "./holidays.js";
@@ -13,11 +13,11 @@ export const STANDARD_WEEK_MINUTES = 40 * 60;
 /** Hours past 8 a day are overtime, so they are not contracted hours (소정근로시간). */
 export const contractedMinutes = (shift, shifts) => (shift.paid - shift.overtime) * shifts;
 
-/** Past 8 hours a day, plus what is left past 40 a week. */
+/** Overtime is the work past 8 hours a day, plus any of the remaining work past 40 hours a week. */
 const overtimeIn = (shift, shifts) =>
 	shift.overtime * shifts + Math.max(0, contractedMinutes(shift, shifts) - STANDARD_WEEK_MINUTES);
 
-/** An ordinary, whole week of so many shifts. `shift` is from `splitShift`. */
+/** Gives the work in an ordinary full week of this many shifts. `shift` comes from `splitShift`. */
 export const weekOfWork = (shift, shifts) => ({
 	shifts,
 	holidayShifts: 0,
@@ -31,7 +31,10 @@ export const weekOfWork = (shift, shifts) => ({
 	weeklyHoliday: weeklyHolidayMinutes(contractedMinutes(shift, shifts), shifts),
 });
 
-/** An average month of such weeks. The official one of a 40-hour week is 174 + 35 = 209 hours. */
+/**
+ * Gives the work in an average month. For a five-day, 40-hour week it is rounded to the official
+ * figure of 174 + 35 = 209 hours.
+ */
 export function monthOfWork(shift, shiftsAWeek) {
 	const week = weekOfWork(shift, shiftsAWeek);
 	const month = mapValues(week, weeksToMonth);
@@ -47,10 +50,10 @@ export function monthOfWork(shift, shiftsAWeek) {
 const nextMonthOf = (date) => `${addMonths(monthOf(date), 1)}-01`;
 
 /**
- * The work of each calendar month of a job, or of its days `from` to `to`, as
- * `{ date, work, isCalendarConfirmed }`, where `date` is the first of those days in the month.
- * A shift belongs to the day on which it starts, and is worked on holidays too. Weeks run from the
- * job's first day, and only a whole one earns its weekly holiday.
+ * Gives the work in each calendar month of a job, or of its days `from` to `to`, as
+ * `{ date, work, isCalendarConfirmed }`. `date` is the first of those days in the month. A shift
+ * belongs to the day on which it starts, and is assumed to be worked even on a holiday. Weeks are
+ * counted from the job's first day, and only a complete week earns its weekly holiday.
  */
 export function workByMonth(job, rates, { from = job.startDate, to = job.lastDay } = {}) {
 	const { startDate, lastDay, weekdays, shift } = job;
@@ -59,7 +62,8 @@ export function workByMonth(job, rates, { from = job.startDate, to = job.lastDay
 	const firstWanted = Math.max(0, daysBetween(startDate, from));
 	const days = daysBetween(startDate, to < lastDay ? to : lastDay) + 1;
 	const months = [];
-	// The days of the week before `from` are walked too, since they count toward its 40 hours.
+	// The loop starts at the beginning of the week that holds `from`, since that week's earlier days
+	// count toward its 40 hours.
 	let [day, ordinaryThisWeek] = [firstWanted - (firstWanted % 7), 0];
 
 	for (let date = day > 0 ? addDays(startDate, day) : startDate; day < days;) {

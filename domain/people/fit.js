@@ -27,7 +27,10 @@ function isInCategory(category, profile, experiences) {
 	return holdsAny(known, [category]);
 }
 
-/** Profile and resume describe the same working life, so the larger counts and not the sum. */
+/**
+ * A profile and a resume describe the same working life, so the larger figure counts and the two
+ * are not added up.
+ */
 function hasExperience({ category, minExperienceMonths: wanted }, profile, experiences) {
 	const declared = profile?.experienceMonths[category];
 	const inTrade = totalMonths(experiences.filter((entry) => entry.category === category));
@@ -65,7 +68,8 @@ export function fitChecklist(post, { profile, resume, confirmsAdult }, today) {
 	if (post.healthCertificateRequired) {
 		const dates = [profile?.healthCertificateExpiresOn, resume?.healthCertificateExpiresOn];
 		const isValid = healthCertificateValid(dates.filter(Boolean).sort().at(-1), today);
-		// With no date, the seeker's word that there is one is taken, as it is for any certificate.
+		// If the seeker names a health certificate but gives no date, it counts as held, like any other
+		// certificate.
 		add("health", undefined, isValid ?? (named.some(namesHealthCertificate) || null));
 	}
 	if (post.licence) {
@@ -112,7 +116,10 @@ export function fieldsChecked(post) {
 
 const POINTS = { met: 100, unknown: 0, missing: -100 };
 
-/** Higher fits better: requirements met less those missing, then preferences met. */
+/**
+ * Gives a number for sorting, which is higher for a better fit. It counts the requirements met less
+ * those missing, and the preferred certificates only break ties.
+ */
 export const fitRank = (checklist) =>
 	checklist.reduce(
 		(rank, { state, preferred }) => rank + (preferred ? Number(state === "met") : POINTS[state]),

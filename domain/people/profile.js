@@ -28,7 +28,7 @@ import {
 } from "../trade/catalogue.js";
 import { certificateList, MAX_EXPERIENCE_MONTHS, qualificationFields } from "./qualifications.js";
 
-/** The choices that some categories open up, for each list on a profile. */
+/** Gives the choices that each list on a profile offers to a seeker in these categories. */
 export function tradeChoicesOf(categories) {
 	const rides = categories.some((category) => tradeFieldsOf({ category }).includes("vehicle"));
 	return {
@@ -97,7 +97,10 @@ export const profileRecord = defineRecord(
 	},
 );
 
-/** Talent search. A list matches a profile with any of its values; an empty one filters nothing. */
+/**
+ * The query of a talent search. A profile passes a list if it has any of the list's values, and an
+ * empty list filters nothing out.
+ */
 export const talentQuery = pageQuery.extend({
 	shopId: id,
 	radiusKm: radiusField(),

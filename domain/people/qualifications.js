@@ -5,7 +5,7 @@ import { LICENCES, SKILLS, VEHICLES } from "../trade/catalogue.js";
 export const HEALTH_REMINDER_DAYS = 30;
 export const MAX_EXPERIENCE_MONTHS = 720;
 
-/** Catalogue ids, or the seeker's own words. */
+/** A certificate is either an id from the catalogue or the seeker's own words. */
 const certificateEntry = requiredText(50);
 
 export const typedCertificate = z.object({ name: certificateEntry });
@@ -21,12 +21,16 @@ export const qualificationFields = {
 };
 
 /**
- * Null if the seeker gave no date. The certificate is judged as of today and never at a post's
- * start, since an owner could otherwise keep moving that start to discover the expiry date.
+ * Says whether a health certificate is valid today, or gives null if the seeker gave no date. It is
+ * never judged at a post's start date, since an owner could then keep moving that date to discover
+ * when it expires.
  */
 export const healthCertificateValid = (expiresOn, today) => (expiresOn ? expiresOn >= today : null);
 
-/** A profile or resume as an owner may see it: the health certificate only as valid or not. */
+/**
+ * Gives a profile or resume as an owner may see it, which says whether the health certificate is
+ * valid but not when it expires.
+ */
 export const withoutHealthDate = ({ healthCertificateExpiresOn, ...record }, today) => ({
 	...record,
 	healthCertificateValid: healthCertificateValid(healthCertificateExpiresOn, today),

@@ -6,7 +6,10 @@ import { qualificationFields } from "./qualifications.js";
 /** Each choice means "at least this long". */
 export const QUICK_EXPERIENCE_MONTHS = [0, 3, 6, 12, 36];
 
-/** The Apply form. With no `resumeId`, its other answers make the seeker's first resume. */
+/**
+ * The schema of the Apply form. If it has no `resumeId`, the seeker's first resume is made from its
+ * other answers.
+ */
 export const applyFormFor = (post) =>
 	askingAdult(
 		applySchema.extend({
@@ -19,8 +22,8 @@ export const applyFormFor = (post) =>
 	);
 
 /**
- * The resume that those answers make, in the given `words`. It claims only what was answered: a
- * health certificate with no date is listed by name, and no expiry is made up for it.
+ * Makes a resume from the Apply form's answers, using the translated `words`. It claims only what
+ * the seeker answered, so a health certificate with no date is listed by name and given no expiry.
  */
 export function quickResume(answers, category, words) {
 	const { months, hasHealthCertificate, healthCertificateExpiresOn: expiresOn } = answers;

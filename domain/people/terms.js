@@ -12,19 +12,25 @@ const PAY_TERMS = [
 const DATE_TERMS = ["period", "startDate", "endDate"];
 const HOUR_TERMS = ["weekdays", "startTime", "endTime", "breakMinutes"];
 
-/** What a seeker agrees to on applying or accepting, and so must be told of if it changes. */
+/** A seeker agrees to these fields by applying or accepting, and so must be told if they change. */
 export const POST_TERMS = ["title", ...PLACE_TERMS, ...PAY_TERMS, ...DATE_TERMS, ...HOUR_TERMS];
 
 /** The terms that an owner may change, from a date, for someone already hired. */
 export const CHANGEABLE_TERMS = [...PAY_TERMS, ...HOUR_TERMS];
 
-/** What an application, an offer or a hire keeps of a post. `addressText` is its shop's. */
+/**
+ * An application, an offer and a hire each keep a copy of these fields of the post. `addressText`
+ * comes from the post's shop.
+ */
 export const COPIED_FIELDS = [...POST_TERMS, "shopId", "category", "specialty", "adultsOnly"];
 
 export const copyOfPost = (post) =>
 	Object.fromEntries(COPIED_FIELDS.map((field) => [field, post[field]]));
 
-/** The present value of each term that differs from the copy. One that the copy lacks has not changed. */
+/**
+ * Gives the present value of each term that differs from the copy. A term that the copy lacks does
+ * not count as changed.
+ */
 export const changedTerms = (copy, post) =>
 	Object.fromEntries(
 		POST_TERMS.filter(
@@ -40,7 +46,10 @@ const termValue = z.union([
 	z.null(),
 ]);
 
-/** The post as a screen showed it, so that nobody agrees to terms that have changed meanwhile. */
+/**
+ * A client sends the terms that its screen showed, so that nobody agrees to terms that have changed
+ * meanwhile.
+ */
 export const seenTerms = z
 	.object(Object.fromEntries(POST_TERMS.map((term) => [term, termValue.optional()])))
 	.optional()

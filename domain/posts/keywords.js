@@ -1,13 +1,19 @@
-// Keyword search. Migration 030 folds a post's text in SQL just as `foldText` does here.
+// This file holds the rules of keyword search. Migration 030 folds a post's text in SQL exactly as
+// `foldText` does here, and the two must stay the same.
 import { TRADE_LABELS } from "../trade/labels.js";
 
 export const KEYWORDS_MAX = 50;
 
 const SPACES = /[\t-\r \u0085\u1680\u200b\u2028\u2029\u2060\ufeff]/g;
-/** Listed, since a database's own idea of case depends on how it was set up. Accents are apart by then. */
+/**
+ * The capitals are listed because a database's own lower-casing depends on how it was set up.
+ * Accented letters need no entry, since NFKD has already split off their accents.
+ */
 const CAPITALS = /[A-ZÆÐØÞĐŁŒΑ-ΡΣ-ΩА-Я]/g;
 
-/** Text without its case, Unicode form, letter width or spaces. */
+/**
+ * Folds text for searching, so that case, Unicode form, letter width and spaces make no difference.
+ */
 export const foldText = (text) =>
 	text
 		.normalize("NFKD")

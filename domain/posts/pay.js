@@ -1,4 +1,4 @@
-// A post quotes its pay by the hour, the day or the month. Every sum works from `hourlyWage`.
+// A post quotes its pay by the hour, the day or the month, but every calculation uses `hourlyWage`.
 import { groupDigits } from "../input/money.js";
 import { hourlyWageWithin, lawfulPayAt } from "../pay/quotedPay.js";
 
@@ -13,7 +13,7 @@ export const isPaidHourly = ({ payType = "hourly" }) => payType === "hourly";
 /** The field that holds the amount which the owner named. */
 export const payFieldOf = (terms) => (isPaidHourly(terms) ? "hourlyWage" : "payAmount");
 
-/** The amount that some terms would quote at an hourly `wage`, at a shop of `{ fiveOrMoreStaff }`. */
+/** Gives the hourly, daily or monthly amount that some terms would quote at an hourly `wage`. */
 export const quoteAt = (terms, { fiveOrMoreStaff }, wage) =>
 	isPaidHourly(terms) ? wage : lawfulPayAt({ ...terms, fiveOrMoreStaff }, wage);
 
@@ -23,10 +23,13 @@ export const dayPayOf = (terms, shop) =>
 		? terms.payAmount
 		: quoteAt({ ...terms, payType: "daily" }, shop, terms.hourlyWage);
 
-/** Owners quote round amounts, so a suggested amount is a multiple of this. */
+/** Owners quote round amounts, so a suggested amount is a multiple of the step for its pay type. */
 const ROUND_AMOUNT = { hourly: 100, daily: 1000, monthly: 10_000 };
 
-/** The pay field of some terms, at the first round amount that is worth an hourly `wage`. */
+/**
+ * Gives the pay field of some terms, set to the lowest round amount that pays at least an hourly
+ * `wage`.
+ */
 export function roundPayAt(terms, shop, wage) {
 	const step = ROUND_AMOUNT[terms.payType ?? "hourly"];
 	return { [payFieldOf(terms)]: Math.ceil(quoteAt(terms, shop, wage) / step) * step };
@@ -36,13 +39,15 @@ export function roundPayAt(terms, shop, wage) {
 export function settledPay(terms, { fiveOrMoreStaff }) {
 	if (isPaidHourly(terms)) return { hourlyWage: terms.hourlyWage, payAmount: null };
 	const wage = hourlyWageWithin({ ...terms, fiveOrMoreStaff });
-	// A draft may name any amount, and must still be readable as a post.
+	// A draft may name any amount, so the wage is clamped to the range that a post's schema accepts.
 	return { hourlyWage: Math.min(Math.max(wage, 1), MAX_HOURLY_WAGE), payAmount: terms.payAmount };
 }
 
 const PAY_NAMES = { daily: { ko: "일급", en: "a day" }, monthly: { ko: "월급", en: "a month" } };
 
-/** What to say of pay that is under the hourly `floor`, and beside which `field`. */
+/**
+ * Gives the message for pay that is under the hourly `floor`, and the `field` to show it beside.
+ */
 export function underpayment(terms, shop, floor) {
 	const [wage, least] = [floor, quoteAt(terms, shop, floor)].map(groupDigits);
 	const name = PAY_NAMES[terms.payType];
@@ -58,8 +63,9 @@ export function underpayment(terms, shop, floor) {
 }
 
 /**
- * A change that names a new hourly wage and no other pay makes the pay hourly, or it would be lost.
- * One that names another pay type needs an amount too, or a month's would be taken for a day's.
+ * Completes a change of pay. A new hourly wage on its own switches the pay type to hourly, since it
+ * would otherwise be ignored. A new pay type clears the old amount, since a monthly amount would
+ * otherwise be read as a daily one.
  */
 export function withPayType(changes, before) {
 	if (changes.payType && changes.payType !== before.payType) return { payAmount: null, ...changes };

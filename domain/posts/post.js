@@ -79,7 +79,7 @@ export const postRecord = defineRecord(
 		weekdays: optional(weekdaySet({ min: 1 })),
 		startTime: clockTime,
 		endTime: clockTime,
-		/** Unpaid. Null stands for the least that the law asks of such a shift. */
+		/** The break is unpaid. Null means the shortest break that the law allows for the shift. */
 		breakMinutes: optional(wholeNumber(0, 480)),
 		payType: z.enum(PAY_TYPES).default("hourly"),
 		hourlyWage: optional(won(1, MAX_HOURLY_WAGE)).describe(

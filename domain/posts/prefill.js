@@ -1,4 +1,4 @@
-// Posts that the owner need not type: from a template, or from one of their earlier posts.
+// These functions fill in a new post from a template, or from one of the owner's earlier posts.
 import { wageFloor } from "../pay/rates.js";
 import {
 	addDays,
@@ -17,8 +17,8 @@ const LAST_START_MINUTES = 23 * 60 + 30;
 const SHORTEST_SHIFT_MINUTES = 120;
 
 /**
- * Today's date and hours for a shift. One that is already under way starts at the next half hour,
- * and keeps its end unless too little of it would be left.
+ * Moves a shift to today. If its start has passed, it starts at the next half hour. It keeps its
+ * end time unless that would leave under two hours, in which case it keeps its length.
  */
 function shiftToday(shift, now) {
 	const startDate = koreanDate(now);
@@ -38,7 +38,10 @@ function shiftToday(shift, now) {
 	};
 }
 
-/** From tomorrow, or for a short job from the next run of its weekdays. */
+/**
+ * A long job starts tomorrow. A short job, which has a number of `days`, starts when its run of
+ * weekdays next begins.
+ */
 function upcomingDates({ weekdays, days }, now) {
 	const tomorrow = addDays(koreanDate(now), 1);
 	if (!days) return { startDate: tomorrow, endDate: null };
@@ -65,7 +68,10 @@ export function postFromTemplate(template, { language, now, rates }) {
 	};
 }
 
-/** Dates that have begun move on: to today, or with an end by whole weeks, keeping their weekdays. */
+/**
+ * Moves dates that have already begun into the future. With no end date, the start becomes today.
+ * With one, both move by whole weeks so that they keep their weekdays.
+ */
 function datesMovedOn({ startDate, endDate }, today) {
 	const late = Math.max(0, daysBetween(startDate, today));
 	const shift = endDate ? Math.ceil(late / 7) * 7 : late;

@@ -15,7 +15,7 @@ export const PERIODS = ["long", "short", "same_day"];
 export const OPEN_ENDED_DAYS = 30;
 const DAY_MINUTES = 24 * 60;
 
-/** An `endTime` before `startTime` ends the next day. */
+/** Gives a shift's length in minutes. An `endTime` before the `startTime` means the next day. */
 export const shiftMinutes = ({ startTime, endTime }) =>
 	(minutesOf(endTime) - minutesOf(startTime) + DAY_MINUTES) % DAY_MINUTES;
 
@@ -40,14 +40,17 @@ export function coveredWeekdays({ period, startDate, endDate }) {
 	return WEEKDAYS.filter((day) => (day - weekdayOf(startDate) + 7) % 7 <= span);
 }
 
-/** A post past its time reads as closed at once, before any timer has written that. */
+/**
+ * A post that is past its closing time counts as closed at once, even before a timer stores that.
+ */
 export const postStatusAt = (post, now) =>
 	post.status === "open" && new Date(post.closesAt) <= now ? "closed" : post.status;
 
 /**
- * Where `now` falls against a same-day shift: `minutesToStart` is negative once it has begun.
- * `startNow` is a start time for cover that is needed at once, if the clock is within the shift's
- * hours. At 00:30 it is within 18:00 to 02:00, though today's such shift is far off.
+ * Says how `now` relates to a same-day shift. `minutesToStart` is negative once the shift has
+ * begun. If the time of day is within the shift's hours, `startNow` is a start time for cover that
+ * is needed at once. So at 00:30 it is set for an 18:00 to 02:00 shift, even though today's one is
+ * still far off.
  */
 export function shiftTiming(shift, now) {
 	const clock = formatKorean(now, "HH:mm");

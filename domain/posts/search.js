@@ -5,10 +5,13 @@ import { CATALOGUE, CATEGORIES, SPECIALTIES, tradeItems } from "../trade/catalog
 import { hasKeywords, KEYWORDS_MAX } from "./keywords.js";
 import { PERIODS } from "./schedule.js";
 
-/** A shift belongs to the part of the day in which it starts: from each time up to the next. */
+/**
+ * A shift belongs to the part of the day in which it starts. Each part runs from its time here
+ * until the next part's.
+ */
 export const DAY_PARTS = { morning: "05:00", midday: "11:00", evening: "17:00", night: "22:00" };
 
-/** Home's filters. An empty list filters nothing. */
+/** The filters of the Home screen. An empty list filters nothing out. */
 export const postFilters = z.object({
 	q: freeText(KEYWORDS_MAX)
 		.optional()
@@ -27,8 +30,9 @@ export const postFilters = z.object({
 });
 
 /**
- * The trades that some filters ask for: the `categories`, those of them that are `narrowed` to some
- * specialties, and those `specialties`. With no categories, any trade will do.
+ * Gives the trades that some filters ask for: the `categories`, those among them that are
+ * `narrowed` to certain specialties, and those `specialties`. If `categories` is empty, any trade
+ * passes.
  */
 export function tradesWanted({ category = [], specialty = [] }) {
 	const narrowed = (category.length > 0 ? category : CATEGORIES).filter((candidate) =>
@@ -52,7 +56,10 @@ function isWantedTrade(post, filters) {
 	return among(categories, post.category);
 }
 
-/** Whether a post passes Home's filters. Saved searches use it, and tests hold the SQL to it. */
+/**
+ * Says whether a post passes Home's filters. Saved searches use this, and tests check that the SQL
+ * of the nearby list agrees with it.
+ */
 export const passesFilters = (post, filters) =>
 	among(filters.period, post.period) &&
 	post.hourlyWage >= (filters.minWage ?? 0) &&
@@ -64,7 +71,10 @@ export const passesFilters = (post, filters) =>
 	isWantedTrade(post, filters) &&
 	hasKeywords(post, filters.q);
 
-/** The filters that narrow anything, in one form, so that equal searches compare equal. */
+/**
+ * Keeps only the filters that narrow a search, in a fixed order, so that equal searches compare
+ * equal.
+ */
 export const filtersInUse = (filters) =>
 	Object.fromEntries(
 		Object.keys(postFilters.shape)
@@ -75,7 +85,10 @@ export const filtersInUse = (filters) =>
 			]),
 	);
 
-/** An area and Home's filters: what counts and pins are asked for, and what a saved search keeps. */
+/**
+ * An area together with Home's filters. Counts and pins take this as their query, and a saved
+ * search stores it.
+ */
 export const areaSearch = areaQuery.extend(postFilters.shape);
 
 export const MAX_SAVED_SEARCHES = 10;

@@ -1,4 +1,4 @@
-// What one shift is worth, for its card: the payslip's rules, applied to that shift alone.
+// This file prices one shift for its card, by applying the payslip's rules to that shift alone.
 import { workOfHire } from "../pay/work/ofHire.js";
 import { payForWork } from "../pay/work/pay.js";
 
@@ -13,8 +13,9 @@ function payOfDay(shift, happened, rates) {
 }
 
 /**
- * The pay for the hours worked or else planned, or null if there is none. Weekly holiday pay depends
- * on the whole week, so it is left out. A paid holiday goes with that day's agreed shift.
+ * Gives the pay for the hours that were worked or, before that, planned. It is null for a shift
+ * that earns nothing. Weekly holiday pay depends on the whole week, so it is left out. The pay for
+ * a public holiday is counted only on that day's contracted shift.
  */
 export function payOfShift(shift, rates) {
 	const { status, worked, stretch } = shift;

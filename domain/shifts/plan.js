@@ -1,4 +1,4 @@
-// The shifts that a hire's terms give, and what becomes of them when the hire changes.
+// This file derives shifts from a hire's terms, and updates them when the hire changes.
 import { periodsOf } from "../hires/hire.js";
 import { datesFrom, earliest, latest } from "../pay/months.js";
 import { weekdayOf } from "../time.js";
@@ -15,7 +15,7 @@ export const plannedShifts = (hire, from, to) =>
 			.map((date) => ({ ...hoursOn(date, terms), plannedFor: date, shopId: terms.shopId ?? null })),
 	);
 
-/** What a shift goes back to whenever the worker must confirm it afresh. */
+/** Gives the fields that a shift is reset to whenever the worker must confirm it again. */
 export const unconfirmed = (hours, now) => ({
 	status: "scheduled",
 	cancelledBy: null,
@@ -34,7 +34,10 @@ const briefly = ({ date, startTime, endTime }) => ({ date, startTime, endTime })
 
 export const moveDetails = (before, after) => ({ before: briefly(before), after: briefly(after) });
 
-/** One stored shift as it should now be, or null if it should be deleted. */
+/**
+ * Gives a stored shift as it should be under the hire's present terms, or null if it should be
+ * deleted.
+ */
 function followed(hire, shift, planned, now) {
 	if (shift.cancelledBy === "hire") {
 		if (!planned) return shift;
@@ -59,9 +62,10 @@ function followed(hire, shift, planned, now) {
 }
 
 /**
- * What brings a hire's `stored` shifts in line with it between `from` and `to`:
- * `{ added, changed, removed }`. Work that was clocked, a no-show and a day that the worker called
- * off never change. Nor does any other shift that has begun, unless its day is no longer employed.
+ * Gives the `{ added, changed, removed }` shifts that bring the `stored` ones in line with a hire
+ * between `from` and `to`. Clocked work, a no-show and a shift that the worker called off never
+ * change. Any other shift that has begun changes only if the worker is no longer employed on its
+ * day.
  */
 export function replan(hire, stored, { from, to }, now) {
 	const planned = new Map(plannedShifts(hire, from, to).map((shift) => [shift.plannedFor, shift]));

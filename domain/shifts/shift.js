@@ -1,4 +1,5 @@
-// Reading one shift. Its moments may be Dates, as in a row, or text, as in the API's record.
+// These functions read one shift. Its moments may be Dates, as in a database row, or text, as in
+// the API's record.
 import { earliest, latest } from "../pay/months.js";
 import { leastBreakMinutes } from "../pay/shift.js";
 import { shiftMinutes } from "../posts/schedule.js";
@@ -46,13 +47,16 @@ export const isOver = (shift, now) => ms(shift.endsAt) <= ms(now);
 
 export const clockInOpensAt = (shift) => new Date(ms(shift.startsAt) - CLOCK_IN_LEAD_MS);
 
-/** Past this, a clock-out counts as forgotten, and the hours must be agreed. */
+/**
+ * After this moment a missing clock-out counts as forgotten, and both sides must agree the hours.
+ */
 const clockOutClosesAt = (shift) =>
 	Math.min(ms(shift.endsAt) + CLOCK_OUT_GRACE_MS, ms(shift.clockIn) + LONGEST_WORK_MS);
 
 /**
- * Where a shift stands at `now`: its status, or `late` (begun, or the worker said so),
- * `unclocked` (over, and nobody clocked) or `unfinished` (the clock-out was forgotten).
+ * Gives the stage of a shift at `now`. It is the shift's status, with three additions: `late` if
+ * the shift has begun or the worker reported a delay, `unclocked` if it ended with no clock-in, and
+ * `unfinished` if the clock-out was forgotten.
  */
 export function stageOf(shift, now) {
 	if (shift.status === "working")
@@ -71,8 +75,9 @@ export const isGap = (shift, now) =>
 	isMissed(shift) && !isOver(shift, now) && !shift.cover?.isFilled;
 
 /**
- * When to ask the worker to confirm, which is the evening before or else now, and when to tell the
- * owner that no answer came. Either is null if its time is past.
+ * Gives two moments. `askAt` is when to ask the worker to confirm: the evening before, or now if
+ * that has passed. `warnAt` is when to tell the owner that no answer came. Each is null if it would
+ * be too late to help.
  */
 export function remindersOf(shift, now) {
 	const askAt = Math.max(ms(koreanInstant(addDays(shift.date, -1), ASKING_TIME)), ms(now));
@@ -90,14 +95,17 @@ function worksOn({ period, startDate, endDate, weekdays }, date) {
 	return date >= startDate && date <= (endDate ?? date) && weekdays.includes(weekdayOf(date));
 }
 
-/** The dates whose shifts could clash with a post: its first five weeks from `today`, and a night either side. */
+/**
+ * Gives the range of dates in which a worker's shifts are checked for clashes with a post. It
+ * covers up to five weeks of the post from `today`, plus a day either side for overnight shifts.
+ */
 export function datesToCompare({ period, startDate, endDate }, today) {
 	const first = latest(startDate, today);
 	const last = period === "same_day" ? first : earliest(endDate, addDays(first, CLASH_DAYS));
 	return { from: addDays(first, -1), to: addDays(latest(first, last), 1) };
 }
 
-/** Those of a worker's shifts that a post's hours would run into. */
+/** Gives those of a worker's shifts that would overlap a post's hours. */
 export const clashesWith = (post, shifts) =>
 	shifts.filter((shift) =>
 		[addDays(shift.date, -1), shift.date, koreanDate(shift.endsAt)].some(

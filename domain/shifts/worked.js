@@ -1,4 +1,4 @@
-// The hours that count for pay.
+// This file decides which hours of a shift count for pay.
 import { shiftMinutes } from "../posts/schedule.js";
 import { DAY_MS, formatKorean, koreanDate, koreanInstant, MINUTE_MS } from "../time.js";
 import { stageOf } from "./shift.js";
@@ -7,7 +7,10 @@ const minutesBetween = (from, until) => (new Date(until) - new Date(from)) / MIN
 
 const clockOf = (moment) => formatKorean(moment, "HH:mm");
 
-/** Minutes clocked before the planned start. Hours that were agreed leave none to decide. */
+/**
+ * Gives the minutes that were clocked before the planned start. It gives 0 once both sides have
+ * agreed the hours, since nothing is then left to decide.
+ */
 export function earlyMinutesOf({ agreed, clockIn, clockOut, startsAt }) {
 	if (agreed || !clockIn) return 0;
 	const early = minutesBetween(clockIn, startsAt);
@@ -20,7 +23,7 @@ function clockedSpan(shift) {
 	return { from, until: shift.clockOut, breakMinutes: shift.breakMinutes };
 }
 
-/** A span of `{ from, until, breakMinutes }` on the wall clock, with its paid `minutes`. */
+/** Turns a span of `{ from, until, breakMinutes }` into Korean clock times and paid `minutes`. */
 export function describeSpan({ from, until, breakMinutes }) {
 	const length = minutesBetween(from, until);
 	const unpaid = Math.min(breakMinutes, length);
@@ -32,14 +35,20 @@ export function describeSpan({ from, until, breakMinutes }) {
 	};
 }
 
-/** What counts of a finished shift, or null. The work belongs to the shift's own date. */
+/**
+ * Gives the hours that count for a finished shift, or null if it is not finished. The work belongs
+ * to the shift's own date, even if it ran past midnight.
+ */
 export function workedOf(shift) {
 	if (shift.status !== "done") return null;
 	const span = describeSpan(shift.agreed ?? clockedSpan(shift));
 	return { date: shift.date, ...span, deliveries: shift.deliveries ?? 0 };
 }
 
-/** Hours typed for a shift, as moments. "00:10" for a shift planned at 23:30 is the next day's. */
+/**
+ * Turns typed hours into the moments nearest to the planned shift. For a shift planned at 23:30,
+ * "00:10" therefore means the next day.
+ */
 export function spanNear(shift, { startTime, endTime }) {
 	const planned = new Date(shift.startsAt).getTime();
 	const sameDay = koreanInstant(koreanDate(planned), startTime).getTime();
@@ -57,8 +66,9 @@ export const isUpcoming = (shift, now) =>
 export const hasEarlyQuestion = (shift) => shift.earlyCounts === null && earlyMinutesOf(shift) > 0;
 
 /**
- * One hire's shifts, as pay needs them. `shifts`, `excusedDays` and `cancelledShifts` are what
- * `payForWork` takes. The other lists hold the ids of shifts whose hours are not yet certain.
+ * Sorts one hire's shifts into the lists that pay needs. `shifts`, `excusedDays` and
+ * `cancelledShifts` are passed to `payForWork`. The other lists hold the ids of shifts whose hours
+ * are not yet certain.
  */
 export function workRecord(all, now) {
 	const shifts = all.filter((shift) => shift.cancelledBy !== "hire");

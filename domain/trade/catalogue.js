@@ -99,7 +99,10 @@ export const CERTIFICATES = tradeItems("certificates");
 
 export const VEHICLES = ["on_foot", "bicycle", "scooter", "motorcycle", "car"];
 
-/** 원동기장치자전거면허 (up to 125 cc), 2종 소형 (any motorcycle), and an ordinary car licence. */
+/**
+ * In Korean these are 원동기장치자전거면허 (up to 125 cc), 2종 소형 (any motorcycle) and an
+ * ordinary car licence.
+ */
 export const LICENCES = ["moped", "motorcycle", "car"];
 
 /** A car licence also covers a scooter of up to 125 cc, but not a larger motorcycle. */

@@ -3,7 +3,10 @@ import { CERTIFICATES } from "./catalogue.js";
 const cookOf = (ko, en) =>
 	new RegExp(`${ko}(조리|요리|기능사|자격증|$)|${en}(food|cuisine)?(cook|$)|cook${en}`);
 
-/** How people write each certificate, without spaces or marks. The first that matches is taken. */
+/**
+ * These patterns match how people write each certificate, once spaces and punctuation are removed.
+ * The first one that matches is taken.
+ */
 const SPELLINGS = {
 	master_confectioner: /제과기능장|master(craftsman)?confectioner/,
 	master_cook: /조리기능장|master(craftsman)?cook/,
@@ -25,7 +28,10 @@ const SPELLINGS = {
 const NOT_YET_HELD =
 	/준비|예정|공부|취득중|필기(?!.*실기)|없음|만료(?!일)|expired|studying|preparing|inprogress/;
 
-/** The words without case, spaces or marks, or "" if they say that it is not held. */
+/**
+ * Lower-cases a certificate's name and removes its spaces and punctuation. It gives "" if the words
+ * say that the seeker does not hold it.
+ */
 function heldName(typed) {
 	const plain = typed
 		.normalize("NFKC")

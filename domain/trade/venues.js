@@ -1,6 +1,6 @@
 /**
- * A shop's `category`: its venue type. `hires` is the category that a new post starts in. No youth
- * may work where drink is the main trade.
+ * A shop's `category` is one of these venue types. `hires` is the category that its new posts start
+ * in. `drinkLed` marks venues whose main trade is drink, where no minor may work.
  */
 export const VENUES = {
 	restaurant: { icon: "restaurant", hires: "hall" },

@@ -1,5 +1,6 @@
-// Wording that Korean law bars from a job post without good reason. These are hints for the
-// writer, never a refusal: no pattern can tell a lawful exception from a breach.
+// This file finds wording that Korean law bars from a post unless there is good reason. What it
+// finds is only a hint to the owner, and never a refusal, because no pattern can tell a lawful
+// exception from a breach.
 
 const SEX = "(?:여성|남성|여자|남자|여학생|남학생|주부)";
 const WANTED = String.raw`\s*(?:분|직원|알바|사원)?들?\s*[을를]?\s*(?:만|우대|선호|환영|모집|구함|구해|구합|한정|사절|불가)`;
@@ -40,11 +41,14 @@ const FINDERS = Object.entries(PATTERNS).map(([ground, patterns]) => [
 	new RegExp(`(${patterns.join("|")})([^.,\\n]{0,8}?(?:무관|상관\\s*없|안\\s*봐))?`, "gim"),
 ]);
 
-/** The `{ ground, phrase }`s in a text that choose people by "sex", "age" or "looks". */
+/**
+ * Finds the phrases in a text that select people by "sex", "age" or "looks", each as
+ * `{ ground, phrase }`.
+ */
 export function findUnfairWording(text) {
 	const plain = text.normalize("NFKC").replace(BOTH_SEXES, "남녀");
 	return FINDERS.flatMap(([ground, finder]) => {
-		// "외모 무관" says that it does not matter.
+		// A phrase such as "외모 무관" says that the trait does not matter, so it is not reported.
 		const meant = [...plain.matchAll(finder)].filter(([, , waived]) => !waived);
 		return [...new Set(meant.map(([, phrase]) => phrase))].map((phrase) => ({ ground, phrase }));
 	});

@@ -1,4 +1,4 @@
-// The operator's work: what can be decided, and what users send to be decided.
+// These are the schemas of an operator's decisions, and of the appeals and proofs that users send.
 import { z } from "zod";
 import { signInSchema } from "../accounts.js";
 import { problem } from "../input/check.js";

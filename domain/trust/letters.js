@@ -1,4 +1,5 @@
-// Text as the scam rules read it: only its letters and digits, each traced to where it was typed.
+// This file prepares text for the scam rules. It keeps only letters and digits, and remembers where
+// each was typed so that a match can be quoted.
 
 const LOOK_ALIKES = Object.fromEntries(
 	[..."аеорстухкміαεοτıℓ"].map((letter, at) => [letter, "aeopctyxkmiaeotil"[at]]),
@@ -11,7 +12,10 @@ const FINALS = { ㄱ: "ᆨ", ㄴ: "ᆫ", ㄹ: "ᆯ", ㅁ: "ᆷ", ㅂ: "ᆸ", ㅅ
 /** Hangul's fillers and its lone strokes count as letters, yet serve only as padding. */
 const NOT_A_LETTER = /[^\p{L}\p{N}]|[\u115f\u1160\u1173\u1175\u119e]/gu;
 
-/** Only a polite ending closes a sentence, or a dot inside a word would split it. */
+/**
+ * A sentence ends only after a polite ending. If any dot ended one, a dot typed inside a word would
+ * hide that word from the rules.
+ */
 const SENTENCE_END = /[요다죠][.!?\n]/;
 
 const lettersOf = (unit) =>
@@ -22,7 +26,10 @@ const lettersOf = (unit) =>
 		.replace(NOT_A_LETTER, "")
 		.replace(/./gu, (letter) => LOOK_ALIKES[letter] ?? letter);
 
-/** `letters` has a "|" after each sentence. The functions take positions in `letters`. */
+/**
+ * Gives a text's `letters`, with a "|" after each sentence, and two functions that take positions
+ * in `letters` and look back at the text as it was typed.
+ */
 export function readLetters(typed) {
 	const text = typed.normalize("NFC");
 	const spans = [];

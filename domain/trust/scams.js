@@ -6,13 +6,16 @@ import { messengerLure } from "./signs/messengerLure.js";
 import { upfrontMoney } from "./signs/upfrontMoney.js";
 import { DENIAL_AFTER } from "./signs/words.js";
 
-/** Pay above this many times the going rate is held. */
+/** A post is held if its pay is more than this many times the going rate. */
 const PAY_MULTIPLE = 3;
 
 /** Adverts often run on without ending a sentence, so a clause is also limited in letters. */
 const CLAUSE_LETTERS = 30;
 
-/** A pattern's own jamo are brought to the form that `readLetters` gives them. */
+/**
+ * Compiles patterns, bringing their jamo to the form that `readLetters` gives. A pattern that
+ * starts with "^" matches only at the start of a word.
+ */
 const compile = (patterns) =>
 	patterns.map((pattern) => ({
 		isWord: pattern.startsWith("^"),
@@ -20,8 +23,9 @@ const compile = (patterns) =>
 	}));
 
 /**
- * Each kind has words that are a sign `alone`, and lists of classes of words that are a sign only
- * when every class of the list occurs, either `inClause` or anywhere `inAdvert`.
+ * Each rule has words that are a sign `alone`, and combinations of word classes. A combination is a
+ * sign only when a word of every class occurs, either within one clause (`inClause`) or anywhere in
+ * the advert (`inAdvert`).
  */
 const RULES = Object.entries({
 	upfront_money: upfrontMoney,
@@ -35,7 +39,7 @@ const RULES = Object.entries({
 	inAdvert: [[alone], ...inAdvert].map((classes) => classes.map(compile)),
 }));
 
-/** Where a class's words occur in a text and are not denied. */
+/** Finds where the words of a class occur in a text, leaving out any that a denial follows. */
 const hitsIn = (text, words) =>
 	words.flatMap(({ finder, isWord }) =>
 		[...text.letters.matchAll(finder)]
@@ -44,7 +48,7 @@ const hitsIn = (text, words) =>
 			.filter(({ to }) => !DENIAL_AFTER.test(text.letters.slice(to))),
 	);
 
-/** The hits of each class, or nothing as soon as one class is missing. */
+/** Gives the hits of each class, or an empty list if any class has none. */
 function hitsOfEach(texts, classes) {
 	const found = [];
 	for (const words of classes) {
@@ -60,7 +64,10 @@ function shareClause(one, other) {
 	return to - from <= CLAUSE_LETTERS && !one.text.letters.slice(from, to).includes("|");
 }
 
-/** The hits of the first class that have one of every other class nearby, with those others. */
+/**
+ * Gives each hit of the first class that shares a clause with a hit of every other class, together
+ * with those hits.
+ */
 function hitsInClause(text, classes) {
 	const [leads = [], ...others] = hitsOfEach([text], classes);
 	return leads.flatMap((lead) => {
@@ -75,7 +82,10 @@ function phrasesOf(hits) {
 	return distinct.filter((one) => !distinct.some((other) => other !== one && other.includes(one)));
 }
 
-/** The `{ rule, phrase }`s that make some texts look like a scam, each phrase as it was typed. */
+/**
+ * Finds the phrases that make some texts look like a scam, each as `{ rule, phrase }` with the
+ * phrase as it was typed.
+ */
 export function findScamSigns(...texts) {
 	const read = texts.filter(Boolean).map(readLetters);
 	return RULES.flatMap(({ rule, inClause, inAdvert }) =>

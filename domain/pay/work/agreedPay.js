@@ -1,5 +1,5 @@
-// Daily and monthly pay. The hours are paid at the hourly wage like any others, and each agreed
-// shift then takes an equal share of what is left between that and the amount that was agreed.
+// This file handles daily and monthly pay. The hours are first paid at the hourly wage, like any
+// others. The difference from the agreed amount is then shared equally among the agreed shifts.
 import { addDays, weekdayOf } from "../../time.js";
 import { sum } from "../arithmetic.js";
 import { datesFrom, endOfMonth, monthOf } from "../months.js";
@@ -10,7 +10,10 @@ import { amountOfDay } from "./parts.js";
 
 const NO_HOLIDAYS = () => ({ days: [], unsettled: [] });
 
-/** The days `from` to `to` of an endless job on these terms, with a shift on each of `dates`. */
+/**
+ * Gives the days `from` to `to` as they would be if the job had no start or end, and the agreed
+ * shift were worked on each of `dates`.
+ */
 function plannedDays(terms, { from, to }, dates) {
 	const contract = { ...terms.contract, firstDay: addDays(from, -7), lastDay: null };
 	const shifts = dates.map((date) => ({ ...contract.shift, date, deliveries: 0 }));
@@ -20,15 +23,16 @@ function plannedDays(terms, { from, to }, dates) {
 }
 
 function dailyShare(terms, date) {
-	// An ordinary day: agreed for work, and followed by the rest day.
+	// The day is priced as an ordinary one: an agreed working day, with the weekly holiday after it.
 	const week = { weekdays: [weekdayOf(date)], weeklyHoliday: (weekdayOf(date) + 1) % 7 };
 	const oneDay = { ...terms, contract: { ...terms.contract, ...week } };
 	return terms.payAmount - amountOfDay(plannedDays(oneDay, { from: date, to: date }, [date])[0]);
 }
 
 /**
- * In a long month the share is negative. It is not taken from someone who was employed for only
- * part of that month.
+ * Gives one shift's share of the difference between the monthly amount and the month's pay by the
+ * hour. In a month with many shifts the share is negative, and then it is not taken from a worker
+ * who was employed for only part of that month.
  */
 function monthlyShare(terms, date) {
 	const month = { from: `${monthOf(date)}-01`, to: endOfMonth(monthOf(date)) };

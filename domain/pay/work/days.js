@@ -1,4 +1,4 @@
-// Real work, day by day, in minutes and before any wage applies.
+// This file describes real work day by day, in minutes, before any wage is applied.
 import { addDays, weekdayOf } from "../../time.js";
 import { sum } from "../arithmetic.js";
 import { paidHolidaysIn } from "../holidays.js";
@@ -15,7 +15,7 @@ function byDate(shifts) {
 
 const minutesIn = (shifts, part) => sum(shifts.map((shift) => splitShift(shift)[part]));
 
-/** Gives the function that says what was agreed for a date, and what happened on it. */
+/** Builds a function that says, for any date, what was agreed and what happened. */
 function diaryOf(work, rates, holidaysIn) {
 	const [workedOn, cancelledOn] = [byDate(work.shifts), byDate(work.cancelledShifts)];
 	const excused = new Set(work.excusedDays);
@@ -50,7 +50,10 @@ function diaryOf(work, rates, holidaysIn) {
 	};
 }
 
-/** The hours of a day that was moved or agreed off may be worked on another day of that week. */
+/**
+ * Starts the running totals of the week that ends on `end`. `moved` is the minutes of days that
+ * were moved or agreed off, which may be worked on another day of that week without being overtime.
+ */
 function newWeek(end, dayOn) {
 	const excused = datesFrom(addDays(end, -6), end)
 		.map(dayOn)
@@ -63,8 +66,9 @@ function newWeek(end, dayOn) {
 }
 
 /**
- * A day's minutes `withinContract`, and its `overtime`: past 8 hours a day or 40 a week (LSA 56) and,
- * for a part-timer, past the contract (기간제법 6). It counts the day toward its `week`.
+ * Gives a day's minutes `withinContract` and its `overtime`, and adds the day to the totals of its
+ * `week`. Overtime is work past 8 hours a day or 40 a week (LSA 56) and, for a part-timer, work
+ * past the contracted hours (기간제법 6).
  */
 function splitDay(day, week) {
 	const standard = Math.min(day.worked, STANDARD_DAY_MINUTES);
@@ -82,9 +86,10 @@ function splitDay(day, week) {
 }
 
 /**
- * The days whose attendance earns a weekly holiday on this one, if any do. They are the 7 up to the
- * rest day, all within the job. Someone who starts and leaves in mid-week is still owed one for
- * every 7 days, so on the last day the two part weeks count as one if they are long enough.
+ * Gives the dates on which the worker must have attended to earn a weekly holiday on this day, or
+ * none if no holiday can fall on it. They are normally the 7 days up to the rest day, all within
+ * the job. A worker who starts and leaves in mid-week is still owed a holiday for every 7 days, so
+ * on the last day the two part weeks count as one if together they have 7 days.
  */
 function weekEndingOn(day, dayOn) {
 	const { startDate, lastDay } = day.terms.job;
@@ -113,8 +118,8 @@ function weeklyHolidayOn(day, dayOn, work) {
 }
 
 /**
- * Each day of some work (from `readWork`), with its `terms`, whether it `isAbsent`, and its minutes.
- * `holidaysIn` stands in for the calendar of paid holidays.
+ * Lists each day of some work (from `readWork`) with its `terms`, its minutes and whether the
+ * worker `isAbsent`. `holidaysIn` can replace the calendar of paid holidays.
  */
 export function daysOfWork(work, rates, holidaysIn = paidHolidaysIn) {
 	const [readDay, known] = [diaryOf(work, rates, holidaysIn), new Map()];

@@ -33,10 +33,10 @@ const payFields = {
 
 const weekFields = {
 	weekdays: weekdaySet(),
-	/** Paid minutes, with the break taken off. */
+	/** These are paid minutes, so they leave out the break. */
 	minutesPerDay: wholeNumber(0, 1440),
 	weeklyHoliday: wholeNumber(0, 6),
-	/** The hours as agreed. Only daily and monthly pay need them. */
+	/** These are the agreed hours, which only daily and monthly pay need. */
 	shift: optional(possibleShift()),
 };
 
@@ -78,7 +78,9 @@ const workSchema = z
 	.object({
 		...payFields,
 		contract: z.object({ ...weekFields, firstDay: calendarDate, lastDay: optional(calendarDate) }),
-		/** Whole new terms, each in force from its date, in date order. */
+		/**
+		 * Each change is a complete set of terms that applies from its date. They come in date order.
+		 */
 		changes: z
 			.array(z.object({ from: calendarDate, ...payFields, contract: z.object(weekFields) }))
 			.default([]),
@@ -94,7 +96,7 @@ const workSchema = z
 	})
 	.superRefine(checkWork, { when: ({ issues }) => issues.length === 0 });
 
-/** One set of terms as a job, so that the rules of the estimates apply to it. */
+/** Describes one set of terms as a job, so that the same rules apply as in an estimate. */
 function jobUnder(terms, { firstDay, lastDay }) {
 	const { weekdays, minutesPerDay: paid } = terms.contract;
 	const days = daysBetween(firstDay, lastDay ?? NO_END);
@@ -107,7 +109,10 @@ function jobUnder(terms, { firstDay, lastDay }) {
 	});
 }
 
-/** Gives clean work its `termsOn(date)`: the pay fields, the `contract` and the `job` of that day. */
+/**
+ * Adds `termsOn(date)` to work that has been checked. It gives the pay fields, the `contract` and
+ * the `job` that apply on that date.
+ */
 export function withDatedTerms(work) {
 	const sets = [work, ...work.changes].map((terms) => ({
 		...terms,
@@ -119,5 +124,5 @@ export function withDatedTerms(work) {
 	};
 }
 
-/** Checks what `payForWork` is given. Impossible hours throw InvalidInput. */
+/** Checks the input of `payForWork`, and adds `termsOn`. Impossible hours throw InvalidInput. */
 export const readWork = (input) => withDatedTerms(check(workSchema, input));

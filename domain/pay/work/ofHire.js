@@ -4,14 +4,17 @@ import { isAgencyRider, wageOn } from "../job.js";
 import { RATES } from "../rateTable.js";
 import { splitShift } from "../shift.js";
 
-/** The weekly holiday of someone who works these weekdays: Sunday, or else the last free day before it. */
+/**
+ * Picks the weekly holiday for a worker with these weekdays. It is Sunday or, if the worker works
+ * on Sundays, the last free day before it.
+ */
 export const usualWeeklyHoliday = (weekdays) =>
 	[0, 6, 5, 4, 3, 2, 1].find((day) => !weekdays.includes(day)) ?? 0;
 
 /**
- * What `payForWork` needs of one `stretch` of a hire, apart from the period and the shifts. New terms,
- * the shop's `sizes` and each rise of the minimum wage apply from their own dates. A chosen
- * `weeklyHoliday` holds for as long as it is a free day.
+ * Turns one `stretch` of a hire into the input of `payForWork`, apart from the period and the
+ * shifts. New terms, the shop's `sizes` and each rise in the minimum wage apply from their own
+ * dates. A chosen `weeklyHoliday` is used for as long as it is not a working day.
  */
 export function workOfHire(hire, { stretch, sizes, weeklyHoliday }, rates = RATES) {
 	const { firstDay, lastDay } = stretch;

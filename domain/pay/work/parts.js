@@ -1,11 +1,12 @@
-// What each day earns. A part is `{ minutes, hourlyWage, percent }` or `{ count, fee }`.
+// This file breaks a day's pay into parts. A part is `{ minutes, hourlyWage, percent }` or, for
+// deliveries, `{ count, fee }`.
 import { sum } from "../arithmetic.js";
 import { PREMIUM_PERCENT, STANDARD_DAY_MINUTES } from "../shift.js";
 
-/** For a shift that the shop cancels, from five staff (LSA 46). */
+/** A shop with five or more staff pays this percentage for a shift that it cancels (LSA 46). */
 export const SHUTDOWN_PERCENT = 70;
 
-/** A day's parts of pay, by item. `day` is from `daysOfWork`. */
+/** Gives the parts of a day's pay, grouped by item. `day` comes from `daysOfWork`. */
 export function partsOfDay(day) {
 	const { hourlyWage, perDeliveryFee, job } = day.terms;
 	const part = (minutes, percent = 100) => ({ minutes, hourlyWage, percent });
@@ -33,7 +34,7 @@ export function partsOfDay(day) {
 const amountOf = (part) =>
 	"fee" in part ? part.count * part.fee : (part.minutes * part.hourlyWage * part.percent) / 6000;
 
-/** In won, unrounded. */
+/** Adds up some parts, in won, without rounding. */
 export const amountOfParts = (parts) => sum(parts.map(amountOf));
 
 export const amountOfDay = (day) => amountOfParts(Object.values(partsOfDay(day)).flat());

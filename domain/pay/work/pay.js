@@ -39,13 +39,13 @@ function linesOf(days, shares) {
 	return amount === 0 ? lines : [...lines, { item: "agreedPay", parts: [], amount }];
 }
 
-/** The premium for work on holidays that are not paid ones only because the job is so short. */
+/** Gives the premium for work on holidays that count as unpaid only because the job is so short. */
 function unsettledPremiumOf(days) {
 	const unsettled = days.filter((day) => day.isUnsettled && !day.terms.job.exempt.holiday);
 	return sum(unsettled.map((day) => premiumFor(day.worked, day.terms.hourlyWage)));
 }
 
-/** `workingOfPay`, for work that `readWork` has checked. */
+/** Does the same as `workingOfPay`, for work that `readWork` has already checked. */
 export function workingOf(work, rates) {
 	const days = daysOfWork(work, rates);
 	const shares = agreedShares(days);
@@ -68,12 +68,12 @@ export function workingOf(work, rates) {
 }
 
 /**
- * `payForWork` with its working:
- *
- * - `lines`: each `{ item, amount, parts }` that is not 0. A part is `{ minutes, hourlyWage, percent }`
- *   or, for deliveries, `{ count, fee }`.
- * - `days`: each day with pay or an absence. Each is rounded by itself, so they may pass `gross`.
- * - `unsettledPremium`: a holiday premium that may be due, and is not in `gross`
+ * Gives the same pay as `payForWork`, and shows how it was worked out.
+ * - `lines` has an `{ item, amount, parts }` for each item that is not 0. A part is
+ *   `{ minutes, hourlyWage, percent }` or, for deliveries, `{ count, fee }`.
+ * - `days` has each day with pay or an absence. Each day is rounded up by itself, so together they
+ *   may come to more than `gross`.
+ * - `unsettledPremium` is a holiday premium that may be due, and is not included in `gross`.
  */
 export const workingOfPay = (input, rates) => workingOf(readWork(input), rates);
 

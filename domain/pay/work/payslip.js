@@ -1,4 +1,4 @@
-// From real pay to what the worker receives, and what it costs the owner.
+// This file turns real pay into what the worker receives and what it costs the owner.
 import { daysBetween } from "../../time.js";
 import { mapValues, sum } from "../arithmetic.js";
 import { durunuriSaving } from "../durunuri.js";
@@ -10,8 +10,10 @@ import { workingOf } from "./pay.js";
 import { withholdingOf } from "./withholding.js";
 
 /**
- * Pension and health are billed for each 1st of a month on which the worker is employed. Their base
- * is the pay reported to the insurers, or else a whole month's real pay, or else the usual month's.
+ * Works out both sides' premiums. Pension and health are billed once for each 1st of a month on
+ * which the worker is employed. They are levied on the pay that was reported to the insurers. If
+ * none was, they are levied on the real pay when the period is a whole month, and otherwise on the
+ * usual monthly pay.
  */
 function insuranceOf(work, { job, pay, date, reportedPay }, rates) {
 	const [from, to] = [latest(work.from, job.startDate), earliest(work.to, job.lastDay)];
@@ -24,16 +26,16 @@ function insuranceOf(work, { job, pay, date, reportedPay }, rates) {
 }
 
 /**
- * Every figure of a payslip for the work that `payForWork` takes: `workingOfPay`'s, and then
- * `allowances`, `deductions`, `deducted`, `net`, `taxKind`, `ownerPremiums`, `ownerCost`, why each
- * insurance is `exempt`, the `durunuri` saving, and which premiums are `estimated`. `premiumWorking`
- * and `taxMonths` show how the deductions came about, and a later payslip's `taxedBefore` takes the latter.
- *
- * - `allowances`: `[{ name, amount, taxFree? }]`, added to `gross`
- * - `family`, `children`, `percent`: as for `monthlyIncomeTax`
- * - `reportedPay`: the monthly pay that the insurers bill on
- * - `billed`: `{ worker?, owner? }` premiums as really billed, which replace those worked out
- * - `hasDurunuri`: takes the subsidy off the premiums that were worked out
+ * Works out every figure of a payslip, for the same work that `payForWork` takes. To what
+ * `workingOfPay` gives, it adds `allowances`, `deductions`, `deducted`, `net`, `taxKind`,
+ * `ownerPremiums`, `ownerCost`, why each insurance is `exempt`, the `durunuri` saving, and which
+ * premiums are `estimated`. `premiumWorking` and `taxMonths` show how the deductions were reached,
+ * and `taxMonths` is passed to a later payslip as `taxedBefore`. These are the options:
+ * - `allowances`, as `[{ name, amount, taxFree? }]`, are added to `gross`.
+ * - `family`, `children` and `percent` are passed to `monthlyIncomeTax`.
+ * - `reportedPay` is the monthly pay on which the insurers bill.
+ * - `billed`, as `{ worker?, owner? }`, holds real premiums that replace those worked out.
+ * - `hasDurunuri` takes the subsidy off the premiums that were worked out.
  */
 export function payslipFigures(input, options, rates) {
 	const { allowances = [], reportedPay, billed, hasDurunuri, ...household } = options ?? {};

@@ -10,13 +10,12 @@ import { workingOf } from "./pay.js";
 const NEAR = 0.9;
 
 /**
- * The thresholds that a worker's contract is below, but that the real work up to `to` has brought
- * within a tenth or passed, as `{ kind, value, limit }`:
- *
- * - "weeklyHours": average minutes over four weeks, for weekly holiday pay and severance
- * - "monthlyHours": minutes this month, for pension and health insurance
- * - "monthlyPay": won this month, for employment insurance
- * - "firstYear": days employed, for severance; only until the year is complete
+ * Finds the legal thresholds that a worker's contract is below, but that the real work up to `to`
+ * has passed or come within 10% of. Each is `{ kind, value, limit }`, of these kinds:
+ * - "weeklyHours" is the average minutes over four weeks, for weekly holiday pay and severance.
+ * - "monthlyHours" is the minutes this month, for pension and health insurance.
+ * - "monthlyPay" is the won this month, for employment insurance.
+ * - "firstYear" is the days employed, for severance. It is given only during the first year.
  */
 export function thresholdsNear(input, rates) {
 	const { to } = input;

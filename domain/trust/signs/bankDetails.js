@@ -7,13 +7,19 @@ const BANK_CARD =
 	"(?:체크카드|쳌카|현금카드|신용카드|직불카드|은행카드|(?:급여|본인|입출금|연결된)카드|유심)";
 const HANDS_OVER =
 	"(?:보내[주세시셔]|맡[겨기아]|넘[겨기]|제출|퀵으?로|퀵기사|택배로|등기로|우편으로|전달해|건네|보관(?:합|해요|하겠)|수거|발송|(?:두고|놓고)가시|(?:우편함|보관함)에|빼서주)";
-/** A copy of the bank book, or its number, is how wages get paid. */
+/**
+ * An honest shop asks for a copy of the bank book, or its number, to pay wages, so those are
+ * excluded.
+ */
 const NOT_FOR_WAGES = "(?!사본|번호|사진|앞면|정보|내역|이체|입금|으?로)";
 
 const OWN_ACCOUNT = [
 	"통장|계좌|뱅킹|은행(?!나무|골|동|옆|앞|건물|맞은)|카드(?!키|단말|결제)|공동인증|간편인증",
 ];
-/** A shop's own doors have passwords too, and "비번" is also a day off. */
+/**
+ * Passwords for a shop's own doors and tills are excluded, and so is "비번" where it means a day
+ * off.
+ */
 const PASSWORD =
 	"(?<!(?:도어락|출입|현관|와이파이|wifi|포스기?|금고|사물함|문|창고|매장|가게|화장실|태블릿|\\d[회일]|[내요]일|오늘)의?)(?:비밀번호|비번(?!날|일|인|이[라에]))";
 const SECRET = [`${PASSWORD}|패스워드|(?:로그인|접속)정보|암호(?!화)|핀번호`];

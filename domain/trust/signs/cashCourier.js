@@ -1,5 +1,6 @@
-// The work is to move a stranger's money or parcels. A till or a food delivery is not that, so
-// handling money is a sign only beside a stranger, a drop or a rich cut.
+// In this scam the work is to move a stranger's money or parcels. Working a till or delivering food
+// also means handling money, so that is a sign only together with a stranger, a drop-off or a large
+// commission.
 import { GOOD_DAY, NO_EFFORT, RICH_CUT, gap } from "./words.js";
 
 const MONEY = "(?:현금|현찰|대금|돈|금액|자금|(?:상환|대출|미수|투자|정산|판매|계약)금)";

@@ -1,4 +1,5 @@
-// The work is to keep guests company. Adverts seldom say so, and hint at it by the trade's slang.
+// In this scam the work is to keep guests company. Adverts seldom say so, and hint at it with the
+// trade's slang.
 import { RICH_PAY, gap } from "./words.js";
 
 const GUESTS = ["손님|고객|사장님들|회장님|오빠|회원님|vip|남성분|신사분"];

@@ -1,7 +1,8 @@
-// The seeker is drawn to another messenger. Naming one is no sign without a lure.
+// In this scam the seeker is drawn away to another messenger. Naming a messenger is a sign only
+// together with a lure.
 import { GOOD_DAY, NO_EFFORT, RICH_CUT, RICH_PAY, gap } from "./words.js";
 
-/** Shops here do not hire on these, so a faint lure is enough. */
+/** Korean shops do not hire through these messengers, so even a faint lure beside one is a sign. */
 const UNTRACEABLE = [
 	"텔레그[램렘람]|탤레그램|텔래그램|시그널(?:로|앱|아이디|메신저)|위커|비행기(?:앱|어플|메신저)",
 	"^(?:텔레(?![비마파토])|텔그|텔렘|ㅌㄹㄱㄹ|ㅌㄹ|ㅌㄱ|텔(?:문의|아이디|로연락))",

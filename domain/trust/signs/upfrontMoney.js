@@ -1,4 +1,5 @@
-// The seeker is asked to pay: a fee to start, or purchases that will supposedly be paid back.
+// In this scam the seeker is asked to pay, either a fee to start or for purchases that will
+// supposedly be paid back.
 import { gap } from "./words.js";
 
 const AMOUNT = "(?:\\d{1,3}|[일이삼사오십]{1,2})만원?|\\d{5,7}원";
@@ -17,7 +18,7 @@ const NOT_THE_SEEKERS =
 	"없|무료|면제|지원(?![자서하])|지급|(?<!돌려)드[려립]|영수증|(?:가게|회사|매장|본사|저희)(?:에서|가|이|부담)|사장|월세|권리금|손님|고객|광고비";
 const FEE = `(?<!(?:손님|고객|단체|공병|컵|보건증|배달앱)[이가의]?)${FEE_NAME}(?!${gap(7)}(?:${NOT_THE_SEEKERS}))`;
 
-/** The reader is the one who pays: "입금해 드려요" is the shop paying. */
+/** These verbs ask the reader to pay. "입금해 드려요" is left out, since there the shop pays. */
 const PAYS =
 	"(?:(?:입금|송금|이체|결제|납입|투자|충전|예치)(?:[이가]?(?:확인|완료)(?:후|되|시|순)|후|시(?![간스])|필수|필요|부탁|바랍|요망|하[시신셔세면]|해주|해야|자에|순)|선납|선불|선결제|납부|보내주|보내세|보내[시셔]|내시[면고]|내셔야|내주[시셔세]|내야|(?:미리|먼저)주[셔시]|넣어주|부쳐주|걸어[주두]|거셔야|맡[기겨][시셔주])";
 
@@ -25,7 +26,10 @@ const COMES_BACK = [
 	"환급|환불|페이백|캐시백|돌려(?:드|받|줍|줘)|반환(?:해|됩|돼|되)|원금",
 	"refund|reimburs|paidback|payyouback",
 ];
-/** Wages that a worker asks for and a guest's bill are other people's payments. */
+/**
+ * This excludes amounts that follow words for wages or a guest's bill, since the seeker does not
+ * pay those.
+ */
 const NOT_WAGES_OR_BILL = `(?<!(?:급여|월급|일당|일급|주급|시급|알바비|가불|식대|수당|기숙사(?:비|는)|월세|권리금|손님|고객)${gap(9)})`;
 const SUM = `(?=[\\d일이삼사오십])${NOT_WAGES_OR_BILL}(?<!\\d)(?:${AMOUNT})[을은만정도]{0,3}`;
 const PAYS_AN_AMOUNT = [`${SUM}(?:먼저|미리|우선|${gap(4)}계좌로)?${PAYS}`];

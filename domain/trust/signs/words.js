@@ -1,12 +1,12 @@
-// What the kinds of scam share. A class of words is a list of patterns, which run on
-// `readLetters`' output and so have no spaces. One that begins with "^" must start a word, since
-// short terms also arise where two honest words meet ("호텔 레스토랑"). Every repeat in a pattern
-// has a limit, so that no text is slow to read.
+// These words are shared by several kinds of scam. A class of words is a list of patterns, which
+// run on the output of `readLetters` and so have no spaces. A pattern that begins with "^" must
+// start a word, since a short term can also appear where two honest words meet ("텔레" in "호텔
+// 레스토랑"). Every repeat in a pattern has a limit, so that no text is slow to check.
 
-/** Up to `most` other letters of the same sentence. */
+/** Matches up to `most` other letters within the same sentence. */
 export const gap = (most) => `[^|]{0,${most}}?`;
 
-/** A cut for each errand, at a price that no delivery of food pays. */
+/** These match a fee for each errand that is far higher than any food delivery pays. */
 export const RICH_CUT = [
 	"(?:건당|건에|회당|개당|장당|회선당|대당|한건|1건)(?:수당|수고비|최소|최대)?(?:[5-9]|\\d{2,3})만",
 	"(?:수고비|사례비|사례금)\\d{2,3}만",
@@ -16,7 +16,7 @@ export const RICH_CUT = [
 	"keep(?:a)?\\d{1,2}(?!\\d)|(?:your|a|keep)commission",
 ];
 
-/** More for a day or a month than a kitchen pays. */
+/** These match daily or monthly pay that is far higher than a kitchen pays. */
 export const RICH_PAY = [
 	"고수익|고소득|목돈|큰돈|단기간에?\\d{3,4}",
 	"^고액|^고페이",
@@ -28,12 +28,12 @@ export const RICH_PAY = [
 	"(?:earn|make)(?:upto)?(?:[3-9]\\d{5}|\\d{7})(?:won|krw)?(?:aday|perday|daily)",
 ];
 
-/** Work that anyone could do, which no one pays well for. */
+/** These describe work that anyone could do, which no honest employer pays well for. */
 export const NO_EFFORT = [
 	"(?:간단한?|단순한?|쉬운|편한)(?:업무|일|알바|작업|심부름|외근|전달)|심부름|앉아서|(?:면접|이력서)없이",
 ];
 
-/** A day's pay that a chef may earn, but a beginner does not. */
+/** This matches a day's pay that a chef may earn, but a beginner does not. */
 export const GOOD_DAY = [
 	"^(?:하루|일당|일급|당일|일)에?(?:평균|최소|최대|기본)?(?:[2-9]\\d|\\d{3})만(?!원?(?:이상)?의?매출)",
 ];
@@ -45,5 +45,5 @@ const FILLER =
 const DENIAL =
 	"없|아[닙니님닌]|금지|불필요|필요없|안(?:[받해합]|하셔도)|(?:(?:라고|달라고)?하|받|묻|물어보|시키|[가-힣]{0,2}주|내)?시?지(?:않(?!으시?면)|마|말)|(?:[하받]으?면)?(?:사기(?!아[닙니님닌])|신고)";
 
-/** "선입금을 요구하지 않습니다" and "착석 없는 바" say the opposite. */
+/** Matches a denial straight after a sign, as in "선입금을 요구하지 않습니다" or "착석 없는 바". */
 export const DENIAL_AFTER = new RegExp(`^(?:${ALSO_DENIED}|${FILLER}){0,8}(?:${DENIAL})`);
