@@ -41,7 +41,10 @@ function compress(file) {
 	);
 }
 
-/** What the app fetches once it is idle: all but the page's own scripts and Sentry's. */
+/**
+ * Lists the scripts that the app fetches once it is idle. They are all of the scripts except those
+ * that the page loads itself, and Sentry's.
+ */
 function listLazyScripts() {
 	const page = fs.readFileSync(path.join(DIST, "index.html"), "utf8");
 	const scripts = fs

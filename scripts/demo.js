@@ -15,7 +15,7 @@ async function replaceData(settings, { near, points }) {
 	const unfinished = path.join(dataDir, "unfinished");
 	const unlock = lockFolder(dataDir);
 	fs.rmSync(unfinished, { recursive: true, force: true });
-	// npm runs scripts in the project's root, but a path is typed from where the user stands.
+	// npm runs scripts in the project's root, but the user types a path from their own directory.
 	const file = points && path.resolve(process.env.INIT_CWD ?? ".", points);
 	await seed({ ...settings, dataDir: unfinished }, { near, points: file });
 	fs.rmSync(path.join(dataDir, "database"), { recursive: true, force: true });

@@ -1,4 +1,5 @@
-// The API on the local network, beside Expo's development server, for a phone's development build.
+// Starts the API on the local network together with Expo's development server, so that a
+// development build on a phone can reach both.
 import { spawn } from "node:child_process";
 import { expo, EXPORTED_API_URL } from "./expo.js";
 

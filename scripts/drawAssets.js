@@ -17,7 +17,7 @@ const DEFINITIONS = `
 			fill="none" stroke="black" stroke-width="24" stroke-linecap="round"/>
 	</mask>`;
 
-/** Drawn about the origin, 700 units tall. */
+/** Draws the pin, 700 units tall and centred on the origin. */
 const pin = (fill, scale) => `
 	<g transform="scale(${scale})">
 		<path fill="${fill}" mask="url(#bowl)"

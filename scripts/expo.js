@@ -4,7 +4,10 @@ import { fileURLToPath } from "node:url";
 
 export const MOBILE = fileURLToPath(new URL("../mobile", import.meta.url));
 
-/** The API_URL in mobile/.env is for store builds. Expo leaves a variable that is already set alone. */
+/**
+ * The API_URL in mobile/.env is meant for store builds only. Expo does not override a variable that
+ * is already set, so setting it here, even to "", keeps that value out.
+ */
 export const EXPORTED_API_URL = { API_URL: process.env.API_URL ?? "" };
 
 /** Runs an Expo command in the app's folder without touching the network. Throws if it fails. */

@@ -22,9 +22,9 @@ import { createTimers } from "./platform/timers.js";
 const FEATURES = fileURLToPath(new URL("features", import.meta.url));
 
 /**
- * The HTTP and Socket.IO server, not yet listening, with its context and timers. Every
- * `routes.js` or `…Routes.js` under features/ is mounted at /api and given `{ ctx }`, and every
- * `timers.js` is given the timers.
+ * Builds the HTTP and Socket.IO server with its context and timers, but does not start it
+ * listening. Every `routes.js` or `…Routes.js` under features/ is mounted at /api and given
+ * `{ ctx }`, and every `timers.js` is given the timers.
  */
 export async function buildApp({ settings, database, clock, log, browserAppDir }) {
 	await requireLivingAccounts(database.db);

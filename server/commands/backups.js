@@ -10,7 +10,9 @@ const total = (counts) => Object.values(counts).reduce((sum, count) => sum + cou
 
 const PERCENT_A_LINE = 5;
 
-/** Prints each step once, to standard error so that a script reads only the result. */
+/**
+ * Prints progress at every 5%. It goes to standard error, so that a script reads only the result.
+ */
 function showProgress(doing) {
 	let shown = 0;
 	return (share) => {

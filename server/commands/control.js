@@ -1,5 +1,6 @@
-// How a command gets to the database. Only one process can open the embedded database, so while the
-// server is running, the command hands its task to the server through a socket in DATA_DIR.
+// This file gives a command its way to the database. Only one process can open the embedded
+// database, so while the server is running, the command hands its task to it through a socket in
+// DATA_DIR.
 import { once } from "node:events";
 import fs from "node:fs";
 import net from "node:net";
@@ -19,7 +20,10 @@ const SOCKET = `${FOLDER}/socket`;
 
 const lineOf = (message) => `${JSON.stringify(message)}\n`;
 
-/** The reply is lines of `{ progress }`, then one of `{ result }` or `{ failure }`. */
+/**
+ * Runs a command's task. The reply is any number of `{ progress }` lines, and then one line of
+ * `{ result }` or `{ failure }`.
+ */
 async function answer(ctx, connection) {
 	// If the command has been killed, writing to it fails, and its task is then stopped.
 	const abandoned = new AbortController();
@@ -42,7 +46,10 @@ async function answer(ctx, connection) {
 	}
 }
 
-/** Takes tasks from this user's commands. Call it while holding the folder's lock. */
+/**
+ * Listens for tasks from commands that are run by the same system user. The caller must hold the
+ * data folder's lock.
+ */
 export async function listenForTasks(ctx) {
 	process.chdir(ctx.settings.dataDir);
 	fs.mkdirSync(FOLDER, { recursive: true });
@@ -78,7 +85,10 @@ async function askServer(settings, task, input, onProgress) {
 	return result;
 }
 
-/** The whole app is built, though it never listens, so that a task's events reach other nodes. */
+/**
+ * Runs `work` with a context. The whole app is built, though it never listens, so that a task's
+ * events reach other nodes.
+ */
 export async function withContext(settings, { create }, work) {
 	const log = createLog("error");
 	const database = await openDatabase(settings, log, { create });

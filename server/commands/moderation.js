@@ -33,7 +33,10 @@ const noteOption = () =>
 		readAs(freeText(CASE_NOTE_MAX)),
 	);
 
-/** What users wrote must not be able to move the cursor, reorder the text or fake a line. */
+/**
+ * Removes control characters, so that users' text cannot move the cursor, reorder the output or
+ * fake a line.
+ */
 const printable = (text) => text.replace(/[\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]+/gu, " ");
 
 const describeReport = (report) =>

@@ -21,7 +21,7 @@ export const withSeedOptions = (command) =>
 		.option("--near <lat,lng>", "the centre of the sample data (default: 강남역)", readNear)
 		.option("--points <file>", "a CSV with lat and lng columns: one shop and one post at each row");
 
-/** Fills an empty database with sample data, all of it or none. */
+/** Fills an empty database with sample data. If any part fails, nothing is stored. */
 export async function seed(settings, { near, points: file }) {
 	const points = file === undefined ? undefined : readPoints(file);
 	const made = await withContext({ ...settings, rateLimits: false }, { create: true }, (ctx) =>

@@ -3,9 +3,10 @@ import { writeBackup } from "../platform/database/backup.js";
 import { betweenWrites, inTransaction } from "../platform/database/snapshots.js";
 
 /**
- * What commands can do to a database that may be in use. Each is `(ctx, input)`. Input and result
- * may travel as JSON, so paths must be absolute and a result should be text or plain data. An
- * OperatorError is shown as it is. A long task also takes `{ onProgress, signal, isServing }`.
+ * These are the tasks that a command can run on a database that may be in use. Each takes
+ * `(ctx, input)`, and a long one also takes `{ onProgress, signal, isServing }`. The input and the
+ * result may travel as JSON, so paths must be absolute and results must be plain data. An
+ * OperatorError's message is shown to the operator as it is.
  */
 export const TASKS = {
 	...moderation,

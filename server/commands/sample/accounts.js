@@ -7,7 +7,7 @@ const PASSWORD = "sample-password";
 
 export const SAMPLE_LOGINS = `Sample logins: sample-owner, sample-seeker and sample-operator. Password: ${PASSWORD}`;
 
-/** The id of a new account that can sign in as "sample-" and its `login`. */
+/** Adds an account whose login ID is "sample-" followed by `login`, and gives its id. */
 export async function addLogin(ctx, role, name, login = role) {
 	const attempt = { loginId: `sample-${login}`, password: PASSWORD, create: true, address: "seed" };
 	const { user } = await signIn(ctx, attempt);
@@ -16,7 +16,7 @@ export async function addLogin(ctx, role, name, login = role) {
 	return user.id;
 }
 
-/** The id of a new account that nobody can sign in to. */
+/** Adds an account that nobody can sign in to, and gives its id. */
 export async function addBystander(ctx, role, name) {
 	const { id } = await ctx.db
 		.insertInto("users")

@@ -1,4 +1,5 @@
-// Made-up listings. `amounts` and `cutBy` are in 만 원, and a listing with no deposit is for sale.
+// These listings are made up. `amounts` and `cutBy` are in 만원, and a listing with no deposit is
+// for sale.
 const KITCHEN = ["hood", "gas", "drainage"];
 
 export const OTHERS_LISTINGS = [

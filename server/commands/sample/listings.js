@@ -45,8 +45,8 @@ async function addListing(ctx, ownerId, template, near, index) {
 }
 
 /**
- * Adds listings around `near`. `ownerId` has saved two, ready to compare, and has a confidential
- * one of their own whose enquirer is waiting for it to be revealed.
+ * Adds listings around `near`. The owner `ownerId` gets two saved listings to compare, and a
+ * confidential listing whose enquirer is waiting for it to be revealed.
  */
 export async function addListings(ctx, ownerId, near) {
 	const sellerIds = [];

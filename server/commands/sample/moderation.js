@@ -16,7 +16,10 @@ const SCAM = {
 	description: "샘플 사기 공고예요. 문의는 텔레그램으로. 유니폼 보증금 10만원 입금 후 출근",
 };
 
-/** An operator with a held post, a report and a check to decide, and a few shops that have the badge. */
+/**
+ * Adds an operator with a held post, a report and a proof to decide, and gives a few shops the
+ * badge of a checked business.
+ */
 export async function addModeration(ctx, near, posts) {
 	const operatorId = await addLogin(ctx, "seeker", "운영자", "operator");
 	await setOperator(ctx, { account: operatorId });

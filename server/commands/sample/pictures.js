@@ -46,7 +46,7 @@ const room = (colour) => [
 	),
 ];
 
-/** The URLs of a shop's front and its room, drawn in `colour`. */
+/** Draws a shop's front and its room in `colour`, and gives the two photos' URLs. */
 export async function addPictures(ctx, { ownerId, purpose, colour }) {
 	const urls = [];
 	for (const draw of [front, room]) {

@@ -43,7 +43,9 @@ function readRows(file) {
 const placeOf = ({ names }, { record }) =>
 	record.findIndex((cell) => names.includes(cell.trim().toLowerCase()));
 
-/** The `{ lat, lng }` of each row of a CSV file. Whatever stands above its column names is passed over. */
+/**
+ * Reads the `{ lat, lng }` of each row of a CSV file. Any lines above the column names are skipped.
+ */
 export function readPoints(file) {
 	const all = readRows(file);
 	const header = all.find((row) =>

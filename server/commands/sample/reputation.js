@@ -7,7 +7,9 @@ import { at, hireAndWork, weekOfWork } from "./shifts.js";
 
 const PAST_STAFF = ["오하늘", "배지우", "서도윤"];
 
-/** Enough people worked one day at this shop last week for its counts to show. */
+/**
+ * Adds enough workers with one day at this shop last week for the shop's feedback counts to show.
+ */
 async function addPastStaff(ctx, { ownerId, shopId }) {
 	const earlier = at(ctx, ctx.clock.now() - 8 * DAY_MS);
 	const day = koreanDate(ctx.clock.now() - 7 * DAY_MS);
@@ -22,7 +24,10 @@ async function addPastStaff(ctx, { ownerId, shopId }) {
 		await hireAndWork(earlier, post, await addBystander(ctx, "seeker", name));
 }
 
-/** Everyone who has finished a shift tags the shop, is praised by its owner, and shares that. */
+/**
+ * Every worker who has finished a shift leaves feedback on the shop, is praised by its owner, and
+ * agrees to show their track record.
+ */
 export async function addReputation(ctx, post) {
 	await addPastStaff(ctx, post);
 	const worked = await ctx.db

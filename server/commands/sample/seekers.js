@@ -84,8 +84,9 @@ async function addChat(ctx, { id, ownerId, seekerId }) {
 }
 
 /**
- * Adds seekers of every trade around `near`, who read the `ownPosts` of their trades. Some apply,
- * and sample-seeker chats. Gives the others, each with an `application` if that seeker made one.
+ * Adds seekers of every trade around `near`, who view the `ownPosts` of their trades. Some of them
+ * apply, and sample-seeker also chats. It gives every seeker but sample-seeker, each with an
+ * `application` if that seeker made one.
  */
 export async function addSeekers(ctx, near, ownPosts) {
 	const lasting = ownPosts.filter(({ period }) => period === "long");

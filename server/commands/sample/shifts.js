@@ -24,8 +24,9 @@ const REPORT_NOTE = "샘플 안내: 뒷문으로 들어와 앞치마를 받아 �
 export const at = (ctx, moment) => ({ ...ctx, clock: { now: () => new Date(moment) } });
 
 /**
- * A week's job whose shift starts in 30 to 60 minutes, so that nobody is late yet and clocking in can
- * be tried at once. Near midnight it starts sooner, so that it is still today's.
+ * Gives a post for a week's work whose shift starts in 30 to 60 minutes, so that nobody is late yet
+ * and clocking in can be tried at once. Near midnight it starts sooner, so that it is still
+ * today's.
  */
 export function weekOfWork(ctx, shopId) {
 	const now = ctx.clock.now();
@@ -50,7 +51,7 @@ export function weekOfWork(ctx, shopId) {
 	});
 }
 
-/** Hires someone, and gives their shifts from today on, with the earlier ones worked. */
+/** Hires a seeker, records the first two shifts as worked, and gives the remaining shifts. */
 export async function hireAndWork(ctx, post, seekerId) {
 	const offer = await offerTo(ctx, post, { seekerId, message: "샘플 제안: 이번 주에 도와주세요." });
 	await changeOffer(ctx, seekerId, offer.id, { status: "accepted", confirmsAdult: true });

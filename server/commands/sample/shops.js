@@ -16,7 +16,10 @@ import { addBystander } from "./accounts.js";
 import { addPictures } from "./pictures.js";
 import { placeOnSpiral } from "./places.js";
 
-/** Name, venue type, cuisine, the trade that it hires, and what it says of itself if promoted. */
+/**
+ * Each row is a shop's name, venue type, cuisine, the category that it hires and, if the shop is
+ * promoted, its introduction.
+ */
 const SHOPS = [
 	["모퉁이 커피", "cafe", "coffee_dessert", "cafe", "매일 아침 직접 볶은 원두로 내려요."],
 	["한그릇 밥상", "restaurant", "korean", "hall", "제철 반찬 다섯 가지를 곁들인 백반집이에요."],
@@ -40,14 +43,17 @@ const SHOPS = [
 	["큰상 연회장", "catering", "korean", "restaurant"],
 	["새벽 김밥", "takeaway", "snack", "other"],
 ];
-/** An hour, above the minimum wage. */
+/** A head chef gets this many won an hour on top of the other wages. */
 const CHEFS_EXTRA = 7000;
 const OWN_SHOPS = 2;
 /** The post has an extra place, so that one is still open after the sample hire. */
 const OWN_POST = { headcount: 2 };
 const AWNINGS = ["#B4532A", "#2F6B5A", "#34558B", "#8C3B5B", "#A8741A"];
 
-/** A template as an open post that pays `extraWage` above the minimum, at a `shop` of that size. */
+/**
+ * Turns a template into an open post that pays `extraWage` above the minimum. `shop` is
+ * `{ fiveOrMoreStaff }`.
+ */
 export function openPostFrom(ctx, { shopId, category, template, extraWage, shop = {} }) {
 	const { rates } = ctx.settings;
 	const post = postFromTemplate(template, { language: "ko", now: ctx.clock.now(), rates });
@@ -67,7 +73,7 @@ export function openPostFrom(ctx, { shopId, category, template, extraWage, shop 
 	return { ...fields, ...settledPay(fields, shop) };
 }
 
-/** Adds shops around `near`, the nearest of them `ownerId`'s, and gives their posts. */
+/** Adds shops around `near`, and gives their posts. The two nearest shops belong to `ownerId`. */
 export async function addShopsNear(ctx, ownerId, near) {
 	const posts = [];
 	for (const [index, [name, venue, cuisine, category, intro]] of SHOPS.entries()) {

@@ -35,7 +35,7 @@ async function insertAll(ctx, table, rows) {
 	}
 }
 
-/** The columns of a post for each long-term template. The others would close within days. */
+/** Gives the columns of a post for each long-term template. Other posts would close within days. */
 function lastingPosts(ctx, shopId) {
 	const now = ctx.clock.now();
 	return Object.entries(TEMPLATES).flatMap(([category, templates]) =>
@@ -55,7 +55,10 @@ function lastingPosts(ctx, shopId) {
 	);
 }
 
-/** Adds one shop and one open post at each point, and gives the posts. `ownerId` has the nearest. */
+/**
+ * Adds one shop and one open post at each point, and gives the posts. The three nearest shops
+ * belong to `ownerId`.
+ */
 export async function addShopsAtPoints(ctx, ownerId, near, points) {
 	const nearestFirst = points
 		.map((point) => ({ point, metres: distanceBetween(near, point) }))

@@ -5,7 +5,9 @@ import { transact } from "../../platform/context.js";
 import { remember, remembers, resetQuota, spendQuota } from "../../platform/quotas.js";
 import { refusals } from "./refusals.js";
 
-/** The secrets of the account whose `column` is `value`, or undefined. */
+/**
+ * Finds the live account whose `column` is `value`, and gives its id and the hashes of its secrets.
+ */
 export const findLogin = (ctx, column, value) =>
 	ctx.db
 		.selectFrom("users")
@@ -21,7 +23,10 @@ const DEVICE_KNOWN_MS = 366 * DAY_MS;
 
 const isKnown = (ctx, userId, place) => remembers(ctx, "knownPlace", `${userId} ${place}`);
 
-/** The account's holder has proved who they are from this address, and on this device if it gave a key. */
+/**
+ * Remembers the address, and the device if it sent a key, from which the account's holder has just
+ * proved who they are.
+ */
 export async function trustOrigin(ctx, userId, { address, deviceKey }) {
 	await remember(ctx, "knownPlace", `${userId} ${address}`, PLACE_KNOWN_MS);
 	if (deviceKey) await remember(ctx, "knownPlace", `${userId} ${deviceKey}`, DEVICE_KNOWN_MS);
@@ -31,11 +36,12 @@ export const forgetTries = (ctx, userId, place) =>
 	resetQuota(ctx, "passwordTries", `${userId} ${place}`);
 
 /**
- * Tries are counted by where they come from, so a stranger locks out nobody else. That is the
- * session, a device that has signed in to this account before, or else the address, which a
- * carrier may share among many. Guesses spread over many addresses meet a second, wider limit,
- * from which the holder's usual addresses are exempt. Each try is counted before the password is
- * checked, so guesses that are sent all at once are limited too.
+ * Checks a password and limits wrong tries. Tries are counted by where they come from, so that a
+ * stranger's guesses cannot lock the holder out. That place is the session, or a device that has
+ * signed in to this account before, or else the address, which a carrier may share among many
+ * users. A second, wider limit catches guesses that are spread over many addresses, and the
+ * holder's usual addresses are exempt from it. Each try is counted before the password is checked,
+ * so guesses that are sent all at once are limited too.
  */
 export async function checkPassword(ctx, login, password, { session, ...origin }) {
 	if (!login) throw refusals.unknown_account();

@@ -15,15 +15,15 @@ const EMPTIED_USER = {
 };
 
 /**
- * Each feature says in its `erasure.js` what becomes of its own rows:
- *
- * - `windUp` is for records that are ended one by one, with word to the other side:
- *   `end(ctx, userId, record)` runs for each that `list(ctx, userId)` gives
- * - `prepare(ctx, userId)` runs next, while every feature's rows are still there
- * - `rows` maps a table to its columns that name a user. A row that names this one is deleted
- *   and the database refuses a new one. With `skipsDeleted` it drops it quietly, as for notices
- * - `spared` lists the other such columns, whose rows stay or go by another way. A test checks that
- *   every reference to `users` is in one of the two
+ * Each feature says in its `erasure.js` what happens to its rows when an account is deleted:
+ * - `windUp` ends records one by one and tells the other side. `end(ctx, userId, record)` runs for
+ *   each record that `list(ctx, userId)` gives.
+ * - `prepare(ctx, userId)` runs next, while every feature's rows are still there.
+ * - `rows` maps a table to its columns that name a user. A row that names this user is deleted, and
+ *   the database refuses a new one. With `skipsDeleted`, it drops the new row without an error.
+ * - `spared` lists the other columns that name a user, whose rows are kept or are deleted
+ *   elsewhere.
+ * A test checks that every reference to `users` is in either `rows` or `spared`.
  */
 async function eraseRecords(ctx, userId) {
 	const erasures = await loadFromFeatures("erasure.js");
@@ -48,7 +48,8 @@ export async function deleteAccount(ctx, userId) {
 	// meanwhile.
 	await windUpRecords(ctx, userId);
 	await transact(ctx, async (ctx) => {
-		// Writes that name the account finish first, and later ones are refused: see livingAccounts.js.
+		// This lock waits for any write that names the account, and later ones are refused: see
+		// livingAccounts.js.
 		await ctx.db.selectFrom("users").select("id").where("id", "=", userId).forUpdate().execute();
 		await ctx.db
 			.updateTable("users")

@@ -11,8 +11,8 @@ import {
 } from "./credentials.js";
 
 /**
- * Gives undefined if a simultaneous request took the login ID first. The hash is argon2id, the
- * library's default.
+ * Makes an account, hashing its password with argon2id, the library's default. It gives undefined
+ * if a simultaneous request took the login ID first.
  */
 async function createLogin(ctx, { loginId, password, address }) {
 	await spendQuota(ctx, "signUpsByAddress", address);

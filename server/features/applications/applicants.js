@@ -9,7 +9,7 @@ import { isListedFor, placesOf } from "../hires/hires.js";
 import { selectWithPost } from "./postCopy.js";
 import { rankedPage } from "./ranking.js";
 
-/** Those of these posts that are the owner's, deleted ones included. */
+/** Gives those of the posts with these ids that belong to the owner, including deleted ones. */
 export const ownPostsAmong = (ctx, ownerId, ids) =>
 	ctx.db
 		.selectFrom("posts")
@@ -32,7 +32,7 @@ export async function postOfApplicants(ctx, ownerId, postId) {
 	if (rows.length === 0) throw notFound();
 }
 
-/** How a seeker suits a post. With no post left to measure against, only the profile is shown. */
+/** Says how well a seeker suits a post. If the post is gone, only the profile is shown. */
 export const presentSuitability = (post, row, today) =>
 	post
 		? presentCandidate(post, row, today)
@@ -47,7 +47,7 @@ export const presentSuitability = (post, row, today) =>
 const sentTo = (ownerId, postId) =>
 	sql`job_post_id = ${postId} and ${isListedFor(ownerId, "status")}`;
 
-/** The applications to an owner's post, each with the seeker's score and fit. */
+/** Lists the applications to an owner's post, each with the seeker's score and fit. */
 export async function listApplicants(ctx, ownerId, postId, query) {
 	const post = await postOfApplicants(ctx, ownerId, postId);
 	const today = koreanDate(ctx.clock.now());

@@ -1,5 +1,5 @@
-// The owner's decision on a seeker, and the seeker's withdrawal. Both work the same way whether the
-// two met through an application or an offer.
+// This file handles the owner's decision on a seeker, and the seeker's withdrawal. Both work the
+// same way whether the two met through an application or an offer.
 import { canMoveApplication, hireStatusAt } from "@local-part-time-job/domain";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { assertNotBlocked } from "../blocks/blocks.js";
@@ -85,8 +85,8 @@ function noticeOf({ application, result: before }, result) {
 }
 
 /**
- * Moves locked `dealings` to the owner's `status`. Repeating a decision does nothing more, unless
- * it is to hire `again` someone whose hire has ended.
+ * Applies the owner's decision, `status`, to locked `dealings`. Repeating a decision does nothing,
+ * except that a worker whose hire has ended is hired anew if `again` or a `firstDay` is given.
  */
 export async function decide(ctx, dealings, { status, ...details }, { again } = {}) {
 	const { result, hire, ownerId, seekerId, postTitle } = dealings;

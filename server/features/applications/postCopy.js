@@ -6,7 +6,10 @@ import { postNow } from "../hires/postTerms.js";
 
 const RESULT_COLUMNS = { applications: "applications.status", offers: "offers.result" };
 
-/** The rows of "applications" or "offers", with what `presentWithPost` needs. */
+/**
+ * Selects the rows of "applications" or "offers", with the extra columns that `presentWithPost`
+ * needs.
+ */
 export function selectWithPost(ctx, table) {
 	const displayName = sql`(select display_name from users where id = ${sql.ref(`${table}.seekerId`)})`;
 	const ofHire = (column) => sql`(select ${sql.ref(`hires.${column}`)} from hires
@@ -30,5 +33,5 @@ export const presentWithPost = ({ postCopy, postNow, ...record }) => ({
 	postChanges: postNow && !postNow.held ? changedTerms(postCopy, postNow) : {},
 });
 
-/** A condition: the user is the row's seeker or its owner. */
+/** An SQL condition that is true if the user is the row's seeker or its owner. */
 export const isParty = (userId) => sql`${userId} in (seeker_id, owner_id)`;

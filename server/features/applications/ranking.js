@@ -1,5 +1,5 @@
-// Fit and score depend on today's profiles and today's post, so no index can order them. The few
-// facts that they need are read for every applicant at once, and ranked here.
+// Fit and score depend on the profiles and the post as they are today, so no index can order by
+// them. The few facts that they need are read for all applicants at once, and ranked here.
 import { fieldsChecked, fitChecklist, fitRank, id, koreanDate } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { z } from "zod";
@@ -16,8 +16,8 @@ const compare = (a, b) =>
 	b[0] - a[0] || b[1] - a[1] || b[2] - a[2] || Number(a[3] < b[3]) - Number(a[3] > b[3]);
 
 /**
- * The row's own columns are those of the profile. Writing the JSON takes most of the query's time,
- * so only the columns that are needed are selected.
+ * Selects only the profile and resume fields that this post's checklist reads, because writing the
+ * JSON takes most of the query's time. The profile's fields become columns of the row itself.
  */
 function checkedColumns(post) {
 	const { profile, resume } = fieldsChecked(post);
@@ -61,7 +61,7 @@ async function rankIds(ctx, post, applications, { sort, cursor, limit }) {
 	);
 }
 
-/** One page of a select of applications or cards, best first by "fit" or "score". */
+/** Gives one page from a select of applications or cards, with the best "fit" or "score" first. */
 export async function rankedPage(ctx, post, applications, query) {
 	const { items: ids, nextCursor } = await rankIds(ctx, post, applications, query);
 	const items = await applications

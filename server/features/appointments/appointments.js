@@ -20,7 +20,9 @@ import { assertFitting, refusals } from "./refusals.js";
 const KINDS = { interview: "면접", trial: "체험 근무", viewing: "매물 방문" };
 const STEPS = { proposed: "제안", accepted: "확정", declined: "거절", cancelled: "취소" };
 
-/** The message's `body`, for reports and for clients that draw no card. */
+/**
+ * Writes a step as the message's `body`, which is used in reports and by clients that show no card.
+ */
 const inWords = ({ kind, status, startsAt, place }) =>
 	[
 		`${KINDS[kind]} 약속 ${STEPS[status]}`,
@@ -54,7 +56,7 @@ async function lockThread(ctx, userId, threadId) {
 	return { thread, latest };
 }
 
-/** Stores an appointment as it now stands, with its message. */
+/** Stores an appointment with its new status, and sends the message that announces it. */
 async function announce(ctx, userId, thread, appointment) {
 	const { id, kind, startsAt, status } = appointment;
 	const { seq } = await sendMessage(ctx, userId, {

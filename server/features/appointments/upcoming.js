@@ -7,8 +7,8 @@ import { READ_ONLY_REASON, takesPart } from "../chat/access.js";
 const position = z.tuple([cursorTime, id]);
 
 /**
- * A condition on `appointments` joined to `threads`: the appointment is agreed, and the chat is
- * still open. So nobody is reminded to meet someone who has been blocked.
+ * An SQL condition on `appointments` joined to `threads`. It is true if the appointment is agreed
+ * and the chat is still open, so that nobody is reminded to meet someone whom they have blocked.
  */
 export const IS_AGREED = sql`appointments.status = 'accepted' and ${READ_ONLY_REASON} is null`;
 

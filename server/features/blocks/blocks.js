@@ -11,13 +11,17 @@ const refusals = defineRefusals({
 	},
 });
 
-/** An SQL array of everyone whom a user has blocked or is blocked by, and the suspended. */
+/**
+ * An SQL array of everyone whom a user has blocked or is blocked by, and of all suspended accounts.
+ */
 const blockedWith = (userId) => sql`array(
 	select blocked_id from blocks where blocker_id = ${userId}
 	union all select blocker_id from blocks where blocked_id = ${userId}
 	union all select id from users where suspended_at is not null)`;
 
-/** A condition for lists: the user in `column` has no block with the viewer. */
+/**
+ * An SQL condition that is true if there is no block between the viewer and the user in `column`.
+ */
 export const notBlocked = (viewerId, column) =>
 	sql`${sql.ref(column)} <> all(${blockedWith(viewerId)})`;
 

@@ -1,11 +1,11 @@
-// What a participant may do in a thread, and what that participant may know of the other.
+// This file decides what a participant may do in a thread, and may know of the other participant.
 import { sql } from "kysely";
 import { prepared } from "../../platform/database/prepared.js";
 import { notFound } from "../../platform/refusals.js";
 import { assertNotBlocked } from "../blocks/blocks.js";
 import { chatRefusals } from "./refusals.js";
 
-/** An SQL condition on `threads`. */
+/** An SQL condition on `threads` that is true if the user is its host or its guest. */
 export const takesPart = (userId) => sql`${userId}::uuid in (threads.host_id, threads.guest_id)`;
 
 export const peerOf = (userId) =>
@@ -41,8 +41,8 @@ export const idSeenBy = (thread, viewerId, userId) =>
 	userId === thread.hostId && isConcealedFrom(thread, viewerId) ? thread.id : userId;
 
 /**
- * A thread that the user takes part in, or a 404. The result holds a concealed host's real id, so
- * never send it to a client.
+ * Gives a thread that the user takes part in, or throws a 404. The result holds a concealed host's
+ * real id, so never send it to a client.
  */
 export async function joinedThread(ctx, userId, id) {
 	const { rows } = await prepared(sql`
@@ -53,7 +53,7 @@ export async function joinedThread(ctx, userId, id) {
 	return rows[0];
 }
 
-/** Throws the refusal for a thread from `joinedThread` in which nothing could be written. */
+/** Throws the right refusal for a read-only thread, which comes from `joinedThread`. */
 export async function refuseWriting(ctx, userId, thread) {
 	if (["blocked", "suspended"].includes(thread.readOnlyReason))
 		await assertNotBlocked(ctx, userId, peerIdIn(thread, userId));

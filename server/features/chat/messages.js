@@ -24,7 +24,8 @@ const presentMessage = (thread, viewerId, message) => ({
 
 /**
  * One statement numbers and stores the message, so the thread's row is locked only briefly and a
- * failure leaves no gap. It gives nothing for a resend, or where the sender may not write.
+ * failure leaves no gap in the numbers. It gives undefined for a resend, or if the sender may not
+ * write.
  */
 async function append(ctx, senderId, { threadId, body, clientId, photoUrl = null, appointment }) {
 	const now = ctx.clock.now();
@@ -97,7 +98,10 @@ export async function sendMessage(ctx, senderId, draft) {
 
 const seqPosition = z.object({ afterSeq: z.int32().optional(), beforeSeq: z.int32().optional() });
 
-/** A page in ascending order. With `afterSeq` its cursor leads to newer ones, else to older. */
+/**
+ * Gives a page of messages, oldest first. With `afterSeq` its cursor leads to newer messages, and
+ * otherwise to older ones.
+ */
 export async function listMessages(ctx, userId, threadId, { cursor, limit, ...range }) {
 	const thread = await joinedThread(ctx, userId, threadId);
 	const { afterSeq, beforeSeq } = cursor ? readCursor(cursor, seqPosition) : range;

@@ -1,4 +1,4 @@
-// Finds or starts the thread about a post, application, offer or listing.
+// This file finds or starts the thread about a post, application, offer or listing.
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { emitTo } from "../../platform/realtime.js";
@@ -93,6 +93,9 @@ async function findOrStart(ctx, userId, context) {
 	return thread;
 }
 
-/** Gives `{ id, created }`. The transaction keeps a listing from turning confidential meanwhile. */
+/**
+ * Finds or starts a thread, and gives `{ id, created }`. The transaction stops a listing from
+ * becoming confidential meanwhile.
+ */
 export const openThread = (ctx, userId, context) =>
 	transact(ctx, (ctx) => findOrStart(ctx, userId, context));

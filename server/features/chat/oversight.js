@@ -1,4 +1,4 @@
-// What the operator's decisions do to threads, and to the rooms that are open.
+// This file applies the operator's decisions to threads, and refreshes any open rooms.
 import { sql } from "kysely";
 import { emitTo } from "../../platform/realtime.js";
 import { tellChanged } from "../../platform/topics.js";
@@ -6,10 +6,15 @@ import { liftHold } from "../holds/holds.js";
 import { erasePhotos } from "../photos/photos.js";
 import { peerIdIn, takesPart } from "./access.js";
 
-/** A thread's messages are numbered without gaps, so one that is taken down keeps its place. */
+/**
+ * A message that is taken down gets this text and is not deleted, since a thread's messages are
+ * numbered without gaps.
+ */
 const REMOVED_MESSAGE = "운영자가 삭제한 메시지예요. (Removed by the operator.)";
 
-/** All that a take-down replaces in a message, in the form that `rewriteMessage` takes. */
+/**
+ * Reads everything that a take-down replaces in a message, in the form that `rewriteMessage` takes.
+ */
 const contentOfMessage = (ctx, id) =>
 	ctx.db
 		.selectFrom("messages")
@@ -37,7 +42,7 @@ export async function rewriteMessage(ctx, id, { place, ...content }) {
 	emitTo(ctx, [hostId, guestId], "thread:changed", { threadId, seq });
 }
 
-/** Replaces a message on both sides, and gives what it held. */
+/** Replaces a message with REMOVED_MESSAGE for both participants, and gives its old content. */
 export async function blankMessage(ctx, id) {
 	const content = await contentOfMessage(ctx, id);
 	const blank = { body: REMOVED_MESSAGE, photoUrl: null, appointment: null, removed: true };
@@ -46,7 +51,7 @@ export async function blankMessage(ctx, id) {
 	return content;
 }
 
-/** This is for good, even if the message was only hidden until now. */
+/** Removes a message and its photo permanently, even if it was only hidden until now. */
 export async function removeMessage(ctx, id) {
 	const hold = await liftHold(ctx, "message", id);
 	const content = await blankMessage(ctx, id);

@@ -1,6 +1,6 @@
 /**
- * The one thread between a post's or listing's owner (the host) and a seeker or enquirer (the
- * guest), made if need be. Gives `{ id, created }`.
+ * Finds or makes the one thread between the owner of a post or listing (the host) and a seeker or
+ * enquirer (the guest). It gives `{ id, created }`.
  */
 export async function ensureThread(
 	ctx,

@@ -8,7 +8,10 @@ import {
 import { sql } from "kysely";
 import { tellChanged } from "../../platform/topics.js";
 
-/** A condition: the user in `column` has agreed to today's text for `purpose`, and not withdrawn. */
+/**
+ * An SQL condition that is true if the user in `column` has agreed to the current text for
+ * `purpose`, and has not withdrawn that consent.
+ */
 export const hasConsented = (column, purpose) => sql`exists (
 	select from consents where consents.user_id = ${sql.ref(column)} and purpose = ${purpose}
 		and version = ${currentVersion(purpose)} and withdrawn_at is null)`;

@@ -1,4 +1,4 @@
-// One case, with what an operator needs to decide it. Nothing here reads a hire, contract or
+// This file gathers what an operator needs to decide one case. It never reads a hire, contract or
 // payslip.
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
@@ -41,7 +41,7 @@ async function messagesBefore(ctx, id) {
 	return rows;
 }
 
-/** A deleted account can have no hold, so its message can only be removed. */
+/** A deleted account cannot have a hold, so its messages can be removed but not hidden. */
 function actionsOnMessage({ target, hold, author }) {
 	if (hold) return ["restore", "remove"];
 	if (target.isRemoved) return [];
@@ -98,7 +98,7 @@ export async function readCase(ctx, operatorId, id) {
 		...shown,
 		...file,
 		reporterName: reporterId && (await authorOf(ctx, reporterId)).displayName,
-		// The document to check, or the photo of a message that is reported or hidden.
+		// This is the document to be checked, or the photo of a message that was reported or hidden.
 		photoUrl:
 			record.photoUrl ?? hold?.original?.photoUrl ?? (isOpenChatReport ? target?.photoUrl : null),
 		now: target && {

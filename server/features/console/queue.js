@@ -1,4 +1,4 @@
-// Reports and reviews as one list of cases.
+// This file joins reports and reviews into one list of cases.
 import { id } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { z } from "zod";
@@ -29,7 +29,7 @@ const nameOf = (column) =>
 
 const position = z.tuple([cursorTime, id]);
 
-/** Open cases come oldest first, and closed ones by the latest decision. */
+/** Lists open cases with the oldest first, or closed ones with the most recently decided first. */
 export async function listCases(ctx, operatorId, { status, cursor, limit }) {
 	await logLook(ctx, operatorId);
 	const rows = cases(ctx)
@@ -62,7 +62,9 @@ export const listLog = (ctx, page) =>
 		{ time: "createdAt", key: "id" },
 	);
 
-/** What the Profile tab offers: `openCases` is null for all but an operator. */
+/**
+ * Gives the counts that the Profile tab shows. `openCases` is null unless the user is an operator.
+ */
 export function readStanding(ctx, userId) {
 	const count = (select) => select.select(sql`count(*)`.as("count"));
 	const open = count(cases(ctx).where("closedAt", "is", null));

@@ -2,7 +2,9 @@ import { sql } from "kysely";
 import { newestFirst } from "../../platform/paging.js";
 import { notFound } from "../../platform/refusals.js";
 
-/** Selects the contracts or payslips of a user, on one side or both, and perhaps of one hire. */
+/**
+ * Selects a user's contracts or payslips. `as` narrows them to one side, and `hireId` to one hire.
+ */
 export const papersOf = (ctx, table, userId, { as, hireId } = {}) =>
 	ctx.db
 		.selectFrom(table)
@@ -43,7 +45,7 @@ export const listContracts = (ctx, userId, { as, hireId, ...page }) =>
 		{ time: "createdAt", key: "id", present: presentContract },
 	);
 
-/** Each hire's latest signed contract, as `{ hireId, answers, signature }`. */
+/** Gives each hire's latest signed contract, as `{ hireId, answers, signature }`. */
 export const signedContracts = (ctx, hireIds) =>
 	ctx.db
 		.selectFrom("contracts")

@@ -1,4 +1,5 @@
-// Finding cover turns a missed shift into a post. The post does not say who missed the shift.
+// Finding cover turns a missed shift into a one-day post. The post does not say who missed the
+// shift.
 import {
 	COVER_GROUPS,
 	DEFAULT_RADIUS_KM,
@@ -49,7 +50,7 @@ const regularsFor = (ctx, { ownerId, shopId }) =>
 		.orderBy(sql`coalesce(bool_or(shop_id = ${shopId}), false)`, "desc")
 		.orderBy(sql`max(hired_at)`, "desc");
 
-/** Those who applied to the same post, and neither withdrew nor were hired. */
+/** Selects the seekers who applied to the same post, and who neither withdrew nor were hired. */
 const applicantsFor = (ctx, { postId }) =>
 	ctx.db
 		.selectFrom("applications")

@@ -8,7 +8,7 @@ import {
 } from "@local-part-time-job/domain";
 import { POST_COLUMNS } from "../posts/post.js";
 
-/** What a new post takes from the terms that were agreed. Its pay is always by the hour. */
+/** A new post copies these fields from the agreed terms. Its pay is always hourly. */
 const FROM_TERMS = [
 	"shopId",
 	"title",
@@ -20,8 +20,9 @@ const FROM_TERMS = [
 ];
 
 /**
- * The fields of a draft for one shift, on a hire's `terms`. What the terms do not hold, such as the
- * description, comes from the post that the hire came from while that is still of the same trade.
+ * Gives the fields of a draft post for one shift, on a hire's `terms`. Fields that the terms lack,
+ * such as the description, come from the hire's original post, provided that it is still for the
+ * same trade.
  */
 export async function postFor(ctx, { postId, terms }, { date, startTime, endTime, breakMinutes }) {
 	const original = await ctx.db

@@ -1,11 +1,11 @@
 import { loadFromFeatures } from "../../platform/featureFiles.js";
 
 /**
- * Yields a user's download as pieces of one JSON text, a page of rows in each. Each feature says in
- * its `ownData.js` what the download holds of its tables:
- *
- * - `read` maps a table to `(ctx, userId)`, which yields lists of rows
- * - `leftOut` lists its other tables that name a user. A test checks that each is in one of the two
+ * Yields a user's download as pieces of one JSON text, with a page of rows in each. Each feature
+ * says in its `ownData.js` what the download holds of its tables:
+ * - `read` maps a table to a function of `(ctx, userId)` that yields lists of rows.
+ * - `leftOut` lists the feature's other tables that name a user.
+ * A test checks that every table that names a user is in one of the two.
  */
 export async function* gatherOwnData(ctx, userId) {
 	yield `{"madeAt":${JSON.stringify(ctx.clock.now())}`;

@@ -3,8 +3,9 @@ import { writtenJson } from "../../platform/http/writtenJson.js";
 import { gatherOwnData } from "./gather.js";
 
 /**
- * A request's turn ends when its answer begins, so each piece takes a turn of its own. Several
- * downloads by one account then weigh on the server no more than one does.
+ * The limit on an account's simultaneous heavy requests stops applying once an answer begins. So
+ * each piece of the download waits for a turn of its own, and several downloads by one account load
+ * the server no more than one does.
  */
 async function* inTurns(ctx, userId, pieces) {
 	try {

@@ -9,7 +9,10 @@ import { placesOf } from "./hires.js";
 import { assertTermsAsSeen, holdPost } from "./postTerms.js";
 import { refusals } from "./refusals.js";
 
-/** The days that the owner chose, or else those that the post gives. Null if it has none left. */
+/**
+ * Gives the first and last days that the owner chose, or else those that follow from the post. It
+ * gives null if the owner chose none and the post has no day left.
+ */
 function chooseDays(post, before, chosen, now) {
 	const proposed = proposedStretch(post, now, before);
 	const firstDay = chosen.firstDay ?? proposed?.firstDay;

@@ -1,5 +1,5 @@
-// Changing a hire's terms, ending it and cancelling it. Every route that does one of these comes
-// through here.
+// This file changes a hire's terms, ends a hire and cancels one. Every route that does any of these
+// comes through here.
 import {
 	addDays,
 	agreedLastDay,
@@ -74,7 +74,7 @@ export async function moveLastDay(ctx, hire, by, chosen, field) {
 	return lastDay;
 }
 
-/** Runs `change(ctx, hire, side)` on a user's locked hire, and gives the hire as it then reads. */
+/** Locks a user's hire, runs `change(ctx, hire, side)` on it, and gives the updated record. */
 const changing = (ctx, userId, key, change) =>
 	transact(ctx, async (ctx) => {
 		const { hire, side } = await lockOwnHire(ctx, userId, key);
@@ -82,7 +82,10 @@ const changing = (ctx, userId, key, change) =>
 		return readHire(ctx, userId, hire.id);
 	});
 
-/** A payslip that was corrected to nothing holds no day. */
+/**
+ * Finds the hire's latest payslip. One that was corrected to zero is skipped, since it pays for no
+ * day.
+ */
 const latestPayslip = (ctx, hire) =>
 	ctx.db
 		.selectFrom("payslips")
@@ -98,7 +101,8 @@ const latestPayslip = (ctx, hire) =>
 export const setLastDay = (ctx, userId, key, lastDay, field) =>
 	changing(ctx, userId, key, async (ctx, hire, side) => {
 		const movedTo = await moveLastDay(ctx, hire, side, lastDay, field);
-		// This is checked here alone, because deleting an account must end a hire whatever was paid.
+		// This check is not in `moveLastDay`, because deleting an account must end a hire even if later
+		// days were paid.
 		const paid = movedTo && (await latestPayslip(ctx, hire));
 		if (paid?.lastDay > movedTo) throw refusals.days_already_paid(paid.lastDay, field);
 	});

@@ -1,4 +1,4 @@
-// Storing a hire, and the lock that every change to one takes.
+// This file stores hires, and has the lock that every change to a hire must take.
 import { copyOfPost, hireEndsAt, proposedStretch, withStretch } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { loadFromFeatures } from "../../platform/featureFiles.js";
@@ -21,7 +21,10 @@ export const findHire = (ctx, key) =>
 		.where((eb) => eb.and(key))
 		.executeTakeFirst();
 
-/** A user's hire by `{ id }` or `{ postId, seekerId }`, locked, and the user's `side` in it. */
+/**
+ * Finds and locks a user's hire by `{ id }` or `{ postId, seekerId }`. It gives `{ hire, side }`,
+ * where `side` is "owner" or "worker".
+ */
 export async function lockOwnHire(ctx, userId, key) {
 	const found = await findHire(ctx, key);
 	if (![found?.ownerId, found?.seekerId].includes(userId)) throw notFound();
@@ -53,11 +56,14 @@ export const hiredOn = (post, { seekerId, before, days, now }) => ({
 	hiredAt: now,
 });
 
-/** The columns of a first hire, for loading many at once. */
+/** Gives the columns of a first hire, for code that inserts many hires at once. */
 export const hireRow = ({ post, seekerId, now }) =>
 	columnsOf(hiredOn(post, { seekerId, days: proposedStretch(post, now), now }));
 
-/** Stores a hire, and runs each feature's `hireChanges.js` on it, so that what depends on it follows. */
+/**
+ * Stores a hire, and then runs each feature's `hireChanges.js` to update what depends on it, such
+ * as shifts and contracts.
+ */
 export async function storeHire(ctx, hire) {
 	const columns = columnsOf(hire);
 	const stored = await ctx.db

@@ -1,11 +1,11 @@
-// What other features' queries need of hires.
+// These are the SQL conditions and counts of hires that other features use.
 import { sql } from "kysely";
 import { notBlocked } from "../blocks/blocks.js";
 import { isOpen } from "../posts/post.js";
 
 /**
- * A condition on `hires`. It compares the last day with the clock, so no timer is needed to end a
- * hire.
+ * An SQL condition on `hires` that is true while a hire is active. It compares the end with the
+ * clock, so no timer is needed to end a hire.
  */
 export const isActive = (ctx) =>
 	sql`(hires.undone_by is null and coalesce(hires.ends_at > ${ctx.clock.now()}, true))`;
@@ -19,8 +19,8 @@ export const hiredCount = (ctx) => sql`(select count(*) from hires
 		and (${isActive(ctx)} or not ${isOpen(ctx)}))`;
 
 /**
- * A condition on applications or offers, whose `resultColumn` says where each stands. Someone who
- * was hired is still listed after a block, so that the owner can undo the hire.
+ * An SQL condition on applications or offers that hides blocked seekers from the owner. A seeker
+ * whose `resultColumn` says "hired" stays listed, so that the owner can still undo the hire.
  */
 export const isListedFor = (ownerId, resultColumn) =>
 	sql`(${sql.ref(resultColumn)} = 'hired' or ${notBlocked(ownerId, "seekerId")})`;

@@ -2,8 +2,8 @@ import { MINOR_LIMITS } from "@local-part-time-job/domain";
 import { refusals } from "./refusals.js";
 
 /**
- * Refuses planned minutes, of a `day`, of its `week` and at `night`, that someone under 18 may not
- * work. No age is stored, so this goes by what the owner said in the hire's latest contract.
+ * Refuses planned work that someone under 18 may not do. `day`, `week` and `night` are minutes. No
+ * age is stored, so this relies on what the owner said in the hire's latest contract.
  */
 export async function assertFitForMinor(ctx, hire, { day, week, night }) {
 	const contract = await ctx.db

@@ -9,14 +9,20 @@ import { refusals } from "./refusals.js";
  */
 const addressOfPost = sql`(select address_text from shops where shops.id = posts.shop_id)`;
 
-/** The present terms of the post whose id is in `column`, with `isOpen` and `held`. Null once it is deleted. */
+/**
+ * Selects the present terms of the post whose id is in `column`, with `isOpen` and `held`. The
+ * result is null once the post is deleted.
+ */
 export function postNow(ctx, column) {
 	const fields = Object.fromEntries(COPIED_FIELDS.map((name) => [name, sql.ref(`posts.${name}`)]));
 	return sql`(select ${jsonBuildObject({ ...fields, addressText: addressOfPost, isOpen: isOpen(ctx), held: sql`posts.held` })}
 		from posts where posts.id = ${sql.ref(column)} and posts.deleted_at is null)`;
 }
 
-/** A published post with its address, locked so that it cannot close or change until the commit. */
+/**
+ * Reads a published post with its address, and locks it so that it cannot close or change until the
+ * commit.
+ */
 export const holdPost = (ctx, id) =>
 	ctx.db
 		.selectFrom("posts")

@@ -20,7 +20,10 @@ const chatAbout = (table, contextType) => sql`(
 	select json_build_object('contextType', ${sql.lit(contextType)}, 'contextId', met.id) from ${sql.table(table)} met
 	where met.job_post_id = hires.post_id and met.seeker_id = hires.seeker_id)`;
 
-/** What `POST /threads` takes to open the chat between the two sides, even once the post is gone. */
+/**
+ * Selects the body that `POST /threads` needs to open the two sides' chat, even after the post is
+ * deleted.
+ */
 const chat = sql`coalesce(${chatAbout("applications", "application")}, ${chatAbout("offers", "offer")})`;
 
 const selectHires = (ctx, userId) =>

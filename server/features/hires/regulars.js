@@ -1,8 +1,9 @@
 import { sql } from "kysely";
 
 /**
- * A condition: the user in `column` was hired by this owner, that hire was not cancelled, and the
- * user has neither turned off being asked back nor left.
+ * An SQL condition that is true if the user in `column` is one of this owner's regulars. A regular
+ * has had a hire with the owner that was not cancelled, and has neither turned off being asked back
+ * nor deleted the account.
  */
 export const isRegularOf = (ownerId, column) => sql`(
 	exists (select from hires past

@@ -1,5 +1,5 @@
-// A hold keeps a record from everyone but its author. Posts follow theirs through a trigger, which
-// takes them out of `isOpen`. Shops and listings are tested with `notHeld`.
+// A hold hides a record from everyone but its author. For a post, a trigger copies the hold to its
+// row, which then fails `isOpen`. Lists of shops and listings test for holds with `notHeld`.
 import { sql } from "kysely";
 import { defineRefusals } from "../../platform/refusals.js";
 
@@ -12,11 +12,16 @@ const refusals = defineRefusals({
 	}),
 });
 
-/** A condition for lists. Holds are few, so they are read once and the list keeps to its index. */
+/**
+ * An SQL condition that leaves held records out of a list. Holds are few, so they are read once
+ * into an array and the list can still use its own index.
+ */
 export const notHeld = (type, column) =>
 	sql`${sql.ref(column)} <> all(array(select target_id from holds where target_type = ${sql.lit(type)}))`;
 
-/** The viewer is an id, or a column that holds one. */
+/**
+ * An SQL condition that is true if the viewer, an id or a column that holds one, is an operator.
+ */
 export const isOperator = (viewer) => sql`exists (select from operators where user_id = ${viewer})`;
 
 const on = (type, id) => (eb) => eb.and({ targetType: type, targetId: id });
@@ -24,7 +29,10 @@ const on = (type, id) => (eb) => eb.and({ targetType: type, targetId: id });
 export const findHold = (ctx, type, id) =>
 	ctx.db.selectFrom("holds").selectAll().where(on(type, id)).executeTakeFirst();
 
-/** A second hold on a record replaces the first one's grounds, and keeps its `original`. */
+/**
+ * Places a hold. If the record already has one, its reasons are replaced and its `original` is
+ * kept.
+ */
 export function placeHold(ctx, type, id, { authorId, original, findings = [], ...why }) {
 	const grounds = { ...why, findings: JSON.stringify(findings), createdAt: ctx.clock.now() };
 	return ctx.db
@@ -34,7 +42,7 @@ export function placeHold(ctx, type, id, { authorId, original, findings = [], ..
 		.execute();
 }
 
-/** Gives the hold, if there was one. */
+/** Deletes a record's hold, and gives it if there was one. */
 export const liftHold = (ctx, type, id) =>
 	ctx.db.deleteFrom("holds").where(on(type, id)).returningAll().executeTakeFirst();
 

@@ -38,7 +38,7 @@ export function createLocationLog(ctx) {
 		note: (userId, purpose, shiftId = null) =>
 			add({ userId, purpose, shiftId, usedAt: ctx.clock.now(), uses: 1 }),
 
-		/** Writes what this node holds. Each statement is passed to `paced`. */
+		/** Writes the uses that this node has in memory. Each statement is run through `paced`. */
 		async flush(paced = (step) => step()) {
 			const keys = [...waiting.keys()];
 			while (keys.length > 0) await paced(() => write(keys.splice(0, ROWS_A_WRITE)));
@@ -48,7 +48,7 @@ export function createLocationLog(ctx) {
 	};
 }
 
-/** Notes each point that a member sends to one of `api`'s routes. A guest has no log. */
+/** Logs each position that a signed-in user sends to one of `api`'s routes. Guests have no log. */
 export function logLocationUses(api, ctx, timers) {
 	ctx.locationLog = createLocationLog(ctx);
 	timers.everyOutsideTransaction("write the location log", BATCH_PERIOD_MS, ctx.locationLog.flush);

@@ -1,4 +1,4 @@
-// What an operator can do. The console and the command line both come through `act`.
+// These are the actions that an operator can take. The console and the command line both use `act`.
 import { transact } from "../../platform/context.js";
 import { commonRefusals } from "../../platform/refusals.js";
 import { endSessions } from "../../platform/sessions.js";
@@ -38,7 +38,10 @@ async function setSuspension(ctx, id, suspendedAt) {
 	await refreshThreadsOf(ctx, id);
 }
 
-/** Each is `(ctx, target, { reason, note })`, and gives the reports that it closed, if any. */
+/**
+ * Each action takes `(ctx, target, { reason, note })`, and gives the reports that it closed, if
+ * any.
+ */
 const ACTIONS = {
 	async hide(ctx, target, why) {
 		await hideTarget(ctx, target, why);

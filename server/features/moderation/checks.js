@@ -1,4 +1,5 @@
-// An owner's proof of a shop, or a seller's of a listing. Only an operator sees the photo.
+// An owner can send a photo of a document as proof of a shop, and a seller as proof of a listing.
+// Apart from its sender, only an operator can see the photo.
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { spendQuota } from "../../platform/quotas.js";
@@ -22,7 +23,10 @@ const CHECKED = {
 	},
 };
 
-/** `{ ownerId, claim, isChecked }`. In a transaction it cannot change until the commit. */
+/**
+ * Gives `{ ownerId, claim, isChecked }` for a shop or listing. Within a transaction it also locks
+ * the row until the commit.
+ */
 export function findClaim(ctx, { type, id }) {
 	const { table, column, claim } = CHECKED[type];
 	return ctx.db
@@ -52,7 +56,10 @@ async function ownCheck(ctx, ownerId, target) {
 	return { ...found, last };
 }
 
-/** `{ status, note }`: "none", "pending", "approved", or "rejected" with the operator's note. */
+/**
+ * Gives a check's `{ status, note }`. The status is "none", "pending", "approved" or "rejected",
+ * and a rejection comes with the operator's note.
+ */
 export async function readCheck(ctx, ownerId, target) {
 	const { isChecked, last } = await ownCheck(ctx, ownerId, target);
 	if (isChecked) return { status: "approved", note: "" };
@@ -60,7 +67,7 @@ export async function readCheck(ctx, ownerId, target) {
 	return { status: last && !last.closedAt ? "pending" : "none", note: "" };
 }
 
-/** A second photo replaces the one that is waiting. */
+/** Sends a proof to the operator. A second photo replaces one that is still waiting. */
 export const sendProof = (ctx, ownerId, target, photoUrl) =>
 	transact(ctx, async (ctx) => {
 		const { claim, isChecked, last } = await ownCheck(ctx, ownerId, target);

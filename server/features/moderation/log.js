@@ -6,7 +6,7 @@ import { MINUTE_MS } from "@local-part-time-job/domain";
  */
 const ONE_LOOK_MS = 10 * MINUTE_MS;
 
-/** `operatorId` is null for the command line. */
+/** Logs an operator's action. `operatorId` is null if it came from the command line. */
 export const logAction = (ctx, operatorId, action, target = {}, { reason, note } = {}) =>
 	ctx.db
 		.insertInto("operatorLog")

@@ -1,4 +1,5 @@
-// How the command line calls the operator's actions. Its entries in the log name no operator.
+// This file lets the command line take the operator's actions. Its entries in the log name no
+// operator.
 import { id as idField, loginId, tryCheck } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";

@@ -6,8 +6,8 @@ import { announceCase, refreshConsoles } from "../screening/reviews.js";
 import { findTarget, findTargetOfChat } from "./targets.js";
 
 /**
- * Files a report, or rewords the reporter's open one on the same target. Blocks are not consulted
- * and the author is not answered, since either would give away a confidential listing's seller.
+ * Files a report, or updates the reporter's open report on the same target. It ignores blocks, and
+ * its answer does not name the author, since either could reveal a confidential listing's seller.
  */
 export async function fileReport(ctx, reporterId, report) {
 	const { targetType, targetId } = report;
@@ -47,7 +47,7 @@ export async function closeReports(ctx, match, outcome) {
 		.where("closedAt", "is", null)
 		.returning(["id", "reporterId", "targetType"])
 		.execute();
-	// A report outlives its author's account only while it is open.
+	// A report against a deleted account is kept only while it is open.
 	await sql`delete from reports using users
 		where reports.id = any(${closed.map(({ id }) => id)}) and users.id = author_id and deleted_at is not null`.execute(
 		ctx.db,

@@ -1,4 +1,4 @@
-// What a user can learn of the holds on their own records and account, and how they appeal.
+// This file shows users the holds on their own records and account, and takes their appeals.
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { newestFirst } from "../../platform/paging.js";
@@ -23,7 +23,9 @@ const refusals = defineRefusals({
 	},
 });
 
-/** The author's latest request for a review, `{ status, answer }`, since the hold began. */
+/**
+ * Selects the author's latest request for a review since the hold began, as `{ status, answer }`.
+ */
 const appealOf = (type, id, since) => sql`(
 	select json_build_object('status', coalesce(outcome, 'pending'), 'answer', answer) from reviews
 	where reviews.target_type = ${type} and reviews.target_id = ${id} and details <> ''

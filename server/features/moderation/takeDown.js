@@ -1,4 +1,4 @@
-// Taking content out of sight, and bringing it back. Neither touches a hire or a chat.
+// This file hides content and brings it back. Neither step changes a hire or ends a chat.
 import { sql } from "kysely";
 import { blankMessage, removeMessage, rewriteMessage } from "../chat/oversight.js";
 import { liftHold, placeHold } from "../holds/holds.js";
@@ -55,12 +55,15 @@ export async function hideTarget(ctx, target, { reason, note }) {
 	await refreshReaders(ctx, target);
 	await placeHold(ctx, type, id, { authorId, reason, note, original });
 	if (original) await rewriteUser(ctx, id, { displayName: RESET_NAME });
-	// The alerts that were sent about a post quote its title.
+	// The alerts that were sent about a hidden post are deleted, because they quote its title.
 	await sql`delete from notices where kind in ('same_day_post', 'saved_search')
 		and subject_id = any(array(select id from posts where ${postsOf(id)}))`.execute(ctx.db);
 }
 
-/** Gives whether there was a hold. With `restores`, a user also gets the old name and profile back. */
+/**
+ * Lifts a hold, and says whether there was one. With `restores`, a message also gets its old
+ * content back, and a user the old name and profile.
+ */
 export async function showTarget(ctx, target, { restores }) {
 	const hold = await liftHold(ctx, target.type, target.id);
 	if (!hold) return false;

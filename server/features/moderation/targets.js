@@ -50,7 +50,10 @@ const TARGETS = {
 			.where("messages.id", "=", id),
 };
 
-/** `{ type, id, authorId, label, excerpt, readers? }`, or undefined. With `readers`, only they may see it. */
+/**
+ * Finds a target as `{ type, id, authorId, label, excerpt, readers? }`, or gives undefined. If it
+ * has `readers`, only those users may see it.
+ */
 export async function findTarget(ctx, type, id) {
 	const found = await TARGETS[type](ctx.db, id).executeTakeFirst();
 	return found && { ...found, type, id };
@@ -66,7 +69,7 @@ export const findTargetOfChat = (ctx, guestId, type, id) =>
 		.where(sql`${type} = case context_type when 'premises' then 'premises' else 'post' end`)
 		.executeTakeFirst();
 
-/** An SQL condition on `holds` or `reviews`: the record has not been deleted. */
+/** An SQL condition on `holds` or `reviews` that is true if the target has not been deleted. */
 export const TARGET_STANDS = sql`(case target_type
 	when 'post' then exists (select from posts where posts.id = target_id and posts.deleted_at is null)
 	when 'shop' then exists (select from shops where shops.id = target_id)

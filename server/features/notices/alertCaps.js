@@ -2,15 +2,15 @@ import { koreanDate } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { allowsEach } from "../../platform/quotas.js";
 
-/** The notices that tell strangers of a new post. They share one allowance. */
+/** These kinds of notice announce a new post, and they count toward one shared daily limit. */
 const ALERT_KINDS = ["same_day_post", "saved_search"];
 
 export const ALERTS_A_SEEKER_A_DAY = 20;
 
 /**
- * Those of `seekerIds` who may be told of `post`, which needs `id` and `ownerId`. Nobody hears of a
- * post twice in a day, even by two kinds of alert. An owner's allowance is half a seeker's, so one
- * owner cannot use that up.
+ * Gives those of `seekerIds` who may be told of `post`, which needs `id` and `ownerId`. Nobody is
+ * told of one post twice in a day, even by two kinds of alert. An owner may announce only half as
+ * many posts a day as a seeker may be told of, so one owner cannot use up a seeker's limit.
  */
 export async function withinAlertCaps(ctx, post, seekerIds) {
 	if (seekerIds.length === 0) return [];

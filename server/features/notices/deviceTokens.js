@@ -1,7 +1,10 @@
 import { transact } from "../../platform/context.js";
 import { commonRefusals } from "../../platform/refusals.js";
 
-/** A session has one token, and a token belongs to whoever signed in on its device last. */
+/**
+ * Stores a push token. A session has one token, and a token belongs to whoever last signed in on
+ * its device.
+ */
 export const saveDeviceToken = (ctx, { id: userId, session }, token) =>
 	transact(ctx, async (ctx) => {
 		await ctx.db

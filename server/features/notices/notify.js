@@ -14,9 +14,9 @@ export function draftOf(kind, details, { actorId = null, key = null }) {
 }
 
 /**
- * Stores each draft for its `userId`, and sends it as `notice:new`. Whoever has muted its kind, or
- * has had it before, gets `data:changed` in its place, so that open screens still refresh. With
- * `unlessGone`, a draft whose subject its reader can no longer see is dropped.
+ * Stores each draft for its `userId`, and sends it as `notice:new`. A user who has muted its kind,
+ * or has already had it, gets `data:changed` instead, so that open screens still refresh. With
+ * `unlessGone`, a draft is dropped if its reader can no longer see its subject.
  */
 export async function deliver(ctx, drafts, { unlessGone = false } = {}) {
 	if (drafts.length === 0) return;
@@ -31,8 +31,9 @@ export async function deliver(ctx, drafts, { unlessGone = false } = {}) {
 		key,
 		data,
 	}));
-	// Each reader's subject is looked up once. An audience's notices are all alike but for their ids,
-	// so they come back as one row. `is true` keeps the test a hash look-up, which no estimate can spoil.
+	// Each reader's subject is looked up once. An audience's notices differ only in their ids, so
+	// they come back as one row. `is true` makes PostgreSQL use a hash look-up for the `in`, and not
+	// a join whose plan a bad row estimate could ruin.
 	const { rows } = await sql`
 		with wanted as materialized (
 			select gen_random_uuid() as id, notices.*, ${subject} as subject, ${who} as who
@@ -61,8 +62,9 @@ export async function deliver(ctx, drafts, { unlessGone = false } = {}) {
 }
 
 /**
- * Tells a few users now. `options.actorId` is the person who caused it. With `options.key`, nobody
- * gets the same kind, subject and key twice. For many users, or for later, see queue.js.
+ * Sends a notice to a few users at once. `options.actorId` is the user who caused it. With
+ * `options.key`, nobody gets the same kind, subject and key twice. To tell many users, or to tell
+ * them later, use queue.js.
  */
 export function notify(ctx, userIds, kind, details, options = {}) {
 	const draft = draftOf(kind, details, options);
@@ -72,5 +74,5 @@ export function notify(ctx, userIds, kind, details, options = {}) {
 	);
 }
 
-/** An SQL condition on `notices`: it is about one of these records. */
+/** An SQL condition on `notices` that is true if the notice is about one of these records. */
 export const isAbout = (ids) => sql`subject_id = any(${ids})`;

@@ -1,5 +1,6 @@
-// Notices that are due later or meant for many. A batch leaves the queue in the transaction that
-// stores it, so each is sent once across restarts and nodes.
+// This queue holds notices that are due later or are meant for many users. A batch leaves the queue
+// in the same transaction that stores it, so each notice is sent once, even across restarts and
+// nodes.
 import { DAY_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { deliver, draftOf } from "./notify.js";
@@ -24,9 +25,9 @@ async function enqueue(ctx, userIds, kind, details, options) {
 }
 
 /**
- * Tells users at `options.dueAt`, or as soon as may be. `options.key` is required, and queueing
- * the same again moves it. Nothing is sent after `options.expiresAt`, which is a day later unless
- * given, or once the subject is gone.
+ * Queues a notice for `options.dueAt`, which defaults to now. `options.key` is required, and
+ * queueing the same notice again only updates it. It is not sent once its subject is gone, or after
+ * `options.expiresAt`, which defaults to a day after it is due.
  */
 export const queueNotice = (ctx, userIds, kind, details, options) =>
 	enqueue(ctx, [...new Set(userIds)], kind, details, options);
@@ -84,7 +85,8 @@ async function takeFromAudience(ctx) {
 	const hasExpired = draft.expiresAt <= ctx.clock.now();
 	if (!draft.next && !hasExpired) {
 		const audienceOf = (await declared("audiences"))[draft.kind];
-		// In order of id, a batch writes to a few neighbouring pages of each index by user.
+		// The audience is sorted by id, so that each batch writes to only a few neighbouring pages of
+		// the indexes by user.
 		await store({ waiting: (await audienceOf(ctx, draft.data)).toSorted(), told: 0 });
 		return takeFromAudience(ctx);
 	}

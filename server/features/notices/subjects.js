@@ -5,7 +5,7 @@ import { NOTICE_KINDS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { loadFromFeatures } from "../../platform/featureFiles.js";
 
-/** One part of every feature's `notices.js`, as one object. */
+/** Merges one part, such as `subjects`, of every feature's `notices.js` into one object. */
 export const declared = async (part) =>
 	Object.assign({}, ...(await loadFromFeatures("notices.js")).map((file) => file[part]));
 
@@ -13,9 +13,9 @@ const kindsAbout = (type) =>
 	Object.keys(NOTICE_KINDS).filter((kind) => NOTICE_KINDS[kind].subject === type);
 
 /**
- * A condition on `notices`. A feature's `settled[kind](ctx)` is true once a notice asks nothing
- * more of its reader, as when its offer has been answered. The notice then counts as read, and adds
- * to no badge.
+ * Gives the SQL condition that a row of `notices` is unread. A notice also counts as read once its
+ * feature's `settled[kind](ctx)` is true, which means that it asks nothing more of its reader, as
+ * when its offer has been answered.
  */
 export async function isUnread(ctx) {
 	const cases = Object.entries(await declared("settled")).map(
@@ -24,7 +24,10 @@ export async function isUnread(ctx) {
 	return sql`(notices.read_at is null and case notices.kind ${sql.join(cases, sql``)} else true end)`;
 }
 
-/** For a row of `notices`, `subject` as it is now and the name of `who` caused it, or nulls. */
+/**
+ * Gives two SQL expressions for a row of `notices`: its `subject` as it is now, and the name of
+ * `who` caused it. Either may be null.
+ */
 export async function liveParts() {
 	const cases = Object.entries(await declared("subjects")).map(
 		([type, select]) => sql`

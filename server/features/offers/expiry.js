@@ -4,13 +4,16 @@ import { tellChanged } from "../../platform/topics.js";
 import { isOpen } from "../posts/post.js";
 
 /**
- * Whether an offer's post can still be accepted. The post of a direct offer is never open, and
- * counts until its shift is over.
+ * An SQL condition that is true while an offer's post can still be accepted. A direct offer's post
+ * is never open, so it counts until its shift is over.
  */
 const postStands = (ctx) => sql`case when offers.is_direct
 	then posts.deleted_at is null and posts.closes_at > ${ctx.clock.now()} else ${isOpen(ctx)} end`;
 
-/** A condition on `offers`: still unanswered, and a week old or for a post that no longer stands. */
+/**
+ * An SQL condition that is true of an unanswered offer once it is a week old, or once its post can
+ * no longer be accepted.
+ */
 const hasLapsed = (ctx) => sql`(offers.status = 'sent' and (
 	offers.created_at <= ${new Date(ctx.clock.now() - OFFER_LIFETIME_MS)}
 	or not exists (select from posts where posts.id = offers.job_post_id and ${postStands(ctx)})))`;

@@ -64,7 +64,10 @@ export async function offerTo(ctx, { id: postId, ownerId }, fields) {
 	return offer;
 }
 
-/** Offers an owner's open post to a visible profile or a regular, once. A refusal spends no quota. */
+/**
+ * Offers an owner's open post to a regular or to a seeker with a visible profile. Each can be
+ * offered a post only once, and a refused request does not count toward the owner's quota.
+ */
 export const sendOffer = (ctx, ownerId, postId, { seekerId, message }) =>
 	transact(ctx, async (ctx) => {
 		const post = await ownPost(ctx, ownerId, postId, { lock: true });
@@ -105,7 +108,9 @@ async function accept(ctx, dealings, post, input) {
 		await decide(ctx, await lockDealings(ctx, dealings), { status: "hired" });
 }
 
-/** Accepting opens the chat. Repeating an answer does nothing more. */
+/**
+ * Stores the seeker's answer. Accepting also opens the chat, and repeating an answer does nothing.
+ */
 async function answer(ctx, dealings, { status, ...input }) {
 	const { offer } = dealings;
 	const post = await holdPost(ctx, dealings.postId);
@@ -143,7 +148,10 @@ async function hireOrNot(ctx, dealings, { hired, ...details }) {
 	else if (!dealings.hire) await decide(ctx, dealings, { status: "rejected" });
 }
 
-/** The seeker answers. The owner takes a sent offer back, or decides on an accepted one. */
+/**
+ * Changes an offer. The seeker can answer it, and the owner can take back an unanswered one or
+ * decide on an accepted one.
+ */
 export const changeOffer = (ctx, userId, id, change) =>
 	transact(ctx, async (ctx) => {
 		const isOwner = (await readOffer(ctx, userId, id)).ownerId === userId;

@@ -1,4 +1,5 @@
-// Everything on record of some hires that pay depends on, in a few queries however many they are.
+// This file reads the "books" of some hires, which hold everything on record that their pay depends
+// on. The hires are read together, to keep the queries few.
 import { setImmediate } from "node:timers/promises";
 import {
 	addDays,
@@ -12,7 +13,10 @@ import { signedContracts } from "../contracts/reading.js";
 import { plannedSince, shiftsOfHires } from "../shifts/records.js";
 import { sizesOf } from "../shops/sizes.js";
 
-/** A condition on `hires`: some day from the first to the last is in the range. */
+/**
+ * An SQL condition on `hires` that is true if the span from its first day to its last overlaps the
+ * range.
+ */
 export const isEmployedIn = ({ from, to }) =>
 	sql`(hires.first_day <= ${to} and coalesce(hires.last_day >= ${from}, true))`;
 
@@ -43,7 +47,10 @@ async function openingWeek(ctx, hire, range, known) {
 	return shifts.filter((shift) => !known.some(({ id }) => id === shift.id));
 }
 
-/** The books (see domain/papers/periods.js) of `hires`, good for any days within the range. */
+/**
+ * Reads the books of `hires` (see domain/papers/periods.js), with enough data to work out pay for
+ * any days within the range.
+ */
 export async function booksOf(ctx, hires, { from, to }) {
 	if (hires.length === 0) return [];
 	const ids = hires.map(({ id }) => id);
@@ -93,7 +100,10 @@ export async function booksOf(ctx, hires, { from, to }) {
 
 const BOOKS_A_STEP = 10;
 
-/** `read(book)` of each hire's book, a few at a time, so that other requests are served between. */
+/**
+ * Gives `read(book)` for each hire's book. It takes a few hires at a time, so that other requests
+ * are served in between.
+ */
 export async function readBooks(ctx, hires, range, read) {
 	const results = [];
 	for (let start = 0; start < hires.length; start += BOOKS_A_STEP) {

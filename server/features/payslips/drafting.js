@@ -28,7 +28,10 @@ export function recentDays(ctx) {
 	return { from: `${addMonths(monthOf(to), -1)}-01`, to };
 }
 
-/** The part of the days asked for in which the worker is employed. Refuses days that cannot be paid. */
+/**
+ * Narrows the requested days to those on which the worker is employed, and refuses them if they
+ * cannot go on a payslip.
+ */
 export function payablePeriod(ctx, book, { from, to, replaces }) {
 	const [stretch, next] = stretchesWithin(book.hire, { from, to });
 	if (!stretch) throw refusals.not_employed();
@@ -52,7 +55,7 @@ export function payablePeriod(ctx, book, { from, to, replaces }) {
  */
 export const staffNumberOf = ({ seekerId }) => seekerId.slice(0, 8).toUpperCase();
 
-/** Who and what a payslip is for. */
+/** Gives a payslip's heading, which says whom it is for and on what terms. */
 export function headingOf({ hire, workerName, answers }, { to }) {
 	const { shopName, payType, payAmount, hourlyWage, specialty, category } = termsOn(hire, to);
 	return {
@@ -94,7 +97,7 @@ export async function readDraft(ctx, ownerId, hireId, { from, to, replaces }) {
 	return { workerName: book.workerName, options, work, questions, payDate };
 }
 
-/** Each run of days in a month that an owner has yet to issue a payslip for. */
+/** Lists each run of days in a month for which an owner has not yet issued a payslip. */
 export async function readPayroll(ctx, ownerId, { month, shopId }) {
 	const [now, range] = [ctx.clock.now(), daysOfMonth(month)];
 	await planAhead(ctx, ownerId, todayOf(ctx));

@@ -1,4 +1,4 @@
-// The contracts and payslips that are still to be written, signed or paid.
+// This file lists the contracts and payslips that are still to be written or signed.
 import { koreanDate, monthOf } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { isActive } from "../hires/hires.js";
@@ -6,7 +6,10 @@ import { recentDays } from "./drafting.js";
 
 const MOST_LISTED = 200;
 
-/** A condition on `hires`: a finished shift that meets `when` is on no payslip that meets `how`. */
+/**
+ * An SQL condition on `hires`. It is true if some finished shift meets the condition `when`, and is
+ * not covered by a current payslip that meets the condition `how`.
+ */
 export const hasWorkWithout = (when, how = sql`true`) => sql`exists (
 	select from shifts where shifts.hire_id = hires.id and shifts.status = 'done' and ${when}
 		and not exists (select from payslips where payslips.hire_id = hires.id and replaced_by is null
@@ -31,8 +34,8 @@ const contractThatIs = (status) => sql`(
 export async function readDue(ctx, userId) {
 	const thisMonth = `${monthOf(koreanDate(ctx.clock.now()))}-01`;
 	const { from } = recentDays(ctx);
-	// A payslip is due once the month or the job has ended or, where same-day pay was agreed, once
-	// the shift has.
+	// A payslip is due once its month or the hire has ended. If same-day pay was agreed, it is due as
+	// soon as the shift has ended.
 	const isPayable = sql`shifts.date >= ${from} and (shifts.date < ${thisMonth}
 		or shifts.date >= hires.last_day or not ${isActive(ctx)} or ${latestTerm("paidSameDay")} = 'true')`;
 	return {

@@ -64,7 +64,10 @@ function payslipFor(ctx, book, item) {
 	};
 }
 
-/** The rows to store for `items`, in their order. A few workers' are worked out at a time. */
+/**
+ * Works out the rows to store for `items`, in the same order. It pauses after each, so that other
+ * requests are served.
+ */
 async function rowsFor(ctx, ownerId, items) {
 	const ids = hireIdsOf(items);
 	const hires = await selectHires(ctx)
@@ -85,8 +88,9 @@ async function rowsFor(ctx, ownerId, items) {
 }
 
 /**
- * A text that changes when one of the hires does, or gets another payslip. A change of hours is
- * left out, since that can as well come just after issuing, and then asks for a correction.
+ * Gives a text that changes whenever one of the hires changes or gets another payslip. It ignores
+ * changes to the hours, because those can just as well come right after issuing, and the payslip is
+ * then marked as needing a correction.
  */
 async function stampOf(ctx, ownerId, items) {
 	const { rows } = await sql`
@@ -97,9 +101,9 @@ async function stampOf(ctx, ownerId, items) {
 }
 
 /**
- * The slow part of issuing `items`, each `{ hireId, from, to, payDate, … }`, which needs no
- * transaction. A refusal is kept for `issuePayslips` to throw, because a repeated request must get
- * its first answer rather than be told that the days are paid.
+ * Does the slow part of issuing `items`, each `{ hireId, from, to, payDate, … }`, outside any
+ * transaction. Any refusal is saved for `issuePayslips` to throw, because a repeated request must
+ * get its first answer and not be told that the days are already paid.
  */
 export async function preparePayslips(ctx, ownerId, items) {
 	const stamp = await stampOf(ctx, ownerId, items);
@@ -113,7 +117,10 @@ async function retire(ctx, { id, hireId, replaces }) {
 	await ctx.db.updateTable("payslips").set({ replacedBy: id }).where("id", "=", replaces).execute();
 }
 
-/** Issues all that `preparePayslips` worked out, or none. */
+/**
+ * Issues all the payslips that `preparePayslips` worked out, or none of them. They are worked out
+ * again if a hire has changed meanwhile.
+ */
 export const issuePayslips = (ctx, { ownerId, items, stamp, outcome }) =>
 	transact(ctx, async (ctx) => {
 		await lockPayslips(ctx, ownerId);

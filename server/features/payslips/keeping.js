@@ -7,8 +7,9 @@ import { listPayslips } from "./reading.js";
 const BATCH = 200;
 
 /**
- * Papers that name a deleted account stay for the other side until 3 years after the job ended
- * (LSA 42). This erases one batch of those past that, and says whether there was one.
+ * When an account is deleted, its papers are kept for the other side until 3 years after the hire
+ * ended (LSA 42). This erases one batch of papers that are past that, and says whether it found
+ * any.
  */
 export async function sweepPapers(ctx) {
 	let erased = 0;

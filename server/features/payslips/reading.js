@@ -23,7 +23,10 @@ export function presentPayslip({ firstDay, lastDay, heading, figures, options, .
 export const ownPayslip = (ctx, userId, id) =>
 	papersOf(ctx, "payslips", userId).where("id", "=", id).executeTakeFirstOrThrow(notFound);
 
-/** Whether the hours or terms now on record would give other pay than the payslip does. */
+/**
+ * Says whether the hours and terms that are now on record would give different pay from the
+ * payslip's.
+ */
 async function isOvertaken(ctx, { hireId, firstDay: from, lastDay: to, figures }) {
 	const hire = await selectHires(ctx).where("id", "=", hireId).executeTakeFirstOrThrow(notFound);
 	if (stretchesWithin(hire, { from, to }).length === 0) return figures.gross > 0;

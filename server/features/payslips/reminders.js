@@ -18,7 +18,10 @@ const DAYS_OF_WARNING = 3;
 
 const isPaid = sql`coalesce(payslips.paid_at, payslips.received_at) is not null`;
 
-/** One notice for each owner who has anyone to pay today, by a contract's payday or a payslip's date. */
+/**
+ * Drafts one notice for each owner who has a worker to pay today, going by a contract's payday or a
+ * payslip's pay date.
+ */
 async function paydays(ctx, today) {
 	const [month, day] = [monthOf(today), Number(today.slice(8))];
 	const lastMonth = addMonths(month, -1);

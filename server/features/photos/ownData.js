@@ -1,6 +1,7 @@
 import { rowsNaming } from "../../platform/ownData.js";
 
-// Photos are left out, because the downloaded records that hold them give their addresses.
+// The download lists each photo but not its image, which the user can open at the URL in the record
+// that holds it.
 export default {
 	read: { photos: rowsNaming("photos", ["ownerId"], { without: ["fileId", "checkedAt"] }) },
 };

@@ -4,7 +4,7 @@ import { reencode } from "./reencode.js";
 
 export const PHOTO_PATH = "/api/photos/";
 
-/** An SQL condition on `photos`. */
+/** An SQL condition on `photos` that is true of the photos with these URLs. */
 export const isAmong = (urls) =>
 	sql`photos.id = any(${urls.map((url) => url.slice(PHOTO_PATH.length))})`;
 
@@ -22,7 +22,7 @@ export async function storePhoto(ctx, { ownerId, purpose, jpeg }) {
 export const savePhoto = async (ctx, { bytes, ...photo }) =>
 	storePhoto(ctx, { ...photo, jpeg: await reencode(bytes) });
 
-/** A photo's JPEG, whoever may see it. */
+/** Reads a photo's JPEG, without checking who may see it. */
 export async function readPhoto(ctx, url) {
 	const { jpeg } = await ctx.db
 		.selectFrom("photos")
@@ -33,11 +33,14 @@ export async function readPhoto(ctx, url) {
 	return jpeg;
 }
 
-/** Nobody can open these once the transaction commits. Their bytes go within a minute. */
+/** Deletes photos. Nobody can open them after the commit, and a timer then deletes their files. */
 export const erasePhotos = (ctx, urls) =>
 	ctx.db.deleteFrom("photos").where(isAmong(urls)).execute();
 
-/** Gives each photo a second URL, in the same order. */
+/**
+ * Gives each photo a second URL that shares the same file, and returns the new URLs in the same
+ * order.
+ */
 export async function copyPhotos(ctx, urls) {
 	const copies = [];
 	for (const url of urls) {

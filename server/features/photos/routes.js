@@ -11,7 +11,7 @@ import { openPhoto } from "./uses.js";
 const LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 4, fieldSize: 100 };
 
 async function readUpload(request) {
-	// If the sender disconnected while waiting its turn, the form would never finish arriving.
+	// If the sender disconnected while the upload was queued, the form would never finish arriving.
 	if (request.raw.destroyed) throw commonRefusals.malformed();
 	const upload = { bytes: Buffer.alloc(0) };
 	try {
@@ -21,7 +21,8 @@ async function readUpload(request) {
 			if (part.fieldname === "photo" && part.file) upload.bytes = value;
 		}
 	} catch (error) {
-		// The parser's own errors, for a body that is cut short or is no form, carry no status.
+		// The parser's errors for a truncated or malformed form carry no HTTP status, so they are
+		// replaced.
 		throw error.code === "FST_REQ_FILE_TOO_LARGE"
 			? refusals.photo_too_large()
 			: commonRefusals.malformed();

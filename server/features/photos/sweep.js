@@ -6,8 +6,9 @@ const PHOTOS_A_BATCH = 100;
 const FILES_A_BATCH = 10;
 
 /**
- * Looks at each photo once a day, and deletes those that no record holds: never attached, replaced,
- * or left by a deletion. Says whether there may be more.
+ * Checks each photo once a day, and deletes it if no record holds it, because it was never
+ * attached, was replaced, or belonged to a deleted record. It says whether there may be more to
+ * check.
  */
 export async function sweepPhotos(ctx) {
 	const now = ctx.clock.now();

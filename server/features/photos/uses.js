@@ -1,9 +1,10 @@
-// A feature whose records hold photos lists them in its `photoUses.js`. Each use has:
-//
-// - `purpose`, as the upload named it
-// - `from`, the table or join whose rows may hold one
-// - `holds({ url, ownerId })`, an SQL condition on such a row. `ownerId` is the uploader
-// - `isPublic`, `shownTo(viewerId)` (a further condition), or both. With neither, only the uploader sees it
+// A feature whose records hold photos lists those uses in its `photoUses.js`. Each use has these
+// parts:
+// - `purpose` is the one that the upload named.
+// - `from` is the table or join whose rows may hold a photo.
+// - `holds({ url, ownerId })` is an SQL condition on such a row, where `ownerId` is the uploader.
+// - `isPublic` lets anyone see the photo, and `shownTo(viewerId)` is a condition on who may. A use
+//   may have both. With neither, only the uploader can see it.
 import { sql } from "kysely";
 import { loadFromFeatures } from "../../platform/featureFiles.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
@@ -16,9 +17,13 @@ const UPLOADER_IN_GOOD_STANDING = sql`(select suspended_at is null from users wh
 
 const declaredUses = async () => (await loadFromFeatures("photoUses.js")).flat();
 
-/** An SQL condition on `photos`: a row of one of these uses holds it, and meets `further(use)`. */
+/**
+ * An SQL condition on `photos`. It is true if a row of one of these uses holds the photo and also
+ * meets `further(use)`.
+ */
 function isHeldBy(uses, further = () => sql`true`) {
-	// With `offset 0` the planner looks each photo up, and never reads a whole table to join it.
+	// `offset 0` stops the planner from turning this into a join, which could read the whole table.
+	// It looks each photo up instead.
 	const tests = uses.map(
 		(use) => sql`photos.purpose = ${use.purpose} and exists (
 			select from ${use.from} where (${use.holds(PHOTO)}) and (${further(use)}) offset 0)`,
@@ -29,8 +34,8 @@ function isHeldBy(uses, further = () => sql`true`) {
 export const heldCondition = async () => isHeldBy(await declaredUses());
 
 /**
- * Refuses unless the viewer, who may be nobody, may see this photo now. Gives whether its purpose is
- * one that is ever public.
+ * Refuses unless the viewer, who may be a guest, may see this photo now. It says whether photos of
+ * this purpose can ever be public.
  */
 async function assertShown(ctx, url, viewerId) {
 	const uses = await declaredUses();
@@ -49,7 +54,10 @@ async function assertShown(ctx, url, viewerId) {
 	throw viewerId || isPublicKind ? notFound() : commonRefusals.unauthorized();
 }
 
-/** `{ mayBeKept, read }` for a photo that the viewer may see. Its bytes are read only on demand. */
+/**
+ * Checks that the viewer may see a photo, and gives `{ mayBeKept, read }`. `mayBeKept` says whether
+ * a client may cache it, and the bytes are fetched only when `read` is called.
+ */
 export async function openPhoto(ctx, id, viewerId) {
 	const url = PHOTO_PATH + id;
 	return { mayBeKept: await assertShown(ctx, url, viewerId), read: () => readPhoto(ctx, url) };

@@ -78,7 +78,10 @@ export const tellSearchers = (ctx, post) =>
 		{ key: "published", expiresAt: post.closesAt },
 	);
 
-/** Those who had saved a search that a post passes. Many save the same filters, which are tried once. */
+/**
+ * Gives the users who have a saved search that the post matches. Many users save the same filters,
+ * so each distinct set is tested only once.
+ */
 export async function searchersOf(ctx, { postId }) {
 	const post = await ctx.db
 		.selectFrom("posts")

@@ -1,4 +1,5 @@
-// The operator's work other than reports, and the notices that go with all of it.
+// Reviews are the operator's cases other than reports: holds, appeals and checks. This file also
+// sends the notices about cases of every kind.
 import { sql } from "kysely";
 import { tellChanged } from "../../platform/topics.js";
 import { notify } from "../notices/notify.js";

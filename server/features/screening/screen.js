@@ -14,7 +14,8 @@ const GOING_RATE_KM = 3;
 
 async function paySigns(ctx, post) {
 	const minimum = wageFloor(post, koreanDate(ctx.clock.now()), ctx.settings.rates);
-	// No going rate is below the minimum, so ordinary pay needs no query.
+	// A going rate is never below the minimum wage, so pay that is ordinary beside the minimum needs
+	// no query.
 	if (scamSignsOfPay(post.hourlyWage, minimum).length === 0) return [];
 	const { lat, lng, category } = post;
 	const { median } = await wageBenchmark(ctx, { lat, lng, category, radiusKm: GOING_RATE_KM });
@@ -31,7 +32,10 @@ async function withoutReleased(ctx, target, signs) {
 	return signs.filter((sign) => !cleared.has(keyOf(sign)));
 }
 
-/** Holds a target or lifts its hold, and gives whether it did either. An operator's hold stays. */
+/**
+ * Places or lifts the scam rules' hold on a target, and says whether it did either. It never
+ * changes a hold that an operator placed.
+ */
 async function screen(ctx, target, signs) {
 	const hold = await findHold(ctx, target.type, target.id);
 	if (hold?.reason) return false;

@@ -1,5 +1,6 @@
-// What a messenger shows of a shared link. It says no more than a guest could read, and in Korean,
-// since it is the messenger's server that fetches it.
+// These are the previews that a messenger shows for a shared link. They say no more than a guest
+// could read. They are always in Korean, because the messenger's server fetches them and the
+// reader's language is unknown.
 import { groupDigits } from "@local-part-time-job/domain";
 import { listShopPosts, viewPost } from "../posts/readPosts.js";
 import { viewShop } from "../posts/readShops.js";

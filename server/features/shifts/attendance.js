@@ -1,4 +1,5 @@
-// What each side may say of a shift before and around the work.
+// This file handles what each side can say about a shift apart from clocking, such as confirming
+// it, cancelling it or marking a no-show.
 import {
 	earlyMinutesOf,
 	hasBegun,

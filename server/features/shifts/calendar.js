@@ -3,7 +3,10 @@ import { listShifts } from "./reading.js";
 
 const MOST_EVENTS = 500;
 
-/** A worker's coming shifts as iCalendar text. Each keeps its id, so a second import updates it. */
+/**
+ * Writes a worker's coming shifts as iCalendar text. Each event has its shift's id, so importing
+ * the file again updates the event and does not duplicate it.
+ */
 export async function calendarOf(ctx, userId) {
 	const query = { as: "worker", view: "upcoming", limit: MOST_EVENTS };
 	const { items } = await listShifts(ctx, userId, query);

@@ -16,7 +16,10 @@ const MOST_EVENTS = 100;
  */
 const ALWAYS_ALLOWED = ["clocked_in", "clocked_out", "agreed", "cancelled", "no_show"];
 
-/** A user's shift with its `hire`, both locked, and the user's `side`, which must be `only` if given. */
+/**
+ * Locks a user's shift and its hire, and gives `{ shift, hire, side }`. If `only` names a side, a
+ * user on the other side gets a 404.
+ */
 export async function lockOwnShift(ctx, userId, id, only) {
 	const row = ctx.db.selectFrom("shifts").selectAll().where("id", "=", id);
 	const { hireId } = await row.executeTakeFirstOrThrow(notFound);
@@ -44,7 +47,10 @@ async function markWorked(ctx, hire, { date }) {
 	tellChanged(ctx, [hire.ownerId, hire.seekerId], ["hires"]);
 }
 
-/** Stores a move's `{ event, ...columns }`, with the event added to the history that both sides read. */
+/**
+ * Stores the result of a move, `{ event, ...columns }`, and adds the event to the history that both
+ * sides can read.
+ */
 export async function applyMove(ctx, locked, { event, ...columns }) {
 	const { shift, hire, side } = locked;
 	if (shift.history.length >= MOST_EVENTS && !ALWAYS_ALLOWED.includes(event.kind))

@@ -1,4 +1,5 @@
-// Either side proposes a shift's hours and the other agrees. The clock's own times stay as they were.
+// To correct a shift's hours, either side proposes new ones and the other agrees. The clocked times
+// are never overwritten.
 import {
 	check,
 	describeSpan,

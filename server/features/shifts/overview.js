@@ -1,4 +1,4 @@
-// The owner's day and week, across all shops.
+// This file gives the owner's overview of a day and of a week, across all of the owner's shops.
 import {
 	addDays,
 	isGap,
@@ -29,7 +29,10 @@ const hasHired = async (ctx, ownerId) =>
 		await shiftsOf(ctx, ownerId).select("id").where(VIEWS.standing()).limit(1).executeTakeFirst(),
 	);
 
-/** Today's shifts, and last night's that still run: how many are at each stage, and the most pressing. */
+/**
+ * Counts today's shifts at each stage, including last night's that are still running, and gives the
+ * few most pressing.
+ */
 async function stagesToday(ctx, ownerId, date) {
 	const now = ctx.clock.now();
 	const rows = await shiftsOf(ctx, ownerId)

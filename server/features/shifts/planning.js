@@ -68,7 +68,10 @@ function lockPlan(ctx, { id: hireId, ownerId, seekerId }) {
 		.executeTakeFirst();
 }
 
-/** Brings a locked hire's shifts in line with it, as far as `upTo` if that is further than usual. */
+/**
+ * Brings a locked hire's shifts in line with its terms and days. `upTo` makes it write shifts
+ * further ahead than usual.
+ */
 export async function followHire(ctx, hire, upTo) {
 	if (hire.lastWorkedDay && !isEmployedOn(hire, hire.lastWorkedDay))
 		throw refusals.worked_after_last_day(hire.lastWorkedDay);
@@ -106,7 +109,10 @@ const plansShortOf = (ctx, date) =>
 		.where("through", "<", date)
 		.limit(HIRES_A_BATCH);
 
-/** Writes the next weeks, up to `goal`, of plans that the select locks. Says whether it found any. */
+/**
+ * Writes the next few weeks of shifts, no further than `goal`, for the plans that `select` locks.
+ * It says whether there were any.
+ */
 async function extend(ctx, select, goal) {
 	const plans = await select.execute();
 	if (plans.length === 0) return false;
@@ -128,14 +134,17 @@ async function extend(ctx, select, goal) {
 	return true;
 }
 
-/** One batch of the timer's work. */
+/** Tops up the shifts of one batch of hires. The hourly timer calls it until none is left. */
 export function rollForward(ctx) {
 	const today = todayOf(ctx);
 	const due = plansShortOf(ctx, addDays(today, DAYS_AHEAD)).forUpdate().skipLocked();
 	return extend(ctx, due, addDays(today, DAYS_A_STEP));
 }
 
-/** Makes sure that a user's shifts exist up to `date`, for a reader who looks ahead of the timer. */
+/**
+ * Makes sure that a user's shifts exist up to `date`, which may be further ahead than the timer has
+ * written them.
+ */
 export async function planAhead(ctx, userId, date) {
 	const today = todayOf(ctx);
 	const goal = earliest(latest(date, today), addDays(today, FURTHEST_SHIFT_DAYS));

@@ -48,7 +48,7 @@ const isParty = (userId, side) => {
 	return sql`(shifts.owner_id = ${userId} or shifts.seeker_id = ${userId})`;
 };
 
-/** The records of the rows that a select of `shifts` gives, by start. */
+/** Turns a select of `shifts` into the API's records, in order of start. */
 async function present(ctx, userId, rows) {
 	const shifts = await ctx.db
 		.selectFrom(rows.as("shifts"))

@@ -1,13 +1,16 @@
-// What other features need of shifts.
+// These are the queries on shifts that other features use.
 import { addDays, DAY_MS, koreanInstant } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 
-/** A condition on `shifts`, for dates `from` and `to`, inclusive. Either may be left out. */
+/**
+ * An SQL condition that is true of `shifts` on the dates `from` to `to`, inclusive. Either may be
+ * left out.
+ */
 export const onDates = ({ from, to }) =>
 	sql`(${from ? sql`shifts.starts_at >= ${koreanInstant(from)}` : sql`true`}
 		and ${to ? sql`shifts.starts_at < ${koreanInstant(addDays(to, 1))}` : sql`true`})`;
 
-/** Selects an owner's shifts that somebody is to work, or did, at any moment of these hours. */
+/** Selects an owner's shifts that overlap these hours, leaving out cancellations and no-shows. */
 export const heldDuring = (ctx, ownerId, { startsAt, endsAt }) =>
 	ctx.db
 		.selectFrom("shifts")
@@ -18,7 +21,10 @@ export const heldDuring = (ctx, ownerId, { startsAt, endsAt }) =>
 		.where("startsAt", "<", endsAt)
 		.where("endsAt", ">", startsAt);
 
-/** The rows of these hires on these dates, by start, with those that were moved away from them. */
+/**
+ * Gives the shifts of these hires on these dates, in order of start. It includes shifts that were
+ * planned for these dates and then moved to others.
+ */
 export const shiftsOfHires = (ctx, hireIds, { from, to }) =>
 	ctx.db
 		.selectFrom("shifts")

@@ -24,7 +24,10 @@ async function takeDue(ctx, column) {
 		.execute();
 }
 
-/** Sends one batch, and says whether there was one. After downtime, what is too late is dropped. */
+/**
+ * Sends one batch of reminders, and says whether there was one. After downtime, a reminder that
+ * would come too late is dropped.
+ */
 export async function sendReminders(ctx) {
 	const now = ctx.clock.now();
 	const [toAsk, toWarn] = [await takeDue(ctx, "askAt"), await takeDue(ctx, "warnAt")];

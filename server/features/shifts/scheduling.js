@@ -1,4 +1,4 @@
-// The owner adds or moves a shift. Either way the worker is told, and confirms afresh.
+// This file lets the owner add or move a shift. Either way, the worker is told and must confirm it.
 import {
 	addDays,
 	check,
@@ -26,7 +26,10 @@ import { readShift } from "./reading.js";
 import { heldDuring, shiftsOfHires } from "./records.js";
 import { assertExpected, refusals } from "./refusals.js";
 
-/** Only this owner's own shifts are looked at: what the worker does elsewhere is private. */
+/**
+ * Refuses hours that overlap another of the worker's shifts. Only this owner's shifts are checked,
+ * because what the worker does elsewhere is private.
+ */
 export async function assertFree(ctx, { id, ownerId, seekerId, ...hours }) {
 	const others = await heldDuring(ctx, ownerId, hours).where("seekerId", "=", seekerId).execute();
 	if (others.some((other) => other.id !== id)) throw refusals.shift_overlaps();
@@ -36,7 +39,10 @@ export function assertNotTooFarAhead(date, now) {
 	if (date > addDays(koreanDate(now), FURTHEST_SHIFT_DAYS)) throw refusals.too_far_ahead();
 }
 
-/** The planned minutes of a day, and of its week from Monday, once shift `id` has these hours. */
+/**
+ * Gives the worker's planned minutes on the day, in its week from Monday and at night, if the shift
+ * `id` had these hours.
+ */
 async function loadWith(ctx, hire, hours, id) {
 	const from = addDays(hours.date, -((weekdayOf(hours.date) + 6) % 7));
 	const to = addDays(from, 6);
@@ -48,7 +54,10 @@ async function loadWith(ctx, hire, hours, id) {
 	return { day: sumOf(day, "paid"), week: sumOf(week, "paid"), night: week[0].night };
 }
 
-/** The columns of a shift at these hours, once they are found possible for this hire. */
+/**
+ * Checks that these hours are possible for the hire, and gives the columns of a shift that has
+ * them.
+ */
 async function place(ctx, hire, input, id) {
 	const now = ctx.clock.now();
 	const hours = hoursOn(input.date, input);

@@ -1,4 +1,4 @@
-// Conditions on `shifts`. The domain's `stageOf` and `isGap` say the same of one shift.
+// These SQL conditions on `shifts` must agree with the domain's `stageOf` and `isGap`.
 import { CLOCK_OUT_GRACE_MS, DAY_MS, HOUR_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 
