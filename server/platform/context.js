@@ -1,6 +1,7 @@
 /**
- * What every feature function takes first: `{ db, clock, settings, log, afterCommit }`, and once
- * serving, `limits` and `realtime`.
+ * Builds the `ctx` that every feature function takes first:
+ * `{ db, clock, settings, log, afterCommit }`. `buildApp` then adds `limits`, `realtime` and
+ * `locationLog`.
  */
 export const createContext = (parts) => ({ ...parts, afterCommit: (effect) => effect() });
 
@@ -8,11 +9,11 @@ const DEADLOCK = "40P01";
 const TRIES = 3;
 
 /**
- * Runs `work` in one transaction, or in the present one. Name its argument `ctx` too: the embedded
- * database has a single connection, so using the outer context inside would wait for ever.
- *
- * Work that loses a deadlock, as a hire can to the seeker deleting the account, runs again. So
- * whatever it does outside the database belongs in `afterCommit`.
+ * Runs `work` in a new transaction, or in the present one if there is one. Name its argument `ctx`
+ * too, so that it hides the outer one: the embedded database has a single connection, and a query
+ * on the outer context would wait for ever. Work that loses a deadlock, as a hire can when the
+ * seeker is deleting the account, is run again. So anything that it does outside the database
+ * belongs in `afterCommit`.
  */
 export async function transact(ctx, work, triesLeft = TRIES) {
 	if (ctx.db.isTransaction) return work(ctx);

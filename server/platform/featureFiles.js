@@ -4,7 +4,7 @@ const FEATURES = new URL("../features/", import.meta.url);
 
 const loaded = new Map();
 
-/** The default export of each feature's file of this name, for the features that have one. */
+/** Gives the default export of each feature's file of this name, for the features that have one. */
 export function loadFromFeatures(fileName) {
 	if (!loaded.has(fileName)) loaded.set(fileName, importAll(fileName));
 	return loaded.get(fileName);

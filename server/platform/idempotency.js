@@ -14,9 +14,9 @@ export const idempotencyHeader = z.object({
 const oldestKept = (ctx) => new Date(ctx.clock.now() - DAY_MS);
 
 /**
- * Gives the record from `create(ctx)`, or the one that the request's key has already made. The key
- * is stored in the record's own transaction, so a refusal or a crash leaves it free, and a racing
- * repeat waits on its row.
+ * Gives the record from `create(ctx)`, or the one that was already made with the request's key. The
+ * key is stored in the same transaction as the record, so a refusal or a crash leaves the key
+ * unused, and a simultaneous repeat waits for its row.
  */
 function createOnce(ctx, request, create) {
 	const key = check(idempotencyHeader, request.headers)["idempotency-key"];
@@ -47,7 +47,7 @@ function createOnce(ctx, request, create) {
 	});
 }
 
-/** The handler of a route that answers 201 with the record from `create(ctx, request)`. */
+/** Builds the handler of a route that answers 201 with the record from `create(ctx, request)`. */
 export const creating = (ctx, create) => creatingFrom(ctx, (request) => request, create);
 
 /**

@@ -1,29 +1,29 @@
-// What keeps one caller from slowing the rest. It is counted in each node's memory, so a refusal
-// costs no query. Rates that must hold across nodes are in quotas.js.
+// These limits stop one caller from slowing everyone else. They are counted in each node's memory,
+// so a refusal costs no query. Limits that must hold across nodes are in quotas.js.
 import { MINUTE_MS } from "@local-part-time-job/domain";
 import { commonRefusals } from "./refusals.js";
 
 /**
- * Every route and socket event names its `cost`. These are the calls a minute of each, for an
- * account and for an address that gives no session. Korean carriers put many people behind one
- * address, so an address is allowed more.
+ * Every route and socket event names one of these as its `cost`. The figures are the calls allowed
+ * in a minute, for an account and for an address with no session. Korean carriers put many people
+ * behind one address, so an address is usually allowed more.
  */
 export const COSTS = {
-	/** One record, or one page of a list. */
+	/** A read gives one record, or one page of a list. */
 	read: { account: 1200, address: 6000 },
-	/** Counts, pins, scores or sums over many rows. */
+	/** A search works out counts, pins, scores or sums over many rows. */
 	search: { account: 300, address: 1200 },
 	write: { account: 600, address: 600 },
-	/** An export, a password's hash, or a change to many rows. */
+	/** A heavy call exports data, hashes a password or changes many rows. */
 	heavy: { account: 30, address: 120 },
-	/** A file, which arrives at the sender's pace. */
+	/** An upload sends a file, which arrives at the sender's pace. */
 	upload: { account: 60, address: 60 },
 };
 
-/** What an account may hold open on one node. */
+/** An account may have this many sockets and uploads open on one node. */
 export const MOST_OPEN = { sockets: 20, uploads: 12 };
 
-/** Each may hold 5 MB, so a node reads only so many uploads at once, whoever sends them. */
+/** Each upload may hold 5 MB, so a node reads only this many at once, whoever sends them. */
 const UPLOADS_AT_ONCE = 24;
 
 /**
@@ -38,7 +38,9 @@ const AT_ONCE = 3;
  */
 const WRITES = ["write", "heavy"];
 
-/** Runs work under a key, `atOnce` at a time and in order. */
+/**
+ * Builds a function that runs work in order of arrival, at most `atOnce` at a time for each key.
+ */
 function createTurns(atOnce) {
 	const lines = new Map();
 	return async (key, work) => {
@@ -108,12 +110,15 @@ export function createLimits({ clock, settings }) {
 				: (WRITES.includes(cost) ? takeWriteTurn : takeTurn)(keyOf("call", caller), work),
 
 		/**
-		 * A node stores one uploaded file at a time. Otherwise each of a bystander's queries would wait
-		 * for the embedded database behind every file that has arrived.
+		 * A node stores one uploaded file at a time. Otherwise each query of every other user would
+		 * wait for the embedded database behind all the files that have arrived.
 		 */
 		inStoringTurn: (work) => takeStoringTurn("node", work),
 
-		/** Takes one of an account's `MOST_OPEN` or refuses with 429, and gives what releases it. */
+		/**
+		 * Takes one of an account's `MOST_OPEN` places, or refuses with 429. It gives the function that
+		 * releases the place.
+		 */
 		hold(what, userId) {
 			const key = keyOf(what, { userId });
 			const count = held.get(key) ?? 0;

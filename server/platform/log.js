@@ -3,7 +3,7 @@ import pino from "pino";
 /** A database error's other properties can quote the row, so only these are kept. */
 const describeError = ({ name, code, stack }) => ({ name, code, stack });
 
-/** One write for many requests' lines. What is left is written out on exit. */
+/** The lines of many requests are written together, and any that are left are written on exit. */
 const IN_BATCHES = { sync: false, minLength: 4096, periodicFlush: 200 };
 
 export const createLog = (level) =>

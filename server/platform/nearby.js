@@ -1,8 +1,8 @@
-// Lists by distance, exact and without a spatial extension. Each table keeps a latitude `band`
-// beside `lng` in a B-tree, and a search reads growing rings until its page is full.
-//
-// A `source` says what to search: `{ table, key = "id", where, bandsPerDegree, box }`. `where` is
-// a condition on that table alone, run on every candidate. `box`, from `inLanes`, picks another index.
+// This file makes exact lists by distance without a spatial extension. Each table keeps a latitude
+// `band` beside `lng` in a B-tree, and a search reads growing rings until its page is full.
+// A `source` says what to search: `{ table, key = "id", where, bandsPerDegree, box }`. `where` is a
+// condition on that table alone, and is run on every candidate. `box`, from `inLanes`, makes the
+// search use another index.
 import { EARTH_RADIUS_M, id, spanInDegrees } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { z } from "zod";
@@ -17,7 +17,7 @@ const LANE_BANDS_PER_DEGREE = 100;
 const position = z.tuple([z.number().min(0).max(1e8), cursorTime, id]);
 const BEFORE_ALL = [-1, "epoch", "00000000-0000-0000-0000-000000000000"];
 
-/** The domain's `distanceBetween`, from `origin` to a row of `table`. */
+/** The SQL form of the domain's `distanceBetween`, from `origin` to a row of `table`. */
 export function distanceSql(table, origin) {
 	const [lat, lng] = [sql.ref(`${table}.lat`), sql.ref(`${table}.lng`)];
 	return sql`${sql.lit(2 * EARTH_RADIUS_M)} * asin(sqrt(least(1,
@@ -34,7 +34,10 @@ export const AREA_PARAMETERS = {
 	lngPerM: "float8",
 };
 
-/** An area, with degrees a metre that make a box hold any circle up to its radius. */
+/**
+ * Describes a search area. `latPerM` and `lngPerM` are degrees for each metre, and are large enough
+ * that a box made with them holds any circle up to the area's radius.
+ */
 export function circleAround({ lat, lng, radiusKm }) {
 	const radiusM = radiusKm * 1000;
 	const span = spanInDegrees({ lat, lng }, radiusM);
@@ -43,7 +46,7 @@ export function circleAround({ lat, lng, radiusKm }) {
 	return { lat, lng, radiusM, latPerM: perMetre(span.lat), lngPerM: perMetre(span.lng) };
 }
 
-/** The sides of the box that holds the first `metres` of a circle. */
+/** Gives the sides of the box that holds everything within `metres` of a circle's centre. */
 export const boxOf = ({ lat, lng, latPerM, lngPerM }, metres) => ({
 	south: sql`(${lat} - ${latPerM}::float8 * ${metres})`,
 	north: sql`(${lat} + ${latPerM}::float8 * ${metres})`,
@@ -58,7 +61,10 @@ function inBands(table, band, perDegree, { south, north, west, east }) {
 		and ${column("lng")} between ${west} and ${east} and ${column("lat")} between ${south} and ${north}`;
 }
 
-/** The `box` of an index on `(key, floor(lat * 100)::int, lng)`, read in the lanes listed. */
+/**
+ * Gives the `box` for an index on `(key, floor(lat * 100)::int, lng)`, which reads only the listed
+ * `lanes`.
+ */
 export const inLanes = (key, lanes) => (table, sides) =>
 	sql`${key} = any(${lanes}) and ${inBands(table, null, LANE_BANDS_PER_DEGREE, sides)}`;
 
@@ -78,7 +84,10 @@ function isWellInside(table, { lat, lng, radiusM }) {
 	return sql`${north} * ${north} + ${east} * ${east} * ${squeeze} < (select 0.999999 * ${reach} ^ 2)`;
 }
 
-/** A condition, served by the source's index: the row lies in the circle, edge included. */
+/**
+ * An SQL condition, served by the source's index, that is true if the row lies in the circle or on
+ * its edge.
+ */
 export const inCircle = (circle, source) => sql`(
 	${inBox(source, boxOf(circle, circle.radiusM))}
 	and (${isWellInside(source.table, circle)} or ${distanceSql(source.table, circle)} <= ${circle.radiusM}))`;
@@ -97,15 +106,16 @@ export const PAGE_PARAMETERS = {
 };
 
 /**
- * What `nearest` needs for the page that `{ lat, lng, radiusKm, cursor, limit }` asks for. The
- * smaller the `share` of rows likely to match, the wider the first ring.
+ * Gives the values that `nearest` needs for the page that `{ lat, lng, radiusKm, cursor, limit }`
+ * asks for. The smaller the `share` of rows that are likely to match, the wider the first ring is.
  */
 export function pageValues(query, share = 1) {
 	const [afterM, afterTime, afterKey] = query.cursor
 		? readCursor(query.cursor, position)
 		: BEFORE_ALL;
 	const circle = circleAround(query);
-	// Every ring reads the disc inside it again, so those of a late page start wider.
+	// Every ring reads the whole disc inside it again, so a page that is far down the list starts
+	// with wider rings.
 	const first = Math.max(FIRST_RING_M / Math.sqrt(share), afterM / 8);
 	const rings = [];
 	for (let width = first; (rings.at(-1) ?? 0) < circle.radiusM; width *= RING_GROWTH)
@@ -120,17 +130,17 @@ export function pageValues(query, share = 1) {
 }
 
 /**
- * A subquery of the nearest rows by distance, then newest, then id: `key, time, distance`, and each
- * row's `place` from 1.
- *
- * A ring is read together with everything inside it. So any ring that fills the page holds the
- * right page, and so does the last, and the answer is the same whichever of them is found. Trying
- * the small ones first only saves time.
+ * A subquery of the nearest rows, ordered by distance, then newest first, then id. It gives
+ * `key, time, distance`, and each row's `place` counted from 1. A ring is read together with
+ * everything inside it, so any ring that fills the page holds the right page, and so does the last
+ * ring. The answer is therefore the same whichever of them is found, and trying the small ones
+ * first only saves time.
  */
 function nearest(values, source) {
 	const { table, key = "id", where } = source;
 	const { rings, radiusM, afterM, afterTime, afterKey, count } = values;
-	// In subqueries, values are hidden from the planner, which then keeps one plan for all calls.
+	// Passing a value through a subquery hides it from the planner, which then keeps one plan for all
+	// calls.
 	const wanted = sql`(select ${count}::int)`;
 
 	// `offset 0` stops PostgreSQL from merging a subquery into its parent, which would work out the
@@ -155,8 +165,8 @@ function nearest(values, source) {
 }
 
 /**
- * One page of a source's rows, each with `distanceM`. `rows` is a select from its table, with any
- * joins, which runs only for the page.
+ * Gives one page of a source's rows, each with `distanceM`. `rows` is a select from the source's
+ * table, with any joins, and is run only for the rows of the page.
  */
 export async function findNearby(ctx, query, { rows, present = (row) => row, ...source }) {
 	const { table, key = "id" } = source;
@@ -175,8 +185,8 @@ export async function findNearby(ctx, query, { rows, present = (row) => row, ...
 }
 
 /**
- * A select of one whole `page` as JSON, where `item` is the JSON text of the row at `near`. It comes
- * in base64, which spares Node decoding its Hangul into a string and encoding it again.
+ * Selects one whole `page` as JSON, where `item` is the JSON text of the row at `near`. The page
+ * comes in base64, which saves Node from decoding its Hangul into a string and encoding it again.
  */
 export function jsonPageOf(values, source, item) {
 	const position = sql`json_build_array(distance, (extract(epoch from time) * 1000)::bigint, key)`;

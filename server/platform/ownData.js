@@ -1,10 +1,11 @@
-// Readers for a feature's `ownData.js`: see features/download/gather.js. Each yields a page of rows
-// at a time, so that other requests are served in between and memory does not grow with the account.
+// These are the readers that a feature's `ownData.js` uses: see features/download/gather.js. Each
+// yields a page of rows at a time, so that other requests are served in between and memory does not
+// grow with the account.
 import { sql } from "kysely";
 
 const PAGE = 100;
 
-/** Columns that only speed up a search. */
+/** These columns only speed up searches, so they are left out of a download. */
 const DERIVED = ["band", "traits", "listRow", "searchText"];
 
 /** The columns of a table's primary key, as a list in SQL. */
@@ -19,9 +20,9 @@ async function keyOf(ctx, table) {
 }
 
 /**
- * Reads the rows that name the user in one of `columns`. They must hold nothing that is another's
- * secret. Only their keys are read at once, since few tables have an index that could page one
- * user's rows in order.
+ * Reads the rows that name the user in one of `columns`. Use it only for rows that hold nobody
+ * else's secrets. All of the keys are read first and the rows then fetched a page at a time, since
+ * few tables have an index that could page one user's rows in order.
  */
 export const rowsNaming = (table, columns, { without = [] } = {}) => {
 	const isShown = ([column]) => !DERIVED.includes(column) && !without.includes(column);
@@ -63,7 +64,7 @@ export const everyPageOf = (list) =>
 		} while (cursor);
 	};
 
-/** All that one of the readers above yields, in one list. */
+/** Gathers everything that one of the readers above yields into one list. */
 export async function collect(pages) {
 	const items = [];
 	for await (const page of pages) items.push(...page);

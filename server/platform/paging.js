@@ -13,11 +13,11 @@ export const cursorTime = z
 
 const writeCursor = (position) => Buffer.from(JSON.stringify(position)).toString("base64url");
 
-/** The same in SQL, from a `json` value. */
+/** The SQL form of `writeCursor`, for a `json` value. */
 export const cursorSql = (position) =>
 	sql`translate(encode(convert_to(${position}::text, 'UTF8'), 'base64'), E'+/=\\n', '-_')`;
 
-/** The position that a cursor holds, checked against a zod schema. */
+/** Reads the position that a cursor holds, and refuses it unless it passes the zod schema. */
 export function readCursor(cursor, schema) {
 	try {
 		const { value, error } = tryCheck(schema, JSON.parse(Buffer.from(cursor, "base64url")));
@@ -28,7 +28,10 @@ export function readCursor(cursor, schema) {
 	throw commonRefusals.invalid_cursor();
 }
 
-/** `{ items, nextCursor }` from up to `limit + 1` rows; the extra one shows that more follow. */
+/**
+ * Makes `{ items, nextCursor }` from up to `limit + 1` rows. The extra row only shows that more
+ * follow.
+ */
 export function toPage(rows, limit, positionOf, present = (row) => row) {
 	const shown = rows.slice(0, limit);
 	return {
@@ -40,8 +43,8 @@ export function toPage(rows, limit, positionOf, present = (row) => row) {
 const timePosition = z.tuple([cursorTime, id]);
 
 /**
- * One page of a select, newest first. `time` and `key` name the columns to order by, such as
- * "posts.createdAt" and "posts.id"; both must be selected under their own names.
+ * Gives one page of a select, newest first. `time` and `key` name the columns to order by, such as
+ * "posts.createdAt" and "posts.id". Both must be selected under their own names.
  */
 export async function newestFirst(select, { cursor, limit }, { time, key, present }) {
 	let page = select

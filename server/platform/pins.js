@@ -1,23 +1,24 @@
-// The map of a list by distance. Its `source` is the list's own: see nearby.js.
+// This file gives the map pins of a list by distance. It takes the same `source` as the list: see
+// nearby.js.
 import { sql } from "kysely";
 import { prepared } from "./database/prepared.js";
 import { boxOf, circleAround, distanceSql, inBox } from "./nearby.js";
 
 export const PIN_CAP = 10_000;
-/** More than √2, so that the box around one span lies within the circle of the next. */
+/** This is more than √2, so that the box around one span lies within the circle of the next. */
 const SPAN_GROWTH = 1.5;
 const SPAN_STEPS = 12;
 
 /**
- * The select of the `map` that `findPins` gives. Counting rows in a box is far cheaper than sorting
- * them by distance, so a crowded map is cut at the first of some growing spans whose box is over
- * the cap.
+ * Selects the `map` that `findPins` gives. Counting the rows in a box is far cheaper than sorting
+ * them by distance. So it tries growing spans, and cuts a crowded map at the first whose box holds
+ * more rows than the cap.
  */
 export function pinsOf(circle, source) {
 	const table = sql.table(source.table);
 	const within = (metres) =>
 		sql`from ${table} where ${inBox(source, boxOf(circle, metres))} and (${source.where})`;
-	// In the order of the index by band, which spares a sort.
+	// Grouping in the order of the index by band saves a sort.
 	const point = source.box ? sql`lng, lat` : sql`band, lng, lat`;
 	// Each `offset 0` keeps a subquery apart from its parent, so that its values are worked out once.
 	return sql`
@@ -39,9 +40,10 @@ export function pinsOf(circle, source) {
 }
 
 /**
- * The JSON text of `{ pins: [[lat, lng, count], …], truncated }`, one pin per distinct point, nearest
- * first. With over `PIN_CAP` rows in range they may stop short of the radius, and `truncated` then
- * says so. It stays text because Node would only parse thousands of pins to write them out again.
+ * Gives the JSON text of `{ pins: [[lat, lng, count], …], truncated }`, with one pin for each
+ * distinct point, nearest first. If more than `PIN_CAP` rows are in range, the pins may stop short
+ * of the radius, and `truncated` says so. It is left as text because Node would only parse
+ * thousands of pins to write them out again.
  */
 export async function findPins(ctx, area, source) {
 	const { rows } = await prepared(pinsOf(circleAround(area), source)).execute(ctx.db);

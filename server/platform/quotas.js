@@ -1,4 +1,5 @@
-// Rates that must hold across nodes and restarts, counted in the database in fixed windows.
+// Quotas are the limits that must hold across nodes and restarts. They are counted in the database,
+// in fixed windows of time.
 import { createHash } from "node:crypto";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
@@ -22,12 +23,13 @@ export const QUOTAS = {
 	listingChanges: { most: 120, windowMs: HOUR_MS },
 };
 
-// Hashed, so the table holds no login or address.
+// The key is hashed, so that the table holds no login ID or address.
 const keyOf = (quota, subject) => createHash("sha256").update(`${quota} ${subject}`).digest("hex");
 
 /**
- * Nodes' clocks differ a little, so some slack is allowed. A window that ends later than that began
- * before the clock was set back, and no longer counts.
+ * Says whether a stored window still applies. One that ends later than a new window would must have
+ * begun before the clock was set back, and no longer counts. Five seconds are allowed for the
+ * difference between nodes' clocks.
  */
 const isCurrent = (now) =>
 	sql`old.resets_at > ${now} and old.resets_at <= excluded.resets_at + interval '5 seconds'`;
@@ -50,8 +52,8 @@ export async function spendQuota(ctx, quota, subject, uses = 1) {
 }
 
 /**
- * For a quota on different things, where the same one again costs nothing. Counts all of `ids` and
- * gives true, or none of them if they would pass the quota.
+ * Spends a quota on distinct things, so an id that was already counted costs nothing. It counts all
+ * of `ids` and gives true or, if they would exceed the quota, counts none and gives false.
  */
 export async function allowsEach(ctx, quota, subject, ids) {
 	if (!ctx.settings.rateLimits) return true;

@@ -9,7 +9,10 @@ import { bearerToken, endedAmong, identify } from "./sessions.js";
 const MAX_FRAME_BYTES = 16 * 1024;
 const HANDSHAKE_MS = 20_000;
 
-/** Takes one frame from each socket in a turn of the event loop, so a flood is no faster than anyone else. */
+/**
+ * Takes only one frame from each socket in a turn of the event loop, so that a client that floods
+ * the server cannot get ahead of the others.
+ */
 class FairSockets extends WebSocketServer {
 	constructor(options) {
 		super({ ...options, allowSynchronousEvents: false });
@@ -24,12 +27,15 @@ export function emitTo(ctx, userIds, event, payload) {
 	ctx.afterCommit(() => ctx.realtime?.emit(userIds, event, payload));
 }
 
-/** The same for `[[userId, payload], …]`. However many they are, other nodes get one message. */
+/**
+ * Does the same as `emitTo` for `[[userId, payload], …]`. Other nodes get a single message, however
+ * many users there are.
+ */
 export function emitEach(ctx, event, payloads) {
 	ctx.afterCommit(() => ctx.realtime?.emitEach(event, payloads));
 }
 
-/** Socket.IO on the HTTP server's port, with the same sessions and refusals as the routes. */
+/** Runs Socket.IO on the HTTP server's port, with the same sessions and refusals as the routes. */
 export function createRealtime(httpServer, ctx, database) {
 	let isClosing = false;
 	const io = new Server(httpServer, {
@@ -90,8 +96,8 @@ export function createRealtime(httpServer, ctx, database) {
 			const user = await identify(ctx, token, proxyAddress(socket.request, isProxy));
 			ctx.limits.spend("read", { userId: user.id });
 			socket.data.user = user;
-			// If the connection closed during the check, no later event will say so, and it would count
-			// against the account's sockets for ever.
+			// A connection that closed during the check is not counted. No later event would release it,
+			// so it would count against the account's sockets for ever.
 			if (socket.conn.readyState === "open") {
 				const release = ctx.limits.hold("sockets", user.id);
 				socket.once("disconnect", release);
@@ -134,7 +140,10 @@ export function createRealtime(httpServer, ctx, database) {
 	return {
 		events,
 
-		/** Handles a client's event. What `handle(user, payload)` returns joins `{ ok: true }`. */
+		/**
+		 * Adds the handler of a client's event. Whatever `handle(user, payload)` returns is merged into
+		 * the `{ ok: true }` that acknowledges it.
+		 */
 		on: (event, { cost, schema }, handle) => events.set(event, { cost, schema, handle }),
 
 		emit(userIds, event, payload) {
@@ -154,8 +163,8 @@ export function createRealtime(httpServer, ctx, database) {
 		},
 
 		/**
-		 * Finishes the events under way, then drops the transports without a goodbye, which tells
-		 * clients to reconnect elsewhere.
+		 * Finishes the events that are under way, and then closes the connections with no disconnect
+		 * message. Clients then reconnect by themselves, perhaps to another node.
 		 */
 		async close() {
 			isClosing = true;

@@ -84,14 +84,14 @@ export const notFound = () => commonRefusals.not_found();
 const INVALID = { ko: "입력한 내용을 확인해 주세요.", en: "Please check what you entered." };
 
 /**
- * Classes 08, 53 and 57P0 are PostgreSQL's lost connection, lack of disk or memory, and shutdown.
- * `pg` gives some no code.
+ * PostgreSQL's error classes 08, 53 and 57P0 mean a lost connection, a lack of disk or memory, and
+ * a shutdown. Some of `pg`'s own errors have no code, so their messages are matched.
  */
 const isDatabaseDown = ({ code, message }) =>
 	/^(08|53|57P0|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/.test(code) ||
 	/Connection terminated|not queryable|timeout exceeded when trying to connect/.test(message);
 
-/** Raised by the `require_living_account` trigger. */
+/** The `require_living_account` trigger raises this error code. */
 const NAMES_DELETED_ACCOUNT = "AC410";
 
 function asRefusal(error) {
@@ -103,7 +103,10 @@ function asRefusal(error) {
 	return isDatabaseDown(error) ? commonRefusals.unavailable() : commonRefusals.internal();
 }
 
-/** The status and `error` body for anything thrown. What is not the caller's fault is logged. */
+/**
+ * Gives the status and the `error` body for anything that was thrown. It logs any error that is not
+ * the caller's fault.
+ */
 export function describeFailure(error, language, log) {
 	if (error instanceof InvalidInput) {
 		return {
@@ -117,7 +120,7 @@ export function describeFailure(error, language, log) {
 	return { status, error: { code, message, ...(field && { fields: { [field]: message } }) } };
 }
 
-/** English if an Accept-Language header names it before Korean; otherwise Korean. */
+/** Gives English if an Accept-Language header names it before Korean, and otherwise Korean. */
 export const languageOf = (header) =>
 	typeof header === "string" && /\b(ko|en)\b/i.exec(header)?.[1].toLowerCase() === "en"
 		? "en"

@@ -1,5 +1,5 @@
-// Socket events between nodes, over PostgreSQL's LISTEN and NOTIFY. The adapter reconnects by
-// itself but never says that events were lost meanwhile, so this watches for that.
+// This file passes socket events between nodes, over PostgreSQL's LISTEN and NOTIFY. The adapter
+// reconnects by itself but never says that events were lost meanwhile, so this watches for that.
 import { createAdapter } from "@socket.io/postgres-adapter";
 import pg from "pg";
 
@@ -14,7 +14,8 @@ export function joinNodes(io, { pool, log, onGap }) {
 
 	const hangUp = () => listener?.removeAllListeners("end").end();
 
-	// Outside the pool: the adapter never gives back a connection that has died.
+	// This connection is made outside the pool, because the adapter never gives back one that has
+	// died.
 	async function connect() {
 		hangUp();
 		if (isClosed) return new Promise(() => {});
@@ -26,12 +27,16 @@ export function joinNodes(io, { pool, log, onGap }) {
 		listener = client;
 		client.on("error", (err) => log.warn({ err }, "socket relay lost"));
 		await client.connect();
-		// Its first query is the adapter's LISTEN.
+		// The first query is the adapter's LISTEN. Any event that was sent before it finished has been
+		// missed.
 		client.once("drain", onGap);
 		return Object.assign(client, { release: hangUp });
 	}
 
-	/** An event could not be passed on, so once the database answers every node must know. */
+	/**
+	 * Runs when an event could not be passed on. Once the database answers again, every node is told
+	 * of the gap.
+	 */
 	function reportLoss(err) {
 		log.warn({ err }, "socket relay failed");
 		if (isClosed) return;

@@ -29,7 +29,7 @@ const findSession = defineStatement(
 		where sessions.token_hash = ${session}`,
 );
 
-/** The `{ id, roles, session }` that a token signs in, or a 401. */
+/** Gives the `{ id, roles, session }` of a token's user, or throws a 401. */
 async function authenticate(ctx, token) {
 	if (typeof token !== "string") throw commonRefusals.unauthorized();
 	const session = hashOf(token);
@@ -48,9 +48,9 @@ async function authenticate(ctx, token) {
 }
 
 /**
- * The same for a caller at `address`. Each bad token counts as one of that address's reads. Past
- * the limit its tokens are looked up one at a time and are not refused outright, because other
- * people behind the same address must still get in.
+ * Authenticates a caller at `address`. Each bad token counts as one of that address's reads. Past
+ * the limit, its tokens are queued and looked up a few at a time. They are not refused outright,
+ * because other people behind the same address must still get in.
  */
 export async function identify(ctx, token, address) {
 	const lookUp = () => authenticate(ctx, token);
@@ -65,7 +65,7 @@ export async function identify(ctx, token, address) {
 	}
 }
 
-/** Those of some sessions that no longer exist. */
+/** Gives those of some sessions that no longer exist. */
 export async function endedAmong(ctx, sessions) {
 	const { rows } = await sql`
 		select unnest(${sessions}::text[]) as session except select token_hash from sessions

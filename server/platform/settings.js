@@ -54,7 +54,7 @@ const environment = z.object({
 
 export const SETTING_NAMES = Object.keys(environment.shape);
 
-/** The checked value, or stops the start with a line for each field at fault. */
+/** Gives the checked value, or stops the server from starting, with a line for each bad field. */
 function checkSettings(schema, input, prefix = "") {
 	const { value, error } = tryCheck(schema, input);
 	if (!error) return value;
@@ -82,7 +82,7 @@ function ratesFrom({ RATES_FILE: file, MINIMUM_HOURLY_WAGE: value }) {
 	return { ...rates, minimumHourlyWage: [override] };
 }
 
-/** The server's settings from environment variables. An empty variable counts as unset. */
+/** Reads the server's settings from environment variables. An empty variable counts as unset. */
 export function readSettings(variables) {
 	// A settings file saved on Windows leaves a carriage return on each value.
 	const given = SETTING_NAMES.map((name) => [name, variables[name]?.trim() || undefined]);

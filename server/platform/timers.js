@@ -4,7 +4,9 @@ import { transact } from "./context.js";
 
 const LONGEST_REST_MS = 500;
 
-/** The server's periodic work. Every task also runs at start, which catches up after downtime. */
+/**
+ * Runs the server's periodic tasks. Every task also runs at start-up, to catch up after downtime.
+ */
 export function createTimers(ctx, database) {
 	const tasks = [];
 	const running = new Map();
@@ -65,12 +67,16 @@ export function createTimers(ctx, database) {
 		every: (name, periodMs, work) => tasks.push({ name, periodMs, work: onOneNode(name, work) }),
 
 		/**
-		 * For a queue. `step(ctx)` takes one batch in a transaction of its own, and runs again for as
-		 * long as it returns true. Every node runs it, so it must lock the rows that it takes.
+		 * Adds a task that works through a queue. `step(ctx)` takes one batch in a transaction of its
+		 * own, and runs again for as long as it returns true. Every node runs it, so it must lock the
+		 * rows that it takes.
 		 */
 		inBatches: (name, periodMs, step) => queues.push({ name, periodMs, work: drain(step) }),
 
-		/** For upkeep that cannot run in a transaction. `work(paced)` passes each of its steps to `paced`. */
+		/**
+		 * Adds a task that cannot run in a transaction. `work(paced)` must pass each of its steps to
+		 * `paced`.
+		 */
 		everyOutsideTransaction: (name, periodMs, work) =>
 			tasks.push({ name, periodMs, work: () => work(paced) }),
 

@@ -9,7 +9,10 @@ import { readHires } from "../hires/reading.js";
 import { offerStatus } from "../offers/expiry.js";
 import { offerExpiry } from "../offers/reading.js";
 
-/** There is one row for each person and post. It is based on the application, if there is one. */
+/**
+ * Selects one row for each person and post, built on the application or, if there is none, on the
+ * offer.
+ */
 const pairs = (ctx) => sql`(
 	select applications.id, applications.created_at, job_post_id, seeker_id, applications.owner_id,
 		applications.post_copy, applications.status as result, applications.id as application_id, resume, note,

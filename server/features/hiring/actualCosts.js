@@ -1,4 +1,5 @@
-// What an owner's month cost at every shop: as planned, and as really worked.
+// This file reports an owner's labour cost for a month at every shop, both as planned and as really
+// worked.
 import {
 	addDays,
 	CLOCK_OUT_GRACE_MS,
@@ -24,12 +25,16 @@ import { recall, remember, versionOf } from "./remembered.js";
 const SUMS = ["plannedCost", "actualCost", "issuedCost", "minutes", "durunuri", "unsettled"];
 const THRESHOLD_DAYS = 28;
 
-/** Each hire of the month, with a `version` that changes whenever anything that its cost rests on does. */
+/**
+ * Lists the hires of the month, each with a `version` that changes whenever anything that its cost
+ * depends on changes.
+ */
 async function versionsOf(ctx, ownerId, range) {
 	const now = ctx.clock.now();
 	const [from, until] = [addDays(range.from, -THRESHOLD_DAYS - 6), addDays(range.to, 7)];
 	const written = (table) => sql`count(*) || ' ' || sum(${versionOf(table)}::bigint)`;
-	// The month in which a stretch ends also rests on its first week, however long ago that was.
+	// The cost of the month in which a stretch ends also depends on the stretch's first week, however
+	// long ago that was.
 	const openingWeeks = sql`(select ${written("shifts")} from jsonb_array_elements(hires.stretches) stretch
 		join shifts on shifts.hire_id = hires.id
 			and coalesce(planned_for, date) - (stretch ->> 'firstDay')::date between 0 and 6
@@ -70,7 +75,9 @@ function thresholdsOf(ctx, book, range) {
 	}
 }
 
-/** A hire's month, as a row for each shop that it was at. */
+/**
+ * Gives a hire's costs for a month, with one row for each shop at which the worker was employed.
+ */
 function costsOf(ctx, book, month) {
 	const [{ hire, sizes }, { rates }] = [book, ctx.settings];
 	const parts = partsOfMonth(book, month, ctx.clock.now(), rates);
@@ -149,7 +156,10 @@ const totalsOf = (costs) => ({
 	isEstimate: costs.some(({ isEstimate }) => isEstimate),
 });
 
-/** The month's totals, and a row for each shop, costliest first. A deleted shop has one if it had staff. */
+/**
+ * Gives the month's totals and a row for each shop, costliest first. A deleted shop has a row only
+ * if it had staff in that month.
+ */
 export async function costReport(ctx, ownerId, month) {
 	const costs = await costsByHire(ctx, ownerId, month);
 	const known = await shopsWithBudgets(ctx, ownerId, month);

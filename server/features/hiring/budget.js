@@ -57,7 +57,10 @@ async function unfilledCosts(ctx, shop, months, exceptPostId) {
 		});
 }
 
-/** A shop's budget, and what its hires and open posts cost in `month` and the months after it. */
+/**
+ * Gives a shop's budget, and what its hires and open posts will cost in each of the 12 months from
+ * `month`.
+ */
 export async function readCommitments(ctx, ownerId, shopId, { month, exceptPostId = null }) {
 	const shop = await ownShop(ctx, ownerId, shopId);
 	const months = Array.from({ length: BUDGET_MONTHS }, (_, index) => addMonths(month, index));

@@ -15,8 +15,8 @@ const refusals = defineRefusals({
 });
 
 /**
- * A saved seeker leaves the list on hiding the profile or blocking the owner, and comes back, with
- * the owner's note, if that is undone.
+ * A saved seeker who hides the profile or blocks the owner leaves the list. If that is undone, the
+ * seeker comes back with the owner's note.
  */
 const shownSaved = (ctx, ownerId) =>
 	ctx.db
@@ -47,8 +47,8 @@ const hiresOf = (ownerId) =>
 	sql`(select * from hires where owner_id = ${ownerId} and first_day is not null)`;
 
 /**
- * Gives one row for each person, with the latest hire. A worker may have chosen not to be asked
- * back.
+ * Lists each worker whom the owner has hired, once, with the latest hire. `canBeAskedBack` is false
+ * if the worker has turned that off.
  */
 export function listPastHires(ctx, ownerId, page) {
 	const latest = sql`(

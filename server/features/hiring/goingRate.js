@@ -5,13 +5,19 @@ import { isOpen } from "../posts/post.js";
 import { chooseIndex } from "../posts/searchIndexes.js";
 import { bitsRuledOut } from "../posts/searchTraits.js";
 
-/** The wage of the post at a rank, from 1, among `{ wage, count }` in ascending order. */
+/**
+ * Gives the wage of the post at a `rank`, counted from 1. `tallies` are `{ wage, count }` in
+ * ascending order of wage.
+ */
 function wageAt(rank, tallies) {
 	let seen = 0;
 	return tallies.find(({ count }) => (seen += count) >= rank).wage;
 }
 
-/** Finds one new shop at a time and stops at `wanted`, where counting them would read every post. */
+/**
+ * Says whether the matching posts come from at least `wanted` shops. It finds one new shop at a
+ * time and then stops, since counting the shops would read every post.
+ */
 async function hasShops(ctx, condition, wanted) {
 	const { rows } = await sql`
 		with recursive found(ids) as (
@@ -24,7 +30,10 @@ async function hasShops(ctx, condition, wanted) {
 	return rows.length > 0;
 }
 
-/** `{ count, p25, median, p75 }` of the open posts in an area, by nearest rank. */
+/**
+ * Gives the going rate of the open posts in an area, as `{ count, p25, median, p75 }`. The
+ * quartiles are taken by nearest rank, and are null if there are too few posts or shops.
+ */
 export async function wageBenchmark(ctx, { category, ...area }) {
 	const ruledOut = bitsRuledOut({ category: category && [category] });
 	const { index, lanes } = chooseIndex({ ruledOut, minWage: 0 });

@@ -1,10 +1,13 @@
-// A shop's hires, as the report and the budget read them.
+// This file reads a shop's hires for the hiring report and the budget.
 import { addMonths, costOfHire, koreanInstant, termsOn } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { sizesOf } from "../shops/sizes.js";
 import { recall, remember, versionOf } from "./remembered.js";
 
-/** Everyone whom an owner ever hired at a shop. Someone hired again may since have changed shops. */
+/**
+ * Selects every hire that an owner has ever made at a shop. The terms history is searched too,
+ * since a worker who was hired again may since have moved to another shop.
+ */
 export const hiresAt = (ctx, { id, ownerId }) =>
 	ctx.db
 		.selectFrom("hires")
@@ -30,7 +33,10 @@ export function hiresDuring(ctx, shop, months) {
 		.execute();
 }
 
-/** What each of some `hires` costs a shop in each of `months`: `{ hire, month, total, isEstimate, terms, stretch }`. */
+/**
+ * Gives what each of some `hires` costs a shop in each of the `months`, as
+ * `{ hire, month, total, isEstimate, terms, stretch }`.
+ */
 export async function costsOfHires(ctx, shop, hires, months) {
 	const place = { shopId: shop.id, sizes: await sizesOf(ctx, shop.id) };
 	const asked = JSON.stringify([place, months]);
@@ -50,7 +56,9 @@ export async function costsOfHires(ctx, shop, hires, months) {
 export const plannedCosts = async (ctx, shop, months) =>
 	costsOfHires(ctx, shop, await hiresDuring(ctx, shop, months), months);
 
-/** Each decision to hire that still stood at the instant `end`, as `{ at, terms }`. */
+/**
+ * Lists each decision to hire that had not been cancelled by the instant `end`, as `{ at, terms }`.
+ */
 function decisionsOf(hire, end) {
 	const standing = hire.stretches.map((stretch) => ({
 		at: new Date(stretch.hiredAt),

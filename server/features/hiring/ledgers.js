@@ -1,4 +1,5 @@
-// The two spreadsheets that an accountant asks for.
+// This file writes the two spreadsheets that an accountant asks for: the wage ledger and the hours
+// worked.
 import {
 	daysOfMonth,
 	isDisputed,
@@ -84,7 +85,10 @@ function ledgerRow({ heading, figures, paidAt, ...payslip }) {
 	};
 }
 
-/** The wage ledger (임금대장): a row for each payslip that stands and whose period ends in the month. */
+/**
+ * Writes the wage ledger (임금대장). It has a row for each payslip whose period ends in the month,
+ * unless the payslip has been replaced.
+ */
 export async function wageLedger(ctx, ownerId, { month, shopId }, language) {
 	const { from, to } = daysOfMonth(month);
 	const payslips = await ctx.db
@@ -117,7 +121,10 @@ const NOTES = columns({
 	total: ["합계", "Total"],
 });
 
-/** Each person's shifts, then that person's total. One whose hours are unknown has a row that says so. */
+/**
+ * Writes each worker's shifts, followed by that worker's total. A shift whose hours are unknown or
+ * disputed has a note that says so.
+ */
 export async function workHours(ctx, ownerId, { month, shopId }, language) {
 	const range = daysOfMonth(month);
 	const hires = await selectHires(ctx)

@@ -18,9 +18,10 @@ import {
 } from "../talent/nearPost.js";
 
 /**
- * Counts of the people within `widestKm` who would be recommended if they shared a day with the
- * post, grouped by whether they are within its own radius. Those who are not recommended as it
- * stands are also grouped by `missedDays`, the bits of the days on which they are free.
+ * Counts the seekers within `widestKm` who would be recommended for the post if they shared a
+ * weekday with it. They are grouped by whether they are within the post's own radius. Those who
+ * lack only that shared day are also grouped by `missedDays`, the bits of the days on which they
+ * are free.
  */
 async function countCandidates(ctx, shop, post, widestKm) {
 	const { days, ...others } = traitsOf(post);

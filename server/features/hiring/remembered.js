@@ -24,7 +24,10 @@ export function recall(ctx, key, version) {
 	return known?.version === version ? known.result : undefined;
 }
 
-/** A transaction may write a row twice under one version, so nothing read within one is kept. */
+/**
+ * Caches a result and gives it back. Nothing is cached within a transaction, which could write a
+ * row twice under the same version.
+ */
 export function remember(ctx, key, version, result) {
 	if (!ctx.db.isTransaction) cacheOf(ctx).set(key, { version, result });
 	return result;

@@ -21,7 +21,7 @@ const COLUMNS = {
 
 const TOTAL = { ko: "합계 (시간은 중간값)", en: "Total (times are medians)" };
 
-/** A row for each post, then the totals. */
+/** Writes a row for each post, and then a row of totals. */
 export function reportAsCsv({ posts, ...report }, language) {
 	const rows = posts.map((post) => ({
 		...post,

@@ -5,8 +5,8 @@ import { notBlocked } from "../blocks/blocks.js";
 const STAFF_SHOWN = 50;
 
 /**
- * The costliest hires among a month's `costs` that could be ended early. A worker's name is left
- * out if there is a block.
+ * Lists the costliest hires among a month's `costs`. Same-day hires are left out, since they cannot
+ * be ended early. A worker's name is left out if there is a block.
  */
 export async function staffAmong(ctx, ownerId, costs) {
 	const shown = costs

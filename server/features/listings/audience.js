@@ -4,7 +4,10 @@ import { tellChanged } from "../../platform/topics.js";
 import { notify } from "../notices/notify.js";
 import { isVisibleTo } from "./visibility.js";
 
-/** Those who saved a listing or are chatting about it, and may still see it. */
+/**
+ * Gives the ids of a listing's followers: the buyers who saved it or are chatting about it, and who
+ * may still see it.
+ */
 async function followersOf(ctx, id) {
 	const { rows } = await sql`
 		select follower.id from listings, (
@@ -63,7 +66,10 @@ export async function tellOfChange(ctx, before, after) {
 	await tellOfStatus(ctx, followers, before, after);
 }
 
-/** Call it before deleting the listing, while its followers can still be found. */
+/**
+ * Tells a listing's followers that it is being deleted. Call it before the deletion, while they can
+ * still be found.
+ */
 export async function tellOfRemoval(ctx, listing) {
 	const followers = await followersOf(ctx, listing.id);
 	// Nobody is told when a finished deal is deleted, since they have already heard that it is over.

@@ -54,11 +54,11 @@ async function findListing(ctx, viewerId, id) {
 
 const present = ({ viewed, ...row }) => concealDetail(row);
 
-/** The whole of a listing, as far as this viewer may know it. */
+/** Reads a listing's details, leaving out whatever is concealed from this viewer. */
 export const readListing = async (ctx, viewerId, id) =>
 	present(await findListing(ctx, viewerId, id));
 
-/** Reads a listing, and counts each viewer but the seller once. */
+/** Reads a listing and counts the view. Each viewer is counted once, and the seller not at all. */
 export async function viewListing(ctx, viewerId, id) {
 	const row = await findListing(ctx, viewerId, id);
 	if (!row.viewed && row.ownerId !== viewerId) await markViewed(ctx, viewerId, id);

@@ -17,7 +17,7 @@ const enquiries = (ctx, id) =>
 const isGoing = (ownerId) =>
 	sql`(threads.ended_at is null and guest.deleted_at is null and ${notBlocked(ownerId, "guest.id")})`;
 
-/** The chats about a listing that its seller can still answer. Each `id` is a thread's. */
+/** Lists the chats about a listing that its seller can still answer. Each `id` is a thread's id. */
 export async function listEnquirers(ctx, ownerId, id, page) {
 	await ownListing(ctx, ownerId, id);
 	return newestFirst(
@@ -30,7 +30,10 @@ export async function listEnquirers(ctx, ownerId, id, page) {
 	);
 }
 
-/** Gives one enquirer the address, photos and seller, for good. Doing it again changes nothing. */
+/**
+ * Reveals the address, photos and seller to one enquirer. It cannot be undone, and repeating it
+ * changes nothing.
+ */
 export const revealListing = (ctx, ownerId, id, threadId) =>
 	transact(ctx, async (ctx) => {
 		const { title } = await ownListing(ctx, ownerId, id);

@@ -1,16 +1,19 @@
 // Searching in growing rings is slow when the listings are far away: from Busan, the first ring
-// that touches Seoul holds all of Seoul. This picks out the few listings that can be on the page,
-// one latitude band at a time.
+// that touches Seoul holds all of Seoul. So this file picks out the few listings that can be on the
+// page, one latitude band at a time.
 import { EARTH_RADIUS_M } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { prepared } from "../../platform/database/prepared.js";
 import { distanceSql, pageValues } from "../../platform/nearby.js";
 
 const SPANS_M = [100_000, 300_000, Infinity];
-/** Allows for rounding at the edge of a circle. */
+/** This margin allows for rounding at the edge of a circle. */
 const SLACK_M = 1;
 
-/** The `status` and `band` of every band within `metres` that holds a listing, found by skipping. */
+/**
+ * Selects the `status` and `band` of every band within `metres` that holds a listing. It jumps
+ * through the index from each such band to the next.
+ */
 function occupiedBands({ lat, latPerM }, metres, { statuses, bandsPerDegree }) {
 	const [south, north] = [-1, 1].map((side) =>
 		Math.floor((lat + side * latPerM * metres) * bandsPerDegree),
@@ -28,8 +31,9 @@ const inLane = ({ where }) =>
 	sql`listings.status = lane.status and listings.band = lane.band and (${where})`;
 
 /**
- * A distance within which a whole page is sure to lie, or undefined if too few bands within `metres`
- * hold matches. In a band, the listings nearest in longitude are the nearest or close to it.
+ * Gives a distance within which a whole page is sure to lie, or undefined if the bands within
+ * `metres` hold too few matches. It measures only the listings of each band that are nearest in
+ * longitude, since those are the nearest or close to it.
  */
 async function boundOfPage(ctx, page, metres, source) {
 	const distance = distanceSql("listings", page);
@@ -44,11 +48,15 @@ async function boundOfPage(ctx, page, metres, source) {
 	return rows[0]?.distance;
 }
 
-/** The matches from the page's cursor out to `metres`, reading in each band only the circle's chord. */
+/**
+ * Gives the ids of the matches from the page's cursor out to `metres`. In each band it reads only
+ * the stretch of longitude that the circle covers.
+ */
 async function idsWithin(ctx, page, metres, source) {
 	const half = sql.lit(0.5 / source.bandsPerDegree);
 	const middle = sql`(lane.band::float8 / ${sql.lit(source.bandsPerDegree)} + ${half})`;
-	// The haversine formula, solved for longitude with the band's most generous latitudes.
+	// This is the haversine formula solved for longitude. It takes the latitudes in the band that
+	// give the widest answer, so that no listing is missed.
 	const halfChord = sql`degrees(2 * asin(sqrt(least(1, greatest(0,
 		(${Math.sin(metres / EARTH_RADIUS_M / 2) ** 2}::float8
 			- sin(radians(greatest(0, abs(${middle} - ${page.lat}) - ${half})) / 2) ^ 2)
@@ -62,7 +70,10 @@ async function idsWithin(ctx, page, metres, source) {
 	return rows.map(({ id }) => id);
 }
 
-/** The ids of a few listings that include all of the page that `query` asks for. */
+/**
+ * Gives the ids of a small set of listings that is sure to include the whole page that `query` asks
+ * for.
+ */
 export async function candidatesFarAway(ctx, query, source) {
 	const page = pageValues(query);
 	let bound;

@@ -23,7 +23,9 @@ const PRICES_KEPT = 20;
 const ownedBy = (ctx, ownerId, id) =>
 	ctx.db.selectFrom("listings").where("id", "=", id).where("ownerId", "=", ownerId);
 
-/** A seller's own listing as it was entered, locked for the present transaction. */
+/**
+ * Reads a seller's own listing with its exact position, and locks it for the present transaction.
+ */
 export async function ownListing(ctx, ownerId, id) {
 	const { exactLat, exactLng, ...row } = await ownedBy(ctx, ownerId, id)
 		.selectAll()
@@ -33,8 +35,8 @@ export async function ownListing(ctx, ownerId, id) {
 }
 
 /**
- * The listing's details from which a chat about it is opened. The lock stops `confidential` from
- * changing meanwhile.
+ * Reads the details of a listing that are needed to open a chat about it. The lock stops
+ * `confidential` from changing meanwhile.
  */
 export const listingForEnquiry = (ctx, viewerId, id) =>
 	visibleListing(ctx, viewerId, id)
@@ -56,7 +58,10 @@ function pricesAfter(stored, listing, at) {
 	return [...earlier, { price, at, ...(costsRose && { costsRose }) }].slice(-PRICES_KEPT);
 }
 
-/** Any change by the seller also confirms that the listing still stands. */
+/**
+ * Gives the columns to store. Any change by the seller also confirms that the listing is still
+ * available.
+ */
 function columnsFor(ctx, listing, stored) {
 	const now = ctx.clock.now();
 	return {
@@ -142,7 +147,7 @@ export async function changeListing(ctx, ownerId, id, { reservedThreadId, ...cha
 	});
 }
 
-/** Deletes a listing, whoever owns it. Its chats stay. */
+/** Deletes a listing, without checking who owns it. Its chats are kept. */
 export const removeListing = (ctx, id) =>
 	transact(ctx, async (ctx) => {
 		const row = ctx.db.selectFrom("listings").selectAll().where("id", "=", id).forUpdate();

@@ -1,4 +1,5 @@
-// What is stored for each viewer of a listing: whether it was seen or saved, and the checklist.
+// A mark is what is stored for each viewer of a listing: whether the viewer has seen or saved it,
+// and the viewer's checklist.
 import { sql } from "kysely";
 import { prepared } from "../../platform/database/prepared.js";
 import { newestFirst } from "../../platform/paging.js";

@@ -5,7 +5,10 @@ import { deliver, draftOf } from "../notices/notify.js";
 /** The embedded database has one connection, so a backlog is worked off over several runs. */
 const BATCH = 200;
 
-/** Asks each seller, once, whether a listing last confirmed 30 days ago still stands. */
+/**
+ * Asks the seller whether a listing is still available, once, when it was last confirmed 30 days
+ * ago.
+ */
 export async function askForConfirmations(ctx) {
 	const due = new Date(ctx.clock.now() - CONFIRM_LISTING_AFTER_MS);
 	const { rows } = await sql`

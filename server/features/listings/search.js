@@ -39,8 +39,8 @@ const amongIds = (ids) => ({
 });
 
 /**
- * Growing rings read the same rows again and again when too few match to fill a page. So a wide
- * search first looks for matches anywhere, and if they are few, measures only those.
+ * When too few listings match to fill a page, growing rings read the same rows again and again. So
+ * a wide search first looks for matches anywhere and, if they are few, measures only those.
  */
 async function sourceFor(ctx, viewerId, query) {
 	const source = { ...LISTINGS_TABLE, where: matching(viewerId, query) };
@@ -59,7 +59,8 @@ export async function searchListings(ctx, viewerId, query) {
 		);
 	const source = await sourceFor(ctx, viewerId, query);
 	if (source.box || query.radiusKm <= WIDE_FROM_KM) return pageOf(source);
-	// If a page has another page after it, a wider radius would not change it.
+	// If the near search fills the page and has more to follow, a wider radius would give the same
+	// page.
 	const near = await pageOf(source, WIDE_FROM_KM);
 	if (near.nextCursor) return near;
 	return pageOf(

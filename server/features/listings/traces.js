@@ -48,7 +48,10 @@ async function renamePhotos(ctx, before, { id, ownerId, photoUrls }) {
 	);
 }
 
-/** Turning confidential leaves earlier chats as they are: those enquirers already know the seller. */
+/**
+ * Updates a listing's traces after a change. When a listing becomes confidential, its earlier chats
+ * are left as they are, since those enquirers already know the seller.
+ */
 export async function updateTraces(ctx, before, after) {
 	if (after.title !== before.title) await retitle(ctx, after);
 	if (before.confidential && !after.confidential) await revealToAll(ctx, after);

@@ -1,10 +1,14 @@
-// Who may see a listing, and how much of it. Every answer about a listing is built here.
+// This file decides who may see a listing, and how much of it. Every answer about a listing is
+// built here.
 import { withoutSecrets } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { notBlocked } from "../blocks/blocks.js";
 import { notHeld } from "../holds/holds.js";
 
-/** The viewer is an id, or a column that holds one. */
+/**
+ * An SQL condition that is true if a listing is concealed from the viewer, who is given as an id or
+ * as a column that holds one.
+ */
 const isConcealedFrom = (viewer) => sql`(
 	listings.confidential and listings.owner_id <> ${viewer} and not exists (
 		select from threads where threads.subject_id = listings.id
@@ -45,7 +49,10 @@ const ROW_FIELDS = [
 	"photoUrls",
 ];
 
-/** Listings as rows of a list, joined to the viewer's own `marks`. Pass each through `conceal`. */
+/**
+ * Selects listings as the rows of a list, joined to the viewer's own `marks`. The caller must pass
+ * each row through `conceal`.
+ */
 export const listingRows = (ctx, viewerId) =>
 	ctx.db
 		.selectFrom("listings")
@@ -64,10 +71,16 @@ export const listingRows = (ctx, viewerId) =>
 
 export const conceal = (row) => (row.concealed ? withoutSecrets(row) : row);
 
-/** The exact point replaces the shown one only for those who may know it. */
+/**
+ * Conceals a listing's details or, for a viewer who may know them, puts the exact point in place of
+ * the rounded one.
+ */
 export const concealDetail = ({ exactLat, exactLng, ...detail }) =>
 	detail.concealed ? conceal(detail) : { ...detail, lat: exactLat, lng: exactLng };
 
-/** A select of one listing, with no columns yet, that is empty if the viewer may not see it. */
+/**
+ * Starts a select of one listing, with no columns yet. It finds nothing if the viewer may not see
+ * the listing.
+ */
 export const visibleListing = (ctx, viewerId, id) =>
 	ctx.db.selectFrom("listings").where("listings.id", "=", id).where(isVisibleTo(viewerId));

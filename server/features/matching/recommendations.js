@@ -7,7 +7,7 @@ import { withinProfilesRead } from "../talent/profilesRead.js";
 import { topMatches } from "./topMatches.js";
 
 /**
- * The best matches for a post, each with the status of that seeker's application to it and offer of
+ * Gives the best matches for a post, each with the status of that seeker's application and offer on
  * it.
  */
 export async function recommendTalent(ctx, ownerId, postId, { radiusKm }) {

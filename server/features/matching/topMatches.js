@@ -1,5 +1,6 @@
-// A score is a tier, earned by category, period and days, plus up to 20 for nearness. So the best
-// scores can only belong to people close by, and the search widens only while places are unfilled.
+// A score is a tier of points for category, period and days, plus up to 20 for nearness. The best
+// scores can therefore only belong to seekers close by, so the search widens only while the list is
+// not yet full.
 import {
 	LOWEST_SHOWN_SCORE,
 	RECOMMENDATION_COUNT,
@@ -12,16 +13,17 @@ import { nearnessPoints, seekersNear, traitPoints, traitsOf } from "../talent/ne
 
 const BEST_SCORE = Object.values(SCORE_WEIGHTS).reduce((sum, weight) => sum + weight);
 /**
- * Each pass finds the best scores above its floor, and reads only as far out as such a score can
- * live. The first three floors cover the top tier (80 to 100) within a twentieth, a tenth and a fifth
- * of a seeker's radius, which is enough in a city. The next two add the middle tiers, and only the
- * nearest of the crowded lowest one (40 to 60). The floors change the speed and never the answer.
+ * Each pass finds the best scores at or above its floor, and reads only as far out as a seeker with
+ * such a score can live. The first three floors cover the top tier (80 to 100) within a twentieth,
+ * a tenth and a fifth of a seeker's radius, which is enough in a city. The next two add the middle
+ * tiers, and only the nearest seekers of the crowded lowest tier (40 to 60). The floors affect the
+ * speed and never the answer.
  */
 const FLOORS = [99, 98, 96, 58.5, 57, LOWEST_SHOWN_SCORE];
 
 const passes = sql.join(
 	FLOORS.map((floor) => {
-		// The margin keeps rounding from losing a score that lies on a floor.
+		// The small margin stops rounding from losing a score that lies exactly on a floor.
 		const shareOfRadius = Math.min(1, (BEST_SCORE - floor) / SCORE_WEIGHTS.distance + 1e-9);
 		return sql.raw(`(${floor}::float8, ${shareOfRadius}::float8)`);
 	}),
@@ -33,7 +35,7 @@ const bestMatches = defineStatement(
 		const { category, period, days } = given;
 		const tier = traitPoints({ category, period, days });
 		const count = sql.lit(RECOMMENDATION_COUNT);
-		// No more than the distance, and far cheaper to work out.
+		// This is never more than the true distance, and is far cheaper to work out.
 		const leastM = sql`greatest(abs(lat - ${given.lat}) / ${given.latPerM}, abs(lng - ${given.lng}) / ${given.lngPerM})`;
 		const mayPass = sql`visible and ${tier} + ${sql.lit(SCORE_WEIGHTS.distance)} >= pass.floor
 			and ${tier} + ${nearnessPoints(leastM)} >= pass.floor`;
@@ -44,8 +46,9 @@ const bestMatches = defineStatement(
 				lateral (select ${tier} + ${nearnessPoints(sql`distance`)} as score) scored
 			where score >= pass.floor order by score desc, distance, user_id limit ${count})`;
 
-		// A pass that finds a full list has the right answer, and so does the last, so the order of the
-		// passes only saves time. `offset 0` keeps `hits` from being worked out at each mention.
+		// Any pass that finds a full list has the right answer, and so does the last pass, so their
+		// order only saves time. `offset 0` stops PostgreSQL from working out `hits` again at each
+		// mention.
 		return sql`
 			select seeker_id, distance_m from rows from (unnest((
 				select hits from (
@@ -57,8 +60,8 @@ const bestMatches = defineStatement(
 );
 
 /**
- * The best visible profiles for a post, as `[{ seekerId, distanceM }]` by score, then distance,
- * then id. `post` needs `lat`, `lng`, `category`, `period` and `weekdays`.
+ * Gives the visible profiles that best match a post, as `[{ seekerId, distanceM }]` ordered by
+ * score, then distance, then id. `post` needs `lat`, `lng`, `category`, `period` and `weekdays`.
  */
 export const topMatches = (ctx, post, { viewerId, radiusKm }) =>
 	bestMatches(ctx, {

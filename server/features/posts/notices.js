@@ -8,7 +8,10 @@ const post = sql`
 		and (not posts.held or posts.owner_id = notices.user_id)
 		and ${notBlocked(sql.ref("notices.userId"), "posts.ownerId")}`;
 
-/** A condition on `notices`: its post has been deleted, alone or with its shop. */
+/**
+ * An SQL condition on `notices` that is true if the reader can no longer see the post, because it
+ * was deleted, is held, or belongs to a blocked owner.
+ */
 export const postIsGone = () => sql`not exists (${post})`;
 
 const postIsNotOpen = (ctx) =>

@@ -1,13 +1,13 @@
-// What other features need of a post.
+// These are the conditions and queries on posts that other features use.
 import { postRecord, postStatusAt, VENUES } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { notFound } from "../../platform/refusals.js";
 import { refreshCandidates } from "./audience.js";
 
 /**
- * An SQL condition on `posts`. A post whose time has passed counts as closed at once, before a
- * timer has stored that. While a post or its shop is under a hold, the database stores "held" in
- * place of "open".
+ * An SQL condition that is true of an open post. A post whose time has passed counts as closed at
+ * once, before a timer has stored that. A held post is not open either, because the database stores
+ * "held" in place of "open" while the post or its shop is under a hold.
  */
 export const isOpenAt = (now) => sql`(posts.status = 'open' and posts.closes_at > ${now})`;
 
@@ -17,7 +17,10 @@ export const isOpen = (ctx) => isOpenAt(ctx.clock.now());
 export const isOpenOrHeld = (ctx) =>
 	sql`(posts.status in ('open', 'held') and posts.closes_at > ${ctx.clock.now()})`;
 
-/** What the API gives of a post. The table's other columns serve its indexes. */
+/**
+ * These are the columns of a post that the API gives. The table's other columns only speed up
+ * searches.
+ */
 export const POST_COLUMNS = [
 	"id",
 	...Object.keys(postRecord.fields),
@@ -34,13 +37,16 @@ export const POST_COLUMNS = [
 	"shopChecked",
 ];
 
-/** A post with the status that it has now. */
+/** Gives a post with its status as of now. A held post is shown to its owner as open. */
 export function presentPost(ctx, post) {
 	const status = post.status === "held" ? "open" : post.status;
 	return { ...post, status: postStatusAt({ ...post, status }, ctx.clock.now()) };
 }
 
-/** An owner's post, or a 404. With `lock`, nothing else changes it until the transaction ends. */
+/**
+ * Reads an owner's post, or throws a 404. With `lock`, nothing else can change it until the
+ * transaction ends.
+ */
 export async function ownPost(ctx, ownerId, id, { lock = false } = {}) {
 	const post = await ctx.db
 		.selectFrom("posts")
@@ -80,7 +86,7 @@ export async function closePosts(ctx, condition, changes) {
 	return closed;
 }
 
-/** Deletes a post for everyone. Its row stays for its owner's hiring report. */
+/** Deletes a post for everyone. Its row is kept for the owner's hiring report. */
 export const removePost = (ctx, id) =>
 	closePosts(ctx, sql`id = ${id} and deleted_at is null`, { deletedAt: ctx.clock.now() });
 
@@ -92,7 +98,10 @@ const copiedFrom = (shop) => ({
 	lng: shop.lng,
 });
 
-/** The columns of a post that its shop decides. `adultsOnly` is the owner's own choice. */
+/**
+ * Gives the columns of a post that come from its shop. The `adultsOnly` passed in is the owner's
+ * own choice, which a drink-led shop overrides.
+ */
 export function columnsFromShop(shop, { adultsOnly }) {
 	const adultsOnlyByShop = Boolean(VENUES[shop.category].drinkLed) && !adultsOnly;
 	return { ...copiedFrom(shop), adultsOnly: adultsOnly || adultsOnlyByShop, adultsOnlyByShop };

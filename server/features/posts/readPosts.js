@@ -26,7 +26,10 @@ const recordView = (ctx, postId, viewerId) =>
 		select id, ${viewerId}, ${ctx.clock.now()} from posts where id = ${postId} for key share
 		on conflict do nothing`.execute(ctx.db);
 
-/** Only its owner sees a draft or a held post. A guest, whose id is null, sees only open ones. */
+/**
+ * Selects the posts that a viewer may see. Only its owner sees a draft or a held post, and a guest,
+ * whose id is null, sees only open ones.
+ */
 export const visiblePosts = (ctx, viewerId) =>
 	livePosts(ctx)
 		.where(

@@ -1,4 +1,5 @@
-// Home's searches. Each is compiled once for each index, since they are the server's busiest.
+// This file holds the Home screen's searches. They are the server's busiest queries, so each is
+// compiled only once for each index.
 import { CATEGORIES, keywordsOf, POST_COUNT_CAP, tradesWanted } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { defineStatement } from "../../platform/database/statement.js";
@@ -42,7 +43,10 @@ const passing = ({ viewerId, now, ruledOut, minWage, narrowed, specialties }) =>
 	and (traits & ${narrowed} = 0 or specialty = any(${specialties}))
 	and ${isOpenAt(now)} and ${notBlocked(viewerId, "posts.ownerId")}`;
 
-/** The values of FILTER_PARAMETERS and any keywords, with the `index` by position that suits them and its `lanes`. */
+/**
+ * Turns filters into the values of FILTER_PARAMETERS and of any keywords. It also picks the `index`
+ * by position that suits them, and the `lanes` to read in it.
+ */
 function planSearch(ctx, viewerId, filters) {
 	const { categories, narrowed, specialties } = tradesWanted(filters);
 	const ruledOut = bitsRuledOut({ ...filters, category: categories });
@@ -72,8 +76,9 @@ const sampleFor = (ctx, viewerId, filters) =>
 	sampleRows(ctx, { ...circleAround(filters), ...planSearch(ctx, viewerId, filters).values });
 
 /**
- * Gives `(ctx, viewerId, filters, sample) => rows`, run on the index that suits the filters. `wantedBy`
- * says after how many matches the search stops. A search by keyword takes its own sample if given none.
+ * Builds a search, `(ctx, viewerId, filters, sample) => rows`, that runs on the index which suits
+ * the filters. `wantedBy` says after how many matches the search stops. A search by keyword needs a
+ * sample of posts, and takes one itself if it is given none.
  */
 function defineSearch({ parameters, valuesOf, wantedBy }, build) {
 	const types = { ...parameters, ...FILTER_PARAMETERS };
@@ -125,7 +130,7 @@ const listRows = defineSearch(
 	(given, source) => jsonPageOf(given, source, rowWithDistance),
 );
 
-/** One page of open posts by distance, as JSON bytes. */
+/** Gives one page of open posts by distance, as the bytes of its JSON. */
 export async function searchPosts(ctx, viewerId, query) {
 	const [{ page }] = await listRows(ctx, viewerId, query);
 	return Buffer.from(page, "base64");

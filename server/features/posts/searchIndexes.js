@@ -1,4 +1,5 @@
-// Which of the posts' indexes serves a search for posts. The choice never changes the answer.
+// This file chooses the index that serves a search for posts. The choice affects the speed and
+// never the answer.
 import { CATEGORIES, PERIODS, SPECIALTIES, WEEKDAYS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { inLanes } from "../../platform/nearby.js";
@@ -11,7 +12,7 @@ const WAGE_LANE = { width: 1000, lowest: 10, highest: 30 };
 const withEachPeriod = (lanes) =>
 	lanes.flatMap((lane) => PERIODS.map((period) => lane | bitsOf([period])));
 
-/** An index whose lanes are the values that the trait bits of `mask` can take. */
+/** Describes an index whose lanes are the values that the trait bits in `mask` can take. */
 function byTraits(mask, everyLane) {
 	return {
 		key: sql`(traits & ${sql.lit(mask)})`,
@@ -28,7 +29,10 @@ const everyWeek = WEEKDAYS.reduce(
 	[0],
 );
 
-/** `narrow(search)` gives the lanes that hold every match, and a guess at their share of posts. */
+/**
+ * Each index's `narrow(search)` gives the `lanes` that hold every match, and a guess at the `share`
+ * of all posts that are in them. It gives null if the index is of no use to the search.
+ */
 const LANE_INDEXES = [
 	byTraits(KIND_BITS, withEachPeriod(CATEGORIES.map((category) => bitsOf([category])))),
 	byTraits(WEEK_BITS, withEachPeriod(everyWeek)),
@@ -44,7 +48,8 @@ const LANE_INDEXES = [
 		narrow({ minWage }) {
 			const { width, lowest, highest } = WAGE_LANE;
 			const first = Math.min(Math.floor(minWage / width), highest);
-			// Wages crowd near the legal minimum: each lane above it holds about half of the last.
+			// Most wages are near the legal minimum, so each lane above it is assumed to hold half as
+			// many posts as the one below.
 			const share = 2 ** (lowest + 1 - first);
 			if (share >= 1) return null;
 			return {
@@ -60,7 +65,7 @@ const PLAIN_INDEX = { type: "int[]", box: () => undefined };
 
 export const INDEXES = [PLAIN_INDEX, ...LANE_INDEXES];
 
-/** The `index` likely to read the fewest posts, with the `lanes` to read in it. */
+/** Gives the `index` that is likely to read the fewest posts, and the `lanes` to read in it. */
 export function chooseIndex(search) {
 	let best = { index: PLAIN_INDEX, lanes: null, share: 1 };
 	for (const index of LANE_INDEXES) {

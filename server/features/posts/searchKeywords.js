@@ -1,11 +1,15 @@
-// The keywords of a search for posts. A rare word is quickest to find through migration 030's index
-// of letter pairs, and a common one by reading outward from the origin until the page is full.
+// This file searches posts by keyword. A rare word is quickest to find through migration 030's
+// index of letter pairs, and a common one by reading outward from the origin until the page is
+// full.
 import { sql } from "kysely";
 import { defineStatement } from "../../platform/database/statement.js";
 import { AREA_PARAMETERS, boxOf } from "../../platform/nearby.js";
 
 const SAMPLE = 300;
-/** A post met by position costs a look-up of its text, which is about two reads through the index. */
+/**
+ * A post that is found by position needs a look-up of its text, which costs about as much as two
+ * matches from the index of letter pairs.
+ */
 const LOOK_UP_COST = 2;
 
 export const KEYWORD_PARAMETERS = {
@@ -31,9 +35,9 @@ function keysOfWord(word) {
 const patternOf = ({ word }) => `%${word.replace(/[%_\\]/g, "\\$&")}%`;
 
 /**
- * The values of KEYWORD_PARAMETERS, for the domain's `keywordsOf` within some `categories`. A word
- * that names a trade also matches that trade's posts, so it goes in `words`. The others need only be
- * in the text, which `patterns` test far more cheaply.
+ * Turns the result of the domain's `keywordsOf`, within some `categories`, into the values of
+ * KEYWORD_PARAMETERS. A word that names a trade also matches that trade's posts, so it goes in
+ * `words`. Any other word only has to occur in the text, which `patterns` test far more cheaply.
  */
 export function keywordValues(keywords, categories) {
 	const tradeWords = keywords.filter(({ trades }) => trades.length > 0);
@@ -48,7 +52,7 @@ export function keywordValues(keywords, categories) {
 	};
 }
 
-/** The domain's `hasKeywords`, for a row of `posts`. */
+/** The SQL form of the domain's `hasKeywords`, for a row of `posts`. */
 const hasWords = ({ patterns, words, wordTrades }) => sql`(
 	posts.search_text like all(${patterns}) and (cardinality(${words}) = 0 or not exists (
 		select from generate_subscripts(${words}, 1) place
@@ -68,7 +72,7 @@ const isNear = (circle) => between("posts", boxOf(circle, circle.radiusM));
 export const lookUpWords = (given) => sql`(
 	select (select ${hasWords(given)} from posts where posts.id = met.id) from (select posts.id) met)`;
 
-/** `build(source)`'s select, over the posts that the index of letter pairs finds. */
+/** Runs the select from `build(source)` over the posts that the index of letter pairs finds. */
 export const amongMatches = (given, where, build) => sql`
 	with matches as materialized (
 		select id, lat, lng, created_at from (
@@ -78,8 +82,9 @@ export const amongMatches = (given, where, build) => sql`
 	${build({ table: "matches", where: sql`true`, box: between })}`;
 
 /**
- * Gives `(ctx, values) => sample`: among a few hundred posts, how many of each category hold the
- * words, how many are near and pass the other filters, and how many are both.
+ * Builds a query, `(ctx, values) => sample`, over a few hundred posts. For each category it counts
+ * the posts that hold the words, those that are near and pass the other filters, and those that do
+ * both.
  */
 export const defineSample = (filterParameters, passing) =>
 	defineStatement(
@@ -97,8 +102,9 @@ export const defineSample = (filterParameters, passing) =>
 	);
 
 /**
- * `{ isRare, share }` within some `categories`: whether the index of letter pairs is the quicker way
- * to `wanted` matches, and the share of nearby posts that match. It never changes an answer.
+ * Judges from a sample, within some `categories`, how to run a keyword search. `isRare` says that
+ * the index of letter pairs is the quicker way to find `wanted` matches, and `share` is the
+ * fraction of nearby posts that match. A wrong guess slows the search but never changes its answer.
  */
 export function judgeRarity(sample, categories, wanted) {
 	const rows = sample.filter((row) => categories.length === 0 || categories.includes(row.category));

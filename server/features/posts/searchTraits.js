@@ -1,7 +1,8 @@
-// The `traits` column of posts and profiles. The SQL functions `trait_bits` and `write_traits` set
-// the same bits. A bit's number is stored, so it never changes: a new trait takes a spare one.
+// This file describes the `traits` column of posts and profiles. The SQL functions `trait_bits` and
+// `write_traits` set the same bits. The bits are stored, so their numbers must never change, and a
+// new trait takes a spare one.
 
-/** The number of each choice's bit, by the filter that chooses among them. */
+/** For each filter, this gives the number of the bit of each of its choices. */
 const CHOICES = {
 	category: { restaurant: 0, kitchen_chef: 1, cook: 2, hall: 3, cafe: 4, delivery: 5, other: 6 },
 	period: { long: 7, short: 8, same_day: 9 },
@@ -9,7 +10,10 @@ const CHOICES = {
 	timeOfDay: { morning: 17, midday: 18, evening: 19, night: 20 },
 };
 
-/** The bit of a post that lacks what a yes-or-no filter asks for. Bits 24 to 26 are spare for these. */
+/**
+ * Each of these bits is set on a post that lacks what a yes-or-no filter asks for. Bits 24 to 26
+ * are spare for more such filters.
+ */
 const LACKS = { beginnersWelcome: 21, paidSameDay: 22, shopChecked: 23 };
 
 const SPARE_CATEGORY_BITS = [27, 28, 29, 30];

@@ -9,8 +9,8 @@ import { isOpen, POST_COLUMNS } from "../posts/post.js";
 import { bitsOf } from "../posts/searchTraits.js";
 
 /**
- * The seekers who want same-day work of this trade on this weekday, and have the shop within their
- * radius. A hidden profile counts too, since the owner learns nothing of who was told.
+ * Gives the seekers who want same-day work of this category on this weekday, and have the shop
+ * within their radius. A hidden profile counts too, since the owner never learns who was told.
  */
 export async function sameDayAudience(ctx, { postId }) {
 	const post = await ctx.db

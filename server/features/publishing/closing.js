@@ -1,10 +1,13 @@
-// The timed tasks that close posts.
+// These tasks are run by timers to close posts.
 import { koreanDate, rateOn, wageFloor } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { deliver, draftOf } from "../notices/notify.js";
 import { closePosts, isOpen } from "../posts/post.js";
 
-/** Midnight, a new minimum wage or a day's downtime can close thousands at once. */
+/**
+ * Posts are closed in batches, since midnight, a new minimum wage or a day's downtime can close
+ * thousands at once.
+ */
 const BATCH = 100;
 
 const closeSome = (ctx, condition) =>
@@ -14,13 +17,16 @@ const closeSome = (ctx, condition) =>
 			select id from posts where ${condition} limit ${BATCH} for no key update skip locked))`,
 	);
 
-/** Closes one batch, and says whether there may be more. So does `closeUnderpaidPosts`. */
+/** Closes one batch of posts whose time has passed, and says whether there may be more. */
 export async function closeEndedPosts(ctx) {
 	const closed = await closeSome(ctx, sql`status = 'open' and closes_at <= ${ctx.clock.now()}`);
 	return closed.length === BATCH;
 }
 
-/** Closes the open posts that pay less than `wageFloor` now asks, and tells their owners. */
+/**
+ * Closes one batch of open posts that pay less than `wageFloor` now requires, and tells their
+ * owners. It says whether there may be more.
+ */
 export async function closeUnderpaidPosts(ctx) {
 	const today = koreanDate(ctx.clock.now());
 	const { rates } = ctx.settings;

@@ -6,7 +6,10 @@ import { notBlocked } from "../blocks/blocks.js";
 import { isOpen, isOpenOrHeld, POST_COLUMNS, presentPost } from "../posts/post.js";
 import { BY_CREATION, livePosts } from "../posts/readPosts.js";
 
-/** Everyone who applied to a post or accepted an offer of it, once each, with the one `result`. */
+/**
+ * Selects everyone who applied to a post or accepted an offer of it, once each, with their
+ * `result`.
+ */
 const candidates = sql`(
 	select seeker_id, status as result from applications where job_post_id = posts.id
 	union all
@@ -36,7 +39,10 @@ export function listOwnPosts(ctx, ownerId, { status, shopId, toReview, ...page }
 	return newestFirst(select, page, { ...BY_CREATION, present: (row) => presentPost(ctx, row) });
 }
 
-/** The dashboard's figures. People who wait on a closed post are not counted. */
+/**
+ * Gives the dashboard's counts of posts and of waiting applicants. Applicants to a closed post are
+ * not counted.
+ */
 export function summariseOwnPosts(ctx, ownerId, { shopId }) {
 	const countOf = (status) =>
 		sql`count(*) filter (where ${statusNow(ctx)} = ${status})`.as(`${status}Count`);

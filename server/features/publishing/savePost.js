@@ -35,7 +35,10 @@ const MAX_OPEN_POSTS = 200;
  */
 const MOST_DAYS_UNDER_WAY = 30;
 
-/** A same-day post is its one date. Other posts follow their dates unless weekdays were chosen. */
+/**
+ * A same-day post covers only its start date. Any other post works on every weekday within its
+ * dates, unless the owner chose some.
+ */
 function scheduleColumns(post) {
 	const isSameDay = post.period === "same_day";
 	const weekdaysChosen = !isSameDay && post.weekdays !== null;
@@ -76,7 +79,10 @@ async function assertRoomToOpen(ctx, ownerId) {
 	if (open >= MAX_OPEN_POSTS) throw refusals.too_many_open_posts(MAX_OPEN_POSTS);
 }
 
-/** Checks a post against the rules, and stores it with `write(columns)`. `before` is its last state. */
+/**
+ * Checks a post against the rules, and stores it with `write(columns)`. For an edit, `before` is
+ * the post as it was.
+ */
 async function storePost(ctx, { shop, fields, before }, write) {
 	const opens = fields.status === "open";
 	const publishedAt = before?.publishedAt ?? (opens ? ctx.clock.now() : null);

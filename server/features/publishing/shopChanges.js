@@ -1,4 +1,4 @@
-// Changing or deleting a shop carries over to its posts.
+// This file adds, changes and deletes shops, and carries each change over to the shop's posts.
 import { settledPay } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";

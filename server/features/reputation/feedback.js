@@ -52,7 +52,7 @@ export async function readFeedback(ctx, userId, hireId) {
 	return { side, canGive, tags: answer?.tags ?? [] };
 }
 
-/** Replaces the user's answer, and with no tags takes it back. */
+/** Replaces the user's feedback. An empty list of tags deletes it. */
 export const giveFeedback = (ctx, userId, hireId, answer) =>
 	transact(ctx, async (ctx) => {
 		const { side, table, key, canGive } = await placeOfAnswer(ctx, userId, hireId);

@@ -10,7 +10,7 @@ import { notBlocked } from "../blocks/blocks.js";
 
 const ENQUIRIES = { withinMs: 90 * DAY_MS, most: 50 };
 
-/** Those who finished shifts there under more than one hire. */
+/** Counts the workers who have finished shifts at the shop under more than one hire. */
 async function countReturners(ctx, shopId) {
 	const { rows } = await sql`
 		select count(*)::int from (
@@ -20,7 +20,10 @@ async function countReturners(ctx, shopId) {
 	return rows[0].count;
 }
 
-/** Each seeker's latest chat that the seeker began, so that nobody is counted twice. */
+/**
+ * Gives the recent chats that seekers began with the shop. Only each seeker's latest one is taken,
+ * so that nobody is counted twice.
+ */
 async function recentEnquiries(ctx, { id, ownerId }) {
 	const { rows } = await sql`
 		select distinct on (guest_id) asked_at,
@@ -41,7 +44,7 @@ export async function readReputation(ctx, shop) {
 		.selectFrom("shopTags")
 		.select("tags")
 		.where("shopId", "=", shop.id)
-		// With no viewer this leaves out only the suspended, so everyone reads the same counts.
+		// With a null viewer this leaves out only suspended accounts, so everyone sees the same counts.
 		.where(notBlocked(null, "shopTags.seekerId"))
 		.execute();
 	const answers = rows.map(({ tags }) => tags);

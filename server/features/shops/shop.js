@@ -17,7 +17,7 @@ const refusals = defineRefusals({
 	},
 });
 
-/** What a list of shops shows of each. */
+/** These are the columns that a list of shops shows. */
 export const ROW_COLUMNS = [
 	"id",
 	"name",
@@ -48,7 +48,10 @@ const shopsOf = (ctx, ownerId) =>
 export const listOwnShops = (ctx, ownerId, page) =>
 	newestFirst(shopsOf(ctx, ownerId), page, { time: "createdAt", key: "id" });
 
-/** One's own shop, or a 404. In a transaction it is locked, so a post cannot copy a stale place. */
+/**
+ * Reads an owner's shop, or throws a 404. Within a transaction it also locks the shop, so that a
+ * post cannot copy a position that is being changed.
+ */
 export const ownShop = (ctx, ownerId, id) =>
 	shopsOf(ctx, ownerId)
 		.where("id", "=", id)

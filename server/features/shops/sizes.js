@@ -1,4 +1,5 @@
-// Whether a shop has five or more staff decides its premiums, from the day on which that changes.
+// A shop with five or more staff must pay premiums for overtime, night and holiday work. Each
+// change of size is stored with its date, so that earlier days keep the old rule.
 import { koreanDate } from "@local-part-time-job/domain";
 
 const ALWAYS = "2000-01-01";
@@ -16,7 +17,10 @@ export const recordFirstSize = (ctx, shop) => store(ctx, shop, ALWAYS);
 
 export const recordSizeChange = (ctx, shop) => store(ctx, shop, koreanDate(ctx.clock.now()));
 
-/** A shop's `[{ from, fiveOrMoreStaff }]` in date order. They are kept after the shop is deleted. */
+/**
+ * Gives a shop's sizes as `[{ from, fiveOrMoreStaff }]`, in date order. They are kept after the
+ * shop is deleted.
+ */
 export const sizesOf = (ctx, shopId) =>
 	ctx.db
 		.selectFrom("shopSizes")

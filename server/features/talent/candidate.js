@@ -25,7 +25,10 @@ const SHOWN_FIELDS = [
 	"vehicles",
 ];
 
-/** Selects, as `profile`, the profile of the seeker in `column`: null if hidden, missing or blocked. */
+/**
+ * Selects the profile of the seeker in `column`, as `profile`. It is null if the profile is hidden
+ * or missing, or if there is a block.
+ */
 export function visibleProfile(ownerId, column) {
 	const fields = [...SHOWN_FIELDS, "lat", "lng", "radiusKm"];
 	const values = Object.fromEntries(fields.map((field) => [field, sql.ref(`shown.${field}`)]));
@@ -35,7 +38,9 @@ export function visibleProfile(ownerId, column) {
 	);
 }
 
-/** A visible profile without its home point, radius or health-certificate date. */
+/**
+ * Gives a visible profile without its home point, its radius or the date of its health certificate.
+ */
 export const presentProfile = (profile, today) =>
 	withoutHealthDate(
 		Object.fromEntries(SHOWN_FIELDS.map((field) => [field, profile[field]])),
@@ -54,7 +59,8 @@ export function presentMatch(post, candidate, today) {
 }
 
 /**
- * Someone who applied or was sent an offer, with the match and, if it is visible, the `profile`.
+ * Describes a seeker who applied or was sent an offer: the match and, if it is visible, the
+ * `profile`.
  */
 export const presentCandidate = (post, candidate, today) => ({
 	...presentMatch(post, candidate, today),

@@ -1,4 +1,4 @@
-// Finds the seekers whose own radius includes a given place, reading only the index
+// This file finds the seekers whose own radius includes a given place. It reads only the index
 // `profiles_near_by_radius`.
 import { RADII_KM, SCORE_WEIGHTS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
@@ -6,7 +6,7 @@ import { boxOf, distanceSql, inLanes } from "../../platform/nearby.js";
 import { notBlocked } from "../blocks/blocks.js";
 import { bitsOf } from "../posts/searchTraits.js";
 
-/** The trait bits that a profile may share with a post, by part of the score. */
+/** Gives a post's trait bits for each part of the score, to compare with a profile's. */
 export const traitsOf = ({ category, period, weekdays }) => ({
 	category: bitsOf([category]),
 	period: bitsOf([period]),
@@ -28,9 +28,9 @@ export const nearnessPoints = (metres) =>
 	sql`${sql.lit(SCORE_WEIGHTS.distance)} * (1 - ${metres} / (radius_km * 1000))`;
 
 /**
- * A subquery of `user_id, traits, radius_km, distance`: those in `circle` who pass `where`, have no
- * block with the owner and live within `share` of their own radius. Each radius is a scan of its
- * own, no wider than it need be.
+ * A subquery of `user_id, traits, radius_km, distance` for the seekers in `circle` who pass
+ * `where`, have no block with the owner, and are within `share` of their own radius from its
+ * centre. Each choice of radius gets its own scan, so that no scan is wider than it needs to be.
  */
 export function seekersNear(circle, ownerId, where, share = sql`1`) {
 	const inLane = inLanes(sql`radius_km`, sql`array[lane.km]`);

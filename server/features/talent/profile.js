@@ -5,7 +5,9 @@ import { assertNotTakenDown } from "../holds/holds.js";
 
 const OWN_COLUMNS = ["userId", ...Object.keys(profileRecord.fields), "updatedAt"];
 
-/** The whole profile, home point included, so only for its own seeker. */
+/**
+ * Reads a whole profile. It includes the home point, so it must be given only to its own seeker.
+ */
 export const findOwnProfile = (ctx, userId) =>
 	ctx.db
 		.selectFrom("talentProfiles")
@@ -13,7 +15,10 @@ export const findOwnProfile = (ctx, userId) =>
 		.where("userId", "=", userId)
 		.executeTakeFirst();
 
-/** Creates or changes a profile. New categories keep only the stored details that still apply. */
+/**
+ * Creates or changes a profile. If the categories change, stored details that belong only to the
+ * old ones are dropped.
+ */
 export const saveProfile = (ctx, userId, changes) =>
 	transact(ctx, async (ctx) => {
 		await lockAccount(ctx, userId);

@@ -8,7 +8,7 @@ import { presentProfile, visibleProfile } from "./candidate.js";
 const holdsAny = (column, wanted) =>
 	wanted?.length > 0 && sql`${sql.ref(`talentProfiles.${column}`)} && ${wanted}`;
 
-/** The index knows whole years, so the months are tested as well. */
+/** The index holds only whole years of experience, so the exact months are tested as well. */
 function hasExperience({ category, minExperienceMonths: months }) {
 	if (!months) return false;
 	const trades = category?.length > 0 ? category : CATEGORIES;
@@ -18,7 +18,10 @@ function hasExperience({ category, minExperienceMonths: months }) {
 		where (talent_profiles.experience_months ->> trade)::int >= ${months})`;
 }
 
-/** The box of `profiles_by_trade`, which finds a rare qualification without reading everyone near. */
+/**
+ * This is the `box` (see nearby.js) for the index `profiles_by_trade`, which finds a rare
+ * qualification without reading every profile nearby.
+ */
 function inTradeIndex(table, { south, north, west, east }) {
 	const strip = (degrees) => sql`floor(${degrees} * 100)::int`;
 	const between = (column, from, to) => sql`array[${strip(sql.ref(`${table}.${column}`))}]
@@ -26,7 +29,7 @@ function inTradeIndex(table, { south, north, west, east }) {
 	return sql`${between("lat", south, north)} and ${between("lng", west, east)}`;
 }
 
-/** Visible profiles by distance from one of the owner's shops. */
+/** Gives a page of visible profiles, ordered by distance from one of the owner's shops. */
 export async function searchTalent(ctx, ownerId, query) {
 	const { lat, lng } = await ownShop(ctx, ownerId, query.shopId);
 	const today = koreanDate(ctx.clock.now());

@@ -10,13 +10,19 @@ import { writeWhole } from "./unfinishedFile.js";
 
 export const BACKUP_FORMAT = "local-part-time-job backup 1";
 
-/** These bound each query's time and memory, however many rows there are and however large. */
+/**
+ * These limits keep each query's time and memory small, however many rows there are and however
+ * large they are.
+ */
 const PAGES_A_LOOK = 16;
 const BYTES_A_FETCH = 256 * 1024;
 
 const gzip = promisify(zlib.gzip);
 
-/** A row this long is a photo in hex. Looking for repeats in it takes most of the time and finds none. */
+/**
+ * A row this long is a photo in hex. It is compressed without searching for repeats, since that
+ * search takes most of the time and finds none.
+ */
 const PHOTO_CHARACTERS = 32 * 1024;
 
 /** Gzip members can follow one another in a file, so each batch is packed on its own. */
@@ -28,7 +34,10 @@ function packed(lines) {
 
 const heading = (fields) => packed([`${JSON.stringify(fields)}\n`]);
 
-/** One large sync at the end would hold up the database's own, if they share a disk. */
+/**
+ * The file is synced as it grows, because one large sync at the end would hold up the database's
+ * own syncs if they share a disk.
+ */
 const BYTES_A_SYNC = 4 * 1024 * 1024;
 
 /** JSON lets U+2028 and U+2029 stand bare in text, but line readers may break at them. */
@@ -47,7 +56,10 @@ function* inFetches(rows) {
 	if (places.length > 0) yield places;
 }
 
-/** A table's rows a few at a time, as `{ rows, share }`: `share` of the table has then been read. */
+/**
+ * Yields a table's rows a few at a time, as `{ rows, share }`, where `share` is the fraction of the
+ * table read so far.
+ */
 async function* readTable({ db, rowsOf }, table) {
 	for (let page = 0; page < table.pages; page += PAGES_A_LOOK) {
 		const end = Math.min(page + PAGES_A_LOOK, table.pages);
@@ -63,7 +75,10 @@ async function* readTable({ db, rowsOf }, table) {
 	}
 }
 
-/** Objects are headings, and each row is an object in a list of its own. */
+/**
+ * Yields the file's compressed pieces. A heading is a line with a JSON object, and a row is a line
+ * with an object wrapped in a list.
+ */
 async function* backupChunks(snapshot, counts, onProgress) {
 	const allBytes = snapshot.tables.reduce((sum, { bytes }) => sum + bytes, 0);
 	let doneBytes = 0;
@@ -94,8 +109,9 @@ async function writeSteadily(output, chunks, signal) {
 }
 
 /**
- * Writes one consistent snapshot to a new file, and gives the number of rows in each table. `within`
- * is one of snapshots.js's two ways. `onProgress` gets the share that is done, and `signal` stops it.
+ * Writes one consistent snapshot to a new file, and gives the number of rows in each table.
+ * `within` is `inTransaction` or `betweenWrites` from snapshots.js. `onProgress` gets the fraction
+ * that is done, and `signal` stops the backup.
  */
 export async function writeBackup(
 	db,

@@ -8,7 +8,8 @@ import { endIfSilent } from "./silence.js";
 import { forgetOldRows } from "./snapshots.js";
 
 const { DATE, INT8 } = pg.types.builtins;
-// A calendar date stays text, so no zone can shift it. Every bigint here is far below 2^53.
+// A calendar date is kept as text, so that no time zone can shift it. A bigint is safely read as a
+// number, since every one here is far below 2^53.
 pg.types.setTypeParser(DATE, (text) => text);
 pg.types.setTypeParser(INT8, Number);
 
@@ -20,7 +21,8 @@ export const postgresStore = (connectionString) => ({
 		idleTimeoutMillis: 0,
 		connectionTimeoutMillis: 5000,
 	},
-	// PgBouncer refuses settings in the start-up message, and gives each client a made-up process id.
+	// These are done in a query because of PgBouncer, which refuses settings in the start-up message
+	// and gives each client a made-up process id.
 	async onConnect(client) {
 		const { rows } = await client.query(
 			"select pg_backend_pid() as pid, set_config('jit', 'off', false)",
@@ -85,7 +87,10 @@ export async function connectDatabase(store, log) {
 	return { db, pool, shared: store.shared, close };
 }
 
-/** The database that the settings name. Only with `create` is a missing embedded one made. */
+/**
+ * Opens the database that the settings name. A missing embedded database is made only with
+ * `create`.
+ */
 export async function openDatabase(settings, log, { create }) {
 	const store = settings.databaseUrl
 		? postgresStore(settings.databaseUrl)

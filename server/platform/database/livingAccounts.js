@@ -6,7 +6,10 @@ import { loadFromFeatures } from "../featureFiles.js";
 
 const snakeCase = (name) => name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 
-/** A trigger for each column under `rows` in a feature's `erasure.js`, by its table and name. */
+/**
+ * Gives the SQL of a trigger for each column under `rows` in a feature's `erasure.js`, keyed by the
+ * trigger's name and table.
+ */
 async function wantedTriggers() {
 	const triggers = new Map();
 	for (const { rows = {}, skipsDeleted = false } of await loadFromFeatures("erasure.js")) {

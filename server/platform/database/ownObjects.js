@@ -1,10 +1,11 @@
-// A schema may hold other programs' tables too, so whatever a migration makes is marked as ours with
-// a comment. The database's own catalogue says what was made, so no wording of the SQL can hide it.
+// A schema may hold other programs' tables too, so whatever a migration makes is marked as ours
+// with a comment. What was made is read from the database's own catalogue, so it is found however
+// the SQL was written.
 import { sql } from "kysely";
 
 const MARK = "local-part-time-job";
 
-/** In an order in which they can be dropped. */
+/** The kinds of object are listed in an order in which they can be dropped. */
 const KINDS = ["view", "materialized view", "table", "sequence", "function", "procedure", "type"];
 
 async function objectsInSchema(db) {
@@ -19,7 +20,7 @@ async function objectsInSchema(db) {
 	return rows;
 }
 
-/** Runs `make`, and marks whatever the schema has gained by it. */
+/** Runs `make`, and marks every object that it added to the schema. */
 export async function markingWhatIsMade(db, make) {
 	const before = new Set((await objectsInSchema(db)).map(({ identity }) => identity));
 	await make();
@@ -29,18 +30,19 @@ export async function markingWhatIsMade(db, make) {
 	if (comments.length > 0) await sql.raw(comments.join("")).execute(db);
 }
 
-/** An SQL condition on a row of `pg_class`. */
+/** An SQL condition on `pg_class` that is true of the tables that our migrations made. */
 export const isOwnTable = sql`relkind = 'r' and obj_description(oid, 'pg_class') = ${MARK}`;
 
 /**
- * Drops everything that the migrations made. There is no `cascade`, so a view or foreign key of
- * another program stops the drop and is not lost.
+ * Drops everything that the migrations made. It does not use `cascade`, so another program's view
+ * or foreign key makes the drop fail and is not lost.
  */
 export async function dropOwnObjects(db) {
 	const ours = (await objectsInSchema(db)).filter((object) => object.ours);
 	for (const kind of KINDS) {
 		const names = ours.filter((object) => object.kind === kind).map(({ identity }) => identity);
-		// A column's own sequence has gone with its table by now.
+		// `if exists` is needed because a column's own sequence has already been dropped with its
+		// table.
 		if (names.length > 0) await sql.raw(`drop ${kind} if exists ${names.join()}`).execute(db);
 	}
 }

@@ -11,7 +11,10 @@ const names = new Map();
  */
 export const prepared = (query) => sql`${sql.raw(MARK)}${query}`;
 
-/** Kysely sends only unnamed statements, so this names the marked ones on their way out. */
+/**
+ * Kysely sends only unnamed statements, so this client gives a name to each query that `prepared`
+ * has marked.
+ */
 export class PreparingClient extends pg.Client {
 	query(text, ...rest) {
 		if (typeof text !== "string" || !text.startsWith(MARK)) return super.query(text, ...rest);

@@ -10,14 +10,14 @@ async function isAtWork({ backendPid }, options, ms) {
 		const active = "select from pg_stat_activity where pid = $1 and state = 'active'";
 		return (await probe.query(active, [backendPid])).rowCount > 0;
 	} catch (error) {
-		// A refusal, as when there are too many connections, is an answer from a living server.
+		// A refusal, as when there are too many connections, still shows that the server is alive.
 		return Boolean(error.severity);
 	} finally {
 		probe.end();
 	}
 }
 
-/** Ends `client` when a query has heard nothing for `ms` and the server is not running it. */
+/** Closes `client` if a query has had no answer for `ms` and the server is not running it. */
 export function endIfSilent(client, options, ms) {
 	const { stream } = client.connection;
 	stream.setTimeout(ms).on("timeout", async () => {

@@ -1,5 +1,5 @@
-// Two ways to read every table as it was at one moment. Each calls `read(snapshot)`, where
-// `snapshot.rowsOf(table, where)` is a subquery of `place`, `bytes` and `row`, a JSON text.
+// This file has two ways to read every table as it was at one moment. Each calls `read(snapshot)`.
+// `snapshot.rowsOf(table, where)` is a subquery of `place`, `bytes` and `row`, which is JSON text.
 // `where(place)` picks rows by their place in the table's file, which is a `tid`.
 import { sql } from "kysely";
 import { OperatorError } from "../operatorError.js";
@@ -13,7 +13,10 @@ function storedRows(table, where) {
 		from ${sql.id(table.name)} where ${where(sql`ctid`)}`;
 }
 
-/** An ordinary transaction, for when others have connections of their own or there are no others. */
+/**
+ * Reads in an ordinary transaction. This suits PostgreSQL, where others have their own connections,
+ * and an embedded database that is not serving.
+ */
 export const inTransaction = (db, read) =>
 	db
 		.transaction()
@@ -52,13 +55,16 @@ async function keepOldRows(db) {
 	return { moment, tables };
 }
 
-/** Also run when the database opens, in case a backup was cut off. */
+/**
+ * Drops what `keepOldRows` set up. It also runs when the database opens, in case a backup was cut
+ * off.
+ */
 export const forgetOldRows = (db) => sql`drop schema if exists backup cascade`.execute(db);
 
 /**
- * For the embedded database while it serves. A transaction would hold its one connection, so the
- * reads go between everyone else's queries. Rows written since the start are passed over, and a
- * trigger keeps the old form of any row that is changed or deleted meanwhile.
+ * Reads the embedded database while it is serving. A transaction would hold its only connection, so
+ * these reads go between everyone else's queries. Rows that were written since the start are
+ * skipped, and a trigger keeps the old form of any row that is changed or deleted meanwhile.
  */
 export async function betweenWrites(db, read) {
 	const { moment, tables } = await db.transaction().execute(keepOldRows);

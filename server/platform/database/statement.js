@@ -2,16 +2,20 @@ import { setImmediate } from "node:timers/promises";
 import { sql } from "kysely";
 import { prepared } from "./prepared.js";
 
-/** A batch runs on one connection, so more calls than this are spread over several. */
+/** A batch runs on one connection, so more calls than this are split into several batches. */
 const MOST_CALLS = 5;
 
-/** `build`'s query, run for each element of a JSON array. Its rows carry their element's `turn`. */
+/**
+ * Wraps `build`'s query so that it runs once for each element of a JSON array. Each row's `turn`
+ * says which element it answers.
+ */
 function forEachCall(types, build) {
 	const names = Object.keys(types);
 	const given = Object.fromEntries(names.map((name) => [name, sql.raw(`call."${name}"`)]));
 	const list = (describe) => sql.raw(names.map(describe).join());
-	// In a subquery the array is hidden from the planner, which then keeps one plan for all calls.
-	// `offset 0` has the query run whole for each call, where the planner might make one join of them.
+	// Passing the array through a subquery hides it from the planner, which then keeps one plan for
+	// all calls. `offset 0` makes the query run separately for each call, where the planner might
+	// otherwise merge them into one join.
 	return prepared(sql`
 		select call.turn, answer.*
 		from rows from (json_to_recordset((select $1::json)) as (${list((name) => `"${name}" ${types[name]}`)}))
@@ -20,11 +24,10 @@ function forEachCall(types, build) {
 }
 
 /**
- * A select for the busiest paths, compiled and planned only once: `(ctx, values) => rows`. `types`
- * gives each value's SQL type by name, and `build` is handed their placeholders.
- *
- * Calls made in one turn of the event loop share a round trip. It starts after all of them and
- * nothing is kept, so each sees whatever was committed before it was made.
+ * Builds a select for the busiest paths, `(ctx, values) => rows`, which is compiled and planned
+ * only once. `types` gives each value's SQL type by name, and `build` is given their placeholders.
+ * Calls that are made in one turn of the event loop share a round trip. It starts after the last of
+ * them and nothing is cached, so each call sees everything that was committed before it was made.
  */
 export function defineStatement(types, build) {
 	const filling = new WeakMap();

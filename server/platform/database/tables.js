@@ -1,10 +1,13 @@
 import { sql } from "kysely";
 import { isOwnTable } from "./ownObjects.js";
 
-/** Bookkeeping that a restored database makes afresh. */
+/** These tables hold only short-lived bookkeeping, so they are not backed up. */
 const NOT_DATA = ["quota_uses", "socket_io_attachments"];
 
-/** Each table of stored data as `{ name, columns, pages, bytes }`, after the tables that it refers to. */
+/**
+ * Lists each table of stored data as `{ name, columns, pages, bytes }`. A table comes after the
+ * tables that it refers to.
+ */
 export async function dataTables(db) {
 	const { rows } = await sql`
 		select relname::text as name, pg_table_size(oid) as bytes,

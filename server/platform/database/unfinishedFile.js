@@ -25,8 +25,9 @@ function removeAbandoned(folder) {
 }
 
 /**
- * Nothing in this process runs after a kill -9, so a shell waits on a pipe that closes with it. Gives
- * a function that removes the file now.
+ * Makes sure that a file is removed when this process ends. No code here runs after a kill -9, so a
+ * shell waits on a pipe that closes with the process, and then removes it. The function that this
+ * gives removes the file at once.
  */
 async function removeWhenThisEnds(file) {
 	const watcher = spawn("/bin/sh", ["-c", 'read -r line; rm -f -- "$0"', file], {
@@ -41,7 +42,10 @@ async function removeWhenThisEnds(file) {
 	};
 }
 
-/** Gives `write` a handle on a private file, which takes the name `file` only once it is whole. */
+/**
+ * Gives `write` a handle on a private temporary file, which is renamed to `file` only once it is
+ * complete.
+ */
 export async function writeWhole(file, write) {
 	removeAbandoned(path.dirname(file));
 	const unfinished = `${file}.${randomUUID()}.unfinished`;

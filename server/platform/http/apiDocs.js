@@ -18,7 +18,7 @@ function describeRoute(route) {
 	};
 }
 
-/** The OpenAPI document, made from the schemas that check each route's input. */
+/** Serves the OpenAPI document, which is made from the schemas that check each route's input. */
 export async function serveApiDocs(app) {
 	await app.register(swagger, {
 		openapi: {

@@ -4,7 +4,10 @@ import { notFound } from "../refusals.js";
 /** Exported scripts and assets carry a content hash in their names. */
 const HASHED = /[\\/](_expo|assets)[\\/]/;
 
-/** Serves the built browser app, if given, and its page at every address that is a deep link. */
+/**
+ * Serves the built browser app from `root`, if there is one. Any other address that could be a deep
+ * link gets the app's page.
+ */
 export async function serveBrowserApp(app, root) {
 	if (root) {
 		await app.register(fastifyStatic, {

@@ -4,8 +4,8 @@ import { bearerToken, identify } from "../sessions.js";
 const callerOf = ({ user, ip }) => (user ? { userId: user.id } : { address: ip });
 
 /**
- * Runs a request in its caller's turn (see limits.js). The turn ends as soon as the answer is
- * ready, because sending it goes at the client's pace, which may be slow.
+ * Queues a request behind its caller's other requests (see limits.js). Its turn ends as soon as the
+ * answer is ready, because sending the answer goes at the client's pace, which may be slow.
  */
 const inTurn = (ctx, cost, handler) => async (request, reply) => {
 	let answer;
@@ -20,9 +20,8 @@ const inTurn = (ctx, cost, handler) => async (request, reply) => {
 /**
  * Every API route needs a session, which becomes `request.user`, unless its `config` says
  * `public: true`. With `guests: true` the session may be left out, but a bad one is refused. With
- * `role`, the account must hold that role.
- *
- * A route's `cost` sets its limit: see limits.js. Each is noted in `costs`, by method and path.
+ * `role`, the account must hold that role. A route's `cost` sets its rate limit (see limits.js),
+ * and is recorded in `costs` by method and path.
  */
 export function guardRoutes(api, ctx, costs) {
 	api.decorateRequest("user", null);

@@ -11,8 +11,8 @@ function forGuests(key, value) {
 }
 
 /**
- * The options of a route that also answers guests, for whom `request.user` is null. Whatever it
- * answers a guest loses the owner's id and every phone number, even one typed into a text.
+ * These are the options of a route that also answers guests, for whom `request.user` is null. The
+ * owner's id and every phone number, even one typed into a text, are removed from a guest's answer.
  */
 export const OPEN_TO_GUESTS = {
 	config: { guests: true },

@@ -5,13 +5,18 @@ import { describeFailure, languageOf } from "../refusals.js";
 
 const MAX_BODY_BYTES = 64 * 1024;
 
-/** A request that has not all arrived by now is dropped, with whatever it held. */
+/**
+ * A request that has not fully arrived within these times is dropped, which frees whatever it held.
+ */
 const MS_TO_ARRIVE = { headers: 20_000, whole: 60_000 };
 
 /** An answer that the client has not read for this long is dropped too. */
 const MOST_MS_SILENT = 120_000;
 
-/** A form sends the filters that were left empty too, as in `?minWage=&cursor=`. */
+/**
+ * Drops empty parameters, since a form also sends the filters that were left blank, as in
+ * `?minWage=&cursor=`.
+ */
 const withoutBlanks = (query) =>
 	Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
 
@@ -28,7 +33,10 @@ function warnOfUntrustedProxy(app, log) {
 	});
 }
 
-/** A Fastify that checks input with the domain's schemas and refuses in the API's one shape. */
+/**
+ * Builds a Fastify server that checks input with the domain's schemas, and gives every error the
+ * API's one shape.
+ */
 export function createHttpServer({ settings, log }) {
 	function refuse(failure, request, reply) {
 		const { status, error } = describeFailure(
