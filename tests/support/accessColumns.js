@@ -1,4 +1,7 @@
-/** The columns of statuses, of which `nobody` is a guest. One more follows, for the rightful caller: the owner, or the row's `as`. */
+/**
+ * These callers are the first five columns of a row's statuses. `nobody` is a guest. The sixth
+ * column is the rightful caller, who is the owner unless the row's `as` names someone else.
+ */
 export const OUTSIDERS = ["nobody", "stranger", "blocked", "seekerOnly", "ownerOnly"];
 
 export const everyone = (ok) => [ok, ok, ok, ok, ok, ok];

@@ -6,8 +6,8 @@ import { sayOnce } from "./chat.js";
 import { makeListing, makePhoto, makePost, makeProfile, makeResume, makeShop } from "./fixtures.js";
 
 /**
- * The records that the access table names, and who calls it. `stranger` and `blocked` hold both
- * roles, so that no role check can stand in for a missing check of ownership. `blocked` dealt with
+ * Builds the records that the access table names, and its callers. `stranger` and `blocked` hold
+ * both roles, so that a role check cannot hide a missing check of ownership. `blocked` dealt with
  * the owner just as `seeker` did, until the owner blocked that account.
  */
 export async function makeAccessScene(server) {

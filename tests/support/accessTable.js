@@ -1,7 +1,8 @@
-// Who may call what. Each file of access/ is an area, which exports `ROUTES` and perhaps `EVENTS`.
-// A row is [route or event, statuses, request], and each {name} in it is a value from the scene.
-// An area's rows run in order on a scene of its own, so those that destroy something come last.
-// An area that needs more records exports `addToScene(scene, server)`, which gives their values.
+// The access table says who may call what. Each file in access/ is an area, which exports `ROUTES`
+// and may export `EVENTS`. A row is [route or event, statuses, request], and each {name} in it is
+// replaced with a value from the scene. An area's rows run in order on their own scene, so the rows
+// that destroy something come last. An area that needs more records exports `addToScene(scene,
+// server)`, which creates them and returns their values.
 import fs from "node:fs";
 import { makeAccessScene } from "./accessScene.js";
 

@@ -1,4 +1,4 @@
-// What the searches must answer, worked out the slow way from the domain's rules alone.
+// These functions work out the searches' right answers the slow way, from the domain's rules alone.
 import {
 	distanceBetween,
 	LOWEST_SHOWN_SCORE,

@@ -21,7 +21,10 @@ export async function sayOnce(user, thread, body) {
 /** The payload of a socket's next `event`. */
 export const nextEvent = (socket, event) => new Promise((resolve) => socket.once(event, resolve));
 
-/** Waits until `isDone()`, which may be async. The test's own timeout ends a wait in vain. */
+/**
+ * Waits until `isDone()`, which may be async. Pass the test's `signal`, so that its timeout ends
+ * the wait.
+ */
 export async function until(isDone, signal) {
 	while (!(await isDone())) {
 		signal.throwIfAborted();

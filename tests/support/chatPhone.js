@@ -1,4 +1,5 @@
-// The app's own connection, outbox and history, run in Node behind a link that a test can break.
+// This module runs the app's own connection, outbox and history in Node, behind a link that a test
+// can break.
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { createStore } from "zustand/vanilla";
@@ -12,7 +13,10 @@ export const PATIENCE = { ackMs: 300, retryMs: 20, longestRetryMs: 100 };
 
 const asStored = (state) => createStore(() => JSON.parse(JSON.stringify(state)));
 
-/** `user`'s phone, with `thread`'s room open. It reaches whichever server `serverUrl()` names. */
+/**
+ * Starts a phone for `user` with the thread's room open. It connects to the server at
+ * `serverUrl()`.
+ */
 export async function startPhone(t, user, { id: threadId }, serverUrl) {
 	const link = await startLink(serverUrl);
 	const api = apiClient(link.url, user.token);
@@ -54,7 +58,7 @@ export async function startPhone(t, user, { id: threadId }, serverUrl) {
 			app.chat.send({ threadId, body: written.at(-1), clientId: randomUUID() });
 		},
 
-		/** Waits until at most `most` are unsent, tapping any that failed. */
+		/** Waits until no more than `most` messages are unsent, retrying any that have failed. */
 		sendDownTo: (most) =>
 			until(() => {
 				app.chat.retry(threadId);
@@ -83,7 +87,10 @@ export async function startPhone(t, user, { id: threadId }, serverUrl) {
 	return phone;
 }
 
-/** Waits for the phones to settle, then checks that each shows all that was written, once and in order. */
+/**
+ * Waits for the phones to finish sending, and checks that each shows every message once and in
+ * order.
+ */
 export async function assertNothingLost(t, phones) {
 	const total = phones.reduce((sum, { written }) => sum + written.length, 0);
 	await Promise.all(phones.map((phone) => phone.sendDownTo(0)));

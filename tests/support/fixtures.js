@@ -1,10 +1,14 @@
-// Valid records, made through the API. Each takes the fields that its test cares about.
+// These helpers make valid records through the API. A test passes only the fields that it cares
+// about.
 import { randomInt } from "node:crypto";
 import { koreanDate } from "@local-part-time-job/domain";
 
 export const GANGNAM = { lat: 37.497175, lng: 127.027926 };
 
-/** A point on the home grid far from every other test's, so that tests can share a server. */
+/**
+ * Returns a random point far from every other test's, so that tests can share a server. It lies on
+ * the grid to which seekers' homes are rounded.
+ */
 export const freshPlace = () => ({ lat: randomInt(-200, 200) / 4, lng: randomInt(-680, 680) / 4 });
 
 export const makeShop = (owner, fields) =>
@@ -16,7 +20,9 @@ export const makeShop = (owner, fields) =>
 		...fields,
 	});
 
-/** An open post. Its shift runs overnight, so a same-day one is open at any hour of `today`. */
+/**
+ * Makes an open post. Its shift runs overnight, so a same-day one is open at any hour of `today`.
+ */
 export const makePost = (owner, shop, { today = koreanDate(Date.now()), ...fields } = {}) =>
 	owner.post("/posts", {
 		shopId: shop.id,
@@ -49,7 +55,7 @@ export const makeResume = (seeker, fields) =>
 		...fields,
 	});
 
-/** A lease transfer: 30 million won of deposit and 50 million of key money. */
+/** Makes a lease transfer with a deposit of 30 million won and key money of 50 million. */
 export const makeListing = (owner, fields) =>
 	owner.post("/premises", {
 		title: "역세권 1층 카페",

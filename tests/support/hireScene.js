@@ -1,6 +1,6 @@
 import { hiringScene } from "./hiringScene.js";
 
-/** "200", or a refusal as "409 post_closed". */
+/** Sends a request and sums up its answer, such as "200" or "409 post_closed". */
 export async function outcome(user, ...request) {
 	const { status, body } = await user.send(...request);
 	return [status, body.error?.code].join(" ").trim();
@@ -9,7 +9,9 @@ export async function outcome(user, ...request) {
 export const noticeKinds = async (user) =>
 	(await user.getAll("/notices")).map(({ kind }) => kind).sort();
 
-/** A hiring scene that opens at noon on `date`, with ways to decide on people and move the clock. */
+/**
+ * Builds a hiring scene at noon on `date`, with helpers that decide on people and move the clock.
+ */
 export async function hireScene(server, date, fields) {
 	const setDay = (day, time = "12:00") => server.clock.set(`${day}T${time}+09:00`);
 	setDay(date);
@@ -23,14 +25,14 @@ export async function hireScene(server, date, fields) {
 		cardPath,
 		decide,
 
-		/** Gives the offer's path. */
+		/** Offers the post to a seeker, who accepts it. It returns the offer's path. */
 		async accept(seeker, to = post) {
 			const path = `/offers/${(await scene.offer(seeker, to)).id}`;
 			await seeker.put(path, { status: "accepted" });
 			return path;
 		},
 
-		/** A new seeker who applies and is hired: `{ worker, hire, path }`. */
+		/** Makes a new seeker who applies and is hired, and returns `{ worker, hire, path }`. */
 		async hireSomeone(details) {
 			const worker = await scene.seeker("민아");
 			await scene.apply(worker);

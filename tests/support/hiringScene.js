@@ -1,7 +1,10 @@
 import { koreanDate, pointFrom } from "@local-part-time-job/domain";
 import { freshPlace, makePost, makeProfile, makeResume, makeShop } from "./fixtures.js";
 
-/** An owner with an open post, far from every other test's, and ways to bring seekers to it. */
+/**
+ * Builds an owner with an open post far from every other test's, and helpers that bring seekers to
+ * it.
+ */
 export async function hiringScene(server, fields) {
 	const place = freshPlace();
 	const owner = await server.signUp("owner");
@@ -16,7 +19,7 @@ export async function hiringScene(server, fields) {
 		post,
 		anotherPost,
 
-		/** With a `profile`, the seeker lives `metres` north of the shop. */
+		/** Makes a seeker. Given a `profile`, the seeker lives `metres` north of the shop. */
 		async seeker(displayName, profile, metres = 1000) {
 			const seeker = await server.signUp("seeker", { displayName });
 			if (profile) await makeProfile(seeker, { ...pointFrom(place, metres), ...profile });

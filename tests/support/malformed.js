@@ -1,4 +1,5 @@
-// Values that no field expects, as JSON text, since `1e999` and the like have no other form.
+// These are values that no field expects. They are JSON text, since `1e999` cannot be written
+// otherwise.
 import fc from "fast-check";
 
 const cursorOf = (json) => Buffer.from(json).toString("base64url");
@@ -56,14 +57,14 @@ export const MALFORMED = [...TEXTS.map((text) => JSON.stringify(text)), ...OTHER
 
 const single = fc.constantFrom(...MALFORMED);
 
-/** One of them, bare or inside a list or a resume's experience. */
+/** Draws a malformed value, either bare or inside a list or a resume's experience. */
 export const malformedJson = fc.oneof(
 	{ weight: 8, arbitrary: single },
 	single.map((json) => `[${json}]`),
 	single.map((json) => `[{"shop":${json},"role":"홀","months":1}]`),
 );
 
-/** The same value in an address. A lone surrogate goes as the bytes that UTF-8 forbids. */
+/** Encodes such a value for a URL. A lone surrogate is sent as bytes that are invalid in UTF-8. */
 export function inAddress(json) {
 	const text = json.startsWith('"') ? JSON.parse(json) : json;
 	return text.isWellFormed() ? encodeURIComponent(text) : "%ED%A0%80";

@@ -3,7 +3,7 @@ import { hiredScene } from "./shiftScene.js";
 export const SHOP_ANSWERS = { ownerName: "박사장", payday: 10 };
 export const SIGNATURE = { name: "김민아", receivesInApp: true };
 
-/** A hired scene, with ways to sign its contract, work its shifts and pay for them. */
+/** Extends `hiredScene` with helpers that sign its contract, work its shifts and pay for them. */
 export async function paperScene(server, fields) {
 	const scene = await hiredScene(server, fields);
 	const { owner, worker, hire } = scene;
@@ -19,7 +19,7 @@ export async function paperScene(server, fields) {
 			return worker.put(`/contracts/${id}/signature`, { ...SIGNATURE, ...signature });
 		},
 
-		/** Clocks every shift of these dates on time, and gives them. */
+		/** Clocks in and out of every shift between these dates on time, and returns the shifts. */
 		async workAll(from, to) {
 			const shifts = await scene.shifts({ from, to });
 			for (const shift of shifts) await scene.work(shift);

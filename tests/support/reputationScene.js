@@ -1,7 +1,10 @@
 import { formatKorean, HOUR_MS, koreanDate } from "@local-part-time-job/domain";
 import { hiredScene } from "./shiftScene.js";
 
-/** A shop at which three workers have each finished a shift, on the real clock at any hour. */
+/**
+ * Builds a shop at which three workers have each finished a shift. It works at any hour of the real
+ * clock.
+ */
 export async function workedScene(server) {
 	const start = (server.clock?.now() ?? new Date()).getTime() + HOUR_MS / 2;
 	const [startTime, endTime] = [start, start + 4 * HOUR_MS].map((at) => formatKorean(at, "HH:mm"));

@@ -1,4 +1,5 @@
-// Jest cannot load the server's modules, so it forks this and is sent the address.
+// Jest cannot load the server's modules, so it forks this script, which sends back the server's
+// URL.
 import { startTestServer } from "./testServer.js";
 
 const server = await startTestServer();

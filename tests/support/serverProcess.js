@@ -6,8 +6,9 @@ import { fileURLToPath } from "node:url";
 export const CLI = fileURLToPath(new URL("../../server/commands/cli.js", import.meta.url));
 
 /**
- * The shipped command in a process of its own, on a free port unless `env` names one. Fails with
- * what it printed if it does not start. `stop(signal)` ends it; that and `exited` give its exit code.
+ * Starts the real command in its own process, on a free port unless `env` names one. If it does not
+ * start, this fails with what it printed. `stop(signal)` ends it, and both that and `exited`
+ * resolve to its exit code.
  */
 export async function startServerProcess(env, command = [CLI, "serve", "--api-only"]) {
 	const child = spawn(process.execPath, command, {

@@ -1,7 +1,9 @@
 import { koreanDate } from "@local-part-time-job/domain";
 import { hiringScene } from "./hiringScene.js";
 
-/** An owner, and a worker hired on a post of 18:00 to 02:00 every day unless `fields` say otherwise. */
+/**
+ * Builds an owner and a hired worker. The post is 18:00 to 02:00 every day, unless `fields` differ.
+ */
 export async function hiredScene(server, fields) {
 	const scene = await hiringScene(server, fields);
 	const { owner, post, place } = scene;
@@ -26,7 +28,7 @@ export async function hiredScene(server, fields) {
 			return (await shifts({ from: date, to: date, view: "standing" }))[0];
 		},
 
-		/** Clocks in and out, on time unless told otherwise, and leaves the clock at the end. */
+		/** Clocks in and out, on time by default, and leaves the server's clock at the clock-out. */
 		async work(shift, { from = shift.startsAt, until = shift.endsAt, deliveries } = {}) {
 			server.clock.set(from);
 			await worker.post(`/shifts/${shift.id}/clock-in`, place);

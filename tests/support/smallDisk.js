@@ -4,8 +4,8 @@ import path from "node:path";
 import { scratchFolder } from "./scratchFolder.js";
 
 /**
- * A real file system of its own, as `{ folder, leaveFree(bytes), makeRoom(), unmount() }`, or
- * undefined where this user may not mount one.
+ * Mounts a small file system as `{ folder, leaveFree(bytes), makeRoom(), unmount() }`. It returns
+ * undefined if this user may not mount one.
  */
 export function mountSmallDisk(megabytes) {
 	const folder = scratchFolder();

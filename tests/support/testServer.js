@@ -5,7 +5,7 @@ import { readSettings } from "../../server/platform/settings.js";
 import { apiClient, signUp } from "./apiClient.js";
 import { openTestStore } from "./testStore.js";
 
-/** Runs with real time until `set` stops it at a moment. */
+/** This clock follows real time until `set` or `advance` stops it at a moment. */
 function testClock() {
 	let stoppedAt;
 	const now = () => new Date(stoppedAt ?? Date.now());
@@ -17,8 +17,8 @@ function testClock() {
 }
 
 /**
- * The real server on a free port, and on an empty database unless given a `store`. Its timers run
- * only on `runTimers()`.
+ * Starts the real server on a free port, with an empty database unless it is given a `store`. Its
+ * timers run only when `runTimers()` is called.
  */
 export async function startTestServer({ env, browserAppDir, store } = {}) {
 	const settings = readSettings({ RATE_LIMITS: "off", LOG_LEVEL: "error", ...env });

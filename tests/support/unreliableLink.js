@@ -1,7 +1,10 @@
 import { once } from "node:events";
 import net from "node:net";
 
-/** A loopback TCP relay to whichever server `serverUrl()` names, for a test to cut and jam. */
+/**
+ * Starts a loopback TCP relay to the server at `serverUrl()`, which a test can cut or make lose
+ * answers.
+ */
 export async function startLink(serverUrl) {
 	const pairs = new Set();
 	const relay = net.createServer((phone) => {
@@ -26,7 +29,10 @@ export async function startLink(serverUrl) {
 		url: `http://127.0.0.1:${relay.address().port}`,
 		cut,
 
-		/** On the present connections the server still hears, but its answers vanish. After `ms` they break. */
+		/**
+		 * On the current connections, the server still receives but its answers are lost. After `ms` the
+		 * connections are cut.
+		 */
 		dropAnswers(ms) {
 			for (const pair of pairs) {
 				pair.server.unpipe(pair.phone).resume();

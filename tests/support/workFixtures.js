@@ -1,4 +1,4 @@
-// Builders that the tests of real pay share.
+// The tests of pay for work actually done share these builders.
 import { addDays, datesFrom, minutesOf, weekdayOf } from "@local-part-time-job/domain";
 
 export const MON_TO_FRI = [1, 2, 3, 4, 5];
@@ -13,7 +13,10 @@ export const shiftOn = (date, hours, startTime = "09:00") => ({
 	breakMinutes: 0,
 });
 
-/** Work with every agreed shift attended, in a job that began a year before `from` unless it says. */
+/**
+ * Builds work in which every agreed shift was attended. By default the job began a year before
+ * `from`.
+ */
 export function asAgreed({ hours = 4, weekdays = MON_TO_FRI, startTime, contract, ...fields }) {
 	const { from = "2027-01-04", to = addDays(from, 6) } = fields;
 	const { firstDay = addDays(from, -365), lastDay = to } = contract ?? {};
@@ -30,7 +33,9 @@ export function asAgreed({ hours = 4, weekdays = MON_TO_FRI, startTime, contract
 	};
 }
 
-/** The same work, where each date of `changes` has that shift in place of its own, or with null none. */
+/**
+ * Returns the same work with the shifts on the dates in `changes` replaced, or removed where null.
+ */
 export const except = (work, changes) => ({
 	...work,
 	shifts: [

@@ -1,4 +1,4 @@
-// Stand-ins for the native halves of the task libraries. Their JavaScript is the real one.
+// These stand in for the native modules of the task libraries. The libraries' JavaScript is real.
 jest.mock("expo-task-manager/build/ExpoTaskManager", () => {
 	const { device } = require("./device");
 	return {
@@ -25,7 +25,8 @@ jest.mock("expo-background-task/build/ExpoBackgroundTaskModule", () => {
 	};
 });
 
-// Expo's preset poses as Expo Go, which has no background tasks. The app is a build of its own.
+// Expo's Jest preset pretends to be Expo Go, which has no background tasks. The app never runs
+// there.
 jest.mock("expo/src/environment/ExpoGo", () => ({
 	isRunningInExpoGo: () => false,
 	getExpoGoProjectConfig: () => null,

@@ -5,7 +5,10 @@ import { freshPlace, signUp, tap, type, waitFor } from "./app";
 const sockets = [];
 afterEach(() => sockets.splice(0).forEach((socket) => socket.close()));
 
-/** A chat, with the owner's side of it on a socket of its own. */
+/**
+ * Starts a chat, and connects the owner's side on its own socket so that a test can speak as the
+ * owner.
+ */
 export async function startChat(postFields) {
 	const place = freshPlace();
 	const chat = await makeChat(

@@ -1,11 +1,11 @@
-// The phone that the screen tests run on. The native modules' stand-ins read and write this.
+// This is the state of the pretend phone in screen tests. The native modules' stand-ins use it.
 const listeners = new Set();
 
 const freshDevice = () => ({
 	keychain: new Map(),
 	clipboard: "",
 	online: true,
-	/** The GPS fix; null if there is none to be had. */
+	/** The GPS position, or null if the phone cannot get one. */
 	position: null,
 	/** What the system remembers from an earlier fix. */
 	lastKnownPosition: null,

@@ -23,7 +23,7 @@ timeoutManager.setTimeoutProvider({
 	clearInterval,
 });
 
-// A real server answers when it likes, so its updates cannot be wrapped in act().
+// The real server's answers arrive at unknown times, so the updates cannot be wrapped in act().
 const { error, warn } = console;
 console.error = (...message) =>
 	/not wrapped in act|inside an `act` scope/.test(message[0]) || error(...message);
@@ -38,7 +38,8 @@ afterEach(async () => {
 		.getQueryCache()
 		.getAll()
 		.map(({ queryKey }) => queryKey);
-	// What a guest chose is kept for the account that they join, so it is cleared as a user's is.
+	// A guest's choices are kept for the account that they go on to create. Pretending that a user is
+	// leaving clears those too.
 	useSessionStore.setState({ user: { id: "leaving" } });
 	await forgetSession();
 	useToastStore.setState({ toast: null });

@@ -1,5 +1,6 @@
-// The network between the app and the real server, for a test to watch, slow down and break.
-// A pattern is matched against lines such as "GET /posts?lat=37.5". Only the app's own calls match.
+// This module sits between the app and the real server, so that a test can watch, delay or break
+// requests. A pattern is matched against lines such as "GET /posts?lat=37.5". Only the app's own
+// calls are affected.
 const realFetch = global.fetch;
 
 let requests = [];
@@ -27,7 +28,10 @@ function addFault(pattern, left, apply) {
 /** The app's requests so far, as `{ line, body }`. */
 export const requestsLike = (pattern) => requests.filter(({ line }) => pattern.test(line));
 
-/** A slow link: the server acts at once, but its answers wait for the function that this gives. */
+/**
+ * Imitates a slow link. The server acts at once, but its answers are held until the returned
+ * function is called.
+ */
 export function holdAnswers(pattern = /./) {
 	let letThrough;
 	const released = new Promise((resolve) => (letThrough = resolve));
@@ -44,14 +48,14 @@ export function holdAnswers(pattern = /./) {
 	return release;
 }
 
-/** The server acts, but its answer never arrives. Gives a function that mends the link. */
+/** Lets the server act, but loses its answers. It returns a function that stops doing so. */
 export const loseAnswers = (pattern, times = Infinity) =>
 	addFault(pattern, times, async (send) => {
 		await send();
 		throw new TypeError("Network request failed");
 	});
 
-/** The server fails without acting. Gives a function that mends it. */
+/** Answers with a 500 without reaching the server. It returns a function that stops doing so. */
 export const failRequests = (pattern, times = Infinity) =>
 	addFault(pattern, times, async () => {
 		const error = { code: "internal", message: "Something went wrong on the server." };

@@ -1,4 +1,4 @@
-// Stand-ins for native code only. Everything above it, and the server, is real.
+// Only native code has stand-ins. All of the app's JavaScript, and the server, are real.
 jest.mock("@react-native-async-storage/async-storage", () =>
 	require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );

@@ -1,5 +1,5 @@
-// Stand-ins for the native code that a photo passes through on its way to the real server. An
-// image's `uri` is its description as JSON.
+// These stand in for the native code that a photo passes through on its way to the real server. An
+// image's `uri` is a description of it in JSON.
 jest.mock("expo-image-picker", () => {
 	const { device } = require("./device");
 	async function launch() {

@@ -1,4 +1,4 @@
-// The built browser app on the real server, in Chromium at the size of a phone.
+// These helpers run the built browser app against the real server, in Chromium at a phone's size.
 import assert from "node:assert/strict";
 import fs from "node:fs";
 import path from "node:path";
@@ -22,7 +22,7 @@ function findChromium() {
 export const launchChromium = () =>
 	chromium.launch({ executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] });
 
-/** Runs in the page: what the device holds before the app first starts. */
+/** Runs in the page, and fills localStorage before the app first starts. */
 function storeOnce(entries) {
 	if (localStorage.length > 0) return;
 	for (const [key, value] of Object.entries(entries)) localStorage.setItem(key, value);
@@ -31,8 +31,8 @@ function storeOnce(entries) {
 const stored = (state) => JSON.stringify({ state, version: 1 });
 
 /**
- * A page on a phone of its own: signed in `as` an account, `at` a GPS fix (null refuses
- * permission), on a deep link's `path`.
+ * Opens a page with its own storage, like a separate phone. It is signed in `as` an account, is
+ * `at` a GPS position (null denies the permission), and opens on a deep link's `path`.
  */
 export async function openPhone(browser, url, options) {
 	const {
@@ -65,7 +65,10 @@ export async function openPhone(browser, url, options) {
 	return page;
 }
 
-/** `{ server, open, close }`, where `open` takes `openPhone`'s options. Closing fails if a page threw. */
+/**
+ * Starts a server and a browser, as `{ server, open, close }`. `open` takes `openPhone`'s options,
+ * and `close` fails if any page threw an error.
+ */
 export async function startBrowserRun() {
 	const [server, browser] = await Promise.all([
 		startTestServer({ browserAppDir: BROWSER_APP }),
@@ -86,7 +89,10 @@ export async function startBrowserRun() {
 	};
 }
 
-/** The control of that name on the screen in front. Of several, the last: a dialog's, if one is open. */
+/**
+ * Finds the control of that name on the front screen. If there are several it takes the last, which
+ * is the dialog's when one is open.
+ */
 export const control = (page, name, role = "button") =>
 	page.getByRole(role, { name, exact: typeof name === "string" }).last();
 

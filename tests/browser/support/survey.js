@@ -1,5 +1,6 @@
-// Checks a screen for access faults, clipping and broken words. With SHOTS=1 it does so in every
-// look, and writes them side by side to tests/browser/shots/NAME.png.
+// `survey` checks a screen for accessibility faults, clipped text and words broken across lines.
+// With SHOTS=1 it does so in each of the four looks below, and writes their screenshots side by
+// side to tests/browser/shots/NAME.png.
 import assert from "node:assert/strict";
 import fs from "node:fs";
 import { AxeBuilder } from "@axe-core/playwright";
@@ -37,7 +38,9 @@ export function textsIn(language) {
 	return i18n.t;
 }
 
-/** Runs in the page: text that passes the screen's edge with no sideways scroller to reach it. */
+/**
+ * Runs in the page, and finds text that passes the screen's edge and cannot be scrolled into view.
+ */
 function clippedTexts() {
 	const scrollsSideways = (element) =>
 		element &&
@@ -53,7 +56,7 @@ function clippedTexts() {
 		.map((text) => text.textContent);
 }
 
-/** Runs in the page: words and figures that start on one line and end on the next. */
+/** Runs in the page, and finds words and figures that start on one line and end on the next. */
 function brokenWords() {
 	const WORD = /[\p{L}\p{N}]+(?:[,.:]\p{N}+\p{L}*)*/gu;
 	const LONGEST_REAL_WORD = 20;
@@ -87,7 +90,9 @@ async function faultsOf(page) {
 	];
 }
 
-/** Runs in the page: how much taller it must be for everything that scrolls to show. */
+/**
+ * Runs in the page, and measures how much taller it must be for everything that scrolls to show.
+ */
 const hiddenHeight = () =>
 	Math.max(
 		0,
@@ -96,7 +101,10 @@ const hiddenHeight = () =>
 			.map((box) => box.scrollHeight - box.clientHeight),
 	);
 
-/** The first look is stretched to show all that scrolls; the others are what a phone shows. */
+/**
+ * Takes a screenshot. With `isWhole` the page is first made taller, to show everything that
+ * scrolls.
+ */
 async function shoot(page, isWhole) {
 	const { width, height } = page.viewportSize();
 	if (isWhole)
@@ -124,8 +132,8 @@ async function writeSheet(name, shots) {
 }
 
 /**
- * Opens a phone with `options`, lets `arrive(page, t)` bring it to the screen and wait for its
- * content, then checks it. `arrive` runs once a look, so it must not use anything up.
+ * Opens a phone with `options`, calls `arrive(page, t)` to reach the screen and wait for its
+ * content, and then checks it. `arrive` runs once for each look, so it must be safe to repeat.
  */
 export async function survey(run, name, options, arrive) {
 	const shots = [];
@@ -142,7 +150,7 @@ export async function survey(run, name, options, arrive) {
 					.map(({ finished }) => finished),
 			),
 		);
-		// It takes its role only in a render after that.
+		// A dialog gets its role only in the render that follows its animation.
 		await page.waitForFunction(
 			() => [...document.querySelectorAll("[aria-modal]")].at(-1)?.hasAttribute("role") ?? true,
 		);

@@ -124,7 +124,7 @@ export const ROUTES = [
 	["GET /premises", signedIn(200), near],
 	["GET /premises/pins", signedIn(200), near],
 	["GET /premises/{listing}", unblocked(200)],
-	// If a block hid a confidential listing, it would give away the seller.
+	// If a block hid a confidential listing, its disappearance would reveal who the seller is.
 	["GET /premises/{secretListing}", signedIn(200)],
 	["GET /premises/{listing}/surroundings", unblocked(200)],
 	["PUT /premises/{listing}", holder(200), { body: { seats: 20 } }],
@@ -168,7 +168,7 @@ export const ROUTES = [
 	["DELETE /me", signedIn(204), { endsScene: true }],
 ];
 
-/** An event has no status, so these are the code of its refusal, or "ok". */
+/** A socket event has no status, so each column holds the code of its refusal, or "ok". */
 const inThread = (onceBlocked) => [
 	"unauthorized",
 	"not_found",

@@ -5,7 +5,10 @@ import { SHOP_ANSWERS, SIGNATURE } from "../paperScene.js";
 
 const asWorker = (body) => ({ as: "seeker", body });
 
-/** The hire's own shift of today is cancelled and another is worked at once, so that this holds at any hour. */
+/**
+ * The hire's own shift today is cancelled and another is worked at once, so that the scene can be
+ * built at any hour.
+ */
 export async function addToScene({ owner, seeker }, server) {
 	const now = server.clock.now().getTime();
 	const today = koreanDate(now);

@@ -1,4 +1,4 @@
-// Model-written and model-labelled adverts, one a line.
+// These adverts are model-written and model-labelled. Each file has one on every line.
 import fs from "node:fs";
 
 const linesOf = (name) =>
@@ -17,10 +17,10 @@ function postsIn(name) {
 	});
 }
 
-/** Whole posts, written without sight of the rules or of the first set. */
+/** These are whole posts, written without looking at the rules or at the first set. */
 export const SECOND_SET = { scams: postsIn("second-scam"), honest: postsIn("second-honest") };
 
-/** The rules were developed against these, so they say nothing of how well the rules do. */
+/** The rules were developed against these, so they cannot be used to measure the rules. */
 export const VARIED_SET = { scams: linesOf("varied-scam"), honest: linesOf("varied-honest") };
 
 /** What an owner and a worker ordinarily write to each other. */
