@@ -2,5 +2,6 @@ export default {
 	rows: {
 		savedCandidates: ["seekerId", "ownerId"],
 		hiringBudgets: ["ownerId"],
+		postActivity: ["ownerId"],
 	},
 };

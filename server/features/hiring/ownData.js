@@ -4,5 +4,6 @@ export default {
 	read: {
 		savedCandidates: rowsNaming("savedCandidates", ["ownerId"]),
 		hiringBudgets: rowsNaming("hiringBudgets", ["ownerId"]),
+		postActivity: rowsNaming("postActivity", ["ownerId"]),
 	},
 };

@@ -1,5 +1,6 @@
-// Whatever happens later, a finished month keeps its hires, its cost and its budget.
+// Whatever happens later, a finished month keeps its counts, its cost and its budget.
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { addDays, addMonths, koreanDate, monthOf } from "@local-part-time-job/domain";
 import fc from "fast-check";
@@ -75,6 +76,41 @@ test("April stays as it was through edits, a move, a lower budget and deletions"
 	assert.equal((await figures("2027-05")).monthlyBudget, 100_000);
 	const moved = await owner.get(`/shops/${other.id}/hiring-report`, { month: "2027-04" });
 	assert.deepEqual([moved.hires, moved.plannedCost], [0, 0]);
+});
+
+test("a month keeps its views and applications when the post moves or anyone leaves", async () => {
+	const { owner, shop, post, seeker, apply, offer, decide, report } = await openShop({
+		endDate: "2027-06-30",
+	});
+	const [applicant, invited] = [await seeker("민아"), await seeker("준호", {})];
+	for (const viewer of [applicant, invited]) await viewer.get(`/posts/${post.id}`);
+	await server.nobody.put(`/posts/${post.id}/link-view`, { visitorId: randomUUID() });
+	await offer(invited);
+	setDay("2027-04-02");
+	const application = await apply(applicant);
+	setDay("2027-04-03");
+	await decide(application, "hired");
+
+	setDay("2027-05-03");
+	const countsOf = (row) => [
+		...[row.published, row.views, row.linkViews, row.applications, row.offers],
+		...[row.minutesToFirstApplicant, row.minutesToHire],
+	];
+	const other = await makeShop(owner);
+	const reportOfOther = (month) => owner.get(`/shops/${other.id}/hiring-report`, { month });
+	for (const change of [
+		() => owner.put(`/posts/${post.id}`, { shopId: other.id }),
+		async () => apply(await seeker("서연")),
+		() => Promise.all([applicant.delete("/me"), invited.delete("/me")]),
+		() => owner.delete(`/shops/${shop.id}`),
+	]) {
+		await change();
+		const april = await report("2027-04");
+		for (const row of [april, ...april.posts])
+			assert.deepEqual(countsOf(row), [1, 2, 1, 1, 1, 1440, 2880], String(change));
+	}
+	assert.equal((await reportOfOther("2027-04")).postCount, 0);
+	assert.deepEqual(countsOf(await reportOfOther("2027-05")), [0, 0, 0, 1, 0, null, null]);
 });
 
 test("a shop's size and new terms count from their own day", async () => {

@@ -16,45 +16,46 @@ function medianOf(rows, field) {
 	return values[Math.ceil(values.length / 2) - 1] ?? null;
 }
 
-/** A shop's posts on which something happened in a month, or that are among `alsoIds`. */
+/**
+ * A shop's posts on which something happened in a month, or that are among `alsoIds`. Triggers keep
+ * the counts in `post_activity`, so nothing that is moved or deleted later changes them.
+ */
 async function activityByPost(ctx, shop, month, alsoIds) {
 	const [from, to] = [month, addMonths(month, 1)].map((name) => koreanInstant(`${name}-01`));
-	const inMonth = (time) => sql`(${sql.ref(time)} >= ${from} and ${sql.ref(time)} < ${to})`;
-	const countAndFirst = (source, time) => sql`(
-		select job_post_id as id, count(*) filter (where ${inMonth(time)}), min(${sql.ref(time)}) as first
-		from ${source} group by job_post_id)`;
-	const ownRows = (table) => sql`${sql.table(table)} where owner_id = ${shop.ownerId}`;
-	const standingHires = sql`(select post_id as job_post_id, created_at from hires
-		where owner_id = ${shop.ownerId} and first_day is not null) hires`;
+	const isThisMonth = sql`month = ${`${month}-01`}::date`;
+	const count = (column) =>
+		sql`case when ${isThisMonth} then ${sql.ref(column)} else 0 end as ${sql.ref(column)}`;
+	const firstApplied = sql`(select min(first_applied_at) from post_activity where post_id = counted.post_id)`;
+	const firstHired = sql`(select min(created_at) from hires
+		where post_id = counted.post_id and (first_day is not null or undone_at >= ${to}))`;
 	// A post that was published again can have applicants from before that, whose wait is unknown.
-	const minutesTo = (time) => sql`
-		case when ${inMonth(time)} and ${sql.ref(time)} >= published_at
-		then round(extract(epoch from ${sql.ref(time)} - published_at) / 60)::int end`;
+	const minutesTo = (time) => sql`(
+		select round(extract(epoch from at - counted.published_at) / 60)::int from (select ${time} as at offset 0) first
+		where at >= ${from} and at < ${to} and at >= counted.published_at)`;
+	// Until the month is over, its rows follow edits to the post.
+	const latest = (column) =>
+		sql`coalesce(case when ${ctx.clock.now() < to} then ${sql.ref(`posts.${column}`)} end,
+			${sql.ref(`counted.${column}`)}) as ${sql.ref(column)}`;
 
 	const { rows } = await prepared(sql`
 		select * from (
-			select id, title, hourly_wage, published_at, deleted_at is not null as deleted,
-				coalesce(${inMonth("publishedAt")}, false)::int as published,
-				(select count(*) from post_views where post_id = posts.id and ${inMonth("createdAt")}) as views,
-				(select count(*) from post_link_views where post_id = posts.id and ${inMonth("createdAt")}) as link_views,
-				coalesce(applied.count, 0) as applications,
-				coalesce(offered.count, 0) as offers,
-				${minutesTo("applied.first")} as minutes_to_first_applicant,
-				${minutesTo("hired.first")} as minutes_to_hire
-			from posts
-			left join ${countAndFirst(ownRows("applications"), "createdAt")} applied using (id)
-			left join ${countAndFirst(ownRows("offers"), "createdAt")} offered using (id)
-			left join ${countAndFirst(standingHires, "createdAt")} hired using (id)
-			where shop_id = ${shop.id} offset 0
+			select distinct on (post_id) post_id as id, ${latest("title")}, ${latest("hourlyWage")},
+				counted.published_at, posts.id is null or posts.deleted_at is not null as deleted,
+				${sql.join(["published", "views", "linkViews", "applications", "offers"].map(count))},
+				${minutesTo(sql`case when first_applied_at = ${firstApplied} then first_applied_at end`)}
+					as minutes_to_first_applicant,
+				${minutesTo(firstHired)} as minutes_to_hire
+			from post_activity counted left join posts on posts.id = post_id
+			where counted.owner_id = ${shop.ownerId} and counted.shop_id = ${shop.id}
+				and (${isThisMonth} or post_id = any(${alsoIds}))
+			order by post_id, ${isThisMonth} desc
 		) activity
 		where published + views + link_views + applications + offers > 0 or id = any(${alsoIds})
 		order by published_at desc, id`).execute(ctx.db);
 	return rows;
 }
 
-/**
- * The report's row for a post that has since been deleted with its shop, or moved to another shop.
- */
+/** The report's row for a post that has hires at this shop, but nothing counted there. */
 const NO_ACTIVITY = {
 	publishedAt: null,
 	published: 0,
@@ -85,6 +86,8 @@ async function rowsByPost(ctx, shop, month, { made, costs }) {
 	}
 	for (const { hire } of made) rows.get(hire.postId).hires++;
 	for (const { hire, total } of costs) rows.get(hire.postId).plannedCost += total;
+	// A post that moved within the month has a row at both shops, and only one of them hired.
+	for (const row of rows.values()) if (row.hires === 0) row.minutesToHire = null;
 	return [...rows.values()].sort((a, b) => b.plannedCost - a.plannedCost);
 }
 

@@ -71,6 +71,8 @@ async function load(db, file, onProgress) {
 	await sql`drop table kysely_migration, kysely_migration_lock`.execute(db);
 	await migrate(db, { upTo: migration, inTransaction: true });
 
+	// Triggers that count new rows read this setting, so that they do not count these a second time.
+	await sql`set local backup.restoring = 'on'`.execute(db);
 	const tables = await dataTables(db);
 	let table, counts;
 	for await (const part of parts) {
@@ -86,6 +88,7 @@ async function load(db, file, onProgress) {
 		counts = part.counts;
 	}
 	if (!counts) throw damaged(file);
+	await sql`set local backup.restoring = 'off'`.execute(db);
 	await migrate(db, { inTransaction: true });
 	return counts;
 }
