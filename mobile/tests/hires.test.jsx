@@ -1,5 +1,4 @@
 import { addDays, koreanDate, koreanInstant } from "@local-part-time-job/domain";
-import { hiringScene } from "../../tests/support/hiringScene";
 import { formatDate, formatDay } from "../utils/text/format";
 import { formatDateline } from "../utils/text/peopleText";
 import {
@@ -12,13 +11,12 @@ import {
 	screen,
 	see,
 	seeGone,
-	signUp,
 	tap,
 	type,
 	waitFor,
 } from "./support/app";
+import { hiringShop } from "./support/scenes";
 
-const hiringShop = (fields) => hiringScene({ signUp }, fields);
 const inDays = (days) => addDays(koreanDate(Date.now()), days);
 const accept = (seeker, { id }) => seeker.put(`/offers/${id}`, { status: "accepted" });
 const hire = (owner, { id }) => owner.put(`/applications/${id}`, { status: "hired" });

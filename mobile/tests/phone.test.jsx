@@ -1,29 +1,21 @@
-// The core job with no signal, no fix or no tiles, and what leaves the phone.
+// The nearby list with no signal, no GPS fix or no map tiles.
 import "@rnmapbox/maps/setup-jest";
-import { LANDMARKS, pointFrom, shopRecord } from "@local-part-time-job/domain";
+import { LANDMARKS, pointFrom } from "@local-part-time-job/domain";
 import { Camera, MapView, ShapeSource } from "@rnmapbox/maps";
-import * as Sentry from "@sentry/react-native";
 import { focusManager } from "@tanstack/react-query";
-import { act, fireEvent, render } from "@testing-library/react-native";
+import { act, fireEvent } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { openSettings } from "expo-linking";
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from "expo-location";
 import { NativeModules } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { Photo, PhotosField } from "../components/photos";
-import { ErrorBoundary } from "../components/shared";
-import { Button } from "../components/ui";
-import { useSchemaForm } from "../hooks/shared/useSchemaForm";
-import { startCrashReports } from "../services/crashService";
 import { locate } from "../services/locationService";
-import { beginSession } from "../services/sessionService";
 import { useOriginStore } from "../src/stores/useOriginStore";
 import {
 	freshPlace,
 	inOneModal,
 	makePost,
 	makeProfile,
-	makeResume,
 	makeShop,
 	openApp,
 	quitAfterStoring,
@@ -33,17 +25,11 @@ import {
 	seeGone,
 	signUp,
 	tap,
-	type,
 	waitFor,
 } from "./support/app";
 import { device, setOnline } from "./support/device";
 import { holdAnswers } from "./support/link";
 
-jest.mock("@sentry/react-native", () => ({
-	init: jest.fn(),
-	setTag: jest.fn(),
-	captureException: jest.fn(),
-}));
 jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
 
 // Both native modules have this event, which the library's own stand-in leaves out.
@@ -58,7 +44,7 @@ const { extra } = Constants.expoConfig;
 const { setTimeout: realTimeout } = globalThis;
 afterEach(() => {
 	globalThis.setTimeout = realTimeout;
-	Object.assign(extra, { mapboxToken: "", sentryDsn: "" });
+	extra.mapboxToken = "";
 	jest.restoreAllMocks();
 });
 
@@ -266,127 +252,5 @@ describe("the map", () => {
 		moveTo(pointFrom(here, 150), false);
 		await tap("Use this point");
 		await see("350 m");
-	});
-});
-
-describe("photos", () => {
-	function ShopPhotos({ save }) {
-		const schema = shopRecord.change;
-		const form = useSchemaForm({ changes: [], schema, defaultValues: { photoUrls: [] }, save });
-		return (
-			<>
-				<PhotosField form={form} name="photoUrls" purpose="shop" max={5} label="Photos" />
-				<Button label="Save" onPress={form.submit} />
-			</>
-		);
-	}
-
-	test("they are shrunk, the cover can be chosen, and Save waits for the last upload", async () => {
-		await beginSession(await signUp("owner"));
-		const save = jest.fn();
-		render(<ShopPhotos save={save} />);
-		device.photos = [
-			{ width: 3024, height: 4032 },
-			{ name: "text.jpg" },
-			{ width: 640, height: 480, mimeType: "image/png" },
-		];
-		await tap("Add photo");
-		await see(/cannot be read as a photo.*still save/);
-		await screen.findByLabelText("Remove Photo 2");
-		const [first, second] = screen.UNSAFE_getAllByType(Photo).map(({ props }) => props.url);
-		await tap("Make photo 2 the cover");
-
-		device.photos = [{ width: 4000, height: 2000 }];
-		const answer = holdAnswers();
-		await tap("Take photo");
-		await screen.findByLabelText("Uploading photo");
-		await tap("Save");
-		answer();
-		await waitFor(() => expect(save).toHaveBeenCalled());
-		expect(save.mock.calls[0][0].photoUrls).toEqual([second, first, expect.any(String)]);
-		expect(device.uploaded.map(({ width, height }) => [width, height].map(Math.round))).toEqual([
-			[960, 1280],
-			[640, 480],
-			[1280, 640],
-		]);
-		expect(device.uploaded.map(({ format }) => format)).toEqual(["jpeg", "png", "jpeg"]);
-		expect(device.bitmaps.size).toBe(0);
-	});
-
-	test("refused permission and a failed upload are explained; offline, the form keeps its text", async () => {
-		const seeker = await signUp("seeker");
-		const { id } = await makeResume(seeker);
-		await openApp({ as: seeker, path: `resume/${id}` });
-		device.photosAllowed = false;
-		await tap("Add photo");
-		await see(/Photo access is off/);
-
-		Object.assign(device, { photosAllowed: true, photos: [{ width: 640, height: 480 }] });
-		const { fetch: realFetch } = globalThis;
-		const network = jest
-			.spyOn(globalThis, "fetch")
-			.mockImplementation((url, call) =>
-				url.endsWith("/photos") ? Promise.reject(new Error("lost")) : realFetch(url, call),
-			);
-		await tap("Add photo");
-		await see(/cannot be reached.*still save/);
-		network.mockRestore();
-
-		await type("Resume title", "New name");
-		act(() => setOnline(false));
-		await tap("Save");
-		await see(/You are offline/);
-		act(() => setOnline(true));
-		await tap("Save");
-		await waitFor(async () =>
-			expect(await seeker.get(`/resumes/${id}`)).toMatchObject({
-				title: "New name",
-				photoUrl: null,
-			}),
-		);
-	});
-});
-
-test("Sentry starts only with a DSN, hears of a crash and the role, and of nothing personal", async () => {
-	startCrashReports();
-	await beginSession(await signUp("owner"));
-	expect(Sentry.init).not.toHaveBeenCalled();
-
-	extra.sentryDsn = "https://key@sentry.invalid/1";
-	startCrashReports();
-	const crash = new Error("broken");
-	const Broken = () => {
-		throw crash;
-	};
-	jest.spyOn(console, "error").mockImplementation(() => {});
-	render(
-		<ErrorBoundary>
-			<Broken />
-		</ErrorBoundary>,
-	);
-	await see("Something went wrong");
-	await waitFor(() => expect(Sentry.captureException).toHaveBeenCalledWith(crash));
-	expect(Sentry.setTag).toHaveBeenLastCalledWith("role", "owner");
-
-	const [[{ beforeSend }]] = Sentry.init.mock.calls;
-	const sent = beforeSend({
-		tags: { role: "owner" },
-		user: { ip_address: "192.0.2.1" },
-		request: { url: "/api/posts?lat=37.497&lng=127.027" },
-		exception: {
-			values: [
-				{ type: "Error", value: "see you at six" },
-				{ type: "TypeError", value: "Cannot read 'x' of 010-1234-5678 민아 on string 'hello'" },
-			],
-		},
-	});
-	expect(sent).toEqual({
-		tags: { role: "owner" },
-		exception: {
-			values: [
-				{ type: "Error", value: "(withheld)" },
-				{ type: "TypeError", value: "Cannot read 'x' of … … on …" },
-			],
-		},
 	});
 });

@@ -2,7 +2,6 @@ import { addDays, koreanDate } from "@local-part-time-job/domain";
 import { act, fireEvent } from "@testing-library/react-native";
 import i18n from "../src/locales/i18n";
 import {
-	freshPlace,
 	makePost,
 	makeShop,
 	openApp,
@@ -15,14 +14,9 @@ import {
 	type,
 	within,
 } from "./support/app";
+import { ownerWithShop } from "./support/scenes";
 
 const today = () => koreanDate(Date.now());
-
-async function ownerWithShop() {
-	const place = freshPlace();
-	const owner = await signUp("owner");
-	return { place, owner, shop: await makeShop(owner, place) };
-}
 
 test("a chef's template starts blank, shows what it asks for, and is listed by the month", async () => {
 	const { place, owner } = await ownerWithShop();

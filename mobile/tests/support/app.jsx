@@ -2,7 +2,7 @@
 import { koreanInstant } from "@local-part-time-job/domain";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { FlatList, Modal, Platform } from "react-native";
 import { signUp as signUpAt } from "../../../tests/support/apiClient";
 import App from "../../app/App";
@@ -44,6 +44,14 @@ export const see = async (text) => (await screen.findAllByText(text))[0];
 
 /** It compares a count: describing an element for each failed try would hold up the app for seconds. */
 export const seeGone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+
+/** Waits for the card that shows `text`, and gives queries that look only inside it. */
+export const cardOf = (testID, text) =>
+	waitFor(() => {
+		const card = screen.getAllByTestId(testID).find((one) => within(one).queryByText(text));
+		expect(card).toBeDefined();
+		return within(card);
+	});
 
 /** Taps the control of that name once it is enabled. Of several, the last: a dialog's, if one is open. */
 export async function tap(name, scope = screen) {
