@@ -71,6 +71,8 @@ export function apiClient(url, token) {
 	};
 }
 
+export const statusOf = async (client, ...request) => (await client.send(...request)).status;
+
 /** A new account's client, with its `id`, `loginId` and `user`. With no role it is not set up yet. */
 export async function signUp(url, role, account) {
 	const loginId = `test-${randomUUID()}`;

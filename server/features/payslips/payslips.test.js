@@ -1,34 +1,12 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { after, test } from "node:test";
-import {
-	datesFrom,
-	monthlyIncomeTax,
-	payOfShift,
-	shareInMonth,
-	shutdownPayOf,
-	sumOf,
-} from "@local-part-time-job/domain";
-import fc from "fast-check";
+import { test } from "node:test";
+import { monthlyIncomeTax, payOfShift, shutdownPayOf, sumOf } from "@local-part-time-job/domain";
 import { noticeKinds, outcome } from "../../../tests/support/hireScene.js";
-import { paperScene } from "../../../tests/support/paperScene.js";
-import { startTestServer } from "../../../tests/support/testServer.js";
+import { april, APRIL, sceneOn, server, setDay } from "../../../tests/support/payslipScene.js";
 import { issuePayslips, preparePayslips } from "./issuing.js";
 
-const server = await startTestServer();
-after(server.close);
-
-/** 18 hours a week: 90,000 a day, and 54,000 of weekly holiday pay. */
-const THREE_DAYS = { startTime: "10:00", endTime: "16:30", weekdays: [1, 2, 3] };
-const april = (day) => `2027-04-${day}`;
-const APRIL = { month: "2027-04" };
-const setDay = (date, time = "09:30") => server.clock.set(`${date}T${time}+09:00`);
 const amounts = ({ lines }) => Object.fromEntries(lines.map(({ item, amount }) => [item, amount]));
-
-function sceneOn(date, fields) {
-	setDay(date);
-	return paperScene(server, { ...THREE_DAYS, ...fields });
-}
 
 test("a week is paid from its shifts, once, and only when every shift is accounted for", async () => {
 	const { owner, worker, hire, payslipsPath, ...scene } = await sceneOn(april("05"));
@@ -88,63 +66,6 @@ test("a week is paid from its shifts, once, and only when every shift is account
 	const { paidAt, receivedAt } = await owner.get(`/payslips/${second.id}`);
 	assert.ok(paidAt && receivedAt);
 	assert.equal((await worker.get("/me/earnings", APRIL)).gross, second.gross);
-});
-
-test("the report follows each shift and payslip, exports both ledgers, and outlives the shop", async () => {
-	const { owner, worker, shop, hire, ...scene } = await sceneOn("2027-03-29");
-	const actual = async () => (await owner.get("/me/cost-report", APRIL)).actualCost;
-	await scene.signContract({}, { name: "=1+1" });
-	const other = await scene.hireSomeone("준호");
-	await scene.workAll("2027-03-29", april("05"));
-	const before = await actual();
-	await scene.workAll(april("06"), april("06"));
-	assert.ok((await actual()) - before > 90_000);
-	const earned = await worker.get("/me/earnings", APRIL);
-	assert.deepEqual([earned.gross, earned.minutes, earned.days.length], [234_000, 720, 3]);
-
-	const { items } = await owner.get("/me/payroll", APRIL);
-	assert.deepEqual(items.map(({ workerName, isReady }) => [workerName, isReady]).sort(), [
-		["=1+1", true],
-		["준호", false],
-	]);
-	const [ready, unready] = [hire, other.hire].map(({ id }) =>
-		items.find(({ hireId }) => hireId === id),
-	);
-	assert.equal(ready.payDate, "2027-05-10");
-	assert.equal(
-		await outcome(owner, "POST", "/payslips", { items: [ready, unready] }),
-		"409 shift_unclocked",
-	);
-	assert.deepEqual(await owner.getAll("/me/payslips"), []);
-
-	const issuedIn = async (month) => (await owner.get("/me/cost-report", { month })).issuedCost;
-	const across = { ...ready, from: "2027-03-29", hasDurunuri: true };
-	const [{ id }] = (await owner.post("/payslips", { items: [across] })).items;
-	assert.equal(
-		(await issuedIn("2027-03")) + (await issuedIn("2027-04")),
-		(await owner.get(`/payslips/${id}`)).ownerCost,
-	);
-	const report = await owner.get("/me/cost-report", APRIL);
-	assert.equal(report.unsettled, 2);
-	assert.ok(report.durunuri > 0);
-	assert.equal(
-		report.plannedCost,
-		(await owner.get(`/shops/${shop.id}/hiring-report`, APRIL)).plannedCost,
-	);
-
-	const csv = async (name) =>
-		String((await owner.send("GET", `/me/${name}.csv?month=2027-04`)).body);
-	assert.match(await csv("wage-ledger"), /,'=1\+1,.*,5,1800,0,0,0,450000,54000,/);
-	const hours = await csv("work-hours");
-	assert.match(hours, /'=1\+1,.*2027-04-05,10:00,16:30,30,360/);
-	assert.match(hours, /준호.*2027-04-05.*출퇴근 기록 없음/);
-
-	await owner.delete(`/shops/${shop.id}`);
-	const [gone] = (await owner.get("/me/cost-report", APRIL)).shops;
-	assert.deepEqual(
-		[gone.name, gone.deleted, gone.actualCost],
-		[shop.name, true, report.actualCost],
-	);
 });
 
 test("a month's payslips withhold the month's tax between them, however they are issued", async () => {
@@ -219,18 +140,6 @@ test("a last day cannot fall within a payslip until that is corrected, but an ac
 	assert.equal((await other.owner.get(`/hires/${other.hire.id}`)).lastDay, april("07"));
 });
 
-test("the report of a job's last month follows a correction to its first week", async () => {
-	const { owner, hire, shifts } = await sceneOn("2027-02-10");
-	await owner.put(`/hires/${hire.id}`, { lastDay: april("06") });
-	const [first, ...rest] = await shifts({ from: "2027-02-10", to: april("06") });
-	setDay(april("08"));
-	for (const { id } of rest.slice(-2)) await owner.post(`/shifts/${id}/as-planned`);
-	const actual = async () => (await owner.get("/me/cost-report", APRIL)).actualCost;
-	const before = await actual();
-	await owner.post(`/shifts/${first.id}/as-planned`);
-	assert.ok((await actual()) - before >= 54_000, "the two part weeks earn a weekly holiday");
-});
-
 test("last month's unclocked shift is put to the owner before it costs this month's holiday pay", async () => {
 	const { owner, hire, workAll, shiftOn } = await sceneOn("2027-03-29");
 	await workAll("2027-03-30", april("07"));
@@ -303,18 +212,4 @@ test("papers outlast the other side's account by three years, or until both have
 	}
 	assert.deepEqual(await keptOn("2030-04-05"), [2, 0, 2]);
 	assert.deepEqual(await keptOn("2030-04-06"), [0, 0, 2]);
-});
-
-test("a payslip's shares of its months add up to the whole", () => {
-	const dates = datesFrom("2027-01-31", "2027-03-01");
-	const pays = fc.array(fc.nat(300_000), { minLength: dates.length, maxLength: dates.length });
-	const holds = fc.property(pays, fc.nat(10_000_000), (pay, amount) => {
-		const days = dates.map((date, index) => ({ date, pay: pay[index] }));
-		const slip = { to: dates.at(-1), figures: { days } };
-		const shares = ["01", "02", "03"].map((month) => ({
-			share: shareInMonth(slip, `2027-${month}`, amount),
-		}));
-		return sumOf(shares, "share") === amount && shares.every(({ share }) => share >= 0);
-	});
-	fc.assert(holds, { seed: 17 });
 });

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
+import { test } from "node:test";
 import {
 	CATEGORIES,
 	DAY_PARTS,
@@ -8,7 +8,6 @@ import {
 	POST_COUNT_CAP,
 	PERIODS,
 	pointFrom,
-	RADII_KM,
 	RECOMMENDATION_COUNT,
 	SPECIALTIES,
 	WEEKDAYS,
@@ -16,98 +15,32 @@ import {
 import fc from "fast-check";
 import { sql } from "kysely";
 import { insertRows } from "../../../bench/support/load.js";
-import { createRandom } from "../../../bench/support/random.js";
-import { postRow, profileRow, shopRow, userRow } from "../../../bench/support/records.js";
+import { postRow, shopRow } from "../../../bench/support/records.js";
 import { bestSeekerIds, rowsNear } from "../../../tests/support/bruteForce.js";
 import { GANGNAM, makePost, makeShop } from "../../../tests/support/fixtures.js";
-import { startTestServer } from "../../../tests/support/testServer.js";
+import {
+	anyArea,
+	blockedSeekers,
+	ctx,
+	ids,
+	many,
+	now,
+	otherOwners,
+	owner,
+	posts,
+	profiles,
+	random,
+	seeker,
+	shops,
+	WORDS,
+} from "../../../tests/support/searchScene.js";
 import { topMatches } from "../matching/topMatches.js";
 import { searchPosts } from "./search.js";
 
-const server = await startTestServer();
-after(server.close);
-const { ctx } = server;
-const seeker = await server.signUp("seeker");
-const owner = await server.signUp("owner");
-const now = server.clock.now();
-server.clock.set(now);
-
-const random = createRandom(1, "search test");
-const many = (count, make) => Array.from({ length: count }, (_, index) => make(index));
-/** Crowded at the centre and thin at the edge, so that searches end in every ring. */
-const somewhere = () => pointFrom(GANGNAM, 12_000 * random.next() ** 3, random.int(0, 359));
-
-const [blockedOwner, blockingOwner, ...otownersProfileers] = many(8, () =>
-	userRow(random, "owner"),
-);
-const owners = [blockedOwner, blockingOwner, ...otownersProfileers];
-/** The first are common and the last rare, so that both ways of finding a word are taken. */
-const WORDS = [
-	"주말",
-	"홀 서빙",
-	"Latte",
-	"CAFÉ",
-	"ＢＡＲ",
-	"100%",
-	"a_b",
-	"c\\d",
-	"it's",
-	"한식".normalize("NFD"),
-	"ЩИ",
-	"🍜",
-	"별",
-];
-const someWords = () => WORDS.filter((_, rank) => random.chance(0.6 ** (rank / 1.5 + 1))).join(" ");
-const shops = many(250, () => ({
-	...shopRow(random, random.pick(owners).id, somewhere()),
-	name: `가게 ${someWords()}`,
-}));
-shops.forEach((shop, index) => (shop.businessCheckedAt = index % 2 ? now : null));
 const checkedShops = new Set(shops.filter((shop) => shop.businessCheckedAt).map(({ id }) => id));
-const posts = many(900, () => ({
-	...postRow(random, random.pick(shops)),
-	title: `구해요 ${someWords()}`,
-	description: someWords().replaceAll(" ", "\n"),
-	startTime: random.pick([
-		"00:00",
-		"04:59",
-		"10:59",
-		"16:59",
-		"21:59",
-		...Object.values(DAY_PARTS),
-	]),
-	hourlyWage: random.pick([10_700, 11_999, 12_000, 12_500, 14_000, 29_999, 30_000, 45_000]),
-	status: random.weighted({ open: 0.9, draft: 0.05, closed: 0.05 }),
-	paidSameDay: random.chance(0.5),
-	createdAt: new Date(random.int(0, 2)),
-	closesAt: new Date(now.getTime() + (random.chance(0.05) ? 0 : 1)),
-}));
-const seekers = many(2500, () => userRow(random, "seeker"));
-const profiles = [...seekers, owner].map(({ id }) => ({
-	...profileRow(random, id, somewhere()),
-	visible: random.chance(0.9),
-}));
-const blockedSeekers = seekers.slice(0, 300);
-const block = (blocker, blocked) => ({
-	blockerId: blocker.id,
-	blockedId: blocked.id,
-	createdAt: now,
-});
-
-await insertRows(ctx, "users", [...owners, ...seekers]);
-await insertRows(ctx, "shops", shops);
-await insertRows(ctx, "posts", posts);
-await insertRows(ctx, "talentProfiles", profiles);
-await insertRows(ctx, "blocks", [
-	block(seeker, blockedOwner),
-	block(blockingOwner, seeker),
-	...blockedSeekers.map((other, index) => (index % 2 ? block(owner, other) : block(other, owner))),
-]);
 
 const openPosts = posts.filter((post) => post.status === "open" && post.closesAt > now);
-const listable = openPosts.filter((post) =>
-	otownersProfileers.some(({ id }) => id === post.ownerId),
-);
+const listable = openPosts.filter((post) => otherOwners.some(({ id }) => id === post.ownerId));
 const expectedPosts = (query) =>
 	rowsNear(
 		listable.filter((post) =>
@@ -115,15 +48,6 @@ const expectedPosts = (query) =>
 		),
 		query,
 	);
-const ids = (rows) => rows.map((row) => row.id);
-
-const anyArea = fc
-	.tuple(
-		fc.integer({ min: 0, max: 22 }),
-		fc.integer({ min: 0, max: 359 }),
-		fc.constantFrom(...RADII_KM),
-	)
-	.map(([step, bearing, radiusKm]) => ({ ...pointFrom(GANGNAM, step ** 3, bearing), radiusKm }));
 
 const FILTER_VALUES = {
 	category: fc.subarray(CATEGORIES),
