@@ -16,7 +16,8 @@ export default async function applicantRoutes(app, { ctx }) {
 		{
 			cost: "read",
 			schema: {
-				summary: "An owner's applicants, one card a person and post, at every shop or at one",
+				summary:
+					"An owner's applicants, with one card for each seeker and post, at every shop or at one",
 				description:
 					"A card has one `standing`, and the `application`, `offer` and `hire` behind it, each of which may be null. Without `standing`, offers that were not accepted are left out. Deleted posts keep their applicants.",
 				querystring: applicantCardsQuery,
@@ -44,9 +45,9 @@ export default async function applicantRoutes(app, { ctx }) {
 		{
 			cost: "write",
 			schema: {
-				summary: "The owner's decision on one person, however the two met",
+				summary: "The owner decides on one seeker, who either applied or accepted an offer",
 				description:
-					"Answers with the card and `fillsHeadcount`. `hired` on a hire that has ended hires again. Leaving `hired` cancels the hire or, once work has begun, ends it.",
+					"Answers with the card and `fillsHeadcount`. Sending `hired` for a worker whose hire has ended hires that worker again. Moving a hired worker to another status cancels the hire or, once work has begun, ends it.",
 				params: applicantParams,
 				body: decisionSchema,
 			},
@@ -74,7 +75,7 @@ export default async function applicantRoutes(app, { ctx }) {
 			schema: {
 				summary:
 					"Backs out of a post: an application, an accepted offer, or a hire before any work",
-				description: "`id` is the post's.",
+				description: "`id` is the post's id.",
 				params: idParams,
 				body: withdrawalSchema,
 			},
@@ -88,7 +89,8 @@ export default async function applicantRoutes(app, { ctx }) {
 			cost: "read",
 			schema: {
 				summary: "The open posts that one has applied to or accepted, for marking lists of posts",
-				description: "`{ marks: [{ postId, status }] }`, in the words of an application's status.",
+				description:
+					"`{ marks: [{ postId, status }] }`, where `status` takes the same values as an application's.",
 			},
 		},
 		(request) => listAppliedMarks(ctx, request.user.id),

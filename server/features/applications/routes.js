@@ -53,7 +53,7 @@ export default async function applicationRoutes(app, { ctx }) {
 		{
 			cost: "read",
 			schema: {
-				summary: "How far hiring for one's own post has come",
+				summary: "Counts the applications to one's own post by status, and its hires",
 				description: "`{ byStatus, hired, headcount }`. `hired` counts hires by offer too.",
 				params: idParams,
 			},
@@ -89,9 +89,10 @@ export default async function applicationRoutes(app, { ctx }) {
 		{
 			cost: "write",
 			schema: {
-				summary: "The owner reviews, hires, rejects or undoes; the seeker withdraws",
+				summary:
+					"The owner decides on an application or undoes a decision, or the seeker withdraws it",
 				description:
-					"The result holds for the same person's accepted offer too. A hire gives `hireId`, and `fillsHeadcount` says that it leaves an open post with no places. Undoing a hire cancels it or, once work has begun, ends it.",
+					"The result also applies to any offer of the post that the seeker accepted. After a hire the answer has `hireId`, and `fillsHeadcount` says that the post is still open but has no free places. Undoing a hire cancels it or, once work has begun, ends it.",
 				params: idParams,
 				body: applicationDecision,
 			},

@@ -18,7 +18,8 @@ export default async function appointmentRoutes(app, { ctx }) {
 		{
 			cost: "write",
 			schema: {
-				summary: "Proposes an appointment. While one stands, `replacesId` must name it",
+				summary:
+					"Proposes an appointment. To replace one that is proposed or agreed, send its `replacesId`",
 				description: APPOINTMENT,
 				params: idParams,
 				body: appointmentSchema,
@@ -34,7 +35,8 @@ export default async function appointmentRoutes(app, { ctx }) {
 		{
 			cost: "write",
 			schema: {
-				summary: "Accepts or declines the other's proposal, or cancels one's own or an agreed one",
+				summary:
+					"Accepts or declines the other side's proposal, or cancels a proposed or agreed appointment",
 				description: APPOINTMENT,
 				params: idParams,
 				body: appointmentAnswer,

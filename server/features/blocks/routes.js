@@ -7,7 +7,7 @@ export default async function blockRoutes(app, { ctx }) {
 		{
 			cost: "read",
 			schema: {
-				summary: "The users whom I have blocked, newest first",
+				summary: "The users whom one has blocked, newest first",
 				description: "Items are `{ userId, displayName, createdAt }`.",
 				querystring: pageQuery,
 			},
@@ -26,7 +26,7 @@ export default async function blockRoutes(app, { ctx }) {
 
 	app.delete(
 		"/blocks/:userId",
-		{ cost: "write", schema: { summary: "Lifts my block on a user", params: blockParams } },
+		{ cost: "write", schema: { summary: "Lifts one's block on a user", params: blockParams } },
 		async (request, reply) => {
 			await unblockUser(ctx, request.user.id, request.params.userId);
 			return reply.code(204).send();

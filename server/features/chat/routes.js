@@ -17,7 +17,7 @@ const THREAD =
 	"`hostConcealed`, `participantIds`, `peer: { id, displayName, deleted, concealed }`, `lastSeq`, " +
 	"`lastMessageAt`, `lastMessageBody`, `unreadCount`, `peerReadSeq` and `readOnlyReason` (null, " +
 	"`deleted`, `ended`, `suspended` or `blocked`), `blockedByMe`, `removedSeqs` (the messages that " +
-	"were taken down), `hireId` and its latest `appointment`. A concealed host goes by the thread's id, and has no name.";
+	"were taken down), `hireId` and its latest `appointment`. A concealed host has no name, and the thread's id is given in place of the host's.";
 
 export default async function chatRoutes(app, { ctx }) {
 	app.post(
@@ -25,7 +25,8 @@ export default async function chatRoutes(app, { ctx }) {
 		{
 			cost: "write",
 			schema: {
-				summary: "Opens the thread about something (201), or gives the one there is (200)",
+				summary:
+					"Starts the thread about a post, application, offer or listing (201), or gives the existing one (200)",
 				description: THREAD,
 				body: threadContextSchema,
 			},

@@ -9,7 +9,7 @@ export default async function consentRoutes(app, { ctx }) {
 			cost: "read",
 			schema: {
 				summary: "One's `standing` consents, today's `versions`, and the required ones still `due`",
-				description: "A consent that is due bars no route.",
+				description: "Every route works even while a consent is due.",
 			},
 		},
 		({ user }) => readConsents(ctx, user.id),
@@ -32,7 +32,8 @@ export default async function consentRoutes(app, { ctx }) {
 		{
 			cost: "write",
 			schema: {
-				summary: "Withdraws an optional consent. The required ones end with the account",
+				summary:
+					"Withdraws an optional consent. The required ones end only when the account is deleted",
 				params: z.object({ purpose: z.enum(["trackRecord"]) }),
 			},
 		},

@@ -25,7 +25,7 @@ export default async function consoleRoutes(app, { ctx }) {
 		{
 			cost: "read",
 			schema: {
-				summary: "My number of `holds`, and of `openCases` (null unless I am an operator)",
+				summary: "Counts one's own `holds` and, for an operator, the `openCases` (otherwise null)",
 			},
 		},
 		({ user }) => readStanding(ctx, user.id),
@@ -65,7 +65,7 @@ export default async function consoleRoutes(app, { ctx }) {
 			schema: {
 				summary: "Takes one of a case's actions, and gives the case",
 				description:
-					"A report against a deleted account is then gone, and the answer is `{ id, erased: true }`.",
+					"Closing a report against a deleted account erases it, and the answer is then `{ id, erased: true }`.",
 				params: idParams,
 				body: caseDecisionSchema,
 			},
@@ -78,7 +78,10 @@ export default async function consoleRoutes(app, { ctx }) {
 		{
 			cost: "read",
 			preValidation,
-			schema: { summary: "Who saw and did what, newest first", querystring: pageQuery },
+			schema: {
+				summary: "The log of what operators have viewed and done, newest first",
+				querystring: pageQuery,
+			},
 		},
 		({ query }) => listLog(ctx, query),
 	);

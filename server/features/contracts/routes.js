@@ -23,7 +23,7 @@ export default async function contractRoutes(app, { ctx }) {
 			schema: {
 				summary: "The owner signs a contract and sends it to the worker",
 				description:
-					"Answers that are left out come from the draft, and the shop's are remembered. It takes the place of any that waits for a signature.",
+					"Answers that are left out come from the draft. Those about the shop are remembered for its next contract. The new contract replaces any that is still waiting for a signature.",
 				params: idParams,
 				body: contractOffer,
 			},
@@ -62,7 +62,7 @@ export default async function contractRoutes(app, { ctx }) {
 		{
 			cost: "write",
 			schema: {
-				summary: "The worker signs by typing a name, which fixes the contract's `hash`",
+				summary: "The worker signs by typing a name, which also sets the contract's `hash`",
 				params: idParams,
 				body: signatureSchema,
 			},

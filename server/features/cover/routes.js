@@ -12,7 +12,7 @@ export default async function coverRoutes(app, { ctx }) {
 			cost: "search",
 			schema: {
 				summary:
-					"What cover for a missed shift would post, and how many people it would be offered to",
+					"Previews the cover post for a missed shift, and counts the people who would be offered it",
 				params,
 			},
 		},
@@ -40,9 +40,9 @@ export default async function coverRoutes(app, { ctx }) {
 			cost: "write",
 			config: { role: "owner" },
 			schema: {
-				summary: "Asks a past hire back, by seeker id, for a date and hours",
+				summary: "Asks a regular back for one date and its hours. `id` is the seeker's",
 				description:
-					"The other terms are the latest hire's. Nobody else sees the offer's post, and accepting it hires.",
+					"The other terms come from the worker's latest hire. Nobody else sees the offer's post, and accepting the offer hires the worker at once.",
 				params,
 				body: askBackSchema,
 			},
@@ -54,7 +54,7 @@ export default async function coverRoutes(app, { ctx }) {
 		"/hires/:id/ask-back",
 		{
 			cost: "read",
-			schema: { summary: "Whether the worker lets this hire's owner ask again", params },
+			schema: { summary: "Whether this hire's owner may ask the worker back", params },
 		},
 		({ user, params }) => askBackChoiceOf(ctx, user.id, params.id),
 	);
@@ -64,7 +64,7 @@ export default async function coverRoutes(app, { ctx }) {
 		{
 			cost: "write",
 			schema: {
-				summary: "The worker lets this hire's owner ask again, or stops that",
+				summary: "The worker chooses whether this hire's owner may ask them back",
 				params,
 				body: askBackChoice,
 			},

@@ -22,7 +22,11 @@ export default async function actualCostRoutes(app, { ctx }) {
 	);
 
 	for (const [name, summary, write] of [
-		["wage-ledger", "The wage ledger as CSV: the month's payslips that stand", wageLedger],
+		[
+			"wage-ledger",
+			"The wage ledger as CSV: the month's payslips, without those that were replaced",
+			wageLedger,
+		],
 		["work-hours", "Each person's shifts in a month as CSV", workHours],
 	]) {
 		app.get(

@@ -44,7 +44,8 @@ export default async function candidateRoutes(app, { ctx }) {
 			cost: "read",
 			config,
 			schema: {
-				summary: "Who is saved, for marking other lists: `{ marks: [{ seekerId, hasNote }] }`",
+				summary:
+					"The saved candidates' ids, for marking them in other lists: `{ marks: [{ seekerId, hasNote }] }`",
 			},
 		},
 		(request) => listSavedMarks(ctx, request.user.id),

@@ -95,7 +95,7 @@ export default async function reportRoutes(app, { ctx }) {
 			config,
 			schema: {
 				summary:
-					"Sets the monthly labour budget and the former price of an advert, from this month on; null clears",
+					"Sets the monthly labour budget and the former price of an advert, from this month on. Null clears either",
 				params: idParams,
 				body: budgetRecord.change,
 			},

@@ -10,7 +10,7 @@ export default async function hiringRoutes(app, { ctx }) {
 			schema: {
 				summary: "The going hourly wage among open posts nearby",
 				description:
-					"`{ count, p25, median, p75 }`, by nearest rank. All but `count` are null below 5 posts from 3 shops.",
+					"`{ count, p25, median, p75 }`, by nearest rank. All but `count` are null unless there are at least 5 posts from at least 3 shops.",
 				querystring: goingRateQuery,
 			},
 		},
@@ -25,7 +25,7 @@ export default async function hiringRoutes(app, { ctx }) {
 			schema: {
 				summary: "How many visible profiles would score 40 or more for a post at one's own shop",
 				description:
-					"`{ count, wider: { radiusKm, count }, withDay: [{ day, count }] }`: as asked, at the next radius (null at the widest), and with each other weekday added. A count under 5 is null.",
+					"`{ count, wider: { radiusKm, count }, withDay: [{ day, count }] }`: the count as asked, the count at the next radius (`wider` is null at the widest), and the count with each other weekday added. A count under 5 is null.",
 				querystring: reachQuery,
 			},
 		},

@@ -61,7 +61,8 @@ export default async function listingRoutes(app, { ctx }) {
 		{
 			cost: "search",
 			schema: {
-				summary: "The map of a search, as `{ pins: [[lat, lng, count]], truncated }`",
+				summary:
+					"The map pins of a search for listings, as `{ pins: [[lat, lng, count]], truncated }`",
 				querystring: listingPinsQuery,
 			},
 		},
@@ -73,8 +74,10 @@ export default async function listingRoutes(app, { ctx }) {
 		{
 			cost: "search",
 			schema: {
-				summary: "A listing beside its neighbours, with the going wage and job seekers nearby",
-				description: "`comparison` is empty, and `seekers.count` null, below 5.",
+				summary:
+					"Compares a listing with those nearby, and gives the going rate and the number of seekers there",
+				description:
+					"`comparison` is empty with fewer than 5 comparable listings, and `seekers.count` is null with fewer than 5 seekers.",
 				params: idParams,
 			},
 		},
@@ -86,7 +89,7 @@ export default async function listingRoutes(app, { ctx }) {
 		{
 			cost: "write",
 			schema: {
-				summary: "Changes a listing or its status, and confirms that it still stands",
+				summary: "Changes a listing or its status, and confirms that it is still available",
 				description:
 					"Status moves from open to reserved, and from reserved to open or done. `reservedThreadId` reserves it for one enquirer. An empty body only confirms it.",
 				params: idParams,

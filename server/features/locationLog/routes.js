@@ -9,7 +9,7 @@ export default async function locationLogRoutes(app, { ctx }) {
 			schema: {
 				summary: "When one's position was used, and what for, newest first",
 				description:
-					"`{ purpose, usedAt, uses, shopName }`, where `uses` counts up to half a minute's.",
+					"`{ purpose, usedAt, uses, shopName }`, where `uses` counts the uses that were logged together, over at most half a minute.",
 				querystring: pageQuery,
 			},
 		},

@@ -10,7 +10,7 @@ export default async function moderationRoutes(app, { ctx }) {
 			schema: {
 				summary: "Reports a user, shop, post, listing or message to the operator",
 				description:
-					"Only a chat's two participants can report its messages. Reporting the same target again rewords the open report.",
+					"Only a chat's two participants can report its messages. Reporting the same target again updates the open report.",
 				body: reportSchema,
 			},
 		},

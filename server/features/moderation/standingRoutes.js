@@ -17,7 +17,7 @@ export default async function standingRoutes(app, { ctx }) {
 		{
 			cost: "read",
 			schema: {
-				summary: "My records that others cannot see, and why",
+				summary: "One's own records that are held out of others' sight, and why",
 				description:
 					"A hold has the scam rules' `findings` (`{rule, phrase}`), or an operator's `reason` and `note`.",
 				querystring: holdQuery,
@@ -68,7 +68,7 @@ export default async function standingRoutes(app, { ctx }) {
 			{
 				cost: "read",
 				schema: {
-					summary: "How my check stands: `status` is none, pending, approved or rejected",
+					summary: "The `status` of the operator's check: none, pending, approved or rejected",
 					params: idParams,
 				},
 			},
@@ -80,7 +80,8 @@ export default async function standingRoutes(app, { ctx }) {
 			{
 				cost: "write",
 				schema: {
-					summary: "Sends the operator a photo with the purpose `proof`, erased once decided",
+					summary:
+						"Sends the operator a photo with the purpose `proof`, which is erased after the decision",
 					params: idParams,
 					body: proofSchema,
 				},

@@ -10,7 +10,7 @@ export default async function noticeRoutes(app, { ctx }) {
 			schema: {
 				summary: "One's notices of the last 90 days, newest first",
 				description:
-					"Each has a `kind`, that kind's `data`, `createdAt` and `readAt`. `subject` is the record that it is about and `who` caused it, as they are now, or null.",
+					"Each has a `kind`, that kind's `data`, `createdAt` and `readAt`. `subject` describes the record that it is about, and `who` names the user who caused it. Both are as they are now, and either may be null.",
 				querystring: pageQuery,
 			},
 		},

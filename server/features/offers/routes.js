@@ -85,7 +85,7 @@ export default async function offerRoutes(app, { ctx }) {
 			schema: {
 				summary: "The seeker accepts or declines; the owner takes it back, hires or turns down",
 				description:
-					'Accepting an adults-only post needs `confirmsAdult: true`. An accepted offer carries `threadId`, and a `result` in the words of an application\'s status. The owner takes a sent offer back with `status: "expired"`. `hired: false` undoes a hire, or turns down someone who was never hired. After a hire, `fillsHeadcount` says that an open post has no places left.',
+					'Accepting an adults-only post needs `confirmsAdult: true`. An accepted offer carries `threadId`, and a `result`, which takes the same values as an application\'s status. The owner takes a sent offer back with `status: "expired"`. `hired: false` undoes a hire, or turns down someone who was never hired. After a hire, `fillsHeadcount` says that an open post has no places left.',
 				params: idParams,
 				body: offerChange,
 			},

@@ -22,7 +22,8 @@ export default async function payslipRoutes(app, { ctx }) {
 		{
 			cost: "search",
 			schema: {
-				summary: "For the owner: the `work` of a period, and the `questions` on its hours",
+				summary:
+					"Drafts a payslip for the owner: the `work` of a period, and any open `questions` about its hours",
 				description:
 					"With no dates it is the oldest work of this month or the last that is on no payslip, and `work` is null if there is none.",
 				params: idParams,
@@ -39,7 +40,7 @@ export default async function payslipRoutes(app, { ctx }) {
 			schema: {
 				summary: "The owner issues a payslip, or with `replaces` corrects one",
 				description:
-					"409 if a day is on a payslip that stands, a shift is unclocked or not over, or hours are in dispute and `despiteDisputes` is not set. The household, `reportedPay` and `hasDurunuri` default to the worker's latest payslip's.",
+					"The answer is 409 if a day is already on a payslip that has not been replaced, a shift is unclocked or not over, or hours are in dispute and `despiteDisputes` is not set. The household, `reportedPay` and `hasDurunuri` default to those of the worker's latest payslip.",
 				params: idParams,
 				body: payslipSchema,
 			},
@@ -56,7 +57,8 @@ export default async function payslipRoutes(app, { ctx }) {
 		{
 			cost: "search",
 			schema: {
-				summary: "An owner's work of one month that is on no payslip, a row for each run of days",
+				summary:
+					"The work at one's shops in a month that has no payslip yet, with a row for each run of days",
 				querystring: shopsMonthQuery,
 			},
 		},
@@ -143,7 +145,10 @@ export default async function payslipRoutes(app, { ctx }) {
 
 	app.get(
 		"/me/work-records",
-		{ cost: "heavy", schema: { summary: "All of one's `contracts` and `payslips`, to keep" } },
+		{
+			cost: "heavy",
+			schema: { summary: "All of one's `contracts` and `payslips`, for saving a copy" },
+		},
 		({ user }) => workRecordsOf(ctx, user.id),
 	);
 }

@@ -56,7 +56,7 @@ export default async function publishingRoutes(app, { ctx }) {
 		{
 			cost: "write",
 			schema: {
-				summary: "Deletes one's own post; its applications stay readable as closed",
+				summary: "Deletes one's own post. Its applications are kept, and show it as closed",
 				params: idParams,
 			},
 		},
@@ -90,7 +90,7 @@ export default async function publishingRoutes(app, { ctx }) {
 			schema: {
 				summary: "How many posts one has, at every shop or at one",
 				description:
-					"`{ openCount, draftCount, closedCount, newApplicantCount }`. The last adds up that figure of `/me/posts` over the open posts.",
+					"`{ openCount, draftCount, closedCount, newApplicantCount }`. The last is the sum of `newApplicantCount` in `/me/posts`, over the open posts.",
 				querystring: ownPostsQuery.pick({ shopId: true }),
 			},
 		},

@@ -32,7 +32,7 @@ export default async function reputationRoutes(app, { ctx }) {
 				summary:
 					"After a finished shift, the worker tags the shop, or the owner praises the worker",
 				description:
-					"It replaces one's earlier answer about that shop or worker. No tags takes it back.",
+					"It replaces one's earlier feedback on that shop or worker. An empty list of tags deletes that feedback.",
 				params,
 				body: feedbackSchemaOf([...SHOP_TAGS, ...PRAISE]),
 			},
@@ -47,7 +47,7 @@ export default async function reputationRoutes(app, { ctx }) {
 			cost: "search",
 			schema: {
 				summary: "`{ workers, tags, cameBack, repliesWithinMinutes }` of a shop",
-				description: `Each is null or empty until it rests on ${FEWEST_VOICES} different people.`,
+				description: `Each is null or empty until it is based on at least ${FEWEST_VOICES} different people.`,
 				params,
 			},
 		},

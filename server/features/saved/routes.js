@@ -6,13 +6,16 @@ import { deleteSearch, listSearches, saveSearch } from "./searches.js";
 export default async function savedRoutes(app, { ctx }) {
 	app.put(
 		"/posts/:id/saved",
-		{ cost: "write", schema: { summary: "Keeps a post for later", params: idParams } },
+		{ cost: "write", schema: { summary: "Saves a post for later", params: idParams } },
 		(request) => savePost(ctx, request.user.id, request.params.id),
 	);
 
 	app.delete(
 		"/posts/:id/saved",
-		{ cost: "write", schema: { summary: "Stops keeping a post", params: idParams } },
+		{
+			cost: "write",
+			schema: { summary: "Removes a post from one's saved posts", params: idParams },
+		},
 		async (request, reply) => {
 			await unsavePost(ctx, request.user.id, request.params.id);
 			return reply.code(204).send();
@@ -43,7 +46,7 @@ export default async function savedRoutes(app, { ctx }) {
 			cost: "write",
 			schema: {
 				summary: "Asks to be told of newly published posts that pass these filters",
-				description: `The origin is rounded to 0.005°. An account may keep ${MAX_SAVED_SEARCHES}, and saving the same search again gives the first.`,
+				description: `The origin is rounded to 0.005°. An account may keep ${MAX_SAVED_SEARCHES}, and saving the same search again gives the existing one.`,
 				body: areaSearch,
 			},
 		},

@@ -22,7 +22,7 @@ export default async function sharingRoutes(app, { ctx }) {
 			...OPEN_TO_GUESTS,
 			cost: "write",
 			schema: {
-				summary: "Counts a view that came from a shared link or poster, once a device",
+				summary: "Counts a view that came from a shared link or poster, once for each device",
 				params: idParams,
 				body: linkViewSchema,
 			},

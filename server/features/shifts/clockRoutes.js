@@ -19,7 +19,7 @@ export default async function clockRoutes(app, { ctx }) {
 			schema: {
 				summary: "The worker clocks in, by position or by the shop's code",
 				description:
-					"Over 200 m away, or a wrong code, is 422. Over an hour early, or after the end, is 409. The position is not kept. A repeat changes nothing.",
+					"The answer is 422 for a position over 200 m away or a wrong code, and 409 more than an hour before the start or after the end. The position is not stored. Repeating the request changes nothing.",
 				params,
 				body: clockInSchema,
 			},
@@ -44,7 +44,10 @@ export default async function clockRoutes(app, { ctx }) {
 		"/shops/:id/clock-code",
 		{
 			cost: "read",
-			schema: { summary: "One's own shop's present code: `{ code, changesAt }`", params },
+			schema: {
+				summary: "The present clock-in code of one's own shop: `{ code, changesAt }`",
+				params,
+			},
 		},
 		({ user, params }) => readClockCode(ctx, user.id, params.id),
 	);
@@ -55,7 +58,8 @@ export default async function clockRoutes(app, { ctx }) {
 			cost: "write",
 			schema: {
 				summary: "Either side proposes the hours that were really worked",
-				description: "They count once the other side agrees. It replaces any earlier proposal.",
+				description:
+					"The hours count once the other side agrees. A new proposal replaces any earlier one.",
 				params,
 				body: proposalSchema,
 			},

@@ -20,7 +20,7 @@ export default async function shiftRoutes(app, { ctx }) {
 			schema: {
 				summary: "One's own shifts, as owner or as worker, by start",
 				description:
-					"`from` and `to` are inclusive, and may be a year ahead at most. `view` keeps those that no change of the hire dropped (`standing`), that are still to be worked (`upcoming`), whose hours wait for somebody (`unsettled`), or that still need cover (`gaps`).",
+					"`from` and `to` are inclusive, and may be a year ahead at most. `view` narrows the list: `standing` leaves out shifts that a change to the hire cancelled, `upcoming` keeps those still to be worked, `unsettled` those whose hours someone must still enter or agree, and `gaps` those that still need cover.",
 				querystring: shiftsQuery,
 			},
 		},
@@ -45,9 +45,9 @@ export default async function shiftRoutes(app, { ctx }) {
 		{
 			cost: "read",
 			schema: {
-				summary: "Today at all of one's shops",
+				summary: "Today's shifts at all of one's shops",
 				description:
-					"`counts` has the shifts at each stage, last night's that still run included, and `items` the few most pressing. `unsettled` counts hours that wait for somebody, and `laterGaps` the shifts of the next week that need cover.",
+					"`counts` has the number of shifts at each stage, including last night's that are still running, and `items` has the few most pressing. `unsettled` counts the shifts whose hours someone must still enter or agree, and `laterGaps` those in the next week that need cover.",
 			},
 		},
 		(request) => readToday(ctx, request.user.id),
@@ -58,7 +58,8 @@ export default async function shiftRoutes(app, { ctx }) {
 		{
 			cost: "read",
 			schema: {
-				summary: "Seven days at one's shops: `{ days: [{ date, planned, unconfirmed, gaps }] }`",
+				summary:
+					"Counts of the shifts at one's shops for seven days: `{ days: [{ date, planned, unconfirmed, gaps }] }`",
 				querystring: rosterQuery,
 			},
 		},

@@ -24,7 +24,7 @@ export default async function resumeRoutes(app, { ctx }) {
 
 	app.get(
 		"/resumes/:id",
-		{ cost: "read", schema: { summary: "One of one's own resumes", params: idParams } },
+		{ cost: "read", schema: { summary: "One's own resume, by its id", params: idParams } },
 		(request) => ownResume(ctx, request.user.id, request.params.id),
 	);
 
