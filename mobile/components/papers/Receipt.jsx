@@ -2,8 +2,8 @@ import { sumOf } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
-import { formatWon } from "../../utils/text/format";
-import { deductionRows, formatMinutes, payRows } from "../../utils/text/paperText";
+import { formatMinutes, formatWon } from "../../utils/text/format";
+import { deductionRows, payRows } from "../../utils/text/paperText";
 import { HeroFigure, LabelledValue, Panel } from "../ui";
 import Lines from "./Lines";
 

@@ -1,7 +1,8 @@
 // These panels show what is on record about a shift. The owner and the worker see the same.
 import { earlyMinutesOf } from "@local-part-time-job/domain";
 import { useTranslation } from "react-i18next";
-import { describeEvent, formatClaim, formatClock, formatMinutes } from "../../utils/text/shiftText";
+import { formatMinutes } from "../../utils/text/format";
+import { describeEvent, formatClaim, formatClock } from "../../utils/text/shiftText";
 import Quote from "../people/Quote";
 import { Banner, LabelledValue, Panel, Stack, Text } from "../ui";
 

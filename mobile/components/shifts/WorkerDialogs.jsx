@@ -5,7 +5,8 @@ import {
 	useReplyForm,
 	useSayingLate,
 } from "../../hooks/shifts/useWorkerActions";
-import { formatClock, formatMinutes } from "../../utils/text/shiftText";
+import { formatMinutes } from "../../utils/text/format";
+import { formatClock } from "../../utils/text/shiftText";
 import { FormDialog, TextField } from "../form";
 import { Banner, Button, Dialog, Stack, Text } from "../ui";
 import { DeliveriesField } from "./HourFields";

@@ -66,3 +66,13 @@ export function formatMonths(total) {
 	];
 	return parts.filter(Boolean).join(" ");
 }
+
+/** Formats a length of time as "7시간 30분". Pay is by the minute, so it is not rounded to hours. */
+export function formatMinutes(total) {
+	const [hours, minutes] = [Math.floor(total / 60), Math.round((total % 60) * 100) / 100];
+	const parts = [
+		hours > 0 && i18n.t("common.duration.hours", { hours }),
+		(minutes > 0 || hours === 0) && i18n.t("common.duration.minutes", { minutes }),
+	];
+	return parts.filter(Boolean).join(" ");
+}

@@ -2,7 +2,7 @@
 // label, value, hint? }`.
 import { formatKorean, sumOf, WORKER_PREMIUMS } from "@local-part-time-job/domain";
 import i18n from "../../src/locales/i18n";
-import { formatDate, formatWon } from "./format";
+import { formatDate, formatMinutes, formatWon } from "./format";
 
 /** The order is fixed here, because the database does not keep the order of an object's fields. */
 const DEDUCTIONS = [...WORKER_PREMIUMS, "incomeTax", "localTax"];
@@ -14,16 +14,6 @@ const stamp = (instant) => formatKorean(instant, "YYYY-MM-DD HH:mm");
 const filled = (rows) => rows.filter((row) => row && row.value);
 
 export const nameOf = (workerName) => workerName || t("hires.deletedUser");
-
-/** Pay is by the minute, so the minutes are never rounded into hours. */
-export function formatMinutes(total) {
-	const [hours, minutes] = [Math.floor(total / 60), Math.round((total % 60) * 100) / 100];
-	const parts = [
-		hours > 0 && t("papers.hours", { hours }),
-		(minutes > 0 || hours === 0) && t("papers.minutes", { minutes }),
-	];
-	return parts.filter(Boolean).join(" ");
-}
 
 export const formatPeriod = ({ from, to }, format = formatDate) =>
 	from === to ? format(from) : t("common.range", { start: format(from), end: format(to) });

@@ -37,16 +37,6 @@ export const formatShiftTime = (shift) => `${formatShiftDay(shift.date)} ${forma
 export const workerNameOf = ({ worker }) =>
 	worker.deleted ? i18n.t("hires.deletedUser") : worker.displayName;
 
-/** Formats a length of time, such as "7시간 30분". */
-export function formatMinutes(total) {
-	const [hours, minutes] = [Math.floor(total / 60), total % 60];
-	const parts = [
-		hours > 0 && i18n.t("shifts.length.hours", { hours }),
-		(minutes > 0 || hours === 0) && i18n.t("shifts.length.minutes", { minutes }),
-	];
-	return parts.filter(Boolean).join(" ");
-}
-
 function shownStage(shift, now) {
 	if (shift.proposal) return "proposed";
 	if (shift.disputed) return "disputed";
