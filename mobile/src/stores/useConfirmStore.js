@@ -4,7 +4,7 @@ export const useConfirmStore = create(() => ({ question: null, hosts: [] }));
 
 /**
  * Asks `{ title, message?, confirmLabel, cancelLabel?, destructive? }` in a dialog, and resolves
- * to whether the user agreed.
+ * to whether the user agreed. A question that is still open is replaced, and counts as declined.
  */
 export const confirm = (question) =>
 	new Promise((resolve) => {
@@ -12,5 +12,6 @@ export const confirm = (question) =>
 			useConfirmStore.setState({ question: null });
 			resolve(agreed);
 		}
+		useConfirmStore.getState().question?.answer(false);
 		useConfirmStore.setState({ question: { ...question, answer } });
 	});
