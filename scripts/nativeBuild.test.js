@@ -1,5 +1,5 @@
-// What can be known of the phone builds without Xcode or the Android SDK: that both bundles
-// compile, and what the generated native projects would ask of the user.
+// These tests check what can be known of the phone builds without Xcode or the Android SDK: that
+// both bundles compile, and which permissions the generated native projects ask for.
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import fs from "node:fs";
@@ -35,7 +35,8 @@ test("a phone's release bundle is refused without API_URL", () => {
 });
 
 describe("the native projects", () => {
-	// Generated from a copy, so that a developer's own android/ and ios/ are left alone.
+	// The projects are generated from a copy, so that a developer's own android/ and ios/ are left
+	// alone.
 	const app = path.join(scratch, "mobile");
 	const ios = (...parts) => read(app, "ios", "LocalPartTimeJob", ...parts);
 	const android = (...parts) => read(app, "android/app/src/main", ...parts);

@@ -17,7 +17,7 @@ import {
 	WEEKDAYS,
 } from "../index.js";
 
-/** Weekdays, 5 paid hours a day, from Monday 1 February 2027. */
+/** The usual plan is 5 paid hours on each weekday, from Monday 1 February 2027. */
 const USUAL = {
 	period: "long",
 	startDate: "2027-02-01",
@@ -241,7 +241,7 @@ test("long-term care takes the unrounded ratio until October 2026", () => {
 	assert.deepEqual([careOn("2026-10-01"), careOn("2026-11-01")], [11_290, 11_280]);
 });
 
-test("a budget is passed only above its figure", () => {
+test("a budget counts as exceeded only when the cost is above it", () => {
 	const budget = { monthlyBudget: 100, planned: { "2027-02": 60, "2027-03": 61 } };
 	assert.deepEqual(firstMonthOverBudget({ "2027-02": 40, "2027-03": 40 }, budget), {
 		month: "2027-03",
@@ -250,7 +250,7 @@ test("a budget is passed only above its figure", () => {
 	});
 });
 
-test("a changed rate displaces the guesses after it, and keeps history", () => {
+test("a changed rate replaces the guessed rates for later dates, and leaves earlier ones alone", () => {
 	const entry = { from: "2027-01-01", value: 3.7, confirmed: true, source: "test" };
 	const rates = changeRates({ healthPercent: [entry] });
 	assert.deepEqual(rateOn("healthPercent", "2028-05-01", rates), entry);

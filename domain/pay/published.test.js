@@ -1,5 +1,5 @@
-// Worked examples that others published, each to the won. A source is a GitHub repository unless
-// it is an address or a judgment.
+// These are worked examples that others have published, and each must match to the won. A source is
+// a GitHub repository, unless it is a web address or a court judgment.
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import {

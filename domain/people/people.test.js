@@ -117,7 +117,7 @@ test("a profile made for the post meets it all, and nobody ranks above it", () =
 		assert.ok(fitRank(fitChecklist(post, { profile: other }, TODAY)) <= fitRank(ideal));
 	}));
 
-test("a resume falls short only where it says enough to", () => {
+test("a resume fails a requirement only if it gives enough detail to tell", () => {
 	const post = {
 		category: "delivery",
 		weekdays: [1],

@@ -114,7 +114,7 @@ test("a clash is an overlap in hours, across midnight too", () => {
 	assert.equal(clashesWith(TERMS, held).length, 1);
 });
 
-test("a post is held against the shifts of its own first weeks, however far ahead they are", () => {
+test("a post is checked for clashes over its own first weeks, however far ahead they are", () => {
 	const dates = (post) => Object.values(datesToCompare({ ...TERMS, ...post }, MONDAY));
 	assert.deepEqual(dates({ startDate: "2027-01-01" }), ["2027-04-04", "2027-05-11"]);
 	const august = { period: "short", startDate: "2027-08-02", endDate: "2027-08-04" };
@@ -122,7 +122,7 @@ test("a post is held against the shifts of its own first weeks, however far ahea
 	assert.deepEqual(dates({ period: "same_day" }), ["2027-04-04", "2027-04-06"]);
 });
 
-test("a shift's worth has its night premium, and cancelling it may cost 70% from five staff", () => {
+test("a shift's pay includes its night premium, and cancelling it may cost 70% from five staff", () => {
 	const shift = {
 		...hoursOn(MONDAY, NIGHT),
 		status: "scheduled",

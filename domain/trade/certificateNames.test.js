@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { fitChecklist, recogniseCertificate } from "../index.js";
 
-test("a certificate is recognised as people write it, once it is held", () => {
+test("a certificate is recognised as people write it, but not one that is still being studied for", () => {
 	const cases = {
 		barista_private: ["바리스타 2급", "커피바리스타１급", "SCA Barista Skills"],
 		korean_cook: [

@@ -22,7 +22,7 @@ test("the labelled scams are held, and the honest adverts are not", () => {
 	assert.deepEqual(HONEST.filter(isHeld), []);
 });
 
-test("so it is with the second set, whose posts name their pay", () => {
+test("the second set's scams are held and its honest posts are not, with their pay taken into account", () => {
 	const isPostHeld = (post) =>
 		[...scamSignsOfPost(post), ...scamSignsOfPay(post.hourlyWage, 10_700)].length > 0;
 	assert.deepEqual(
@@ -32,7 +32,7 @@ test("so it is with the second set, whose posts name their pay", () => {
 	assert.deepEqual(SECOND_SET.honest.filter(isPostHeld), []);
 });
 
-test("so it is with euphemisms, and with honest uses of the same words", () => {
+test("scams in euphemisms are held, and honest uses of the same words are not", () => {
 	assert.deepEqual(
 		VARIED_SET.scams.filter((text) => !isHeld(text)),
 		[],

@@ -24,7 +24,7 @@ import { device, setOnline } from "./support/device";
 
 afterEach(() => notifee.displayNotification.mockClear());
 
-/** The numbers on the screen, oldest first. The list is inverted. */
+/** Returns the numbers of the messages on the screen, oldest first. The list itself is inverted. */
 const numbersShown = () =>
 	screen
 		.getAllByTestId("message")
@@ -70,7 +70,7 @@ test("acceptance 9: a message shows in the other's open room, and read marks go 
 	await screen.findByRole("heading", { name: /Report/ });
 });
 
-test("the card atop a room follows the job to an offer, and to an application with its photo", async () => {
+test("the card at the top of a room changes from the post to its offer, and to an application with its photo", async () => {
 	const { owner, seeker, post, place, path } = await startChat();
 	await makeProfile(seeker, place);
 	await owner.post(`/posts/${post.id}/offers`, { seekerId: seeker.id, message: "같이 일해요" });

@@ -90,7 +90,7 @@ test("offline, a gap is marked and stays unread, and what was read is reported o
 	await unreadIs(seeker, 0);
 });
 
-test("an open room follows the other's block and unblock, and lifts one's own", async () => {
+test("an open room shows the other person's block and unblock, and lets the user lift their own", async () => {
 	const { owner, seeker, path } = await startChat();
 	await openApp({ as: seeker, path });
 	await connected();

@@ -12,7 +12,9 @@ import { connected, startChat } from "./support/chat";
 import { device } from "./support/device";
 import { failRequests } from "./support/link";
 
-/** What the system holds, by id. Each has passed Notifee's own checks. */
+/**
+ * Holds the reminders that the system has scheduled, by id. Each has passed Notifee's own checks.
+ */
 const triggers = new Map();
 beforeEach(() => {
 	triggers.clear();
@@ -35,7 +37,9 @@ const times = () => [...triggers.values()].map(({ timestamp }) => timestamp).sor
 const alerts = () =>
 	notifee.displayNotification.mock.calls.map(([{ title, body }]) => [title, body]);
 
-/** The system's call to the task, with no screen. Gives the task's result. */
+/**
+ * Runs the background task as the system would, with no screen open, and resolves to its result.
+ */
 const runTask = () =>
 	new Promise((resolve) => {
 		device.onTaskFinished = resolve;

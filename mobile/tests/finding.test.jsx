@@ -141,7 +141,7 @@ test("a guest looks around from Welcome, and a dead link leads to other jobs", a
 	await see("Create an account to save this job.");
 	expect(requestsLike(/\/(me|resumes|notices|threads|saved-searches)\b/)).toEqual([]);
 
-	// Having turned back, the guest is not taken to the job on joining later.
+	// The guest backed out of signing up, so joining later must not return to that post.
 	await tap("Back");
 	await tapTab("Join");
 	await tap("Create an account");
@@ -194,7 +194,7 @@ test("keywords narrow Home as they are typed, are remembered, and can be kept as
 	await see("No alerts yet");
 });
 
-test("a heart keeps a job, which reads closed once it is", async () => {
+test("the heart saves a post, which is marked as closed once it closes", async () => {
 	const { at, owner, post } = await makeScene();
 	const seeker = await signUp("seeker");
 	await openApp({ as: seeker, at });

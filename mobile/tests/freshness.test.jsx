@@ -1,4 +1,4 @@
-// What the screens show on a return visit, on a slow link and with no signal.
+// These tests check what the screens show on a return visit, on a slow link and with no signal.
 import { pointFrom } from "@local-part-time-job/domain";
 import { act } from "@testing-library/react-native";
 import { queryClient } from "../services/queryCache";
@@ -67,7 +67,7 @@ test("on a second launch, reaching the end of the old list does not throw the ne
 	await waitFor(() => expect(new Set(listRows().map(({ id }) => id)).size).toBe(46));
 });
 
-test("Home, eateries and Talent search drop what went while another screen was in front", async () => {
+test("Home, eateries and Talent search drop rows that disappeared while another screen was in front", async () => {
 	const { here, owner, seeker, shop } = await neighbourhood();
 	const post = await makePost(owner, shop, { title: "Closing job" });
 	await makeProfile(seeker, here);
@@ -115,7 +115,7 @@ test("an open list and listing say how old they are when the network drops", asy
 	}
 });
 
-test("offline after travelling, the stored list says where it is from and how far that now is", async () => {
+test("offline after travelling, the stored list says where it was fetched and shows distances from here", async () => {
 	const { here, owner, seeker, shop } = await neighbourhood();
 	await makePost(owner, shop, { title: "Job back home" });
 	await openApp({ as: seeker, at: here });

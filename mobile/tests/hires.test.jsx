@@ -144,7 +144,7 @@ test("the owner sees the checklist of an applicant who has no profile", async ()
 	await screen.findByLabelText("Health certificate: Met");
 });
 
-test("the hire sheet says so if the seeker withdraws, and Apply if the post closes", async () => {
+test("the hire sheet says if the seeker has withdrawn, and Apply says if the post has closed", async () => {
 	const { owner, post, ...scene } = await hiringShop({ endTime: "21:00" });
 	const mina = await scene.seeker("Mina");
 	await scene.apply(mina);
@@ -223,7 +223,7 @@ test("a wage cut while Apply is open is shown, and nothing is sent until it is a
 	]);
 });
 
-test("an offer shows its dates and its age limit, and accepting it takes the seeker's word", async () => {
+test("an offer shows its dates and age limit, and accepting it asks the seeker to confirm being an adult", async () => {
 	const [startDate, endDate] = [inDays(2), inDays(4)];
 	const scene = await hiringShop({ adultsOnly: true, period: "short", startDate, endDate });
 	const mina = await scene.seeker("Mina", {});

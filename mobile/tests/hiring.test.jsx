@@ -65,7 +65,7 @@ test("the calculator follows typing offline, explains a line, and names impossib
 
 test("a seeker sees the month's pay that the owner's sums give", async () => {
 	await openApp({ as: scene.seekers[2], path: `jobs/${scene.post.id}` });
-	// 37.5 hours and a fifth of them, × 365/84 × 15,000.
+	// The pay is 37.5 hours a week, plus a fifth as weekly holiday, × 365/84 weeks × 15,000 won.
 	for (const text of ["₩2,444,196", "₩488,839", "₩2,933,035", "Pension", /Income tax depends/])
 		await see(text);
 });
@@ -194,7 +194,7 @@ test("a past hire's post goes up again in two taps", async () => {
 	expect(again).toMatchObject({ hourlyWage: 15_000, weekdays: scene.post.weekdays });
 });
 
-test("the report claims a saving only once told a price, exports, and its budget warns", async () => {
+test("the report shows a saving only once it has an advert price, exports, and warns about the budget", async () => {
 	await openTool("Report");
 	await see("From view to hire");
 	expect(screen.queryByText("Not spent on adverts")).toBeNull();

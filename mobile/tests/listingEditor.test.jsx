@@ -24,7 +24,7 @@ async function editListing(fields) {
 	return () => owner.get(`/premises/${id}`);
 }
 
-test("an edit moves the region, converts and questions the area, and takes a loss and two floors", async () => {
+test("the editor updates the region, converts and questions the area, and accepts a loss and two floors", async () => {
 	const stored = await editListing({ region: "seoul", monthlyRent: 4e6, areaM2: 51.24 });
 	await type("Address", "경기 평택시 중앙로 1");
 	await tap("Next");
@@ -67,7 +67,7 @@ test("a photo that is still uploading when the editor is left joins the draft", 
 	(await leaveWhileUploading())();
 	await waitFor(async () => expect(await AsyncStorage.getItem("premises")).toContain("/photos/"));
 
-	// This one arrives only once the editor is open again.
+	// This photo's upload finishes only once the editor is open again.
 	await tap("Go on editing");
 	const answer = await leaveWhileUploading();
 	await tap("Go on editing");
@@ -78,7 +78,7 @@ test("a photo that is still uploading when the editor is left joins the draft", 
 	await waitFor(async () => expect((await stored()).photoUrls).toHaveLength(2));
 });
 
-test("a slip in the price is questioned once, and its correction is no price cut", async () => {
+test("a mistyped price is questioned once, and correcting it does not count as a price cut", async () => {
 	await editListing();
 	async function saveKeyMoney(typed) {
 		await tap("Next");
@@ -95,7 +95,7 @@ test("a slip in the price is questioned once, and its correction is no price cut
 	expect(screen.queryByText(/Price cut|^Down /)).toBeNull();
 });
 
-test("a cost with no stated fee is never the lowest, and notices name what changed", async () => {
+test("a monthly cost that lacks its maintenance fee is never marked lowest, and notices name what changed", async () => {
 	const [seller, buyer] = [await signUp("owner"), await signUp("seeker")];
 	const unstated = await makeListing(seller, freshPlace());
 	const stated = await makeListing(seller, { ...freshPlace(), maintenanceFee: 100_000 });

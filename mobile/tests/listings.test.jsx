@@ -156,7 +156,7 @@ test("a seller turns confidential, previews it, then reveals and reserves from a
 	await see("This listing is no longer available.");
 });
 
-test("a draft outlives the app, but not its day-old photos", async () => {
+test("a draft survives a restart, but loses photos that are over a day old", async () => {
 	const owner = await signUp("owner");
 	await openApp({ as: owner, path: "premises-editor" });
 	await type("Title", "Half written");
@@ -176,7 +176,7 @@ test("a draft outlives the app, but not its day-old photos", async () => {
 	await waitFor(() => expect(screen.getByLabelText("Title")).toHaveDisplayValue(""));
 });
 
-test("a sale keeps its tenant's terms through an edit, and no key money pays back at once", async () => {
+test("a sale keeps its tenant's terms through an edit, and a listing with no key money pays back in 0 months", async () => {
 	const owner = await signUp("owner");
 	const sale = await makeListing(owner, { dealType: "sale", ...freshPlace() });
 	await openApp({ as: owner, path: `premises-editor/${sale.id}` });

@@ -1,4 +1,4 @@
-// Saves whose answers are lost, and edits made on two devices.
+// These tests cover saves whose answers are lost, and edits made on two devices.
 import { apiClient, PASSWORD } from "../../tests/support/apiClient";
 import { sendOffers } from "../services/offerService";
 import {

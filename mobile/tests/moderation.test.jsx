@@ -11,7 +11,7 @@ import {
 	type,
 } from "./support/app";
 
-test("an owner reads which words hold a post, and asks for a review", async () => {
+test("an owner reads which words got a post held, and asks for a review", async () => {
 	const owner = await signUp("owner");
 	const shop = await makeShop(owner, freshPlace());
 	const post = await makePost(owner, shop, { description: "선.입.금 5만원" });

@@ -1,4 +1,5 @@
-// Faults of native code that the app must steer round, against the libraries' real JavaScript.
+// These tests check that the app avoids known faults in native code, using the libraries' real
+// JavaScript.
 import notifee from "@notifee/react-native";
 import { act } from "@testing-library/react-native";
 import { fetch as expoFetch } from "expo/fetch";
@@ -71,7 +72,7 @@ test("a post, its shop and the same post again are three screens, and Back retra
 	await waitFor(() => expect(stack()).toEqual(["Tabs", "PostDetail", "ShopPage"]));
 });
 
-test("alerts are asked for once there is news to wait for, and never over another prompt", async () => {
+test("the notification permission is asked for once there is news to wait for, never over another prompt", async () => {
 	const { id } = await makeListing(await signUp("owner"), freshPlace());
 	useDeviceTokenStore.setState({ hasAskedForAlerts: false });
 	notifee.requestPermission.mockClear();

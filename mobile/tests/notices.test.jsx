@@ -126,7 +126,7 @@ test.each(Object.keys(NOTICE_KINDS))("a %s notice has its own words and a screen
 	});
 	expect(title).not.toMatch(/^Notices$|{{|undefined/);
 	expect(body).not.toBe("");
-	// The outcome of a report is all in its notice, and what was reported may be gone.
+	// A closed report opens the inbox, since its notice says everything and the content may be gone.
 	expect(target.screen === "Notices").toBe(kind === "report_closed");
 	expect(SCREENS_BY_STAGE.signedIn).toHaveProperty(target.screen);
 });

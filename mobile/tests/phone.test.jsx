@@ -1,4 +1,4 @@
-// The nearby list with no signal, no GPS fix or no map tiles.
+// These tests cover the nearby list with no signal, no GPS fix or no map tiles.
 import "@rnmapbox/maps/setup-jest";
 import { LANDMARKS, pointFrom } from "@local-part-time-job/domain";
 import { Camera, MapView, ShapeSource } from "@rnmapbox/maps";
@@ -37,7 +37,7 @@ Object.assign(NativeModules.RNMBXModule.EventTypes, {
 	CameraChanged: "CameraChanged",
 });
 
-/** Far from any landmark, so it is named by its coordinates. */
+/** This point is far from any landmark, so the app names it by its coordinates. */
 const PARIS = { lat: 48.855, lng: 2.35 };
 
 const { extra } = Constants.expoConfig;
@@ -81,7 +81,7 @@ describe("the origin", () => {
 		await see("Near Sokcho");
 	});
 
-	test("it ignores drift, follows a real move on return, and can be the home area", async () => {
+	test("the origin ignores GPS drift, follows a real move on return to the app, and can be the home area", async () => {
 		const { seeker, here } = await neighbourhood(["Barista"], PARIS);
 		await makeProfile(seeker, here);
 		await openApp({ as: seeker, at: here });
@@ -120,7 +120,7 @@ describe("the origin", () => {
 		expect(requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
 	});
 
-	test("a position that never arrives is asked for once, and 8 s later the last known serves", async () => {
+	test("a position that never arrives is asked for once, and after 8 s the last known one is used", async () => {
 		device.lastKnownPosition = freshPlace();
 		getCurrentPositionAsync.mockClear().mockReturnValueOnce(new Promise(() => {}));
 		jest.useFakeTimers();
@@ -171,7 +171,7 @@ describe("the cache", () => {
 });
 
 describe("the map", () => {
-	test("without a token it is plain: pinch and clusters zoom, and a stack opens as a list", async () => {
+	test("without a token the plain map is drawn: pinching and clusters zoom, and a pin opens as a list", async () => {
 		const { seeker, owner, here } = await neighbourhood(["Morning", "Evening"]);
 		await makePost(owner, await makeShop(owner, pointFrom(here, 530)), { title: "Next door" });
 		await openApp({ as: seeker, at: here });
@@ -196,7 +196,7 @@ describe("the map", () => {
 		expect(screen.queryByText("Next door")).toBeNull();
 	});
 
-	test("with a token it is Mapbox's, unless its style is late, when the plain map takes the pins", async () => {
+	test("with a token Mapbox is drawn, and the plain map takes over if Mapbox's style is late", async () => {
 		extra.mapboxToken = "pk.test";
 		const { RNMBXModule } = NativeModules;
 		RNMBXModule.setAccessToken.mockResolvedValue(extra.mapboxToken);

@@ -47,7 +47,7 @@ test("a chef's template starts blank, shows what it asks for, and is listed by t
 	await see(/₩3,800,000\/month · Works out at ₩18,181\/h · Weekdays/);
 });
 
-test("a chef's template takes the going rate, and another way of quoting keeps the pay", async () => {
+test("a chef's template takes the going rate, and changing the pay type keeps the same pay", async () => {
 	const { place, owner } = await ownerWithShop();
 	const neighbour = await signUp("owner");
 	for (let count = 0; count < 5; count++) {
@@ -117,7 +117,7 @@ test("Home can keep only the jobs that pay the same day", async () => {
 	await openApp({ as: await signUp("seeker"), at: place });
 	await see("Paid next month");
 	await tap("Filters");
-	// The job's card has these words too.
+	// The control is found by its role, because the post's card has the same words.
 	fireEvent.press(await screen.findByRole(/^(switch|checkbox)$/, { name: "Paid the same day" }));
 	await tap("Show 1 job");
 	await seeGone("Paid next month");

@@ -56,7 +56,7 @@ test("the picker opens where the owner is, if location is allowed", async () => 
 	expect(await confirmButton()).toBeEnabled();
 });
 
-test("one tap at the shop fixes its pin; from far away it asks, and an old fix will not do", async () => {
+test("one tap at the shop moves its pin there; from far away it asks first, and an old position is refused", async () => {
 	const [owner, place] = [await signUp("owner"), freshPlace()];
 	const { id } = await makeShop(owner, pointFrom(place, 400));
 	const path = `shops/${id}`;

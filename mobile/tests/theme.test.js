@@ -16,7 +16,9 @@ function luminance(rgb) {
 	return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-/** WCAG 2's ratio for text on a fill that lies on a ground. */
+/**
+ * Returns WCAG 2's contrast ratio for text on a `fill`, which may be translucent over a `ground`.
+ */
 function contrast(text, fill, ground = fill) {
 	const [dark, light] = [luminance(channels(text)), luminance(over(fill, ground))].sort(
 		(a, b) => a - b,

@@ -127,7 +127,8 @@ test("every text is used", () => {
 	expect([...korean.keys()].filter((key) => !used.has(key))).toEqual([]);
 });
 
-// A blank matches any word, so the test above passes every text beside one that is computed.
+// A `${…}` in a key matches any word, so the test above cannot notice an unused text that sits
+// beside computed ones. This test catches those.
 test("every part of a computed key is a word that the product's code knows", () => {
 	const code = [...sources, ...readSources("src", "../domain", "../server")].join("\n");
 	const words = new Set(code.match(/[A-Za-z0-9]+/g));

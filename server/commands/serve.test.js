@@ -35,13 +35,13 @@ test("a bad setting is named in plain words", async () => {
 	]);
 });
 
-test("so is a data folder that cannot be one", async () => {
+test("a DATA_DIR that cannot be a folder is named in plain words", async () => {
 	const { code, stderr } = await runCommand({ DATA_DIR: CLI }, "serve", "--api-only");
 	assert.equal(code, 1);
 	assert.match(stderr, /^Bad setting DATA_DIR: .*\n$/);
 });
 
-test("so is a database address that cannot be used", async () => {
+test("a database address that cannot be used is named in plain words", async () => {
 	for (const rest of ["user:p%aa@127.0.0.1/jobs", "127.0.0.1/jobs?sslrootcert=missing.pem"]) {
 		const { code, stderr } = await runCommand({ DATABASE_URL: `postgres://${rest}` }, "reports");
 		assert.equal(code, 1);
@@ -49,7 +49,7 @@ test("so is a database address that cannot be used", async () => {
 	}
 });
 
-test("so is a busy port", async (t) => {
+test("a busy port is named in plain words", async (t) => {
 	const squatter = net.createServer().listen(0, "127.0.0.1");
 	t.after(() => squatter.close());
 	await once(squatter, "listening");

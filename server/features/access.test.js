@@ -227,7 +227,7 @@ test("no malformed value makes a route fail", async () => {
 		assert.equal(await call(caller, "GET /me"), 200);
 });
 
-test("a point a hair from zero can be searched", async () => {
+test("a point with vanishingly small coordinates can be searched", async () => {
 	const seeker = await server.signUp("seeker");
 	assert.deepEqual((await seeker.get("/posts", { lat: 1e-320, lng: 1e-320 })).items, []);
 });

@@ -1,4 +1,4 @@
-// The caps that keep one account from hurting others, where they span features.
+// These tests cover the caps that stop one account from harming others, where they span features.
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
@@ -37,7 +37,7 @@ test("a stranger's wrong passwords lock out only the stranger", async () => {
 	await user.put("/me/password", { password: PASSWORD, newPassword: "a-new-password" });
 });
 
-test("a stranger on the holder's own address does not lock out the holder's phone", async () => {
+test("a stranger at the account holder's network address does not lock out the holder's phone", async () => {
 	const { loginId } = await server.signUp("seeker");
 	const signIn = async (deviceKey, password) =>
 		(await server.nobody.send("POST", "/sign-in", { loginId, password, deviceKey })).status;
@@ -54,7 +54,7 @@ test("a stranger on the holder's own address does not lock out the holder's phon
 	await guessUntilLocked(() => phone);
 });
 
-test("an owner sees only so many different profiles in a day, and those again freely", async () => {
+test("an owner can see a limited number of different profiles a day, and can see those again freely", async () => {
 	const place = freshPlace();
 	const owner = await server.signUp("owner");
 	const shop = await makeShop(owner, place);

@@ -101,7 +101,7 @@ test("a caller's burst waits its turn, and another caller does not wait behind i
 
 test("answers that nobody reads do not use up their caller's turns", { timeout }, async (t) => {
 	const owner = await server.signUp("owner");
-	// Larger than a connection's buffers, so the server cannot finish sending it.
+	// The photo is larger than a connection's buffers, so the server cannot finish sending it.
 	const jpeg = Buffer.alloc(12 * 1024 * 1024);
 	const url = await storePhoto(server.ctx, { ownerId: owner.id, purpose: "shop", jpeg });
 	const headers = { authorization: `Bearer ${owner.token}` };

@@ -53,7 +53,7 @@ test("every create, raced and repeated under one key, makes one record and alway
 	assert.equal(kept.length, 4, "the owner's answers that do not name the seeker");
 });
 
-test("a key belongs to one account and route, outlasts no refusal and lasts a day", async () => {
+test("a key belongs to one account and route, is not used up by a refusal, and lasts a day", async () => {
 	const [owner, other] = [await server.signUp("owner"), await server.signUp("owner")];
 	const key = randomUUID();
 	const keyed = withKey(owner, key);

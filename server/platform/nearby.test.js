@@ -18,7 +18,7 @@ const pointNear = fc
 	.tuple(fc.integer({ min: 0, max: 110 }), fc.integer({ min: 0, max: 359 }))
 	.map(([step, bearing]) => pointFrom(GANGNAM, step ** 2, bearing));
 
-// Stacks at one point and ties in time are what break paging.
+// Paging is most likely to break on shops that share a point or a creation time.
 const stacks = fc.sample(fc.tuple(pointNear, fc.integer({ min: 1, max: 6 })), {
 	seed: 1,
 	numRuns: 150,

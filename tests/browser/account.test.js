@@ -28,7 +28,10 @@ async function openSignUp(page, t) {
 	await type(page, t("account.repeat"), PASSWORD);
 }
 
-/** Screens that need nothing but their address: who opens each, and a text that it shows. */
+/**
+ * These screens need nothing but their address. Each row gives who opens it and a text that it
+ * shows.
+ */
 const PLAIN_SCREENS = [
 	["welcome", undefined, "settings.operator.name"],
 	["recover", undefined, "account.recover.how"],

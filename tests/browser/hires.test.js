@@ -51,7 +51,8 @@ surveyed("all-applicants", owner, "applicants", "이준호");
 test("a double tap can neither answer a dialog nor dismiss it as it appears", async () => {
 	const page = await run.open({ as: owner, language: "en", path: `applicants/${post.id}` });
 	await control(page, "Reject").waitFor();
-	// Runs in the page: what a tap on the question's button, or beside it, would reach as soon as it is drawn.
+	// This runs in the page, and finds what a tap on the dialog's button, or beside the dialog, would
+	// reach at the moment that it is drawn.
 	const reached = page.evaluate(
 		() =>
 			new Promise((resolve) => {
@@ -72,7 +73,8 @@ test("a double tap on Apply does not reach Send application, which takes its pla
 	const as = await scene.seeker("박소라");
 	const page = await run.open({ as, language: "en", path: `jobs/${post.id}` });
 	const { x, y } = await control(page, "Apply").boundingBox();
-	// Runs in the page: what a second tap would reach as soon as the form is drawn.
+	// This runs in the page, and finds what a second tap would reach at the moment that the form is
+	// drawn.
 	const reached = page.evaluate(
 		([x, y]) =>
 			new Promise((resolve) => {

@@ -8,7 +8,9 @@ import { survey } from "./support/survey.js";
 const run = await startBrowserRun();
 after(run.close);
 
-/** Runs in the page: once a toast shows, where it starts and what a tap on it would reach. */
+/**
+ * Runs in the page. Once a toast shows, it returns its position and what a tap on it would reach.
+ */
 function toastStanding() {
 	const toast = document.querySelector("[data-testid=toast]");
 	if (!toast) return null;

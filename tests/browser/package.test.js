@@ -49,5 +49,5 @@ test("the packed tarball serves the app and the API", async (t) => {
 	await installsAndServes(t, path.join(folder, tarball));
 });
 
-test("so does the last commit, installed by its git URL", (t) =>
+test("the last commit, installed by its git URL, serves the app and the API", (t) =>
 	installsAndServes(t, `git+file://${CHECKOUT}`));

@@ -87,7 +87,10 @@ await owner.put(`/posts/${evening.id}`, { hourlyWage: 14_000, status: "closed" }
 await offer(night, mina);
 await seoyeon.put(`/offers/${(await offer(post, seoyeon)).id}`, { status: "accepted" });
 
-/** Surveys a screen once `text` shows and each of `taps`, a text's key and a role, is done. */
+/**
+ * Adds a test that surveys a screen once `text` shows and the `taps` are done. Each tap is a text's
+ * key and a role.
+ */
 function surveyed(name, as, path, text, ...taps) {
 	test(name, () =>
 		survey(run, name, { as, path }, async (page, t) => {

@@ -1,4 +1,5 @@
-// The core job with no permission, no signal or no tiles, and what leaves the browser.
+// These tests run the nearby list with no location permission, no signal or no tiles, and check
+// which requests leave the browser.
 import assert from "node:assert/strict";
 import fs from "node:fs";
 import { after, test } from "node:test";
@@ -193,7 +194,7 @@ test("with no keys, nothing is asked of any other host", async () => {
 	assert.deepEqual([...hosts], [run.server.url]);
 });
 
-test("with a Mapbox token, its tiles lie beneath the pins, which outlast them", async () => {
+test("with a Mapbox token, tiles are drawn beneath the pins, and the pins stay if the tiles fail", async () => {
 	const page = await run.open({ as: seeker });
 	let tilesWork = true;
 	await page.route("https://api.mapbox.com/**", (route) =>

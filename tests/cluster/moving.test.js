@@ -1,4 +1,4 @@
-// The way from the embedded database to PostgreSQL, by the commands that docs/backups.md gives.
+// These tests move from the embedded database to PostgreSQL, by the commands in docs/backups.md.
 import assert from "node:assert/strict";
 import path from "node:path";
 import { test } from "node:test";

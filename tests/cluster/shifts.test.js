@@ -1,4 +1,4 @@
-// Shifts on the shipped servers, two at once on one PostgreSQL.
+// These tests run shifts on two real servers that share one PostgreSQL.
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { addDays, formatKorean, HOUR_MS, koreanDate } from "@local-part-time-job/domain";

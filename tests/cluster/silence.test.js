@@ -8,7 +8,7 @@ import { createDatabaseOn } from "../support/testStore.js";
 import { startLink } from "../support/unreliableLink.js";
 
 test(
-	"a connection gone silent is a 503 and is replaced, but slow work is left to finish",
+	"a database connection that goes silent gives a 503 and is replaced, but slow work is left to finish",
 	{ timeout: 60_000 },
 	async (t) => {
 		const url = await createDatabaseOn(process.env.TEST_POSTGRES_URL);

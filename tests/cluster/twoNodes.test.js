@@ -1,4 +1,4 @@
-// Two of the shipped servers on one real PostgreSQL, which this file has to itself and stops.
+// These tests run two real servers on a PostgreSQL of their own, since some of them stop it.
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import pg from "pg";
@@ -128,7 +128,7 @@ test(
 			const { status, body } = await owner.send("GET", path);
 			assert.deepEqual([status, body.error.code], [503, "unavailable"]);
 		}
-		// This phone must also get past handshakes that are refused for now.
+		// This phone has to reconnect too, and its handshakes are refused while the database is down.
 		phones[0].link.cut();
 		for (const phone of phones) phone.write();
 		await until(() => phones[1].unsent().every(({ failures }) => failures > 0), t.signal);
@@ -179,7 +179,7 @@ test(
 			await signUp(nodes[1].url, "owner"),
 			await signUp(nodes[1].url, "seeker"),
 		);
-		// Timers run at start, and this wage overtakes the post.
+		// Timers run at start-up, and this minimum wage is above the post's, so a timer closes the post.
 		const env = { MINIMUM_HOURLY_WAGE: "20000", RATE_LIMITS: "on" };
 		const pair = await Promise.all([startNode(env), startNode(env)]);
 

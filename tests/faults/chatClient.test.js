@@ -1,4 +1,5 @@
-// The outbox and catch-up on an in-process emitter, where each failure can be placed exactly.
+// These tests run the outbox and the history on an in-process emitter, where each failure can be
+// placed exactly.
 import assert from "node:assert/strict";
 import { EventEmitter } from "node:events";
 import { test } from "node:test";
@@ -102,7 +103,7 @@ test(
 );
 
 test(
-	"three connected tries fail a thread's queue, other threads go on, and a retry keeps the order",
+	"three failed tries while connected fail a thread's queue, other threads go on, and a retry keeps the order",
 	{ timeout },
 	async (t) => {
 		const { a, bodies, settle } = startPair(t);

@@ -1,4 +1,4 @@
-// The shipped server on its embedded database, killed or left without disk.
+// These tests kill the real server on its embedded database, or let its disk fill up.
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setTimeout as pause } from "node:timers/promises";

@@ -1,4 +1,4 @@
-// The app's chat code against the shipped server on its embedded database, while things break.
+// These tests run the app's chat code against the real server while links break and processes die.
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";

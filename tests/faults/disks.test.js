@@ -1,4 +1,5 @@
-// The shipped command on the embedded database: backups that are killed, and disks that really fill.
+// These tests run the real command on the embedded database, killing backups and filling a real
+// disk.
 import assert from "node:assert/strict";
 import { spawn } from "node:child_process";
 import { randomBytes, randomUUID } from "node:crypto";
@@ -64,7 +65,8 @@ test("a killed backup leaves no file, whichever process is killed", { timeout },
 	await killBackup(t, (command) => command.kill("SIGKILL"));
 	await killBackup(t, () => first.stop("SIGKILL"));
 
-	// Nothing that the cut-off backup set up is in the next one's way, and that clears up after a power cut.
+	// The killed backups leave nothing that blocks the next one, which also removes an unfinished file
+	// such as a power cut would leave.
 	await serve(t);
 	const folder = scratchFolder();
 	fs.writeFileSync(path.join(folder, `old.gz.${randomUUID()}.unfinished`), "left");
@@ -107,7 +109,8 @@ test(
 		const noise = { type: "gaussian", mean: 128, sigma: 60 };
 		const picture = sharp({ create: { width: 1280, height: 1280, channels: 3, noise } });
 		const form = photoForm("shop", await picture.jpeg().toBuffer());
-		// The disk fills under either a table, which is a 503, or the log, which stops the server.
+		// The write that fills the disk is either to a table, which gives a 503, or to the log, which
+		// stops the server.
 		const isFull = () =>
 			server.user.post("/photos", form).then(
 				() => false,

@@ -1,4 +1,5 @@
-// Calls a running server as outside clients do. Server, app and browser tests all share it.
+// This client calls a running server as an outside one would. Server, app and browser tests share
+// it.
 import { randomUUID } from "node:crypto";
 import { io } from "socket.io-client";
 
@@ -45,7 +46,7 @@ export function apiClient(url, token) {
 		put: succeed("PUT"),
 		delete: succeed("DELETE"),
 
-		/** Every item of a list, following its cursors. */
+		/** Fetches every item of a list, by following its cursors. */
 		async getAll(path, query) {
 			const items = [];
 			let cursor;
@@ -57,7 +58,7 @@ export function apiClient(url, token) {
 			return items;
 		},
 
-		/** A connected socket, which the caller closes. */
+		/** Connects a socket, which the caller must close. */
 		connect: () =>
 			new Promise((resolve, reject) => {
 				const socket = io(url, {
@@ -73,7 +74,10 @@ export function apiClient(url, token) {
 
 export const statusOf = async (client, ...request) => (await client.send(...request)).status;
 
-/** A new account's client, with its `id`, `loginId` and `user`. With no role it is not set up yet. */
+/**
+ * Creates an account, and returns its client with its `id`, `loginId` and `user`. Without a `role`,
+ * the account is left as it is before set-up.
+ */
 export async function signUp(url, role, account) {
 	const loginId = `test-${randomUUID()}`;
 	const { token, user } = await apiClient(url).post("/sign-in", {

@@ -57,7 +57,7 @@ test("a public holiday is paid whether it is worked or not, and 1 May in every s
 	assert.deepEqual(hoursOf(saturdays), { base: 4, publicHoliday: 4 });
 });
 
-test("a part week earns no holiday, until the last part week makes 7 days with it", () => {
+test("a partial first week earns a weekly holiday only once it and the partial last week make 7 days", () => {
 	const holidayUntil = (lastDay) =>
 		hoursOf(asAgreed({ to: "2027-01-31", contract: { firstDay: "2027-01-06", lastDay } }))
 			.weeklyHoliday;

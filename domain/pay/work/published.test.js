@@ -97,7 +97,7 @@ describe("github.com/JinHo-von-Choi/SooTool, tests/modules/payroll at 79a4593", 
 });
 
 describe("github.com/riemann-stack/toolify, tests/golden/hourlyPay.test.mts at 388b0867", () => {
-	// Its overtime and holiday pay include the hours' base pay.
+	// This source's figures for overtime and holiday pay include the base pay for those hours.
 	const WAGE = 10_320;
 	const week = (fields, changes = {}) =>
 		payForWork(except(asAgreed({ hourlyWage: WAGE, ...fields }), changes));

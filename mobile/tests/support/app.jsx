@@ -1,4 +1,4 @@
-// Drives the whole app, in English, as a person would: by what the screen says.
+// These helpers drive the whole app in English, finding things by what the screen says.
 import { koreanInstant } from "@local-part-time-job/domain";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
@@ -16,7 +16,10 @@ export { screen, waitFor, within } from "@testing-library/react-native";
 /** A new account on the run's server, as an API client. */
 export const signUp = (role, account) => signUpAt(process.env.TEST_SERVER_URL, role, account);
 
-/** Launches the app, closing any that is open: signed in `as` an account, `at` a GPS fix, on a deep link's `path`. */
+/**
+ * Launches the app, closing any that is open. It is signed in `as` an account, is `at` a GPS
+ * position, and opens on a deep link's `path`.
+ */
 export async function openApp({ as, at = null, path } = {}) {
 	if (!screen.isDetached) screen.unmount();
 	Object.assign(device, { position: at, launchUrl: path ? `localparttimejob://${path}` : null });
@@ -34,7 +37,7 @@ export async function quitAfterStoring(text) {
 
 const frontList = () => screen.UNSAFE_getAllByType(FlatList).at(-1);
 
-/** The rows that the front list holds. Nothing is laid out here, so it draws only the first few. */
+/** Returns all the rows of the front list. Jest has no layout, so only the first few are drawn. */
 export const listRows = () => frontList().props.data;
 
 export const scrollToEnd = () => act(() => frontList().props.onEndReached());
@@ -42,7 +45,10 @@ export const scrollToEnd = () => act(() => frontList().props.onEndReached());
 /** Waits for text to show, and gives its first element. */
 export const see = async (text) => (await screen.findAllByText(text))[0];
 
-/** It compares a count: describing an element for each failed try would hold up the app for seconds. */
+/**
+ * Waits for text to go. It compares a count, because describing an element on every failed try
+ * would block the app for seconds.
+ */
 export const seeGone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 /** Waits for the card that shows `text`, and gives queries that look only inside it. */
@@ -53,7 +59,10 @@ export const cardOf = (testID, text) =>
 		return within(card);
 	});
 
-/** Taps the control of that name once it is enabled. Of several, the last: a dialog's, if one is open. */
+/**
+ * Taps the control of that name once it is enabled. If there are several it taps the last, which is
+ * the dialog's when one is open.
+ */
 export async function tap(name, scope = screen) {
 	const controls = await scope.findAllByRole(/^(button|radio|checkbox|switch|tab|link)$/, {
 		name,

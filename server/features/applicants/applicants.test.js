@@ -117,7 +117,7 @@ test("one list holds every shop's applicants, and those of deleted posts and sho
 	}
 });
 
-test("a change of fee, break or place is shown, and nobody agrees to terms unseen", async () => {
+test("a change of fee, break or place is shown, and nobody agrees to terms that they have not seen", async () => {
 	const rider = { category: "delivery", perDeliveryFee: 3000, breakMinutes: 30 };
 	const { owner, shop, post, ...scene } = await hireScene(server, TODAY, rider);
 	const [early, late] = [await scene.seeker("민아"), await scene.seeker("준호", {})];
@@ -144,7 +144,7 @@ test("a change of fee, break or place is shown, and nobody agrees to terms unsee
 	assert.deepEqual(await agreeTo({ ...offer.post, ...postChanges }), ["201", "200", "200"]);
 });
 
-test("accepting an adults-only offer needs the seeker's word, even if it became so later", async () => {
+test("accepting an adults-only offer needs the seeker to confirm their age, even if the limit came later", async () => {
 	const { owner, post, ...scene } = await hireScene(server, TODAY);
 	const seeker = await scene.seeker("민아", {});
 	const path = `/offers/${(await scene.offer(seeker)).id}`;

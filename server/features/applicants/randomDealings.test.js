@@ -16,7 +16,7 @@ const today = () => koreanDate(server.clock.now());
 const inDays = (days) => addDays(today(), days);
 const pick = (list, n) => list[n % list.length];
 
-/** Each gives a request. `n` is a small number that varies it; refusals are part of the test. */
+/** Each move returns a request, which the small number `n` varies. A move may well be refused. */
 const MOVES = {
 	apply: ({ seeker, post }) => [
 		seeker,
@@ -159,7 +159,10 @@ async function assertOneResult({ owner }, cards) {
 	}
 }
 
-/** Notes each month's cost when it is first seen finished, and holds it to that ever after. */
+/**
+ * Records each month's cost when it is first seen finished, and checks that it never changes
+ * afterwards.
+ */
 async function assertPastStands({ owner, shops }, noted) {
 	for (let month = FIRST_MONTH; month < today().slice(0, 7); month = addMonths(month, 1)) {
 		for (const { id } of shops) {

@@ -65,7 +65,7 @@ test("a hidden listing and its photos leave the market until it is restored", as
 	assert.deepEqual(await shown(), [1, 200]);
 });
 
-test("a user's take-down resets the name and holds, until it is lifted", async () => {
+test("taking a user down resets the name and blocks changing it, until the take-down is lifted", async () => {
 	const { owner, seeker, report } = await scene();
 	await seeker.put("/me", { displayName: "나쁜 이름" });
 	await makeProfile(seeker, { intro: "나쁜 소개" });
@@ -132,7 +132,7 @@ test("a suspended owner reads why and appeals, while the worker keeps the job an
 	assert.equal(await statusOf(nobody, "POST", "/sign-in", login), 200);
 });
 
-test("a reported message shows only the few before it, and the look is logged", async () => {
+test("a reported message is shown with only the few before it, and the operator's viewing is logged", async () => {
 	const { owner, seeker, publish, report } = await scene();
 	const thread = await seeker.post("/threads", {
 		contextType: "job",

@@ -1,4 +1,4 @@
-// Consents, the location log and the download that holds both.
+// These tests cover consents, the location log, and the download that contains both.
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { CONSENTS, consentTo, DAY_MS } from "@local-part-time-job/domain";

@@ -146,7 +146,7 @@ test("either side cancels before any work, and after it an undo ends the hire", 
 	assert.deepEqual(await noticeKinds(works.worker), ["application_decided", "hire_last_day"]);
 });
 
-test("work that is over can be recorded within its month, and later needs new days", async () => {
+test("someone can be hired for finished work within its month, and after that only for new days", async () => {
 	const { owner, ...scene } = await hireScene(server, "2027-04-01", APRIL_WEEK);
 	const [inApril, inMay] = [await scene.seeker("민아"), await scene.seeker("준호")];
 	for (const seeker of [inApril, inMay]) await scene.apply(seeker);

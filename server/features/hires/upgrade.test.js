@@ -1,4 +1,4 @@
-// The first release wrote this backup, and gave the costs below for it, on 10 May 2027.
+// The first release wrote this backup on 10 May 2027, and reported the costs below for it.
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { fileURLToPath } from "node:url";

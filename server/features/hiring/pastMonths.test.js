@@ -14,7 +14,7 @@ after(server.close);
 const setDay = (date) => server.clock.set(`${date}T12:00+09:00`);
 const today = () => koreanDate(server.clock.now());
 
-/** Evenings that run into the night, so that the shop's size changes their cost. */
+/** These shifts run into the night, so that the shop's size changes their cost. */
 const EVENINGS = { startTime: "18:00", endTime: "23:30", weekdays: [1, 2, 3, 4, 5] };
 
 async function openShop(fields) {

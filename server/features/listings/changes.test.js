@@ -28,7 +28,7 @@ function newsFor(user) {
 	};
 }
 
-test("a notice names the terms that changed, and only a plain cut is called one", async () => {
+test("a notice names the terms that changed, and only a plain fall in price is called a price cut", async () => {
 	const { path, saver } = await followedListing();
 	const news = newsFor(saver);
 	async function change(fields) {
@@ -52,7 +52,7 @@ test("a notice names the terms that changed, and only a plain cut is called one"
 	assert.deepEqual(await change({ title: "새 제목" }), [70e6, []]);
 });
 
-test("a corrected slip leaves no price cut in the history or in a notice", async () => {
+test("a corrected typing mistake leaves no price cut in the history or in a notice", async () => {
 	const { path, saver } = await followedListing({ dealType: "sale", price: 300e9 });
 	const { priceHistory, previousPrice } = await seller.put(path, { price: 300e6 });
 	assert.deepEqual([priceHistory.map(({ price }) => price), previousPrice], [[300e6], null]);
@@ -63,7 +63,7 @@ test("a corrected slip leaves no price cut in the history or in a notice", async
 	);
 });
 
-test("the buyer who holds a reservation is told apart, and deletion tells everyone", async () => {
+test("the buyer who holds a reservation gets a notice of their own, and deletion tells everyone", async () => {
 	const { listing, path, saver } = await followedListing();
 	const buyers = [await server.signUp("seeker"), await server.signUp("seeker")];
 	const [first, second] = await Promise.all(
@@ -115,7 +115,7 @@ test("a nationwide search reaches Jeju, and from anywhere pages as brute force d
 	await db.deleteFrom("listings").execute();
 	const jeju = await makeListing(seller, { lat: 33.25, lng: 126.56 });
 	const row = await db.selectFrom("listings").selectAll().executeTakeFirst();
-	// Enough that the search cannot just measure them all, with stacks at one point.
+	// There are too many listings for the search simply to measure them all, and some share a point.
 	const points = Array.from({ length: 260 }, (_, index) =>
 		pointFrom(GANGNAM, (index % 90) * 150, (index % 90) * 137),
 	);

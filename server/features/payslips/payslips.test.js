@@ -121,7 +121,7 @@ test("a shift's card and its payslip agree on a week of nights with two public h
 	assert.equal(payslip.deductions.employment, 11_530);
 });
 
-test("a last day cannot fall within a payslip until that is corrected, but an account can go", async () => {
+test("a last day cannot fall within a payslip until that is corrected, but the worker can delete the account", async () => {
 	const { owner, hire, issue, workAll } = await sceneOn(april("05"));
 	const endOn = (lastDay) => outcome(owner, "PUT", `/hires/${hire.id}`, { lastDay });
 	await workAll(april("05"), april("07"));
@@ -160,7 +160,7 @@ test("real hours near 15 a week are pointed out", async () => {
 	assert.deepEqual(thresholds, [{ kind: "weeklyHours", value: 810, limit: 900 }]);
 });
 
-test("payday and the 14 days after leaving are each recalled once, unless the pay is marked paid", async () => {
+test("the owner is reminded once of payday and once of the 14 days after leaving, unless the pay is marked paid", async () => {
 	const [late, prompt] = [await sceneOn(april("26")), await sceneOn(april("26"))];
 	for (const scene of [late, prompt]) {
 		await scene.signContract();

@@ -71,7 +71,7 @@ test("a PNG is white where it was clear, with a palette, in grey or at 16 bits t
 	}
 });
 
-test("what is no usable photo is refused by its content, beside the field", async () => {
+test("a file that is not a usable photo is refused by its content, with an error for the field", async () => {
 	const noise = { type: "gaussian", mean: 128, sigma: 30 };
 	const whole = await sharp({ create: { width: 400, height: 400, channels: 3, noise } })
 		.jpeg()
@@ -132,7 +132,7 @@ test("a resume's photo shows only to its seeker and to the owner who was sent it
 	assert.equal((await download(owner, sent)).headers.get("cache-control"), "no-store");
 });
 
-test("a photo is public only while a record holds it, and a kept copy must be asked about", async () => {
+test("a photo is public only while a record uses it, and a cached copy must be revalidated", async () => {
 	const stranger = await server.signUp("seeker");
 	for (const [purpose, path, make] of [
 		["shop", "/shops", makeShop],

@@ -1,4 +1,4 @@
-// What changing a published post does to the people around it.
+// These tests check how changing a published post affects its applicants, offers and hires.
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { hiringScene } from "../../../tests/support/hiringScene.js";
@@ -9,7 +9,7 @@ after(server.close);
 
 const setDay = (date) => server.clock.set(`${date}T12:00+09:00`);
 
-/** The offer's expiry is a change of its own, which may come first. */
+/** Waits for a change that names posts, since the offer's expiry may be announced first. */
 const hearsOfPosts = (socket) =>
 	new Promise((resolve) =>
 		socket.on("data:changed", ({ topics }) => topics.includes("posts") && resolve(topics)),

@@ -81,7 +81,7 @@ test("new terms change the shifts to come, and leave the past and moved ones alo
 	assert.deepEqual(workRecord(week, server.clock.now()).excusedDays, ["2027-04-08"]);
 });
 
-test("a cancelled hire calls its shifts off, a re-hire brings them back, and work ends cancelling", async () => {
+test("cancelling a hire cancels its shifts, a re-hire restores them, and a hire with work done cannot be cancelled", async () => {
 	const { owner, worker, hire, post, place, ...scene } = await sceneOn("04-05");
 	const path = `/hires/${hire.id}`;
 	const decide = (status) => owner.put(`/posts/${post.id}/applicants/${worker.id}`, { status });
@@ -165,7 +165,7 @@ test("the owner adds and moves shifts within the hire, and the worker confirms a
 	assert.deepEqual(await shiftNotices(worker), ["shift_added", "shift_moved"]);
 });
 
-test("the worker is asked the evening before, or at once, and the owner hears of silence", async () => {
+test("the worker is asked to confirm the evening before, or at once, and the owner is told if no answer comes", async () => {
 	const { owner, worker, hire, ...scene } = await sceneOn("04-05");
 	async function countsAt(day, time) {
 		setClock(day, time);
@@ -223,7 +223,7 @@ test("the calendar file holds the coming shifts, with users' text kept as text",
 	assert.ok(lines.includes("SUMMARY:테스트 카페 · 홀\\; 주방\\, END:VEVENT"));
 });
 
-test("a worker who leaves takes the words written, and the owner keeps the hours", async () => {
+test("deleting a worker's account erases the worker's replies, and the owner keeps the hours", async () => {
 	const { owner, worker, ...scene } = await sceneOn("04-05");
 	const [first, second] = await scene.shifts();
 	await scene.work(first);

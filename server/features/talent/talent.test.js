@@ -15,7 +15,7 @@ async function faultyFields(user, ...request) {
 	return Object.keys(body.error.fields);
 }
 
-test("a profile starts hidden, keeps a rounded home, and changes only where told", async () => {
+test("a profile starts hidden, stores a rounded home, and changes only the fields that are sent", async () => {
 	const seeker = await server.signUp("seeker");
 	assert.equal((await seeker.send("GET", "/me/profile")).status, 404);
 	assert.ok((await faultyFields(seeker, "PUT", "/me/profile", { intro: "hi" })).includes("lat"));
@@ -82,7 +82,7 @@ test("no list gives an owner a home point, radius, phone number or certificate d
 		`/talent?shopId=${shop.id}`,
 		...ofPost.map((end) => `/posts/${post.id}/${end}`),
 	]) {
-		// A copy of the post holds the shop's own position.
+		// The copy of the post is left out of the check, because it rightly holds the shop's position.
 		const text = JSON.stringify(await owner.get(path), (key, value) =>
 			key === "post" ? undefined : value,
 		);
@@ -121,7 +121,7 @@ test("Talent search filters visible profiles and keeps them in order of distance
 	}
 });
 
-test("a health certificate is reminded of 30 days ahead, once a date, unless renewed", async () => {
+test("a seeker is reminded 30 days before a health certificate expires, once for each date, unless it is renewed", async () => {
 	const seeker = await server.signUp("seeker");
 	async function remindedDates() {
 		await server.runTimers();
