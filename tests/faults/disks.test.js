@@ -47,7 +47,10 @@ async function serve(t) {
 	return { ...server, user: apiClient(server.url, token) };
 }
 
-/** Starts a backup, and once it is under way calls `kill` with its process. Waits for its file to go. */
+/**
+ * Starts a backup, and once it is under way calls `kill` with its process. Waits for its file to
+ * go.
+ */
 async function killBackup(t, kill) {
 	const folder = scratchFolder();
 	const command = spawn(process.execPath, [CLI, "backup", path.join(folder, "a.gz")], { env });

@@ -26,7 +26,10 @@ export const TAB_SCREENS = {
 	Profile: { component: Profile, path: "profile", icon: "person" },
 };
 
-/** A guest's tabs have addresses of their own, so that a link to a member's tab still asks for sign-in. */
+/**
+ * A guest's tabs have addresses of their own, so that a link to a member's tab still asks for
+ * sign-in.
+ */
 export const GUEST_TABS = {
 	GuestHome: { component: Home, path: "browse", icon: "home", title: "common.tabs.Home" },
 	Eateries: {

@@ -2,7 +2,9 @@ import { makeStyles } from "../../src/styles/theming";
 import Stack from "./Stack";
 import Text from "./Text";
 
-/** A ruled row of a comparison. Its label sits above its cells, so that three fit across a phone. */
+/**
+ * A ruled row of a comparison. Its label sits above its cells, so that three fit across a phone.
+ */
 export default function TableRow({ label, children }) {
 	const styles = useStyles();
 	return (

@@ -41,7 +41,9 @@ const clauseTable = (clauses, language) =>
 	html`<table lang="${language}">${clauses.map(({ [language]: { heading, lines } }, index) =>
 		html`<tr><th>${index + 1}. ${heading}</th><td>${lines.map((line) => html`<p>${line}</p>`)}</td></tr>`)}</table>`;
 
-/** The Korean text is the contract. A reader of English gets its translation after the signatures. */
+/**
+ * The Korean text is the contract. A reader of English gets its translation after the signatures.
+ */
 function contractArticle(contract) {
 	const { shopName, workerName, version, clauses, hash, status } = contract;
 	return html`<article>

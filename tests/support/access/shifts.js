@@ -5,7 +5,9 @@ import { GANGNAM } from "../fixtures.js";
 const clockAt = (moment) => formatKorean(moment, "HH:mm");
 const asWorker = (body) => ({ as: "seeker", body });
 
-/** The hire's own next shifts are cancelled, so that those added here overlap nothing at any hour. */
+/**
+ * The hire's own next shifts are cancelled, so that those added here overlap nothing at any hour.
+ */
 export async function addToScene({ owner, seeker }, server) {
 	const now = server.clock.now().getTime();
 	const today = koreanDate(now);
