@@ -1,6 +1,6 @@
 // Calendar months are written "YYYY-MM". This file avoids dayjs for speed, since estimates run on
 // every keystroke.
-import { DAY_MS, daysBetween } from "../time.js";
+import { DAY_MS, utcDate } from "../time.js";
 
 export const monthOf = (date) => date.slice(0, 7);
 
@@ -19,7 +19,7 @@ export function endOfMonths(date, count) {
 		Date.UTC(year, month - 1 + count, day),
 		Date.UTC(year, month + count, 1),
 	);
-	return new Date(dayAfter - DAY_MS).toISOString().slice(0, 10);
+	return utcDate(dayAfter - DAY_MS);
 }
 
 /** Gives the earliest of some dates, ignoring any that are null. */
@@ -30,7 +30,8 @@ export const latest = (...dates) => dates.sort().at(-1);
 export const endOfMonth = (month) => endOfMonths(`${month}-01`, 1);
 
 /** Lists every date from `from` to `to`, including both. */
-export const datesFrom = (from, to) =>
-	Array.from({ length: daysBetween(from, to) + 1 }, (_, index) =>
-		new Date(Date.parse(from) + index * DAY_MS).toISOString().slice(0, 10),
-	);
+export function datesFrom(from, to) {
+	const [dates, last] = [[], Date.parse(to)];
+	for (let day = Date.parse(from); day <= last; day += DAY_MS) dates.push(utcDate(day));
+	return dates;
+}

@@ -3,9 +3,9 @@ import { wageFloor } from "../pay/rates.js";
 import {
 	addDays,
 	daysBetween,
-	formatKorean,
 	koreanDate,
 	koreanInstant,
+	koreanTime,
 	MINUTE_MS,
 	minutesOf,
 	weekdayOf,
@@ -22,9 +22,8 @@ const SHORTEST_SHIFT_MINUTES = 120;
  */
 function shiftToday(shift, now) {
 	const startDate = koreanDate(now);
-	const timeAt = (minutes) =>
-		formatKorean(koreanInstant(startDate).getTime() + minutes * MINUTE_MS, "HH:mm");
-	const soonest = Math.ceil(minutesOf(formatKorean(now, "HH:mm")) / 30) * 30;
+	const timeAt = (minutes) => koreanTime(koreanInstant(startDate).getTime() + minutes * MINUTE_MS);
+	const soonest = Math.ceil(minutesOf(koreanTime(now)) / 30) * 30;
 	const [planned, length] = [minutesOf(shift.startTime), shiftMinutes(shift)];
 	const start = Math.max(planned, Math.min(soonest, LAST_START_MINUTES));
 	const end =

@@ -2,12 +2,12 @@ import {
 	addDays,
 	DAY_MS,
 	daysBetween,
-	formatKorean,
 	koreanInstant,
+	koreanTime,
 	MINUTE_MS,
 	minutesOf,
-	WEEKDAYS,
 	weekdayOf,
+	WEEKDAYS,
 } from "../time.js";
 
 export const PERIODS = ["long", "short", "same_day"];
@@ -53,7 +53,7 @@ export const postStatusAt = (post, now) =>
  * still far off.
  */
 export function shiftTiming(shift, now) {
-	const clock = formatKorean(now, "HH:mm");
+	const clock = koreanTime(now);
 	const roundedDown = `${clock.slice(0, 4)}0`;
 	const elapsed = shiftMinutes({ startTime: shift.startTime, endTime: clock });
 	const isWithinHours = elapsed >= 10 && elapsed < shiftMinutes(shift);

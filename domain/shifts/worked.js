@@ -1,11 +1,10 @@
 // This file decides which hours of a shift count for pay.
 import { shiftMinutes } from "../posts/schedule.js";
-import { DAY_MS, formatKorean, koreanDate, koreanInstant, MINUTE_MS } from "../time.js";
+import { DAY_MS, koreanDate, koreanInstant, koreanTime, MINUTE_MS } from "../time.js";
 import { stageOf } from "./shift.js";
 
-const minutesBetween = (from, until) => (new Date(until) - new Date(from)) / MINUTE_MS;
-
-const clockOf = (moment) => formatKorean(moment, "HH:mm");
+const minutesBetween = (from, until) =>
+	(new Date(until).getTime() - new Date(from).getTime()) / MINUTE_MS;
 
 /**
  * Gives the minutes that were clocked before the planned start. It gives 0 once both sides have
@@ -28,8 +27,8 @@ export function describeSpan({ from, until, breakMinutes }) {
 	const length = minutesBetween(from, until);
 	const unpaid = Math.min(breakMinutes, length);
 	return {
-		startTime: clockOf(from),
-		endTime: clockOf(until),
+		startTime: koreanTime(from),
+		endTime: koreanTime(until),
 		breakMinutes: unpaid,
 		minutes: length - unpaid,
 	};

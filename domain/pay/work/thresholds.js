@@ -25,7 +25,7 @@ export function thresholdsNear(input, rates) {
 	const { exempt } = standingOn(job, to, rates);
 	const since = (from) => workingOf({ ...work, from }, rates);
 	const minutesOf = ({ days }) => sum(days.map((day) => day.minutes));
-	const [month, weeksFrom] = [since(`${monthOf(to)}-01`), latest(addDays(to, -27), job.startDate)];
+	const [monthFrom, weeksFrom] = [`${monthOf(to)}-01`, latest(addDays(to, -27), job.startDate)];
 	const weeks = Math.ceil((daysBetween(weeksFrom, to) + 1) / 7);
 	const daysTo = (date) => daysBetween(job.startDate, date) + 1;
 	const yearEnd = endOfMonths(job.startDate, 12);
@@ -38,12 +38,12 @@ export function thresholdsNear(input, rates) {
 		},
 		exempt.health === "under60Hours" && {
 			kind: "monthlyHours",
-			value: minutesOf(month),
+			value: minutesOf(since(monthFrom)),
 			limit: SIXTY_HOURS,
 		},
 		exempt.employment === "underPay" && {
 			kind: "monthlyPay",
-			value: month.gross,
+			value: since(monthFrom).gross,
 			limit: rateOn("employmentPayThreshold", to, rates).value,
 		},
 		!exempt.severance &&

@@ -3,11 +3,11 @@
 import {
 	COVER_GROUPS,
 	DEFAULT_RADIUS_KM,
-	formatKorean,
 	hasBegun,
 	isMissed,
 	isOver,
 	koreanDate,
+	koreanTime,
 	MINUTE_MS,
 	weekdayOf,
 } from "@local-part-time-job/domain";
@@ -32,7 +32,7 @@ const START_STEP_MS = 10 * MINUTE_MS;
 function hoursLeft(shift, now) {
 	const from = Math.floor(now / START_STEP_MS) * START_STEP_MS;
 	if (!hasBegun(shift, from - 1) && shift.date >= koreanDate(now)) return shift;
-	const startTime = formatKorean(from, "HH:mm");
+	const startTime = koreanTime(from);
 	return { date: koreanDate(now), startTime, endTime: shift.endTime, breakMinutes: null };
 }
 

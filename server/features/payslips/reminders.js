@@ -4,8 +4,8 @@ import {
 	addMonths,
 	DAYS_TO_SETTLE,
 	endOfMonth,
-	formatKorean,
 	koreanDate,
+	koreanTime,
 	MONTH_END,
 	monthOf,
 } from "@local-part-time-job/domain";
@@ -63,7 +63,7 @@ async function finalPay(ctx, today) {
 
 export async function remindToPay(ctx) {
 	const now = ctx.clock.now();
-	if (formatKorean(now, "HH:mm") < MORNING) return;
+	if (koreanTime(now) < MORNING) return;
 	const today = koreanDate(now);
 	await deliver(ctx, [...(await paydays(ctx, today)), ...(await finalPay(ctx, today))]);
 }
