@@ -4,6 +4,7 @@ import RecoveryCodeDialog from "../components/account/RecoveryCodeDialog";
 import { ErrorBoundary } from "../components/shared";
 import { ConfirmHost, KeyboardProvider, ToastHost } from "../components/ui";
 import { queryClient } from "../services/queryCache";
+import { TranslationProvider } from "../src/locales/useTranslation";
 import RootNavigator from "./RootNavigator";
 import ThemeProvider from "./ThemeProvider";
 import { useLaunch } from "./useLaunch";
@@ -15,16 +16,18 @@ export default function App() {
 	return (
 		<SafeAreaProvider>
 			<KeyboardProvider>
-				<ThemeProvider>
-					<ErrorBoundary>
-						<QueryClientProvider client={queryClient}>
-							<RootNavigator />
-						</QueryClientProvider>
-					</ErrorBoundary>
-					<RecoveryCodeDialog />
-					<ConfirmHost />
-					<ToastHost />
-				</ThemeProvider>
+				<TranslationProvider>
+					<ThemeProvider>
+						<ErrorBoundary>
+							<QueryClientProvider client={queryClient}>
+								<RootNavigator />
+							</QueryClientProvider>
+						</ErrorBoundary>
+						<RecoveryCodeDialog />
+						<ConfirmHost />
+						<ToastHost />
+					</ThemeProvider>
+				</TranslationProvider>
 			</KeyboardProvider>
 		</SafeAreaProvider>
 	);

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../src/locales/useTranslation";
 import { GUEST_TABS } from "./routes/tabs";
 import { screenLayout } from "./screenLayout";
 import { tabBar } from "./TabBar";

@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { View } from "../components/ui";
 
 /** A screen behind the front one is not painted and cannot be focused, but it keeps its layout. */
 export default function Offstage({ children }) {

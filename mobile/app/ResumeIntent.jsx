@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { useTranslation } from "react-i18next";
 import { dial } from "../components/people/CallButton";
 import { useOpenChat } from "../hooks/chat/useOpenChat";
 import { useSavePost, useSaveSearch } from "../hooks/posts/useSaved";
 import { useAction } from "../hooks/shared/useAction";
 import { fetchPost } from "../services/postService";
+import { useTranslation } from "../src/locales/useTranslation";
 import { dropIntent, useJoinStore } from "../src/stores/useJoinStore";
 
 /** While one of these screens is open, the user is still carrying out the action. */

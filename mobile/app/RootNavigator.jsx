@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useTranslation } from "react-i18next";
 import { Deferred } from "../components/ui";
+import { useTranslation } from "../src/locales/useTranslation";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { useTheme } from "../src/styles/theming";
 import { linking } from "./linking";

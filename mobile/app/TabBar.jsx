@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { cappedCount, Icon, Tappable, Text } from "../components/ui";
+import { cappedCount, Icon, Tappable, Text, View } from "../components/ui";
 import { TAB_LABEL } from "../src/styles/themes";
 import { makeStyles } from "../src/styles/theming";
 

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useTranslation } from "react-i18next";
 import { useTabBadges } from "../hooks/notices/useTabBadges";
+import { useTranslation } from "../src/locales/useTranslation";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { TAB_SCREENS } from "./routes/tabs";
 import { screenLayout } from "./screenLayout";

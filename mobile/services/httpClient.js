@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { SERVER_URL } from "../src/config/server";
-import i18n from "../src/locales/i18n";
+import i18n, { t } from "../src/locales/i18n";
 import { onUserLeft, useSessionStore } from "../src/stores/useSessionStore";
 import { expireSession } from "./sessionService";
 
@@ -25,7 +25,7 @@ export class ApiError extends Error {
 }
 
 const unreachable = () =>
-	new ApiError(0, { code: "unreachable", message: i18n.t("common.unreachable") });
+	new ApiError(0, { code: "unreachable", message: t("common.unreachable") });
 
 /** Empty values are left out, and lists are joined with commas. */
 function queryString(query = {}) {

@@ -1,6 +1,6 @@
 import { PHOTO_MAX_BYTES } from "@local-part-time-job/domain";
 import { SERVER_URL } from "../src/config/server";
-import i18n from "../src/locales/i18n";
+import { t } from "../src/locales/i18n";
 import { api, ApiError, requestHeaders } from "./httpClient";
 
 const imageTools = () => import("../utils/device/imageTools");
@@ -16,7 +16,7 @@ export const pickPhotos = async (source, most) => (await imageTools()).pick(sour
 export async function uploadPhoto(asset, purpose, onProgress) {
 	const file = await (await imageTools()).shrink(asset);
 	if (file.size > PHOTO_MAX_BYTES)
-		throw new ApiError(413, { code: "photo_too_large", message: i18n.t("photos.tooLarge") });
+		throw new ApiError(413, { code: "photo_too_large", message: t("photos.tooLarge") });
 	const form = new FormData();
 	form.append("purpose", purpose);
 	form.append("photo", file.part);

@@ -1,6 +1,6 @@
 // This module keeps the session on the device. The calls to the server that start and end one are
 // in accountService.js and signOutService.js.
-import i18n from "../src/locales/i18n";
+import { t } from "../src/locales/i18n";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { showToast } from "../src/stores/useToastStore";
 import { loadToken, saveToken } from "../utils/device/tokenStorage";
@@ -23,7 +23,7 @@ export async function beginSession({ token, user }) {
 export async function expireSession(token) {
 	if (!token || token !== useSessionStore.getState().token) return;
 	useSessionStore.setState({ token: null });
-	showToast("info", i18n.t("chat.sessionEnded"));
+	showToast("info", t("chat.sessionEnded"));
 	await saveToken(null);
 }
 

@@ -1,4 +1,4 @@
-import i18n from "../src/locales/i18n";
+import { t } from "../src/locales/i18n";
 import { showToast } from "../src/stores/useToastStore";
 import { api, ApiError } from "./httpClient";
 import { uploadPhoto } from "./photoService";
@@ -25,7 +25,7 @@ export async function uploadChatPhoto(asset) {
 	} catch (error) {
 		const isRefusal = error instanceof ApiError;
 		if (isRefusal && ![413, 422].includes(error.status)) throw error;
-		showToast("error", isRefusal ? error.message : i18n.t("chat.attach.unreadable"));
+		showToast("error", isRefusal ? error.message : t("chat.attach.unreadable"));
 		return null;
 	}
 }

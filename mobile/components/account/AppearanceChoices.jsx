@@ -1,5 +1,5 @@
 import { LANGUAGES } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
 import { TEXT_SCALES, THEMES } from "../../src/styles/themes";
 import { optionsOf } from "../../utils/text/options";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { markCodeKept } from "../../services/accountService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useCodeReminderStore } from "../../src/stores/useCodeReminderStore";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import { Banner, Button } from "../ui";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useConsents } from "../../hooks/account/usePrivacy";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Banner, Button } from "../ui";
 
 /** This banner stays while a required consent is missing. The rest of the app still works. */

@@ -1,5 +1,5 @@
 import { DISPLAY_NAME_MAX } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { TextField } from "../form";
 import { Panel } from "../ui";
 

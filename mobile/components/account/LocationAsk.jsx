@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { requestLocationPermission } from "../../services/locationService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Banner, Button, Panel, Text } from "../ui";
 
 /** Explains why the app wants the user's location before the system's own prompt appears. */

@@ -1,9 +1,8 @@
 import { CATALOGUE, formatDistance } from "@local-part-time-job/domain";
 import { LinearGradient } from "expo-linear-gradient";
-import { View } from "react-native";
 import { THEMES } from "../../src/styles/themes";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { Icon, Text } from "../ui";
+import { Icon, Text, View } from "../ui";
 
 const RINGS = ["100%", "70%", "42%"];
 

@@ -1,7 +1,7 @@
 import { NOTICE_TOPICS } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { useMutedTopics } from "../../hooks/account/useMutedTopics";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Panel, SwitchRow, Text } from "../ui";
 
 export default function NotificationSwitches() {

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useConfig } from "../../hooks/shared/useConfig";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Stack, Text } from "../ui";
 
 /** Shows who runs this server, as Korean law requires of a job-information service. */

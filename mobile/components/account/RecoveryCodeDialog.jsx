@@ -1,6 +1,6 @@
 import { setStringAsync } from "expo-clipboard";
-import { useTranslation } from "react-i18next";
 import { dropRecoveryCode, markCodeKept } from "../../services/accountService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { useJoinStore } from "../../src/stores/useJoinStore";
 import { useSessionStore, useUser } from "../../src/stores/useSessionStore";

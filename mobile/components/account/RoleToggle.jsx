@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useAccountField } from "../../hooks/account/useAccount";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Pills } from "../ui";
 import { roleOptions } from "./roleOptions";
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useSignInForm } from "../../hooks/account/useSignIn";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Button, Panel, Screen, Stack, Text } from "../ui";
 import { LoginIdField, PasswordField } from "./CredentialFields";
 

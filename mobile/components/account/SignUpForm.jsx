@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useSignUpForm } from "../../hooks/account/useSignIn";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useJoinStore } from "../../src/stores/useJoinStore";
 import { FormScreen } from "../form";
 import { Banner, Button, Panel } from "../ui";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { showToast } from "../../src/stores/useToastStore";
 import { appliedLook } from "../../utils/text/peopleText";
 import { Button } from "../ui";

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import { SwitchField } from "../form";
 import { Panel } from "../ui";

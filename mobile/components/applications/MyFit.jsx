@@ -1,8 +1,8 @@
 import { distanceBetween, fitChecklist, scoreMatch } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useResumes } from "../../hooks/talent/useResumes";
 import { useTalentProfile } from "../../hooks/talent/useTalent";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { today } from "../../utils/text/format";
 import { Button, Panel, Text } from "../ui";
 import FitChecklist from "../people/FitChecklist";

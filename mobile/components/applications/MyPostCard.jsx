@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { latestTermsOf } from "../../hooks/applications/seenTerms";
 import { useWithdrawal } from "../../hooks/applications/useApplications";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { shownStanding, STATUS_HUES } from "../../utils/text/peopleText";
 import { formatWorkDates } from "../../utils/text/postText";
 import HireButton from "../hires/HireButton";

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useMyStandingOn } from "../../hooks/applications/useApplications";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Panel } from "../ui";
 import StandingLines from "./StandingLines";
 

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { latestTermsOf } from "../../hooks/applications/seenTerms";
 import { useAcceptForm, useDeclining } from "../../hooks/applications/useOffers";
 import { useClashes } from "../../hooks/shifts/useShifts";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { FormDialog } from "../form";
 import PostLines from "../posts/PostLines";
 import ClashWarning from "../shifts/ClashWarning";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useAction } from "../../hooks/shared/useAction";
 import { changeAccount } from "../../services/accountService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import { Button, EmptyState, Screen } from "../ui";
 

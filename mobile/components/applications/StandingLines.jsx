@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { latestTermsOf } from "../../hooks/applications/seenTerms";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDateline } from "../../utils/text/peopleText";
 import { formatHireDates } from "../../utils/text/termsText";
 import ChangedTerms from "../hires/ChangedTerms";

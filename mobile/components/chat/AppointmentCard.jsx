@@ -1,7 +1,7 @@
 import { answersTo, isStanding } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useAppointmentAnswer } from "../../hooks/chat/useAppointments";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { appointmentWords } from "../../utils/text/chatText";
 import { Badge, Button, Card, Fact, Stack, Text } from "../ui";
 

@@ -1,8 +1,8 @@
 import { APPOINTMENT_PLACE_MAX, appointmentKindsIn, isStanding } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { useAppointmentForm } from "../../hooks/chat/useAppointments";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { appointmentWords } from "../../utils/text/chatText";
 import { optionsOf } from "../../utils/text/options";
 import { DateTimeField, FormDialog, PillsField, TextField } from "../form";

@@ -1,8 +1,8 @@
 import { isStanding } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { usePhotoSending } from "../../hooks/chat/usePhotoSending";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Dialog, IconButton, Row, SharedWindow } from "../ui";
 import AppointmentDialog from "./AppointmentDialog";
 

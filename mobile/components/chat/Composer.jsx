@@ -1,7 +1,7 @@
 import { MAX_MESSAGE_LENGTH, messageBody, textLength, tryCheck } from "@local-part-time-job/domain";
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { useSendMessage } from "../../hooks/chat/useRoom";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { saveDraft, useDraftStore } from "../../src/stores/useDraftStore";
 import { makeStyles } from "../../src/styles/theming";
 import { IconButton, Stack, Text } from "../ui";

@@ -1,13 +1,12 @@
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { makeStyles } from "../../src/styles/theming";
 import { previewOf } from "../../utils/text/chatText";
 import { formatDay } from "../../utils/text/format";
 import ScamCaution from "../moderation/ScamCaution";
 import { ReportDialog } from "../safety";
-import { Button, IconButton, Stack, Tappable, Text } from "../ui";
+import { Button, IconButton, Stack, Tappable, Text, View } from "../ui";
 import AppointmentCard from "./AppointmentCard";
 import MessageLinks from "./MessageLinks";
 import MessagePhoto, { UnsentPhoto } from "./MessagePhoto";

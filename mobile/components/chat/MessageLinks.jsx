@@ -1,5 +1,5 @@
 import { openURL } from "expo-linking";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { showToast } from "../../src/stores/useToastStore";
 import { linksIn } from "../../utils/text/linksIn";
 import { Chip } from "../ui";

@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { ActivityIndicator, FlatList, View } from "react-native";
+import { ActivityIndicator, FlatList } from "react-native";
 import { useHasLasted } from "../../hooks/shared/useHasLasted";
 import { useRoom } from "../../hooks/chat/useRoom";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { Banner, Button, Text } from "../ui";
+import { Banner, Button, Text, View } from "../ui";
 import AppointmentDialog from "./AppointmentDialog";
 import MessageLine, { MissingMessages } from "./MessageLine";
 

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { Photo } from "../photos";
 import { ReportDialog } from "../safety";

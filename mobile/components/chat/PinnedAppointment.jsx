@@ -1,6 +1,6 @@
 import { isStanding } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { appointmentWords } from "../../utils/text/chatText";
 import { Dialog, SharedWindow } from "../ui";
 import AppointmentCard from "./AppointmentCard";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useHire } from "../../hooks/hires/useHires";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatShift, formatWage } from "../../utils/text/postText";
 import { Badge } from "../ui";
 import PinnedRow from "./PinnedRow";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { usePost } from "../../hooks/posts/usePosts";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatHourlyEquivalent, formatShift, formatWage } from "../../utils/text/postText";
 import { Badge } from "../ui";
 import PinnedRow from "./PinnedRow";

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useApplication } from "../../hooks/applications/useApplications";
+import { useTranslation } from "../../src/locales/useTranslation";
 import SentResume from "../people/SentResume";
 import { StatusBadge } from "../people/StatusBadges";
 import PinnedRow from "./PinnedRow";

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useHistoryStore } from "../../src/stores/useHistoryStore";
 import { useOutboxStore } from "../../src/stores/useOutboxStore";
 import { makeStyles } from "../../src/styles/theming";

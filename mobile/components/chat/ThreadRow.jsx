@@ -1,14 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { isReadHere } from "../../hooks/chat/useThreads";
 import { hasFailed } from "../../services/chat/outbox";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useOutboxStore } from "../../src/stores/useOutboxStore";
 import { lastMessageOf, peerName, previewOf } from "../../utils/text/chatText";
 import { formatWhen } from "../../utils/text/format";
 import { InboxRow } from "../shared";
-import { Avatar, Badge, CountBadge, Icon, Stack, Text } from "../ui";
+import { Avatar, Badge, CountBadge, Icon, Stack, Text, View } from "../ui";
 
 function ThreadRow({ item: thread }) {
 	const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { formatKorean } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Badge, LabelledValue, Panel, Text } from "../ui";
 import LogEntry from "./LogEntry";
 

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatTarget } from "../../utils/text/moderationText";
 import { Badge, Stack } from "../ui";
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWhen } from "../../utils/text/format";
 import { formatReason, groupFindings } from "../../utils/text/moderationText";
 import { Card, Text } from "../ui";

@@ -5,8 +5,8 @@ import {
 	REPORT_REASONS,
 } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { useDecisionForm } from "../../hooks/moderation/useConsole";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { FormDialog, TextField } from "../form";
 import ReasonField from "../safety/ReasonField";
 import { Text } from "../ui";

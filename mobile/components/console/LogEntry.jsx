@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWhen } from "../../utils/text/format";
 import { formatGrounds, formatTarget } from "../../utils/text/moderationText";
 import { Stack, Text } from "../ui";

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { IconButton, Stack } from "../ui";
 import DateTimeInput from "./DateTimeInput";
 import FieldFrame from "./FieldFrame";

@@ -1,8 +1,8 @@
 import { formatKorean, koreanInstant } from "@local-part-time-job/domain";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useTheme } from "../../src/styles/theming";
 import { formatDay, today } from "../../utils/text/format";
 import { Button, Dialog } from "../ui";

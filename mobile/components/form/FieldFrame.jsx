@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Icon, Stack, Text } from "../ui";
 
 /** Surrounds a field with its label above, and its error or hint and any `counter` beneath. */

@@ -1,6 +1,6 @@
 import { useFormState } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { confirmDiscard } from "../../hooks/shared/useLeaveGuard";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Button, Dialog } from "../ui";
 
 /**

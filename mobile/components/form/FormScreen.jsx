@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useLeaveGuard } from "../../hooks/shared/useLeaveGuard";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Button, Screen } from "../ui";
 import FooterShield from "./FooterShield";
 

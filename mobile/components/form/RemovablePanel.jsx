@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { IconButton, Panel } from "../ui";
 
 /** One entry of a form's list, as a panel with a button that removes it. */

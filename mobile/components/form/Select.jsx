@@ -1,9 +1,9 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { Button, Dialog, Icon, useFieldBox } from "../ui";
+import { Button, Dialog, Icon, useFieldBox, View } from "../ui";
 import FieldButton from "./FieldButton";
 
 /** The native pickers handle only string values reliably, so the empty string stands for null. */

@@ -1,8 +1,7 @@
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
-import { Stack } from "../ui";
+import { Stack, View } from "../ui";
 import DateTimeField from "./DateTimeField";
 
 /** A form's `startTime` and `endTime`. */

@@ -1,7 +1,6 @@
-import { View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { formatWeekday, WEEK_ORDER } from "../../utils/text/format";
-import { Chip } from "../ui";
+import { Chip, View } from "../ui";
 
 const WORKING_DAYS = 5;
 const RUNS = [WEEK_ORDER.slice(0, WORKING_DAYS), WEEK_ORDER.slice(WORKING_DAYS)];

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useHireCancelling, useHireFieldForm, useSide } from "../../hooks/hires/useHires";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDay } from "../../utils/text/format";
 import { FormDialog } from "../form";
 import { Panel, Row } from "../ui";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { latestTermsOf } from "../../hooks/applications/seenTerms";
 import { useApplicantCounts, useHiringForm } from "../../hooks/applications/useApplicants";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { DateTimeField, FormDialog } from "../form";
 import { Stack, Text } from "../ui";
 import ChangedTerms from "./ChangedTerms";

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { DateTimeField, TextField } from "../form";
 
 export function ReportNoteField({ form }) {

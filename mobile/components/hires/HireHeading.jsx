@@ -1,5 +1,5 @@
 import { termsOn } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDay, formatHours, today } from "../../utils/text/format";
 import { formatHireDates } from "../../utils/text/termsText";
 import { Badge, HeroFigure, Stack, Text } from "../ui";

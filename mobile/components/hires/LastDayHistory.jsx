@@ -1,5 +1,5 @@
 import { koreanDate, lastDayChangesOf } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDate, formatDay } from "../../utils/text/format";
 import { Badge, Panel, Stack, Text } from "../ui";
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useHireFieldForm, useSide } from "../../hooks/hires/useHires";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { FormDialog } from "../form";
 import { Button, Panel, Stack, Text } from "../ui";
 import { ReportNoteField } from "./HireFields";

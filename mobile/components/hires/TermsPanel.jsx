@@ -1,7 +1,7 @@
 import { payFieldOf } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useSide, useTermsForm } from "../../hooks/hires/useHires";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDay, today } from "../../utils/text/format";
 import { describeChanges } from "../../utils/text/termsText";
 import { DateTimeField, FormDialog, ShiftFields, TextField, WeekdaysField } from "../form";

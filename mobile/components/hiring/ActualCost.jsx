@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWon } from "../../utils/text/format";
 import { formatEstimate, formatWorkHours } from "../../utils/text/hiringText";
 import { HeroFigure } from "../ui";

@@ -1,7 +1,7 @@
 import { parseWon } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { useBudgetForm } from "../../hooks/hiring/useHiring";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWon } from "../../utils/text/format";
 import { FormDialog, TextField } from "../form";
 

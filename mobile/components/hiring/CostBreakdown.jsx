@@ -1,5 +1,5 @@
 import { COST_GROUPS } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useTheme } from "../../src/styles/theming";
 import { formatWon } from "../../utils/text/format";
 import { formatEstimate, formatWorkHours } from "../../utils/text/hiringText";

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDate, formatWon } from "../../utils/text/format";
 import { Banner } from "../ui";
 

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatTotal } from "../../utils/text/hiringText";
 import { LabelledValue, Stack, Text } from "../ui";
 

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDate, formatWon } from "../../utils/text/format";
 import { formatPerHour, formatTotal, formatWorkHours } from "../../utils/text/hiringText";
 import { optionsOf } from "../../utils/text/options";

@@ -1,7 +1,7 @@
 import { expectedPay, firstDayLeft } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useConfig } from "../../hooks/shared/useConfig";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { formatDate, formatWon } from "../../utils/text/format";
 import { formatEstimate, formatWorkHours } from "../../utils/text/hiringText";

@@ -1,11 +1,10 @@
 import { GOING_RATE_NEEDS, wageStanding } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useGoingRate } from "../../hooks/hiring/useHiring";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { formatWon } from "../../utils/text/format";
 import { QueryView, WiderRadiusButton } from "../shared";
-import { Icon, LabelledValue, Panel, Stack, Text } from "../ui";
+import { Icon, LabelledValue, Panel, Stack, Text, View } from "../ui";
 
 /**
  * Draws the middle half of nearby wages as a band, marks the median, and points to `wage` if given.

@@ -1,6 +1,6 @@
 import { DEFAULT_RADIUS_KM } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { RadiusPills } from "../shared";
 import NoShop from "../shops/NoShop";
 import GoingRatePanel from "./GoingRatePanel";

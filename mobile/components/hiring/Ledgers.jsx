@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useLedgerExport } from "../../hooks/hiring/useHiring";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Icon, Panel, Row } from "../ui";
 
 function Ledger({ name, where }) {

@@ -1,6 +1,6 @@
 import { CANDIDATE_NOTE_LENGTH } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useNoteForm } from "../../hooks/hiring/useCandidates";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { FormDialog, TextField } from "../form";
 
 export default function NoteDialog({ candidate, onClose }) {

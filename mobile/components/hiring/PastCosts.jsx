@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useHasHired } from "../../hooks/hiring/useHiring";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Panel, Row } from "../ui";
 
 const ICONS = { Payroll: "receipt", HiringReport: "document-text" };

@@ -1,7 +1,7 @@
 import { CATALOGUE } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatShopSize } from "../../utils/text/hiringText";
 import { categoryOptions, optionsOf, periodOptions } from "../../utils/text/options";
 import {

@@ -4,9 +4,9 @@ import {
 	splitShift,
 	workingWeekdays,
 } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useReach } from "../../hooks/hiring/useHiring";
 import { useConfig } from "../../hooks/shared/useConfig";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { PLAN_NAMES } from "../../src/stores/usePlansStore";
 import { formatDate, formatHours, formatWeekdays, formatWon } from "../../utils/text/format";
 import {

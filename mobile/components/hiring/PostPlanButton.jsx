@@ -1,6 +1,6 @@
 import { postFieldsOf } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { today } from "../../utils/text/format";
 import { Button } from "../ui";
 

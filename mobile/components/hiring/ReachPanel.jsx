@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useReach } from "../../hooks/hiring/useHiring";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWeekday } from "../../utils/text/format";
 import { formatReach } from "../../utils/text/hiringText";
 import { QueryView } from "../shared";

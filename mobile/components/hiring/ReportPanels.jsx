@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWon } from "../../utils/text/format";
 import { formatEstimate, formatWait } from "../../utils/text/hiringText";
 import {

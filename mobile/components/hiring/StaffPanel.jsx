@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDate } from "../../utils/text/format";
 import { formatEstimate } from "../../utils/text/hiringText";
 import { Panel, Row, Text } from "../ui";

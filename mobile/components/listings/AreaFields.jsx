@@ -1,6 +1,6 @@
 import { AREA_UNITS, convertTypedArea, readArea } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { optionsOf } from "../../utils/text/options";
 import { formatArea } from "../../utils/text/listingText";
 import { PillsField, TextField } from "../form";

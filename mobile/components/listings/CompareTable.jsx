@@ -1,7 +1,7 @@
 import { isSumPartial } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useOrigin } from "../../hooks/map/useOrigin";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { formatListingDistance, formatMoney, listingFacts } from "../../utils/text/listingText";
 import { Columns, Stack, TableRow, Tappable, Text } from "../ui";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useListing } from "../../hooks/listings/useListings";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatMoney, LISTING_HUES } from "../../utils/text/listingText";
 import { hasData } from "../shared";
 import { Badge, Banner, Card, Fact, Stack, Text } from "../ui";

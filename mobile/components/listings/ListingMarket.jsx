@@ -1,9 +1,9 @@
 import { NATIONWIDE_KM, LISTING_RADII_KM } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useListingFilters } from "../../hooks/listings/useListingFilters";
 import { useNearbyListings } from "../../hooks/listings/useListings";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import { widerRadius } from "../../utils/text/options";
 import { NearbyList, OriginBar, ViewToggle } from "../map";

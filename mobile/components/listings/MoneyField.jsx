@@ -1,6 +1,6 @@
 import { readManwon } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatMoney } from "../../utils/text/listingText";
 import { TextField } from "../form";
 

@@ -1,12 +1,11 @@
 import { distanceBetween, formatDistance, groupDigits } from "@local-part-time-job/domain";
 import { memo, useMemo } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import Supercluster from "supercluster";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { MAP_LABEL } from "../../src/styles/themes";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { panned, ZOOMS } from "../../utils/geometry/mercator";
-import { Tappable, Text } from "../ui";
+import { Tappable, Text, View } from "../ui";
 import { CLUSTERING, pinFeatures, pointOf } from "./pinFeatures";
 
 const indexOf = (pins) =>

@@ -1,6 +1,6 @@
 import { openSettings } from "expo-linking";
-import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Banner, Tappable } from "../ui";
 
 export default function DeniedBanner() {

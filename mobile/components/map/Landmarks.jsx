@@ -1,9 +1,8 @@
 import { formatDistance, LANDMARKS } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { helpfulLandmark, landmarkName } from "../../utils/text/placeText";
-import { Icon } from "../ui";
+import { Icon, View } from "../ui";
 import MapLabel, { LABEL_BOX } from "./MapLabel";
 
 const overlap = (a, b) =>

@@ -1,9 +1,9 @@
 import { lazy, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { cameraAround, viewOf, zoomed } from "../../utils/geometry/mercator";
-import { Deferred, IconButton, Text } from "../ui";
+import { Deferred, IconButton, Text, View } from "../ui";
 import Marker from "./Marker";
 
 const MapCanvas = lazy(() => import("./MapCanvas"));

@@ -1,7 +1,6 @@
-import { View } from "react-native";
 import { MAP_LABEL } from "../../src/styles/themes";
 import { makeStyles } from "../../src/styles/theming";
-import { Text } from "../ui";
+import { Text, View } from "../ui";
 
 /** The room that a label may take. */
 export const LABEL_BOX = { width: 100, height: 36 };

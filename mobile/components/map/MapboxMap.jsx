@@ -1,8 +1,8 @@
 import Mapbox, { Camera, MapView } from "@rnmapbox/maps";
 import { useCallback, useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { mapboxToken } from "../../src/config/keys";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useTheme } from "../../src/styles/theming";
 import { ZOOMS } from "../../utils/geometry/mercator";
 import { OriginLayers, PinLayers, SpotLayers } from "./MapboxLayers";

@@ -1,6 +1,5 @@
-import { View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { Icon } from "../ui";
+import { Icon, View } from "../ui";
 
 /** A pin whose tip stands at `x`, `y`. */
 export default function Marker({ x, y }) {

@@ -1,10 +1,10 @@
 import { groupDigits } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { usePins } from "../../hooks/map/usePins";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { LastUpdated } from "../shared";
+import { View } from "../ui";
 import MapFrame from "./MapFrame";
 import PinSheet from "./PinSheet";
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { locate } from "../../services/locationService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { Button, EmptyState, Skeleton, Stack } from "../ui";
 import OriginPicker from "./OriginPicker";

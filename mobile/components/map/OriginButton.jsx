@@ -1,11 +1,10 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useOrigin } from "../../hooks/map/useOrigin";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { formatRadius } from "../../utils/text/options";
 import { describePoint } from "../../utils/text/placeText";
-import { Icon, Stack, Tappable, Text } from "../ui";
+import { Icon, Stack, Tappable, Text, View } from "../ui";
 import OriginDialog, { ORIGIN_ICONS } from "./OriginDialog";
 
 function nameOf({ source, status }) {

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useHomeArea, useOrigin } from "../../hooks/map/useOrigin";
 import { useMyShops } from "../../hooks/shops/useShops";
 import { locate } from "../../services/locationService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { pickOrigin, useOriginStore } from "../../src/stores/useOriginStore";
 import { useUser } from "../../src/stores/useSessionStore";
 import { describePoint } from "../../utils/text/placeText";

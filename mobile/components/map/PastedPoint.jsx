@@ -1,6 +1,6 @@
 import { parsePoint } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { FieldFrame } from "../form";
 import { Input } from "../ui";
 

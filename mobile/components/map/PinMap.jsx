@@ -1,6 +1,6 @@
 import { distanceBetween } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useOrigin } from "../../hooks/map/useOrigin";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useTheme } from "../../src/styles/theming";
 import { describePoint } from "../../utils/text/placeText";
 import MapFrame from "./MapFrame";

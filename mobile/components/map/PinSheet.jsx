@@ -1,10 +1,9 @@
 import { groupDigits } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useRowsAtPin } from "../../hooks/map/usePins";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { QueryList } from "../shared";
-import { EmptyState, IconButton, Text } from "../ui";
+import { EmptyState, IconButton, Text, View } from "../ui";
 
 /**
  * Lists what is at one pin, over the bottom of the map. It is not a dialog, so that a row can open

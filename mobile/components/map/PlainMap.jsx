@@ -1,6 +1,7 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { viewOf } from "../../utils/geometry/mercator";
+import { View } from "../ui";
 import Clusters from "./Clusters";
 import Ground from "./Ground";
 import Landmarks from "./Landmarks";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { useMyPosition } from "../../hooks/map/useMyPosition";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { describePoint } from "../../utils/text/placeText";
 import { FieldFrame } from "../form";

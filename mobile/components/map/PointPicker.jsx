@@ -1,8 +1,8 @@
 import { LANDMARKS } from "@local-part-time-job/domain";
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { useMyPosition, usePositionOnOpening } from "../../hooks/map/useMyPosition";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useOriginStore } from "../../src/stores/useOriginStore";
 import { useTheme } from "../../src/styles/theming";
 import { describePoint, landmarkName } from "../../utils/text/placeText";

@@ -1,10 +1,10 @@
 import logo from "@iconify-icons/logos/mapbox";
-import { useTranslation } from "react-i18next";
-import { Image, View } from "react-native";
+import { Image } from "react-native";
 import { mapboxToken } from "../../src/config/keys";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { tilesIn } from "../../utils/geometry/mercator";
-import { Text } from "../ui";
+import { Text, View } from "../ui";
 import { mapboxStyle } from "./mapboxStyle";
 
 const CREDITS = {

@@ -1,9 +1,8 @@
-import { View } from "react-native";
 import { MAP_LABEL } from "../../src/styles/themes";
 import { makeStyles } from "../../src/styles/theming";
 import { roundLength } from "../../utils/geometry/mercator";
 import { formatLength } from "../../utils/text/placeText";
-import { Text } from "../ui";
+import { Text, View } from "../ui";
 
 const LONGEST_PIXELS = 90;
 

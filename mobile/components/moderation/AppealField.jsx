@@ -1,5 +1,5 @@
 import { CASE_NOTE_MAX } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { TextField } from "../form";
 
 export default function AppealField({ form }) {

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { groupFindings } from "../../utils/text/moderationText";
 import { Stack, Text } from "../ui";
 

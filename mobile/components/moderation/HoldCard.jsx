@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useHoldAppealForm } from "../../hooks/moderation/useStanding";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatGrounds, formatTarget } from "../../utils/text/moderationText";
 import { FormDialog } from "../form";
 import { Button, Card, Stack, Text } from "../ui";

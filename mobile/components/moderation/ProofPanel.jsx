@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useCheck, useProofForm } from "../../hooks/moderation/useStanding";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { FormDialog } from "../form";
 import { PhotosField } from "../photos";
 import { Panel, Row, Text } from "../ui";

@@ -1,6 +1,6 @@
 import { findScamSigns } from "@local-part-time-job/domain";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Banner } from "../ui";
 
 /** Warns beneath a received message that reads like a scam. The check runs only on this device. */

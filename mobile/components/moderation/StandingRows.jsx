@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useStanding } from "../../hooks/moderation/useStanding";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { CountBadge, Panel, Row } from "../ui";
 
 /** Links to the console if the user is an operator, and to the user's holds if there are any. */

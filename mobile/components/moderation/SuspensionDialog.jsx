@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useSuspensionAppealForm } from "../../hooks/moderation/useStanding";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWhen } from "../../utils/text/format";
 import { formatGrounds } from "../../utils/text/moderationText";
 import OperatorDetails from "../account/OperatorDetails";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useUnreadNotices } from "../../hooks/notices/useNotices";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { IconButton } from "../ui";
 
 export default function NoticeBell() {

@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useOpenTarget } from "../../hooks/notices/useNotices";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWhen } from "../../utils/text/format";
 import { describeNotice } from "../../utils/notices/looks";
 import { InboxRow } from "../shared";

@@ -1,6 +1,6 @@
 import { MOST_ALLOWANCES } from "@local-part-time-job/domain";
 import { useFieldArray } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWon } from "../../utils/text/format";
 import { RemovablePanel, SwitchField, TextField } from "../form";
 import { Banner, Button } from "../ui";

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Panel, Stack, Text } from "../ui";
 
 /** A contract's text, in the reader's language. */

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useDue } from "../../hooks/papers/usePapers";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Button } from "../ui";
 
 /** Prompts the owner to write a contract for a worker who has not been sent one yet. */

@@ -1,5 +1,5 @@
 import { OWNER_PREMIUMS, TAX_PERCENTS, WORKER_PREMIUMS } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWon } from "../../utils/text/format";
 import { PillsField, SwitchField, TextField } from "../form";
 import { Panel, Text } from "../ui";

@@ -1,8 +1,8 @@
 import { isAgencyRider } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useSide } from "../../hooks/hires/useHires";
 import { usePapers } from "../../hooks/papers/usePapers";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWon, today } from "../../utils/text/format";
 import { contractStage, formatPeriod, payslipStage } from "../../utils/text/paperText";
 import { Button, Panel, Row } from "../ui";

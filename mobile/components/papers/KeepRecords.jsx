@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useRecordsDownload } from "../../hooks/papers/usePapers";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Button, Panel, Text } from "../ui";
 
 /** Offers a copy of all contracts and payslips before an account is deleted. */

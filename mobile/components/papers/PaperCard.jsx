@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useSide } from "../../hooks/hires/useHires";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDate, formatWon } from "../../utils/text/format";
 import { contractStage, formatPeriod, nameOf, payslipStage } from "../../utils/text/paperText";
 import { Card, Fact, Stack, Text } from "../ui";

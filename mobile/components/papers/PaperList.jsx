@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { usePapers } from "../../hooks/papers/usePapers";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { QueryList } from "../shared";
 import { EmptyState } from "../ui";
 import PaperCard from "./PaperCard";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useDue } from "../../hooks/papers/usePapers";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDay } from "../../utils/text/format";
 import { nameOf } from "../../utils/text/paperText";
 import { Button, Panel, Row } from "../ui";

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { printPage, sharePage } from "../../utils/device/printPage";
 import { IconButton } from "../ui";
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useDue } from "../../hooks/papers/usePapers";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Panel, Row } from "../ui";
 
 /** Links to the contract that has waited longest for the worker's signature, if there is one. */

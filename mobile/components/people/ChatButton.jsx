@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useOpenChat } from "../../hooks/chat/useOpenChat";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Button, IconButton } from "../ui";
 
 /** Opens the chat about a post, application or offer. With `compact` it is only an icon. */

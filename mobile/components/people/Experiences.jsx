@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatMonths } from "../../utils/text/format";
 import { Fact, Stack } from "../ui";
 

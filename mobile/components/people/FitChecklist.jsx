@@ -1,9 +1,8 @@
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { formatMonths, formatWeekdays } from "../../utils/text/format";
 import { certificateName } from "../../utils/text/peopleText";
-import { Badge, Stack, Text } from "../ui";
+import { Badge, Stack, Text, View } from "../ui";
 
 const LOOKS = {
 	met: { hue: "green", icon: "checkmark-circle" },

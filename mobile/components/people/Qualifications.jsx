@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { certificateName, listLabels } from "../../utils/text/peopleText";
 import { Fact } from "../ui";
 

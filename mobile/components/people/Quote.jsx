@@ -1,6 +1,5 @@
-import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
-import { Text } from "../ui";
+import { Text, View } from "../ui";
 
 /** Sets apart text that a user wrote, such as a seeker's note or the message of an offer. */
 export default function Quote({ text }) {

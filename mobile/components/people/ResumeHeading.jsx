@@ -1,5 +1,5 @@
 import { totalMonths } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { formatMonths } from "../../utils/text/format";
 import { Photo } from "../photos";

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useSavedMark } from "../../hooks/hiring/useCandidates";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { IconButton } from "../ui";
 
 export default function SaveCandidateButton({ seekerId }) {

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { shownStanding, shownStatus, STATUS_HUES } from "../../utils/text/peopleText";
 import { Badge } from "../ui";
 

@@ -1,5 +1,5 @@
 import { tradeItems } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatMonths } from "../../utils/text/format";
 import { categoryOptions, optionsOf, periodOptions } from "../../utils/text/options";
 import { FieldFrame } from "../form";

@@ -1,9 +1,9 @@
 import { Image } from "expo-image";
 import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { photoSource } from "../../services/photoService";
 import { makeStyles } from "../../src/styles/theming";
-import { Icon } from "../ui";
+import { Icon, View } from "../ui";
 
 /**
  * Shows a photo in a box whose size comes from `style`. `icon` is shown until the photo loads, or

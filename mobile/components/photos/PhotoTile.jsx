@@ -1,7 +1,6 @@
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
-import { Icon, Tappable, Text } from "../ui";
+import { Icon, Tappable, Text, View } from "../ui";
 import Photo from "./Photo";
 
 /** One photo of a PhotosField. */

@@ -1,11 +1,11 @@
 import { openSettings } from "expo-linking";
 import { useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
-import { ActivityIndicator, Platform, View } from "react-native";
+import { ActivityIndicator, Platform } from "react-native";
 import { usePhotoUploads } from "../../hooks/photos/usePhotoUploads";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { FieldFrame } from "../form";
-import { Banner, Button, Icon, Stack, Tappable, Text } from "../ui";
+import { Banner, Button, Icon, Stack, Tappable, Text, View } from "../ui";
 import PhotoTile from "./PhotoTile";
 
 function AddTile({ icon, label, onPress }) {

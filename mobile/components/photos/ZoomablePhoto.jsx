@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
-import { IconButton, Text } from "../ui";
+import { IconButton, Text, View } from "../ui";
 import Photo from "./Photo";
 
 /** Beyond this, a stored photo has no more detail to show. */

@@ -1,9 +1,8 @@
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { setPostFilters } from "../../src/stores/usePostFilterStore";
 import { makeStyles } from "../../src/styles/theming";
 import { filtersInForce } from "../../utils/text/filterText";
-import { Chip } from "../ui";
+import { Chip, View } from "../ui";
 
 /** Shows the filters in force above Home's list as removable chips, followed by `children`. */
 export default function ActiveFilters({ filters, children }) {

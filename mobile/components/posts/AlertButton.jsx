@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { useJoin } from "../../hooks/account/useJoin";
 import { useOrigin } from "../../hooks/map/useOrigin";
 import {
@@ -7,6 +6,7 @@ import {
 	useSavedSearches,
 	useSaveSearch,
 } from "../../hooks/posts/useSaved";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useIsGuest } from "../../src/stores/useSessionStore";
 import { Button } from "../ui";
 

@@ -1,6 +1,6 @@
 import { useDeferredValue } from "react";
-import { useTranslation } from "react-i18next";
 import { usePostCounts } from "../../hooks/posts/useNearbyPosts";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { setPostFilters } from "../../src/stores/usePostFilterStore";
 import { categoryOptions } from "../../utils/text/options";
 import { formatPostCount } from "../../utils/text/postText";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Button, EmptyState, Screen } from "../ui";
 
 /** A guest sees this screen after following a link to a post or shop that is no longer public. */

@@ -1,7 +1,7 @@
 import { DAY_PARTS, rateOn, tradeItems } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useConfig } from "../../hooks/shared/useConfig";
 import { usePostCounts } from "../../hooks/posts/useNearbyPosts";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { clearPostFilters, setPostFilters } from "../../src/stores/usePostFilterStore";
 import { formatWon, today } from "../../utils/text/format";
 import { optionsOf, radiusOptions } from "../../utils/text/options";

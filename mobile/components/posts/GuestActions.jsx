@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useJoin } from "../../hooks/account/useJoin";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Button, IconButton } from "../ui";
 
 /**

@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo } from "react";
-import { View } from "react-native";
 import { useNearbyPosts } from "../../hooks/posts/useNearbyPosts";
 import { countPostFilters, usePostFilterStore } from "../../src/stores/usePostFilterStore";
 import { makeStyles } from "../../src/styles/theming";
@@ -12,6 +11,7 @@ import AlertButton from "./AlertButton";
 import PostCard from "./PostCard";
 import NoPosts, { NoPins } from "./NoPosts";
 import WidenRadius from "./WidenRadius";
+import { View } from "../ui";
 
 function Matches({ view, filters }) {
 	const { query, pins } = useNearbyPosts(filters);

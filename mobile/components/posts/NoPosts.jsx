@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { clearPostFilters, countPostFilters } from "../../src/stores/usePostFilterStore";
 import { useIsGuest } from "../../src/stores/useSessionStore";
 import { widerRadius } from "../../utils/text/options";

@@ -1,5 +1,5 @@
 import { CATALOGUE, groupDigits } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatAge } from "../../utils/text/filterText";
 import { formatMonths, formatWon } from "../../utils/text/format";
 import { formatTrade } from "../../utils/text/postText";

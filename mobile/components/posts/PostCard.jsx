@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useAppliedMark } from "../../hooks/applications/useApplications";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useIsGuest, useIsMine } from "../../src/stores/useSessionStore";
 import { makeStyles } from "../../src/styles/theming";
 import { PERIOD_HUES } from "../../utils/text/options";

@@ -5,9 +5,9 @@ import {
 	isOneDay,
 	isPaidHourly,
 } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useOrigin } from "../../hooks/map/useOrigin";
 import { useConfig } from "../../hooks/shared/useConfig";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatHours, formatWon } from "../../utils/text/format";
 import {
 	formatHourlyEquivalent,

@@ -1,6 +1,5 @@
 import { formatDistance } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import {
 	formatHourlyEquivalent,
@@ -8,7 +7,7 @@ import {
 	formatWage,
 	isOpenWithNoShift,
 } from "../../utils/text/postText";
-import { Fact, Stack, Text } from "../ui";
+import { Fact, Stack, Text, View } from "../ui";
 
 /**
  * Draws the three lines that every post card has: the shop and its distance, the title, and the pay

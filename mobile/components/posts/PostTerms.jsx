@@ -1,5 +1,5 @@
 import { groupDigits, isOneDay, koreanDate, leastBreakMinutes } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDate } from "../../utils/text/format";
 import { describeNeeds, formatWorkDates } from "../../utils/text/postText";
 import { LabelledValue, Panel, Text } from "../ui";

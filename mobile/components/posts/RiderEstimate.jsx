@@ -1,6 +1,6 @@
 import { dayPayOf } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWon } from "../../utils/text/format";
 import { LabelledValue, Panel, Pills } from "../ui";
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useJoin } from "../../hooks/account/useJoin";
 import { useIsSaved, useSavePost } from "../../hooks/posts/useSaved";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useIsGuest } from "../../src/stores/useSessionStore";
 import { IconButton } from "../ui";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useDeleteSearch } from "../../hooks/posts/useSaved";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { pickOrigin } from "../../src/stores/useOriginStore";
 import { filtersOfSearch, setPostFilters } from "../../src/stores/usePostFilterStore";
 import { formatFilters } from "../../utils/text/filterText";

@@ -1,7 +1,7 @@
 import { postFilters, tryCheck } from "@local-part-time-job/domain";
 import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, View } from "react-native";
+import { Keyboard, ScrollView } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { setPostFilters, usePostFilterStore } from "../../src/stores/usePostFilterStore";
 import {
 	forgetSearches,
@@ -10,7 +10,7 @@ import {
 } from "../../src/stores/useRecentSearchStore";
 import { makeStyles } from "../../src/styles/theming";
 import { FieldFrame } from "../form";
-import { Button, Chip, Icon, IconButton, Input, Stack, useIsComposing } from "../ui";
+import { Button, Chip, Icon, IconButton, Input, Stack, useIsComposing, View } from "../ui";
 
 const PAUSE_MS = 500;
 /**

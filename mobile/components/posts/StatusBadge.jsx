@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Badge } from "../ui";
 
 export const STATUS_HUES = { open: "green", draft: "sky", closed: "slate" };

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { usePostCounts } from "../../hooks/posts/useNearbyPosts";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { setPostFilters } from "../../src/stores/usePostFilterStore";
 import { formatPostCount } from "../../utils/text/postText";
 import { Button } from "../ui";

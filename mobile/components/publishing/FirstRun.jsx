@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Avatar, Panel, Stack, Text } from "../ui";
 import NoShop from "../shops/NoShop";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { canReopen, useClosePost, useDeletePost, useReopenPost } from "../../hooks/posts/usePosts";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Dialog, IconButton, Row } from "../ui";
 
 /** The menu in which an owner closes, reopens, copies or deletes a post. */

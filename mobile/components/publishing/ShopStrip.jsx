@@ -1,9 +1,9 @@
 import { VENUES } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
-import { Button, Icon, IconButton, Tappable, Text } from "../ui";
+import { Button, Icon, IconButton, Tappable, Text, View } from "../ui";
 
 /** An owner's shops in a line. Tapping one shows only its posts, and tapping it again shows all. */
 export default function ShopStrip({ shops, chosenId, onChoose }) {

@@ -1,7 +1,7 @@
 import { TAGS_BY_SIDE } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useFeedback, useGiveFeedback } from "../../hooks/reputation/useReputation";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Button, Chips, Dialog, Panel, Row, Text } from "../ui";
 
 function FeedbackDialog({ hireId, feedback: { side, tags }, onClose }) {

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useReputation } from "../../hooks/reputation/useReputation";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Fact, Panel, Stack } from "../ui";
 import TagBadges from "./TagBadges";
 

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Badge, Stack } from "../ui";
 
 /** A badge for each `{ tag, count }`, after `children`. */

@@ -6,8 +6,8 @@ import {
 } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { useSchemaForm } from "../../hooks/shared/useSchemaForm";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { certificateName } from "../../utils/text/peopleText";
 import { FieldFrame, FormDialog, TextField } from "../form";
 import { Button, Chips } from "../ui";

@@ -1,6 +1,6 @@
 import { MAX_EXPERIENCES } from "@local-part-time-job/domain";
 import { useFieldArray, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatMonths } from "../../utils/text/format";
 import { categoryOptions } from "../../utils/text/options";
 import { PickerField, RemovablePanel, TextField } from "../form";

@@ -1,6 +1,6 @@
 import { coarsePoint, PAY_TYPES, tradeItems } from "@local-part-time-job/domain";
 import { useController, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatMonths } from "../../utils/text/format";
 import { categoryOptions, optionsOf, periodOptions, radiusOptions } from "../../utils/text/options";
 import {

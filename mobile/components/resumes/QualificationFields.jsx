@@ -1,6 +1,6 @@
 import { HEALTH_REMINDER_DAYS, tradeChoicesOf } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { optionsOf } from "../../utils/text/options";
 import { ChipsField, DateTimeField } from "../form";
 import CertificatesField from "./CertificatesField";

@@ -1,6 +1,6 @@
 import { QUICK_EXPERIENCE_MONTHS } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatMonths } from "../../utils/text/format";
 import { ChipsField, DateTimeField } from "../form";
 import { Panel, Text } from "../ui";

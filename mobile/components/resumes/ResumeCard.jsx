@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useDeleteResume } from "../../hooks/talent/useResumes";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWhen } from "../../utils/text/format";
 import { Button, Card, IconButton, Text } from "../ui";
 import Experiences from "../people/Experiences";

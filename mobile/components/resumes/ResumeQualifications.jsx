@@ -1,5 +1,5 @@
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { categoryOptions } from "../../utils/text/options";
 import { ChipsField } from "../form";
 import { Panel } from "../ui";

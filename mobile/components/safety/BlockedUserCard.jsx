@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useUnblock } from "../../hooks/safety/useSafety";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWhen } from "../../utils/text/format";
 import { Button, Card, Stack, Text } from "../ui";
 

@@ -1,7 +1,7 @@
 import { REPORT_TEXT_MAX } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { useReportForm } from "../../hooks/safety/useSafety";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { FormDialog, TextField } from "../form";
 import ReasonField from "./ReasonField";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useBlock } from "../../hooks/safety/useSafety";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import { Dialog, IconButton, Row, SharedWindow } from "../ui";
 import ReportDialog from "./ReportDialog";

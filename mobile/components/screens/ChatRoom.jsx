@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useEndThread, useThread } from "../../hooks/chat/useThreads";
 import { useUnblock } from "../../hooks/safety/useSafety";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { peerName } from "../../utils/text/chatText";
 import Composer from "../chat/Composer";
 import MessageList from "../chat/MessageList";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useThreads } from "../../hooks/chat/useThreads";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import ThreadRow from "../chat/ThreadRow";
 import { NoticeBell } from "../notices";

@@ -1,6 +1,6 @@
 import { MOST_COMPARED } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useListingsById } from "../../hooks/listings/useListings";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { CompareHeads, CompareLines } from "../listings/CompareTable";
 import { hasData, QueryFallback } from "../shared";
 import { Screen } from "../ui";

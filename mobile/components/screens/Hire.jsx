@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useHire, usePhoneSharing, useSide } from "../../hooks/hires/useHires";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import EndingPanel from "../hires/EndingPanel";
 import HireHeading from "../hires/HireHeading";

@@ -1,6 +1,6 @@
 import { withoutSecrets } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useListing } from "../../hooks/listings/useListings";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import { PinMap } from "../map";
 import BuyerButtons from "../listings/detail/BuyerButtons";

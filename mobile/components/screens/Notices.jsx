@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { useAction } from "../../hooks/shared/useAction";
 import { useNotices, useUnreadNotices } from "../../hooks/notices/useNotices";
 import { markNoticesRead } from "../../services/noticeService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import NoticeRow from "../notices/NoticeRow";
 import { QueryList } from "../shared";
 import { Button, EmptyState, Screen } from "../ui";

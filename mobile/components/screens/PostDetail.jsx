@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { useMyStandingOn } from "../../hooks/applications/useApplications";
 import { usePost, usePostRow } from "../../hooks/posts/usePosts";
 import { countLinkView } from "../../services/sharingService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useIsGuest, useIsMine } from "../../src/stores/useSessionStore";
 import MyFit from "../applications/MyFit";
 import MyStanding from "../applications/MyStanding";

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useRecoveryForm } from "../../hooks/account/useSignIn";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { LoginIdField, NewPasswordFields } from "../account/CredentialFields";
 import { FormScreen, TextField } from "../form";
 import { Panel, Text } from "../ui";

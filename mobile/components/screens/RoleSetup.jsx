@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useSignOut } from "../../hooks/account/useSignOut";
 import { useSetupForm } from "../../hooks/account/useSignIn";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useJoinStore } from "../../src/stores/useJoinStore";
 import IdentityFields from "../account/IdentityFields";
 import LocationAsk from "../account/LocationAsk";

@@ -1,8 +1,8 @@
 import { MOST_COMPARED } from "@local-part-time-job/domain";
 import { memo, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useSavedListings } from "../../hooks/listings/useListings";
 import { useOrigin } from "../../hooks/map/useOrigin";
+import { useTranslation } from "../../src/locales/useTranslation";
 import ListingCard from "../listings/ListingCard";
 import { QueryList } from "../shared";
 import { Button, CheckRow, EmptyState, Screen, Stack, Text } from "../ui";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useSide } from "../../hooks/hires/useHires";
 import { useNow, useShift } from "../../hooks/shifts/useShifts";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { describeStage, workerNameOf } from "../../utils/text/shiftText";
 import FeedbackPanel from "../reputation/FeedbackPanel";
 import { LastUpdated, QueryScreen } from "../shared";

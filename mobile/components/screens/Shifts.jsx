@@ -1,7 +1,7 @@
 import { addMonths, endOfMonth, monthOf } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useShifts } from "../../hooks/shifts/useShifts";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import { today } from "../../utils/text/format";
 import { formatMonth } from "../../utils/text/hiringText";

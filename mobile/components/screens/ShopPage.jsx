@@ -1,9 +1,9 @@
 import { distanceBetween, formatDistance, VENUES } from "@local-part-time-job/domain";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { useOrigin } from "../../hooks/map/useOrigin";
 import { useShopPosts } from "../../hooks/posts/usePosts";
 import { useShop } from "../../hooks/shops/useShops";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useIsGuest, useIsMine } from "../../src/stores/useSessionStore";
 import DeadLink from "../posts/DeadLink";
 import PostCard from "../posts/PostCard";

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
 import { makeStyles } from "../../src/styles/theming";
 import NearbyRings from "../account/NearbyRings";

@@ -1,9 +1,8 @@
 import { Component } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { reportCrash } from "../../services/crashService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
-import { Button, EmptyState } from "../ui";
+import { Button, EmptyState, View } from "../ui";
 
 function Crashed({ onRetry }) {
 	const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { formatKorean, koreanDate } from "@local-part-time-job/domain";
 import { onlineManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
-import { useTranslation } from "react-i18next";
 import { useHasLasted } from "../../hooks/shared/useHasLasted";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDate, today } from "../../utils/text/format";
 import { describePoint } from "../../utils/text/placeText";
 import { Banner, Button } from "../ui";

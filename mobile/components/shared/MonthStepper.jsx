@@ -1,5 +1,5 @@
 import { addMonths } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatMonth } from "../../utils/text/hiringText";
 import { IconButton, Stack, Text } from "../ui";
 

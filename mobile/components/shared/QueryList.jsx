@@ -1,16 +1,10 @@
 import { onlineManager } from "@tanstack/react-query";
 import { memo, useCallback, useDeferredValue, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
-import {
-	ActivityIndicator,
-	FlatList,
-	RefreshControl,
-	useWindowDimensions,
-	View,
-} from "react-native";
+import { ActivityIndicator, FlatList, RefreshControl, useWindowDimensions } from "react-native";
 import { useLoadMore } from "../../hooks/shared/useLoadMore";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { Button } from "../ui";
+import { Button, View } from "../ui";
 import LastUpdated from "./LastUpdated";
 import QueryFallback, { hasData } from "./QueryFallback";
 

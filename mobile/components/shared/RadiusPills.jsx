@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { radiusOptions } from "../../utils/text/options";
 import { Pills } from "../ui";
 

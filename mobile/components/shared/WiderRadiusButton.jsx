@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { widerRadius } from "../../utils/text/options";
 import { Button } from "../ui";
 

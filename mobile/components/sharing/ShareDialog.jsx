@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { setStringAsync } from "expo-clipboard";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { linkToPost, linkToShop } from "../../services/sharingService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { showToast } from "../../src/stores/useToastStore";
 import { CAN_SHARE_LINKS, shareLink } from "../../utils/device/shareLink";
 import { formatWage } from "../../utils/text/postText";

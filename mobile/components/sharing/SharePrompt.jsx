@@ -1,6 +1,6 @@
 import { HOUR_MS } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Panel, Text } from "../ui";
 import ShareButton from "./ShareButton";
 

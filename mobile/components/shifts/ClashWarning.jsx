@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatShiftTime } from "../../utils/text/shiftText";
 import { Banner } from "../ui";
 

@@ -1,8 +1,8 @@
 import { COVER_GROUPS } from "@local-part-time-job/domain";
 import { useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { useCoverForm } from "../../hooks/shifts/useOwnerActions";
 import { useCoverPreview } from "../../hooks/shifts/useShifts";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWage } from "../../utils/text/postText";
 import { formatShiftTime } from "../../utils/text/shiftText";
 import { FormDialog, TextField } from "../form";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useSide } from "../../hooks/hires/useHires";
 import { useAskBackChoice } from "../../hooks/shifts/useShifts";
 import { useAskBackChoosing } from "../../hooks/shifts/useWorkerActions";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Panel, Row, SwitchRow } from "../ui";
 import DialogButton from "./DialogButton";
 import { AddDialog, AskBackDialog } from "./OwnerDialogs";

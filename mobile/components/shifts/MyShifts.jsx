@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { useNow, useShifts } from "../../hooks/shifts/useShifts";
 import { useCalendarExport } from "../../hooks/shifts/useWorkerActions";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { describeStage } from "../../utils/text/shiftText";
 import { QueryList } from "../shared";
 import { Button, Card, EmptyState, Panel, Row, Stack } from "../ui";

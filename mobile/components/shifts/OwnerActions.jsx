@@ -6,8 +6,8 @@ import {
 	stageOf,
 } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useSettling, useShiftChange } from "../../hooks/shifts/useOwnerActions";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Button } from "../ui";
 import CoverDialog from "./CoverDialog";
 import DialogButton from "./DialogButton";

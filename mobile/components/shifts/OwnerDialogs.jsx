@@ -1,7 +1,7 @@
 import { addDays, hasBegun, hoursOn } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useAddForm, useAskBackForm, useMoveForm } from "../../hooks/shifts/useOwnerActions";
 import { useNow } from "../../hooks/shifts/useShifts";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { today } from "../../utils/text/format";
 import { FormDialog, PickerField, ShiftFields } from "../form";
 import { Text } from "../ui";

@@ -1,9 +1,9 @@
 import { describeSpan } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useSide } from "../../hooks/hires/useHires";
 import { useNow } from "../../hooks/shifts/useShifts";
+import { useTranslation } from "../../src/locales/useTranslation";
 import {
 	describeStage,
 	formatClaim,

@@ -1,7 +1,7 @@
 import { payOfShift } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useHire, useSide } from "../../hooks/hires/useHires";
 import { useConfig } from "../../hooks/shared/useConfig";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatHours, formatWon } from "../../utils/text/format";
 import { formatWage } from "../../utils/text/postText";
 import { describeStage, formatClock, formatShiftDay } from "../../utils/text/shiftText";

@@ -6,9 +6,9 @@ import {
 	isOver,
 } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useSide } from "../../hooks/hires/useHires";
 import { useShiftCancelling, useShiftChange } from "../../hooks/shifts/useOwnerActions";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Panel, Row, SwitchRow } from "../ui";
 import DialogButton from "./DialogButton";
 import { AskBackDialog, MoveDialog } from "./OwnerDialogs";

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Chips } from "../ui";
 
 /** Lets the owner filter by shop. It is not drawn for an owner who has only one. */

@@ -1,10 +1,9 @@
 import { addDays, WEEKDAYS, weekdayOf } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useRoster } from "../../hooks/shifts/useShifts";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { formatDay, formatWeekday } from "../../utils/text/format";
-import { Icon, Tappable, Text } from "../ui";
+import { Icon, Tappable, Text, View } from "../ui";
 
 function Day({ day: { date, planned = 0, gaps = 0 }, isChosen, onChoose }) {
 	const { t } = useTranslation();

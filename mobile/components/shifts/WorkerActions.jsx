@@ -1,7 +1,7 @@
 import { clockInOpensAt, hasBegun, koreanDate, stageOf } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useCallingOff, useClockingIn, useConfirming } from "../../hooks/shifts/useWorkerActions";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatClock, formatShiftDay } from "../../utils/text/shiftText";
 import { Button, Stack, Text } from "../ui";
 import DialogButton from "./DialogButton";

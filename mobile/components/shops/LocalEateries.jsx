@@ -1,7 +1,7 @@
 import { DEFAULT_RADIUS_KM } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useEateries } from "../../hooks/shops/useEateries";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { NearbyList, OriginBar, ViewToggle } from "../map";
 import { WiderRadiusButton } from "../shared";
 import { EmptyState, Screen } from "../ui";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Button, EmptyState } from "../ui";
 
 /** What a screen shows an owner who has no shop yet. `hint` says why it needs one. */

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { usePinFix } from "../../hooks/shops/usePinFix";
+import { useTranslation } from "../../src/locales/useTranslation";
 import PositionProblem from "../map/PositionProblem";
 import { Button } from "../ui";
 

@@ -1,5 +1,5 @@
 import { setStringAsync } from "expo-clipboard";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { showToast } from "../../src/stores/useToastStore";
 import { Fact, IconButton, Stack, Text } from "../ui";
 

@@ -1,5 +1,5 @@
 import { VENUES } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Badge, Stack } from "../ui";
 
 export default function ShopBadges({ shop }) {

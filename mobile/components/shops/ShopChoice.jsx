@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { Select } from "../form";
 
 /** The choice of a shop. It is shown only to an owner who has several. */

@@ -1,8 +1,8 @@
 import { CUISINES, MAX_SHOP_PHOTOS, SHOP_CATEGORIES, VENUES } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { useShopEditor } from "../../hooks/shops/useShopEditor";
 import { useMyShops } from "../../hooks/shops/useShops";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { optionsOf } from "../../utils/text/options";
 import { FormScreen, PickerField, SwitchField, TextField } from "../form";
 import { PointField } from "../map";

@@ -1,8 +1,9 @@
 import { memo, useId } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
 import { useTheme } from "../../src/styles/theming";
 import { GLOWS } from "./glows";
+import { View } from "./host";
 
 /** Paints the two soft glows that lie behind every screen. */
 export default memo(function Backdrop() {

@@ -1,8 +1,9 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { fade } from "../../src/styles/themes";
 import { makeStyles } from "../../src/styles/theming";
 import { GLOWS } from "./glows";
+import { View } from "./host";
 
 /** In browsers, CSS draws both glows on one view. SVG would add a dozen components to a screen. */
 export default memo(function Backdrop() {

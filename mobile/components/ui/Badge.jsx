@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
+import { View } from "./host";
 import Icon from "./Icon";
 import Text from "./Text";
 

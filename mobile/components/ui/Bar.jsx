@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
+import { View } from "./host";
 
 /**
  * Draws a share from 0 to 1 as a thin bar. Screen readers skip it, so show the figure as text too.

@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import Gradient from "./Gradient";
+import { View } from "./host";
 import Tappable from "./Tappable";
 
 /**

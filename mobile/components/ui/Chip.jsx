@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
+import { View } from "./host";
 import Icon from "./Icon";
 import { memoControl } from "./memoControl";
 import Tappable from "./Tappable";

@@ -1,6 +1,7 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
 import Chip from "./Chip";
+import { View } from "./host";
 
 const toggled = (list, item) =>
 	list.includes(item) ? list.filter((other) => other !== item) : [...list, item];

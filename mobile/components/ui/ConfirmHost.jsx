@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useConfirmStore } from "../../src/stores/useConfirmStore";
 import Button from "./Button";
 import DialogFrame from "./DialogFrame";

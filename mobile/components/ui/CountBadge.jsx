@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
+import { View } from "./host";
 import Text from "./Text";
 
 export const cappedCount = (count) => (count > 99 ? "99+" : count);

@@ -1,9 +1,10 @@
-import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import DialogWindow from "./DialogWindow";
 import DoubleTapShield from "./DoubleTapShield";
+import { View } from "./host";
 import IconButton from "./IconButton";
 import { KeyboardAvoidingView } from "./keyboard";
 import Text from "./Text";

@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
+import { View } from "./host";
 
 /**
  * This uses a CSS gradient, because Expo's would measure itself and draw again for every row of a

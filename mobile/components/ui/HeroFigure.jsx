@@ -1,5 +1,6 @@
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
+import { View } from "./host";
 import Panel from "./Panel";
 import Stack from "./Stack";
 import Text from "./Text";

@@ -1,7 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { memo } from "react";
-import { Text } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
+import { HostText } from "./host";
 
 /**
  * An Ionicon. It is decoration: whatever it stands for needs a label of its own. `beside` names a
@@ -13,9 +13,9 @@ import { makeStyles } from "../../src/styles/theming";
 function Icon({ name, size = "md", tone = "secondary", hue, beside }) {
 	const styles = useStyles(size, tone, hue, beside);
 	return (
-		<Text aria-hidden selectable={false} allowFontScaling={false} style={styles.icon}>
+		<HostText aria-hidden allowFontScaling={false} style={styles.icon}>
 			{String.fromCodePoint(Ionicons.glyphMap[name] ?? Ionicons.glyphMap.help)}
-		</Text>
+		</HostText>
 	);
 }
 
@@ -26,6 +26,7 @@ const useStyles = makeStyles(({ colors, hues, icon, type }, size, tone, hue, bes
 		fontFamily: Ionicons.getFontFamily(),
 		fontSize: icon[size],
 		fontWeight: "normal",
+		userSelect: "none",
 		color: hue ? hues[hue].text : colors[tone],
 		...(beside && { lineHeight: type[beside].lineHeight }),
 	},

@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
 import CountBadge from "./CountBadge";
+import { View } from "./host";
 import Icon from "./Icon";
 import { memoControl } from "./memoControl";
 import Tappable from "./Tappable";

@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
+import { View } from "./host";
 import Text from "./Text";
 
 /** Shows a label on the left and its value on the right, or beneath it when both do not fit. */

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { View } from "react-native";
 import { makeStyles, useTheme } from "../../src/styles/theming";
+import { View } from "./host";
 import Icon from "./Icon";
 import { memoControl } from "./memoControl";
 import { Sliding } from "./motion";
@@ -27,21 +27,25 @@ function Highlight({ frame, hue }) {
 const Pill = memoControl(function Pill({ index, label, icon, hue, onPress, setFrames }) {
 	const styles = useStyles();
 	return (
-		<Tappable
-			role="radio"
-			label={label}
-			aria-checked={hue !== undefined}
-			onPress={onPress}
+		<View
 			onLayout={({ nativeEvent: { layout } }) =>
 				setFrames((known) => ({ ...known, [index]: layout }))
 			}
-			style={styles.pill}
+			style={styles.place}
 		>
-			{icon && <Icon name={icon} size="sm" hue={hue} />}
-			<Text variant="caption" tone="secondary" hue={hue} style={styles.label}>
-				{label}
-			</Text>
-		</Tappable>
+			<Tappable
+				role="radio"
+				label={label}
+				aria-checked={hue !== undefined}
+				onPress={onPress}
+				style={styles.pill}
+			>
+				{icon && <Icon name={icon} size="sm" hue={hue} />}
+				<Text variant="caption" tone="secondary" hue={hue} style={styles.label}>
+					{label}
+				</Text>
+			</Tappable>
+		</View>
 	);
 });
 
@@ -85,6 +89,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 		backgroundColor: colors.card,
 	},
 	pills: { flexDirection: "row", flexWrap: "wrap" },
+	place: { flexGrow: 1 },
 	pill: {
 		flexGrow: 1,
 		flexDirection: "row",

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { useTheme } from "../../src/styles/theming";
+import { View } from "./host";
 
 /** Draws `slices` of `{ share, hue }` clockwise from twelve o'clock, around its children. */
 export default function Ring({ slices, size, children }) {

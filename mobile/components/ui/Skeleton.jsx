@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
+import { View } from "./host";
 import { Pulsing } from "./motion";
 
 const CARD_OPACITIES = [1, 0.75, 0.5];

@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
+import { View } from "./host";
 
 /** Lays its children out in a column, or with `row` in a line. `gap` names a spacing step. */
 export default function Stack({

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles, useTheme } from "../../src/styles/theming";
+import { View } from "./host";
 import Tappable from "./Tappable";
 import Text from "./Text";
 

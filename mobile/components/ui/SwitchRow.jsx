@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
+import { View } from "./host";
 import Row from "./Row";
 
 /** The whole row acts as the switch, so tapping the label also toggles it. */

@@ -1,5 +1,5 @@
-import { Pressable } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
+import { Pressable } from "./host";
 
 /**
  * Anything that can be tapped: it has a role, is large enough for a thumb and dims when pressed.

@@ -1,11 +1,11 @@
 import { memo } from "react";
-import { Text as NativeText } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
+import { HostText } from "./host";
 
 /** `variant` is a step of the type scale; `tone` names a theme colour, or `hue` one of its hues. */
 function Text({ variant = "body", tone = "text", hue, center, grow, style, ...props }) {
 	const styles = useStyles(variant, tone, hue, center, grow);
-	return <NativeText lineBreakStrategyIOS="hangul-word" style={[styles.text, style]} {...props} />;
+	return <HostText lineBreakStrategyIOS="hangul-word" style={[styles.text, style]} {...props} />;
 }
 
 export default memo(Text);

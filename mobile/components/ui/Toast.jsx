@@ -1,11 +1,12 @@
 import { BlurView } from "expo-blur";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { hideToast } from "../../src/stores/useToastStore";
 import { fade } from "../../src/styles/themes";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { buzz } from "../../utils/device/haptics";
+import { View } from "./host";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 import Stack from "./Stack";

@@ -1,10 +1,11 @@
 import { OverlayProvider } from "@gluestack-ui/overlay";
 import { createToastHook, ToastProvider } from "@gluestack-ui/toast";
 import { useEffect } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useToastStore } from "../../src/stores/useToastStore";
 import { useTheme } from "../../src/styles/theming";
+import { View } from "./host";
 import Toast from "./Toast";
 import { useIsFrontHost } from "./useIsFrontHost";
 

@@ -19,6 +19,7 @@ export { default as EmptyState } from "./EmptyState";
 export { default as Fab } from "./Fab";
 export { default as Fact } from "./Fact";
 export { default as HeroFigure } from "./HeroFigure";
+export { View } from "./host";
 export { default as Icon } from "./Icon";
 export { default as IconButton } from "./IconButton";
 export { default as Input, useFieldBox } from "./Input";

@@ -1,7 +1,8 @@
 // In browsers CSS runs these animations, so Reanimated is not needed. index.html turns them off
 // when the user has asked for reduced motion.
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { MOTION } from "../../src/styles/themes";
+import { View } from "./host";
 
 export const Sliding = ({ left, width, style }) => (
 	<View style={[style, styles.sliding, { left, width }]} />

@@ -5,13 +5,13 @@ import {
 } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import {
 	changeAccount,
 	changePassword,
 	deleteAccount,
 	renewRecoveryCode,
 } from "../../services/accountService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import { useAction } from "../shared/useAction";
 import { useSchemaForm } from "../shared/useSchemaForm";

@@ -1,7 +1,7 @@
 import { onlineManager, useMutation, useMutationState } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { refreshAccount, setTopicMuted } from "../../services/accountService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import { showToast } from "../../src/stores/useToastStore";
 

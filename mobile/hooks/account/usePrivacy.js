@@ -1,12 +1,12 @@
 import { currentVersion, HOUR_MS } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import {
 	downloadOwnData,
 	fetchConsents,
 	fetchLocationUses,
 	giveConsents,
 } from "../../services/privacyService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useIsGuest } from "../../src/stores/useSessionStore";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";

@@ -5,9 +5,9 @@ import {
 	signUpForm,
 	TOPICS,
 } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { changeAccount, recoverAccount, signIn } from "../../services/accountService";
 import { signUp } from "../../services/privacyService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { useUser } from "../../src/stores/useSessionStore";
 import { useSchemaForm } from "../shared/useSchemaForm";

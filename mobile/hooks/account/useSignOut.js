@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { signOut } from "../../services/signOutService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { useOutboxStore } from "../../src/stores/useOutboxStore";
 

@@ -1,6 +1,6 @@
 import { copyOfPost } from "@local-part-time-job/domain";
 import { fetchPost } from "../../services/postService";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { describeChanges } from "../../utils/text/termsText";
 
@@ -26,7 +26,7 @@ export async function writeOnSeenTerms({ postId, seen, confirmLabel }, write) {
 	} catch (error) {
 		if (error.code !== "terms_changed") throw error;
 		const now = termsOfPost(await fetchPost(postId));
-		const title = i18n.t("people.apply.changedTitle");
+		const title = t("people.apply.changedTitle");
 		const message = describeChanges(seen, now).join("\n");
 		if (!(await confirm({ title, message, confirmLabel }))) throw error;
 		return writeOnSeenTerms({ postId, seen: now, confirmLabel }, write);

@@ -6,8 +6,8 @@ import {
 } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { decideOn, fetchApplicantCounts, fetchApplicants } from "../../services/applicationService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { showToast } from "../../src/stores/useToastStore";
 import { today } from "../../utils/text/format";

@@ -1,7 +1,6 @@
 import { applyFormFor, MINUTE_MS, quickResume } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import {
 	applyToPost,
 	fetchApplication,
@@ -11,6 +10,7 @@ import {
 } from "../../services/applicationService";
 import { refreshTopics } from "../../services/queryCache";
 import { createResume } from "../../services/resumeService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";

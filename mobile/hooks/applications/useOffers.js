@@ -1,13 +1,13 @@
 import { acceptSchemaFor } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import {
 	changeOffer,
 	fetchMyOffers,
 	fetchOffer,
 	fetchOfferedMarks,
 } from "../../services/offerService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
 import { useSchemaForm } from "../shared/useSchemaForm";

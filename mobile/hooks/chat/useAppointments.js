@@ -6,8 +6,8 @@ import {
 	koreanDate,
 } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { answerAppointment, proposeAppointment } from "../../services/threadService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { today } from "../../utils/text/format";
 import { useAction } from "../shared/useAction";
 import { useSchemaForm } from "../shared/useSchemaForm";

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { pickPhotos } from "../../services/photoService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { showToast } from "../../src/stores/useToastStore";
 import { useSendMessage } from "./useRoom";
 

@@ -1,11 +1,11 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import {
 	endThread,
 	fetchThreads,
 	fetchUnreadMessages,
 	threadQuery,
 } from "../../services/threadService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useOutboxStore } from "../../src/stores/useOutboxStore";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";

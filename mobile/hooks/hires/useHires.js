@@ -7,8 +7,8 @@ import {
 } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { changeHire, changeHireTerms, fetchHire } from "../../services/hireService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import { today } from "../../utils/text/format";
 import { useAction } from "../shared/useAction";

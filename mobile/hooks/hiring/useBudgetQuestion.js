@@ -1,9 +1,9 @@
 import { budgetOverrun, monthOf } from "@local-part-time-job/domain";
 import { onlineManager } from "@tanstack/react-query";
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { fetchBudget } from "../../services/hiringService";
 import { ApiError } from "../../services/httpClient";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { formatOverrun, notBeforeToday } from "../../utils/text/hiringText";
 import { useConfig } from "../shared/useConfig";

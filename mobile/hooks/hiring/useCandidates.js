@@ -1,6 +1,5 @@
 import { savedCandidateSchema } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import {
 	fetchPastHires,
 	fetchSavedCandidates,
@@ -8,6 +7,7 @@ import {
 	forgetCandidate,
 	saveCandidate,
 } from "../../services/candidateService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
 import { useSchemaForm } from "../shared/useSchemaForm";

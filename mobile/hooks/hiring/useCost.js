@@ -1,6 +1,6 @@
 import { budgetOverrun, estimateCost, planSchema, tryCheck } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatOverrun, notBeforeToday } from "../../utils/text/hiringText";
 import { useConfig } from "../shared/useConfig";
 import { useBudgetQuestion } from "./useBudgetQuestion";

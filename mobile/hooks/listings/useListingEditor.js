@@ -8,8 +8,8 @@ import {
 } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { changeListing, createListing, fetchListing } from "../../services/listingService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { confirm } from "../../src/stores/useConfirmStore";
 import {
 	addPhotoToDraft,

@@ -1,5 +1,5 @@
 import { unusualFigures } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { listingFacts } from "../../utils/text/listingText";
 import { useSecretsIn } from "./useListingSecrets";
 

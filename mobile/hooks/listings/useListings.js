@@ -1,7 +1,6 @@
 import { RADII_KM } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useQuery, useQueries } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import {
 	fetchListings,
 	fetchListingPins,
@@ -14,6 +13,7 @@ import {
 	deleteListing,
 	revealListing,
 } from "../../services/listingService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { dropListingDraft } from "../../src/stores/useListingStore";
 import { useAction } from "../shared/useAction";
 import { useNearbyQuery } from "../map/useNearbyQuery";

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { findPosition } from "../../services/locationService";
+import { useTranslation } from "../../src/locales/useTranslation";
 
 /**
  * Backs the "Use my location" button. `find` passes the position to `onFound`, and `problem` says

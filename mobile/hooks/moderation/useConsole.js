@@ -1,12 +1,12 @@
 import { caseDecisionSchema } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import {
 	decideCase,
 	fetchCase,
 	fetchCases,
 	fetchOperatorLog,
 } from "../../services/moderationService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { usePagedQuery } from "../shared/usePagedQuery";
 import { useSchemaForm } from "../shared/useSchemaForm";
 

@@ -1,7 +1,6 @@
 import { appealSchema, proofForm } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import {
 	appealHold,
 	appealSuspension,
@@ -11,6 +10,7 @@ import {
 	fetchSuspension,
 	sendProof,
 } from "../../services/moderationService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
 import { useSchemaForm } from "../shared/useSchemaForm";

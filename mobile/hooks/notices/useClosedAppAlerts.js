@@ -1,6 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { askForAlerts } from "../../services/alertPermission";
 import { startPolling } from "../../services/pollingService";
@@ -10,6 +9,7 @@ import {
 	setReminders,
 	wantsReminders,
 } from "../../services/reminderService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 
 /**

@@ -1,7 +1,7 @@
 import { contractSchema, signatureSchema } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import { fetchContractDraft, offerContract, signContract } from "../../services/paperService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useSchemaForm } from "../shared/useSchemaForm";
 
 export const useContractDraft = (hireId) =>

@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import { fetchDue, fetchPaper, fetchPapers, fetchWorkRecords } from "../../services/paperService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { showToast } from "../../src/stores/useToastStore";
 import { sharePage } from "../../utils/device/printPage";
 import { recordsPage } from "../../utils/text/paperPages";

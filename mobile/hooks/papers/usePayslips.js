@@ -11,7 +11,6 @@ import {
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import {
 	fetchEarnings,
 	fetchPayroll,
@@ -20,6 +19,7 @@ import {
 	issuePayslips,
 	markPayslip,
 } from "../../services/paperService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWon, today } from "../../utils/text/format";
 import { useAction } from "../shared/useAction";
 import { useConfig } from "../shared/useConfig";

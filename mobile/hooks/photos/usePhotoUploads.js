@@ -1,8 +1,8 @@
 import { onlineManager } from "@tanstack/react-query";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ApiError } from "../../services/httpClient";
 import { pickPhotos, uploadPhoto } from "../../services/photoService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { showToast } from "../../src/stores/useToastStore";
 
 /**

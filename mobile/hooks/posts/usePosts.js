@@ -1,5 +1,4 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import {
 	changePost,
 	deletePost,
@@ -8,6 +7,7 @@ import {
 	fetchPostSummary,
 	fetchShopPosts,
 } from "../../services/postService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useBudgetQuestion } from "../hiring/useBudgetQuestion";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";

@@ -1,6 +1,5 @@
 import { coarsePoint, filtersInUse, MINUTE_MS } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import { queryClient } from "../../services/queryCache";
 import {
 	deleteSavedSearch,
@@ -10,6 +9,7 @@ import {
 	saveSearch,
 	setPostSaved,
 } from "../../services/savedService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
 

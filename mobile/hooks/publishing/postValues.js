@@ -15,7 +15,7 @@ import {
 	WEEKDAYS,
 } from "@local-part-time-job/domain";
 import { z } from "zod";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 
 /** The weekdays that can be worked between the dates in the form. */
 export const possibleWeekdays = (values) =>
@@ -36,7 +36,7 @@ function asMeant(values) {
 /** The API lets a short post run without an end, but a seeker needs to know how short it is. */
 function askForEnd({ period, endDate }, context) {
 	if (period !== "short" || endDate) return;
-	const [ko, en] = ["ko", "en"].map((lng) => i18n.t("publishing.editor.endNeeded", { lng }));
+	const [ko, en] = ["ko", "en"].map((lng) => t("publishing.editor.endNeeded", { lng }));
 	context.addIssue(problem(ko, en, "endDate"));
 }
 

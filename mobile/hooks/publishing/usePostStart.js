@@ -7,7 +7,7 @@ import {
 	VENUES,
 	wageFloor,
 } from "@local-part-time-job/domain";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { today } from "../../utils/text/format";
 import { formatTrade } from "../../utils/text/postText";
 import { useConfig } from "../shared/useConfig";
@@ -51,8 +51,7 @@ function startOf({ id, shopId, plan }, { shops, source, rates }) {
 	const planned = readPlan(plan);
 	if (!planned) return { values: blank, step: "template" };
 	const values = { ...blank, ...planned };
-	const title =
-		values.title || i18n.t("publishing.editor.planTitle", { trade: formatTrade(values) });
+	const title = values.title || t("publishing.editor.planTitle", { trade: formatTrade(values) });
 	return { values: { ...values, title, adultsOnly: touchesNight(values) }, step: "pay" };
 }
 

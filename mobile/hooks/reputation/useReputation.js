@@ -1,6 +1,5 @@
 import { MINUTE_MS } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import { giveConsents, withdrawConsent } from "../../services/privacyService";
 import {
 	fetchFeedback,
@@ -9,6 +8,7 @@ import {
 	fetchTrackRecord,
 	giveFeedback,
 } from "../../services/reputationService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useAction } from "../shared/useAction";
 
 export const useFeedback = (hireId) =>

@@ -1,6 +1,6 @@
 import { reportForm, TOPICS } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { blockUser, fetchBlocks, sendReport, unblockUser } from "../../services/safetyService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
 import { useSchemaForm } from "../shared/useSchemaForm";

@@ -1,9 +1,9 @@
 import { onlineManager } from "@tanstack/react-query";
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { askForAlertsAfterWriting } from "../../services/alertPermission";
 import { ApiError } from "../../services/httpClient";
 import { refreshScreens, refreshTopics } from "../../services/queryCache";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { showToast } from "../../src/stores/useToastStore";
 

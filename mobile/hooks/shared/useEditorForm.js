@@ -1,7 +1,7 @@
 import { hashKey } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { ApiError } from "../../services/httpClient";
 import { useSchemaForm } from "./useSchemaForm";
 
@@ -14,8 +14,8 @@ const isSame = (a, b) => hashKey([a]) === hashKey([b]);
 const changedElsewhere = (names) =>
 	new ApiError(409, {
 		code: "changed_elsewhere",
-		message: i18n.t("common.conflict.message"),
-		fields: Object.fromEntries(names.map((name) => [name, i18n.t("common.conflict.field")])),
+		message: t("common.conflict.message"),
+		fields: Object.fromEntries(names.map((name) => [name, t("common.conflict.field")])),
 	});
 
 /**

@@ -1,15 +1,15 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useFormState } from "react-hook-form";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { confirm } from "../../src/stores/useConfirmStore";
 
 /** Asks whether to throw away what was typed, and resolves to the answer. */
 export const confirmDiscard = () =>
 	confirm({
-		title: i18n.t("common.discard.title"),
-		message: i18n.t("common.discard.message"),
-		confirmLabel: i18n.t("common.discard.confirm"),
-		cancelLabel: i18n.t("common.discard.cancel"),
+		title: t("common.discard.title"),
+		message: t("common.discard.message"),
+		confirmLabel: t("common.discard.confirm"),
+		cancelLabel: t("common.discard.cancel"),
 		destructive: true,
 	});
 

@@ -1,7 +1,7 @@
 import { tryCheck } from "@local-part-time-job/domain";
 import { useEffect, useRef, useState } from "react";
 import { set, useForm } from "react-hook-form";
-import i18n from "../../src/locales/i18n";
+import i18n, { t } from "../../src/locales/i18n";
 import { showToast } from "../../src/stores/useToastStore";
 import { useAction } from "./useAction";
 
@@ -62,7 +62,7 @@ export function useSchemaForm({
 	});
 
 	function pointOut(errors) {
-		showToast("error", i18n.t("common.checkFields"));
+		showToast("error", t("common.checkFields"));
 		onInvalid?.(Object.keys(errors));
 	}
 

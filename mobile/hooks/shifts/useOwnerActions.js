@@ -6,7 +6,6 @@ import {
 	shiftSchema,
 	shutdownPayOf,
 } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import {
 	addShift,
 	askBack,
@@ -14,6 +13,7 @@ import {
 	openCover,
 	settleAsPlanned,
 } from "../../services/shiftService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWon } from "../../utils/text/format";
 import { formatShiftTime, workerNameOf } from "../../utils/text/shiftText";
 import { useAction } from "../shared/useAction";

@@ -1,6 +1,6 @@
 import { describeSpan, proposalSchema } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { answerProposal, proposeHours } from "../../services/shiftService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatClock } from "../../utils/text/shiftText";
 import { useAction } from "../shared/useAction";
 import { useSchemaForm } from "../shared/useSchemaForm";

@@ -1,5 +1,4 @@
 import { clockCodeSchema, clockOutSchema, noShowReply } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { findPosition } from "../../services/locationService";
 import {
 	changeShift,
@@ -8,6 +7,7 @@ import {
 	clockOut,
 	exportCalendar,
 } from "../../services/shiftService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { showToast } from "../../src/stores/useToastStore";
 import { formatShiftTime } from "../../utils/text/shiftText";
 import { useAction } from "../shared/useAction";

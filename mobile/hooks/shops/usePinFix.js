@@ -1,6 +1,6 @@
 import { distanceBetween, formatDistance } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { changeShop } from "../../services/shopService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { useMyPosition } from "../map/useMyPosition";
 import { useAction } from "../shared/useAction";

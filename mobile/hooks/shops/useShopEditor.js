@@ -1,7 +1,7 @@
 import { shopRecord } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { changeShop, createShop, deleteShop, fetchShop } from "../../services/shopService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useAction } from "../shared/useAction";
 import { useEditorForm } from "../shared/useEditorForm";
 

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import { queryClient } from "../../services/queryCache";
 import { deleteResume, fetchResumes } from "../../services/resumeService";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { useAction } from "../shared/useAction";
 
 /** `data` is every resume of the user, the latest edited first. */

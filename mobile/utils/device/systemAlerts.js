@@ -1,6 +1,6 @@
 // This module shows and schedules the phone's own notifications, through Notifee.
 import { Platform } from "react-native";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { askPermission } from "./prompts";
 
 /**
@@ -22,7 +22,7 @@ export const allowAlerts = () =>
 async function notificationOf({ id, title, body, target }, notifee, { AndroidImportance }) {
 	const channelId = await notifee.createChannel({
 		id: "alerts",
-		name: i18n.t("notices.channel"),
+		name: t("notices.channel"),
 		importance: AndroidImportance.HIGH,
 	});
 	return {

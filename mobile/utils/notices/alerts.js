@@ -1,6 +1,6 @@
 // These functions word the phone's own notifications, each as `{ id, title, body, target }`.
 import { REMINDER_LEAD_MS } from "@local-part-time-job/domain";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { appointmentWords, peerName, previewOf } from "../text/chatText";
 import { describeNotice } from "./looks";
 
@@ -27,7 +27,7 @@ export const noticeAlert = (notice) => ({
 export const appointmentReminder = (appointment) => ({
 	id: appointment.id,
 	at: remindAt(appointment.startsAt),
-	title: i18n.t("chat.appointment.soon", appointmentWords(appointment)),
+	title: t("chat.appointment.soon", appointmentWords(appointment)),
 	body: joined(appointment.place, appointment.title),
 	target: room(appointment.threadId),
 });
@@ -39,7 +39,7 @@ export const appointmentReminder = (appointment) => ({
 export const shiftReminder = ({ id, startsAt, startTime, terms }) => ({
 	id: `${id} ${startsAt}`,
 	at: remindAt(startsAt),
-	title: i18n.t("chat.closedApp.shiftSoon", { time: startTime }),
+	title: t("chat.closedApp.shiftSoon", { time: startTime }),
 	body: joined(terms.shopName, terms.addressText),
 	target: { screen: "Shift", params: { id } },
 });

@@ -1,4 +1,4 @@
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { formatMoney } from "../text/listingText";
 
 const target = (data) => ({ screen: "ListingDetail", params: { id: data.listingId } });
@@ -9,7 +9,7 @@ const target = (data) => ({ screen: "ListingDetail", params: { id: data.listingI
  */
 function describeChange({ field, from, to }) {
 	const amounts = [from, to].filter((amount) => amount !== null).map(formatMoney);
-	return `${i18n.t(`listings.field.${field}`)} ${amounts.join(" → ")}`;
+	return `${t(`listings.field.${field}`)} ${amounts.join(" → ")}`;
 }
 
 export default {

@@ -1,5 +1,5 @@
 import { NOTICE_KINDS } from "@local-part-time-job/domain";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import chat from "./chat";
 import hires from "./hires";
 import listings from "./listings";
@@ -48,7 +48,7 @@ export function describeNotice({ id, kind, data, subject, who }) {
 		isGone,
 		icon: look.icon,
 		hue: isGone ? "slate" : look.hue,
-		title: i18n.t([look.title ?? `notices.kind.${kind}`, "notices.title"], {
+		title: t([look.title ?? `notices.kind.${kind}`, "notices.title"], {
 			context: data.status,
 			...look.words?.(data),
 		}),

@@ -1,4 +1,4 @@
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { formatGrounds, formatTarget } from "../text/moderationText";
 
 const RECORD_SCREENS = { shop: "ShopPage", premises: "ListingDetail" };
@@ -18,7 +18,7 @@ export default {
 		hue: "amber",
 		tab: "Profile",
 		title: "moderation.notice.case",
-		body: () => i18n.t("moderation.console.title"),
+		body: () => t("moderation.console.title"),
 		target: () => ({ screen: "Console" }),
 	},
 	moderated: {
@@ -33,7 +33,7 @@ export default {
 		icon: "flag",
 		hue: "green",
 		title: "moderation.notice.report",
-		body: ({ targetType }) => i18n.t(`safety.report.title.${targetType}`),
+		body: ({ targetType }) => t(`safety.report.title.${targetType}`),
 		target: () => ({ screen: "Notices" }),
 	},
 };

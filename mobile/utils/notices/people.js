@@ -1,4 +1,4 @@
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { formatDate } from "../text/format";
 import { ofPost, seekerTab } from "./targets";
 
@@ -28,6 +28,6 @@ export default {
 		icon: "medkit",
 		hue: "orange",
 		target: () => ({ screen: "TalentProfile" }),
-		body: ({ expiresOn }) => i18n.t("notices.validUntil", { date: formatDate(expiresOn) }),
+		body: ({ expiresOn }) => t("notices.validUntil", { date: formatDate(expiresOn) }),
 	},
 };

@@ -1,24 +1,24 @@
 import { formatKorean, koreanDate } from "@local-part-time-job/domain";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { formatDay } from "./format";
 
 export function peerName({ displayName, deleted, concealed }) {
-	if (deleted) return i18n.t("chat.deletedUser");
-	return concealed ? i18n.t("chat.concealedSeller") : displayName;
+	if (deleted) return t("chat.deletedUser");
+	return concealed ? t("chat.concealedSeller") : displayName;
 }
 
 /** An appointment's `kind` and `when`, to fill a text. */
 export const appointmentWords = ({ kind, startsAt }) => ({
-	kind: i18n.t(`chat.appointment.kinds.${kind}`),
+	kind: t(`chat.appointment.kinds.${kind}`),
 	when: `${formatDay(koreanDate(startsAt))} ${formatKorean(startsAt, "HH:mm")}`,
 });
 
 /** Sums up a message, whether sent or still in the outbox, in one line of text. */
 export function previewOf({ body, photo, photoUrl, appointment, removed }) {
-	if (removed) return i18n.t("chat.removed");
+	if (removed) return t("chat.removed");
 	if (appointment)
-		return i18n.t(`chat.appointment.step.${appointment.status}`, appointmentWords(appointment));
-	return body || (photo || photoUrl ? i18n.t("chat.photo") : i18n.t("chat.noMessages"));
+		return t(`chat.appointment.step.${appointment.status}`, appointmentWords(appointment));
+	return body || (photo || photoUrl ? t("chat.photo") : t("chat.noMessages"));
 }
 
 /**

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@local-part-time-job/domain";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { formatWeekdays, formatWon } from "./format";
 
 /**
@@ -9,11 +9,11 @@ import { formatWeekdays, formatWon } from "./format";
 export function filtersInForce(filters) {
 	const each = (name, prefix) =>
 		filters[name].map((id) => ({
-			label: i18n.t(`${prefix}.${id}`),
+			label: t(`${prefix}.${id}`),
 			undo: { [name]: filters[name].filter((other) => other !== id) },
 		}));
 	const flag = (name) =>
-		filters[name] && { label: i18n.t(`posts.field.${name}`), undo: { [name]: null } };
+		filters[name] && { label: t(`posts.field.${name}`), undo: { [name]: null } };
 	const { weekdays, minWage } = filters;
 	return [
 		...each("category", "trade.category"),
@@ -21,7 +21,7 @@ export function filtersInForce(filters) {
 		weekdays.length > 0 && { label: formatWeekdays(weekdays), undo: { weekdays: [] } },
 		...each("timeOfDay", "posts.dayPart"),
 		minWage && {
-			label: i18n.t("posts.filter.wageFrom", { wage: formatWon(minWage) }),
+			label: t("posts.filter.wageFrom", { wage: formatWon(minWage) }),
 			undo: { minWage: null },
 		},
 		flag("beginnersWelcome"),
@@ -34,10 +34,10 @@ export function filtersInForce(filters) {
 export function formatFilters(filters) {
 	const parts = [
 		filters.q && `“${filters.q}”`,
-		filters.period && i18n.t(`trade.period.${filters.period}`),
+		filters.period && t(`trade.period.${filters.period}`),
 		...filtersInForce(filters).map(({ label }) => label),
 	];
-	return parts.filter(Boolean).join(" · ") || i18n.t("finding.alerts.everything");
+	return parts.filter(Boolean).join(" · ") || t("finding.alerts.everything");
 }
 
 const AGES = { days: DAY_MS, hours: HOUR_MS, minutes: MINUTE_MS };
@@ -47,6 +47,6 @@ export function formatAge(instant) {
 	const age = Date.now() - new Date(instant);
 	const unit = Object.keys(AGES).find((name) => age >= AGES[name]);
 	return unit
-		? i18n.t(`finding.age.${unit}`, { number: Math.floor(age / AGES[unit]) })
-		: i18n.t("finding.age.now");
+		? t(`finding.age.${unit}`, { number: Math.floor(age / AGES[unit]) })
+		: t("finding.age.now");
 }

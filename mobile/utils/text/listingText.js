@@ -6,19 +6,19 @@ import {
 	spellWon,
 	toPyeong,
 } from "@local-part-time-job/domain";
-import i18n from "../../src/locales/i18n";
+import i18n, { t } from "../../src/locales/i18n";
 import { formatDate, formatMonths, formatWon } from "./format";
 
 export const LISTING_HUES = { open: "green", reserved: "amber", done: "slate" };
 
-const about = (value) => i18n.t("listings.about", { value });
+const about = (value) => t("listings.about", { value });
 
 /** Formats a large amount briefly but without rounding, such as "1억 2,000만원" or "₩120M". */
 export function formatMoney(amount) {
-	if (amount < 0) return i18n.t("listings.loss", { amount: formatMoney(-amount) });
+	if (amount < 0) return t("listings.loss", { amount: formatMoney(-amount) });
 	if (i18n.language === "ko") return spellWon(amount);
 	return amount >= 1e6 && amount % 1e4 === 0
-		? i18n.t("listings.millions", { amount: groupDigits(amount / 1e6) })
+		? t("listings.millions", { amount: groupDigits(amount / 1e6) })
 		: formatWon(amount);
 }
 
@@ -38,31 +38,31 @@ export function formatListingDistance(listing, origin) {
 }
 
 export const formatArea = (areaM2) =>
-	i18n.t("listings.area", {
+	t("listings.area", {
 		m2: groupDigits(Math.round(areaM2 * 100) / 100),
 		pyeong: groupDigits(toPyeong(areaM2)),
 	});
 
 const formatFloor = (floor) =>
-	i18n.t(floor > 0 ? "listings.floorAbove" : "listings.floorBelow", { floor: Math.abs(floor) });
+	t(floor > 0 ? "listings.floorAbove" : "listings.floorBelow", { floor: Math.abs(floor) });
 
 export function formatFloors({ floor, topFloor }) {
 	if (!topFloor) return formatFloor(floor);
-	if (floor > 0) return i18n.t("listings.floorsAbove", { floor, topFloor });
-	return i18n.t("listings.floorsFromBelow", {
+	if (floor > 0) return t("listings.floorsAbove", { floor, topFloor });
+	return t("listings.floorsFromBelow", {
 		from: formatFloor(floor),
 		to: formatFloor(topFloor),
 	});
 }
 
-const named = (prefix) => (id) => i18n.t(`${prefix}.${id}`);
+const named = (prefix) => (id) => t(`${prefix}.${id}`);
 
 const FIELD_FORMATS = {
 	dealType: named("listings.deal"),
 	status: named("listings.status"),
 	price: formatMoney,
 	deposit: formatMoney,
-	keyMoney: (amount) => (amount === 0 ? i18n.t("listings.none") : formatMoney(amount)),
+	keyMoney: (amount) => (amount === 0 ? t("listings.none") : formatMoney(amount)),
 	monthlyRent: formatMoney,
 	maintenanceFee: formatMoney,
 	monthlySales: formatMoney,
@@ -70,7 +70,7 @@ const FIELD_FORMATS = {
 	areaM2: formatArea,
 	buildingUse: named("listings.use"),
 	trade: named("trade.venue"),
-	seats: (seats) => i18n.t("listings.seats", { seats: groupDigits(seats) }),
+	seats: (seats) => t("listings.seats", { seats: groupDigits(seats) }),
 	fittings: (fittings) => fittings.map(named("listings.fitting")).join(", "),
 	leaseEndsOn: formatDate,
 	landlordConsent: named("listings.consent"),
@@ -101,7 +101,7 @@ export function listingFacts(listing, names) {
 		if (raw == null || (isSum && raw === 0 && name !== "paybackMonths")) return [];
 		const value =
 			name === "floor" ? formatFloors(listing) : (isSum ? SUM_FORMATS : FIELD_FORMATS)[name](raw);
-		const label = i18n.t(`listings.${isSum ? "sum" : "field"}.${name}`);
+		const label = t(`listings.${isSum ? "sum" : "field"}.${name}`);
 		return value ? { name, label, value, raw } : [];
 	});
 }

@@ -1,15 +1,15 @@
 import { REPORT_REASONS } from "@local-part-time-job/domain";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { formatWon } from "./format";
 
 /** A report made through the API may give its reason as free text, which is shown as it is. */
 export const formatReason = (reason) =>
-	REPORT_REASONS.includes(reason) ? i18n.t(`safety.report.reasons.${reason}`) : reason;
+	REPORT_REASONS.includes(reason) ? t(`safety.report.reasons.${reason}`) : reason;
 
 export const formatGrounds = ({ reason, note }) =>
 	[formatReason(reason), note].filter(Boolean).join(" · ");
 
-export const formatTarget = (type) => i18n.t(`moderation.target.${type}`);
+export const formatTarget = (type) => t(`moderation.target.${type}`);
 
 const quote = ({ rule, phrase }) =>
 	rule === "high_pay" ? formatWon(Number(phrase)) : `“${phrase}”`;
@@ -18,7 +18,7 @@ const quote = ({ rule, phrase }) =>
 export const groupFindings = (findings) =>
 	[...new Set(findings.map(({ rule }) => rule))].map((rule) => ({
 		rule,
-		label: i18n.t(`moderation.rule.${rule}`),
+		label: t(`moderation.rule.${rule}`),
 		words: findings
 			.filter((finding) => finding.rule === rule)
 			.map(quote)

@@ -6,13 +6,13 @@ import {
 	PERIODS,
 	RADII_KM,
 } from "@local-part-time-job/domain";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 
 export const PERIOD_HUES = { long: "sky", short: "green", same_day: "rose" };
 
 /** Labels each id with its translation under `prefix`, such as "trade.specialty". */
 export const optionsOf = (prefix, ids) =>
-	ids.map((value) => ({ value, label: i18n.t(`${prefix}.${value}`) }));
+	ids.map((value) => ({ value, label: t(`${prefix}.${value}`) }));
 
 export const categoryOptions = () =>
 	optionsOf("trade.category", CATEGORIES).map((option) => ({
@@ -28,7 +28,7 @@ export const periodOptions = () =>
 	}));
 
 export const formatRadius = (km, key = "common.km") =>
-	i18n.t(km === NATIONWIDE_KM ? "listings.nationwide" : key, { km });
+	t(km === NATIONWIDE_KM ? "listings.nationwide" : key, { km });
 
 export const radiusOptions = (radii = RADII_KM) =>
 	radii.map((km) => ({ value: km, label: formatRadius(km) }));

@@ -1,5 +1,5 @@
 import { formatDistance, nearestLandmark } from "@local-part-time-job/domain";
-import i18n from "../../src/locales/i18n";
+import i18n, { t } from "../../src/locales/i18n";
 
 const NEAR_M = 1000;
 /**
@@ -23,8 +23,8 @@ export function describePoint(point) {
 	const { landmark, distanceM } = helpfulLandmark(point) ?? {};
 	// The value cannot be called `lng`, because i18next would take that for the language.
 	const [latitude, longitude] = [point.lat.toFixed(3), point.lng.toFixed(3)];
-	if (!landmark) return i18n.t("map.coordinates", { latitude, longitude });
-	return i18n.t(distanceM < NEAR_M ? "map.near" : "map.from", {
+	if (!landmark) return t("map.coordinates", { latitude, longitude });
+	return t(distanceM < NEAR_M ? "map.near" : "map.from", {
 		landmark: landmarkName(landmark),
 		distance: formatDistance(Math.round(distanceM / STEP_M) * STEP_M),
 	});

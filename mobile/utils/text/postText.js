@@ -9,7 +9,7 @@ import {
 	POST_COUNT_CAP,
 	spellWon,
 } from "@local-part-time-job/domain";
-import i18n from "../../src/locales/i18n";
+import i18n, { t } from "../../src/locales/i18n";
 import {
 	formatDate,
 	formatDay,
@@ -22,12 +22,12 @@ import {
 
 /** The specialty, or failing that the category. */
 export const formatTrade = ({ category, specialty }) =>
-	i18n.t(specialty ? `trade.specialty.${specialty}` : `trade.category.${category}`);
+	t(specialty ? `trade.specialty.${specialty}` : `trade.category.${category}`);
 
 /** The days that one would work: the date of a one-day job, otherwise the weekdays. */
 export function formatWorkDays({ period, startDate, endDate, weekdays }) {
 	if (!isOneDay({ period, startDate, endDate })) return formatWeekdays(weekdays);
-	return startDate === today() ? i18n.t("common.date.today") : formatDay(startDate);
+	return startDate === today() ? t("common.date.today") : formatDay(startDate);
 }
 
 export const formatShift = (post) => `${formatWorkDays(post)} ${formatHours(post)}`;
@@ -44,30 +44,30 @@ export function formatPayAmount(terms) {
 /** The pay as it is quoted: "시급 12,000원", "일급 120,000원" or "월급 380만원". */
 export const formatWage = (terms) =>
 	terms[payFieldOf(terms)]
-		? i18n.t(`posts.per.${terms.payType ?? "hourly"}`, { wage: formatPayAmount(terms) })
-		: i18n.t("posts.noPayYet");
+		? t(`posts.per.${terms.payType ?? "hourly"}`, { wage: formatPayAmount(terms) })
+		: t("posts.noPayYet");
 
 /** Says what daily or monthly pay comes to per hour. It returns null for hourly pay. */
 export const formatHourlyEquivalent = (terms) =>
 	!isPaidHourly(terms) && terms.hourlyWage
-		? i18n.t("posts.hourlyEquivalent", { wage: formatWon(terms.hourlyWage) })
+		? t("posts.hourlyEquivalent", { wage: formatWon(terms.hourlyWage) })
 		: null;
 
 /**
  * Words each requirement of a post, by name. A requirement that the post does not have is falsy.
  */
 export function describeNeeds(post) {
-	const named = (ids) => ids.map((id) => i18n.t(`trade.certificate.${id}`)).join("\n");
+	const named = (ids) => ids.map((id) => t(`trade.certificate.${id}`)).join("\n");
 	return {
 		experience: post.minExperienceMonths
-			? i18n.t("posts.atLeast", { time: formatMonths(post.minExperienceMonths) })
-			: i18n.t("posts.anyExperience"),
+			? t("posts.atLeast", { time: formatMonths(post.minExperienceMonths) })
+			: t("posts.anyExperience"),
 		required: named(post.requiredCertificates),
 		preferred: named(post.preferredCertificates),
-		healthCertificate: post.healthCertificateRequired && i18n.t("posts.needed"),
-		licence: post.licence && i18n.t(`trade.licence.${post.licence}`),
-		insurance: post.insuranceRequired && i18n.t("posts.needed"),
-		age: post.adultsOnly && i18n.t("posts.field.adultsOnly"),
+		healthCertificate: post.healthCertificateRequired && t("posts.needed"),
+		licence: post.licence && t(`trade.licence.${post.licence}`),
+		insurance: post.insuranceRequired && t("posts.needed"),
+		age: post.adultsOnly && t("posts.field.adultsOnly"),
 	};
 }
 
@@ -75,8 +75,8 @@ export function formatWorkDates({ period, startDate, endDate }) {
 	if (isOneDay({ period, startDate, endDate })) return formatDay(startDate);
 	const start = formatDate(startDate);
 	return endDate
-		? i18n.t("common.range", { start, end: formatDate(endDate) })
-		: i18n.t("posts.from", { start });
+		? t("common.range", { start, end: formatDate(endDate) })
+		: t("posts.from", { start });
 }
 
 /** The server stops counting at a cap, so a count that reaches it is shown with a plus sign. */

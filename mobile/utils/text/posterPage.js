@@ -1,5 +1,5 @@
 import { create } from "qrcode";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { a4Page, html } from "./html";
 import { formatWage } from "./postText";
 
@@ -32,7 +32,7 @@ export function posterPage({ shop, posts, url }) {
 	return a4Page({
 		title: shop.name,
 		css: CSS,
-		body: html`<h1>${i18n.t("finding.poster.heading")}</h1>
+		body: html`<h1>${t("finding.poster.heading")}</h1>
 			<h2>${shop.name}</h2>
 			${
 				lines.length > 0 &&
@@ -41,7 +41,7 @@ export function posterPage({ shop, posts, url }) {
 				</ul>`
 			}
 			${qrCode(url)}
-			<p><b>${i18n.t("finding.poster.scan")}</b></p>
-			<p>${i18n.t("finding.poster.noInstall")} · ${i18n.t("common.appName")}</p>`,
+			<p><b>${t("finding.poster.scan")}</b></p>
+			<p>${t("finding.poster.noInstall")} · ${t("common.appName")}</p>`,
 	});
 }

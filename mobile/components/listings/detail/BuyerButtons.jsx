@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { useAction } from "../../../hooks/shared/useAction";
 import { useOpenChat } from "../../../hooks/chat/useOpenChat";
 import { setListingSaved } from "../../../services/listingService";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { Button, IconButton } from "../../ui";
 
 export default function BuyerButtons({ listing: { id, saved, status } }) {

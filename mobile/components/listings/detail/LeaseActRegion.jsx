@@ -6,7 +6,7 @@ import {
 	regionOfAddress,
 } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { optionsOf } from "../../../utils/text/options";
 import { formatMoney } from "../../../utils/text/listingText";
 import { FieldFrame } from "../../form";

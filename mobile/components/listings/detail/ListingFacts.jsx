@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { listingFacts } from "../../../utils/text/listingText";
 import { LabelledValue, Panel, Text } from "../../ui";
 

@@ -1,5 +1,5 @@
 import { koreanDate } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatDate } from "../../../utils/text/format";
 import { formatMoney } from "../../../utils/text/listingText";
 import { LabelledValue, Panel } from "../../ui";

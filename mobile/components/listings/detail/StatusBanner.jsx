@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { Banner } from "../../ui";
 
 /** What a reserved or finished deal means for the buyer who is looking at it. */

@@ -1,6 +1,6 @@
 import { groupDigits } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useSurroundings } from "../../../hooks/listings/useListings";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatWon } from "../../../utils/text/format";
 import { formatRoughly } from "../../../utils/text/listingText";
 import { hasData, QueryFallback } from "../../shared";

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { confirm } from "../../../src/stores/useConfirmStore";
 import { Banner, Button } from "../../ui";
 

@@ -1,6 +1,6 @@
 import { DEAL_TYPES, readProfit, typedTransferPrice } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { optionsOf } from "../../../utils/text/options";
 import { formatMoney } from "../../../utils/text/listingText";
 import { PillsField, SwitchField } from "../../form";

@@ -1,5 +1,5 @@
 import { MAX_LISTING_TITLE } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { SwitchField, TextField } from "../../form";
 import { PointField } from "../../map";
 import { Panel } from "../../ui";

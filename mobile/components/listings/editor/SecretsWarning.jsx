@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useSecretsIn } from "../../../hooks/listings/useListingSecrets";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { Banner } from "../../ui";
 
 /**

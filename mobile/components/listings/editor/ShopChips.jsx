@@ -1,6 +1,6 @@
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { useMyShops } from "../../../hooks/shops/useShops";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { FieldFrame } from "../../form";
 import { Chip, Stack } from "../../ui";
 

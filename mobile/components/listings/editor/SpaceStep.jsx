@@ -7,7 +7,7 @@ import {
 	SHOP_CATEGORIES,
 } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { optionsOf } from "../../../utils/text/options";
 import { ChipsField, DateTimeField, PickerField, TextField } from "../../form";
 import AreaFields from "../AreaFields";

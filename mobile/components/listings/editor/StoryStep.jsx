@@ -1,5 +1,5 @@
 import { MAX_LISTING_DESCRIPTION, MAX_LISTING_PHOTOS } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { TextField } from "../../form";
 import { PhotosField } from "../../photos";
 import { Banner } from "../../ui";

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 
 /** Gives the props that tie a field to the form and to its label. */
 export function useListingField(form) {

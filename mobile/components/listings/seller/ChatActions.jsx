@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useChangeListing, useRevealListing } from "../../../hooks/listings/useListings";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { Button } from "../../ui";
 
 export function RevealButton({ thread }) {

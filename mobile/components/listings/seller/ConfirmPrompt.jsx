@@ -1,7 +1,7 @@
 import { isConfirmationDue } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useChangeListing } from "../../../hooks/listings/useListings";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { Banner, Button } from "../../ui";
 
 export default function ConfirmPrompt({ listing }) {

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useEnquirers } from "../../../hooks/listings/useListings";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { Button, Row } from "../../ui";
 
 /** Lists a listing's enquirers. `rowFor(enquirer)` returns the props of each one's Row. */

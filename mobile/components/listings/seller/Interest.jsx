@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { Fact, Stack } from "../../ui";
 
 const ICONS = { views: "eye", saves: "heart", enquirers: "chatbubbles" };

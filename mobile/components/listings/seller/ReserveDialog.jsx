@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useChangeListing } from "../../../hooks/listings/useListings";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { Dialog, Row, Text } from "../../ui";
 import EnquirerRows from "./EnquirerRows";
 

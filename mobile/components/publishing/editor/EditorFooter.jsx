@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useEditorBudgetQuestion } from "../../../hooks/hiring/useCost";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { Button } from "../../ui";
 
 /**

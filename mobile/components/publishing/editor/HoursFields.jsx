@@ -1,6 +1,6 @@
 import { addDays, shiftTiming } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatHours, today } from "../../../utils/text/format";
 import { ShiftFields } from "../../form";
 import { Banner, Button, Fact, Stack } from "../../ui";

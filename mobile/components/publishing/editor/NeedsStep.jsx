@@ -1,5 +1,5 @@
 import { CATALOGUE, tradeFieldsOf } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatMonths } from "../../../utils/text/format";
 import { optionsOf } from "../../../utils/text/options";
 import { ChipsField, PickerField, SwitchField } from "../../form";

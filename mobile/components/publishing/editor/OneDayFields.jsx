@@ -1,5 +1,5 @@
 import { addDays } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatDay, today } from "../../../utils/text/format";
 import { DateTimeField } from "../../form";
 import { Chips, Stack } from "../../ui";

@@ -5,9 +5,9 @@ import {
 	payFieldOf,
 	wageFloor,
 } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { amountAt } from "../../../hooks/publishing/postValues";
 import { useConfig } from "../../../hooks/shared/useConfig";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatWon, today } from "../../../utils/text/format";
 import { optionsOf } from "../../../utils/text/options";
 import { PillsField, SwitchField, TextField } from "../../form";

@@ -1,5 +1,5 @@
 import { coveredWeekdays, isRealDate, parseWon, VENUES } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { PERIOD_HUES } from "../../../utils/text/options";
 import { describeNeeds, formatWorkDates } from "../../../utils/text/postText";
 import PostSummary from "../../posts/PostSummary";

@@ -1,7 +1,7 @@
 import { isOneDay, touchesNight, VENUES } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { possibleWeekdays } from "../../../hooks/publishing/postValues";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { today } from "../../../utils/text/format";
 import { optionsOf } from "../../../utils/text/options";
 import { DateTimeField, FieldFrame, SwitchField, TextField, WeekdaysField } from "../../form";

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { PickerField } from "../../form";
 
 /** The choice of shop. It is hidden for an owner who has only one. */

@@ -1,5 +1,5 @@
 import { LICENCES, VEHICLES } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { optionsOf } from "../../../utils/text/options";
 import { ChipsField, SwitchField, TextField } from "../../form";
 

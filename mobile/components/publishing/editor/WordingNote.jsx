@@ -1,5 +1,5 @@
 import { findUnfairWording } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { Banner } from "../../ui";
 
 /** Warns about wording that selects people by sex, age or looks. It never blocks publishing. */

@@ -1,5 +1,5 @@
 import { CATALOGUE } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { categoryOptions, optionsOf } from "../../../utils/text/options";
 import { ChipsField, PickerField, TextField } from "../../form";
 import ShopField from "./ShopField";

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useCase } from "../../../hooks/moderation/useConsole";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatWhen } from "../../../utils/text/format";
 import { formatReason } from "../../../utils/text/moderationText";
 import AccountHistory from "../../console/AccountHistory";

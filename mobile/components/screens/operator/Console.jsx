@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useConsoleList } from "../../../hooks/moderation/useConsole";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { optionsOf } from "../../../utils/text/options";
 import CaseCard from "../../console/CaseCard";
 import LogEntry from "../../console/LogEntry";

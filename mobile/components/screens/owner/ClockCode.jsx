@@ -1,15 +1,14 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { useClockCode } from "../../../hooks/shifts/useShifts";
 import { useMyShops } from "../../../hooks/shops/useShops";
 import { linkToClock } from "../../../services/shiftService";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { useTheme } from "../../../src/styles/theming";
 import { QueryScreen, QueryView } from "../../shared";
 import ShopFilter from "../../shifts/ShopFilter";
 import NoShop from "../../shops/NoShop";
-import { Panel, Screen, Stack, Text } from "../../ui";
+import { Panel, Screen, Stack, Text, View } from "../../ui";
 
 function Code({ shop }) {
 	const { t } = useTranslation();

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useChosenShop } from "../../../hooks/hiring/useHiring";
 import { usePlans } from "../../../hooks/hiring/usePlan";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { PLAN_NAMES } from "../../../src/stores/usePlansStore";
 import { optionsOf } from "../../../utils/text/options";
 import CompareView from "../../hiring/CompareView";

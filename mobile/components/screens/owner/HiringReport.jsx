@@ -1,7 +1,7 @@
 import { monthOf } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useCostReport, useReport, useReportExport } from "../../../hooks/hiring/useHiring";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { today } from "../../../utils/text/format";
 import { formatShopName } from "../../../utils/text/hiringText";
 import { Select } from "../../form";

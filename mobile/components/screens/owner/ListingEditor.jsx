@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useFormState } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { useFresh } from "../../../hooks/shared/useFresh";
 import { LISTING_STEPS, useListingEditor } from "../../../hooks/listings/useListingEditor";
 import { useListing } from "../../../hooks/listings/useListings";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { dropListingDraft } from "../../../src/stores/useListingStore";
 import { FooterShield, StepsFooter } from "../../form";
 import DraftBanner from "../../listings/editor/DraftBanner";

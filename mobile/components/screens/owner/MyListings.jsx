@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useMyListings } from "../../../hooks/listings/useListings";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import ListingCard from "../../listings/ListingCard";
 import ConfirmPrompt from "../../listings/seller/ConfirmPrompt";
 import DealButtons from "../../listings/seller/DealButtons";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { usePostEditor } from "../../../hooks/publishing/usePostEditor";
 import { usePostStart } from "../../../hooks/publishing/usePostStart";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { FormScreen } from "../../form";
 import EditorFooter from "../../publishing/editor/EditorFooter";
 import { stepsFrom } from "../../publishing/editor/steps";

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import QRCode from "react-native-qrcode-svg";
 import { useShopPosts } from "../../../hooks/posts/usePosts";
 import { useShop } from "../../../hooks/shops/useShops";
 import { linkToShop } from "../../../services/sharingService";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { useTheme } from "../../../src/styles/theming";
 import { printPage, sharePage } from "../../../utils/device/printPage";
 import { posterPage } from "../../../utils/text/posterPage";

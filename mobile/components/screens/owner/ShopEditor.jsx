@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useFresh } from "../../../hooks/shared/useFresh";
 import { useShop } from "../../../hooks/shops/useShops";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { QueryScreen } from "../../shared";
 import ShopForm from "../../shops/ShopForm";
 

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useSide } from "../../../hooks/hires/useHires";
 import { useSignatureForm } from "../../../hooks/papers/useContracts";
 import { usePaper } from "../../../hooks/papers/usePapers";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { contractPage } from "../../../utils/text/paperPages";
 import { contractStage, signatureRows } from "../../../utils/text/paperText";
 import { FormScreen } from "../../form";

@@ -1,8 +1,8 @@
 import { monthOf, sumOf } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { usePayroll, usePayrollIssuing } from "../../../hooks/papers/usePayslips";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatDate, formatWon, today } from "../../../utils/text/format";
 import { formatPeriod, nameOf } from "../../../utils/text/paperText";
 import { QueryList } from "../../shared";

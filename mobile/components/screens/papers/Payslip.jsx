@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useSide } from "../../../hooks/hires/useHires";
 import { usePaper } from "../../../hooks/papers/usePapers";
 import { usePayslipMark } from "../../../hooks/papers/usePayslips";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatWon } from "../../../utils/text/format";
 import { payslipPage } from "../../../utils/text/paperPages";
 import {

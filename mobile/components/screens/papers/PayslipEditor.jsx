@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { usePayslipDraft, usePayslipForm } from "../../../hooks/papers/usePayslips";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatPeriod, nameOf } from "../../../utils/text/paperText";
 import { DateTimeField, FormScreen } from "../../form";
 import AllowanceFields from "../../papers/AllowanceFields";

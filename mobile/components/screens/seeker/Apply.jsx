@@ -1,12 +1,12 @@
 import { MAX_RESUMES, MINUTE_MS } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { termsOfPost } from "../../../hooks/applications/seenTerms";
 import { useApplyForm } from "../../../hooks/applications/useApplications";
 import { usePost } from "../../../hooks/posts/usePosts";
 import { useClashes } from "../../../hooks/shifts/useShifts";
 import { useResumes } from "../../../hooks/talent/useResumes";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatWorkDates } from "../../../utils/text/postText";
 import ConsentFields from "../../applications/ConsentFields";
 import SeekersOnly from "../../applications/SeekersOnly";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useNow, useUpcomingShifts } from "../../../hooks/shifts/useShifts";
 import { useClockCodeForm } from "../../../hooks/shifts/useWorkerActions";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { QueryScreen } from "../../shared";
 import ShiftFacts from "../../shifts/ShiftFacts";
 import WorkerActions from "../../shifts/WorkerActions";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { setPostFilters, usePostFilterStore } from "../../../src/stores/usePostFilterStore";
 import { useIsGuest } from "../../../src/stores/useSessionStore";
 import FilterBar, { FilterButton } from "../../posts/FilterBar";

@@ -1,10 +1,10 @@
 import { APPLICANT_STANDINGS } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useMyStandings } from "../../../hooks/applications/useApplications";
 import { useMyOffers } from "../../../hooks/applications/useOffers";
 import { useMyWork } from "../../../hooks/shifts/useShifts";
 import { useTalentProfile } from "../../../hooks/talent/useTalent";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import MyPostCard from "../../applications/MyPostCard";
 import EarningsButton from "../../papers/EarningsButton";
 import ToSign from "../../papers/ToSign";

@@ -1,12 +1,12 @@
 import { CATEGORIES, resumeRecord } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { useFresh } from "../../../hooks/shared/useFresh";
 import { listResumeFirst, useResumes } from "../../../hooks/talent/useResumes";
 import { useEditorForm } from "../../../hooks/shared/useEditorForm";
 import { useTalentProfile } from "../../../hooks/talent/useTalent";
 import { changeResume, createResume, fetchResume } from "../../../services/resumeService";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { FormScreen, TextField } from "../../form";
 import ExperienceFields from "../../resumes/ExperienceFields";
 import ResumeQualifications from "../../resumes/ResumeQualifications";

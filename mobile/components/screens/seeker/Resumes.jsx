@@ -1,6 +1,6 @@
 import { MAX_RESUMES } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useResumes } from "../../../hooks/talent/useResumes";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import ResumeCard from "../../resumes/ResumeCard";
 import { QueryList } from "../../shared";
 import { Banner, Button, EmptyState, Fab, Screen } from "../../ui";

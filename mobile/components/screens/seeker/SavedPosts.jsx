@@ -1,8 +1,8 @@
 import { distanceBetween, MAX_SAVED_SEARCHES } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useOrigin } from "../../../hooks/map/useOrigin";
 import { useSavedPosts, useSavedSearches } from "../../../hooks/posts/useSaved";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { usePostFilterStore } from "../../../src/stores/usePostFilterStore";
 import { optionsOf } from "../../../utils/text/options";
 import AlertButton from "../../posts/AlertButton";

@@ -1,13 +1,13 @@
 import { DEFAULT_RADIUS_KM, detailsWithin, profileRecord } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useFormState } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useFresh } from "../../../hooks/shared/useFresh";
 import { useEditorForm } from "../../../hooks/shared/useEditorForm";
 import { useSteps } from "../../../hooks/shared/useSteps";
 import { useTalentProfile } from "../../../hooks/talent/useTalent";
 import { fetchTalentProfile, saveTalentProfile } from "../../../services/talentService";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { showToast } from "../../../src/stores/useToastStore";
 import SeekersOnly from "../../applications/SeekersOnly";
 import { FormScreen, StepsFooter } from "../../form";

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useOwnTrackRecord, useShareTrackRecord } from "../../../hooks/reputation/useReputation";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import TrackRecordBadges from "../../reputation/TrackRecordBadges";
 import { QueryScreen } from "../../shared";
 import { Panel, Screen, SwitchRow, Text } from "../../ui";

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useBlockedUsers } from "../../../hooks/safety/useSafety";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import BlockedUserCard from "../../safety/BlockedUserCard";
 import { QueryList } from "../../shared";
 import { EmptyState, Screen } from "../../ui";

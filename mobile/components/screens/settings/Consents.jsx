@@ -1,7 +1,7 @@
 import { formatKorean } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useConsents, useGiveConsents } from "../../../hooks/account/usePrivacy";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import ConsentChoices from "../../account/ConsentChoices";
 import { QueryScreen } from "../../shared";
 import { Button, Panel, Screen, Stack, Text } from "../../ui";

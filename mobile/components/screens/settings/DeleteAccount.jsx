@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useDeletionForm } from "../../../hooks/account/useAccount";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { PasswordField } from "../../account/CredentialFields";
 import KeepRecords from "../../papers/KeepRecords";
 import { Banner, Button, Panel, Screen, Text } from "../../ui";

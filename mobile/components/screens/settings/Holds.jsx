@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useHolds } from "../../../hooks/moderation/useStanding";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import HoldCard from "../../moderation/HoldCard";
 import { QueryList } from "../../shared";
 import { EmptyState, Screen } from "../../ui";

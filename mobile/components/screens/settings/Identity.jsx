@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useIdentityForm } from "../../../hooks/account/useAccount";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import IdentityFields from "../../account/IdentityFields";
 import { FormScreen } from "../../form";
 

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import OperatorDetails from "../../account/OperatorDetails";
 import { Screen, Stack, Text } from "../../ui";
 

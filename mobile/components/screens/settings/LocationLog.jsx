@@ -1,7 +1,7 @@
 import { formatKorean } from "@local-part-time-job/domain";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useLocationUses } from "../../../hooks/account/usePrivacy";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { QueryList } from "../../shared";
 import { EmptyState, Fact, Panel, Screen, Text } from "../../ui";
 

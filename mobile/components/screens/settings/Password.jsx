@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { usePasswordForm } from "../../../hooks/account/useAccount";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { NewPasswordFields, PasswordField } from "../../account/CredentialFields";
 import { FormScreen } from "../../form";
 import { Banner, Panel } from "../../ui";

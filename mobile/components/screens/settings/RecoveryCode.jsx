@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useRecoveryCodeForm } from "../../../hooks/account/useAccount";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { PasswordField } from "../../account/CredentialFields";
 import { FormScreen } from "../../form";
 import { EmptyState, Panel } from "../../ui";

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useSignOut } from "../../../hooks/account/useSignOut";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import AppearanceChoices from "../../account/AppearanceChoices";
 import LinkRows from "../../account/LinkRows";
 import NotificationSwitches from "../../account/NotificationSwitches";
