@@ -20,6 +20,9 @@ export const TAGS_BY_SIDE = { worker: SHOP_TAGS, owner: PRAISE };
 
 export const feedbackSchemaOf = (tags) => z.object({ tags: setOf(z.enum(tags)) });
 
+/** A shift counts toward a reputation only if it lasted this long, so clocking straight out does not. */
+export const FEWEST_MINUTES_WORKED = 10;
+
 export const TRACK_RECORDS_AT_ONCE = 50;
 
 export const trackRecordsQuery = z.object({

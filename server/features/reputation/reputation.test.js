@@ -49,6 +49,28 @@ test("a shop's counts show from three different workers, each counted once", asy
 	await assert.rejects(staff[2].tag("kind"), /409/);
 });
 
+test("a shift that was clocked in and straight out counts for nothing until its hours are agreed", async () => {
+	const { owner, shop, place, staff, hireSomeone, finishShift } = await workedScene(server);
+	const brief = await hireSomeone("도윤");
+	const { worker, hire } = brief;
+	const [{ id }] = (await worker.get("/me/shifts")).items;
+	server.clock.advance(30 * MINUTE_MS);
+	await worker.post(`/shifts/${id}/clock-in`, place);
+	server.clock.advance(MINUTE_MS);
+	await worker.post(`/shifts/${id}/clock-out`, {});
+	for (const { tag } of staff.slice(1)) await tag("kind");
+	await worker.put(`/hires/${hire.id}/feedback`, { tags: ["kind"] });
+	await owner.put(`/hires/${hire.id}/feedback`, { tags: ["tidy"] });
+	async function counts() {
+		const { finishedShifts, praise } = await worker.get("/me/track-record");
+		const { workers } = await worker.get(`/shops/${shop.id}/reputation`);
+		return [workers, finishedShifts, praise.length];
+	}
+	assert.deepEqual(await counts(), [null, 0, 0]);
+	await finishShift(brief);
+	assert.deepEqual(await counts(), [3, 1, 1]);
+});
+
 test("the reply time comes from chats that three different seekers began", async () => {
 	const owner = await server.signUp("owner");
 	const shop = await makeShop(owner);

@@ -7,6 +7,7 @@ import {
 } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { notBlocked } from "../blocks/blocks.js";
+import { isFinished, restsOnWork } from "./finished.js";
 
 const ENQUIRIES = { withinMs: 90 * DAY_MS, most: 50 };
 
@@ -15,7 +16,7 @@ async function countReturners(ctx, shopId) {
 	const { rows } = await sql`
 		select count(*)::int from (
 			select from hires
-			where shop_id = ${shopId} and exists (select from shifts where hire_id = hires.id and status = 'done')
+			where shop_id = ${shopId} and exists (select from shifts where hire_id = hires.id and ${isFinished})
 			group by seeker_id having count(*) > 1) returners`.execute(ctx.db);
 	return rows[0].count;
 }
@@ -44,6 +45,7 @@ export async function readReputation(ctx, shop) {
 		.selectFrom("shopTags")
 		.select("tags")
 		.where("shopId", "=", shop.id)
+		.where(restsOnWork("shopTags", "shopId"))
 		// With a null viewer this leaves out only suspended accounts, so everyone sees the same counts.
 		.where(notBlocked(null, "shopTags.seekerId"))
 		.execute();

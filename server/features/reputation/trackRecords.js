@@ -3,15 +3,17 @@ import { countTags, PRAISE } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { notBlocked } from "../blocks/blocks.js";
 import { hasConsented } from "../consents/consents.js";
+import { isFinished, restsOnWork } from "./finished.js";
 
 const selectRecords = (ctx) =>
 	ctx.db.selectFrom("users").select([
 		"id as seekerId",
-		sql`(select count(*)::int from shifts where seeker_id = users.id and status = 'done')`.as(
+		sql`(select count(*)::int from shifts where seeker_id = users.id and ${isFinished})`.as(
 			"finishedShifts",
 		),
 		sql`(select coalesce(json_agg(tags), '[]') from praise
-				where seeker_id = users.id and ${notBlocked(null, "praise.ownerId")})`.as("praise"),
+				where seeker_id = users.id and ${notBlocked(null, "praise.ownerId")}
+					and ${restsOnWork("praise", "ownerId")})`.as("praise"),
 	]);
 
 const present = (row) => ({ ...row, praise: countTags(row.praise, PRAISE) });
