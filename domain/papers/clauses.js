@@ -150,7 +150,7 @@ const CLAUSES = [
 		];
 	},
 
-	({ say }, facts, { isUnder18, guardianName }) =>
+	({ say }, facts, { isUnder18, guardianName, hasPermit }) =>
 		isUnder18 && [
 			say("18세 미만 근로자", "Worker under 18"),
 			say(
@@ -170,7 +170,7 @@ const CLAUSES = [
 				"야간근로와 휴일근로는 근로자의 동의와 고용노동부 인가가 있어야 한다.",
 				"Night and holiday work need the worker's consent and the ministry's approval.",
 			),
-			hasNightWork(facts) &&
+			(hasPermit || hasNightWork(facts)) &&
 				say(
 					"사업주는 야간근로 인가를 받았고, 근로자는 야간근로에 동의한다.",
 					"The employer holds that approval for night work, and the worker consents.",

@@ -1,3 +1,4 @@
+export * from "./minors.js";
 export * from "./pay.js";
 export * from "./plan.js";
 export * from "./schemas.js";

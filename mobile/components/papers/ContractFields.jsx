@@ -42,7 +42,7 @@ export default function ContractFields({ form, facts, missing, isOpen }) {
 				<>
 					<TextField {...field("guardianName")} />
 					<SwitchField checkbox {...field("hasGuardianPapers")} />
-					{hasNightWork(facts) && <SwitchField checkbox {...field("hasPermit")} />}
+					{(isOpen || hasNightWork(facts)) && <SwitchField checkbox {...field("hasPermit")} />}
 				</>
 			)}
 		</>

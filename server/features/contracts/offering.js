@@ -14,6 +14,7 @@ import { transact } from "../../platform/context.js";
 import { notFound } from "../../platform/refusals.js";
 import { tellChanged } from "../../platform/topics.js";
 import { lockOwnHire } from "../hires/hire.js";
+import { assertRosterFitsMinor, latestAnswers } from "../hires/minors.js";
 import { readHire } from "../hires/reading.js";
 import { notify } from "../notices/notify.js";
 import { sizesOf } from "../shops/sizes.js";
@@ -28,11 +29,15 @@ const BLANK = {
 	payMethod: "transfer",
 	extraPay: "",
 	workRules: "",
-	isUnder18: false,
-	guardianName: "",
-	hasGuardianPapers: false,
-	hasPermit: false,
 };
+
+const ADULT = { isUnder18: false, guardianName: "", hasGuardianPapers: false, hasPermit: false };
+
+/** Gives what the owner last said of this worker's age, on any hire. A job for adults only does not ask. */
+async function ageAnswers(ctx, hire, facts) {
+	const said = facts.adultsOnly ? undefined : await latestAnswers(ctx, hire);
+	return Object.fromEntries(Object.keys(ADULT).map((name) => [name, (said ?? ADULT)[name]]));
+}
 
 async function draftOf(ctx, ownerId, hireId) {
 	const hire = await readHire(ctx, ownerId, hireId);
@@ -52,7 +57,8 @@ async function draftOf(ctx, ownerId, hireId) {
 		.where("hireId", "=", hireId)
 		.orderBy("version", "desc")
 		.executeTakeFirst();
-	const answers = { ...BLANK, ...facts.usual, ...shop?.answers, ...last?.answers };
+	const age = await ageAnswers(ctx, hire, facts);
+	const answers = { ...BLANK, ...facts.usual, ...shop?.answers, ...last?.answers, ...age };
 	if (facts.periods.at(-1).weekdays.includes(answers.weeklyHoliday))
 		answers.weeklyHoliday = facts.usual.weeklyHoliday;
 	return { hire, last, facts, answers, basis: basisOf(hire) };
@@ -109,6 +115,7 @@ export const offerContract = (ctx, ownerId, hireId, { basis: seen, ...given }) =
 			})
 			.returningAll()
 			.executeTakeFirst();
+		await assertRosterFitsMinor(ctx, hire);
 		await rememberAnswers(ctx, hire.shopId, answers);
 		await notify(ctx, [hire.seekerId], "contract_offered", { contractId: contract.id });
 		tellChanged(ctx, [ownerId], ["contracts"]);

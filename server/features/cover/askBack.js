@@ -6,6 +6,7 @@ import { transact } from "../../platform/context.js";
 import { notFound } from "../../platform/refusals.js";
 import { assertNotBlocked } from "../blocks/blocks.js";
 import { lockNamed, lockOwnHire } from "../hires/hire.js";
+import { latestAnswers } from "../hires/minors.js";
 import { isRegularOf } from "../hires/regulars.js";
 import { offerStatus } from "../offers/expiry.js";
 import { offerTo } from "../offers/offer.js";
@@ -66,7 +67,11 @@ export const askBack = (ctx, ownerId, seekerId, { message, ...input }) =>
 
 		const waiting = await waitingOffer(ctx, ownerId, seekerId, hours);
 		if (waiting) return readOffer(ctx, ownerId, waiting.id);
-		const post = await privatePost(ctx, ownerId, await postFor(ctx, hire, input));
+		const fields = await postFor(ctx, hire, input);
+		// Whether a minor may work at night depends on the ministry's approval, which the offer checks.
+		if ((await latestAnswers(ctx, { ownerId, seekerId }))?.isUnder18)
+			fields.adultsOnly = Boolean(hire.terms.adultsOnly);
+		const post = await privatePost(ctx, ownerId, fields);
 		const offer = await offerTo(ctx, post, { seekerId, message, isDirect: true });
 		return readOffer(ctx, ownerId, offer.id);
 	});

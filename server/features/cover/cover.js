@@ -4,6 +4,7 @@ import {
 	COVER_GROUPS,
 	DEFAULT_RADIUS_KM,
 	hasBegun,
+	hoursOn,
 	isMissed,
 	isOver,
 	koreanDate,
@@ -15,6 +16,7 @@ import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { notFound } from "../../platform/refusals.js";
 import { notBlocked } from "../blocks/blocks.js";
+import { refusalForMinor } from "../hires/minors.js";
 import { isRegularOf } from "../hires/regulars.js";
 import { topMatches } from "../matching/topMatches.js";
 import { offerTo } from "../offers/offer.js";
@@ -61,7 +63,7 @@ const applicantsFor = (ctx, { postId }) =>
 
 /**
  * The people in each group, with nobody listed twice. Anyone who is working for this owner at that
- * time is left out.
+ * time is left out, and so is a minor who may not work the shift.
  */
 async function peopleFor(ctx, shift, fields, groups) {
 	const { ownerId } = shift;
@@ -79,9 +81,12 @@ async function peopleFor(ctx, shift, fields, groups) {
 		applicants: () => among(applicantsFor(ctx, shift)),
 		matches: () => topMatches(ctx, post, { viewerId: ownerId, radiusKm: DEFAULT_RADIUS_KM }),
 	};
+	const work = [{ ...hoursOn(fields.startDate, fields), adultsOnly: fields.adultsOnly }];
 	const people = {};
 	for (const group of COVER_GROUPS.filter((name) => groups.includes(name))) {
 		const found = (await finders[group]()).map(({ seekerId }) => seekerId);
+		for (const seekerId of found)
+			if (await refusalForMinor(ctx, { ownerId, seekerId }, () => work)) leftOut.push(seekerId);
 		people[group] = found.filter((id) => !leftOut.includes(id)).slice(0, MOST_A_GROUP);
 		leftOut.push(...people[group]);
 	}
@@ -103,9 +108,9 @@ export async function previewCover(ctx, ownerId, id) {
 	if (shift.ownerId !== ownerId) throw notFound();
 	const fields = await draftFor(ctx, shift);
 	const people = await peopleFor(ctx, shift, fields, COVER_GROUPS);
-	const { startDate: date, startTime, endTime, hourlyWage } = fields;
+	const { startDate: date, startTime, endTime, payType, payAmount, hourlyWage } = fields;
 	const counts = Object.fromEntries(COVER_GROUPS.map((group) => [group, people[group].length]));
-	return { date, startTime, endTime, hourlyWage, counts };
+	return { date, startTime, endTime, payType, payAmount, hourlyWage, counts };
 }
 
 /**

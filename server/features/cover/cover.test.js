@@ -73,6 +73,45 @@ test("cover can be found after midnight, and for a later day", async () => {
 	assert.deepEqual(await coverOf(later), ["short", "2027-04-07", "2027-04-07", "18:00"]);
 });
 
+test("cover and an ask-back pay a day's amount for the same hours, and by the hour for others", async () => {
+	setClock("05");
+	const hours = { startTime: "15:00", endTime: "22:00" };
+	const pay = { payType: "daily", payAmount: 100_000, breakMinutes: 60 };
+	const { owner, worker, place, ...scene } = await hiredScene(server, { ...hours, ...pay });
+	const [today, tomorrow] = await scene.shifts();
+	const payOf = ({ payType, payAmount, hourlyWage }) => [payType, payAmount, hourlyWage];
+	const [daily, hourly] = [
+		["daily", 100_000, 16_666],
+		["hourly", null, 16_666],
+	];
+	async function coverOf({ id }) {
+		await worker.put(`/shifts/${id}`, { status: "cancelled" });
+		const preview = await owner.get(`/shifts/${id}/cover`);
+		const { cover } = await owner.post(`/shifts/${id}/cover`, { message });
+		const post = await owner.get(`/posts/${cover.postId}`);
+		assert.deepEqual(payOf(preview), payOf(post));
+		return post;
+	}
+	setClock("05", "17:00");
+	assert.deepEqual(payOf(await coverOf(today)), hourly);
+	const post = await coverOf(tomorrow);
+	assert.deepEqual(payOf(post), daily);
+
+	const standIn = await scene.hireSomeone("대타", post);
+	const [shift] = await standIn.worker.getAll("/me/shifts");
+	setClock("06", "15:00");
+	await standIn.worker.post(`/shifts/${shift.id}/clock-in`, place);
+	setClock("06", "22:00");
+	await standIn.worker.post(`/shifts/${shift.id}/clock-out`, {});
+	const day = { from: shift.date, to: shift.date, payDate: shift.date };
+	assert.equal((await owner.post(`/hires/${standIn.hire.id}/payslips`, day)).gross, 100_000);
+
+	const ask = async (changes) =>
+		(await owner.post(`/past-hires/${standIn.worker.id}/offers`, { ...hours, ...changes })).post;
+	assert.deepEqual(payOf(await ask({ date: "2027-04-10" })), daily);
+	assert.deepEqual(payOf(await ask({ date: "2027-04-11", endTime: "19:00" })), hourly);
+});
+
 test("a regular with no profile is asked back in private, and accepting hires", async () => {
 	setClock("05");
 	const { owner, worker, hire, post, place, ...scene } = await hiredScene(server, {

@@ -1,14 +1,18 @@
 import {
 	check,
 	COPIED_FIELDS,
+	hasFiveStaffOn,
 	koreanDate,
 	postRecord,
+	settledPay,
+	splitShift,
 	touchesNight,
 	wageFloor,
 } from "@local-part-time-job/domain";
 import { POST_COLUMNS } from "../posts/post.js";
+import { sizesOf } from "../shops/sizes.js";
 
-/** A new post copies these fields from the agreed terms. Its pay is always hourly. */
+/** A new post copies these fields from the agreed terms. */
 const FROM_TERMS = [
 	"shopId",
 	"title",
@@ -18,6 +22,27 @@ const FROM_TERMS = [
 	"paidSameDay",
 	"adultsOnly",
 ];
+
+/**
+ * A day's amount is kept for the very hours that it was agreed for, while it meets the minimum wage.
+ * Other hours, and a day of a monthly job, are paid at the hourly wage of the terms.
+ */
+async function payFor(ctx, terms, day) {
+	const today = koreanDate(ctx.clock.now());
+	const floor = wageFloor(day, today, ctx.settings.rates);
+	const agreed = { ...day, breakMinutes: day.breakMinutes ?? terms.breakMinutes };
+	const isSameWork =
+		day.startTime === terms.startTime &&
+		day.endTime === terms.endTime &&
+		splitShift(agreed).paid === splitShift(terms).paid;
+	if (terms.payType === "daily" && isSameWork) {
+		const shop = { fiveOrMoreStaff: hasFiveStaffOn(await sizesOf(ctx, terms.shopId), today) };
+		const pay = settledPay({ ...terms, ...agreed, weekdays: null }, shop);
+		if (pay.hourlyWage >= floor)
+			return { ...pay, payType: "daily", breakMinutes: agreed.breakMinutes };
+	}
+	return { payType: "hourly", hourlyWage: Math.max(terms.hourlyWage, floor) };
+}
 
 /**
  * Gives the fields of a draft post for one shift, on a hire's `terms`. Fields that the terms lack,
@@ -32,18 +57,18 @@ export async function postFor(ctx, { postId, terms }, { date, startTime, endTime
 		.where("category", "=", terms.category)
 		.where("specialty", "is not distinct from", terms.specialty ?? null)
 		.executeTakeFirst();
-	const today = koreanDate(ctx.clock.now());
+	const isToday = date === koreanDate(ctx.clock.now());
 	const hours = { startTime, endTime, breakMinutes };
+	const day = {
+		...hours,
+		...(isToday ? { period: "same_day" } : { period: "short", endDate: date }),
+		startDate: date,
+	};
 	return check(postRecord.create, {
 		...original,
 		...Object.fromEntries(FROM_TERMS.map((field) => [field, terms[field]])),
-		...hours,
-		...(date === today ? { period: "same_day" } : { period: "short", endDate: date }),
-		startDate: date,
-		hourlyWage: Math.max(
-			terms.hourlyWage,
-			wageFloor({ startDate: date }, today, ctx.settings.rates),
-		),
+		...day,
+		...(await payFor(ctx, terms, day)),
 		adultsOnly: Boolean(terms.adultsOnly) || (touchesNight(hours) && !touchesNight(terms)),
 		headcount: 1,
 		status: "draft",

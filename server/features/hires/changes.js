@@ -11,7 +11,6 @@ import {
 	mayCancel,
 	postRecord,
 	presentTerms,
-	splitShift,
 	termsOn,
 	undone,
 	wageFloor,
@@ -23,7 +22,6 @@ import { transact } from "../../platform/context.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { sizesOf } from "../shops/sizes.js";
 import { lockOwnHire, storeHire } from "./hire.js";
-import { assertFitForMinor } from "./minors.js";
 import { readHire } from "./reading.js";
 import { refusals } from "./refusals.js";
 import { refreshPair, tellOtherSide, writeResult } from "./result.js";
@@ -148,8 +146,6 @@ export const changeTerms = (ctx, ownerId, id, { from: chosen, ...changes }) =>
 		// that is set for a later date.
 		for (const { terms } of changed.termsHistory.filter((entry) => entry.from >= from)) {
 			check(postRecord.create, terms);
-			const { paid, night } = splitShift(terms);
-			await assertFitForMinor(ctx, hire, { day: paid, week: paid * terms.weekdays.length, night });
 			// An hourly wage that has fallen below a new minimum is paid at that minimum, so it is
 			// refused only if this change sets it.
 			const setsWage = changes.hourlyWage || !isPaidHourly(terms);

@@ -3,6 +3,7 @@ import { copyOfPost, hireEndsAt, proposedStretch, withStretch } from "@local-par
 import { sql } from "kysely";
 import { loadFromFeatures } from "../../platform/featureFiles.js";
 import { notFound } from "../../platform/refusals.js";
+import { assertHireFitsMinor } from "./minors.js";
 
 export const lockNamed = (ctx, name) =>
 	sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(ctx.db);
@@ -65,6 +66,7 @@ export const hireRow = ({ post, seekerId, now }) =>
  * as shifts and contracts.
  */
 export async function storeHire(ctx, hire) {
+	const before = await findHire(ctx, { postId: hire.postId, seekerId: hire.seekerId });
 	const columns = columnsOf(hire);
 	const stored = await ctx.db
 		.insertInto("hires")
@@ -73,5 +75,6 @@ export async function storeHire(ctx, hire) {
 		.returningAll()
 		.executeTakeFirst();
 	for (const follow of await loadFromFeatures("hireChanges.js")) await follow(ctx, stored);
+	await assertHireFitsMinor(ctx, stored, before);
 	return stored;
 }

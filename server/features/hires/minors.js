@@ -1,19 +1,108 @@
-import { MINOR_LIMITS } from "@local-part-time-job/domain";
+// No age is stored, so who is under 18 goes by the owner's latest contract with that worker, on any
+// of their hires. The limits cover all of that worker's shifts for that owner.
+import {
+	addDays,
+	DAY_MS,
+	haveSameHours,
+	isOver,
+	koreanDate,
+	minorBreachIn,
+	mondayOf,
+	plannedShifts,
+	termsOn,
+} from "@local-part-time-job/domain";
+import { sql } from "kysely";
 import { refusals } from "./refusals.js";
 
-/**
- * Refuses planned work that someone under 18 may not do. `day`, `week` and `night` are minutes. No
- * age is stored, so this relies on what the owner said in the hire's latest contract.
- */
-export async function assertFitForMinor(ctx, hire, { day, week, night }) {
+/** Work begins at 15, so whoever was under 18 this many days ago no longer is. */
+const MINOR_FOR_DAYS = 3 * 365 + 1;
+
+/** The answers in the latest contract of an owner with a worker, if it is recent enough to tell an age. */
+export async function latestAnswers(ctx, { ownerId, seekerId }) {
 	const contract = await ctx.db
 		.selectFrom("contracts")
 		.select("answers")
-		.where("hireId", "=", hire.id)
+		.where((eb) => eb.and({ ownerId, seekerId }))
+		.where("createdAt", ">", new Date(ctx.clock.now() - MINOR_FOR_DAYS * DAY_MS))
+		.orderBy("createdAt", "desc")
 		.orderBy("version", "desc")
 		.limit(1)
 		.executeTakeFirst();
-	if (!contract?.answers.isUnder18) return;
-	if (day > MINOR_LIMITS.agreedDay || week > MINOR_LIMITS.agreedWeek) throw refusals.minor_hours();
-	if (night > 0 && !contract.answers.hasPermit) throw refusals.minor_at_night();
+	return contract?.answers;
 }
+
+/** A contracted shift is known by its post and day even before it is stored, and an extra one by its id. */
+const keyOf = ({ id, postId, plannedFor }) => (plannedFor ? `${postId} ${plannedFor}` : id);
+
+const plannedOf = (hire, from, to) =>
+	plannedShifts(hire, from, to).map((shift) => ({
+		...shift,
+		postId: hire.postId,
+		adultsOnly: termsOn(hire, shift.date).adultsOnly,
+	}));
+
+/** A worker's shifts for an owner on these dates, with those too far ahead to be stored yet. */
+async function shiftsBetween(ctx, { ownerId, seekerId }, from, to) {
+	const ofPair = sql`hires.owner_id = ${ownerId} and hires.seeker_id = ${seekerId}`;
+	const hires = await ctx.db.selectFrom("hires").selectAll().where(ofPair).execute();
+	const stored = await ctx.db
+		.selectFrom("shifts")
+		.innerJoin("hires", "hires.id", "shifts.hireId")
+		.selectAll("shifts")
+		.select("hires.postId")
+		.where(ofPair)
+		.where(sql`(date between ${from} and ${to} or planned_for between ${from} and ${to})`)
+		.execute();
+	const storedKeys = new Set(stored.map(keyOf));
+	const planned = hires.flatMap((hire) => plannedOf(hire, from, to));
+	return [
+		...stored.filter(({ status }) => status !== "cancelled" && status !== "no_show"),
+		...planned.filter((shift) => !storedKeys.has(keyOf(shift))),
+	];
+}
+
+/**
+ * The refusal of the shifts that `shiftsIn(from, to)` gives, if the worker of this pair is a minor
+ * who may not work them. Each takes the place of its stored self.
+ */
+export async function refusalForMinor(ctx, pair, shiftsIn) {
+	const answers = await latestAnswers(ctx, pair);
+	if (!answers?.isUnder18) return undefined;
+	const now = ctx.clock.now();
+	const yesterday = addDays(koreanDate(now), -1);
+	const shifts = await shiftsIn(yesterday, addDays(yesterday, MINOR_FOR_DAYS));
+	// Work that is already done goes on record whatever its hours, so that it is paid.
+	const added = shifts.filter((shift) => !isOver(shift, now));
+	if (added.length === 0) return undefined;
+
+	const dates = added.map(({ date }) => date).sort();
+	const replaced = new Set(added.map(keyOf).filter(Boolean));
+	const around = await shiftsBetween(ctx, pair, mondayOf(dates[0]), addDays(dates.at(-1), 6));
+	const others = around.filter((shift) => !replaced.has(keyOf(shift)));
+	const breach = minorBreachIn(added, others, answers);
+	return breach && refusals[`minor_${breach.kind}`](breach.date);
+}
+
+async function assertFit(ctx, pair, shiftsIn) {
+	const refusal = await refusalForMinor(ctx, pair, shiftsIn);
+	if (refusal) throw refusal;
+}
+
+/** Refuses a shift that is added to a hire, moved or restored. */
+export const assertShiftFitsMinor = (ctx, hire, shift) =>
+	assertFit(ctx, hire, () => [{ ...shift, postId: hire.postId }]);
+
+/** Refuses the shifts that a hire gains over what it was `before`. So ending one is never refused. */
+export const assertHireFitsMinor = (ctx, hire, before) =>
+	assertFit(ctx, hire, (from, to) => {
+		const earlier = new Map(
+			(before ? plannedOf(before, from, to) : []).map((shift) => [shift.date, shift]),
+		);
+		return plannedOf(hire, from, to).filter(
+			(shift) => !haveSameHours(shift, earlier.get(shift.date) ?? {}),
+		);
+	});
+
+/** Refuses to record a worker as under 18 while a shift that a minor may not work is still to come. */
+export const assertRosterFitsMinor = (ctx, pair) =>
+	assertFit(ctx, pair, (from, to) => shiftsBetween(ctx, pair, from, to));

@@ -1,6 +1,13 @@
 import { underpayment } from "@local-part-time-job/domain";
 import { defineRefusals } from "../../platform/refusals.js";
 
+const ofMinor = (ko, en) => ({
+	status: 422,
+	field: "endTime",
+	ko: `계약서상 18세 미만이에요. ${ko} 18세가 됐다면 사장님이 계약서를 새로 써 주세요.`,
+	en: `By the contract this worker is under 18. ${en} If the worker has turned 18, the owner can write a new contract.`,
+});
+
 export const refusals = defineRefusals({
 	terms_changed: {
 		status: 409,
@@ -47,18 +54,17 @@ export const refusals = defineRefusals({
 		ko: `${lastPaid}까지 임금명세서가 발급됐어요. 그 전으로 정하려면 사장님이 명세서 기간을 먼저 정정해야 해요.`,
 		en: `A payslip covers the days up to ${lastPaid}. For an earlier day, the owner must first correct its dates.`,
 	}),
-	minor_hours: {
-		status: 422,
-		field: "endTime",
-		ko: "계약서상 18세 미만이에요. 합의해도 하루 8시간, 주 40시간을 넘길 수 없어요.",
-		en: "By the contract this worker is under 18. The most is 8 hours a day and 40 a week, even by agreement.",
-	},
-	minor_at_night: {
-		status: 422,
-		field: "endTime",
-		ko: "계약서상 18세 미만이에요. 본인 동의와 고용노동부 인가 없이 22시~6시에 일할 수 없어요.",
-		en: "By the contract this worker is under 18. Work from 22:00 to 06:00 needs consent and the ministry's approval.",
-	},
+	minor_hours: (date) =>
+		ofMinor(
+			`합의해도 하루 8시간, 주 40시간을 넘길 수 없어요(${date} 근무).`,
+			`The most is 8 hours a day and 40 a week, even by agreement (see ${date}).`,
+		),
+	minor_at_night: (date) =>
+		ofMinor(
+			`본인 동의와 고용노동부 인가 없이 22시~6시에 일할 수 없어요(${date} 근무).`,
+			`Work from 22:00 to 06:00 needs consent and the ministry's approval (see ${date}).`,
+		),
+	minor_barred: () => ofMinor("청소년은 일할 수 없는 자리예요.", "This job is for adults only."),
 	only_owner_corrects: {
 		status: 422,
 		field: "lastDay",

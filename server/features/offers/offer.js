@@ -1,9 +1,11 @@
-import { acceptSchemaFor, check, copyOfPost } from "@local-part-time-job/domain";
+import { acceptSchemaFor, check, copyOfPost, proposedStretch } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { spendQuota } from "../../platform/quotas.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
+import { hiredOn } from "../hires/hire.js";
 import { fillsHeadcount } from "../hires/hires.js";
+import { assertHireFitsMinor } from "../hires/minors.js";
 import { refusals } from "../applications/refusals.js";
 import { assertTermsAsSeen, holdPost } from "../hires/postTerms.js";
 import { isRegularOf } from "../hires/regulars.js";
@@ -39,18 +41,26 @@ async function assertMayOffer(ctx, ownerId, seekerId) {
 	if (rows.length === 0) throw notFound();
 }
 
+/** A minor is not offered work for which the hire would then be refused. */
+async function assertCouldHire(ctx, post, seekerId) {
+	const now = ctx.clock.now();
+	const days = proposedStretch(post, now);
+	if (days) await assertHireFitsMinor(ctx, hiredOn(post, { seekerId, days, now }));
+}
+
 /**
  * Stores an offer and tells the seeker. The caller has already checked that this owner may send
  * that seeker one.
  */
 export async function offerTo(ctx, { id: postId, ownerId }, fields) {
+	const post = await holdPost(ctx, postId);
 	const offer = await ctx.db
 		.insertInto("offers")
 		.values({
 			...fields,
 			jobPostId: postId,
 			ownerId,
-			postCopy: copyOfPost(await holdPost(ctx, postId)),
+			postCopy: copyOfPost(post),
 			status: "sent",
 			createdAt: ctx.clock.now(),
 		})
@@ -58,6 +68,7 @@ export async function offerTo(ctx, { id: postId, ownerId }, fields) {
 		.returningAll()
 		.executeTakeFirstOrThrow(() => refusals.already_offered());
 
+	await assertCouldHire(ctx, post, offer.seekerId);
 	await spendQuota(ctx, "offers", ownerId);
 	await moveThreadContext(ctx, threadContextOf(offer));
 	await notify(ctx, [offer.seekerId], "offer_received", noticeDetailsOf(offer));

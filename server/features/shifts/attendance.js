@@ -9,6 +9,7 @@ import {
 	isOver,
 	unconfirmed,
 } from "@local-part-time-job/domain";
+import { assertShiftFitsMinor } from "../hires/minors.js";
 import { changeShift } from "./changing.js";
 import { assertExpected, refusals } from "./refusals.js";
 import { assertFree, moveTo } from "./scheduling.js";
@@ -49,6 +50,7 @@ async function restore({ ctx, shift, hire, now }) {
 		return { ...NO_CLAIM, status: "cancelled", cancelledBy: "hire", reply: null, event };
 	}
 	await assertFree(ctx, shift);
+	await assertShiftFitsMinor(ctx, hire, shift);
 	return { ...unconfirmed(shift, now), disputed: false, askAt: null, event };
 }
 

@@ -10,20 +10,17 @@ import {
 	koreanDate,
 	moveDetails,
 	shiftSchema,
-	splitShift,
-	sumOf,
 	termsOn,
 	unconfirmed,
-	weekdayOf,
 } from "@local-part-time-job/domain";
 import { transact } from "../../platform/context.js";
 import { assertNotBlocked } from "../blocks/blocks.js";
 import { lockOwnHire } from "../hires/hire.js";
-import { assertFitForMinor } from "../hires/minors.js";
+import { assertShiftFitsMinor } from "../hires/minors.js";
 import { announce } from "./changing.js";
 import { followHire } from "./planning.js";
 import { readShift } from "./reading.js";
-import { heldDuring, shiftsOfHires } from "./records.js";
+import { heldDuring } from "./records.js";
 import { assertExpected, refusals } from "./refusals.js";
 
 /**
@@ -40,33 +37,17 @@ export function assertNotTooFarAhead(date, now) {
 }
 
 /**
- * Gives the worker's planned minutes on the day, in its week from Monday and at night, if the shift
- * `id` had these hours.
- */
-async function loadWith(ctx, hire, hours, id) {
-	const from = addDays(hours.date, -((weekdayOf(hours.date) + 6) % 7));
-	const to = addDays(from, 6);
-	const others = (await shiftsOfHires(ctx, [hire.id], { from, to }))
-		.filter((shift) => shift.id !== id && shift.date >= from && shift.date <= to)
-		.filter(({ status }) => status !== "cancelled" && status !== "no_show");
-	const week = [hours, ...others].map((shift) => ({ date: shift.date, ...splitShift(shift) }));
-	const day = week.filter(({ date }) => date === hours.date);
-	return { day: sumOf(day, "paid"), week: sumOf(week, "paid"), night: week[0].night };
-}
-
-/**
  * Checks that these hours are possible for the hire, and gives the columns of a shift that has
  * them.
  */
-async function place(ctx, hire, input, id) {
+async function place(ctx, hire, input, { id, plannedFor } = {}) {
 	const now = ctx.clock.now();
 	const hours = hoursOn(input.date, input);
 	assertNotTooFarAhead(hours.date, now);
 	if (!isEmployedOn(hire, hours.date)) throw refusals.outside_the_hire();
 	await followHire(ctx, hire, addDays(hours.date, 6));
 	await assertFree(ctx, { ...hours, id, ownerId: hire.ownerId, seekerId: hire.seekerId });
-	// Work that is already done goes on record whatever its hours, so that it is paid.
-	if (!isOver(hours, now)) await assertFitForMinor(ctx, hire, await loadWith(ctx, hire, hours, id));
+	await assertShiftFitsMinor(ctx, hire, { ...hours, id, plannedFor });
 	const { askAt, ...state } = unconfirmed(hours, now);
 	const shopId = termsOn(hire, hours.date).shopId ?? null;
 	// If it is already time to ask the worker to confirm, the notice of this change serves as that
@@ -87,7 +68,7 @@ export const moveTo =
 		if (isOver(hours, now)) throw refusals.hours_are_past();
 		if (shift.proposal) throw refusals.answer_proposal_first();
 		return {
-			...(await place(ctx, hire, input, shift.id)),
+			...(await place(ctx, hire, input, shift)),
 			isMoved: true,
 			event: { kind: "moved", ...moveDetails(shift, hours) },
 		};
