@@ -25,7 +25,8 @@ export function endOfMonths(date, count) {
 /** Gives the earliest of some dates, ignoring any that are null. */
 export const earliest = (...dates) => dates.filter(Boolean).sort()[0];
 
-export const latest = (...dates) => dates.sort().at(-1);
+/** Gives the latest of some dates, ignoring any that are null. */
+export const latest = (...dates) => dates.filter(Boolean).sort().at(-1);
 
 export const endOfMonth = (month) => endOfMonths(`${month}-01`, 1);
 

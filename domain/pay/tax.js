@@ -18,12 +18,10 @@ const collected = (due) => withLocalTax(due < LEAST_COLLECTED ? 0 : due);
  * Gives the tax withheld from a day labourer for days that are paid together, which are given as
  * `[{ dailyPay, days }]`.
  */
-export function taxOnDays(stretches, date, rates) {
+export function taxOnDays(groups, date, rates) {
 	const rate = (name) => rateOn(name, date, rates).value;
 	const taxable = sum(
-		stretches.map(
-			({ dailyPay, days }) => Math.max(0, dailyPay - rate("dayLabourDeduction")) * days,
-		),
+		groups.map(({ dailyPay, days }) => Math.max(0, dailyPay - rate("dayLabourDeduction")) * days),
 	);
 	return collected(levy(taxable, rate("dayLabourTaxPercent")));
 }
@@ -32,8 +30,7 @@ export function taxOnDays(stretches, date, rates) {
  * Gives a day labourer's tax for some `days` at one `dailyPay`. With no `date`, it uses the latest
  * rates.
  */
-export const dayLabourTax = ({ date = LATEST, ...stretch }, rates) =>
-	taxOnDays([stretch], date, rates);
+export const dayLabourTax = ({ date = LATEST, ...group }, rates) => taxOnDays([group], date, rates);
 
 /** What is withheld from an agency rider. The table's percentage includes the local tax. */
 export function riderTax(pay, date, rates) {

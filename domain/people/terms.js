@@ -13,7 +13,7 @@ const DATE_TERMS = ["period", "startDate", "endDate"];
 const HOUR_TERMS = ["weekdays", "startTime", "endTime", "breakMinutes"];
 
 /** A seeker agrees to these fields by applying or accepting, and so must be told if they change. */
-export const POST_TERMS = ["title", ...PLACE_TERMS, ...PAY_TERMS, ...DATE_TERMS, ...HOUR_TERMS];
+const POST_TERMS = ["title", ...PLACE_TERMS, ...PAY_TERMS, ...DATE_TERMS, ...HOUR_TERMS];
 
 /** The terms that an owner may change, from a date, for someone already hired. */
 export const CHANGEABLE_TERMS = [...PAY_TERMS, ...HOUR_TERMS];

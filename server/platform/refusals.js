@@ -20,6 +20,10 @@ export const defineRefusals = (table) =>
 		]),
 	);
 
+// These are shorthands for the two commonest entries in a table of refusals.
+export const conflict = (ko, en) => ({ status: 409, ko, en });
+export const invalid = (field, ko, en) => ({ status: 422, field, ko, en });
+
 export const commonRefusals = defineRefusals({
 	unauthorized: { status: 401, ko: "다시 로그인해 주세요.", en: "Please sign in again." },
 	role_required: (role) =>

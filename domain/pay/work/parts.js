@@ -4,7 +4,7 @@ import { sum } from "../arithmetic.js";
 import { PREMIUM_PERCENT, STANDARD_DAY_MINUTES } from "../shift.js";
 
 /** A shop with five or more staff pays this percentage for a shift that it cancels (LSA 46). */
-export const SHUTDOWN_PERCENT = 70;
+const SHUTDOWN_PERCENT = 70;
 
 /** Gives the parts of a day's pay, grouped by item. `day` comes from `daysOfWork`. */
 export function partsOfDay(day) {

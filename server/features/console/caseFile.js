@@ -2,6 +2,7 @@
 // payslip.
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
+import { lockNamed } from "../../platform/locks.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { findHold } from "../holds/holds.js";
 import { accountOf, act } from "../moderation/actions.js";
@@ -118,7 +119,7 @@ export async function readCase(ctx, operatorId, id) {
  */
 export const decideCase = (ctx, operatorId, id, decision) =>
 	transact(ctx, async (ctx) => {
-		await sql`select pg_advisory_xact_lock(hashtext('operator decisions'))`.execute(ctx.db);
+		await lockNamed(ctx, "operator decisions");
 		const { record, subject, actions, author } = await openCase(ctx, operatorId, id);
 		if (!actions.includes(decision.action)) throw commonRefusals.invalid_transition();
 		const target = ["suspend", "reinstate"].includes(decision.action)

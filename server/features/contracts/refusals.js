@@ -1,6 +1,4 @@
-import { defineRefusals } from "../../platform/refusals.js";
-
-const conflict = (ko, en) => ({ status: 409, ko, en });
+import { conflict, defineRefusals } from "../../platform/refusals.js";
 
 export const refusals = defineRefusals({
 	no_one_to_sign: conflict(

@@ -3,9 +3,10 @@
 import { closingTime, hoursOn, isOver, koreanDate } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
+import { lockNamed } from "../../platform/locks.js";
 import { notFound } from "../../platform/refusals.js";
 import { assertNotBlocked } from "../blocks/blocks.js";
-import { lockNamed, lockOwnHire } from "../hires/hire.js";
+import { lockOwnHire } from "../hires/hire.js";
 import { latestAnswers } from "../hires/minors.js";
 import { isRegularOf } from "../hires/regulars.js";
 import { offerStatus } from "../offers/expiry.js";

@@ -4,7 +4,8 @@ import {
 	koreanDate,
 	proposedStretch,
 } from "@local-part-time-job/domain";
-import { hiredOn, lockNamed, storeHire } from "./hire.js";
+import { lockNamed } from "../../platform/locks.js";
+import { hiredOn, storeHire } from "./hire.js";
 import { placesOf } from "./hires.js";
 import { assertTermsAsSeen, holdPost } from "./postTerms.js";
 import { refusals } from "./refusals.js";

@@ -1,12 +1,9 @@
 // This file stores hires, and has the lock that every change to a hire must take.
 import { copyOfPost, hireEndsAt, proposedStretch, withStretch } from "@local-part-time-job/domain";
-import { sql } from "kysely";
 import { loadFromFeatures } from "../../platform/featureFiles.js";
+import { lockNamed } from "../../platform/locks.js";
 import { notFound } from "../../platform/refusals.js";
 import { assertHireFitsMinor } from "./minors.js";
-
-export const lockNamed = (ctx, name) =>
-	sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(ctx.db);
 
 /**
  * One person's application, offer and hire on a post change together, and any of the three may not

@@ -1,4 +1,4 @@
-import { addMonths, koreanInstant } from "@local-part-time-job/domain";
+import { addMonths, koreanInstant, sumOf } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { prepared } from "../../platform/database/prepared.js";
 import { notFound } from "../../platform/refusals.js";
@@ -7,8 +7,6 @@ import { costsOfHires, hiresAt, hiresDuring, hiresMadeIn } from "./hires.js";
 import { staffAmong } from "./staff.js";
 
 const COUNTS = ["published", "views", "linkViews", "applications", "offers", "hires"];
-
-const sumOf = (rows, field) => rows.reduce((total, row) => total + row[field], 0);
 
 /** By nearest rank, over the rows that have the field. */
 function medianOf(rows, field) {

@@ -1,4 +1,4 @@
-import { koreanDate } from "@local-part-time-job/domain";
+import { koreanDate, koreanInstant } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { allowsEach } from "../../platform/quotas.js";
 
@@ -15,7 +15,7 @@ export const ALERTS_A_SEEKER_A_DAY = 20;
 export async function withinAlertCaps(ctx, post, seekerIds) {
 	if (seekerIds.length === 0) return [];
 	if (!(await allowsEach(ctx, "announcedPosts", post.ownerId, [post.id]))) return [];
-	const midnight = new Date(`${koreanDate(ctx.clock.now())}T00:00+09:00`);
+	const midnight = koreanInstant(koreanDate(ctx.clock.now()));
 	const { rows } = await sql`
 		select seeker_id from unnest(${seekerIds}::uuid[]) seeker_id where (
 			select count(*) filter (where subject_id = ${post.id}) = 0

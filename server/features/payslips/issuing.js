@@ -12,9 +12,9 @@ import {
 } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
+import { lockNamed } from "../../platform/locks.js";
 import { notFound } from "../../platform/refusals.js";
 import { tellChanged } from "../../platform/topics.js";
-import { lockNamed } from "../hires/hire.js";
 import { deliver, draftOf, notify } from "../notices/notify.js";
 import { planAhead } from "../shifts/planning.js";
 import { readBooks, selectHires } from "./books.js";

@@ -1,7 +1,4 @@
-import { defineRefusals } from "../../platform/refusals.js";
-
-const conflict = (ko, en) => ({ status: 409, ko, en });
-const invalid = (field, ko, en) => ({ status: 422, field, ko, en });
+import { conflict, defineRefusals, invalid } from "../../platform/refusals.js";
 
 export const refusals = defineRefusals({
 	already_paid: ({ from, to }) => ({

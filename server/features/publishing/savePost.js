@@ -12,6 +12,7 @@ import {
 } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
+import { lockNamed } from "../../platform/locks.js";
 import { commonRefusals } from "../../platform/refusals.js";
 import { screenPost } from "../screening/screen.js";
 import { ownShop } from "../shops/shop.js";
@@ -69,7 +70,7 @@ function assertMayBeOpen(ctx, post, { shop, before }) {
 
 async function assertRoomToOpen(ctx, ownerId) {
 	// Without the lock, simultaneous requests would each see room for one more post.
-	await sql`select pg_advisory_xact_lock(hashtext(${`open posts ${ownerId}`}))`.execute(ctx.db);
+	await lockNamed(ctx, `open posts ${ownerId}`);
 	const { open } = await ctx.db
 		.selectFrom("posts")
 		.select(sql`count(*)`.as("open"))

@@ -3,9 +3,11 @@
 import { setImmediate } from "node:timers/promises";
 import {
 	addDays,
+	earliest,
 	FURTHEST_SHIFT_DAYS,
 	isEmployedOn,
 	koreanDate,
+	latest,
 	plannedShifts,
 	remindersOf,
 	replan,
@@ -28,8 +30,6 @@ const DAYS_A_STEP = DAYS_AHEAD + 7;
 const HIRES_A_BATCH = 10;
 const ALWAYS = "2000-01-01";
 
-const latest = (...dates) => dates.filter(Boolean).sort().at(-1);
-const earliest = (...dates) => dates.filter(Boolean).sort()[0];
 const todayOf = (ctx) => koreanDate(ctx.clock.now());
 
 const runsPast = ({ firstDay, lastDay }, date) => Boolean(firstDay) && (!lastDay || lastDay > date);

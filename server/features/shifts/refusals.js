@@ -1,8 +1,5 @@
 import { CLOCK_RADIUS_M, formatKorean, isExpected } from "@local-part-time-job/domain";
-import { defineRefusals } from "../../platform/refusals.js";
-
-const conflict = (ko, en) => ({ status: 409, ko, en });
-const invalid = (field, ko, en) => ({ status: 422, field, ko, en });
+import { conflict, defineRefusals, invalid } from "../../platform/refusals.js";
 
 export const refusals = defineRefusals({
 	not_your_move: conflict(
