@@ -20,7 +20,10 @@ export const TAGS_BY_SIDE = { worker: SHOP_TAGS, owner: PRAISE };
 
 export const feedbackSchemaOf = (tags) => z.object({ tags: setOf(z.enum(tags)) });
 
-/** A shift counts toward a reputation only if it lasted this long, so clocking straight out does not. */
+/**
+ * A shift counts toward a reputation only if it lasted this long, so that clocking in and straight
+ * out again earns nothing.
+ */
 export const FEWEST_MINUTES_WORKED = 10;
 
 export const TRACK_RECORDS_AT_ONCE = 50;

@@ -18,8 +18,8 @@ const msOf = (instant) => new Date(instant).getTime();
 const twoDigits = (number) => (number < 10 ? `0${number}` : number);
 
 /**
- * The date in UTC of some milliseconds since 1970. A month's pay handles hundreds of dates, and
- * dayjs would take a third of its time to write them.
+ * Writes the UTC date of some milliseconds since 1970. It avoids dayjs because a month's pay
+ * handles hundreds of dates, and writing them with dayjs would take a third of its time.
  */
 export function utcDate(ms) {
 	const day = new Date(ms);

@@ -1,4 +1,5 @@
-// Draws the README's picture from a running `npm run demo`: node scripts/screenshots.js URL PASSWORD
+// Draws the README's picture from a running `npm run demo`.
+// Usage: node scripts/screenshots.js URL PASSWORD
 import sharp from "sharp";
 import { launchChromium, openPhone, see } from "../tests/browser/support/browser.js";
 import { apiClient } from "../tests/support/apiClient.js";

@@ -55,8 +55,8 @@ export function restOfMonthlyTax({ pay, ...household }, before) {
 }
 
 /**
- * What is withheld from a month's taxable `pay`, by the statutory table. `family` counts the worker,
- * and `children` are those aged 8 to 20. A worker may ask for a `percent` of 80 or 120.
+ * Gives the tax withheld from a month's taxable `pay`, by the statutory table. `family` includes
+ * the worker, and `children` are those aged 8 to 20. A worker may ask for a `percent` of 80 or 120.
  */
 export function monthlyIncomeTax(input) {
 	const { pay, family, children, percent } = check(monthlyTaxSchema, input);

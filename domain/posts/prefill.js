@@ -50,8 +50,9 @@ function upcomingDates({ weekdays, days }, now) {
 }
 
 /**
- * A template's post fields in a `language`, dated from `now`. Hourly pay starts at the minimum wage.
- * A trade that is paid by the day or the month earns well above that, so its amount is left blank.
+ * Gives a template's post fields in a `language`, dated from `now`. Hourly pay starts at the
+ * minimum wage. A trade that is paid by the day or the month earns well above that, so its amount
+ * is left blank.
  */
 export function postFromTemplate(template, { language, now, rates }) {
 	const { title, description, days, ...fields } = template;

@@ -1,4 +1,4 @@
-// What someone under 18 may work for one owner (LSA 69 and 70).
+// This file holds the limits on what a worker under 18 may do for one owner (LSA 69 and 70).
 import { MINOR_LIMITS } from "../papers/contract.js";
 import { sum } from "../pay/arithmetic.js";
 import { splitShift } from "../pay/shift.js";
@@ -7,9 +7,9 @@ import { addDays, weekdayOf } from "../time.js";
 export const mondayOf = (date) => addDays(date, -((weekdayOf(date) + 6) % 7));
 
 /**
- * Why a minor may not work the `added` shifts beside the `others`, as `{ kind, date }`, or undefined.
- * The kind is "at_night", "barred" for a shift that is `adultsOnly`, or "hours". Only the days and
- * weeks of the added shifts are judged.
+ * Says why a minor may not work the `added` shifts together with the `others`, as `{ kind, date }`,
+ * or gives undefined if the minor may. The kind is "at_night", "hours", or "barred" for a shift
+ * that is `adultsOnly`. Only the days and weeks of the added shifts are checked.
  */
 export function minorBreachIn(added, others, { hasPermit }) {
 	const measured = (shift) => ({ ...shift, ...splitShift(shift), week: mondayOf(shift.date) });

@@ -1,4 +1,7 @@
-/** What each category and specialty is called. They are here because keyword search reads them too. */
+/**
+ * These are the names of the categories and specialties. They are here, and not with the app's
+ * translations, because keyword search reads them too.
+ */
 export const TRADE_LABELS = {
 	ko: {
 		category: {

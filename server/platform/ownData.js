@@ -53,7 +53,9 @@ export const rowsNaming = (table, columns, { without = [] } = {}) => {
 	};
 };
 
-/** Reads every page of one of the API's own lists, which already shows only what the user may see. */
+/**
+ * Reads every page of one of the API's own lists, which already shows only what the user may see.
+ */
 export const everyPageOf = (list) =>
 	async function* (ctx, userId) {
 		let cursor;

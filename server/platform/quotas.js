@@ -71,7 +71,9 @@ export async function allowsEach(ctx, quota, subject, ids) {
 	return rows.length > 0;
 }
 
-/** Notes a `fact` about `subject` for `ms`, such as that an account has signed in from an address. */
+/**
+ * Stores a `fact` about `subject` for `ms`, such as that an account has signed in from an address.
+ */
 export async function remember(ctx, fact, subject, ms) {
 	if (!ctx.settings.rateLimits) return;
 	const resetsAt = later(ctx.clock.now(), ms);

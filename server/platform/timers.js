@@ -17,9 +17,9 @@ export function createTimers(ctx, database) {
 	let lastStep = Promise.resolve();
 
 	/**
-	 * Steps run one at a time. While the server is serving from the embedded database, each is followed
-	 * by a rest as long as the step itself. Without the rest, each of a request's several queries would
-	 * wait behind another step on the single connection.
+	 * Steps run one at a time. While the server is serving from the embedded database, each is
+	 * followed by a rest as long as the step itself, up to half a second. Without the rest, each of a
+	 * request's several queries would wait behind another step on the single connection.
 	 */
 	function paced(step) {
 		let restMs;

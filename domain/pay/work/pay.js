@@ -78,9 +78,10 @@ export function workingOf(work, rates) {
 export const workingOfPay = (input, rates) => workingOf(readWork(input), rates);
 
 /**
- * The pay for the days `from` to `to` of a `contract`, by the minute, from the `shifts` as worked.
- * `overtime`, `night` and `holiday` are the premiums alone. `deliveries` and `agreedPay` appear only
- * with per-delivery fees and with daily or monthly pay. Impossible hours throw InvalidInput.
+ * Works out the pay for the days `from` to `to` of a `contract`, by the minute, from the `shifts`
+ * as worked. `overtime`, `night` and `holiday` hold only the premiums. `deliveries` appears only
+ * with per-delivery fees, and `agreedPay` only with daily or monthly pay. Impossible hours throw
+ * InvalidInput.
  */
 export function payForWork(input, rates) {
 	const { lines, gross } = workingOfPay(input, rates);

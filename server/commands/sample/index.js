@@ -11,7 +11,10 @@ import { addShifts } from "./shifts.js";
 import { addShopsNear } from "./shops.js";
 import { addShopsAtPoints } from "./shopsAtPoints.js";
 
-/** Adds a made-up neighbourhood, and counts its shops and posts. `points` says where the shops are. */
+/**
+ * Adds a made-up neighbourhood, and gives its numbers of shops and posts. `points`, if given, says
+ * where the shops are.
+ */
 export async function addSampleData(ctx, { near = GANGNAM_STATION, points } = {}) {
 	const ownerId = await addLogin(ctx, "owner", "박사장");
 	const posts = points

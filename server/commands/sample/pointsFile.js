@@ -15,8 +15,8 @@ const NAMES_LATITUDE = new RegExp(
 );
 
 /**
- * Korean Excel saves Unicode or CP949. A file of numbers has too few letters for chardet to tell one
- * older encoding from another, so it is asked only about Unicode.
+ * Korean Excel saves either Unicode or CP949. A file of numbers has too few letters for chardet to
+ * tell one older encoding from another, so it is asked only about Unicode.
  */
 function decode(bytes) {
 	const unicode = chardet.analyse(bytes).find(({ name }) => name.startsWith("UTF-"));

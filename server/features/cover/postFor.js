@@ -24,8 +24,9 @@ const FROM_TERMS = [
 ];
 
 /**
- * A day's amount is kept for the very hours that it was agreed for, while it meets the minimum wage.
- * Other hours, and a day of a monthly job, are paid at the hourly wage of the terms.
+ * Gives the new post's pay. A daily amount is kept if the hours are the ones that it was agreed for
+ * and it still meets the minimum wage. Other hours, and a day of a monthly job, are paid at the
+ * hourly wage of the terms.
  */
 async function payFor(ctx, terms, day) {
 	const today = koreanDate(ctx.clock.now());

@@ -14,10 +14,15 @@ import {
 import { sql } from "kysely";
 import { refusals } from "./refusals.js";
 
-/** Work begins at 15, so whoever was under 18 this many days ago no longer is. */
+/**
+ * The youngest legal worker is 15, so anyone who was under 18 this many days ago is now an adult.
+ */
 const MINOR_FOR_DAYS = 3 * 365 + 1;
 
-/** The answers in the latest contract of an owner with a worker, if it is recent enough to tell an age. */
+/**
+ * Gives the answers in an owner's latest contract with a worker, unless it is too old to say
+ * anything about the worker's present age.
+ */
 export async function latestAnswers(ctx, { ownerId, seekerId }) {
 	const contract = await ctx.db
 		.selectFrom("contracts")
@@ -31,7 +36,10 @@ export async function latestAnswers(ctx, { ownerId, seekerId }) {
 	return contract?.answers;
 }
 
-/** A contracted shift is known by its post and day even before it is stored, and an extra one by its id. */
+/**
+ * Identifies a shift. A contracted one goes by its post and day, which works even before it is
+ * stored, and an extra one goes by its id.
+ */
 const keyOf = ({ id, postId, plannedFor }) => (plannedFor ? `${postId} ${plannedFor}` : id);
 
 const plannedOf = (hire, from, to) =>
@@ -41,7 +49,10 @@ const plannedOf = (hire, from, to) =>
 		adultsOnly: termsOn(hire, shift.date).adultsOnly,
 	}));
 
-/** A worker's shifts for an owner on these dates, with those too far ahead to be stored yet. */
+/**
+ * Gives a worker's shifts for an owner on these dates, including those that are too far ahead to be
+ * stored yet.
+ */
 async function shiftsBetween(ctx, { ownerId, seekerId }, from, to) {
 	const ofPair = sql`hires.owner_id = ${ownerId} and hires.seeker_id = ${seekerId}`;
 	const hires = await ctx.db.selectFrom("hires").selectAll().where(ofPair).execute();
@@ -62,8 +73,8 @@ async function shiftsBetween(ctx, { ownerId, seekerId }, from, to) {
 }
 
 /**
- * The refusal of the shifts that `shiftsIn(from, to)` gives, if the worker of this pair is a minor
- * who may not work them. Each takes the place of its stored self.
+ * Gives a refusal if the worker is a minor who may not work the shifts from `shiftsIn(from, to)`.
+ * Any stored version of one of those shifts is ignored, so that it is not counted twice.
  */
 export async function refusalForMinor(ctx, pair, shiftsIn) {
 	const answers = await latestAnswers(ctx, pair);
@@ -88,11 +99,17 @@ async function assertFit(ctx, pair, shiftsIn) {
 	if (refusal) throw refusal;
 }
 
-/** Refuses a shift that is added to a hire, moved or restored. */
+/**
+ * Refuses a shift that is being added, moved or restored, if the worker is a minor who may not work
+ * it.
+ */
 export const assertShiftFitsMinor = (ctx, hire, shift) =>
 	assertFit(ctx, hire, () => [{ ...shift, postId: hire.postId }]);
 
-/** Refuses the shifts that a hire gains over what it was `before`. So ending one is never refused. */
+/**
+ * Refuses a hire whose new or changed shifts a minor may not work. The shifts that it had `before`
+ * are not checked again, so ending a hire is never refused.
+ */
 export const assertHireFitsMinor = (ctx, hire, before) =>
 	assertFit(ctx, hire, (from, to) => {
 		const earlier = new Map(
@@ -103,6 +120,8 @@ export const assertHireFitsMinor = (ctx, hire, before) =>
 		);
 	});
 
-/** Refuses to record a worker as under 18 while a shift that a minor may not work is still to come. */
+/**
+ * Refuses to record a worker as under 18 while a shift that a minor may not work is still to come.
+ */
 export const assertRosterFitsMinor = (ctx, pair) =>
 	assertFit(ctx, pair, (from, to) => shiftsBetween(ctx, pair, from, to));

@@ -69,7 +69,10 @@ function decisionsOf(hire, end) {
 	return wasCancelledLater ? [...standing, cancelled] : standing;
 }
 
-/** Those of some `hires` that a shop made in a month and did not cancel within it, as `{ hire, terms }`. */
+/**
+ * Gives those of some `hires` that a shop made in a month and did not cancel within it, as
+ * `{ hire, terms }`.
+ */
 export function hiresMadeIn(month, shop, hires) {
 	const [start, end] = [month, addMonths(month, 1)].map(startOf);
 	return hires.flatMap((hire) =>

@@ -8,7 +8,7 @@ import { staffAmong } from "./staff.js";
 
 const COUNTS = ["published", "views", "linkViews", "applications", "offers", "hires"];
 
-/** By nearest rank, over the rows that have the field. */
+/** Gives the median of a field by nearest rank, ignoring the rows that lack it. */
 function medianOf(rows, field) {
 	const values = rows.flatMap((row) => row[field] ?? []).sort((a, b) => a - b);
 	return values[Math.ceil(values.length / 2) - 1] ?? null;
@@ -65,7 +65,10 @@ const NO_ACTIVITY = {
 	minutesToHire: null,
 };
 
-/** A post with hires keeps the title and wage that they had in that month. */
+/**
+ * Gives the report's row for each post. A post with hires shows the title and wage that those hires
+ * had in that month.
+ */
 async function rowsByPost(ctx, shop, month, { made, costs }) {
 	const withHires = [...made, ...costs];
 	const ids = withHires.map(({ hire }) => hire.postId);
@@ -89,7 +92,7 @@ async function rowsByPost(ctx, shop, month, { made, costs }) {
 	return [...rows.values()].sort((a, b) => b.plannedCost - a.plannedCost);
 }
 
-/** An owner's shop, or a 404. A deleted shop is still found through its hires. */
+/** Finds an owner's shop, or throws a 404. A deleted shop is still found through its hires. */
 async function reportedShop(ctx, ownerId, id) {
 	const shop = await ctx.db
 		.selectFrom("shops")
@@ -107,7 +110,10 @@ async function reportedShop(ctx, ownerId, id) {
 	return { id, ownerId, name: terms.shopName, deleted: true };
 }
 
-/** One shop's hiring in one Korean calendar month, with a row for each post, costliest first. */
+/**
+ * Reports one shop's hiring in one Korean calendar month, with a row for each post, costliest
+ * first.
+ */
 export async function hiringReport(ctx, ownerId, shopId, month) {
 	const shop = await reportedShop(ctx, ownerId, shopId);
 	const hires = await hiresDuring(ctx, shop, [month]);

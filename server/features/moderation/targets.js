@@ -18,7 +18,9 @@ const person = (db, id) =>
 		.select(["users.id as authorId", NO_LABEL, joined("displayName", "intro")])
 		.where("users.id", "=", id);
 
-/** For each kind of target, a select of its `authorId`, its `label` and its words as an `excerpt`. */
+/**
+ * For each kind of target, this selects its `authorId`, its `label`, and its words as an `excerpt`.
+ */
 const TARGETS = {
 	user: person,
 	account: person,

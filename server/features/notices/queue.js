@@ -7,8 +7,8 @@ import { deliver, draftOf } from "./notify.js";
 import { declared } from "./subjects.js";
 
 /**
- * Large batches reach a large audience soonest. The embedded database gets small ones, because every
- * request waits for its one connection while a batch is stored.
+ * Large batches reach a large audience soonest. The embedded database gets small ones, because
+ * every request waits for its one connection while a batch is stored.
  */
 export const batchSize = (ctx) => (ctx.settings.databaseUrl ? 500 : 150);
 

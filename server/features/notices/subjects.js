@@ -1,6 +1,7 @@
-// A feature's `notices.js` gives `subjects`: for each type of record that a notice can be about, a
-// select of its `title`, its `place` and anything else that the app shows. It may refer to
-// `notices.subject_id` and to the reader, `notices.user_id`, and finds no row once the record is gone.
+// A feature's `notices.js` gives `subjects`. For each type of record that a notice can be about,
+// that is a select of the record's `title`, its `place` and anything else that the app shows. The
+// select may refer to `notices.subject_id` and to the reader, `notices.user_id`, and must find no
+// row once the record is gone.
 import { NOTICE_KINDS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { loadFromFeatures } from "../../platform/featureFiles.js";

@@ -22,7 +22,9 @@ const DAYS_AHEAD = 31;
 
 const todayOf = (ctx) => koreanDate(ctx.clock.now());
 
-/** Unpaid work is looked for in this month and the last. Older days can still be asked for by date. */
+/**
+ * Unpaid work is looked for in this month and the last. Older days can still be asked for by date.
+ */
 export function recentDays(ctx) {
 	const to = todayOf(ctx);
 	return { from: `${addMonths(monthOf(to), -1)}-01`, to };

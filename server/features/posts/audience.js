@@ -1,7 +1,10 @@
 import { sql } from "kysely";
 import { tellChanged } from "../../platform/topics.js";
 
-/** Refreshes the open screens of those who applied to, or were offered, the posts that meet `condition`. */
+/**
+ * Refreshes the open screens of the seekers who applied to, or were offered, the posts that meet
+ * `condition`.
+ */
 export async function refreshCandidates(ctx, condition) {
 	const postIds = sql`array(select id from posts where ${condition})`;
 	const { rows } = await sql`

@@ -74,7 +74,10 @@ export const answerProposal = (ctx, userId, id, { answer, at }) =>
 		return { proposal: null, disputed, event: { kind: answer } };
 	});
 
-/** The owner says that a shift which nobody clocked was worked in full. The worker can still correct it. */
+/**
+ * The owner says that a shift which nobody clocked was worked in full. The worker can still propose
+ * other hours.
+ */
 export const settleAsPlanned = (ctx, userId, id) =>
 	changeShift(ctx, { userId, id, only: "owner" }, ({ shift, now }) => {
 		if (shift.history.at(-1)?.kind === "settled") return;

@@ -13,7 +13,10 @@ const STILL_DEPENDED_ON = "2BP01";
 
 const damaged = (file) => new OperatorError(`${file} is not a whole backup. Nothing was changed.`);
 
-/** Node's own line reader runs a thousand lines ahead, which may be a thousand photos. */
+/**
+ * Yields a stream's lines. Node's own line reader is avoided because it reads a thousand lines
+ * ahead, which may be a thousand photos.
+ */
 async function* linesOf(input) {
 	let rest = "";
 	for await (const chunk of input.setEncoding("utf8")) {
@@ -25,7 +28,7 @@ async function* linesOf(input) {
 	if (rest) yield rest;
 }
 
-/** The file as headings, and as `{ rows }` batches of JSON text. */
+/** Yields the file's headings as objects, and its rows as `{ rows }` batches of JSON text. */
 async function* readBackup(file, onProgress) {
 	let rows = [];
 	let size = 0;

@@ -18,8 +18,9 @@ function openGraphTags({ title, description, image }, origin) {
 }
 
 /**
- * Serves the browser app's page with Open Graph tags, at each address that a feature's `previews.js`
- * lists as `(ctx, id) => { title, description, image? }`. If that finds nothing, the page has no tags.
+ * Serves the browser app's page with Open Graph tags, at each address in a feature's `previews.js`.
+ * That file maps an address to `(ctx, id) => { title, description, image? }`. If the record is not
+ * found, the page has no tags.
  */
 export async function servePreviews(app, ctx, root) {
 	const previews = Object.assign({}, ...(await loadFromFeatures("previews.js")));
