@@ -9,6 +9,7 @@ import { standingOn } from "../pay/job.js";
 import { earliest, latest } from "../pay/months.js";
 import { rateOn } from "../pay/rates.js";
 import { leastBreakMinutes, splitShift } from "../pay/shift.js";
+import { mayRestOn } from "../pay/weeklyHoliday.js";
 import { readWork } from "../pay/work/input.js";
 import { workOfHire } from "../pay/work/ofHire.js";
 import { TRADE_LABELS } from "../trade/labels.js";
@@ -155,7 +156,7 @@ export const contractSchema = (facts) =>
 		if (!facts.isPaidDaily && !answers.payday)
 			refuse("payday", "매달 며칠에 주는지 입력해 주세요.", "Enter the day of the month.");
 		const { weekdays } = facts.periods.at(-1);
-		if (weekdays.length < 7 && weekdays.includes(answers.weeklyHoliday))
+		if (!mayRestOn(answers.weeklyHoliday, weekdays))
 			refuse("weeklyHoliday", "일하지 않는 요일을 골라 주세요.", "Choose a day with no work.");
 		if (answers.isUnder18) checkMinor(facts, answers, refuse);
 	});

@@ -2,8 +2,10 @@ import { mapValues, sum, weeksToMonth } from "./arithmetic.js";
 import {
 	describePost,
 	HOLIDAY_ITEMS,
+	paidInMonthOf,
 	PAY_ITEMS,
 	payFor,
+	publicHolidayPayIn,
 	standingOn,
 	totalOf,
 	unconfirmedPay,
@@ -53,7 +55,8 @@ export function costByMonth(job, months, rates) {
 	let standing;
 	return months.map(({ date, work, isCalendarConfirmed }) => {
 		if (!standing || changeDates.has(date)) standing = standingOn(job, date, rates);
-		const cost = costOf(job, work, standing, date.endsWith("-01") ? 1 : 0, rates);
+		const monthsBilled = date.endsWith("-01") ? 1 : 0;
+		const cost = costOf(paidInMonthOf(job, date), work, standing, monthsBilled, rates);
 		if (!isCalendarConfirmed) cost.estimated.push(...HOLIDAY_ITEMS);
 		return cost;
 	});
@@ -140,7 +143,7 @@ export function estimateCost(plan, rates) {
 		byMonth: Object.fromEntries(
 			months.map(({ date }, index) => [monthOf(date), totalOf(costs[index].items) * job.headcount]),
 		),
-		holidayPay: sum(HOLIDAY_ITEMS.map((item) => whole.items[item])),
+		holidayPay: publicHolidayPayIn(whole.work, whole.items),
 		percents: Object.fromEntries(INSURANCE_ITEMS.map((item) => [item, percentOf(item)])),
 		lastDay: job.lastDay,
 		cautions: cautionsOf(job, months, rates),

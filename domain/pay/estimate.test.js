@@ -4,6 +4,7 @@ import {
 	addDays,
 	changeRates,
 	check,
+	costOfHire,
 	estimateCost,
 	expectedPay,
 	firstDayLeft,
@@ -255,4 +256,19 @@ test("a changed rate replaces the guessed rates for later dates, and leaves earl
 	const rates = changeRates({ healthPercent: [entry] });
 	assert.deepEqual(rateOn("healthPercent", "2028-05-01", rates), entry);
 	assert.equal(rateOn("healthPercent", "2026-05-01", rates).value, 3.595);
+});
+
+test("working the weekly holiday earns its premium, which is not put down to public holidays", () => {
+	const april = { startDate: "2027-04-05", endDate: "2027-04-18" };
+	const { spans, holidayPay } = estimate({ ...april, weekdays: WEEKDAYS, fiveOrMoreStaff: true });
+	assert.deepEqual([spans.whole.items.holiday, holidayPay], [2 * 30_000, 0]);
+});
+
+test("a monthly amount is the planned pay of each whole month, however long the hire has lasted", () => {
+	const terms = { ...planOf(), shopId: "shop", payType: "monthly", payAmount: 1_564_300 };
+	const stretches = [{ firstDay: "2027-02-01", lastDay: null, lastDayChanges: [] }];
+	const hire = { stretches, termsHistory: [{ from: "2027-02-01", terms }] };
+	const months = ["2028-01", "2028-02", "2028-03", "2028-08", "2028-11"];
+	const totals = costOfHire(hire, { shopId: "shop", sizes: [] }, months).map(({ total }) => total);
+	assert.equal(new Set(totals).size, 1, String(totals));
 });

@@ -4,7 +4,9 @@ import { mapValues, sum } from "./arithmetic.js";
 import {
 	describePost,
 	HOLIDAY_ITEMS,
+	paidInMonthOf,
 	payFor,
+	publicHolidayPayIn,
 	standingOn,
 	totalOf,
 	unconfirmedPay,
@@ -21,13 +23,16 @@ import { workByMonth } from "./workload.js";
  * Splits the pay into ordinary days and public holidays. A day labourer's days are taxed one by
  * one, and a holiday pays far more than the rest.
  */
-function daysOf({ shifts, holidayShifts }, items) {
+function daysOf(work, items) {
+	const { shifts, holidayShifts, restShifts } = work;
 	const share = (amount, days) => (days > 0 ? Math.round(amount / days) : 0);
 	const holidayExtra = sum(HOLIDAY_ITEMS.map((item) => items[item]));
+	const publicExtra = publicHolidayPayIn(work, items);
 	const usual = share(totalOf(items) - holidayExtra, shifts);
 	return [
-		{ dailyPay: usual, days: shifts - holidayShifts },
-		{ dailyPay: usual + share(holidayExtra, holidayShifts), days: holidayShifts },
+		{ dailyPay: usual, days: shifts - holidayShifts - restShifts },
+		{ dailyPay: usual + share(publicExtra, holidayShifts), days: holidayShifts },
+		{ dailyPay: usual + share(holidayExtra - publicExtra, restShifts), days: restShifts },
 	];
 }
 
@@ -65,7 +70,7 @@ export function expectedPay(plan, firstDay, rates) {
 
 	const slips = periods.map(({ date, work, isCalendarConfirmed }) => {
 		const standing = standingOn(job, date, rates);
-		const items = payFor(job, work, standing.wage);
+		const items = payFor(job.lastsAMonth ? job : paidInMonthOf(job, date), work, standing.wage);
 		const pay = totalOf(items);
 		const premiums = premiumsOf("worker", job, standing, { pay, monthsBilled: 1 }, rates);
 		const isTaxUnsure = job.isRider && !rateOn("riderTaxPercent", date, rates).confirmed;

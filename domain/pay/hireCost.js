@@ -20,7 +20,7 @@ export const hasFiveStaffOn = (sizes, date) =>
 function endOfJob({ period, startDate }, lastDay, date) {
 	if (lastDay) return lastDay;
 	const usual = lastDayOf({ period, startDate });
-	return period === "long" ? latest(usual, date) : usual;
+	return period === "long" ? latest(usual, addDays(date, 1)) : usual;
 }
 
 /** The cost of the `days` (`{ from, to }`) of one person's job, month by month. */

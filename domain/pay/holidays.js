@@ -44,3 +44,6 @@ export function paidHolidaysIn(month, job, rates = RATES) {
 	}
 	return { days: days.filter(isPaid), unsettled: days.filter((day) => !isPaid(day)), confirmed };
 }
+
+/** Takes the place of `paidHolidaysIn`, to find what a month would pay with no public holiday. */
+export const noHolidays = () => ({ days: [], unsettled: [] });

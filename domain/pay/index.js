@@ -14,7 +14,7 @@ export * from "./rates.js";
 export * from "./rateTable.js";
 export { leastBreakMinutes, shiftPay, splitShift } from "./shift.js";
 export { dayLabourTax, monthlyIncomeTax } from "./tax.js";
-export { weeklyHolidayPay } from "./weeklyHoliday.js";
+export { mayRestOn, usualWeeklyHoliday, weeklyHolidayPay } from "./weeklyHoliday.js";
 export * from "./work/ofHire.js";
 export { payForWork, workingOfPay } from "./work/pay.js";
 export * from "./work/payslip.js";

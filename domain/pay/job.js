@@ -1,14 +1,15 @@
 // These functions say what one person's job pays, and which legal duties it brings. In the pay
 // rules a "job" is a spell of employment, and never the post that advertises it.
-import { daysBetween } from "../time.js";
+import { addDays, daysBetween } from "../time.js";
 import { sum, wageFor, weeksToMonth } from "./arithmetic.js";
+import { noHolidays } from "./holidays.js";
 import { insurancePremiums } from "./insurance.js";
-import { endOfMonths } from "./months.js";
+import { endOfMonth, endOfMonths, monthOf } from "./months.js";
 import { lastDayOf, workingWeekdays } from "./plan.js";
 import { rateOn } from "./rates.js";
 import { premiumFor, splitShift } from "./shift.js";
-import { FIFTEEN_HOURS } from "./weeklyHoliday.js";
-import { contractedMinutes, monthOfWork, weekOfWork } from "./workload.js";
+import { FIFTEEN_HOURS, usualWeeklyHoliday } from "./weeklyHoliday.js";
+import { contractedMinutes, monthOfWork, weekOfWork, workByMonth } from "./workload.js";
 
 export const SIXTY_HOURS = 60 * 60;
 
@@ -87,7 +88,32 @@ export function describePost(plan) {
 		lastDay: lastDayOf(plan),
 		isRider: isAgencyRider(plan),
 	});
-	return Object.assign(job, { leftOver: leftOverOf(job, plan) });
+	return Object.assign(job, {
+		leftOver: leftOverOf(job, plan),
+		restDay: usualWeeklyHoliday(plan.weekdays ?? job.weekdays),
+		monthlyAmount: plan.payType === "monthly" && job.lastsAWeek ? plan.payAmount : null,
+	});
+}
+
+/**
+ * Gives a job as it is paid in the calendar month of `date`. A monthly amount is the same in long
+ * and short months, so what is left over differs. In a long month that is negative, and a worker who
+ * is employed for only part of the month does not bear it.
+ */
+export function paidInMonthOf(job, date) {
+	if (!job.monthlyAmount) return job;
+	const [from, to] = [`${monthOf(date)}-01`, endOfMonth(monthOf(date))];
+	const endless = { ...job, startDate: addDays(from, -7), lastDay: addDays(to, 1), leftOver: 0 };
+	const [{ work }] = workByMonth(endless, undefined, { from, to, holidaysIn: noHolidays });
+	const leftOver = (job.monthlyAmount - totalOf(payFor(endless, work, job.hourlyWage))) / work.paid;
+	const isWholeMonth = job.startDate <= from && job.lastDay >= to;
+	return { ...job, leftOver: isWholeMonth ? leftOver : Math.max(0, leftOver) };
+}
+
+/** Gives the part of some work's pay `items` that is due to public holidays. */
+export function publicHolidayPayIn({ holidayShifts, restShifts }, { holiday, paidHoliday }) {
+	if (holidayShifts === 0) return 0;
+	return paidHoliday + Math.round((holiday * holidayShifts) / (holidayShifts + restShifts));
 }
 
 /** Gives the hourly wage on a date. It rises with the minimum wage, except for an agency rider. */

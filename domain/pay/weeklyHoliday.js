@@ -21,3 +21,13 @@ export const weeklyHolidayPay = ({
 	fullAttendance = true,
 }) =>
 	fullAttendance ? wageFor(weeklyHolidayMinutes(weeklyHours * 60, daysPerWeek), hourlyWage) : 0;
+
+/**
+ * Picks the weekly holiday for a worker with these weekdays. It is Sunday or, if the worker works
+ * on Sundays, the last free day before it.
+ */
+export const usualWeeklyHoliday = (weekdays) =>
+	[0, 6, 5, 4, 3, 2, 1].find((day) => !weekdays.includes(day)) ?? 0;
+
+/** The weekly holiday must be a free day, unless the schedule has none. */
+export const mayRestOn = (day, weekdays) => weekdays.length === 7 || !weekdays.includes(day);

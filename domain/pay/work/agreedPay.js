@@ -2,13 +2,12 @@
 // others. The difference from the agreed amount is then shared equally among the agreed shifts.
 import { addDays, weekdayOf } from "../../time.js";
 import { sum } from "../arithmetic.js";
+import { noHolidays } from "../holidays.js";
 import { datesFrom, endOfMonth, monthOf } from "../months.js";
 import { contractedMinutes } from "../workload.js";
 import { daysOfWork } from "./days.js";
 import { isQuoted, withDatedTerms } from "./input.js";
 import { amountOfDay } from "./parts.js";
-
-const NO_HOLIDAYS = () => ({ days: [], unsettled: [] });
 
 /**
  * Gives the days `from` to `to` as they would be if the job had no start or end, and the agreed
@@ -19,7 +18,7 @@ function plannedDays(terms, { from, to }, dates) {
 	const shifts = dates.map((date) => ({ ...contract.shift, date, deliveries: 0 }));
 	const work = { ...terms, contract, from, to, shifts };
 	const asPlanned = withDatedTerms({ ...work, changes: [], excusedDays: [], cancelledShifts: [] });
-	return daysOfWork(asPlanned, undefined, NO_HOLIDAYS);
+	return daysOfWork(asPlanned, undefined, noHolidays);
 }
 
 function dailyShare(terms, date) {

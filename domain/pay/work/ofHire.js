@@ -3,18 +3,12 @@ import { hasFiveStaffOn } from "../hireCost.js";
 import { isAgencyRider, wageOn } from "../job.js";
 import { RATES } from "../rateTable.js";
 import { splitShift } from "../shift.js";
-
-/**
- * Picks the weekly holiday for a worker with these weekdays. It is Sunday or, if the worker works
- * on Sundays, the last free day before it.
- */
-export const usualWeeklyHoliday = (weekdays) =>
-	[0, 6, 5, 4, 3, 2, 1].find((day) => !weekdays.includes(day)) ?? 0;
+import { mayRestOn, usualWeeklyHoliday } from "../weeklyHoliday.js";
 
 /**
  * Turns one `stretch` of a hire into the input of `payForWork`, apart from the period and the
  * shifts. New terms, the shop's `sizes` and each rise in the minimum wage apply from their own
- * dates. A chosen `weeklyHoliday` is used for as long as it is not a working day.
+ * dates. A chosen `weeklyHoliday` is used for as long as the schedule allows it.
  */
 export function workOfHire(hire, { stretch, sizes, weeklyHoliday }, rates = RATES) {
 	const { firstDay, lastDay } = stretch;
@@ -24,7 +18,7 @@ export function workOfHire(hire, { stretch, sizes, weeklyHoliday }, rates = RATE
 			terms;
 		const [shift, isRider] = [{ startTime, endTime, breakMinutes }, isAgencyRider(terms)];
 		const hourlyWage = wageOn({ ...terms, isRider }, date, rates);
-		const isChosen = Number.isInteger(weeklyHoliday) && !weekdays.includes(weeklyHoliday);
+		const isChosen = Number.isInteger(weeklyHoliday) && mayRestOn(weeklyHoliday, weekdays);
 		return {
 			hourlyWage,
 			fiveOrMoreStaff: hasFiveStaffOn(sizes, date),

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { hourlyWageWithin, payForWork, workingOfPay, workOfHire } from "../../index.js";
+import { hourlyWageWithin, payForWork, WEEKDAYS, workingOfPay, workOfHire } from "../../index.js";
 import { asAgreed, except, MON_TO_FRI, shiftOn } from "../../../tests/support/workFixtures.js";
 
 const [MONDAY, TUESDAY, SATURDAY] = ["2027-01-04", "2027-01-05", "2027-01-09"];
@@ -158,4 +158,13 @@ test("impossible hours are refused with the cause", () => {
 	refuses({ shifts: [{ ...shiftOn(SATURDAY, 1), breakMinutes: 60 }] }, /shorter than the shift/);
 	refuses({ to: "2027-01-01" }, /before the start/);
 	refuses({ payType: "monthly" }, /need an amount/);
+});
+
+test("a seven-day schedule keeps the weekly holiday that its contract names", () => {
+	const terms = { hourlyWage: 12_000, weekdays: WEEKDAYS, startTime: "09:00", endTime: "12:00" };
+	const hire = { termsHistory: [{ from: MONDAY, terms }] };
+	const sizes = [{ from: MONDAY, fiveOrMoreStaff: true }];
+	const work = workOfHire(hire, { stretch: { firstDay: MONDAY }, sizes, weeklyHoliday: 2 });
+	const tuesday = { from: TUESDAY, to: TUESDAY, shifts: [shiftOn(TUESDAY, 3)] };
+	assert.deepEqual(hoursOf({ ...work, ...tuesday }), { base: 3, holiday: 1.5 });
 });

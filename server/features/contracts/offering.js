@@ -5,6 +5,7 @@ import {
 	contractSchema,
 	isAgencyRider,
 	koreanDate,
+	mayRestOn,
 	SHOP_ANSWERS,
 	signedText,
 	underpaymentIn,
@@ -59,7 +60,7 @@ async function draftOf(ctx, ownerId, hireId) {
 		.executeTakeFirst();
 	const age = await ageAnswers(ctx, hire, facts);
 	const answers = { ...BLANK, ...facts.usual, ...shop?.answers, ...last?.answers, ...age };
-	if (facts.periods.at(-1).weekdays.includes(answers.weeklyHoliday))
+	if (!mayRestOn(answers.weeklyHoliday, facts.periods.at(-1).weekdays))
 		answers.weeklyHoliday = facts.usual.weeklyHoliday;
 	return { hire, last, facts, answers, basis: basisOf(hire) };
 }
