@@ -6,7 +6,9 @@ import { Panel } from "../ui";
 /** Says whether the seeker has any box to tick before applying to `post` or accepting its offer. */
 export const useAsksConsent = (post) => Boolean(useUser()?.phone) || post.adultsOnly;
 
-/** The boxes that a seeker ticks to apply or accept: being an adult, and sharing the phone number. */
+/**
+ * The boxes that a seeker ticks to apply or accept: being an adult, and sharing the phone number.
+ */
 export default function ConsentFields({ form, post }) {
 	const { t } = useTranslation();
 	const phone = useUser()?.phone;

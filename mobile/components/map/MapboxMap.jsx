@@ -9,7 +9,8 @@ import { OriginLayers, PinLayers, SpotLayers } from "./MapboxLayers";
 import { mapboxStyle } from "./mapboxStyle";
 import { positionOf } from "./pinFeatures";
 
-// Telemetry would send Mapbox the user's position. Android can turn it off only once it has a token.
+// Telemetry would send Mapbox the user's position. Android can turn it off only once it has a
+// token.
 Mapbox.setAccessToken(mapboxToken()).then(() => Mapbox.setTelemetryEnabled(false));
 
 const GLIDE_MS = 250;

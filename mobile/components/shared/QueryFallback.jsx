@@ -8,7 +8,10 @@ import { Button, EmptyState, Skeleton } from "../ui";
 export const hasData = ({ data, error }) =>
 	data !== undefined && error?.status !== 404 && error?.status !== 403;
 
-/** Stands in for a query's data until it is drawn: a skeleton, or what went wrong and a way to retry. */
+/**
+ * Stands in for a query's data until it is drawn: a skeleton, or what went wrong and a way to
+ * retry.
+ */
 export default function QueryFallback({ query }) {
 	const { t } = useTranslation();
 	if (hasData(query) || !(query.isError || query.isPaused)) return <Skeleton />;

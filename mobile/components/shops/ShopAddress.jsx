@@ -3,7 +3,9 @@ import { useTranslation } from "../../src/locales/useTranslation";
 import { showToast } from "../../src/stores/useToastStore";
 import { Fact, IconButton, Stack, Text } from "../ui";
 
-/** A shop's address, which can be copied into a map app, and the owner's note on finding the door. */
+/**
+ * A shop's address, which can be copied into a map app, and the owner's note on finding the door.
+ */
 export default function ShopAddress({ shop: { addressText, directions } }) {
 	const { t } = useTranslation();
 	async function copy() {

@@ -33,7 +33,10 @@ const BLANK = {
 	radiusKm: DEFAULT_RADIUS_KM,
 };
 
-/** The form keeps an unticked category's details until it is saved, so ticking it again restores them. */
+/**
+ * The form keeps an unticked category's details until it is saved, so ticking it again restores
+ * them.
+ */
 const schema = z.preprocess(
 	(values) => ({ ...values, ...detailsWithin(values.categories, values) }),
 	profileRecord.create,
