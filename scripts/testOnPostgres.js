@@ -1,16 +1,20 @@
 // Runs the server's tests and those of several nodes, or the files given, on a throwaway PostgreSQL.
 import { spawnSync } from "node:child_process";
+import { fileURLToPath } from "node:url";
 import { startPostgres } from "../tests/support/postgresCluster.js";
+import { createMigratedDatabaseOn } from "../tests/support/testStore.js";
 
-const files = process.argv.length > 2 ? process.argv.slice(2) : ["server/", "tests/cluster/"];
+const RUN_TESTS = fileURLToPath(new URL("runTests.js", import.meta.url));
+
+const files = process.argv.length > 2 ? process.argv.slice(2) : ["tests/cluster", "server"];
 const postgres = await startPostgres({ fsync: "off", max_connections: 300 });
-const { status } = spawnSync(
-	process.execPath,
-	["--test", "--test-reporter=spec", "--test-concurrency=3", ...files],
-	{
+try {
+	const TEST_MIGRATED_URL = await createMigratedDatabaseOn(postgres.url);
+	const { status } = spawnSync(process.execPath, [RUN_TESTS, ...files], {
 		stdio: "inherit",
-		env: { ...process.env, TEST_POSTGRES_URL: postgres.url },
-	},
-);
-postgres.remove();
-process.exitCode = status ?? 1;
+		env: { ...process.env, TEST_POSTGRES_URL: postgres.url, TEST_MIGRATED_URL },
+	});
+	process.exitCode = status ?? 1;
+} finally {
+	postgres.remove();
+}

@@ -11,7 +11,7 @@ export const CLI = fileURLToPath(new URL("../../server/commands/cli.js", import.
  * resolve to its exit code.
  */
 export async function startServerProcess(env, command = [CLI, "serve", "--api-only"]) {
-	const child = spawn(process.execPath, command, {
+	const child = spawn(process.execPath, [...process.execArgv, ...command], {
 		env: { PATH: process.env.PATH, PORT: "0", RATE_LIMITS: "off", LOG_LEVEL: "error", ...env },
 		stdio: ["ignore", "pipe", "pipe"],
 	});
@@ -41,7 +41,7 @@ export const runCommand = (env, ...args) =>
 	new Promise((resolve) =>
 		execFile(
 			process.execPath,
-			[CLI, ...args],
+			[...process.execArgv, CLI, ...args],
 			{ env: { PATH: process.env.PATH, ...env } },
 			(error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
 		),
