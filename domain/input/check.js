@@ -86,6 +86,15 @@ export function check(schema, input) {
 	return value;
 }
 
+/** The same fields, each of which may be left out. None of them fills in a default. */
+export const optionalFields = (fields) =>
+	Object.fromEntries(
+		Object.entries(fields).map(([name, field]) => [
+			name,
+			(field instanceof z.ZodDefault ? field.unwrap() : field).optional(),
+		]),
+	);
+
 /**
  * Builds the schemas of one kind of record, from its fields and a `rule` that checks them together.
  * - `create` fills in defaults and applies the rule.
@@ -94,14 +103,10 @@ export function check(schema, input) {
  */
 export function defineRecord(fields, rule = () => {}) {
 	const create = z.object(fields).superRefine(rule);
-	const optionalFields = Object.entries(fields).map(([name, field]) => [
-		name,
-		(field instanceof z.ZodDefault ? field.unwrap() : field).optional(),
-	]);
 	return {
 		fields,
 		create,
-		change: z.object(Object.fromEntries(optionalFields)),
+		change: z.object(optionalFields(fields)),
 		merge: (stored, changes) => check(create, { ...stored, ...changes }),
 	};
 }

@@ -1,7 +1,7 @@
 // A contract is made from the facts of a hire, and from the owner's answers about everything else.
 import { z } from "zod";
 import { periodsOf } from "../hires/hire.js";
-import { problem } from "../input/check.js";
+import { optionalFields, problem } from "../input/check.js";
 import { freeText, id, optional, phoneNumber, requiredText, wholeNumber } from "../input/fields.js";
 import { groupDigits } from "../input/money.js";
 import { pageQuery } from "../input/paging.js";
@@ -51,12 +51,7 @@ const contractAnswers = z.object({
  * The body of a request to offer a contract. Any answer that is left out is taken from the draft.
  */
 export const contractOffer = z.object({
-	...Object.fromEntries(
-		Object.entries(contractAnswers.shape).map(([name, field]) => [
-			name,
-			(field instanceof z.ZodDefault ? field.unwrap() : field).optional(),
-		]),
-	),
+	...optionalFields(contractAnswers.shape),
 	basis: z.string().max(64).optional().describe("The draft's. If the hire has changed since, 409"),
 });
 

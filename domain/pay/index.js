@@ -8,7 +8,7 @@ export * from "./insurance.js";
 export { isAgencyRider } from "./job.js";
 export * from "./market.js";
 export { addMonths, datesFrom, earliest, endOfMonth, latest, monthOf } from "./months.js";
-export { joinedOn, planFromToday, planSchema, postFieldsOf, workingWeekdays } from "./plan.js";
+export { planFromToday, planSchema, postFieldsOf, workingWeekdays } from "./plan.js";
 export * from "./quotedPay.js";
 export * from "./rates.js";
 export * from "./rateTable.js";

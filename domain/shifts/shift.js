@@ -88,7 +88,7 @@ export function remindersOf(shift, now) {
 	};
 }
 
-export const overlap = (a, b) => ms(a.startsAt) < ms(b.endsAt) && ms(b.startsAt) < ms(a.endsAt);
+const overlap = (a, b) => ms(a.startsAt) < ms(b.endsAt) && ms(b.startsAt) < ms(a.endsAt);
 
 function worksOn({ period, startDate, endDate, weekdays }, date) {
 	if (period === "same_day") return date === startDate;

@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { addDays, koreanDate } from "@local-part-time-job/domain";
 import { hiringScene } from "../support/hiringScene.js";
-import { control, see, startBrowserRun, tap } from "./support/browser.js";
-import { survey } from "./support/survey.js";
+import { control, startBrowserRun, tap } from "./support/browser.js";
+import { surveyTestsOn } from "./support/survey.js";
 
 const run = await startBrowserRun();
 after(run.close);
@@ -30,14 +30,7 @@ await mina.put(`/hires/${hireId}`, { sharesPhone: true });
 await owner.post(`/hires/${hireId}/terms`, { from: inDays(30), hourlyWage: 16_000 });
 await scene.apply(junho);
 
-function surveyed(name, as, path, text, key) {
-	test(name, () =>
-		survey(run, name, { as, path }, async (page, t) => {
-			await see(page, text);
-			if (key) await tap(page, t(key));
-		}),
-	);
-}
+const surveyed = surveyTestsOn(run);
 
 surveyed("hire-dialog", owner, `applicants/${post.id}`, "이준호", "people.applicants.hire");
 surveyed("hire-owner", owner, `hires/${hireId}`, reportNote);

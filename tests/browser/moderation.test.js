@@ -7,7 +7,7 @@ import { PASSWORD } from "../support/apiClient.js";
 import { sayOnce } from "../support/chat.js";
 import { GANGNAM, makeListing, makePhoto, makePost, makeShop } from "../support/fixtures.js";
 import { control, see, startBrowserRun, tap, type } from "./support/browser.js";
-import { survey, textsIn } from "./support/survey.js";
+import { survey, surveyTestsOn, textsIn } from "./support/survey.js";
 
 const run = await startBrowserRun();
 after(run.close);
@@ -73,14 +73,7 @@ async function signIn(page, t, { loginId }) {
 	await tap(page, t("account.signIn"));
 }
 
-function surveyed(name, as, path, text, key) {
-	test(name, () =>
-		survey(run, name, { as, path }, async (page, t) => {
-			await see(page, text);
-			if (key) await tap(page, t(key));
-		}),
-	);
-}
+const surveyed = surveyTestsOn(run);
 
 surveyed("post-on-hold", rogue, `jobs/${scam.id}`, "“토킹바”");
 surveyed("chat-caution", seeker, `chats/${thread.id}`, message.body);

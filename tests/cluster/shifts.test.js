@@ -1,27 +1,16 @@
 // These tests run shifts on two real servers that share one PostgreSQL.
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
+import { test } from "node:test";
 import { addDays, formatKorean, HOUR_MS, koreanDate } from "@local-part-time-job/domain";
 import { apiClient, signUp } from "../support/apiClient.js";
 import { until } from "../support/chat.js";
-import { queryOnce, startPostgres } from "../support/postgresCluster.js";
-import { startServerProcess } from "../support/serverProcess.js";
+import { postgres, startNode } from "../support/nodes.js";
+import { queryOnce } from "../support/postgresCluster.js";
 import { hiredScene } from "../support/shiftScene.js";
 
 const timeout = 120_000;
-const postgres = await startPostgres({ fsync: "off" });
-const started = [];
-after(async () => {
-	await Promise.all(started.map((node) => node.stop("SIGKILL")));
-	postgres.remove();
-});
 
-async function startNodes() {
-	const env = { DATABASE_URL: postgres.url, LOG_LEVEL: "debug" };
-	const nodes = await Promise.all([startServerProcess(env), startServerProcess(env)]);
-	started.push(...nodes);
-	return nodes;
-}
+const startNodes = () => Promise.all([1, 2].map(() => startNode({ LOG_LEVEL: "debug" })));
 
 const query = (text) => queryOnce(postgres.url, text);
 const sceneOn = ({ url }, fields) =>

@@ -1,28 +1,16 @@
 // These tests run two real servers on a PostgreSQL of their own, since some of them stop it.
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
+import { test } from "node:test";
 import pg from "pg";
 import { QUOTAS } from "../../server/platform/quotas.js";
 import { apiClient, PASSWORD, signUp } from "../support/apiClient.js";
 import { makeChat, nextEvent, say, until } from "../support/chat.js";
 import { assertNothingLost, startPhone } from "../support/chatPhone.js";
 import { makePost, makeResume, makeShop } from "../support/fixtures.js";
-import { queryOnce, startPostgres } from "../support/postgresCluster.js";
-import { startServerProcess } from "../support/serverProcess.js";
+import { postgres, startNode } from "../support/nodes.js";
+import { queryOnce } from "../support/postgresCluster.js";
 
 const timeout = 120_000;
-const postgres = await startPostgres({ fsync: "off" });
-const started = [];
-after(async () => {
-	await Promise.all(started.map((node) => node.stop("SIGKILL")));
-	postgres.remove();
-});
-
-async function startNode(env) {
-	const node = await startServerProcess({ DATABASE_URL: postgres.url, ...env });
-	started.push(node);
-	return node;
-}
 
 const query = (text) => queryOnce(postgres.url, text);
 

@@ -4,7 +4,7 @@ import { createPersonalStore } from "./personalStore";
  * Holds the server's timestamps of the newest message and the newest notice that this device has
  * heard of, so that the background poll does not announce them again.
  */
-export const useHeardStore = createPersonalStore("heard", () => ({
+const useHeardStore = createPersonalStore("heard", () => ({
 	"message:new": "",
 	"notice:new": "",
 }));

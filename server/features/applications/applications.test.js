@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY_MS, fitRank } from "@local-part-time-job/domain";
 import { makeResume } from "../../../tests/support/fixtures.js";
+import { noticeKinds, outcome } from "../../../tests/support/hireScene.js";
 import { hiringScene } from "../../../tests/support/hiringScene.js";
 import { startTestServer } from "../../../tests/support/testServer.js";
 import { QUOTAS, spendQuota } from "../../platform/quotas.js";
@@ -10,12 +11,6 @@ const server = await startTestServer({ env: { RATE_LIMITS: "on" } });
 after(server.close);
 server.clock.set("2027-01-06T03:00Z");
 
-/** "200", or a refusal as "409 post_closed". */
-async function outcome(user, ...request) {
-	const { status, body } = await user.send(...request);
-	return [status, body.error?.code].join(" ").trim();
-}
-const noticesOf = async (user) => (await user.getAll("/notices")).map(({ kind }) => kind).sort();
 const race = async (...requests) => (await Promise.all(requests)).sort();
 
 test("racing applications make one record and one notice, and a withdrawn one still counts", async () => {
@@ -26,7 +21,7 @@ test("racing applications make one record and one notice, and a withdrawn one st
 	const apply = () => outcome(seeker, "POST", `/posts/${post.id}/applications`, { resumeId });
 
 	assert.deepEqual(await race(apply(), apply()), ["201", "409 already_applied"]);
-	assert.deepEqual(await noticesOf(owner), ["application_received"]);
+	assert.deepEqual(await noticeKinds(owner), ["application_received"]);
 	const [{ id }] = await seeker.getAll("/me/applications");
 	const [moved] = await seeker.getAll("/threads");
 	assert.deepEqual([moved.id, moved.contextType, moved.contextId], [thread.id, "application", id]);
@@ -99,7 +94,7 @@ test("each party makes only its own moves, and a hire and a withdrawal cannot bo
 	for (const path of [`/applications/${id}`, `/posts/${post.id}/applications`])
 		assert.equal(await outcome(stranger, "GET", path), "404 not_found");
 	assert.deepEqual(await race(move(owner, "rejected"), move(owner, "rejected")), ["200", "200"]);
-	assert.deepEqual(await noticesOf(seeker), ["application_decided"]);
+	assert.deepEqual(await noticeKinds(seeker), ["application_decided"]);
 	assert.equal(await move(seeker, "withdrawn"), "409 invalid_transition");
 	assert.equal(await move(owner, "reviewed"), "200");
 	assert.deepEqual(await race(move(owner, "hired"), move(seeker, "withdrawn")), [
@@ -184,7 +179,7 @@ test("an offer goes once, to a visible profile, and accepting it twice opens one
 		threads.map(({ id }) => id),
 		[(await owner.get(path)).threadId],
 	);
-	assert.deepEqual(await noticesOf(owner), ["offer_answered"]);
+	assert.deepEqual(await noticeKinds(owner), ["offer_answered"]);
 	assert.equal(
 		await outcome(seeker, "PUT", path, { status: "declined" }),
 		"409 invalid_transition",
@@ -269,6 +264,6 @@ test("a hire outlasts a block, without the worker's profile, until the owner und
 	await owner.put(application, { status: "reviewed" });
 	await owner.put(offer, { hired: false });
 	assert.deepEqual(await shown(), { profiles: [], applicantCount: 0, hireCount: 0 });
-	assert.deepEqual(await noticesOf(mina), ["application_decided"], "only of the hire");
+	assert.deepEqual(await noticeKinds(mina), ["application_decided"], "only of the hire");
 	await assert.rejects(owner.put(offer, { hired: true }), /403/);
 });

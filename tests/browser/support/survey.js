@@ -3,10 +3,12 @@
 // side to tests/browser/shots/NAME.png.
 import assert from "node:assert/strict";
 import fs from "node:fs";
+import { test } from "node:test";
 import { AxeBuilder } from "@axe-core/playwright";
 import { TRADE_LABELS } from "@local-part-time-job/domain";
 import { createInstance } from "i18next";
 import sharp from "sharp";
+import { see, tap } from "./browser.js";
 
 const LOOKS = [
 	{ width: 320, scheme: "light", language: "en" },
@@ -161,3 +163,15 @@ export async function survey(run, name, options, arrive) {
 	if (shots.length > 0) await writeSheet(name, shots);
 	assert.deepEqual([...new Set(faults)], [], name);
 }
+
+/**
+ * Gives a function that declares a test, which surveys the screen at `path` once it shows `text`.
+ * With a `key`, the control that has this text is tapped first.
+ */
+export const surveyTestsOn = (run) => (name, as, path, text, key) =>
+	test(name, () =>
+		survey(run, name, { as, path }, async (page, t) => {
+			await see(page, text);
+			if (key) await tap(page, t(key));
+		}),
+	);
