@@ -24,7 +24,7 @@ function lookOf(base, style) {
 }
 
 export function View(props) {
-	if (props.onLayout || props.ref) return <FullView {...props} />;
+	if ("onLayout" in props || "ref" in props) return <FullView {...props} />;
 	const { style, testID, collapsable, ...rest } = props;
 	return <div {...rest} {...lookOf("view", style)} data-testid={testID} />;
 }
