@@ -1,4 +1,5 @@
-// Runs the server's tests and those of several nodes, or the files given, on a throwaway PostgreSQL.
+// Runs the server's tests and the tests of several nodes, or else the files given, on a throwaway
+// PostgreSQL.
 import { spawnSync } from "node:child_process";
 import { fileURLToPath } from "node:url";
 import { startPostgres } from "../tests/support/postgresCluster.js";

@@ -9,7 +9,10 @@ import { earliest, endOfMonth, latest, monthOf } from "./months.js";
 import { joinedOn, lastDayOf } from "./plan.js";
 import { workByMonth } from "./workload.js";
 
-/** Whether a shop has five or more staff on a date, by its `sizes`: `[{ from, fiveOrMoreStaff }]`. */
+/**
+ * Says whether a shop has five or more staff on a date. `sizes` is its
+ * `[{ from, fiveOrMoreStaff }]`.
+ */
 export const hasFiveStaffOn = (sizes, date) =>
 	sizes.findLast(({ from }) => from <= date)?.fiveOrMoreStaff ?? false;
 

@@ -34,7 +34,10 @@ const BLANK = {
 
 const ADULT = { isUnder18: false, guardianName: "", hasGuardianPapers: false, hasPermit: false };
 
-/** Gives what the owner last said of this worker's age, on any hire. A job for adults only does not ask. */
+/**
+ * Gives what the owner last said of this worker's age, on any hire. For an adults-only job, the
+ * worker is taken to be an adult.
+ */
 async function ageAnswers(ctx, hire, facts) {
 	const said = facts.adultsOnly ? undefined : await latestAnswers(ctx, hire);
 	return Object.fromEntries(Object.keys(ADULT).map((name) => [name, (said ?? ADULT)[name]]));
