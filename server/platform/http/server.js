@@ -52,6 +52,8 @@ export function createHttpServer({ settings, log }) {
 		connectionTimeout: MOST_MS_SILENT,
 		requestTimeout: MS_TO_ARRIVE.whole,
 		http: { headersTimeout: MS_TO_ARRIVE.headers, connectionsCheckingInterval: 1000 },
+		// Loading the routes can take longer than the default 10 seconds on a slow or busy host.
+		pluginTimeout: 0,
 		trustProxy: settings.trustedProxy,
 		frameworkErrors: refuse,
 	});
