@@ -1,6 +1,7 @@
 // These limits stop one caller from slowing everyone else. They are counted in each node's memory,
 // so a refusal costs no query. Limits that must hold across nodes are in quotas.js.
 import { MINUTE_MS } from "@local-part-time-job/domain";
+import { expiringMap } from "./expiringMap.js";
 import { commonRefusals } from "./refusals.js";
 
 /**
@@ -73,31 +74,21 @@ export function createLimits({ clock, settings }) {
 	const takeUploadTurn = createTurns(UPLOADS_AT_ONCE);
 	const takeStoringTurn = createTurns(1);
 	const held = new Map();
-	let minute = { from: 0, uses: new Map() };
-
-	/**
-	 * A new minute also begins when the clock is set back. Otherwise the old minute would be extended
-	 * by as long as the step.
-	 */
-	function usesThisMinute() {
-		const now = clock.now().getTime();
-		if (now < minute.from || now >= minute.from + MINUTE_MS)
-			minute = { from: now, uses: new Map() };
-		return minute.uses;
-	}
+	const usesThisMinute = expiringMap(clock, MINUTE_MS);
 	const keyOf = (name, { userId, address }) => `${name} ${userId ?? address}`;
 
-	const isSpent = (cost, caller) =>
-		usesThisMinute().get(keyOf(cost, caller)) >= COSTS[cost][caller.userId ? "account" : "address"];
+	const allowance = (cost, caller) => COSTS[cost][caller.userId ? "account" : "address"];
 
 	return {
-		isSpent,
+		isSpent: (cost, caller) => usesThisMinute().get(keyOf(cost, caller)) >= allowance(cost, caller),
 
 		/** Counts one call, or refuses it with 429. */
 		spend(cost, caller) {
-			if (isSpent(cost, caller)) throw commonRefusals.rate_limited();
+			const uses = usesThisMinute();
 			const key = keyOf(cost, caller);
-			minute.uses.set(key, (minute.uses.get(key) ?? 0) + 1);
+			const count = uses.get(key) ?? 0;
+			if (count >= allowance(cost, caller)) throw commonRefusals.rate_limited();
+			uses.set(key, count + 1);
 		},
 
 		/**

@@ -185,15 +185,14 @@ export async function findNearby(ctx, query, { rows, present = (row) => row, ...
 }
 
 /**
- * Selects one whole `page` as JSON, where `item` is the JSON text of the row at `near`. The page
- * comes in base64, which saves Node from decoding its Hangul into a string and encoding it again.
+ * Selects one whole `page` as JSON, where `item` is the JSON text of the row at `near`.
  */
 export function jsonPageOf(values, source, item) {
 	const position = sql`json_build_array(distance, (extract(epoch from time) * 1000)::bigint, key)`;
 	return sql`
-		select encode(textsend(concat('{"items":[', string_agg(${item}, ',' order by place) filter (where place < ${values.count}),
+		select concat('{"items":[', string_agg(${item}, ',' order by place) filter (where place < ${values.count}),
 			'],"nextCursor":', case when count(*) < ${values.count} then 'null'
 				else '"' || min(${cursorSql(position)}) filter (where place = ${values.count} - 1) || '"' end,
-			'}')), 'base64') as page
+			'}') as page
 		from ${nearest(values, source)} near`;
 }

@@ -118,7 +118,7 @@ test("a page is the same in whatever order its rings are tried", () =>
 				const select = jsonPageOf({ ...values, rings }, source, sql`to_json(near.key)::text`);
 				const [{ page }] = (await select.execute(ctx.db)).rows;
 				assert.deepEqual(
-					JSON.parse(Buffer.from(page, "base64")).items,
+					JSON.parse(page).items,
 					expected.map((shop) => shop.id),
 				);
 			}

@@ -1,12 +1,14 @@
 import { hash, randomBytes } from "node:crypto";
-import { DAY_MS, HOUR_MS } from "@local-part-time-job/domain";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { defineStatement } from "./database/statement.js";
+import { expiringMap } from "./expiringMap.js";
 import { commonRefusals } from "./refusals.js";
 
 const LIFETIME_MS = 90 * DAY_MS;
 /** A session's last use is recorded only this precisely, so that most reads cause no write. */
 const USE_PRECISION_MS = HOUR_MS;
+const REMEMBERED_MS = 5 * MINUTE_MS;
 
 const hashOf = (token) => hash("sha256", token);
 const oldestLiveUse = (ctx) => new Date(ctx.clock.now() - LIFETIME_MS);
@@ -64,6 +66,24 @@ export async function identify(ctx, token, address) {
 		throw error;
 	}
 }
+
+/**
+ * Remembers for a few minutes whose each session is, which never changes. It does not know whether
+ * a session has ended since, so whatever is read for a recalled user must go through `ifSignedIn`.
+ */
+export function createRecentUsers(clock) {
+	const users = expiringMap(clock, REMEMBERED_MS);
+	return {
+		remember: ({ id, session }) => users().set(session, { id, session }),
+		recall: (token) => token && users().get(hashOf(token)),
+		forget: ({ session }) => users().delete(session),
+	};
+}
+
+/** Makes a select give no rows once `session` has ended. A guest, whose session is null, passes. */
+export const ifSignedIn = (session, select) => sql`
+	select * from (${select}) guarded
+	where ${session} is null or exists (select from sessions where token_hash = ${session})`;
 
 /** Gives those of some sessions that no longer exist. */
 export async function endedAmong(ctx, sessions) {

@@ -76,6 +76,35 @@ test("a session lasts 90 days from its last use", async () => {
 	}
 });
 
+const listStatus = async (user, query = "") =>
+	(await user.send("GET", `/posts?lat=37.5&lng=127${query}`)).status;
+
+test("reading only the nearby list keeps a session alive, and for no longer", async () => {
+	const user = await server.signUp("seeker");
+	const statuses = [];
+	for (const days of [0, 89, 89, 90]) {
+		server.clock.advance(days * DAY_MS);
+		statuses.push(await listStatus(user));
+	}
+	assert.deepEqual(statuses, [200, 200, 200, 401]);
+});
+
+test("the nearby list refuses a session as soon as any node has ended it", async () => {
+	for (const query of ["", "&category=cafe", "&q=barista"]) {
+		const user = await server.signUp("seeker");
+		assert.deepEqual([await listStatus(user, query), await listStatus(user, query)], [200, 200]);
+		await server.ctx.db.deleteFrom("sessions").where("userId", "=", user.id).execute();
+		assert.deepEqual([await listStatus(user, query), await listStatus(user, query)], [401, 401]);
+	}
+});
+
+test("an ended session cannot go on spending its account's limit with bad searches", async () => {
+	const user = await server.signUp("seeker");
+	await user.post("/sign-out");
+	await listStatus(user, "&radiusKm=2");
+	assert.equal(await listStatus(user, "&radiusKm=2"), 401);
+});
+
 test("signing out ends the session and its socket", async () => {
 	const user = await server.signUp("seeker");
 	const disconnected = once(await user.connect(), "disconnect");

@@ -12,6 +12,8 @@ import {
 	pageValues,
 } from "../../platform/nearby.js";
 import { PIN_CAP, pinsOf } from "../../platform/pins.js";
+import { commonRefusals } from "../../platform/refusals.js";
+import { ifSignedIn } from "../../platform/sessions.js";
 import { notBlocked } from "../blocks/blocks.js";
 import { isOpenAt } from "./post.js";
 import { chooseIndex, INDEXES } from "./searchIndexes.js";
@@ -47,7 +49,7 @@ const passing = ({ viewerId, now, ruledOut, minWage, narrowed, specialties }) =>
  * Turns filters into the values of FILTER_PARAMETERS and of any keywords. It also picks the `index`
  * by position that suits them, and the `lanes` to read in it.
  */
-function planSearch(ctx, viewerId, filters) {
+function planSearch(ctx, viewer, filters) {
 	const { categories, narrowed, specialties } = tradesWanted(filters);
 	const ruledOut = bitsRuledOut({ ...filters, category: categories });
 	const minWage = filters.minWage ?? 0;
@@ -59,7 +61,8 @@ function planSearch(ctx, viewerId, filters) {
 	});
 	const now = ctx.clock.now().toISOString();
 	const values = {
-		viewerId,
+		viewerId: viewer?.id,
+		session: viewer?.session,
 		now,
 		ruledOut,
 		minWage,
@@ -72,11 +75,11 @@ function planSearch(ctx, viewerId, filters) {
 }
 
 const sampleRows = defineSample(FILTER_PARAMETERS, passing);
-const sampleFor = (ctx, viewerId, filters) =>
-	sampleRows(ctx, { ...circleAround(filters), ...planSearch(ctx, viewerId, filters).values });
+const sampleFor = (ctx, viewer, filters) =>
+	sampleRows(ctx, { ...circleAround(filters), ...planSearch(ctx, viewer, filters).values });
 
 /**
- * Builds a search, `(ctx, viewerId, filters, sample) => rows`, that runs on the index which suits
+ * Builds a search, `(ctx, viewer, filters, sample) => rows`, that runs on the index which suits
  * the filters. `wantedBy` says after how many matches the search stops. A search by keyword needs a
  * sample of posts, and takes one itself if it is given none.
  */
@@ -101,13 +104,13 @@ function defineSearch({ parameters, valuesOf, wantedBy }, build) {
 		amongMatches(given, passing(given), (source) => build(given, source)),
 	);
 
-	return async (ctx, viewerId, filters, sample) => {
-		const { index, share, categories, values } = planSearch(ctx, viewerId, filters);
+	return async (ctx, viewer, filters, sample) => {
+		const { index, share, categories, values } = planSearch(ctx, viewer, filters);
 		const run = (statement, share) =>
 			statement(ctx, Object.assign(valuesOf(filters, share), values));
 		if (!filters.q) return run(withNoWords.get(index), share);
 
-		sample ??= await sampleFor(ctx, viewerId, filters);
+		sample ??= await sampleFor(ctx, viewer, filters);
 		const words = judgeRarity(sample, categories, wantedBy(filters));
 		// With a share of zero, the search reads the whole circle as a single ring.
 		if (words.isRare) return run(withRareWords, 0);
@@ -126,20 +129,28 @@ const wholeArea = (most) => ({
 const rowWithDistance = sql`(select '{"distanceM":' || near.distance || ',' || list_row from posts where id = near.key)`;
 
 const listRows = defineSearch(
-	{ parameters: PAGE_PARAMETERS, valuesOf: pageValues, wantedBy: ({ limit }) => limit },
-	(given, source) => jsonPageOf(given, source, rowWithDistance),
+	{
+		parameters: { ...PAGE_PARAMETERS, session: "text" },
+		valuesOf: pageValues,
+		wantedBy: ({ limit }) => limit,
+	},
+	(given, source) => ifSignedIn(given.session, jsonPageOf(given, source, rowWithDistance)),
 );
 
-/** Gives one page of open posts by distance, as the bytes of its JSON. */
-export async function searchPosts(ctx, viewerId, query) {
-	const [{ page }] = await listRows(ctx, viewerId, query);
-	return Buffer.from(page, "base64");
+/**
+ * Gives one page of open posts by distance, as JSON. The same query confirms the viewer's session,
+ * which saves the server's busiest route a round trip.
+ */
+export async function searchPosts(ctx, viewer, query) {
+	const [found] = await listRows(ctx, viewer, query);
+	if (!found) throw commonRefusals.unauthorized();
+	return found.page;
 }
 
 const pinRows = defineSearch(wholeArea(PIN_CAP), pinsOf);
 
-export async function pinPosts(ctx, viewerId, query) {
-	return (await pinRows(ctx, viewerId, query))[0].map;
+export async function pinPosts(ctx, viewer, query) {
+	return (await pinRows(ctx, viewer, query))[0].map;
 }
 
 const countRows = defineSearch(
@@ -149,11 +160,10 @@ const countRows = defineSearch(
 		limit (select ${sql.lit(POST_COUNT_CAP)})) counted`,
 );
 
-export async function countPosts(ctx, viewerId, query) {
-	const count = async (filters, sample) =>
-		(await countRows(ctx, viewerId, filters, sample))[0].count;
+export async function countPosts(ctx, viewer, query) {
+	const count = async (filters, sample) => (await countRows(ctx, viewer, filters, sample))[0].count;
 	const anyTrade = { ...query, category: [], specialty: [] };
-	const sample = query.q && (await sampleFor(ctx, viewerId, anyTrade));
+	const sample = query.q && (await sampleFor(ctx, viewer, anyTrade));
 	const countOf = async (category) => [
 		category,
 		await count({ ...anyTrade, category: [category] }, sample),

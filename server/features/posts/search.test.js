@@ -127,7 +127,7 @@ test("searches that share a round trip each get their own answer", async () => {
 	});
 	await Promise.all(
 		searches.map(async ([area, [viewer, visible]]) => {
-			const { items } = JSON.parse(await searchPosts(ctx, viewer.id, { ...area, limit: 20 }));
+			const { items } = JSON.parse(await searchPosts(ctx, viewer, { ...area, limit: 20 }));
 			assert.deepEqual(ids(items), ids(rowsNear(visible, area).slice(0, 20)));
 		}),
 	);
@@ -242,6 +242,21 @@ test("a row carries exactly its post's public fields, as reading the post gives 
 	assert.ok(Math.abs(distanceM - 500) < 1e-6);
 	assert.deepEqual(row, Object.fromEntries(ROW_FIELDS.map((field) => [field, post[field]])));
 	assert.equal(row.shopName, shop.name);
+});
+
+test("the database writes any text as JSON in ASCII", async () => {
+	const texts = fc
+		.sample(fc.string({ unit: "binary" }), { seed: 4, numRuns: 300 })
+		.map((text) => text.replaceAll("\0", ""))
+		.concat('"\\\n\x7f\x80é한\uffff\u{10000}🍜\u{10ffff}');
+	const { rows } = await sql`
+		select ascii_json(words)::text as json from unnest(${texts}::text[]) with ordinality given(words, place)
+		order by place`.execute(ctx.db);
+	assert.deepEqual(
+		rows.map(({ json }) => JSON.parse(json)),
+		texts,
+	);
+	for (const { json } of rows) assert.match(json, /^\p{ASCII}+$/u);
 });
 
 test("counting stops at the cap", async () => {

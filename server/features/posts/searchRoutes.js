@@ -1,5 +1,5 @@
 import { areaSearch, POST_COUNT_CAP, postFilters, nearbyQuery } from "@local-part-time-job/domain";
-import { OPEN_TO_GUESTS, viewerOf } from "../../platform/http/guests.js";
+import { OPEN_TO_GUESTS } from "../../platform/http/guests.js";
 import { writtenJson } from "../../platform/http/writtenJson.js";
 import { countPosts, pinPosts, searchPosts } from "./search.js";
 
@@ -8,13 +8,14 @@ export default async function searchRoutes(app, { ctx }) {
 		"/posts",
 		{
 			...OPEN_TO_GUESTS,
+			config: { ...OPEN_TO_GUESTS.config, confirmsSession: true },
 			cost: "read",
 			schema: {
 				summary: "Open posts by distance",
 				querystring: nearbyQuery.extend(postFilters.shape),
 			},
 		},
-		writtenJson((request) => searchPosts(ctx, viewerOf(request), request.query)),
+		writtenJson((request) => searchPosts(ctx, request.user, request.query)),
 	);
 
 	app.get(
@@ -28,7 +29,7 @@ export default async function searchRoutes(app, { ctx }) {
 				querystring: areaSearch,
 			},
 		},
-		(request) => countPosts(ctx, viewerOf(request), request.query),
+		(request) => countPosts(ctx, request.user, request.query),
 	);
 
 	app.get(
@@ -43,6 +44,6 @@ export default async function searchRoutes(app, { ctx }) {
 				querystring: areaSearch,
 			},
 		},
-		writtenJson((request) => pinPosts(ctx, viewerOf(request), request.query)),
+		writtenJson((request) => pinPosts(ctx, request.user, request.query)),
 	);
 }
