@@ -171,6 +171,7 @@ test("a past hire and a saved candidate get a note and one offer each", async ()
 	const { owner, shop, seekers } = scene;
 	const post = await makePost(owner, shop, { title: "주말 마감" });
 	await openTool("Hire again");
+	await tap("More about 김민아");
 	await tap("Note");
 	await type("Private note", "손이 빨라요");
 	await tap("Save");
@@ -186,8 +187,9 @@ test("a past hire and a saved candidate get a note and one offer each", async ()
 		expect(await seeker.getAll("/me/offers")).toHaveLength(1);
 });
 
-test("a past hire's post goes up again in two taps", async () => {
+test("a past hire's post goes up again with nothing to type", async () => {
 	await openTool("Hire again");
+	await tap("More about 김민아");
 	await tap("Post again");
 	await tap("Publish");
 	const again = await takePublished(scene.post.title);
@@ -225,6 +227,7 @@ test("the report shows a saving only once it has an advert price, exports, and w
 
 	await tap("Back");
 	await tap("Hire again");
+	await tap("More about 김민아");
 	await tap("Post again");
 	await see(/over your budget/);
 	await tap("Publish");

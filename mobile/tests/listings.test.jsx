@@ -30,6 +30,7 @@ test("acceptance 12: an owner lists, reserves and finishes, and the listing leav
 	const place = freshPlace();
 	await makeShop(owner, { ...place, name: "Moon Café" });
 	await openApp({ as: owner, at: place, path: "neighbourhood" });
+	await see("No listings here");
 	await tap("List premises");
 	await tap("Moon Café");
 	await type("Title", "Corner shop");
@@ -45,6 +46,7 @@ test("acceptance 12: an owner lists, reserves and finishes, and the listing leav
 	await tap("Next");
 	await tap("Publish");
 	await see("₩122M");
+	await tap("Tax, fees and the Lease Act");
 	await see(/^Seoul: at or below ₩900M/);
 
 	await tap("Back");
@@ -92,6 +94,7 @@ test("a buyer filters, saves, ticks the checklist and compares", async () => {
 
 	await see("500 m");
 	await tap(/Snug/);
+	await tap("Your private checklist 0/5");
 	await tap("Title register");
 	await see("Your private checklist 1/5");
 	await tap("Save listing");
@@ -193,6 +196,7 @@ test("a sale keeps its tenant's terms through an edit, and a listing with no key
 	const { id } = await makeListing(owner, { ...free, ...freshPlace() });
 	await openApp({ as: owner, path: `premises/${id}` });
 	await see("0 mo");
+	await tap("More on fees");
 	expect(screen.queryByText(/^Seoul: at or below/)).toBeNull();
 });
 

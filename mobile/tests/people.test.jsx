@@ -27,9 +27,10 @@ test("acceptance 7 and 8: the visible match is offered the job, accepts, and is 
 
 	await openApp({ as: owner, path: `recommended/${post.id}` });
 	await seeNames("Mina");
+	await see(/^about 1\.1 km/);
+	await tap(/93 pts/);
 	await screen.findByLabelText("Score 93 of 100. Category 40, period 25, distance 13, days 15");
-	await see("about 1.1 km");
-	await tap("Offer");
+	await inOneModal(() => tap("Offer"));
 	await type("Message", "Join us?");
 	await tap("Send offer");
 	await see("Offer: Awaiting reply");
@@ -55,6 +56,7 @@ test("acceptance 7 and 8: the visible match is offered the job, accepts, and is 
 	await waitFor(async () => expect((await owner.get(`/posts/${post.id}`)).status).toBe("closed"));
 	await seeGone("Confirm the hire");
 	await tap("Offers sent");
+	await tap(/^Mina/);
 	await tap("Cancel the hire");
 	await agree();
 	await see("0 of 1 hired");
@@ -72,19 +74,19 @@ test("an owner sorts, reviews, rejects, undoes, hires and chats", async () => {
 
 	await openApp({ as: owner, path: `applicants/${post.id}` });
 	await seeNames("Sora", "Junho", "Mina");
-	await tap(/^Score/, await cardOf("candidate", "Sora"));
+	await tap(/^Sora/);
 	await screen.findByLabelText("Another category: Missing");
 	await tap("Close");
+	await tap("Sort by: Newest");
 	await tap("Top score");
 	await seeNames("Junho", "Mina", "Sora");
+	await tap("Sort by: Top score");
 	await tap("Best fit");
 	await seeNames("Mina", "Junho", "Sora");
 
 	const card = await cardOf("candidate", "Mina");
-	await tap(/^Score/, card);
+	await tap(/^Mina/);
 	await screen.findByLabelText("Craftsman Baker: Met");
-	await tap("Close");
-	await tap(/^Open resume/, card);
 	await tap("Mark reviewed");
 	await card.findByText("Reviewed");
 	await tap("Reject", card);
@@ -130,7 +132,7 @@ test("with no matches the owner goes on to Talent search, filters it, offers and
 	await seeNames("Junho");
 	await tap("5 km");
 	await seeNames("Junho", "Mina");
-	for (const choice of ["Cook", "Filters", "Grill", "1 yr+", "Craftsman Cook, Korean food", "Done"])
+	for (const choice of ["Filters", "Cook", "Grill", "1 yr+", "Craftsman Cook, Korean food", "Done"])
 		await tap(choice);
 	await seeNames("Mina");
 
@@ -146,6 +148,7 @@ test("with no matches the owner goes on to Talent search, filters it, offers and
 	expect(screen.getByRole("button", { name: "Send offer" })).toBeDisabled();
 	await tap("Close");
 
+	await tap(/^Mina/);
 	await tap(/Report or block/);
 	await tap("Block");
 	await agree();

@@ -58,7 +58,6 @@ test("the editor points out unfair wording, and a new category keeps what still 
 	});
 	const warning = /“women only” chooses people by sex/;
 	await openApp({ as: owner });
-	await tap("Drafts 1");
 	await tap("Continue editing");
 	await tap(/^Step \d: Pay$/);
 	await see(warning);
@@ -150,6 +149,7 @@ test.each(CATEGORIES)(
 		await see("Application sent.");
 
 		await openApp({ as: owner, path: `applicants/${post.id}` });
+		await tap(/\d+ pts/);
 		expect(await screen.findByLabelText(/^Score \d+ of 100\. Category 40/)).toBeOnTheScreen();
 	},
 );

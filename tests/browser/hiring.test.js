@@ -41,7 +41,12 @@ surveyTool("going-rate", "going-rate", async (page, t) => {
 
 surveyTool("again", "again", (page) => tap(page, "김민아", "checkbox"));
 
+surveyTool("again-menu", "again", (page, t) =>
+	tap(page, t("hiring.candidates.more", { name: "김민아" })),
+);
+
 surveyTool("over-budget", "again", async (page, t) => {
+	await tap(page, t("hiring.candidates.more", { name: "김민아" }));
 	await tap(page, t("hiring.candidates.postAgain"));
 	await see(page, t("hiring.rate.p75"));
 	await see(page, /over your budget|예산을 .* 넘어요/);

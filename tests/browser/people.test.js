@@ -113,21 +113,24 @@ surveyed("apply", mina, `apply/${night.id}`, resume.title);
 surveyed("my-applications", mina, "applications", evening.title);
 surveyed("my-offers", mina, "applications?list=offers", night.title);
 surveyed("accept", mina, "applications?list=offers", night.title, ["people.mine.accept"]);
-surveyed("score", owner, `applicants/${post.id}`, resume.title, [
-	"people.score.label",
-	"button",
-	{ score: 94, category: 40, period: 25, distance: "\\d+", days: 15 },
-]);
 surveyed("applicants", owner, `applicants/${post.id}`, resume.title);
-surveyed("sent-resume", owner, `applicants/${post.id}`, resume.title, [
-	"people.resume.open",
-	"button",
-	{ title: resume.title },
+surveyed("applicant-order", owner, `applicants/${post.id}`, resume.title, [
+	"people.applicants.sort",
 ]);
+const best = ["people.score.points", "button", { score: 94 }];
+surveyed("sent-resume", owner, `applicants/${post.id}`, resume.title, best);
+surveyed("talent-sheet", owner, `recommended/${post.id}`, "김민아", best);
 surveyed("recommended", owner, `recommended/${post.id}`, "김민아");
 surveyed("talent-search", owner, "talent", "김민아");
 surveyed("talent-filters", owner, "talent", "김민아", ["people.search.filters"]);
 surveyed("offer", owner, "talent", "김민아", ["people.offer.action"]);
+
+test("three applicants fit on a phone's screen", async () => {
+	const page = await run.open({ as: owner, path: `applicants/${post.id}` });
+	const { y, height } = await page.getByTestId("candidate").nth(2).boundingBox();
+	assert.ok(y + height <= page.viewportSize().height, `the third ends at ${y + height}`);
+	await page.context().close();
+});
 
 test("at half past midnight an owner finds cover until two, offers it to the best, and hires", async (context) => {
 	const today = addDays(koreanDate(Date.now()), 1);

@@ -1,7 +1,8 @@
 import { DEFAULT_RADIUS_KM } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { usePostCost } from "../../hooks/hiring/useCost";
-import { Banner, BelowFold } from "../ui";
+import { useTranslation } from "../../src/locales/useTranslation";
+import { Banner, BelowFold, Fold } from "../ui";
 import CostBreakdown from "./CostBreakdown";
 import CostCautions from "./CostCautions";
 import CostSummary from "./CostSummary";
@@ -10,6 +11,7 @@ import ReachPanel from "./ReachPanel";
 
 /** Shows the cost, going rate and reach in the post editor, and updates them as the owner types. */
 export default function PostCosts({ editor }) {
+	const { t } = useTranslation();
 	const { cost, overBudget } = usePostCost(editor);
 	const [radiusKm, setRadius] = useState(DEFAULT_RADIUS_KM);
 	const market = { shop: editor.shop, plan: cost.plan, radiusKm };
@@ -22,8 +24,10 @@ export default function PostCosts({ editor }) {
 					<CostCautions estimate={cost.estimate} overBudget={overBudget} />
 					<BelowFold>
 						<GoingRatePanel {...market} onWiden={setRadius} />
-						<ReachPanel {...market} />
-						<CostBreakdown cost={cost} />
+						<Fold label={t("hiring.cost.more")}>
+							<CostBreakdown cost={cost} />
+							<ReachPanel {...market} />
+						</Fold>
 					</BelowFold>
 				</>
 			) : (

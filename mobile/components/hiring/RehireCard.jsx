@@ -1,72 +1,58 @@
 import { koreanDate } from "@local-part-time-job/domain";
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDate, formatWeekdays } from "../../utils/text/format";
-import { Avatar, Button, Card, CheckRow, Fact, Stack, Text } from "../ui";
-import SaveCandidateButton from "../people/SaveCandidateButton";
+import { listLabels } from "../../utils/text/peopleText";
 import DialogButton from "../shifts/DialogButton";
 import { AskBackDialog } from "../shifts/OwnerDialogs";
+import { Card, CheckRow, Fact, IconButton, Stack } from "../ui";
 
 /** Shows a past hire or a saved candidate. `picked` lists the ids of those ticked for an offer. */
-export default memo(function RehireCard({ item, picked, onPick, onNote }) {
+export default memo(function RehireCard({ item, picked, onPick, onMore }) {
 	const { t } = useTranslation();
-	const navigation = useNavigation();
 	const isHire = Boolean(item.hiredAt);
-	const hue = isHire ? "green" : "sky";
 	const hint = isHire
-		? t("hiring.candidates.hired", {
-				date: formatDate(koreanDate(item.hiredAt)),
-				count: item.timesHired,
-			})
-		: item.categories.map((category) => t(`trade.category.${category}`)).join(" · ");
-	const days = !isHire && formatWeekdays(item.availableDays);
-
-	const actions = (
-		<>
-			<Button grow kind="quiet" label={t("hiring.candidates.note")} onPress={() => onNote(item)} />
-			{item.postId && (
-				<Button
-					grow
-					kind="quiet"
-					label={t("hiring.candidates.postAgain")}
-					onPress={() => navigation.navigate("PostEditor", { from: item.postId })}
-				/>
+		? [
+				item.postTitle,
+				t("hiring.candidates.hired", {
+					date: formatDate(koreanDate(item.hiredAt)),
+					count: item.timesHired,
+				}),
+			]
+		: [listLabels("trade.category", item.categories), formatWeekdays(item.availableDays)];
+	const askBack = item.canBeAskedBack && (
+		<DialogButton
+			grow
+			kind="quiet"
+			label={t("shifts.askBack.action")}
+			dialog={(close) => (
+				<AskBackDialog person={{ ...item, id: item.seekerId }} hours={item} onClose={close} />
 			)}
-			{item.canBeAskedBack && (
-				<DialogButton
-					grow
-					kind="quiet"
-					icon="repeat"
-					label={t("shifts.askBack.action")}
-					dialog={(close) => (
-						<AskBackDialog person={{ ...item, id: item.seekerId }} hours={item} onClose={close} />
-					)}
-				/>
-			)}
-			{!isHire && <SaveCandidateButton seekerId={item.seekerId} />}
-		</>
+		/>
 	);
 	return (
-		<Card hue={hue} actions={actions}>
-			<Stack row>
-				<Avatar name={item.displayName} hue={hue} />
+		<Card hue={isHire ? "green" : "sky"} actions={askBack}>
+			<Stack row gap="xs">
 				<Stack grow>
 					<CheckRow
 						label={item.displayName}
-						hint={hint}
+						hint={hint.filter(Boolean).join("\n")}
 						disabled={item.canBeOffered === false}
 						value={item.canBeOffered !== false && picked.includes(item.seekerId)}
 						onChange={() => onPick(item)}
 					/>
 				</Stack>
+				<IconButton
+					icon="ellipsis-vertical"
+					tone="secondary"
+					label={t("hiring.candidates.more", { name: item.displayName })}
+					onPress={() => onMore(item)}
+				/>
 			</Stack>
-			{isHire && <Fact icon="megaphone-outline">{item.postTitle}</Fact>}
-			{days ? <Fact icon="calendar-outline">{days}</Fact> : null}
 			{item.canBeOffered === false && (
 				<Fact icon="eye-off-outline">{t("hiring.candidates.hidden")}</Fact>
 			)}
-			{item.note ? <Text>{item.note}</Text> : null}
+			{item.note ? <Fact icon="create-outline">{item.note}</Fact> : null}
 		</Card>
 	);
 });

@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
-import { formatMoney, LISTING_HUES, priceParts } from "../../utils/text/listingText";
-import { Card, Stack, Text } from "../ui";
+import { formatMoney, joinWhole, LISTING_HUES, priceParts } from "../../utils/text/listingText";
+import { Card, Text, View } from "../ui";
 import ListingBadges from "./ListingBadges";
 import ListingMeasures from "./ListingMeasures";
 import ListingPhoto from "./ListingPhoto";
@@ -14,9 +13,13 @@ import ListingPhoto from "./ListingPhoto";
  * carry no distance can pass the `origin` to measure from.
  */
 function ListingCard({ item: listing, origin, actions, children }) {
-	useTranslation();
+	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const styles = useStyles();
+	// A badge already says when there is no key money.
+	const parts = priceParts(listing)
+		.filter(({ name, raw }) => name !== "keyMoney" || raw > 0)
+		.map(({ label, value }) => `${label} ${value}`);
 	return (
 		<Card
 			testID="listing"
@@ -24,25 +27,28 @@ function ListingCard({ item: listing, origin, actions, children }) {
 			actions={actions}
 			onPress={() => navigation.navigate("ListingDetail", { id: listing.id })}
 		>
-			<Stack row>
+			<View style={styles.top}>
 				<ListingPhoto listing={listing} style={styles.photo} />
-				<Stack grow gap="xxs">
+				<View style={styles.lines}>
 					<Text variant="label" numberOfLines={2}>
 						{listing.title}
 					</Text>
-					<Text variant="title" tone="accent">
-						{formatMoney(listing.price)}
-					</Text>
-					<View style={styles.parts}>
-						{priceParts(listing).map(({ name, label, value }) => (
-							<Text key={name} variant="caption" tone="secondary">
-								{label} {value}
-							</Text>
-						))}
+					<View style={styles.price}>
+						<Text variant="title" tone="accent">
+							{formatMoney(listing.price)}
+						</Text>
+						<Text variant="caption" tone="secondary">
+							{t(`listings.deal.${listing.dealType}`)}
+						</Text>
 					</View>
-				</Stack>
-			</Stack>
-			<ListingMeasures listing={listing} origin={origin} />
+				</View>
+			</View>
+			<View style={styles.facts}>
+				<ListingMeasures listing={listing} origin={origin} />
+				<Text variant="caption" tone="secondary">
+					{joinWhole(parts)}
+				</Text>
+			</View>
 			<ListingBadges listing={listing} />
 			{children}
 		</Card>
@@ -52,11 +58,9 @@ function ListingCard({ item: listing, origin, actions, children }) {
 export default memo(ListingCard);
 
 const useStyles = makeStyles(({ radius, size, space }) => ({
-	photo: {
-		width: size.emblem,
-		height: size.emblem,
-		alignSelf: "flex-start",
-		borderRadius: radius.lg,
-	},
-	parts: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
+	top: { flexDirection: "row", alignItems: "center", gap: space.md },
+	photo: { width: size.scoreRing, height: size.scoreRing, borderRadius: radius.lg },
+	price: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.sm },
+	facts: { gap: space.xxs },
+	lines: { flex: 1, gap: space.xxs },
 }));

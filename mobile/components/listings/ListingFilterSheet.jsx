@@ -4,8 +4,9 @@ import {
 	listingFilterForm,
 	SHOP_CATEGORIES,
 } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useSchemaForm } from "../../hooks/shared/useSchemaForm";
+import { useTranslation } from "../../src/locales/useTranslation";
+import { makeStyles } from "../../src/styles/theming";
 import { optionsOf } from "../../utils/text/options";
 import { LISTING_HUES } from "../../utils/text/listingText";
 import { ChipsField, FieldFrame, FormDialog, SwitchField } from "../form";
@@ -15,6 +16,7 @@ import MoneyField from "./MoneyField";
 
 export default function ListingFilterSheet({ filters, onClose }) {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const form = useSchemaForm({
 		schema: listingFilterForm,
 		defaultValues: filters.typed,
@@ -43,9 +45,12 @@ export default function ListingFilterSheet({ filters, onClose }) {
 				options={optionsOf("listings.deal", DEAL_TYPES)}
 			/>
 			<FieldFrame hint={t("listings.filter.priceHint")}>
-				<Stack row align="flex-start">
-					<MoneyField grow {...field("minPrice")} />
-					<MoneyField grow {...field("maxPrice")} />
+				<Stack row wrap align="flex-start">
+					{["minPrice", "maxPrice"].map((name) => (
+						<Stack key={name} style={styles.bound}>
+							<MoneyField {...field(name)} />
+						</Stack>
+					))}
 				</Stack>
 			</FieldFrame>
 			<MoneyField {...field("maxRent")} />
@@ -70,3 +75,8 @@ export default function ListingFilterSheet({ filters, onClose }) {
 		</FormDialog>
 	);
 }
+
+const useStyles = makeStyles(({ type }) => ({
+	// The two share a line until the text is too large for an amount to fit in half of it.
+	bound: { flexGrow: 1, flexBasis: 8 * type.input.fontSize },
+}));

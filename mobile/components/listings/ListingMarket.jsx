@@ -7,7 +7,7 @@ import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import { widerRadius } from "../../utils/text/options";
 import { NearbyList, OriginBar, ViewToggle } from "../map";
-import { Button, Chip, EmptyState, Fab, IconButton, Screen } from "../ui";
+import { Button, EmptyState, IconButton, Screen, Stack } from "../ui";
 import ListingCard from "./ListingCard";
 import ListingFilterSheet from "./ListingFilterSheet";
 
@@ -32,6 +32,23 @@ function NoListings({ filters: { radiusKm, setRadius, inUse, reset } }) {
 	);
 }
 
+/** Leads an owner to selling. It scrolls away with the list, since most visits are to browse. */
+function SellerLinks() {
+	const { t } = useTranslation();
+	const { navigate } = useNavigation();
+	return (
+		<Stack row wrap gap="sm">
+			<Button grow kind="quiet" label={t("listings.mine")} onPress={() => navigate("MyListings")} />
+			<Button
+				grow
+				kind="dashed"
+				label={t("listings.add")}
+				onPress={() => navigate("ListingEditor")}
+			/>
+		</Stack>
+	);
+}
+
 export default function ListingMarket({ switcher }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
@@ -42,14 +59,6 @@ export default function ListingMarket({ switcher }) {
 	const [view, setView] = useState("list");
 	const [isFiltering, setFiltering] = useState(false);
 	const radius = { km: radiusKm, onChange: setRadius, choices: LISTING_RADII_KM };
-	const myListings = isOwner && (
-		<Chip
-			role="button"
-			icon="key-outline"
-			label={t("listings.mine")}
-			onPress={() => navigation.navigate("MyListings")}
-		/>
-	);
 
 	return (
 		<Screen
@@ -73,7 +82,7 @@ export default function ListingMarket({ switcher }) {
 			top={
 				<>
 					{switcher}
-					<OriginBar radius={radius} end={myListings} />
+					<OriginBar radius={radius} />
 				</>
 			}
 		>
@@ -82,11 +91,9 @@ export default function ListingMarket({ switcher }) {
 				view={view}
 				radiusKm={radiusKm}
 				row={ListingCard}
+				header={isOwner && <SellerLinks />}
 				empty={<NoListings filters={filters} />}
 			/>
-			{isOwner && view === "list" && (
-				<Fab label={t("listings.add")} onPress={() => navigation.navigate("ListingEditor")} />
-			)}
 			{isFiltering && <ListingFilterSheet filters={filters} onClose={() => setFiltering(false)} />}
 		</Screen>
 	);

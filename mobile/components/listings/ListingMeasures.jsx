@@ -1,20 +1,26 @@
-import { useTranslation } from "react-i18next";
-import { formatArea, formatFloors, formatListingDistance } from "../../utils/text/listingText";
-import { Fact, Stack } from "../ui";
+import { useTranslation } from "../../src/locales/useTranslation";
+import {
+	formatArea,
+	formatFloors,
+	formatListingDistance,
+	joinWhole,
+} from "../../utils/text/listingText";
+import { Text } from "../ui";
 
 /** Shows a listing's distance, area and floor. */
 export default function ListingMeasures({ listing, origin }) {
 	useTranslation();
 	const distance = formatListingDistance(listing, origin);
+	const space = [formatArea(listing.areaM2), listing.floor !== null && formatFloors(listing)];
 	return (
-		<Stack row wrap gap="sm">
+		<Text variant="caption" tone="secondary">
 			{distance && (
-				<Fact strong icon="navigate">
-					{distance}
-				</Fact>
+				<>
+					<Text variant="caption">{distance}</Text>
+					{" · "}
+				</>
 			)}
-			<Fact icon="resize">{formatArea(listing.areaM2)}</Fact>
-			{listing.floor !== null && <Fact icon="layers">{formatFloors(listing)}</Fact>}
-		</Stack>
+			{joinWhole(space.filter(Boolean))}
+		</Text>
 	);
 }

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { useRejecting, useReviewing } from "../../hooks/applications/useApplicants";
 import { useTakingBack } from "../../hooks/applications/useOffers";
 import { useHireCancelling } from "../../hooks/hires/useHires";
+import { useTranslation } from "../../src/locales/useTranslation";
 import HireButton from "../hires/HireButton";
 import ContractButton from "../papers/ContractButton";
 import { Button, Fact, Stack } from "../ui";
@@ -21,12 +21,14 @@ function Undecided({ card, onHire }) {
 	);
 }
 
-function Hired({ card: { hire } }) {
+export function CancelHireButton({ hire }) {
 	const { t } = useTranslation();
-	const cancelling = useHireCancelling(hire);
+	return <Quiet label={t("hires.cancel.owner.action")} action={useHireCancelling(hire)} />;
+}
+
+function Hired({ card: { hire } }) {
 	return (
 		<>
-			{hire.canCancel && <Quiet label={t("hires.cancel.owner.action")} action={cancelling} />}
 			<HireButton kind="quiet" hire={hire} />
 			<ContractButton hire={hire} />
 		</>
@@ -58,7 +60,7 @@ function Offered({ card }) {
 	return <Quiet label={t("people.offer.takeBack")} action={useTakingBack(card)} />;
 }
 
-/** Shows an unanswered offer on the card of a seeker who has also applied to the post. */
+/** Shows an unanswered offer on the sheet of a seeker who has also applied to the post. */
 export function WaitingOffer({ card }) {
 	const { t } = useTranslation();
 	const takingBack = useTakingBack(card);

@@ -1,48 +1,68 @@
 import { APPLICANT_ORDERS, APPLICANT_STANDINGS } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
-import { optionsOf } from "../../utils/text/options";
+import { useState } from "react";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { STATUS_HUES } from "../../utils/text/peopleText";
-import { Chips, Stack } from "../ui";
+import { Chip, Chips, Dialog, Icon, Row } from "../ui";
 
-/** Lets the owner sort and filter applicants. A choice that would change nothing is left out. */
-export default function ApplicantChoices({ byStanding, canSort, view, onChange }) {
+export const totalOf = (byStanding) =>
+	APPLICANT_STANDINGS.reduce((sum, standing) => sum + byStanding[standing], 0);
+
+/** Names the order of the applicants, and lets the owner choose another. */
+export function ApplicantOrder({ value, onChange }) {
 	const { t } = useTranslation();
-	const total = APPLICANT_STANDINGS.reduce((sum, standing) => sum + byStanding[standing], 0);
-	const standings = APPLICANT_STANDINGS.filter(
-		(standing) => byStanding[standing] > 0 || standing === view.standing,
-	);
-	const showsOrders = canSort && total > 1;
-	const showsStandings = standings.length > 1 || Boolean(view.standing);
-	if (!showsOrders && !showsStandings) return null;
+	const [isOpen, setOpen] = useState(false);
+	const title = t("people.applicants.sort");
+	const nameOf = (order) => t(`people.applicants.order.${order}`);
+	function choose(order) {
+		setOpen(false);
+		onChange(order);
+	}
 	return (
-		<Stack gap="xxs">
-			{showsOrders && (
-				<Chips
-					scroll
-					single
-					label={t("people.applicants.sort")}
-					options={optionsOf("people.applicants.order", APPLICANT_ORDERS).map((order) => ({
-						...order,
-						icon: order.value === view.sort ? "swap-vertical" : undefined,
-					}))}
-					value={view.sort}
-					onChange={(sort) => onChange({ ...view, sort: sort ?? view.sort })}
-				/>
+		<>
+			<Chip
+				role="button"
+				icon="swap-vertical"
+				label={nameOf(value)}
+				name={`${title}: ${nameOf(value)}`}
+				onPress={() => setOpen(true)}
+			/>
+			{isOpen && (
+				<Dialog sheet title={title} onClose={() => setOpen(false)}>
+					{APPLICANT_ORDERS.map((order) => (
+						<Row
+							key={order}
+							role="radio"
+							aria-checked={order === value}
+							label={nameOf(order)}
+							end={order === value && <Icon name="checkmark" tone="accent" />}
+							onPress={() => choose(order)}
+						/>
+					))}
+				</Dialog>
 			)}
-			{showsStandings && (
-				<Chips
-					scroll
-					single
-					label={t("people.applicants.filter")}
-					options={standings.map((value) => ({
-						value,
-						label: `${t(`people.status.${value}`)} ${byStanding[value]}`,
-						hue: STATUS_HUES[value],
-					}))}
-					value={view.standing}
-					onChange={(standing) => onChange({ ...view, standing })}
-				/>
-			)}
-		</Stack>
+		</>
+	);
+}
+
+/** Filters the applicants by standing. It is left out while it would change nothing. */
+export function StandingChips({ byStanding, value, onChange }) {
+	const { t } = useTranslation();
+	const standings = APPLICANT_STANDINGS.filter(
+		(standing) => byStanding[standing] > 0 || standing === value,
+	);
+	if (standings.length < 2 && !value) return null;
+	return (
+		<Chips
+			scroll
+			single
+			label={t("people.applicants.filter")}
+			options={standings.map((standing) => ({
+				value: standing,
+				label: `${t(`people.status.${standing}`)} ${byStanding[standing]}`,
+				hue: STATUS_HUES[standing],
+			}))}
+			value={value}
+			onChange={onChange}
+		/>
 	);
 }

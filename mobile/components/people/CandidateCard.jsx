@@ -1,60 +1,73 @@
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { formatRoughDistance } from "../../utils/text/peopleText";
 import SharedTrackRecord from "../reputation/SharedTrackRecord";
-import { SafetyMenu } from "../safety";
-import { Card, Stack, Text } from "../ui";
-import SaveCandidateButton from "./SaveCandidateButton";
-import ScoreButton from "./ScoreButton";
+import { Card, Icon, Text, View } from "../ui";
 
 /**
- * Shows the owner a seeker's name, distance and score, above `children`. `badges` go beside the
- * name, and `note` follows the distance.
+ * Shows a seeker's name, score and distance in an owner's list. `badges` go beside the name, and
+ * `note` follows the distance. Each of `lines` is cut to one line, because a tap opens the rest.
+ * Other props go to the Card.
  */
-export default function CandidateCard({ candidate, hue, badges, note, actions, children }) {
-	useTranslation();
+export default function CandidateCard({ candidate, badges, note, lines, ...card }) {
+	const { t } = useTranslation();
 	const styles = useStyles();
-	const { seekerId, displayName, distanceM, scoreParts, fit } = candidate;
-	const isVisible = distanceM !== null;
-	const caption = [isVisible && formatRoughDistance(distanceM), note].filter(Boolean).join(" · ");
+	const { seekerId, displayName, distanceM, score, scoreParts, fit } = candidate;
+	const facts = [
+		distanceM !== null && formatRoughDistance(distanceM),
+		fit?.length > 0 &&
+			t("people.fit.share", {
+				met: fit.filter(({ state }) => state === "met").length,
+				all: fit.length,
+			}),
+		note,
+	];
 	return (
-		<Card testID="candidate" hue={hue} actions={actions}>
+		<Card testID="candidate" {...card}>
 			<View style={styles.heading}>
-				<Stack gap="xxs" style={styles.who}>
-					<Stack row wrap gap="xs">
-						<Text variant="heading" numberOfLines={2}>
-							{displayName}
-						</Text>
-						{badges}
-					</Stack>
-					{caption ? (
-						<Text variant="caption" tone="secondary">
-							{caption}
-						</Text>
-					) : null}
-				</Stack>
-				<View style={styles.tools}>
-					{(scoreParts || fit?.length > 0) && <ScoreButton candidate={candidate} />}
-					{isVisible && <SaveCandidateButton seekerId={seekerId} />}
-					<SafetyMenu target={{ type: "user", id: seekerId }} userId={seekerId} />
+				<View style={styles.who}>
+					<Text variant="heading" numberOfLines={2}>
+						{displayName}
+					</Text>
+					{badges}
 				</View>
+				{scoreParts && (
+					<Text variant="heading" tone="accent" style={styles.score}>
+						{t("people.score.points", { score })}
+					</Text>
+				)}
+			</View>
+			<View style={styles.body}>
+				<View style={styles.lines}>
+					<Text variant="caption" tone="secondary">
+						{facts.filter(Boolean).join(" · ")}
+					</Text>
+					{lines.map((line, index) =>
+						line ? (
+							<Text key={index} variant="caption" numberOfLines={1}>
+								{line}
+							</Text>
+						) : null,
+					)}
+				</View>
+				<Icon name="chevron-forward" />
 			</View>
 			<SharedTrackRecord seekerId={seekerId} />
-			{children}
 		</Card>
 	);
 }
 
-const useStyles = makeStyles(({ space, type }) => ({
-	heading: {
+const useStyles = makeStyles(({ space }) => ({
+	heading: { flexDirection: "row", alignItems: "flex-start", gap: space.xs },
+	who: {
+		flex: 1,
 		flexDirection: "row",
 		flexWrap: "wrap",
 		alignItems: "center",
-		gap: space.xs,
-		marginTop: -space.xs,
+		columnGap: space.sm,
+		rowGap: space.xs,
 	},
-	// With large text on a narrow phone, the tools move to a line of their own.
-	who: { flexGrow: 1, flexShrink: 1, flexBasis: 6 * type.heading.fontSize },
-	tools: { flexDirection: "row", marginRight: -space.md },
+	score: { flexShrink: 0 },
+	body: { flexDirection: "row", alignItems: "center", marginVertical: -space.xs },
+	lines: { flex: 1, gap: space.xxs },
 }));

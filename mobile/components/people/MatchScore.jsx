@@ -1,5 +1,5 @@
 import { SCORE_WEIGHTS } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { Bar, Ring, Stack, Text } from "../ui";
 
@@ -52,7 +52,6 @@ export default function MatchScore({ score, parts }) {
 const rounded = (parts) => Object.fromEntries(PARTS.map((part) => [part, Math.round(parts[part])]));
 
 /** The score and its parts in words, for screen readers. */
-export const describeScore = (t, score, parts) =>
-	t("people.score.label", { ...rounded(parts), score });
+const describeScore = (t, score, parts) => t("people.score.label", { ...rounded(parts), score });
 
 const useStyles = makeStyles(() => ({ part: { flexGrow: 1, flexBasis: "40%" } }));

@@ -1,7 +1,6 @@
 import { CATALOGUE, payFieldOf } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
-import { formatWeekdays } from "../../utils/text/format";
-import { describeTrade, listLabels } from "../../utils/text/peopleText";
+import { useTranslation } from "../../src/locales/useTranslation";
+import { describeAvailability, describeTrade, listLabels } from "../../utils/text/peopleText";
 import { formatWage } from "../../utils/text/postText";
 import { Badge, Fact, Stack, Text } from "../ui";
 import Qualifications from "./Qualifications";
@@ -9,7 +8,6 @@ import Qualifications from "./Qualifications";
 /** What a seeker has put on a visible profile. */
 export default function ProfileDetails({ profile }) {
 	const { t } = useTranslation();
-	const when = [listLabels("trade.period", profile.periods), formatWeekdays(profile.availableDays)];
 	const { desiredPayType: payType, desiredPay } = profile;
 	const pay = { payType, [payFieldOf({ payType })]: desiredPay };
 
@@ -24,7 +22,7 @@ export default function ProfileDetails({ profile }) {
 				})}
 			</Stack>
 			<Stack gap="xs">
-				<Fact icon="calendar-outline">{when.filter(Boolean).join(" / ")}</Fact>
+				<Fact icon="calendar-outline">{describeAvailability(profile)}</Fact>
 				{desiredPay && (
 					<Fact icon="wallet-outline">{t("people.profile.wants", { pay: formatWage(pay) })}</Fact>
 				)}

@@ -1,21 +1,25 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { listLabels } from "../../utils/text/peopleText";
 import { Photo } from "../photos";
-import { Dialog, Fact, Panel, Stack } from "../ui";
+import { Dialog, Fact, Fold, Stack } from "../ui";
 import Experiences from "./Experiences";
 import ProfileDetails from "./ProfileDetails";
 import Qualifications from "./Qualifications";
 import Quote from "./Quote";
 import ResumeHeading from "./ResumeHeading";
 
-/** Shows the whole resume that was sent with an application. Other props go to the Dialog. */
-export default function SentResume({ application, ...dialog }) {
+/**
+ * Shows the whole resume that was sent with an application, beneath `children`. Other props go to
+ * the Dialog.
+ */
+export default function SentResume({ application, children, ...dialog }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { resume, note, profile, displayName } = application;
 	return (
 		<Dialog sheet title={t("people.resume.of", { name: displayName })} {...dialog}>
+			{children}
 			{resume.photoUrl && (
 				<Photo url={resume.photoUrl} label={displayName} icon="person" style={styles.portrait} />
 			)}
@@ -31,9 +35,9 @@ export default function SentResume({ application, ...dialog }) {
 				<Qualifications record={resume} certificates={resume.certifications} />
 			</Stack>
 			{profile && (
-				<Panel title={t("people.resume.profile")} icon="person">
+				<Fold label={t("people.resume.profile")} icon="person-outline">
 					<ProfileDetails profile={profile} />
-				</Panel>
+				</Fold>
 			)}
 		</Dialog>
 	);

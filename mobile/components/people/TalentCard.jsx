@@ -1,22 +1,15 @@
 import { CATALOGUE } from "@local-part-time-job/domain";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
-import { STATUS_HUES } from "../../utils/text/peopleText";
-import { Badge, Button } from "../ui";
+import { useTranslation } from "../../src/locales/useTranslation";
+import { describeAvailability, describeTrades, STATUS_HUES } from "../../utils/text/peopleText";
+import { Badge } from "../ui";
 import CandidateCard from "./CandidateCard";
-import ProfileDetails from "./ProfileDetails";
+import TalentAction, { hasTalentAction } from "./TalentAction";
 
 export const seekerIdOf = (talent) => talent.seekerId;
 
-const isInTheRunning = ({ applicationStatus, offerStatus }) =>
-	offerStatus === "accepted" || ["submitted", "reviewed", "hired"].includes(applicationStatus);
-
-/**
- * Shows a visible profile in Talent search or among a post's recommendations. `onOffer` adds a
- * button that sends an offer. If the seeker has already applied or accepted, a button calls
- * `onReview` to open the screen where the owner decides.
- */
-function TalentCard({ item: talent, onOffer, onReview }) {
+/** Shows a visible profile in Talent search or among a post's recommendations. */
+function TalentCard({ item: talent, onOpen, onOffer, onReview }) {
 	const { t } = useTranslation();
 	const { applicationStatus, offerStatus } = talent;
 	const badges = (applicationStatus || offerStatus) && (
@@ -39,34 +32,20 @@ function TalentCard({ item: talent, onOffer, onReview }) {
 			)}
 		</>
 	);
-	const review = isInTheRunning(talent) && (
-		<Button grow label={t("publishing.applicants")} onPress={onReview} />
-	);
-	const offer = onOffer && !offerStatus && (
-		<Button
-			grow
-			kind="quiet"
-			icon="paper-plane"
-			label={t("people.offer.action")}
-			onPress={() => onOffer(talent)}
-		/>
-	);
 	return (
 		<CandidateCard
 			candidate={talent}
 			hue={CATALOGUE[talent.categories[0]].hue}
 			badges={badges}
+			note={describeAvailability(talent)}
+			lines={[describeTrades(talent)]}
+			onPress={() => onOpen(talent.seekerId)}
 			actions={
-				(offer || review) && (
-					<>
-						{offer}
-						{review}
-					</>
+				hasTalentAction(talent, onOffer) && (
+					<TalentAction kind="quiet" {...{ talent, onOffer, onReview }} />
 				)
 			}
-		>
-			<ProfileDetails profile={talent} />
-		</CandidateCard>
+		/>
 	);
 }
 

@@ -1,58 +1,78 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
-import { formatHours } from "../../utils/text/format";
-import { formatWage, formatWorkDays } from "../../utils/text/postText";
-import PeriodBadge from "../posts/PeriodBadge";
-import { Badge, Card, Fact, Stack, Text } from "../ui";
-import PostActions from "./PostActions";
+import { useTranslation } from "../../src/locales/useTranslation";
+import { makeStyles } from "../../src/styles/theming";
+import { formatShift, formatWage } from "../../utils/text/postText";
 import StatusBadge, { STATUS_HUES } from "../posts/StatusBadge";
+import { Badge, Button, Card, Stack, Text } from "../ui";
 
-/** Shows one of the owner's posts on the dashboard, with its counts of applicants and hires. */
-function OwnPostCard({ item: post }) {
+/** Gives the one step that a post most needs, as a text's key, a screen and its params. */
+function nextStepOf({ id, status, held, applicantCount, newApplicantCount, hireCount }) {
+	if (status === "draft") return ["publishing.resumeDraft", "PostEditor", { id }];
+	if (held || applicantCount + newApplicantCount + hireCount > 0)
+		return ["publishing.applicants", "Applicants", { id }];
+	return status === "open"
+		? ["publishing.recommended", "Recommended", { id }]
+		: ["publishing.again", "PostEditor", { from: id }];
+}
+
+/**
+ * Shows one of the owner's posts on the dashboard, with its counts of applicants and hires.
+ * `showsShop` adds the shop's name, for a list that covers several shops.
+ */
+function OwnPostCard({ item: post, showsShop }) {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const navigation = useNavigation();
+	const [label, screen, params] = nextStepOf(post);
+	const isOpen = post.status === "open" && !post.held;
+	const actions = (
+		<>
+			{post.status !== "draft" && (
+				<Text variant="caption" tone="secondary" style={styles.progress}>
+					{t("publishing.applicantCount", { count: post.applicantCount })}
+					{"\n"}
+					{t("publishing.hired", { hired: post.hireCount, wanted: post.headcount })}
+				</Text>
+			)}
+			<Button
+				kind="quiet"
+				grow={post.status === "draft"}
+				label={t(label)}
+				onPress={() => navigation.navigate(screen, params)}
+			/>
+		</>
+	);
 	return (
 		<Card
 			testID="post"
 			hue={post.held ? "rose" : STATUS_HUES[post.status]}
 			onPress={() => navigation.navigate("PostDetail", { id: post.id })}
-			actions={<PostActions post={post} main={post.newApplicantCount > 0 ? "Applicants" : null} />}
+			actions={actions}
 		>
-			<Stack row wrap gap="xs">
-				<StatusBadge status={post.status} held={post.held} />
-				<PeriodBadge period={post.period} />
+			<Stack row wrap gap="xs" justify="space-between">
+				<Text variant="heading" numberOfLines={2}>
+					{post.title}
+				</Text>
+				{!isOpen && <StatusBadge status={post.status} held={post.held} />}
 				{post.newApplicantCount > 0 && (
 					<Badge
 						hue="amber"
-						icon="mail-unread"
 						label={t("publishing.newApplicants", { number: post.newApplicantCount })}
 					/>
 				)}
 			</Stack>
-			<Stack gap="xxs">
-				<Text variant="heading" numberOfLines={2}>
-					{post.title}
-				</Text>
-				<Text variant="caption" tone="secondary">
-					{post.shopName} · {formatWage(post)}
-				</Text>
-				<Text variant="caption" tone="secondary">
-					{formatWorkDays(post)} {formatHours(post)}
-				</Text>
-			</Stack>
-			{post.status !== "draft" && (
-				<Stack row wrap>
-					<Fact strong={post.applicantCount > 0} icon="people">
-						{t("publishing.applicantCount", { count: post.applicantCount })}
-					</Fact>
-					<Fact icon="checkmark-circle">
-						{t("publishing.hired", { hired: post.hireCount, wanted: post.headcount })}
-					</Fact>
-				</Stack>
-			)}
+			<Text variant="caption" tone="secondary" style={styles.terms}>
+				{showsShop && `${post.shopName}\n`}
+				{formatShift(post)} · {formatWage(post)}
+			</Text>
 		</Card>
 	);
 }
 
 export default memo(OwnPostCard);
+
+const useStyles = makeStyles(({ space }) => ({
+	terms: { marginVertical: -space.xs },
+	progress: { flexGrow: 1, paddingLeft: space.xs },
+}));

@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
-import { useToday } from "../../hooks/shifts/useShifts";
-import { STAGE_HUES } from "../../utils/text/shiftText";
-import { Badge, Button, IconButton, Panel, Row, Stack, Text } from "../ui";
-import ShiftCard from "./ShiftCard";
+import { useNow, useToday } from "../../hooks/shifts/useShifts";
+import { useTranslation } from "../../src/locales/useTranslation";
+import { makeStyles } from "../../src/styles/theming";
+import { formatHours } from "../../utils/text/format";
+import { describeStage, STAGE_HUES, workerNameOf } from "../../utils/text/shiftText";
+import { Badge, Button, IconButton, Panel, Stack, Tappable, Text } from "../ui";
+import { ownerActionFor } from "./OwnerActions";
 
 function Heading({ total, shopId }) {
 	const { t } = useTranslation();
@@ -31,23 +33,48 @@ function Heading({ total, shopId }) {
 	);
 }
 
+/** Shows one of today's shifts, and beneath it the next action if it waits for the owner. */
+function TodayRow({ shift, showsShop }) {
+	useTranslation();
+	const styles = useStyles();
+	const navigation = useNavigation();
+	const now = useNow();
+	const time = formatHours({ ...shift, ...shift.worked });
+	// Hours that the worker has proposed are agreed on the shift's own screen, which shows them.
+	const action = !shift.proposal && ownerActionFor(shift, now);
+	return (
+		<>
+			<Tappable
+				testID="shift"
+				onPress={() => navigation.navigate("Shift", { id: shift.id })}
+				style={styles.row}
+			>
+				<Stack gap="xxs" style={styles.who}>
+					<Text variant="label">{workerNameOf(shift)}</Text>
+					<Text variant="caption" tone="secondary">
+						{showsShop ? `${time} · ${shift.terms.shopName}` : time}
+					</Text>
+				</Stack>
+				<Badge {...describeStage(shift, now)} />
+			</Tappable>
+			{action}
+		</>
+	);
+}
+
 /**
  * Shows today's shifts at all shops, at the top of the dashboard. It is not drawn for an owner who
  * has hired nobody.
  */
 export default function TodayPanel() {
 	const { t } = useTranslation();
-	const navigation = useNavigation();
 	const { data: day } = useToday();
 	if (!day?.hasStaff) return null;
 	const counts = Object.entries(day.counts).filter(([, count]) => count > 0);
 	const total = counts.reduce((sum, [, count]) => sum + count, 0);
-	const waiting = [
-		["gaps", "megaphone-outline", day.laterGaps],
-		["unsettled", "create-outline", day.unsettled],
-	].filter(([, , count]) => count > 0);
+	const isManyShops = day.items.some(({ shopId }) => shopId !== day.items[0].shopId);
 	return (
-		<Stack gap="sm">
+		<Stack gap="xs">
 			<Heading total={total} shopId={day.items[0]?.shopId} />
 			{total > day.items.length && (
 				<Stack row wrap gap="xs">
@@ -60,21 +87,19 @@ export default function TodayPanel() {
 					))}
 				</Stack>
 			)}
-			{day.items.map((shift) => (
-				<ShiftCard key={shift.id} item={shift} />
-			))}
-			{waiting.length > 0 && (
-				<Panel>
-					{waiting.map(([view, icon, count]) => (
-						<Row
-							key={view}
-							icon={icon}
-							label={t(`shifts.waiting.${view}`, { count })}
-							onPress={() => navigation.navigate("Shifts", { view })}
-						/>
+			{day.items.length > 0 && (
+				<Panel gap="sm">
+					{day.items.map((shift) => (
+						<TodayRow key={shift.id} shift={shift} showsShop={isManyShops} />
 					))}
 				</Panel>
 			)}
 		</Stack>
 	);
 }
+
+const useStyles = makeStyles(({ space, type }) => ({
+	row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
+	// With large text on a narrow phone, the badge moves to a line of its own.
+	who: { flexGrow: 1, flexShrink: 1, flexBasis: 7 * type.caption.fontSize },
+}));

@@ -18,6 +18,7 @@ export { default as DoubleTapShield } from "./DoubleTapShield";
 export { default as EmptyState } from "./EmptyState";
 export { default as Fab } from "./Fab";
 export { default as Fact } from "./Fact";
+export { default as Fold } from "./Fold";
 export { default as HeroFigure } from "./HeroFigure";
 export { View } from "./host";
 export { default as Icon } from "./Icon";

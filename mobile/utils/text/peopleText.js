@@ -6,9 +6,10 @@ import {
 	formatDistance,
 	formatKorean,
 	koreanDate,
+	PERIODS,
 } from "@local-part-time-job/domain";
-import i18n from "../../src/locales/i18n";
-import { formatDate, formatMonths, formatWhen } from "./format";
+import { t } from "../../src/locales/i18n";
+import { formatDate, formatMonths, formatWeekdays, formatWhen } from "./format";
 
 export const STATUS_HUES = {
 	submitted: "amber",
@@ -54,10 +55,10 @@ function formatDeadline(expiresAt) {
 /** Says by when an offer must be answered, or otherwise when the application or offer was sent. */
 export function formatDateline({ application, offer }) {
 	if (offer?.status === "sent")
-		return i18n.t("people.mine.answerBy", { when: formatDeadline(offer.expiresAt) });
+		return t("people.mine.answerBy", { when: formatDeadline(offer.expiresAt) });
 	return application
-		? i18n.t("people.mine.appliedOn", { when: formatWhen(application.createdAt) })
-		: offer && i18n.t("people.mine.offeredOn", { when: formatWhen(offer.createdAt) });
+		? t("people.mine.appliedOn", { when: formatWhen(application.createdAt) })
+		: offer && t("people.mine.offeredOn", { when: formatWhen(offer.createdAt) });
 }
 
 /**
@@ -66,27 +67,41 @@ export function formatDateline({ application, offer }) {
  */
 export const appliedLook = (status) =>
 	status === "withdrawn" || status === "hired"
-		? { label: i18n.t(`people.status.${status}`) }
-		: { label: i18n.t("people.apply.applied"), icon: "checkmark-circle" };
+		? { label: t(`people.status.${status}`) }
+		: { label: t("people.apply.applied"), icon: "checkmark-circle" };
 
-export const listLabels = (prefix, ids) => ids.map((id) => i18n.t(`${prefix}.${id}`)).join(" · ");
+export const listLabels = (prefix, ids) => ids.map((id) => t(`${prefix}.${id}`)).join(" · ");
 
 /** One of a profile's categories, with its experience if any: "카페 1년 6개월". */
 export function describeTrade({ experienceMonths }, category) {
-	const name = i18n.t(`trade.category.${category}`);
+	const name = t(`trade.category.${category}`);
 	return experienceMonths[category] ? `${name} ${formatMonths(experienceMonths[category])}` : name;
 }
+
+export const describeTrades = (profile) =>
+	profile.categories.map((category) => describeTrade(profile, category)).join(" · ");
+
+/** Says when a seeker can work: the periods, and then the weekdays. */
+export const describeAvailability = ({ periods, availableDays }) =>
+	[
+		periods.length < PERIODS.length
+			? listLabels("trade.period", periods)
+			: t("people.profile.anyPeriod"),
+		formatWeekdays(availableDays),
+	]
+		.filter(Boolean)
+		.join(" · ");
 
 /**
  * Returns the official name of a catalogue id. Anything else was typed by the seeker, and is kept.
  */
 export const certificateName = (certificate) =>
-	CERTIFICATES.includes(certificate) ? i18n.t(`trade.certificate.${certificate}`) : certificate;
+	CERTIFICATES.includes(certificate) ? t(`trade.certificate.${certificate}`) : certificate;
 
 /**
  * A seeker's home is stored only to about 500 m, so its distance is rounded and marked as rough.
  */
 export const formatRoughDistance = (metres) =>
-	i18n.t("people.about", {
+	t("people.about", {
 		distance: formatDistance(Math.max(100, Math.round(metres / 100) * 100)),
 	});

@@ -1,8 +1,8 @@
 import { BUYER_CHECKS } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useAction } from "../../../hooks/shared/useAction";
 import { setListingCheck } from "../../../services/listingService";
-import { CheckRow, Panel } from "../../ui";
+import { useTranslation } from "../../../src/locales/useTranslation";
+import { CheckRow, Fold, Panel } from "../../ui";
 
 function Item({ listing, item }) {
 	const { t } = useTranslation();
@@ -26,10 +26,12 @@ export default function BuyerChecklist({ listing }) {
 	);
 	const done = items.filter((item) => listing.checks.includes(item)).length;
 	return (
-		<Panel icon="checkmark-done" title={t("listings.checklist", { done, total: items.length })}>
-			{items.map((item) => (
-				<Item key={item} listing={listing} item={item} />
-			))}
+		<Panel>
+			<Fold icon="checkmark-done" label={t("listings.checklist", { done, total: items.length })}>
+				{items.map((item) => (
+					<Item key={item} listing={listing} item={item} />
+				))}
+			</Fold>
 		</Panel>
 	);
 }

@@ -1,18 +1,11 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { useUser } from "../../../src/stores/useSessionStore";
 import { listingFacts } from "../../../utils/text/listingText";
-import { LabelledValue, Panel } from "../../ui";
+import { Fold, LabelledValue, Panel } from "../../ui";
 import LeaseActRegion from "./LeaseActRegion";
 
-const SUMS = [
-	"cashOnDayOne",
-	"monthlyFixedCost",
-	"rentPerPyeong",
-	"paybackMonths",
-	"keyMoneyWithholding",
-	"brokerFeeCap",
-	"convertedDeposit",
-];
+const MAIN_SUMS = ["cashOnDayOne", "monthlyFixedCost", "paybackMonths"];
+const OTHER_SUMS = ["rentPerPyeong", "keyMoneyWithholding", "brokerFeeCap", "convertedDeposit"];
 
 export default function BuyerSums({ listing }) {
 	const { t } = useTranslation();
@@ -23,18 +16,23 @@ export default function BuyerSums({ listing }) {
 		name === "monthlyFixedCost" && listing.maintenanceFee === null
 			? t("listings.sum.noMaintenanceFee", { context: isMine ? "mine" : undefined })
 			: t(`listings.sumHint.${name}`, { context: listing.dealType, defaultValue: "" });
+	const line = ({ name, label, value }) => (
+		<LabelledValue
+			key={name}
+			label={label}
+			value={value}
+			strong={name === MAIN_SUMS[0]}
+			hint={hintOf(name)}
+		/>
+	);
+	const others = listingFacts(listing, OTHER_SUMS);
 	return (
 		<Panel icon="calculator" title={t("listings.sum.title")}>
-			{listingFacts(listing, SUMS).map(({ name, label, value }) => (
-				<LabelledValue
-					key={name}
-					label={label}
-					value={value}
-					strong={name === SUMS[0]}
-					hint={hintOf(name)}
-				/>
-			))}
-			{statesLease && <LeaseActRegion listing={listing} />}
+			{listingFacts(listing, MAIN_SUMS).map(line)}
+			<Fold label={t(statesLease ? "listings.sum.moreWithLease" : "listings.sum.more")}>
+				{others.map(line)}
+				{statesLease && <LeaseActRegion listing={listing} />}
+			</Fold>
 		</Panel>
 	);
 }

@@ -1,6 +1,6 @@
 import { koreanDate } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useOrigin } from "../../../hooks/map/useOrigin";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatDate } from "../../../utils/text/format";
 import { formatMoney, priceParts } from "../../../utils/text/listingText";
 import { Gallery } from "../../photos";
@@ -16,7 +16,7 @@ export default function ListingHeading({ listing }) {
 		<>
 			{listing.photoUrls.length > 0 && <Gallery urls={listing.photoUrls} />}
 			<Stack gap="sm">
-				<ListingBadges listing={listing} />
+				<ListingBadges whole listing={listing} />
 				<Text role="heading" variant="title">
 					{listing.title}
 				</Text>

@@ -1,11 +1,9 @@
 import { postFromTemplate, TEMPLATES, VENUES } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { formatHours } from "../../../utils/text/format";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { categoryOptions, PERIOD_HUES } from "../../../utils/text/options";
-import { formatWorkDays } from "../../../utils/text/postText";
-import PeriodBadge from "../../posts/PeriodBadge";
-import { Card, Chips, Fact, Stack, Text } from "../../ui";
+import { formatShift } from "../../../utils/text/postText";
+import { Card, Chips, Stack, Text } from "../../ui";
 import ShopField from "./ShopField";
 
 export default function TemplateStep({ editor }) {
@@ -41,12 +39,9 @@ export default function TemplateStep({ editor }) {
 							onPress={() => editor.applyTemplate(category, template)}
 						>
 							<Text variant="heading">{post.title}</Text>
-							<Stack row wrap gap="sm">
-								<PeriodBadge period={post.period} />
-								<Fact icon="time-outline">
-									{formatWorkDays(post)} {formatHours(post)}
-								</Fact>
-							</Stack>
+							<Text variant="caption" tone="secondary">
+								{t(`trade.period.${post.period}`)} · {formatShift(post)}
+							</Text>
 						</Card>
 					);
 				})}

@@ -1,28 +1,27 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useApplicantCounts, useApplicants } from "../../../hooks/applications/useApplicants";
+import { useOpenedRow } from "../../../hooks/talent/useOpenedRow";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import HireDialog from "../../hires/HireDialog";
 import ApplicantCard from "../../people/ApplicantCard";
-import ApplicantChoices from "../../people/ApplicantChoices";
+import { ApplicantOrder, StandingChips, totalOf } from "../../people/ApplicantChoices";
 import ApplicantSheet from "../../people/ApplicantSheet";
 import { QueryList } from "../../shared";
-import { Badge, Button, Deferred, EmptyState, Pills, Screen, Stack, Text } from "../../ui";
+import { Button, Deferred, EmptyState, Pills, Screen, SharedWindow, Stack, Text } from "../../ui";
 
 function Progress({ counts }) {
 	const { t } = useTranslation();
 	return (
-		<Stack row wrap gap="sm" justify="space-between">
-			<Text variant="label">{counts.post.title}</Text>
-			{counts.post.deleted ? (
-				<Badge icon="trash" label={t("people.applicants.postDeleted")} />
-			) : (
-				<Badge
-					icon="people"
-					hue={counts.hired >= counts.headcount ? "green" : "slate"}
-					label={t("people.applicants.progress", counts)}
-				/>
-			)}
+		<Stack grow gap="xxs">
+			<Text variant="label" numberOfLines={2}>
+				{counts.post.title}
+			</Text>
+			<Text variant="caption" tone="secondary">
+				{counts.post.deleted
+					? t("people.applicants.postDeleted")
+					: t("people.applicants.progress", counts)}
+			</Text>
 		</Stack>
 	);
 }
@@ -46,32 +45,38 @@ function Nobody({ title, openPostId }) {
  * The dialogs are kept here and not in the cards, because a decision can remove its card from a
  * filtered list.
  */
-function People({ postId, shopId, isOffers }) {
+function People({ postId, shopId, counts, isOffers, standing, onFilter }) {
 	const { t } = useTranslation();
-	const [view, setView] = useState({ sort: "time", standing: null });
-	const [opened, setOpened] = useState(null);
+	const [sort, setSort] = useState("time");
 	const [hiring, setHiring] = useState(null);
-	const cards = useApplicants({ postId, shopId, ...(isOffers ? { via: "offer" } : view) });
-	const { data: counts } = useApplicantCounts({ postId, shopId });
+	const view = isOffers ? { via: "offer" } : { sort, standing };
+	const cards = useApplicants({ postId, shopId, ...view });
+	const [opened, open] = useOpenedRow(cards.data, "id");
 	const rowProps = useMemo(
-		() => ({ showsPost: !postId, onOpen: setOpened, onHire: setHiring }),
-		[postId],
+		() => ({ showsPost: !postId, onOpen: open, onHire: setHiring }),
+		[postId, open],
 	);
+	const closeDialog = () => {
+		open(null);
+		setHiring(null);
+	};
 
 	const header = counts && (
 		<Stack gap="xs">
-			{counts.post && <Progress counts={counts} />}
+			{counts.post && (
+				<Stack row gap="sm">
+					<Progress counts={counts} />
+					{!isOffers && totalOf(counts.byStanding) > 1 && (
+						<ApplicantOrder value={sort} onChange={setSort} />
+					)}
+				</Stack>
+			)}
 			{!isOffers && (
-				<ApplicantChoices
-					byStanding={counts.byStanding}
-					canSort={Boolean(postId)}
-					view={view}
-					onChange={setView}
-				/>
+				<StandingChips byStanding={counts.byStanding} value={standing} onChange={onFilter} />
 			)}
 		</Stack>
 	);
-	const nobody = view.standing ? "noneWithStatus" : "empty";
+	const nobody = standing ? "noneWithStatus" : "empty";
 	const empty = (
 		<Nobody
 			title={t(`people.applicants.${isOffers ? "noOffers" : nobody}`)}
@@ -86,35 +91,60 @@ function People({ postId, shopId, isOffers }) {
 				initialNumToRender={3}
 				{...{ rowProps, header, empty }}
 			/>
-			{opened && <ApplicantSheet card={opened} onClose={() => setOpened(null)} />}
-			{hiring && <HireDialog card={hiring} onClose={() => setHiring(null)} />}
+			{(hiring || opened) && (
+				<SharedWindow>
+					{hiring ? (
+						<HireDialog card={hiring} onClose={closeDialog} />
+					) : (
+						<ApplicantSheet card={opened} onHire={setHiring} onClose={closeDialog} />
+					)}
+				</SharedWindow>
+			)}
 		</>
 	);
 }
 
 /**
  * Lists the applicants of the post `id`, of the shop `shopId`, or with neither param of all the
- * owner's shops. The `list` param lets a notice open the list of offers.
+ * owner's shops. The `list` param lets a notice open the list of offers, and `standing` lets the
+ * dashboard open on those who wait.
  */
 export default function Applicants({ navigation, route }) {
 	const { t } = useTranslation();
-	const { id, shopId, list } = route.params ?? {};
+	const { id, shopId, list, standing } = route.params ?? {};
+	const { data: counts } = useApplicantCounts({ postId: id, shopId });
 	const isOffers = list === "offers";
 	const lists = (
 		<Pills
 			label={t("people.applicants.title")}
 			options={[
-				{ value: "applicants", label: t("people.applicants.title"), icon: "document-text" },
-				{ value: "offers", label: t("people.applicants.sentOffers"), icon: "paper-plane" },
+				{ value: "applicants", label: t("people.applicants.title") },
+				{ value: "offers", label: t("people.applicants.sentOffers") },
 			]}
 			value={isOffers ? "offers" : "applicants"}
 			onChange={(chosen) => navigation.setParams({ list: chosen })}
 		/>
 	);
+	const matches = counts?.post?.status === "open" && (
+		<Button
+			kind="link"
+			label={t("publishing.recommended")}
+			onPress={() => navigation.navigate("Recommended", { id }, { pop: true })}
+		/>
+	);
 	return (
-		<Screen title={t(id ? "people.applicants.title" : "people.applicants.all")} top={lists}>
+		<Screen
+			title={t(id ? "people.applicants.title" : "people.applicants.all")}
+			actions={matches}
+			top={lists}
+		>
 			<Deferred>
-				<People key={id} postId={id} shopId={shopId} isOffers={isOffers} />
+				<People
+					key={id}
+					postId={id}
+					{...{ shopId, counts, isOffers, standing }}
+					onFilter={(chosen) => navigation.setParams({ standing: chosen ?? undefined })}
+				/>
 			</Deferred>
 		</Screen>
 	);

@@ -1,9 +1,9 @@
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { usePastHires, useSavedCandidates } from "../../../hooks/hiring/useCandidates";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { optionsOf } from "../../../utils/text/options";
-import NoteDialog from "../../hiring/NoteDialog";
 import RehireCard from "../../hiring/RehireCard";
+import RehireMenu from "../../hiring/RehireMenu";
 import OfferDialog from "../../people/OfferDialog";
 import { QueryList } from "../../shared";
 import { Button, EmptyState, Pills, Screen } from "../../ui";
@@ -29,7 +29,7 @@ export default function HireAgain({ navigation, route }) {
 	const lists = { hired: usePastHires(), saved: useSavedCandidates() };
 	const [list, showList] = useState("hired");
 	const [picked, setPicked] = useState([]);
-	const [noted, setNoted] = useState(null);
+	const [opened, open] = useState(null);
 	const [isOffering, setOffering] = useState(false);
 	const seekers = stillListed(picked, lists);
 	const hasAnyone = seekers.length > 0 || lists[list].data?.length > 0;
@@ -37,9 +37,9 @@ export default function HireAgain({ navigation, route }) {
 		() => ({
 			picked,
 			onPick: (item) => setPicked(toggled(picked, item.seekerId)),
-			onNote: setNoted,
+			onMore: open,
 		}),
-		[picked, setPicked, setNoted],
+		[picked, setPicked, open],
 	);
 
 	return (
@@ -88,7 +88,7 @@ export default function HireAgain({ navigation, route }) {
 					</EmptyState>
 				}
 			/>
-			{noted && <NoteDialog candidate={noted} onClose={() => setNoted(null)} />}
+			{opened && <RehireMenu candidate={opened} onClose={() => open(null)} />}
 			{isOffering && seekers.length > 0 && (
 				<OfferDialog
 					seekers={seekers}

@@ -1,12 +1,14 @@
 import { DEFAULT_RADIUS_KM, RECOMMENDATION_COUNT } from "@local-part-time-job/domain";
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { usePost } from "../../../hooks/posts/usePosts";
+import { useOpenedRow } from "../../../hooks/talent/useOpenedRow";
 import { useRecommendations } from "../../../hooks/talent/useTalent";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import OfferDialog from "../../people/OfferDialog";
 import TalentCard, { seekerIdOf } from "../../people/TalentCard";
+import TalentSheet from "../../people/TalentSheet";
 import { QueryList, RadiusPills, WiderRadiusButton } from "../../shared";
-import { Banner, Button, EmptyState, Screen, Stack, Text } from "../../ui";
+import { Banner, Button, EmptyState, Screen, SharedWindow, Stack, Text } from "../../ui";
 
 /** How many of the best matches one tap offers the post to. */
 const BATCH_SIZE = 5;
@@ -18,14 +20,23 @@ export default function Recommended({ navigation, route }) {
 	const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
 	const [offeredTo, setOfferedTo] = useState(null);
 	const matches = useRecommendations(id, radiusKm);
+	const [opened, open] = useOpenedRow(matches.data, "seekerId");
 	const isOpen = post?.status === "open";
 	const rowProps = useMemo(
 		() => ({
 			onOffer: isOpen ? (match) => setOfferedTo([match]) : undefined,
-			onReview: () => navigation.navigate("Applicants", { id }, { pop: true }),
+			onOpen: open,
+			onReview() {
+				open(null);
+				navigation.navigate("Applicants", { id }, { pop: true });
+			},
 		}),
-		[isOpen, navigation, id],
+		[isOpen, navigation, id, open],
 	);
+	const closeDialog = () => {
+		open(null);
+		setOfferedTo(null);
+	};
 	const batch = (matches.data ?? [])
 		.filter((match) => !match.offerStatus && !match.applicationStatus)
 		.slice(0, BATCH_SIZE);
@@ -71,14 +82,20 @@ export default function Recommended({ navigation, route }) {
 			<QueryList
 				query={matches}
 				row={TalentCard}
-				initialNumToRender={2}
+				initialNumToRender={3}
 				rowProps={rowProps}
 				keyOf={seekerIdOf}
 				header={header}
 				empty={empty}
 			/>
-			{offeredTo && (
-				<OfferDialog seekers={offeredTo} postId={id} onClose={() => setOfferedTo(null)} />
+			{(offeredTo || opened) && (
+				<SharedWindow>
+					{offeredTo ? (
+						<OfferDialog seekers={offeredTo} postId={id} onClose={closeDialog} />
+					) : (
+						<TalentSheet talent={opened} {...rowProps} onClose={closeDialog} />
+					)}
+				</SharedWindow>
 			)}
 		</Screen>
 	);

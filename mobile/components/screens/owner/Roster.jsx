@@ -1,8 +1,8 @@
 import { addDays, daysBetween } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useShifts, useStaff } from "../../../hooks/shifts/useShifts";
 import { useMyShops } from "../../../hooks/shops/useShops";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatDate, today } from "../../../utils/text/format";
 import { QueryList } from "../../shared";
 import DialogButton from "../../shifts/DialogButton";
@@ -11,7 +11,7 @@ import ShiftCard from "../../shifts/ShiftCard";
 import ShopFilter from "../../shifts/ShopFilter";
 import Stepping from "../../shifts/Stepping";
 import WeekStrip from "../../shifts/WeekStrip";
-import { EmptyState, Fab, Screen } from "../../ui";
+import { EmptyState, Screen } from "../../ui";
 
 const WEEK = 7;
 
@@ -39,21 +39,22 @@ export default function Roster() {
 			<WeekStrip {...{ from, shopId, date }} onChoose={setDate} />
 		</>
 	);
+	const footer = staff.length > 0 && (
+		<DialogButton
+			grow
+			icon="add"
+			label={t("shifts.add.action")}
+			dialog={(close) => <AddDialog hires={staff} date={date} onClose={close} />}
+		/>
+	);
 	return (
-		<Screen title={t("shifts.roster.title")}>
+		<Screen title={t("shifts.roster.title")} footer={footer}>
 			<QueryList
 				query={shifts}
 				row={ShiftCard}
 				header={header}
 				empty={<EmptyState icon="calendar-outline" title={t("shifts.empty.day")} />}
 			/>
-			{staff.length > 0 && (
-				<DialogButton
-					as={Fab}
-					label={t("shifts.add.action")}
-					dialog={(close) => <AddDialog hires={staff} date={date} onClose={close} />}
-				/>
-			)}
 		</Screen>
 	);
 }

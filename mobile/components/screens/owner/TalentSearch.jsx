@@ -1,18 +1,20 @@
 import { DEFAULT_RADIUS_KM } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useMyShops } from "../../../hooks/shops/useShops";
+import { useOpenedRow } from "../../../hooks/talent/useOpenedRow";
 import { useTalent } from "../../../hooks/talent/useTalent";
 import { useTalentFilters } from "../../../hooks/talent/useTalentFilters";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { categoryOptions } from "../../../utils/text/options";
 import OfferDialog from "../../people/OfferDialog";
 import TalentCard, { seekerIdOf } from "../../people/TalentCard";
 import TalentFilters from "../../people/TalentFilters";
+import TalentSheet from "../../people/TalentSheet";
 import NoShop from "../../shops/NoShop";
 import { QueryList, QueryScreen, RadiusPills, WiderRadiusButton } from "../../shared";
 import ShopChoice from "../../shops/ShopChoice";
-import { Button, Chips, EmptyState, IconButton, Screen } from "../../ui";
+import { Button, Chips, EmptyState, IconButton, Screen, SharedWindow } from "../../ui";
 
 function AroundShop({ shops, shop }) {
 	const { t } = useTranslation();
@@ -22,19 +24,21 @@ function AroundShop({ shops, shop }) {
 	const [isFiltering, setFiltering] = useState(false);
 	const [offeredTo, setOfferedTo] = useState(null);
 	const talent = useTalent({ shopId: shop.id, radiusKm, ...filters.values });
-	const rowProps = useMemo(() => ({ onOffer: setOfferedTo }), []);
+	const [opened, open] = useOpenedRow(talent.data, "seekerId");
+	const rowProps = useMemo(() => ({ onOpen: open, onOffer: setOfferedTo }), [open]);
+	const closeDialog = () => {
+		open(null);
+		setOfferedTo(null);
+	};
 
 	const top = (
-		<>
-			<Chips
-				scroll
-				label={t("people.fields.categories")}
-				options={categoryOptions()}
-				value={filters.values.category}
-				onChange={(category) => filters.change({ category })}
-			/>
-			<RadiusPills value={radiusKm} onChange={setRadiusKm} />
-		</>
+		<Chips
+			scroll
+			label={t("people.fields.categories")}
+			options={categoryOptions()}
+			value={filters.values.category}
+			onChange={(category) => filters.change({ category })}
+		/>
 	);
 	const choose = (shopId) => navigation.setParams({ shopId });
 	const empty = (
@@ -66,15 +70,26 @@ function AroundShop({ shops, shop }) {
 			<QueryList
 				query={talent}
 				row={TalentCard}
-				initialNumToRender={2}
+				initialNumToRender={3}
 				rowProps={rowProps}
 				keyOf={seekerIdOf}
-				header={<ShopChoice label={t("people.search.shop")} chosen={{ shops, shop, choose }} />}
+				header={
+					<>
+						<ShopChoice label={t("people.search.shop")} chosen={{ shops, shop, choose }} />
+						<RadiusPills value={radiusKm} onChange={setRadiusKm} />
+					</>
+				}
 				empty={empty}
 			/>
 			{isFiltering && <TalentFilters filters={filters} onClose={() => setFiltering(false)} />}
-			{offeredTo && (
-				<OfferDialog seekers={[offeredTo]} shopId={shop.id} onClose={() => setOfferedTo(null)} />
+			{(offeredTo || opened) && (
+				<SharedWindow>
+					{offeredTo ? (
+						<OfferDialog seekers={[offeredTo]} shopId={shop.id} onClose={closeDialog} />
+					) : (
+						<TalentSheet talent={opened} onOffer={setOfferedTo} onClose={closeDialog} />
+					)}
+				</SharedWindow>
 			)}
 		</Screen>
 	);

@@ -1,0 +1,17 @@
+import { Dialog } from "../ui";
+import CandidateSummary from "./CandidateSummary";
+import ProfileDetails from "./ProfileDetails";
+import TalentAction, { hasTalentAction } from "./TalentAction";
+
+/** Shows the whole of a visible profile, with the same action as its card. */
+export default function TalentSheet({ talent, onOffer, onReview, onClose }) {
+	const footer = hasTalentAction(talent, onOffer) && (
+		<TalentAction {...{ talent, onOffer, onReview }} />
+	);
+	return (
+		<Dialog sheet title={talent.displayName} footer={footer} onClose={onClose}>
+			<CandidateSummary candidate={talent} />
+			<ProfileDetails profile={talent} />
+		</Dialog>
+	);
+}
