@@ -17,6 +17,12 @@ const project = (platform) => ({
 		"<rootDir>/tests/support/backgroundModules.js",
 	],
 	setupFilesAfterEnv: ["<rootDir>/tests/support/eachTest.js"],
+	transform: {
+		"/node_modules/react-native-reanimated/.*\\.[jt]sx?$": [
+			"<rootDir>/tests/support/lazyTransformer.js",
+			{ platform },
+		],
+	},
 	transformIgnorePatterns: [
 		`/node_modules/(?!(${UNCOMPILED}))`,
 		"/node_modules/react-native-reanimated/plugin/",
@@ -28,7 +34,7 @@ module.exports = {
 	projects: [project("ios"), project("android")],
 	globalSetup: "<rootDir>/tests/support/startServer.js",
 	globalTeardown: "<rootDir>/tests/support/stopServer.js",
-	maxWorkers: Math.min(3, require("node:os").availableParallelism()),
+	maxWorkers: Math.min(4, require("node:os").availableParallelism()),
 	workerIdleMemoryLimit: "1500MB",
 	testTimeout: 180_000,
 };
