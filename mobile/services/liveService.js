@@ -6,6 +6,7 @@ import { useHistoryStore } from "../src/stores/useHistoryStore";
 import { useLiveStore } from "../src/stores/useLiveStore";
 import { useOutboxStore } from "../src/stores/useOutboxStore";
 import { onUserLeft } from "../src/stores/useSessionStore";
+import { dropFiles, dropFilesExcept } from "../utils/device/unsentFiles";
 import { gathered } from "../utils/timing/gathered";
 import { createChatClient } from "./chat/chatClient";
 import { createConnection } from "./chat/connection";
@@ -17,6 +18,14 @@ import { fetchMessages, uploadChatPhoto } from "./threadService";
 const GATHER_MS = 150;
 
 const listeners = new Set();
+
+const photosIn = ({ unsent }) => unsent.flatMap(({ photo }) => photo?.uri ?? []);
+
+// A photo's file goes when its message is sent or deleted, and when the user signs out.
+useOutboxStore.subscribe((now, before) => {
+	const gone = photosIn(before).filter((uri) => !photosIn(now).includes(uri));
+	if (gone.length > 0) dropFiles(gone);
+});
 
 /**
  * Calls `handler(event, payload)` for each new message or notice. It returns a function that
@@ -86,6 +95,8 @@ export function goLive(token) {
 		chat.stop,
 	];
 	useLiveStore.setState({ chat });
+	// An earlier user, or a page that was closed at the wrong moment, may have left files behind.
+	dropFilesExcept(photosIn(useOutboxStore.getState()));
 	followNetwork();
 
 	return () => {

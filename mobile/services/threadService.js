@@ -1,5 +1,6 @@
 import { t } from "../src/locales/i18n";
 import { showToast } from "../src/stores/useToastStore";
+import { openFile } from "../utils/device/unsentFiles";
 import { api, ApiError } from "./httpClient";
 import { uploadPhoto } from "./photoService";
 
@@ -21,7 +22,7 @@ export const endThread = (id) => api.post(`/threads/${id}/end`);
 /** Resolves to the uploaded photo's URL, or to null if the photo can never be uploaded. */
 export async function uploadChatPhoto(asset) {
 	try {
-		return await uploadPhoto(asset, "chat", () => {});
+		return await uploadPhoto({ ...asset, uri: await openFile(asset.uri) }, "chat", () => {});
 	} catch (error) {
 		const isRefusal = error instanceof ApiError;
 		if (isRefusal && ![413, 422].includes(error.status)) throw error;

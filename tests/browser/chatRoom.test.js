@@ -4,7 +4,7 @@ import { addDays, koreanDate } from "@local-part-time-job/domain";
 import sharp from "sharp";
 import { suspendAccount, takeDown } from "../../server/features/moderation/operator.js";
 import { makeChat, sayOnce, until } from "../support/chat.js";
-import { makeResume } from "../support/fixtures.js";
+import { makeResume, TINY_IMAGE } from "../support/fixtures.js";
 import { control, see, startBrowserRun, tap } from "./support/browser.js";
 import { survey, textsIn } from "./support/survey.js";
 
@@ -105,6 +105,45 @@ test("a room with a photo, links and an appointment, then a hire", async () => {
 		see(page, t("chat.hire.active")).then(() => see(page, "그날 봬요!")),
 	);
 });
+
+test(
+	"a photo that is not yet uploaded outlasts a reload, and leaves the device once sent",
+	{ timeout: 120_000 },
+	async (t) => {
+		const { owner, seeker, path, room } = await startChat();
+		const page = await run.open({ as: seeker, path });
+		const filesKept = () =>
+			page.evaluate(async () => {
+				const done = (request) => new Promise((resolve) => (request.onsuccess = resolve));
+				const { target } = await done(indexedDB.open("unsent-files"));
+				return (await done(target.result.transaction("files").objectStore("files").count())).target
+					.result;
+			});
+		// An upload that is never let through stands for a slow link.
+		await page.route("**/api/photos", () => {});
+		await tap(page, ko("chat.attach.title"));
+		const choosing = page.waitForEvent("filechooser");
+		await tap(page, ko("chat.attach.library"));
+		await (
+			await choosing
+		).setFiles({ name: "door.png", mimeType: "image/png", buffer: TINY_IMAGE });
+		await see(page, ko("chat.state.sending"));
+
+		await page.reload();
+		await page.waitForFunction(() => document.querySelector("img[src^='blob:']")?.naturalWidth > 0);
+		assert.equal(await filesKept(), 1);
+		await page.unrouteAll({ behavior: "ignoreErrors" });
+		await page.reload();
+		await see(page, ko("chat.state.sent"));
+		const { items } = await owner.get(`${room}/messages`);
+		assert.deepEqual(
+			items.map(({ photoUrl }) => Boolean(photoUrl)),
+			[true],
+		);
+		await until(async () => (await filesKept()) === 0, t.signal);
+		await page.context().close();
+	},
+);
 
 test("an open room follows a take-down and a suspension", async () => {
 	const { owner, seeker, thread, path } = await startChat();

@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
+import { useUnsentPhoto } from "../../hooks/chat/usePhotoSending";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { Photo } from "../photos";
@@ -11,12 +12,13 @@ import { Button, Dialog, SharedWindow, Tappable } from "../ui";
 const OPENED_SHARE = 0.6;
 
 /** A photo in the outbox, drawn from the device's own file. */
-export function UnsentPhoto({ photo: { uri } }) {
+export function UnsentPhoto({ photo }) {
+	const source = useUnsentPhoto(photo);
 	const { t } = useTranslation();
 	const styles = useStyles();
 	return (
 		<Image
-			source={{ uri }}
+			source={source}
 			alt={t("chat.photo")}
 			accessibilityLabel={t("chat.photo")}
 			style={styles.small}
