@@ -67,7 +67,7 @@ async function exchange(method, path, body, headers, timeoutMs = TIMEOUT_MS) {
 			timeout.signal.addEventListener("abort", reject);
 			readAnswer(response).then(resolve, reject);
 		});
-		return { status: response.status, answer };
+		return { status: response.status, answer, version: response.headers.get("etag") };
 	} catch {
 		// An answer that is not JSON came from a proxy or a captive portal, not from our server.
 		throw unreachable();
@@ -143,10 +143,18 @@ export const endSessionOf = (token) =>
 		() => false,
 	);
 
+/** Resolves to `{ record, version }`. */
+async function getToEdit(path) {
+	const exchanging = exchange("GET", path);
+	return { record: await answerOf(exchanging), version: (await exchanging).version };
+}
+
 export const api = {
 	get: (path, query) => request("GET", path + queryString(query)),
 	post,
-	put: (path, body) => request("PUT", path, body),
+	getToEdit,
+	/** With a `version` from `getToEdit`, the server answers 412 if the record has changed since. */
+	put: (path, body, version) => request("PUT", path, body, version && { "if-match": version }),
 	delete: (path) => request("DELETE", path),
 	/** Allows a longer timeout, for an answer that may run to many megabytes. */
 	download: (path) => request("GET", path, undefined, undefined, DOWNLOAD_TIMEOUT_MS),

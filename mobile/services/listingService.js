@@ -10,7 +10,8 @@ export const fetchEnquirers = (id, cursor) => api.get(`/premises/${id}/enquirers
 export const fetchMyListings = (cursor) => api.get("/me/premises", { cursor });
 export const fetchSavedListings = (cursor) => api.get("/me/saved-premises", { cursor });
 export const createListing = (fields, key) => api.post("/premises", fields, key);
-export const changeListing = (id, changes) => api.put(`/premises/${id}`, changes);
+export const fetchListingToEdit = (id) => api.getToEdit(`/premises/${id}`);
+export const changeListing = (id, changes, version) => api.put(`/premises/${id}`, changes, version);
 export const deleteListing = (id) => api.delete(`/premises/${id}`);
 export const revealListing = (id, threadId) => api.put(`/premises/${id}/reveals/${threadId}`);
 export const setListingSaved = (id, isSaved) => toggle(`/premises/${id}/saved`, isSaved);

@@ -10,7 +10,9 @@ export const fetchShopPosts = (shopId, query) => api.get(`/shops/${shopId}/posts
 
 export const createPost = (fields, key) => api.post("/posts", fields, key);
 
-export const changePost = (id, changes) => api.put(`/posts/${id}`, changes);
+export const fetchPostToEdit = (id) => api.getToEdit(`/posts/${id}`);
+
+export const changePost = (id, changes, version) => api.put(`/posts/${id}`, changes, version);
 
 export const deletePost = (id) => api.delete(`/posts/${id}`);
 

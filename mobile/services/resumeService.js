@@ -3,10 +3,10 @@ import { api } from "./httpClient";
 
 export const fetchResumes = async () => (await api.get("/resumes", { limit: MAX_RESUMES })).items;
 
-export const fetchResume = (id) => api.get(`/resumes/${id}`);
-
 export const createResume = (fields, key) => api.post("/resumes", fields, key);
 
-export const changeResume = (id, changes) => api.put(`/resumes/${id}`, changes);
+export const fetchResumeToEdit = (id) => api.getToEdit(`/resumes/${id}`);
+
+export const changeResume = (id, changes, version) => api.put(`/resumes/${id}`, changes, version);
 
 export const deleteResume = (id) => api.delete(`/resumes/${id}`);

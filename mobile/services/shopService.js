@@ -8,7 +8,9 @@ export const fetchShop = (id) => api.get(`/shops/${id}`);
 
 export const createShop = (fields, key) => api.post("/shops", fields, key);
 
-export const changeShop = (id, changes) => api.put(`/shops/${id}`, changes);
+export const fetchShopToEdit = (id) => api.getToEdit(`/shops/${id}`);
+
+export const changeShop = (id, changes, version) => api.put(`/shops/${id}`, changes, version);
 
 export const deleteShop = (id) => api.delete(`/shops/${id}`);
 

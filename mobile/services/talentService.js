@@ -7,7 +7,9 @@ export const fetchTalentProfile = () =>
 		throw error;
 	});
 
-export const saveTalentProfile = (changes) => api.put("/me/profile", changes);
+export const fetchTalentProfileToEdit = () => api.getToEdit("/me/profile");
+
+export const saveTalentProfile = (changes, version) => api.put("/me/profile", changes, version);
 
 export const fetchTalent = (query) => api.get("/talent", query);
 

@@ -17,7 +17,13 @@ import {
 	quitAfterStoring,
 	waitFor,
 } from "./support/app";
-import { failRequests, holdAnswers, loseAnswers, requestsLike } from "./support/link";
+import {
+	beforeRequest,
+	failRequests,
+	holdAnswers,
+	loseAnswers,
+	requestsLike,
+} from "./support/link";
 
 const NO_ANSWER = /^No answer came/;
 
@@ -117,6 +123,24 @@ test("an editor sends only what changed, and says so before it overwrites anothe
 		name: "My name",
 		intro: "Their intro",
 	});
+});
+
+test("a change that lands between an editor's check and its save is not overwritten", async () => {
+	const owner = await signUp("owner");
+	const shop = await makeShop(owner, { ...freshPlace(), name: "First name" });
+	await openApp({ as: owner, path: `shop-editor?id=${shop.id}` });
+	await type("Shop name", "My name");
+	const path = `/shops/${shop.id}`;
+	beforeRequest(/^PUT \/shops/, () => owner.put(path, { name: "Their name" }));
+	await tap("Save");
+	await see(/^This was changed on another device\. Save again/);
+	expect((await owner.get(path)).name).toBe("Their name");
+
+	// A change to another field only makes the editor check again.
+	beforeRequest(/^PUT \/shops/, () => owner.put(path, { intro: "Their intro" }));
+	await tap("Save");
+	await see("Saved.");
+	expect(await owner.get(path)).toMatchObject({ name: "My name", intro: "Their intro" });
 });
 
 test("an old listing draft keeps another device's price cut, and warns before undoing one", async () => {

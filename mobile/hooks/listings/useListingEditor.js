@@ -8,7 +8,7 @@ import {
 } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { changeListing, createListing, fetchListing } from "../../services/listingService";
+import { changeListing, createListing, fetchListingToEdit } from "../../services/listingService";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { confirm } from "../../src/stores/useConfirmStore";
 import {
@@ -102,12 +102,12 @@ export function useListingEditor(listing) {
 		defaultValues: draft?.values ?? listingAsTyped(listing),
 		record: base,
 		changes: ["listings"],
-		read: () => fetchListing(listing.id),
+		read: () => fetchListingToEdit(listing.id),
 		create: createListing,
-		change(id, changes) {
+		change(id, changes, version) {
 			// The server clears the region when the address moves, unless the region is sent again.
 			const fields = changes.addressText ? { region: cleanFields()?.region, ...changes } : changes;
-			return changeListing(id, listing ? listingChanges(listing, fields) : fields);
+			return changeListing(id, listing ? listingChanges(listing, fields) : fields, version);
 		},
 		success: t(listing ? "common.saved" : "listings.editor.published"),
 		onInvalid: steps.showFaults,

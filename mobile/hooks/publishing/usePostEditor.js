@@ -13,7 +13,7 @@ import { hashKey } from "@tanstack/react-query";
 import { useRef } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { fetchGoingRate } from "../../services/hiringService";
-import { changePost, createPost, fetchPost } from "../../services/postService";
+import { changePost, createPost, fetchPostToEdit } from "../../services/postService";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { confirm } from "../../src/stores/useConfirmStore";
 import { showToast } from "../../src/stores/useToastStore";
@@ -42,9 +42,9 @@ export function usePostEditor({ post, shops, values: defaultValues, step }, step
 		changes: ["posts"],
 		record: post,
 		fieldsOf: chosenFieldsOf,
-		read: () => fetchPost(post.id),
+		read: () => fetchPostToEdit(post.id),
 		create: (fields, key, status) => createPost({ ...fields, status }, key),
-		change: (id, changes, status) => changePost(id, { ...changes, status }),
+		change: (id, changes, version, status) => changePost(id, { ...changes, status }, version),
 		onInvalid: place.showFaults,
 		onDone(saved) {
 			// If the post was held, its own screen explains why.

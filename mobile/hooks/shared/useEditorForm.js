@@ -5,6 +5,8 @@ import { t } from "../../src/locales/i18n";
 import { ApiError } from "../../services/httpClient";
 import { useSchemaForm } from "./useSchemaForm";
 
+const MOST_TRIES = 3;
+
 const isSame = (a, b) => hashKey([a]) === hashKey([b]);
 
 /**
@@ -29,7 +31,7 @@ function newRecordSaver() {
 		try {
 			const record = await create(fields, key, extra);
 			const isAsWanted = unanswered.every((sent) => isSame(sent, [fields, extra]));
-			return isAsWanted ? record : await change(record.id, fields, extra);
+			return isAsWanted ? record : await change(record.id, fields, undefined, extra);
 		} catch (error) {
 			if (error.mayHaveWorked) unanswered.push([fields, extra]);
 			throw error;
@@ -43,11 +45,13 @@ function changeSaver(id, start) {
 	// earlier attempts may have written, if their answers were lost.
 	let known = start;
 	const sent = {};
-	return async (fields, extra, { read, change, fieldsOf }) => {
+	return async function save(fields, extra, calls, triesLeft = MOST_TRIES) {
+		const { read, change, fieldsOf } = calls;
 		const names = Object.keys(fields).filter(
 			(name) => name in sent || !isSame(fields[name], start[name]),
 		);
-		const stored = fieldsOf(await read());
+		const { record, version } = await read();
+		const stored = fieldsOf(record);
 		const clashes = names.filter((name) => {
 			const expected = [known[name], fields[name], ...(name in sent ? [sent[name]] : [])];
 			return !expected.some((value) => isSame(value, stored[name]));
@@ -57,7 +61,9 @@ function changeSaver(id, start) {
 			throw changedElsewhere(clashes);
 		}
 		const changes = Object.fromEntries(names.map((name) => [name, fields[name]]));
-		return change(id, changes, extra).catch((error) => {
+		return change(id, changes, version, extra).catch((error) => {
+			// The record changed after it was read, so the check above is made again.
+			if (error.status === 412 && triesLeft > 1) return save(fields, extra, calls, triesLeft - 1);
 			if (error.mayHaveWorked) Object.assign(sent, changes);
 			throw error;
 		});
@@ -70,8 +76,8 @@ function changeSaver(id, start) {
  * saving again overwrites that change.
  *
  * - `record` is what the form's values started from.
- * - `read()` fetches the record as it is now.
- * - `create(fields, idempotencyKey, extra)` and `change(id, changes, extra)` do the writing.
+ * - `read()` fetches the `{ record, version }` as it is now.
+ * - `create(fields, idempotencyKey, extra)` and `change(id, changes, version, extra)` do the writing.
  * - `fieldsOf(record)` converts a record to the form's parsed values, if their shapes differ.
  */
 export function useEditorForm({

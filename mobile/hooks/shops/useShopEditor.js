@@ -1,6 +1,6 @@
 import { shopRecord } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
-import { changeShop, createShop, deleteShop, fetchShop } from "../../services/shopService";
+import { changeShop, createShop, deleteShop, fetchShopToEdit } from "../../services/shopService";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { useAction } from "../shared/useAction";
 import { useEditorForm } from "../shared/useEditorForm";
@@ -30,7 +30,7 @@ export function useShopEditor(shop) {
 		defaultValues: shop ?? BLANK,
 		changes: ["shops"],
 		record: shop,
-		read: () => fetchShop(shop.id),
+		read: () => fetchShopToEdit(shop.id),
 		create: createShop,
 		change: changeShop,
 		success: t("common.saved"),

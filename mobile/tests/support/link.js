@@ -62,6 +62,9 @@ export const failRequests = (pattern, times = Infinity) =>
 		return { status: 500, headers: new Map(), text: async () => JSON.stringify({ error }) };
 	});
 
+/** Runs `act` once, after the app has sent such a request and before the server gets it. */
+export const beforeRequest = (pattern, act) => addFault(pattern, 1, (send) => act().then(send));
+
 export function resetLink() {
 	releases.forEach((release) => release());
 	[requests, faults, releases] = [[], [], []];

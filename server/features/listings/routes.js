@@ -6,6 +6,7 @@ import {
 	listingSearchQuery,
 	pageQuery,
 } from "@local-part-time-job/domain";
+import { ifUnchanged, tagged } from "../../platform/conditional.js";
 import { writtenJson } from "../../platform/http/writtenJson.js";
 import { creating } from "../../platform/idempotency.js";
 import { listOwnListings, viewListing } from "./detail.js";
@@ -53,7 +54,7 @@ export default async function listingRoutes(app, { ctx }) {
 				params: idParams,
 			},
 		},
-		({ user, params }) => viewListing(ctx, user.id, params.id),
+		tagged(listingRecord, ({ user, params }) => viewListing(ctx, user.id, params.id)),
 	);
 
 	app.get(
@@ -96,7 +97,12 @@ export default async function listingRoutes(app, { ctx }) {
 				body: listingChange,
 			},
 		},
-		({ user, params, body }) => changeListing(ctx, user.id, params.id, body),
+		ifUnchanged(
+			ctx,
+			listingRecord,
+			(ctx, { user, params }) => ownListing(ctx, user.id, params.id),
+			(ctx, { user, params, body }) => changeListing(ctx, user.id, params.id, body),
+		),
 	);
 
 	app.delete(

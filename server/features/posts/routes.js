@@ -1,4 +1,5 @@
-import { idParams, pageQuery } from "@local-part-time-job/domain";
+import { idParams, pageQuery, postRecord, shopRecord } from "@local-part-time-job/domain";
+import { tagged } from "../../platform/conditional.js";
 import { OPEN_TO_GUESTS, viewerOf } from "../../platform/http/guests.js";
 import { listShopPosts, viewPost } from "./readPosts.js";
 import { viewShop } from "./readShops.js";
@@ -16,7 +17,7 @@ export default async function postRoutes(app, { ctx }) {
 				params: idParams,
 			},
 		},
-		(request) => viewPost(ctx, viewerOf(request), request.params.id),
+		tagged(postRecord, (request) => viewPost(ctx, viewerOf(request), request.params.id)),
 	);
 
 	app.get(
@@ -30,7 +31,7 @@ export default async function postRoutes(app, { ctx }) {
 				params: idParams,
 			},
 		},
-		(request) => viewShop(ctx, viewerOf(request), request.params.id),
+		tagged(shopRecord, (request) => viewShop(ctx, viewerOf(request), request.params.id)),
 	);
 
 	app.get(

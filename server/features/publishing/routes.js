@@ -8,6 +8,7 @@ import {
 	setOf,
 } from "@local-part-time-job/domain";
 import { z } from "zod";
+import { ifUnchanged } from "../../platform/conditional.js";
 import { creating } from "../../platform/idempotency.js";
 import { transact } from "../../platform/context.js";
 import { ownPost, removePost } from "../posts/post.js";
@@ -48,7 +49,12 @@ export default async function publishingRoutes(app, { ctx }) {
 				body: postRecord.change,
 			},
 		},
-		(request) => changePost(ctx, request.user.id, request.params.id, request.body),
+		ifUnchanged(
+			ctx,
+			postRecord,
+			(ctx, { user, params }) => ownPost(ctx, user.id, params.id),
+			(ctx, { user, params, body }) => changePost(ctx, user.id, params.id, body),
+		),
 	);
 
 	app.delete(

@@ -1,4 +1,5 @@
 import { idParams, shopRecord } from "@local-part-time-job/domain";
+import { ifUnchanged } from "../../platform/conditional.js";
 import { creating } from "../../platform/idempotency.js";
 import { ownShop } from "../shops/shop.js";
 import { addShop, changeShop, removeShop } from "./shopChanges.js";
@@ -22,7 +23,12 @@ export default async function shopChangeRoutes(app, { ctx }) {
 				body: shopRecord.change,
 			},
 		},
-		(request) => changeShop(ctx, request.user.id, request.params.id, request.body),
+		ifUnchanged(
+			ctx,
+			shopRecord,
+			(ctx, { user, params }) => ownShop(ctx, user.id, params.id),
+			(ctx, { user, params, body }) => changeShop(ctx, user.id, params.id, body),
+		),
 	);
 
 	app.delete(

@@ -1,4 +1,5 @@
 import { idParams, pageQuery, resumeRecord } from "@local-part-time-job/domain";
+import { ifUnchanged, tagged } from "../../platform/conditional.js";
 import { creating } from "../../platform/idempotency.js";
 import { changeResume, createResume, deleteResume, listResumes, ownResume } from "./resume.js";
 
@@ -25,7 +26,7 @@ export default async function resumeRoutes(app, { ctx }) {
 	app.get(
 		"/resumes/:id",
 		{ cost: "read", schema: { summary: "One's own resume, by its id", params: idParams } },
-		(request) => ownResume(ctx, request.user.id, request.params.id),
+		tagged(resumeRecord, (request) => ownResume(ctx, request.user.id, request.params.id)),
 	);
 
 	app.put(
@@ -38,7 +39,12 @@ export default async function resumeRoutes(app, { ctx }) {
 				body: resumeRecord.change,
 			},
 		},
-		(request) => changeResume(ctx, request.user.id, request.params.id, request.body),
+		ifUnchanged(
+			ctx,
+			resumeRecord,
+			(ctx, { user, params }) => ownResume(ctx, user.id, params.id),
+			(ctx, { user, params, body }) => changeResume(ctx, user.id, params.id, body),
+		),
 	);
 
 	app.delete(

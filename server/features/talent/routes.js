@@ -1,18 +1,21 @@
 import { profileRecord, talentQuery } from "@local-part-time-job/domain";
+import { ifUnchanged, tagged } from "../../platform/conditional.js";
 import { notFound } from "../../platform/refusals.js";
 import { findOwnProfile, saveProfile } from "./profile.js";
 import { withinProfilesRead } from "./profilesRead.js";
 import { searchTalent } from "./search.js";
 
+async function ownProfile(ctx, { user }) {
+	const profile = await findOwnProfile(ctx, user.id);
+	if (!profile) throw notFound();
+	return profile;
+}
+
 export default async function talentRoutes(app, { ctx }) {
 	app.get(
 		"/me/profile",
 		{ cost: "read", schema: { summary: "One's own talent profile, or 404 if there is none yet" } },
-		async (request) => {
-			const profile = await findOwnProfile(ctx, request.user.id);
-			if (!profile) throw notFound();
-			return profile;
-		},
+		tagged(profileRecord, (request) => ownProfile(ctx, request)),
 	);
 
 	app.put(
@@ -27,7 +30,9 @@ export default async function talentRoutes(app, { ctx }) {
 				body: profileRecord.change,
 			},
 		},
-		(request) => saveProfile(ctx, request.user.id, request.body),
+		ifUnchanged(ctx, profileRecord, ownProfile, (ctx, { user, body }) =>
+			saveProfile(ctx, user.id, body),
+		),
 	);
 
 	app.get(

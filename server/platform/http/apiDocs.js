@@ -1,14 +1,16 @@
 import swagger from "@fastify/swagger";
 import swaggerUi from "@fastify/swagger-ui";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import { conditionHeader } from "../conditional.js";
 import { idempotencyHeader } from "../idempotency.js";
 import { VERSION } from "../version.js";
 
 function describeRoute(route) {
-	const headers = route.route.handler.takesIdempotencyKey && { headers: idempotencyHeader };
+	const { takesIdempotencyKey, takesCondition } = route.route.handler;
+	const headers = (takesIdempotencyKey && idempotencyHeader) || (takesCondition && conditionHeader);
 	const { schema, url } = jsonSchemaTransform({
 		...route,
-		schema: { ...route.schema, ...headers },
+		schema: { ...route.schema, ...(headers && { headers }) },
 	});
 	const { public: isPublic, guests } = route.route.config ?? {};
 	const security = isPublic ? [] : guests && [{}, { session: [] }];

@@ -34,5 +34,8 @@ export async function protect(app) {
 		done();
 	});
 	// Sessions travel as bearer tokens, never cookies, so another origin gains nothing by calling.
-	await app.register(cors, { methods: ["GET", "HEAD", "POST", "PUT", "DELETE"] });
+	await app.register(cors, {
+		methods: ["GET", "HEAD", "POST", "PUT", "DELETE"],
+		exposedHeaders: ["etag"],
+	});
 }

@@ -5,7 +5,7 @@ import { useFresh } from "../../../hooks/shared/useFresh";
 import { listResumeFirst, useResumes } from "../../../hooks/talent/useResumes";
 import { useEditorForm } from "../../../hooks/shared/useEditorForm";
 import { useTalentProfile } from "../../../hooks/talent/useTalent";
-import { changeResume, createResume, fetchResume } from "../../../services/resumeService";
+import { changeResume, createResume, fetchResumeToEdit } from "../../../services/resumeService";
 import { useTranslation } from "../../../src/locales/useTranslation";
 import { FormScreen, TextField } from "../../form";
 import ExperienceFields from "../../resumes/ExperienceFields";
@@ -35,7 +35,7 @@ function ResumeForm({ title, resume, profile, category }) {
 		defaultValues: resume ?? blankResume(profile),
 		changes: ["resumes"],
 		record: resume,
-		read: () => fetchResume(resume.id),
+		read: () => fetchResumeToEdit(resume.id),
 		create: createResume,
 		change: changeResume,
 		success: t("common.saved"),

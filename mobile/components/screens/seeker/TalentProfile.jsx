@@ -6,7 +6,7 @@ import { useFresh } from "../../../hooks/shared/useFresh";
 import { useEditorForm } from "../../../hooks/shared/useEditorForm";
 import { useSteps } from "../../../hooks/shared/useSteps";
 import { useTalentProfile } from "../../../hooks/talent/useTalent";
-import { fetchTalentProfile, saveTalentProfile } from "../../../services/talentService";
+import { fetchTalentProfileToEdit, saveTalentProfile } from "../../../services/talentService";
 import { useTranslation } from "../../../src/locales/useTranslation";
 import { showToast } from "../../../src/stores/useToastStore";
 import SeekersOnly from "../../applications/SeekersOnly";
@@ -51,9 +51,9 @@ function ProfileForm({ profile }) {
 		defaultValues: { ...BLANK, ...profile },
 		changes: ["profile"],
 		record: profile,
-		read: fetchTalentProfile,
-		create: saveTalentProfile,
-		change: (id, changes) => saveTalentProfile(changes),
+		read: fetchTalentProfileToEdit,
+		create: (fields) => saveTalentProfile(fields),
+		change: (id, changes, version) => saveTalentProfile(changes, version),
 		onInvalid: steps.showFaults,
 		onDone({ visible }) {
 			showToast(
