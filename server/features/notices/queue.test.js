@@ -80,6 +80,24 @@ test("a notice stops counting as unread once it asks for nothing", async () => {
 	);
 });
 
+test("a notice that names no applicant is unread while anyone awaits review", async () => {
+	const { owner, ...scene } = await startScene();
+	const applications = [
+		await scene.apply(await scene.seeker("민아")),
+		await scene.apply(await scene.seeker("준호")),
+	];
+	await ctx.db
+		.updateTable("notices")
+		.set({ actorId: null })
+		.where("userId", "=", owner.id)
+		.execute();
+	for (const { id } of applications) {
+		assert.equal((await owner.get("/notices/unread")).count, 2);
+		await owner.put(`/applications/${id}`, { status: "reviewed" });
+	}
+	assert.equal((await owner.get("/notices/unread")).count, 0);
+});
+
 test("a queued notice goes once when due, unless it is cancelled, too late or about nothing", async () => {
 	const { owner, post, details, ...scene } = await startScene();
 	const seeker = await scene.seeker("민아");
