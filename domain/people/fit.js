@@ -90,11 +90,15 @@ export function fitChecklist(post, { profile, resume, confirmsAdult }, today) {
 	return items;
 }
 
-/** The fields of a `profile` and of a `resume` that the checklist of this post reads. */
+/**
+ * The fields of a `profile` and of a `resume` that the checklist of this post reads. Unless it reads
+ * the `monthsWorked`, it needs only the category of each of the resume's experiences.
+ */
 export function fieldsChecked(post) {
 	const asksCertificates =
 		post.healthCertificateRequired ||
 		post.requiredCertificates.length + post.preferredCertificates.length > 0;
+	const monthsWorked = post.minExperienceMonths > 0;
 	const inBoth = [
 		post.healthCertificateRequired && "healthCertificateExpiresOn",
 		post.licence && "licences",
@@ -104,13 +108,14 @@ export function fieldsChecked(post) {
 		"categories",
 		"availableDays",
 		post.specialty && "specialties",
-		post.minExperienceMonths > 0 && "experienceMonths",
+		monthsWorked && "experienceMonths",
 		asksCertificates && "certificates",
 	];
 	const resume = ["experiences", asksCertificates && "certifications"];
 	return {
 		profile: [...profile, ...inBoth].filter(Boolean),
 		resume: [...resume, ...inBoth].filter(Boolean),
+		monthsWorked,
 	};
 }
 

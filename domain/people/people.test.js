@@ -48,7 +48,7 @@ const posts = fc.record({
 	period: one(PERIODS),
 	weekdays: some(WEEKDAYS),
 	specialty: fc.option(one(SPECIALTIES)),
-	minExperienceMonths: months,
+	minExperienceMonths: fc.oneof(fc.constant(0), months),
 	requiredCertificates: fc.subarray(CERTIFICATES),
 	preferredCertificates: fc.subarray(CERTIFICATES),
 	healthCertificateRequired: fc.boolean(),
@@ -94,6 +94,10 @@ test("the fields that a post is said to check give its whole checklist", () =>
 		const only = (record, names) => Object.fromEntries(names.map((name) => [name, record[name]]));
 		const fields = fieldsChecked(post);
 		const pared = { profile: only(profile, fields.profile), resume: only(resume, fields.resume) };
+		if (!fields.monthsWorked)
+			pared.resume.experiences = resume.experiences
+				.filter(({ category }) => category)
+				.map(({ category }) => ({ category }));
 		assert.deepEqual(
 			fitChecklist(post, pared, TODAY),
 			fitChecklist(post, { profile, resume }, TODAY),

@@ -15,42 +15,75 @@ const position = z.tuple([z.number(), z.number(), z.number(), id]);
 const compare = (a, b) =>
 	b[0] - a[0] || b[1] - a[1] || b[2] - a[2] || Number(a[3] < b[3]) - Number(a[3] > b[3]);
 
-/**
- * Selects only the profile and resume fields that this post's checklist reads, because writing the
- * JSON takes most of the query's time. The profile's fields become columns of the row itself.
- */
-function checkedColumns(post) {
-	const { profile, resume } = fieldsChecked(post);
-	const ofProfile = profile.map(
-		(name) => sql`${sql.ref(`shown.${name}`)} as ${sql.raw(`"${name}"`)}`,
-	);
-	const ofResume = resume.map((name) => sql`${sql.lit(name)}, resume -> ${sql.lit(name)}`);
-	return sql`, shown.visible, ${sql.join(ofProfile)}, json_build_object(${sql.join(ofResume)}) as resume,
-		confirms_adult as "confirmsAdult"`;
+const asItIs = (value) => value;
+
+const ofProfile = (name) => ({ name, column: sql.ref(`shown.${name}`), read: asItIs });
+
+const ofResume = (name) => ({ name, column: sql`resume -> ${sql.lit(name)}`, read: asItIs });
+
+/** Past jobs are the longest part of a resume, and most posts ask only what trades they were in. */
+const PAST_TRADES = {
+	name: "experiences",
+	column: sql`jsonb_path_query_array(resume, '$.experiences[*].category')`,
+	read: (categories) => categories.map((category) => ({ category })),
+};
+
+function recordOf(fields, lists, row) {
+	const record = {};
+	fields.forEach(({ name, read }, index) => (record[name] = read(lists[index][row])));
+	return record;
 }
+
+/**
+ * The `columns` that a post's checklist reads, and `rank(lists)`, which takes a list of values for
+ * each column and gives each row's fit.
+ */
+function judgeFit(post, today) {
+	const checked = fieldsChecked(post);
+	const profile = checked.profile.map(ofProfile);
+	const resume = checked.resume.map((name) =>
+		name === PAST_TRADES.name && !checked.monthsWorked ? PAST_TRADES : ofResume(name),
+	);
+	function rank([confirmations, visible, ...lists]) {
+		const resumeLists = lists.slice(profile.length);
+		return confirmations.map((confirmsAdult, row) => {
+			const candidate = {
+				confirmsAdult,
+				profile: visible[row] && recordOf(profile, lists, row),
+				resume: recordOf(resume, resumeLists, row),
+			};
+			return fitRank(fitChecklist(post, candidate, today));
+		});
+	}
+	const columns = [...profile, ...resume].map(({ column }) => column);
+	return { columns: [sql`confirms_adult`, sql`shown.visible`, ...columns], rank };
+}
+
+const IGNORING_FIT = { columns: [], rank: () => [] };
 
 async function rankIds(ctx, post, applications, { sort, cursor, limit }) {
 	const after = cursor && readCursor(cursor, position);
-	const byFit = sort === "fit";
+	const fit = sort === "fit" ? judgeFit(post, koreanDate(ctx.clock.now())) : IGNORING_FIT;
 	const score = sql`${traitPoints(traitsOf(post))} + greatest(0, ${nearnessPoints(distanceSql("shown", post))})`;
-	const facts = sql`
-		select id, date_part('epoch', sent.created_at) as time, coalesce(${score}, ${NO_SCORE}) as score
-			${byFit ? checkedColumns(post) : sql``}
+	const columns = [
+		sql`coalesce(${score}, ${NO_SCORE})`,
+		sql`date_part('epoch', sent.created_at)`,
+		sql`id`,
+		...fit.columns,
+	];
+	// Writing and reading the facts takes most of the time, and is quickest as one JSON list a column.
+	const { rows } = await sql`
+		select json_build_array(${sql.join(columns.map((column) => sql`coalesce(json_agg(${column}), '[]')`))}) as lists
 		from ${applications.clearSelect().selectAll()} sent
-		left join lateral (select * from talent_profiles where user_id = seeker_id and visible offset 0) shown on true`;
-	// One JSON value is read several times faster than thousands of rows of arrays.
-	const { rows } =
-		await sql`select coalesce(json_agg(facts), '[]') as applicants from (${facts}) facts`.execute(
-			ctx.db,
-		);
+		left join lateral (
+			select * from talent_profiles where user_id = seeker_id and visible offset 0) shown on true`.execute(
+		ctx.db,
+	);
 
-	const today = koreanDate(ctx.clock.now());
-	function fitOf(row) {
-		const { visible, resume, confirmsAdult } = row;
-		return fitRank(fitChecklist(post, { profile: visible && row, resume, confirmsAdult }, today));
-	}
-	const positions = rows[0].applicants
-		.map((row) => [byFit ? fitOf(row) : 0, row.score, row.time, row.id])
+	const [scores, times, ids, ...facts] = rows[0].lists;
+	const fits = fit.rank(facts);
+	const positions = ids
+		.map((id, row) => [fits[row] ?? 0, scores[row], times[row], id])
 		.filter((place) => !after || compare(place, after) > 0)
 		.sort(compare);
 	return toPage(
