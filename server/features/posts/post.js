@@ -90,13 +90,7 @@ export async function closePosts(ctx, condition, changes) {
 export const removePost = (ctx, id) =>
 	closePosts(ctx, sql`id = ${id} and deleted_at is null`, { deletedAt: ctx.clock.now() });
 
-const copiedFrom = (shop) => ({
-	shopId: shop.id,
-	ownerId: shop.ownerId,
-	shopName: shop.name,
-	lat: shop.lat,
-	lng: shop.lng,
-});
+const copiedFrom = ({ name, lat, lng }) => ({ shopName: name, lat, lng });
 
 /**
  * Gives the columns of a post that come from its shop. The `adultsOnly` passed in is the owner's
@@ -104,7 +98,13 @@ const copiedFrom = (shop) => ({
  */
 export function columnsFromShop(shop, { adultsOnly }) {
 	const adultsOnlyByShop = Boolean(VENUES[shop.category].drinkLed) && !adultsOnly;
-	return { ...copiedFrom(shop), adultsOnly: adultsOnly || adultsOnlyByShop, adultsOnlyByShop };
+	return {
+		shopId: shop.id,
+		ownerId: shop.ownerId,
+		...copiedFrom(shop),
+		adultsOnly: adultsOnly || adultsOnlyByShop,
+		adultsOnlyByShop,
+	};
 }
 
 /** Brings a shop's posts in line with it after it has changed. */

@@ -108,7 +108,16 @@ test("keywords with any filters list what brute force lists", async () => {
 
 test("the database folds text as the domain does", async () => {
 	const everyLetter = many(0x530, (code) => String.fromCodePoint(code + 1)).join("");
-	const samples = [everyLetter, "Ｃａｆé　ㅋㅏ ㈜한\u2028글\ufeff", ...WORDS];
+	// Text of only these letters is folded by a shorter way.
+	const ascii = everyLetter.slice(0x1f, 0x7e);
+	const syllables = many(11_172, (index) => String.fromCodePoint(0xac00 + index)).join("");
+	const samples = [
+		everyLetter,
+		`${ascii}\n${syllables}`,
+		"",
+		"Ｃａｆé　ㅋㅏ ㈜한\u2028글\ufeff",
+		...WORDS,
+	];
 	const { rows } = await sql`select fold_text(unnest(${samples}::text[]))`.execute(ctx.db);
 	assert.deepEqual(
 		rows.map((row) => row.foldText),
