@@ -20,23 +20,23 @@ export function pinsOf(circle, source) {
 		sql`from ${table} where ${inBox(source, boxOf(circle, metres))} and (${source.where})`;
 	// Grouping in the order of the index by band saves a sort.
 	const point = source.box ? sql`lng, lat` : sql`band, lng, lat`;
+	// A span is the radius shrunk by some steps. With none left, the map is whole.
+	const spanAt = sql`${circle.radiusM}::float8 / ${sql.lit(SPAN_GROWTH)}::float8 ^ steps`;
 	// Each `offset 0` keeps a subquery apart from its parent, so that its values are worked out once.
 	return sql`
-		select concat('{"truncated":', to_json(cut.metres is not null), ',"pins":[', (
+		select concat('{"truncated":', to_json(span.steps > 0), ',"pins":[', (
 			select string_agg(concat('[', lat, ',', lng, ',', count, ']'), ',' order by distance) from (
 				select *, ${distanceSql(source.table, circle)} as distance
 				from (select lat, lng, count(*) ${within(sql`span.metres`)} group by ${point}) ${table} offset 0
 			) point where distance <= span.metres), ']}') as map
 		from (
-			select (
-				select step.metres from (
-					select ${circle.radiusM}::float8 / ${sql.lit(SPAN_GROWTH)}::float8 ^ steps as metres, turn
-					from generate_series(${sql.lit(SPAN_STEPS)}, 1, -1) with ordinality tried(steps, turn) offset 0
-				) step
-				where exists (select ${within(sql`step.metres`)} offset (select ${sql.lit(PIN_CAP)}))
-				order by turn limit 1
-			) as metres offset 0
-		) cut, lateral (select coalesce(cut.metres, ${circle.radiusM}) as metres offset 0) span`;
+			with recursive tried (steps) as (
+				select ${sql.lit(SPAN_STEPS)}
+				union all
+				select steps - 1 from (select steps, ${spanAt} as metres from tried where steps > 0 offset 0) step
+				where not exists (select ${within(sql`step.metres`)} offset (select ${sql.lit(PIN_CAP)})))
+			select steps, ${spanAt} as metres from tried order by steps limit 1
+		) span`;
 }
 
 /**
