@@ -50,7 +50,7 @@ test("acceptance 1: a fresh install signs up as a seeker and sees an empty Home 
 	await see("All three are needed to create an account.");
 	await tap("Agree to all");
 	await tap("Agree and create");
-	await tap("I have kept it");
+	await tap("I have saved it");
 
 	await tap(/^Job seeker/);
 	await type("Name", "민아");
@@ -80,16 +80,17 @@ test("an unknown ID is created after a question, and its recovery code resets th
 	await tap("Copy");
 	await see("The code was copied.");
 	expect(device.clipboard).toBe(code);
-	await tap("I have kept it");
+	await tap("I have saved it");
 	await tap("Sign out");
 
+	await tap("Sign in");
 	await tap("Forgot your password?");
 	await type("Recovery code", code);
 	await type("Login ID", loginId);
 	await typeNewPassword();
 	await tap("Reset and sign in");
 	expect((await see(RECOVERY_CODE)).props.children).not.toBe(code);
-	await tap("I have kept it");
+	await tap("I have saved it");
 	await see("What are you looking for?");
 	expect((await signInOnServer(loginId, NEW_PASSWORD)).status).toBe(200);
 });
@@ -117,7 +118,7 @@ test("Settings mutes a topic, changes the password, lifts a block and deletes th
 	await type("Current password", PASSWORD);
 	await typeNewPassword();
 	await tap("Save");
-	await tap("I have kept it");
+	await tap("I have saved it");
 	expect((await signInOnServer(as.loginId, NEW_PASSWORD)).status).toBe(200);
 
 	await tap("Blocked users");

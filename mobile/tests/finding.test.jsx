@@ -89,7 +89,7 @@ test("a guest applies from a link with a resume made of chips, and only then get
 	useSessionStore.setState({ recoveryCode: null });
 	await openApp({ path: "profile" });
 	await see(/Without a recovery code/);
-	await tap("I have kept it");
+	await tap("I have saved it");
 	await seeGone(/Without a recovery code/);
 });
 
@@ -115,7 +115,7 @@ test("a member who follows a link signs in and is back at Apply", async () => {
 	const seeker = await signUp("seeker");
 	await openApp({ path: `jobs/${post.id}` });
 	await tap("Apply");
-	await tap("I already have an account");
+	await tap("I have an account");
 	await type("Login ID", seeker.loginId);
 	await type("Password", "test-password");
 	await tap("Sign in");
@@ -167,7 +167,7 @@ test("keywords narrow Home as they are typed, are remembered, and can be kept as
 	await seeTitles(["홀 서빙"]);
 	await see("Hall 1");
 	expect(requestsLike(new RegExp(encodeURIComponent("홀ㅅ")))).toEqual([]);
-	await tap("Alert me to these");
+	await tap("Alert me to new jobs");
 	await see("Alert is on");
 
 	await search("가".repeat(51));

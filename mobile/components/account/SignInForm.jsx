@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSignInForm } from "../../hooks/account/useSignIn";
 import { useTranslation } from "../../src/locales/useTranslation";
-import { Button, Panel, Screen, Stack, Text } from "../ui";
+import { Button, Panel, Screen, Text } from "../ui";
 import { LoginIdField, PasswordField } from "./CredentialFields";
 
 export default function SignInForm({ onCreate, onSuspended }) {
@@ -14,10 +14,7 @@ export default function SignInForm({ onCreate, onSuspended }) {
 			title={t("account.signIn")}
 			footer={<Button grow label={t("account.signIn")} busy={form.pending} onPress={form.submit} />}
 		>
-			<Stack gap="xs">
-				<Text variant="display">{t("account.greeting")}</Text>
-				<Text tone="secondary">{t("account.oneAccount")}</Text>
-			</Stack>
+			<Text tone="secondary">{t("account.oneAccount")}</Text>
 			<Panel gap="lg">
 				<LoginIdField form={form} onSubmitEditing={() => form.setFocus("password")} />
 				<PasswordField form={form} returnKeyType="go" />

@@ -4,17 +4,13 @@ import { useResumes } from "../../hooks/talent/useResumes";
 import { useTalentProfile } from "../../hooks/talent/useTalent";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { today } from "../../utils/text/format";
-import { Button, Panel, Text } from "../ui";
 import FitChecklist from "../people/FitChecklist";
 import MatchScore from "../people/MatchScore";
-
-function hintFor(profile) {
-	if (!profile) return "people.myFit.noProfile";
-	return profile.visible ? "people.myFit.hint" : "people.myFit.hidden";
-}
+import { Button, Fold, Panel, Row, Text } from "../ui";
 
 /**
- * Shows the seeker their own score and fit for a post, based on their profile and latest resume.
+ * Shows the seeker their own score for a post, based on their profile and latest resume. A tap
+ * shows its parts and the post's requirements.
  */
 export default function MyFit({ post }) {
 	const { t } = useTranslation();
@@ -22,20 +18,30 @@ export default function MyFit({ post }) {
 	const { data: profile } = useTalentProfile();
 	const resume = useResumes().data?.[0];
 	if (profile === undefined) return null;
-	const match = profile && scoreMatch(post, profile, distanceBetween(post, profile));
 
+	const row = { icon: "checkmark-done", label: t("people.myFit.title") };
+	const editProfile = () => navigation.navigate("TalentProfile");
+	if (!profile)
+		return (
+			<Panel>
+				<Row {...row} hint={t("people.myFit.noProfile")} onPress={editProfile} />
+			</Panel>
+		);
+
+	const match = scoreMatch(post, profile, distanceBetween(post, profile));
+	const score = Math.round(match.score);
+	const fit = fitChecklist(post, { profile, resume }, today());
+	const met = fit.filter(({ state }) => state === "met").length;
 	return (
-		<Panel title={t("people.myFit.title")} icon="checkmark-done">
-			{match && <MatchScore score={Math.round(match.score)} parts={match.parts} />}
-			{profile && <FitChecklist fit={fitChecklist(post, { profile, resume }, today())} />}
-			<Text variant="caption" tone="secondary">
-				{t(hintFor(profile))}
-			</Text>
-			<Button
-				kind="quiet"
-				label={profile ? t("people.profile.edit") : t("people.profile.create")}
-				onPress={() => navigation.navigate("TalentProfile")}
-			/>
+		<Panel>
+			<Fold {...row} hint={t("people.myFit.summary", { score, met, all: fit.length })}>
+				<MatchScore score={score} parts={match.parts} />
+				<FitChecklist fit={fit} />
+				<Text variant="caption" tone="secondary">
+					{t(profile.visible ? "people.myFit.hint" : "people.myFit.hidden")}
+				</Text>
+				<Button kind="link" label={t("people.profile.edit")} onPress={editProfile} />
+			</Fold>
 		</Panel>
 	);
 }

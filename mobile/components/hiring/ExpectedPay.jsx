@@ -5,13 +5,12 @@ import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { formatDate, formatWon } from "../../utils/text/format";
 import { formatEstimate, formatWorkHours } from "../../utils/text/hiringText";
-import { LabelledValue, Panel, Stack, Text } from "../ui";
+import { Fold, LabelledValue, Panel, Stack, Text } from "../ui";
 
-function Figures({ post, firstDay }) {
+/** Lists the parts of the pay, what is deducted, and what the sum assumes. */
+function Working({ pay }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	const { rates } = useConfig();
-	const pay = expectedPay({ ...post, fiveOrMoreStaff: post.shop.fiveOrMoreStaff }, firstDay, rates);
 	const isEstimate = pay.estimated.length > 0;
 	const lines = (amounts) => (
 		<Stack gap="xxs" style={styles.parts}>
@@ -37,7 +36,7 @@ function Figures({ post, firstDay }) {
 	];
 
 	return (
-		<Panel title={t(`hiring.pay.title.${pay.span}`)} icon="wallet" gap="sm">
+		<Stack gap="sm">
 			<LabelledValue label={t("hiring.cost.pay")} value={formatWon(pay.gross)} />
 			{lines(pay.items)}
 			{pay.net < pay.gross && (
@@ -64,18 +63,32 @@ function Figures({ post, firstDay }) {
 			<Text variant="caption" tone="muted">
 				{notes.filter(Boolean).join(" ")}
 			</Text>
-		</Panel>
+		</Stack>
 	);
 }
 
 /**
  * Shows what a worker hired now would earn from a post, using the same calculation as the owner's
- * cost estimate.
+ * cost estimate. The working is a tap away.
  */
 export default function ExpectedPay({ post }) {
+	const { t } = useTranslation();
+	const { rates } = useConfig();
 	const [openedAt] = useState(Date.now);
 	const firstDay = firstDayLeft(post, openedAt);
-	return firstDay && <Figures post={post} firstDay={firstDay} />;
+	if (!firstDay) return null;
+
+	const pay = expectedPay({ ...post, fiveOrMoreStaff: post.shop.fiveOrMoreStaff }, firstDay, rates);
+	const summary = t(pay.net < pay.gross ? "posts.expected.net" : "posts.expected.gross", {
+		amount: formatWon(pay.net),
+	});
+	return (
+		<Panel>
+			<Fold icon="wallet" label={t(`hiring.pay.title.${pay.span}`)} hint={summary}>
+				<Working pay={pay} />
+			</Fold>
+		</Panel>
+	);
 }
 
 const useStyles = makeStyles(({ colors, size, space }) => ({

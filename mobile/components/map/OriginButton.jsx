@@ -3,7 +3,7 @@ import { useOrigin } from "../../hooks/map/useOrigin";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { formatRadius } from "../../utils/text/options";
-import { describePoint } from "../../utils/text/placeText";
+import { describeArea } from "../../utils/text/placeText";
 import { Icon, Stack, Tappable, Text, View } from "../ui";
 import OriginDialog, { ORIGIN_ICONS } from "./OriginDialog";
 
@@ -51,7 +51,7 @@ export default function OriginButton({ radius, isHeading }) {
 							variant={isHeading ? "heading" : "label"}
 							numberOfLines={1}
 						>
-							{origin.point ? describePoint(origin.point) : name}
+							{origin.point ? describeArea(origin.point) : name}
 						</Text>
 						<Icon name="chevron-down" size="sm" />
 					</Stack>

@@ -5,7 +5,7 @@ import { locate } from "../../services/locationService";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { pickOrigin, useOriginStore } from "../../src/stores/useOriginStore";
 import { useUser } from "../../src/stores/useSessionStore";
-import { describePoint } from "../../utils/text/placeText";
+import { describeArea } from "../../utils/text/placeText";
 import { FieldFrame } from "../form";
 import { RadiusPills } from "../shared";
 import { Dialog, Icon, Row, SharedWindow } from "../ui";
@@ -47,7 +47,7 @@ function OriginChoices({ radius, onPickOnMap, onClose }) {
 		<Row
 			icon={ORIGIN_ICONS[choice]}
 			label={t(`map.origin.${choice}`)}
-			hint={point && describePoint(point)}
+			hint={point && describeArea(point)}
 			end={source === choice ? <Icon name="checkmark-circle" size="lg" tone="accent" /> : null}
 			onPress={() => choose(choice)}
 		/>

@@ -2,7 +2,7 @@ import { distanceBetween } from "@local-part-time-job/domain";
 import { useOrigin } from "../../hooks/map/useOrigin";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { useTheme } from "../../src/styles/theming";
-import { describePoint } from "../../utils/text/placeText";
+import { describeArea } from "../../utils/text/placeText";
 import MapFrame from "./MapFrame";
 
 const SPAN_M = { least: 900, most: 12_000 };
@@ -26,7 +26,7 @@ export default function PinMap({ point, approximate }) {
 			radiusM={Math.max(SPAN_M.least, showsOrigin ? distanceM * 1.15 : 0)}
 			origin={showsOrigin ? origin : null}
 			spot={{ lat: point.lat, lng: point.lng, radiusM: approximate && APPROXIMATE_M }}
-			caption={describePoint(point)}
+			caption={describeArea(point)}
 			style={{ height: size.map }}
 		/>
 	);

@@ -1,4 +1,6 @@
+import { RADII_KM } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
+import { usePostCounts } from "../../hooks/posts/useNearbyPosts";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { clearPostFilters, countPostFilters } from "../../src/stores/usePostFilterStore";
 import { useIsGuest } from "../../src/stores/useSessionStore";
@@ -7,14 +9,39 @@ import { Button, EmptyState, Stack } from "../ui";
 import AlertButton from "./AlertButton";
 import WidenRadius from "./WidenRadius";
 
-function WaysToMore({ filters }) {
+const WIDEST_KM = RADII_KM.at(-1);
+
+/**
+ * Picks the radius to suggest. That is the next one, unless only the widest holds any posts.
+ * `helps` is false once it is known that no radius holds any.
+ */
+function useWidening(filters) {
+	const next = widerRadius(filters.radiusKm);
+	const inNext = usePostCounts({ ...filters, radiusKm: next ?? WIDEST_KM }).data?.total;
+	const inWidest = usePostCounts({ ...filters, radiusKm: WIDEST_KM }).data?.total;
+	return {
+		km: next && (inNext === 0 && inWidest > 0 ? WIDEST_KM : next),
+		helps: Boolean(next) && inWidest !== 0,
+	};
+}
+
+/** The main button is the one that is likeliest to find some posts. */
+function WaysToMore({ filters, offersAlert }) {
 	const { t } = useTranslation();
-	const wider = widerRadius(filters.radiusKm);
+	const { km, helps } = useWidening(filters);
+	const isFiltered = countPostFilters(filters) > 0;
 	return (
 		<>
-			{wider && <WidenRadius filters={filters} km={wider} />}
-			{countPostFilters(filters) > 0 && (
-				<Button kind="quiet" label={t("posts.empty.clear")} onPress={clearPostFilters} />
+			{km && <WidenRadius filters={filters} km={km} kind={helps ? "primary" : "quiet"} />}
+			{isFiltered && (
+				<Button
+					kind={helps ? "quiet" : "primary"}
+					label={t("posts.empty.clear")}
+					onPress={clearPostFilters}
+				/>
+			)}
+			{offersAlert && (
+				<AlertButton filters={filters} kind={helps || isFiltered ? "link" : "primary"} />
 			)}
 		</>
 	);
@@ -36,19 +63,18 @@ function titleOf(filters) {
 export default function NoPosts({ filters }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const isGuest = useIsGuest();
+	const offersProfile = !useIsGuest() && !filters.q;
 	const isWidest = !widerRadius(filters.radiusKm);
 
 	return (
 		<EmptyState
 			icon="search-outline"
 			title={t(titleOf(filters), { km: filters.radiusKm, q: filters.q })}
-			hint={isWidest && !isGuest ? t("posts.empty.profileHint") : undefined}
+			hint={isWidest && offersProfile ? t("posts.empty.profileHint") : undefined}
 		>
-			<WaysToMore filters={filters} />
-			<Stack gap="xxs">
-				<AlertButton filters={filters} />
-				{!isGuest && (
+			<Stack gap="sm">
+				<WaysToMore offersAlert filters={filters} />
+				{offersProfile && (
 					<Button
 						kind="link"
 						label={t("posts.empty.profile")}

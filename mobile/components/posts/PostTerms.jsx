@@ -26,7 +26,8 @@ export default function PostTerms({ post }) {
 	const lastDay = post.status === "open" && koreanDate(new Date(post.closesAt).getTime() - 1);
 
 	const work = {
-		dates: formatWorkDates(post),
+		// The date of a one-day job is already beside its pay.
+		dates: !isOneDay(post) && formatWorkDates(post),
 		break: breakMinutes > 0 && t("posts.unpaidMinutes", { minutes: breakMinutes }),
 		headcount: people(post.headcount),
 		event: post.eventName,
@@ -40,6 +41,10 @@ export default function PostTerms({ post }) {
 			.join(", "),
 		openUntil: lastDay && !isOneDay(post) && formatDate(lastDay),
 	};
+	const needs = describeNeeds(post);
+	// A post that asks for nothing says so in one line of its terms, which needs no panel of its own.
+	const asksNothing =
+		!post.minExperienceMonths && Object.values(needs).filter(Boolean).length === 1;
 
 	return (
 		<>
@@ -48,8 +53,12 @@ export default function PostTerms({ post }) {
 					<Text selectable>{post.description}</Text>
 				</Panel>
 			) : null}
-			<Terms icon="calendar" title={t("posts.terms")} lines={work} />
-			<Terms icon="checkmark-circle" title={t("posts.needs")} lines={describeNeeds(post)} />
+			<Terms
+				icon="calendar"
+				title={t("posts.terms")}
+				lines={asksNothing ? { ...work, ...needs } : work}
+			/>
+			{!asksNothing && <Terms icon="checkmark-circle" title={t("posts.needs")} lines={needs} />}
 		</>
 	);
 }

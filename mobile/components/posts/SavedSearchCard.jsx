@@ -6,7 +6,7 @@ import { pickOrigin } from "../../src/stores/useOriginStore";
 import { filtersOfSearch, setPostFilters } from "../../src/stores/usePostFilterStore";
 import { formatFilters } from "../../utils/text/filterText";
 import { formatRadius } from "../../utils/text/options";
-import { describePoint } from "../../utils/text/placeText";
+import { describeArea } from "../../utils/text/placeText";
 import { IconButton, Panel, Row, Stack } from "../ui";
 
 /** A saved search. Tapping it runs it on Home. */
@@ -30,7 +30,7 @@ function SavedSearchCard({ item: search }) {
 					<Row
 						icon="notifications"
 						label={label}
-						hint={`${describePoint(search)} · ${formatRadius(search.radiusKm, "map.within")}`}
+						hint={`${describeArea(search)} · ${formatRadius(search.radiusKm, "map.within")}`}
 						end={null}
 						onPress={show}
 					/>

@@ -8,19 +8,19 @@ import { Button } from "../ui";
  * Widens Home's radius to `km`, and says how many posts that holds. Beneath a list of `shown`
  * posts, it appears only if widening would add some.
  */
-export default function WidenRadius({ filters, km, shown = 0 }) {
+export default function WidenRadius({ filters, km, shown = 0, kind = "quiet" }) {
 	const { t } = useTranslation();
 	const { data, isPlaceholderData } = usePostCounts({ ...filters, radiusKm: km });
 	const total = isPlaceholderData ? undefined : data?.total;
 	if (shown > 0 && (total ?? 0) <= shown) return null;
 	return (
 		<Button
-			kind={shown > 0 ? "quiet" : "primary"}
+			kind={kind}
 			icon="expand"
 			label={
-				total === undefined
-					? t("posts.empty.widen", { km })
-					: t("posts.empty.widenFor", { km, count: total, number: formatPostCount(total) })
+				total
+					? t("posts.empty.widenFor", { km, count: total, number: formatPostCount(total) })
+					: t("posts.empty.widen", { km })
 			}
 			onPress={() => setPostFilters({ radiusKm: km })}
 		/>

@@ -17,7 +17,6 @@ import PostPlace from "../posts/PostPlace";
 import PostTerms from "../posts/PostTerms";
 import SaveButton from "../posts/SaveButton";
 import SeekerActions from "../applications/SeekerActions";
-import { Gallery } from "../photos";
 import PostFooter from "../publishing/PostFooter";
 import PostMenu from "../publishing/PostMenu";
 import { SafetyMenu } from "../safety";
@@ -85,11 +84,10 @@ export default function PostDetail({ route }) {
 					{isMine && !post.held && <SharePrompt post={post} />}
 					<PostHeading post={post} isMine={isMine} isHeld={card?.standing === "hired"} />
 					{isSeeker && <MyStanding post={post} />}
-					{post.shop.photoUrls.length > 0 && <Gallery urls={post.shop.photoUrls} />}
 					<PostTerms post={post} />
 					<BelowFold>
-						{isSeeker && <MyFit post={post} />}
 						{!isMine && <ExpectedPay post={post} />}
+						{isSeeker && <MyFit post={post} />}
 						<PostPlace shop={post.shop} isMine={isMine} />
 					</BelowFold>
 				</Screen>

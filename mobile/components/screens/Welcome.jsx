@@ -74,11 +74,6 @@ export default function Welcome({ navigation, route }) {
 					</Stack>
 				))}
 			</Stack>
-			<Button
-				kind="link"
-				label={t("account.recover.invite")}
-				onPress={() => navigation.navigate("Recover")}
-			/>
 			<OperatorDetails />
 		</Screen>
 	);

@@ -2,6 +2,7 @@ import { formatDistance, nearestLandmark } from "@local-part-time-job/domain";
 import i18n, { t } from "../../src/locales/i18n";
 
 const NEAR_M = 1000;
+const SAME_TOWN_M = 8000;
 /**
  * Distances are rounded to this many metres, since the landmarks' coordinates are no more exact.
  */
@@ -27,6 +28,19 @@ export function describePoint(point) {
 	return t(distanceM < NEAR_M ? "map.near" : "map.from", {
 		landmark: landmarkName(landmark),
 		distance: formatDistance(Math.round(distanceM / STEP_M) * STEP_M),
+	});
+}
+
+/**
+ * Names the area that a point lies in, such as "원주 근처". Use it wherever a radius or a distance is
+ * shown too, since a second distance would be mistaken for that one.
+ */
+export function describeArea(point) {
+	const { landmark, distanceM } = helpfulLandmark(point) ?? {};
+	if (!landmark) return describePoint(point);
+	return t(distanceM < SAME_TOWN_M ? "map.near" : "map.from", {
+		landmark: landmarkName(landmark),
+		distance: t("common.km", { km: Math.round(distanceM / 1000) }),
 	});
 }
 

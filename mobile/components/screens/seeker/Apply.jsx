@@ -54,10 +54,9 @@ function ApplyForm({ post, resumes, onCreateResume }) {
 			) : (
 				<QuickResume form={form} category={post.category} />
 			)}
-			<ConsentFields form={form} post={post} />
 			{resumes.length < MAX_RESUMES && (
 				<Button
-					kind="dashed"
+					kind="link"
 					icon="add"
 					label={t(latestId ? "people.resumes.new" : "finding.resume.write")}
 					onPress={onCreateResume}
@@ -72,6 +71,7 @@ function ApplyForm({ post, resumes, onCreateResume }) {
 				multiline
 				max={500}
 			/>
+			<ConsentFields form={form} post={post} />
 			<Text variant="caption" tone="secondary">
 				{t("people.apply.consent", { shop: post.shopName })}
 			</Text>
