@@ -99,7 +99,7 @@ test("applying and accepting both warn of a shift already held", async () => {
 	const other = await scene.anotherPost({ title: "Late bar", startTime: "23:00" });
 	await makeResume(worker);
 	await openApp({ as: worker, path: `apply/${other.id}` });
-	await see(/This clashes with your shift at 테스트 카페/);
+	await see(/This clashes with your shift:.*테스트 카페/);
 
 	await scene.offer(worker, other);
 	await openApp({ as: worker, path: "applications?list=offers" });

@@ -164,7 +164,7 @@ test("hours corrected after a worker has been paid and left lead to one correcte
 	await gone.worker.delete("/me");
 
 	const page = await run.open({ as: gone.owner, path: `shifts/${shift.id}`, language: "en" });
-	await tap(page, "Propose other hours");
+	await tap(page, "Correct the hours");
 	await type(page, "End time", "00:30");
 	await tap(page, "Propose");
 	await see(page, /^6 h$/);

@@ -5,7 +5,6 @@ import { useWithdrawal } from "../../hooks/applications/useApplications";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { shownStanding, STATUS_HUES } from "../../utils/text/peopleText";
 import { formatWorkDates } from "../../utils/text/postText";
-import HireButton from "../hires/HireButton";
 import ChatButton, { chatOf } from "../people/ChatButton";
 import { isHeld } from "../people/StatusBadges";
 import PostLines from "../posts/PostLines";
@@ -21,17 +20,15 @@ function Withdraw({ postId }) {
 	);
 }
 
+/** A hire's card has no buttons, since it opens the hire, where everything about it is done. */
 function actionsFor(card) {
 	const main =
-		(isHeld(card) && <HireButton kind="quiet" hire={card.hire} />) ||
 		(isAnswerable(card) && <OfferAnswers card={card} />) ||
 		(isWaiting(card) && <Withdraw postId={card.postId} />);
 	return (
 		main && (
 			<>
-				{(isHeld(card) || !card.post.deleted) && (
-					<ChatButton compact={isAnswerable(card)} {...chatOf(card)} />
-				)}
+				{!card.post.deleted && <ChatButton compact={isAnswerable(card)} {...chatOf(card)} />}
 				{main}
 			</>
 		)

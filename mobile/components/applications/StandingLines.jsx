@@ -16,7 +16,6 @@ function HireLines({ hire }) {
 		<>
 			<Fact icon="calendar-outline">{formatHireDates(hire)}</Fact>
 			<Fact icon="location-outline">{hire.terms.addressText}</Fact>
-			{hire.status === "active" && <Quote text={hire.reportNote} />}
 		</>
 	);
 }

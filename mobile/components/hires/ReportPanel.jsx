@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useHireFieldForm, useSide } from "../../hooks/hires/useHires";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { FormDialog } from "../form";
+import Quote from "../people/Quote";
 import { Button, Panel, Stack, Text } from "../ui";
 import { ReportNoteField } from "./HireFields";
 
@@ -19,16 +20,16 @@ function NoteDialog({ hire, onClose }) {
 export default function ReportPanel({ hire }) {
 	const { t } = useTranslation();
 	const [isEditing, setEditing] = useState(false);
-	const canEdit = useSide(hire) === "owner" && hire.status === "active";
+	const isOwner = useSide(hire) === "owner";
+	const canEdit = isOwner && hire.status === "active";
 	return (
 		<Panel icon="location" title={t("hires.report.place")}>
 			<Stack gap="xxs">
-				<Text variant="label">{hire.terms.shopName}</Text>
-				<Text selectable tone="secondary">
-					{hire.terms.addressText}
-				</Text>
+				{/* The worker's screen already has the shop's name as its title. */}
+				{isOwner && <Text variant="label">{hire.terms.shopName}</Text>}
+				<Text selectable>{hire.terms.addressText}</Text>
 			</Stack>
-			{hire.reportNote ? <Text selectable>{hire.reportNote}</Text> : null}
+			<Quote text={hire.reportNote} />
 			{canEdit && (
 				<Button kind="quiet" label={t("hires.report.edit")} onPress={() => setEditing(true)} />
 			)}

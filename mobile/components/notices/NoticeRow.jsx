@@ -1,13 +1,15 @@
 import { memo } from "react";
 import { useOpenTarget } from "../../hooks/notices/useNotices";
 import { useTranslation } from "../../src/locales/useTranslation";
+import { makeStyles } from "../../src/styles/theming";
 import { formatWhen } from "../../utils/text/format";
 import { describeNotice } from "../../utils/notices/looks";
 import { InboxRow } from "../shared";
-import { Avatar, Badge, Stack, Text } from "../ui";
+import { Avatar, Stack, Text, View } from "../ui";
 
 function NoticeRow({ item: notice }) {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const open = useOpenTarget();
 	const { title, body, icon, hue, target, isGone } = describeNotice(notice);
 	return (
@@ -16,7 +18,14 @@ function NoticeRow({ item: notice }) {
 			isUnread={!notice.readAt}
 			onPress={() => open(target)}
 		>
-			<Text variant="label">{title}</Text>
+			<Stack row gap="sm">
+				<Text variant="label" tone={notice.readAt ? "secondary" : "text"} grow>
+					{title}
+				</Text>
+				{!notice.readAt && (
+					<View accessible role="img" aria-label={t("notices.unread")} style={styles.unread} />
+				)}
+			</Stack>
 			<Text variant="caption" tone="secondary" numberOfLines={2}>
 				{body}
 			</Text>
@@ -25,14 +34,20 @@ function NoticeRow({ item: notice }) {
 					{t("common.gone")}
 				</Text>
 			)}
-			<Stack row gap="sm" justify="space-between">
-				<Text variant="tiny" tone="muted">
-					{formatWhen(notice.createdAt)}
-				</Text>
-				{!notice.readAt && <Badge hue="amber" label={t("notices.unread")} />}
-			</Stack>
+			<Text variant="tiny" tone="muted">
+				{formatWhen(notice.createdAt)}
+			</Text>
 		</InboxRow>
 	);
 }
 
 export default memo(NoticeRow);
+
+const useStyles = makeStyles(({ hues, radius, space }) => ({
+	unread: {
+		width: space.sm,
+		height: space.sm,
+		borderRadius: radius.full,
+		backgroundColor: hues.amber.solid,
+	},
+}));

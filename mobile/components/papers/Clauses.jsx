@@ -5,15 +5,17 @@ import { Panel, Stack, Text } from "../ui";
 export default function Clauses({ clauses, title }) {
 	const { i18n } = useTranslation();
 	return (
-		<Panel title={title} icon="document-text" gap="lg">
+		<Panel title={title} icon="document-text" gap="xl">
 			{clauses.map(({ [i18n.language]: { heading, lines } }, index) => (
-				<Stack key={heading} gap="xs">
-					<Text variant="label">
+				<Stack key={heading} gap="sm">
+					<Text variant="label" tone="secondary">
 						{index + 1}. {heading}
 					</Text>
-					<Text selectable tone="secondary">
-						{lines.join("\n")}
-					</Text>
+					{lines.map((line, place) => (
+						<Text key={place} selectable>
+							{line}
+						</Text>
+					))}
 				</Stack>
 			))}
 		</Panel>

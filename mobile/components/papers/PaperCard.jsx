@@ -7,6 +7,12 @@ import { contractStage, formatPeriod, nameOf, payslipStage } from "../../utils/t
 import { Card, Fact, Stack, Text } from "../ui";
 import StageBadge, { STAGE_HUES } from "./StageBadge";
 
+/** The version is named only once there has been more than one. */
+function describeContract(t, { firstDay, version }) {
+	const from = t("posts.from", { start: formatDate(firstDay) });
+	return version > 1 ? `${from} · ${t("papers.contract.version", { version })}` : from;
+}
+
 /** Shows a contract or payslip in a list, headed by the worker's name or the shop's. */
 function PaperCard({ item, kind }) {
 	const { t } = useTranslation();
@@ -26,9 +32,7 @@ function PaperCard({ item, kind }) {
 					</Fact>
 				)}
 				<Fact icon="calendar-outline">
-					{isPayslip
-						? formatPeriod(item)
-						: `${t("posts.from", { start: formatDate(item.firstDay) })} · ${t("papers.contract.version", item)}`}
+					{isPayslip ? formatPeriod(item) : describeContract(t, item)}
 				</Fact>
 			</Stack>
 		</Card>

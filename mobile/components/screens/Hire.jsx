@@ -1,59 +1,54 @@
-import { useHire, usePhoneSharing, useSide } from "../../hooks/hires/useHires";
+import { useNavigation } from "@react-navigation/native";
+import { useHire, useSide } from "../../hooks/hires/useHires";
+import { useDue } from "../../hooks/papers/usePapers";
 import { useTranslation } from "../../src/locales/useTranslation";
-import { useUser } from "../../src/stores/useSessionStore";
 import EndingPanel from "../hires/EndingPanel";
 import HireHeading from "../hires/HireHeading";
 import LastDayHistory from "../hires/LastDayHistory";
 import ReportPanel from "../hires/ReportPanel";
 import TermsPanel from "../hires/TermsPanel";
+import WorkerChoices from "../hires/WorkerChoices";
 import HirePapers from "../papers/HirePapers";
 import CallButton from "../people/CallButton";
 import ChatButton from "../people/ChatButton";
 import FeedbackPanel from "../reputation/FeedbackPanel";
 import { LastUpdated, QueryScreen } from "../shared";
 import HireShifts from "../shifts/HireShifts";
-import { Panel, Screen, SwitchRow } from "../ui";
-
-function PhoneSharing({ hire }) {
-	const { t } = useTranslation();
-	const phone = useUser()?.phone;
-	const sharing = usePhoneSharing(hire);
-	if (!phone) return null;
-	return (
-		<Panel>
-			<SwitchRow
-				label={t("hires.sharePhone")}
-				hint={t("hires.sharePhoneHint", { phone })}
-				value={hire.sharesPhone}
-				onChange={sharing.run}
-			/>
-		</Panel>
-	);
-}
+import { Button, Screen } from "../ui";
 
 function HireScreen({ hire, query }) {
 	const { t } = useTranslation();
+	const navigation = useNavigation();
 	const isOwner = useSide(hire) === "owner";
+	const toSign = useDue().toSign.find(({ hireId }) => hireId === hire.id);
 	const other = isOwner ? hire.worker : hire.owner;
 	const workerName = hire.worker.deleted ? t("hires.deletedUser") : hire.worker.displayName;
+	const stands = hire.status !== "cancelled";
 	const footer = hire.chat && !other.deleted && (
 		<>
 			<CallButton phone={other.phone} />
-			<ChatButton kind="primary" {...hire.chat} />
+			<ChatButton kind="primary" compact={Boolean(toSign)} {...hire.chat} />
+			{toSign && (
+				<Button
+					grow
+					label={t("hires.sign")}
+					onPress={() => navigation.navigate("Contract", { id: toSign.id })}
+				/>
+			)}
 		</>
 	);
 	return (
 		<Screen scroll title={isOwner ? workerName : hire.terms.shopName} footer={footer}>
 			<LastUpdated query={query} />
 			<HireHeading hire={hire} />
-			{hire.status !== "cancelled" && <ReportPanel hire={hire} />}
-			{hire.status !== "cancelled" && <HireShifts hire={hire} />}
-			<HirePapers hire={hire} />
+			{stands && <ReportPanel hire={hire} />}
 			<TermsPanel hire={hire} />
-			{!isOwner && hire.status === "active" && <PhoneSharing hire={hire} />}
+			{stands && <HireShifts hire={hire} />}
+			<HirePapers hire={hire} />
 			<FeedbackPanel hireId={hire.id} />
-			<LastDayHistory hire={hire} />
+			{!isOwner && stands && !other.deleted && <WorkerChoices hire={hire} />}
 			<EndingPanel hire={hire} />
+			<LastDayHistory hire={hire} />
 		</Screen>
 	);
 }

@@ -5,10 +5,10 @@ import { describeStage, workerNameOf } from "../../utils/text/shiftText";
 import FeedbackPanel from "../reputation/FeedbackPanel";
 import { LastUpdated, QueryScreen } from "../shared";
 import { ownerActionFor } from "../shifts/OwnerActions";
-import { ProposalPanel } from "../shifts/Proposal";
+import { DeclineButton, ProposalPanel } from "../shifts/Proposal";
 import ShiftFacts from "../shifts/ShiftFacts";
 import ShiftOptions from "../shifts/ShiftOptions";
-import { HistoryPanel, NoShowNote, WorkedPanel } from "../shifts/ShiftRecord";
+import { NoShowNote, WorkedPanel } from "../shifts/ShiftRecord";
 import WorkerActions, { isAhead, workerFollowUpFor } from "../shifts/WorkerActions";
 import { Card, Screen, Stack } from "../ui";
 
@@ -16,11 +16,19 @@ function ShiftScreen({ shift, query }) {
 	const { t } = useTranslation();
 	const now = useNow();
 	const isOwner = useSide(shift) === "owner";
+	const action = (isOwner ? ownerActionFor : workerFollowUpFor)(shift, now);
 	return (
 		<Screen
 			scroll
 			title={isOwner ? workerNameOf(shift) : t("shifts.title")}
-			footer={(isOwner ? ownerActionFor : workerFollowUpFor)(shift, now)}
+			footer={
+				action && (
+					<>
+						{shift.proposal && <DeclineButton shift={shift} />}
+						{action}
+					</>
+				)
+			}
 		>
 			<LastUpdated query={query} />
 			<Card hue={describeStage(shift, now).hue}>
@@ -32,9 +40,8 @@ function ShiftScreen({ shift, query }) {
 			{shift.status === "no_show" && <NoShowNote shift={shift} />}
 			{shift.proposal && <ProposalPanel shift={shift} />}
 			{shift.worked && <WorkedPanel shift={shift} />}
-			{shift.worked && <FeedbackPanel hireId={shift.hireId} />}
+			{shift.worked && !shift.proposal && <FeedbackPanel hireId={shift.hireId} />}
 			<ShiftOptions shift={shift} now={now} />
-			{shift.history.length > 0 && <HistoryPanel history={shift.history} />}
 		</Screen>
 	);
 }

@@ -1,13 +1,11 @@
-import { addMonths, endOfMonth, monthOf } from "@local-part-time-job/domain";
+import { endOfMonth, monthOf } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useShifts } from "../../hooks/shifts/useShifts";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import { today } from "../../utils/text/format";
-import { formatMonth } from "../../utils/text/hiringText";
-import { QueryList } from "../shared";
+import { MonthStepper, QueryList } from "../shared";
 import ShiftCard from "../shifts/ShiftCard";
-import Stepping from "../shifts/Stepping";
 import { EmptyState, Screen } from "../ui";
 
 const VIEWS = ["gaps", "unsettled"];
@@ -27,18 +25,10 @@ export default function Shifts({ route }) {
 		...(hireId ? { hireId } : { as: side }),
 		...(view ? { view } : { view: "standing", ...dates }),
 	});
-	const months = (
-		<Stepping
-			title={formatMonth(month)}
-			backLabel={t("shifts.month.back")}
-			nextLabel={t("shifts.month.next")}
-			onStep={(step) => setMonth(addMonths(month, step))}
-		/>
-	);
 	return (
 		<Screen
 			title={view ? t(`shifts.view.${view}`) : t("shifts.byMonth")}
-			top={view ? null : months}
+			top={view ? null : <MonthStepper month={month} onChange={setMonth} />}
 		>
 			<QueryList
 				query={query}

@@ -1,27 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSide } from "../../hooks/hires/useHires";
-import { useAskBackChoice } from "../../hooks/shifts/useShifts";
-import { useAskBackChoosing } from "../../hooks/shifts/useWorkerActions";
 import { useTranslation } from "../../src/locales/useTranslation";
-import { Panel, Row, SwitchRow } from "../ui";
+import { Panel, Row } from "../ui";
 import DialogButton from "./DialogButton";
 import { AddDialog, AskBackDialog } from "./OwnerDialogs";
-
-function AskBackSwitch({ hire }) {
-	const { t } = useTranslation();
-	const { data } = useAskBackChoice(hire.id);
-	const choosing = useAskBackChoosing(hire.id);
-	if (!data) return null;
-	return (
-		<SwitchRow
-			icon="repeat"
-			label={t("shifts.askBack.allow")}
-			hint={t("shifts.askBack.allowHint")}
-			value={data.allowed}
-			onChange={choosing.run}
-		/>
-	);
-}
 
 function OwnerRow({ hire }) {
 	const { t } = useTranslation();
@@ -45,10 +27,7 @@ function OwnerRow({ hire }) {
 	);
 }
 
-/**
- * Links a hire's screen to its shifts. The owner can also add a shift or ask the worker back, and
- * the worker can choose whether to be asked.
- */
+/** Links a hire's screen to its shifts. The owner can also add a shift or ask the worker back. */
 export default function HireShifts({ hire }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
@@ -61,7 +40,7 @@ export default function HireShifts({ hire }) {
 				label={t("shifts.byMonth")}
 				onPress={() => navigation.navigate("Shifts", { hireId: hire.id })}
 			/>
-			{areBothHere && (isOwner ? <OwnerRow hire={hire} /> : <AskBackSwitch hire={hire} />)}
+			{areBothHere && isOwner && <OwnerRow hire={hire} />}
 		</Panel>
 	);
 }

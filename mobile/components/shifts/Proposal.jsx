@@ -48,13 +48,15 @@ function AnswerButton({ shift, answer, kind = "quiet" }) {
 	return <Button grow kind={kind} label={label} busy={pending} onPress={() => run(answer)} />;
 }
 
+export const DeclineButton = ({ shift }) => <AnswerButton shift={shift} answer="declined" />;
+
 export const AgreeButton = ({ shift }) => (
 	<AnswerButton shift={shift} answer="agreed" kind="primary" />
 );
 
 /**
- * Shows an unanswered proposal, with a button to withdraw or decline it. The button that agrees to
- * it is in the screen's footer.
+ * Shows an unanswered proposal, which whoever made it can withdraw. The other side answers it in
+ * the screen's footer.
  */
 export function ProposalPanel({ shift }) {
 	const { t } = useTranslation();
@@ -70,9 +72,7 @@ export function ProposalPanel({ shift }) {
 				</Text>
 			</Stack>
 			<Quote text={proposal.note} />
-			<Stack row>
-				<AnswerButton shift={shift} answer={isMine ? "withdrawn" : "declined"} />
-			</Stack>
+			{isMine && <AnswerButton shift={shift} answer="withdrawn" />}
 		</Panel>
 	);
 }

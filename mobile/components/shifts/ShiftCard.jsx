@@ -4,9 +4,11 @@ import { memo } from "react";
 import { useSide } from "../../hooks/hires/useHires";
 import { useNow } from "../../hooks/shifts/useShifts";
 import { useTranslation } from "../../src/locales/useTranslation";
+import { formatHours } from "../../utils/text/format";
 import {
 	describeStage,
 	formatClaim,
+	formatShiftDay,
 	formatShiftTime,
 	workerNameOf,
 } from "../../utils/text/shiftText";
@@ -21,7 +23,7 @@ function ShiftCard({ item: shift }) {
 	const now = useNow();
 	const isOwner = useSide(shift) === "owner";
 	const stage = describeStage(shift, now);
-	const time = formatShiftTime({ ...shift, ...shift.worked });
+	const hours = { ...shift, ...shift.worked };
 	const { proposal, terms } = shift;
 	return (
 		<Card
@@ -31,13 +33,12 @@ function ShiftCard({ item: shift }) {
 			actions={(isOwner ? ownerActionFor : workerFollowUpFor)(shift, now)}
 		>
 			<Stack row wrap gap="sm" justify="space-between">
-				<Text variant="heading">{isOwner ? workerNameOf(shift) : time}</Text>
-				<Badge {...stage} />
+				<Text variant="heading">{isOwner ? workerNameOf(shift) : formatShiftDay(hours.date)}</Text>
+				{!stage.isPlanned && <Badge {...stage} />}
 			</Stack>
-			<Stack row wrap gap="sm">
-				{isOwner && <Fact icon="time-outline">{time}</Fact>}
-				<Fact icon="storefront-outline">{terms.shopName}</Fact>
-			</Stack>
+			<Text variant="caption" tone="secondary" numberOfLines={2}>
+				{isOwner ? formatShiftTime(hours) : formatHours(hours)} · {terms.shopName}
+			</Text>
 			{proposal && (
 				<Fact strong icon="create-outline">
 					{t("shifts.propose.asked", {

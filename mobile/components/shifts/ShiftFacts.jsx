@@ -9,6 +9,7 @@ import CallButton from "../people/CallButton";
 import ChatButton from "../people/ChatButton";
 import Quote from "../people/Quote";
 import { Badge, Fact, Stack, Text } from "../ui";
+import { isAhead } from "./WorkerActions";
 
 /** Shows the buttons for calling and chatting with the other person on a shift. */
 function Contact({ shift }) {
@@ -30,7 +31,7 @@ export default function ShiftFacts({ shift, now }) {
 	const { terms, status } = shift;
 	const isWorker = useSide(shift) === "worker";
 	const pay = payOfShift(shift, useConfig().rates);
-	const isToCome = isWorker && (status === "scheduled" || status === "confirmed");
+	const isToCome = isWorker && status !== "working" && isAhead(shift, now);
 	return (
 		<Stack gap="sm">
 			<Stack row wrap gap="sm" justify="space-between">
@@ -43,9 +44,11 @@ export default function ShiftFacts({ shift, now }) {
 			<Stack row>
 				<Stack grow gap="xxs">
 					<Text variant="heading">{terms.shopName}</Text>
-					<Text variant="caption" tone="secondary">
-						{terms.title}
-					</Text>
+					{!isWorker && (
+						<Text variant="caption" tone="secondary">
+							{terms.title}
+						</Text>
+					)}
 				</Stack>
 				<Contact shift={shift} />
 			</Stack>

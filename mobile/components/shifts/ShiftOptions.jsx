@@ -13,6 +13,7 @@ import { Panel, Row, SwitchRow } from "../ui";
 import DialogButton from "./DialogButton";
 import { AskBackDialog, MoveDialog } from "./OwnerDialogs";
 import { ProposalDialog } from "./Proposal";
+import { ShiftHistory } from "./ShiftRecord";
 
 const NO_SHOW = { status: "no_show" };
 const RESTORED = { status: "scheduled" };
@@ -94,6 +95,7 @@ export default function ShiftOptions({ shift, now }) {
 					dialog={(close) => <ProposalDialog shift={shift} onClose={close} />}
 				/>
 			)}
+			{shift.history.length > 0 && <ShiftHistory history={shift.history} />}
 			{isOwner && <OwnerRows shift={shift} now={now} />}
 		</Panel>
 	);

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { formatMinutes } from "../../utils/text/format";
 import { describeEvent, formatClaim, formatClock } from "../../utils/text/shiftText";
 import Quote from "../people/Quote";
-import { Banner, LabelledValue, Panel, Stack, Text } from "../ui";
+import { Banner, Fold, LabelledValue, Panel, Text } from "../ui";
 
 export function NoShowNote({ shift }) {
 	const { t } = useTranslation();
@@ -16,6 +16,9 @@ export function NoShowNote({ shift }) {
 	);
 }
 
+/** A clocked time is worth a line only when it is not the time that counts. */
+const differs = (clocked, counted) => Boolean(clocked) && formatClock(clocked) !== counted;
+
 export function WorkedPanel({ shift }) {
 	const { t } = useTranslation();
 	const { worked, clockIn, clockOut, earlyCounts } = shift;
@@ -23,10 +26,10 @@ export function WorkedPanel({ shift }) {
 	return (
 		<Panel icon="time" title={t("shifts.worked.title")}>
 			<LabelledValue strong label={formatClaim(worked)} value={formatMinutes(worked.minutes)} />
-			{clockIn && (
+			{differs(clockIn, worked.startTime) && (
 				<LabelledValue minor label={t("shifts.worked.in")} value={formatClock(clockIn)} />
 			)}
-			{clockOut && (
+			{differs(clockOut, worked.endTime) && (
 				<LabelledValue minor label={t("shifts.worked.out")} value={formatClock(clockOut)} />
 			)}
 			{early > 0 && !earlyCounts && (
@@ -40,19 +43,13 @@ export function WorkedPanel({ shift }) {
 	);
 }
 
-export function HistoryPanel({ history }) {
+export function ShiftHistory({ history }) {
 	const { t } = useTranslation();
 	return (
-		<Panel icon="list" title={t("shifts.history")}>
+		<Fold icon="list" label={t("shifts.history")}>
 			{history.map(describeEvent).map(({ what, detail, when }, index) => (
-				<Stack key={index} gap="xxs">
-					<Text variant="label">{what}</Text>
-					{detail && <Text variant="caption">{detail}</Text>}
-					<Text variant="caption" tone="secondary">
-						{when}
-					</Text>
-				</Stack>
+				<LabelledValue key={index} minor label={what} value={when} hint={detail} />
 			))}
-		</Panel>
+		</Fold>
 	);
 }

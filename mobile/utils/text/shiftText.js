@@ -47,12 +47,15 @@ function shownStage(shift, now) {
 	return shift.cancelledBy === "worker" ? "calledOff" : stageOf(shift, now);
 }
 
-/** Where a shift stands, as a badge's `{ label, hue }`. */
+/**
+ * Where a shift stands, as a badge's `{ label, hue }`. It `isPlanned` while it is days away and
+ * nothing has happened to it.
+ */
 export function describeStage(shift, now) {
 	const stage = shownStage(shift, now);
 	const context = stage === "late" && shift.lateMinutes ? "told" : "";
 	const label = i18n.t(`shifts.stage.${stage}`, { context, minutes: shift.lateMinutes });
-	return { label, hue: STAGE_HUES[stage] };
+	return { label, hue: STAGE_HUES[stage], isPlanned: stage === "planned" };
 }
 
 /** Hours with their break and deliveries, as a proposal or a finished shift has them. */

@@ -48,9 +48,11 @@ function ContractScreen({ contract, query }) {
 			<LastUpdated query={query} />
 			<Stack row wrap gap="sm">
 				<StageBadge stage={contractStage(contract)} />
-				<Text variant="caption" tone="secondary">
-					{t("papers.contract.version", { version })}
-				</Text>
+				{version > 1 && (
+					<Text variant="caption" tone="secondary">
+						{t("papers.contract.version", { version })}
+					</Text>
+				)}
 			</Stack>
 			<Clauses title={`${shopName} · ${workerName}`} clauses={contract.clauses} />
 		</>

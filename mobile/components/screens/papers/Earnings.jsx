@@ -7,7 +7,16 @@ import { formatDay, formatMinutes, formatWon, today } from "../../../utils/text/
 import { formatSigned } from "../../../utils/text/paperText";
 import { QueryView } from "../../shared";
 import MonthStepper from "../../shared/MonthStepper";
-import { Banner, EmptyState, HeroFigure, LabelledValue, Panel, Row, Screen } from "../../ui";
+import {
+	Banner,
+	Button,
+	EmptyState,
+	HeroFigure,
+	LabelledValue,
+	Panel,
+	Row,
+	Screen,
+} from "../../ui";
 
 const AS_WORKER = { as: "worker" };
 
@@ -63,8 +72,8 @@ export default function Earnings({ navigation }) {
 								value={formatWon(gross)}
 								cells={[
 									{ label: t("papers.payslip.minutes"), value: formatMinutes(minutes) },
-									{ label: t("papers.earnings.issued"), value: formatWon(issued) },
-								]}
+									issued > 0 && { label: t("papers.earnings.issued"), value: formatWon(issued) },
+								].filter(Boolean)}
 							/>
 						) : (
 							<EmptyState
@@ -73,7 +82,15 @@ export default function Earnings({ navigation }) {
 								hint={t("papers.earnings.emptyHint")}
 							/>
 						)}
-						{unsettled > 0 && <Banner message={t("papers.unsettled", { total: unsettled })} />}
+						{unsettled > 0 && (
+							<Banner message={t("papers.unsettled", { total: unsettled })}>
+								<Button
+									kind="link"
+									label={t("shifts.propose.enter")}
+									onPress={() => navigation.navigate("Shifts", { view: "unsettled" })}
+								/>
+							</Banner>
+						)}
 					</>
 				)}
 			</QueryView>

@@ -3,7 +3,7 @@ import { useSide } from "../../../hooks/hires/useHires";
 import { usePaper } from "../../../hooks/papers/usePapers";
 import { usePayslipMark } from "../../../hooks/papers/usePayslips";
 import { useTranslation } from "../../../src/locales/useTranslation";
-import { formatWon } from "../../../utils/text/format";
+import { formatDate, formatWon } from "../../../utils/text/format";
 import { payslipPage } from "../../../utils/text/paperPages";
 import {
 	formatPeriod,
@@ -18,7 +18,7 @@ import PrintButtons from "../../papers/PrintButtons";
 import Receipt from "../../papers/Receipt";
 import StageBadge from "../../papers/StageBadge";
 import { LastUpdated, QueryScreen } from "../../shared";
-import { Banner, Button, LabelledValue, Panel, Screen, Stack } from "../../ui";
+import { Banner, Button, Fold, LabelledValue, Panel, Screen, Stack, Text } from "../../ui";
 import DoubleTapShield from "../../ui/DoubleTapShield";
 
 function PayslipScreen({ payslip, query }) {
@@ -53,8 +53,11 @@ function PayslipScreen({ payslip, query }) {
 			}
 		>
 			<LastUpdated query={query} />
-			<Stack row>
+			<Stack row wrap gap="sm">
 				<StageBadge stage={payslipStage(payslip)} />
+				<Text variant="caption" tone="secondary">
+					{t("papers.payslip.payDate")} {formatDate(payslip.payDate)}
+				</Text>
 			</Stack>
 			{replacedBy && (
 				<Banner hue="slate" message={t("papers.payslip.wasReplaced")}>
@@ -78,10 +81,12 @@ function PayslipScreen({ payslip, query }) {
 			<Receipt
 				figures={payslip}
 				household={payslip.household}
-				note={`${isOwner ? nameOf(payslip.workerName) : payslip.shopName} · ${formatPeriod(payslip)}`}
+				note={`${isOwner ? nameOf(payslip.workerName) : payslip.shopName}\n${formatPeriod(payslip)}`}
 			/>
-			<Panel title={payslip.shopName} icon="storefront" gap="sm">
-				<Lines minor rows={[...headingRows(payslip), ...hourRows(payslip)]} />
+			<Panel gap="sm">
+				<Fold icon="list" label={t("papers.payslip.details")} hint={isOwner && payslip.shopName}>
+					<Lines minor rows={[...headingRows(payslip), ...hourRows(payslip)]} />
+				</Fold>
 				{isOwner && (
 					<LabelledValue
 						label={t("papers.payslip.ownerCost")}

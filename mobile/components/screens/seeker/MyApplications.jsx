@@ -28,6 +28,7 @@ function Applications() {
 		<QueryList
 			query={useMyStandings({ standing: APPLICANT_STANDINGS })}
 			row={MyPostCard}
+			header={<ToSign />}
 			empty={empty}
 		/>
 	);
@@ -78,16 +79,7 @@ export default function MyApplications({ navigation, route }) {
 		/>
 	);
 	return (
-		<Screen
-			title={t("people.mine.title")}
-			actions={<EarningsButton />}
-			top={
-				<>
-					<ToSign />
-					{lists}
-				</>
-			}
-		>
+		<Screen title={t("people.mine.title")} actions={<EarningsButton />} top={lists}>
 			{list === "shifts" && <MyShifts query={work} />}
 			{list === "applications" && <Applications />}
 			{list === "offers" && <Offers />}
