@@ -111,6 +111,7 @@ test("Settings mutes a topic, changes the password, lifts a block and deletes th
 	const [as, other] = [await signUp("seeker"), await signUp("owner", { displayName: "박정호" })];
 	await as.put(`/blocks/${other.id}`);
 	await openApp({ as, path: "settings" });
+	await tap("Notifications");
 	await tap("Offers");
 	await waitFor(async () => expect((await as.get("/me")).mutedTopics).toEqual(["offers"]));
 

@@ -70,7 +70,7 @@ test("a seeker with no resume writes one, comes back, confirms being an adult an
 	await tap("Save");
 	await see("Enter a number.");
 	await type("Months worked", "１２");
-	await tap("Add another certificate");
+	await tap("Add a certificate");
 	await type("Certificate name", "한식 조리 기능사");
 	await tap("Close");
 	await tap("Keep editing");
@@ -91,7 +91,7 @@ test("a seeker with no resume writes one, comes back, confirms being an adult an
 	]);
 
 	await openApp({ as: seeker, path: "resumes" });
-	await tap("Edit");
+	await tap(/Edited /);
 	await type("Resume title", "Any shift");
 	await tap("Remove Job 1");
 	await tap("Save");

@@ -67,6 +67,7 @@ test("the phone holds the nearest 50 reminders, and drops them on a cancellation
 	await hire(chat);
 	const shifts = await seeker.getAll("/me/shifts", { from: first, to: day(70) });
 	await openApp({ as: seeker, path: "settings" });
+	await tap("Notifications");
 	await see(Platform.OS === "ios" ? /only when iOS allows/ : /every 15 minutes at best/);
 	await connected();
 	await waitFor(() => expect(triggers.size).toBe(50));

@@ -15,6 +15,8 @@ test("tags reach the shop's page, and praise reaches owners once the worker shar
 	await see("Paid on time 3");
 
 	await openApp({ as: worker, path: "track-record" });
+	await see("Praise from owners");
+	await see("Thorough");
 	await tap("Show to owners");
 	await waitFor(async () => expect((await worker.get("/me/track-record")).isShared).toBe(true));
 	await openApp({ as: owner, path: `applicants/${post.id}` });

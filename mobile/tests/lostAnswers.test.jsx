@@ -198,6 +198,7 @@ test("notification switches keep taps made during a save, and another device's c
 	const seeker = await signUp("seeker");
 	await openApp({ as: seeker, path: "settings" });
 	const isOn = (name) => screen.queryAllByRole("switch", { name, checked: true }).length === 1;
+	await tap("Notifications");
 	await see("Offers");
 	await seeker.put("/me/muted-topics/premises");
 	const release = holdAnswers(/muted-topics/);

@@ -49,7 +49,7 @@ test("a resume saves its kind of work, presets no past job's trade, and knows a 
 	await type("Role", "Cashier");
 	await type("Months worked", "24");
 	await tap("Café");
-	await tap("Add another certificate");
+	await tap("Add a certificate");
 	await type("Certificate name", "바리스타 2급");
 	await tap("Add");
 	await see("바리스타 2급");

@@ -103,10 +103,12 @@ test("the safety menu, the report dialog and the blocked users", async () => {
 test("the page's language follows the setting, also after a reload", async () => {
 	const page = await run.open({ as: seeker, path: "settings" });
 	const pageLanguage = () => page.getAttribute("html", "lang");
+	await tap(page, ko("settings.appearance"));
 	await tap(page, "English", "radio");
-	await see(page, "Appearance");
+	await see(page, "Largest");
 	assert.equal(await pageLanguage(), "en");
 	await page.reload();
+	await tap(page, "Language, theme and text size");
 	await tap(page, "한국어", "radio");
 	await see(page, ko("settings.appearance"));
 	assert.equal(await pageLanguage(), "ko");

@@ -4,7 +4,7 @@ import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
 import { TEXT_SCALES, THEMES } from "../../src/styles/themes";
 import { optionsOf } from "../../utils/text/options";
 import { FieldFrame } from "../form";
-import { Panel, Pills, Text, Tiles } from "../ui";
+import { Pills, Text, Tiles } from "../ui";
 
 const SCHEME_ICONS = { dark: "moon", light: "sunny", system: "phone-portrait-outline" };
 
@@ -42,7 +42,7 @@ export default function AppearanceChoices() {
 	}));
 
 	return (
-		<Panel title={t("settings.appearance")} icon="color-palette-outline" gap="lg">
+		<>
 			<Preference
 				name="language"
 				control={Pills}
@@ -50,6 +50,6 @@ export default function AppearanceChoices() {
 			/>
 			<Preference name="scheme" control={Tiles} options={schemes} />
 			<Preference name="textSize" control={Tiles} options={sizes} />
-		</Panel>
+		</>
 	);
 }

@@ -2,13 +2,13 @@ import { NOTICE_TOPICS } from "@local-part-time-job/domain";
 import { Platform } from "react-native";
 import { useMutedTopics } from "../../hooks/account/useMutedTopics";
 import { useTranslation } from "../../src/locales/useTranslation";
-import { Panel, SwitchRow, Text } from "../ui";
+import { SwitchRow, Text } from "../ui";
 
 export default function NotificationSwitches() {
 	const { t } = useTranslation();
 	const { isMuted, setMuted } = useMutedTopics();
 	return (
-		<Panel title={t("settings.notifications")} icon="notifications-outline">
+		<>
 			{NOTICE_TOPICS.map((topic) => (
 				<SwitchRow
 					key={topic}
@@ -21,6 +21,6 @@ export default function NotificationSwitches() {
 			<Text variant="caption" tone="secondary">
 				{t(`chat.closedApp.${Platform.OS}`)}
 			</Text>
-		</Panel>
+		</>
 	);
 }

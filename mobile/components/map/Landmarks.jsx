@@ -8,13 +8,17 @@ import MapLabel, { LABEL_BOX } from "./MapLabel";
 const overlap = (a, b) =>
 	Math.abs(a.x - b.x) < LABEL_BOX.width * 0.8 && Math.abs(a.y - b.y) < LABEL_BOX.height;
 
+/** The scale bar is drawn in the bottom left corner. */
+const isUnderScale = (view, { x, y }) =>
+	x < LABEL_BOX.width * 1.2 && y > view.height - LABEL_BOX.height * 2;
+
 /** Picks the landmarks in view whose names do not overlap. Those listed earlier take priority. */
 function labelled(view) {
 	const shown = [];
 	for (const landmark of LANDMARKS) {
 		const at = view.place(landmark);
-		if (view.holds(at, -LABEL_BOX.height / 2) && !shown.some((other) => overlap(other, at)))
-			shown.push({ landmark, ...at });
+		const isClear = view.holds(at, -LABEL_BOX.height / 2) && !isUnderScale(view, at);
+		if (isClear && !shown.some((other) => overlap(other, at))) shown.push({ landmark, ...at });
 	}
 	return shown;
 }

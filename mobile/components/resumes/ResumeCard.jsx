@@ -3,7 +3,7 @@ import { memo } from "react";
 import { useDeleteResume } from "../../hooks/talent/useResumes";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWhen } from "../../utils/text/format";
-import { Button, Card, IconButton, Text } from "../ui";
+import { Card, Icon, IconButton, Text } from "../ui";
 import Experiences from "../people/Experiences";
 import ResumeHeading from "../people/ResumeHeading";
 
@@ -12,25 +12,22 @@ function ResumeCard({ item: resume }) {
 	const navigation = useNavigation();
 	const removal = useDeleteResume(resume);
 	const edit = () => navigation.navigate("ResumeEditor", { id: resume.id });
-	const actions = (
-		<>
-			<Text variant="caption" tone="secondary" grow>
-				{t("people.resumes.updated", { when: formatWhen(resume.updatedAt) })}
-			</Text>
-			<IconButton
-				icon="trash-outline"
-				tone="error"
-				label={t("common.delete")}
-				disabled={removal.pending}
-				onPress={removal.run}
-			/>
-			<Button kind="quiet" icon="create-outline" label={t("common.edit")} onPress={edit} />
-		</>
+	const remove = (
+		<IconButton
+			icon="trash-outline"
+			tone="secondary"
+			label={t("common.delete")}
+			disabled={removal.pending}
+			onPress={removal.run}
+		/>
 	);
 	return (
-		<Card hue="sky" onPress={edit} actions={actions}>
-			<ResumeHeading resume={resume} />
+		<Card hue="sky" onPress={edit} corner={remove}>
+			<ResumeHeading resume={resume} end={<Icon name="chevron-forward" />} />
 			<Experiences experiences={resume.experiences} most={3} />
+			<Text variant="caption" tone="muted">
+				{t("people.resumes.updated", { when: formatWhen(resume.updatedAt) })}
+			</Text>
 		</Card>
 	);
 }

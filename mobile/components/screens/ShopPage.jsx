@@ -32,11 +32,14 @@ function About({ shop, isMine }) {
 		<>
 			{isMine && <OwnHolds about={[shop.id]} />}
 			<Gallery urls={shop.photoUrls} icon={VENUES[shop.category].icon} />
-			<Panel title={t("shops.page.about")} icon="storefront">
+			<Stack gap="sm">
+				<Text role="heading" variant="title">
+					{shop.name}
+				</Text>
 				<ShopBadges shop={shop} />
 				{shop.intro ? <Text>{shop.intro}</Text> : null}
 				{shop.hours ? <Fact icon="time">{shop.hours}</Fact> : null}
-			</Panel>
+			</Stack>
 			{isMine && <ProofPanel target={{ type: "shop", id: shop.id }} />}
 			<ShopReputation shopId={shop.id} />
 			<Panel title={t("shops.page.place")} icon="location" action={distance}>
@@ -71,7 +74,7 @@ export default function ShopPage({ navigation, route }) {
 		<QueryScreen query={query} title={t("shops.page.title")}>
 			{(shop) => (
 				<Screen
-					title={shop.name}
+					title={t("shops.page.title")}
 					actions={
 						<>
 							<ShareButton shop={shop} isMine={isMine} />

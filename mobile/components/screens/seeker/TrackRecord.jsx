@@ -1,8 +1,28 @@
 import { useOwnTrackRecord, useShareTrackRecord } from "../../../hooks/reputation/useReputation";
 import { useTranslation } from "../../../src/locales/useTranslation";
-import TrackRecordBadges from "../../reputation/TrackRecordBadges";
+import Paragraphs from "../../account/Paragraphs";
 import { QueryScreen } from "../../shared";
-import { Panel, Screen, SwitchRow, Text } from "../../ui";
+import { HeroFigure, LabelledValue, Panel, Screen, SwitchRow, Text } from "../../ui";
+
+function Record({ record: { finishedShifts, praise } }) {
+	const { t } = useTranslation();
+	if (finishedShifts === 0) return <Text tone="secondary">{t("reputation.record.none")}</Text>;
+	return (
+		<>
+			<HeroFigure
+				label={t("reputation.record.shifts")}
+				value={t("reputation.record.times", { number: finishedShifts })}
+			/>
+			{praise.length > 0 && (
+				<Panel icon="thumbs-up" title={t("reputation.record.praise")}>
+					{praise.map(({ tag, count }) => (
+						<LabelledValue key={tag} label={t(`reputation.tags.${tag}`)} value={count} />
+					))}
+				</Panel>
+			)}
+		</>
+	);
+}
 
 export default function TrackRecord() {
 	const { t } = useTranslation();
@@ -12,22 +32,14 @@ export default function TrackRecord() {
 		<QueryScreen query={useOwnTrackRecord()} title={title}>
 			{(record) => (
 				<Screen scroll title={title}>
-					<Panel>
-						{record.finishedShifts > 0 ? (
-							<TrackRecordBadges record={record} />
-						) : (
-							<Text tone="secondary">{t("reputation.record.none")}</Text>
-						)}
-					</Panel>
+					<Record record={record} />
 					<Panel>
 						<SwitchRow
 							label={t("reputation.sharing.label")}
 							value={record.isShared}
 							onChange={sharing.run}
 						/>
-						<Text variant="caption" tone="secondary">
-							{t("reputation.sharing.terms")}
-						</Text>
+						<Paragraphs variant="caption" text={t("reputation.sharing.terms")} />
 					</Panel>
 				</Screen>
 			)}

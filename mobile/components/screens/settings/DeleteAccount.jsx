@@ -1,8 +1,9 @@
 import { useDeletionForm } from "../../../hooks/account/useAccount";
 import { useTranslation } from "../../../src/locales/useTranslation";
 import { PasswordField } from "../../account/CredentialFields";
+import Paragraphs from "../../account/Paragraphs";
 import KeepRecords from "../../papers/KeepRecords";
-import { Banner, Button, Panel, Screen, Text } from "../../ui";
+import { Banner, Button, Panel, Screen } from "../../ui";
 
 export default function DeleteAccount() {
 	const { t } = useTranslation();
@@ -23,13 +24,13 @@ export default function DeleteAccount() {
 		>
 			<Banner hue="rose" icon="warning" message={t("settings.deletion.final")} />
 			<KeepRecords />
-			<PasswordField form={form} label={t("settings.password.current")} />
 			<Panel title={t("settings.deletion.goes")} icon="trash-outline">
-				<Text tone="secondary">{t("settings.deletion.goesList")}</Text>
+				<Paragraphs variant="caption" text={t("settings.deletion.goesList")} />
 			</Panel>
 			<Panel title={t("settings.deletion.stays")} icon="archive-outline">
-				<Text tone="secondary">{t("settings.deletion.staysList")}</Text>
+				<Paragraphs variant="caption" text={t("settings.deletion.staysList")} />
 			</Panel>
+			<PasswordField form={form} label={t("settings.password.current")} />
 		</Screen>
 	);
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "../../../src/locales/useTranslation";
 import OperatorDetails from "../../account/OperatorDetails";
+import Paragraphs from "../../account/Paragraphs";
 import { Screen, Stack, Text } from "../../ui";
 
 /** Shows the terms of service or the privacy policy, depending on the route's name. */
@@ -13,7 +14,7 @@ export default function Legal({ route }) {
 					<Text role="heading" variant="heading">
 						{heading}
 					</Text>
-					<Text tone="secondary">{text}</Text>
+					<Paragraphs text={text} />
 				</Stack>
 			))}
 			<OperatorDetails />

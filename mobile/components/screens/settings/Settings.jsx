@@ -6,7 +6,7 @@ import NotificationSwitches from "../../account/NotificationSwitches";
 import OperatorDetails from "../../account/OperatorDetails";
 import PrivacyRows from "../../account/PrivacyRows";
 import RoleToggle from "../../account/RoleToggle";
-import { Panel, Row, Screen } from "../../ui";
+import { Fold, Panel, Row, Screen } from "../../ui";
 
 const ACCOUNT_LINKS = [
 	{ to: "Identity", icon: "person-outline" },
@@ -22,10 +22,18 @@ export default function Settings({ navigation }) {
 		<Screen scroll title={t("account.links.Settings.label")}>
 			<RoleToggle />
 			<Panel>
+				<Fold icon="notifications-outline" label={t("settings.notifications")}>
+					<NotificationSwitches />
+				</Fold>
+			</Panel>
+			<Panel gap="lg">
+				<Fold icon="language-outline" label={t("settings.appearance")}>
+					<AppearanceChoices />
+				</Fold>
+			</Panel>
+			<Panel gap="xs">
 				<LinkRows links={ACCOUNT_LINKS} />
 			</Panel>
-			<NotificationSwitches />
-			<AppearanceChoices />
 			<PrivacyRows />
 			<Panel gap="xs">
 				<Row icon="log-out-outline" label={t("settings.signOut")} end={null} onPress={signOut} />
