@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useHireFieldForm, useSide } from "../../hooks/hires/useHires";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { FormDialog } from "../form";
-import Quote from "../people/Quote";
 import { Button, Panel, Stack, Text } from "../ui";
 import { ReportNoteField } from "./HireFields";
 
@@ -29,7 +28,11 @@ export default function ReportPanel({ hire }) {
 				{isOwner && <Text variant="label">{hire.terms.shopName}</Text>}
 				<Text selectable>{hire.terms.addressText}</Text>
 			</Stack>
-			<Quote text={hire.reportNote} />
+			{hire.reportNote ? (
+				<Text selectable tone="secondary">
+					{hire.reportNote}
+				</Text>
+			) : null}
 			{canEdit && (
 				<Button kind="quiet" label={t("hires.report.edit")} onPress={() => setEditing(true)} />
 			)}

@@ -4,7 +4,8 @@ import { useShifts } from "../../hooks/shifts/useShifts";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { useUser } from "../../src/stores/useSessionStore";
 import { today } from "../../utils/text/format";
-import { MonthStepper, QueryList } from "../shared";
+import { QueryList } from "../shared";
+import MonthStepper from "../shared/MonthStepper";
 import ShiftCard from "../shifts/ShiftCard";
 import { EmptyState, Screen } from "../ui";
 

@@ -1,6 +1,6 @@
 // These functions word a shift's facts.
 import { daysBetween, formatKorean, isGap, koreanDate, stageOf } from "@local-part-time-job/domain";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { formatDate, formatDay, formatHours, today } from "./format";
 
 export const STAGE_HUES = {
@@ -29,13 +29,13 @@ export const formatClock = (moment) => formatKorean(moment, "HH:mm");
 /** Names yesterday, today and tomorrow, and formats any other day as "1월 6일 (수)". */
 export function formatShiftDay(date) {
 	const name = NEAR_DAYS[daysBetween(today(), date)];
-	return name ? i18n.t(`shifts.day.${name}`) : formatDay(date);
+	return name ? t(`shifts.day.${name}`) : formatDay(date);
 }
 
 export const formatShiftTime = (shift) => `${formatShiftDay(shift.date)} ${formatHours(shift)}`;
 
 export const workerNameOf = ({ worker }) =>
-	worker.deleted ? i18n.t("hires.deletedUser") : worker.displayName;
+	worker.deleted ? t("hires.deletedUser") : worker.displayName;
 
 function shownStage(shift, now) {
 	if (shift.proposal) return "proposed";
@@ -54,7 +54,7 @@ function shownStage(shift, now) {
 export function describeStage(shift, now) {
 	const stage = shownStage(shift, now);
 	const context = stage === "late" && shift.lateMinutes ? "told" : "";
-	const label = i18n.t(`shifts.stage.${stage}`, { context, minutes: shift.lateMinutes });
+	const label = t(`shifts.stage.${stage}`, { context, minutes: shift.lateMinutes });
 	return { label, hue: STAGE_HUES[stage], isPlanned: stage === "planned" };
 }
 
@@ -62,8 +62,8 @@ export function describeStage(shift, now) {
 export const formatClaim = (hours) =>
 	[
 		formatHours(hours),
-		i18n.t("shifts.breakOf", { minutes: hours.breakMinutes }),
-		hours.deliveries > 0 && i18n.t("shifts.deliveriesOf", { deliveries: hours.deliveries }),
+		t("shifts.breakOf", { minutes: hours.breakMinutes }),
+		hours.deliveries > 0 && t("shifts.deliveriesOf", { deliveries: hours.deliveries }),
 	]
 		.filter(Boolean)
 		.join(" · ");
@@ -73,10 +73,10 @@ const dated = (hours) => `${formatDate(hours.date)} ${formatHours(hours)}`;
 /** One entry of a shift's history, as `{ what, detail, when }`. */
 export function describeEvent({ kind, by, at, before, after, ...details }) {
 	return {
-		what: i18n.t(`shifts.event.${kind}`, { minutes: details.minutes }),
+		what: t(`shifts.event.${kind}`, { minutes: details.minutes }),
 		detail: before
 			? `${dated(before)} → ${dated(after)}`
 			: details.startTime && formatClaim(details),
-		when: `${i18n.t(`shifts.by.${by}`)} · ${formatDate(koreanDate(at))} ${formatClock(at)}`,
+		when: `${t(`shifts.by.${by}`)} · ${formatDate(koreanDate(at))} ${formatClock(at)}`,
 	};
 }

@@ -62,6 +62,7 @@ function ApplyForm({ post, resumes, onCreateResume }) {
 					onPress={onCreateResume}
 				/>
 			)}
+			<ConsentFields form={form} post={post} />
 			<TextField
 				form={form}
 				name="note"
@@ -71,7 +72,6 @@ function ApplyForm({ post, resumes, onCreateResume }) {
 				multiline
 				max={500}
 			/>
-			<ConsentFields form={form} post={post} />
 			<Text variant="caption" tone="secondary">
 				{t("people.apply.consent", { shop: post.shopName })}
 			</Text>
