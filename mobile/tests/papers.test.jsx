@@ -26,8 +26,10 @@ test("a contract asks for what is missing, keeps a refused form, and is signed b
 
 	await openApp({ as: worker, path: "applications" });
 	await tap("A contract to sign");
-	await see(/on day 25 of the next/);
 	await see(/Sora Kim/);
+	await openApp({ as: worker, path: `hires/${hire.id}` });
+	await tap("Read and sign");
+	await see(/on day 25 of the next/);
 	await type("Full legal name", "Mina <Kim>");
 	await tap("Sign");
 	await see("Agree to delivery in the app to sign.");

@@ -6,6 +6,7 @@ import { usePostFilterStore } from "../src/stores/usePostFilterStore";
 import {
 	freshPlace,
 	makePost,
+	makeProfile,
 	makeShop,
 	openApp,
 	pick,
@@ -71,6 +72,25 @@ test("acceptance 11: a shop registered and then promoted shows in Local eateries
 	await see("300 m");
 	await tap(/Corner Noodles/);
 	await see("12 Test-ro");
+});
+
+test("widening skips an empty radius, and a job's pay and fit unfold", async () => {
+	const place = freshPlace();
+	const [owner, seeker] = [await signUp("owner"), await signUp("seeker")];
+	await makePost(owner, await makeShop(owner, pointFrom(place, 8000)), { title: "Far job" });
+	await makeProfile(seeker, place);
+	await openApp({ as: seeker, at: place });
+	await tap("Widen radius to 10 km (1 job)");
+	await tap(/Far job/);
+	await see(/^About ₩[\d,]+ after deductions$/);
+	await see("80 of 100 · 2 of 2 requirements met");
+	expect(screen.queryByText("Deductions")).toBeNull();
+	expect(screen.queryByText("Requirements")).toBeNull();
+
+	await tap("Expected pay a month");
+	await see("Deductions");
+	await tap("How you fit");
+	await screen.findByLabelText(/^Score 80 of 100/);
 });
 
 test("widening says how many jobs it adds; a job can be called, asked about and reported", async () => {

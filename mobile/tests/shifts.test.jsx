@@ -75,6 +75,7 @@ test("the owner moves a shift, is told what cancelling may cost, and adds anothe
 	await tap("Move the shift");
 	await pickDateTime("Start time", "22:00");
 	await tap("Save");
+	await tap("History");
 	await see("Moved");
 	await tap("Cancel the shift");
 	await see(/shutdown pay of about ₩36,750/);

@@ -38,7 +38,6 @@ const PLAIN_SCREENS = [
 	["privacy", undefined, "settings.privacy.sections.stored.heading"],
 	["setup", await run.server.signUp(), "account.location.why"],
 	["profile", owner, "account.links.MyListings.label"],
-	["settings", seeker, "settings.operator.name"],
 	["settings/name", seeker, "account.phoneHint"],
 	["settings/password", seeker, "settings.password.effect"],
 	["settings/recovery-code", seeker, "settings.code.lost"],
@@ -52,6 +51,14 @@ for (const [path, as, text] of PLAIN_SCREENS) {
 		),
 	);
 }
+
+test("settings, unfolded", () =>
+	survey(run, "settings", { as: seeker, path: "settings" }, async (page, t) => {
+		await see(page, t("settings.operator.name", { value: "예시 주식회사" }));
+		await tap(page, t("settings.notifications"));
+		await tap(page, t("settings.appearance"));
+		await see(page, t("settings.textSize"));
+	}));
 
 test("sign-in, with its errors", () =>
 	survey(run, "sign-in", { path: "sign-in" }, async (page, t) => {

@@ -17,7 +17,7 @@ const scene = await hiringScene(run.server, {
 	weekdays: [1, 2, 3, 4, 5],
 	headcount: 2,
 });
-const { owner, post } = scene;
+const { owner, post, shop } = scene;
 const mina = await scene.seeker("김민아", {});
 const junho = await scene.seeker("이준호", {});
 await mina.put("/me", { phone: "010-1234-5678" });
@@ -36,9 +36,9 @@ surveyed("hire-dialog", owner, `applicants/${post.id}`, "이준호", "people.app
 surveyed("hire-owner", owner, `hires/${hireId}`, reportNote);
 surveyed("hire-terms", owner, `hires/${hireId}`, reportNote, "hires.change.action");
 surveyed("hire-worker", mina, `hires/${hireId}`, reportNote);
-surveyed("my-hire", mina, "applications?list=applications", reportNote);
+surveyed("my-hire", mina, "applications?list=applications", shop.addressText);
 surveyed("dashboard-applicants", owner, "dashboard", post.title);
-surveyed("held-post", mina, `jobs/${post.id}`, reportNote);
+surveyed("held-post", mina, `jobs/${post.id}`, shop.addressText);
 surveyed("all-applicants", owner, "applicants", "이준호");
 
 test("a double tap can neither answer a dialog nor dismiss it as it appears", async () => {

@@ -59,7 +59,13 @@ surveyed(
 	"papers.contract.more",
 );
 surveyed("paper-signing", junho.worker, `contracts/${offered.id}`, "papers.contract.readFirst");
-surveyed("paper-payslip", owner, `payslips/${payslip.id}`, "papers.payslip.net");
+surveyed(
+	"paper-payslip",
+	owner,
+	`payslips/${payslip.id}`,
+	"papers.payslip.net",
+	"papers.payslip.details",
+);
 surveyed(
 	"paper-payslip-editor",
 	owner,

@@ -42,9 +42,11 @@ test("Home and its filters", async () => {
 });
 
 test("Job detail", () =>
-	survey(run, "job-detail", { as: seeker, path: `jobs/${rider.id}` }, (page, t) =>
-		see(page, t("people.myFit.title")),
-	));
+	survey(run, "job-detail", { as: seeker, path: `jobs/${rider.id}` }, async (page, t) => {
+		await tap(page, t("hiring.pay.title.month"));
+		await tap(page, t("people.myFit.title"));
+		await see(page, t("people.myFit.hint"));
+	}));
 
 test("a cached job that refreshes quickly is not shown as out of date", async () => {
 	const page = await run.open({ as: seeker, path: `jobs/${rider.id}`, language: "en" });

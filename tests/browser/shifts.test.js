@@ -157,7 +157,7 @@ test("the screens of a busy evening", { timeout: 480_000 }, async (context) => {
 		["shifts-cover", owner, "dashboard", "이준호", "shifts.cover.action", "15,000"],
 		["shifts-roster", owner, "roster", "이준호"],
 		["shifts-add", owner, "roster", "이준호", "shifts.add.action"],
-		["shifts-proposal", owner, `shifts/${worked.id}`, "바빠서"],
+		["shifts-proposal", owner, `shifts/${worked.id}`, "바빠서", "shifts.history"],
 		["shifts-month", worker, "shifts", "18:00"],
 		["shifts-code-link", worker, `clock/${shop.id}/123456`, "2번 출구"],
 		["shifts-hire-again", owner, "hiring/again", "이준호"],

@@ -1,13 +1,11 @@
 // This module words contracts and payslips, for both the screen and the printed page. A row is `{
 // label, value, hint? }`.
 import { formatKorean, sumOf, WORKER_PREMIUMS } from "@local-part-time-job/domain";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 import { formatDate, formatMinutes, formatWon } from "./format";
 
 /** The order is fixed here, because the database does not keep the order of an object's fields. */
 const DEDUCTIONS = [...WORKER_PREMIUMS, "incomeTax", "localTax"];
-
-const t = (key, words) => i18n.t(key, words);
 
 const stamp = (instant) => formatKorean(instant, "YYYY-MM-DD HH:mm");
 
@@ -83,9 +81,15 @@ export const payRows = ({ lines, allowances }) => [
 
 const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
-function describePremium({ isBilled, isLeast, base, percent, months, subsidy }, isEstimate) {
+/** These are charged on a whole month's pay, which can be more than the payslip's own. */
+const ON_MONTHLY_PAY = ["pension", "health"];
+
+function describePremium(item, working, isEstimate) {
+	const { isBilled, isLeast, base, percent, months, subsidy } = working;
 	if (isBilled) return t("papers.payslip.billed");
-	const monthly = isLeast ? t("papers.payslip.leastPremium") : `${formatWon(base)} × ${percent}%`;
+	const pay = formatWon(base);
+	const basis = ON_MONTHLY_PAY.includes(item) ? t("papers.payslip.monthlyPay", { pay }) : pay;
+	const monthly = isLeast ? t("papers.payslip.leastPremium") : `${basis} × ${percent}%`;
 	const premium = joined([monthly, months > 1 && t("papers.payslip.months", { months })], " × ");
 	const help = subsidy > 0 && t("papers.payslip.subsidy", { amount: formatWon(subsidy) });
 	const caution = isEstimate && t("papers.payslip.estimated");
@@ -113,7 +117,8 @@ export function deductionRows(figures, household) {
 		.map(([item, amount]) => ({
 			label: t(`papers.item.${item}`),
 			value: formatWon(amount),
-			hint: hints[item] ?? describePremium(premiumWorking[item], estimated.worker.includes(item)),
+			hint:
+				hints[item] ?? describePremium(item, premiumWorking[item], estimated.worker.includes(item)),
 		}));
 }
 
