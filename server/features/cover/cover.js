@@ -69,12 +69,14 @@ async function peopleFor(ctx, shift, fields, groups) {
 	const { ownerId } = shift;
 	const busy = await heldDuring(ctx, ownerId, shift).execute();
 	const leftOut = [ownerId, shift.seekerId, ...busy.map(({ seekerId }) => seekerId)];
-	const among = (select) =>
-		select
+	async function among(select) {
+		const rows = await select
 			.where(sql`seeker_id <> all(${leftOut})`)
 			.where(notBlocked(ownerId, "seekerId"))
 			.limit(MOST_A_GROUP)
 			.execute();
+		return rows.map(({ seekerId }) => seekerId);
+	}
 	const post = { ...shift.terms, ...fields, weekdays: [weekdayOf(fields.startDate)], ownerId };
 	const finders = {
 		regulars: () => among(regularsFor(ctx, shift)),
@@ -84,7 +86,7 @@ async function peopleFor(ctx, shift, fields, groups) {
 	const work = [{ ...hoursOn(fields.startDate, fields), adultsOnly: fields.adultsOnly }];
 	const people = {};
 	for (const group of COVER_GROUPS.filter((name) => groups.includes(name))) {
-		const found = (await finders[group]()).map(({ seekerId }) => seekerId);
+		const found = await finders[group]();
 		for (const seekerId of found)
 			if (await refusalForMinor(ctx, { ownerId, seekerId }, () => work)) leftOut.push(seekerId);
 		people[group] = found.filter((id) => !leftOut.includes(id)).slice(0, MOST_A_GROUP);

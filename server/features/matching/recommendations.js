@@ -12,8 +12,7 @@ import { topMatches } from "./topMatches.js";
  */
 export async function recommendTalent(ctx, ownerId, postId, { radiusKm }) {
 	const post = await ownPost(ctx, ownerId, postId);
-	const matches = await topMatches(ctx, post, { viewerId: ownerId, radiusKm });
-	const seekerIds = matches.map((match) => match.seekerId);
+	const seekerIds = await topMatches(ctx, post, { viewerId: ownerId, radiusKm });
 	const toThisPost = (table) => (join) =>
 		join.onRef(`${table}.seekerId`, "=", "users.id").on(`${table}.jobPostId`, "=", post.id);
 

@@ -41,7 +41,7 @@ const bestMatches = defineStatement(
 			and ${tier} + ${nearnessPoints(leastM)} >= pass.floor`;
 
 		const hitsOfPass = sql`array(
-			select (user_id, distance)
+			select user_id
 			from ${seekersNear(given, given.viewerId, mayPass, sql`pass.share`)} seeker,
 				lateral (select ${tier} + ${nearnessPoints(sql`distance`)} as score) scored
 			where score >= pass.floor order by score desc, distance, user_id limit ${count})`;
@@ -50,22 +50,22 @@ const bestMatches = defineStatement(
 		// order only saves time. `offset 0` stops PostgreSQL from working out `hits` again at each
 		// mention.
 		return sql`
-			select seeker_id, distance_m from rows from (unnest((
-				select hits from (
-					select floor, ${hitsOfPass} as hits from (values ${passes}) pass(floor, share) offset 0
-				) tried
-				where cardinality(hits) = ${count} or floor = ${sql.lit(LOWEST_SHOWN_SCORE)} limit 1
-			)) as (seeker_id uuid, distance_m float8)) with ordinality order by ordinality`;
+			select to_json(hits) as seeker_ids from (
+				select floor, ${hitsOfPass} as hits from (values ${passes}) pass(floor, share) offset 0
+			) tried
+			where cardinality(hits) = ${count} or floor = ${sql.lit(LOWEST_SHOWN_SCORE)} limit 1`;
 	},
 );
 
 /**
- * Gives the visible profiles that best match a post, as `[{ seekerId, distanceM }]` ordered by
- * score, then distance, then id. `post` needs `lat`, `lng`, `category`, `period` and `weekdays`.
+ * Gives the ids of the seekers whose visible profiles best suit a post, by score, then distance,
+ * then id. `post` needs `lat`, `lng`, `category`, `period` and `weekdays`.
  */
-export const topMatches = (ctx, post, { viewerId, radiusKm }) =>
-	bestMatches(ctx, {
+export async function topMatches(ctx, post, { viewerId, radiusKm }) {
+	const [{ seekerIds }] = await bestMatches(ctx, {
 		...circleAround({ lat: post.lat, lng: post.lng, radiusKm }),
 		viewerId,
 		...traitsOf(post),
 	});
+	return seekerIds;
+}

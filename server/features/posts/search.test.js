@@ -184,10 +184,7 @@ test("the top matches equal brute force, without the owner or anyone blocked", a
 	const property = fc.asyncProperty(anyArea, anyWork, async ({ radiusKm, ...point }, work) => {
 		const post = { ...point, ...work };
 		const found = await topMatches(ctx, post, { viewerId: owner.id, radiusKm });
-		assert.deepEqual(
-			found.map((match) => match.seekerId),
-			bestSeekerIds(eligible, post, radiusKm),
-		);
+		assert.deepEqual(found, bestSeekerIds(eligible, post, radiusKm));
 		lengths.add(found.length);
 	});
 	await fc.assert(property, { seed: 1, numRuns: 200 });
