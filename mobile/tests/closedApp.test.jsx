@@ -7,7 +7,7 @@ import { BackgroundTaskResult } from "expo-background-task";
 import { DeviceEventEmitter, Platform } from "react-native";
 import { forgetSession } from "../services/sessionService";
 import { useSessionStore } from "../src/stores/useSessionStore";
-import { makeResume, openApp, screen, see, waitFor } from "./support/app";
+import { makeResume, openApp, screen, see, tap, waitFor } from "./support/app";
 import { connected, startChat } from "./support/chat";
 import { device } from "./support/device";
 import { failRequests } from "./support/link";
