@@ -1,5 +1,6 @@
 import { makeStyles, useTheme } from "../../src/styles/theming";
 import { formatWeekday, WEEK_ORDER } from "../../utils/text/format";
+import { toggled } from "../../utils/toggled";
 import { Chip, View } from "../ui";
 
 const WORKING_DAYS = 5;
@@ -13,8 +14,6 @@ export default function WeekdayChips({ label, days = WEEK_ORDER, value, onChange
 	const { size } = useTheme();
 	const styles = useStyles();
 	const runs = RUNS.map((run) => run.filter((day) => days.includes(day)));
-	const toggle = (day) =>
-		onChange(value.includes(day) ? value.filter((other) => other !== day) : [...value, day]);
 	const shareOf = ({ length }) => ({
 		flexGrow: length,
 		flexBasis: length * size.touch,
@@ -31,7 +30,7 @@ export default function WeekdayChips({ label, days = WEEK_ORDER, value, onChange
 							even
 							label={formatWeekday(day)}
 							chosen={value.includes(day)}
-							onPress={() => toggle(day)}
+							onPress={() => onChange(toggled(value, day))}
 						/>
 					))}
 				</View>

@@ -1,10 +1,8 @@
 import { ScrollView } from "react-native";
 import { makeStyles } from "../../src/styles/theming";
+import { toggled } from "../../utils/toggled";
 import Chip from "./Chip";
 import { View } from "./host";
-
-const toggled = (list, item) =>
-	list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
 
 /**
  * Lets the user choose several `options`, and takes a list as its `value`. With `single` the user

@@ -1,4 +1,4 @@
-import { savedCandidateSchema } from "@local-part-time-job/domain";
+import { MINUTE_MS, savedCandidateSchema } from "@local-part-time-job/domain";
 import { useQuery } from "@tanstack/react-query";
 import {
 	fetchPastHires,
@@ -28,7 +28,7 @@ export function useSavedMark(seekerId) {
 		select: (marks) => marks.find((saved) => saved.seekerId === seekerId),
 		// Without this, every row that scrolls into view would refetch. Saving or forgetting a candidate
 		// refreshes the query anyway.
-		staleTime: 60_000,
+		staleTime: MINUTE_MS,
 	});
 	const save = useAction(() => saveCandidate(seekerId), {
 		changes: ["candidates"],

@@ -1,18 +1,9 @@
 import { addDays, shiftTiming } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useTranslation } from "../../../src/locales/useTranslation";
-import { formatHours, today } from "../../../utils/text/format";
+import { formatHours, formatMinutes, today } from "../../../utils/text/format";
 import { ShiftFields } from "../../form";
 import { Banner, Button, Fact, Stack } from "../../ui";
-
-function formatWait(t, total) {
-	const [hours, minutes] = [Math.floor(total / 60), total % 60];
-	const parts = [
-		hours > 0 && t("publishing.timing.hours", { hours }),
-		minutes > 0 && t("publishing.timing.minutes", { minutes }),
-	];
-	return parts.filter(Boolean).join(" ");
-}
 
 /**
  * Says whether today's shift is still ahead, has begun or has ended, because the hours alone can
@@ -37,7 +28,7 @@ function Timing({ editor: { values, set, followHours, chooseDay } }) {
 	}
 
 	const ahead =
-		minutesToStart > 0 && t("publishing.timing.ahead", { span: formatWait(t, minutesToStart) });
+		minutesToStart > 0 && t("publishing.timing.ahead", { span: formatMinutes(minutesToStart) });
 	if (!startNow) return <Fact icon="time-outline">{ahead || t("publishing.timing.now")}</Fact>;
 
 	function beginNow() {

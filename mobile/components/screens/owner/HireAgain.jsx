@@ -2,6 +2,7 @@ import { useMemo, useState } from "react";
 import { usePastHires, useSavedCandidates } from "../../../hooks/hiring/useCandidates";
 import { useTranslation } from "../../../src/locales/useTranslation";
 import { optionsOf } from "../../../utils/text/options";
+import { toggled } from "../../../utils/toggled";
 import RehireCard from "../../hiring/RehireCard";
 import RehireMenu from "../../hiring/RehireMenu";
 import OfferDialog from "../../people/OfferDialog";
@@ -9,9 +10,6 @@ import { QueryList } from "../../shared";
 import { Button, EmptyState, Pills, Screen } from "../../ui";
 
 const seekerIdOf = (item) => item.seekerId;
-
-const toggled = (ids, id) =>
-	ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
 
 /**
  * Returns the current rows of the people whom the owner has ticked. Anyone who has since left both
