@@ -20,12 +20,13 @@ import { chooseIndex, INDEXES } from "./searchIndexes.js";
 import {
 	amongMatches,
 	defineSample,
+	hasWords,
 	judgeRarity,
 	KEYWORD_PARAMETERS,
 	keywordValues,
 	lookUpWords,
 } from "./searchKeywords.js";
-import { bitsOf, bitsRuledOut } from "./searchTraits.js";
+import { bitsOf, bitsRuledOut, KIND_BITS } from "./searchTraits.js";
 
 const FILTER_PARAMETERS = {
 	viewerId: "uuid",
@@ -74,6 +75,14 @@ function planSearch(ctx, viewer, filters) {
 	return { index, share, categories, values };
 }
 
+/**
+ * Whether a search has filters besides category and period, which the lanes settle. If it has, a
+ * post's text is looked up only after it passes them. If not, every post that is met must be read,
+ * and going straight from the index to the table saves a third of the time.
+ */
+const hasFinerFilters = ({ ruledOut, minWage, narrowed }) =>
+	(ruledOut & ~KIND_BITS) !== 0 || minWage > 0 || narrowed !== 0;
+
 const sampleRows = defineSample(FILTER_PARAMETERS, passing);
 const sampleFor = (ctx, viewer, filters) =>
 	sampleRows(ctx, { ...circleAround(filters), ...planSearch(ctx, viewer, filters).values });
@@ -98,6 +107,10 @@ function defineSearch({ parameters, valuesOf, wantedBy }, build) {
 	const withNoWords = byPosition(types, passing);
 	const withCommonWords = byPosition(
 		wordTypes,
+		(given) => sql`${passing(given)} and ${hasWords(given)}`,
+	);
+	const withCommonWordsLast = byPosition(
+		wordTypes,
 		(given) => sql`${passing(given)} and ${lookUpWords(given)}`,
 	);
 	const withRareWords = defineStatement(wordTypes, (given) =>
@@ -114,7 +127,8 @@ function defineSearch({ parameters, valuesOf, wantedBy }, build) {
 		const words = judgeRarity(sample, categories, wantedBy(filters));
 		// With a share of zero, the search reads the whole circle as a single ring.
 		if (words.isRare) return run(withRareWords, 0);
-		return run(withCommonWords.get(index), share * words.share);
+		const statements = hasFinerFilters(values) ? withCommonWordsLast : withCommonWords;
+		return run(statements.get(index), share * words.share);
 	};
 }
 

@@ -53,7 +53,7 @@ export function keywordValues(keywords, categories) {
 }
 
 /** The SQL form of the domain's `hasKeywords`, for a row of `posts`. */
-const hasWords = ({ patterns, words, wordTrades }) => sql`(
+export const hasWords = ({ patterns, words, wordTrades }) => sql`(
 	posts.search_text like all(${patterns}) and (cardinality(${words}) = 0 or not exists (
 		select from generate_subscripts(${words}, 1) place
 		where strpos(posts.search_text, (${words})[place]) = 0
