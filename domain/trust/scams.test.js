@@ -9,7 +9,7 @@ import {
 	UNSEEN_SET,
 	VARIED_SET,
 } from "../../tests/support/adverts/index.js";
-import { TEMPLATES } from "../trade/index.js";
+import { TEMPLATES } from "../index.js";
 import { findScamSigns, scamSignsOfPay, scamSignsOfPost } from "./scams.js";
 
 const isHeld = (text) => findScamSigns(text).length > 0;
