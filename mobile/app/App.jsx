@@ -9,26 +9,27 @@ import RootNavigator from "./RootNavigator";
 import ThemeProvider from "./ThemeProvider";
 import { useLaunch } from "./useLaunch";
 
+function Launched() {
+	return (
+		<KeyboardProvider>
+			<TranslationProvider>
+				<ThemeProvider>
+					<ErrorBoundary>
+						<QueryClientProvider client={queryClient}>
+							<RootNavigator />
+						</QueryClientProvider>
+					</ErrorBoundary>
+					<RecoveryCodeDialog />
+					<ConfirmHost />
+					<ToastHost />
+				</ThemeProvider>
+			</TranslationProvider>
+		</KeyboardProvider>
+	);
+}
+
 export default function App() {
 	const isReady = useLaunch();
-	if (!isReady) return null;
-
-	return (
-		<SafeAreaProvider>
-			<KeyboardProvider>
-				<TranslationProvider>
-					<ThemeProvider>
-						<ErrorBoundary>
-							<QueryClientProvider client={queryClient}>
-								<RootNavigator />
-							</QueryClientProvider>
-						</ErrorBoundary>
-						<RecoveryCodeDialog />
-						<ConfirmHost />
-						<ToastHost />
-					</ThemeProvider>
-				</TranslationProvider>
-			</KeyboardProvider>
-		</SafeAreaProvider>
-	);
+	// The provider draws nothing until it has measured, so it does that while the stores are read.
+	return <SafeAreaProvider>{isReady && <Launched />}</SafeAreaProvider>;
 }

@@ -4,7 +4,7 @@ import { useHasLasted } from "../../hooks/shared/useHasLasted";
 import { useRoom } from "../../hooks/chat/useRoom";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { Banner, Button, Text, View } from "../ui";
+import { Banner, Button, ListCell, Text, View } from "../ui";
 import AppointmentDialog from "./AppointmentDialog";
 import MessageLine, { MissingMessages } from "./MessageLine";
 
@@ -82,6 +82,7 @@ export default function MessageList({ thread }) {
 				data={room.lines}
 				renderItem={renderLine}
 				strictMode
+				CellRendererComponent={ListCell}
 				initialNumToRender={12}
 				windowSize={5}
 				onEndReached={room.loadOlder}

@@ -4,7 +4,7 @@ import { ActivityIndicator, FlatList, RefreshControl, useWindowDimensions } from
 import { useLoadMore } from "../../hooks/shared/useLoadMore";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { Button, View } from "../ui";
+import { Button, ListCell, View } from "../ui";
 import LastUpdated from "./LastUpdated";
 import QueryFallback, { hasData } from "./QueryFallback";
 
@@ -83,12 +83,14 @@ export default function QueryList({
 			tabIndex={0}
 			{...(rows || { data: [] })}
 			strictMode
+			CellRendererComponent={ListCell}
 			numColumns={columns}
 			initialNumToRender={4}
 			maxToRenderPerBatch={2}
 			updateCellsBatchingPeriod={25}
 			windowSize={5}
-			onEndReached={loadMore}
+			// A list whose rows are not drawn yet is at its end too, but needs no further page.
+			onEndReached={rows ? loadMore : undefined}
 			onEndReachedThreshold={2}
 			keyboardShouldPersistTaps="handled"
 			refreshControl={

@@ -1,8 +1,8 @@
 // React Native for Web runs a dozen hooks for each view and wraps each text in three providers, to
 // support gestures and measuring that few of them use. These twins draw the same thing as a single
-// element, and hand the rare one that needs more to the library. Their base styles are in
-// public/index.html.
-import { StyleSheet, Text as FullText, View as FullView } from "react-native";
+// element. Their base styles are in public/index.html.
+import { useEffectEvent, useLayoutEffect, useRef } from "react";
+import { StyleSheet, Text as FullText } from "react-native";
 import { unstable_createElement as createElement } from "react-native-web";
 
 const newEntry = () => ({ next: new WeakMap(), looks: {} });
@@ -23,9 +23,24 @@ function lookOf(base, style) {
 	return (looks[base] = { className: `${base} ${className}`, style: inline });
 }
 
+/** The library would measure every ancestor too, for a position on the page that nothing uses. */
+function MeasuredView({ onLayout, ...props }) {
+	const element = useRef(null);
+	const report = useEffectEvent(() => {
+		const { offsetLeft: x, offsetTop: y, offsetWidth: width, offsetHeight: height } = element.current;
+		onLayout({ nativeEvent: { layout: { x, y, width, height } } });
+	});
+	useLayoutEffect(() => {
+		const observer = new ResizeObserver(() => report());
+		observer.observe(element.current);
+		return () => observer.disconnect();
+	}, []);
+	return <View {...props} ref={element} />;
+}
+
 export function View(props) {
-	if ("onLayout" in props || "ref" in props) return <FullView {...props} />;
-	const { style, testID, collapsable, ...rest } = props;
+	if (props.onLayout) return <MeasuredView {...props} />;
+	const { style, testID, collapsable, onLayout, ...rest } = props;
 	return <div {...rest} {...lookOf("view", style)} data-testid={testID} />;
 }
 
@@ -34,7 +49,7 @@ const clampTo = (lines) =>
 	(clamps[lines] ??= StyleSheet.create({ clamp: { WebkitLineClamp: lines } }).clamp);
 
 export function HostText(props) {
-	if (props.href || props.onPress) return <FullText {...props} />;
+	if (props.href) return <FullText {...props} />;
 	const { style, testID, numberOfLines: lines, role, children } = props;
 	const Tag = role === "heading" ? "h1" : "div";
 	const look =

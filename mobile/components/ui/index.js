@@ -26,6 +26,7 @@ export { default as IconButton } from "./IconButton";
 export { default as Input, useFieldBox } from "./Input";
 export { KeyboardProvider, useKeyboardState } from "./keyboard";
 export { default as LabelledValue } from "./LabelledValue";
+export { default as ListCell } from "./ListCell";
 export { default as Panel } from "./Panel";
 export { default as Pills } from "./Pills";
 export { default as Ring } from "./Ring";

@@ -5,14 +5,16 @@ import { MOTION } from "../../src/styles/themes";
 import { View } from "./host";
 
 export const Sliding = ({ left, width, style }) => (
-	<View style={[style, styles.sliding, { left, width }]} />
+	<View style={[style, styles.sliding, { transform: [{ translateX: left }], width }]} />
 );
 
 export const Pulsing = ({ style, ...props }) => <View style={[style, styles.pulsing]} {...props} />;
 
 const styles = StyleSheet.create({
 	sliding: {
-		transitionProperty: "left, width",
+		left: 0,
+		// A browser slides a transform without laying the page out for each frame.
+		transitionProperty: "transform",
 		transitionDuration: `${MOTION.slideMs}ms`,
 		transitionTimingFunction: "ease-out",
 	},
