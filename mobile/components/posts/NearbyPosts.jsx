@@ -1,7 +1,6 @@
 import { useDeferredValue, useMemo } from "react";
 import { useNearbyPosts } from "../../hooks/posts/useNearbyPosts";
 import { countPostFilters, usePostFilterStore } from "../../src/stores/usePostFilterStore";
-import { makeStyles } from "../../src/styles/theming";
 import { widerRadius } from "../../utils/text/options";
 import CodeReminder from "../account/CodeReminder";
 import ConsentBanner from "../account/ConsentBanner";
@@ -11,7 +10,6 @@ import AlertButton from "./AlertButton";
 import PostCard from "./PostCard";
 import NoPosts, { NoPins } from "./NoPosts";
 import WidenRadius from "./WidenRadius";
-import { View } from "../ui";
 
 function Matches({ view, filters }) {
 	const { query, pins } = useNearbyPosts(filters);
@@ -40,25 +38,9 @@ function Matches({ view, filters }) {
 	);
 }
 
-/**
- * Home's list or map. When a filter is tapped, the filter is redrawn first, and this is dimmed
- * until it has caught up.
- */
+/** Home's list or map. When a filter is tapped, the filter is redrawn first, and this follows. */
 export default function NearbyPosts({ view }) {
-	const styles = useStyles();
-	const chosen = usePostFilterStore();
-	const filters = useDeferredValue(chosen);
-	const isBehind = filters !== chosen;
+	const filters = useDeferredValue(usePostFilterStore());
 	// Not memo(Matches): inside one, React 19.2 leaves useEffectEvent with its first render's values.
-	const matches = useMemo(() => <Matches view={view} filters={filters} />, [view, filters]);
-	return (
-		<View aria-busy={isBehind} style={[styles.posts, isBehind && styles.behind]}>
-			{matches}
-		</View>
-	);
+	return useMemo(() => <Matches view={view} filters={filters} />, [view, filters]);
 }
-
-const useStyles = makeStyles(({ opacity }) => ({
-	posts: { flex: 1 },
-	behind: { opacity: opacity.disabled },
-}));

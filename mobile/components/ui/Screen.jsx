@@ -100,7 +100,7 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		minHeight: size.fab,
-		paddingVertical: space.xxs,
+		paddingVertical: space.xs,
 		paddingLeft: space.lg,
 		paddingRight: space.sm,
 	},
