@@ -49,7 +49,10 @@ const NAME_THE_TOPICS = "A write names the topics that it `changes`: see domain/
 export default [
 	{ ignores: ["mobile/dist", "mobile/android", "mobile/ios", "**/.expo", "data", "demo-data"] },
 	js.configs.recommended,
-	...expo.map((config) => ({ ...config, files: ["mobile/**/*.{js,jsx}"] })),
+	// Expo's rules for TypeScript are left out, since they turn off checks such as no-undef.
+	...expo
+		.filter(({ files }) => !files?.includes("**/*.ts"))
+		.map((config) => ({ ...config, files: ["mobile/**/*.{js,jsx}"] })),
 	{
 		ignores: ["mobile/**"],
 		plugins: { import: importPlugin },
@@ -59,11 +62,6 @@ export default [
 	{
 		files: ["domain/**/*.test.js", "mobile/*.js", "mobile/tests/**"],
 		languageOptions: { globals: globals.node },
-	},
-	// Tool configuration and Jest's mock factories are CommonJS.
-	{
-		files: ["mobile/*.js", "mobile/tests/**"],
-		rules: { "@typescript-eslint/no-require-imports": "off" },
 	},
 	{ files: ["tests/browser/**", "bench/**"], languageOptions: { globals: globals.browser } },
 	{ files: ["mobile/tests/**"], languageOptions: { globals: globals.jest } },

@@ -1,12 +1,10 @@
-import { useMyStandingOn } from "../../hooks/applications/useApplications";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { Panel } from "../ui";
 import StandingLines from "./StandingLines";
 
 /** Shows the seeker's standing with a post, on that post's own screen. */
-export default function MyStanding({ post }) {
+export default function MyStanding({ card }) {
 	const { t } = useTranslation();
-	const { data: card } = useMyStandingOn(post.id);
 	if (!card) return null;
 	const [icon, title] = card.application
 		? ["document-text", t("people.mine.application")]

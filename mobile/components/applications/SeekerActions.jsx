@@ -1,4 +1,3 @@
-import { useMyStandingOn } from "../../hooks/applications/useApplications";
 import HireButton from "../hires/HireButton";
 import CallButton from "../people/CallButton";
 import ChatButton from "../people/ChatButton";
@@ -16,8 +15,8 @@ function mainActionFor(post, card) {
 }
 
 /** The footer of a post's screen for any signed-in user other than its owner. */
-export default function SeekerActions({ post }) {
-	const main = mainActionFor(post, useMyStandingOn(post.id).data);
+export default function SeekerActions({ post, card }) {
+	const main = mainActionFor(post, card);
 	return (
 		<>
 			<CallButton phone={post.phone} />

@@ -1,6 +1,6 @@
 import { hasNightWork, PAY_METHODS } from "@local-part-time-job/domain";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatWeekday, WEEK_ORDER } from "../../utils/text/format";
 import { PickerField, PillsField, SwitchField, TextField } from "../form";
 

@@ -1,10 +1,9 @@
 import { sumOf } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { formatMinutes, formatWon } from "../../utils/text/format";
 import { deductionRows, payRows } from "../../utils/text/paperText";
-import { HeroFigure, LabelledValue, Panel } from "../ui";
+import { HeroFigure, LabelledValue, Panel, View } from "../ui";
 import Lines from "./Lines";
 
 /**

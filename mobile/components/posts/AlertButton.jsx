@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@local-part-time-job/domain";
 import { useJoin } from "../../hooks/account/useJoin";
 import { useOrigin } from "../../hooks/map/useOrigin";
 import {
@@ -16,7 +17,8 @@ export default function AlertButton({ filters, kind = "link" }) {
 	const { point } = useOrigin();
 	const isGuest = useIsGuest();
 	const askToJoin = useJoin();
-	const kept = useSavedSearches({ enabled: !isGuest }).data;
+	// This button comes back with each change of filter, and any change to a search refreshes it.
+	const kept = useSavedSearches({ enabled: !isGuest, staleTime: MINUTE_MS }).data;
 	const save = useSaveSearch();
 	if (!point) return null;
 

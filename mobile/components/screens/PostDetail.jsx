@@ -77,13 +77,13 @@ export default function PostDetail({ route }) {
 						</Text>
 					}
 					actions={isMine ? <OwnerTools post={post} /> : <ReaderTools post={post} />}
-					footer={isMine ? <PostFooter post={post} /> : <ReaderActions post={post} />}
+					footer={isMine ? <PostFooter post={post} /> : <ReaderActions post={post} card={card} />}
 				>
 					<LastUpdated query={query} />
 					{post.held && <OwnHolds about={[post.id, post.shopId]} />}
 					{isMine && !post.held && <SharePrompt post={post} />}
 					<PostHeading post={post} isMine={isMine} isHeld={card?.standing === "hired"} />
-					{isSeeker && <MyStanding post={post} />}
+					{isSeeker && <MyStanding card={card} />}
 					<PostTerms post={post} />
 					<BelowFold>
 						{!isMine && <ExpectedPay post={post} />}

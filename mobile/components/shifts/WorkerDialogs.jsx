@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import {
 	useClockCodeForm,
 	useClockOutForm,
 	useReplyForm,
 	useSayingLate,
 } from "../../hooks/shifts/useWorkerActions";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatMinutes } from "../../utils/text/format";
 import { formatClock } from "../../utils/text/shiftText";
 import { FormDialog, TextField } from "../form";

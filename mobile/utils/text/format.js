@@ -7,7 +7,7 @@ import {
 	koreanInstant,
 	weekdayOf,
 } from "@local-part-time-job/domain";
-import i18n from "../../src/locales/i18n";
+import { t } from "../../src/locales/i18n";
 
 /** The week starts on Monday, as it does on shops' rotas. */
 export const WEEK_ORDER = [1, 2, 3, 4, 5, 6, 0];
@@ -16,21 +16,19 @@ const NAMED_WEEKS = { 1234560: "every", 12345: "weekdays", 60: "weekend" };
 
 export const today = () => koreanDate(Date.now());
 
-export const formatWon = (amount) => i18n.t("common.won", { amount: groupDigits(amount) });
+export const formatWon = (amount) => t("common.won", { amount: groupDigits(amount) });
 
-export const formatWeekday = (day) => i18n.t(`common.weekday.${day}`);
+export const formatWeekday = (day) => t(`common.weekday.${day}`);
 
 export function formatWeekdays(days) {
 	const ordered = WEEK_ORDER.filter((day) => days.includes(day));
 	const name = NAMED_WEEKS[ordered.join("")];
-	if (name) return i18n.t(`common.days.${name}`);
+	if (name) return t(`common.days.${name}`);
 	const labels = ordered.map(formatWeekday);
 	// A single day is written in full, because "일" and "월" alone would read as "day" and "month".
-	if (labels.length === 1) return i18n.t("common.days.one", { day: labels[0] });
+	if (labels.length === 1) return t("common.days.one", { day: labels[0] });
 	const isLongRun = ordered.length > 3 && WEEK_ORDER.join("").includes(ordered.join(""));
-	return isLongRun
-		? i18n.t("common.range", { start: labels[0], end: labels.at(-1) })
-		: labels.join("·");
+	return isLongRun ? t("common.range", { start: labels[0], end: labels.at(-1) }) : labels.join("·");
 }
 
 /** Formats a date as "1월 6일", adding the year if it is not the current one. */
@@ -38,7 +36,7 @@ export function formatDate(date) {
 	const isThisYear = date.slice(0, 4) === today().slice(0, 4);
 	return formatKorean(
 		koreanInstant(date),
-		i18n.t(isThisYear ? "common.date.day" : "common.date.dayOfYear"),
+		t(isThisYear ? "common.date.day" : "common.date.dayOfYear"),
 	);
 }
 
@@ -52,7 +50,7 @@ export const formatWhen = (instant) =>
 		: formatDate(koreanDate(instant));
 
 export const formatHours = ({ startTime: start, endTime: end }) =>
-	i18n.t(end < start && end !== "00:00" ? "common.nextDay" : "common.range", {
+	t(end < start && end !== "00:00" ? "common.nextDay" : "common.range", {
 		start,
 		end: end.replace("00:00", "24:00"),
 	});
@@ -61,8 +59,8 @@ export const formatHours = ({ startTime: start, endTime: end }) =>
 export function formatMonths(total) {
 	const [years, months] = [Math.floor(total / 12), total % 12];
 	const parts = [
-		years > 0 && i18n.t("common.months.years", { years }),
-		(months > 0 || years === 0) && i18n.t("common.months.months", { months }),
+		years > 0 && t("common.months.years", { years }),
+		(months > 0 || years === 0) && t("common.months.months", { months }),
 	];
 	return parts.filter(Boolean).join(" ");
 }
@@ -71,8 +69,8 @@ export function formatMonths(total) {
 export function formatMinutes(total) {
 	const [hours, minutes] = [Math.floor(total / 60), Math.round((total % 60) * 100) / 100];
 	const parts = [
-		hours > 0 && i18n.t("common.duration.hours", { hours }),
-		(minutes > 0 || hours === 0) && i18n.t("common.duration.minutes", { minutes }),
+		hours > 0 && t("common.duration.hours", { hours }),
+		(minutes > 0 || hours === 0) && t("common.duration.minutes", { minutes }),
 	];
 	return parts.filter(Boolean).join(" ");
 }
