@@ -390,6 +390,7 @@ export {
 	earlyMinutesOf,
 	hasEarlyQuestion,
 	isDisputed,
+	isUpcoming,
 	spanNear,
 	workRecord,
 	workedOf,

@@ -59,6 +59,7 @@ export function spanNear(shift, { startTime, endTime }) {
 export const isDisputed = ({ proposal, disputed, status, reply, excused }) =>
 	Boolean(proposal || disputed || (status === "no_show" && reply && !excused));
 
+/** Whether the worker is still to come to this shift, or is at it. */
 export const isUpcoming = (shift, now) =>
 	["scheduled", "confirmed", "late", "working"].includes(stageOf(shift, now));
 

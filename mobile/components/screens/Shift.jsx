@@ -1,3 +1,4 @@
+import { isUpcoming } from "@local-part-time-job/domain";
 import { useSide } from "../../hooks/hires/useHires";
 import { useNow, useShift } from "../../hooks/shifts/useShifts";
 import { useTranslation } from "../../src/locales/useTranslation";
@@ -9,7 +10,7 @@ import { DeclineButton, ProposalPanel } from "../shifts/Proposal";
 import ShiftFacts from "../shifts/ShiftFacts";
 import ShiftOptions from "../shifts/ShiftOptions";
 import { NoShowNote, WorkedPanel } from "../shifts/ShiftRecord";
-import WorkerActions, { isAhead, workerFollowUpFor } from "../shifts/WorkerActions";
+import WorkerActions, { workerFollowUpFor } from "../shifts/WorkerActions";
 import { Card, Screen, Stack } from "../ui";
 
 function ShiftScreen({ shift, query }) {
@@ -34,7 +35,7 @@ function ShiftScreen({ shift, query }) {
 			<Card hue={describeStage(shift, now).hue}>
 				<Stack>
 					<ShiftFacts shift={shift} now={now} />
-					{!isOwner && isAhead(shift, now) && <WorkerActions shift={shift} now={now} />}
+					{!isOwner && isUpcoming(shift, now) && <WorkerActions shift={shift} now={now} />}
 				</Stack>
 			</Card>
 			{shift.status === "no_show" && <NoShowNote shift={shift} />}

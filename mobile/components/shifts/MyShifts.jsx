@@ -1,3 +1,4 @@
+import { isUpcoming } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useNow, useShifts } from "../../hooks/shifts/useShifts";
@@ -9,7 +10,7 @@ import { QueryList } from "../shared";
 import { Button, Card, EmptyState, Panel, Row, Stack } from "../ui";
 import ShiftCard from "./ShiftCard";
 import ShiftFacts from "./ShiftFacts";
-import WorkerActions, { isAhead } from "./WorkerActions";
+import WorkerActions from "./WorkerActions";
 
 /** Links to the shifts whose hours are not settled, if there are any. */
 function Unsettled() {
@@ -60,7 +61,7 @@ export default function MyShifts({ query }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const now = useNow();
-	const next = query.data?.find((shift) => isAhead(shift, now));
+	const next = query.data?.find((shift) => isUpcoming(shift, now));
 	const others = useMemo(() => query.data?.filter((shift) => shift !== next), [query.data, next]);
 	const header = (
 		<>

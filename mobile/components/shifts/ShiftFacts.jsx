@@ -1,4 +1,4 @@
-import { payOfShift } from "@local-part-time-job/domain";
+import { isUpcoming, payOfShift } from "@local-part-time-job/domain";
 import { useHire, useSide } from "../../hooks/hires/useHires";
 import { useConfig } from "../../hooks/shared/useConfig";
 import { useTranslation } from "../../src/locales/useTranslation";
@@ -9,7 +9,6 @@ import CallButton from "../people/CallButton";
 import ChatButton from "../people/ChatButton";
 import Quote from "../people/Quote";
 import { Badge, Fact, Stack, Text } from "../ui";
-import { isAhead } from "./WorkerActions";
 
 /** Shows the buttons for calling and chatting with the other person on a shift. */
 function Contact({ shift }) {
@@ -31,7 +30,7 @@ export default function ShiftFacts({ shift, now }) {
 	const { terms, status } = shift;
 	const isWorker = useSide(shift) === "worker";
 	const pay = payOfShift(shift, useConfig().rates);
-	const isToCome = isWorker && status !== "working" && isAhead(shift, now);
+	const isToCome = isWorker && status !== "working" && isUpcoming(shift, now);
 	return (
 		<Stack gap="sm">
 			<Stack row wrap gap="sm" justify="space-between">

@@ -8,10 +8,6 @@ import DialogButton from "./DialogButton";
 import { AgreeButton, ProposeButton } from "./Proposal";
 import { ClockOutDialog, CodeDialog, LateDialog, ReplyDialog } from "./WorkerDialogs";
 
-/** Whether the worker is still to come to this shift, or is at it. */
-export const isAhead = (shift, now) =>
-	["scheduled", "confirmed", "late", "working"].includes(stageOf(shift, now));
-
 function ConfirmButton({ shift }) {
 	const { t } = useTranslation();
 	const { pending, run } = useConfirming(shift);
@@ -48,7 +44,7 @@ function MainButton({ shift, now }) {
 }
 
 /**
- * Shows the worker's buttons for a shift that `isAhead`. The main one goes from confirming to
+ * Shows the worker's buttons for a shift that `isUpcoming`. The main one goes from confirming to
  * clocking in and then to clocking out.
  */
 export default function WorkerActions({ shift, now }) {
