@@ -36,7 +36,7 @@ async function hasShops(ctx, condition, wanted) {
  */
 export async function wageBenchmark(ctx, { category, ...area }) {
 	const ruledOut = bitsRuledOut({ category: category && [category] });
-	const { index, lanes } = chooseIndex({ ruledOut, minWage: 0 });
+	const { index, lanes } = await chooseIndex(ctx, { ruledOut, minWage: 0 });
 	const condition = sql`${isOpen(ctx)} and traits & ${ruledOut} = 0
 		and ${inCircle(circleAround(area), { table: "posts", box: index.box(lanes) })}`;
 	const { rows: tallies } = await sql`

@@ -50,12 +50,12 @@ const passing = ({ viewerId, now, ruledOut, minWage, narrowed, specialties }) =>
  * Turns filters into the values of FILTER_PARAMETERS and of any keywords. It also picks the `index`
  * by position that suits them, and the `lanes` to read in it.
  */
-function planSearch(ctx, viewer, filters) {
+async function planSearch(ctx, viewer, filters) {
 	const { categories, narrowed, specialties } = tradesWanted(filters);
 	const ruledOut = bitsRuledOut({ ...filters, category: categories });
 	const minWage = filters.minWage ?? 0;
 	const isAllNarrowed = narrowed.length > 0 && narrowed.length === categories.length;
-	const { index, lanes, share } = chooseIndex({
+	const { index, lanes, share } = await chooseIndex(ctx, {
 		ruledOut,
 		minWage,
 		specialties: isAllNarrowed ? specialties : null,
@@ -84,8 +84,8 @@ const hasFinerFilters = ({ ruledOut, minWage, narrowed }) =>
 	(ruledOut & ~KIND_BITS) !== 0 || minWage > 0 || narrowed !== 0;
 
 const sampleRows = defineSample(FILTER_PARAMETERS, passing);
-const sampleFor = (ctx, viewer, filters) =>
-	sampleRows(ctx, { ...circleAround(filters), ...planSearch(ctx, viewer, filters).values });
+const sampleFor = async (ctx, viewer, filters) =>
+	sampleRows(ctx, { ...circleAround(filters), ...(await planSearch(ctx, viewer, filters)).values });
 
 /**
  * Builds a search, `(ctx, viewer, filters, sample) => rows`, that runs on the index which suits
@@ -118,7 +118,7 @@ function defineSearch({ parameters, valuesOf, wantedBy }, build) {
 	);
 
 	return async (ctx, viewer, filters, sample) => {
-		const { index, share, categories, values } = planSearch(ctx, viewer, filters);
+		const { index, share, categories, values } = await planSearch(ctx, viewer, filters);
 		const run = (statement, share) =>
 			statement(ctx, Object.assign(valuesOf(filters, share), values));
 		if (!filters.q) return run(withNoWords.get(index), share);

@@ -36,6 +36,8 @@ import {
 } from "../../../tests/support/searchScene.js";
 import { topMatches } from "../matching/topMatches.js";
 import { searchPosts } from "./search.js";
+import { chooseIndex } from "./searchIndexes.js";
+import { bitsRuledOut } from "./searchTraits.js";
 
 const checkedShops = new Set(shops.filter((shop) => shop.businessCheckedAt).map(({ id }) => id));
 
@@ -91,6 +93,19 @@ test("every combination of filters lists what brute force lists", async () => {
 		await fc.assert(property, { seed, numRuns: 1 });
 	}
 	assert.ok(listed > 2000, `only ${listed} posts were compared`);
+});
+
+test("a search takes the index of whichever filter the fewest posts pass", async () => {
+	async function chosenFor({ minWage = 0, specialties = null, ...filters }) {
+		const ruledOut = bitsRuledOut(filters);
+		return (await chooseIndex(ctx, { ruledOut, minWage, specialties })).index.name ?? "plain";
+	}
+	// Of these posts, 2% are for chefs, 26% for cafés and 25% pay 30,000 won or more.
+	assert.equal(await chosenFor({ category: ["kitchen_chef"], minWage: 30_000 }), "kind");
+	assert.equal(await chosenFor({ category: ["cafe", "hall"], minWage: 30_000 }), "wage");
+	assert.equal(await chosenFor({ category: ["cafe"], specialties: ["barista"] }), "specialty");
+	assert.equal(await chosenFor({ period: ["long"], weekdays: [2, 4] }), "week");
+	assert.equal(await chosenFor({ minWage: 11_000, weekdays: [0, 1, 2, 3, 4, 5] }), "plain");
 });
 
 test("keywords with any filters list what brute force lists", async () => {
