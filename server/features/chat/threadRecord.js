@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 /**
  * Finds or makes the one thread between the owner of a post or listing (the host) and a seeker or
  * enquirer (the guest). It gives `{ id, created }`.
@@ -37,14 +39,16 @@ export async function ensureThread(
 
 /**
  * The card at the top of a thread moves from the post to its application or offer, and never moves
- * back.
+ * back. Each context is `{ subjectId, guestId, contextType, contextId }`.
  */
-export async function moveThreadContext(ctx, { subjectId, guestId, contextType, contextId }) {
-	if (contextType !== "application" && contextType !== "offer") return;
-	await ctx.db
-		.updateTable("threads")
-		.set({ contextType, contextId })
-		.where("subjectId", "=", subjectId)
-		.where("guestId", "=", guestId)
-		.execute();
+export async function moveThreadContext(ctx, ...contexts) {
+	const moves = contexts.filter(({ contextType }) =>
+		["application", "offer"].includes(contextType),
+	);
+	if (moves.length === 0) return;
+	await sql`
+		update threads set context_type = "contextType", context_id = "contextId"
+		from json_to_recordset(${JSON.stringify(moves)})
+			moved ("subjectId" uuid, "guestId" uuid, "contextType" text, "contextId" uuid)
+		where guest_id = "guestId" and subject_id = "subjectId"`.execute(ctx.db);
 }

@@ -16,10 +16,10 @@ import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { notFound } from "../../platform/refusals.js";
 import { notBlocked } from "../blocks/blocks.js";
-import { refusalForMinor } from "../hires/minors.js";
+import { minorsAmong, refusalForMinor } from "../hires/minors.js";
 import { isRegularOf } from "../hires/regulars.js";
 import { topMatches } from "../matching/topMatches.js";
-import { offerTo } from "../offers/offer.js";
+import { offerToEach } from "../offers/offer.js";
 import { createPost } from "../publishing/savePost.js";
 import { applyMove, lockOwnShift } from "../shifts/changing.js";
 import { readShift } from "../shifts/reading.js";
@@ -87,7 +87,7 @@ async function peopleFor(ctx, shift, fields, groups) {
 	const people = {};
 	for (const group of COVER_GROUPS.filter((name) => groups.includes(name))) {
 		const found = await finders[group]();
-		for (const seekerId of found)
+		for (const seekerId of await minorsAmong(ctx, ownerId, found))
 			if (await refusalForMinor(ctx, { ownerId, seekerId }, () => work)) leftOut.push(seekerId);
 		people[group] = found.filter((id) => !leftOut.includes(id)).slice(0, MOST_A_GROUP);
 		leftOut.push(...people[group]);
@@ -128,8 +128,7 @@ export const openCover = (ctx, ownerId, id, { groups, message }) =>
 		const fields = await draftFor(ctx, shift);
 		const post = await createPost(ctx, ownerId, { ...fields, status: "open" });
 		const people = await peopleFor(ctx, shift, fields, groups);
-		for (const seekerId of Object.values(people).flat())
-			await offerTo(ctx, post, { seekerId, message });
+		await offerToEach(ctx, post, Object.values(people).flat(), { message });
 		await applyMove(ctx, locked, { coverPostId: post.id, event: { kind: "cover_opened" } });
 		return readShift(ctx, ownerId, id);
 	});

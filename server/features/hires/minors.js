@@ -20,20 +20,31 @@ import { refusals } from "./refusals.js";
 const MINOR_FOR_DAYS = 3 * 365 + 1;
 
 /**
- * Gives the answers in an owner's latest contract with a worker, unless it is too old to say
- * anything about the worker's present age.
+ * Gives `{ seekerId, answers }` from an owner's latest contract with each of some workers, unless it
+ * is too old to say anything about the worker's present age.
  */
-export async function latestAnswers(ctx, { ownerId, seekerId }) {
-	const contract = await ctx.db
+const latestContracts = (ctx, ownerId, seekerIds) =>
+	ctx.db
 		.selectFrom("contracts")
-		.select("answers")
-		.where((eb) => eb.and({ ownerId, seekerId }))
+		.distinctOn("seekerId")
+		.select(["seekerId", "answers"])
+		.where("ownerId", "=", ownerId)
+		.where(sql`seeker_id = any(${seekerIds})`)
 		.where("createdAt", ">", new Date(ctx.clock.now() - MINOR_FOR_DAYS * DAY_MS))
+		.orderBy("seekerId")
 		.orderBy("createdAt", "desc")
 		.orderBy("version", "desc")
-		.limit(1)
-		.executeTakeFirst();
+		.execute();
+
+export async function latestAnswers(ctx, { ownerId, seekerId }) {
+	const [contract] = await latestContracts(ctx, ownerId, [seekerId]);
 	return contract?.answers;
+}
+
+/** Gives those of `seekerIds` who are under 18, so that a long list need not be checked one by one. */
+export async function minorsAmong(ctx, ownerId, seekerIds) {
+	const contracts = await latestContracts(ctx, ownerId, seekerIds);
+	return contracts.filter(({ answers }) => answers.isUnder18).map(({ seekerId }) => seekerId);
 }
 
 /**

@@ -5,7 +5,7 @@ import { spendQuota } from "../../platform/quotas.js";
 import { commonRefusals, notFound } from "../../platform/refusals.js";
 import { hiredOn } from "../hires/hire.js";
 import { fillsHeadcount } from "../hires/hires.js";
-import { assertHireFitsMinor } from "../hires/minors.js";
+import { assertHireFitsMinor, minorsAmong } from "../hires/minors.js";
 import { refusals } from "../applications/refusals.js";
 import { assertTermsAsSeen, holdPost } from "../hires/postTerms.js";
 import { isRegularOf } from "../hires/regulars.js";
@@ -49,31 +49,38 @@ async function assertCouldHire(ctx, post, seekerId) {
 }
 
 /**
- * Stores an offer and tells the seeker. The caller has already checked that this owner may send
- * that seeker one.
+ * Stores an offer for each seeker and tells them, in the same few queries however many they are. The
+ * caller has already checked that this owner may send each of them one.
  */
-export async function offerTo(ctx, { id: postId, ownerId }, fields) {
+export async function offerToEach(ctx, { id: postId, ownerId }, seekerIds, fields) {
+	if (seekerIds.length === 0) return [];
 	const post = await holdPost(ctx, postId);
-	const offer = await ctx.db
+	const shared = {
+		...fields,
+		jobPostId: postId,
+		ownerId,
+		postCopy: copyOfPost(post),
+		status: "sent",
+		createdAt: ctx.clock.now(),
+	};
+	const offers = await ctx.db
 		.insertInto("offers")
-		.values({
-			...fields,
-			jobPostId: postId,
-			ownerId,
-			postCopy: copyOfPost(post),
-			status: "sent",
-			createdAt: ctx.clock.now(),
-		})
+		.values(seekerIds.map((seekerId) => ({ ...shared, seekerId })))
 		.onConflict((conflict) => conflict.columns(["jobPostId", "seekerId"]).doNothing())
 		.returningAll()
-		.executeTakeFirstOrThrow(() => refusals.already_offered());
+		.execute();
+	if (offers.length < seekerIds.length) throw refusals.already_offered();
 
-	await assertCouldHire(ctx, post, offer.seekerId);
-	await spendQuota(ctx, "offers", ownerId);
-	await moveThreadContext(ctx, threadContextOf(offer));
-	await notify(ctx, [offer.seekerId], "offer_received", noticeDetailsOf(offer));
-	return offer;
+	for (const seekerId of await minorsAmong(ctx, ownerId, seekerIds))
+		await assertCouldHire(ctx, post, seekerId);
+	await spendQuota(ctx, "offers", ownerId, offers.length);
+	await moveThreadContext(ctx, ...offers.map(threadContextOf));
+	await notify(ctx, seekerIds, "offer_received", noticeDetailsOf(offers[0]));
+	return offers;
 }
+
+export const offerTo = async (ctx, post, { seekerId, ...fields }) =>
+	(await offerToEach(ctx, post, [seekerId], fields))[0];
 
 /**
  * Offers an owner's open post to a regular or to a seeker with a visible profile. Each can be
