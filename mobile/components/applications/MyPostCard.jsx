@@ -6,7 +6,7 @@ import { useTranslation } from "../../src/locales/useTranslation";
 import { shownStanding, STATUS_HUES } from "../../utils/text/peopleText";
 import { formatWorkDates } from "../../utils/text/postText";
 import ChatButton, { chatOf } from "../people/ChatButton";
-import { isHeld } from "../people/StatusBadges";
+import { wasHired } from "../people/StatusBadges";
 import PostLines from "../posts/PostLines";
 import { Button, Card, Fact } from "../ui";
 import OfferAnswers from "./OfferAnswers";
@@ -43,24 +43,24 @@ function MyPostCard({ item: card }) {
 	useTranslation();
 	const navigation = useNavigation();
 	const { post, hire } = card;
-	const held = isHeld(card);
+	const hasHire = wasHired(card);
 	// An offer is accepted on the post's present terms, while an application shows the terms of the
 	// day on which it was sent.
 	const offered = isAnswerable(card) ? latestTermsOf(card) : post;
 	const open = () =>
-		held
+		hasHire
 			? navigation.navigate("Hire", { id: hire.id })
 			: navigation.navigate("PostDetail", { id: card.postId });
 	return (
 		<Card
 			testID="my post"
 			hue={STATUS_HUES[shownStanding(card)]}
-			onPress={held || !post.deleted ? open : undefined}
+			onPress={hasHire || !post.deleted ? open : undefined}
 			actions={actionsFor(card)}
 		>
 			<StandingLines card={card}>
-				<PostLines post={held ? hire.terms : offered} />
-				{!held && <Fact icon="calendar-outline">{formatWorkDates(offered)}</Fact>}
+				<PostLines post={hasHire ? hire.terms : offered} />
+				{!hasHire && <Fact icon="calendar-outline">{formatWorkDates(offered)}</Fact>}
 			</StandingLines>
 		</Card>
 	);

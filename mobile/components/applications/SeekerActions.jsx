@@ -1,13 +1,13 @@
 import HireButton from "../hires/HireButton";
 import CallButton from "../people/CallButton";
 import ChatButton from "../people/ChatButton";
-import { isHeld } from "../people/StatusBadges";
+import { wasHired } from "../people/StatusBadges";
 import ApplyButton from "./ApplyButton";
 import OfferAnswers from "./OfferAnswers";
 import { isAnswerable } from "./StandingLines";
 
 function mainActionFor(post, card) {
-	if (card && isHeld(card)) return <HireButton hire={card.hire} />;
+	if (card && wasHired(card)) return <HireButton hire={card.hire} />;
 	if (card && isAnswerable(card)) return <OfferAnswers card={card} />;
 	// A seeker who has accepted an offer does not need to apply.
 	if (card?.offer?.status === "accepted" && !card.application) return null;

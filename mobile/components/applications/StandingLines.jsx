@@ -4,12 +4,12 @@ import { formatDateline } from "../../utils/text/peopleText";
 import { formatHireDates } from "../../utils/text/termsText";
 import ChangedTerms from "../hires/ChangedTerms";
 import Quote from "../people/Quote";
-import StatusBadges, { isHeld } from "../people/StatusBadges";
+import StatusBadges, { wasHired } from "../people/StatusBadges";
 import { Badge, Fact, Stack, Text } from "../ui";
 
 export const isWaiting = ({ standing }) => standing === "submitted" || standing === "reviewed";
 
-export const isAnswerable = (card) => card.offer?.status === "sent" && !isHeld(card);
+export const isAnswerable = (card) => card.offer?.status === "sent" && !wasHired(card);
 
 function HireLines({ hire }) {
 	return (
@@ -35,14 +35,14 @@ export default function StandingLines({ card, children }) {
 				{isAnswerable(card) && post.adultsOnly && (
 					<Badge hue="rose" icon="alert-circle" label={t("posts.field.adultsOnly")} />
 				)}
-				{!isHeld(card) && (
+				{!wasHired(card) && (
 					<Text variant="caption" tone="secondary">
 						{formatDateline(card)}
 					</Text>
 				)}
 			</Stack>
 			{children}
-			{isHeld(card) && <HireLines hire={card.hire} />}
+			{wasHired(card) && <HireLines hire={card.hire} />}
 			{isLive && (
 				<ChangedTerms
 					title={t(`people.mine.${application ? "changedSinceApplying" : "changedSinceOffer"}`)}

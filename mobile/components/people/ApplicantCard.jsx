@@ -5,7 +5,7 @@ import { formatHireDates } from "../../utils/text/termsText";
 import ApplicantActions, { hasActions } from "./ApplicantActions";
 import CandidateCard from "./CandidateCard";
 import { summariseResume } from "./ResumeHeading";
-import StatusBadges, { isHeld } from "./StatusBadges";
+import StatusBadges, { wasHired } from "./StatusBadges";
 
 /**
  * Shows one seeker on one post, whether they applied or were sent an offer. `showsPost` adds the
@@ -22,7 +22,7 @@ function ApplicantCard({ item: card, showsPost, onOpen, onHire }) {
 			candidate={card}
 			hue={STATUS_HUES[shownStanding(card)]}
 			badges={<StatusBadges card={card} />}
-			note={isHeld(card) && formatHireDates(card.hire)}
+			note={wasHired(card) && formatHireDates(card.hire)}
 			lines={[showsPost && `${post.title} · ${post.shopName}`, background]}
 			onPress={() => onOpen(card.id)}
 			actions={hasActions(card) && <ApplicantActions card={card} onHire={onHire} />}

@@ -11,7 +11,7 @@ function Status({ status }) {
 export const StatusBadge = ({ record }) => <Status status={shownStatus(record)} />;
 
 /** Says whether the seeker on a card is hired now, or was hired and has finished. */
-export const isHeld = ({ standing }) => standing === "hired" || standing === "ended";
+export const wasHired = ({ standing }) => standing === "hired" || standing === "ended";
 
 /**
  * Shows a card's standing, and adds a badge if its post is closed. That badge is left out for
@@ -23,7 +23,7 @@ export default function StatusBadges({ card }) {
 	return (
 		<>
 			<Status status={shownStanding(card)} />
-			{card.post.status === "closed" && !isHeld(card) && card.offer?.status !== "sent" && (
+			{card.post.status === "closed" && !wasHired(card) && card.offer?.status !== "sent" && (
 				<Badge label={t("people.closed")} icon="lock-closed" />
 			)}
 		</>

@@ -49,10 +49,10 @@ function Pay({ post, cells }) {
 }
 
 /**
- * Draws the top of a post's screen: its title, pay, days, hours and distance. `isHeld` means that
+ * Draws the top of a post's screen: its title, pay, days, hours and distance. `isHired` means that
  * the viewer was hired on this post, and hides the badge that says it is closed.
  */
-export default function PostHeading({ post, isMine, isHeld }) {
+export default function PostHeading({ post, isMine, isHired }) {
 	const { t } = useTranslation();
 	const { point } = useOrigin();
 	const cells = [
@@ -71,7 +71,7 @@ export default function PostHeading({ post, isMine, isHeld }) {
 					{post.title}
 				</Text>
 				<PostBadges post={post}>
-					{(isMine || (post.status !== "open" && !isHeld)) && (
+					{(isMine || (post.status !== "open" && !isHired)) && (
 						<StatusBadge status={post.status} held={post.held} />
 					)}
 				</PostBadges>

@@ -82,7 +82,7 @@ export default function PostDetail({ route }) {
 					<LastUpdated query={query} />
 					{post.held && <OwnHolds about={[post.id, post.shopId]} />}
 					{isMine && !post.held && <SharePrompt post={post} />}
-					<PostHeading post={post} isMine={isMine} isHeld={card?.standing === "hired"} />
+					<PostHeading post={post} isMine={isMine} isHired={card?.standing === "hired"} />
 					{isSeeker && <MyStanding card={card} />}
 					<PostTerms post={post} />
 					<BelowFold>
