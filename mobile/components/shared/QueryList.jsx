@@ -4,7 +4,7 @@ import { ActivityIndicator, FlatList, RefreshControl, useWindowDimensions } from
 import { useLoadMore } from "../../hooks/shared/useLoadMore";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles, useTheme } from "../../src/styles/theming";
-import { Button, ListCell, View } from "../ui";
+import { Button, ListCell, Skeleton, View } from "../ui";
 import LastUpdated from "./LastUpdated";
 import QueryFallback, { hasData } from "./QueryFallback";
 
@@ -35,22 +35,7 @@ function End({ query, children }) {
 	);
 }
 
-/**
- * Draws a query whose `data` is a list, with its loading, failed and `empty` states,
- * pull-to-refresh and endless scroll. `row` is a component that takes `item` and whatever is in
- * `rowProps`. `footer` follows the last row.
- */
-export default function QueryList({
-	query,
-	row,
-	rowProps,
-	keyOf = idOf,
-	header,
-	empty,
-	footer,
-	onRefresh,
-	...list
-}) {
+function List({ query, row, rowProps, keyOf = idOf, header, empty, footer, onRefresh, ...list }) {
 	const { colors, size } = useTheme();
 	const styles = useStyles();
 	const columns = useWindowDimensions().width >= size.twoColumnsFrom ? 2 : 1;
@@ -69,11 +54,10 @@ export default function QueryList({
 		({ item }) => <Cell row={row} rowProps={rowProps} item={item} style={cell} />,
 		[row, rowProps, cell],
 	);
-	// Rows are costly to draw, so the screen responds to a tap first and they are drawn afterwards.
+	// Rows are costly to draw, so new ones are drawn in slices that let taps and frames through.
 	const data = hasData(query) && query.data;
 	const rows = useDeferredValue(
 		useMemo(() => data && { data, renderItem, keyExtractor: keyOf }, [data, renderItem, keyOf]),
-		false,
 	);
 
 	return (
@@ -108,6 +92,22 @@ export default function QueryList({
 			contentContainerStyle={styles.content}
 			{...list}
 		/>
+	);
+}
+
+/**
+ * Draws a query whose `data` is a list, with its loading, failed and `empty` states,
+ * pull-to-refresh and endless scroll. `row` is a component that takes `item` and whatever is in
+ * `rowProps`. `footer` follows the last row.
+ */
+export default function QueryList(props) {
+	const styles = useStyles();
+	// The tap that opened the screen is answered by a skeleton, and the list is drawn afterwards.
+	if (useDeferredValue(true, false)) return <List {...props} />;
+	return (
+		<View style={styles.content}>
+			<Skeleton />
+		</View>
 	);
 }
 

@@ -5,7 +5,7 @@ import { useUser } from "../../../src/stores/useSessionStore";
 import { today } from "../../../utils/text/format";
 import { SwitchField } from "../../form";
 import PostCosts from "../../hiring/PostCosts";
-import { Banner, Button, Row } from "../../ui";
+import { Banner, BelowFold, Button, Row } from "../../ui";
 import HoursFields from "./HoursFields";
 import OneDayFields from "./OneDayFields";
 import PayFields from "./PayFields";
@@ -66,7 +66,9 @@ export default function PayStep({ editor }) {
 	return (
 		<>
 			<WordingNote values={values}>{editText}</WordingNote>
-			<PostPreview values={values} shop={shop} />
+			<BelowFold>
+				<PostPreview values={values} shop={shop} />
+			</BelowFold>
 			{isOneDay(values) && (
 				<>
 					<OneDayFields editor={editor} />
@@ -80,7 +82,7 @@ export default function PayStep({ editor }) {
 			)}
 			<PayFields editor={editor} />
 			<PhoneSharing form={form} />
-			{values[payFieldOf(values)] && <PostCosts editor={editor} />}
+			<BelowFold>{values[payFieldOf(values)] && <PostCosts editor={editor} />}</BelowFold>
 		</>
 	);
 }

@@ -8,7 +8,7 @@ import ApplicantCard from "../../people/ApplicantCard";
 import { ApplicantOrder, StandingChips, totalOf } from "../../people/ApplicantChoices";
 import ApplicantSheet from "../../people/ApplicantSheet";
 import { QueryList } from "../../shared";
-import { Button, Deferred, EmptyState, Pills, Screen, SharedWindow, Stack, Text } from "../../ui";
+import { Button, EmptyState, Pills, Screen, SharedWindow, Stack, Text } from "../../ui";
 
 function Progress({ counts }) {
 	const { t } = useTranslation();
@@ -138,14 +138,12 @@ export default function Applicants({ navigation, route }) {
 			actions={matches}
 			top={lists}
 		>
-			<Deferred>
-				<People
-					key={id}
-					postId={id}
-					{...{ shopId, counts, isOffers, standing }}
-					onFilter={(chosen) => navigation.setParams({ standing: chosen ?? undefined })}
-				/>
-			</Deferred>
+			<People
+				key={id}
+				postId={id}
+				{...{ shopId, counts, isOffers, standing }}
+				onFilter={(chosen) => navigation.setParams({ standing: chosen ?? undefined })}
+			/>
 		</Screen>
 	);
 }
