@@ -1,6 +1,6 @@
 import { useCodeReminderStore } from "../src/stores/useCodeReminderStore";
 import { withDeviceKey } from "../src/stores/useDeviceKeyStore";
-import { useSessionStore } from "../src/stores/useSessionStore";
+import { onUserLeft, useSessionStore } from "../src/stores/useSessionStore";
 import { api } from "./httpClient";
 import { beginSession, forgetSession } from "./sessionService";
 
@@ -37,6 +37,7 @@ export async function signIn({ loginId, password, create }) {
 }
 
 let isNewPasswordInDoubt = false;
+onUserLeft(() => (isNewPasswordInDoubt = false));
 
 /**
  * If the answer to `replace()` is lost, the password may have changed anyway, and the new recovery
