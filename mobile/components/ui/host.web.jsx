@@ -27,7 +27,12 @@ function lookOf(base, style) {
 function MeasuredView({ onLayout, ...props }) {
 	const element = useRef(null);
 	const report = useEffectEvent(() => {
-		const { offsetLeft: x, offsetTop: y, offsetWidth: width, offsetHeight: height } = element.current;
+		const {
+			offsetLeft: x,
+			offsetTop: y,
+			offsetWidth: width,
+			offsetHeight: height,
+		} = element.current;
 		onLayout({ nativeEvent: { layout: { x, y, width, height } } });
 	});
 	useLayoutEffect(() => {
@@ -40,7 +45,7 @@ function MeasuredView({ onLayout, ...props }) {
 
 export function View(props) {
 	if (props.onLayout) return <MeasuredView {...props} />;
-	const { style, testID, collapsable, onLayout, ...rest } = props;
+	const { style, testID, accessible, collapsable, onLayout, ...rest } = props;
 	return <div {...rest} {...lookOf("view", style)} data-testid={testID} />;
 }
 
