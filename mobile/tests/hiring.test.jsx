@@ -47,7 +47,7 @@ test("the calculator follows typing offline, explains a line, and names impossib
 	await openTool("True cost");
 	await see("Where it goes · Month");
 	setOnline(false);
-	await type("Hourly wage", "20,000원");
+	await type("Wage (₩/h)", "20,000원");
 	await tap("Week");
 	await tap("Weekly holiday pay, ₩80,000");
 	await see(/earns a paid day off/);
@@ -58,9 +58,10 @@ test("the calculator follows typing offline, explains a line, and names impossib
 	await tap("Why nothing else is due");
 	await see(/An agency rider is usually not an employee, so allowances/);
 
+	await tap("Details");
 	await type("Break in minutes", "300");
 	await see("The break must be shorter than the shift (270 minutes).");
-	expect(screen.getByLabelText("Hourly wage")).toHaveDisplayValue("20,000원");
+	expect(screen.getByLabelText("Wage (₩/h)")).toHaveDisplayValue("20,000원");
 });
 
 test("a seeker sees the month's pay that the owner's sums give", async () => {
@@ -72,11 +73,12 @@ test("a seeker sees the month's pay that the owner's sums give", async () => {
 
 test("the going rate marks the wage, and with too few posts offers a wider radius", async () => {
 	await openTool("True cost");
+	await tap("Details");
 	await pickDateTime("Last day", addDays(today(), 45));
-	await tap("Whole");
+	await tap("Total");
 	const until = (await see(/^Up to /)).props.children;
 	await tap("Going rate");
-	await type("Hourly wage", "20000");
+	await type("Wage (₩/h)", "20000");
 	await see("₩20,000 is in the highest quarter");
 	await see("₩13,000");
 	await see("6 people");
@@ -86,7 +88,7 @@ test("the going rate marks the wage, and with too few posts offers a wider radiu
 
 	await tap("Going rate");
 	await see("Wages nearby");
-	await type("Hourly wage", "");
+	await type("Wage (₩/h)", "");
 	await see("Enter a wage to see where it stands");
 	await pick("Work", "cook");
 	await see(/within 3 km: 0/);
@@ -97,10 +99,10 @@ test("the going rate marks the wage, and with too few posts offers a wider radiu
 
 test("plans are compared by cost and reach, and one becomes a post", async () => {
 	await openTool("True cost");
-	await type("Hourly wage", "15000");
+	await type("Wage (₩/h)", "15000");
 	await tap("Compare");
 	await tap("Add a plan");
-	await type("Hourly wage", "20000");
+	await type("Wage (₩/h)", "20000");
 	await type("People", "2");
 	await tap("Sat");
 	await pickDateTime("End time", "23:00");
@@ -128,8 +130,9 @@ test("a plan for one later day costs what its post does at either shop, and is p
 	const saturday = addDays(today(), 13 - weekdayOf(today()));
 	await openApp({ as: owner, path: "hiring/compare" });
 	await tap("Add a plan");
-	await type("Hourly wage", "20000");
+	await type("Wage (₩/h)", "20000");
 	await tap("Same-day");
+	await tap("Details");
 	await pickDateTime("First day", saturday);
 	await pickDateTime("Start time", "21:00");
 	await pickDateTime("End time", "23:00");
@@ -182,7 +185,7 @@ test("a past hire and a saved candidate get a note and one offer each", async ()
 	await tap("Offer to 2");
 	await pick("Job to offer", post.id);
 	await tap(/^Send/);
-	await see("Choose whom to offer work");
+	await seeGone("Offer to 2");
 	for (const seeker of seekers.slice(0, 2))
 		expect(await seeker.getAll("/me/offers")).toHaveLength(1);
 });

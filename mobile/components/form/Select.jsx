@@ -88,6 +88,6 @@ export default function Select({ label, options, value, onChange, optional, inva
 // A browser draws its own arrow right against the edge, so `bare` hides it and an icon replaces it.
 const useStyles = makeStyles(({ size, space }) => ({
 	withArrow: { justifyContent: "center" },
-	bare: { appearance: "none", paddingRight: size.touch },
+	bare: { appearance: "none", textOverflow: "ellipsis", paddingRight: size.touch },
 	arrow: { position: "absolute", right: space.md, pointerEvents: "none" },
 }));

@@ -1,5 +1,5 @@
 import { useTranslation } from "../../src/locales/useTranslation";
-import { Banner, Panel, Text } from "../ui";
+import { Banner, Fold, Panel, Text } from "../ui";
 import PlanTable from "./PlanTable";
 
 const THRESHOLDS = [
@@ -18,13 +18,14 @@ export default function CompareView({ shop, planner: { plans }, onEdit }) {
 		<>
 			{plans.length === 1 && <Banner message={t("hiring.compare.hint")} />}
 			{plans.length > 0 && <PlanTable shop={shop} plans={plans} onEdit={onEdit} />}
-			<Panel title={t("hiring.compare.thresholds")} icon="information-circle" gap="sm">
-				{THRESHOLDS.map((rule) => (
-					<Text key={rule} variant="caption" tone="secondary">
-						{t(`hiring.exempt.${rule}`)}
-					</Text>
-				))}
-				<Text variant="caption">{t("hiring.compare.realHours")}</Text>
+			<Panel gap="sm">
+				<Fold label={t("hiring.compare.thresholds")} hint={t("hiring.compare.realHours")}>
+					{THRESHOLDS.map((rule) => (
+						<Text key={rule} variant="caption" tone="secondary">
+							{t(`hiring.exempt.${rule}`)}
+						</Text>
+					))}
+				</Fold>
 			</Panel>
 		</>
 	);

@@ -1,3 +1,4 @@
+import { isOneDay } from "@local-part-time-job/domain";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDate, formatWon } from "../../utils/text/format";
 import { formatPerHour, formatTotal, formatWorkHours } from "../../utils/text/hiringText";
@@ -16,8 +17,10 @@ const CELLS = {
  */
 export default function CostSummary({ cost: { plan, estimate, span, spanName, spanNames, pick } }) {
 	const { t } = useTranslation();
+	const isOneShift = Boolean(plan) && isOneDay(plan);
 	function note() {
 		if (!span) return t("hiring.cost.cannot");
+		if (isOneShift) return t("hiring.cost.includes");
 		if (spanName === "whole") return t("hiring.cost.until", { date: formatDate(estimate.lastDay) });
 		return estimate.holidayPay > 0 ? t("hiring.cost.ordinary") : t("hiring.cost.includes");
 	}
@@ -34,7 +37,7 @@ export default function CostSummary({ cost: { plan, estimate, span, spanName, sp
 			<HeroFigure
 				label={
 					span
-						? t(`hiring.cost.of.${spanName}`, { people: plan.headcount })
+						? t(`hiring.cost.of.${isOneShift ? "shift" : spanName}`, { people: plan.headcount })
 						: t("hiring.cost.title")
 				}
 				value={span ? formatTotal(span) : "–"}

@@ -1,13 +1,11 @@
-import { useLedgerExport } from "../../hooks/hiring/useHiring";
+import { useLedgerExport, useReportExport } from "../../hooks/hiring/useHiring";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { Icon, Panel, Row } from "../ui";
 
-function Ledger({ name, where }) {
-	const { t } = useTranslation();
-	const exporting = useLedgerExport(name, where);
+function Download({ label, exporting }) {
 	return (
 		<Row
-			label={t(`hiring.actual.${name}`)}
+			label={label}
 			end={<Icon name="download-outline" />}
 			disabled={exporting.pending}
 			onPress={exporting.run}
@@ -15,14 +13,28 @@ function Ledger({ name, where }) {
 	);
 }
 
-/** Offers the month's spreadsheets for an accountant. `where` is `{ month, shopId? }`. */
-export default function Ledgers({ costs, where }) {
+function Ledger({ name, where }) {
 	const { t } = useTranslation();
-	if (costs.actualCost === 0) return null;
+	return <Download label={t(`hiring.actual.${name}`)} exporting={useLedgerExport(name, where)} />;
+}
+
+function ByPost({ where: { shopId, month } }) {
+	const { t } = useTranslation();
+	return <Download label={t("hiring.report.export")} exporting={useReportExport(shopId, month)} />;
+}
+
+/**
+ * Offers a month's spreadsheets. `where` is `{ month, shopId? }`, and `byPost` adds one shop's
+ * figures for each post.
+ */
+export default function Ledgers({ costs, where, byPost }) {
+	const { t } = useTranslation();
+	if (costs.actualCost === 0 && !byPost) return null;
 	return (
 		<Panel title={t("hiring.actual.ledgers")} icon="grid" gap="xs">
 			{costs.issuedCost > 0 && <Ledger name="wage-ledger" where={where} />}
-			<Ledger name="work-hours" where={where} />
+			{costs.actualCost > 0 && <Ledger name="work-hours" where={where} />}
+			{byPost && <ByPost where={where} />}
 		</Panel>
 	);
 }

@@ -13,7 +13,7 @@ import {
 	TextField,
 	WeekdaysField,
 } from "../form";
-import { Panel, Row, Stack } from "../ui";
+import { Fold, Panel, Row, Stack } from "../ui";
 
 /** Returns the form's current values, and two helpers that build the props of its fields. */
 function usePlanFields(form) {
@@ -72,17 +72,24 @@ export function DetailFields({ form, shop }) {
 	const { t } = useTranslation();
 	const { values, field, number } = usePlanFields(form);
 	return (
-		<Panel title={t("hiring.plan.details")} icon="calendar" gap="lg">
-			<DateTimeField {...field("startDate")} mode="date" />
-			{values.period !== "same_day" && (
-				<DateTimeField {...field("endDate")} mode="date" optional hint={t("hiring.plan.endHint")} />
-			)}
-			<TextField {...number("breakMinutes")} optional hint={t("hiring.plan.breakHint")} />
-			{shop ? (
-				<ShopSize shop={shop} />
-			) : (
-				<SwitchField {...field("fiveOrMoreStaff")} hint={t("hiring.plan.fiveHint")} />
-			)}
+		<Panel gap="lg">
+			<Fold label={t("hiring.plan.details")} hint={t("hiring.plan.detailsHint")}>
+				<DateTimeField {...field("startDate")} mode="date" />
+				{values.period !== "same_day" && (
+					<DateTimeField
+						{...field("endDate")}
+						mode="date"
+						optional
+						hint={t("hiring.plan.endHint")}
+					/>
+				)}
+				<TextField {...number("breakMinutes")} optional hint={t("hiring.plan.breakHint")} />
+				{shop ? (
+					<ShopSize shop={shop} />
+				) : (
+					<SwitchField {...field("fiveOrMoreStaff")} hint={t("hiring.plan.fiveHint")} />
+				)}
+			</Fold>
 		</Panel>
 	);
 }

@@ -16,8 +16,8 @@ import {
 	formatShopSize,
 	formatWorkHours,
 } from "../../utils/text/hiringText";
+import CompareRow from "../shared/CompareRow";
 import { Button, Columns, Panel, Stack, Text } from "../ui";
-import PlanRow from "./PlanRow";
 import PostPlanButton from "./PostPlanButton";
 
 const THRESHOLD_ITEMS = ["weeklyHoliday", "pension", "health", "employment", "severance"];
@@ -36,7 +36,7 @@ export default function PlanTable({ shop, plans, onEdit }) {
 		return { plan, estimate, ...estimate.spans };
 	});
 	const row = (label, cell, strong) => (
-		<PlanRow key={label} {...{ label, names, strong }} cells={columns.map(cell)} />
+		<CompareRow key={label} {...{ label, names, strong }} cells={columns.map(cell)} />
 	);
 	const heads = (
 		<Columns>
@@ -73,7 +73,7 @@ export default function PlanTable({ shop, plans, onEdit }) {
 						whole.exempt[item] ? "–" : t("hiring.compare.due"),
 					),
 				)}
-				<Stack row wrap gap="xs">
+				<Stack row wrap gap="sm">
 					{names.map((name, index) => (
 						<PostPlanButton
 							key={name}
@@ -100,7 +100,7 @@ export default function PlanTable({ shop, plans, onEdit }) {
 					t("hiring.minutes", { minutes: splitShift(plan).unpaid }),
 				)}
 				{row(t("hiring.size.title"), ({ plan }) => formatShopSize(plan))}
-				<Stack row wrap gap="xs">
+				<Stack row wrap gap="sm">
 					{names.map((name, index) => (
 						<Button
 							key={name}

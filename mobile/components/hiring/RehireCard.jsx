@@ -14,9 +14,9 @@ export default memo(function RehireCard({ item, picked, onPick, onMore }) {
 	const hint = isHire
 		? [
 				item.postTitle,
-				t("hiring.candidates.hired", {
+				t(item.timesHired > 1 ? "hiring.candidates.hiredOften" : "hiring.candidates.hired", {
 					date: formatDate(koreanDate(item.hiredAt)),
-					count: item.timesHired,
+					times: item.timesHired,
 				}),
 			]
 		: [listLabels("trade.category", item.categories), formatWeekdays(item.availableDays)];

@@ -119,10 +119,11 @@ function Waits({ report }) {
 }
 
 /**
- * Draws one shop's report, leaving out any panel that has nothing to show. The budget is read-only
- * without `onEditBudget`. `figure` replaces the planned cost at the top, and `children` follow it.
+ * Shows one shop's month, and leaves out any figure or panel that has nothing to say. `figure`
+ * leads in place of the planned cost, `children` follow it, and `files` come last. Without
+ * `onEditBudget` the budget cannot be changed.
  */
-export default function ReportPanels({ report, figure, children, onEditBudget }) {
+export default function ReportPanels({ report, figure, files, children, onEditBudget }) {
 	const { t } = useTranslation();
 	const budget = <Budget report={report} onEdit={onEditBudget} />;
 	if (report.postCount === 0) {
@@ -155,6 +156,7 @@ export default function ReportPanels({ report, figure, children, onEditBudget })
 			{countedIn(report, [...STAGES, "linkViews"]).length > 0 && <Funnel report={report} />}
 			<Waits report={report} />
 			<Posts report={report} />
+			{files}
 		</>
 	);
 }

@@ -4,13 +4,13 @@ import { useOrigin } from "../../hooks/map/useOrigin";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { formatListingDistance, formatMoney, listingFacts } from "../../utils/text/listingText";
-import { Columns, Stack, TableRow, Tappable, Text } from "../ui";
+import CompareRow from "../shared/CompareRow";
+import { Columns, Stack, Tappable, Text } from "../ui";
 import ListingPhoto from "./ListingPhoto";
 
 /** On these lines of the table, the listing with the lowest value is marked. */
 const COSTS = ["cashOnDayOne", "monthlyFixedCost", "rentPerPyeong", "paybackMonths"];
 const FACTS = [
-	"dealType",
 	"deposit",
 	"keyMoney",
 	"monthlyRent",
@@ -25,33 +25,22 @@ const FACTS = [
 	"leaseEndsOn",
 	"landlordConsent",
 	"moveInOn",
-	"status",
 ];
+/** These lines are shown only if the listings differ in them. */
+const KINDS = ["dealType", "status"];
+
+/** Each listing has a letter, which names it where the text is too large for columns. */
+const LETTERS = ["A", "B", "C"];
 
 function Line({ label, values, lowestAt }) {
 	const { t } = useTranslation();
-	const styles = useStyles();
 	return (
-		<TableRow label={label}>
-			<Columns>
-				{values.map((value, index) => (
-					<Stack key={index} gap="xxs">
-						<Text
-							variant="caption"
-							hue={index === lowestAt ? "green" : undefined}
-							style={styles.value}
-						>
-							{value ?? t("listings.unknown")}
-						</Text>
-						{index === lowestAt && (
-							<Text variant="tiny" hue="green">
-								{t("listings.compare.lowest")}
-							</Text>
-						)}
-					</Stack>
-				))}
-			</Columns>
-		</TableRow>
+		<CompareRow
+			label={label}
+			names={LETTERS}
+			cells={values.map((value) => value ?? t("listings.unknown"))}
+			best={{ index: lowestAt, label: t("listings.compare.lowest") }}
+		/>
 	);
 }
 
@@ -94,13 +83,13 @@ export function CompareHeads({ listings }) {
 	const navigation = useNavigation();
 	return (
 		<Columns>
-			{listings.map(({ id, title, price }) => (
+			{listings.map(({ id, title, price }, index) => (
 				<Tappable key={id} onPress={() => navigation.navigate("ListingDetail", { id })}>
-					<Text variant="label" tone="accent">
+					<Text variant="caption" tone="accent">
 						{formatMoney(price)}
 					</Text>
 					<Text variant="caption" numberOfLines={2}>
-						{title}
+						{LETTERS[index]} · {title}
 					</Text>
 				</Tappable>
 			))}
@@ -128,6 +117,7 @@ export function CompareLines({ listings }) {
 					values={listings.map((listing) => formatListingDistance(listing, point))}
 				/>
 			)}
+			{linesOf(KINDS.filter((name) => listings.some((one) => one[name] !== listings[0][name])))}
 			{linesOf(FACTS)}
 			<Text variant="caption" tone="muted">
 				{t("listings.detail.ownFigures")}
@@ -136,7 +126,6 @@ export function CompareLines({ listings }) {
 	);
 }
 
-const useStyles = makeStyles(({ radius, size, type }) => ({
+const useStyles = makeStyles(({ radius, size }) => ({
 	photo: { height: size.emblem, borderRadius: radius.lg },
-	value: { fontWeight: type.heading.fontWeight },
 }));

@@ -2,11 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
-import { formatMoney, joinWhole, LISTING_HUES, priceParts } from "../../utils/text/listingText";
+import { formatMoney, LISTING_HUES, priceParts } from "../../utils/text/listingText";
 import { Card, Text, View } from "../ui";
 import ListingBadges from "./ListingBadges";
 import ListingMeasures from "./ListingMeasures";
 import ListingPhoto from "./ListingPhoto";
+import ShortFacts from "./ShortFacts";
 
 /**
  * Shows one listing in a list, which can add its own `children` and `actions`. A list whose rows
@@ -45,9 +46,7 @@ function ListingCard({ item: listing, origin, actions, children }) {
 			</View>
 			<View style={styles.facts}>
 				<ListingMeasures listing={listing} origin={origin} />
-				<Text variant="caption" tone="secondary">
-					{joinWhole(parts)}
-				</Text>
+				<ShortFacts facts={parts} />
 			</View>
 			<ListingBadges listing={listing} />
 			{children}

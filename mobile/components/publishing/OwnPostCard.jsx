@@ -37,7 +37,7 @@ function OwnPostCard({ item: post, showsShop }) {
 			)}
 			<Button
 				kind="quiet"
-				grow={post.status === "draft"}
+				grow
 				label={t(label)}
 				onPress={() => navigation.navigate(screen, params)}
 			/>
@@ -62,8 +62,12 @@ function OwnPostCard({ item: post, showsShop }) {
 					/>
 				)}
 			</Stack>
+			{showsShop && (
+				<Text variant="caption" tone="secondary" numberOfLines={1} style={styles.terms}>
+					{post.shopName}
+				</Text>
+			)}
 			<Text variant="caption" tone="secondary" style={styles.terms}>
-				{showsShop && `${post.shopName}\n`}
 				{formatShift(post)} · {formatWage(post)}
 			</Text>
 		</Card>
@@ -74,5 +78,6 @@ export default memo(OwnPostCard);
 
 const useStyles = makeStyles(({ space }) => ({
 	terms: { marginVertical: -space.xs },
-	progress: { flexGrow: 1, paddingLeft: space.xs },
+	// The counts take the spare room, so the button stretches only on a line of its own.
+	progress: { flexGrow: 100, paddingLeft: space.xs },
 }));

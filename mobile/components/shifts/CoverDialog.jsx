@@ -38,7 +38,13 @@ function Choices({ form, preview }) {
 				/>
 			))}
 			{groups.length > 0 && (
-				<TextField form={form} name="message" label={t("shifts.field.message")} max={300} />
+				<TextField
+					form={form}
+					name="message"
+					label={t("shifts.field.message")}
+					max={300}
+					multiline
+				/>
 			)}
 		</Stack>
 	);

@@ -111,6 +111,3 @@ export const priceParts = (listing) =>
 		listing,
 		listing.dealType === "sale" ? ["pricePerPyeong"] : ["deposit", "keyMoney", "monthlyRent"],
 	);
-
-/** Joins short facts into a line that can break only between them. */
-export const joinWhole = (facts) => facts.map((fact) => fact.replaceAll(" ", "\u00a0")).join(" · ");

@@ -1,17 +1,11 @@
 import { useTranslation } from "../../../src/locales/useTranslation";
-import { Fact, Stack } from "../../ui";
+import ShortFacts from "../ShortFacts";
 
-const ICONS = { views: "eye", saves: "heart", enquirers: "chatbubbles" };
-
-export default function Interest({ listing }) {
+/** Counts a listing's views, and its saves and enquirers once it has any. */
+export default function Interest({ listing: { interest } }) {
 	const { t } = useTranslation();
-	return (
-		<Stack row wrap>
-			{Object.entries(ICONS).map(([name, icon]) => (
-				<Fact key={name} icon={icon}>
-					{t(`listings.seller.${name}`, { number: listing.interest[name] })}
-				</Fact>
-			))}
-		</Stack>
-	);
+	const facts = ["views", "saves", "enquirers"]
+		.filter((name) => name === "views" || interest[name] > 0)
+		.map((name) => t(`listings.seller.${name}`, { number: interest[name] }));
+	return <ShortFacts facts={facts} />;
 }

@@ -19,14 +19,6 @@ export default function SellerPanel({ listing }) {
 	return (
 		<Panel icon="people" title={t("listings.seller.interest")}>
 			<Interest listing={listing} />
-			{listing.confidential && (
-				<Row
-					icon="eye-outline"
-					label={t("listings.seller.preview")}
-					hint={t("listings.seller.previewHint")}
-					onPress={() => navigation.push("ListingDetail", { id: listing.id, preview: true })}
-				/>
-			)}
 			<EnquirerRows
 				id={listing.id}
 				rowFor={(enquirer) => ({
@@ -35,6 +27,14 @@ export default function SellerPanel({ listing }) {
 					onPress: () => navigation.navigate("ChatRoom", { id: enquirer.id }, { pop: true }),
 				})}
 			/>
+			{listing.confidential && (
+				<Row
+					icon="eye-outline"
+					label={t("listings.seller.preview")}
+					hint={t("listings.seller.previewHint")}
+					onPress={() => navigation.push("ListingDetail", { id: listing.id, preview: true })}
+				/>
+			)}
 		</Panel>
 	);
 }

@@ -2,8 +2,9 @@ import { CATALOGUE, tradeFieldsOf } from "@local-part-time-job/domain";
 import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatMonths } from "../../../utils/text/format";
 import { optionsOf } from "../../../utils/text/options";
+import { listLabels } from "../../../utils/text/peopleText";
 import { ChipsField, PickerField, SwitchField } from "../../form";
-import { Panel } from "../../ui";
+import { Fold, Panel } from "../../ui";
 import TradeField from "./TradeField";
 
 const EXPERIENCE_MONTHS = [0, 3, 6, 12, 24, 36, 60, 120];
@@ -27,6 +28,11 @@ export default function NeedsStep({ editor: { form, values, set } }) {
 			onPick={(chosen) => set({ [other]: values[other].filter((id) => !chosen.includes(id)) })}
 		/>
 	);
+
+	const chosen = listLabels("trade.certificate", [
+		...values.requiredCertificates,
+		...values.preferredCertificates,
+	]);
 
 	return (
 		<>
@@ -54,10 +60,13 @@ export default function NeedsStep({ editor: { form, values, set } }) {
 					hint={t("publishing.hint.healthCertificate")}
 				/>
 				{certificates.length > 0 && (
-					<>
+					<Fold
+						label={t("people.fields.certificates")}
+						hint={chosen || t("publishing.editor.noCertificates")}
+					>
 						{certificateList("requiredCertificates", "preferredCertificates")}
 						{certificateList("preferredCertificates", "requiredCertificates")}
-					</>
+					</Fold>
 				)}
 			</Panel>
 			<Panel icon="gift" title={t("publishing.editor.perks")}>

@@ -7,7 +7,7 @@ import RehireCard from "../../hiring/RehireCard";
 import RehireMenu from "../../hiring/RehireMenu";
 import OfferDialog from "../../people/OfferDialog";
 import { QueryList } from "../../shared";
-import { Button, EmptyState, Pills, Screen } from "../../ui";
+import { Button, EmptyState, Pills, Screen, Text } from "../../ui";
 
 const seekerIdOf = (item) => item.seekerId;
 
@@ -30,7 +30,11 @@ export default function HireAgain({ navigation, route }) {
 	const [opened, open] = useState(null);
 	const [isOffering, setOffering] = useState(false);
 	const seekers = stillListed(picked, lists);
-	const hasAnyone = seekers.length > 0 || lists[list].data?.length > 0;
+	const hint = lists[list].data?.length > 0 && (
+		<Text variant="caption" tone="secondary">
+			{t("hiring.candidates.pick")}
+		</Text>
+	);
 	const rowProps = useMemo(
 		() => ({
 			picked,
@@ -52,16 +56,11 @@ export default function HireAgain({ navigation, route }) {
 				/>
 			}
 			footer={
-				hasAnyone && (
+				seekers.length > 0 && (
 					<Button
 						grow
 						icon="paper-plane"
-						label={
-							seekers.length > 0
-								? t("hiring.candidates.offer", { people: seekers.length })
-								: t("hiring.candidates.pick")
-						}
-						disabled={seekers.length === 0}
+						label={t("hiring.candidates.offer", { people: seekers.length })}
 						onPress={() => setOffering(true)}
 					/>
 				)
@@ -72,6 +71,7 @@ export default function HireAgain({ navigation, route }) {
 				row={RehireCard}
 				rowProps={rowProps}
 				keyOf={seekerIdOf}
+				header={hint}
 				empty={
 					<EmptyState
 						icon="people-outline"

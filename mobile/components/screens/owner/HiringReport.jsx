@@ -1,6 +1,6 @@
 import { monthOf } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useCostReport, useReport, useReportExport } from "../../../hooks/hiring/useHiring";
+import { useCostReport, useReport } from "../../../hooks/hiring/useHiring";
 import { useTranslation } from "../../../src/locales/useTranslation";
 import { today } from "../../../utils/text/format";
 import { formatShopName } from "../../../utils/text/hiringText";
@@ -14,38 +14,26 @@ import ShopCosts from "../../hiring/ShopCosts";
 import { QueryView } from "../../shared";
 import MonthStepper from "../../shared/MonthStepper";
 import NoShop from "../../shops/NoShop";
-import { Button, Screen } from "../../ui";
+import { Screen } from "../../ui";
 
 const ALL = "all";
 
 function OneShop({ costs, near, month, ...screen }) {
-	const { t } = useTranslation();
 	const where = { month, shopId: costs.id };
 	const [budget, editBudget] = useState(null);
 	const query = useReport(costs.id, month);
-	const csv = useReportExport(costs.id, month);
 	const isSettled = costs.deleted || month < monthOf(today());
-	const footer = query.data?.postCount > 0 && (
-		<Button
-			grow
-			kind="quiet"
-			icon="share-outline"
-			label={t("hiring.report.export")}
-			busy={csv.pending}
-			onPress={csv.run}
-		/>
-	);
 	return (
-		<Screen scroll footer={footer} {...screen}>
+		<Screen scroll {...screen}>
 			<QueryView query={query}>
 				{(report) => (
 					<ReportPanels
 						report={report}
 						figure={costs.actualCost > 0 && <ActualCost costs={costs} />}
+						files={<Ledgers costs={costs} where={where} byPost />}
 						onEditBudget={isSettled ? undefined : () => editBudget(report)}
 					>
 						<CostNotes costs={costs} near={near} where={where} />
-						<Ledgers costs={costs} where={where} />
 					</ReportPanels>
 				)}
 			</QueryView>

@@ -7,19 +7,7 @@ import { formatDate, formatWon, today } from "../../../utils/text/format";
 import { formatPeriod, nameOf } from "../../../utils/text/paperText";
 import { QueryList } from "../../shared";
 import MonthStepper from "../../shared/MonthStepper";
-import {
-	Badge,
-	Button,
-	Card,
-	EmptyState,
-	Fact,
-	HeroFigure,
-	Panel,
-	Row,
-	Screen,
-	Stack,
-	Text,
-} from "../../ui";
+import { Badge, Button, Card, EmptyState, HeroFigure, Screen, Stack, Text } from "../../ui";
 
 const keyOf = ({ hireId, from }) => hireId + from;
 
@@ -32,21 +20,22 @@ const Unpaid = memo(function Unpaid({ item }) {
 			hue={isReady ? "green" : "amber"}
 			onPress={() => navigation.navigate("PayslipEditor", { hireId, from, to })}
 		>
-			<Text variant="heading">{nameOf(item.workerName)}</Text>
-			<Stack row wrap gap="sm">
+			<Stack row wrap gap="sm" justify="space-between">
+				<Text variant="heading">{nameOf(item.workerName)}</Text>
 				{isReady ? (
-					<Fact strong icon="cash-outline">
+					<Text variant="heading" tone="accent">
 						{formatWon(item.net)}
-					</Fact>
+					</Text>
 				) : (
 					<Badge hue="amber" label={t("papers.question.title")} />
 				)}
-				<Fact icon="calendar-outline">{formatPeriod(item)}</Fact>
-				{item.hasEarlyMinutes && <Badge label={t("papers.payroll.early")} />}
 			</Stack>
-			<Fact icon="storefront-outline">
-				{item.shopName} · {t("papers.payroll.paidOn", { date: formatDate(item.payDate) })}
-			</Fact>
+			<Text variant="caption" tone="secondary">
+				{item.shopName} · {formatPeriod(item)}
+				{"\n"}
+				{t("papers.payroll.paidOn", { date: formatDate(item.payDate) })}
+				{item.hasEarlyMinutes && ` · ${t("papers.payroll.early")}`}
+			</Text>
 		</Card>
 	);
 });
@@ -61,30 +50,24 @@ export default function Payroll({ navigation, route }) {
 	const query = usePayroll({ month, shopId: route.params?.shopId });
 	const ready = query.data?.filter(({ isReady }) => isReady) ?? [];
 	const issuing = usePayrollIssuing(ready);
-	const header = (
-		<>
-			{ready.length > 0 && (
-				<HeroFigure
-					label={t("papers.payroll.toPay")}
-					value={formatWon(sumOf(ready, "net"))}
-					cells={[
-						{ label: t("papers.payslip.gross"), value: formatWon(sumOf(ready, "gross")) },
-						{ label: t("papers.kind.payslips"), value: ready.length },
-					]}
-				/>
-			)}
-			<Panel>
-				<Row
-					icon="folder-open"
-					label={t("papers.payroll.issued")}
-					onPress={() => navigation.navigate("Papers", { as: "owner" })}
-				/>
-			</Panel>
-		</>
+	const header = ready.length > 0 && (
+		<HeroFigure
+			label={t("papers.payroll.toPay")}
+			value={formatWon(sumOf(ready, "net"))}
+			note={`${t("papers.payslip.gross")} ${formatWon(sumOf(ready, "gross"))}`}
+		/>
+	);
+	const issued = (
+		<Button
+			kind="link"
+			label={t("papers.payroll.issued")}
+			onPress={() => navigation.navigate("Papers", { as: "owner" })}
+		/>
 	);
 	return (
 		<Screen
 			title={t("hiring.tools.Payroll")}
+			actions={issued}
 			top={<MonthStepper month={month} onChange={setMonth} />}
 			footer={
 				ready.length > 0 && (
