@@ -62,6 +62,25 @@ test("acceptance 7 and 8: the visible match is offered the job, accepts, and is 
 	await see("0 of 1 hired");
 });
 
+test("the dashboard leads to those who wait, and one is hired from the resume", async () => {
+	const { owner, ...scene } = await hiringShop({ headcount: 2 });
+	await scene.apply(await scene.seeker("Mina"));
+	const { id } = await scene.apply(await scene.seeker("Junho"));
+	await owner.put(`/applications/${id}`, { status: "rejected" });
+
+	await openApp({ as: owner });
+	await tap("1 applicant to review");
+	await seeNames("Mina");
+	await tap(/^Mina/);
+	await see("Mina's resume");
+	await inOneModal(() => tap("Hire"));
+	await tap("Confirm the hire");
+	await see("Nobody has this status");
+	await tap("Hired 1");
+	await seeNames("Mina");
+	expect(screen.queryByText("Mina's resume")).toBeNull();
+});
+
 test("an owner sorts, reviews, rejects, undoes, hires and chats", async () => {
 	const { owner, post, ...scene } = await hiringShop({
 		headcount: 2,
@@ -132,7 +151,15 @@ test("with no matches the owner goes on to Talent search, filters it, offers and
 	await seeNames("Junho");
 	await tap("5 km");
 	await seeNames("Junho", "Mina");
-	for (const choice of ["Filters", "Cook", "Grill", "1 yr+", "Craftsman Cook, Korean food", "Done"])
+	for (const choice of [
+		"Filters",
+		"Cook",
+		"Grill",
+		"1 yr+",
+		"Certificates",
+		"Craftsman Cook, Korean food",
+		"Done",
+	])
 		await tap(choice);
 	await seeNames("Mina");
 

@@ -16,7 +16,10 @@ await owner.put(`/saved-candidates/${seekers[0].id}`, { note: "마감을 혼자�
 const surveyTool = (name, path, reach) =>
 	test(name, () => survey(run, `hiring-${name}`, { as: owner, path: `hiring/${path}` }, reach));
 
-surveyTool("calculator", "cost", (page, t) => see(page, t("hiring.item.pension")));
+surveyTool("calculator", "cost", async (page, t) => {
+	await tap(page, t("hiring.plan.details"));
+	await see(page, t("hiring.item.pension"));
+});
 
 surveyTool("compare", "compare", async (page, t) => {
 	for (const name of "BC") {
@@ -60,6 +63,8 @@ surveyTool("empty-month", "report", async (page, t) => {
 });
 
 surveyTool("report", "report", (page, t) => see(page, t("hiring.report.notSpent")));
+
+surveyTool("budget", "report", (page, t) => tap(page, t("hiring.budget.edit")));
 
 test("the report downloads as a CSV that keeps its byte order mark", async () => {
 	const page = await run.open({ as: owner, path: "hiring/report" });

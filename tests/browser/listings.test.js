@@ -66,7 +66,6 @@ test("acceptance 12: a confidential listing goes from the editor to done", async
 });
 
 const SCREENS = [
-	["listing", buyer, `premises/${listings[0].id}`, "listings.detail.notice"],
 	["saved-listings", buyer, "saved-premises", "listings.compare.hint"],
 	[
 		"compare-listings",
@@ -79,6 +78,19 @@ const SCREENS = [
 ];
 for (const [name, as, path, text] of SCREENS)
 	test(name, () => survey(run, name, { as, path }, (page, t) => see(page, t(text))));
+
+test("listing", () =>
+	survey(run, "listing", { as: buyer, path: `premises/${listings[0].id}` }, async (page, t) => {
+		await tap(page, t("listings.sum.moreWithLease"));
+		await tap(page, t("listings.checklist", { done: 0, total: 5 }));
+		await see(page, t("listings.sum.convertedDeposit"));
+		await see(page, t("listings.check.title_register"));
+	}));
+
+test("listing-reserve", () =>
+	survey(run, "listing-reserve", { as: seller, path: `premises/${listings[0].id}` }, (page, t) =>
+		tap(page, t("listings.seller.reserve")),
+	));
 
 test("market", () =>
 	survey(run, "market", { as: seller, path: "neighbourhood" }, (page) =>

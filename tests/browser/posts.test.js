@@ -61,6 +61,11 @@ test("a cached job that refreshes quickly is not shown as out of date", async ()
 test("the dashboard", () =>
 	survey(run, "dashboard", { as: owner }, (page) => see(page, rider.title)));
 
+test("the menu of one's own post", () =>
+	survey(run, "post-menu", { as: owner, path: `jobs/${rider.id}` }, (page, t) =>
+		tap(page, t("publishing.manage")),
+	));
+
 test("the post editor's steps", async () => {
 	await survey(run, "post-templates", { as: owner, path: "post-editor" }, (page, t) =>
 		see(page, t("publishing.templates.title")),

@@ -160,7 +160,7 @@ test("the screens of a busy evening", { timeout: 480_000 }, async (context) => {
 		["shifts-proposal", owner, `shifts/${worked.id}`, "바빠서", "shifts.history"],
 		["shifts-month", worker, "shifts", "18:00"],
 		["shifts-code-link", worker, `clock/${shop.id}/123456`, "2번 출구"],
-		["shifts-hire-again", owner, "hiring/again", "이준호"],
+		["shifts-ask-back", owner, "hiring/again", "이준호", "shifts.askBack.action"],
 		["shifts-code", owner, "clock-code", /^\d{3} \d{3}$/],
 	];
 	for (const [name, as, path, text, key, then] of screens)

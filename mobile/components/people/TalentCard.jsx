@@ -17,8 +17,8 @@ function TalentCard({ item: talent, onOpen, onOffer, onReview }) {
 			{applicationStatus && (
 				<Badge
 					label={t(
-						applicationStatus === "withdrawn"
-							? "people.status.withdrawn"
+						["withdrawn", "hired", "rejected"].includes(applicationStatus)
+							? `people.status.${applicationStatus}`
 							: "people.recommended.applied",
 					)}
 					hue={STATUS_HUES[applicationStatus]}
@@ -37,7 +37,7 @@ function TalentCard({ item: talent, onOpen, onOffer, onReview }) {
 			candidate={talent}
 			hue={CATALOGUE[talent.categories[0]].hue}
 			badges={badges}
-			note={describeAvailability(talent)}
+			note={!talent.scoreParts && describeAvailability(talent)}
 			lines={[describeTrades(talent)]}
 			onPress={() => onOpen(talent.seekerId)}
 			actions={

@@ -2,8 +2,9 @@ import { tradeItems } from "@local-part-time-job/domain";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { formatMonths } from "../../utils/text/format";
 import { categoryOptions, optionsOf, periodOptions } from "../../utils/text/options";
+import { listLabels } from "../../utils/text/peopleText";
 import { FieldFrame } from "../form";
-import { Button, Chips, Dialog, SwitchRow } from "../ui";
+import { Button, Chips, Dialog, Fold, SwitchRow } from "../ui";
 
 const LEAST_MONTHS = [3, 6, 12, 24, 36, 60];
 
@@ -22,6 +23,7 @@ export default function TalentFilters({ filters, onClose }) {
 			/>
 		</FieldFrame>
 	);
+	const specialties = tradeItems("specialties", values.category);
 	const certificates = tradeItems("certificates", categories);
 	const footer = (
 		<>
@@ -32,14 +34,16 @@ export default function TalentFilters({ filters, onClose }) {
 
 	return (
 		<Dialog sheet title={t("people.search.filters")} onClose={onClose} footer={footer}>
-			{chips("category", t("people.fields.categories"), categoryOptions())}
+			{chips("category", t("people.fields.categories"), categoryOptions(), {
+				hint: categories ? undefined : t("people.search.specialtyHint"),
+			})}
+			{specialties.length > 0 &&
+				chips(
+					"specialty",
+					t("people.fields.specialties"),
+					optionsOf("trade.specialty", specialties),
+				)}
 			{chips("period", t("people.fields.periods"), periodOptions())}
-			{chips(
-				"specialty",
-				t("people.fields.specialties"),
-				optionsOf("trade.specialty", tradeItems("specialties", values.category)),
-				{ hint: categories ? undefined : t("people.search.specialtyHint") },
-			)}
 			{chips(
 				"minExperienceMonths",
 				t("people.search.experience"),
@@ -54,12 +58,19 @@ export default function TalentFilters({ filters, onClose }) {
 				value={values.healthCertificate}
 				onChange={(isOn) => change({ healthCertificate: isOn || null })}
 			/>
-			{certificates.length > 0 &&
-				chips(
-					"certificate",
-					t("people.fields.certificates"),
-					optionsOf("trade.certificate", certificates),
-				)}
+			{certificates.length > 0 && (
+				<Fold
+					label={t("people.fields.certificates")}
+					hint={listLabels("trade.certificate", values.certificate)}
+				>
+					<Chips
+						label={t("people.fields.certificates")}
+						options={optionsOf("trade.certificate", certificates)}
+						value={values.certificate}
+						onChange={(certificate) => change({ certificate })}
+					/>
+				</Fold>
+			)}
 		</Dialog>
 	);
 }
