@@ -42,6 +42,7 @@ test("the editor updates the region, converts and questions the area, and accept
 	await tap("Cancel");
 	await type("Area", "15평");
 	await tap("Save");
+	await tap("Tax, fees and the Lease Act");
 	await see(/^Elsewhere: above ₩370M/);
 	await Promise.all(["Floors 1–2", "₩2M loss", /since you gave no maintenance fee/].map(see));
 	expect(await stored()).toMatchObject({
