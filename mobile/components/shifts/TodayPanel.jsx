@@ -68,6 +68,7 @@ function TodayRow({ shift, showsShop }) {
  */
 export default function TodayPanel() {
 	const { t } = useTranslation();
+	const navigation = useNavigation();
 	const { data: day } = useToday();
 	if (!day?.hasStaff) return null;
 	const counts = Object.entries(day.counts).filter(([, count]) => count > 0);
@@ -92,6 +93,13 @@ export default function TodayPanel() {
 					{day.items.map((shift) => (
 						<TodayRow key={shift.id} shift={shift} showsShop={isManyShops} />
 					))}
+					{total > day.items.length && (
+						<Button
+							kind="link"
+							label={t("shifts.today.more", { people: total - day.items.length })}
+							onPress={() => navigation.navigate("Roster")}
+						/>
+					)}
 				</Panel>
 			)}
 		</Stack>
