@@ -49,7 +49,7 @@ export {
 	pointFrom,
 	spanInDegrees,
 } from "./distance.js";
-export { undone, withLastDay, withStretch, withTerms } from "./hires/changes.js";
+export { keepsPay, undone, withLastDay, withStretch, withTerms } from "./hires/changes.js";
 export { firstShiftDay } from "./hires/firstShift.js";
 export {
 	HIRE_STATUSES,
@@ -245,7 +245,7 @@ export { changeRates, rateChanges, rateOn, wageFloor } from "./pay/rates.js";
 export { leastBreakMinutes, shiftPay, splitShift } from "./pay/shift.js";
 export { dayLabourTax, monthlyIncomeTax } from "./pay/tax.js";
 export { mayRestOn, usualWeeklyHoliday, weeklyHolidayPay } from "./pay/weeklyHoliday.js";
-export { workOfHire } from "./pay/work/ofHire.js";
+export { termsAsPaid, workOfHire } from "./pay/work/ofHire.js";
 export { payForWork, workingOfPay } from "./pay/work/pay.js";
 export { payslipFigures } from "./pay/work/payslip.js";
 export { thresholdsNear } from "./pay/work/thresholds.js";

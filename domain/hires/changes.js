@@ -1,6 +1,6 @@
 // Each of these takes a hire and gives back a changed copy. None of them alters a day that is over,
 // except for setting a last day in the past, which is logged for both sides to see.
-import { changedTerms } from "../people/terms.js";
+import { changedTerms, HOUR_TERMS } from "../people/terms.js";
 import { settledPay, withPayType } from "../posts/pay.js";
 import { coveredWeekdays } from "../posts/schedule.js";
 import { addDays, koreanDate, koreanInstant } from "../time.js";
@@ -93,3 +93,10 @@ export function undone(hire, by, now) {
 	const ended = lastDay && lastDay <= latest ? hire : withLastDay(hire, latest, by, now);
 	return { ...ended, undoneBy: by, undoneAt: now };
 }
+
+/** Says whether work that was done on the terms `before` is sure to pay no less on those `after`. */
+export const keepsPay = (before, after) =>
+	HOUR_TERMS.every((name) => String(before[name]) === String(after[name])) &&
+	["hourlyWage", "payAmount", "perDeliveryFee"].every(
+		(name) => (after[name] ?? 0) >= (before[name] ?? 0),
+	);

@@ -10,7 +10,7 @@ const PAY_TERMS = [
 	"monthlyPayNote",
 ];
 const DATE_TERMS = ["period", "startDate", "endDate"];
-const HOUR_TERMS = ["weekdays", "startTime", "endTime", "breakMinutes"];
+export const HOUR_TERMS = ["weekdays", "startTime", "endTime", "breakMinutes"];
 
 /** A seeker agrees to these fields by applying or accepting, and so must be told if they change. */
 const POST_TERMS = ["title", ...PLACE_TERMS, ...PAY_TERMS, ...DATE_TERMS, ...HOUR_TERMS];

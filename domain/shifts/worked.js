@@ -65,6 +65,40 @@ export const isUpcoming = (shift, now) =>
 
 export const hasEarlyQuestion = (shift) => shift.earlyCounts === null && earlyMinutesOf(shift) > 0;
 
+const spanOf = ({ startsAt, endsAt }) => [startsAt, endsAt].map((at) => new Date(at).getTime());
+
+/** Gives what is left of a span, as up to two spans, once another is taken out of it. */
+const without = ([from, until], [takenFrom, takenUntil]) =>
+	[
+		[from, Math.min(until, takenFrom)],
+		[Math.max(from, takenUntil), until],
+	].filter(([start, end]) => start < end);
+
+/**
+ * Gives the hours that the shop cancelled, each only once, and without those that were worked on a
+ * shift added in their place. The break is taken to lie in the hours that are not lost.
+ */
+function hoursLost(shifts) {
+	const counted = shifts.filter(({ status }) => status === "done").map(spanOf);
+	return shifts
+		.filter(({ cancelledBy }) => cancelledBy === "owner")
+		.flatMap(({ id, date, breakMinutes, ...shift }) => {
+			const whole = spanOf(shift);
+			const left = counted.reduce(
+				(spans, taken) => spans.flatMap((span) => without(span, taken)),
+				[whole],
+			);
+			counted.push(whole);
+			return left.map(([from, until]) => ({
+				...{ id, date, startTime: koreanTime(from), endTime: koreanTime(until) },
+				breakMinutes: Math.max(
+					0,
+					breakMinutes - minutesBetween(...whole) + minutesBetween(from, until),
+				),
+			}));
+		});
+}
+
 /**
  * Sorts one hire's shifts into the lists that pay needs. `shifts`, `excusedDays` and
  * `cancelledShifts` are passed to `payForWork`. The other lists hold the ids of shifts whose hours
@@ -79,15 +113,7 @@ export function workRecord(all, now) {
 		excusedDays: shifts
 			.filter(({ plannedFor, date, excused }) => plannedFor && (excused || plannedFor !== date))
 			.map((shift) => shift.plannedFor),
-		cancelledShifts: shifts
-			.filter((shift) => shift.cancelledBy === "owner")
-			.map(({ id, date, startTime, endTime, breakMinutes }) => ({
-				id,
-				date,
-				startTime,
-				endTime,
-				breakMinutes,
-			})),
+		cancelledShifts: hoursLost(shifts),
 		unclocked: idsOf(isAt(["unclocked", "unfinished"])),
 		disputed: idsOf(isDisputed),
 		earlyUndecided: idsOf(hasEarlyQuestion),

@@ -1,5 +1,6 @@
 import { formatKorean, HOUR_MS } from "@local-part-time-job/domain";
 import { paperScene } from "../../tests/support/paperScene";
+import { workedScene } from "../../tests/support/reputationScene";
 import { sharePage } from "../utils/device/printPage";
 import { openApp, quitAfterStoring, see, signUp, tap, type, waitFor } from "./support/app";
 import { setOnline } from "./support/device";
@@ -74,4 +75,18 @@ test("a payslip takes an allowance, is corrected, outlives the shop and opens wi
 	setOnline(false);
 	await openApp({ path: `payslips/${second.id}` });
 	await see("Taxi");
+});
+
+test("the dashboard leads to a payslip whose hours have since been corrected", async () => {
+	const { owner, worker, staff, hire } = await workedScene({ signUp });
+	const { id, date } = staff[0].shift;
+	await owner.post(`/hires/${hire.id}/payslips`, { from: date, to: date, payDate: date });
+	const { worked } = await owner.get(`/shifts/${id}`);
+	for (const side of [worker, owner])
+		await side.put(`/shifts/${id}/proposal`, { ...worked, breakMinutes: 0 });
+	await openApp({ as: owner, path: "dashboard" });
+	await tap(/^Correct the payslip/);
+	await see(
+		"The hours on record have changed since, and give other pay. The owner should correct this payslip.",
+	);
 });

@@ -32,6 +32,7 @@ select posts.id, korean_month(at), shop_id, owner_id, title, hourly_wage, publis
 	min(at) filter (where kind = 'applications')
 from (
 	select 'posts', id, published_at from posts where published_at is not null
+		and not exists (select from offers where job_post_id = posts.id and is_direct)
 	union all select 'post_views', post_id, created_at from post_views
 	union all select 'post_link_views', post_id, created_at from post_link_views
 	union all select 'applications', job_post_id, created_at from applications
@@ -86,8 +87,10 @@ end $$;
 
 create trigger count_published after insert on posts for each row
 when (new.published_at is not null) execute function count_post_activity();
+-- The post behind an ask-back goes from draft to closed, and is never an advert.
 create trigger count_published_draft after update of published_at on posts for each row
-when (old.published_at is null and new.published_at is not null) execute function count_post_activity();
+when (old.published_at is null and new.published_at is not null and new.status <> 'closed')
+execute function count_post_activity();
 create trigger count_activity after insert on post_views for each row execute function count_post_activity();
 create trigger count_activity after insert on post_link_views for each row execute function count_post_activity();
 create trigger count_activity after insert on applications for each row execute function count_post_activity();

@@ -1,6 +1,7 @@
-import { payFieldOf } from "@local-part-time-job/domain";
+import { earliest, latest, payFieldOf, termsAsPaid } from "@local-part-time-job/domain";
 import { useState } from "react";
 import { useSide, useTermsForm } from "../../hooks/hires/useHires";
+import { useConfig } from "../../hooks/shared/useConfig";
 import { useTranslation } from "../../src/locales/useTranslation";
 import { formatDay, today } from "../../utils/text/format";
 import { describeChanges } from "../../utils/text/termsText";
@@ -74,10 +75,12 @@ export default function TermsPanel({ hire }) {
 	const { t } = useTranslation();
 	const [isChanging, setChanging] = useState(false);
 	const canChange = useSide(hire) === "owner" && hire.status === "active";
+	const { rates } = useConfig();
+	const nearestDay = latest(hire.firstDay, earliest(today(), hire.lastDay));
 	return (
 		<>
 			<Panel icon="calendar" title={t("posts.terms")}>
-				<TermLines terms={hire.terms} />
+				<TermLines terms={termsAsPaid(hire.terms, nearestDay, rates)} />
 				{canChange && (
 					<Button kind="quiet" label={t("hires.change.action")} onPress={() => setChanging(true)} />
 				)}

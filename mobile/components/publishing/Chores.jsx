@@ -16,7 +16,8 @@ function useChores() {
 	const { navigate } = useNavigation();
 	const { data: day } = useToday();
 	const toReview = usePostSummary().data?.newApplicantCount;
-	const { withoutContract, withoutPayslip } = useDue();
+	// An answer that an earlier release stored on the device has no `toCorrect`.
+	const { withoutContract, withoutPayslip, toCorrect = [] } = useDue();
 	const shifts = (view, icon, count) =>
 		count > 0 && {
 			id: view,
@@ -33,6 +34,13 @@ function useChores() {
 			onPress: () => navigate("Applicants", { standing: "submitted" }),
 		},
 		shifts("unsettled", "time-outline", day?.unsettled),
+		...toCorrect.map(({ id, workerName }) => ({
+			id: `correct ${id}`,
+			icon: "alert-circle-outline",
+			label: t("papers.payslip.correct"),
+			hint: nameOf(workerName),
+			onPress: () => navigate("Payslip", { id }),
+		})),
 		...withoutPayslip.map(({ hireId, workerName }) => ({
 			id: `payslip ${hireId}`,
 			icon: "receipt-outline",

@@ -1,4 +1,4 @@
-import { isUpcoming, payOfShift } from "@local-part-time-job/domain";
+import { isUpcoming, payOfShift, termsAsPaid } from "@local-part-time-job/domain";
 import { useHire, useSide } from "../../hooks/hires/useHires";
 import { useConfig } from "../../hooks/shared/useConfig";
 import { useTranslation } from "../../src/locales/useTranslation";
@@ -29,7 +29,8 @@ export default function ShiftFacts({ shift, now }) {
 	const { t } = useTranslation();
 	const { terms, status } = shift;
 	const isWorker = useSide(shift) === "worker";
-	const pay = payOfShift(shift, useConfig().rates);
+	const { rates } = useConfig();
+	const pay = payOfShift(shift, rates);
 	const isToCome = isWorker && status !== "working" && isUpcoming(shift, now);
 	return (
 		<Stack gap="sm">
@@ -53,7 +54,10 @@ export default function ShiftFacts({ shift, now }) {
 			</Stack>
 			{pay !== null && (
 				<Fact strong icon="cash-outline">
-					{t("shifts.pay", { pay: formatWon(pay), wage: formatWage(terms) })}
+					{t("shifts.pay", {
+						pay: formatWon(pay),
+						wage: formatWage(termsAsPaid(terms, shift.date, rates)),
+					})}
 				</Fact>
 			)}
 			{status === "working" && (

@@ -146,6 +146,22 @@ test("a regular with no profile is asked back in private, and accepting hires", 
 	assert.equal(await offerOpen(), "201");
 });
 
+test("a worker cannot accept two ask-backs for the same hours, and neither counts as an advert", async () => {
+	setClock("05");
+	const { owner, worker, shop } = await hiredScene(server, { period: "same_day" });
+	const ask = (startTime) =>
+		owner.post(`/past-hires/${worker.id}/offers`, {
+			date: "2027-04-20",
+			startTime,
+			endTime: "15:00",
+		});
+	const accept = ({ id }) => outcome(worker, "PUT", `/offers/${id}`, { status: "accepted" });
+	const [first, second] = [await ask("10:00"), await ask("11:00")];
+	assert.deepEqual([await accept(first), await accept(second)], ["200", "409 shift_overlaps"]);
+	const report = await owner.get(`/shops/${shop.id}/hiring-report`, { month: "2027-04" });
+	assert.deepEqual([report.published, report.offers], [1, 2]);
+});
+
 test("a no-show or a cancellation changes nothing that another owner can see", async () => {
 	setClock("05");
 	const { owner, worker, hire, place, ...scene } = await hiredScene(server);

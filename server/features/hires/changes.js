@@ -7,7 +7,9 @@ import {
 	hasFiveStaffOn,
 	hireStatusAt,
 	isPaidHourly,
+	keepsPay,
 	koreanDate,
+	latest,
 	mayCancel,
 	postRecord,
 	presentTerms,
@@ -129,6 +131,20 @@ export const changeHire = (ctx, userId, id, { status, lastDay, ...details }) =>
 		});
 	});
 
+/**
+ * Applies new terms from a date. If that day's work is already on record and they might lower its
+ * pay, they begin on the next day.
+ */
+async function datedChange(ctx, hire, from, changes) {
+	const shop = { fiveOrMoreStaff: hasFiveStaffOn(await sizesOf(ctx, hire.shopId), from) };
+	const changed = withTerms(hire, { from, ...changes }, ctx.clock.now(), shop);
+	const isWorked = hire.lastWorkedDay >= from;
+	if (!isWorked || keepsPay(termsOn(hire, from), termsOn(changed, from)))
+		return { from, shop, changed };
+	if (from === hire.lastDay) throw refusals.already_worked();
+	return datedChange(ctx, hire, addDays(from, 1), changes);
+}
+
 export const changeTerms = (ctx, ownerId, id, { from: chosen, ...changes }) =>
 	changing(ctx, ownerId, { id, ownerId }, async (ctx, hire) => {
 		const now = ctx.clock.now();
@@ -137,10 +153,8 @@ export const changeTerms = (ctx, ownerId, id, { from: chosen, ...changes }) =>
 		const { firstDay, lastDay } = hire.stretches.at(-1);
 		if (lastDay && chosen > lastDay) throw refusals.terms_after_the_end(lastDay);
 
-		const from = chosen < firstDay ? firstDay : chosen;
+		const { from, shop, changed } = await datedChange(ctx, hire, latest(chosen, firstDay), changes);
 		const floor = wageFloor({ startDate: from }, koreanDate(now), ctx.settings.rates);
-		const shop = { fiveOrMoreStaff: hasFiveStaffOn(await sizesOf(ctx, hire.shopId), from) };
-		const changed = withTerms(hire, { from, ...changes }, now, shop);
 		if (changed === hire) return;
 		// The new terms must pass the same checks as a post's, both now and combined with each change
 		// that is set for a later date.

@@ -87,6 +87,11 @@ export const refusals = defineRefusals({
 		ko: "새 조건은 오늘부터 적용할 수 있어요.",
 		en: "New terms can start today at the earliest.",
 	},
+	already_worked: {
+		status: 409,
+		ko: "이미 일한 날의 임금은 올릴 수만 있어요. 근무 시간은 근무 기록에서 고쳐 주세요.",
+		en: "Pay for a day that is already worked can only be raised. Correct its hours on the shift.",
+	},
 	terms_after_the_end: (lastDay) => ({
 		status: 422,
 		field: "from",

@@ -1,4 +1,10 @@
-import { acceptSchemaFor, check, copyOfPost, proposedStretch } from "@local-part-time-job/domain";
+import {
+	acceptSchemaFor,
+	check,
+	copyOfPost,
+	hoursOn,
+	proposedStretch,
+} from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
 import { spendQuota } from "../../platform/quotas.js";
@@ -21,6 +27,7 @@ import { moveThreadContext } from "../chat/threadRecord.js";
 import { assertNotBlocked } from "../blocks/blocks.js";
 import { notify } from "../notices/notify.js";
 import { ownPost } from "../posts/post.js";
+import { assertFree } from "../shifts/scheduling.js";
 import { offerStatus } from "./expiry.js";
 import { readOffer } from "./reading.js";
 
@@ -116,14 +123,16 @@ const writeOffer = (ctx, { id }, columns) =>
 
 async function accept(ctx, dealings, post, input) {
 	assertTermsAsSeen(post, input.seenTerms);
+	const { ownerId, seekerId, isDirect } = dealings.offer;
+	// The worker may have taken another shift with this owner since being asked back.
+	if (isDirect) await assertFree(ctx, { ...hoursOn(post.startDate, post), ownerId, seekerId });
 	const { confirmsAdult, sharesPhone } = check(acceptSchemaFor(post), input);
 	await writeOffer(ctx, dealings.offer, { status: "accepted", confirmsAdult, sharesPhone });
 	await writeResult(ctx, dealings, resultOnEntering(dealings));
 	await openOfferChat(ctx, dealings.offer);
 	// With a direct offer the owner has already chosen this one person, so accepting it hires at
 	// once.
-	if (dealings.offer.isDirect)
-		await decide(ctx, await lockDealings(ctx, dealings), { status: "hired" });
+	if (isDirect) await decide(ctx, await lockDealings(ctx, dealings), { status: "hired" });
 }
 
 /**

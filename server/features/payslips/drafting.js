@@ -7,6 +7,7 @@ import {
 	monthOf,
 	standingOptions,
 	stretchesWithin,
+	termsAsPaid,
 	termsOn,
 	TRADE_LABELS,
 	unpaidWork,
@@ -58,8 +59,12 @@ export function payablePeriod(ctx, book, { from, to, replaces }) {
 export const staffNumberOf = ({ seekerId }) => seekerId.slice(0, 8).toUpperCase();
 
 /** Gives a payslip's heading, which says whom it is for and on what terms. */
-export function headingOf({ hire, workerName, answers }, { to }) {
-	const { shopName, payType, payAmount, hourlyWage, specialty, category } = termsOn(hire, to);
+export function headingOf({ hire, workerName, answers }, { to }, rates) {
+	const { shopName, payType, payAmount, hourlyWage, specialty, category } = termsAsPaid(
+		termsOn(hire, to),
+		to,
+		rates,
+	);
 	return {
 		...{ shopName, workerName, payType, payAmount, hourlyWage },
 		staffNumber: staffNumberOf(hire),

@@ -3,8 +3,11 @@ import { koreanDate, monthOf } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { isActive } from "../hires/hires.js";
 import { recentDays } from "./drafting.js";
+import { isOvertaken } from "./reading.js";
 
 const MOST_LISTED = 200;
+/** Each of these payslips is worked out again on every request, so only the latest are looked at. */
+const MOST_RECHECKED = 10;
 
 /**
  * An SQL condition on `hires`. It is true if some finished shift meets the condition `when`, and is
@@ -31,6 +34,25 @@ const contractThatIs = (status) => sql`(
 	select id from contracts where hire_id = hires.id and status = ${sql.lit(status)} and not is_outdated
 	order by version desc limit 1)`;
 
+/** Lists an owner's payslips for days since `from` that a later change to a shift has made wrong. */
+async function payslipsToCorrect(ctx, ownerId, from) {
+	const touched = await ctx.db
+		.selectFrom("payslips")
+		.select(["id", "hireId", "firstDay", "lastDay", "figures", "heading"])
+		.where(sql`owner_id = ${ownerId} and replaced_by is null and last_day >= ${from}`)
+		.where(
+			sql`exists (select from shifts where shifts.hire_id = payslips.hire_id
+				and shifts.date between payslips.first_day - 6 and payslips.last_day
+				and (history -> -1 ->> 'at')::timestamptz > payslips.created_at)`,
+		)
+		.orderBy("createdAt", "desc")
+		.limit(MOST_RECHECKED)
+		.execute();
+	const wrong = [];
+	for (const payslip of touched) if (await isOvertaken(ctx, payslip)) wrong.push(payslip);
+	return wrong.map(({ id, heading }) => ({ id, workerName: heading.workerName }));
+}
+
 export async function readDue(ctx, userId) {
 	const thisMonth = `${monthOf(koreanDate(ctx.clock.now()))}-01`;
 	const { from } = recentDays(ctx);
@@ -50,6 +72,7 @@ export async function readDue(ctx, userId) {
 			.where(sql`coalesce(last_day >= ${from}, true)`)
 			.where(hasWorkWithout(isPayable))
 			.execute(),
+		toCorrect: await payslipsToCorrect(ctx, userId, from),
 		toSign: await ctx.db
 			.selectFrom("contracts")
 			.select(["id", "hireId", "shopName"])

@@ -56,7 +56,7 @@ function payslipFor(ctx, book, item) {
 		...{ id, hireId: hire.id, ownerId: hire.ownerId, seekerId: hire.seekerId },
 		...{ firstDay: period.from, lastDay: period.to, payDate: item.payDate },
 		shopId: termsOn(hire, period.to).shopId,
-		heading: JSON.stringify({ ...headingOf(book, period), disputedDays, replacedNet }),
+		heading: JSON.stringify({ ...headingOf(book, period, rates), disputedDays, replacedNet }),
 		options: JSON.stringify(options),
 		figures: JSON.stringify(figures),
 		replaces: item.replaces ?? null,

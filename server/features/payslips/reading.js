@@ -27,7 +27,7 @@ export const ownPayslip = (ctx, userId, id) =>
  * Says whether the hours and terms that are now on record would give different pay from the
  * payslip's.
  */
-async function isOvertaken(ctx, { hireId, firstDay: from, lastDay: to, figures }) {
+export async function isOvertaken(ctx, { hireId, firstDay: from, lastDay: to, figures }) {
 	const hire = await selectHires(ctx).where("id", "=", hireId).executeTakeFirstOrThrow(notFound);
 	if (stretchesWithin(hire, { from, to }).length === 0) return figures.gross > 0;
 	const [book] = await booksOf(ctx, [hire], { from, to });

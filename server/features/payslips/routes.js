@@ -137,7 +137,8 @@ export default async function payslipRoutes(app, { ctx }) {
 		{
 			cost: "search",
 			schema: {
-				summary: "One's hires `withoutContract` and `withoutPayslip`, and the contracts `toSign`",
+				summary:
+					"One's hires `withoutContract` and `withoutPayslip`, the payslips `toCorrect`, and the contracts `toSign`",
 			},
 		},
 		({ user }) => readDue(ctx, user.id),
