@@ -90,7 +90,6 @@ export {
 	idParams,
 	latitude,
 	longitude,
-	numeric,
 	optional,
 	phoneNumber,
 	requiredText,
@@ -270,28 +269,19 @@ export { OFFER_LIFETIME_MS, offerSchema, offeredMarksQuery, offersQuery } from "
 export { detailsWithin, profileRecord, talentQuery, tradeChoicesOf } from "./people/profile.js";
 export {
 	HEALTH_REMINDER_DAYS,
-	certificateList,
-	healthCertificateValid,
 	typedCertificate,
 	withoutHealthDate,
 } from "./people/qualifications.js";
 export { QUICK_EXPERIENCE_MONTHS, applyFormFor, quickResume } from "./people/quickResume.js";
 export { MAX_EXPERIENCES, MAX_RESUMES, resumeRecord, totalMonths } from "./people/resume.js";
-export {
-	CHANGEABLE_TERMS,
-	COPIED_FIELDS,
-	changedTerms,
-	copyOfPost,
-	seenTerms,
-} from "./people/terms.js";
+export { CHANGEABLE_TERMS, COPIED_FIELDS, changedTerms, copyOfPost } from "./people/terms.js";
 export {
 	PHOTO_MAX_BYTES,
 	PHOTO_MAX_SIDE,
 	UNUSED_PHOTO_KEPT_MS,
 	photoUploadSchema,
-	photoUrl,
 } from "./photos.js";
-export { foldText, hasKeywords, keywordsOf } from "./posts/keywords.js";
+export { foldText, keywordsOf } from "./posts/keywords.js";
 export {
 	PAY_TYPES,
 	dayPayOf,
