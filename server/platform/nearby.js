@@ -188,7 +188,7 @@ export async function findNearby(ctx, query, { rows, present = (row) => row, ...
  * Selects one whole `page` as JSON, where `item` is the JSON text of the row at `near`.
  */
 export function jsonPageOf(values, source, item) {
-	const position = sql`json_build_array(distance, (extract(epoch from time) * 1000)::bigint, key)`;
+	const position = sql`'[' || distance || ',' || (date_part('epoch', time) * 1000)::bigint || ',"' || key || '"]'`;
 	return sql`
 		select concat('{"items":[', string_agg(${item}, ',' order by place) filter (where place < ${values.count}),
 			'],"nextCursor":', case when count(*) < ${values.count} then 'null'

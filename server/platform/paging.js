@@ -13,9 +13,9 @@ export const cursorTime = z
 
 const writeCursor = (position) => Buffer.from(JSON.stringify(position)).toString("base64url");
 
-/** The SQL form of `writeCursor`, for a `json` value. */
+/** The SQL form of `writeCursor`, for a position that is already JSON text. */
 export const cursorSql = (position) =>
-	sql`translate(encode(convert_to(${position}::text, 'UTF8'), 'base64'), E'+/=\\n', '-_')`;
+	sql`translate(encode(textsend(${position}), 'base64'), E'+/=\\n', '-_')`;
 
 /** Reads the position that a cursor holds, and refuses it unless it passes the zod schema. */
 export function readCursor(cursor, schema) {
