@@ -34,7 +34,7 @@ function Heading({ total, shopId }) {
 }
 
 /** Shows one of today's shifts, and beneath it the next action if it waits for the owner. */
-function TodayRow({ shift, showsShop }) {
+function TodayRow({ shift, isFirst, showsShop }) {
 	useTranslation();
 	const styles = useStyles();
 	const navigation = useNavigation();
@@ -43,7 +43,7 @@ function TodayRow({ shift, showsShop }) {
 	// Hours that the worker has proposed are agreed on the shift's own screen, which shows them.
 	const action = !shift.proposal && ownerActionFor(shift, now);
 	return (
-		<>
+		<Stack gap="sm" style={!isFirst && styles.ruled}>
 			<Tappable
 				testID="shift"
 				onPress={() => navigation.navigate("Shift", { id: shift.id })}
@@ -58,7 +58,7 @@ function TodayRow({ shift, showsShop }) {
 				<Badge {...describeStage(shift, now)} />
 			</Tappable>
 			{action}
-		</>
+		</Stack>
 	);
 }
 
@@ -90,8 +90,8 @@ export default function TodayPanel() {
 			)}
 			{day.items.length > 0 && (
 				<Panel gap="sm">
-					{day.items.map((shift) => (
-						<TodayRow key={shift.id} shift={shift} showsShop={isManyShops} />
+					{day.items.map((shift, index) => (
+						<TodayRow key={shift.id} shift={shift} isFirst={index === 0} showsShop={isManyShops} />
 					))}
 					{total > day.items.length && (
 						<Button
@@ -106,7 +106,9 @@ export default function TodayPanel() {
 	);
 }
 
-const useStyles = makeStyles(({ space, type }) => ({
+const useStyles = makeStyles(({ colors, size, space, type }) => ({
+	// The rule shows whose button is whose.
+	ruled: { paddingTop: space.sm, borderTopWidth: size.hairline, borderTopColor: colors.border },
 	row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
 	// With large text on a narrow phone, the badge moves to a line of its own.
 	who: { flexGrow: 1, flexShrink: 1, flexBasis: 7 * type.caption.fontSize },
