@@ -51,6 +51,7 @@ test("an owner posts, a seeker applies and accepts an offer, and the two chat", 
 	await boss.goto(`/applicants/${post.id}`);
 	await see(boss, "카페 경력 이력서");
 	await boss.goto(`/recommended/${post.id}`);
+	await tap(boss, /^Mina/);
 	await tap(boss, "Offer");
 	await tap(boss, "Send offer");
 	await see(boss, "Offer sent.");

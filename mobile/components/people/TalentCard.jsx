@@ -41,9 +41,7 @@ function TalentCard({ item: talent, onOpen, onOffer, onReview }) {
 			lines={[describeTrades(talent)]}
 			onPress={() => onOpen(talent.seekerId)}
 			actions={
-				hasTalentAction(talent, onOffer) && (
-					<TalentAction kind="quiet" {...{ talent, onOffer, onReview }} />
-				)
+				hasTalentAction(talent, onOffer) && <TalentAction {...{ talent, onOffer, onReview }} />
 			}
 		/>
 	);

@@ -3,10 +3,10 @@ import CandidateSummary from "./CandidateSummary";
 import ProfileDetails from "./ProfileDetails";
 import TalentAction, { hasTalentAction } from "./TalentAction";
 
-/** Shows the whole of a visible profile, with the same action as its card. */
+/** Shows the whole of a visible profile, and what the owner can do about it. */
 export default function TalentSheet({ talent, onOffer, onReview, onClose }) {
 	const footer = hasTalentAction(talent, onOffer) && (
-		<TalentAction {...{ talent, onOffer, onReview }} />
+		<TalentAction whole {...{ talent, onOffer, onReview }} />
 	);
 	return (
 		<Dialog sheet title={talent.displayName} footer={footer} onClose={onClose}>
