@@ -39,6 +39,10 @@ test("someone who applied and accepted an offer is one card, with one hire on bo
 	await agree();
 	await seeGone("Confirm the hire");
 	await tap("Hire details");
+	await tap("Arrival instructions");
+	await type("Arrival instructions", "Side door, ask for Jin");
+	await tap("Save");
+	await see("Side door, ask for Jin");
 	await tap("Change the terms");
 	await pickDateTime("Takes effect on", inDays(20));
 	await type("Wage (₩/h)", "16,000");
@@ -60,7 +64,7 @@ test("someone who applied and accepted an offer is one card, with one hire on bo
 	expect(screen.getAllByTestId("my post")).toHaveLength(1);
 	expect(screen.queryByText("Closed")).toBeNull();
 	await tap(new RegExp(post.title));
-	await see("Back door, ask for Jin");
+	await see("Side door, ask for Jin");
 	await see(formatDay(inDays(5)));
 	await see("Upcoming");
 	await see(`Not set → ${formatDay(inDays(40))}`);

@@ -196,10 +196,7 @@ test("hours are corrected, an unclocked shift is settled, and the calendar downl
 
 	await worker.goto("/applications");
 	await see(worker, "I'll be there");
-	const [file] = await Promise.all([
-		worker.waitForEvent("download"),
-		tap(worker, "Add to calendar"),
-	]);
+	const [file] = await Promise.all([worker.waitForEvent("download"), tap(worker, "Calendar file")]);
 	assert.match(fs.readFileSync(await file.path(), "utf8"), /DTSTART:20270421T090000Z/);
 	await Promise.all([owner, worker].map((page) => page.context().close()));
 });

@@ -15,7 +15,7 @@ export default function ConsentChoices({ purposes, value, onChange }) {
 		onChange(purposes.filter((other) => (other === purpose ? isGiven : value.includes(other))));
 
 	return (
-		<Panel gap="xs">
+		<Panel gap="sm">
 			{purposes.length > 1 && (
 				<CheckRow
 					icon="shield-checkmark-outline"

@@ -8,14 +8,16 @@ const HUES = { upcoming: "green", active: "green", ended: "slate", cancelled: "r
 
 /**
  * Draws the top of a hire's screen. Until the work begins, the first day is shown in large type.
+ * `namesShop` is for the owner, whose screen has the worker's name as its title.
  */
-export default function HireHeading({ hire }) {
+export default function HireHeading({ hire, namesShop }) {
 	const { t } = useTranslation();
 	const { status, firstDay, undoneBy } = hire;
 	const stage = status === "active" && firstDay >= today() ? "upcoming" : status;
 	return (
 		<>
 			<Stack gap="sm">
+				{namesShop && <Text tone="secondary">{hire.terms.shopName}</Text>}
 				<Text role="heading" variant="display">
 					{hire.terms.title}
 				</Text>

@@ -5,9 +5,10 @@ import { useTranslation } from "../../src/locales/useTranslation";
 import EndingPanel from "../hires/EndingPanel";
 import HireHeading from "../hires/HireHeading";
 import LastDayHistory from "../hires/LastDayHistory";
-import ReportPanel from "../hires/ReportPanel";
+import ReportNoteRow from "../hires/ReportNoteRow";
 import TermsPanel from "../hires/TermsPanel";
 import WorkerChoices from "../hires/WorkerChoices";
+import Workplace from "../hires/Workplace";
 import HirePapers from "../papers/HirePapers";
 import CallButton from "../people/CallButton";
 import ChatButton from "../people/ChatButton";
@@ -40,11 +41,12 @@ function HireScreen({ hire, query }) {
 	return (
 		<Screen scroll title={isOwner ? workerName : hire.terms.shopName} footer={footer}>
 			<LastUpdated query={query} />
-			<HireHeading hire={hire} />
-			{stands && <ReportPanel hire={hire} />}
-			<TermsPanel hire={hire} />
+			<HireHeading hire={hire} namesShop={isOwner} />
+			{!isOwner && stands && <Workplace hire={hire} />}
 			{stands && <HireShifts hire={hire} />}
 			<HirePapers hire={hire} />
+			<TermsPanel hire={hire} />
+			{isOwner && hire.status === "active" && <ReportNoteRow hire={hire} />}
 			<FeedbackPanel hireId={hire.id} />
 			{!isOwner && stands && !other.deleted && <WorkerChoices hire={hire} />}
 			<EndingPanel hire={hire} />

@@ -1,14 +1,20 @@
 import { formatDistance, VENUES } from "@local-part-time-job/domain";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { makeStyles } from "../../src/styles/theming";
 import { Photo } from "../photos";
 import { Card, Fact, Stack, Text } from "../ui";
-import ShopBadges from "./ShopBadges";
 
 function EateryCard({ item: shop }) {
+	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const styles = useStyles();
+	const facts = [
+		t(`trade.venue.${shop.category}`),
+		shop.cuisine && t(`trade.cuisine.${shop.cuisine}`),
+		shop.businessChecked && t("shops.checked"),
+	];
 	return (
 		<Card onPress={() => navigation.navigate("ShopPage", { id: shop.id })}>
 			<Stack row align="flex-start">
@@ -21,7 +27,9 @@ function EateryCard({ item: shop }) {
 					<Text variant="heading" numberOfLines={2}>
 						{shop.name}
 					</Text>
-					<ShopBadges shop={shop} />
+					<Text variant="caption" tone="secondary">
+						{facts.filter(Boolean).join(" · ")}
+					</Text>
 					<Fact strong icon="navigate">
 						{formatDistance(shop.distanceM)}
 					</Fact>
