@@ -44,19 +44,21 @@ function judgeFit(post, today) {
 	const resume = checked.resume.map((name) =>
 		name === PAST_TRADES.name && !checked.monthsWorked ? PAST_TRADES : ofResume(name),
 	);
-	function rank([confirmations, visible, ...lists]) {
+	function rank([confirmations, hasProfile, hasResume, ...lists]) {
 		const resumeLists = lists.slice(profile.length);
 		return confirmations.map((confirmsAdult, row) => {
 			const candidate = {
 				confirmsAdult,
-				profile: visible[row] && recordOf(profile, lists, row),
-				resume: recordOf(resume, resumeLists, row),
+				profile: hasProfile[row] ? recordOf(profile, lists, row) : null,
+				resume: hasResume[row] ? recordOf(resume, resumeLists, row) : null,
 			};
 			return fitRank(fitChecklist(post, candidate, today));
 		});
 	}
 	const columns = [...profile, ...resume].map(({ column }) => column);
-	return { columns: [sql`confirms_adult`, sql`shown.visible`, ...columns], rank };
+	// Someone who accepted an offer has sent no resume.
+	const basics = [sql`confirms_adult`, sql`shown.visible`, sql`resume is not null`];
+	return { columns: [...basics, ...columns], rank };
 }
 
 const IGNORING_FIT = { columns: [], rank: () => [] };

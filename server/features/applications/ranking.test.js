@@ -48,6 +48,8 @@ test("the orders by fit and by score equal a plain sort of the whole cards", asy
 		const profile = random.chance(0.9) ? anyProfile() : null;
 		await scene.apply(await scene.seeker("지원자", profile, made * 600), anyResume());
 	}
+	const offered = await scene.seeker("제안받은 사람", { ...anyProfile(), visible: true });
+	await offered.put(`/offers/${(await scene.offer(offered)).id}`, { status: "accepted" });
 	const list = (sort) => owner.getAll("/applicants", { postId: post.id, sort, limit: 7 });
 	const ids = (cards) => cards.map(({ id }) => id);
 
@@ -58,6 +60,7 @@ test("the orders by fit and by score equal a plain sort of the whole cards", asy
 		const byFit = byScore.toSorted((a, b) => fitRank(b.fit) - fitRank(a.fit));
 		assert.deepEqual(ids(await list("score")), ids(byScore));
 		assert.deepEqual(ids(await list("fit")), ids(byFit));
+		assert.equal(byFit.length, 21);
 		assert.notDeepEqual(ids(byFit), ids(byScore));
 	}
 });
