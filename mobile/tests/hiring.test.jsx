@@ -66,6 +66,7 @@ test("the calculator follows typing offline, explains a line, and names impossib
 
 test("a seeker sees the month's pay that the owner's sums give", async () => {
 	await openApp({ as: scene.seekers[2], path: `jobs/${scene.post.id}` });
+	await tap("Expected pay a month");
 	// The pay is 37.5 hours a week, plus a fifth as weekly holiday, × 365/84 weeks × 15,000 won.
 	for (const text of ["₩2,444,196", "₩488,839", "₩2,933,035", "Pension", /Income tax depends/])
 		await see(text);
