@@ -101,6 +101,10 @@ export default [
 	{
 		files: ["mobile/{app,components,hooks}/**"],
 		rules: {
+			"no-restricted-imports": [
+				"error",
+				{ name: "react-i18next", message: "Use src/locales/useTranslation, which costs less." },
+			],
 			"no-restricted-syntax": restrictedSyntax(
 				["Literal[value=/^#[0-9a-fA-F]{3,8}$|^rgba?\\(/]", "Colours come from the theme."],
 				["JSXText[value=/[A-Za-z가-힣]/]", "Text comes from i18next."],

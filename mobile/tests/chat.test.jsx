@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent } from "@testing-library/react-native";
 import { PASSWORD } from "../../tests/support/apiClient";
 import { Photo } from "../components/photos";
-import i18n from "../src/locales/i18n";
+import { t } from "../src/locales/i18n";
 import {
 	agree,
 	freshPlace,
@@ -161,8 +161,8 @@ test("blocking a concealed seller ends that chat and blocks nobody", async () =>
 	const thread = await buyer.post("/threads", { contextType: "premises", contextId: listing.id });
 	await openApp({ as: buyer, path: `chats/${thread.id}` });
 	await screen.findByRole("heading", { name: "Confidential seller" });
-	await tap(i18n.t("safety.menu"));
-	await tap(i18n.t("safety.block.action"));
+	await tap(t("safety.menu"));
+	await tap(t("safety.block.action"));
 	await agree();
 	await see(/This chat has ended/);
 	expect((await buyer.get("/blocks")).items).toEqual([]);

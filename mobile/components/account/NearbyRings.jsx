@@ -62,8 +62,8 @@ const useStyles = makeStyles(({ colors, hues, radius, shadows, size, space }) =>
 	centre: {
 		alignItems: "center",
 		justifyContent: "center",
-		width: size.fab,
-		height: size.fab,
+		width: size.header,
+		height: size.header,
 		borderRadius: radius.full,
 		boxShadow: shadows.glow,
 	},

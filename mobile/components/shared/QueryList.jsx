@@ -111,9 +111,8 @@ export default function QueryList(props) {
 	);
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
-	// The bottom padding keeps the last row clear of a floating button.
-	content: { paddingHorizontal: space.lg, paddingBottom: size.fab + space.xl },
+const useStyles = makeStyles(({ space }) => ({
+	content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 	header: { gap: space.md, paddingBottom: space.md },
 	// Rows are spaced with padding, because FlatList ignores `gap` when it works out where its undrawn
 	// rows are.

@@ -1,3 +1,4 @@
+export { default as ArrowStepper } from "./ArrowStepper";
 export { default as ErrorBoundary } from "./ErrorBoundary";
 export { default as InboxRow } from "./InboxRow";
 export { default as LastUpdated } from "./LastUpdated";

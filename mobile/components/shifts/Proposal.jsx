@@ -1,8 +1,8 @@
 // Either side can propose the hours that a shift really took, and the other side answers.
 import { describeSpan } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
 import { useSide } from "../../hooks/hires/useHires";
 import { useAnswering, useProposalForm } from "../../hooks/shifts/useProposals";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatMinutes } from "../../utils/text/format";
 import { formatClaim } from "../../utils/text/shiftText";
 import { FormDialog, ShiftFields, TextField } from "../form";

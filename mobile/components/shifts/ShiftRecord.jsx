@@ -1,6 +1,6 @@
 // These panels show what is on record about a shift. The owner and the worker see the same.
 import { earlyMinutesOf } from "@local-part-time-job/domain";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../src/locales/useTranslation";
 import { formatMinutes } from "../../utils/text/format";
 import { describeEvent, formatClaim, formatClock } from "../../utils/text/shiftText";
 import Quote from "../people/Quote";

@@ -99,7 +99,7 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
 	header: {
 		flexDirection: "row",
 		alignItems: "center",
-		minHeight: size.fab,
+		minHeight: size.header,
 		paddingVertical: space.xs,
 		paddingLeft: space.lg,
 		paddingRight: space.sm,

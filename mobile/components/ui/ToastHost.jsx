@@ -53,7 +53,7 @@ export default function ToastHost({ inset = 0 }) {
 	return (
 		<OverlayProvider>
 			<ToastProvider>
-				<Presenter headerHeight={inset + size.fab} />
+				<Presenter headerHeight={inset + size.header} />
 			</ToastProvider>
 		</OverlayProvider>
 	);

@@ -16,7 +16,6 @@ export { default as Dialog } from "./Dialog";
 export { SharedWindow } from "./DialogWindow";
 export { default as DoubleTapShield } from "./DoubleTapShield";
 export { default as EmptyState } from "./EmptyState";
-export { default as Fab } from "./Fab";
 export { default as Fact } from "./Fact";
 export { default as Fold } from "./Fold";
 export { default as HeroFigure } from "./HeroFigure";

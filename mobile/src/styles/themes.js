@@ -109,7 +109,7 @@ const MEASURES = {
 		touch: 44,
 		control: 48,
 		avatar: 48,
-		fab: 60,
+		header: 60,
 		scoreRing: 64,
 		emblem: 80,
 		textArea: 120,

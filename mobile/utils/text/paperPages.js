@@ -1,10 +1,8 @@
 // This module lays out contracts and payslips as A4 pages.
-import i18n from "../../src/locales/i18n";
+import i18n, { t } from "../../src/locales/i18n";
 import { formatWon } from "./format";
 import { a4Page, html } from "./html";
 import { deductionRows, headingRows, hourRows, nameOf, payRows, signatureRows } from "./paperText";
-
-const t = (key, words) => i18n.t(key, words);
 
 const CSS = `
 	body { font-size: 9.5pt; line-height: 1.45 }

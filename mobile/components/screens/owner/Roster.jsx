@@ -4,12 +4,11 @@ import { useShifts, useStaff } from "../../../hooks/shifts/useShifts";
 import { useMyShops } from "../../../hooks/shops/useShops";
 import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatDate, today } from "../../../utils/text/format";
-import { QueryList } from "../../shared";
+import { ArrowStepper, QueryList } from "../../shared";
 import DialogButton from "../../shifts/DialogButton";
 import { AddDialog } from "../../shifts/OwnerDialogs";
 import ShiftCard from "../../shifts/ShiftCard";
 import ShopFilter from "../../shifts/ShopFilter";
-import Stepping from "../../shifts/Stepping";
 import WeekStrip from "../../shifts/WeekStrip";
 import { EmptyState, Screen } from "../../ui";
 
@@ -27,7 +26,7 @@ export default function Roster() {
 	const header = (
 		<>
 			<ShopFilter shops={useMyShops().data} value={chosenShop} onChange={chooseShop} />
-			<Stepping
+			<ArrowStepper
 				title={t("common.range", {
 					start: formatDate(from),
 					end: formatDate(addDays(from, WEEK - 1)),

@@ -1,8 +1,8 @@
 import { monthOf, sumOf } from "@local-part-time-job/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { usePapers } from "../../../hooks/papers/usePapers";
 import { useEarnings } from "../../../hooks/papers/usePayslips";
+import { useTranslation } from "../../../src/locales/useTranslation";
 import { formatDay, formatMinutes, formatWon, today } from "../../../utils/text/format";
 import { formatSigned } from "../../../utils/text/paperText";
 import { QueryView } from "../../shared";

@@ -3,7 +3,7 @@ import { useResumes } from "../../../hooks/talent/useResumes";
 import { useTranslation } from "../../../src/locales/useTranslation";
 import ResumeCard from "../../resumes/ResumeCard";
 import { QueryList } from "../../shared";
-import { Banner, Button, EmptyState, Fab, Screen } from "../../ui";
+import { Banner, Button, EmptyState, Screen } from "../../ui";
 
 export default function Resumes({ navigation }) {
 	const { t } = useTranslation();
@@ -20,15 +20,17 @@ export default function Resumes({ navigation }) {
 			<Button label={t("people.resumes.create")} onPress={create} />
 		</EmptyState>
 	);
+	const footer = held > 0 && !isFull && (
+		<Button grow icon="add" label={t("people.resumes.new")} onPress={create} />
+	);
 	return (
-		<Screen title={t("people.resumes.title")}>
+		<Screen title={t("people.resumes.title")} footer={footer}>
 			<QueryList
 				query={resumes}
 				row={ResumeCard}
 				header={isFull && <Banner message={t("people.resumes.full", { most: MAX_RESUMES })} />}
 				empty={empty}
 			/>
-			{held > 0 && !isFull && <Fab label={t("people.resumes.new")} onPress={create} />}
 		</Screen>
 	);
 }
