@@ -92,6 +92,14 @@ test("uses of a position are written in batches, without it, and read only by th
 	assert.deepEqual(await stored(user), []);
 });
 
+test("a search with a session that has ended is not logged as its user's", async () => {
+	const user = await server.signUp("seeker");
+	await user.post("/sign-out");
+	await assert.rejects(user.get("/posts", HERE), /401/);
+	await server.ctx.locationLog.flush();
+	assert.deepEqual(await stored(user), []);
+});
+
 test("a batch that cannot be written waits for the next", async () => {
 	const user = await server.signUp("seeker");
 	await user.get("/posts", HERE);

@@ -65,6 +65,10 @@ export function logLocationUses(api, ctx, timers) {
 				ctx.locationLog.note(request.user.id, purpose, request.params.id);
 			done();
 		}
-		route.preHandler = [route.preHandler ?? [], note].flat();
+		const noteIfAnswered = (request, reply, payload, done) =>
+			reply.statusCode === 200 ? note(request, reply, done) : done();
+		// Until a route that confirms its own session has answered, its caller may be signed out.
+		if (route.config?.confirmsSession) route.onSend = [route.onSend ?? [], noteIfAnswered].flat();
+		else route.preHandler = [route.preHandler ?? [], note].flat();
 	});
 }
