@@ -1,7 +1,7 @@
 import { changedTerms, COPIED_FIELDS } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { jsonBuildObject } from "kysely/helpers/postgres";
-import { isOpen } from "../posts/post.js";
+import { isOpen, ownerLockedFirst } from "../posts/post.js";
 import { refusals } from "./refusals.js";
 
 /**
@@ -30,6 +30,7 @@ export const holdPost = (ctx, id) =>
 		.select(addressOfPost.as("addressText"))
 		.where("id", "=", id)
 		.where("publishedAt", "is not", null)
+		.where(ownerLockedFirst)
 		.forShare()
 		.executeTakeFirst();
 

@@ -60,6 +60,12 @@ export async function ownPost(ctx, ownerId, id, { lock = false } = {}) {
 }
 
 /**
+ * A condition for a select that locks a post in order to add a row that names its owner. It locks the
+ * owner first, as deleting the account does, so that the two cannot deadlock.
+ */
+export const ownerLockedFirst = sql`exists (select from users where id = posts.owner_id for key share)`;
+
+/**
  * The expiry is stored, so that reopening a post does not revive the offers that ended when it
  * closed.
  */

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { newestFirst } from "../../platform/paging.js";
 import { notFound } from "../../platform/refusals.js";
 import { notBlocked } from "../blocks/blocks.js";
-import { isOpen, POST_COLUMNS, presentPost } from "./post.js";
+import { isOpen, ownerLockedFirst, POST_COLUMNS, presentPost } from "./post.js";
 
 export const BY_CREATION = { time: "posts.createdAt", key: "posts.id" };
 
@@ -23,7 +23,8 @@ export const livePosts = (ctx) => ctx.db.selectFrom("posts").where("posts.delete
 
 const recordView = (ctx, postId, viewerId) =>
 	sql`insert into post_views (post_id, viewer_id, created_at)
-		select id, ${viewerId}, ${ctx.clock.now()} from posts where id = ${postId} for key share
+		select id, ${viewerId}, ${ctx.clock.now()} from posts
+		where id = ${postId} and ${ownerLockedFirst} for key share
 		on conflict do nothing`.execute(ctx.db);
 
 /**

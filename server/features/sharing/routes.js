@@ -2,6 +2,7 @@ import { idParams, linkViewSchema } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { OPEN_TO_GUESTS, viewerOf } from "../../platform/http/guests.js";
 import { notFound } from "../../platform/refusals.js";
+import { ownerLockedFirst } from "../posts/post.js";
 import { visiblePosts } from "../posts/readPosts.js";
 
 async function countLinkView(ctx, viewerId, id, visitorId) {
@@ -11,7 +12,8 @@ async function countLinkView(ctx, viewerId, id, visitorId) {
 		.executeTakeFirstOrThrow(notFound);
 	if (ownerId === viewerId) return;
 	await sql`insert into post_link_views (post_id, visitor_id, created_at)
-		select id, ${visitorId}, ${ctx.clock.now()} from posts where id = ${id} for key share
+		select id, ${visitorId}, ${ctx.clock.now()} from posts
+		where id = ${id} and ${ownerLockedFirst} for key share
 		on conflict do nothing`.execute(ctx.db);
 }
 
