@@ -113,6 +113,22 @@ test("a month keeps its views and applications when the post moves or anyone lea
 	assert.deepEqual(countsOf(await reportOfOther("2027-05")), [0, 0, 0, 1, 0, null, null]);
 });
 
+test("a month keeps the title and wage that its post had at its end", async () => {
+	const { owner, shop, post, report } = await openShop({ endDate: "2027-06-30" });
+	const edit = (changes) => owner.put(`/posts/${post.id}`, changes);
+	const shown = async () =>
+		(await report("2027-04")).posts.map((row) => [row.title, row.hourlyWage]);
+	const edited = await edit({ title: "고친 제목", payType: "daily", payAmount: 110_000 });
+	assert.deepEqual(await shown(), [["고친 제목", edited.hourlyWage]]);
+	await owner.put(`/shops/${shop.id}`, { fiveOrMoreStaff: true });
+	const { hourlyWage } = await owner.get(`/posts/${post.id}`);
+	assert.ok(hourlyWage < edited.hourlyWage);
+
+	setDay("2027-05-03");
+	await edit({ title: "오월 제목", payAmount: 120_000 });
+	assert.deepEqual(await shown(), [["고친 제목", hourlyWage]]);
+});
+
 test("a shop's size and new terms count from their own day", async () => {
 	const dates = { period: "short", startDate: "2027-04-05", endDate: "2027-04-16" };
 	const { owner, shop, hire, report } = await openShop({ ...dates, specialty: null });

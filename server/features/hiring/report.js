@@ -30,14 +30,10 @@ async function activityByPost(ctx, shop, month, alsoIds) {
 	const minutesTo = (time) => sql`(
 		select round(extract(epoch from at - counted.published_at) / 60)::int from (select ${time} as at offset 0) first
 		where at >= ${from} and at < ${to} and at >= counted.published_at)`;
-	// Until the month is over, its rows follow edits to the post.
-	const latest = (column) =>
-		sql`coalesce(case when ${ctx.clock.now() < to} then ${sql.ref(`posts.${column}`)} end,
-			${sql.ref(`counted.${column}`)}) as ${sql.ref(column)}`;
 
 	const { rows } = await prepared(sql`
 		select * from (
-			select distinct on (post_id) post_id as id, ${latest("title")}, ${latest("hourlyWage")},
+			select distinct on (post_id) post_id as id, counted.title, counted.hourly_wage,
 				counted.published_at, posts.id is null or posts.deleted_at is not null as deleted,
 				${sql.join(["published", "views", "linkViews", "applications", "offers"].map(count))},
 				${minutesTo(sql`case when first_applied_at = ${firstApplied} then first_applied_at end`)}

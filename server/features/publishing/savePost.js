@@ -17,6 +17,7 @@ import { commonRefusals } from "../../platform/refusals.js";
 import { screenPost } from "../screening/screen.js";
 import { ownShop } from "../shops/shop.js";
 import { updateAnnouncement } from "./announce.js";
+import { refreshActivity } from "../posts/activity.js";
 import { refreshCandidates } from "../posts/audience.js";
 import {
 	columnsFromShop,
@@ -108,7 +109,10 @@ async function storePost(ctx, { shop, fields, before }, write) {
 		post = await ownPost(ctx, shop.ownerId, post.id);
 	if ([before?.status, post.status].includes("closed")) await expireOffersOf(ctx, [post.id]);
 	await updateAnnouncement(ctx, before, post);
-	if (before?.publishedAt) await refreshCandidates(ctx, sql`id = ${post.id}`);
+	if (before?.publishedAt) {
+		await refreshCandidates(ctx, sql`id = ${post.id}`);
+		await refreshActivity(ctx, sql`id = ${post.id}`);
+	}
 	return post;
 }
 

@@ -2,6 +2,7 @@
 import { settledPay } from "@local-part-time-job/domain";
 import { sql } from "kysely";
 import { transact } from "../../platform/context.js";
+import { refreshActivity } from "../posts/activity.js";
 import { refreshCandidates } from "../posts/audience.js";
 import { followShop, POST_COLUMNS } from "../posts/post.js";
 import { screenShop } from "../screening/screen.js";
@@ -54,6 +55,7 @@ export const changeShop = (ctx, ownerId, id, changes) =>
 		if (alters("fiveOrMoreStaff")) {
 			await recordSizeChange(ctx, shop);
 			await settleQuotedPay(ctx, shop);
+			await refreshActivity(ctx, sql`shop_id = ${id} and pay_type <> 'hourly'`);
 		}
 		if (alters("name", "lat", "lng", "category")) await followShop(ctx, shop);
 		if (alters("name", "lat", "lng", "addressText", "fiveOrMoreStaff"))
