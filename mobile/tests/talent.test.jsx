@@ -78,6 +78,7 @@ test("an offer goes only to those still listed, for a post that the owner chose 
 	});
 
 	await openApp({ as: owner, path: "talent" });
+	await tap(/^Mina/);
 	await see("Looking for ₩120,000/day");
 
 	await openApp({ as: owner, path: "hiring/again" });
@@ -85,7 +86,7 @@ test("an offer goes only to those still listed, for a post that the owner chose 
 	await tap("Mina");
 	await tap("Junho");
 	await see("Offer to 2");
-	// The newest is listed first, so the last button is Mina's.
+	await tap("More about Mina");
 	await tap(/^Remove/);
 	await tap("Offer to 1");
 	await tap("Send offer");
