@@ -145,6 +145,58 @@ test(
 	},
 );
 
+test("the pinned appointment shows its whole time on a small phone with the largest text", async () => {
+	const { owner, seeker, thread, path, room } = await startChat();
+	// "Wed" is the widest of the days' names.
+	const { date } = interview();
+	const wednesday = addDays(date, (10 - new Date(date).getUTCDay()) % 7);
+	await owner.post(`${room}/appointments`, { ...interview(), date: wednesday });
+	await sayOnce(owner, thread, "그날 봬요!");
+	const page = await run.open({
+		as: seeker,
+		path,
+		width: 320,
+		language: "en",
+		textSize: "largest",
+	});
+	const time = page
+		.getByRole("button")
+		.getByText(/15:00$/)
+		.first();
+	assert.ok(
+		await time.evaluate(
+			(text) => text.scrollWidth <= text.clientWidth && text.scrollHeight <= text.clientHeight + 1,
+		),
+	);
+	await page.context().close();
+});
+
+test("a photo and a message that failed are sent, in order, by one tap", async (t) => {
+	const { owner, seeker, path, room } = await startChat();
+	const page = await run.open({ as: seeker, path });
+	t.after(() => page.context().close());
+	await page.route("**/api/photos", (route) => route.fulfill({ status: 503 }));
+	await tap(page, ko("chat.attach.title"));
+	const choosing = page.waitForEvent("filechooser");
+	await tap(page, ko("chat.attach.library"));
+	await (await choosing).setFiles({ name: "door.png", mimeType: "image/png", buffer: TINY_IMAGE });
+	await page.locator("img[src^='blob:']").first().waitFor();
+	await page.getByRole("textbox").fill("이 문이 맞나요?");
+	await tap(page, ko("chat.send"));
+	const retry = page.getByText(ko("chat.tapToRetry"));
+	await retry.nth(1).waitFor();
+
+	await page.unrouteAll();
+	await retry.first().click();
+	const received = async () => (await owner.get(`${room}/messages`)).items;
+	await until(async () => (await received()).length === 2, t.signal);
+	const inOrder = (await received()).toSorted((a, b) => a.seq - b.seq);
+	assert.deepEqual(
+		inOrder.map(({ photoUrl }) => Boolean(photoUrl)),
+		[true, false],
+	);
+});
+
 test("an open room follows a take-down and a suspension", async () => {
 	const { owner, seeker, thread, path } = await startChat();
 	const { id } = await sayOnce(owner, thread, "통장 사본과 비밀번호를 보내세요");

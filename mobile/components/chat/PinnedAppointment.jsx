@@ -34,6 +34,7 @@ export default function PinnedAppointment({ thread, isHidden }) {
 				<PinnedRow
 					icon="calendar"
 					title={appointmentWords(appointment).when}
+					titleLines={2}
 					label={t("chat.appointment.open", appointmentWords(appointment))}
 					detail={appointment.status === "proposed" && t("chat.appointment.status.proposed")}
 					onPress={() => setOpen(true)}

@@ -2,14 +2,14 @@ import { makeStyles } from "../../src/styles/theming";
 import { Icon, Stack, Tappable, Text } from "../ui";
 
 /** One row of the card pinned to the top of a room. It is disabled when it has no `onPress`. */
-export default function PinnedRow({ icon, title, detail, badge, label, onPress }) {
+export default function PinnedRow({ icon, title, titleLines = 1, detail, badge, label, onPress }) {
 	const styles = useStyles();
 	return (
 		<Tappable label={label} disabled={!onPress} onPress={onPress} style={styles.row}>
 			<Icon name={icon} tone="accent" />
 			<Stack grow gap="xxs">
 				<Stack row gap="xs" justify="space-between">
-					<Text variant="label" numberOfLines={1}>
+					<Text variant="label" numberOfLines={titleLines}>
 						{title}
 					</Text>
 					{badge}

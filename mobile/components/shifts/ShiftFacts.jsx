@@ -43,7 +43,9 @@ export default function ShiftFacts({ shift, now }) {
 			<Text variant="display">{formatHours(shift)}</Text>
 			<Stack row>
 				<Stack grow gap="xxs">
-					<Text variant="heading">{terms.shopName}</Text>
+					<Text variant="heading" numberOfLines={3}>
+						{terms.shopName}
+					</Text>
 					{!isWorker && (
 						<Text variant="caption" tone="secondary">
 							{terms.title}

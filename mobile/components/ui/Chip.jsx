@@ -61,6 +61,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 		gap: space.xs,
 		minHeight: size.chip,
 		paddingHorizontal: space.md,
+		paddingVertical: space.xs,
 		borderRadius: radius.full,
 		borderWidth: size.hairline,
 		borderColor: colors.border,
