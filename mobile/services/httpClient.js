@@ -24,7 +24,7 @@ export class ApiError extends Error {
 	}
 }
 
-const unreachable = () =>
+export const unreachable = () =>
 	new ApiError(0, { code: "unreachable", message: t("common.unreachable") });
 
 /** Empty values are left out, and lists are joined with commas. */

@@ -1,7 +1,7 @@
 import { PHOTO_MAX_BYTES } from "@local-part-time-job/domain";
 import { SERVER_URL } from "../src/config/server";
 import { t } from "../src/locales/i18n";
-import { api, ApiError, requestHeaders } from "./httpClient";
+import { api, ApiError, requestHeaders, unreachable } from "./httpClient";
 
 const imageTools = () => import("../utils/device/imageTools");
 
@@ -14,7 +14,9 @@ export const pickPhotos = async (source, most) => (await imageTools()).pick(sour
 
 /** Shrinks and uploads a picked image, and gives its URL. */
 export async function uploadPhoto(asset, purpose, onProgress) {
-	const file = await (await imageTools()).shrink(asset);
+	// A browser downloads the tools, and a failure to do so says nothing about the photo.
+	const tools = await imageTools().catch(() => Promise.reject(unreachable()));
+	const file = await tools.shrink(asset);
 	if (file.size > PHOTO_MAX_BYTES)
 		throw new ApiError(413, { code: "photo_too_large", message: t("photos.tooLarge") });
 	const form = new FormData();

@@ -19,13 +19,22 @@ export const fetchMessages = (id, query) => api.get(`/threads/${id}/messages`, q
 
 export const endThread = (id) => api.post(`/threads/${id}/end`);
 
-/** Resolves to the uploaded photo's URL, or to null if the photo can never be uploaded. */
-export async function uploadChatPhoto(asset) {
+const READ_AGAIN_MS = 1000;
+
+/**
+ * Resolves to the uploaded photo's URL, or to null if the photo can never be uploaded. Reloading a
+ * browser breaks off the reading of a file, so a photo counts as unreadable only if it fails twice.
+ */
+export async function uploadChatPhoto(asset, isSecondTry = false) {
 	try {
 		return await uploadPhoto({ ...asset, uri: await openFile(asset.uri) }, "chat", () => {});
 	} catch (error) {
 		const isRefusal = error instanceof ApiError;
 		if (isRefusal && ![413, 422].includes(error.status)) throw error;
+		if (!isRefusal && !isSecondTry) {
+			await new Promise((resolve) => setTimeout(resolve, READ_AGAIN_MS));
+			return uploadChatPhoto(asset, true);
+		}
 		showToast("error", isRefusal ? error.message : t("chat.attach.unreadable"));
 		return null;
 	}
