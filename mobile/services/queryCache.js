@@ -29,6 +29,9 @@ export const queryClient = new QueryClient({
 	defaultOptions: {
 		queries: {
 			gcTime: KEPT_MS,
+			// A query would otherwise report changes only to the properties that have been read. Parts of a
+			// screen are drawn late, and would never hear of an answer that came before they first looked.
+			notifyOnChangeProps: "all",
 			// A request that the server refused is not retried, since it would only be refused again.
 			retry: (failures, error) => failures < 2 && (error.status === 0 || error.status >= 500),
 		},

@@ -96,9 +96,7 @@ function Preview({ listing }) {
 export default function ListingDetail({ route }) {
 	const { t } = useTranslation();
 	const { id, preview } = route.params;
-	// By default a query reports changes only to the properties that have been read. LastUpdated first
-	// reads them a frame later, and would miss the end of a refetch that finishes before then.
-	const query = useListing(id, { notifyOnChangeProps: "all" });
+	const query = useListing(id);
 	const isMine = useUser()?.id === query.data?.ownerId;
 	const OwnView = preview ? Preview : SellerView;
 	const View = isMine ? OwnView : BuyerView;

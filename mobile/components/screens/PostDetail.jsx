@@ -52,9 +52,7 @@ function ReaderTools({ post }) {
 export default function PostDetail({ route }) {
 	const { t } = useTranslation();
 	const { id, via } = route.params;
-	// By default a query reports changes only to the properties that have been read. A quick refetch
-	// can finish before LastUpdated first reads them, and it would then show as fetching for ever.
-	const query = usePost(id, { notifyOnChangeProps: "all" });
+	const query = usePost(id);
 	const row = usePostRow(id);
 	const isGuest = useIsGuest();
 	const isMine = useIsMine(query.data);

@@ -16,6 +16,7 @@ import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
 import { useSchemaForm } from "../shared/useSchemaForm";
 import { termsOfPost, wasTurnedDown, writeOnSeenTerms } from "./seenTerms";
+import { useQueryData } from "../shared/useQueryData";
 
 /**
  * Lists one card for each post that the seeker has applied to or been offered. `view` is `{
@@ -38,7 +39,7 @@ export const useMyStandingOn = (postId, options) =>
  * Returns the seeker's standing on an open post, if they have applied. All rows share one query.
  */
 export const useAppliedMark = (postId) =>
-	useQuery({
+	useQueryData({
 		queryKey: ["applications", "marks"],
 		queryFn: fetchAppliedMarks,
 		select: (marks) => marks.find((mark) => mark.postId === postId)?.status,
@@ -46,7 +47,7 @@ export const useAppliedMark = (postId) =>
 		// refreshes the query anyway.
 		staleTime: MINUTE_MS,
 		retryOnMount: false,
-	}).data;
+	});
 
 export const useApplication = (id) =>
 	useQuery({ queryKey: ["applications", id], queryFn: () => fetchApplication(id) });

@@ -16,6 +16,7 @@ import {
 import { useAction } from "../shared/useAction";
 import { useSchemaForm } from "../shared/useSchemaForm";
 import { useMyShops } from "../shops/useShops";
+import { useQueryData } from "../shared/useQueryData";
 
 /**
  * The owner's `shops`, and the `shop` that a tool is working on, which is undefined if the owner
@@ -80,4 +81,4 @@ export const useLedgerExport = (name, query) =>
 	useAction(() => exportLedger(name, query), { changes: [] });
 
 export const useHasHired = () =>
-	useQuery({ queryKey: ["hires", "any"], queryFn: fetchHasHired }).data;
+	useQueryData({ queryKey: ["hires", "any"], queryFn: fetchHasHired });

@@ -26,7 +26,7 @@ const listingQuery = (id) => ({
 	enabled: Boolean(id),
 });
 
-export const useListing = (id, options) => useQuery({ ...listingQuery(id), ...options });
+export const useListing = (id) => useQuery(listingQuery(id));
 
 export const useListingsById = (ids) => useQueries({ queries: ids.map(listingQuery) });
 

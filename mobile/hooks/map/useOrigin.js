@@ -31,7 +31,11 @@ const pointOf = (profile) => profile && { lat: profile.lat, lng: profile.lng };
 /** The home area of the user's talent profile, if there is one. */
 export function useHomeArea({ enabled = true } = {}) {
 	const isGuest = useIsGuest();
-	return useTalentProfile({ select: pointOf, enabled: enabled && !isGuest }).data;
+	return useTalentProfile({
+		select: pointOf,
+		enabled: enabled && !isGuest,
+		notifyOnChangeProps: ["data"],
+	}).data;
 }
 
 /**

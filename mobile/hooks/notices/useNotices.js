@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { changeAccount } from "../../services/accountService";
 import { fetchNotices, fetchUnreadNotices, markNoticesRead } from "../../services/noticeService";
@@ -7,13 +6,14 @@ import { refreshTopics } from "../../services/queryCache";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import { showToast } from "../../src/stores/useToastStore";
 import { usePagedQuery } from "../shared/usePagedQuery";
+import { useQueryData } from "../shared/useQueryData";
 
 const NONE = { count: 0, byKind: {} };
 
 export const useNotices = () => usePagedQuery(["notices", "list"], fetchNotices);
 
 export const useUnreadNotices = () =>
-	useQuery({ queryKey: ["notices", "unread"], queryFn: fetchUnreadNotices }).data ?? NONE;
+	useQueryData({ queryKey: ["notices", "unread"], queryFn: fetchUnreadNotices }) ?? NONE;
 
 /**
  * Marks notices as read as a side effect of opening something. If that fails, they stay unread and

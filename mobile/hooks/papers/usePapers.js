@@ -6,11 +6,12 @@ import { sharePage } from "../../utils/device/printPage";
 import { recordsPage } from "../../utils/text/paperPages";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
+import { useQueryData } from "../shared/useQueryData";
 
 const NOTHING_DUE = { withoutContract: [], withoutPayslip: [], toSign: [] };
 
 export const useDue = () =>
-	useQuery({ queryKey: ["papersDue"], queryFn: fetchDue }).data ?? NOTHING_DUE;
+	useQueryData({ queryKey: ["papersDue"], queryFn: fetchDue }) ?? NOTHING_DUE;
 
 /** `kind` is "contracts" or "payslips". */
 export const usePapers = (kind, filter) =>

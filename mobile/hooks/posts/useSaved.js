@@ -1,5 +1,4 @@
 import { coarsePoint, filtersInUse, MINUTE_MS } from "@local-part-time-job/domain";
-import { useQuery } from "@tanstack/react-query";
 import { queryClient } from "../../services/queryCache";
 import {
 	deleteSavedSearch,
@@ -12,18 +11,19 @@ import {
 import { useTranslation } from "../../src/locales/useTranslation";
 import { useAction } from "../shared/useAction";
 import { usePagedQuery } from "../shared/usePagedQuery";
+import { useQueryData } from "../shared/useQueryData";
 
 const IDS = ["saved", "ids"];
 
 /** Says whether a post is saved. All rows share one query, which any save refreshes. */
 export const useIsSaved = (postId) =>
-	useQuery({
+	useQueryData({
 		queryKey: IDS,
 		queryFn: fetchSavedPostIds,
 		select: (ids) => ids.includes(postId),
 		staleTime: MINUTE_MS,
 		retryOnMount: false,
-	}).data ?? false;
+	}) ?? false;
 
 /**
  * `run({ id, isSaved })` saves or unsaves a post. The hearts change as soon as the server answers,

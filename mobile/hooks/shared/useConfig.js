@@ -1,6 +1,6 @@
 import { HOUR_MS, RATES } from "@local-part-time-job/domain";
-import { useQuery } from "@tanstack/react-query";
 import { fetchConfig } from "../../services/configService";
+import { useQueryData } from "./useQueryData";
 
 const BUILT_IN = { rates: RATES, operator: {} };
 
@@ -9,6 +9,6 @@ const BUILT_IN = { rates: RATES, operator: {} };
  */
 export function useConfig() {
 	return (
-		useQuery({ queryKey: ["config"], queryFn: fetchConfig, staleTime: HOUR_MS }).data ?? BUILT_IN
+		useQueryData({ queryKey: ["config"], queryFn: fetchConfig, staleTime: HOUR_MS }) ?? BUILT_IN
 	);
 }
