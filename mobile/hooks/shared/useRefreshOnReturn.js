@@ -11,11 +11,18 @@ const SETTLE_MS = 200;
  */
 export function useRefreshOnReturn(queryKey) {
 	const navigation = use(NavigationContext);
-	const refresh = useEffectEvent(() =>
-		queryClient.refetchQueries({ queryKey, exact: true, type: "active" }, { cancelRefetch: false }),
-	);
+	const refresh = useEffectEvent((returnedAt) => {
+		// A screen's first opening counts as a return too, and its own request may have been answered.
+		const predicate = ({ state }) => state.dataUpdatedAt < returnedAt;
+		const filters = { queryKey, exact: true, type: "active", predicate };
+		if (navigation.isFocused()) queryClient.refetchQueries(filters, { cancelRefetch: false });
+	});
 	useEffect(
-		() => navigation?.addListener("focus", () => setTimeout(() => refresh(), SETTLE_MS)),
+		() =>
+			navigation?.addListener("focus", () => {
+				const returnedAt = Date.now();
+				setTimeout(() => refresh(returnedAt), SETTLE_MS);
+			}),
 		[navigation],
 	);
 }
