@@ -75,6 +75,8 @@ test("one tap at the shop moves its pin there; from far away it asks first, and 
 	await tap("Move the pin to where I am");
 	await see(/The pin will move 5.0 km/);
 	expect(await owner.get(`/${path}`)).toMatchObject(place);
+	// The first move's toast would otherwise be mistaken for this one's.
+	await seeGone("The shop’s pin is now where you are.");
 	await agree();
 	await see("The shop’s pin is now where you are.");
 	await seeGone(/The pin will move/);
